@@ -1,0 +1,1 @@
+//! The generators as one library and as a command.

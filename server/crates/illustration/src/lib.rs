@@ -1,0 +1,1 @@
+//! Characters, backgrounds, props and the scene composer.

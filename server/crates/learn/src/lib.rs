@@ -1,0 +1,1 @@
+//! Learning pages: letters, numbers, foods and find-and-seek.

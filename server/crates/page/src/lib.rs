@@ -1,0 +1,1 @@
+//! The page format: paths, region extraction, SVG and PNG output.

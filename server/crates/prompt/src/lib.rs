@@ -1,0 +1,1 @@
+//! Story prompt parser, safety check and themes.

@@ -1,0 +1,1 @@
+//! Plot planner and text realizer.

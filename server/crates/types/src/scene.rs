@@ -1,0 +1,178 @@
+use serde::{Deserialize, Serialize};
+use strum::VariantArray;
+
+use crate::Appearance;
+
+/// What one illustration shows. The story planner writes it and the scene composer draws it.
+#[derive(Debug, Default, Clone, PartialEq, Serialize, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct Scene {
+    pub background_id: String,
+    pub layout: Layout,
+    pub is_night: bool,
+    pub weather: Weather,
+    /// The first actor is the subject of the picture.
+    pub actors: Vec<Actor>,
+    /// Props and set pieces, most important first.
+    pub props: Vec<SceneProp>,
+    /// Props, set pieces and creatures that must not appear, even as decoration.
+    pub excluded_asset_ids: Vec<String>,
+}
+
+#[derive(
+    Debug, Default, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, VariantArray,
+)]
+#[serde(rename_all = "kebab-case")]
+pub enum Layout {
+    #[default]
+    Wide,
+    CloseUp,
+    /// The actors are in or on the first prop.
+    Riding,
+    Sleeping,
+    /// The first two actors hug.
+    Hugging,
+    /// The actors sit around the props, as at a table or a picnic.
+    Gathering,
+}
+
+#[derive(
+    Debug, Default, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, VariantArray,
+)]
+#[serde(rename_all = "kebab-case")]
+pub enum Weather {
+    #[default]
+    Clear,
+    Rain,
+    Snow,
+    Wind,
+    Rainbow,
+}
+
+#[derive(Debug, Default, Clone, PartialEq, Serialize, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct Actor {
+    pub figure: Figure,
+    pub outfit: Outfit,
+    pub pose: Pose,
+    pub expression: Expression,
+    pub held_prop_id: Option<String>,
+    /// The saved character that this actor is. Its cut-out, when one is supplied, replaces `figure`.
+    pub character_id: Option<String>,
+}
+
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub enum Figure {
+    Person {
+        age_group: AgeGroup,
+        appearance: Appearance,
+    },
+    /// A creature of the rig when one has this id, otherwise the prop with this id.
+    Asset { id: String },
+}
+
+impl Default for Figure {
+    fn default() -> Self {
+        Self::Person {
+            age_group: AgeGroup::default(),
+            appearance: Appearance::default(),
+        }
+    }
+}
+
+#[derive(
+    Debug, Default, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, VariantArray,
+)]
+#[serde(rename_all = "kebab-case")]
+pub enum AgeGroup {
+    Baby,
+    #[default]
+    Child,
+    Adult,
+    Senior,
+}
+
+#[derive(
+    Debug, Default, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, VariantArray,
+)]
+#[serde(rename_all = "kebab-case")]
+pub enum Outfit {
+    #[default]
+    Everyday,
+    Dress,
+    Overalls,
+    Pajamas,
+    Winter,
+    Raincoat,
+    Spacesuit,
+    Diver,
+    Pirate,
+    Royal,
+    Knight,
+    Wizard,
+    Superhero,
+    Chef,
+    Explorer,
+    Doctor,
+    Firefighter,
+    Dancer,
+    Sports,
+}
+
+#[derive(
+    Debug, Default, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, VariantArray,
+)]
+#[serde(rename_all = "kebab-case")]
+pub enum Pose {
+    #[default]
+    Standing,
+    Waving,
+    Pointing,
+    Cheering,
+    Walking,
+    Running,
+    Jumping,
+    Dancing,
+    Sitting,
+    Thinking,
+    Reaching,
+    Holding,
+    Flying,
+}
+
+#[derive(
+    Debug, Default, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, VariantArray,
+)]
+#[serde(rename_all = "kebab-case")]
+pub enum Expression {
+    #[default]
+    Happy,
+    Laughing,
+    Surprised,
+    Sad,
+    Worried,
+    Curious,
+    Determined,
+    Sleepy,
+}
+
+#[derive(Debug, Default, Clone, PartialEq, Serialize, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct SceneProp {
+    pub asset_id: String,
+    pub count: u8,
+    pub placement: Placement,
+}
+
+#[derive(
+    Debug, Default, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, VariantArray,
+)]
+#[serde(rename_all = "kebab-case")]
+pub enum Placement {
+    /// On the ground, in the air or in the water, as the asset is tagged.
+    #[default]
+    Natural,
+    /// In the air, whatever the asset's tag.
+    Floating,
+}

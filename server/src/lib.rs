@@ -1,0 +1,1 @@
+//! The Crayonberry HTTP API and its generation worker.
