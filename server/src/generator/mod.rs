@@ -1,0 +1,124 @@
+//! The interface between the server and the code that draws and writes.
+
+use async_trait::async_trait;
+use axum::body::Bytes;
+use crayonberry_types::{
+    Appearance, Book, DetailLevel, LearnCategory, LearnOptions, PhotoOptions, PhotoSubject,
+    PhotoWarning, PromptRejection, PromptReview, Scene, StoryInput, Theme,
+};
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::ApiResult;
+
+/// Implementations keep CPU-bound work off the async runtime's threads. Errors are logged, so they
+/// must not quote a name or a prompt.
+#[async_trait]
+pub trait Generator: Send + Sync {
+    /// Checks an upload and re-encodes it without its metadata.
+    async fn import_photo(&self, upload: Bytes) -> ApiResult<ImportedPhoto>;
+
+    /// Draws the page that `draw_pages` gives for the same input, small and watermarked.
+    async fn preview_photo(&self, input: PhotoPageInput) -> anyhow::Result<Preview>;
+
+    async fn draw_pages(
+        &self,
+        account_id: Uuid,
+        input: PagesInput,
+    ) -> anyhow::Result<Vec<DrawnPage>>;
+
+    async fn write_books(&self, account_id: Uuid, input: BooksInput) -> anyhow::Result<[Book; 3]>;
+
+    async fn review_prompt(&self, input: StoryInput) -> anyhow::Result<PromptReview>;
+
+    async fn check_safety(&self, text: String) -> anyhow::Result<Option<PromptRejection>>;
+
+    /// Returns a PNG.
+    async fn draw_picture(&self, picture: Picture) -> anyhow::Result<Bytes>;
+
+    fn list_themes(&self) -> &[Theme];
+
+    fn list_backgrounds(&self) -> &[Background];
+}
+
+pub struct ImportedPhoto {
+    pub jpeg: Vec<u8>,
+    pub width: u32,
+    pub height: u32,
+}
+
+pub struct SourcePhoto {
+    pub id: Uuid,
+    pub jpeg: Vec<u8>,
+}
+
+pub struct PhotoPageInput {
+    pub photo: SourcePhoto,
+    pub level: DetailLevel,
+    pub options: PhotoOptions,
+    pub seed: u64,
+}
+
+pub struct Preview {
+    pub png: Vec<u8>,
+    pub width: u32,
+    pub height: u32,
+    pub subject: PhotoSubject,
+    pub warnings: Vec<PhotoWarning>,
+}
+
+/// The photo from which a saved character's cut-out is drawn.
+pub struct CharacterPhoto {
+    pub character_id: Uuid,
+    pub subject: PhotoSubject,
+    pub photo: SourcePhoto,
+}
+
+pub enum PagesInput {
+    Photo(PhotoPageInput),
+    Learn {
+        options: LearnOptions,
+        age: u8,
+        seed: u64,
+    },
+    /// One page per scene.
+    Scenes {
+        scenes: Vec<Scene>,
+        level: DetailLevel,
+        character_photos: Vec<CharacterPhoto>,
+        seed: u64,
+    },
+}
+
+pub struct DrawnPage {
+    /// The page document.
+    pub json: Vec<u8>,
+    pub thumbnail_png: Vec<u8>,
+    /// In page units.
+    pub width: f64,
+    pub height: f64,
+}
+
+pub struct BooksInput {
+    pub story: StoryInput,
+    /// The passages of the child's latest books, oldest first.
+    pub recent_passage_ids: Vec<String>,
+    pub seed: u64,
+}
+
+/// A picture of bundled artwork.
+#[derive(Clone, PartialEq, Eq, Hash)]
+pub enum Picture {
+    Portrait(Appearance),
+    Background { id: String },
+    Prop { id: String },
+    LearnSample(LearnCategory),
+}
+
+/// A drawn background that a photo page can use.
+#[derive(Clone, Serialize, ToSchema)]
+pub struct Background {
+    pub id: String,
+    pub title: String,
+}
