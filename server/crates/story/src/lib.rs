@@ -1,1 +1,53 @@
 //! Plot planner and text realizer.
+//!
+//! `premise` decides what a prompt is about, `planner` binds a suitable plot's slots, `composer`
+//! writes its pages, `validator` checks them, and `writer` keeps the best three books.
+
+mod bindings;
+mod casting;
+mod composer;
+mod content;
+mod entity;
+mod exclusions;
+mod pagination;
+mod planner;
+mod premise;
+mod prompt_index;
+mod readability;
+mod realizer;
+mod scene;
+mod text;
+mod validator;
+mod writer;
+
+use crayonberry_prompt::ParsedPrompt;
+use crayonberry_types::{Book, StoryInput};
+
+pub use crate::{
+    content::Structure,
+    readability::compute_reading_grade,
+    validator::Fault,
+    writer::{Draft, write_all_drafts, write_drafts},
+};
+
+#[derive(Debug, Clone, thiserror::Error)]
+pub enum StoryError {
+    #[error("the prompt's status is not `accepted`")]
+    PromptNotAccepted,
+    #[error("no plot suits the prompt")]
+    NoSuitablePlot,
+    #[error("invalid story content in {path}: {message}")]
+    InvalidContent { path: String, message: String },
+}
+
+/// Writes three books that differ in plot structure. `recent_passage_ids` lists the pages that the
+/// child has read, oldest first; their plots are avoided.
+pub fn write_books(
+    input: &StoryInput,
+    prompt: &ParsedPrompt,
+    recent_passage_ids: &[String],
+    seed: u64,
+) -> Result<[Book; 3], StoryError> {
+    let drafts = write_drafts(input, prompt, recent_passage_ids, seed)?;
+    Ok(drafts.map(|draft| draft.book))
+}

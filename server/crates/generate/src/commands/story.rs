@@ -1,0 +1,147 @@
+use std::{
+    collections::HashMap,
+    fs,
+    path::{Path, PathBuf},
+};
+
+use anyhow::{Context, ensure};
+use crayonberry_generate::{generate_books, generate_illustration};
+use crayonberry_prompt::{list_themes, parse_prompt};
+use crayonberry_types::{
+    Book, CharacterKind, DetailLevel, PromptStatus, Pronouns, SavedCharacter, StoryInput,
+};
+use serde_json::json;
+
+use super::output::write_page;
+
+const HERO_CHARACTER_ID: &str = "hero";
+
+#[derive(clap::Args)]
+pub struct Arguments {
+    #[arg(long)]
+    hero_name: String,
+    /// The child's age in years, which sets the reading level.
+    #[arg(long, value_parser = clap::value_parser!(u8).range(2..=12))]
+    age: u8,
+    #[arg(
+        long,
+        required_unless_present = "theme",
+        conflicts_with = "theme",
+        allow_hyphen_values = true
+    )]
+    prompt: Option<String>,
+    /// An id from `list-themes`.
+    #[arg(long)]
+    theme: Option<String>,
+    #[arg(long, default_value_t = 0)]
+    seed: u64,
+    /// Where to write each book's cover and pages as PNG files.
+    #[arg(long)]
+    output_directory: Option<PathBuf>,
+    /// The child's pronouns: she, he or they.
+    #[arg(long)]
+    pronouns: Option<Pronouns>,
+    /// Makes the hero a saved character: toy, pet, drawing or person.
+    #[arg(long, requires = "child_name")]
+    hero_kind: Option<CharacterKind>,
+    /// The saved character's note, such as "a scruffy dog".
+    #[arg(long, requires = "hero_kind")]
+    hero_description: Option<String>,
+    /// The child's name, when the hero is a saved character.
+    #[arg(long, requires = "hero_kind")]
+    child_name: Option<String>,
+}
+
+pub fn run(arguments: Arguments) -> anyhow::Result<()> {
+    let input = build_input(&arguments)?;
+    let status = parse_prompt(&input).get_status();
+    let (status_name, books) = match status {
+        PromptStatus::Accepted => (
+            "accepted",
+            generate_books(&input, &[], arguments.seed)?.to_vec(),
+        ),
+        PromptStatus::NeedsClarification => ("needs_clarification", Vec::new()),
+        PromptStatus::Refused => ("refused", Vec::new()),
+    };
+    if let Some(output_directory) = &arguments.output_directory {
+        for (book_index, book) in books.iter().enumerate() {
+            let book_directory = output_directory.join(format!("book-{}", book_index + 1));
+            write_illustrations(
+                book,
+                DetailLevel::from_age(arguments.age),
+                arguments.seed,
+                &book_directory,
+            )?;
+        }
+    }
+    let books: Vec<_> = books.iter().map(format_book).collect();
+    println!("{:#}", json!({ "status": status_name, "books": books }));
+    Ok(())
+}
+
+pub fn run_list_themes() -> anyhow::Result<()> {
+    println!("{}", serde_json::to_string_pretty(list_themes())?);
+    Ok(())
+}
+
+fn build_input(arguments: &Arguments) -> anyhow::Result<StoryInput> {
+    let hero_name = arguments.hero_name.trim().to_owned();
+    ensure!(!hero_name.is_empty(), "--hero-name must not be empty");
+    let prompt = match &arguments.theme {
+        Some(theme_id) => {
+            let theme = list_themes().iter().find(|theme| theme.id == *theme_id);
+            theme
+                .with_context(|| format!("unknown theme id `{theme_id}`"))?
+                .seed_prompt
+                .clone()
+        }
+        None => arguments.prompt.clone().unwrap_or_default(),
+    };
+    let character = arguments.hero_kind.map(|kind| SavedCharacter {
+        id: HERO_CHARACTER_ID.to_owned(),
+        name: hero_name.clone(),
+        kind,
+        description: arguments.hero_description.clone().unwrap_or_default(),
+    });
+    Ok(StoryInput {
+        child_name: arguments.child_name.clone().unwrap_or(hero_name),
+        child_age: arguments.age,
+        child_pronouns: arguments.pronouns,
+        hero_character_id: character.as_ref().map(|character| character.id.clone()),
+        characters: character.into_iter().collect(),
+        prompt,
+        ..StoryInput::default()
+    })
+}
+
+fn format_book(book: &Book) -> serde_json::Value {
+    let pages: Vec<_> = book
+        .pages
+        .iter()
+        .map(|page| json!({ "text": page.text }))
+        .collect();
+    json!({ "title": book.title, "summary": book.summary, "pages": pages })
+}
+
+fn write_illustrations(
+    book: &Book,
+    level: DetailLevel,
+    seed: u64,
+    directory: &Path,
+) -> anyhow::Result<()> {
+    fs::create_dir_all(directory)
+        .with_context(|| format!("cannot create {}", directory.display()))?;
+    let pages = book
+        .pages
+        .iter()
+        .enumerate()
+        .map(|(index, page)| (format!("page-{:02}.png", index + 1), &page.scene));
+    let scenes = [("cover.png".to_owned(), &book.cover)]
+        .into_iter()
+        .chain(pages);
+    for ((file_name, scene), offset) in scenes.zip(0..) {
+        let page = generate_illustration(scene, level, &HashMap::new(), seed.wrapping_add(offset))?;
+        write_page(&page, &directory.join(file_name))?;
+    }
+    Ok(())
+}

@@ -1,0 +1,188 @@
+//! The authored content, read from the crate's `content` directory and validated once.
+
+mod pack;
+mod plot;
+mod scene_template;
+mod template;
+
+use std::{collections::BTreeMap, sync::LazyLock};
+
+use crayonberry_prompt::ConcernKind;
+use rust_embed::Embed;
+use serde::{Deserialize, de::DeserializeOwned};
+
+pub use self::{pack::*, plot::*, scene_template::*, template::*};
+use crate::StoryError;
+
+#[derive(Embed)]
+#[folder = "content"]
+struct ContentFiles;
+
+pub struct Content {
+    pub plots: Vec<Plot>,
+    pub connectives: Connectives,
+    pub vocabulary: Vocabulary,
+    pub settings: PackTable,
+    pub creatures: PackTable,
+    pub crafts: PackTable,
+    pub skills: PackTable,
+    pub vehicles: PackTable,
+    pub roles: PackTable,
+    pub businesses: PackTable,
+    pub occasions: PackTable,
+    pub concerns: PackTable,
+}
+
+/// Text for the parts of a prompt that the plot itself has no slot for.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Connectives {
+    pub asides: Asides,
+    /// Pages about a noun, which is bound to `topic`.
+    pub interludes: Vec<Passage>,
+    /// Pages about a clause that follows the plot's own, which is bound to `event`.
+    pub twists: Vec<Passage>,
+}
+
+/// Single sentences about `topic`. Each book of a run takes a different one.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Asides {
+    pub character: Vec<Template>,
+    pub descriptor: Vec<Template>,
+    pub noun: Vec<Template>,
+    pub concern: Vec<Template>,
+    pub closing: Vec<Template>,
+}
+
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Vocabulary {
+    /// The premise that each verb lemma suggests.
+    pub verbs: Vec<VerbGroup>,
+    /// Verbs that a plot conveys without quoting their clause.
+    pub implicit_verbs: Vec<String>,
+    /// Adjectives that tell the members of a group apart.
+    pub group_adjectives: Vec<String>,
+    /// Settings for a prompt that suggests none.
+    pub default_settings: Vec<String>,
+}
+
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct VerbGroup {
+    pub premise: PremiseKind,
+    pub lemmas: Vec<String>,
+}
+
+pub fn get_content() -> Result<&'static Content, StoryError> {
+    static CONTENT: LazyLock<Result<Content, StoryError>> = LazyLock::new(load_content);
+    CONTENT.as_ref().map_err(Clone::clone)
+}
+
+fn load_content() -> Result<Content, StoryError> {
+    let mut plots: Vec<Plot> = load_plots("plots/")?.into_values().collect();
+    plots.extend(load_concern_plots()?);
+    let mut connectives: Connectives = load_file("connectives.toml")?;
+    assign_passage_ids(&mut connectives.interludes, "interlude");
+    assign_passage_ids(&mut connectives.twists, "twist");
+    Ok(Content {
+        plots,
+        connectives,
+        vocabulary: load_file("vocabulary.toml")?,
+        settings: load_file("packs/settings.toml")?,
+        creatures: load_file("packs/creatures.toml")?,
+        crafts: load_file("packs/crafts.toml")?,
+        skills: load_file("packs/skills.toml")?,
+        vehicles: load_file("packs/vehicles.toml")?,
+        roles: load_file("packs/roles.toml")?,
+        businesses: load_file("packs/businesses.toml")?,
+        occasions: load_file("packs/occasions.toml")?,
+        concerns: load_file("packs/concerns.toml")?,
+    })
+}
+
+fn load_plots(directory: &str) -> Result<BTreeMap<String, Plot>, StoryError> {
+    let mut plots = BTreeMap::new();
+    for path in list_files(directory) {
+        for (id, mut plot) in load_file::<BTreeMap<String, Plot>>(&path)? {
+            plot.id = id.clone();
+            assign_passage_ids(&mut plot.pages, &id);
+            if plots.insert(id.clone(), plot).is_some() {
+                return Err(create_error(&path, format!("duplicate plot id `{id}`")));
+            }
+        }
+    }
+    Ok(plots)
+}
+
+fn load_concern_plots() -> Result<Vec<Plot>, StoryError> {
+    let frames = load_plots("frames/")?;
+    let mut plots = Vec::new();
+    for path in list_files("concerns/") {
+        let arcs_by_concern: BTreeMap<String, Vec<ConcernArc>> = load_file(&path)?;
+        for (concern_id, arcs) in arcs_by_concern {
+            let concern: ConcernKind = toml::Value::String(concern_id)
+                .try_into()
+                .map_err(|error| create_error(&path, error))?;
+            for arc in arcs {
+                let plot = complete_frame(&frames, concern, arc);
+                plots.push(plot.map_err(|message| create_error(&path, message))?);
+            }
+        }
+    }
+    Ok(plots)
+}
+
+fn complete_frame(
+    frames: &BTreeMap<String, Plot>,
+    concern: ConcernKind,
+    mut arc: ConcernArc,
+) -> Result<Plot, String> {
+    let frame = frames
+        .get(&arc.frame)
+        .ok_or_else(|| format!("frame `{}` does not exist", arc.frame))?;
+    let mut plot = Plot {
+        id: format!("{concern}-{}", arc.frame),
+        premises: vec![PremiseKind::Concern(concern)],
+        title: arc.title,
+        summary: arc.summary,
+        ..frame.clone()
+    };
+    assign_passage_ids(&mut arc.pages, &plot.id);
+    for passage in arc.pages {
+        let number = (passage.number)
+            .filter(|number| (1..=plot.pages.len() + 1).contains(number))
+            .ok_or_else(|| format!("passage `{}` has no valid `number`", passage.id))?;
+        plot.pages.insert(number - 1, passage);
+    }
+    Ok(plot)
+}
+
+fn assign_passage_ids(passages: &mut [Passage], prefix: &str) {
+    for (index, passage) in passages.iter_mut().enumerate() {
+        passage.id = format!("{prefix}/{}", index + 1);
+    }
+}
+
+/// Returns sorted paths, so that a seed gives the same books on every file system.
+fn list_files(directory: &str) -> Vec<String> {
+    let mut paths: Vec<String> = ContentFiles::iter()
+        .filter(|path| path.starts_with(directory))
+        .map(String::from)
+        .collect();
+    paths.sort();
+    paths
+}
+
+fn load_file<T: DeserializeOwned>(path: &str) -> Result<T, StoryError> {
+    let file = ContentFiles::get(path).ok_or_else(|| create_error(path, "file not found"))?;
+    toml::from_slice(&file.data).map_err(|error| create_error(path, error))
+}
+
+fn create_error(path: &str, message: impl ToString) -> StoryError {
+    StoryError::InvalidContent {
+        path: path.to_owned(),
+        message: message.to_string(),
+    }
+}

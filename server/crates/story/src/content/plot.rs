@@ -1,0 +1,120 @@
+//! Plots and their passages.
+
+use crayonberry_prompt::{ConcernKind, NounClass, Tone};
+use crayonberry_types::DetailLevel;
+use serde::Deserialize;
+use strum::VariantArray;
+
+use super::{SceneTemplate, Template};
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Deserialize, VariantArray)]
+#[serde(rename_all = "kebab-case")]
+pub enum Structure {
+    RefrainOfThree,
+    CumulativeChain,
+    WindDown,
+    LostAndFound,
+    ThereAndBack,
+    ThreeAttempts,
+    MishapBecomesSolution,
+    GentleMystery,
+    PreparingAShow,
+    UnlikelyFriend,
+    SwappedRoles,
+    Contest,
+}
+
+/// What a prompt asks the story to be about.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Deserialize)]
+#[serde(rename_all = "kebab-case")]
+pub enum PremiseKind {
+    Business,
+    Celebrate,
+    Deliver,
+    Discover,
+    Events,
+    Explore,
+    Fear,
+    Friendship,
+    Habit,
+    Learn,
+    Liking,
+    Make,
+    Meet,
+    Mission,
+    Mystery,
+    Perform,
+    Rescue,
+    Ride,
+    Role,
+    Seek,
+    Sleep,
+    Sport,
+    #[serde(untagged)]
+    Concern(ConcernKind),
+}
+
+#[derive(Debug, Clone, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Plot {
+    #[serde(skip)]
+    pub id: String,
+    pub structure: Structure,
+    #[serde(default)]
+    pub premises: Vec<PremiseKind>,
+    /// Slots that must be bound.
+    #[serde(default)]
+    pub requires: Vec<String>,
+    /// Slots that must not be bound.
+    #[serde(default)]
+    pub forbids: Vec<String>,
+    #[serde(default)]
+    pub tones: Vec<Tone>,
+    /// Words that the opening pages set up and the closing pages pay off.
+    pub motif: Template,
+    /// The number of the page that interludes follow.
+    pub interlude_after: Option<usize>,
+    pub title: Template,
+    pub summary: Template,
+    pub cover: SceneTemplate,
+    pub pages: Vec<Passage>,
+}
+
+/// One page at each of the three reading levels.
+#[derive(Debug, Clone, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Passage {
+    #[serde(skip)]
+    pub id: String,
+    /// In a concern's arc, the number of the page that the passage becomes.
+    pub number: Option<usize>,
+    /// In an interlude, the classes of noun that it can be about.
+    #[serde(default)]
+    pub classes: Vec<NounClass>,
+    /// A slot without which the page is left out.
+    pub requires: Option<String>,
+    pub scene: SceneTemplate,
+    simple: Template,
+    medium: Template,
+    detailed: Template,
+}
+
+impl Passage {
+    pub fn get_text(&self, level: DetailLevel) -> &Template {
+        match level {
+            DetailLevel::Simple => &self.simple,
+            DetailLevel::Medium => &self.medium,
+            DetailLevel::Detailed => &self.detailed,
+        }
+    }
+}
+
+/// A concern's own pages, which complete the frame plot that they name.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct ConcernArc {
+    pub frame: String,
+    pub title: Template,
+    pub summary: Template,
+    pub pages: Vec<Passage>,
+}

@@ -1,0 +1,83 @@
+//! The notation of a passage's illustration: `"lead pointing curious, pal, high, night"`.
+
+use crayonberry_types::{Expression, Layout, Placement, Pose, Weather};
+use serde::{
+    Deserialize,
+    de::value::{Error, StrDeserializer},
+};
+
+#[derive(Debug, Clone, Default, Deserialize)]
+#[serde(try_from = "String")]
+pub struct SceneTemplate {
+    pub items: Vec<SceneItem>,
+    pub layout: Layout,
+    pub weather: Option<Weather>,
+    pub is_night: bool,
+    /// A background id, or a slot whose phrase is one. The story's setting is the default.
+    pub background: Option<String>,
+}
+
+#[derive(Debug, Clone, Default)]
+pub struct SceneItem {
+    /// A slot name, or `@` and an asset id.
+    pub subject: String,
+    pub pose: Pose,
+    /// The previous actor's expression is the default.
+    pub expression: Option<Expression>,
+    pub held_subject: Option<String>,
+    pub count: Option<u8>,
+    pub placement: Placement,
+    pub is_ridden: bool,
+}
+
+impl TryFrom<String> for SceneTemplate {
+    type Error = String;
+
+    fn try_from(source: String) -> Result<Self, String> {
+        let mut scene = Self::default();
+        for entry in source.split(", ") {
+            if let Some(layout) = parse_keyword(entry) {
+                scene.layout = layout;
+            } else if let Some(weather) = parse_keyword(entry) {
+                scene.weather = Some(weather);
+            } else if entry == "night" {
+                scene.is_night = true;
+            } else if let Some(background) = entry.strip_prefix("in=") {
+                scene.background = Some(background.to_owned());
+            } else {
+                scene.items.push(parse_item(entry)?);
+            }
+        }
+        Ok(scene)
+    }
+}
+
+fn parse_item(entry: &str) -> Result<SceneItem, String> {
+    let mut words = entry.split(' ');
+    let mut item = SceneItem {
+        subject: words.next().unwrap_or_default().to_owned(),
+        ..SceneItem::default()
+    };
+    for word in words {
+        if let Some(pose) = parse_keyword(word) {
+            item.pose = pose;
+        } else if let Some(expression) = parse_keyword(word) {
+            item.expression = Some(expression);
+        } else if let Some(placement) = parse_keyword(word) {
+            item.placement = placement;
+        } else if let Ok(count) = word.parse() {
+            item.count = Some(count);
+        } else if let Some(held_subject) = word.strip_prefix("holds=") {
+            item.held_subject = Some(held_subject.to_owned());
+        } else if word == "ridden" {
+            item.is_ridden = true;
+        } else {
+            return Err(format!("unknown modifier `{word}` in scene item `{entry}`"));
+        }
+    }
+    Ok(item)
+}
+
+fn parse_keyword<'a, T: Deserialize<'a>>(word: &'a str) -> Option<T> {
+    T::deserialize(StrDeserializer::<Error>::new(word)).ok()
+}

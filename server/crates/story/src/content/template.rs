@@ -1,0 +1,148 @@
+//! The template language of story text, which `docs/stories.md` describes.
+
+use std::{iter::Peekable, str::Chars};
+
+use serde::Deserialize;
+
+#[derive(Debug, Clone, Default, Deserialize)]
+#[serde(try_from = "String")]
+pub struct Template {
+    pub nodes: Vec<Node>,
+}
+
+#[derive(Debug, Clone)]
+pub enum Node {
+    Text(String),
+    /// `{slot}` or `{slot.form}`.
+    Slot {
+        name: String,
+        form: Option<String>,
+        letter_case: LetterCase,
+    },
+    /// `{slot:singular/plural}`.
+    Agreement {
+        name: String,
+        singular: String,
+        plural: String,
+    },
+    /// `[one|another]`.
+    Choice(Vec<Template>),
+    /// `[?slot when bound|when unbound]`.
+    Condition {
+        name: String,
+        when_bound: Template,
+        when_unbound: Template,
+    },
+}
+
+/// The case of a slot's value, which follows the case of its name: `{pal}`, `{Pal}`, `{PAL}`.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum LetterCase {
+    Unchanged,
+    Capitalized,
+    Upper,
+}
+
+impl TryFrom<String> for Template {
+    type Error = String;
+
+    fn try_from(source: String) -> Result<Self, String> {
+        let mut characters = source.chars().peekable();
+        let template = parse_sequence(&mut characters)?;
+        match characters.next() {
+            None => Ok(template),
+            Some(character) => Err(format!("unexpected `{character}` in template: {source}")),
+        }
+    }
+}
+
+fn parse_sequence(characters: &mut Peekable<Chars>) -> Result<Template, String> {
+    let mut nodes = Vec::new();
+    while let Some(character) = characters.next_if(|next| !"|]}".contains(*next)) {
+        match (character, nodes.last_mut()) {
+            ('{', _) => nodes.push(parse_slot(&read_until(characters, '}')?)?),
+            ('[', _) => nodes.push(parse_brackets(characters)?),
+            (_, Some(Node::Text(text))) => text.push(character),
+            _ => nodes.push(Node::Text(character.to_string())),
+        }
+    }
+    Ok(Template { nodes })
+}
+
+fn read_until(characters: &mut Peekable<Chars>, delimiter: char) -> Result<String, String> {
+    let mut text = String::new();
+    for character in characters {
+        if character == delimiter {
+            return Ok(text);
+        }
+        text.push(character);
+    }
+    Err(format!("missing `{delimiter}` after `{text}`"))
+}
+
+fn parse_slot(source: &str) -> Result<Node, String> {
+    if let Some((name, forms)) = source.split_once(':') {
+        let (singular, plural) = forms
+            .split_once('/')
+            .ok_or_else(|| format!("agreement `{source}` must be `slot:singular/plural`"))?;
+        return Ok(Node::Agreement {
+            name: name.to_owned(),
+            singular: singular.to_owned(),
+            plural: plural.to_owned(),
+        });
+    }
+    let (name, form) = match source.split_once('.') {
+        Some((name, form)) => (name, Some(form.to_owned())),
+        None => (source, None),
+    };
+    let letter_case = if !name.contains(char::is_lowercase) {
+        LetterCase::Upper
+    } else if name.starts_with(char::is_uppercase) {
+        LetterCase::Capitalized
+    } else {
+        LetterCase::Unchanged
+    };
+    Ok(Node::Slot {
+        name: name.to_lowercase(),
+        form,
+        letter_case,
+    })
+}
+
+fn parse_brackets(characters: &mut Peekable<Chars>) -> Result<Node, String> {
+    let condition_name = match characters.next_if_eq(&'?') {
+        Some(_) => Some(read_until(characters, ' ')?),
+        None => None,
+    };
+    let mut branches = vec![parse_sequence(characters)?];
+    while characters.next_if_eq(&'|').is_some() {
+        branches.push(parse_sequence(characters)?);
+    }
+    if characters.next() != Some(']') {
+        return Err("missing `]` in template".to_owned());
+    }
+    let Some(name) = condition_name else {
+        return Ok(Node::Choice(branches));
+    };
+    if branches.len() > 2 {
+        return Err(format!("condition `{name}` has more than two branches"));
+    }
+    let mut branches = branches.into_iter();
+    Ok(Node::Condition {
+        name,
+        when_bound: branches.next().unwrap_or_default(),
+        when_unbound: branches.next().unwrap_or_default(),
+    })
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn unbalanced_delimiters_are_rejected() {
+        for source in ["{lead", "[one|two", "one] two", "lead}"] {
+            assert!(Template::try_from(source.to_owned()).is_err(), "{source}");
+        }
+    }
+}

@@ -1,0 +1,262 @@
+//! Characters and things, with every form in which a passage can mention them.
+
+use crayonberry_prompt::{CastKind, CastMember, Noun, NounClass, select_indefinite_article};
+use crayonberry_types::{Actor, AgeGroup, Figure, Pronouns, Weather};
+
+use crate::text::{capitalize, contains_term, format_title};
+
+#[derive(Debug, Clone, Default)]
+pub struct Entity {
+    /// The first mention: "a clumsy giraffe", "Biscuit the dog".
+    pub introduction: String,
+    /// Every later mention: "the giraffe", "Biscuit".
+    pub reference: String,
+    /// The form of address: "Giraffe", "Biscuit".
+    pub name: String,
+    pub noun: Noun,
+    pub pronouns: Option<Pronouns>,
+    /// Present for a character, which is drawn with a pose and an expression.
+    pub actor: Option<Actor>,
+    pub weather: Option<Weather>,
+}
+
+impl Entity {
+    pub fn from_noun(noun: &Noun) -> Self {
+        Self {
+            introduction: noun.format_indefinite(),
+            reference: noun.format_definite(),
+            name: format_title(noun.get_head()),
+            weather: noun.weather,
+            noun: noun.clone(),
+            ..Self::default()
+        }
+    }
+
+    /// Parses a pack's noun: a determiner (`a`, `an`, `the`, `some` for a mass noun, `many` for a
+    /// plural), the words, and optionally `@` and an asset id, which defaults to the words.
+    pub fn from_notation(notation: &str) -> Self {
+        let (phrase, asset_id) = notation
+            .split_once('@')
+            .map_or((notation, None), |(phrase, id)| (phrase, Some(id)));
+        let (determiner, words) = phrase.split_once(' ').unwrap_or(("", phrase));
+        let asset_id = asset_id.map(|id| {
+            if id.is_empty() {
+                words.replace(' ', "-")
+            } else {
+                id.to_owned()
+            }
+        });
+        let is_plural = determiner == "many";
+        Self::from_noun(&Noun {
+            lemma: words.to_owned(),
+            singular: words.to_owned(),
+            plural: if is_plural || determiner == "some" {
+                words.to_owned()
+            } else {
+                pluralize(words)
+            },
+            is_plural,
+            is_mass: determiner == "some",
+            is_unique: determiner == "the",
+            is_proper: determiner.is_empty(),
+            asset_id,
+            ..Noun::default()
+        })
+    }
+
+    /// Turns a noun with an asset into a character.
+    pub fn into_character(mut self) -> Self {
+        self.actor = self.noun.asset_id.clone().map(|id| Actor {
+            figure: Figure::Asset { id },
+            ..Actor::default()
+        });
+        self
+    }
+
+    /// A group such as "dinosaurs" becomes one of its members.
+    pub fn from_cast_member(member: &CastMember, cast: &[CastMember]) -> Self {
+        let mut noun = member
+            .species
+            .clone()
+            .or(member.role.clone())
+            .unwrap_or_default();
+        noun.is_plural = false;
+        noun.is_mass = false;
+        if let Figure::Asset { id } = &member.figure {
+            noun.asset_id = Some(id.clone());
+        }
+        let mut entity = Self::from_noun(&noun);
+        let owner = member.owner_index.and_then(|index| cast.get(index));
+        if let Some(name) = &member.name {
+            entity.introduction = format_named_introduction(name, member, owner);
+            entity.reference = name.clone();
+            entity.name = name.clone();
+        } else if let Some(owner_name) = owner.and_then(|owner| owner.name.as_ref()) {
+            entity.introduction = format!("{owner_name}'s {}", noun.format_bare());
+            if noun.class == NounClass::Relative && noun.lemma != "baby" {
+                entity.reference = format!("{owner_name}'s {}", noun.singular);
+            }
+        } else if noun.singular.is_empty() {
+            entity = Self::from_notation("a friend");
+        }
+        entity.pronouns = member.pronouns.filter(|_| !member.is_plural());
+        entity.actor = Some(Actor {
+            figure: member.figure.clone(),
+            outfit: member.outfit.unwrap_or_default(),
+            character_id: member.character_id.clone(),
+            ..Actor::default()
+        });
+        entity
+    }
+
+    /// Another member of the same group: "a shy dinosaur", and later "the shy dinosaur".
+    pub fn create_group_member(&self, adjective: &str) -> Self {
+        let words = format!("{adjective} {}", self.noun.singular);
+        Self {
+            introduction: format!("{} {words}", select_indefinite_article(&words)),
+            reference: format!("the {words}"),
+            ..self.clone()
+        }
+    }
+
+    pub fn get_age_group(&self) -> Option<AgeGroup> {
+        match self.actor.as_ref()?.figure {
+            Figure::Person { age_group, .. } => Some(age_group),
+            Figure::Asset { .. } => None,
+        }
+    }
+
+    /// Returns the keys that select the entity's packs, most specific first.
+    pub fn list_pack_keys(&self) -> Vec<String> {
+        match self.get_age_group() {
+            Some(age_group) => vec![format!("class:{age_group:?}")],
+            None => list_pack_keys(&self.noun),
+        }
+    }
+
+    pub fn format(&self, form: &str) -> Option<String> {
+        let noun = &self.noun;
+        let possessive = format!("{}'s", self.reference);
+        // Singular "they" would need its own verb forms, so such a character is called by name.
+        let select_pronoun = |she: &str, he: &str, fallback: &str| match self.pronouns {
+            Some(Pronouns::She) => she.to_owned(),
+            Some(Pronouns::He) => he.to_owned(),
+            Some(Pronouns::They) | None => fallback.to_owned(),
+        };
+        let select_number = |singular: &str, plural: &str| {
+            String::from(if noun.is_plural { plural } else { singular })
+        };
+        Some(match form {
+            "a" => self.introduction.clone(),
+            "the" => self.reference.clone(),
+            "name" => self.name.clone(),
+            "bare" => noun.get_head().to_owned(),
+            "full" => noun.format_bare(),
+            "one" => noun.singular.clone(),
+            "many" if noun.is_mass || noun.is_proper => noun.singular.clone(),
+            "many" => noun.plural.clone(),
+            "s" => possessive,
+            "he" => select_pronoun("she", "he", &self.reference),
+            "him" => select_pronoun("her", "him", &self.reference),
+            "his" => select_pronoun("her", "his", &possessive),
+            "they" => select_number("it", "they"),
+            "them" => select_number("it", "them"),
+            _ => return None,
+        })
+    }
+}
+
+pub fn list_pack_keys(noun: &Noun) -> Vec<String> {
+    let last_word = noun.singular.rsplit(' ').next().unwrap_or_default();
+    let mut keys = vec![
+        noun.singular.clone(),
+        noun.lemma.clone(),
+        last_word.to_owned(),
+    ];
+    keys.extend(noun.asset_id.clone());
+    keys.push(format!("class:{:?}", noun.class));
+    keys
+}
+
+/// "Biscuit the dog", "his little sister Pia", "Nana".
+fn format_named_introduction(
+    name: &str,
+    member: &CastMember,
+    owner: Option<&CastMember>,
+) -> String {
+    let species = member
+        .species
+        .as_ref()
+        .filter(|species| !contains_term(name, &species.singular));
+    if member.kind != CastKind::Person {
+        return species.map_or(name.to_owned(), |species| {
+            format!("{name} the {}", species.format_bare())
+        });
+    }
+    let is_child = matches!(
+        member.figure,
+        Figure::Person {
+            age_group: AgeGroup::Child | AgeGroup::Baby,
+            ..
+        }
+    );
+    let relation = member
+        .relation
+        .as_ref()
+        .filter(|relation| is_child && !member.is_child && !contains_term(name, relation));
+    match (relation, owner.and_then(|owner| owner.pronouns)) {
+        (Some(relation), Some(Pronouns::She)) => format!("her {relation} {name}"),
+        (Some(relation), Some(Pronouns::He)) => format!("his {relation} {name}"),
+        (Some(relation), _) if !relation.ends_with("friend") => {
+            format!("{} {name}", capitalize_cousin(relation))
+        }
+        _ => name.to_owned(),
+    }
+}
+
+/// "Cousin" is a title before a name; "little sister" is not.
+fn capitalize_cousin(relation: &str) -> String {
+    if relation == "cousin" {
+        capitalize(relation)
+    } else {
+        relation.to_owned()
+    }
+}
+
+fn pluralize(words: &str) -> String {
+    let stem_before_y = words
+        .strip_suffix('y')
+        .filter(|stem| !stem.ends_with(['a', 'e', 'o']));
+    if let Some(stem) = stem_before_y {
+        format!("{stem}ies")
+    } else if let Some(stem) = words.strip_suffix("af") {
+        format!("{stem}aves")
+    } else if ["s", "x", "ch", "sh"]
+        .iter()
+        .any(|suffix| words.ends_with(suffix))
+    {
+        format!("{words}es")
+    } else {
+        format!("{words}s")
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn mass_noun_takes_no_indefinite_article() {
+        assert_eq!(Entity::from_notation("some mud@puddle").introduction, "mud");
+    }
+
+    #[test]
+    fn character_without_pronouns_is_called_by_name() {
+        let member = CastMember {
+            name: Some("Mia".to_owned()),
+            ..CastMember::default()
+        };
+        let entity = Entity::from_cast_member(&member, &[]);
+        assert_eq!(entity.format("he").as_deref(), Some("Mia"));
+    }
+}

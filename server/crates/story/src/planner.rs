@@ -1,0 +1,539 @@
+//! Binds every slot of a plot from the prompt and from the packs that the prompt selects.
+
+use crayonberry_prompt::{Clause, Noun, NounClass};
+use crayonberry_types::{Outfit, Weather};
+use rand::seq::{IndexedRandom, SliceRandom};
+use rand_chacha::ChaCha8Rng;
+
+use crate::{
+    bindings::Bindings,
+    casting::{Casting, cast_characters},
+    content::{Content, Pack, PremiseKind},
+    entity::{Entity, list_pack_keys},
+    exclusions::Exclusions,
+    premise::{Premise, is_portable, list_story_clauses},
+    prompt_index::PromptIndex,
+    text::format_list,
+};
+
+const GUEST_SLOTS: [&str; 3] = ["first", "second", "third"];
+const EVENT_SLOT_COUNT: usize = 5;
+/// The pack slot that lists a setting's inhabitants.
+const RESIDENTS_SLOT: &str = "residents";
+
+pub struct Planner<'a> {
+    pub index: &'a PromptIndex<'a>,
+    pub content: &'a Content,
+    pub exclusions: &'a Exclusions,
+    pub premise: &'a Premise,
+    /// Selects among a pack slot's alternatives. It differs between the books of a run.
+    pub variant: usize,
+    pub rng: &'a mut ChaCha8Rng,
+}
+
+impl<'a> Planner<'a> {
+    pub fn bind_slots(mut self) -> Bindings {
+        let mut bindings = Bindings::default();
+        bindings.entities = self.index.entities.clone();
+        let casting = cast_characters(self.index, self.premise, &mut bindings);
+        let packs = self.select_packs(&casting);
+        let setting_pack = self.bind_setting(&packs, &mut bindings);
+        for pack in packs.iter().map(|(pack, _)| *pack).chain([setting_pack]) {
+            self.bind_pack(pack, &mut bindings);
+        }
+        self.bind_prompt_nouns(&mut bindings);
+        let party = self.bind_characters(casting, setting_pack, &mut bindings);
+        self.bind_clauses(&party, &mut bindings);
+        let activity_outfit = packs
+            .iter()
+            .filter(|(_, is_relevant)| *is_relevant)
+            .find_map(|(pack, _)| pack.outfit);
+        dress_party(&party, setting_pack.outfit, activity_outfit, &mut bindings);
+        bindings
+    }
+
+    fn get_clause(&self) -> Option<&'a Clause> {
+        self.premise
+            .clause_index
+            .map(|index| &self.index.prompt.clauses[index])
+    }
+
+    fn get_role(&self) -> Option<&'a Noun> {
+        let member = self.index.prompt.cast.get(self.premise.subject_index)?;
+        member.role.as_ref().or(member
+            .species
+            .as_ref()
+            .filter(|_| self.premise.kind == PremiseKind::Role))
+    }
+
+    fn find_vehicle(&self) -> Option<usize> {
+        let is_vehicle =
+            |index: &usize| self.index.entities[*index].noun.class == NounClass::Vehicle;
+        match self.premise.kind {
+            PremiseKind::Ride => self.premise.goal_index,
+            _ => self
+                .index
+                .list_object_indexes()
+                .filter(is_vehicle)
+                .find(|index| Some(*index) != self.premise.goal_index),
+        }
+    }
+
+    /// Returns one pack of each table, and whether it may choose the story's setting and outfit.
+    fn select_packs(&self, casting: &Casting) -> Vec<(&'a Pack, bool)> {
+        use PremiseKind as Kind;
+        let (content, entities, kind) = (self.content, &self.index.entities, self.premise.kind);
+        let list_keys = |index: Option<usize>| {
+            index
+                .map(|index| list_pack_keys(&entities[index].noun))
+                .unwrap_or_default()
+        };
+        let goal_keys = list_keys(self.premise.goal_index);
+        let mut activity_keys = goal_keys.clone();
+        if let Some(clause) = self.get_clause() {
+            // Drawing a cake is not baking, but making a cake is.
+            let position = if kind == Kind::Make
+                && !["make", "build", "create"].contains(&clause.action.as_str())
+            {
+                0
+            } else {
+                goal_keys.len().min(3)
+            };
+            activity_keys.insert(position, clause.action.clone());
+        }
+        let role_keys = self.get_role().map(list_pack_keys).unwrap_or_default();
+        let concern_keys = match kind {
+            Kind::Concern(concern) => vec![concern.to_string()],
+            _ => Vec::new(),
+        };
+        let character_keys: Vec<String> = (self
+            .premise
+            .goal_index
+            .iter()
+            .chain(&casting.party)
+            .chain(&casting.guests))
+        .filter(|index| **index > 0 && entities[**index].get_age_group().is_none())
+        .flat_map(|index| list_pack_keys(&entities[*index].noun))
+        .collect();
+        vec![
+            (
+                content.concerns.find_or_default(&concern_keys),
+                !concern_keys.is_empty(),
+            ),
+            (
+                content.roles.find_or_default(&role_keys),
+                kind == Kind::Role,
+            ),
+            (
+                content
+                    .vehicles
+                    .find_or_default(&list_keys(self.find_vehicle())),
+                self.find_vehicle().is_some(),
+            ),
+            (
+                content.crafts.find_or_default(&activity_keys),
+                kind == Kind::Make,
+            ),
+            (
+                content.businesses.find_or_default(&goal_keys),
+                kind == Kind::Business,
+            ),
+            (content.creatures.find_or_default(&character_keys), true),
+            (
+                content.skills.find_or_default(&activity_keys),
+                matches!(kind, Kind::Learn | Kind::Perform | Kind::Sport),
+            ),
+            (
+                content.occasions.find_or_default(&goal_keys),
+                kind == Kind::Celebrate,
+            ),
+        ]
+    }
+
+    fn bind_setting(&mut self, packs: &[(&Pack, bool)], bindings: &mut Bindings) -> &'a Pack {
+        let (prompt, settings) = (self.index.prompt, &self.content.settings);
+        let is_concern = matches!(self.premise.kind, PremiseKind::Concern(_));
+        let mut named_settings = (self.index.list_setting_indexes().zip(&prompt.settings))
+            .filter(|(index, _)| !is_concern && Some(*index) != self.premise.goal_index);
+        let Some((entity_index, setting)) = named_settings.next() else {
+            let is_allowed = |id: &&String| {
+                settings
+                    .packs
+                    .get(*id)
+                    .and_then(|pack| pack.phrases.get("place"))
+                    .is_some_and(|place| !self.exclusions.matches_text(place))
+            };
+            let home = packs
+                .iter()
+                .filter(|(_, is_relevant)| *is_relevant)
+                .filter_map(|(pack, _)| pack.home.as_ref())
+                .find(is_allowed);
+            let default_ids: Vec<&String> = self
+                .content
+                .vocabulary
+                .default_settings
+                .iter()
+                .filter(is_allowed)
+                .collect();
+            let fallback_id = match self.premise.kind {
+                PremiseKind::Sleep => Some("bedroom"),
+                _ => default_ids.choose(self.rng).map(|id| id.as_str()),
+            };
+            return settings.find_or_default(home.map(String::as_str).or(fallback_id).as_slice());
+        };
+        let pack = settings.find_or_default(&[
+            &setting.noun.singular,
+            &setting.noun.lemma,
+            &setting.background_id,
+        ]);
+        let place = match setting
+            .phrase
+            .strip_prefix("a ")
+            .or(setting.phrase.strip_prefix("an "))
+        {
+            Some(words) => format!("the {words}"),
+            None => setting.phrase.clone(),
+        };
+        bindings.bind_index("setting", entity_index);
+        bindings.bind_phrase("in_place", format!("{} {place}", setting.preposition));
+        bindings.bind_phrase("place", place);
+        bindings.bind_phrase("background", &setting.background_id);
+        if let Some((second_index, _)) = named_settings.next() {
+            bindings.bind_index("marvel", second_index);
+        }
+        pack
+    }
+
+    /// Binds the pack's slots that are still unbound.
+    fn bind_pack(&self, pack: &Pack, bindings: &mut Bindings) {
+        for property in &pack.properties {
+            bindings.bind_flag(property);
+        }
+        for (slot, alternatives) in &pack.phrases {
+            if !bindings.is_bound(slot) {
+                bindings.bind_phrase(slot, self.select_alternative(alternatives));
+            }
+        }
+        for (slot, alternatives) in &pack.nouns {
+            if !bindings.is_bound(slot) {
+                bindings.bind_entity(
+                    slot,
+                    Entity::from_notation(self.select_alternative(alternatives)),
+                );
+            }
+        }
+    }
+
+    fn select_alternative<'s>(&self, alternatives: &'s str) -> &'s str {
+        let alternatives: Vec<&str> = alternatives.split('|').collect();
+        let rotated = || {
+            alternatives
+                .iter()
+                .cycle()
+                .skip(self.variant % alternatives.len())
+                .take(alternatives.len())
+        };
+        let is_free = |alternative: &&&str| {
+            !self.exclusions.matches_text(alternative)
+                && !self.is_in_cast(&Entity::from_notation(alternative))
+        };
+        rotated()
+            .find(is_free)
+            .or(rotated().next())
+            .copied()
+            .unwrap_or_default()
+    }
+
+    fn is_in_cast(&self, entity: &Entity) -> bool {
+        let is_same = |other: &Entity| {
+            other.noun.singular == entity.noun.singular
+                || (other.noun.asset_id.is_some() && other.noun.asset_id == entity.noun.asset_id)
+        };
+        let goal = self
+            .premise
+            .goal_index
+            .map(|index| &self.index.entities[index]);
+        self.index.entities[..self.index.prompt.cast.len()]
+            .iter()
+            .chain(goal)
+            .any(is_same)
+    }
+
+    /// Lets the prompt's own nouns replace the packs' nouns of the same kind.
+    fn bind_prompt_nouns(&self, bindings: &mut Bindings) {
+        let (index, goal_index) = (self.index, self.premise.goal_index);
+        let find_spare = |accepts: &dyn Fn(&Noun) -> bool| {
+            index.list_object_indexes().find(|object| {
+                Some(*object) != goal_index && accepts(&index.entities[*object].noun)
+            })
+        };
+        let slots = [
+            ("goal", goal_index),
+            ("vehicle", self.find_vehicle()),
+            (
+                "snack",
+                find_spare(&|noun| {
+                    noun.class == NounClass::Food && (noun.is_plural || noun.is_mass)
+                }),
+            ),
+            (
+                "stuff",
+                find_spare(&|noun| noun.class == NounClass::Material),
+            ),
+            (
+                "marvel",
+                find_spare(&|noun| matches!(noun.class, NounClass::Place | NounClass::Building)),
+            ),
+            (
+                "weather",
+                find_spare(&|noun| {
+                    noun.weather
+                        .is_some_and(|weather| weather != Weather::Clear)
+                }),
+            ),
+            (
+                "extra",
+                find_spare(&|noun| is_portable(noun) && noun.class != NounClass::Food),
+            ),
+        ];
+        for (slot, entity_index) in slots {
+            if let Some(entity_index) = entity_index {
+                bindings.bind_index(slot, entity_index);
+            }
+        }
+        if let Some(role) = self.get_role() {
+            bindings.bind_entity(
+                "role",
+                Entity::from_noun(&Noun {
+                    is_plural: false,
+                    ..role.clone()
+                }),
+            );
+        }
+        if let Some(concern) = &index.prompt.concern {
+            for (slot, phrase) in [("occasion", &concern.topic), ("feeling", &concern.feeling)] {
+                phrase
+                    .iter()
+                    .for_each(|phrase| bindings.bind_phrase(slot, phrase));
+            }
+        }
+    }
+
+    /// Returns the entity indexes of the complete party.
+    fn bind_characters(
+        &mut self,
+        casting: Casting,
+        setting_pack: &Pack,
+        bindings: &mut Bindings,
+    ) -> Vec<usize> {
+        let Casting {
+            mut party,
+            mut guests,
+        } = casting;
+        for slot in ["critter", "toy"] {
+            if let Some(entity_index) = bindings.get_index(slot) {
+                bindings.entities[entity_index] =
+                    bindings.entities[entity_index].clone().into_character();
+            }
+        }
+        let mut extras = self
+            .list_extras(setting_pack)
+            .into_iter()
+            .map(|entity| bindings.add_entity(entity))
+            .collect::<Vec<_>>();
+        let is_concern = matches!(self.premise.kind, PremiseKind::Concern(_));
+        if party.len() == 1
+            || (party.len() == 2
+                && bindings.entities[party[1]].get_age_group()
+                    == Some(crayonberry_types::AgeGroup::Baby))
+        {
+            let pal_index = if is_concern {
+                bindings.get_index("toy")
+            } else {
+                extras.pop()
+            };
+            party.splice(1..1, pal_index);
+        }
+        guests.extend(extras);
+        for (slot, entity_index) in GUEST_SLOTS.into_iter().zip(guests) {
+            bindings.bind_index(slot, entity_index);
+        }
+        let can_talk = |index: &&usize| {
+            bindings.entities[**index].get_age_group() != Some(crayonberry_types::AgeGroup::Baby)
+        };
+        let buddy_index = party.get(2).filter(can_talk).or(party.get(1)).copied();
+        let critter_index = bindings.get_index("critter");
+        let slots = [
+            ("lead", party.first().copied()),
+            ("pal", party.get(1).copied()),
+            ("buddy", buddy_index),
+            ("follower", party.get(2).copied()),
+            ("second_follower", party.get(3).copied()),
+            ("culprit", bindings.get_index("culprit").or(critter_index)),
+            (
+                "recipient",
+                bindings.get_index("recipient").or(critter_index),
+            ),
+        ];
+        for (slot, entity_index) in slots {
+            if let Some(entity_index) = entity_index {
+                bindings.bind_index(slot, entity_index);
+            }
+        }
+        let references: Vec<String> = party
+            .iter()
+            .map(|index| bindings.entities[*index].reference.clone())
+            .collect();
+        bindings.bind_phrase("party", format_list(&references));
+        party
+    }
+
+    /// Returns members of a group in the prompt, then the setting's residents in random order.
+    fn list_extras(&mut self, setting_pack: &Pack) -> Vec<Entity> {
+        let notations = [setting_pack, &self.content.settings.default_pack]
+            .map(|pack| pack.nouns.get(RESIDENTS_SLOT).map_or("", String::as_str));
+        let mut residents: Vec<Entity> = Vec::new();
+        for notations in notations {
+            let mut candidates: Vec<&str> = notations
+                .split('|')
+                .filter(|notation| !self.exclusions.matches_text(notation))
+                .collect();
+            candidates.shuffle(self.rng);
+            for resident in candidates.into_iter().map(Entity::from_notation) {
+                let is_duplicate = residents
+                    .iter()
+                    .any(|other| other.reference == resident.reference);
+                if !self.is_in_cast(&resident)
+                    && !is_duplicate
+                    && residents.len() <= GUEST_SLOTS.len()
+                {
+                    residents.push(resident.into_character());
+                }
+            }
+        }
+        let cast = &self.index.prompt.cast;
+        let group_indexes: Vec<usize> = (0..cast.len())
+            .filter(|index| cast[*index].is_plural() && Some(*index) != self.premise.goal_index)
+            .collect();
+        let adjectives = self
+            .content
+            .vocabulary
+            .group_adjectives
+            .sample(self.rng, GUEST_SLOTS.len());
+        let members = group_indexes
+            .iter()
+            .cycle()
+            .zip(adjectives)
+            .map(|(index, adjective)| self.index.entities[*index].create_group_member(adjective));
+        members.chain(residents).collect()
+    }
+
+    fn bind_clauses(&self, party: &[usize], bindings: &mut Bindings) {
+        if self.premise.kind == PremiseKind::Events {
+            return self.bind_events(bindings);
+        }
+        let Some(clause) = self.get_clause() else {
+            return;
+        };
+        // The plot itself says who comes along and where they are.
+        let mut suffixes: Vec<String> = party
+            .iter()
+            .flat_map(|index| {
+                ["with", "and"]
+                    .map(|word| format!(" {word} {}", bindings.entities[*index].reference))
+            })
+            .collect();
+        if let Some(setting) = clause
+            .setting_index
+            .map(|index| &self.index.prompt.settings[index])
+            .filter(|_| bindings.is_bound("setting") && self.premise.kind != PremiseKind::Habit)
+        {
+            suffixes.push(format!(" {} {}", setting.preposition, setting.phrase));
+        }
+        let shorten = |mut phrase: String| {
+            while let Some(rest) = suffixes
+                .iter()
+                .find_map(|suffix| phrase.strip_suffix(suffix))
+                .filter(|rest| rest.contains(' ') || !rest.is_empty())
+            {
+                phrase = rest.to_owned();
+            }
+            phrase
+        };
+        let task = shorten(self.index.format_task(clause, self.premise.goal_index));
+        let (verb, complement) = task.split_once(' ').unwrap_or((&task, ""));
+        let forms = &clause.verb;
+        let _ = verb;
+        bindings.bind_phrase(
+            "tasking",
+            format!("{} {complement}", forms.gerund).trim_end(),
+        );
+        bindings.bind_phrase("tasked", format!("{} {complement}", forms.past).trim_end());
+        bindings.bind_phrase("task", &task);
+        bindings.bind_phrase("habit", shorten(self.index.format_predicate(clause)));
+        bindings.bind_phrase("statement", self.index.format_statement(clause));
+        bindings.bind_phrase("complement", self.index.format_complement(clause));
+        bindings.bind_flag(&format!("verb_{}", clause.action.replace(' ', "_")));
+    }
+
+    /// Binds `event1` to `event5`, and `actor1`, `other1`, `thing1` and so on for their pictures.
+    fn bind_events(&self, bindings: &mut Bindings) {
+        let clauses: Vec<&Clause> = list_story_clauses(self.index.prompt).collect();
+        let slot_count = clauses.len().min(EVENT_SLOT_COUNT);
+        for slot_index in 0..slot_count {
+            let group = &clauses[slot_index * clauses.len() / slot_count
+                ..(slot_index + 1) * clauses.len() / slot_count];
+            let statements: Vec<String> = group
+                .iter()
+                .map(|clause| self.index.format_statement(clause))
+                .collect();
+            let number = slot_index + 1;
+            bindings.bind_phrase(&format!("event{number}"), statements.join(", and "));
+            bind_illustration(self.index, group, &number.to_string(), bindings);
+        }
+    }
+}
+
+/// Binds `actor`, `other` and `thing`, each with `suffix`, to what `clauses` mention.
+pub fn bind_illustration(
+    index: &PromptIndex,
+    clauses: &[&Clause],
+    suffix: &str,
+    bindings: &mut Bindings,
+) {
+    let mentions = clauses
+        .iter()
+        .flat_map(|clause| index.list_mentions(clause));
+    let (characters, things): (Vec<usize>, Vec<usize>) =
+        mentions.partition(|mention| index.entities[*mention].actor.is_some());
+    let assignments = ["actor", "other"]
+        .into_iter()
+        .zip(characters)
+        .chain(["thing"].into_iter().zip(things));
+    for (slot, entity_index) in assignments {
+        bindings.bind_index(&format!("{slot}{suffix}"), entity_index);
+    }
+}
+
+/// A setting's outfit, such as a spacesuit, is for all people; an activity's is for the lead alone.
+fn dress_party(
+    party: &[usize],
+    setting_outfit: Option<Outfit>,
+    activity_outfit: Option<Outfit>,
+    bindings: &mut Bindings,
+) {
+    for (position, entity_index) in party.iter().enumerate() {
+        let entity = &mut bindings.entities[*entity_index];
+        let is_person = entity.get_age_group().is_some();
+        let outfit = setting_outfit
+            .filter(|_| is_person)
+            .or(activity_outfit.filter(|_| position == 0));
+        if let Some(actor) = entity
+            .actor
+            .as_mut()
+            .filter(|actor| actor.outfit == Outfit::Everyday)
+        {
+            actor.outfit = outfit.unwrap_or_default();
+        }
+    }
+}

@@ -1,0 +1,219 @@
+//! A parsed prompt as entities, and its clauses as phrases.
+
+use std::ops::Range;
+
+use crayonberry_prompt::{CastMember, Clause, ClauseKind, Noun, ParsedPrompt, Segment, Tense};
+use crayonberry_types::{AgeGroup, Figure, Pronouns, StoryInput};
+
+use crate::{content::Vocabulary, entity::Entity, text::list_words};
+
+const PREPOSITIONS: [&str; 9] = [
+    "with", "in", "on", "at", "to", "from", "into", "under", "for",
+];
+
+pub struct PromptIndex<'a> {
+    pub prompt: &'a ParsedPrompt,
+    /// The cast, then the objects, then the settings, then the child if the cast omits the child.
+    pub entities: Vec<Entity>,
+    pub child_index: usize,
+    vocabulary: &'a Vocabulary,
+}
+
+impl<'a> PromptIndex<'a> {
+    pub fn new(input: &StoryInput, prompt: &'a ParsedPrompt, vocabulary: &'a Vocabulary) -> Self {
+        let cast = prompt
+            .cast
+            .iter()
+            .map(|member| Entity::from_cast_member(member, &prompt.cast));
+        let objects = prompt.objects.iter().map(Entity::from_noun);
+        let settings = prompt
+            .settings
+            .iter()
+            .map(|setting| Entity::from_noun(&setting.noun));
+        let mut entities: Vec<Entity> = cast.chain(objects).chain(settings).collect();
+        let child_index = prompt
+            .cast
+            .iter()
+            .position(|member| member.is_child)
+            .unwrap_or_else(|| {
+                entities.push(create_child(input));
+                entities.len() - 1
+            });
+        Self {
+            prompt,
+            entities,
+            child_index,
+            vocabulary,
+        }
+    }
+
+    pub fn list_object_indexes(&self) -> Range<usize> {
+        self.prompt.cast.len()..self.prompt.cast.len() + self.prompt.objects.len()
+    }
+
+    pub fn list_setting_indexes(&self) -> Range<usize> {
+        let start = self.list_object_indexes().end;
+        start..start + self.prompt.settings.len()
+    }
+
+    pub fn find_object(&self, accepts: impl Fn(&Noun) -> bool) -> Option<usize> {
+        self.list_object_indexes()
+            .find(|index| accepts(&self.entities[*index].noun))
+    }
+
+    pub fn is_young_person(&self, entity_index: usize) -> bool {
+        self.entities[entity_index].get_age_group() == Some(AgeGroup::Child)
+    }
+
+    /// Returns the entity indexes of a clause's objects, cast and setting, in that order.
+    pub fn list_mentions(&self, clause: &Clause) -> impl Iterator<Item = usize> {
+        let objects = clause
+            .object_indexes
+            .iter()
+            .map(|index| index + self.list_object_indexes().start);
+        let setting = clause
+            .setting_index
+            .map(|index| index + self.list_setting_indexes().start);
+        objects
+            .chain(clause.cast_indexes.iter().copied())
+            .chain(setting)
+    }
+
+    /// Returns the first entity of the complement, unless a preposition of place or company
+    /// stands between the verb and it.
+    pub fn find_direct_object(&self, clause: &Clause) -> Option<usize> {
+        let words = list_words(&self.format_complement(clause));
+        let action_words = list_words(&clause.action);
+        let verb_end = words
+            .iter()
+            .position(|word| action_words.contains(word))
+            .map_or(0, |position| position + 1);
+        let is_boundary =
+            |word: &&String| PREPOSITIONS.contains(&word.as_str()) && !action_words.contains(word);
+        let object_words: Vec<&String> = words[verb_end..]
+            .iter()
+            .take_while(|word| !is_boundary(word))
+            .collect();
+        let subject_indexes = clause.list_subject_indexes();
+        let find_position = |entity_index: usize| {
+            let entity = &self.entities[entity_index];
+            let heads = [&entity.name, &entity.noun.singular, &entity.noun.plural]
+                .map(|head| list_words(head).pop());
+            let is_possessive = |position: usize| {
+                object_words
+                    .get(position + 1)
+                    .is_some_and(|next| *next == "s")
+            };
+            let position = (0..object_words.len()).find(|position| {
+                heads.contains(&Some(object_words[*position].clone())) && !is_possessive(*position)
+            })?;
+            Some((position, entity_index))
+        };
+        let candidates = self
+            .list_mentions(clause)
+            .filter(|index| !subject_indexes.contains(index));
+        candidates
+            .filter_map(find_position)
+            .min()
+            .map(|(_, entity_index)| entity_index)
+    }
+
+    /// Tells whether a plot conveys the clause just by having its nouns: "goes to the zoo".
+    pub fn is_implicit(&self, clause: &Clause) -> bool {
+        let is_plain =
+            matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal) && !clause.is_negated;
+        let is_subject_person = clause
+            .list_subject_indexes()
+            .first()
+            .is_some_and(|index| *index == 0 || self.entities[*index].get_age_group().is_some());
+        is_plain && is_subject_person && self.vocabulary.implicit_verbs.contains(&clause.action)
+    }
+
+    pub fn format_complement(&self, clause: &Clause) -> String {
+        let mut clause = self.replace_own_possessives(clause, false);
+        clause.kind = ClauseKind::Event;
+        clause.verb.base.clear();
+        clause.realize_infinitive(Tense::Past, &mut |index| self.format_mention(index))
+    }
+
+    /// "the dragon could not breathe fire".
+    pub fn format_statement(&self, clause: &Clause) -> String {
+        self.replace_own_possessives(clause, true)
+            .realize(Tense::Past, &mut |index| self.format_mention(index))
+    }
+
+    /// "lived in a castle".
+    pub fn format_predicate(&self, clause: &Clause) -> String {
+        self.replace_own_possessives(clause, true)
+            .realize_predicate(Tense::Past, &mut |index| self.format_mention(index))
+    }
+
+    /// "fly" for "wants to learn to fly". It has no third-person possessive, so that a character can say it.
+    pub fn format_task(&self, clause: &Clause, goal_index: Option<usize>) -> String {
+        let mut format_mention = |index: usize| match goal_index {
+            Some(goal_index) if goal_index == index => self.entities[index].reference.clone(),
+            _ => self.format_mention(index),
+        };
+        let infinitive = self
+            .replace_own_possessives(clause, false)
+            .realize_infinitive(Tense::Past, &mut format_mention);
+        let prefixes = [
+            "learn how to ",
+            "learn to ",
+            "try to ",
+            "love to ",
+            "like to ",
+            "have to ",
+            "need to ",
+            "want to ",
+            "help ",
+        ];
+        let stripped = prefixes
+            .iter()
+            .filter(|prefix| **prefix != "help " || clause.action != "help")
+            .find_map(|prefix| infinitive.strip_prefix(prefix));
+        stripped.unwrap_or(&infinitive).to_owned()
+    }
+
+    fn format_mention(&self, cast_index: usize) -> String {
+        let member = &self.prompt.cast[cast_index];
+        match &member.species {
+            Some(species) if member.is_plural() => species.format_bare(),
+            _ => self.entities[cast_index].reference.clone(),
+        }
+    }
+
+    /// Turns "Mia rode Mia's bike" into "Mia rode her bike", or "the bike" without a pronoun.
+    fn replace_own_possessives(&self, clause: &Clause, uses_pronouns: bool) -> Clause {
+        let subject_indexes = clause.list_subject_indexes();
+        let mut clause = clause.clone();
+        for segment in &mut clause.complement {
+            if let Segment::Possessive(index) = segment
+                && subject_indexes.contains(index)
+            {
+                let determiner = match self.entities[*index].pronouns.filter(|_| uses_pronouns) {
+                    Some(Pronouns::She) => "her",
+                    Some(Pronouns::He) => "his",
+                    Some(Pronouns::They) => "their",
+                    None => "the",
+                };
+                *segment = Segment::Text(determiner.to_owned());
+            }
+        }
+        clause
+    }
+}
+
+fn create_child(input: &StoryInput) -> Entity {
+    let child = CastMember {
+        name: Some(input.child_name.clone()),
+        pronouns: input.child_pronouns,
+        is_child: true,
+        figure: Figure::Person {
+            age_group: AgeGroup::Child,
+            appearance: input.child_appearance,
+        },
+        ..CastMember::default()
+    };
+    Entity::from_cast_member(&child, &[])
+}

@@ -1,0 +1,186 @@
+//! Turns templates into text, and tracks which entities the reader has met.
+
+use std::collections::HashSet;
+
+use rand::seq::IndexedRandom;
+use rand_chacha::ChaCha8Rng;
+
+use crate::{
+    bindings::{Bindings, Value},
+    content::{LetterCase, Node, PackTable, Template},
+    text::capitalize,
+};
+
+pub struct Realizer<'a> {
+    creatures: &'a PackTable,
+    rng: ChaCha8Rng,
+    introduced_indexes: HashSet<usize>,
+}
+
+impl<'a> Realizer<'a> {
+    pub fn new(creatures: &'a PackTable, rng: ChaCha8Rng) -> Self {
+        Self {
+            creatures,
+            rng,
+            introduced_indexes: HashSet::new(),
+        }
+    }
+
+    /// An unbound slot stays in the text as `{name}`, where the validator finds it.
+    pub fn realize(&mut self, template: &Template, bindings: &Bindings) -> String {
+        let text = self.realize_nodes(template, bindings);
+        text.split_whitespace().collect::<Vec<_>>().join(" ")
+    }
+
+    /// Replaces the reference to each new character in `text` with its introduction.
+    pub fn introduce_characters(&mut self, text: &str, bindings: &Bindings) -> String {
+        let mut text = text.to_owned();
+        for (index, entity) in bindings.entities.iter().enumerate() {
+            if self.introduced_indexes.contains(&index) {
+                continue;
+            }
+            let find_phrase = |phrase: &str| {
+                let is_whole = |(start, _): &(usize, &str)| {
+                    !text[start + phrase.len()..]
+                        .starts_with(|next: char| next.is_alphanumeric() || next == '\'')
+                };
+                text.match_indices(phrase)
+                    .find(is_whole)
+                    .map(|(start, _)| start..start + phrase.len())
+            };
+            let is_thing_named =
+                entity.actor.is_none() && find_phrase(entity.noun.get_head()).is_some();
+            if is_thing_named || find_phrase(&entity.introduction).is_some() {
+                self.introduced_indexes.insert(index);
+            } else if let Some(range) = find_phrase(&entity.reference) {
+                self.introduced_indexes.insert(index);
+                if entity.actor.is_some() {
+                    text.replace_range(range, &entity.introduction);
+                }
+            }
+        }
+        text
+    }
+
+    fn realize_nodes(&mut self, template: &Template, bindings: &Bindings) -> String {
+        template
+            .nodes
+            .iter()
+            .map(|node| self.realize_node(node, bindings))
+            .collect()
+    }
+
+    fn realize_node(&mut self, node: &Node, bindings: &Bindings) -> String {
+        match node {
+            Node::Text(text) => text.clone(),
+            Node::Slot {
+                name,
+                form,
+                letter_case,
+            } => {
+                let text = self
+                    .realize_slot(name, form.as_deref(), bindings)
+                    .unwrap_or_else(|| format!("{{{name}}}"));
+                match letter_case {
+                    LetterCase::Unchanged => text,
+                    LetterCase::Capitalized => capitalize(&text),
+                    LetterCase::Upper => text.to_uppercase(),
+                }
+            }
+            Node::Agreement {
+                name,
+                singular,
+                plural,
+            } => match bindings.get_entity(name) {
+                Some(entity) if entity.noun.is_plural => plural.clone(),
+                Some(_) => singular.clone(),
+                None => format!("{{{name}}}"),
+            },
+            Node::Choice(branches) => match branches.choose(&mut self.rng) {
+                Some(branch) => self.realize_nodes(branch, bindings),
+                None => String::new(),
+            },
+            Node::Condition {
+                name,
+                when_bound,
+                when_unbound,
+            } => {
+                let branch = if bindings.is_bound(name) {
+                    when_bound
+                } else {
+                    when_unbound
+                };
+                self.realize_nodes(branch, bindings)
+            }
+        }
+    }
+
+    fn realize_slot(
+        &mut self,
+        name: &str,
+        form: Option<&str>,
+        bindings: &Bindings,
+    ) -> Option<String> {
+        let index = match bindings.get(name)? {
+            Value::Phrase(phrase) if form.is_none() => {
+                return Some(self.introduce_characters(phrase, bindings));
+            }
+            Value::Phrase(_) => return None,
+            Value::Entity(index) => *index,
+        };
+        let entity = &bindings.entities[index];
+        match form {
+            None if self.introduced_indexes.insert(index) => Some(entity.introduction.clone()),
+            None => Some(entity.reference.clone()),
+            Some(form) => {
+                if ["a", "the", "full"].contains(&form) {
+                    self.introduced_indexes.insert(index);
+                }
+                entity.format(form).or_else(|| {
+                    let pack = self.creatures.find_or_default(&entity.list_pack_keys());
+                    pack.phrases.get(form).cloned()
+                })
+            }
+        }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use rand::SeedableRng;
+
+    use super::*;
+    use crate::entity::Entity;
+
+    fn realize(source: &str, notation: &str) -> String {
+        let mut bindings = Bindings::default();
+        bindings.bind_entity("goal", Entity::from_notation(notation));
+        let template = Template::try_from(source.to_owned()).unwrap();
+        Realizer::new(&PackTable::default(), ChaCha8Rng::seed_from_u64(0))
+            .realize(&template, &bindings)
+    }
+
+    #[test]
+    fn first_mention_is_indefinite_and_the_next_is_definite() {
+        assert_eq!(
+            realize("{Goal}! I see {goal}.", "an egg"),
+            "An egg! I see the egg."
+        );
+    }
+
+    #[test]
+    fn verb_agrees_with_a_plural_slot() {
+        assert_eq!(
+            realize("{Goal.they} {goal:was/were} here.", "many socks"),
+            "They were here."
+        );
+    }
+
+    #[test]
+    fn condition_takes_the_second_branch_for_an_unbound_slot() {
+        assert_eq!(
+            realize("They [?vehicle rode|walked].", "an egg"),
+            "They walked."
+        );
+    }
+}

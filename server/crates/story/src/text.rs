@@ -1,0 +1,116 @@
+//! English text helpers: sentences, words, capitals and typography.
+
+const ABBREVIATIONS: [&str; 5] = ["Mr.", "Mrs.", "Ms.", "Dr.", "St."];
+const MINOR_TITLE_WORDS: [&str; 14] = [
+    "a", "an", "and", "at", "but", "by", "for", "in", "of", "on", "or", "the", "to", "with",
+];
+
+/// Splits after each `.`, `!` or `?` that a capital follows, so a speech tag stays with its speech.
+pub fn split_sentences(text: &str) -> Vec<String> {
+    let mut sentences = Vec::new();
+    let mut sentence: Vec<&str> = Vec::new();
+    let mut words = text.split_whitespace().peekable();
+    while let Some(word) = words.next() {
+        sentence.push(word);
+        let is_next_lowercase = words
+            .peek()
+            .is_some_and(|next| next.starts_with(char::is_lowercase));
+        if words.peek().is_none() || (is_sentence_end(word) && !is_next_lowercase) {
+            sentences.push(sentence.join(" "));
+            sentence.clear();
+        }
+    }
+    sentences
+}
+
+pub fn is_sentence_end(word: &str) -> bool {
+    let word = word.trim_matches(['"', '“', '”']);
+    word.ends_with(['.', '!', '?']) && !ABBREVIATIONS.contains(&word)
+}
+
+pub fn count_words(text: &str) -> usize {
+    text.split_whitespace().count()
+}
+
+/// Returns the words in lower case, without punctuation. A possessive `s` is a word of its own.
+pub fn list_words(text: &str) -> Vec<String> {
+    text.split(|character: char| !character.is_alphanumeric())
+        .filter(|word| !word.is_empty())
+        .map(str::to_lowercase)
+        .collect()
+}
+
+/// Tells whether a word of `text` starts with `term`, ignoring case.
+pub fn contains_term(text: &str, term: &str) -> bool {
+    let text = text.to_lowercase();
+    text.match_indices(&term.to_lowercase())
+        .any(|(index, _)| !text[..index].ends_with(char::is_alphanumeric))
+}
+
+pub fn capitalize(text: &str) -> String {
+    let mut characters = text.chars();
+    let initial = characters.next().into_iter().flat_map(char::to_uppercase);
+    initial.chain(characters).collect()
+}
+
+pub fn format_title(text: &str) -> String {
+    let words: Vec<&str> = text.split_whitespace().collect();
+    let format_word = |(index, word): (usize, &&str)| {
+        let is_inner =
+            index > 0 && index + 1 < words.len() && !words[index - 1].ends_with([':', '!', '?']);
+        if is_inner && MINOR_TITLE_WORDS.contains(word) {
+            (*word).to_owned()
+        } else {
+            capitalize(word)
+        }
+    };
+    let words: Vec<String> = words.iter().enumerate().map(format_word).collect();
+    words.join(" ")
+}
+
+/// "a, b and c".
+pub fn format_list(items: &[String]) -> String {
+    match items {
+        [] => String::new(),
+        [item] => item.clone(),
+        [leading @ .., last] => format!("{} and {last}", leading.join(", ")),
+    }
+}
+
+/// Replaces straight quotes and apostrophes with typographic ones.
+pub fn apply_typography(text: &str) -> String {
+    let mut previous = ' ';
+    let convert = |character| {
+        let converted = match character {
+            '"' if previous.is_whitespace() => '“',
+            '"' => '”',
+            '\'' => '’',
+            other => other,
+        };
+        previous = character;
+        converted
+    };
+    text.chars().map(convert).collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn speech_tag_stays_with_its_speech() {
+        let sentences = split_sentences(r#""Look!" said Mr. Fox. They looked."#);
+        assert_eq!(sentences, [r#""Look!" said Mr. Fox."#, "They looked."]);
+    }
+
+    #[test]
+    fn term_matches_only_at_the_start_of_a_word() {
+        assert!(contains_term("Two Rats ran", "rat"));
+        assert!(!contains_term("a pirate", "rat"));
+    }
+
+    #[test]
+    fn title_keeps_inner_minor_words_in_lower_case() {
+        assert_eq!(format_title("the case of the sock"), "The Case of the Sock");
+    }
+}
