@@ -1,0 +1,157 @@
+//! A market stall with a striped awning and shelves of labeled food.
+
+use crayonberry_types::DetailLevel;
+use kurbo::{BezPath, Circle, Point, Rect};
+use rand::RngExt;
+
+use super::{EXERCISE, INSTRUCTION};
+use crate::Result;
+use crate::content::Food;
+use crate::layout::{split_bottom, split_columns, split_rows};
+use crate::sums::{draw_answer_box, draw_symbol};
+use crate::worksheet::Worksheet;
+
+const SIGN: Rect = Rect::new(170.0, 12.0, 830.0, 140.0);
+const AWNING_TOP: Rect = Rect::new(80.0, 100.0, 920.0, 100.0);
+const AWNING_EDGE: Rect = Rect::new(12.0, 226.0, 988.0, 226.0);
+const POSTS: [Rect; 2] = [
+    Rect::new(34.0, 230.0, 70.0, 1142.0),
+    Rect::new(930.0, 230.0, 966.0, 1142.0),
+];
+const SHELVES: Rect = Rect::new(70.0, 312.0, 930.0, 1112.0);
+/// The price of the food at each index, in coins. The foods are shuffled, so prices vary by page.
+const PRICES: [u8; 9] = [7, 12, 4, 9, 15, 6, 11, 3, 8];
+
+struct Parameters {
+    row_count: usize,
+    column_count: usize,
+    stripe_count: usize,
+    board_height: f64,
+}
+
+fn get_parameters(level: DetailLevel) -> Parameters {
+    match level {
+        DetailLevel::Simple => Parameters {
+            row_count: 2,
+            column_count: 2,
+            stripe_count: 6,
+            board_height: 92.0,
+        },
+        DetailLevel::Medium => Parameters {
+            row_count: 2,
+            column_count: 3,
+            stripe_count: 8,
+            board_height: 104.0,
+        },
+        DetailLevel::Detailed => Parameters {
+            row_count: 3,
+            column_count: 3,
+            stripe_count: 12,
+            board_height: 66.0,
+        },
+    }
+}
+
+/// Returns the foods that are on the shelves.
+pub fn draw_stall<'a, 'b>(
+    sheet: &mut Worksheet,
+    title: &str,
+    foods: &'a [&'b Food],
+) -> Result<&'a [&'b Food]> {
+    let parameters = get_parameters(sheet.level);
+    let foods = &foods[..parameters.row_count * parameters.column_count];
+    for post in POSTS {
+        sheet.add_white_shape(post.to_rounded_rect(8.0), sheet.strokes.inner);
+    }
+    let stripe_count = parameters.stripe_count + sheet.random.random_range(0..=1);
+    draw_awning(sheet, stripe_count);
+    sheet.add_white_shape(SIGN.to_rounded_rect(40.0), sheet.strokes.outline);
+    sheet.add_outlined_text(title, SIGN.inset((-40.0, -27.0, -40.0, -35.0)));
+
+    let mut stock = foods.iter().zip(PRICES);
+    for shelf in split_rows(SHELVES, parameters.row_count, 0.0) {
+        let (display, board) = split_bottom(shelf, parameters.board_height);
+        let cells = split_columns(display, parameters.column_count, 0.0);
+        sheet.add_white_shape(
+            board.inflate(52.0, 0.0).to_rounded_rect(14.0),
+            sheet.strokes.inner,
+        );
+        for (cell, (food, price)) in cells.into_iter().zip(&mut stock) {
+            draw_display(sheet, food, cell)?;
+            let label_size = (cell.width() * 0.8, (board.height() - 20.0).min(66.0));
+            sheet.add_label(
+                &food.name,
+                Rect::from_center_size((cell.center().x, board.center().y), label_size),
+            );
+            if sheet.level == DetailLevel::Detailed {
+                draw_coin(sheet, price, Point::new(cell.x1 - 44.0, cell.y1 - 40.0));
+            }
+        }
+    }
+    Ok(foods)
+}
+
+fn draw_awning(sheet: &mut Worksheet, stripe_count: usize) {
+    let edges = split_columns(AWNING_EDGE, stripe_count, 0.0);
+    for (top, edge) in split_columns(AWNING_TOP, stripe_count, 0.0)
+        .into_iter()
+        .zip(edges)
+    {
+        let mut stripe = BezPath::new();
+        stripe.move_to((edge.x0, edge.y0));
+        stripe.line_to((top.x0, top.y0));
+        stripe.line_to((top.x1, top.y0));
+        stripe.line_to((edge.x1, edge.y0));
+        stripe.close_path();
+        sheet.add_white_shape(stripe, sheet.strokes.inner);
+
+        let control_y = edge.y0 + (edge.width() * 0.72).min(92.0);
+        let mut scallop = BezPath::new();
+        scallop.move_to((edge.x0, edge.y0));
+        scallop.curve_to(
+            (edge.x0, control_y),
+            (edge.x1, control_y),
+            (edge.x1, edge.y0),
+        );
+        scallop.close_path();
+        sheet.add_white_shape(scallop, sheet.strokes.inner);
+    }
+}
+
+fn draw_display(sheet: &mut Worksheet, food: &Food, cell: Rect) -> Result<()> {
+    let right_margin = if sheet.level == DetailLevel::Detailed {
+        84.0
+    } else {
+        22.0
+    };
+    let sprite = sheet.create_sprite(&food.asset)?;
+    let sprite = sheet.vary_pose(sprite, 3.0);
+    sheet.add_sprite(&sprite.fit_into(cell.inset((-22.0, -26.0, -right_margin, -2.0))));
+    Ok(())
+}
+
+fn draw_coin(sheet: &mut Worksheet, price: u8, center: Point) {
+    sheet.add_white_shape(Circle::new(center, 32.0), sheet.strokes.inner);
+    sheet.add_text(
+        &price.to_string(),
+        Rect::from_center_size(center, (42.0, 28.0)),
+    );
+}
+
+/// Draws two sums, each of three of `foods`, to solve with the prices on the shelves.
+pub fn draw_shopping_sums(sheet: &mut Worksheet, foods: &[&Food]) -> Result<()> {
+    sheet.add_text("How many coins do you need?", INSTRUCTION);
+    let foods = sheet.shuffle(foods);
+    for (row, basket) in split_rows(EXERCISE.inflate(-90.0, 0.0), 2, 14.0)
+        .into_iter()
+        .zip(foods.chunks(3))
+    {
+        let cells = split_columns(row, 7, 0.0);
+        for ((pair, food), operator) in cells.chunks(2).zip(basket).zip(["+", "+", "="]) {
+            sheet.add_icon(&food.asset, pair[0])?;
+            draw_symbol(sheet, operator, pair[1]);
+        }
+        draw_answer_box(sheet, cells[6]);
+    }
+    Ok(())
+}

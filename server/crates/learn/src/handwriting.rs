@@ -1,0 +1,92 @@
+//! Ruled lines with a model to copy and dashed letters to trace.
+
+use crayonberry_page::{Fill, Shape};
+use kurbo::{Affine, BezPath, Circle, Line, PathEl, Rect, Shape as _, dash};
+
+use crate::content::PEN_STROKES;
+
+/// In the units of `handwriting.toml`.
+const LINE_HEIGHT: f64 = 100.0;
+const DESCENDER_DEPTH: f64 = 42.0;
+const LETTER_GAP: f64 = 22.0;
+const SPACE_WIDTH: f64 = 30.0;
+const MIN_WORD_GAP: f64 = 50.0;
+
+/// In page units.
+const RULE_WIDTH: f64 = 2.0;
+const MIDLINE_DASHES: [f64; 2] = [8.0, 16.0];
+const MODEL_WIDTH: f64 = 7.5;
+const TRACE_WIDTH: f64 = 4.6;
+const TRACE_DASHES: [f64; 2] = [4.5, 10.0];
+const START_DOT_RADIUS: f64 = 6.5;
+
+/// Fills `area` with ruled lines and as many copies of `text` as fit. The first of several copies
+/// is solid. Each dashed character has a dot where the pen starts.
+pub fn draw_tracing_row(text: &str, area: Rect) -> Vec<Shape> {
+    let (characters, text_width) = lay_out_characters(text);
+    let has_descender = characters
+        .iter()
+        .any(|path| path.bounding_box().y1 > LINE_HEIGHT * 1.1);
+    let height = LINE_HEIGHT + if has_descender { DESCENDER_DEPTH } else { 0.0 };
+    let min_pitch = text_width + MIN_WORD_GAP;
+    let scale = (area.height() / height).min(area.width() / min_pitch);
+    let top = area.center().y - height * scale / 2.0;
+
+    let mut shapes = draw_rules(Rect::new(area.x0, top, area.x1, top + LINE_HEIGHT * scale));
+    let copy_count = ((area.width() / (min_pitch * scale)) as usize).max(1);
+    let pitch = area.width() / copy_count as f64;
+    for index in 0..copy_count {
+        let left = area.x0 + pitch * (index as f64 + 0.5) - text_width * scale / 2.0;
+        let transform = Affine::scale(scale).then_translate((left, top).into());
+        for path in characters.iter().map(|path| transform * path) {
+            if index == 0 && copy_count > 1 {
+                shapes.push(Shape::new(path, Fill::None, MODEL_WIDTH));
+            } else {
+                shapes.extend(draw_dashed_character(&path));
+            }
+        }
+    }
+    shapes
+}
+
+/// Returns the pen strokes of each character, side by side from x = 0, and their total width.
+fn lay_out_characters(text: &str) -> (Vec<BezPath>, f64) {
+    let mut characters = Vec::new();
+    let mut x = 0.0;
+    for character in text.chars() {
+        let Some(strokes) = PEN_STROKES.get(&character) else {
+            x += SPACE_WIDTH;
+            continue;
+        };
+        let bounds = strokes.0.bounding_box();
+        characters.push(Affine::translate((x - bounds.x0, 0.0)) * &strokes.0);
+        x += bounds.width() + LETTER_GAP;
+    }
+    (characters, x - LETTER_GAP)
+}
+
+fn draw_rules(area: Rect) -> Vec<Shape> {
+    let create_rule = |y: f64| Line::new((area.x0, y), (area.x1, y)).to_path(0.1);
+    let midline = dash(
+        create_rule(area.center().y).into_iter(),
+        0.0,
+        &MIDLINE_DASHES,
+    )
+    .collect();
+    [create_rule(area.y0), midline, create_rule(area.y1)]
+        .map(|path| Shape::new(path, Fill::None, RULE_WIDTH))
+        .to_vec()
+}
+
+fn draw_dashed_character(strokes: &BezPath) -> Vec<Shape> {
+    let dashes = dash(strokes.iter(), 0.0, &TRACE_DASHES).collect();
+    let mut shapes = vec![Shape::new(dashes, Fill::None, TRACE_WIDTH)];
+    if let Some(&PathEl::MoveTo(start)) = strokes.elements().first() {
+        shapes.push(Shape::new(
+            Circle::new(start, START_DOT_RADIUS).to_path(0.1),
+            Fill::Black,
+            0.0,
+        ));
+    }
+    shapes
+}
