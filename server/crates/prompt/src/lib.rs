@@ -1,46 +1,44 @@
 //! Story prompt parser, safety check and themes.
+//!
+//! A prompt passes through `safety`, then through the stages that `parse` lists. Vocabulary and
+//! rules are the files of `data/`.
 
+mod data;
+mod lexicon;
 mod model;
+mod parse;
+mod review;
+mod safety;
+mod text;
+mod themes;
 
-use crayonberry_types::{AgeGroup, Figure, PromptRejection, PromptReview, StoryInput, Theme};
+use std::collections::BTreeSet;
+
+use lexicon::LEXICON;
 pub use model::*;
+pub use parse::parse_prompt;
+pub use safety::check_safety;
+pub use themes::list_themes;
 
-pub fn parse_prompt(input: &StoryInput) -> ParsedPrompt {
-    let hero = CastMember {
-        name: Some(input.child_name.clone()),
-        pronouns: input.child_pronouns,
-        is_child: true,
-        figure: Figure::Person {
-            age_group: AgeGroup::Child,
-            appearance: input.child_appearance,
-        },
-        ..CastMember::default()
-    };
-    ParsedPrompt {
-        cast: vec![hero],
-        unused_phrases: vec![input.prompt.clone()],
-        ..ParsedPrompt::default()
-    }
+/// All forms of the verb with this base form.
+pub fn conjugate_verb(base: &str) -> VerbForms {
+    LEXICON.conjugator.conjugate(base)
 }
 
-pub fn check_safety(_text: &str) -> Result<(), PromptRejection> {
-    Ok(())
+/// Every rig creature, set piece and prop that the lexicon or a theme refers to.
+pub fn list_asset_ids() -> BTreeSet<&'static str> {
+    let entries = LEXICON.nouns.list_entries();
+    let theme_ids = list_themes().iter().map(|theme| theme.prop_id.as_str());
+    entries
+        .filter_map(|entry| entry.noun.asset_id.as_deref())
+        .chain(theme_ids)
+        .collect()
 }
 
-pub fn list_themes() -> &'static [Theme] {
-    &[]
-}
-
-impl ParsedPrompt {
-    pub fn to_review(&self) -> PromptReview {
-        PromptReview {
-            status: self.get_status(),
-            rejection: self.rejection,
-            topics: Vec::new(),
-            exclusions: Vec::new(),
-            unknown_words: self.unknown_words.clone(),
-            approximations: Vec::new(),
-            unused_phrases: self.unused_phrases.clone(),
-        }
-    }
+/// Every background that the lexicon refers to.
+pub fn list_background_ids() -> BTreeSet<&'static str> {
+    let entries = LEXICON.nouns.list_entries();
+    entries
+        .filter_map(|entry| entry.background_id.as_deref())
+        .collect()
 }

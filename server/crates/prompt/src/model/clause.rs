@@ -1,6 +1,7 @@
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize)]
+#[serde(rename_all = "kebab-case")]
 pub enum ClauseKind {
     /// Something that happens: "builds a robot".
     Event,
@@ -111,7 +112,7 @@ impl Clause {
         self.subject.iter().filter_map(get_index).collect()
     }
 
-    pub(crate) fn conjugate_verb(&self, tense: Tense) -> String {
+    fn conjugate_verb(&self, tense: Tense) -> String {
         let adverb = self.adverb.as_deref().unwrap_or_default();
         let negation = if self.is_negated { "not" } else { "" };
         let select = |singular, plural, past| match (tense, self.is_subject_plural) {

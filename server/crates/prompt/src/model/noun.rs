@@ -1,8 +1,23 @@
 use crayonberry_types::{Outfit, Weather};
 use serde::{Deserialize, Serialize};
+use strum::{Display, EnumString, VariantArray};
 
-#[derive(Debug, Default, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+#[derive(
+    Debug,
+    Default,
+    Clone,
+    Copy,
+    PartialEq,
+    Eq,
+    Hash,
+    Serialize,
+    Deserialize,
+    Display,
+    EnumString,
+    VariantArray,
+)]
 #[serde(rename_all = "kebab-case")]
+#[strum(serialize_all = "kebab-case")]
 pub enum NounClass {
     Animal,
     /// A fantasy being or a robot.
@@ -64,7 +79,7 @@ pub struct Noun {
     pub class: NounClass,
     /// The rig creature, set piece or prop that draws it.
     pub asset_id: Option<String>,
-    /// What the asset shows, when that is only similar to the noun.
+    /// What the asset shows, when that is only similar to the noun: "a lizard".
     pub drawn_as: Option<String>,
     pub outfit: Option<Outfit>,
     pub weather: Option<Weather>,

@@ -1,0 +1,103 @@
+//! Applies the rules of `data/rewrites.toml`: whatever addresses the app, and not the story, is
+//! recorded or removed here, and informal constructions are put in plain form.
+
+use std::sync::LazyLock;
+
+use serde::Deserialize;
+
+use crate::{
+    ParsedPrompt, Tone, data,
+    text::{Pattern, Token, join_tokens},
+};
+
+static RULES: LazyLock<RewriteRules> = LazyLock::new(|| data::read_toml("rewrites.toml"));
+
+/// A pattern, and the words that replace its captured part.
+type Rewrite = (Pattern, String);
+
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+struct RewriteRules {
+    homophones: Vec<Rewrite>,
+    franchises: Vec<Rewrite>,
+    closing_words: Vec<Pattern>,
+    tones: Vec<ToneRule>,
+    /// Requests that a book cannot honor. They are removed and reported.
+    unsupported: Vec<Pattern>,
+    /// Greetings, ages and the like. They are removed without a report.
+    chatter: Vec<Pattern>,
+    constructions: Vec<Rewrite>,
+}
+
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+struct ToneRule {
+    tone: Tone,
+    /// The captured part is removed.
+    patterns: Vec<Pattern>,
+}
+
+pub fn correct_homophones(tokens: &mut Vec<Token>) {
+    for (pattern, replacement) in &RULES.homophones {
+        replace_matches(tokens, pattern, replacement);
+    }
+}
+
+/// Replaces trademarked names with ordinary nouns, and reports the names as unused.
+pub fn replace_franchises(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
+    for (pattern, replacement) in &RULES.franchises {
+        parsed
+            .unused_phrases
+            .extend(replace_matches(tokens, pattern, replacement));
+    }
+}
+
+pub fn extract_directives(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
+    for pattern in &RULES.closing_words {
+        if let Some(span) = pattern.find_from(tokens, 0) {
+            parsed.closing_words = Some(join_tokens(&tokens[span.clone()]));
+            let clause_start = tokens[..span.start].iter().rposition(Token::is_boundary);
+            tokens.drain(clause_start.map_or(0, |index| index + 1)..span.end);
+        }
+    }
+    for rule in &RULES.tones {
+        for pattern in &rule.patterns {
+            if !replace_matches(tokens, pattern, "").is_empty() {
+                parsed.tone.get_or_insert(rule.tone);
+            }
+        }
+    }
+    if parsed
+        .closing_words
+        .as_ref()
+        .is_some_and(|words| words.contains("night"))
+    {
+        parsed.tone = Some(Tone::Bedtime);
+    }
+    for pattern in &RULES.unsupported {
+        parsed
+            .unused_phrases
+            .extend(replace_matches(tokens, pattern, ""));
+    }
+    for pattern in &RULES.chatter {
+        replace_matches(tokens, pattern, "");
+    }
+    for (pattern, replacement) in &RULES.constructions {
+        replace_matches(tokens, pattern, replacement);
+    }
+}
+
+/// Returns the replaced phrases.
+fn replace_matches(tokens: &mut Vec<Token>, pattern: &Pattern, replacement: &str) -> Vec<String> {
+    let mut replaced_phrases = Vec::new();
+    let mut search_index = 0;
+    while let Some(span) = pattern.find_from(tokens, search_index) {
+        replaced_phrases.push(join_tokens(&tokens[span.clone()]));
+        let new_tokens: Vec<Token> = replacement.split_whitespace().map(Token::new).collect();
+        // An empty span and replacement only detect; the search must still advance.
+        let is_detection = span.is_empty() && new_tokens.is_empty();
+        search_index = span.start + new_tokens.len() + usize::from(is_detection);
+        tokens.splice(span, new_tokens);
+    }
+    replaced_phrases
+}

@@ -1,0 +1,187 @@
+//! Finds what the parent rules out ("no monsters"), as opposed to a plot fact ("has no friends").
+
+use std::{collections::BTreeSet, sync::LazyLock};
+
+use serde::Deserialize;
+
+use crate::{
+    Exclusion, ParsedPrompt, conjugate_verb, data,
+    lexicon::{LEXICON, NounEntry},
+    text::{Pattern, Token},
+};
+
+static RULES: LazyLock<ExclusionRules> = LazyLock::new(|| data::read_toml("exclusions.toml"));
+
+const MAX_ITEM_LENGTH: usize = 4;
+
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+struct ExclusionRules {
+    /// The captured words introduce a list of excluded things.
+    cues: Vec<Pattern>,
+    /// Terms that are excluded together, beyond the synonyms of the lexicon.
+    related_terms: Vec<Vec<String>>,
+}
+
+/// Removes each exclusion from `tokens`, and records it.
+pub fn extract_exclusions(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
+    let mut index = 0;
+    while index < tokens.len() {
+        if let Some(cue) = RULES
+            .cues
+            .iter()
+            .find_map(|cue| cue.match_at(tokens, index))
+        {
+            let (items, end_index) = read_items(tokens, cue.end);
+            let remaining_tokens = [&tokens[..cue.start], &tokens[end_index..]].concat();
+            let words: Vec<String> = items
+                .iter()
+                .flat_map(|item| select_words(item, &tokens[..cue.start], &remaining_tokens))
+                .collect();
+            if !words.is_empty() {
+                parsed
+                    .exclusions
+                    .extend(words.iter().map(|word| create_exclusion(word)));
+                tokens.splice(cue.start..end_index, [Token::new(".")]);
+            }
+        }
+        index += 1;
+    }
+    parsed.exclusions.dedup();
+}
+
+/// Reads "ghosts, witches or anything scary". Returns the items and the index after the last.
+fn read_items(tokens: &[Token], start_index: usize) -> (Vec<Vec<Token>>, usize) {
+    let is_item_word = |token: &Token| {
+        token.has("@word") && (!token.has("@function") || token.has("@exclusion-filler"))
+    };
+    let mut items = Vec::new();
+    let mut end_index = start_index;
+    let mut index = start_index;
+    loop {
+        let item: Vec<Token> = tokens[index..]
+            .iter()
+            .take_while(|token| is_item_word(token))
+            .cloned()
+            .collect();
+        let rest = &tokens[index + item.len()..];
+        let is_statement = item.iter().skip(1).any(is_finite_verb) || item.len() > MAX_ITEM_LENGTH;
+        if items.is_empty() && is_statement {
+            let first_noun = item
+                .iter()
+                .position(|token| token.has("@noun"))
+                .unwrap_or(0);
+            return (vec![item[..=first_noun].to_vec()], index + first_noun + 1);
+        }
+        let follows_comma = index > start_index && tokens[index - 1].word == ",";
+        let list_continues = rest
+            .iter()
+            .take_while(|token| token.word != ".")
+            .any(|token| token.has_any(&["or", "nor"]));
+        let is_predicate_next = rest
+            .first()
+            .is_some_and(|next| next.has_any(&["@auxiliary", "@modal"]));
+        if item.is_empty() || (!items.is_empty() && (is_statement || is_predicate_next)) {
+            break;
+        }
+        if follows_comma && !list_continues && (item.len() > 1 || !item[0].has("@plural")) {
+            break;
+        }
+        end_index = index + item.len();
+        items.push(item);
+        let separator_count = rest
+            .iter()
+            .take_while(|token| token.has_any(&[",", "or", "and", "nor"]))
+            .count();
+        if separator_count == 0 {
+            break;
+        }
+        index = end_index + separator_count;
+    }
+    (items, end_index)
+}
+
+fn is_finite_verb(token: &Token) -> bool {
+    token.has("@verb") && !token.has("@noun") && !token.word.ends_with("ing")
+}
+
+/// The words of `item` to exclude. In "a friendly monster, no scary monsters" that is "scary".
+fn select_words(
+    item: &[Token],
+    preceding_tokens: &[Token],
+    remaining_tokens: &[Token],
+) -> Vec<String> {
+    if item
+        .iter()
+        .all(|token| token.has_any(&["them", "those", "any", "it"]))
+    {
+        let antecedent = preceding_tokens.iter().rfind(|token| token.has("@noun"));
+        return antecedent
+            .map(|token| token.word.clone())
+            .into_iter()
+            .collect();
+    }
+    let content: Vec<&Token> = item
+        .iter()
+        .filter(|token| !token.has("@exclusion-filler"))
+        .collect();
+    let words: Vec<&str> = content.iter().map(|token| token.word.as_str()).collect();
+    let Some(head_start) =
+        (0..words.len()).find(|start| LEXICON.nouns.find(&words[*start..].join(" ")).is_some())
+    else {
+        return words.iter().map(|word| (*word).to_owned()).collect();
+    };
+    let head = words[head_start..].join(" ");
+    let singular = LEXICON.describe_noun(&head).noun.singular;
+    let is_head_requested = remaining_tokens.iter().any(|token| token.has(&singular));
+    let is_described_only = head_start > 0 && is_head_requested;
+    let modifiers = content[..head_start]
+        .iter()
+        .filter(|token| is_described_only || token.has_any(&["@noun", "@sensitive"]))
+        .map(|token| token.word.clone());
+    modifiers
+        .chain((!is_described_only).then_some(head))
+        .collect()
+}
+
+fn create_exclusion(word: &str) -> Exclusion {
+    let noun = LEXICON.describe_noun(word).noun;
+    let mut terms = BTreeSet::from([word.to_owned()]);
+    let verb = LEXICON
+        .find_verb(word)
+        .filter(|_| LEXICON.nouns.find(word).is_none());
+    if let Some(reading) = &verb {
+        let forms = conjugate_verb(&reading.base);
+        terms.extend([forms.base, forms.third_person, forms.past, forms.gerund]);
+    }
+    terms.extend([noun.singular.to_lowercase(), noun.lemma.to_lowercase()]);
+    let related_lists = RULES
+        .related_terms
+        .iter()
+        .filter(|list| terms.contains(&list[0]));
+    let related_terms: Vec<String> = related_lists.flatten().cloned().collect();
+    terms.extend(related_terms);
+
+    let is_excluded = |entry: &&NounEntry| {
+        let lemmas = [Some(&entry.noun.lemma), entry.hypernym.as_ref()];
+        lemmas
+            .into_iter()
+            .flatten()
+            .any(|lemma| terms.contains(&lemma.to_lowercase()))
+    };
+    let entries: Vec<&NounEntry> = LEXICON.nouns.list_entries().filter(is_excluded).collect();
+    let exact_pictures = entries.iter().filter(|entry| entry.noun.drawn_as.is_none());
+    let asset_ids: BTreeSet<String> = exact_pictures
+        .filter_map(|entry| entry.noun.asset_id.clone())
+        .collect();
+    terms.extend(
+        entries
+            .iter()
+            .map(|entry| entry.noun.get_head().to_lowercase()),
+    );
+    Exclusion {
+        word: word.to_owned(),
+        terms: terms.into_iter().collect(),
+        asset_ids: asset_ids.into_iter().collect(),
+    }
+}

@@ -1,0 +1,273 @@
+//! Turns personal names into name tokens.
+
+use crayonberry_types::StoryInput;
+
+use crate::{
+    lexicon::{LEXICON, VerbForm},
+    text::{Token, capitalize_word, spelling, tokenize},
+};
+
+const MAX_NAME_LENGTH: usize = 3;
+
+/// Marks the names of the child and the saved characters, before any other rule sees them.
+pub fn mark_profile_names(mut tokens: Vec<Token>, input: &StoryInput) -> Vec<Token> {
+    let saved_names = input.characters.iter().map(|character| &character.name);
+    let mut names: Vec<&String> = saved_names.chain([&input.child_name]).collect();
+    names.sort_by_key(|name| std::cmp::Reverse(name.len()));
+    for name in names {
+        let name_words: Vec<String> = tokenize(name).into_iter().map(|token| token.word).collect();
+        let mut index = 0;
+        while let Some(span) = tokens.get(index..index + name_words.len().max(1)) {
+            let is_name = span.iter().map(|token| &token.word).eq(&name_words);
+            if is_name && !is_common_word_use(&tokens, index, name_words.len()) {
+                tokens.splice(index..index + name_words.len(), [Token::new_name(name)]);
+            } else if span[0].has("@unknown") && span[0].word == format!("{}s", name.to_lowercase())
+            {
+                tokens.splice(index..=index, [Token::new_name(name), Token::new("'s")]);
+            }
+            index += 1;
+        }
+    }
+    tokens
+}
+
+/// "a biscuit" is food even if the dog is called Biscuit, and "will" is a verb even for Will.
+fn is_common_word_use(tokens: &[Token], index: usize, length: usize) -> bool {
+    let token = &tokens[index];
+    let previous = index.checked_sub(1).map(|index| &tokens[index]);
+    let follows_article = previous.is_some_and(|previous| previous.has("@article"));
+    let is_grammatical = token.has("@function") && previous.is_some() && length == 1;
+    !token.is_capitalized() && (follows_article || is_grammatical)
+}
+
+/// Marks every other name, from capitals, titles and position.
+pub fn mark_names(tokens: Vec<Token>) -> Vec<Token> {
+    let content_words: Vec<&Token> = tokens
+        .iter()
+        .filter(|token| {
+            token.has_any(&["@noun", "@verb", "@adjective"]) && !token.has("@given-name")
+        })
+        .collect();
+    let capitalized_count = content_words
+        .iter()
+        .filter(|token| token.is_capitalized())
+        .count();
+    let is_title_case = capitalized_count >= 2
+        && capitalized_count == content_words.len()
+        && content_words
+            .iter()
+            .any(|token| token.has("@verb") && !token.has("@noun"));
+
+    let mut marked_tokens: Vec<Token> = Vec::new();
+    let mut index = 0;
+    while index < tokens.len() {
+        let context = NameContext {
+            previous: marked_tokens.last(),
+            tokens: &tokens[index..],
+            is_title_case,
+        };
+        match context.measure_name() {
+            Some(length) if !(length == 1 && tokens[index].has("@name")) => {
+                let words: Vec<String> = tokens[index..index + length]
+                    .iter()
+                    .map(format_name_word)
+                    .collect();
+                marked_tokens.push(Token::new_name(&words.join(" ")));
+                index += length;
+            }
+            _ => {
+                marked_tokens.push(tokens[index].clone());
+                index += 1;
+            }
+        }
+    }
+    marked_tokens.retain(|token| token.word != "\"");
+    marked_tokens
+}
+
+fn format_name_word(token: &Token) -> String {
+    if token.is_capitalized() || token.word.contains(|c: char| c.is_ascii_digit()) {
+        return token.text.clone();
+    }
+    let parts: Vec<String> = token.word.split('-').map(capitalize_word).collect();
+    parts.join("-")
+}
+
+struct NameContext<'a> {
+    previous: Option<&'a Token>,
+    /// The candidate and everything after it.
+    tokens: &'a [Token],
+    /// Every word is capitalized, so a capital says nothing.
+    is_title_case: bool,
+}
+
+impl NameContext<'_> {
+    /// The number of tokens of the name that starts here.
+    fn measure_name(&self) -> Option<usize> {
+        let token = &self.tokens[0];
+        if !token.has("@word") || token.has("@number") || token.is_emoji {
+            return None;
+        }
+        let is_titled = token.has("@title")
+            && !self.follows(&["@article"])
+            && self
+                .tokens
+                .get(1)
+                .is_some_and(|next| self.can_follow_title(token, next));
+        let first_length = if is_titled { 2 } else { 1 };
+        if !is_titled && !self.is_name() {
+            return None;
+        }
+        let surname_count = self.tokens[first_length..]
+            .iter()
+            .take(MAX_NAME_LENGTH - first_length)
+            .take_while(|next| {
+                self.has_capital(next) && !next.has_any(&["@function", "@name", "@address"])
+            })
+            .take_while(|next| !next.has("@given-name") || !token.has("@name"))
+            .count();
+        Some(first_length + surname_count)
+    }
+
+    fn has_capital(&self, token: &Token) -> bool {
+        token.is_capitalized() && !self.is_title_case
+    }
+
+    fn follows(&self, labels: &[&str]) -> bool {
+        self.previous
+            .is_some_and(|previous| previous.has_any(labels))
+    }
+
+    fn can_follow_title(&self, title: &Token, next: &Token) -> bool {
+        let is_name_like = next.has_any(&["@unknown", "@given-name"]) || self.has_capital(next);
+        next.has("@word") && !next.has("@function") && (is_name_like || title.has("@abbreviation"))
+    }
+
+    fn is_name(&self) -> bool {
+        let token = &self.tokens[0];
+        if token.has("@name") {
+            return true;
+        }
+        if self.follows(&["@naming"]) && !token.has_any(&["@function", "@address"]) {
+            return true;
+        }
+        if self.starts_lexicon_phrase() || token.has_any(&["@address", "@calendar"]) {
+            return false;
+        }
+        let is_sentence_start = self.previous.is_none_or(|previous| previous.word == ".");
+        let is_described = self.follows(&["@article", "@possessive", "@adjective", "@number"]);
+        if token.has("@function") {
+            return token.has("@given-name")
+                && self.has_capital(token)
+                && self.precedes_predicate();
+        }
+        if is_described {
+            // "little Mia" and "my Leo", but not "a Dragon" or "a snorgle".
+            let is_name_word =
+                token.has_any(&["@given-name", "@unknown"]) && self.has_capital(token);
+            return is_name_word && !self.follows(&["@article", "@number"]);
+        }
+        if self.has_capital(token) && !is_sentence_start {
+            return self.is_capitalized_name();
+        }
+        if token.has("@given-name") {
+            let is_ordinary_word = token.has_any(&["@noun", "@verb", "@adjective"]);
+            return !is_ordinary_word
+                || self.precedes_predicate()
+                || self.follows(&["with", "and", "@relative"]);
+        }
+        if token.has("@unknown") {
+            return self.is_unknown_word_a_name();
+        }
+        self.has_capital(token) && self.precedes_predicate() && self.is_bare_count_noun()
+    }
+
+    /// A proper noun of the lexicon, or a noun of several words: "Mars", "Tooth Fairy".
+    fn starts_lexicon_phrase(&self) -> bool {
+        let is_proper = |entry: &crate::lexicon::NounEntry| {
+            entry.noun.is_unique || entry.noun.singular.starts_with(char::is_uppercase)
+        };
+        let token = &self.tokens[0];
+        let is_acting_name = token.has("@given-name") && !self.follows(&["in", "to", "at", "the"]);
+        let pair = self
+            .tokens
+            .get(1)
+            .map(|next| format!("{} {}", token.word, next.word));
+        (LEXICON.nouns.find(&token.word).is_some_and(is_proper) && !is_acting_name)
+            || pair
+                .and_then(|pair| LEXICON.nouns.find(&pair))
+                .is_some_and(|entry| entry.noun.singular.contains(' '))
+    }
+
+    /// A capitalized word inside a sentence is a name, unless it is a stressed noun or a place.
+    fn is_capitalized_name(&self) -> bool {
+        let token = &self.tokens[0];
+        let is_introduced = self.follows(&["@animate", "@companion-toy", "\""]);
+        let is_place =
+            self.follows(&["in", "at"]) && !token.has("@given-name") && !self.precedes(&["'s"]);
+        let is_stressed_noun =
+            token.has_any(&["@plural", "@place", "@building", "@occasion", "@pastime"])
+                && !token.has("@given-name");
+        let is_nationality = LEXICON.get_parts_of_speech(&token.word).is_adjective
+            && self.precedes(&["@noun"])
+            && !self.precedes(&["@verb"]);
+        is_introduced
+            || !(is_place || is_stressed_noun || is_nationality || token.has("@nationality"))
+    }
+
+    fn is_unknown_word_a_name(&self) -> bool {
+        let token = &self.tokens[0];
+        let is_introduced = self.follows(&[
+            "with",
+            "and",
+            "@animate",
+            "@companion-toy",
+            "meet",
+            "help",
+            "for",
+        ]);
+        let is_plural = token.word.ends_with('s') && !self.has_capital(token);
+        let is_classified =
+            LEXICON.describe_noun(&token.word).noun.class.is_animate() && !self.has_capital(token);
+        spelling::is_pronounceable(&token.word)
+            && !is_classified
+            && (self.precedes_predicate()
+                || self.has_capital(token)
+                || (is_introduced && !is_plural))
+    }
+
+    /// "River" in "River opens a hotel": a count noun cannot be a subject without an article.
+    fn is_bare_count_noun(&self) -> bool {
+        let token = &self.tokens[0];
+        let noun = LEXICON.describe_noun(&token.word).noun;
+        let is_coordinated_with_noun = self.precedes(&["and"])
+            && self.tokens.get(2).is_some_and(|other| {
+                !other.is_capitalized() && !other.has_any(&["@possessive", "@address"])
+            });
+        !noun.is_plural
+            && !noun.is_mass
+            && !noun.class.is_animate()
+            && !is_coordinated_with_noun
+            && !token.has_any(&[
+                "@verb",
+                "@vehicle",
+                "@occasion",
+                "@building",
+                "@companion-toy",
+            ])
+            && !token.word.ends_with("ing")
+    }
+
+    fn precedes(&self, labels: &[&str]) -> bool {
+        self.tokens.get(1).is_some_and(|next| next.has_any(labels))
+    }
+
+    fn precedes_predicate(&self) -> bool {
+        let is_finite_verb = |next: &Token| {
+            let form = LEXICON.find_verb(&next.word).map(|reading| reading.form);
+            next.has("@verb") && matches!(form, Some(VerbForm::ThirdPerson | VerbForm::Past))
+        };
+        self.precedes(&["and", "'s", "@auxiliary", "@modal"])
+            || self.tokens.get(1).is_some_and(is_finite_verb)
+    }
+}
