@@ -1,0 +1,1 @@
+export { ColoringScreen as default } from '@/features/coloring/ColoringScreen';
