@@ -1,0 +1,32 @@
+export type PhotoOrigin = 'camera' | 'library';
+
+export interface PickedPhoto {
+  uri: string;
+  byteCount: number | undefined;
+}
+
+export type PickResult =
+  { status: 'picked'; photo: PickedPhoto } | { status: 'cancelled' } | { status: 'denied' };
+
+export interface PhotoPicker {
+  pickPhoto(origin: PhotoOrigin): Promise<PickResult>;
+  /** The photo that was taken while Android had destroyed the app, if any. */
+  getPendingPhoto(): Promise<PickedPhoto | null>;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rectangle extends Size {
+  x: number;
+  y: number;
+}
+
+/** Sizes and rectangles are in pixels of the upright photo, after its EXIF orientation. */
+export interface PhotoEditor {
+  measurePhoto(uri: string): Promise<Size>;
+  /** Crops, resizes, composites on white and encodes. The result has no metadata. */
+  renderJpeg(uri: string, crop: Rectangle, outputSize: Size): Promise<Uint8Array>;
+}
