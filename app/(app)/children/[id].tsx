@@ -1,0 +1,1 @@
+export { EditChildScreen as default } from '@/features/children/EditChildScreen';

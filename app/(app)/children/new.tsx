@@ -1,0 +1,1 @@
+export { AddChildScreen as default } from '@/features/children/AddChildScreen';

@@ -1,0 +1,1 @@
+export { CropScreen as default } from '@/features/photo-page/crop/CropScreen';

@@ -1,0 +1,1 @@
+export { PhotoSourceScreen as default } from '@/features/photo-page/PhotoSourceScreen';

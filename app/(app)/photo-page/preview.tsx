@@ -1,0 +1,1 @@
+export { PreviewScreen as default } from '@/features/photo-page/preview/PreviewScreen';

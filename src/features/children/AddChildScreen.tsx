@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { QueryFallback } from '@/core/ui/QueryFallback';
+import { Screen } from '@/core/ui/Screen';
+import { useAccount } from '@/features/account/queries';
+import { ParentOnly } from '@/features/parent-gate/ParentOnly';
+import { ConsentScreen } from '@/features/privacy/ConsentScreen';
+
+import { ChildEditor } from './form/ChildEditor';
+import { useChildren } from './queries';
+
+function ConsentThenEditor() {
+  const accountQuery = useAccount();
+  if (!accountQuery.data) {
+    return (
+      <Screen header={{ title: 'Add a child' }}>
+        <QueryFallback query={accountQuery} />
+      </Screen>
+    );
+  }
+  return accountQuery.data.consent ? <ChildEditor /> : <ConsentScreen />;
+}
+
+export function AddChildScreen() {
+  const { data: children } = useChildren();
+  // The first profile follows sign-in, which only a parent can complete.
+  const [isFirstChild] = useState(children?.length === 0);
+  if (isFirstChild) return <ConsentThenEditor />;
+  return (
+    <ParentOnly>
+      <ConsentThenEditor />
+    </ParentOnly>
+  );
+}

@@ -1,0 +1,65 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { View } from 'react-native';
+
+import examplePage from '@assets/example-page.png';
+import examplePhoto from '@assets/example-photo.jpg';
+import { Button } from '@/core/ui/Button';
+import { Panel } from '@/core/ui/Panel';
+import { Text } from '@/core/ui/Text';
+import { colors, shadows } from '@/core/ui/theme';
+
+function ExamplePicture({
+  source,
+  alt,
+  tiltClass,
+}: {
+  source: number;
+  alt: string;
+  tiltClass: string;
+}) {
+  return (
+    <View
+      className={`max-w-[200px] flex-1 rounded-tool bg-white p-1.5 ${tiltClass}`}
+      style={{ boxShadow: shadows.panel }}
+    >
+      <Image
+        source={source}
+        alt={alt}
+        style={{ width: '100%', aspectRatio: 1 / 1.4, borderRadius: 8 }}
+      />
+    </View>
+  );
+}
+
+/** Shows an account with no page credits what a credit makes. */
+export function ExamplePanel({ hasPlan }: { hasPlan: boolean }) {
+  return (
+    <Panel>
+      <View className="flex-row items-center justify-center gap-2 px-1 pt-1">
+        <ExamplePicture source={examplePhoto} alt="An example photo" tiltClass="-rotate-3" />
+        <ArrowRight size={26} strokeWidth={3} color={colors.primary} />
+        <ExamplePicture
+          source={examplePage}
+          alt="The coloring page made from it"
+          tiltClass="rotate-3"
+        />
+      </View>
+      <View>
+        <Text variant="title" role="heading" className="text-center">
+          {hasPlan ? 'Ready for more pages?' : 'Your photos, ready to color'}
+        </Text>
+        <Text color="label" className="text-center">
+          {hasPlan
+            ? 'Add a pack any time. Extra pages never expire.'
+            : 'A plan gives you 100 pages like this every month.'}
+        </Text>
+      </View>
+      <Button
+        label={hasPlan ? 'Get more pages' : 'See plans'}
+        onPress={() => router.push('/plan')}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+
+import { Artwork } from '@/core/ui/Artwork';
+import { Grid } from '@/core/ui/Grid';
+import { IconButton } from '@/core/ui/IconButton';
+import { OfflineBanner } from '@/core/ui/OfflineBanner';
+import { QueryFallback } from '@/core/ui/QueryFallback';
+import { Screen } from '@/core/ui/Screen';
+import { Text } from '@/core/ui/Text';
+import { useLayout } from '@/core/ui/theme';
+import { useAccount } from '@/features/account/queries';
+import { getCreditCount } from '@/features/billing/credits';
+import { AddChildPrompt } from '@/features/children/AddChildPrompt';
+import { useChildren } from '@/features/children/queries';
+import { useSelectedChild } from '@/features/children/useSelectedChild';
+
+import { ChildSwitcher } from './ChildSwitcher';
+import { CreditPill } from './CreditPill';
+import { ExamplePanel } from './ExamplePanel';
+import { LatestCreations } from './LatestCreations';
+import { Tile, type TileProps } from './Tile';
+import { useStartupNavigation } from './useStartupNavigation';
+
+const TILES: TileProps[] = [
+  {
+    title: 'Storybook',
+    description: 'Be the hero',
+    href: '/storybook',
+    artwork: 'tileStorybook',
+    tintClass: 'bg-violet-tint',
+  },
+  {
+    title: 'Sketch',
+    description: 'Draw line by line',
+    href: '/sketch',
+    artwork: 'tileSketch',
+    tintClass: 'bg-teal-tint',
+  },
+  {
+    title: 'Learn',
+    description: 'ABC, 123 and more',
+    href: '/learn',
+    artwork: 'tileLearn',
+    tintClass: 'bg-yellow-tint',
+  },
+  {
+    title: 'My Gallery',
+    description: 'Everything you made',
+    href: '/gallery',
+    artwork: 'tileGallery',
+    tintClass: 'bg-sky-tint',
+  },
+];
+
+function Greeting({ name }: { name: string | undefined }) {
+  return (
+    <View className="flex-row items-center gap-2 pt-3">
+      <Artwork name="mascot" width={68} height={60} />
+      <View className="flex-1">
+        <Text variant="display" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {name ? `Hi, ${name}!` : 'Welcome!'}
+        </Text>
+        <Text variant="caption" color="label">
+          What shall we make today?
+        </Text>
+      </View>
+      <IconButton
+        icon={Settings}
+        accessibilityLabel="Settings"
+        onPress={() => router.push('/settings')}
+      />
+    </View>
+  );
+}
+
+export function HomeScreen() {
+  const { data: account } = useAccount();
+  const childrenQuery = useChildren();
+  const { child } = useSelectedChild();
+  const { hasLargeText } = useLayout();
+  useStartupNavigation();
+
+  return (
+    <Screen>
+      <Greeting name={child?.name} />
+      {childrenQuery.data ? (
+        <>
+          <OfflineBanner />
+          {child ? <ChildSwitcher profiles={childrenQuery.data} /> : <AddChildPrompt />}
+          {account && <CreditPill balances={account.balances} />}
+          {account && child && getCreditCount(account.balances, 'page') === 0 && (
+            <ExamplePanel hasPlan={account.plan !== 'none'} />
+          )}
+          <View>
+            <Tile
+              isFeatured
+              title="Photo Page"
+              description="Turn any photo into a coloring page"
+              href="/photo-page"
+              artwork="tilePhoto"
+              tintClass="bg-pink-tint"
+            />
+          </View>
+          <Grid columnCount={hasLargeText ? 1 : 2}>
+            {TILES.map((tile) => (
+              <Tile key={tile.title} {...tile} />
+            ))}
+          </Grid>
+          {child && <LatestCreations child={child} />}
+        </>
+      ) : (
+        <QueryFallback query={childrenQuery} />
+      )}
+    </Screen>
+  );
+}
