@@ -1,0 +1,52 @@
+//! Polygon helpers for patterns and masks.
+
+use kurbo::{BezPath, Line, PathEl, Point};
+
+/// Approximates `path` by line segments, within `tolerance`.
+pub(crate) fn flatten_to_lines(path: &BezPath, tolerance: f64) -> Vec<Line> {
+    let mut lines = Vec::new();
+    let (mut start, mut current) = (Point::ZERO, Point::ZERO);
+    kurbo::flatten(path, tolerance, |element| {
+        let end = match element {
+            PathEl::MoveTo(point) => {
+                (start, current) = (point, point);
+                return;
+            }
+            PathEl::LineTo(point) => point,
+            _ => start,
+        };
+        lines.push(Line::new(current, end));
+        current = end;
+    });
+    lines
+}
+
+/// The x coordinates at which `edges` cross the horizontal line at `y`, in no order.
+pub(crate) fn find_crossings(edges: &[Line], y: f64) -> impl Iterator<Item = f64> {
+    edges
+        .iter()
+        .filter(move |edge| (edge.p0.y <= y) != (edge.p1.y <= y))
+        .map(move |edge| {
+            edge.p0.x + (y - edge.p0.y) / (edge.p1.y - edge.p0.y) * (edge.p1.x - edge.p0.x)
+        })
+}
+
+/// Whether `point` is inside the polygon with these `edges`, by the even-odd rule.
+pub(crate) fn contains_point(edges: &[Line], point: Point) -> bool {
+    find_crossings(edges, point.y)
+        .filter(|&x| x < point.x)
+        .count()
+        % 2
+        == 1
+}
+
+/// The parameter in 0..1 at which `line` crosses `edge`.
+pub(crate) fn find_intersection(line: Line, edge: Line) -> Option<f64> {
+    let (direction, edge_direction, offset) =
+        (line.p1 - line.p0, edge.p1 - edge.p0, edge.p0 - line.p0);
+    let denominator = direction.cross(edge_direction);
+    let line_parameter = offset.cross(edge_direction) / denominator;
+    let edge_parameter = offset.cross(direction) / denominator;
+    ((0.0..1.0).contains(&line_parameter) && (0.0..=1.0).contains(&edge_parameter))
+        .then_some(line_parameter)
+}

@@ -1,0 +1,72 @@
+//! The head, in coordinates whose origin is its center.
+
+use crayonberry_types::Expression;
+use kurbo::{Affine, Point, Vec2};
+
+use super::parts::Parts;
+use crate::sprite::Sprite;
+
+/// The features sit this far toward the facing direction, which turns the face.
+const FACE_TURN: f64 = 7.0;
+/// A helmet is scaled about the chin, so that it keeps meeting its collar.
+const CHIN: Point = Point::new(0.0, 96.0);
+const MOUTH_CENTER: Point = Point::new(0.0, 52.0);
+
+pub(super) struct Head {
+    /// The helmet and the hair that hang behind the torso.
+    pub back: Sprite,
+    pub front: Sprite,
+}
+
+pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) -> Head {
+    let tags = parts.tags();
+    let has_glasses = parts
+        .appearance
+        .is_some_and(|appearance| appearance.has_glasses);
+    let draw_if = |condition: bool, layer: &str| {
+        if condition {
+            parts.draw_layer(layer)
+        } else {
+            Sprite::default()
+        }
+    };
+    let shift = |sprite: Sprite, y: f64| sprite.translate(Vec2::new(0.0, y));
+
+    let mouth_scale = tags.mouth_scale.unwrap_or(1.0);
+    let mouth = parts
+        .draw_expression_layer(expression, "mouth")
+        .transform(Affine::scale_about(mouth_scale, MOUTH_CENTER));
+    let brow_offset = tags.eye_offset - if has_glasses { 11.0 } else { 0.0 };
+    let features = Sprite::stack([
+        draw_if(!has_glasses, "cheeks"),
+        parts.draw_layer("markings"),
+        draw_if(has_glasses, "glasses"),
+        shift(
+            parts.draw_expression_layer(expression, "eyes"),
+            tags.eye_offset,
+        ),
+        shift(
+            parts.draw_expression_layer(expression, "brows"),
+            brow_offset,
+        ),
+        parts.draw_layer("muzzle"),
+        shift(mouth, tags.mouth_offset),
+        parts.draw_layer("nose"),
+    ]);
+    let helmet = parts
+        .draw_layer("helmet")
+        .transform(Affine::scale_about(tags.helmet_scale.unwrap_or(1.0), CHIN));
+    Head {
+        back: Sprite::stack([helmet, parts.draw_layer("hair-back")]),
+        front: Sprite::stack([
+            parts.draw_layer("collar"),
+            parts.draw_layer("head-back"),
+            parts.draw_layer("ears"),
+            parts.draw_layer("face"),
+            features.translate(Vec2::new(FACE_TURN, 0.0)),
+            parts.draw_layer("head-front"),
+            shift(parts.draw_layer("mask"), tags.eye_offset),
+            shift(draw_if(has_hat, "hat"), tags.hat_offset),
+        ]),
+    }
+}

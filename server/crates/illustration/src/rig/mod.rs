@@ -1,0 +1,247 @@
+//! Draws an actor: a person or creature on the rig, a prop, or the cut-out of a saved character.
+//!
+//! A figure faces right, in artwork units, with its origin at the hips.
+
+mod biped;
+mod head;
+mod limb;
+mod parts;
+mod pose;
+mod quadruped;
+
+use crayonberry_page::Cutout;
+use crayonberry_types::{Actor, AgeGroup, Appearance, DetailLevel, Figure, Pose};
+use kurbo::{Point, Vec2};
+
+use crate::artwork::CHILD_HEIGHT;
+use crate::asset::{draw_asset, get_asset_tags};
+use crate::error::{IllustrationError, Result};
+use crate::library::CREATURES;
+use crate::sprite::Sprite;
+use crate::tags::{BodyPlan, Habitat};
+use parts::Parts;
+pub(crate) use quadruped::draw_mount;
+
+/// The range of the longest side of a prop in a hand, in artwork units.
+const HELD_SIZE_RANGE: (f64, f64) = (112.0, 175.0);
+/// The longest side of the smallest actor, such as a snail, in artwork units.
+const MIN_ACTOR_SIZE: f64 = 170.0;
+/// The longest side of the cut-out of a pet, toy or drawing, in artwork units.
+const CUTOUT_SIZE: f64 = 320.0;
+/// The height of the hips of a figure without a rig, as a fraction of its height.
+const STATIC_HIP_FRACTION: f64 = 0.2;
+
+/// What a layout does with a figure. It overrides parts of the actor's pose.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub(crate) enum Stance {
+    Free,
+    Sitting,
+    /// From the hips up, inside a vehicle or behind a table.
+    Inside,
+    /// Sitting on something, with the legs forward.
+    OnTop,
+    /// From the hips up, with closed eyes and no hat.
+    Asleep,
+    Hugging,
+    /// Hugging someone much smaller.
+    HuggingSeated,
+}
+
+/// A figure in two layers, so that something can be put in its arms.
+pub(crate) struct DrawnFigure {
+    pub body: Sprite,
+    pub front_arms: Sprite,
+}
+
+impl DrawnFigure {
+    fn from_body(body: Sprite) -> Self {
+        Self {
+            body,
+            front_arms: Sprite::default(),
+        }
+    }
+
+    pub fn into_sprite(self) -> Sprite {
+        let is_front_facing = self.body.is_front_facing;
+        let mut sprite = Sprite::stack([self.body, self.front_arms]);
+        sprite.is_front_facing = is_front_facing;
+        sprite
+    }
+
+    pub fn scale(self, factor: f64) -> Self {
+        Self {
+            body: self.body.scale(factor),
+            front_arms: self.front_arms.scale(factor),
+        }
+    }
+}
+
+enum Body {
+    Rig(Parts),
+    /// A prop or a cut-out, which can only be tilted.
+    Static(Sprite),
+}
+
+/// An actor with its artwork resolved.
+pub(crate) struct Character<'a> {
+    pub actor: &'a Actor,
+    pub habitat: Habitat,
+    /// Set for a cut-out that ends in a straight edge, which has to be hidden.
+    pub is_cropped_at_bottom: bool,
+    body: Body,
+    held_prop: Option<Sprite>,
+}
+
+impl<'a> Character<'a> {
+    pub fn new(actor: &'a Actor, cutout: Option<&Cutout>, level: DetailLevel) -> Result<Self> {
+        let (body, habitat) = match (&actor.figure, cutout) {
+            (figure, Some(cutout)) => {
+                let size = if matches!(figure, Figure::Person { .. }) {
+                    CHILD_HEIGHT
+                } else {
+                    CUTOUT_SIZE
+                };
+                (
+                    Body::Static(Sprite::from_cutout(cutout, level).resize(size)),
+                    Habitat::Ground,
+                )
+            }
+            (
+                &Figure::Person {
+                    age_group,
+                    appearance,
+                },
+                None,
+            ) => (
+                Body::Rig(Parts::for_person(
+                    age_group,
+                    appearance,
+                    actor.outfit,
+                    level,
+                )),
+                Habitat::Ground,
+            ),
+            (Figure::Asset { id }, None) => match CREATURES.get(id) {
+                Some(creature) => (
+                    Body::Rig(Parts::for_creature(creature, actor.outfit, level)),
+                    creature.tags.habitat,
+                ),
+                None => {
+                    let tags = get_asset_tags(id)
+                        .ok_or_else(|| IllustrationError::UnknownAsset(id.clone()))?;
+                    let size = (tags.size * CHILD_HEIGHT).max(MIN_ACTOR_SIZE);
+                    (
+                        Body::Static(draw_asset(id, level)?.resize(size)),
+                        tags.habitat,
+                    )
+                }
+            },
+        };
+        let is_cropped_at_bottom = cutout.is_some_and(|cutout| cutout.is_cropped_at_bottom);
+        let can_fly = actor.pose == Pose::Flying && !is_cropped_at_bottom;
+        Ok(Self {
+            actor,
+            habitat: if can_fly && habitat == Habitat::Ground {
+                Habitat::Air
+            } else {
+                habitat
+            },
+            is_cropped_at_bottom,
+            body,
+            held_prop: actor
+                .held_prop_id
+                .as_deref()
+                .map(|id| draw_held_prop(id, level))
+                .transpose()?,
+        })
+    }
+
+    /// A person who holds nothing, for whom no asset has to be looked up.
+    pub fn from_person(
+        actor: &'a Actor,
+        age_group: AgeGroup,
+        appearance: Appearance,
+        level: DetailLevel,
+    ) -> Self {
+        let body = Body::Rig(Parts::for_person(
+            age_group,
+            appearance,
+            actor.outfit,
+            level,
+        ));
+        Self {
+            actor,
+            habitat: Habitat::Ground,
+            is_cropped_at_bottom: false,
+            body,
+            held_prop: None,
+        }
+    }
+
+    /// Whether the figure stands upright and has arms to hug with.
+    pub fn is_biped(&self) -> bool {
+        matches!(&self.body, Body::Rig(parts) if parts.tags().body_plan != BodyPlan::Quadruped)
+    }
+
+    pub fn is_baby(&self) -> bool {
+        matches!(&self.body, Body::Rig(parts) if parts.age_group == AgeGroup::Baby)
+    }
+
+    pub fn draw(&self, stance: Stance) -> DrawnFigure {
+        let parts = match &self.body {
+            Body::Rig(parts) => parts,
+            Body::Static(sprite) => {
+                return DrawnFigure::from_body(self.draw_static(sprite.clone(), stance));
+            }
+        };
+        // The held prop keeps its size when the creature is scaled.
+        let scale = parts.tags().scale.unwrap_or(1.0);
+        let held_prop = self
+            .held_prop
+            .clone()
+            .map(|prop| prop.scale(scale.sqrt().recip()));
+        let figure = match parts.tags().body_plan {
+            BodyPlan::Quadruped => DrawnFigure::from_body(quadruped::draw_quadruped(
+                parts, self.actor, stance, held_prop,
+            )),
+            _ => biped::draw_biped(parts, self.actor, stance, held_prop),
+        };
+        figure.scale(scale)
+    }
+
+    fn draw_static(&self, sprite: Sprite, stance: Stance) -> Sprite {
+        let tilt = match (stance, self.actor.pose) {
+            _ if self.is_cropped_at_bottom => 0.0,
+            (Stance::Asleep, _) => -10.0,
+            (Stance::Free, Pose::Jumping | Pose::Flying) => -12.0,
+            (Stance::Free, Pose::Dancing | Pose::Cheering) => -6.0,
+            (Stance::Free, Pose::Running) | (Stance::Hugging, _) => 5.0,
+            _ => 0.0,
+        };
+        let sprite = sprite.rotate(tilt);
+        let hip_height = STATIC_HIP_FRACTION * sprite.bounds().height();
+        let sprite = sprite.move_to(Point::new(0.0, hip_height));
+        let Some(prop) = self.held_prop.clone() else {
+            return sprite;
+        };
+        let bounds = sprite.bounds();
+        let prop_bottom = if stance == Stance::Free {
+            bounds.y1
+        } else {
+            0.0
+        };
+        let prop = prop.move_to(Point::new(bounds.x1, prop_bottom));
+        let overhang = 0.25 * prop.bounds().width();
+        Sprite::stack([sprite, prop.translate(Vec2::new(overhang, 0.0))])
+    }
+}
+
+fn draw_held_prop(id: &str, level: DetailLevel) -> Result<Sprite> {
+    let sprite = draw_asset(id, level)?;
+    let size = sprite
+        .bounds()
+        .size()
+        .max_side()
+        .clamp(HELD_SIZE_RANGE.0, HELD_SIZE_RANGE.1);
+    Ok(sprite.resize(size))
+}

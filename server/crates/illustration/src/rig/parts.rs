@@ -1,0 +1,133 @@
+//! Chooses the artwork files of one figure, and looks layers up in them.
+
+use crayonberry_types::{AgeGroup, Appearance, DetailLevel, Expression, HairStyle, Outfit};
+use serde::Serialize;
+
+use crate::artwork::Artwork;
+use crate::library::RIG_PARTS;
+use crate::sprite::Sprite;
+use crate::tags::{BodyPlan, Coverage, Tags};
+
+/// The layers of an outfit that a creature with a body of its own can wear.
+const ACCESSORY_LAYERS: [&str; 4] = ["hat", "helmet", "collar", "cape"];
+
+pub(super) struct Parts {
+    /// The hair style of a person, or the creature.
+    identity: &'static Artwork,
+    outfit: Option<&'static Artwork>,
+    /// The files that supply the layers that the outfit lacks, the most specific first.
+    fallbacks: Vec<&'static Artwork>,
+    pub age_group: AgeGroup,
+    /// `None` for a creature.
+    pub appearance: Option<Appearance>,
+    pub level: DetailLevel,
+}
+
+impl Parts {
+    pub fn for_person(
+        age_group: AgeGroup,
+        appearance: Appearance,
+        outfit: Outfit,
+        level: DetailLevel,
+    ) -> Self {
+        // A file such as `hair/short-senior` replaces `hair/short` for one age group.
+        let get_age_variant = |id: String| {
+            RIG_PARTS
+                .get(&format!("{id}-{}", get_name(age_group)))
+                .unwrap_or_else(|| &RIG_PARTS[&id])
+        };
+        let identity = match age_group {
+            AgeGroup::Baby => &RIG_PARTS["hair/baby"],
+            _ => get_age_variant(format!("hair/{}", get_name(appearance.hair_style))),
+        };
+        let age_features = RIG_PARTS.get(&format!("base/{}", get_name(age_group)));
+        Self {
+            identity,
+            outfit: Some(get_age_variant(format!("outfits/{}", get_name(outfit)))),
+            fallbacks: [
+                Some(identity),
+                age_features,
+                Some(&RIG_PARTS["base/person"]),
+            ]
+            .into_iter()
+            .flatten()
+            .collect(),
+            age_group,
+            appearance: Some(appearance),
+            level,
+        }
+    }
+
+    pub fn for_creature(creature: &'static Artwork, outfit: Outfit, level: DetailLevel) -> Self {
+        let base_id = if creature.tags.body_plan == BodyPlan::Humanoid {
+            "base/person"
+        } else {
+            "base/animal"
+        };
+        Self {
+            identity: creature,
+            outfit: (outfit != Outfit::Everyday)
+                .then(|| &RIG_PARTS[&format!("outfits/{}", get_name(outfit))]),
+            fallbacks: vec![creature, &RIG_PARTS[base_id]],
+            age_group: AgeGroup::Child,
+            appearance: None,
+            level,
+        }
+    }
+
+    /// The tags of the hair style or the creature.
+    pub fn tags(&self) -> &'static Tags {
+        &self.identity.tags
+    }
+
+    /// The outfit, if the figure wears all of it.
+    fn get_full_outfit(&self) -> Option<&'static Artwork> {
+        self.outfit
+            .filter(|_| self.tags().body_plan == BodyPlan::Biped)
+    }
+
+    /// How much of the arms and of the legs is clothed.
+    pub fn get_coverage(&self) -> (Coverage, Coverage) {
+        if self
+            .appearance
+            .is_some_and(|appearance| appearance.hair_style == HairStyle::Hijab)
+        {
+            return (Coverage::Long, Coverage::Long);
+        }
+        let tags = &self.get_full_outfit().unwrap_or(self.identity).tags;
+        (tags.sleeves, tags.trousers)
+    }
+
+    /// Draws `layer` from the first file that has or omits it.
+    pub fn draw_layer(&self, layer: &str) -> Sprite {
+        let outfit = if ACCESSORY_LAYERS.contains(&layer) {
+            self.outfit
+        } else {
+            self.get_full_outfit()
+        };
+        outfit
+            .iter()
+            .chain(&self.fallbacks)
+            .find(|artwork| {
+                artwork.has_layer(layer) || artwork.tags.omit.iter().any(|omitted| omitted == layer)
+            })
+            .map(|artwork| artwork.draw_layer(layer, self.level))
+            .unwrap_or_default()
+    }
+
+    /// Draws a layer of an expression, unless the figure omits that layer.
+    pub fn draw_expression_layer(&self, expression: Expression, layer: &str) -> Sprite {
+        if self.tags().omit.iter().any(|omitted| omitted == layer) {
+            return Sprite::default();
+        }
+        RIG_PARTS[&format!("expressions/{}", get_name(expression))].draw_layer(layer, self.level)
+    }
+}
+
+/// The name under which a unit variant is serialized, which is also its name in the data files.
+pub(super) fn get_name(variant: impl Serialize) -> String {
+    serde_json::to_value(variant)
+        .ok()
+        .and_then(|value| value.as_str().map(str::to_owned))
+        .unwrap_or_default()
+}

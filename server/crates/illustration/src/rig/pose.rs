@@ -1,0 +1,122 @@
+//! The schema of `assets/rig/skeleton.toml`, and the pose that an actor takes in a stance.
+
+use std::collections::HashMap;
+use std::sync::LazyLock;
+
+use crayonberry_types::{AgeGroup, Pose};
+use serde::{Deserialize, Serialize};
+
+use super::Stance;
+use super::parts::{Parts, get_name};
+use crate::library::load_toml_file;
+
+static SKELETON: LazyLock<Skeleton> = LazyLock::new(|| load_toml_file("rig/skeleton.toml"));
+
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+struct Skeleton {
+    proportions: HashMap<AgeGroup, Proportions>,
+    poses: HashMap<String, PoseDefinition>,
+}
+
+#[derive(Debug, Clone, Copy, Deserialize)]
+#[serde(rename_all = "kebab-case", deny_unknown_fields)]
+pub(super) struct Proportions {
+    pub head_scale: f64,
+    pub torso_scale: [f64; 2],
+    /// Multiplies the thickness of limbs and the size of hands and feet.
+    pub limb_scale: f64,
+    pub arm_length: f64,
+    pub leg_length: f64,
+}
+
+#[derive(Debug, Default, Clone, Copy, PartialEq, Eq, Deserialize, Serialize)]
+#[serde(rename_all = "kebab-case")]
+pub(super) enum Hand {
+    #[default]
+    Relaxed,
+    Open,
+    Pointing,
+    Closed,
+}
+
+#[derive(Debug, Clone, Copy, Deserialize)]
+#[serde(rename_all = "kebab-case", deny_unknown_fields)]
+pub(super) struct ArmPose {
+    /// Upper arm and forearm, in degrees from straight down toward the facing direction.
+    pub angles: [f64; 2],
+    #[serde(default)]
+    pub hand: Hand,
+    /// Whether the arm is drawn over the torso and the head.
+    #[serde(default)]
+    pub is_in_front: bool,
+    /// Multiplies the length, for an arm that is foreshortened or stretched.
+    pub reach: Option<f64>,
+}
+
+#[derive(Debug, Clone, Copy, Deserialize)]
+#[serde(rename_all = "kebab-case", deny_unknown_fields)]
+pub(super) struct PoseDefinition {
+    /// The trailing arm, then the leading arm.
+    pub arms: [ArmPose; 2],
+    /// Thigh and shin angles of the trailing leg, then of the leading leg.
+    pub legs: [[f64; 2]; 2],
+    /// Clockwise degrees.
+    pub head_tilt: f64,
+    #[serde(default)]
+    pub lean: f64,
+    /// The height above the ground, which a shadow marks.
+    #[serde(default)]
+    pub lift: f64,
+    /// Whether both feet point in the facing direction, instead of outward.
+    #[serde(default)]
+    pub is_in_profile: bool,
+}
+
+pub(super) fn get_proportions(age_group: AgeGroup) -> Proportions {
+    SKELETON.proportions[&age_group]
+}
+
+/// Combines the arms of the actor's pose with the legs that the stance and the figure call for.
+pub(super) fn resolve_pose(
+    parts: &Parts,
+    pose: Pose,
+    stance: Stance,
+    is_holding: bool,
+    has_wheelchair: bool,
+) -> PoseDefinition {
+    let poses = &SKELETON.poses;
+    let mut resolved = match stance {
+        Stance::Asleep => poses["sleeping"],
+        Stance::Hugging | Stance::HuggingSeated => poses["hugging"],
+        Stance::Inside | Stance::OnTop if pose == Pose::Flying => poses["cheering"],
+        _ if has_wheelchair && matches!(pose, Pose::Walking | Pose::Running) => poses["wheeling"],
+        _ => poses[&get_name(pose)],
+    };
+    let seated_pose = match stance {
+        _ if has_wheelchair => Some("wheeling"),
+        Stance::OnTop | Stance::Inside => Some("riding"),
+        Stance::Sitting | Stance::HuggingSeated => Some("sitting"),
+        _ if parts.age_group == AgeGroup::Baby => Some("sitting"),
+        _ => None,
+    };
+    if let Some(name) = seated_pose {
+        resolved = PoseDefinition {
+            arms: resolved.arms,
+            head_tilt: resolved.head_tilt.clamp(-9.0, 9.0),
+            ..poses[name]
+        };
+    }
+    if is_holding && pose != Pose::Holding {
+        resolved.arms[1] = poses["offering"].arms[1];
+    } else if !is_holding
+        && pose == Pose::Holding
+        && !matches!(
+            stance,
+            Stance::Asleep | Stance::Hugging | Stance::HuggingSeated
+        )
+    {
+        resolved.arms = poses["offering"].arms;
+    }
+    resolved
+}

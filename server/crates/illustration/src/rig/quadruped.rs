@@ -1,0 +1,98 @@
+//! Four-legged creatures: the creature's head, tail and markings on a shared body for each pose.
+
+use crayonberry_types::{Actor, DetailLevel, Expression, Outfit, Pose};
+use kurbo::{Affine, Point, Vec2};
+
+use super::Stance;
+use super::head::draw_head;
+use super::parts::Parts;
+use crate::artwork::Artwork;
+use crate::library::RIG_PARTS;
+use crate::sprite::Sprite;
+
+/// The height of the hips of a sitting body. Bodies are drawn with their origin on the ground.
+const HIP_HEIGHT: f64 = 44.0;
+const HEAD_TILT_DEGREES: f64 = 5.0;
+/// Where a held prop lies, in front of the paws.
+const HELD_PROP_ANCHOR: Point = Point::new(108.0, 6.0);
+/// The body of a mount is larger than its head, to leave room for riders.
+const MOUNT_HEAD_SCALE: f64 = 1.15;
+
+pub(super) fn draw_quadruped(
+    parts: &Parts,
+    actor: &Actor,
+    stance: Stance,
+    held_prop: Option<Sprite>,
+) -> Sprite {
+    let body_name = match (stance, actor.pose) {
+        (Stance::Asleep | Stance::Hugging | Stance::HuggingSeated, _) => "sitting",
+        _ if held_prop.is_some() => "sitting",
+        (_, Pose::Waving | Pose::Pointing | Pose::Cheering | Pose::Reaching | Pose::Dancing) => {
+            "waving"
+        }
+        (Stance::Free, Pose::Standing | Pose::Walking) => "standing",
+        (Stance::Free, Pose::Running | Pose::Jumping | Pose::Flying) => "running",
+        _ => "sitting",
+    };
+    let body = &RIG_PARTS[&format!("bodies/{body_name}")];
+    let expression = if stance == Stance::Asleep {
+        Expression::Sleepy
+    } else {
+        actor.expression
+    };
+    let has_tail = !matches!(stance, Stance::Inside | Stance::Asleep);
+    let figure = assemble(parts, body, expression, 1.0, has_tail);
+    let prop_anchor = if has_tail {
+        HELD_PROP_ANCHOR
+    } else {
+        HELD_PROP_ANCHOR - (0.0, HIP_HEIGHT)
+    };
+    let held_prop = held_prop
+        .map(|prop| prop.move_to(prop_anchor))
+        .unwrap_or_default();
+    Sprite::stack([figure, held_prop]).translate(Vec2::new(0.0, HIP_HEIGHT))
+}
+
+/// Draws any creature on all fours, to be ridden. Returns it with the point where a rider sits.
+pub(crate) fn draw_mount(creature: &'static Artwork, level: DetailLevel) -> (Sprite, Point) {
+    let parts = Parts::for_creature(creature, Outfit::Everyday, level);
+    let body = &RIG_PARTS["bodies/mount"];
+    let [seat_x, seat_y] = body.tags.back_anchor;
+    (
+        assemble(&parts, body, Expression::Happy, MOUNT_HEAD_SCALE, true),
+        Point::new(seat_x, seat_y),
+    )
+}
+
+fn assemble(
+    parts: &Parts,
+    body: &'static Artwork,
+    expression: Expression,
+    scale: f64,
+    has_tail: bool,
+) -> Sprite {
+    let attach = |[x, y]: [f64; 2], degrees: f64| {
+        Affine::scale(scale)
+            .then_rotate(degrees.to_radians())
+            .then_translate(Vec2::new(x, y))
+    };
+    let head = draw_head(parts, expression, true);
+    let head_transform = attach(body.tags.head_anchor, HEAD_TILT_DEGREES);
+    let tail = if has_tail {
+        parts.draw_layer("tail")
+    } else {
+        Sprite::default()
+    };
+    let coat = parts.tags().coat.as_deref().unwrap_or("toes");
+    Sprite::stack([
+        tail.transform(attach(body.tags.tail_anchor, 0.0)),
+        body.draw_layer("torso", parts.level),
+        body.draw_layer(coat, parts.level),
+        parts
+            .draw_layer("side-wing")
+            .transform(attach(body.tags.back_anchor, 0.0)),
+        head.back.transform(head_transform),
+        head.front.transform(head_transform),
+        body.draw_layer("raised-paw", parts.level),
+    ])
+}

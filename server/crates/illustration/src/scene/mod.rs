@@ -1,0 +1,71 @@
+//! Composes the picture of a story page.
+
+mod arrangement;
+mod groups;
+mod seating;
+mod subject;
+#[cfg(test)]
+mod tests;
+
+use std::collections::HashMap;
+
+use crayonberry_page::{Cutout, Drawing};
+use crayonberry_types::{DetailLevel, Scene};
+use kurbo::Rect;
+
+use crate::error::Result;
+use crate::rig::Character;
+use crate::stage::Stage;
+
+pub(crate) const PAGE_WIDTH: f64 = 1000.0;
+/// The distance from the edge of the page to the frame.
+const PAGE_MARGIN: f64 = 16.0;
+
+pub(crate) fn get_frame(page_height: f64) -> Rect {
+    Rect::new(0.0, 0.0, PAGE_WIDTH, page_height).inset(-PAGE_MARGIN)
+}
+
+/// Draws a square picture with every actor and at least the first three props of `scene`.
+/// `cutouts` holds the line art of saved characters, by character id.
+pub fn draw_scene(
+    scene: &Scene,
+    level: DetailLevel,
+    cutouts: &HashMap<String, Cutout>,
+    seed: u64,
+) -> Result<Drawing> {
+    let shapes = stage_scene(scene, level, cutouts, seed)?.finish();
+    Ok(Drawing {
+        width: PAGE_WIDTH,
+        height: PAGE_WIDTH,
+        shapes,
+    })
+}
+
+fn stage_scene(
+    scene: &Scene,
+    level: DetailLevel,
+    cutouts: &HashMap<String, Cutout>,
+    seed: u64,
+) -> Result<Stage> {
+    let mut stage = Stage::new(&scene.background_id, get_frame(PAGE_WIDTH), level, seed)?;
+    stage.is_night = scene.is_night;
+    stage.weather = scene.weather;
+    stage.exclude(&scene.excluded_asset_ids);
+    stage
+        .subject_ids
+        .extend(scene.props.iter().map(|prop| prop.asset_id.clone()));
+
+    let characters = scene
+        .actors
+        .iter()
+        .map(|actor| {
+            Character::new(
+                actor,
+                actor.character_id.as_ref().and_then(|id| cutouts.get(id)),
+                level,
+            )
+        })
+        .collect::<Result<Vec<_>>>()?;
+    let cast = groups::create_cast(scene, &characters, &mut stage)?;
+    arrangement::arrange(&stage, &cast)
+}

@@ -1,0 +1,203 @@
+//! The things that a scene has to show, each as one sprite that is placed as a whole.
+
+use crayonberry_types::{Placement, SceneProp};
+use kurbo::{Affine, Point, Rect, Vec2};
+
+use crate::artwork::CHILD_HEIGHT;
+use crate::asset::{draw_asset, get_asset_tags};
+use crate::background::Environment;
+use crate::error::{IllustrationError, Result};
+use crate::level::get_parameters;
+use crate::library::{CREATURES, SCENERY};
+use crate::rig::{Character, Stance};
+use crate::sprite::Sprite;
+use crate::stage::{Stage, Viewpoint};
+use crate::tags::Habitat;
+
+/// The entries of a scene's prop list that are drawn at every level.
+const REQUIRED_PROP_COUNT: usize = 3;
+/// The most copies of one prop that are drawn.
+const MAX_COPY_COUNT: u8 = 10;
+/// A prop at least this many child heights long stands behind the actors.
+const MIN_LANDMARK_SIZE: f64 = 0.85;
+/// The first prop is what the page is about, so its minimum size is this much larger.
+const FOCUS_SCALE: f64 = 1.45;
+/// The fraction of a swimmer's height that is under the surface.
+const SUBMERGED_FRACTION: f64 = 0.16;
+/// The largest animal that is shown in a bowl indoors, in artwork units.
+const MAX_BOWL_ANIMAL_SIZE: f64 = 190.0;
+/// The width of the support sprites that goes under a subject of the same width.
+const SUPPORT_WIDTH: f64 = 200.0;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub(super) enum Kind {
+    Actor,
+    /// An actor that the bottom of the frame cuts off at the hips.
+    CloseUpActor,
+    /// Actors in a vehicle, in a bed or at a table.
+    Ensemble,
+    Landmark,
+    Prop,
+}
+
+#[derive(Debug, Clone)]
+pub(super) struct Subject {
+    /// In artwork units, facing right.
+    pub sprite: Sprite,
+    pub kind: Kind,
+    pub habitat: Habitat,
+    /// The smallest longest side on an uncrowded page, in page units.
+    pub min_size: f64,
+    pub copy_count: u8,
+    /// An optional subject is left out when there is no room for it.
+    pub is_required: bool,
+}
+
+impl Subject {
+    pub fn new(sprite: Sprite, kind: Kind, habitat: Habitat) -> Self {
+        Self {
+            sprite,
+            kind,
+            habitat,
+            min_size: 0.0,
+            copy_count: 1,
+            is_required: true,
+        }
+    }
+
+    pub fn from_character(character: &Character, stance: Stance, stage: &Stage) -> Self {
+        let mut sprite = character.draw(stance).into_sprite();
+        if character.is_cropped_at_bottom {
+            sprite = hide_bottom_edge(sprite, stage);
+        }
+        Self::new(sprite, Kind::Actor, character.habitat).adapt_to(stage)
+    }
+
+    /// `index` is the position of `prop` in the scene's list.
+    pub fn from_prop(prop: &SceneProp, index: usize, stage: &Stage) -> Result<Self> {
+        let id = &prop.asset_id;
+        let tags = get_asset_tags(id).ok_or_else(|| IllustrationError::UnknownAsset(id.clone()))?;
+        let copy_count = prop.count.clamp(1, MAX_COPY_COUNT);
+        let is_landmark = tags.size >= MIN_LANDMARK_SIZE && !CREATURES.contains_key(id);
+        let focus_scale = if index == 0 && copy_count == 1 {
+            FOCUS_SCALE
+        } else {
+            1.0
+        };
+        let is_floating = prop.placement == Placement::Floating;
+        let subject = Self {
+            sprite: draw_asset(id, stage.level)?,
+            kind: if is_landmark {
+                Kind::Landmark
+            } else {
+                Kind::Prop
+            },
+            habitat: if is_floating {
+                Habitat::Air
+            } else {
+                tags.habitat
+            },
+            min_size: tags.min_size * get_parameters(stage.level).prop_scale * focus_scale,
+            copy_count,
+            is_required: index < REQUIRED_PROP_COUNT,
+        };
+        Ok(subject.adapt_to(stage))
+    }
+
+    /// Gives the subject what it needs to be on this stage: water for a swimmer, land for the rest.
+    pub fn adapt_to(mut self, stage: &Stage) -> Self {
+        let environment = stage.background.environment;
+        if matches!(environment, Environment::Underwater | Environment::Space) {
+            // A boat under water is a wreck on the sea floor.
+            if self.habitat == Habitat::Surface && self.kind != Kind::Ensemble {
+                self.habitat = Habitat::Ground;
+            }
+            return self;
+        }
+        let is_small = self.sprite.bounds().size().max_side() <= MAX_BOWL_ANIMAL_SIZE;
+        let (support_id, habitat) = match self.habitat {
+            Habitat::Air => return self,
+            Habitat::Ground if stage.viewpoint == Viewpoint::Afloat => {
+                ("scenery-island", Habitat::Surface)
+            }
+            Habitat::Ground => return self,
+            Habitat::Surface if environment == Environment::Indoor => {
+                return Self {
+                    habitat: Habitat::Ground,
+                    ..self
+                };
+            }
+            Habitat::Water if environment == Environment::Indoor && is_small => {
+                return Self {
+                    sprite: put_in_bowl(self.sprite, stage),
+                    habitat: Habitat::Ground,
+                    min_size: 1.5 * self.min_size,
+                    ..self
+                };
+            }
+            _ if stage.get_water_range().is_some() => ("scenery-splash", Habitat::Surface),
+            _ => ("scenery-pool", Habitat::Ground),
+        };
+        let submerged_fraction = if self.habitat == Habitat::Ground {
+            0.0
+        } else {
+            SUBMERGED_FRACTION
+        };
+        let original_size = self.sprite.bounds().size().max_side();
+        self.sprite = add_support(self.sprite, support_id, submerged_fraction, stage);
+        self.min_size *= self.sprite.bounds().size().max_side() / original_size;
+        Self { habitat, ..self }
+    }
+}
+
+/// Puts `sprite` between the two layers of a piece of scenery whose origin is on its surface.
+fn add_support(sprite: Sprite, support_id: &str, submerged_fraction: f64, stage: &Stage) -> Sprite {
+    let bounds = sprite.bounds();
+    let scale = bounds.width().max(0.6 * bounds.height()) / SUPPORT_WIDTH;
+    // A large subject needs a wide support, not a deep one.
+    let vertical_scale = if scale > 1.0 { scale.powf(0.6) } else { scale };
+    let sunk_depth = (submerged_fraction * bounds.height()).min(26.0 * vertical_scale);
+    let transform = Affine::scale_non_uniform(scale, vertical_scale)
+        .then_translate(Vec2::new(bounds.center().x, bounds.y1 - sunk_depth));
+    let draw_layer = |layer: &str| {
+        SCENERY[support_id]
+            .draw_layer(layer, stage.level)
+            .transform(transform)
+    };
+    let is_front_facing = sprite.is_front_facing;
+    let mut supported = Sprite::stack([draw_layer(""), sprite, draw_layer("front")]);
+    supported.is_front_facing = is_front_facing;
+    supported
+}
+
+fn put_in_bowl(sprite: Sprite, stage: &Stage) -> Sprite {
+    let bowl = &SCENERY["scenery-fishbowl"];
+    let interior = bowl.tags.cabin().unwrap_or(bowl.bounds);
+    Sprite::stack([bowl.draw(stage.level), sprite.fit_into(interior)])
+}
+
+/// Puts a cut-out that ends in a straight edge behind a shrub, or indoors behind a cushion.
+fn hide_bottom_edge(sprite: Sprite, stage: &Stage) -> Sprite {
+    let cover_id = match stage.background.environment {
+        Environment::Outdoor => "scenery-hedge",
+        Environment::Indoor => "scenery-cushion",
+        _ => "scenery-rock-pile",
+    };
+    let bounds = sprite.bounds();
+    let cover = SCENERY[cover_id].draw(stage.level);
+    let target = Rect::from_center_size(
+        Point::new(bounds.center().x, bounds.y1 + 0.04 * CHILD_HEIGHT),
+        (1.25 * bounds.width(), 0.3 * CHILD_HEIGHT),
+    );
+    let cover_bounds = cover.bounds();
+    let stretch = Affine::scale_non_uniform(
+        target.width() / cover_bounds.width(),
+        target.height() / cover_bounds.height(),
+    );
+    Sprite::stack([
+        sprite,
+        cover
+            .transform(stretch)
+            .move_to(Point::new(target.center().x, target.y1)),
+    ])
+}

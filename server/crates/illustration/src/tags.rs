@@ -1,0 +1,114 @@
+//! The `data-*` attributes of an artwork file's root element.
+
+use kurbo::Rect;
+use serde::Deserialize;
+
+#[derive(Debug, Default, Clone, Copy, PartialEq, Eq, Deserialize)]
+#[serde(rename_all = "kebab-case")]
+pub enum Facing {
+    Left,
+    Right,
+    /// Never mirrored.
+    #[default]
+    Front,
+}
+
+#[derive(Debug, Default, Clone, Copy, PartialEq, Eq, Deserialize)]
+#[serde(rename_all = "kebab-case")]
+pub enum Habitat {
+    #[default]
+    Ground,
+    Air,
+    /// Swims under water.
+    Water,
+    /// Floats on water.
+    Surface,
+}
+
+/// How much of a limb a garment covers.
+#[derive(Debug, Default, Clone, Copy, PartialEq, Eq, Deserialize)]
+#[serde(rename_all = "kebab-case")]
+pub(crate) enum Coverage {
+    #[default]
+    None,
+    Short,
+    Long,
+}
+
+#[derive(Debug, Default, Clone, Copy, PartialEq, Eq, Deserialize)]
+#[serde(rename_all = "kebab-case")]
+pub(crate) enum BodyPlan {
+    /// An upright animal that can wear a whole outfit.
+    #[default]
+    Biped,
+    /// An upright figure with a person's face and hands, and clothes of its own.
+    Humanoid,
+    /// An upright figure whose `torso` layer includes the outline of its head.
+    OnePiece,
+    Quadruped,
+}
+
+#[derive(Debug, Default, Clone, Copy, PartialEq, Eq, Deserialize)]
+#[serde(rename_all = "kebab-case")]
+pub(crate) enum Seating {
+    /// The `front` layer hides the riders from the hips down.
+    #[default]
+    Inside,
+    /// The riders' legs show.
+    OnTop,
+}
+
+/// Every tag. `docs/artwork.md` says which kinds of file use which.
+#[derive(Debug, Default, Clone, Deserialize)]
+#[serde(default, rename_all = "kebab-case", deny_unknown_fields)]
+pub(crate) struct Tags {
+    pub facing: Facing,
+    pub habitat: Habitat,
+    /// The longest side in child heights. Without it, coordinates are artwork units.
+    pub size: Option<f64>,
+    /// The smallest legible longest side, in page units.
+    pub min_size: Option<f64>,
+
+    /// The box that riders are fitted into. Their hips are on its bottom edge.
+    cabin: Option<[f64; 4]>,
+    pub seating: Seating,
+    /// The most riders. Without it, any number are scaled to fit.
+    pub seat_count: Option<usize>,
+    /// Whether the asset is stretched horizontally to suit the number of riders.
+    pub is_stretchable: bool,
+    /// The y coordinate of a table top or a waterline.
+    pub surface: Option<f64>,
+
+    /// The width and height of a pattern's tile.
+    pub tile: Option<[f64; 2]>,
+
+    pub body_plan: BodyPlan,
+    /// A creature's size relative to a child on the same rig.
+    pub scale: Option<f64>,
+    /// Layers that the files later in a figure's lookup order must not supply.
+    pub omit: Vec<String>,
+    pub sleeves: Coverage,
+    pub trousers: Coverage,
+    pub arm_radii: Option<[f64; 2]>,
+    pub leg_radii: Option<[f64; 2]>,
+    /// 0 for a creature without legs.
+    pub leg_length: Option<f64>,
+    pub shoulder_width: Option<f64>,
+    pub hat_offset: f64,
+    pub eye_offset: f64,
+    pub mouth_offset: f64,
+    pub mouth_scale: Option<f64>,
+    pub helmet_scale: Option<f64>,
+    /// The layer of a four-legged body that holds this creature's markings.
+    pub coat: Option<String>,
+    /// Attachment points of a four-legged body.
+    pub head_anchor: [f64; 2],
+    pub tail_anchor: [f64; 2],
+    pub back_anchor: [f64; 2],
+}
+
+impl Tags {
+    pub fn cabin(&self) -> Option<Rect> {
+        self.cabin.map(|[x0, y0, x1, y1]| Rect::new(x0, y0, x1, y1))
+    }
+}
