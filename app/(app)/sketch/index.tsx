@@ -1,0 +1,1 @@
+export { LessonListScreen as default } from '@/features/sketch/LessonListScreen';
