@@ -109,6 +109,15 @@ impl<T: Copy> Plane<T> {
         .flatten()
     }
 
+    /// Writes `value` to the pixels where `mask` is set.
+    pub fn paint(&mut self, mask: &Mask, value: T) {
+        for (target, &is_set) in self.values.iter_mut().zip(&mask.values) {
+            if is_set {
+                *target = value;
+            }
+        }
+    }
+
     /// Returns the values at the pixels where `mask` is set.
     pub fn select(&self, mask: &Mask) -> Vec<T> {
         let pairs = self.values.iter().zip(&mask.values);

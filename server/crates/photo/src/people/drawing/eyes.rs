@@ -1,0 +1,256 @@
+//! Eyes and brows: the photographed position, tilt and gaze, in a friendly, enlarged shape.
+
+use kurbo::{Point, Vec2};
+
+use super::pen::{FacePen, join_curves, sample_curve};
+use crate::curve::{Topology, build_ellipse, interpolate_spline, smooth_curve, split_runs};
+use crate::people::landmarks::{EYES, EyeIndices, FaceLandmarks};
+
+/// Below this distance between the lids, in face sizes, the eyes are closed.
+const CLOSED_OPENING: f64 = 0.017;
+/// The share of an eye's height that lies above the line through its corners.
+const UPPER_SHARE: f64 = 0.66;
+/// The far eye of a turned face is drawn only while it is at least this wide, in face sizes.
+const MINIMUM_FAR_EYE_WIDTH: f64 = 0.075;
+
+/// An eye in face coordinates.
+struct Eye {
+    center: Point,
+    half_width: f64,
+    height: f64,
+    /// The change in y from the center to the right corner.
+    tilt: f64,
+    /// -1 when the outer corner is on the left, 1 when it is on the right.
+    outward: f64,
+}
+
+impl Eye {
+    /// Returns the point of the upper lid at `position`, from -1 at the left corner to 1.
+    fn locate_upper_lid(&self, position: f64) -> Point {
+        self.locate_lid(
+            position,
+            -UPPER_SHARE * (1.0 - position * position).max(0.0).powf(0.68),
+        )
+    }
+
+    fn locate_lower_lid(&self, position: f64) -> Point {
+        self.locate_lid(
+            position,
+            (1.0 - UPPER_SHARE) * (1.0 - position * position).max(0.0).powf(0.75),
+        )
+    }
+
+    fn locate_lid(&self, position: f64, height_share: f64) -> Point {
+        self.center
+            + (
+                position * self.half_width,
+                position * self.tilt + height_share * self.height,
+            )
+    }
+
+    /// Moves `point` to the nearest lid when it lies outside the eye.
+    fn clamp_point(&self, point: Point) -> Point {
+        let position = ((point.x - self.center.x) / self.half_width).clamp(-1.0, 1.0);
+        let (upper, lower) = (
+            self.locate_upper_lid(position),
+            self.locate_lower_lid(position),
+        );
+        Point::new(upper.x, point.y.max(upper.y).min(lower.y))
+    }
+}
+
+/// Samples a lid more densely at the corners, where it curves most.
+fn sample_lid(locate: impl Fn(f64) -> Point) -> Vec<Point> {
+    sample_curve(|progress| locate(-(progress * std::f64::consts::PI).cos()))
+}
+
+fn measure_width(face: &FaceLandmarks, eye: &EyeIndices) -> f64 {
+    face.points[eye.upper_lid[0]].distance(face.points[eye.upper_lid[8]])
+}
+
+pub fn list_visible_sides(face: &FaceLandmarks) -> Vec<usize> {
+    let is_visible = |&side: &usize| {
+        side == face.get_near_side()
+            || (!face.is_profile() && measure_width(face, &EYES[side]) > MINIMUM_FAR_EYE_WIDTH)
+    };
+    (0..2).filter(is_visible).collect()
+}
+
+pub fn locate_eye(face: &FaceLandmarks, side: usize) -> Point {
+    face.points[EYES[side].upper_lid[0]].midpoint(face.points[EYES[side].upper_lid[8]])
+}
+
+pub fn draw_eyes(pen: &mut FacePen, has_lashes: bool, has_glasses: bool) {
+    let face = pen.face;
+    let sides = list_visible_sides(face);
+    // Both eyes share one opening and one gaze, because any difference reads as a squint.
+    let average = |measure: &dyn Fn(usize) -> f64| {
+        sides.iter().map(|&side| measure(side)).sum::<f64>() / sides.len() as f64
+    };
+    let opening = average(&|side| {
+        face.points[EYES[side].upper_lid[4]].distance(face.points[EYES[side].lower_lid[4]])
+    });
+    let gaze = average(&|side| {
+        (face.points[EYES[side].iris].x - locate_eye(face, side).x)
+            / measure_width(face, &EYES[side]).max(0.05)
+    });
+    let height = (0.034 + 0.85 * opening).clamp(0.066, 0.1) * pen.blend_by_age(1.0, 1.28);
+
+    for side in sides.iter().copied() {
+        let outward = if side == 0 { -1.0 } else { 1.0 };
+        let [outer, inner] = [0, 8].map(|index| face.points[EYES[side].upper_lid[index]]);
+        let width_factor = if side == face.get_near_side() || face.yaw.abs() < 0.3 {
+            pen.blend_by_age(1.14, 1.2)
+        } else {
+            1.05
+        };
+        let eye = Eye {
+            center: locate_eye(face, side) + (0.0, 0.1 * height),
+            half_width: (measure_width(face, &EYES[side]) * width_factor / 2.0).max(0.55 * height),
+            height,
+            tilt: ((outer.y - inner.y) * 0.4).clamp(-0.01, 0.006) * outward,
+            outward,
+        };
+        if opening < CLOSED_OPENING {
+            draw_closed_eye(pen, &eye);
+        } else if pen.has_room_for_outlined_eyes() {
+            draw_outlined_eye(pen, &eye, gaze, has_lashes);
+        } else {
+            draw_solid_eye(pen, &eye, has_lashes && !has_glasses);
+        }
+        draw_brow(pen, side, &eye, has_lashes, has_glasses);
+    }
+}
+
+fn draw_outlined_eye(pen: &mut FacePen, eye: &Eye, gaze: f64, has_lashes: bool) {
+    let upper_lid = sample_lid(|position| eye.locate_upper_lid(position));
+    let lower_lid = sample_lid(|position| eye.locate_lower_lid(position));
+    pen.fill_white(&join_curves(&upper_lid, &lower_lid), pen.fine_width * 0.8);
+
+    // An iris that touches both lids looks calm; white above or below it makes a stare.
+    let radius = (0.56 * eye.height).min(0.72 * eye.half_width);
+    let shift = (gaze * 1.5).clamp(-0.35, 0.35) * eye.half_width;
+    let center = eye.center + (shift, -0.19 * eye.height);
+    let clip = |polygon: Vec<Point>| {
+        polygon
+            .into_iter()
+            .map(|point| eye.clamp_point(point))
+            .collect::<Vec<_>>()
+    };
+    pen.fill_black(&clip(build_ellipse(center, radius, 0.58 * eye.height)));
+    let highlight_radius = (0.29 * radius).max(0.6 * pen.fine_width);
+    pen.fill_white(
+        &build_ellipse(
+            center + Vec2::new(0.32, -0.2) * radius,
+            highlight_radius,
+            highlight_radius,
+        ),
+        0.0,
+    );
+
+    let lid_width = pen.line_width.max(if has_lashes { 0.021 } else { 0.016 });
+    pen.stroke_swelling(&upper_lid, lid_width, 0.5 + 0.15 * eye.outward);
+    if has_lashes {
+        for (position, direction) in [
+            (0.97, Vec2::new(0.95, -0.35)),
+            (0.75, Vec2::new(0.75, -0.7)),
+        ] {
+            let root = eye.locate_upper_lid(position * eye.outward);
+            let tip = root + Vec2::new(direction.x * eye.outward, direction.y) * 0.028;
+            pen.stroke(&[root, tip], Topology::Open, pen.fine_width);
+        }
+    }
+}
+
+fn draw_solid_eye(pen: &mut FacePen, eye: &Eye, has_lashes: bool) {
+    let radius = pen.blend_by_age(0.036, 0.045).max(0.9 * pen.line_width);
+    let center = eye.center - (0.0, 0.01);
+    pen.fill_black(&build_ellipse(center, radius, 1.22 * radius));
+    if radius > 1.3 * pen.fine_width {
+        pen.fill_white(
+            &build_ellipse(
+                center + Vec2::new(0.28, -0.4) * radius,
+                0.34 * radius,
+                0.34 * radius,
+            ),
+            0.0,
+        );
+    }
+    if has_lashes {
+        let root = center + Vec2::new(0.5 * eye.outward, -0.6) * radius;
+        pen.stroke(
+            &[root, root + Vec2::new(eye.outward, -0.45) * radius],
+            Topology::Open,
+            pen.fine_width,
+        );
+    }
+}
+
+fn draw_closed_eye(pen: &mut FacePen, eye: &Eye) {
+    let lid = sample_lid(|position| {
+        eye.center
+            + (
+                0.9 * position * eye.half_width,
+                0.03 * (1.0 - position * position) - 0.015,
+            )
+    });
+    pen.stroke_swelling(&lid, pen.line_width.max(0.02), 0.5);
+}
+
+fn draw_brow(pen: &mut FacePen, side: usize, eye: &Eye, is_slim: bool, has_glasses: bool) {
+    let indices = &EYES[side];
+    let mut knots: Vec<Point> = indices
+        .brow_top
+        .iter()
+        .zip(indices.brow_bottom)
+        .map(|(&top, bottom)| pen.face.points[top].midpoint(pen.face.points[bottom]))
+        .collect();
+    // A brow that drops toward the nose looks angry, and one close to the eye looks stern.
+    knots[4].y = knots[4].y.min(knots[2].y + 0.012);
+    knots[3].y = knots[3].y.min(knots[2].y + 0.001);
+    let clearance = if has_glasses {
+        0.135
+    } else {
+        UPPER_SHARE * eye.height + 0.055 + pen.line_width
+    };
+    let lift = (knots[3].y - (eye.center.y - clearance)).max(0.0);
+    let brow = smooth_curve(
+        &interpolate_spline(&knots, Topology::Open),
+        Topology::Open,
+        0.035,
+    );
+    let trim_count = brow.len() / 8;
+    let brow: Vec<Point> = brow[trim_count..brow.len() - trim_count / 2]
+        .iter()
+        .map(|&point| point - (0.0, lift))
+        .collect();
+
+    let margin = Vec2::new(eye.outward, -1.0) * pen.line_width;
+    let runs = split_runs(&brow, Topology::Open, |point| {
+        pen.is_on_face(point) && pen.is_on_face(point + margin)
+    });
+    let width = if is_slim {
+        pen.blend_by_age(0.02, 0.014)
+    } else {
+        pen.blend_by_age(0.03, 0.016)
+    };
+    for run in runs.iter().filter(|run| run.len() * 2 > brow.len()) {
+        pen.stroke_swelling(run, width, 0.7);
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+
+    proptest! {
+        #[test]
+        fn clamped_point_lies_within_the_eye(x in -1.0..1.0, y in -1.0..1.0) {
+            let eye = Eye { center: Point::ZERO, half_width: 0.1, height: 0.1, tilt: 0.0, outward: 1.0 };
+            let point = eye.clamp_point(Point::new(x, y));
+            prop_assert!(point.x.abs() <= 0.1 && (-0.067..=0.035).contains(&point.y));
+        }
+    }
+}

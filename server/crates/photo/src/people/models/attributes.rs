@@ -1,0 +1,47 @@
+//! Glasses, facial hair and age, from our own classifier.
+
+use crate::people::landmarks::FaceLandmarks;
+use crate::{Photo, network::Network, photo::Window, raster::compute_sigmoid};
+
+static CLASSIFIER: Network = Network::new(include_bytes!("../../../models/face_attributes.onnx"));
+
+const INPUT_SIDE: usize = 128;
+/// The side of the crop and the y of its center, in face coordinates, as in the training photos.
+const CROP_EXTENT: f64 = 1.1;
+const CROP_CENTER_Y: f64 = 0.21;
+/// A false beard is worse than a missed one, so facial hair needs more evidence than glasses.
+const GLASSES_THRESHOLD: f32 = 0.6;
+const BEARD_THRESHOLD: f32 = 0.7;
+const MUSTACHE_THRESHOLD: f32 = 0.85;
+
+#[derive(Debug, Default, Clone, Copy)]
+pub struct FaceAttributes {
+    pub has_glasses: bool,
+    pub has_beard: bool,
+    pub has_mustache: bool,
+    /// From 0 for an adult to 1 for a young child.
+    pub youth: f64,
+}
+
+/// Classifies the face whose `landmarks` are in photo pixels.
+pub fn classify_face(photo: &Photo, landmarks: &FaceLandmarks) -> FaceAttributes {
+    let center = landmarks.to_image * kurbo::Point::new(0.0, CROP_CENTER_Y);
+    let window = Window::from_square(
+        center,
+        landmarks.get_size() * CROP_EXTENT,
+        landmarks.get_roll(),
+        INPUT_SIDE,
+    );
+    let [direct, mirrored] =
+        [window, window.mirror()].map(|window| CLASSIFIER.run(&photo.sample(&window)));
+    let [glasses, beard, mustache, child] = std::array::from_fn(|index| {
+        compute_sigmoid((direct[0].values[index] + mirrored[0].values[index]) / 2.0)
+    });
+    let is_adult = child < 0.3;
+    FaceAttributes {
+        has_glasses: glasses > GLASSES_THRESHOLD,
+        has_beard: is_adult && beard > BEARD_THRESHOLD,
+        has_mustache: is_adult && (beard > BEARD_THRESHOLD || mustache > MUSTACHE_THRESHOLD),
+        youth: f64::from(child * 1.5).min(1.0),
+    }
+}

@@ -1,0 +1,173 @@
+//! Hair, skin and clothes maps from our own segmentation network.
+
+use kurbo::Rect;
+
+use crate::raster::{Mask, Plane, compute_sigmoid};
+use crate::{Photo, network::Network, photo::Window};
+
+static SEGMENTER: Network = Network::new(include_bytes!("../../../models/person_parts.onnx"));
+
+/// The network's input sides are multiples of its largest stride.
+const STRIDE: usize = 32;
+const CLASS_COUNT: usize = 7;
+
+/// The network's classes, in channel order.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Class {
+    Background,
+    Hair,
+    Face,
+    Skin,
+    UpperClothes,
+    LowerClothes,
+    /// Hats, shoes, bags and held objects.
+    Accessory,
+}
+
+const PERSON_CLASSES: [Class; 6] = [
+    Class::Hair,
+    Class::Face,
+    Class::Skin,
+    Class::UpperClothes,
+    Class::LowerClothes,
+    Class::Accessory,
+];
+
+/// The result of one run of the network.
+pub struct PartPrediction {
+    window: Window,
+    /// A logit plane for each class, then one for boundaries.
+    logits: Vec<Plane>,
+}
+
+/// Probabilities for each pixel of a window.
+pub struct PartMaps {
+    classes: Vec<Plane>,
+    /// The probability of a boundary between two people or two garments.
+    pub boundary: Plane,
+}
+
+/// Returns a window of a size that the network accepts, centered on `bounds` and covering them,
+/// with about `longest_side` pixels along the longer side.
+pub fn fit_window(bounds: Rect, longest_side: f64) -> Window {
+    let longest_side = (longest_side as usize).next_multiple_of(STRIDE);
+    let scale = bounds.size().max_side() / longest_side as f64;
+    let [width, height] = [bounds.width(), bounds.height()].map(|length| {
+        ((length / scale).round() as usize)
+            .max(1)
+            .next_multiple_of(STRIDE) as f64
+            * scale
+    });
+    Window::from_bounds(
+        Rect::from_center_size(bounds.center(), (width, height)),
+        longest_side,
+    )
+}
+
+pub fn predict_parts(photo: &Photo, window: Window) -> PartPrediction {
+    let outputs = SEGMENTER.run(&photo.sample(&window));
+    PartPrediction {
+        window,
+        logits: (0..=CLASS_COUNT)
+            .map(|channel| outputs[0].get_plane(channel))
+            .collect(),
+    }
+}
+
+impl PartMaps {
+    /// Averages `predictions` over `window`. Each counts more the finer its pixels are, and fades
+    /// toward its edges, where it lacks context.
+    pub fn from_predictions(predictions: &[PartPrediction], window: &Window) -> Self {
+        let empty = Plane::new(window.width, window.height, 0.0_f32);
+        let mut sums = vec![empty.clone(); CLASS_COUNT + 1];
+        let mut total_weights = empty;
+        for prediction in predictions {
+            prediction.accumulate(window, &mut sums, &mut total_weights);
+        }
+        for (index, &weight) in total_weights.values.iter().enumerate() {
+            let weight = weight.max(f32::MIN_POSITIVE);
+            let exponentials: [f32; CLASS_COUNT] =
+                std::array::from_fn(|class| (sums[class].values[index] / weight).exp());
+            let total: f32 = exponentials.iter().sum();
+            for (plane, exponential) in sums.iter_mut().zip(exponentials) {
+                plane.values[index] = exponential / total;
+            }
+        }
+        let boundary = sums[CLASS_COUNT].zip_map(&total_weights, |sum, weight| {
+            compute_sigmoid(sum / weight.max(f32::MIN_POSITIVE))
+        });
+        sums.truncate(CLASS_COUNT);
+        Self {
+            classes: sums,
+            boundary,
+        }
+    }
+
+    pub fn get(&self, class: Class) -> &Plane {
+        &self.classes[class as usize]
+    }
+
+    pub fn find_foreground(&self) -> Mask {
+        self.get(Class::Background)
+            .map(|probability| probability < 0.5)
+    }
+
+    /// Returns each pixel's most probable class. A pixel is background only when that is more
+    /// probable than all other classes together.
+    pub fn classify_pixels(&self) -> Plane<Class> {
+        let background = self.get(Class::Background);
+        Plane::from_fn(background.width, background.height, |x, y| {
+            if background[(x, y)] >= 0.5 {
+                return Class::Background;
+            }
+            let compare = |left: &Class, right: &Class| {
+                self.get(*left)[(x, y)].total_cmp(&self.get(*right)[(x, y)])
+            };
+            PERSON_CLASSES
+                .into_iter()
+                .max_by(compare)
+                .unwrap_or(Class::Background)
+        })
+    }
+}
+
+impl PartPrediction {
+    fn accumulate(&self, window: &Window, sums: &mut [Plane], total_weights: &mut Plane) {
+        let bounds = self.logits[0].get_bounds();
+        let to_logits = kurbo::Affine::scale(bounds.width() / self.window.width as f64)
+            * self.window.to_photo.inverse()
+            * window.to_photo;
+        let fade_width = 0.15 * bounds.size().min_side();
+        let peak_weight = 1.0 / self.window.get_scale();
+        for index in 0..total_weights.values.len() {
+            let point = to_logits * total_weights.get_pixel_center(index);
+            let margin = point
+                .x
+                .min(point.y)
+                .min(bounds.x1 - point.x)
+                .min(bounds.y1 - point.y);
+            if margin > -1.0 {
+                let weight = (peak_weight * (margin / fade_width).clamp(0.01, 1.0)) as f32;
+                total_weights.values[index] += weight;
+                for (sum, logits) in sums.iter_mut().zip(&self.logits) {
+                    sum.values[index] += weight * logits.sample(point);
+                }
+            }
+        }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+
+    proptest! {
+        #[test]
+        fn fitted_window_has_sides_that_the_network_accepts(width in 1.0..2000.0, height in 1.0..2000.0, side in 64.0..420.0) {
+            let window = fit_window(Rect::new(0.0, 0.0, width, height), side);
+            prop_assert_eq!((window.width % STRIDE, window.height % STRIDE), (0, 0));
+        }
+    }
+}

@@ -1,0 +1,136 @@
+"""Trains face_attributes.onnx: the MediaPipe face mesh encoder with a classifier.
+
+Input: a 128 px RGB crop in 0..1, from the top of the forehead to just below the chin.
+Output: logits for glasses, beard, mustache and child.
+"""
+
+import argparse
+import csv
+import random
+from dataclasses import dataclass
+from pathlib import Path
+
+import cv2
+import numpy as np
+import torch
+from torch import nn
+from torch.nn import functional
+
+from encoder import Encoder, build_block
+from part_augmentation import vary_exposure
+from part_labels import read_rgb
+from paths import LABELS_DIRECTORY, MODELS_DIRECTORY
+from training_loop import configure_training, export_network, stack_images, train_network
+
+CROP_SIDE = 128
+ATTRIBUTE_NAMES = ("glasses", "beard", "mustache", "child")
+LABELLED_BATCH_SIZE = 9
+UNLABELLED_BATCH_SIZE = 7
+HEAD_LEARNING_RATE = 2e-3
+VALIDATION_INTERVAL = 8
+# Target of the child logit by FairFace age group. Spreadsheet exports of its labels turn two groups into dates.
+CHILD_TARGETS = {"0-2": 1.0, "3-9": 1.0, "03-Sep": 1.0, "10-19": 0.5, "Oct-19": 0.5}
+
+
+@dataclass(frozen=True)
+class Example:
+    path: Path
+    targets: tuple[float, ...]
+    """One value for each of `ATTRIBUTE_NAMES`, NaN where unknown."""
+
+
+class AttributeNetwork(nn.Module):
+    def __init__(self) -> None:
+        super().__init__()
+        self.encoder = Encoder(MODELS_DIRECTORY / "face_landmark.onnx", ["n52"], last_frozen_name="n10")
+        self.head = nn.Sequential(
+            nn.BatchNorm2d(128),
+            build_block(128, 48, 1),
+            build_block(48, 48),
+            nn.AvgPool2d(2),
+            nn.Flatten(),
+            nn.Dropout(0.3),
+            nn.Linear(48 * 4 * 4, len(ATTRIBUTE_NAMES)),
+        )
+
+    def forward(self, images: torch.Tensor) -> torch.Tensor:
+        return self.head(self.encoder(images)[0])
+
+
+def load_examples(directory: Path) -> tuple[list[Example], list[Example]]:
+    """Returns the faces that we labelled, and the others, whose targets follow from FairFace's own labels."""
+    with (LABELS_DIRECTORY / "face_attributes.csv").open() as file:
+        labels = {row["file"]: row for row in csv.DictReader(file)}
+    labelled, unlabelled = [], []
+    with (directory / "fairface_label_train.csv").open() as file:
+        for row in csv.DictReader(file):
+            path, child = directory / row["file"], CHILD_TARGETS.get(row["age"], 0.0)
+            if row["file"] in labels:
+                values = [float(labels[row["file"]][name] or "nan") for name in ATTRIBUTE_NAMES[:3]]
+                labelled.append(Example(path, (*values, child)))
+            elif path.exists():
+                facial_hair = 0.0 if child == 1 or row["gender"] == "Female" else np.nan
+                # Few young children wear glasses, so a missing label is close to 0.
+                glasses = 0.02 if child == 1 else np.nan
+                unlabelled += [Example(path, (glasses, facial_hair, facial_hair, child))] * (3 if child == 1 else 1)
+    return labelled, unlabelled
+
+
+def load_crop(path: Path) -> np.ndarray:
+    return np.float32(cv2.resize(read_rgb(path), (CROP_SIDE, CROP_SIDE), interpolation=cv2.INTER_AREA)) / 255
+
+
+def augment_crop(crop: np.ndarray) -> np.ndarray:
+    matrix = cv2.getRotationMatrix2D((CROP_SIDE / 2,) * 2, random.gauss(0, 6), random.uniform(0.88, 1.1))
+    matrix[:, 2] += np.random.uniform(-7, 7, 2)
+    crop = cv2.warpAffine(crop, matrix, (CROP_SIDE, CROP_SIDE), borderMode=cv2.BORDER_REPLICATE)
+    if random.random() < 0.4:
+        crop = cv2.GaussianBlur(crop, (0, 0), random.uniform(0.5, 1.6))
+    return vary_exposure(crop[:, :: random.choice((1, -1))])
+
+
+def compute_loss(network: AttributeNetwork, examples: list[Example]) -> torch.Tensor:
+    logits = network(stack_images([augment_crop(load_crop(example.path)) for example in examples]))
+    targets = torch.tensor([example.targets for example in examples])
+    return functional.binary_cross_entropy_with_logits(logits, targets.nan_to_num(), 1 - targets.isnan().float())
+
+
+@torch.no_grad()
+def report_errors(network: AttributeNetwork, examples: list[Example]) -> None:
+    is_predicted = network.eval()(stack_images([load_crop(example.path) for example in examples])) > 0
+    targets = torch.tensor([example.targets for example in examples])
+    for index, name in enumerate(ATTRIBUTE_NAMES):
+        positives, negatives = (is_predicted[targets[:, index] == value, index] for value in (1, 0))
+        print(f"{name}: found {positives.sum()} of {len(positives)}, false {negatives.sum()} of {len(negatives)}")
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("data_directory", type=Path)
+    parser.add_argument("--cpu-seconds", type=float, default=300)
+    arguments = parser.parse_args()
+    configure_training()
+    labelled, unlabelled = load_examples(arguments.data_directory / "fairface")
+    validation = labelled[::VALIDATION_INTERVAL] + list(dict.fromkeys(unlabelled[:300]))
+    labelled = [example for example in labelled if example not in validation]
+    unlabelled = unlabelled[303:]
+    network = AttributeNetwork().to(memory_format=torch.channels_last)
+    train_network(
+        network,
+        [
+            {"params": list(network.head.parameters()), "lr": HEAD_LEARNING_RATE},
+            *network.encoder.list_parameter_groups(),
+        ],
+        lambda: compute_loss(
+            network,
+            random.sample(labelled, LABELLED_BATCH_SIZE) + random.sample(unlabelled, UNLABELLED_BATCH_SIZE),
+        ),
+        arguments.cpu_seconds,
+        arguments.data_directory / "face_attributes.pt",
+    )
+    export_network(network, CROP_SIDE, MODELS_DIRECTORY / "face_attributes.onnx")
+    report_errors(network, validation)
+
+
+if __name__ == "__main__":
+    main()
