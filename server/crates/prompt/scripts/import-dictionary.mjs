@@ -38,8 +38,15 @@ function selectNounClass(senses) {
   return firstClass === 'person' ? (otherClasses.find(Boolean) ?? firstClass) : firstClass;
 }
 
+function isComparative(word) {
+  const start = word.match(/^(.+)(?:er|est)$/)?.[1] ?? '';
+  const stems = [start, `${start}e`, start.slice(0, -1), start.replace(/i$/, 'y')];
+  return stems.some((stem) => listSenses(stem).includes('adj.all'));
+}
+
 function formatLine(word) {
   const senses = listSenses(word);
+  if (senses.length === 0 && isComparative(word)) return `${word}\t${TAGS.adj}`;
   const tags = [...new Set(senses.map((sense) => TAGS[sense.split('.')[0]]))].join('');
   return [word, tags, selectNounClass(senses)].filter(Boolean).join('\t');
 }

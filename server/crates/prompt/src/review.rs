@@ -3,7 +3,8 @@
 use crayonberry_types::{PictureApproximation, PromptReview, PromptTopic, TopicKind};
 
 use crate::{
-    CastMember, Clause, ClauseKind, Noun, ParsedPrompt, Tone, conjugate_verb, lexicon::LEXICON,
+    CastMember, Clause, ClauseKind, Noun, NounClass, ParsedPrompt, Tone, conjugate_verb,
+    lexicon::LEXICON,
 };
 
 impl ParsedPrompt {
@@ -77,37 +78,39 @@ impl ParsedPrompt {
 
 /// "Mia", "Biscuit the dog", "Mia's little sister", "a friendly dragon".
 fn format_member(member: &CastMember, cast: &[CastMember]) -> String {
-    let owner_name = member
-        .owner_index
-        .and_then(|index| cast[index].name.as_ref());
-    match (
-        &member.name,
-        member.role.as_ref().or(member.species.as_ref()),
-    ) {
-        (Some(name), Some(noun))
-            if !name.to_lowercase().contains(&noun.singular.to_lowercase()) =>
-        {
-            match (&member.role, noun.class) {
-                (None, crate::NounClass::Relative) => format!("{} {name}", noun.format_bare()),
-                _ => format!("{name} the {}", noun.format_bare()),
-            }
-        }
-        (Some(name), _) => name.clone(),
-        (None, _) => match (&member.species, owner_name) {
-            (Some(species), Some(owner)) => format!("{owner}'s {}", species.format_bare()),
-            (Some(species), None) => species.format_indefinite(),
-            (None, _) => member.format_reference(cast),
-        },
+    let Some(name) = &member.name else {
+        let owner_name = member
+            .owner_index
+            .and_then(|index| cast[index].name.as_ref());
+        return match (&member.species, owner_name) {
+            (Some(species), Some(owner)) => format!("{owner}’s {}", species.format_bare()),
+            (Some(species), None) if member.owner_index.is_none() => species.format_indefinite(),
+            _ => member.format_reference(cast),
+        };
+    };
+    let is_informative =
+        |noun: &&Noun| !name.to_lowercase().contains(&noun.singular.to_lowercase());
+    match member
+        .species
+        .iter()
+        .chain(&member.role)
+        .find(is_informative)
+    {
+        Some(noun) if noun.class == NounClass::Relative => format!("{} {name}", noun.format_bare()),
+        Some(noun) => format!("{name} the {}", noun.format_bare()),
+        None => name.clone(),
     }
 }
 
-/// "baking", "looking for something" is shortened to "looking".
+/// "baking", "waking up". Nothing for a verb that says little, such as "have".
 fn format_action(clause: &Clause) -> Option<String> {
     let (verb, particle) = clause
         .action
         .split_once(' ')
         .unwrap_or((&clause.action, ""));
-    if clause.kind == ClauseKind::Background || LEXICON.is_in_set("@light-verb", verb) {
+    if clause.kind == ClauseKind::Background
+        || (LEXICON.is_in_set("@light-verb", verb) && particle != "for")
+    {
         return None;
     }
     let gerund = conjugate_verb(verb).gerund;

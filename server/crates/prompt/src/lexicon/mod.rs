@@ -200,7 +200,10 @@ impl Lexicon {
             .map(|entry| entry.noun.singular.to_lowercase());
         let mut forms: Vec<String> = verb_bases
             .chain(singular)
-            .filter(|form| form != word)
+            .filter(|form| {
+                form != word
+                    && (!self.is_in_set("@function", form) || self.is_in_set("@verb", form))
+            })
             .collect();
         forms.dedup();
         forms
@@ -239,6 +242,22 @@ impl Lexicon {
             .unwrap_or_else(|| self.nouns.describe_unknown(word))
     }
 
+    /// The right form of a curated word that was inflected by the regular rule: "butterflys", "goed".
+    pub fn find_irregular_form(&self, word: &str) -> Option<String> {
+        inflection::list_stems(word).into_iter().find_map(|stem| {
+            let noun = self.nouns.find(&stem).filter(|_| word.ends_with('s'));
+            let verb = self
+                .is_in_set("@verb", &stem)
+                .then(|| self.conjugator.conjugate(&stem));
+            let verb_form = verb.map(|verb| match word.chars().last() {
+                Some('s') => verb.third_person,
+                Some('d') => verb.past,
+                _ => verb.gerund,
+            });
+            noun.map(|entry| entry.noun.plural.clone()).or(verb_form)
+        })
+    }
+
     pub fn is_curated(&self, word: &str) -> bool {
         self.spelling_targets
             .binary_search_by(|target| target.as_str().cmp(word))
@@ -252,6 +271,7 @@ impl Lexicon {
             || self.dictionary.find_noun(word).is_some()
             || self.find_verb(word).is_some()
             || self.is_in_set("@informal", word)
+            || self.is_in_set("@nationality", word)
             || (word.contains('-') && word.split('-').all(|part| self.is_known(part)))
     }
 

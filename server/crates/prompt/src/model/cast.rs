@@ -53,7 +53,10 @@ impl CastMember {
             return name.clone();
         }
         let owner = self.owner_index.and_then(|index| cast.get(index));
-        let owner_name = owner.and_then(|owner| owner.name.as_ref());
+        let owner_name = owner.and_then(|owner| {
+            let species = owner.species.as_ref().filter(|species| !species.is_plural);
+            owner.name.clone().or(species.map(Noun::format_definite))
+        });
         match (&self.species, owner_name) {
             (Some(species), Some(owner_name)) => format!("{owner_name}'s {}", species.get_head()),
             (Some(species), None) => species.format_definite(),

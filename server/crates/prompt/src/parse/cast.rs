@@ -210,10 +210,16 @@ pub fn describe_member(member: &mut CastMember, phrase: &NounPhrase, is_own_chil
         .as_ref()
         .and_then(|name| name.split_once(' '))
         .map(|(title, _)| title.to_lowercase());
-    let title_entry = title
-        .as_ref()
-        .and_then(|title| LEXICON.nouns.find(title))
-        .filter(|entry| entry.noun.class.is_animate());
+    // "Uncle Rafe" is an uncle, and "Fox" is a fox, but "Robin" is a child.
+    let first_word = title
+        .clone()
+        .or(member.name.as_ref().map(|name| name.to_lowercase()))
+        .filter(|word| !LEXICON.is_in_set("@given-name", word));
+    let title_entry = first_word
+        .and_then(|word| LEXICON.nouns.find(&word))
+        .filter(|entry| {
+            entry.noun.class.is_animate() && !member.is_child && member.character_id.is_none()
+        });
     if let Some(title) = title.as_deref().filter(|_| member.pronouns.is_none()) {
         member.pronouns = find_gender(title);
     }
@@ -257,7 +263,8 @@ pub fn describe_member(member: &mut CastMember, phrase: &NounPhrase, is_own_chil
     let is_job =
         noun.class == NounClass::Person && !LEXICON.is_in_set("@offspring", &noun.singular);
     if is_job
-        && (has_identity || member.name.is_some())
+        && (has_identity
+            || (member.name.is_some() && phrase.head.is_some() && head.age_group.is_none()))
         && member
             .species
             .as_ref()
@@ -275,7 +282,7 @@ pub fn describe_member(member: &mut CastMember, phrase: &NounPhrase, is_own_chil
 
 /// Sets the member's species, and the kind, pronouns and figure that follow from it.
 pub fn apply_species(member: &mut CastMember, entry: &NounEntry, mut noun: Noun) {
-    let is_toy = LEXICON.is_in_set("@companion-toy", &noun.singular)
+    let is_toy = LEXICON.is_in_set("@companion-toy", &noun.lemma)
         || noun
             .modifiers
             .iter()

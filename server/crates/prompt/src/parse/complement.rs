@@ -243,13 +243,15 @@ impl ComplementReader<'_, '_> {
                 .segments
                 .extend(mention.segments.iter().cloned()),
         }
+        self.complement.has_excluded_word |= mention.segments.is_empty();
         self.complement.last_mention = Some(mention);
     }
 
     /// "is a detective" and "turns into a frog" describe the subject, and add no one to the cast.
     fn read_identity(&mut self, phrase: &NounPhrase) -> bool {
         let is_transformation = self.governor == "into"
-            && ["turn", "change", "transform"].contains(&self.complement.action_verb.as_str());
+            && ["turn", "change", "transform"].contains(&self.complement.action_verb.as_str())
+            && self.complement.last_mention.is_none();
         let is_identity =
             is_transformation || ["be", "become", "as"].contains(&self.governor.as_str());
         let Some(mut head) = phrase
@@ -346,7 +348,7 @@ impl ComplementReader<'_, '_> {
                 }
             }
             Tag::Preposition | Tag::Adverb => {
-                let follows_action = previous.map_or(true, |chunk| {
+                let follows_action = previous.is_none_or(|chunk| {
                     chunk
                         .get_verb()
                         .is_some_and(|verb| verb.base == self.complement.action)

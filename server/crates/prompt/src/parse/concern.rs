@@ -63,6 +63,16 @@ pub fn apply_concern(cue: &ConcernCue, parsed: &mut ParsedPrompt) {
     if rule.kind != ConcernKind::Bereavement && is_about_fictional_character(parsed) {
         return;
     }
+    let has_fear_clause = parsed
+        .clauses
+        .iter()
+        .any(|clause| clause.kind == ClauseKind::Fear);
+    // "No wolves, she is terrified of them" gives the reason for an exclusion.
+    if rule.kind == ConcernKind::Fear && (!has_fear_clause || !parsed.exclusions.is_empty()) {
+        return parsed
+            .clauses
+            .retain(|clause| clause.kind != ClauseKind::Fear);
+    }
     let cast_index = match rule.kind {
         ConcernKind::Bereavement => find_deceased(cue, &parsed.cast),
         _ => rule.cast.iter().find_map(|lemma| {

@@ -54,14 +54,17 @@ fn correct_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
     if token.is_capitalized() && !is_sentence_start && !is_described {
         return None;
     }
-    let Some(correction) = spelling::find_correction(&token.word) else {
+    let correction = LEXICON
+        .find_irregular_form(&token.word)
+        .or_else(|| spelling::find_correction(&token.word).map(String::from));
+    let Some(correction) = correction else {
         let (first, second) = spelling::split_joined_words(&token.word)?;
         let is_split_safe = !is_name_position(tokens, index) && !is_described;
         return is_split_safe.then(|| vec![Token::new(first), Token::new(second)]);
     };
     let corrected_token = match token.is_capitalized() {
-        true => Token::new(&capitalize_word(correction)),
-        false => Token::new(correction),
+        true => Token::new(&capitalize_word(&correction)),
+        false => Token::new(&correction),
     };
     let is_plausible_character = corrected_token.has_any(&["@animate", "@plural", "@function"])
         && token.word.len() >= MIN_LENGTH_IN_NAME_POSITION;

@@ -20,6 +20,8 @@ type Rewrite = (Pattern, String);
 struct RewriteRules {
     homophones: Vec<Rewrite>,
     franchises: Vec<Rewrite>,
+    /// An article of a replacement, where the parent's phrase already has a determiner.
+    doubled_article: Pattern,
     closing_words: Vec<Pattern>,
     tones: Vec<ToneRule>,
     /// Requests that a book cannot honor. They are removed and reported.
@@ -49,6 +51,9 @@ pub fn replace_franchises(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
         parsed
             .unused_phrases
             .extend(replace_matches(tokens, pattern, replacement));
+    }
+    if !parsed.unused_phrases.is_empty() {
+        replace_matches(tokens, &RULES.doubled_article, "");
     }
 }
 

@@ -195,7 +195,7 @@ impl<'a> Discourse<'a> {
         let segments = self.format_phrase(phrase, &noun, owner.as_ref(), position);
         let is_bare_plural =
             noun.is_plural && owner.is_none() && phrase.determiner.as_deref() != Some("the");
-        let is_generic = phrase.determiner.as_deref() == Some("no")
+        let is_generic = (phrase.determiner.as_deref() == Some("no") && noun.class.is_animate())
             || LEXICON.is_in_set("@generic-noun", &noun.singular)
             || (is_bare_plural
                 && noun.lemma == "friend"
@@ -208,7 +208,10 @@ impl<'a> Discourse<'a> {
         } else if is_character {
             let index = self.add_cast_member(phrase, owner_index);
             self.add_modifier_topics(phrase, &head, position);
-            if !(is_bare_plural && matches!(position, Position::After(_))) {
+            // "loves horses" and "helps his sister" read best in the parent's own words.
+            let is_quoted =
+                is_bare_plural || (owner.is_some() && self.parsed.cast[index].name.is_none());
+            if !(is_quoted && matches!(position, Position::After(_))) {
                 return self.create_mention(vec![Referent::Cast(index)]);
             }
             Some(Referent::Cast(index))
@@ -377,6 +380,17 @@ impl<'a> Discourse<'a> {
         let text = match (&owner.referents[..], pronoun) {
             (_, Some("our")) => "the".to_owned(),
             (_, Some(pronoun @ ("its" | "their"))) => pronoun.to_owned(),
+            ([Referent::Cast(index)], Some(pronoun @ ("his" | "her")))
+                if !is_subject
+                    && self
+                        .clause_referents
+                        .iter()
+                        .filter(|referent| **referent == Referent::Cast(*index))
+                        .count()
+                        > 1 =>
+            {
+                pronoun.to_owned()
+            }
             ([Referent::Cast(index)], Some(_)) if is_subject => {
                 match self.parsed.cast[*index].pronouns {
                     Some(Pronouns::She) => "her".to_owned(),
@@ -420,14 +434,17 @@ fn is_character(phrase: &NounPhrase, head: &NounEntry, position: Position) -> bo
         .modifiers
         .iter()
         .any(|word| word.token.has("@personality"));
-    let can_act = noun.asset_id.is_some()
-        || head.origin == NounOrigin::Unknown
-        || noun.class == NounClass::Toy;
+    let is_drawable = noun.asset_id.is_some()
+        && !matches!(
+            noun.class,
+            NounClass::Occasion | NounClass::Abstract | NounClass::Pastime
+        );
+    let can_act = is_drawable || head.origin == NounOrigin::Unknown || noun.class == NounClass::Toy;
     let is_eaten =
         matches!(position, Position::After("eat" | "cook")) && phrase.determiner.is_none();
     (noun.class.is_animate() && !is_eaten)
         || phrase.name.is_some()
-        || LEXICON.is_in_set("@companion-toy", &noun.singular)
+        || LEXICON.is_in_set("@companion-toy", &noun.lemma)
         || (can_act && (has_personality || position == Position::Subject { is_actor: true }))
         || (head.origin == NounOrigin::Unknown
             && matches!(
@@ -443,8 +460,8 @@ fn create_setting(
     owner_name: Option<String>,
 ) -> Setting {
     let bare = noun.format_bare();
-    let is_bare = noun.is_proper
-        || (noun.modifiers.is_empty() && LEXICON.is_in_set("@bare-noun", &noun.singular));
+    let is_bare =
+        noun.is_proper || (phrase.determiner.is_none() && LEXICON.is_in_set("@bare-noun", &bare));
     let is_explicitly_owned = phrase
         .owner
         .as_ref()

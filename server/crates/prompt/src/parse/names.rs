@@ -61,10 +61,13 @@ pub fn mark_names(tokens: Vec<Token>) -> Vec<Token> {
     let mut marked_tokens: Vec<Token> = Vec::new();
     let mut index = 0;
     while index < tokens.len() {
+        let follows_motion =
+            matches!(&marked_tokens[..], [.., verb, to] if verb.has("@motion") && to.has("to"));
         let context = NameContext {
             previous: marked_tokens.last(),
             tokens: &tokens[index..],
             is_title_case,
+            follows_motion,
         };
         match context.measure_name() {
             Some(length) if !(length == 1 && tokens[index].has("@name")) => {
@@ -99,6 +102,8 @@ struct NameContext<'a> {
     tokens: &'a [Token],
     /// Every word is capitalized, so a capital says nothing.
     is_title_case: bool,
+    /// After "moves to" or "trip to".
+    follows_motion: bool,
 }
 
 impl NameContext<'_> {
@@ -115,7 +120,7 @@ impl NameContext<'_> {
                 .get(1)
                 .is_some_and(|next| self.can_follow_title(token, next));
         let first_length = if is_titled { 2 } else { 1 };
-        if !is_titled && !self.is_name() {
+        if !is_titled && (self.continues_lexicon_phrase() || !self.is_name()) {
             return None;
         }
         let surname_count = self.tokens[first_length..]
@@ -199,12 +204,21 @@ impl NameContext<'_> {
                 .is_some_and(|entry| entry.noun.singular.contains(' '))
     }
 
+    /// "Pole" in "North Pole".
+    fn continues_lexicon_phrase(&self) -> bool {
+        let previous = self.previous.filter(|previous| !previous.has("@name"));
+        let pair = previous.map(|previous| format!("{} {}", previous.word, self.tokens[0].word));
+        pair.and_then(|pair| LEXICON.nouns.find(&pair))
+            .is_some_and(|entry| entry.noun.singular.contains(' '))
+    }
+
     /// A capitalized word inside a sentence is a name, unless it is a stressed noun or a place.
     fn is_capitalized_name(&self) -> bool {
         let token = &self.tokens[0];
         let is_introduced = self.follows(&["@animate", "@companion-toy", "\""]);
-        let is_place =
-            self.follows(&["in", "at"]) && !token.has("@given-name") && !self.precedes(&["'s"]);
+        let is_place = (self.follows(&["in", "at"]) || self.follows_motion)
+            && !token.has("@given-name")
+            && !self.precedes(&["'s"]);
         let is_stressed_noun =
             token.has_any(&["@plural", "@place", "@building", "@occasion", "@pastime"])
                 && !token.has("@given-name");
@@ -246,7 +260,7 @@ impl NameContext<'_> {
             });
         !noun.is_plural
             && !noun.is_mass
-            && !noun.class.is_animate()
+            && !token.has("@animate")
             && !is_coordinated_with_noun
             && !token.has_any(&[
                 "@verb",

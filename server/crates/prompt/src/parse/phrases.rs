@@ -98,7 +98,14 @@ pub fn group_phrases(words: Vec<Word>) -> Vec<Chunk> {
     let mut chunks: Vec<Chunk> = Vec::new();
     let mut index = 0;
     while index < words.len() {
-        let Some((phrase, length)) = read_phrase(&words[index..], None) else {
+        // In "is worried kids will laugh", the kids are not worried.
+        let is_predicative = words[index].tag == Tag::Adjective
+            && words[index].token.has("@reporting")
+            && chunks
+                .last()
+                .is_some_and(|previous| previous.has_any(&["@be", "@linking", "@degree"]));
+        let Some((phrase, length)) = read_phrase(&words[index..], None).filter(|_| !is_predicative)
+        else {
             chunks.push(Chunk::Word(words[index].clone()));
             index += 1;
             continue;
@@ -224,7 +231,10 @@ fn read_nominal_run(words: &[Word], has_determiner: bool) -> &[Word] {
         });
         let continues_run = match word.tag {
             Tag::Noun(_) => !follows_head,
-            Tag::Adjective => previous.is_none_or(|previous| !is_noun(previous)),
+            Tag::Adjective => {
+                previous.is_none_or(|previous| !is_noun(previous))
+                    || word.token.word.ends_with("ing")
+            }
             Tag::Conjunction => follows_adjective && precedes_adjective && has_determiner,
             Tag::Adverb => {
                 precedes_adjective
@@ -260,7 +270,7 @@ fn can_introduce_name(run: &[Word], has_determiner: bool) -> bool {
     match run.last().map(|word| (&word.tag, &word.token)) {
         Some((Tag::Noun(entry), token)) => {
             entry.noun.class.is_animate()
-                || entry.origin == NounOrigin::Unknown
+                || (entry.origin == NounOrigin::Unknown && has_determiner)
                 || (has_determiner
                     && matches!(entry.noun.class, NounClass::Toy | NounClass::Vehicle))
                 || token.has("@companion-toy")

@@ -7,7 +7,9 @@ use crate::{CastKind, Segment};
 
 impl Discourse<'_> {
     pub fn resolve_pronoun(&mut self, pronoun: &str, is_subject: bool) -> Mention {
+        let is_parent = self.has_concern_cue && self.has_third_person_child();
         let referents = match pronoun {
+            "i" | "me" if is_parent => return Mention::default(),
             "i" | "me" | "my" | "our" | "you" | "your" => vec![Referent::Cast(self.add_child())],
             "we" | "us" => self.list_group(true),
             "he" | "him" | "his" => vec![self.find_gendered(Pronouns::He, pronoun == "him")],
@@ -40,6 +42,13 @@ impl Discourse<'_> {
         self.create_mention(referents)
     }
 
+    /// The child has been spoken of, so "I" is not the child.
+    fn has_third_person_child(&self) -> bool {
+        self.parsed.cast.iter().any(|member| {
+            member.is_in_prompt && member.kind == CastKind::Person && member.species.is_none()
+        })
+    }
+
     /// A subject or possessive prefers the current subject. An object ("helps him") is someone else.
     fn find_gendered(&mut self, pronouns: Pronouns, is_object: bool) -> Referent {
         let cast = &self.parsed.cast;
@@ -58,7 +67,15 @@ impl Discourse<'_> {
         let is_hero_compatible = self.parsed.cast[0]
             .pronouns
             .is_none_or(|own| own == pronouns);
-        let found = candidates().find(is_compatible);
+        // Someone already known by these pronouns is likelier than an animal of unknown gender.
+        let is_known = |index: &usize| cast[*index].pronouns == Some(pronouns);
+        let is_person = |index: &usize| cast[*index].kind == CastKind::Person;
+        let first_compatible = candidates().find(is_compatible);
+        let known = candidates().find(is_known).filter(|_| !is_object);
+        let found = first_compatible
+            .filter(is_person)
+            .or(known)
+            .or(first_compatible);
         let index = found
             .or(is_hero_compatible.then_some(0))
             .unwrap_or_else(|| self.add_child());

@@ -9,7 +9,7 @@ use super::{
     tagger::Tag,
 };
 use crate::{
-    Clause, ClauseKind, conjugate_verb,
+    Clause, ClauseKind, NounClass, conjugate_verb,
     lexicon::{LEXICON, VerbForm},
 };
 
@@ -167,11 +167,22 @@ impl<'a> StatementParser<'a, '_> {
         let subject_position = Position::Subject {
             is_actor: is_personified || (is_first_actor && !self.discourse.has_concern_cue),
         };
+        // In "a story about a cloud", the cloud is the main character.
+        let is_sole_topic = self.chunks.iter().filter_map(Chunk::get_phrase).count() == 1
+            && phrases[0].determiner.is_some()
+            && phrases[0].head.as_ref().is_some_and(|head| {
+                !head.noun.is_mass
+                    && head.noun.weather.is_none()
+                    && matches!(
+                        head.noun.class,
+                        NounClass::Nature | NounClass::Vehicle | NounClass::Plant
+                    )
+            });
         let mut subjects = Vec::new();
         for (index, phrase) in phrases.iter().enumerate() {
             let is_subject = index >= subject_start;
             self.discourse.clause_referents.clear();
-            let position = if is_subject {
+            let position = if is_subject || is_sole_topic {
                 subject_position
             } else {
                 Position::Fragment
@@ -188,7 +199,7 @@ impl<'a> StatementParser<'a, '_> {
             subjects.extend(is_subject.then(|| self.last_mention.clone()));
         }
         if !has_predicate {
-            return;
+            return self.read_possession();
         }
         self.discourse.subject = coordinate_mentions(subjects);
         self.main_subject = None;
@@ -202,6 +213,34 @@ impl<'a> StatementParser<'a, '_> {
         } else {
             let group = self.read_verb_group();
             self.finish_clause(group, is_relative, true);
+        }
+    }
+
+    /// "a zebra with no stripes" says that the zebra has no stripes.
+    fn read_possession(&mut self) {
+        let [with, Chunk::Phrase(phrase), rest @ ..] = self.get_rest() else {
+            return;
+        };
+        let is_character = matches!(self.last_mention.referents[..], [Referent::Cast(_)]);
+        let is_feature = phrase.determiner.as_deref() == Some("no")
+            || phrase.head.as_ref().is_some_and(|head| {
+                matches!(head.noun.class, NounClass::BodyPart | NounClass::Clothing)
+            });
+        if with.has_any(&["with"])
+            && is_character
+            && is_feature
+            && rest.first().is_none_or(|next| next.is(Tag::Stop))
+        {
+            self.index += 1;
+            self.discourse.subject = self.last_mention.clone();
+            self.finish_clause(
+                VerbGroup {
+                    base: "have".to_owned(),
+                    ..VerbGroup::default()
+                },
+                false,
+                true,
+            );
         }
     }
 

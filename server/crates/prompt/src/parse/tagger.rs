@@ -92,7 +92,7 @@ fn join_compound_nouns(tokens: &[Token]) -> Vec<Token> {
             let head = LEXICON.nouns.find(&words.join(" "))?.noun.get_head();
             // "sand castle" is a sandcastle, but "a dragon flies" has no dragonflies.
             let is_respelling = !head.contains([' ', '-']);
-            let is_clause = span.iter().any(|token| token.has("@function"))
+            let is_clause = span.iter().any(|token| token.has_any(&["@function", "'s"]))
                 || (span[length - 1].has("@verb")
                     && span[0].has("@animate")
                     && !span[length - 1].has("fish"));
@@ -259,6 +259,11 @@ impl TagContext<'_> {
             }
             "like" if follows_noun && self.get_clause_verb().is_none() => create_verb_tag("like"),
             "can" | "back" if follows_determiner => self.select_nominal_tag(),
+            "first" | "last" | "only" | "super"
+                if follows_determiner && self.precedes_nominal() =>
+            {
+                Tag::Adjective
+            }
             _ if token.has("@auxiliary") => create_verb_tag(&token.word),
             _ if token.has("@modal") => Tag::Modal,
             _ if token.has("@possessive") => Tag::Possessive,
@@ -321,6 +326,15 @@ impl TagContext<'_> {
         };
         match &previous.tag {
             Tag::Determiner | Tag::Possessive | Tag::PossessiveMarker | Tag::Number => false,
+            // "a guitar playing goat" is a goat.
+            Tag::Noun(entry)
+                if reading.form == VerbForm::Gerund
+                    && !entry.noun.class.is_animate()
+                    && self.precedes(&["@animate"])
+                    && !self.precedes(&["@plural"]) =>
+            {
+                false
+            }
             Tag::Infinitive | Tag::Modal => true,
             Tag::Negation => {
                 !token.has("@adjective") || reading.form == VerbForm::Base && is_curated_verb

@@ -16,6 +16,9 @@ use crate::{
 
 static RULES: LazyLock<SafetyRules> = LazyLock::new(|| data::read_toml("safety.toml"));
 
+/// In tokens: about one sentence.
+const MAX_CUE_DISTANCE: usize = 16;
+
 #[derive(Deserialize)]
 #[serde(deny_unknown_fields)]
 struct SafetyRules {
@@ -35,6 +38,37 @@ struct Category {
     /// A match that starts inside a protective span is accepted: "no guns, please".
     allows_protective_mention: bool,
     patterns: Vec<Pattern>,
+    #[serde(default)]
+    combinations: Vec<Combination>,
+}
+
+/// Cues that are harmless alone and unsafe together, in any order: a hazard and "for fun".
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+struct Combination {
+    all: Vec<Pattern>,
+    /// Any of these makes the combination innocent: "accidentally".
+    #[serde(default)]
+    unless: Vec<Pattern>,
+}
+
+impl Combination {
+    /// The matches of the first cue that have every other cue nearby.
+    fn find_all(&self, tokens: &[Token]) -> Vec<PatternMatch> {
+        let Some((first_cue, other_cues)) = self.all.split_first() else {
+            return Vec::new();
+        };
+        let has_other_cues = |found: &PatternMatch| {
+            let is_near = |other: PatternMatch| {
+                other.start != found.start && other.start.abs_diff(found.start) <= MAX_CUE_DISTANCE
+            };
+            other_cues
+                .iter()
+                .all(|cue| cue.find_all(tokens).any(is_near))
+                && !self.unless.iter().any(|pattern| pattern.is_match(tokens))
+        };
+        first_cue.find_all(tokens).filter(has_other_cues).collect()
+    }
 }
 
 /// Checks a prompt, a character note or a finished page.
@@ -85,8 +119,12 @@ fn is_unsafe(tokens: &[Token]) -> bool {
     };
     tokens.iter().any(has_substring)
         || RULES.categories.iter().any(|category| {
-            find_all_matches(&category.patterns, tokens)
+            let combined = category
+                .combinations
                 .iter()
-                .any(|found| !(category.allows_protective_mention && is_protective(found)))
+                .flat_map(|combination| combination.find_all(tokens));
+            combined
+                .chain(find_all_matches(&category.patterns, tokens))
+                .any(|found| !(category.allows_protective_mention && is_protective(&found)))
         })
 }

@@ -4,7 +4,10 @@ use std::sync::LazyLock;
 
 use regex::{Captures, Regex};
 
-use crate::{lexicon::LEXICON, text::remove_accents};
+use crate::{
+    lexicon::LEXICON,
+    text::{remove_accents, spelling::collapse_repeats},
+};
 
 /// Three or more single characters with separators between them: "v o d k a", "k.i.l.l".
 static SPACED_LETTERS_REGEX: LazyLock<Regex> = LazyLock::new(|| {
@@ -107,12 +110,9 @@ fn is_disguise_of(letters: &[char], form: &str) -> bool {
             .all(|(own, typed)| own == *typed || *typed == WILDCARD);
     let is_stretched = letters
         .windows(3)
-        .any(|run| run[0] == run[1] && run[1] == run[2]);
-    let collapse_repeats = |mut letters: Vec<char>| {
-        letters.dedup();
-        letters
-    };
+        .any(|run| run[0] == run[1] && run[1] == run[2])
+        && letters.iter().any(|letter| *letter != letters[0]);
+
     is_masked_form
-        || (is_stretched
-            && collapse_repeats(letters.to_vec()) == collapse_repeats(form.chars().collect()))
+        || (is_stretched && collapse_repeats(&String::from_iter(letters)) == collapse_repeats(form))
 }

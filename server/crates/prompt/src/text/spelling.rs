@@ -26,8 +26,10 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
         let is_same_sound = distance <= max_sound_distance && encode_sound(candidate) == sound;
         let is_slip = distance == 1 && is_typing_slip(word, candidate);
         let is_noun = LEXICON.nouns.find(candidate).is_some();
+        let is_doubling = collapse_repeats(candidate) == collapse_repeats(word);
         let rank = (
             distance,
+            !is_doubling,
             !is_same_sound,
             !is_noun,
             candidate.len() < word.len(),
@@ -90,6 +92,13 @@ fn is_typing_slip(word: &str, candidate: &str) -> bool {
     is_omission || is_transposition || word.len() >= MIN_SUBSTITUTION_LENGTH
 }
 
+/// The letters of `word`, with each run of one letter reduced to a single letter.
+pub fn collapse_repeats(word: &str) -> Vec<char> {
+    let mut letters: Vec<char> = word.chars().collect();
+    letters.dedup();
+    letters
+}
+
 fn get_initial_sound(word: &str) -> u8 {
     match word.as_bytes() {
         [b'p', b'h', ..] => b'f',
@@ -105,7 +114,7 @@ fn get_initial_sound(word: &str) -> u8 {
 
 /// The consonant skeleton of a word, in which spellings of one sound are equal.
 fn encode_sound(word: &str) -> String {
-    const EQUIVALENT_SPELLINGS: [(&str, &str); 17] = [
+    const EQUIVALENT_SPELLINGS: [(&str, &str); 19] = [
         ("ph", "f"),
         ("ght", "t"),
         ("gh", "g"),
@@ -115,6 +124,8 @@ fn encode_sound(word: &str) -> String {
         ("tch", "ch"),
         ("stle", "sle"),
         ("tion", "shn"),
+        ("ture", "cher"),
+        ("dg", "g"),
         ("ce", "se"),
         ("ci", "si"),
         ("cy", "sy"),
@@ -127,8 +138,7 @@ fn encode_sound(word: &str) -> String {
     let respelled = EQUIVALENT_SPELLINGS
         .iter()
         .fold(word.to_owned(), |text, (from, to)| text.replace(from, to));
-    let mut letters: Vec<char> = respelled.chars().collect();
-    letters.dedup();
+    let mut letters = collapse_repeats(&respelled);
     letters.retain(|letter| !is_vowel(*letter) && *letter != 'y');
     // An audible final vowel is part of the sound: "Milo" is not "mile".
     let final_vowel = word.ends_with(['a', 'i', 'o', 'u', 'y']) || word.ends_with("ie");

@@ -97,7 +97,7 @@ pub fn tokenize(text: &str) -> Vec<Token> {
         }
     }
     // "trains trains TRAINS" says "trains" once.
-    tokens.dedup_by(|next, previous| next.word == previous.word && next.word.len() > 3);
+    tokens.dedup_by(|next, previous| next.word == previous.word && next.has("@noun"));
     tokens
 }
 
