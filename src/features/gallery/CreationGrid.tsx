@@ -1,0 +1,82 @@
+import { memo, useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { useLayout } from '@/core/ui/theme';
+import { CreationCard } from '@/features/creations/CreationCard';
+import { useSyncCreations } from '@/features/creations/queries';
+import type { Creation } from '@/features/creations/types';
+
+/** Items are handed to the list in pages of this size, as the user scrolls. */
+const PAGE_SIZE = 48;
+const INITIAL_ROW_COUNT = 4;
+const GAP = 12;
+
+interface CellProps {
+  creation: Creation;
+  columnCount: number;
+  isSelected: boolean | undefined;
+  onToggle: (id: string) => void;
+}
+
+const Cell = memo(function Cell({ creation, columnCount, isSelected, onToggle }: CellProps) {
+  const toggleSelection = () => onToggle(creation.id);
+  return (
+    <View style={{ width: `${100 / columnCount}%`, padding: GAP / 2 }}>
+      <CreationCard
+        creation={creation}
+        isSelected={isSelected}
+        onPress={isSelected === undefined ? undefined : toggleSelection}
+        onLongPress={toggleSelection}
+      />
+    </View>
+  );
+});
+
+interface CreationGridProps {
+  creations: Creation[];
+  selectedIds: ReadonlySet<string> | null;
+  onToggle: (id: string) => void;
+  header: ReactElement;
+}
+
+export function CreationGrid({ creations, selectedIds, onToggle, header }: CreationGridProps) {
+  const { isTablet, gutter } = useLayout();
+  const syncCreations = useSyncCreations();
+  const [itemCount, setItemCount] = useState(PAGE_SIZE);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const columnCount = isTablet ? 4 : 2;
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await syncCreations();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlatList
+      // FlatList cannot change numColumns in place.
+      key={columnCount}
+      numColumns={columnCount}
+      data={creations.slice(0, itemCount)}
+      renderItem={({ item }) => (
+        <Cell
+          creation={item}
+          columnCount={columnCount}
+          isSelected={selectedIds?.has(item.id)}
+          onToggle={onToggle}
+        />
+      )}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={5}
+      onEndReached={() =>
+        setItemCount(Math.max(itemCount, Math.min(itemCount + PAGE_SIZE, creations.length)))
+      }
+      refreshing={isRefreshing}
+      onRefresh={() => void refresh()}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ paddingHorizontal: GAP / 2, paddingBottom: GAP / 2 }}
+      style={{ marginHorizontal: -gutter, marginBottom: -16 }}
+      contentContainerStyle={{ paddingHorizontal: gutter - GAP / 2, paddingBottom: 16 }}
+    />
+  );
+}
