@@ -15,6 +15,7 @@ import { getCreditCount } from '@/features/billing/credits';
 import { AddChildPrompt } from '@/features/children/AddChildPrompt';
 import { useChildren } from '@/features/children/queries';
 import { useSelectedChild } from '@/features/children/useSelectedChild';
+import { OpenStoryRequests } from '@/features/storybook/OpenStoryRequests';
 
 import { ChildSwitcher } from './ChildSwitcher';
 import { CreditPill } from './CreditPill';
@@ -93,6 +94,7 @@ export function HomeScreen() {
           {account && child && getCreditCount(account.balances, 'page') === 0 && (
             <ExamplePanel hasPlan={account.plan !== 'none'} />
           )}
+          {child && <OpenStoryRequests childId={child.id} />}
           <View>
             <Tile
               isFeatured

@@ -8,11 +8,15 @@ import { usePurchaseRecovery } from '@/features/billing/usePurchaseRecording';
 import { CreationsProvider } from '@/features/creations/CreationsProvider';
 import { ExportDialogHost } from '@/features/export/ExportDialogHost';
 import { ParentGateHost } from '@/features/parent-gate/ParentGateHost';
+import { usePracticeCleanup } from '@/features/sketch/usePracticeFiles';
+import { useStoryDraftCleanup } from '@/features/storybook/useStoryDraft';
 
 import { stackScreenOptions } from './stackScreenOptions';
 
 function SignedInStack() {
   usePurchaseRecovery();
+  usePracticeCleanup();
+  useStoryDraftCleanup();
   return <Stack screenOptions={stackScreenOptions} />;
 }
 

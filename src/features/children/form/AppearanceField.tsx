@@ -6,6 +6,8 @@ import { OptionRow } from '@/core/ui/OptionRow';
 import { ServerImage } from '@/core/ui/ServerImage';
 import { SwitchField } from '@/core/ui/SwitchField';
 
+import { getPortraitPath } from '../portraitPath';
+
 type Appearance = Schemas['Appearance'];
 
 const HAIR_STYLE_LABELS: Record<Appearance['hairStyle'], string> = {
@@ -23,9 +25,6 @@ const HAIR_STYLE_LABELS: Record<Appearance['hairStyle'], string> = {
   hijab: 'Hijab',
 };
 const HAIR_STYLES = Object.keys(HAIR_STYLE_LABELS) as Appearance['hairStyle'][];
-
-const getPortraitPath = ({ hairStyle, hasGlasses, usesWheelchair }: Appearance) =>
-  `/portraits?hairStyle=${hairStyle}&hasGlasses=${hasGlasses}&usesWheelchair=${usesWheelchair}`;
 
 interface AppearanceFieldProps {
   value: Appearance;

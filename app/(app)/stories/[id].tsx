@@ -1,0 +1,1 @@
+export { StoryRequestScreen as default } from '@/features/storybook/outlines/StoryRequestScreen';
