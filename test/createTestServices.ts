@@ -1,6 +1,8 @@
 import { createFakeBilling } from '../dev/billing/fakeBilling';
 import { createMemoryFileStore } from '../dev/memoryFileStore';
 
+export { createFakeBilling };
+
 /** Services in memory. `fetch` is the fake server's. */
 export function createTestServices(fetch, overrides = {}) {
   let token = null;

@@ -37,7 +37,7 @@ const getButton = (page, name) =>
 const pressButton = (page, name) => getButton(page, name).click();
 
 async function solveParentGate(page) {
-  const questionText = await page.getByText(GATE_QUESTION_PATTERN).innerText();
+  const questionText = await page.getByText(GATE_QUESTION_PATTERN).textContent();
   for (const digit of solveGateQuestion(questionText)) await pressButton(page, digit);
   await pressButton(page, 'Check answer');
   await expect(page.getByText('Grown-ups only')).toBeHidden();

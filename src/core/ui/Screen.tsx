@@ -28,7 +28,12 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
     alignSelf: 'center',
     paddingHorizontal: gutter,
   } as const;
-  const contentStyle = { ...columnStyle, gap: 14, paddingBottom: footer ? 16 : insets.bottom + 16 };
+  const contentStyle = {
+    ...columnStyle,
+    gap: 14,
+    paddingTop: 4,
+    paddingBottom: footer ? 16 : insets.bottom + 16,
+  };
 
   return (
     <View className="flex-1 bg-page">

@@ -4,6 +4,10 @@ import credits from '@assets/artwork/credits.svg';
 import emptyPages from '@assets/artwork/empty-pages.svg';
 import error from '@assets/artwork/error.svg';
 import landscape from '@assets/artwork/landscape.svg';
+import learnFindAndSeek from '@assets/artwork/learn-find-and-seek.svg';
+import learnFoods from '@assets/artwork/learn-foods.svg';
+import learnLetters from '@assets/artwork/learn-letters.svg';
+import learnNumbers from '@assets/artwork/learn-numbers.svg';
 import levelDetailed from '@assets/artwork/level-detailed.svg';
 import levelMedium from '@assets/artwork/level-medium.svg';
 import levelSimple from '@assets/artwork/level-simple.svg';
@@ -25,6 +29,10 @@ export const artworkSources = {
   emptyPages,
   error,
   landscape,
+  learnFindAndSeek,
+  learnFoods,
+  learnLetters,
+  learnNumbers,
   levelDetailed,
   levelMedium,
   levelSimple,

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -32,6 +33,8 @@ export function requestConfirmation(options: ConfirmationOptions): Promise<boole
 
 export function ConfirmationHost() {
   const request = useConfirmation((state) => state.request);
+  // A request must not outlive the session that made it.
+  useEffect(() => () => answerConfirmation(false), []);
   if (!request) return null;
   const cancelRequest = () => answerConfirmation(false);
   return (

@@ -28,7 +28,6 @@ export function useDeleteChild() {
       queryClient.setQueryData<Child[]>(childrenQueryKey, (children) =>
         children?.filter((child) => child.id !== id),
       );
-      void queryClient.invalidateQueries();
     },
   });
 }

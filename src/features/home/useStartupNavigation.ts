@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useChildren } from '@/features/children/queries';
@@ -8,12 +8,15 @@ import { useIsPickerOpen } from '@/features/photo-page/usePagePhotoPicker';
 export function useStartupNavigation(): void {
   const { data: children } = useChildren();
   const [isPickerOpen] = useIsPickerOpen();
-  const hasNavigated = useRef(false);
+  const isFocused = useIsFocused();
+  const hasRun = useRef(false);
 
   useEffect(() => {
-    if (!children || hasNavigated.current) return;
-    hasNavigated.current = true;
+    if (!children || hasRun.current) return;
+    hasRun.current = true;
+    // The parent may have opened another screen while the profiles were loading.
+    if (!isFocused) return;
     if (children.length === 0) router.push('/children/new');
     else if (isPickerOpen) router.push('/photo-page');
-  }, [children, isPickerOpen]);
+  }, [children, isPickerOpen, isFocused]);
 }

@@ -64,7 +64,11 @@ export function ParentGateHost() {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') endGateSession();
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      cancelRequest();
+      endGateSession();
+    };
   }, []);
 
   if (!isRequested) return null;

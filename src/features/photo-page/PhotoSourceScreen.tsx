@@ -97,7 +97,7 @@ function PhotoSource({ child }: { child: Child }) {
       <Panel>
         <Artwork name="tilePhoto" height={height / 5} />
         <Text variant="title" role="heading" className="text-center">
-          Turn a photo into a coloring page
+          From photo to coloring page
         </Text>
         <FactList facts={TIPS} />
       </Panel>

@@ -10,6 +10,8 @@ import { clearStoredValues } from '@/core/storage/storedValues';
 import { formatCount } from '@/core/text';
 import { requestConfirmation } from '@/core/ui/confirmation';
 import { showToast } from '@/core/ui/toast';
+import { useSetAccount } from '@/features/account/queries';
+import { childrenQueryKey } from '@/features/children/queries';
 import { useDeviceCopies } from '@/features/creations/queries';
 import { requireParent } from '@/features/parent-gate/gateStore';
 import { useEraseDeletedContent } from '@/features/privacy/useEraseDeletedContent';
@@ -55,6 +57,7 @@ export function useSignOut() {
 export function useWithdrawConsent() {
   const api = useApi();
   const queryClient = useQueryClient();
+  const setAccount = useSetAccount();
   const { accountId } = useSession();
   const eraseDeletedContent = useEraseDeletedContent();
 
@@ -69,9 +72,10 @@ export function useWithdrawConsent() {
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      await unwrapResponse(api.DELETE('/consent'));
+      await setAccount(await unwrapResponse(api.DELETE('/consent')));
+      queryClient.setQueryData(childrenQueryKey, []);
       clearStoredValues(accountId);
-      await Promise.all([queryClient.resetQueries(), eraseDeletedContent()]);
+      await eraseDeletedContent();
       showToast('Your children’s information was erased.');
     },
     onError: (error) => showToast(describeError(error)),

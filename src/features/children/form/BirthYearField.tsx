@@ -25,7 +25,7 @@ export function BirthYearField({ value, savedValue, error, onChange }: BirthYear
   return (
     <Section
       title="Birth year"
-      description="And the age they turn this year. It sets how detailed pages are."
+      description="Pages and stories are matched to the age your child turns this year."
     >
       <View role="radiogroup" aria-label="Birth year">
         <Grid columnCount={isTablet ? 6 : hasLargeText ? 3 : 4} gap={8}>

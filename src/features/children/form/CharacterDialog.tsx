@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smile from 'lucide-react-native/icons/smile';
-import ToyBrick from 'lucide-react-native/icons/toy-brick';
+import Bot from 'lucide-react-native/icons/bot';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ import { PhotoField } from './PhotoField';
 
 export const KIND_OPTIONS: ChipOption<CharacterForm['kind']>[] = [
   { value: 'pet', label: 'Pet', icon: PawPrint },
-  { value: 'toy', label: 'Toy', icon: ToyBrick },
+  { value: 'toy', label: 'Toy', icon: Bot },
   { value: 'drawing', label: 'Drawing', icon: Pencil },
   { value: 'person', label: 'Person', icon: Smile },
 ];
@@ -85,7 +85,7 @@ export function CharacterDialog({ character, onSave, onRemove, onClose }: Charac
         control={control}
         name="name"
         label="Character’s name"
-        placeholder={EXAMPLES[kind].name}
+        placeholder={`e.g. ${EXAMPLES[kind].name}`}
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="words"
       />
@@ -93,7 +93,7 @@ export function CharacterDialog({ character, onSave, onRemove, onClose }: Charac
         control={control}
         name="description"
         label="What are they like?"
-        placeholder={EXAMPLES[kind].description}
+        placeholder={`e.g. ${EXAMPLES[kind].description}`}
         characterLimit={MAX_DESCRIPTION_LENGTH}
         multiline
       />

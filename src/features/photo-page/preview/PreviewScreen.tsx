@@ -2,6 +2,7 @@ import { getRandomValues } from 'expo-crypto';
 import { Redirect, router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeError } from '@/core/api/errorMessages';
 import type { Schemas } from '@/core/api/types';
@@ -30,8 +31,8 @@ import { SubjectOptions } from './SubjectOptions';
 
 const TAB_LABELS = ['Detail', 'Subject', 'Background'] as const;
 
-/** Points that the header, the options, the footer and typical safe areas take from the preview. */
-const RESERVED_HEIGHT = 480;
+/** Points that the header, the options and the footer take from the preview. */
+const RESERVED_HEIGHT = 410;
 const MIN_STAGE_HEIGHT = 240;
 
 const WARNING_TIPS: Record<Schemas['PhotoWarning'], string> = {
@@ -51,6 +52,7 @@ interface PreviewEditorProps {
 function PreviewEditor({ child, draft, uploadPath }: PreviewEditorProps) {
   const { getFileUri, discardDraft } = usePhotoDraft();
   const { height } = useLayout();
+  const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const checkCredit = useCreditCheck('page');
   const [tab, setTab] = useState<(typeof TAB_LABELS)[number]>('Detail');
@@ -109,7 +111,7 @@ function PreviewEditor({ child, draft, uploadPath }: PreviewEditorProps) {
       )}
       <PreviewStage
         {...photoProps}
-        height={Math.max(MIN_STAGE_HEIGHT, height - RESERVED_HEIGHT)}
+        height={Math.max(MIN_STAGE_HEIGHT, height - insets.top - insets.bottom - RESERVED_HEIGHT)}
         preview={preview.data}
         isUpdating={preview.isPlaceholderData}
         error={upload.error ?? preview.error}

@@ -3,7 +3,7 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Smile from 'lucide-react-native/icons/smile';
-import ToyBrick from 'lucide-react-native/icons/toy-brick';
+import Bot from 'lucide-react-native/icons/bot';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ const SUBJECTS = [
   { subject: 'auto', label: 'Auto', icon: WandSparkles },
   { subject: 'person', label: 'Person', icon: Smile },
   { subject: 'pet', label: 'Pet', icon: PawPrint },
-  { subject: 'toy', label: 'Toy', icon: ToyBrick },
+  { subject: 'toy', label: 'Toy', icon: Bot },
   { subject: 'drawing', label: 'Drawing', icon: Pencil },
   { subject: 'scene', label: 'Whole scene', icon: Mountain },
 ] as const;
