@@ -16,6 +16,8 @@ import { useDeviceCopiesContext } from '@/features/creations/deviceCopies';
 import type { Coloring } from '@/features/creations/storage/ColoringStore';
 import type { PageId } from '@/features/creations/types';
 
+import { Celebration } from './Celebration';
+import { isPageComplete } from './completion';
 import { PaletteTray } from './controls/PaletteTray';
 import { ToolRail } from './controls/ToolRail';
 import { useToolSettings } from './controls/useToolSettings';
@@ -47,6 +49,11 @@ export function ColoringEditor({ pageId, page, initialColoring, childAge }: Colo
     initialColoring.replacedOperations,
   );
   const [openDialog, setOpenDialog] = useState<'startOver' | 'otherVersion' | null>(null);
+  const [wasCompleteAtStart] = useState(() =>
+    isPageComplete(page.regions.length, initialColoring.operations),
+  );
+  const isNewlyComplete =
+    !wasCompleteAtStart && isPageComplete(page.regions.length, history.operations);
   useGatedExit(useAutosave(pageId, history.operations));
 
   async function swapVersions(otherOperations: readonly Operation[]) {
@@ -130,6 +137,7 @@ export function ColoringEditor({ pageId, page, initialColoring, childAge }: Colo
         <PaletteTray color={settings.color} onSelect={settings.selectColor} />
       </View>
 
+      {isNewlyComplete && <Celebration />}
       {openDialog === 'startOver' && (
         <VersionDialog
           {...dialogProps}

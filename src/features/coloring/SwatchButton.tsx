@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
 
@@ -20,7 +21,10 @@ export function SwatchButton({ swatch, isSelected, onPress }: SwatchButtonProps)
       role="radio"
       aria-label={swatch.name}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => {
+        void selectionAsync();
+        onPress();
+      }}
       className={`rounded-full border-card active:opacity-70 ${isTablet ? 'size-14' : 'size-12'} ${ringClasses}`}
     >
       <View

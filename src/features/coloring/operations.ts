@@ -37,6 +37,12 @@ export function getPaintColor(source: Operation | Tool): string {
   return source.kind === 'erase' ? PAPER_COLOR : source.color;
 }
 
+/** The region that `operation` fills or stays inside, if any. */
+export function getRegionIndex(operation: Operation): number | undefined {
+  if (operation.kind === 'erase') return undefined;
+  return operation.kind === 'fill' ? operation.region : operation.clipRegion;
+}
+
 /** Returns SVG path data that curves through the midpoints between consecutive `points`. */
 export function buildStrokePathData(points: readonly number[]): string {
   'worklet';

@@ -35,7 +35,7 @@ export function PagePicture({
         contentFit="contain"
         // A disk cache would keep the child's pictures after sign-out.
         cachePolicy="none"
-        transition={MOTION_DURATION_MS}
+        transition={size === 'full' ? MOTION_DURATION_MS : 0}
         accessible={accessibilityLabel !== undefined}
         alt={accessibilityLabel ?? ''}
         style={{ width: '100%', height: '100%' }}

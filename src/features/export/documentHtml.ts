@@ -30,7 +30,12 @@ export function selectStoryFontSize(pageTexts: string[]): number {
   if (longestLength <= 140) return 24;
   if (longestLength <= 320) return 19;
   if (longestLength <= 600) return 15;
-  return 13;
+  if (longestLength <= 900) return 13;
+  return 11;
+}
+
+function selectTitleFontSize(title: string): number {
+  return title.length <= 60 ? 28 : 20;
 }
 
 function buildFontFace(family: string, base64: string): string {
@@ -55,8 +60,8 @@ function buildStyles(paper: Paper, fonts: PrintFonts | undefined): string {
     .picture { position: relative; flex: 1 1 0; min-height: 0; }
     .story .picture { flex: 0 1 auto; aspect-ratio: 1; }
     svg { position: absolute; inset: 0; width: 100%; height: 100%; }
-    h1 { font: 28pt/1.15 StoryHeading, sans-serif; padding: 0 3% 14pt; }
-    p { font-family: StoryBody, sans-serif; line-height: 1.4; padding: 16pt 3% 22pt; white-space: pre-line; }
+    h1 { font: 1em/1.15 StoryHeading, sans-serif; padding: 0 3% 14pt; }
+    p { font-family: StoryBody, sans-serif; line-height: 1.35; padding: 16pt 2% 18pt; white-space: pre-line; }
     footer { position: absolute; inset: auto 0 3%; font: 11pt StoryHeading, sans-serif; }`;
 }
 
@@ -65,7 +70,7 @@ function buildSheetHtml({ page, operations, title, story }: Sheet, index: number
   const svg = buildPageSvg(page, operations, { idPrefix: `sheet-${index}`, isRotated });
   return [
     `<section class="sheet${story ? ' story' : ''}"><div class="content">`,
-    title ? `<h1>${escapeHtml(title)}</h1>` : '',
+    title ? `<h1 style="font-size: ${selectTitleFontSize(title)}pt">${escapeHtml(title)}</h1>` : '',
     `<div class="picture">${svg}</div>`,
     story ? `<p style="font-size: ${story.fontSize}pt">${escapeHtml(story.text)}</p>` : '',
     story ? `<footer>${story.pageNumber}</footer>` : '',

@@ -1,6 +1,7 @@
 import {
   buildStrokePathData,
   getPaintColor,
+  getRegionIndex,
   INK_COLOR,
   type Operation,
 } from '@/features/coloring/operations';
@@ -14,11 +15,6 @@ type Options = {
   /** Turns the picture a quarter clockwise. */
   isRotated: boolean;
 };
-
-function getRegionIndex(operation: Operation): number | undefined {
-  if (operation.kind === 'erase') return undefined;
-  return operation.kind === 'fill' ? operation.region : operation.clipRegion;
-}
 
 function buildRegionDefinitions(page: PageDocument, operations: Operation[], idPrefix: string) {
   const usedIndexes = new Set(operations.map(getRegionIndex));

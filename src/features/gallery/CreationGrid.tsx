@@ -53,30 +53,31 @@ export function CreationGrid({ creations, selectedIds, onToggle, header }: Creat
   }
 
   return (
-    <FlatList
-      // FlatList cannot change numColumns in place.
-      key={columnCount}
-      numColumns={columnCount}
-      data={creations.slice(0, itemCount)}
-      renderItem={({ item }) => (
-        <Cell
-          creation={item}
-          columnCount={columnCount}
-          isSelected={selectedIds?.has(item.id)}
-          onToggle={onToggle}
-        />
-      )}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={5}
-      onEndReached={() =>
-        setItemCount(Math.max(itemCount, Math.min(itemCount + PAGE_SIZE, creations.length)))
-      }
-      refreshing={isRefreshing}
-      onRefresh={() => void refresh()}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={{ paddingHorizontal: GAP / 2, paddingBottom: GAP / 2 }}
-      style={{ marginHorizontal: -gutter, marginBottom: -16 }}
-      contentContainerStyle={{ paddingHorizontal: gutter - GAP / 2, paddingBottom: 16 }}
-    />
+    <View className="-mb-4 flex-1" style={{ marginHorizontal: -gutter }}>
+      <FlatList
+        // FlatList cannot change numColumns in place.
+        key={columnCount}
+        numColumns={columnCount}
+        data={creations.slice(0, itemCount)}
+        renderItem={({ item }) => (
+          <Cell
+            creation={item}
+            columnCount={columnCount}
+            isSelected={selectedIds?.has(item.id)}
+            onToggle={onToggle}
+          />
+        )}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={5}
+        onEndReached={() =>
+          setItemCount(Math.max(itemCount, Math.min(itemCount + PAGE_SIZE, creations.length)))
+        }
+        refreshing={isRefreshing}
+        onRefresh={() => void refresh()}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={{ paddingHorizontal: GAP / 2, paddingBottom: GAP / 2 }}
+        contentContainerStyle={{ paddingHorizontal: gutter - GAP / 2, paddingBottom: 16 }}
+      />
+    </View>
   );
 }

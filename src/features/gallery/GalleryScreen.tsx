@@ -11,6 +11,8 @@ import { QueryFallback } from '@/core/ui/QueryFallback';
 import { Screen } from '@/core/ui/Screen';
 import { useCreations } from '@/features/creations/queries';
 import type { Creation } from '@/features/creations/types';
+import { OpenStoryRequests } from '@/features/storybook/OpenStoryRequests';
+import { useOpenStoryRequests } from '@/features/storybook/queries';
 
 import { CreationGrid } from './CreationGrid';
 import { GalleryEmptyState } from './GalleryEmptyState';
@@ -26,6 +28,9 @@ function Gallery({ allCreations }: { allCreations: Creation[] }) {
   const { selectedIds, toggleId, startSelection, endSelection } = useSelection();
   const creations = useMemo(() => filterCreations(allCreations, filter), [allCreations, filter]);
   const selectedCreations = allCreations.filter(({ id }) => selectedIds?.has(id));
+  const storyRequests = useOpenStoryRequests(filter.childId);
+  const showsStoryRequests =
+    storyRequests.length > 0 && (filter.type ?? 'storyBook') === 'storyBook';
 
   const header: HeaderProps = selectedIds
     ? {
@@ -45,7 +50,12 @@ function Gallery({ allCreations }: { allCreations: Creation[] }) {
     <View className="gap-3">
       <OfflineBanner />
       {allCreations.length > 0 && <GalleryFilters filter={filter} onChange={setFilter} />}
-      {creations.length === 0 && <GalleryEmptyState filter={filter} />}
+      {showsStoryRequests && (
+        <View style={{ pointerEvents: selectedIds ? 'none' : 'auto' }}>
+          <OpenStoryRequests childId={filter.childId} />
+        </View>
+      )}
+      {creations.length === 0 && !showsStoryRequests && <GalleryEmptyState filter={filter} />}
     </View>
   );
 

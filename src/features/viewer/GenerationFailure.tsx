@@ -20,7 +20,7 @@ export function GenerationFailure(props: GenerationFailureProps) {
       className="items-center justify-center rounded-full bg-panel"
       style={{ width: size, height: size }}
     >
-      <Artwork name="error" width={size * 0.8} height={size * 0.7} />
+      <Artwork name="error" width={size * 0.98} height={size * 0.8} />
     </View>
   );
   return <SunsetFrame role="alert" picture={picture} {...props} />;

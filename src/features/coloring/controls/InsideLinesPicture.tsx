@@ -1,9 +1,9 @@
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors } from '@/core/ui/theme';
 
-const HEART_PATH = 'M16 26C8 21 5 17 5 13a6 6 0 0 1 11-3.4A6 6 0 0 1 27 13c0 4-3 8-11 13Z';
-const SCRIBBLE_PATH = 'M3 14 13 3 5 24 23 4 13 29 30 11 23 28';
+const INSIDE_SCRIBBLE_PATH = 'M8.5 15.5 15 8.5 10.5 21.5 21.5 10.5 16.5 23.5 23.5 16.5';
+const OUTSIDE_SCRIBBLE_PATH = 'M2 15 14 2 4 27 28 3 17 30 30 17';
 
 interface InsideLinesPictureProps {
   color: string;
@@ -11,23 +11,24 @@ interface InsideLinesPictureProps {
   staysInsideLines: boolean;
 }
 
-/** Shows what the switch does: a neatly colored heart, or a scribble across its outline. */
+/** Shows what the switch does: a scribble that stays in its circle, or one that spills over. */
 export function InsideLinesPicture({ color, size, staysInsideLines }: InsideLinesPictureProps) {
   return (
     <Svg
       width={size}
       height={size}
       viewBox="0 0 32 32"
+      fill="none"
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      {!staysInsideLines && <Path d={SCRIBBLE_PATH} fill="none" stroke={color} strokeWidth={3} />}
+      <Circle cx={16} cy={16} r={11.5} fill={colors.white} />
       <Path
-        d={HEART_PATH}
-        fill={staysInsideLines ? color : 'none'}
-        stroke={colors.ink}
-        strokeWidth={2.2}
+        d={staysInsideLines ? INSIDE_SCRIBBLE_PATH : OUTSIDE_SCRIBBLE_PATH}
+        stroke={color}
+        strokeWidth={3}
       />
+      <Circle cx={16} cy={16} r={11.5} stroke={colors.ink} strokeWidth={2.4} />
     </Svg>
   );
 }

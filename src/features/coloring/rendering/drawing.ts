@@ -11,6 +11,7 @@ import {
 import {
   buildStrokePathData,
   getPaintColor,
+  getRegionIndex,
   INK_COLOR,
   PAPER_COLOR,
   type Operation,
@@ -38,20 +39,18 @@ export function drawOperations(
   paint.setStrokeJoin(StrokeJoin.Round);
   for (const operation of operations) {
     paint.setColor(Skia.Color(getPaintColor(operation)));
+    const region = geometry.regions[getRegionIndex(operation) ?? -1];
     if (operation.kind === 'fill') {
-      const region = geometry.regions[operation.region];
       paint.setStyle(PaintStyle.Fill);
       if (region) canvas.drawPath(region.path, paint);
       continue;
     }
     const path = Skia.Path.MakeFromSVGString(buildStrokePathData(operation.points));
     if (!path) continue;
-    const clipIndex = operation.kind === 'brush' ? operation.clipRegion : undefined;
-    const clipRegion = clipIndex === undefined ? undefined : geometry.regions[clipIndex];
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeWidth(operation.width);
     canvas.save();
-    if (clipRegion) canvas.clipPath(clipRegion.path, ClipOp.Intersect, true);
+    if (region) canvas.clipPath(region.path, ClipOp.Intersect, true);
     canvas.drawPath(path, paint);
     canvas.restore();
     path.dispose();

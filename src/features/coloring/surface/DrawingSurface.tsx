@@ -16,13 +16,13 @@ import { IconButton } from '@/core/ui/IconButton';
 import { colors, MOTION_DURATION_MS } from '@/core/ui/theme';
 
 import { getPaintColor, INK_COLOR, PAPER_COLOR, type Operation, type Tool } from '../operations';
-import type { DrawablePage, Point, Size } from '../pageDocument';
+import type { DrawablePage, Size } from '../pageDocument';
 import { createPageGeometry } from '../rendering/geometry';
+import { FillSparkles, FillSpread, useFillEffect } from './fillEffect';
 import { LiveStroke } from './LiveStroke';
-import { Sparkles, useSparkles } from './Sparkles';
 import { useCachedImage } from './useCachedImage';
 import { useSurfaceGesture } from './useSurfaceGesture';
-import { createFitViewport, toViewPoint, type SurfaceLayout } from './viewport';
+import { createFitViewport, type SurfaceLayout } from './viewport';
 
 /** In page units. */
 const PAPER_CORNER_RADIUS = 28;
@@ -61,17 +61,16 @@ function MeasuredSurface(props: DrawingSurfaceProps & { viewSize: Size }) {
     [viewSize, width, height],
   );
   const { viewport, isZoomed, resetZoom } = useViewport(layout);
-  const { image, finishedStroke } = useCachedImage(geometry, operations);
-  const { startBurst, ...sparkleValues } = useSparkles();
+  const { image, heldImage, finishedStroke } = useCachedImage(geometry, operations);
+  const visibleImage = useDerivedValue(() => heldImage.get() ?? image.get());
+  const fillEffect = useFillEffect(image, heldImage);
 
   const handleOperation = useCallback(
-    (operation: Operation, startPoint: Point) => {
+    (operation: Operation) => {
       onOperation(operation);
-      if (operation.kind !== 'fill') return;
-      startBurst(toViewPoint(viewport.get(), startPoint), operation.color);
-      void selectionAsync();
+      if (operation.kind === 'fill') void selectionAsync();
     },
-    [onOperation, startBurst, viewport],
+    [onOperation],
   );
   const { gesture, activeStroke } = useSurfaceGesture({
     tool,
@@ -80,6 +79,7 @@ function MeasuredSurface(props: DrawingSurfaceProps & { viewSize: Size }) {
     isZoomable,
     viewport,
     finishedStroke,
+    onFill: fillEffect.startFill,
     onOperation: handleOperation,
   });
 
@@ -108,14 +108,15 @@ function MeasuredSurface(props: DrawingSurfaceProps & { viewSize: Size }) {
               </Group>
               <RoundedRect rect={paper} color={PAPER_COLOR} />
               <Group clip={paper}>
-                <Image image={image} rect={paperRect} fit="fill" />
+                <Image image={visibleImage} rect={paperRect} fit="fill" />
+                <FillSpread effect={fillEffect} geometry={geometry} />
                 {brush && <LiveStroke stroke={finishedStroke} {...brush} />}
                 {brush && <LiveStroke stroke={activeStroke} {...brush} />}
                 <Path path={geometry.lineArt} color={INK_COLOR} />
                 {props.children}
               </Group>
             </Group>
-            <Sparkles {...sparkleValues} />
+            <FillSparkles effect={fillEffect} viewport={viewport} />
           </Canvas>
         </View>
       </GestureDetector>

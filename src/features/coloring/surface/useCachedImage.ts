@@ -10,10 +10,12 @@ import type { Stroke } from './touchReducer';
 
 /**
  * Keeps `image` equal to the paper with `operations` on it. `finishedStroke` is cleared in the
- * frame in which the image takes it over.
+ * frame in which the image takes it over. An animation may put `image` in `heldImage`, to keep
+ * showing it through the next update.
  */
 export function useCachedImage(geometry: PageGeometry, operations: readonly Operation[]) {
   const image = useSharedValue<SkImage | null>(null);
+  const heldImage = useSharedValue<SkImage | null>(null);
   const finishedStroke = useSharedValue<Stroke | null>(null);
   const rasterizerRef = useRef<ColoringRasterizer | null>(null);
 
@@ -25,17 +27,20 @@ export function useCachedImage(geometry: PageGeometry, operations: readonly Oper
     return () =>
       scheduleOnUI(() => {
         image.set(null);
+        heldImage.set(null);
         scheduleOnRN(disposeRasterizer);
       });
-  }, [geometry, image]);
+  }, [geometry, image, heldImage]);
 
   useEffect(() => {
     const renderedImage = rasterizerRef.current?.render(operations) ?? null;
     scheduleOnUI(() => {
+      // The rasterizer frees older images, so only the preceding one may stay held.
+      if (heldImage.get() !== image.get()) heldImage.set(null);
       image.set(renderedImage);
       finishedStroke.set(null);
     });
-  }, [geometry, operations, image, finishedStroke]);
+  }, [geometry, operations, image, heldImage, finishedStroke]);
 
-  return { image, finishedStroke };
+  return { image, heldImage, finishedStroke };
 }

@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Operation } from '../operations';
 import type { Point } from '../pageDocument';
+import type { FillOrigin } from './fillEffect';
 import {
   createOperation,
   reduceTouches,
@@ -18,7 +19,9 @@ type Options = Omit<TouchContext, 'viewport'> & {
   viewport: SharedValue<Viewport>;
   /** Receives each finished stroke, which stays on screen until the cached image includes it. */
   finishedStroke: SharedValue<Stroke | null>;
-  onOperation: (operation: Operation, startPoint: Point) => void;
+  /** A worklet. */
+  onFill: (origin: FillOrigin) => void;
+  onOperation: (operation: Operation) => void;
 };
 
 /** `allTouches` of an "up" event still lists the lifted fingers on some platforms. */
@@ -29,7 +32,8 @@ function getRemainingTouches({ allTouches, changedTouches }: GestureTouchEvent) 
 
 /** Tracks touches on the UI thread. React hears of a stroke once, when it ends. */
 export function useSurfaceGesture(options: Options) {
-  const { tool, geometry, layout, isZoomable, viewport, finishedStroke, onOperation } = options;
+  const { tool, geometry, layout, isZoomable, viewport, finishedStroke, onFill, onOperation } =
+    options;
   const touchState = useSharedValue<TouchState>({ mode: 'idle' });
   const activeStroke = useDerivedValue(() => {
     const state = touchState.get();
@@ -46,9 +50,13 @@ export function useSurfaceGesture(options: Options) {
       if (!result.finishedStroke) return;
       const operation = createOperation(tool, result.finishedStroke);
       if (!operation) return;
-      const { points } = result.finishedStroke;
-      if (operation.kind !== 'fill') finishedStroke.set(result.finishedStroke);
-      scheduleOnRN(onOperation, operation, { x: points[0]!, y: points[1]! });
+      if (operation.kind === 'fill') {
+        const [x = 0, y = 0] = result.finishedStroke.points;
+        onFill({ point: { x, y }, regionIndex: operation.region, color: operation.color });
+      } else {
+        finishedStroke.set(result.finishedStroke);
+      }
+      scheduleOnRN(onOperation, operation);
     };
 
     return Gesture.Manual()
@@ -68,7 +76,17 @@ export function useSurfaceGesture(options: Options) {
         handleTouches([]);
         manager.fail();
       });
-  }, [tool, geometry, layout, isZoomable, viewport, touchState, finishedStroke, onOperation]);
+  }, [
+    tool,
+    geometry,
+    layout,
+    isZoomable,
+    viewport,
+    touchState,
+    finishedStroke,
+    onFill,
+    onOperation,
+  ]);
 
   return { gesture, activeStroke };
 }

@@ -57,6 +57,7 @@ export function toPagePoint(viewport: Viewport, viewPoint: Point): Point {
 }
 
 export function toViewPoint(viewport: Viewport, pagePoint: Point): Point {
+  'worklet';
   return {
     x: pagePoint.x * viewport.scale + viewport.x,
     y: pagePoint.y * viewport.scale + viewport.y,

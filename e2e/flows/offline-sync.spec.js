@@ -1,0 +1,181 @@
+const { expect, test } = require('@playwright/test');
+
+const {
+  choosePhoto,
+  getButton,
+  getPrintedPdf,
+  openApp,
+  pressButton,
+  setAirplaneMode,
+} = require('../support/app');
+const {
+  expectNoPixels,
+  expectPixels,
+  getCanvas,
+  isBlue,
+  isRed,
+  leaveCanvas,
+  selectOption,
+  tapCanvas,
+} = require('../support/coloring');
+const { countPdfPages, getCards, waitForDownload } = require('../support/creations');
+const { createAccount, getSignInCode } = require('../support/serverClient');
+
+const CENTER = [0.5, 0.5];
+const DAY_MS = 24 * 60 * 60 * 1000;
+const RED = '#E8363C';
+const BLUE = '#2B86EB';
+
+test.use({ hasTouch: true });
+
+const getPicture = (page) => page.getByTestId('page-picture').last();
+
+let account;
+let creation;
+
+test.beforeEach(async () => {
+  account = await createAccount();
+  creation = await account.createPhotoPage({ seed: 1 });
+});
+
+async function openViewer(page) {
+  await openApp(page, account, `/creations/${creation.id}`);
+  await expect(getPicture(page)).toBeVisible();
+  return page;
+}
+
+const openSecondDevice = async (browser) =>
+  openViewer(await (await browser.newContext()).newPage());
+
+async function colorCenter(page, swatchName) {
+  await pressButton(page, 'Color');
+  await selectOption(page, swatchName);
+  await tapCanvas(page, CENTER);
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+  await leaveCanvas(page);
+}
+
+/** The color of the last operation in the server's current and replaced versions. */
+async function getServerColors() {
+  const [coloring] = await account.request('GET', `/coloring/${creation.id}`);
+  return {
+    current: coloring?.state.operations.at(-1).color,
+    replaced: coloring?.replaced?.state.operations.at(-1).color,
+  };
+}
+
+test('acceptance 8, offline generation: Create is disabled with a banner, and the gallery opens', async ({
+  page,
+}) => {
+  await openApp(page, account, '/photo-page');
+  await choosePhoto(page);
+  await pressButton(page, 'See the page');
+  await waitForDownload(page, creation);
+
+  await setAirplaneMode(page, true);
+
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'You’re offline', visible: true }),
+  ).toBeVisible();
+  await expect(getButton(page, 'Create')).toBeDisabled();
+  await page.goto('/gallery');
+  await expect(getCards(page).getByTestId('page-picture')).toBeVisible();
+});
+
+test('acceptance 9, offline coloring: it appears on a second device after reconnecting', async ({
+  page,
+  browser,
+}) => {
+  const secondDevice = await openSecondDevice(browser);
+  await openViewer(page);
+  await setAirplaneMode(page, true);
+  await colorCenter(page, 'Cherry red');
+  await expectNoPixels(getPicture(secondDevice), isRed);
+
+  await setAirplaneMode(page, false);
+
+  await expectPixels(getPicture(secondDevice), isRed);
+});
+
+test('a page that was never opened is colored and exported after an offline cold start', async ({
+  page,
+}) => {
+  await openApp(page, account);
+  await waitForDownload(page, creation);
+  await setAirplaneMode(page, true);
+  await page.goto('/gallery');
+
+  await getCards(page).click();
+  await colorCenter(page, 'Cherry red');
+  await pressButton(page, 'Export PDF');
+  await pressButton(page, 'Colored');
+
+  expect(countPdfPages(await getPrintedPdf(page))).toBe(1);
+  expect(await page.locator('#print-frame').getAttribute('srcdoc')).toContain(RED);
+});
+
+test('leaving a page without drawing keeps what another device colored meanwhile', async ({
+  page,
+  browser,
+}) => {
+  await openViewer(page);
+  await pressButton(page, 'Color');
+  await expect(getCanvas(page)).toBeVisible();
+  await colorCenter(await openSecondDevice(browser), 'Ocean blue');
+  await expect.poll(getServerColors).toEqual({ current: BLUE });
+
+  await leaveCanvas(page);
+
+  await expectPixels(getPicture(page), isBlue);
+  expect(await getServerColors()).toEqual({ current: BLUE });
+});
+
+test('a later edit wins over an offline one from a device whose clock is a day ahead', async ({
+  page,
+  browser,
+}) => {
+  await page.clock.setSystemTime(Date.now() + DAY_MS);
+  await openViewer(page);
+  await waitForDownload(page, creation);
+  await setAirplaneMode(page, true);
+  await colorCenter(page, 'Cherry red');
+  await colorCenter(await openSecondDevice(browser), 'Ocean blue');
+  await expect.poll(getServerColors).toEqual({ current: BLUE });
+
+  await setAirplaneMode(page, false);
+
+  await expect.poll(getServerColors).toEqual({ current: BLUE, replaced: RED });
+});
+
+test('the version that lost a conflict is recovered from the canvas', async ({ page, browser }) => {
+  await openViewer(page);
+  await setAirplaneMode(page, true);
+  await colorCenter(page, 'Cherry red');
+  await colorCenter(await openSecondDevice(browser), 'Ocean blue');
+  await setAirplaneMode(page, false);
+  await expectPixels(getPicture(page), isBlue);
+
+  await pressButton(page, 'Color');
+  await pressButton(page, 'Other version');
+  await pressButton(page, 'Use this one');
+  await leaveCanvas(page);
+
+  await expect.poll(getServerColors).toEqual({ current: RED, replaced: BLUE });
+});
+
+test('coloring outlives an expired session and syncs when the account signs in again', async ({
+  page,
+}) => {
+  await openViewer(page);
+  await setAirplaneMode(page, true);
+  await colorCenter(page, 'Cherry red');
+  await account.control('expire-sessions');
+  await setAirplaneMode(page, false);
+
+  await page.getByLabel('Parent’s e-mail').fill(account.email);
+  await pressButton(page, 'Send my code');
+  await page.getByText('Check your e-mail').waitFor();
+  await page.getByLabel('Six-digit code').fill(await getSignInCode(account.email));
+
+  await expect.poll(getServerColors).toEqual({ current: RED });
+});
