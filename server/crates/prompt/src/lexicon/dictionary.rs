@@ -64,6 +64,8 @@ impl Dictionary {
         let class = self.entries[&singular].1.unwrap_or(NounClass::Abstract);
         let mut entry = NounEntry::new(&singular, class, NounOrigin::Dictionary);
         entry.noun.is_plural = singular != word;
+        entry.noun.is_mass =
+            !entry.noun.is_plural && (class == NounClass::Material || word.ends_with("ness"));
         Some(entry)
     }
 }

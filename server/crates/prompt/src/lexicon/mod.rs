@@ -127,7 +127,7 @@ impl Lexicon {
             if has_set("@verb") {
                 let verb = self.conjugator.conjugate(word);
                 forms.extend([verb.base, verb.third_person, verb.past, verb.gerund]);
-            } else if has_set("@adjective") || has_set("@function") {
+            } else if has_set("@adjective") || has_set("@function") || has_set("@generic-noun") {
                 forms.insert(word.clone());
             }
         }
@@ -237,9 +237,19 @@ impl Lexicon {
     pub fn describe_noun(&self, word: &str) -> NounEntry {
         let curated = self.nouns.find(word).cloned();
         curated
+            .or_else(|| self.describe_gerund(word))
             .or_else(|| self.dictionary.find_noun(word))
             .map(|entry| self.nouns.borrow_picture(entry))
             .unwrap_or_else(|| self.nouns.describe_unknown(word))
+    }
+
+    /// "juggling" as the name of a pastime.
+    fn describe_gerund(&self, word: &str) -> Option<NounEntry> {
+        self.find_verb(word)
+            .filter(|reading| reading.form == VerbForm::Gerund)?;
+        let mut entry = NounEntry::new(word, NounClass::Pastime, NounOrigin::Dictionary);
+        entry.noun.is_mass = true;
+        Some(entry)
     }
 
     /// The right form of a curated word that was inflected by the regular rule: "butterflys", "goed".

@@ -54,7 +54,7 @@ impl ParsedPrompt {
 #[derive(Debug, Clone, PartialEq, Serialize)]
 pub struct Setting {
     pub noun: Noun,
-    /// "in", "on" or "at".
+    /// "in", "on", "at" or "under".
     pub preposition: String,
     /// The place with its determiner: "the moon", "Mars", "school", "Uncle Rafe's farm".
     pub phrase: String,

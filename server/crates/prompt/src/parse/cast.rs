@@ -1,17 +1,18 @@
 //! Adds characters to the cast, and recognizes later mentions of them.
 
-use crayonberry_types::{AgeGroup, Appearance, Figure, HairStyle, Pronouns};
+use crayonberry_types::Figure;
 
 use super::{
+    description::describe_member,
     discourse::Discourse,
     phrases::NounPhrase,
-    profile::{create_asset_figure, create_child, create_saved_character},
+    profile::{create_child, create_saved_character},
     tagger::Tag,
 };
 use crate::{
     CastKind, CastMember, Noun, NounClass,
     lexicon::{LEXICON, NounEntry},
-    text::capitalize_word,
+    text::{Token, capitalize_word},
 };
 
 impl Discourse<'_> {
@@ -24,7 +25,7 @@ impl Discourse<'_> {
     /// Returns the index of the cast member that `phrase` introduces or refers to.
     pub fn add_cast_member(&mut self, phrase: &NounPhrase, owner_index: Option<usize>) -> usize {
         let phrase = &promote_species_modifier(phrase);
-        let is_own_child = is_own_child(phrase);
+        let is_own_child = is_offspring(phrase) && !phrase.is_plural();
         let index = match self.find_cast_member(phrase, owner_index) {
             Some(index) => index,
             None if is_own_child && phrase.name.is_none() => self.add_child(),
@@ -39,7 +40,7 @@ impl Discourse<'_> {
                 })
             }
         };
-        let owner_index = owner_index.filter(|owner| *owner != index && !is_own_child);
+        let owner_index = owner_index.filter(|owner| *owner != index && !is_offspring(phrase));
         let owner_figure = owner_index.map(|owner| self.parsed.cast[owner].figure.clone());
         let member = &mut self.parsed.cast[index];
         member.is_in_prompt = true;
@@ -144,16 +145,17 @@ impl Discourse<'_> {
     }
 }
 
-/// "my son", "our little girl", "my 4 year old".
-fn is_own_child(phrase: &NounPhrase) -> bool {
+/// "my son", "our little girl", "my twins".
+fn is_offspring(phrase: &NounPhrase) -> bool {
     let owner = phrase
         .owner
         .as_ref()
         .and_then(|owner| owner.pronoun.as_deref());
     matches!(owner, Some("my" | "our"))
-        && phrase.head.as_ref().is_some_and(|head| {
-            !head.noun.is_plural && LEXICON.is_in_set("@offspring", &head.noun.singular)
-        })
+        && phrase
+            .head
+            .as_ref()
+            .is_some_and(|head| LEXICON.is_in_set("@offspring", &head.noun.singular))
 }
 
 /// In "dolphin friend" and "dragon teacher", the modifier is the species.
@@ -170,7 +172,7 @@ fn promote_species_modifier(phrase: &NounPhrase) -> NounPhrase {
     {
         species.noun.is_plural = std::mem::take(&mut head.noun.is_plural);
         std::mem::swap(&mut **species, head);
-        modifier.token = crate::text::Token::new(&species.noun.singular);
+        modifier.token = Token::new(&species.noun.singular);
     }
     phrase
 }
@@ -201,149 +203,4 @@ fn parse_count(number: &str) -> Option<u32> {
     spelled
         .map(|(_, count)| count)
         .or_else(|| number.replace(',', "").parse().ok())
-}
-
-/// Records what `phrase` says that the member is.
-pub fn describe_member(member: &mut CastMember, phrase: &NounPhrase, is_own_child: bool) {
-    let title = member
-        .name
-        .as_ref()
-        .and_then(|name| name.split_once(' '))
-        .map(|(title, _)| title.to_lowercase());
-    // "Uncle Rafe" is an uncle, and "Fox" is a fox, but "Robin" is a child.
-    let first_word = title
-        .clone()
-        .or(member.name.as_ref().map(|name| name.to_lowercase()))
-        .filter(|word| !LEXICON.is_in_set("@given-name", word));
-    let title_entry = first_word
-        .and_then(|word| LEXICON.nouns.find(&word))
-        .filter(|entry| {
-            entry.noun.class.is_animate() && !member.is_child && member.character_id.is_none()
-        });
-    if let Some(title) = title.as_deref().filter(|_| member.pronouns.is_none()) {
-        member.pronouns = find_gender(title);
-    }
-    let Some(head) = phrase
-        .head
-        .as_ref()
-        .or(title_entry.filter(|_| member.species.is_none()))
-    else {
-        member
-            .traits
-            .extend(phrase.modifiers.iter().map(|word| word.token.word.clone()));
-        if member.species.is_none()
-            && title.is_some_and(|title| LEXICON.is_in_set("@abbreviation", &title))
-        {
-            member.figure = create_person_figure(AgeGroup::Adult, member.pronouns);
-        }
-        return;
-    };
-    let mut noun = create_noun(phrase, head);
-    if is_own_child {
-        member.pronouns = member.pronouns.or(find_gender(&noun.singular));
-        return;
-    }
-    for modifier in phrase.list_modifier_nouns().map(|entry| &entry.noun) {
-        if modifier.class == NounClass::Person
-            && !LEXICON.is_in_set("@offspring", &modifier.singular)
-        {
-            member.outfit = modifier.outfit;
-            member.role = Some(modifier.clone());
-        } else if modifier.lemma == "friend" {
-            noun.modifiers.retain(|word| *word != modifier.singular);
-            member.relation = Some(modifier.singular.clone());
-        }
-    }
-    let has_identity = member.is_child
-        || member.character_id.is_some()
-        || member
-            .species
-            .as_ref()
-            .is_some_and(|own| own.lemma != "friend");
-    let is_job =
-        noun.class == NounClass::Person && !LEXICON.is_in_set("@offspring", &noun.singular);
-    if is_job
-        && (has_identity
-            || (member.name.is_some() && phrase.head.is_some() && head.age_group.is_none()))
-        && member
-            .species
-            .as_ref()
-            .is_none_or(|own| own.lemma != noun.lemma)
-    {
-        member.outfit = noun.outfit.or(member.outfit);
-        member.role = Some(noun);
-    } else if !has_identity || (member.character_id.is_some() && member.species.is_none()) {
-        if noun.class == NounClass::Relative || member.owner_index.is_some() {
-            member.relation.get_or_insert(noun.format_bare());
-        }
-        apply_species(member, head, noun);
-    }
-}
-
-/// Sets the member's species, and the kind, pronouns and figure that follow from it.
-pub fn apply_species(member: &mut CastMember, entry: &NounEntry, mut noun: Noun) {
-    let is_toy = LEXICON.is_in_set("@companion-toy", &noun.lemma)
-        || noun
-            .modifiers
-            .iter()
-            .any(|word| LEXICON.is_in_set("@toy-marker", word));
-    member.kind = match noun.class {
-        _ if is_toy => CastKind::Toy,
-        NounClass::Person | NounClass::Relative => CastKind::Person,
-        NounClass::Animal => CastKind::Animal,
-        NounClass::Creature => CastKind::Creature,
-        NounClass::Toy => CastKind::Toy,
-        _ => CastKind::Object,
-    };
-    member.pronouns = member
-        .pronouns
-        .or(find_gender(&noun.singular).filter(|_| !noun.is_plural));
-    member.outfit = member.outfit.or(noun.outfit);
-    member.figure = match (&noun.asset_id, member.kind) {
-        (Some(asset_id), _) => create_asset_figure(asset_id),
-        (None, CastKind::Person) => {
-            let is_baby = noun.modifiers.iter().any(|word| word == "baby");
-            let age_group = if is_baby {
-                AgeGroup::Baby
-            } else {
-                entry.age_group.unwrap_or(AgeGroup::Adult)
-            };
-            create_person_figure(age_group, member.pronouns)
-        }
-        (None, _) if member.character_id.is_some() => member.figure.clone(),
-        (None, _) => {
-            noun.drawn_as = Some("a friendly made-up creature".to_owned());
-            create_asset_figure("alien")
-        }
-    };
-    member.species = Some(noun);
-}
-
-fn find_gender(word: &str) -> Option<Pronouns> {
-    let word = word.to_lowercase();
-    if LEXICON.is_in_set("@feminine", &word) {
-        Some(Pronouns::She)
-    } else {
-        LEXICON
-            .is_in_set("@masculine", &word)
-            .then_some(Pronouns::He)
-    }
-}
-
-fn create_person_figure(age_group: AgeGroup, pronouns: Option<Pronouns>) -> Figure {
-    let hair_style = match (age_group, pronouns) {
-        (AgeGroup::Senior, Some(Pronouns::She)) => HairStyle::Bun,
-        (AgeGroup::Adult, Some(Pronouns::She)) => HairStyle::Long,
-        (AgeGroup::Child, Some(Pronouns::She)) => HairStyle::Pigtails,
-        _ => HairStyle::Short,
-    };
-    let appearance = Appearance {
-        hair_style,
-        has_glasses: age_group == AgeGroup::Senior,
-        ..Appearance::default()
-    };
-    Figure::Person {
-        age_group,
-        appearance,
-    }
 }

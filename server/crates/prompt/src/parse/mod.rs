@@ -1,19 +1,28 @@
-//! The stages of the parser, in the order in which they run.
+//! The parser. `parse_usable_prompt` lists its stages.
 
 mod cast;
 mod classification;
+mod clause_boundary;
 mod complement;
 mod concern;
 mod correction;
+mod description;
 mod directives;
 mod discourse;
 mod exclusions;
 mod names;
+mod noun_detection;
 mod phrases;
 mod profile;
 mod pronouns;
+mod quotation;
+mod reference;
 mod statements;
+mod subjects;
 mod tagger;
+mod things;
+mod verb_detection;
+mod verb_group;
 
 use crayonberry_types::{PromptRejection, StoryInput};
 use discourse::Discourse;

@@ -184,7 +184,11 @@ impl NameContext<'_> {
         if token.has("@unknown") {
             return self.is_unknown_word_a_name();
         }
-        self.has_capital(token) && self.precedes_predicate() && self.is_bare_count_noun()
+        let precedes_companion =
+            self.tokens.get(1).is_some_and(|next| next.is_emoji) && !token.has("@noun");
+        self.has_capital(token)
+            && (self.precedes_predicate() || precedes_companion)
+            && self.is_bare_count_noun()
     }
 
     /// A proper noun of the lexicon, or a noun of several words: "Mars", "Tooth Fairy".
@@ -216,7 +220,7 @@ impl NameContext<'_> {
     fn is_capitalized_name(&self) -> bool {
         let token = &self.tokens[0];
         let is_introduced = self.follows(&["@animate", "@companion-toy", "\""]);
-        let is_place = (self.follows(&["in", "at"]) || self.follows_motion)
+        let is_place = (self.follows(&["in", "at", "planet"]) || self.follows_motion)
             && !token.has("@given-name")
             && !self.precedes(&["'s"]);
         let is_stressed_noun =

@@ -251,7 +251,9 @@ fn read_nominal_run(words: &[Word], has_determiner: bool) -> &[Word] {
     let run = &words[..length];
     let curated_noun_count = run
         .iter()
-        .filter(|word| is_noun(word) && word.token.has("@noun"))
+        .filter(|word| {
+            is_noun(word) && word.token.has("@noun") && !word.token.has_any(&["baby", "toy"])
+        })
         .count();
     match run.iter().position(is_noun) {
         Some(first_noun) if !has_determiner && curated_noun_count >= 3 => &run[..=first_noun],

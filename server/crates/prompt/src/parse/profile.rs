@@ -3,7 +3,8 @@
 use crayonberry_types::{AgeGroup, CharacterKind, Figure, Pronouns, SavedCharacter, StoryInput};
 
 use super::{
-    cast::{apply_species, create_noun},
+    cast::create_noun,
+    description::apply_species,
     phrases::{Chunk, NounPhrase, group_phrases},
     tagger::tag_words,
 };

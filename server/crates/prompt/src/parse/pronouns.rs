@@ -17,6 +17,7 @@ impl Discourse<'_> {
                 vec![self.find_gendered(Pronouns::She, pronoun == "her" && !is_subject)]
             }
             "they" | "their" => self.list_group(false),
+            "them" => self.find_plural().into_iter().collect(),
             "it" | "its" => self.find_neuter(is_subject).into_iter().collect(),
             _ => Vec::new(),
         };
@@ -107,6 +108,13 @@ impl Discourse<'_> {
         }
         // The last subject can be a bystander ("Dad") while an earlier one is the topic.
         subjects.iter().chain(others).copied().collect()
+    }
+
+    /// The latest plural that is not the current subject.
+    fn find_plural(&self) -> Option<Referent> {
+        self.list_antecedents(true)
+            .into_iter()
+            .find(|referent| self.create_mention(vec![*referent]).is_plural)
     }
 
     /// The latest thing, animal or creature.

@@ -9,6 +9,8 @@ use crate::lexicon::LEXICON;
 const MIN_CORRECTED_LENGTH: usize = 4;
 /// From this length, one wrong letter is more likely a slip than an invented word.
 const MIN_SUBSTITUTION_LENGTH: usize = 6;
+/// From this length, a word is recognizable with one consonant misheard: "cattapiller".
+const MIN_APPROXIMATE_SOUND_LENGTH: usize = 10;
 
 /// The curated word that the unknown lower-case `word` most likely stands for.
 pub fn find_correction(word: &str) -> Option<&'static str> {
@@ -23,7 +25,9 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
             5..=7 => 2,
             _ => 3,
         };
-        let is_same_sound = distance <= max_sound_distance && encode_sound(candidate) == sound;
+        let max_sound_error_count = usize::from(word.len() >= MIN_APPROXIMATE_SOUND_LENGTH);
+        let is_same_sound = distance <= max_sound_distance
+            && osa_distance(&encode_sound(candidate), &sound) <= max_sound_error_count;
         let is_slip = distance == 1 && is_typing_slip(word, candidate);
         let is_noun = LEXICON.nouns.find(candidate).is_some();
         let is_doubling = collapse_repeats(candidate) == collapse_repeats(word);

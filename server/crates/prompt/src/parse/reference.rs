@@ -1,0 +1,175 @@
+//! Decides whether a noun phrase is a character, a thing, or only words.
+
+use super::{
+    cast::create_noun,
+    discourse::{Discourse, Mention, Position, Referent},
+    phrases::NounPhrase,
+};
+use crate::{
+    NounClass,
+    lexicon::{LEXICON, NounEntry, NounOrigin},
+    text::spelling::is_pronounceable,
+};
+
+impl Discourse<'_> {
+    pub fn resolve_noun_phrase(&mut self, phrase: &NounPhrase, position: Position) -> Mention {
+        let owner = phrase
+            .owner
+            .as_ref()
+            .map(|owner| self.resolve_phrase(owner, Position::Subject { is_actor: false }));
+        let owner_index = owner.as_ref().and_then(|owner| match owner.referents[..] {
+            [Referent::Cast(index), ..] => Some(index),
+            _ => None,
+        });
+        let Some(mut head) = phrase.head.clone() else {
+            let index = self.add_cast_member(phrase, owner_index);
+            let is_with_hero = self.parsed.cast[0].is_in_prompt && phrase.name.is_some();
+            self.has_topic |=
+                self.parsed.cast[index].character_id.is_some() || (index > 0 && is_with_hero);
+            return self.create_mention(vec![Referent::Cast(index)]);
+        };
+        let is_liked =
+            matches!(position, Position::After(verb) if LEXICON.is_in_set("@liking", verb));
+        let is_bare_invariant = head.noun.singular == head.noun.plural
+            && phrase.determiner.is_none()
+            && owner.is_none()
+            && phrase.name.is_none()
+            && matches!(position, Position::After(_));
+        if is_bare_invariant
+            || (is_liked && phrase.is_emoji && !head.noun.is_mass && !head.noun.is_unique)
+        {
+            head.noun.is_plural = true;
+        }
+        let is_character = is_character(phrase, &head, position);
+        if is_character && !head.noun.class.is_animate() && head.origin == NounOrigin::Unknown {
+            head.noun.class = NounClass::Creature;
+        }
+        let phrase = &NounPhrase {
+            head: Some(head.clone()),
+            ..phrase.clone()
+        };
+        let noun = create_noun(phrase, &head);
+        self.record_noun(phrase, &head);
+        let segments = self.format_phrase(phrase, &noun, owner.as_ref(), position);
+        let is_bare_plural =
+            noun.is_plural && owner.is_none() && phrase.determiner.as_deref() != Some("the");
+        let is_generic = (phrase.determiner.as_deref() == Some("no") && noun.class.is_animate())
+            || LEXICON.is_in_set("@generic-noun", &noun.singular)
+            || (self.is_in_clause && is_incidental(&head))
+            || (is_bare_plural
+                && noun.lemma == "friend"
+                && noun.modifiers.is_empty()
+                && matches!(position, Position::After(_)));
+        let is_plural = noun.is_plural;
+        let referent = if is_generic && phrase.name.is_none() {
+            self.add_modifier_topics(phrase, &head, position);
+            None
+        } else if is_character {
+            let index = self.add_cast_member(phrase, owner_index);
+            self.add_modifier_topics(phrase, &head, position);
+            // "loves horses" and "helps his sister" read best in the parent's own words.
+            let is_quoted =
+                is_bare_plural || (owner.is_some() && self.parsed.cast[index].name.is_none());
+            if !(is_quoted && matches!(position, Position::After(_))) {
+                return self.create_mention(vec![Referent::Cast(index)]);
+            }
+            Some(Referent::Cast(index))
+        } else {
+            let referent = self.add_thing(phrase, &head, noun, position, owner_index);
+            self.add_modifier_topics(phrase, &head, position);
+            Some(referent)
+        };
+        Mention {
+            referents: referent.into_iter().collect(),
+            segments,
+            is_plural,
+        }
+    }
+
+    /// Notes whether the noun can carry a story, and whether to ask the parent about it.
+    pub fn record_noun(&mut self, phrase: &NounPhrase, head: &NounEntry) {
+        let word = &head.noun.singular;
+        let is_own_child = LEXICON.is_in_set("@offspring", word) && phrase.owner.is_some();
+        self.has_topic |= match head.origin {
+            _ if LEXICON.is_in_set("@generic-noun", word) || is_own_child => false,
+            NounOrigin::Curated => true,
+            NounOrigin::Dictionary => head.noun.class != NounClass::Abstract,
+            NounOrigin::Inferred => is_pronounceable(word),
+            NounOrigin::Unknown => is_pronounceable(word) && phrase.determiner.is_some(),
+        };
+        let unknown_entries = phrase
+            .list_modifier_nouns()
+            .chain([head])
+            .filter(|entry| entry.origin == NounOrigin::Unknown);
+        for word in unknown_entries.map(|entry| &entry.noun.singular) {
+            if !self.parsed.unknown_words.contains(word) {
+                self.parsed.unknown_words.push(word.clone());
+            }
+        }
+    }
+
+    /// "jungle trip" happens in the jungle, and a "dinosaur party" has dinosaurs.
+    fn add_modifier_topics(&mut self, phrase: &NounPhrase, head: &NounEntry, position: Position) {
+        let is_generic = LEXICON.is_in_set("@generic-noun", &head.noun.singular);
+        let is_gathering = is_generic
+            || matches!(
+                head.noun.class,
+                NounClass::Occasion
+                    | NounClass::Place
+                    | NounClass::Building
+                    | NounClass::Pastime
+                    | NounClass::Abstract
+            );
+        for modifier in phrase.list_modifier_nouns() {
+            let mut entry = modifier.clone();
+            let is_place = matches!(entry.noun.class, NounClass::Place | NounClass::Building);
+            let is_guest = entry.noun.class.is_animate()
+                && !LEXICON.is_in_set("@offspring", &entry.noun.singular)
+                && entry.noun.lemma != "baby";
+            entry.noun.is_plural =
+                is_guest && !entry.noun.is_unique && entry.noun.class != NounClass::Relative;
+            let modifier_phrase = NounPhrase {
+                head: Some(entry),
+                ..NounPhrase::default()
+            };
+            let is_new_place = is_place
+                && self.parsed.settings.is_empty()
+                && (is_gathering || head.noun.class.is_animate() || position == Position::Fragment);
+            if is_new_place || (is_gathering && is_guest) || is_generic {
+                self.resolve_noun_phrase(&modifier_phrase, Position::Fragment);
+            }
+        }
+    }
+}
+
+/// A noun that only makes sense inside its clause: "size" in "the size of an ant".
+fn is_incidental(head: &NounEntry) -> bool {
+    let is_unlisted_idea =
+        head.origin == NounOrigin::Dictionary && head.noun.class == NounClass::Abstract;
+    is_unlisted_idea || LEXICON.is_in_set("@incidental-noun", &head.noun.singular)
+}
+
+fn is_character(phrase: &NounPhrase, head: &NounEntry, position: Position) -> bool {
+    let noun = &head.noun;
+    let has_personality = phrase
+        .modifiers
+        .iter()
+        .any(|word| word.token.has("@personality"));
+    let is_drawable = noun.asset_id.is_some()
+        && !matches!(
+            noun.class,
+            NounClass::Occasion | NounClass::Abstract | NounClass::Pastime
+        );
+    let can_act = is_drawable || head.origin == NounOrigin::Unknown || noun.class == NounClass::Toy;
+    let is_eaten =
+        matches!(position, Position::After("eat" | "cook")) && phrase.determiner.is_none();
+    (noun.class.is_animate() && !is_eaten)
+        || phrase.name.is_some()
+        || LEXICON.is_in_set("@companion-toy", &noun.lemma)
+        || (can_act && (has_personality || position == Position::Subject { is_actor: true }))
+        || (head.origin == NounOrigin::Unknown
+            && matches!(
+                position,
+                Position::After("meet" | "with" | "befriend" | "help")
+            ))
+}
