@@ -1,9 +1,8 @@
-//! Writes learning pages as PNG files for review, and prints how long they took.
+//! Writes learning pages as PNG files for review.
 //!
 //! `cargo run -p crayonberry-learn --example page_batch -- OUTPUT_DIRECTORY FIRST_SEED COUNT [CATEGORY] [AGE]`
 
 use std::path::PathBuf;
-use std::time::Instant;
 use std::{env, fs};
 
 use anyhow::bail;
@@ -38,7 +37,6 @@ fn main() -> anyhow::Result<()> {
         .zip(combinations.cycle())
         .take(count.parse()?)
     {
-        let start = Instant::now();
         let options = LearnOptions {
             category,
             letter: None,
@@ -46,11 +44,6 @@ fn main() -> anyhow::Result<()> {
         };
         let page = draw_learn_page(&options, age, seed)?.drawing.to_page();
         let name = format!("{seed}-{category}-age-{age}");
-        println!(
-            "{name}: {} ms, {} regions",
-            start.elapsed().as_millis(),
-            page.regions.len()
-        );
         fs::write(
             output_directory.join(format!("{name}.png")),
             page.render_png(IMAGE_WIDTH_PX)?,

@@ -110,8 +110,8 @@ pub struct SearchTheme {
     pub outfit: Outfit,
     pub landmarks: Vec<String>,
     pub covers: Vec<String>,
-    /// Whether clouds may cover the targets that fly.
-    pub has_clouds: bool,
+    pub large_scenery: Vec<String>,
+    pub small_scenery: Vec<String>,
     pub targets: Vec<String>,
 }
 
@@ -141,10 +141,15 @@ mod tests {
             Picture::Asset(id) => Some(id),
             Picture::Outfit(_) => None,
         });
-        let search_assets = SEARCHES
-            .themes
-            .iter()
-            .flat_map(|theme| [&theme.landmarks, &theme.covers, &theme.targets]);
+        let search_assets = SEARCHES.themes.iter().flat_map(|theme| {
+            [
+                &theme.landmarks,
+                &theme.covers,
+                &theme.large_scenery,
+                &theme.small_scenery,
+                &theme.targets,
+            ]
+        });
         let missing_ids: Vec<&String> = word_assets
             .chain(NUMBERS.subjects.iter().map(|subject| &subject.asset))
             .chain(list_foods().map(|food| &food.asset))

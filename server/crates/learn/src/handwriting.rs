@@ -10,15 +10,16 @@ const LINE_HEIGHT: f64 = 100.0;
 const DESCENDER_DEPTH: f64 = 42.0;
 const LETTER_GAP: f64 = 22.0;
 const SPACE_WIDTH: f64 = 30.0;
-const MIN_WORD_GAP: f64 = 50.0;
+const MIN_WORD_GAP: f64 = 60.0;
 
 /// In page units.
+const MIN_SHRUNK_LINE_HEIGHT: f64 = 95.0;
 const RULE_WIDTH: f64 = 2.0;
 const MIDLINE_DASHES: [f64; 2] = [8.0, 16.0];
 const MODEL_WIDTH: f64 = 7.5;
 const TRACE_WIDTH: f64 = 4.6;
 const TRACE_DASHES: [f64; 2] = [4.5, 10.0];
-const START_DOT_RADIUS: f64 = 6.5;
+const START_DOT_RADIUS: f64 = 5.5;
 
 /// Fills `area` with ruled lines and as many copies of `text` as fit. The first of several copies
 /// is solid. Each dashed character has a dot where the pen starts.
@@ -28,8 +29,16 @@ pub fn draw_tracing_row(text: &str, area: Rect) -> Vec<Shape> {
         .iter()
         .any(|path| path.bounding_box().y1 > LINE_HEIGHT * 1.1);
     let height = LINE_HEIGHT + if has_descender { DESCENDER_DEPTH } else { 0.0 };
-    let min_pitch = text_width + MIN_WORD_GAP;
-    let scale = (area.height() / height).min(area.width() / min_pitch);
+    let min_pitch = (text_width + MIN_WORD_GAP).max(LINE_HEIGHT);
+    let full_scale = (area.height() / height).min(area.width() / min_pitch);
+    // A little less than the exact fit, so that rounding cannot lose the second copy.
+    let two_copy_scale = 0.99 * area.width() / (2.0 * min_pitch);
+    let is_two_copy_scale_legible = two_copy_scale * LINE_HEIGHT >= MIN_SHRUNK_LINE_HEIGHT;
+    let scale = if is_two_copy_scale_legible {
+        full_scale.min(two_copy_scale)
+    } else {
+        full_scale
+    };
     let top = area.center().y - height * scale / 2.0;
 
     let mut shapes = draw_rules(Rect::new(area.x0, top, area.x1, top + LINE_HEIGHT * scale));

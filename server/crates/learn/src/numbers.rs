@@ -78,7 +78,7 @@ pub fn draw_page(sheet: &mut Worksheet, number: Option<u8>) -> Result<()> {
         }
         DetailLevel::Medium => {
             draw_counters(sheet, count);
-            let (numeral_row, name_row) = split_left(TRACING_ROW.inflate(0.0, -14.0), 440.0);
+            let (numeral_row, name_row) = split_left(TRACING_ROW.inflate(0.0, -14.0), 380.0);
             sheet
                 .shapes
                 .extend(draw_tracing_row(&number.to_string(), numeral_row));

@@ -1,7 +1,7 @@
 //! A market stall with a striped awning and shelves of labeled food.
 
 use crayonberry_types::DetailLevel;
-use kurbo::{BezPath, Circle, Point, Rect};
+use kurbo::{BezPath, Circle, Rect, Vec2};
 use rand::RngExt;
 
 use super::{EXERCISE, INSTRUCTION};
@@ -18,7 +18,8 @@ const POSTS: [Rect; 2] = [
     Rect::new(34.0, 230.0, 70.0, 1142.0),
     Rect::new(930.0, 230.0, 966.0, 1142.0),
 ];
-const SHELVES: Rect = Rect::new(70.0, 312.0, 930.0, 1112.0);
+const SHELVES: Rect = Rect::new(70.0, 304.0, 930.0, 1116.0);
+const BOARD_HEIGHT: f64 = 26.0;
 /// The price of the food at each index, in coins. The foods are shuffled, so prices vary by page.
 const PRICES: [u8; 9] = [7, 12, 4, 9, 15, 6, 11, 3, 8];
 
@@ -26,7 +27,9 @@ struct Parameters {
     row_count: usize,
     column_count: usize,
     stripe_count: usize,
-    board_height: f64,
+    crate_height: f64,
+    /// The number of pieces of each food in its crate.
+    pile_count: usize,
 }
 
 fn get_parameters(level: DetailLevel) -> Parameters {
@@ -35,19 +38,22 @@ fn get_parameters(level: DetailLevel) -> Parameters {
             row_count: 2,
             column_count: 2,
             stripe_count: 6,
-            board_height: 92.0,
+            crate_height: 104.0,
+            pile_count: 1,
         },
         DetailLevel::Medium => Parameters {
             row_count: 2,
             column_count: 3,
             stripe_count: 8,
-            board_height: 104.0,
+            crate_height: 124.0,
+            pile_count: 3,
         },
         DetailLevel::Detailed => Parameters {
             row_count: 3,
             column_count: 3,
             stripe_count: 12,
-            board_height: 66.0,
+            crate_height: 84.0,
+            pile_count: 3,
         },
     }
 }
@@ -70,22 +76,17 @@ pub fn draw_stall<'a, 'b>(
 
     let mut stock = foods.iter().zip(PRICES);
     for shelf in split_rows(SHELVES, parameters.row_count, 0.0) {
-        let (display, board) = split_bottom(shelf, parameters.board_height);
+        let (display, board) = split_bottom(shelf, BOARD_HEIGHT);
         let cells = split_columns(display, parameters.column_count, 0.0);
         sheet.add_white_shape(
-            board.inflate(52.0, 0.0).to_rounded_rect(14.0),
+            board.inflate(52.0, 0.0).to_rounded_rect(10.0),
             sheet.strokes.inner,
         );
         for (cell, (food, price)) in cells.into_iter().zip(&mut stock) {
-            draw_display(sheet, food, cell)?;
-            let label_size = (cell.width() * 0.8, (board.height() - 20.0).min(66.0));
-            sheet.add_label(
-                &food.name,
-                Rect::from_center_size((cell.center().x, board.center().y), label_size),
-            );
-            if sheet.level == DetailLevel::Detailed {
-                draw_coin(sheet, price, Point::new(cell.x1 - 44.0, cell.y1 - 40.0));
-            }
+            let (pile_area, crate_area) =
+                split_bottom(cell.inflate(-14.0, 0.0), parameters.crate_height);
+            draw_pile(sheet, food, parameters.pile_count, pile_area)?;
+            draw_crate(sheet, food, price, crate_area);
         }
     }
     Ok(foods)
@@ -118,24 +119,59 @@ fn draw_awning(sheet: &mut Worksheet, stripe_count: usize) {
     }
 }
 
-fn draw_display(sheet: &mut Worksheet, food: &Food, cell: Rect) -> Result<()> {
-    let right_margin = if sheet.level == DetailLevel::Detailed {
-        84.0
+/// Draws one piece, or two side by side and a third behind them. The crate hides their bottom edge.
+fn draw_pile(sheet: &mut Worksheet, food: &Food, count: usize, area: Rect) -> Result<()> {
+    let area = area.inset((-6.0, -18.0, -6.0, 0.0));
+    let side = if count == 1 {
+        area.size().min_side()
     } else {
-        22.0
+        (area.width() * 0.54).min(area.height() * 0.86)
     };
+    let sink_depth = side * 0.08;
+    let spread = (area.width() - side) / 2.0;
+    let rise = (area.height() - side).min(side * 0.62) + sink_depth;
+    let offsets = if count == 1 {
+        vec![(0.0, 0.0)]
+    } else {
+        vec![(0.0, -rise), (-spread, 0.0), (spread, 0.0)]
+    };
+    let square = Rect::from_center_size(
+        (area.center().x, area.y1 + sink_depth - side / 2.0),
+        (side, side),
+    );
     let sprite = sheet.create_sprite(&food.asset)?;
-    let sprite = sheet.vary_pose(sprite, 3.0);
-    sheet.add_sprite(&sprite.fit_into(cell.inset((-22.0, -26.0, -right_margin, -2.0))));
+    for (x, y) in offsets {
+        let piece = sheet.vary_pose(sprite.clone(), 6.0).fit_into(square);
+        // A flat food rises less, so that the third piece still rests on the other two.
+        let y = y.max(-piece.bounds().height() * 0.62);
+        sheet.add_sprite(&piece.translate(Vec2::new(x, y)));
+    }
     Ok(())
 }
 
-fn draw_coin(sheet: &mut Worksheet, price: u8, center: Point) {
-    sheet.add_white_shape(Circle::new(center, 32.0), sheet.strokes.inner);
-    sheet.add_text(
-        &price.to_string(),
-        Rect::from_center_size(center, (42.0, 28.0)),
+/// Draws a slatted crate with the food's name and, at the detailed level, its price on a coin.
+fn draw_crate(sheet: &mut Worksheet, food: &Food, price: u8, area: Rect) {
+    for slat in split_rows(area, 2, 0.0) {
+        sheet.add_white_shape(slat.to_rounded_rect(8.0), sheet.strokes.inner);
+    }
+    let mut label = Rect::from_center_size(
+        area.center(),
+        (area.width() * 0.84, (area.height() * 0.62).min(62.0)),
     );
+    if sheet.level == DetailLevel::Detailed {
+        let coin = Circle::new((area.x1 - 40.0, area.center().y), 31.0);
+        sheet.add_white_shape(coin, sheet.strokes.inner);
+        sheet.add_text(
+            &price.to_string(),
+            Rect::from_center_size(coin.center, (42.0, 28.0)),
+        );
+        label = Rect {
+            x0: area.x0 + 10.0,
+            x1: area.x1 - 80.0,
+            ..label
+        };
+    }
+    sheet.add_label(&food.name, label);
 }
 
 /// Draws two sums, each of three of `foods`, to solve with the prices on the shelves.

@@ -1,61 +1,57 @@
 //! A place setting seen from above, with labeled food on the plate.
 
-use std::f64::consts::{FRAC_PI_2, TAU};
+use std::f64::consts::TAU;
 
 use crayonberry_types::DetailLevel;
-use kurbo::{Affine, BezPath, Circle, Line, Point, Rect, Vec2};
+use kurbo::{Affine, BezPath, Circle, Line, Point, Rect, Size, Vec2};
 use rand::RngExt;
 
 use super::{EXERCISE, INSTRUCTION};
 use crate::Result;
 use crate::content::Food;
-use crate::layout::{create_band, fit_into_circle, split_columns, split_left, split_rows};
-use crate::patterns::{TABLECLOTH_PATTERNS, create_rosette, draw_panel};
+use crate::layout::{
+    create_band, fit_centered, split_bottom, split_columns, split_left, split_rows,
+};
+use crate::patterns::{TABLECLOTH_PATTERNS, draw_panel};
 use crate::worksheet::Worksheet;
 
 const TITLE: Rect = create_band(20.0, 116.0);
 const TABLE: Rect = create_band(156.0, 1146.0);
-const PLATE_CENTER: Point = Point::new(500.0, 590.0);
-const PLATE_RADIUS: f64 = 412.0;
-const WELL_RADIUS: f64 = 376.0;
+const PLATE_CENTER: Point = Point::new(500.0, 606.0);
+const PLATE_RADIUS: f64 = 432.0;
+const WELL_RADIUS: f64 = 386.0;
 /// Cutlery lies below the plate, and points right from the origin.
 const FORK: &str = "M0-16H190C210-16 215-42 250-42H360Q372-32 360-22H280V-10H360Q372 0 360 10H280V22H360Q372 32 360 42H250C215 42 210 16 190 16H0C-26 16-26-16 0-16Z";
 const SPOON: &str =
     "M0-16H200C230-16 235-48 295-48C390-48 390 48 295 48C235 48 230 16 200 16H0C-26 16-26-16 0-16Z";
-const CUTLERY_Y: f64 = 1072.0;
+const CUTLERY_Y: f64 = 1080.0;
 const CUTLERY_LINE_WIDTH: f64 = 6.5;
+const VOWELS: &str = "aeiou";
 const SPELLING_WORD_COUNT: usize = 4;
 
 struct Parameters {
-    /// The foods around the center of the plate.
-    ring_count: usize,
-    has_center_food: bool,
-    ring_radius: f64,
-    food_radius: f64,
+    /// The number of foods in each row on the plate, from the top.
+    row_lengths: &'static [usize],
+    cell_size: Size,
+    /// 0 for no labels.
     label_height: f64,
 }
 
 fn get_parameters(level: DetailLevel) -> Parameters {
     match level {
         DetailLevel::Simple => Parameters {
-            ring_count: 3,
-            has_center_food: false,
-            ring_radius: 196.0,
-            food_radius: 142.0,
-            label_height: 58.0,
+            row_lengths: &[2, 2],
+            cell_size: Size::new(290.0, 286.0),
+            label_height: 56.0,
         },
         DetailLevel::Medium => Parameters {
-            ring_count: 5,
-            has_center_food: false,
-            ring_radius: 236.0,
-            food_radius: 108.0,
+            row_lengths: &[1, 3, 1],
+            cell_size: Size::new(232.0, 226.0),
             label_height: 48.0,
         },
         DetailLevel::Detailed => Parameters {
-            ring_count: 6,
-            has_center_food: true,
-            ring_radius: 252.0,
-            food_radius: 108.0,
+            row_lengths: &[2, 3, 2],
+            cell_size: Size::new(228.0, 200.0),
             label_height: 0.0,
         },
     }
@@ -68,32 +64,32 @@ pub fn draw_table<'a, 'b>(
     foods: &'a [&'b Food],
 ) -> Result<&'a [&'b Food]> {
     let parameters = get_parameters(sheet.level);
-    let foods = &foods[..parameters.ring_count + usize::from(parameters.has_center_food)];
+    let foods = &foods[..parameters.row_lengths.iter().sum()];
     draw_panel(sheet, &TABLECLOTH_PATTERNS, TABLE);
     sheet.add_outlined_text(title, TITLE.inflate(-20.0, 0.0));
     draw_place_setting(sheet);
 
-    let ring = (0..parameters.ring_count).map(|index| {
-        let angle = TAU * index as f64 / parameters.ring_count as f64 - FRAC_PI_2;
-        PLATE_CENTER + Vec2::from_angle(angle) * parameters.ring_radius
-    });
-    let label_height = parameters.label_height;
-    for (food, center) in foods.iter().zip(ring.chain([PLATE_CENTER])) {
-        let circle = Circle::new(
-            center - Vec2::new(0.0, label_height * 0.42),
-            parameters.food_radius,
-        );
+    let Size { width, height } = parameters.cell_size;
+    let row_count = parameters.row_lengths.len();
+    let column = Rect::from_center_size(PLATE_CENTER, (width, height * row_count as f64));
+    let cells = (split_rows(column, row_count, 0.0).into_iter())
+        .zip(parameters.row_lengths)
+        .flat_map(|(row, &length)| {
+            split_columns(
+                row.inflate(width * (length - 1) as f64 / 2.0, 0.0),
+                length,
+                0.0,
+            )
+        });
+    for (food, cell) in foods.iter().zip(cells) {
+        let (picture_area, label_area) = split_bottom(cell, parameters.label_height);
         let sprite = sheet.create_sprite(&food.asset)?;
-        let sprite = fit_into_circle(sheet.vary_pose(sprite, 10.0), circle);
-        sheet.add_sprite(&sprite);
-        if sheet.level != DetailLevel::Detailed {
-            let label_center = (center.x, sprite.bounds().y1 + label_height * 0.55);
+        let sprite = sheet.vary_pose(sprite, 10.0);
+        sheet.add_sprite(&fit_centered(sprite, picture_area.inflate(-18.0, -10.0)));
+        if parameters.label_height > 0.0 {
             sheet.add_text(
                 &food.name,
-                Rect::from_center_size(
-                    label_center,
-                    (parameters.food_radius * 1.7, label_height * 0.55),
-                ),
+                label_area.inset((-20.0, -4.0, -20.0, -parameters.label_height * 0.38)),
             );
         }
     }
@@ -102,33 +98,28 @@ pub fn draw_table<'a, 'b>(
 
 fn draw_place_setting(sheet: &mut Worksheet) {
     let rim = Circle::new(PLATE_CENTER, PLATE_RADIUS);
-    if sheet.random.random() {
-        sheet.add_white_shape(
-            create_rosette(
-                Circle {
-                    radius: PLATE_RADIUS + 8.0,
-                    ..rim
-                },
-                36,
-            ),
-            sheet.strokes.outline,
-        );
-    } else {
-        sheet.add_white_shape(rim, sheet.strokes.outline);
-    }
+    sheet.add_white_shape(rim, sheet.strokes.inner);
     sheet.add_line(
         Circle::new(PLATE_CENTER, WELL_RADIUS),
         sheet.strokes.background,
     );
-    for (path_data, x) in [(FORK, 80.0), (SPOON, 570.0)] {
+    if sheet.level != DetailLevel::Simple {
+        let dot_count = sheet.random.random_range(28..=40);
+        for angle in (0..dot_count).map(|index| TAU * f64::from(index) / f64::from(dot_count)) {
+            let center =
+                PLATE_CENTER + Vec2::from_angle(angle) * f64::midpoint(PLATE_RADIUS, WELL_RADIUS);
+            sheet.add_line(Circle::new(center, 12.0), sheet.strokes.background);
+        }
+    }
+    for (path_data, x) in [(FORK, 60.0), (SPOON, 600.0)] {
         let path = BezPath::from_svg(path_data).unwrap_or_default();
         sheet.add_white_shape(Affine::translate((x, CUTLERY_Y)) * path, CUTLERY_LINE_WIDTH);
     }
 }
 
-/// Draws four foods with their names, in which every other letter is missing.
+/// Draws four foods with their names, in which the vowels are missing.
 pub fn draw_spelling_exercise(sheet: &mut Worksheet, foods: &[&Food]) -> Result<()> {
-    sheet.add_text("Fill in the missing letters.", INSTRUCTION);
+    sheet.add_text("Fill in the missing vowels: a, e, i, o or u.", INSTRUCTION);
     let cells = split_rows(EXERCISE, 2, 14.0)
         .into_iter()
         .flat_map(|row| split_columns(row, 2, 24.0));
@@ -137,7 +128,7 @@ pub fn draw_spelling_exercise(sheet: &mut Worksheet, foods: &[&Food]) -> Result<
         sheet.add_icon(&food.asset, icon_area.inset((-4.0, 0.0, -12.0, 0.0)))?;
         let width = (56.0 * food.name.len() as f64).min(word_area.width());
         let slots = split_columns(split_left(word_area, width).0, food.name.len(), 8.0);
-        for (index, (slot, letter)) in slots.into_iter().zip(food.name.chars()).enumerate() {
+        for (slot, letter) in slots.into_iter().zip(food.name.chars()) {
             if letter == ' ' {
                 continue;
             }
@@ -146,7 +137,7 @@ pub fn draw_spelling_exercise(sheet: &mut Worksheet, foods: &[&Food]) -> Result<
                 Line::new((slot.x0, baseline), (slot.x1, baseline)),
                 sheet.strokes.background,
             );
-            if index % 2 == 0 {
+            if !VOWELS.contains(letter) {
                 let letter_area = Rect::new(
                     slot.x0 - 6.0,
                     baseline - 48.0,
