@@ -94,6 +94,7 @@ function LearnForm({ child }: { child: Child }) {
           <ValuePicker
             title="Pick a letter"
             values={LETTERS}
+            maxPhoneColumnCount={6}
             selectedValue={letter}
             onSelect={setLetter}
           />
@@ -104,6 +105,7 @@ function LearnForm({ child }: { child: Child }) {
           <ValuePicker
             title="Pick a number"
             values={NUMBERS}
+            maxPhoneColumnCount={5}
             selectedValue={number}
             onSelect={setNumber}
           />

@@ -9,6 +9,7 @@ import { useLayout } from '@/core/ui/theme';
 interface ValuePickerProps<Value> {
   title: string;
   values: readonly Value[];
+  maxPhoneColumnCount: number;
   /** Undefined leaves the choice to the server. */
   selectedValue: Value | undefined;
   onSelect: (value: Value | undefined) => void;
@@ -20,9 +21,10 @@ export function ValuePicker<Value extends string | number>({
   values,
   selectedValue,
   onSelect,
+  maxPhoneColumnCount,
 }: ValuePickerProps<Value>) {
   const { isTablet, width } = useLayout();
-  const columnCount = isTablet ? 10 : width >= 380 ? 6 : 5;
+  const columnCount = isTablet ? 10 : width >= 380 ? maxPhoneColumnCount : 5;
   return (
     <View role="radiogroup" aria-label={title} className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -52,7 +52,7 @@ export function DrawingStep({ lesson, stroke, practice }: DrawingStepProps) {
       <View className="gap-1.5 pt-1.5" style={{ paddingHorizontal: gutter }}>
         <View className="flex-row items-center gap-2">
           <IconButton icon={X} accessibilityLabel="Leave the lesson" onPress={navigateBack} />
-          <View className="flex-1">
+          <View className="flex-1 px-1.5">
             <Text
               variant="label"
               role="heading"

@@ -7,6 +7,7 @@ import { Button } from '@/core/ui/Button';
 import { LoadingState } from '@/core/ui/LoadingState';
 import { MessageScreen } from '@/core/ui/MessageScreen';
 import { Screen } from '@/core/ui/Screen';
+import { useChildren } from '@/features/children/queries';
 import { useChildScreen } from '@/features/parent-gate/useChildScreen';
 
 import { DrawingStep } from './DrawingStep';
@@ -38,6 +39,8 @@ function LessonPlayer({ lesson, files, initialPractice }: LessonPlayerProps) {
 
 function SavedLesson({ lesson }: { lesson: Lesson }) {
   const { ownerId, files } = usePracticeFiles();
+  const { isLoading, failureCount } = useChildren();
+  const isLoadingChildren = isLoading && failureCount === 0;
   const { data: initialPractice } = useQuery({
     queryKey: createQueryKey('practice', ownerId, lesson.id),
     queryFn: () => readPractice(files, lesson.id),
@@ -45,7 +48,8 @@ function SavedLesson({ lesson }: { lesson: Lesson }) {
     staleTime: Infinity,
     gcTime: 0,
   });
-  if (!initialPractice) {
+  // While the children first load, the owner of the practice is not known yet.
+  if (!initialPractice || isLoadingChildren) {
     return (
       <Screen header={{ title: lesson.title }}>
         <LoadingState message="Sharpening the pencils…" />

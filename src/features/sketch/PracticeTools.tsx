@@ -46,7 +46,7 @@ export function PracticeTools({ tool, onSelectTool, history }: PracticeToolsProp
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-0.5"
+        contentContainerClassName="gap-2"
       >
         {PENCIL_SWATCHES.map((swatch) => (
           <SwatchButton

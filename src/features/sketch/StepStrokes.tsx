@@ -20,9 +20,21 @@ const LINE_PROPS = { style: 'stroke', strokeCap: 'round', strokeJoin: 'round' } 
 
 /** `example` is the small picture to copy; `guide` lies over the child's drawing, for tracing. */
 const VARIANTS = {
-  example: { earlierOpacity: 1, earlierWidth: 16, currentOpacity: 1, currentWidth: 26 },
-  guide: { earlierOpacity: 0.14, earlierWidth: 12, currentOpacity: 0.4, currentWidth: 26 },
-};
+  example: {
+    earlierOpacity: 1,
+    earlierWidth: 16,
+    currentOpacity: 1,
+    currentWidth: 26,
+    blendMode: 'srcOver',
+  },
+  guide: {
+    earlierOpacity: 0.14,
+    earlierWidth: 12,
+    currentOpacity: 0.4,
+    currentWidth: 26,
+    blendMode: 'multiply',
+  },
+} as const;
 
 interface StepStrokesProps {
   earlierStrokes: readonly LessonStroke[];
@@ -38,10 +50,11 @@ export function StepStrokes({
   animation,
   variant,
 }: StepStrokesProps) {
-  const { earlierOpacity, earlierWidth, currentOpacity, currentWidth } = VARIANTS[variant];
+  const { earlierOpacity, earlierWidth, currentOpacity, currentWidth, blendMode } =
+    VARIANTS[variant];
   return (
     <>
-      <Group color={colors.ink} opacity={earlierOpacity}>
+      <Group color={colors.ink} opacity={earlierOpacity} blendMode={blendMode}>
         {earlierStrokes.map(({ path, isFilled }, index) =>
           isFilled ? (
             <Path key={index} path={path} fillType="evenOdd" />
@@ -50,7 +63,7 @@ export function StepStrokes({
           ),
         )}
       </Group>
-      <Group color={colors.primary} opacity={currentOpacity}>
+      <Group color={colors.primary} opacity={currentOpacity} blendMode={blendMode}>
         {currentStroke.isFilled && (
           <Path path={currentStroke.path} fillType="evenOdd" opacity={animation.fillOpacity} />
         )}
