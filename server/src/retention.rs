@@ -14,16 +14,13 @@ const EXPIRED_CODE_LIFETIME: TimeDelta = TimeDelta::hours(1);
 /// A confirmation that the SMTP server has refused for this long is given up.
 const CONSENT_MAIL_RETRY_PERIOD: TimeDelta = TimeDelta::days(3);
 
-/// Returns a transaction that holds the advisory lock `name`, or `None` if another worker holds it.
-async fn try_lock_task(state: &AppState, name: &str) -> sqlx::Result<Option<Transaction>> {
+/// Returns a transaction that holds the advisory lock `name`, so that workers run a task in turn.
+async fn lock_task(state: &AppState, name: &str) -> sqlx::Result<Transaction> {
     let mut transaction = state.pool.begin().await?;
-    let is_locked = sqlx::query_scalar!(
-        r#"SELECT pg_try_advisory_xact_lock(hashtext($1)) AS "is_locked!""#,
-        name
-    )
-    .fetch_one(&mut *transaction)
-    .await?;
-    Ok(is_locked.then_some(transaction))
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtext($1))", name)
+        .execute(&mut *transaction)
+        .await?;
+    Ok(transaction)
 }
 
 /// Returns whether the mail was sent. A failure must not hold up the mail of other accounts.
@@ -35,9 +32,7 @@ async fn try_send_mail(state: &AppState, account_id: Uuid, email: &str, mail: Ma
 }
 
 pub async fn send_consent_confirmations(state: &AppState) -> ApiResult<()> {
-    let Some(lock) = try_lock_task(state, "consent-confirmations").await? else {
-        return Ok(());
-    };
+    let lock = lock_task(state, "consent-confirmations").await?;
     let accounts = sqlx::query!(
         "SELECT id, email FROM accounts WHERE is_consent_mail_pending AND consent_granted_at > $1",
         state.now() - CONSENT_MAIL_RETRY_PERIOD
@@ -61,9 +56,7 @@ pub async fn send_consent_confirmations(state: &AppState) -> ApiResult<()> {
 }
 
 pub async fn apply_retention_rules(state: &AppState) -> ApiResult<()> {
-    let Some(lock) = try_lock_task(state, "retention").await? else {
-        return Ok(());
-    };
+    let lock = lock_task(state, "retention").await?;
     let now = state.now();
     purge_expired_rows(state, now).await?;
     purge_inactive_accounts(state, now).await?;

@@ -100,8 +100,8 @@ pub struct CreationPage {
     /// The name of a PNG of the line art.
     pub thumbnail_file: String,
     /// In page units.
-    pub width: f64,
-    pub height: f64,
+    pub width: u32,
+    pub height: u32,
     /// The `updatedAt` of the page's coloring, if it has one.
     #[schema(required)]
     pub coloring_updated_at: Option<DateTime<Utc>>,

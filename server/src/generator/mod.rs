@@ -1,7 +1,13 @@
 //! The interface between the server and the code that draws and writes.
 
+#[cfg(feature = "local-generator")]
+mod local;
+#[cfg(feature = "local-generator")]
+mod watermark;
+
 use async_trait::async_trait;
 use axum::body::Bytes;
+use crayonberry_page::Page;
 use crayonberry_types::{
     Appearance, Book, DetailLevel, LearnCategory, LearnOptions, PhotoOptions, PhotoSubject,
     PhotoWarning, PromptRejection, PromptReview, Scene, StoryInput, Theme,
@@ -10,7 +16,12 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+#[cfg(feature = "local-generator")]
+pub use self::local::LocalGenerator;
 use crate::ApiResult;
+
+/// Sharp in a two-column grid on a phone with three pixels per point.
+const THUMBNAIL_WIDTH_PIXELS: u32 = 540;
 
 /// Implementations keep CPU-bound work off the async runtime's threads. Errors are logged, so they
 /// must not quote a name or a prompt.
@@ -96,8 +107,19 @@ pub struct DrawnPage {
     pub json: Vec<u8>,
     pub thumbnail_png: Vec<u8>,
     /// In page units.
-    pub width: f64,
-    pub height: f64,
+    pub width: u32,
+    pub height: u32,
+}
+
+impl DrawnPage {
+    pub fn from_page(page: &Page) -> anyhow::Result<Self> {
+        Ok(Self {
+            json: serde_json::to_vec(page)?,
+            thumbnail_png: page.render_png(THUMBNAIL_WIDTH_PIXELS)?,
+            width: page.width,
+            height: page.height,
+        })
+    }
 }
 
 pub struct BooksInput {

@@ -1,0 +1,17 @@
+mod app;
+mod database_proxy;
+mod parent;
+mod play_api;
+mod smtp_server;
+
+pub use chrono::TimeDelta;
+pub use crayonberry_server::ledger::Plan;
+pub use serde_json::{Value, json};
+
+pub use self::app::TestApp;
+pub use self::database_proxy::DatabaseProxy;
+pub use self::parent::{Parent, get_creation_path};
+pub use self::play_api::PlayApi;
+pub use self::smtp_server::SmtpServer;
+pub use crate::support::client::{Client, Response, get_id, wait_until};
+pub use crate::support::fault_injector::GeneratorMode;
