@@ -20,7 +20,7 @@ export function CategoryPreview({ category, child }: { category: Category; child
       {!isPictureMissing && (
         <View className="-rotate-2 rounded-lg border-control border-divider bg-white p-1.5">
           <ServerImage
-            path={`/learn-categories/${category}/picture`}
+            path={`/learn-categories/${category}/picture?detailLevel=${child.defaultDetailLevel}`}
             alt="An example page"
             style={{ width, height: width / PAGE_ASPECT_RATIO }}
             onError={() => setIsPictureMissing(true)}
