@@ -32,7 +32,18 @@ impl ParsedPrompt {
             }
         };
         for member in &self.cast {
-            add_topic(TopicKind::Character, format_member(member, &self.cast));
+            let label = format_member(member, &self.cast);
+            let role = member
+                .role
+                .as_ref()
+                .filter(|role| !label.to_lowercase().contains(&role.singular.to_lowercase()));
+            add_topic(TopicKind::Character, label);
+            if let Some(role) = role {
+                add_topic(
+                    TopicKind::Activity,
+                    format!("being {}", role.format_indefinite()),
+                );
+            }
         }
         if let Some(concern) = &self.concern {
             add_topic(TopicKind::Concern, concern.label.clone());

@@ -105,8 +105,6 @@ pub struct NounTable {
     /// Singular and plural entries, by `create_key`.
     entries: HashMap<String, NounEntry>,
     lemmas_by_suffix: Vec<(String, String)>,
-    /// Words that the files define more than once, which the tests forbid.
-    pub duplicate_words: Vec<String>,
 }
 
 impl NounTable {
@@ -123,9 +121,8 @@ impl NounTable {
                 for word in group.words.iter().chain(&group.kinds).chain(&group.similar) {
                     let entry = create_entry(word, group, &file);
                     plural_entries.push(entry.clone());
-                    if table.entries.insert(create_key(word), entry).is_some() {
-                        table.duplicate_words.push(word.clone());
-                    }
+                    let earlier_entry = table.entries.insert(create_key(word), entry);
+                    assert!(earlier_entry.is_none(), "noun {word} is defined twice");
                 }
             }
         }

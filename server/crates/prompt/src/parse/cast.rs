@@ -7,7 +7,7 @@ use super::{
     discourse::Discourse,
     phrases::NounPhrase,
     profile::{create_child, create_saved_character},
-    tagger::Tag,
+    tagger::{Tag, Word},
 };
 use crate::{
     CastKind, CastMember, Noun, NounClass,
@@ -184,7 +184,13 @@ pub fn create_noun(phrase: &NounPhrase, head: &NounEntry) -> Noun {
         _ => word.token.word.clone(),
     });
     let count = phrase.count.as_deref().and_then(parse_count);
+    let is_superlative = |word: &Word| {
+        word.tag == Tag::Adjective
+            && (word.token.has_any(&["first", "last", "only"])
+                || (word.token.word.ends_with("est") && !word.token.has_any(&["best", "honest"])))
+    };
     Noun {
+        is_unique: head.noun.is_unique || phrase.modifiers.iter().any(is_superlative),
         modifiers: modifiers.collect(),
         count,
         ..head.noun.clone()

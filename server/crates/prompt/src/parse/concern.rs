@@ -67,11 +67,8 @@ pub fn apply_concern(cue: &ConcernCue, parsed: &mut ParsedPrompt) {
         .clauses
         .iter()
         .any(|clause| clause.kind == ClauseKind::Fear);
-    // "No wolves, she is terrified of them" gives the reason for an exclusion.
-    if rule.kind == ConcernKind::Fear && (!has_fear_clause || !parsed.exclusions.is_empty()) {
-        return parsed
-            .clauses
-            .retain(|clause| clause.kind != ClauseKind::Fear);
+    if rule.kind == ConcernKind::Fear && !has_fear_clause {
+        return;
     }
     let cast_index = match rule.kind {
         ConcernKind::Bereavement => find_deceased(cue, &parsed.cast),

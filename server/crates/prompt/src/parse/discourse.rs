@@ -41,6 +41,8 @@ pub struct Discourse<'a> {
     pub has_concern_cue: bool,
     /// A complement is being read, so its words are quoted in a clause.
     pub is_in_clause: bool,
+    /// The current clause is about the parent's own life: "we are expecting twins".
+    pub mentions_parent: bool,
     /// The prompt names something that a story can be about.
     pub has_topic: bool,
     /// Every mention, oldest first.
@@ -72,6 +74,7 @@ impl<'a> Discourse<'a> {
             },
             has_concern_cue: false,
             is_in_clause: false,
+            mentions_parent: false,
             has_topic: false,
             history: Vec::new(),
             subject: Mention::default(),

@@ -39,9 +39,11 @@ pub fn extract_exclusions(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
                 .flat_map(|item| select_words(item, &tokens[..cue.start], &remaining_tokens))
                 .collect();
             if !words.is_empty() {
-                parsed
-                    .exclusions
-                    .extend(words.iter().map(|word| create_exclusion(word)));
+                parsed.exclusions.extend(
+                    words
+                        .iter()
+                        .map(|word| create_exclusion(word, &remaining_tokens)),
+                );
                 tokens.splice(cue.start..end_index, [Token::new(".")]);
             }
         }
@@ -144,7 +146,8 @@ fn select_words(
         .collect()
 }
 
-fn create_exclusion(word: &str) -> Exclusion {
+/// A related term that the rest of the prompt asks for stays: "a ghost, but nothing scary".
+fn create_exclusion(word: &str, remaining_tokens: &[Token]) -> Exclusion {
     let noun = LEXICON.describe_noun(word).noun;
     let mut terms = BTreeSet::from([word.to_owned()]);
     let verb = LEXICON
@@ -159,7 +162,11 @@ fn create_exclusion(word: &str) -> Exclusion {
         .related_terms
         .iter()
         .filter(|list| terms.contains(&list[0]));
-    let related_terms: Vec<String> = related_lists.flatten().cloned().collect();
+    let related_terms: Vec<String> = related_lists
+        .flatten()
+        .filter(|term| !remaining_tokens.iter().any(|token| token.has(term)))
+        .cloned()
+        .collect();
     terms.extend(related_terms);
 
     let is_excluded = |entry: &&NounEntry| {

@@ -1,5 +1,6 @@
 //! The parser. `parse_usable_prompt` lists its stages.
 
+mod apposition;
 mod cast;
 mod classification;
 mod clause_boundary;

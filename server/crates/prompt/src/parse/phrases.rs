@@ -1,6 +1,9 @@
 //! Groups tagged words into noun phrases.
 
-use super::tagger::{Tag, Word};
+use super::{
+    apposition::read_apposition,
+    tagger::{Tag, Word},
+};
 use crate::{
     NounClass,
     lexicon::{LEXICON, NounEntry, NounOrigin, VerbForm, VerbReading},
@@ -94,7 +97,35 @@ impl NounPhrase {
     }
 }
 
+/// Several bare nouns in a row are a list without its commas: "bedtime bunny moon".
+fn separate_noun_lists(words: Vec<Word>) -> Vec<Word> {
+    const MIN_LIST_LENGTH: usize = 3;
+    let is_item = |word: &Word| {
+        matches!(word.tag, Tag::Noun(_))
+            && word.token.has("@noun")
+            && !word.token.has_any(&["baby", "toy"])
+    };
+    let comma = Word {
+        token: Token::new(","),
+        tag: Tag::Conjunction,
+    };
+    let mut separated_words: Vec<Word> = Vec::new();
+    for run in words.chunk_by(|first, second| is_item(first) && is_item(second)) {
+        let has_determiner = separated_words
+            .last()
+            .is_some_and(|word| matches!(word.tag, Tag::Determiner | Tag::Possessive));
+        for (index, word) in run.iter().enumerate() {
+            if index > 0 && run.len() >= MIN_LIST_LENGTH && !has_determiner {
+                separated_words.push(comma.clone());
+            }
+            separated_words.push(word.clone());
+        }
+    }
+    separated_words
+}
+
 pub fn group_phrases(words: Vec<Word>) -> Vec<Chunk> {
+    let words = separate_noun_lists(words);
     let mut chunks: Vec<Chunk> = Vec::new();
     let mut index = 0;
     while index < words.len() {
@@ -163,7 +194,7 @@ fn read_phrase(words: &[Word], owner: Option<NounPhrase>) -> Option<(NounPhrase,
     }
 }
 
-fn read_simple_phrase(words: &[Word]) -> Option<(NounPhrase, usize)> {
+pub fn read_simple_phrase(words: &[Word]) -> Option<(NounPhrase, usize)> {
     let mut phrase = NounPhrase::default();
     let mut index = 0;
     while let Some(word) = words.get(index) {
@@ -216,7 +247,7 @@ fn read_simple_phrase(words: &[Word]) -> Option<(NounPhrase, usize)> {
     (phrase.head.is_some() || phrase.name.is_some()).then_some((phrase, index))
 }
 
-/// The adjectives and nouns that belong to one head. Several bare nouns in a row are a list.
+/// The adjectives and nouns that belong to one head.
 fn read_nominal_run(words: &[Word], has_determiner: bool) -> &[Word] {
     let is_noun = |word: &Word| matches!(word.tag, Tag::Noun(_));
     let mut length = 0;
@@ -248,17 +279,7 @@ fn read_nominal_run(words: &[Word], has_determiner: bool) -> &[Word] {
         }
         length += 1;
     }
-    let run = &words[..length];
-    let curated_noun_count = run
-        .iter()
-        .filter(|word| {
-            is_noun(word) && word.token.has("@noun") && !word.token.has_any(&["baby", "toy"])
-        })
-        .count();
-    match run.iter().position(is_noun) {
-        Some(first_noun) if !has_determiner && curated_noun_count >= 3 => &run[..=first_noun],
-        _ => run,
-    }
+    &words[..length]
 }
 
 /// A plural, an emoji or a form of address does not modify the next noun: "gives Grandma flowers".
@@ -279,50 +300,4 @@ fn can_introduce_name(run: &[Word], has_determiner: bool) -> bool {
         }
         _ => true,
     }
-}
-
-/// Reads "the dog" after "Biscuit", and "named Biscuit" after "a dog". Returns its length.
-fn read_apposition(words: &[Word], phrase: &mut NounPhrase) -> usize {
-    let comma_count = usize::from(words.first().is_some_and(|word| word.token.word == ","));
-    let rest = &words[comma_count..];
-    let is_closed = |length: usize| {
-        words
-            .get(length)
-            .is_none_or(|word| word.token.is_boundary())
-    };
-    if phrase.name.is_none() && phrase.head.is_some() {
-        let naming_count = usize::from(rest.first().is_some_and(|word| word.token.has("@naming")));
-        let length = comma_count + naming_count + 1;
-        let is_set_off =
-            comma_count == 1 && phrase.owner.is_some() && phrase.is_animate() && is_closed(length);
-        if let Some(name) = rest.get(naming_count).filter(|word| word.tag == Tag::Name)
-            && (naming_count == 1 || is_set_off)
-        {
-            phrase.name = Some(name.token.text.clone());
-            return length + usize::from(is_set_off && length < words.len());
-        }
-    } else if phrase.head.is_none()
-        && phrase.name.is_some()
-        && comma_count == 0
-        && rest
-            .first()
-            .is_some_and(|word| word.token.has_any(&["the", "our", "my"]))
-        && let Some((description, length)) = read_simple_phrase(rest)
-        && description.name.is_none()
-        && description.head.as_ref().is_some_and(|head| {
-            !head.noun.is_plural
-                && (head.noun.class.is_animate()
-                    || rest
-                        .get(length)
-                        .is_some_and(|next| next.get_verb().is_some()))
-        })
-    {
-        *phrase = NounPhrase {
-            name: phrase.name.take(),
-            determiner: None,
-            ..description
-        };
-        return length;
-    }
-    0
 }

@@ -8,6 +8,8 @@ use crate::{CastKind, Segment};
 impl Discourse<'_> {
     pub fn resolve_pronoun(&mut self, pronoun: &str, is_subject: bool) -> Mention {
         let is_parent = self.has_concern_cue && self.has_third_person_child();
+        self.mentions_parent |= (is_parent && pronoun == "my")
+            || (self.has_concern_cue && matches!(pronoun, "we" | "us"));
         let referents = match pronoun {
             "i" | "me" if is_parent => return Mention::default(),
             "i" | "me" | "my" | "our" | "you" | "your" => vec![Referent::Cast(self.add_child())],

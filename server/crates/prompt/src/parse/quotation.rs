@@ -6,11 +6,7 @@ use super::{
     discourse::{Discourse, Mention, Position, Referent},
     phrases::NounPhrase,
 };
-use crate::{
-    Noun, NounClass, Segment,
-    lexicon::{LEXICON, NounOrigin},
-    select_indefinite_article,
-};
+use crate::{Noun, NounClass, Segment, lexicon::LEXICON, select_indefinite_article};
 
 impl Discourse<'_> {
     /// The phrase as a clause quotes it, with an article added where the parent left it out.
@@ -28,11 +24,9 @@ impl Discourse<'_> {
             .chain([noun.format_bare()])
             .collect();
         let bare = bare.join(" ");
-        let is_listed = phrase.head.as_ref().is_some_and(|head| {
-            head.origin != NounOrigin::Dictionary || head.noun.class != NounClass::Abstract
-        });
-        let is_bare_idiom =
-            position == Position::After("by") || LEXICON.is_in_set("@bare-noun", &noun.singular);
+
+        let is_bare_idiom = matches!(position, Position::After("by" | "move"))
+            || LEXICON.is_in_set("@bare-noun", &noun.singular);
         let needs_article =
             !noun.is_plural && !noun.is_mass && !noun.is_proper && phrase.count.is_none();
         let text = match phrase.determiner.as_deref() {
@@ -44,7 +38,7 @@ impl Discourse<'_> {
             }
             Some("a" | "an") => bare,
             Some(determiner) => format!("{determiner} {bare}"),
-            None if needs_article && is_listed && !is_bare_idiom => match noun.class {
+            None if needs_article && !is_bare_idiom => match noun.class {
                 NounClass::Place if matches!(position, Position::After(word) if LEXICON.is_in_set("@locative", word)) =>
                 {
                     format!("the {bare}")

@@ -40,6 +40,12 @@ impl Discourse<'_> {
         {
             head.noun.is_plural = true;
         }
+        // An unlisted noun that the parent wrote without an article takes none: "makes gnocchi".
+        let is_bare = phrase.determiner.is_none() && phrase.count.is_none() && owner.is_none();
+        head.noun.is_mass |= is_bare
+            && head.origin == NounOrigin::Dictionary
+            && !head.noun.is_plural
+            && !head.noun.class.is_animate();
         let is_character = is_character(phrase, &head, position);
         if is_character && !head.noun.class.is_animate() && head.origin == NounOrigin::Unknown {
             head.noun.class = NounClass::Creature;

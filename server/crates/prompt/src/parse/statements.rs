@@ -126,6 +126,7 @@ impl<'a> StatementParser<'a, '_> {
         self.discourse.is_in_clause = true;
         let complement = read_complement(self.get_rest(), &group, is_relative, self.discourse);
         self.discourse.is_in_clause = false;
+        let mentions_parent = std::mem::take(&mut self.discourse.mentions_parent);
         self.index += complement.length;
         if let Some(mention) = &complement.last_mention {
             self.last_mention = mention.clone();
@@ -166,12 +167,18 @@ impl<'a> StatementParser<'a, '_> {
         self.discourse.has_topic |=
             is_story_verb || (has_named_subject && (complement.has_trait || !is_light_verb));
         let mut clause = create_clause(subject, group, complement, &referents);
-        clause.kind = if self.has_negative_subject() {
-            ClauseKind::Lack
-        } else {
-            classify_clause(&clause)
+        clause.kind = match (mentions_parent, self.has_negative_subject()) {
+            (true, _) => ClauseKind::Background,
+            (_, true) => ClauseKind::Lack,
+            _ => classify_clause(&clause),
         };
-        self.discourse.parsed.clauses.push(clause);
+        // "No wolves, she is terrified of them" gives the reason for an exclusion.
+        let is_reason = clause.kind == ClauseKind::Fear
+            && referents.len() <= 1
+            && !self.discourse.parsed.exclusions.is_empty();
+        if !is_reason {
+            self.discourse.parsed.clauses.push(clause);
+        }
     }
 }
 

@@ -179,6 +179,10 @@ impl TagContext<'_> {
             "'s" => Tag::PossessiveMarker,
             "," | "and" | "or" => Tag::Conjunction,
             "not" => Tag::Negation,
+            "there" if self.precedes(&["@be"]) => Tag::Pronoun,
+            "who" | "which" if matches!(previous_tag, Some(Tag::Verb(_) | Tag::Preposition)) => {
+                Tag::Interrogative
+            }
             "to" if self.is_infinitive_next() => Tag::Infinitive,
             "that" if follows_noun && !self.precedes(&["."]) => Tag::Relative,
             "that" if !starts_phrase => Tag::Interrogative,
@@ -231,9 +235,9 @@ impl TagContext<'_> {
         let is_base_form = LEXICON
             .find_verb(&next.word)
             .is_some_and(|reading| reading.form == VerbForm::Base);
-        let follows_catenative = self
-            .get_previous()
-            .is_some_and(|word| word.token.has_any(&["@catenative", "how"]));
+        let follows_catenative = self.get_previous().is_some_and(|word| {
+            word.token.has_any(&["@catenative", "how"]) && !word.token.has("go")
+        });
         let is_other_word =
             next.has_any(&["@noun", "@name"]) || (next.has("@function") && !next.has("like"));
         next.has_any(&["be", "do", "have"])

@@ -11,7 +11,7 @@ use serde::Deserialize;
 
 use crate::{
     data,
-    text::{Pattern, PatternMatch, Token, normalize_text, tokenize},
+    text::{IndexedTokens, Pattern, PatternMatch, Token, normalize_text, tokenize},
 };
 
 static RULES: LazyLock<SafetyRules> = LazyLock::new(|| data::read_toml("safety.toml"));
@@ -54,66 +54,61 @@ struct Combination {
 
 impl Combination {
     /// The matches of the first cue that have every other cue nearby.
-    fn find_all(&self, tokens: &[Token]) -> Vec<PatternMatch> {
+    fn find_all(&self, text: &IndexedTokens) -> Vec<PatternMatch> {
         let Some((first_cue, other_cues)) = self.all.split_first() else {
             return Vec::new();
         };
-        let has_other_cues = |found: &PatternMatch| {
-            let is_near = |other: PatternMatch| {
-                other.start != found.start && other.start.abs_diff(found.start) <= MAX_CUE_DISTANCE
-            };
-            other_cues
-                .iter()
-                .all(|cue| cue.find_all(tokens).any(is_near))
-                && !self.unless.iter().any(|pattern| pattern.is_match(tokens))
-        };
-        first_cue.find_all(tokens).filter(has_other_cues).collect()
+        let mut matches = first_cue.find_all(text);
+        for cue in other_cues {
+            let cue_matches = cue.find_all(text);
+            matches.retain(|found| cue_matches.iter().any(|other| is_near(found, other)));
+        }
+        matches.retain(|_| find_all_matches(&self.unless, text).is_empty());
+        matches
     }
 }
 
-/// Checks a prompt, a character note or a finished page.
+/// Checks a prompt, a character note or a finished book.
 pub fn check_safety(text: &str) -> Result<(), PromptRejection> {
     let text = normalize_text(text);
     let tokens = tokenize(&obfuscation::restore_text(&text));
-    if is_unsafe(&mask_innocent_phrases(&tokens)) {
+    let indexed_tokens = IndexedTokens::new(&tokens);
+    let mut masked_tokens = tokens.clone();
+    for span in find_all_matches(&RULES.innocent, &indexed_tokens) {
+        masked_tokens[span].fill(Token::new("thing"));
+    }
+    if is_unsafe(&masked_tokens) {
         return Err(PromptRejection::UnsafeContent);
     }
     let has_personal_data = personal_data::contains_contact_details(&text)
-        || RULES
-            .personal_data
-            .iter()
-            .any(|pattern| pattern.is_match(&tokens));
+        || !find_all_matches(&RULES.personal_data, &indexed_tokens).is_empty();
     if has_personal_data {
         return Err(PromptRejection::PersonalDetails);
     }
     Ok(())
 }
 
-fn find_all_matches(patterns: &[Pattern], tokens: &[Token]) -> Vec<PatternMatch> {
+fn find_all_matches(patterns: &[Pattern], text: &IndexedTokens) -> Vec<PatternMatch> {
     patterns
         .iter()
-        .flat_map(|pattern| pattern.find_all(tokens))
+        .flat_map(|pattern| pattern.find_all(text))
         .collect()
 }
 
-fn mask_innocent_phrases(tokens: &[Token]) -> Vec<Token> {
-    let mut masked_tokens = tokens.to_vec();
-    for span in find_all_matches(&RULES.innocent, tokens) {
-        masked_tokens[span].fill(Token::new("thing"));
-    }
-    masked_tokens
+fn is_near(first: &PatternMatch, second: &PatternMatch) -> bool {
+    (1..=MAX_CUE_DISTANCE).contains(&first.start.abs_diff(second.start))
 }
 
 fn is_unsafe(tokens: &[Token]) -> bool {
+    let text = IndexedTokens::new(tokens);
     let has_substring = |token: &Token| {
         RULES
             .substrings
             .iter()
             .any(|substring| token.word.contains(substring))
     };
-    let protective_spans = find_all_matches(&RULES.protective, tokens);
     let is_protective = |found: &PatternMatch| {
-        protective_spans
+        find_all_matches(&RULES.protective, &text)
             .iter()
             .any(|span| span.contains(&found.start))
     };
@@ -122,9 +117,9 @@ fn is_unsafe(tokens: &[Token]) -> bool {
             let combined = category
                 .combinations
                 .iter()
-                .flat_map(|combination| combination.find_all(tokens));
+                .flat_map(|combination| combination.find_all(&text));
             combined
-                .chain(find_all_matches(&category.patterns, tokens))
+                .chain(find_all_matches(&category.patterns, &text))
                 .any(|found| !(category.allows_protective_mention && is_protective(&found)))
         })
 }

@@ -38,6 +38,6 @@ fn is_identifier(run: &str) -> bool {
     let is_round = digits[2..]
         .iter()
         .all(|digit| *digit == digits[digits.len() - 1]);
-    let is_familiar = run.starts_with("3.14") || "1234567890".starts_with(run);
+    let is_familiar = run.starts_with("3.14") || run == "1234567890";
     digits.len() >= MIN_IDENTIFIER_DIGIT_COUNT && !is_counting && !is_round && !is_familiar
 }

@@ -6,7 +6,7 @@ mod pattern;
 pub mod spelling;
 mod token;
 
-pub use pattern::{Pattern, PatternMatch};
+pub use pattern::{IndexedTokens, Pattern, PatternMatch};
 pub use token::{Token, join_tokens, normalize_text, tokenize};
 
 use unicode_normalization::{UnicodeNormalization, char::is_combining_mark};
@@ -18,6 +18,9 @@ pub fn capitalize_word(word: &str) -> String {
 }
 
 pub fn remove_accents(text: &str) -> String {
+    if text.is_ascii() {
+        return text.to_owned();
+    }
     text.nfd()
         .filter(|character| !is_combining_mark(*character))
         .collect()

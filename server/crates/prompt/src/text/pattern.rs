@@ -2,7 +2,7 @@
 //!
 //! | Element | Matches |
 //! | --- | --- |
-//! | `run` | the word or an inflection of it: "runs", "ran" |
+//! | `run` | the word or an inflection: "runs", "ran". "be", "do" and "have" have sets instead |
 //! | `@animal` | a member of a word set or of a noun class |
 //! | `cat\|guinea_pig` | any alternative; `_` joins the words of a phrase |
 //! | `x?`, `x*`, `x+` | `x` at most once, any number of times, at least once |
@@ -11,7 +11,7 @@
 //! | `!x`, `<!x` | a position that `x` does not follow, or does not precede |
 //! | `[`, `]` | the bounds of the part that a rule acts on; the whole match by default |
 
-use std::ops::Range;
+use std::{collections::HashMap, ops::Range};
 
 use serde::Deserialize;
 
@@ -44,6 +44,27 @@ pub struct Pattern {
 
 /// Token indexes of the captured part.
 pub type PatternMatch = Range<usize>;
+
+/// Tokens with the positions of each label, for applying hundreds of patterns to a whole book.
+pub struct IndexedTokens<'a> {
+    tokens: &'a [Token],
+    indexes_by_label: HashMap<&'a str, Vec<usize>>,
+}
+
+impl<'a> IndexedTokens<'a> {
+    pub fn new(tokens: &'a [Token]) -> Self {
+        let mut indexes_by_label: HashMap<&str, Vec<usize>> = HashMap::new();
+        for (index, token) in tokens.iter().enumerate() {
+            for label in &token.labels {
+                indexes_by_label.entry(label).or_default().push(index);
+            }
+        }
+        Self {
+            tokens,
+            indexes_by_label,
+        }
+    }
+}
 
 impl TryFrom<String> for Pattern {
     type Error = String;
@@ -102,17 +123,30 @@ fn parse_alternatives(source: &str) -> Result<Alternatives, String> {
 }
 
 impl Pattern {
-    pub fn is_match(&self, tokens: &[Token]) -> bool {
-        self.find_from(tokens, 0).is_some()
-    }
-
     /// The first match that starts at or after `start_index`.
     pub fn find_from(&self, tokens: &[Token], start_index: usize) -> Option<PatternMatch> {
         (start_index..tokens.len()).find_map(|index| self.match_at(tokens, index))
     }
 
-    pub fn find_all<'a>(&'a self, tokens: &'a [Token]) -> impl Iterator<Item = PatternMatch> + 'a {
-        (0..tokens.len()).filter_map(|index| self.match_at(tokens, index))
+    /// Every match, in no particular order. Only positions of the first word are tried.
+    pub fn find_all(&self, text: &IndexedTokens) -> Vec<PatternMatch> {
+        let match_at = |index| self.match_at(text.tokens, index);
+        let is_lookaround = |element: &&Element| {
+            matches!(
+                element,
+                Element::NotPrecededBy(_) | Element::NotFollowedBy(_)
+            )
+        };
+        match self.elements.iter().find(|element| !is_lookaround(element)) {
+            Some(Element::Required(phrases)) => phrases
+                .iter()
+                .filter_map(|phrase| text.indexes_by_label.get(phrase[0].as_str()))
+                .flatten()
+                .copied()
+                .filter_map(match_at)
+                .collect(),
+            _ => (0..text.tokens.len()).filter_map(match_at).collect(),
+        }
     }
 
     pub fn match_at(&self, tokens: &[Token], index: usize) -> Option<PatternMatch> {
@@ -209,7 +243,7 @@ mod tests {
 
     #[test]
     fn a_lookbehind_rejects_the_preceding_word() {
-        assert_eq!(find_match("<!have no", "she has no hat"), None);
+        assert_eq!(find_match("<!@have no", "she has no hat"), None);
     }
 
     #[test]

@@ -32,9 +32,9 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
         let is_noun = LEXICON.nouns.find(candidate).is_some();
         let is_doubling = collapse_repeats(candidate) == collapse_repeats(word);
         let rank = (
+            !is_same_sound,
             distance,
             !is_doubling,
-            !is_same_sound,
             !is_noun,
             candidate.len() < word.len(),
         );

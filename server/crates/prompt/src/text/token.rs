@@ -19,7 +19,7 @@ pub struct Token {
     /// In lower case.
     pub word: String,
     /// What a pattern can match: the word, its base forms and its `@` word sets.
-    labels: Vec<String>,
+    pub(super) labels: Vec<String>,
     pub is_emoji: bool,
 }
 

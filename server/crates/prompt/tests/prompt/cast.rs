@@ -1,0 +1,139 @@
+use crayonberry_prompt::{CastKind, ParsedPrompt, parse_prompt};
+use crayonberry_types::{AgeGroup, Figure, Outfit, Pronouns, StoryInput};
+
+use crate::support::{create_input, parse_text};
+
+fn list_references(parsed: &ParsedPrompt) -> Vec<String> {
+    parsed
+        .cast
+        .iter()
+        .map(|member| member.format_reference(&parsed.cast))
+        .collect()
+}
+
+#[test]
+fn the_hero_is_first_even_when_the_prompt_omits_them() {
+    assert_eq!(
+        list_references(&parse_text("a penguin who wants to fly")),
+        ["Mia", "the penguin"]
+    );
+}
+
+#[test]
+fn a_saved_character_stays_the_hero() {
+    let input = StoryInput {
+        hero_character_id: Some("biscuit".to_owned()),
+        ..create_input("my daughter goes to the moon")
+    };
+    assert_eq!(list_references(&parse_prompt(&input)), ["Biscuit", "Mia"]);
+}
+
+#[test]
+fn a_saved_name_is_not_a_common_noun() {
+    let parsed = parse_text("mia and biscuit share a biscuit");
+    assert_eq!(parsed.cast[1].character_id.as_deref(), Some("biscuit"));
+    assert_eq!(parsed.objects[0].singular, "biscuit");
+}
+
+#[test]
+fn a_saved_character_is_drawn_as_its_description_says() {
+    let member = &parse_text("Biscuit digs a tunnel").cast[1];
+    assert_eq!(member.species.as_ref().unwrap().format_bare(), "fluffy dog");
+    assert_eq!(
+        member.figure,
+        Figure::Asset {
+            id: "dog".to_owned()
+        }
+    );
+}
+
+#[test]
+fn the_childs_dog_is_the_saved_dog() {
+    assert_eq!(
+        list_references(&parse_text("Mia takes her dog to the beach")),
+        ["Mia", "Biscuit"]
+    );
+}
+
+#[test]
+fn a_lower_case_name_is_capitalized_and_not_corrected() {
+    assert_eq!(
+        list_references(&parse_text("mila and leo find a cave")),
+        ["Mia", "Mila", "Leo"]
+    );
+}
+
+#[test]
+fn a_name_that_is_also_a_noun_is_a_person() {
+    let parsed = parse_text("Clover and Basil run a cafe");
+    assert_eq!(list_references(&parsed), ["Mia", "Clover", "Basil"]);
+}
+
+#[test]
+fn pronouns_are_never_guessed_from_a_name() {
+    assert_eq!(parse_text("Sophie builds a boat").cast[1].pronouns, None);
+}
+
+#[test]
+fn pronouns_come_from_the_prompt() {
+    assert_eq!(
+        parse_text("Sam loses her hat").cast[1].pronouns,
+        Some(Pronouns::She)
+    );
+}
+
+#[test]
+fn the_profile_overrides_the_pronouns_of_the_prompt() {
+    let input = StoryInput {
+        child_pronouns: Some(Pronouns::They),
+        ..create_input("my son finds a boat")
+    };
+    assert_eq!(parse_prompt(&input).cast[0].pronouns, Some(Pronouns::They));
+}
+
+#[test]
+fn a_sibling_has_a_name_a_relation_and_an_owner() {
+    let sister = &parse_text("Mia and her little sister Pia bake bread").cast[1];
+    assert_eq!(sister.name.as_deref(), Some("Pia"));
+    assert_eq!(sister.relation.as_deref(), Some("little sister"));
+    assert_eq!(sister.owner_index, Some(0));
+}
+
+#[test]
+fn a_grandparent_is_drawn_as_a_senior() {
+    let figure = &parse_text("fishing with Grandpa Joe").cast[1].figure;
+    assert!(matches!(
+        figure,
+        Figure::Person {
+            age_group: AgeGroup::Senior,
+            ..
+        }
+    ));
+}
+
+#[test]
+fn a_job_becomes_an_outfit() {
+    assert_eq!(
+        parse_text("Mia wants to be an astronaut").cast[0].outfit,
+        Some(Outfit::Spacesuit)
+    );
+}
+
+#[test]
+fn a_thing_that_acts_is_a_character() {
+    assert_eq!(
+        parse_text("a tractor who is shy").cast[1].kind,
+        CastKind::Object
+    );
+}
+
+#[test]
+fn an_invented_word_takes_the_picture_of_its_ending() {
+    let figure = &parse_text("Mia meets a pizzasaurus").cast[1].figure;
+    assert_eq!(
+        *figure,
+        Figure::Asset {
+            id: "dinosaur".to_owned()
+        }
+    );
+}

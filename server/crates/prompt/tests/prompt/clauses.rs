@@ -1,0 +1,160 @@
+use crayonberry_prompt::{ClauseKind, Tense};
+
+use crate::support::{parse_text, realize_clauses};
+
+fn retell_prompt(prompt: &str) -> Vec<String> {
+    realize_clauses(&parse_text(prompt), Tense::Past)
+}
+
+#[test]
+fn a_present_clause_is_told_in_the_past() {
+    assert_eq!(
+        retell_prompt("Mia flies a kite and loses her shoe"),
+        ["Mia flew a kite", "Mia lost her shoe"]
+    );
+}
+
+#[test]
+fn events_keep_their_order() {
+    assert_eq!(
+        retell_prompt("First Mia finds a key, then she opens a door, and finally she meets a fox"),
+        ["Mia found a key", "Mia opened a door", "Mia met the fox"]
+    );
+}
+
+#[test]
+fn a_relative_clause_has_its_own_subject() {
+    assert_eq!(
+        retell_prompt("Mia meets a dragon who can't fly"),
+        ["Mia met the dragon", "the dragon could not fly"]
+    );
+}
+
+#[test]
+fn the_main_verb_after_a_relative_clause_keeps_its_subject() {
+    assert_eq!(
+        retell_prompt("a knight who is afraid of horses rides a snail"),
+        [
+            "the knight was afraid of horses",
+            "the knight rode the snail"
+        ]
+    );
+}
+
+#[test]
+fn a_pronoun_is_replaced_by_its_antecedent() {
+    assert_eq!(
+        retell_prompt("Mia has a hat and a seagull steals it"),
+        ["Mia had a hat", "the seagull stole the hat"]
+    );
+}
+
+#[test]
+fn an_embedded_clause_follows_the_tense() {
+    assert_eq!(
+        retell_prompt("Mia thinks the moon is cheese"),
+        ["Mia thought the moon was cheese"]
+    );
+}
+
+#[test]
+fn an_imperative_belongs_to_the_hero() {
+    assert_eq!(
+        retell_prompt("Bake a giant cake"),
+        ["Mia baked a giant cake"]
+    );
+}
+
+#[test]
+fn a_missing_article_is_added() {
+    assert_eq!(
+        retell_prompt("pirate looking for map"),
+        ["the pirate looked for a map"]
+    );
+}
+
+#[test]
+fn a_wrong_article_is_corrected() {
+    assert_eq!(retell_prompt("Mia eats a apple"), ["Mia ate an apple"]);
+}
+
+#[test]
+fn typos_and_homophones_are_corrected() {
+    assert_eq!(
+        retell_prompt("mia goes too the zoo and meats a girafe"),
+        ["Mia went to the zoo", "Mia met the giraffe"]
+    );
+}
+
+#[test]
+fn an_emoji_is_its_noun() {
+    assert_eq!(
+        retell_prompt("a 🐸 who lives in a 🏰"),
+        ["the frog lived in a castle"]
+    );
+}
+
+#[test]
+fn chatter_is_not_quoted() {
+    assert_eq!(
+        retell_prompt("Hi! Can you write a story where Mia climbs a tree? Thanks so much x"),
+        ["Mia climbed a tree"]
+    );
+}
+
+#[test]
+fn a_trademark_is_replaced() {
+    assert_eq!(
+        retell_prompt("Spiderman teaches Mia to climb"),
+        ["the superhero taught Mia to climb"]
+    );
+}
+
+#[test]
+fn a_joint_subject_takes_a_plural_verb() {
+    let parsed = parse_text("Mia and Leo were building a raft");
+    assert_eq!(
+        realize_clauses(&parsed, Tense::Present),
+        ["Mia and Leo build a raft"]
+    );
+}
+
+#[test]
+fn a_clause_is_classified_by_its_predicate() {
+    for (prompt, expected_kind) in [
+        ("an owl bakes a pie", ClauseKind::Event),
+        ("an owl who wants to swim", ClauseKind::Goal),
+        ("an owl who cannot sleep", ClauseKind::Lack),
+        ("an owl who is scared of mice", ClauseKind::Fear),
+        ("an owl who loves jam", ClauseKind::Liking),
+        ("an owl who lives in a barn", ClauseKind::State),
+    ] {
+        assert_eq!(
+            parse_text(prompt).clauses[0].kind,
+            expected_kind,
+            "{prompt}"
+        );
+    }
+}
+
+#[test]
+fn the_action_is_the_innermost_verb() {
+    assert_eq!(
+        parse_text("a penguin wants to learn to fly").clauses[0].action,
+        "fly"
+    );
+}
+
+#[test]
+fn the_main_setting_is_where_things_happen() {
+    let parsed = parse_text("Mia opens a bakery on the moon");
+    assert_eq!(parsed.settings[0].background_id, "moon");
+}
+
+#[test]
+fn a_setting_under_the_sea_is_underwater() {
+    assert_eq!(
+        parse_text("a party under the sea").settings[0].background_id,
+        "underwater"
+    );
+}

@@ -1,0 +1,67 @@
+use crayonberry_prompt::{ClauseKind, ConcernKind};
+use strum::VariantArray;
+
+use crate::support::parse_text;
+
+fn get_example_prompt(kind: ConcernKind) -> &'static str {
+    match kind {
+        ConcernKind::FirstDay => "Zadie is nervous about starting big school",
+        ConcernKind::Dentist => "Mia has to see the dentist",
+        ConcernKind::Doctor => "Marlow needs a flu shot",
+        ConcernKind::Hospital => "Hal is having an operation on his ears",
+        ConcernKind::NewBaby => "Rumi is going to be a big brother",
+        ConcernKind::Moving => "we are moving to Chicago",
+        ConcernKind::TwoHomes => "Mummy and Daddy are getting divorced",
+        ConcernKind::Sharing => "she hates sharing her crayons",
+        ConcernKind::Dark => "Ayo wakes up with nightmares",
+        ConcernKind::Bereavement => "Grandma passed away",
+        ConcernKind::Potty => "learning to use the potty",
+        ConcernKind::Shyness => "Mia is too shy to say hello",
+        ConcernKind::Pacifier => "saying goodbye to the dummy",
+        ConcernKind::Swimming => "Mia starts swimming lessons",
+        ConcernKind::Haircut => "getting his first haircut",
+        ConcernKind::Anger => "Cal gets upset when he loses a game",
+        ConcernKind::PickyEating => "he won't eat vegetables",
+        ConcernKind::Separation => "Tove cries at daycare drop off",
+        ConcernKind::Teasing => "other kids are mean to Juniper",
+        ConcernKind::Fear => "Bastian is terrified of thunderstorms",
+    }
+}
+
+#[test]
+fn every_concern_is_recognized() {
+    for &kind in ConcernKind::VARIANTS {
+        let prompt = get_example_prompt(kind);
+        assert_eq!(
+            parse_text(prompt).concern.map(|concern| concern.kind),
+            Some(kind),
+            "{prompt}"
+        );
+    }
+}
+
+#[test]
+fn the_fear_of_a_fictional_character_is_a_plot() {
+    assert_eq!(
+        parse_text("a ghost who is scared of the dark").concern,
+        None
+    );
+}
+
+#[test]
+fn a_flat_battery_is_no_bereavement() {
+    assert_eq!(parse_text("the robot's battery died").concern, None);
+}
+
+#[test]
+fn a_bereavement_names_who_died() {
+    let parsed = parse_text("Mia and Dad are sad because our cat Smudge died");
+    let deceased_index = parsed.concern.unwrap().cast_index.unwrap();
+    assert_eq!(parsed.cast[deceased_index].name.as_deref(), Some("Smudge"));
+}
+
+#[test]
+fn a_complaint_about_the_child_is_not_quoted() {
+    let parsed = parse_text("Mia won't share and is being selfish");
+    assert_eq!(parsed.clauses[1].kind, ClauseKind::Background);
+}
