@@ -1,7 +1,9 @@
 //! Ruled lines with a model to copy and dashed letters to trace.
 
 use crayonberry_page::{Fill, Shape};
-use kurbo::{Affine, BezPath, Circle, Line, PathEl, Rect, Shape as _, dash};
+use kurbo::{
+    Affine, BezPath, Circle, Line, PathEl, Rect, Shape as _, Stroke, StrokeOpts, dash, stroke,
+};
 
 use crate::content::PEN_STROKES;
 
@@ -89,7 +91,17 @@ fn draw_rules(area: Rect) -> Vec<Shape> {
 
 fn draw_dashed_character(strokes: &BezPath) -> Vec<Shape> {
     let dashes = dash(strokes.iter(), 0.0, &TRACE_DASHES).collect();
-    let mut shapes = vec![Shape::new(dashes, Fill::None, TRACE_WIDTH)];
+    // A white band interrupts the rules, which would otherwise hide the dashes that run along them.
+    let band = stroke(
+        strokes,
+        &Stroke::new(TRACE_WIDTH + 2.0),
+        &StrokeOpts::default(),
+        0.25,
+    );
+    let mut shapes = vec![
+        Shape::new(band, Fill::White, 0.0),
+        Shape::new(dashes, Fill::None, TRACE_WIDTH),
+    ];
     if let Some(&PathEl::MoveTo(start)) = strokes.elements().first() {
         shapes.push(Shape::new(
             Circle::new(start, START_DOT_RADIUS).to_path(0.1),

@@ -20,6 +20,8 @@ struct Parameters {
     header: Rect,
     /// The number of labeled pictures beside the letter.
     card_count: usize,
+    /// The probability of preferring a word that has a scene to one that has a pattern.
+    scene_probability: f64,
     picture: Rect,
     caption: Rect,
     exercise: Rect,
@@ -30,6 +32,7 @@ fn get_parameters(level: DetailLevel) -> Parameters {
         DetailLevel::Simple => Parameters {
             header: create_band(10.0, 340.0),
             card_count: 1,
+            scene_probability: 0.4,
             picture: create_band(370.0, 1060.0),
             caption: create_band(1094.0, 1174.0),
             exercise: create_band(1228.0, 1388.0),
@@ -37,6 +40,7 @@ fn get_parameters(level: DetailLevel) -> Parameters {
         DetailLevel::Medium => Parameters {
             header: create_band(10.0, 290.0),
             card_count: 2,
+            scene_probability: 0.6,
             picture: create_band(316.0, 950.0),
             caption: create_band(982.0, 1054.0),
             exercise: create_band(1104.0, 1388.0),
@@ -44,6 +48,7 @@ fn get_parameters(level: DetailLevel) -> Parameters {
         DetailLevel::Detailed => Parameters {
             header: create_band(10.0, 270.0),
             card_count: 2,
+            scene_probability: 0.9,
             picture: create_band(294.0, 810.0),
             caption: create_band(836.0, 896.0),
             exercise: create_band(936.0, 1390.0),
@@ -64,7 +69,11 @@ pub fn draw_page(sheet: &mut Worksheet, letter: Option<char>) -> Result<()> {
         .unwrap_or_else(|| sheet.random.random_range('A'..='Z'))
         .to_ascii_uppercase();
     let letter_pair = format!("{capital}{}", capital.to_ascii_lowercase());
-    let words = sheet.shuffle(list_words(capital));
+    let mut words = sheet.shuffle(list_words(capital));
+    if sheet.random.random_bool(parameters.scene_probability) {
+        let scene_index = words.iter().position(|word| !word.backgrounds.is_empty());
+        words.swap(0, scene_index.unwrap_or(0));
+    }
     let main_word = words[0];
 
     if main_word.backgrounds.is_empty() {
@@ -151,7 +160,7 @@ fn draw_still_life(sheet: &mut Worksheet, word: &Word, frame: Rect) -> Result<()
     let sprite = sheet.vary_pose(sprite, 8.0);
     sheet.add_sprite(&fit_into_circle(
         sprite,
-        Circle::new(frame.center(), radius * 0.84),
+        Circle::new(frame.center(), radius * 0.8),
     ));
     Ok(())
 }

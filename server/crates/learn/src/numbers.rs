@@ -26,9 +26,13 @@ const EQUATIONS: Rect = create_band(1132.0, 1390.0);
 
 /// The part of the picture's height that is left to the sky above things on the ground, or to the
 /// ground below things that fly or swim.
-const SCENERY_HEIGHT_RATIO: f64 = 0.2;
+const SCENERY_HEIGHT_RATIO: f64 = 0.23;
 /// The horizon undulates, so things on the ground stand at least this far below it.
 const HORIZON_CLEARANCE: f64 = 70.0;
+/// The part of a thing's height that may rise above the horizon.
+const SKYLINE_OVERLAP_RATIO: f64 = 0.3;
+/// Decoration that a child might count along with things that swim.
+const SEA_ANIMAL_IDS: [&str; 3] = ["fish", "jellyfish", "seahorse"];
 /// The size of a thing relative to its cell.
 const CELL_FILL_RATIO: f64 = 0.84;
 
@@ -103,6 +107,7 @@ fn draw_scene(sheet: &mut Worksheet, subject: &CountingSubject, count: usize) ->
     let background_id = sheet.choose(&subject.backgrounds);
     let mut stage = sheet.create_stage(background_id, PICTURE)?;
     stage.exclude(&[subject.asset.clone(), subject.singular.clone()]);
+    stage.exclude(&SEA_ANIMAL_IDS.map(String::from));
     let is_grounded =
         get_asset_tags(&subject.asset).is_none_or(|tags| tags.habitat == Habitat::Ground);
 
@@ -118,12 +123,15 @@ fn draw_scene(sheet: &mut Worksheet, subject: &CountingSubject, count: usize) ->
         .map(|cell| place_in_cell(sheet, sprite.clone(), cell, is_grounded))
         .collect();
 
-    let highest_foot = sprites
-        .iter()
-        .map(|sprite| sprite.bounds().y1)
-        .fold(PICTURE.y1, f64::min);
     stage.set_horizon(if is_grounded {
-        stage.horizon().min(highest_foot - HORIZON_CLEARANCE)
+        // The top row stands almost wholly below the horizon, clear of the buildings and trees on it.
+        let get_horizon = |bounds: Rect| {
+            (bounds.y0 + bounds.height() * SKYLINE_OVERLAP_RATIO).min(bounds.y1 - HORIZON_CLEARANCE)
+        };
+        sprites
+            .iter()
+            .map(|sprite| get_horizon(sprite.bounds()))
+            .fold(stage.horizon(), f64::min)
     } else {
         stage.horizon().max(PICTURE.y1 - scenery_height)
     });
