@@ -31,7 +31,9 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
         Some(*cast_index) != premise.goal_index
             && outsider_index.is_none_or(|(_, outsider)| outsider != *cast_index)
     };
-    let mut party = vec![if is_personal(premise.kind) {
+    let mut party = vec![if is_personal(premise.kind)
+        || (premise.kind == PremiseKind::Mystery && outsider_index.is_none())
+    {
         premise.subject_index
     } else {
         0

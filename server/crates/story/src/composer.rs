@@ -10,12 +10,12 @@ use crate::{
     entity::Entity,
     exclusions::Exclusions,
     pagination::{PAGE_COUNT, paginate},
-    planner::bind_illustration,
     premise::Premise,
     prompt_index::PromptIndex,
     readability::get_reading_limits,
     realizer::Realizer,
     scene::build_scene,
+    task::bind_illustration,
     text::{capitalize, contains_term, format_list, format_title, split_sentences},
 };
 
@@ -86,7 +86,8 @@ impl Composer<'_> {
             } else {
                 String::new()
             };
-            page.text = format!("{prefix} {} {suffix}", page.text).trim().to_owned();
+            page.text = format!("{prefix} {}", page.text).trim().to_owned();
+            insert_second_sentence(&mut page, &suffix);
             pages.push(page);
         }
         pages

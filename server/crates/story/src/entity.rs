@@ -1,7 +1,9 @@
 //! Characters and things, with every form in which a passage can mention them.
 
 use crayonberry_prompt::{CastKind, CastMember, Noun, NounClass, select_indefinite_article};
-use crayonberry_types::{Actor, AgeGroup, Figure, Pronouns, Weather};
+use crayonberry_types::{
+    Actor, AgeGroup, Appearance, Figure, HairStyle, Outfit, Pronouns, Weather,
+};
 
 use crate::text::{capitalize, contains_term, format_title};
 
@@ -47,7 +49,8 @@ impl Entity {
             }
         });
         let is_plural = determiner == "many";
-        Self::from_noun(&Noun {
+        let actor = asset_id.as_deref().and_then(create_person);
+        let entity = Self::from_noun(&Noun {
             lemma: words.to_owned(),
             singular: words.to_owned(),
             plural: if is_plural || determiner == "some" {
@@ -59,9 +62,10 @@ impl Entity {
             is_mass: determiner == "some",
             is_unique: determiner == "the",
             is_proper: determiner.is_empty(),
-            asset_id,
+            asset_id: asset_id.filter(|_| actor.is_none()),
             ..Noun::default()
-        })
+        });
+        Self { actor, ..entity }
     }
 
     /// Turns a noun with an asset into a character.
@@ -91,7 +95,7 @@ impl Entity {
             entity.introduction = format_named_introduction(name, member, owner);
             entity.reference = name.clone();
             entity.name = name.clone();
-        } else if let Some(owner_name) = owner.and_then(|owner| owner.name.as_ref()) {
+        } else if let Some(owner_name) = owner.map(|owner| owner.format_reference(cast)) {
             entity.introduction = format!("{owner_name}'s {}", noun.format_bare());
             if noun.class == NounClass::Relative && noun.lemma != "baby" {
                 entity.reference = format!("{owner_name}'s {}", noun.singular);
@@ -164,6 +168,29 @@ impl Entity {
             _ => return None,
         })
     }
+}
+
+/// Returns the person that a pack names in place of an asset id.
+fn create_person(id: &str) -> Option<Actor> {
+    let (age_group, hair_style, outfit) = match id {
+        "person-baby" => (AgeGroup::Baby, HairStyle::Short, Outfit::Everyday),
+        "person-child" => (AgeGroup::Child, HairStyle::Puffs, Outfit::Overalls),
+        "person-adult" => (AgeGroup::Adult, HairStyle::Curly, Outfit::Everyday),
+        "person-doctor" => (AgeGroup::Adult, HairStyle::Bun, Outfit::Doctor),
+        _ => return None,
+    };
+    let appearance = Appearance {
+        hair_style,
+        ..Appearance::default()
+    };
+    Some(Actor {
+        figure: Figure::Person {
+            age_group,
+            appearance,
+        },
+        outfit,
+        ..Actor::default()
+    })
 }
 
 pub fn list_pack_keys(noun: &Noun) -> Vec<String> {

@@ -11,13 +11,14 @@ use crate::{
     content::{Content, Pack, PremiseKind},
     entity::{Entity, list_pack_keys},
     exclusions::Exclusions,
-    premise::{Premise, is_portable, list_story_clauses},
+    premise::{Premise, get_job, is_portable},
     prompt_index::PromptIndex,
+    task::bind_clauses,
     text::format_list,
 };
 
 const GUEST_SLOTS: [&str; 3] = ["first", "second", "third"];
-const EVENT_SLOT_COUNT: usize = 5;
+
 /// The pack slot that lists a setting's inhabitants.
 const RESIDENTS_SLOT: &str = "residents";
 
@@ -43,7 +44,7 @@ impl<'a> Planner<'a> {
         }
         self.bind_prompt_nouns(&mut bindings);
         let party = self.bind_characters(casting, setting_pack, &mut bindings);
-        self.bind_clauses(&party, &mut bindings);
+        bind_clauses(self.index, self.premise, &party, &mut bindings);
         let activity_outfit = packs
             .iter()
             .filter(|(_, is_relevant)| *is_relevant)
@@ -59,11 +60,12 @@ impl<'a> Planner<'a> {
     }
 
     fn get_role(&self) -> Option<&'a Noun> {
-        let member = self.index.prompt.cast.get(self.premise.subject_index)?;
-        member.role.as_ref().or(member
-            .species
-            .as_ref()
-            .filter(|_| self.premise.kind == PremiseKind::Role))
+        let cast = &self.index.prompt.cast;
+        let own_role = cast.get(self.premise.subject_index)?.role.as_ref();
+        let is_about_role = matches!(self.premise.kind, PremiseKind::Role | PremiseKind::Mystery);
+        own_role
+            .or(cast.iter().find_map(get_job))
+            .filter(|_| is_about_role)
     }
 
     fn find_vehicle(&self) -> Option<usize> {
@@ -113,7 +115,14 @@ impl<'a> Planner<'a> {
             .chain(&casting.party)
             .chain(&casting.guests))
         .filter(|index| **index > 0 && entities[**index].get_age_group().is_none())
-        .flat_map(|index| list_pack_keys(&entities[*index].noun))
+        .flat_map(|index| {
+            [
+                list_pack_keys(&entities[*index].noun),
+                entities[*index].noun.modifiers.clone(),
+            ]
+            .concat()
+        })
+        .filter(|key| !key.starts_with("class:"))
         .collect();
         vec![
             (
@@ -153,8 +162,10 @@ impl<'a> Planner<'a> {
     fn bind_setting(&mut self, packs: &[(&Pack, bool)], bindings: &mut Bindings) -> &'a Pack {
         let (prompt, settings) = (self.index.prompt, &self.content.settings);
         let is_concern = matches!(self.premise.kind, PremiseKind::Concern(_));
-        let mut named_settings = (self.index.list_setting_indexes().zip(&prompt.settings))
-            .filter(|(index, _)| !is_concern && Some(*index) != self.premise.goal_index);
+        let mut named_settings =
+            (self.index.list_setting_indexes().zip(&prompt.settings)).filter(|(index, setting)| {
+                !is_concern && Some(*index) != self.premise.goal_index && setting.phrase != "home"
+            });
         let Some((entity_index, setting)) = named_settings.next() else {
             let is_allowed = |id: &&String| {
                 settings
@@ -301,6 +312,7 @@ impl<'a> Planner<'a> {
                 bindings.bind_index(slot, entity_index);
             }
         }
+        self.bind_goal_details(bindings);
         if let Some(role) = self.get_role() {
             bindings.bind_entity(
                 "role",
@@ -319,6 +331,49 @@ impl<'a> Planner<'a> {
         }
     }
 
+    fn bind_goal_details(&self, bindings: &mut Bindings) {
+        let clue_index = bindings
+            .get_index("extra")
+            .or(bindings.get_index("trinket"));
+        let default_goal_index = bindings
+            .get_index("loot")
+            .filter(|_| self.premise.kind == PremiseKind::Mystery);
+        let goal_index = self.premise.goal_index.or(default_goal_index);
+        let peer_index = goal_index.filter(|index| bindings.entities[*index].actor.is_some());
+        for (slot, entity_index) in [
+            ("clue", clue_index),
+            ("goal", goal_index),
+            ("peer", peer_index),
+        ] {
+            entity_index
+                .into_iter()
+                .for_each(|entity_index| bindings.bind_index(slot, entity_index));
+        }
+        // One vehicle is ridden, even when the prompt says "trains".
+        if let Some(vehicle_index) = bindings.get_index("vehicle") {
+            let noun = Noun {
+                is_plural: false,
+                ..bindings.entities[vehicle_index].noun.clone()
+            };
+            bindings.entities[vehicle_index] = Entity::from_noun(&noun);
+        }
+        let Some(goal) = bindings.get_entity("goal") else {
+            return;
+        };
+        let flags = [
+            ("goal_is_character", goal.actor.is_some()),
+            ("goal_is_many", goal.noun.is_plural || goal.noun.is_mass),
+            (
+                "goal_is_egg",
+                goal.noun.singular.ends_with("egg") && !goal.noun.is_plural,
+            ),
+        ];
+        flags
+            .into_iter()
+            .filter(|(_, is_set)| *is_set)
+            .for_each(|(flag, _)| bindings.bind_flag(flag));
+    }
+
     /// Returns the entity indexes of the complete party.
     fn bind_characters(
         &mut self,
@@ -330,7 +385,7 @@ impl<'a> Planner<'a> {
             mut party,
             mut guests,
         } = casting;
-        for slot in ["critter", "toy"] {
+        for slot in ["critter", "toy", "hatchling"] {
             if let Some(entity_index) = bindings.get_index(slot) {
                 bindings.entities[entity_index] =
                     bindings.entities[entity_index].clone().into_character();
@@ -354,6 +409,20 @@ impl<'a> Planner<'a> {
             };
             party.splice(1..1, pal_index);
         }
+        if self.premise.kind == PremiseKind::Role {
+            // The lead is the pirate of the story, so the prompt's unnamed pirate is "the old pirate".
+            for entity_index in party.iter().skip(1).filter(|index| {
+                self.index
+                    .prompt
+                    .cast
+                    .get(**index)
+                    .and_then(get_job)
+                    .is_some()
+            }) {
+                bindings.entities[*entity_index] =
+                    bindings.entities[*entity_index].create_group_member("old");
+            }
+        }
         guests.extend(extras);
         for (slot, entity_index) in GUEST_SLOTS.into_iter().zip(guests) {
             bindings.bind_index(slot, entity_index);
@@ -367,6 +436,10 @@ impl<'a> Planner<'a> {
             ("lead", party.first().copied()),
             ("pal", party.get(1).copied()),
             ("buddy", buddy_index),
+            (
+                "confidant",
+                bindings.get_index("grownup").or(party.get(1).copied()),
+            ),
             ("follower", party.get(2).copied()),
             ("second_follower", party.get(3).copied()),
             ("culprit", bindings.get_index("culprit").or(critter_index)),
@@ -426,92 +499,6 @@ impl<'a> Planner<'a> {
             .zip(adjectives)
             .map(|(index, adjective)| self.index.entities[*index].create_group_member(adjective));
         members.chain(residents).collect()
-    }
-
-    fn bind_clauses(&self, party: &[usize], bindings: &mut Bindings) {
-        if self.premise.kind == PremiseKind::Events {
-            return self.bind_events(bindings);
-        }
-        let Some(clause) = self.get_clause() else {
-            return;
-        };
-        // The plot itself says who comes along and where they are.
-        let mut suffixes: Vec<String> = party
-            .iter()
-            .flat_map(|index| {
-                ["with", "and"]
-                    .map(|word| format!(" {word} {}", bindings.entities[*index].reference))
-            })
-            .collect();
-        if let Some(setting) = clause
-            .setting_index
-            .map(|index| &self.index.prompt.settings[index])
-            .filter(|_| bindings.is_bound("setting") && self.premise.kind != PremiseKind::Habit)
-        {
-            suffixes.push(format!(" {} {}", setting.preposition, setting.phrase));
-        }
-        let shorten = |mut phrase: String| {
-            while let Some(rest) = suffixes
-                .iter()
-                .find_map(|suffix| phrase.strip_suffix(suffix))
-                .filter(|rest| rest.contains(' ') || !rest.is_empty())
-            {
-                phrase = rest.to_owned();
-            }
-            phrase
-        };
-        let task = shorten(self.index.format_task(clause, self.premise.goal_index));
-        let (verb, complement) = task.split_once(' ').unwrap_or((&task, ""));
-        let forms = &clause.verb;
-        let _ = verb;
-        bindings.bind_phrase(
-            "tasking",
-            format!("{} {complement}", forms.gerund).trim_end(),
-        );
-        bindings.bind_phrase("tasked", format!("{} {complement}", forms.past).trim_end());
-        bindings.bind_phrase("task", &task);
-        bindings.bind_phrase("habit", shorten(self.index.format_predicate(clause)));
-        bindings.bind_phrase("statement", self.index.format_statement(clause));
-        bindings.bind_phrase("complement", self.index.format_complement(clause));
-        bindings.bind_flag(&format!("verb_{}", clause.action.replace(' ', "_")));
-    }
-
-    /// Binds `event1` to `event5`, and `actor1`, `other1`, `thing1` and so on for their pictures.
-    fn bind_events(&self, bindings: &mut Bindings) {
-        let clauses: Vec<&Clause> = list_story_clauses(self.index.prompt).collect();
-        let slot_count = clauses.len().min(EVENT_SLOT_COUNT);
-        for slot_index in 0..slot_count {
-            let group = &clauses[slot_index * clauses.len() / slot_count
-                ..(slot_index + 1) * clauses.len() / slot_count];
-            let statements: Vec<String> = group
-                .iter()
-                .map(|clause| self.index.format_statement(clause))
-                .collect();
-            let number = slot_index + 1;
-            bindings.bind_phrase(&format!("event{number}"), statements.join(", and "));
-            bind_illustration(self.index, group, &number.to_string(), bindings);
-        }
-    }
-}
-
-/// Binds `actor`, `other` and `thing`, each with `suffix`, to what `clauses` mention.
-pub fn bind_illustration(
-    index: &PromptIndex,
-    clauses: &[&Clause],
-    suffix: &str,
-    bindings: &mut Bindings,
-) {
-    let mentions = clauses
-        .iter()
-        .flat_map(|clause| index.list_mentions(clause));
-    let (characters, things): (Vec<usize>, Vec<usize>) =
-        mentions.partition(|mention| index.entities[*mention].actor.is_some());
-    let assignments = ["actor", "other"]
-        .into_iter()
-        .zip(characters)
-        .chain(["thing"].into_iter().zip(things));
-    for (slot, entity_index) in assignments {
-        bindings.bind_index(&format!("{slot}{suffix}"), entity_index);
     }
 }
 

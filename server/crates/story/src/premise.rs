@@ -1,7 +1,7 @@
 //! Decides what a prompt is about, and so which plots can tell it.
 
 use crayonberry_prompt::{
-    CastKind, Clause, ClauseKind, ConcernKind, Noun, NounClass, ParsedPrompt, Tone,
+    CastKind, CastMember, Clause, ClauseKind, ConcernKind, Noun, NounClass, ParsedPrompt, Tone,
 };
 
 use crate::{
@@ -121,6 +121,14 @@ pub fn is_portable(noun: &Noun) -> bool {
         && !noun.is_proper
 }
 
+/// Returns the job of an unnamed character such as "a pirate", which the hero can share.
+pub fn get_job(member: &CastMember) -> Option<&Noun> {
+    let is_unnamed_person = member.name.is_none() && member.kind == CastKind::Person;
+    member.species.as_ref().filter(|noun| {
+        is_unnamed_person && noun.class == NounClass::Person && noun.outfit.is_some()
+    })
+}
+
 fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
     let prompt = index.prompt;
     let concern = prompt.concern.as_ref()?;
@@ -157,7 +165,10 @@ fn classify_clause(clause: &Clause, index: &PromptIndex, content: &Content) -> V
     };
     let general =
         find_general_kind(clause, index).map(|kind| Premise::new(kind, general_score, None));
-    specific.into_iter().chain(general).collect()
+    let search = specific
+        .filter(|premise| premise.kind == PremiseKind::Mystery && premise.goal_index.is_some())
+        .map(|premise| Premise::new(PremiseKind::Seek, GENERAL_CLAUSE_SCORE, premise.goal_index));
+    specific.into_iter().chain(general).chain(search).collect()
 }
 
 fn find_specific_premise(
@@ -309,7 +320,11 @@ fn find_specific_premise(
 /// Returns the kind of plot that can take any verb phrase as its task.
 fn find_general_kind(clause: &Clause, index: &PromptIndex) -> Option<PremiseKind> {
     if index.is_implicit(clause)
-        || ["be", "have", "become", "get"].contains(&clause.action.as_str())
+        || [
+            "be", "have", "become", "get", "want", "need", "wish", "see", "say", "feel", "love",
+            "like", "hate", "know", "think", "keep", "meet", "lose",
+        ]
+        .contains(&clause.action.as_str())
     {
         return None;
     }
@@ -340,14 +355,16 @@ fn find_general_kind(clause: &Clause, index: &PromptIndex) -> Option<PremiseKind
 fn list_cast_premises(prompt: &ParsedPrompt) -> Vec<Premise> {
     let mut premises = Vec::new();
     for (cast_index, member) in prompt.cast.iter().enumerate() {
-        let is_unnamed_worker = member.name.is_none() && member.kind == CastKind::Person;
-        let worker = member.species.as_ref().filter(|noun| {
-            is_unnamed_worker && noun.class == NounClass::Person && noun.outfit.is_some()
-        });
-        if let Some(role) = member.role.as_ref().or(worker) {
+        if let Some(role) = &member.role {
             premises.push(
                 Premise::new(get_role_kind(role), STRONG_NOUN_SCORE, None).with_subject(cast_index),
             );
+        } else if let Some(job) = get_job(member) {
+            premises.push(Premise::new(
+                get_role_kind(job),
+                STRONG_NOUN_SCORE - 5,
+                None,
+            ));
         }
         let has_adjective = |adjectives: &[&str]| {
             let modifiers = member.species.iter().flat_map(|species| &species.modifiers);

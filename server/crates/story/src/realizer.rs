@@ -54,7 +54,10 @@ impl<'a> Realizer<'a> {
                 self.introduced_indexes.insert(index);
             } else if let Some(range) = find_phrase(&entity.reference) {
                 self.introduced_indexes.insert(index);
-                if entity.actor.is_some() {
+                let is_described = entity.name == entity.reference
+                    && !entity.noun.singular.is_empty()
+                    && text.contains(&entity.noun.singular);
+                if entity.actor.is_some() && !is_described {
                     text.replace_range(range, &entity.introduction);
                 }
             }

@@ -10,6 +10,7 @@ use crate::{
     composer::Composer,
     content::{Content, Plot, Structure, get_content},
     exclusions::Exclusions,
+    normalization::normalize_prompt,
     planner::Planner,
     premise::{Premise, list_premises},
     prompt_index::PromptIndex,
@@ -61,7 +62,8 @@ pub fn write_drafts(
     recent_passage_ids: &[String],
     seed: u64,
 ) -> Result<[Draft; 3], StoryError> {
-    let mut writer = Writer::new(input, prompt, seed)?;
+    let prompt = normalize_prompt(prompt);
+    let mut writer = Writer::new(input, &prompt, seed)?;
     let mut candidates = writer.rank_candidates(recent_passage_ids);
     let first_variant = writer.rng.random_range(0..60);
     let mut write_next = |position: usize| {
@@ -78,7 +80,8 @@ pub fn write_all_drafts(
     prompt: &ParsedPrompt,
     seed: u64,
 ) -> Result<Vec<Draft>, StoryError> {
-    let mut writer = Writer::new(input, prompt, seed)?;
+    let prompt = normalize_prompt(prompt);
+    let mut writer = Writer::new(input, &prompt, seed)?;
     let variant = writer.rng.random_range(0..60);
     let candidates = writer.rank_candidates(&[]);
     Ok(candidates

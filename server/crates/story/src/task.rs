@@ -1,0 +1,179 @@
+//! Binds the phrases that come from the prompt's clauses.
+
+use crayonberry_prompt::{Clause, ClauseKind, NounClass, conjugate_verb};
+
+use crate::{
+    bindings::Bindings,
+    content::PremiseKind,
+    premise::{Premise, list_story_clauses},
+    prompt_index::PromptIndex,
+};
+
+const EVENT_SLOT_COUNT: usize = 5;
+/// Verbs that take a skill as their object without saying how it is practiced.
+const VAGUE_VERBS: [&str; 9] = [
+    "learn", "love", "like", "enjoy", "want", "try", "start", "have", "be",
+];
+
+pub fn bind_clauses(
+    index: &PromptIndex,
+    premise: &Premise,
+    party: &[usize],
+    bindings: &mut Bindings,
+) {
+    if premise.kind == PremiseKind::Events {
+        return bind_events(index, bindings);
+    }
+    let clause = premise
+        .clause_index
+        .map(|clause_index| &index.prompt.clauses[clause_index]);
+    let mut task = None;
+    if let Some(clause) = clause {
+        let suffixes = list_redundant_suffixes(index, premise, clause, party, bindings);
+        task = Some(strip_suffixes(
+            index.format_task(clause, premise.goal_index),
+            &suffixes,
+        ));
+        bindings.bind_phrase(
+            "habit",
+            strip_suffixes(index.format_predicate(clause), &suffixes),
+        );
+        bindings.bind_phrase("statement", index.format_statement(clause));
+        if clause.kind == ClauseKind::Fear {
+            bindings.bind_phrase("fear", format_fear(&index.format_complement(clause)));
+        }
+    }
+    let is_vague = |task: &String| {
+        task.split(' ')
+            .next()
+            .is_some_and(|verb| VAGUE_VERBS.contains(&verb))
+    };
+    let task = match premise.kind {
+        PremiseKind::Learn | PremiseKind::Perform | PremiseKind::Sport
+            if task.as_ref().is_none_or(is_vague) =>
+        {
+            format_skill_task(bindings).or(task)
+        }
+        _ => task,
+    };
+    if let Some(task) = task {
+        let (verb, complement) = task.split_once(' ').unwrap_or((&task, ""));
+        let forms = conjugate_verb(verb);
+        bindings.bind_phrase(
+            "tasking",
+            format!("{} {complement}", forms.gerund).trim_end(),
+        );
+        bindings.bind_phrase("tasked", format!("{} {complement}", forms.past).trim_end());
+        bindings.bind_phrase("task", &task);
+    }
+}
+
+/// The plot itself says who comes along and where they are.
+fn list_redundant_suffixes(
+    index: &PromptIndex,
+    premise: &Premise,
+    clause: &Clause,
+    party: &[usize],
+    bindings: &Bindings,
+) -> Vec<String> {
+    let list_company = |entity_index: &usize| {
+        ["with", "and"]
+            .map(|word| format!(" {word} {}", bindings.entities[*entity_index].reference))
+    };
+    let mut suffixes: Vec<String> = party.iter().flat_map(list_company).collect();
+    let is_location = |setting_index: &usize| {
+        premise.kind != PremiseKind::Habit
+            && bindings.get_index("setting")
+                == Some(index.list_setting_indexes().start + setting_index)
+    };
+    if let Some(setting_index) = clause.setting_index.filter(is_location) {
+        let setting = &index.prompt.settings[setting_index];
+        let phrases = [setting.phrase.clone(), setting.noun.format_indefinite()];
+        suffixes.extend(phrases.iter().flat_map(|phrase| {
+            ["in", "on", "at"].map(|preposition| format!(" {preposition} {phrase}"))
+        }));
+    }
+    suffixes
+}
+
+fn strip_suffixes(mut phrase: String, suffixes: &[String]) -> String {
+    while let Some(rest) = suffixes
+        .iter()
+        .find_map(|suffix| phrase.strip_suffix(suffix))
+    {
+        phrase = rest.to_owned();
+    }
+    phrase
+}
+
+/// "thunder" for "scared of thunder", and "swimming" for "afraid to swim".
+fn format_fear(complement: &str) -> String {
+    let split_after = |word: &str| complement.split_once(word).map(|(_, rest)| rest);
+    if let Some(noun_phrase) = split_after(" of ")
+        .or(split_after(" about "))
+        .or(split_after(" by "))
+    {
+        return noun_phrase.to_owned();
+    }
+    match split_after(" to ") {
+        Some(infinitive) => {
+            let (verb, rest) = infinitive.split_once(' ').unwrap_or((infinitive, ""));
+            format!("{} {rest}", conjugate_verb(verb).gerund)
+                .trim_end()
+                .to_owned()
+        }
+        None => "the scary thing".to_owned(),
+    }
+}
+
+/// "play the ukulele", "dance ballet", "go skating".
+fn format_skill_task(bindings: &Bindings) -> Option<String> {
+    let noun = &bindings.get_entity("goal")?.noun;
+    let verb = bindings.get_phrase("verb")?;
+    Some(match noun.class {
+        NounClass::Instrument => format!("play {}", noun.format_definite()),
+        NounClass::Pastime if noun.singular.ends_with("ing") => format!("go {}", noun.singular),
+        NounClass::Pastime if noun.singular == verb => verb.to_owned(),
+        NounClass::Pastime if verb == "go" => format!("play {}", noun.format_indefinite()),
+        NounClass::Pastime => format!("{verb} {}", noun.format_indefinite()),
+        _ => return None,
+    })
+}
+
+/// Binds `event1` to `event5`, and `actor1`, `other1`, `thing1` and so on for their pictures.
+fn bind_events(index: &PromptIndex, bindings: &mut Bindings) {
+    let clauses: Vec<&Clause> = list_story_clauses(index.prompt).collect();
+    let slot_count = clauses.len().min(EVENT_SLOT_COUNT);
+    for slot_index in 0..slot_count {
+        let group = &clauses[(slot_index * clauses.len()).div_ceil(slot_count)
+            ..((slot_index + 1) * clauses.len()).div_ceil(slot_count)];
+        let statements: Vec<String> = group
+            .iter()
+            .map(|clause| index.format_statement(clause))
+            .collect();
+        let number = slot_index + 1;
+        bindings.bind_phrase(&format!("event{number}"), statements.join(". And "));
+        bind_illustration(index, group, &number.to_string(), bindings);
+    }
+}
+
+/// Binds `actor`, `other` and `thing`, each with `suffix`, to what `clauses` mention.
+pub fn bind_illustration(
+    index: &PromptIndex,
+    clauses: &[&Clause],
+    suffix: &str,
+    bindings: &mut Bindings,
+) {
+    let mentions = clauses
+        .iter()
+        .flat_map(|clause| index.list_mentions(clause));
+    let (characters, things): (Vec<usize>, Vec<usize>) =
+        mentions.partition(|mention| index.entities[*mention].actor.is_some());
+    let assignments = ["actor", "other"]
+        .into_iter()
+        .zip(characters)
+        .chain(["thing"].into_iter().zip(things));
+    for (slot, entity_index) in assignments {
+        bindings.bind_index(&format!("{slot}{suffix}"), entity_index);
+    }
+}
