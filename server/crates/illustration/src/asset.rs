@@ -7,6 +7,7 @@ use crate::artwork::{Artwork, CHILD_HEIGHT, DEFAULT_MIN_SIZE};
 use crate::error::{IllustrationError, Result};
 use crate::library::{CREATURES, PROPS, SET_PIECES, find_static_asset};
 use crate::rig::{Character, Stance};
+use crate::scene::find_vehicle;
 use crate::sprite::Sprite;
 use crate::tags::{Facing, Habitat};
 
@@ -29,9 +30,7 @@ pub fn has_asset(id: &str) -> bool {
 
 /// Whether the asset has seats. Riders sit on top of any other asset.
 pub fn is_rideable(id: &str) -> bool {
-    SET_PIECES
-        .get(id)
-        .is_some_and(|artwork| artwork.tags.cabin().is_some())
+    find_vehicle(id).is_some()
 }
 
 /// Lists the rig creatures, set pieces and props, in that order.

@@ -62,6 +62,9 @@ pub(crate) struct BackdropRule {
     pub when: Option<Condition>,
     #[serde(default)]
     pub anchor: BackdropAnchor,
+    /// Whether decoration stays off it, as it does off a path.
+    #[serde(default)]
+    pub is_kept_clear: bool,
 }
 
 #[derive(Debug, Default, Clone, Copy, PartialEq, Eq, Deserialize)]
@@ -72,6 +75,8 @@ pub(crate) enum BackdropAnchor {
     Horizon,
     /// The origin is the middle of the frame's top edge.
     Top,
+    /// The origin is the middle of the frame's bottom edge.
+    Bottom,
 }
 
 /// Assets that are scattered over a zone, as far as the subjects leave room.
@@ -85,6 +90,8 @@ pub(crate) struct DecorationRule {
     pub scale: Option<f64>,
     /// The fraction of each that subjects may hide. Each zone has a default.
     pub max_hidden: Option<f64>,
+    /// The fraction of each that may overlap other decoration. Each zone has a default.
+    pub max_shared: Option<f64>,
     /// The largest random rotation, in degrees.
     #[serde(default)]
     pub max_rotation: f64,
@@ -96,6 +103,8 @@ pub(crate) struct DecorationRule {
 pub(crate) enum Zone {
     /// Hangs from the top of the frame.
     Ceiling,
+    /// The top of the sky.
+    Zenith,
     /// The sky, or the wall of a room.
     Sky,
     /// Stands on the horizon, or against the wall of a room.
@@ -106,6 +115,8 @@ pub(crate) enum Zone {
     Ground,
     /// Grows from a bottom corner of the frame.
     Corner,
+    /// Grows from the bottom of the frame.
+    Foreground,
     /// Anywhere that is empty, as rain is.
     Anywhere,
 }

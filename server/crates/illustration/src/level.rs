@@ -45,13 +45,13 @@ const SIMPLE: LevelParameters = LevelParameters {
 const MEDIUM: LevelParameters = LevelParameters {
     index: 1,
     strokes: Strokes {
-        outline: 9.0,
+        outline: 10.0,
         inner: 5.2,
         background: 4.4,
     },
     actor_scale: 1.42,
     prop_scale: 1.35,
-    decoration_scale: 1.05,
+    decoration_scale: 1.1,
     pattern_scale: 1.5,
     max_prop_entries: 5,
 };
@@ -59,13 +59,13 @@ const MEDIUM: LevelParameters = LevelParameters {
 const DETAILED: LevelParameters = LevelParameters {
     index: 2,
     strokes: Strokes {
-        outline: 8.0,
+        outline: 9.0,
         inner: 3.8,
         background: 3.0,
     },
-    actor_scale: 1.28,
+    actor_scale: 1.32,
     prop_scale: 1.2,
-    decoration_scale: 0.9,
+    decoration_scale: 1.0,
     pattern_scale: 1.0,
     max_prop_entries: 8,
 };

@@ -67,3 +67,65 @@ fn load_file<T, E: Display>(file_name: &str, parse: impl Fn(&str) -> Result<T, E
     parse(&String::from_utf8_lossy(&file.data))
         .unwrap_or_else(|error| panic!("assets/{file_name}: {error}"))
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::background::{BACKGROUNDS, WEATHER};
+
+    #[test]
+    fn every_pattern_that_artwork_names_exists() {
+        for collection in [
+            &PROPS,
+            &SET_PIECES,
+            &SCENERY,
+            &BACKDROPS,
+            &CREATURES,
+            &RIG_PARTS,
+        ] {
+            for (id, artwork) in collection.iter() {
+                for pattern_id in artwork
+                    .paths
+                    .iter()
+                    .filter_map(|path| path.tags.pattern.as_ref())
+                {
+                    assert!(PATTERNS.contains_key(pattern_id), "{id} names {pattern_id}");
+                }
+            }
+        }
+    }
+
+    #[test]
+    fn every_backdrop_that_a_background_names_exists() {
+        let rules = BACKGROUNDS
+            .values()
+            .flat_map(|background| &background.backdrops)
+            .chain(&WEATHER.backdrops);
+        for id in rules.flat_map(|rule| &rule.ids) {
+            assert!(BACKDROPS.contains_key(id), "{id}");
+        }
+    }
+
+    #[test]
+    fn every_decoration_that_a_background_names_exists() {
+        let rules = BACKGROUNDS
+            .values()
+            .flat_map(|background| &background.decorations)
+            .chain(&WEATHER.decorations);
+        for id in rules.flat_map(|rule| &rule.ids) {
+            assert!(find_static_asset(id).is_some(), "{id}");
+        }
+    }
+
+    #[test]
+    fn no_two_assets_share_an_id() {
+        let mut ids: Vec<&String> = [&PROPS, &SET_PIECES, &SCENERY, &CREATURES]
+            .into_iter()
+            .flat_map(|collection| collection.keys())
+            .collect();
+        ids.sort();
+        for pair in ids.windows(2) {
+            assert_ne!(pair[0], pair[1]);
+        }
+    }
+}

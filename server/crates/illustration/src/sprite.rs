@@ -13,6 +13,7 @@ use crate::tags::Facing;
 const MIN_LINE_WIDTH: f64 = 2.1;
 /// The width of pattern lines relative to the outline of the patterned shape.
 const PATTERN_WEIGHT: f64 = 0.7;
+const INNER_OUTLINE_WEIGHT: f64 = 1.6;
 
 #[derive(Debug, Clone)]
 pub(crate) struct Element {
@@ -35,6 +36,10 @@ impl Element {
             max_line_width: MAX_LINE_WIDTH,
             pattern_id: None,
         }
+    }
+
+    fn is_outlined(&self) -> bool {
+        self.fill == Fill::White && self.weight >= 1.0
     }
 
     fn get_line_width(&self, pen_width: f64) -> f64 {
@@ -66,8 +71,8 @@ impl Sprite {
     /// Converts a cut-out whose stroke widths were chosen for `level`.
     pub(crate) fn from_cutout(cutout: &Cutout, level: DetailLevel) -> Self {
         let inner_width = get_strokes(level).inner;
-        // A cut-out is drawn to fill a page. Its lines thin out once it is under half that size.
-        let max_line_width = inner_width * 2.0;
+        // A cut-out is drawn to fill a page. Its lines thin out once it is much smaller.
+        let max_line_width = inner_width * 1.6;
         let silhouette = Element {
             max_line_width,
             ..Element::from_path(cutout.silhouette.clone())
@@ -156,6 +161,23 @@ impl Sprite {
         self.scale(factor)
     }
 
+    /// Gives the sprite a heavier line around it, which sets it off inside a larger subject.
+    pub(crate) fn add_outline(mut self) -> Self {
+        let outlines: Vec<Element> = self
+            .elements
+            .iter()
+            .filter(|element| element.is_outlined())
+            .map(|element| Element {
+                fill: Fill::None,
+                weight: INNER_OUTLINE_WEIGHT,
+                pattern_id: None,
+                ..element.clone()
+            })
+            .collect();
+        self.elements.splice(0..0, outlines);
+        self
+    }
+
     /// Paints the sprite as a subject, with a heavier line around it than inside it.
     pub fn to_shapes(&self, level: DetailLevel) -> Vec<Shape> {
         let strokes = get_strokes(level);
@@ -164,7 +186,7 @@ impl Sprite {
         let outlines = self
             .elements
             .iter()
-            .filter(|element| element.fill == Fill::White && element.weight >= 1.0)
+            .filter(|element| element.is_outlined())
             .map(|element| Shape {
                 path: element.path.clone(),
                 fill: Fill::None,

@@ -69,14 +69,16 @@ pub(crate) struct Tags {
     /// The smallest legible longest side, in page units.
     pub min_size: Option<f64>,
 
-    /// The box that riders are fitted into. Their hips are on its bottom edge.
+    /// The box that riders are fitted into, from the hips up.
     cabin: Option<[f64; 4]>,
+    /// How far below the bottom of the cabin the hips of a full-size rider are.
+    pub sink: f64,
     pub seating: Seating,
     /// The most riders. Without it, any number are scaled to fit.
     pub seat_count: Option<usize>,
     /// Whether the asset is stretched horizontally to suit the number of riders.
     pub is_stretchable: bool,
-    /// The y coordinate of a table top or a waterline.
+    /// The y coordinate of a table top.
     pub surface: Option<f64>,
 
     /// The width and height of a pattern's tile.
@@ -104,6 +106,8 @@ pub(crate) struct Tags {
     /// Attachment points of a four-legged body.
     pub head_anchor: [f64; 2],
     pub tail_anchor: [f64; 2],
+    /// Clockwise degrees.
+    pub tail_rotation: f64,
     pub back_anchor: [f64; 2],
 }
 

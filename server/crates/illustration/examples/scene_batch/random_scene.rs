@@ -13,8 +13,11 @@ use serde::Deserialize;
 use strum::VariantArray;
 
 #[derive(Deserialize)]
+#[serde(rename_all = "kebab-case")]
 struct Setting {
     backgrounds: Vec<String>,
+    /// Replaces the background of a sleeping scene.
+    sleeping_background: Option<String>,
     outfits: Vec<Outfit>,
     companions: Vec<String>,
     vehicles: Vec<String>,
@@ -38,6 +41,13 @@ const LAYOUT_WEIGHTS: [(Layout, u8); 6] = [
     (Layout::Sleeping, 1),
     (Layout::Hugging, 1),
     (Layout::Gathering, 2),
+];
+
+const LIVELY_EXPRESSIONS: [Expression; 4] = [
+    Expression::Happy,
+    Expression::Laughing,
+    Expression::Surprised,
+    Expression::Determined,
 ];
 
 fn choose<T: Clone>(items: &[T], random: &mut ChaCha8Rng) -> T {
@@ -92,7 +102,11 @@ pub fn create_random_scene(seed: u64) -> Scene {
     );
 
     Scene {
-        background_id: choose(&setting.backgrounds, random),
+        background_id: setting
+            .sleeping_background
+            .clone()
+            .filter(|_| layout == Layout::Sleeping)
+            .unwrap_or_else(|| choose(&setting.backgrounds, random)),
         layout,
         is_night: layout == Layout::Sleeping || random.random_bool(0.12),
         weather: if random.random_bool(0.15) {
@@ -134,7 +148,13 @@ fn create_actor(figure: Figure, outfit: Outfit, layout: Layout, random: &mut Cha
     let expression = match layout {
         Layout::Sleeping => Expression::Sleepy,
         Layout::Hugging => Expression::Laughing,
-        _ if random.random_bool(0.4) => Expression::Happy,
+        _ if !matches!(
+            pose,
+            Pose::Standing | Pose::Sitting | Pose::Thinking | Pose::Holding
+        ) =>
+        {
+            choose(&LIVELY_EXPRESSIONS, random)
+        }
         _ => choose(Expression::VARIANTS, random),
     };
     Actor {

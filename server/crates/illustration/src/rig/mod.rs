@@ -2,6 +2,7 @@
 //!
 //! A figure faces right, in artwork units, with its origin at the hips.
 
+mod arm;
 mod biped;
 mod head;
 mod limb;
@@ -11,7 +12,7 @@ mod quadruped;
 
 use crayonberry_page::Cutout;
 use crayonberry_types::{Actor, AgeGroup, Appearance, DetailLevel, Figure, Pose};
-use kurbo::{Point, Vec2};
+use kurbo::{Affine, Point, Vec2};
 
 use crate::artwork::CHILD_HEIGHT;
 use crate::asset::{draw_asset, get_asset_tags};
@@ -32,19 +33,23 @@ const CUTOUT_SIZE: f64 = 320.0;
 const STATIC_HIP_FRACTION: f64 = 0.2;
 
 /// What a layout does with a figure. It overrides parts of the actor's pose.
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq)]
 pub(crate) enum Stance {
     Free,
     Sitting,
     /// From the hips up, inside a vehicle or behind a table.
     Inside,
+    /// Like `Inside`, with the arms kept close.
+    Passenger,
     /// Sitting on something, with the legs forward.
     OnTop,
     /// From the hips up, with closed eyes and no hat.
     Asleep,
-    Hugging,
-    /// Hugging someone much smaller.
-    HuggingSeated,
+    /// The leading hand reaches for `hand_target`, which is relative to the hips.
+    Hugging {
+        is_seated: bool,
+        hand_target: Option<Point>,
+    },
 }
 
 /// A figure in two layers, so that something can be put in its arms.
@@ -76,6 +81,7 @@ impl DrawnFigure {
     }
 }
 
+#[derive(Clone)]
 enum Body {
     Rig(Parts),
     /// A prop or a cut-out, which can only be tilted.
@@ -83,6 +89,7 @@ enum Body {
 }
 
 /// An actor with its artwork resolved.
+#[derive(Clone)]
 pub(crate) struct Character<'a> {
     pub actor: &'a Actor,
     pub habitat: Habitat,
@@ -183,8 +190,15 @@ impl<'a> Character<'a> {
         matches!(&self.body, Body::Rig(parts) if parts.tags().body_plan != BodyPlan::Quadruped)
     }
 
-    pub fn is_baby(&self) -> bool {
-        matches!(&self.body, Body::Rig(parts) if parts.age_group == AgeGroup::Baby)
+    /// The same character holding an asset, or `None` if it has no free hand.
+    pub fn give_prop(&self, asset_id: &str, level: DetailLevel) -> Result<Option<Self>> {
+        if self.held_prop.is_some() || !self.is_biped() {
+            return Ok(None);
+        }
+        Ok(Some(Self {
+            held_prop: Some(draw_held_prop(asset_id, level)?),
+            ..self.clone()
+        }))
     }
 
     pub fn draw(&self, stance: Stance) -> DrawnFigure {
@@ -194,12 +208,22 @@ impl<'a> Character<'a> {
                 return DrawnFigure::from_body(self.draw_static(sprite.clone(), stance));
             }
         };
-        // The held prop keeps its size when the creature is scaled.
+        // A creature is drawn at a child's size and then scaled. What it holds shrinks less.
         let scale = parts.tags().scale.unwrap_or(1.0);
         let held_prop = self
             .held_prop
             .clone()
             .map(|prop| prop.scale(scale.sqrt().recip()));
+        let stance = match stance {
+            Stance::Hugging {
+                is_seated,
+                hand_target,
+            } => Stance::Hugging {
+                is_seated,
+                hand_target: hand_target.map(|target| Affine::scale(scale.recip()) * target),
+            },
+            other => other,
+        };
         let figure = match parts.tags().body_plan {
             BodyPlan::Quadruped => DrawnFigure::from_body(quadruped::draw_quadruped(
                 parts, self.actor, stance, held_prop,
@@ -215,7 +239,7 @@ impl<'a> Character<'a> {
             (Stance::Asleep, _) => -10.0,
             (Stance::Free, Pose::Jumping | Pose::Flying) => -12.0,
             (Stance::Free, Pose::Dancing | Pose::Cheering) => -6.0,
-            (Stance::Free, Pose::Running) | (Stance::Hugging, _) => 5.0,
+            (Stance::Free, Pose::Running) | (Stance::Hugging { .. }, _) => 5.0,
             _ => 0.0,
         };
         let sprite = sprite.rotate(tilt);
@@ -243,5 +267,5 @@ fn draw_held_prop(id: &str, level: DetailLevel) -> Result<Sprite> {
         .size()
         .max_side()
         .clamp(HELD_SIZE_RANGE.0, HELD_SIZE_RANGE.1);
-    Ok(sprite.resize(size))
+    Ok(sprite.resize(size).add_outline())
 }

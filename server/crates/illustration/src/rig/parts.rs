@@ -11,6 +11,7 @@ use crate::tags::{BodyPlan, Coverage, Tags};
 /// The layers of an outfit that a creature with a body of its own can wear.
 const ACCESSORY_LAYERS: [&str; 4] = ["hat", "helmet", "collar", "cape"];
 
+#[derive(Clone)]
 pub(super) struct Parts {
     /// The hair style of a person, or the creature.
     identity: &'static Artwork,

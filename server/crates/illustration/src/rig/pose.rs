@@ -71,6 +71,10 @@ pub(super) struct PoseDefinition {
     /// Whether both feet point in the facing direction, instead of outward.
     #[serde(default)]
     pub is_in_profile: bool,
+    /// Multiplies the length of the legs.
+    pub leg_reach: Option<f64>,
+    /// Multiplies the length by which legs exceed a child's.
+    pub long_leg_factor: Option<f64>,
 }
 
 pub(super) fn get_proportions(age_group: AgeGroup) -> Proportions {
@@ -86,37 +90,38 @@ pub(super) fn resolve_pose(
     has_wheelchair: bool,
 ) -> PoseDefinition {
     let poses = &SKELETON.poses;
-    let mut resolved = match stance {
-        Stance::Asleep => poses["sleeping"],
-        Stance::Hugging | Stance::HuggingSeated => poses["hugging"],
-        Stance::Inside | Stance::OnTop if pose == Pose::Flying => poses["cheering"],
-        _ if has_wheelchair && matches!(pose, Pose::Walking | Pose::Running) => poses["wheeling"],
-        _ => poses[&get_name(pose)],
-    };
-    let seated_pose = match stance {
+    let seated_pose_name = match stance {
         _ if has_wheelchair => Some("wheeling"),
-        Stance::OnTop | Stance::Inside => Some("riding"),
-        Stance::Sitting | Stance::HuggingSeated => Some("sitting"),
+        Stance::OnTop | Stance::Inside | Stance::Passenger => Some("riding"),
+        Stance::Sitting
+        | Stance::Hugging {
+            is_seated: true, ..
+        } => Some("sitting"),
         _ if parts.age_group == AgeGroup::Baby => Some("sitting"),
         _ => None,
     };
-    if let Some(name) = seated_pose {
+    let has_gesture = !matches!(
+        pose,
+        Pose::Standing | Pose::Walking | Pose::Running | Pose::Sitting
+    );
+    let mut resolved = match (stance, seated_pose_name) {
+        (Stance::Asleep, _) => poses["sleeping"],
+        (Stance::Hugging { .. }, _) => poses["hugging"],
+        (Stance::Passenger, _) => poses["resting"],
+        (_, Some(name)) if !has_gesture => poses[name],
+        (_, Some(_)) if matches!(pose, Pose::Flying | Pose::Dancing) => poses["cheering"],
+        _ if pose == Pose::Holding && !is_holding => poses["offering"],
+        _ => poses[&get_name(pose)],
+    };
+    if let Some(name) = seated_pose_name {
         resolved = PoseDefinition {
             arms: resolved.arms,
-            head_tilt: resolved.head_tilt.clamp(-9.0, 9.0),
+            head_tilt: resolved.head_tilt,
             ..poses[name]
         };
     }
-    if is_holding && pose != Pose::Holding {
+    if is_holding {
         resolved.arms[1] = poses["offering"].arms[1];
-    } else if !is_holding
-        && pose == Pose::Holding
-        && !matches!(
-            stance,
-            Stance::Asleep | Stance::Hugging | Stance::HuggingSeated
-        )
-    {
-        resolved.arms = poses["offering"].arms;
     }
     resolved
 }

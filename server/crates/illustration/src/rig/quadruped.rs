@@ -15,8 +15,8 @@ const HIP_HEIGHT: f64 = 44.0;
 const HEAD_TILT_DEGREES: f64 = 5.0;
 /// Where a held prop lies, in front of the paws.
 const HELD_PROP_ANCHOR: Point = Point::new(108.0, 6.0);
-/// The body of a mount is larger than its head, to leave room for riders.
-const MOUNT_HEAD_SCALE: f64 = 1.15;
+/// A mount has a larger body than other figures, so its head and tail are enlarged to match.
+const MOUNT_HEAD_SCALE: f64 = 1.1;
 
 pub(super) fn draw_quadruped(
     parts: &Parts,
@@ -25,7 +25,7 @@ pub(super) fn draw_quadruped(
     held_prop: Option<Sprite>,
 ) -> Sprite {
     let body_name = match (stance, actor.pose) {
-        (Stance::Asleep | Stance::Hugging | Stance::HuggingSeated, _) => "sitting",
+        (Stance::Asleep | Stance::Passenger | Stance::Hugging { .. }, _) => "sitting",
         _ if held_prop.is_some() => "sitting",
         (_, Pose::Waving | Pose::Pointing | Pose::Cheering | Pose::Reaching | Pose::Dancing) => {
             "waving"
@@ -40,7 +40,7 @@ pub(super) fn draw_quadruped(
     } else {
         actor.expression
     };
-    let has_tail = !matches!(stance, Stance::Inside | Stance::Asleep);
+    let has_tail = !matches!(stance, Stance::Inside | Stance::Passenger | Stance::Asleep);
     let figure = assemble(parts, body, expression, 1.0, has_tail);
     let prop_anchor = if has_tail {
         HELD_PROP_ANCHOR
@@ -85,7 +85,7 @@ fn assemble(
     };
     let coat = parts.tags().coat.as_deref().unwrap_or("toes");
     Sprite::stack([
-        tail.transform(attach(body.tags.tail_anchor, 0.0)),
+        tail.transform(attach(body.tags.tail_anchor, body.tags.tail_rotation)),
         body.draw_layer("torso", parts.level),
         body.draw_layer(coat, parts.level),
         parts

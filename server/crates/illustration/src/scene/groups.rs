@@ -1,32 +1,32 @@
 //! Turns the actors and props of a scene into subjects, as its layout prescribes.
 
-use crayonberry_types::{Expression, Layout, Placement, Scene, SceneProp};
-use kurbo::{Point, Rect, Vec2};
+use crayonberry_types::{DetailLevel, Expression, Layout, Placement, Scene, SceneProp};
+use kurbo::Rect;
 
-use super::seating::{move_behind, seat_in_set_piece, seat_on_mount};
+use super::hug::draw_hug;
+use super::seating::{find_sleeping_place, find_vehicle, seat_in_set_piece, seat_on_mount};
 use super::subject::{Kind, Subject};
-use crate::artwork::Artwork;
-use crate::asset::{draw_asset, get_asset_tags, is_rideable};
+use crate::asset::{draw_asset, get_asset_tags};
 use crate::background::Environment;
 use crate::error::{IllustrationError, Result};
 use crate::level::get_parameters;
-use crate::library::{SCENERY, SET_PIECES};
+use crate::library::SET_PIECES;
 use crate::rig::{Character, Stance};
 use crate::sprite::Sprite;
 use crate::stage::{Stage, Viewpoint};
-use crate::tags::{Facing, Habitat, Seating};
+use crate::tags::{Habitat, Seating};
 
-const SLEEPING_PLACE_IDS: [&str; 5] = ["bed", "crib", "sofa", "camping-tent", "cardboard-box"];
 const MOUNT_SEAT_COUNT: usize = 2;
-/// The largest prop that goes on a table, in child heights.
-const MAX_TABLEWARE_SIZE: f64 = 0.6;
+/// The largest prop that goes on a table or into a hand, in child heights.
+const MAX_SMALL_PROP_SIZE: f64 = 0.6;
 /// The size of the space that one prop takes on a table, in artwork units.
 const TABLEWARE_SLOT_SIZE: f64 = 125.0;
+const DEFAULT_TABLEWARE_ID: &str = "scenery-fruit-bowl";
 const MAX_TABLEWARE_COUNT: usize = 6;
-/// A hugger sits down for someone under this fraction of their height.
-const SEATED_HUG_HEIGHT_RATIO: f64 = 0.8;
-/// The mask cells that two huggers share, enough for their heads to touch.
-const HUG_SHARED_CELL_COUNT: u32 = 26;
+/// A second actor joins a close-up when it is at least this fraction of the first one's height.
+const MIN_CLOSE_UP_HEIGHT_RATIO: f64 = 0.7;
+/// A blanket lies flat, so the ground has to reach above it. As a fraction of the frame's height.
+const SLEEPING_GROUND_FRACTION: f64 = 0.6;
 
 /// Everything that a scene shows, the most important first.
 #[derive(Default)]
@@ -42,13 +42,13 @@ struct Remaining<'a> {
     props: Vec<(usize, &'a SceneProp)>,
 }
 
-impl Remaining<'_> {
-    fn take_prop(&mut self, predicate: impl Fn(&str) -> bool) -> Option<String> {
+impl<'a> Remaining<'a> {
+    fn take_prop(&mut self, predicate: impl Fn(&str) -> bool) -> Option<&'a SceneProp> {
         let position = self
             .props
             .iter()
             .position(|(_, prop)| predicate(&prop.asset_id))?;
-        Some(self.props.remove(position).1.asset_id.clone())
+        Some(self.props.remove(position).1)
     }
 }
 
@@ -73,9 +73,11 @@ pub(super) fn create_cast(
     match scene.layout {
         _ if characters.is_empty() => {}
         Layout::Wide => {}
-        Layout::CloseUp => cast.subjects.extend(group_close_up(&mut remaining)),
+        Layout::CloseUp => cast
+            .subjects
+            .extend(group_close_up(&mut remaining, stage.level)?),
         Layout::Riding => cast.subjects.extend(group_riders(&mut remaining, stage)?),
-        Layout::Sleeping => cast.subjects.push(group_sleepers(&mut remaining, stage)),
+        Layout::Sleeping => cast.subjects.extend(group_sleepers(&mut remaining, stage)),
         Layout::Hugging => cast.subjects.extend(group_huggers(&mut remaining, stage)),
         Layout::Gathering if has_table || stage.background.environment == Environment::Indoor => {
             cast.subjects.push(group_at_table(&mut remaining, stage)?);
@@ -84,7 +86,7 @@ pub(super) fn create_cast(
             stance = Stance::Sitting;
             cast.floor_covering = remaining
                 .take_prop(|id| id == "picnic-blanket")
-                .map(|id| SET_PIECES[&id].draw(stage.level));
+                .map(|prop| SET_PIECES[&prop.asset_id].draw(stage.level));
         }
     }
     cast.subjects.extend(
@@ -99,31 +101,69 @@ pub(super) fn create_cast(
     Ok(cast)
 }
 
-/// Crops the first actor at the hips, and the second too if it is about as tall.
-fn group_close_up(remaining: &mut Remaining) -> Vec<Subject> {
-    let mut subjects: Vec<Subject> = Vec::new();
-    while let Some(character) = remaining.characters.first().filter(|_| subjects.len() < 2) {
-        let sprite = character.draw(Stance::Inside).into_sprite();
-        let is_tall = subjects
-            .first()
-            .is_none_or(|first| sprite.bounds().y0 < 0.85 * first.sprite.bounds().y0);
-        if !(character.is_biped() || character.is_cropped_at_bottom) || !is_tall {
-            break;
+/// Crops the first actor at the hips, and the second too if it is about as tall. Returns nothing
+/// when too much else has to stand on the ground, which a close-up barely shows.
+fn group_close_up(remaining: &mut Remaining, level: DetailLevel) -> Result<Vec<Subject>> {
+    let draw_upper_body = |character: &Character| character.draw(Stance::Inside).into_sprite();
+    let min_height =
+        MIN_CLOSE_UP_HEIGHT_RATIO * draw_upper_body(remaining.characters[0]).bounds().height();
+    let mut cropped: Vec<Character> = remaining
+        .characters
+        .iter()
+        .take(2)
+        .take_while(|character| character.is_biped() || character.is_cropped_at_bottom)
+        .take_while(|character| draw_upper_body(character).bounds().height() >= min_height)
+        .map(|&character| character.clone())
+        .collect();
+
+    let ground_props: Vec<&SceneProp> = remaining
+        .props
+        .iter()
+        .map(|&(_, prop)| prop)
+        .filter(|prop| is_small_ground_prop(prop))
+        .collect();
+    let ground_count = remaining.characters.len() - cropped.len()
+        + ground_props
+            .iter()
+            .map(|prop| usize::from(prop.count.max(1)))
+            .sum::<usize>();
+    match (cropped.len(), ground_count, &ground_props[..]) {
+        (1, 0..=2, _) | (2, 0, _) => {}
+        (2, 1, [prop]) => {
+            let Some(holder) = cropped[0].give_prop(&prop.asset_id, level)? else {
+                return Ok(Vec::new());
+            };
+            cropped[0] = holder;
+            remaining.props.retain(|(_, other)| other != prop);
         }
-        subjects.push(Subject::new(sprite, Kind::CloseUpActor, Habitat::Ground));
-        remaining.characters.remove(0);
+        _ => return Ok(Vec::new()),
     }
-    subjects
+    remaining.characters.drain(..cropped.len());
+    Ok(cropped
+        .iter()
+        .map(|character| {
+            Subject::new(
+                draw_upper_body(character),
+                Kind::CloseUpActor,
+                Habitat::Ground,
+            )
+        })
+        .collect())
+}
+
+fn is_small_ground_prop(prop: &SceneProp) -> bool {
+    prop.placement == Placement::Natural
+        && get_asset_tags(&prop.asset_id)
+            .is_some_and(|tags| tags.habitat == Habitat::Ground && tags.size <= MAX_SMALL_PROP_SIZE)
 }
 
 fn group_riders(remaining: &mut Remaining, stage: &mut Stage) -> Result<Option<Subject>> {
-    let Some(&(_, prop)) = remaining.props.first() else {
+    let Some(prop) = remaining.take_prop(|_| true) else {
         return Ok(None);
     };
-    remaining.props.remove(0);
     let id = &prop.asset_id;
     let tags = get_asset_tags(id).ok_or_else(|| IllustrationError::UnknownAsset(id.clone()))?;
-    let vehicle = is_rideable(id).then(|| get_variant(id, "riding"));
+    let vehicle = find_vehicle(id);
     let habitat = match prop.placement {
         Placement::Floating => Habitat::Air,
         Placement::Natural => vehicle.map_or(tags.habitat, |vehicle| vehicle.tags.habitat),
@@ -138,7 +178,7 @@ fn group_riders(remaining: &mut Remaining, stage: &mut Stage) -> Result<Option<S
             Habitat::Water | Habitat::Surface => Viewpoint::Afloat,
         };
     }
-    // Actors that swim travel beside the vehicle, and so does anyone for whom there is no seat.
+    // Swimmers travel beside the vehicle, and so does anyone for whom there is no seat.
     let seat_count = vehicle.map_or(MOUNT_SEAT_COUNT, |vehicle| {
         vehicle.tags.seat_count.unwrap_or(usize::MAX)
     });
@@ -149,13 +189,13 @@ fn group_riders(remaining: &mut Remaining, stage: &mut Stage) -> Result<Option<S
     riders.extend(passengers.take(seat_count - 1));
 
     let sprite = match vehicle {
-        Some(set_piece) => {
-            let stance = if set_piece.tags.seating == Seating::OnTop {
+        Some(vehicle) => {
+            let stance = if vehicle.tags.seating == Seating::OnTop {
                 Stance::OnTop
             } else {
                 Stance::Inside
             };
-            seat_in_set_piece(set_piece, &riders, stance, stage.level)
+            seat_in_set_piece(vehicle, &riders, stance, stage.level)
         }
         None => seat_on_mount(id, &riders, stage.level)?,
     };
@@ -164,94 +204,46 @@ fn group_riders(remaining: &mut Remaining, stage: &mut Stage) -> Result<Option<S
     ))
 }
 
-/// The drawing of a set piece for one use, such as a rocket in flight, or else its usual drawing.
-fn get_variant(set_piece_id: &str, usage: &str) -> &'static Artwork {
-    SCENERY
-        .get(&format!("scenery-{usage}-{set_piece_id}"))
-        .unwrap_or_else(|| &SET_PIECES[set_piece_id])
-}
-
 /// Puts the first actor and every sleepy one to bed.
-fn group_sleepers(remaining: &mut Remaining, stage: &mut Stage) -> Subject {
+fn group_sleepers(remaining: &mut Remaining, stage: &mut Stage) -> Option<Subject> {
     let default_id = if stage.background.environment == Environment::Indoor {
         "bed"
     } else {
         "blanket"
     };
-    let id = remaining
-        .take_prop(|id| SLEEPING_PLACE_IDS.contains(&id))
-        .unwrap_or_else(|| default_id.to_owned());
     remaining.take_prop(|id| id == "blanket");
+    let id = remaining
+        .take_prop(|id| find_sleeping_place(id).is_some())
+        .map_or(default_id, |prop| &prop.asset_id);
+    if id == "blanket" {
+        stage.set_horizon(stage.frame.y1 - SLEEPING_GROUND_FRACTION * stage.frame.height());
+    }
+    stage.subject_ids.extend([id.to_owned(), "bed".to_owned()]);
+
     let mut sleepers = vec![remaining.characters.remove(0)];
     sleepers.extend(remaining.characters.extract_if(.., |character| {
         character.actor.expression == Expression::Sleepy
     }));
-
-    let sprite = seat_in_set_piece(
-        get_variant(&id, "sleeping"),
+    let bed = seat_in_set_piece(
+        find_sleeping_place(id)?,
         &sleepers,
         Stance::Asleep,
         stage.level,
     );
-    stage.subject_ids.extend([id, "bed".to_owned()]);
-    Subject::new(sprite, Kind::Ensemble, Habitat::Ground)
+    Some(Subject::new(bed, Kind::Bed, Habitat::Ground))
 }
 
 fn group_huggers(remaining: &mut Remaining, stage: &Stage) -> Option<Subject> {
     let [first, second, ..] = remaining.characters[..] else {
         return None;
     };
-    if first.is_cropped_at_bottom && second.is_cropped_at_bottom {
+    if first.is_cropped_at_bottom && !second.is_biped()
+        || second.is_cropped_at_bottom && !first.is_biped()
+    {
         return None;
     }
     remaining.characters.drain(..2);
-    let get_height = |character: &Character| character.draw(Stance::Hugging).body.bounds().height();
-    let is_first_leading =
-        (first.is_biped(), get_height(first)) >= (second.is_biped(), get_height(second));
-    let (hugger, partner) = if is_first_leading {
-        (first, second)
-    } else {
-        (second, first)
-    };
-    let is_partner_small = get_height(partner) < SEATED_HUG_HEIGHT_RATIO * get_height(hugger);
-    let hugger_figure = hugger.draw(if is_partner_small || partner.is_baby() {
-        Stance::HuggingSeated
-    } else {
-        Stance::Hugging
-    });
-
-    let hugger_bounds = hugger_figure.body.bounds();
-    // The partner's arm is left out: it is behind the hugger's back.
-    let partner_sprite = match partner.is_cropped_at_bottom {
-        true => Subject::from_character(partner, Stance::Hugging, stage).sprite,
-        false => partner.draw(Stance::Hugging).body,
-    };
-    let partner_sprite = partner_sprite
-        .face(Facing::Left)
-        .move_to(Point::new(0.0, hugger_bounds.y1));
-    let moved_body = move_behind(
-        hugger_figure.body.clone(),
-        &partner_sprite,
-        HUG_SHARED_CELL_COUNT,
-    );
-    let partner_sprite =
-        partner_sprite.translate(Vec2::new(hugger_bounds.x0 - moved_body.bounds().x0, 0.0));
-
-    let partner_bounds = partner_sprite.bounds();
-    let hearts_anchor = Point::new(
-        hugger_bounds.x1.midpoint(partner_bounds.x0),
-        hugger_bounds.y0.min(partner_bounds.y0) - 6.0,
-    );
-    let hearts = SCENERY["scenery-hearts"]
-        .draw(stage.level)
-        .move_to(hearts_anchor);
-    let sprite = Sprite::stack([
-        hearts,
-        hugger_figure.body,
-        partner_sprite,
-        hugger_figure.front_arms,
-    ]);
-    Some(Subject::new(sprite, Kind::Actor, Habitat::Ground))
+    Some(draw_hug(first, second, stage))
 }
 
 /// Seats every actor behind a table, and lays the small props on it.
@@ -269,16 +261,27 @@ fn group_at_table(remaining: &mut Remaining, stage: &mut Stage) -> Result<Subjec
     let mut tableware_ids: Vec<&str> = Vec::new();
     remaining.props.retain(|(_, prop)| {
         let count = usize::from(prop.count.max(1));
-        let is_tableware = prop.placement == Placement::Natural
-            && tableware_ids.len() + count <= MAX_TABLEWARE_COUNT
-            && get_asset_tags(&prop.asset_id).is_some_and(|tags| {
-                tags.habitat == Habitat::Ground && tags.size <= MAX_TABLEWARE_SIZE
-            });
+        let is_tableware =
+            is_small_ground_prop(prop) && tableware_ids.len() + count <= MAX_TABLEWARE_COUNT;
         if is_tableware {
-            tableware_ids.extend(std::iter::repeat_n(prop.asset_id.as_str(), count));
+            // Each goes to alternate ends, which keeps the most important in the middle.
+            for _ in 0..count {
+                tableware_ids.insert(
+                    if tableware_ids.len().is_multiple_of(2) {
+                        0
+                    } else {
+                        tableware_ids.len()
+                    },
+                    &prop.asset_id,
+                );
+            }
         }
         !is_tableware
     });
+
+    if tableware_ids.is_empty() {
+        tableware_ids.push(DEFAULT_TABLEWARE_ID);
+    }
 
     let surface_y = table.tags.surface.unwrap_or_default();
     let slot_width =
@@ -293,7 +296,7 @@ fn group_at_table(remaining: &mut Remaining, stage: &mut Stage) -> Result<Subjec
             center_x + half_width,
             surface_y,
         );
-        layers.push(draw_asset(id, stage.level)?.fit_into(slot));
+        layers.push(draw_asset(id, stage.level)?.fit_into(slot).add_outline());
     }
     Ok(Subject::new(
         Sprite::stack(layers),

@@ -2,7 +2,9 @@
 
 mod arrangement;
 mod groups;
+mod hug;
 mod seating;
+mod sizing;
 mod subject;
 #[cfg(test)]
 mod tests;
@@ -16,6 +18,8 @@ use kurbo::Rect;
 use crate::error::Result;
 use crate::rig::Character;
 use crate::stage::Stage;
+
+pub(crate) use seating::find_vehicle;
 
 pub(crate) const PAGE_WIDTH: f64 = 1000.0;
 /// The distance from the edge of the page to the frame.
@@ -67,5 +71,5 @@ fn stage_scene(
         })
         .collect::<Result<Vec<_>>>()?;
     let cast = groups::create_cast(scene, &characters, &mut stage)?;
-    arrangement::arrange(&stage, &cast)
+    arrangement::arrange(stage, &cast)
 }

@@ -1,52 +1,94 @@
 //! Seats actors in a set piece or on an animal.
 
+use std::collections::HashMap;
+use std::sync::LazyLock;
+
 use crayonberry_types::DetailLevel;
 use kurbo::{Affine, Point, Vec2};
+use serde::Deserialize;
 
 use crate::artwork::Artwork;
 use crate::asset::draw_asset;
 use crate::error::Result;
 use crate::geometry::{find_crossings, flatten_to_lines};
-use crate::library::CREATURES;
+use crate::library::{CREATURES, find_static_asset, load_toml_file};
 use crate::rig::{Character, Stance, draw_mount};
 use crate::sprite::Sprite;
 use crate::stage::mask::{CELL_SIZE, CellOffset, Mask};
 use crate::tags::BodyPlan;
 
-/// A rider is at least this tall above the hips, so that a small one can see out.
-const MIN_RIDER_HEIGHT: f64 = 190.0;
-const MAX_RIDER_HEIGHT: f64 = 400.0;
-/// The number of mask cells that neighboring riders may share: a hand or the tip of an ear.
-const MAX_SHARED_CELL_COUNT: u32 = 5;
+/// The range of a rider's height above the hips, so that a small one can see out.
+const RIDER_HEIGHT_RANGE: (f64, f64) = (215.0, 400.0);
+/// The number of mask cells that neighboring riders may share: a shoulder or an ear.
+const SHARED_CELL_COUNT: u32 = 14;
 const STRETCH_RANGE: (f64, f64) = (0.72, 2.0);
 /// The size of an animal or object that is ridden, in artwork units.
-const MOUNT_SIZE: f64 = 640.0;
-const MOUNT_SEAT_WIDTH: f64 = 330.0;
+const MOUNT_SIZE: f64 = 660.0;
+/// The width available to riders on a mount, in artwork units.
+const MOUNT_SEAT_WIDTH: f64 = 370.0;
+const MAX_MOUNTED_SCALE: f64 = 0.9;
 /// How far the hips of a rider are above the seat.
 const SEAT_CLEARANCE: f64 = 12.0;
+
+/// The schema of `assets/seating.toml`: artwork ids by asset id.
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+pub(super) struct SeatingArtwork {
+    pub riding: HashMap<String, String>,
+    pub sleeping: HashMap<String, String>,
+}
+
+pub(super) static SEATING_ARTWORK: LazyLock<SeatingArtwork> =
+    LazyLock::new(|| load_toml_file("seating.toml"));
+
+/// Finds the artwork with a cabin in which actors ride this asset.
+pub(crate) fn find_vehicle(asset_id: &str) -> Option<&'static Artwork> {
+    let artwork_id = SEATING_ARTWORK
+        .riding
+        .get(asset_id)
+        .map_or(asset_id, String::as_str);
+    find_static_asset(artwork_id).filter(|artwork| artwork.tags.cabin().is_some())
+}
+
+pub(super) fn find_sleeping_place(asset_id: &str) -> Option<&'static Artwork> {
+    find_static_asset(SEATING_ARTWORK.sleeping.get(asset_id)?)
+}
 
 /// Draws `riders` side by side with their hips on y = 0, the first one leading, centered on x = 0.
 fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
     let mut row = Sprite::default();
-    for rider in riders {
-        let mut sprite = rider.draw(stance).into_sprite();
+    for (index, rider) in riders.iter().enumerate() {
+        // Only the leader has room to gesture.
+        let is_crowded = stance == Stance::Inside && (index > 0 || riders.len() > 2);
+        let mut sprite = rider
+            .draw(if is_crowded {
+                Stance::Passenger
+            } else {
+                stance
+            })
+            .into_sprite();
         if stance == Stance::OnTop && !rider.is_biped() {
-            sprite = sprite.move_to(Point::new(0.0, 2.0 * SEAT_CLEARANCE));
+            let center_x = sprite.bounds().center().x;
+            sprite = sprite.move_to(Point::new(center_x, 2.0 * SEAT_CLEARANCE));
         }
         let height = -sprite.bounds().y0;
-        let sprite = sprite.scale(height.clamp(MIN_RIDER_HEIGHT, MAX_RIDER_HEIGHT) / height);
-        row = if row.elements().is_empty() {
-            sprite
+        let sprite = sprite
+            .scale(height.clamp(RIDER_HEIGHT_RANGE.0, RIDER_HEIGHT_RANGE.1) / height)
+            .add_outline();
+        let offset = if index == 0 {
+            0.0
         } else {
-            Sprite::stack([move_behind(sprite, &row, MAX_SHARED_CELL_COUNT), row])
+            get_contact_offset(&sprite, &row, SHARED_CELL_COUNT)
         };
+        row = Sprite::stack([sprite.translate(Vec2::new(offset, 0.0)), row]);
     }
     let center_x = row.bounds().center().x;
     row.translate(Vec2::new(-center_x, 0.0))
 }
 
-/// Moves `sprite` horizontally to the left of `leader`, until they share `shared_cell_count` cells.
-pub(super) fn move_behind(sprite: Sprite, leader: &Sprite, shared_cell_count: u32) -> Sprite {
+/// The horizontal move that brings `sprite` up to `leader` from the left, until they share more
+/// than `shared_cell_count` mask cells.
+pub(super) fn get_contact_offset(sprite: &Sprite, leader: &Sprite, shared_cell_count: u32) -> f64 {
     let (bounds, leader_bounds) = (sprite.bounds(), leader.bounds());
     let top = bounds.y0.min(leader_bounds.y0);
     let mask = Mask::from_sprite(&sprite.clone().translate(Vec2::new(-bounds.x0, -top)));
@@ -58,10 +100,7 @@ pub(super) fn move_behind(sprite: Sprite, leader: &Sprite, shared_cell_count: u3
             leader_mask.count_overlap(&mask, CellOffset { columns, rows: 0 }) > shared_cell_count
         })
         .unwrap_or(first_column / 2);
-    sprite.translate(Vec2::new(
-        leader_bounds.x0 - bounds.x0 + f64::from(columns) * CELL_SIZE,
-        0.0,
-    ))
+    leader_bounds.x0 - bounds.x0 + f64::from(columns) * CELL_SIZE
 }
 
 /// Fits `riders` into the cabin of a set piece, between its back layer and its `front` layer.
@@ -81,11 +120,8 @@ pub(super) fn seat_in_set_piece(
         false => 1.0,
     };
     let scale = height_scale.min(stretch * cabin.width() / row_bounds.width());
-    let clearance = if stance == Stance::OnTop {
-        SEAT_CLEARANCE * scale
-    } else {
-        0.0
-    };
+    // Riders sink into a cabin in proportion to their size, so small ones are not hidden.
+    let sink = set_piece.tags.sink * scale;
     let draw_layer = |layer: &str| {
         set_piece
             .draw_layer(layer, level)
@@ -93,7 +129,7 @@ pub(super) fn seat_in_set_piece(
     };
     let row = row
         .scale(scale)
-        .translate(Vec2::new(stretch * cabin.center().x, cabin.y1 - clearance));
+        .translate(Vec2::new(stretch * cabin.center().x, cabin.y1 + sink));
     Sprite::stack([draw_layer(""), row, draw_layer("front")])
 }
 
@@ -118,21 +154,18 @@ pub(super) fn seat_on_mount(
         }
     };
     let row = draw_row(riders, Stance::OnTop);
-    let scale =
-        (MOUNT_SEAT_WIDTH * (riders.len() as f64).powf(0.35) / row.bounds().width()).min(1.0);
-    let row = row.scale(scale);
-    // The leading rider stays clear of the mount's head; the others extend toward its tail.
-    let overhang = (row.bounds().x1 - MOUNT_SEAT_WIDTH / 2.0).max(0.0);
+    let scale = (MOUNT_SEAT_WIDTH / row.bounds().width()).min(MAX_MOUNTED_SCALE);
     Ok(Sprite::stack([
         mount,
-        row.translate(seat.to_vec2() - Vec2::new(overhang, SEAT_CLEARANCE * scale)),
+        row.scale(scale)
+            .translate(seat.to_vec2() - Vec2::new(0.0, SEAT_CLEARANCE * scale)),
     ]))
 }
 
-/// The top of the silhouette, a little behind its middle.
+/// The top of the silhouette, behind its middle.
 fn find_seat(mount: &Sprite) -> Point {
     let bounds = mount.bounds();
-    let x = bounds.x0 + 0.42 * bounds.width();
+    let x = bounds.x0 + 0.38 * bounds.width();
     let transpose = Affine::new([0.0, 1.0, 1.0, 0.0, 0.0, 0.0]);
     let edges: Vec<_> = mount
         .elements()

@@ -34,10 +34,18 @@ pub(super) enum Kind {
     Actor,
     /// An actor that the bottom of the frame cuts off at the hips.
     CloseUpActor,
-    /// Actors in a vehicle, in a bed or at a table.
+    /// Actors in a vehicle or at a table.
     Ensemble,
+    /// Actors asleep.
+    Bed,
     Landmark,
     Prop,
+}
+
+impl Kind {
+    pub fn has_actors(self) -> bool {
+        !matches!(self, Self::Landmark | Self::Prop)
+    }
 }
 
 #[derive(Debug, Clone)]
@@ -156,7 +164,7 @@ fn add_support(sprite: Sprite, support_id: &str, submerged_fraction: f64, stage:
     let scale = bounds.width().max(0.6 * bounds.height()) / SUPPORT_WIDTH;
     // A large subject needs a wide support, not a deep one.
     let vertical_scale = if scale > 1.0 { scale.powf(0.6) } else { scale };
-    let sunk_depth = (submerged_fraction * bounds.height()).min(26.0 * vertical_scale);
+    let sunk_depth = (submerged_fraction * bounds.height()).min(14.0 * vertical_scale);
     let transform = Affine::scale_non_uniform(scale, vertical_scale)
         .then_translate(Vec2::new(bounds.center().x, bounds.y1 - sunk_depth));
     let draw_layer = |layer: &str| {

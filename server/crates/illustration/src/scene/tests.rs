@@ -1,1 +1,188 @@
+use crayonberry_page::{Fill, Shape};
+use crayonberry_types::{
+    Actor, AgeGroup, Appearance, Expression, Figure, HairStyle, Layout, Outfit, Placement, Pose,
+    SceneProp, Weather,
+};
+use kurbo::{Ellipse, Shape as _};
+use proptest::prelude::*;
+use proptest::sample::select;
+use proptest::test_runner::RngSeed;
+use strum::VariantArray;
 
+use super::seating::SEATING_ARTWORK;
+use super::*;
+use crate::library::{CREATURES, find_static_asset};
+use crate::sprite::Sprite;
+use crate::stage::{Item, Role};
+use crate::{list_asset_ids, list_background_ids};
+
+const CUTOUT_IDS: [&str; 2] = ["whole", "cropped"];
+const SILHOUETTE_WIDTH_PX: u32 = 250;
+
+fn create_cutouts() -> HashMap<String, Cutout> {
+    let silhouette = Ellipse::new((500.0, 600.0), (300.0, 400.0), 0.0).to_path(0.1);
+    let create_cutout = |id: &str| Cutout {
+        silhouette: silhouette.clone(),
+        shapes: Vec::new(),
+        is_cropped_at_bottom: id == "cropped",
+    };
+    CUTOUT_IDS
+        .into_iter()
+        .map(|id| (id.to_owned(), create_cutout(id)))
+        .collect()
+}
+
+fn generate_figure() -> impl Strategy<Value = Figure> {
+    let person = (
+        select(AgeGroup::VARIANTS),
+        select(HairStyle::VARIANTS),
+        any::<bool>(),
+        prop::bool::weighted(0.15),
+    )
+        .prop_map(
+            |(age_group, hair_style, has_glasses, uses_wheelchair)| Figure::Person {
+                age_group,
+                appearance: Appearance {
+                    hair_style,
+                    has_glasses,
+                    uses_wheelchair,
+                },
+            },
+        );
+    prop_oneof![
+        3 => person,
+        2 => select(CREATURES.keys().cloned().collect::<Vec<_>>()).prop_map(|id| Figure::Asset { id }),
+        1 => select(list_asset_ids()).prop_map(|id| Figure::Asset { id: id.to_owned() }),
+    ]
+}
+
+prop_compose! {
+    fn generate_actor()(
+        figure in generate_figure(),
+        outfit in select(Outfit::VARIANTS),
+        pose in select(Pose::VARIANTS),
+        expression in select(Expression::VARIANTS),
+        held_prop_id in prop::option::weighted(0.2, select(list_asset_ids()).prop_map(String::from)),
+        character_id in prop::option::weighted(0.15, select(&CUTOUT_IDS[..]).prop_map(String::from)),
+    ) -> Actor {
+        Actor { figure, outfit, pose, expression, held_prop_id, character_id }
+    }
+}
+
+prop_compose! {
+    fn generate_prop()(asset_id in select(list_asset_ids()), count in 1..=5u8, is_floating in prop::bool::weighted(0.15)) -> SceneProp {
+        SceneProp { asset_id: asset_id.to_owned(), count, placement: if is_floating { Placement::Floating } else { Placement::Natural } }
+    }
+}
+
+prop_compose! {
+    fn generate_scene()(
+        background_id in select(list_background_ids()),
+        layout in select(Layout::VARIANTS),
+        is_night in any::<bool>(),
+        weather in select(Weather::VARIANTS),
+        actors in prop::collection::vec(generate_actor(), 0..=4),
+        props in prop::collection::vec(generate_prop(), 0..=3),
+    ) -> Scene {
+        Scene { background_id: background_id.to_owned(), layout, is_night, weather, actors, props, excluded_asset_ids: Vec::new() }
+    }
+}
+
+fn get_subjects(scene: &Scene, level: DetailLevel, seed: u64) -> Vec<Item> {
+    let mut items = stage_scene(scene, level, &create_cutouts(), seed)
+        .unwrap()
+        .items;
+    items.retain(|item| item.role != Role::Scenery);
+    items
+}
+
+/// Rasterizes the filled area of a sprite, independently of the masks that placed it.
+fn render_silhouette(sprite: &Sprite) -> Vec<bool> {
+    let filled_elements = sprite
+        .elements()
+        .iter()
+        .filter(|element| element.fill != Fill::None);
+    let shapes = filled_elements
+        .map(|element| Shape::new(element.path.clone(), Fill::Black, 0.0))
+        .collect();
+    let image = Drawing {
+        width: PAGE_WIDTH,
+        height: PAGE_WIDTH,
+        shapes,
+    }
+    .render_grayscale(SILHOUETTE_WIDTH_PX);
+    image.iter().map(|&value| value < 128).collect()
+}
+
+fn get_covered_fraction(silhouette: &[bool], other: &[bool]) -> f64 {
+    let covered_count = silhouette
+        .iter()
+        .zip(other)
+        .filter(|&(&first, &second)| first && second)
+        .count();
+    covered_count as f64 / silhouette.iter().filter(|&&is_set| is_set).count().max(1) as f64
+}
+
+proptest! {
+    #![proptest_config(ProptestConfig { cases: 96, rng_seed: RngSeed::Fixed(1), failure_persistence: None, max_shrink_iters: 64, ..ProptestConfig::default() })]
+
+    #[test]
+    fn a_seed_reproduces_its_picture(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
+        let draw = || draw_scene(&scene, level, &create_cutouts(), seed).unwrap();
+        prop_assert!(draw() == draw());
+    }
+
+    #[test]
+    fn subjects_are_inside_the_frame(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
+        let mut frame = get_frame(PAGE_WIDTH);
+        if scene.layout == Layout::CloseUp {
+            // A close-up is cut off at the bottom.
+            frame.y1 = f64::INFINITY;
+        }
+        for subject in get_subjects(&scene, level, seed) {
+            prop_assert!(frame.contains_rect(subject.bounds), "{:?} leaves the frame", subject.bounds);
+        }
+    }
+
+    #[test]
+    fn only_landmarks_are_partly_covered(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
+        let subjects = get_subjects(&scene, level, seed);
+        let silhouettes: Vec<_> = subjects.iter().map(|subject| render_silhouette(&subject.sprite)).collect();
+        for (index, subject) in subjects.iter().enumerate() {
+            let covered_fraction: f64 = (0..subjects.len())
+                .filter(|&other| other != index && subjects[other].bounds.y1 >= subject.bounds.y1)
+                .map(|other| get_covered_fraction(&silhouettes[index], &silhouettes[other]))
+                .sum();
+            let max_fraction = if subject.role == Role::Landmark { 0.3 } else { 0.0 };
+            prop_assert!(covered_fraction <= max_fraction, "{covered_fraction} of subject {index} is covered");
+        }
+    }
+
+    #[test]
+    fn a_wide_picture_has_every_actor_and_every_copy_of_three_props(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
+        let expected_count = scene.actors.len() + scene.props.iter().map(|prop| usize::from(prop.count)).sum::<usize>();
+        prop_assert_eq!(get_subjects(&Scene { layout: Layout::Wide, ..scene }, level, seed).len(), expected_count);
+    }
+
+    #[test]
+    fn every_layout_draws_every_actor(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
+        let count_elements = |scene: &Scene| get_subjects(scene, level, seed).iter().map(|item| item.sprite.elements().len()).sum::<usize>();
+        let mut larger_scene = scene.clone();
+        larger_scene.actors.push(Actor::default());
+        prop_assert!(count_elements(&larger_scene) > count_elements(&scene));
+    }
+}
+
+#[test]
+fn all_seating_artwork_has_a_cabin() {
+    for artwork_id in SEATING_ARTWORK
+        .riding
+        .values()
+        .chain(SEATING_ARTWORK.sleeping.values())
+    {
+        assert!(
+            find_static_asset(artwork_id).is_some_and(|artwork| artwork.tags.cabin().is_some()),
+            "{artwork_id}"
+        );
+    }
+}

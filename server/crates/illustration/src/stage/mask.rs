@@ -100,6 +100,13 @@ impl Mask {
         }
     }
 
+    /// A copy that is grown by one cell on every side.
+    pub fn pad(&self) -> Self {
+        let mut padded = Self::default();
+        padded.insert_padded(self);
+        padded
+    }
+
     pub fn count_cells(&self) -> u32 {
         self.rows.iter().map(|bits| bits.count_ones()).sum()
     }

@@ -1,8 +1,10 @@
 //! A background inside a frame, on which subjects are placed without overlapping.
 
+mod backdrop;
 mod decoration;
 pub(crate) mod mask;
 mod placement;
+mod zone;
 
 use crayonberry_page::{Fill, Shape};
 use crayonberry_types::{DetailLevel, Weather};

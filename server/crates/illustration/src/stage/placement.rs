@@ -20,7 +20,7 @@ const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.16;
 /// The cost of overlapping completely, as a distance from the target in page units.
 const OVERLAP_COST: f64 = 1200.0;
 /// Vertical distance from the target costs more, because it reads as a change of depth.
-const VERTICAL_COST_FACTOR: f64 = 1.6;
+const VERTICAL_COST_FACTOR: f64 = 2.2;
 const RANDOM_TARGET_COUNT: usize = 24;
 
 /// Where a subject may stand. Positions are those of the middle of its bottom edge.
@@ -110,10 +110,13 @@ impl Stage {
             } else {
                 0.0
             };
-            let is_permitted = foreground_overlap <= max_overlap
-                && (get_neighbors(Role::Landmark).next().is_none()
-                    || footprint.get_covered_fraction(&self.landmark_mask, offset) == 0.0);
-            return is_permitted.then_some(foreground_overlap);
+            // One landmark right above another would seem to stand on it.
+            let surroundings = bounds.inflate(0.0, HORIZON_CLEARANCE);
+            let is_alone = !self
+                .items
+                .iter()
+                .any(|item| item.role == Role::Landmark && item.bounds.overlaps(surroundings));
+            return (is_alone && foreground_overlap <= max_overlap).then_some(foreground_overlap);
         }
         if foreground_overlap > 0.0 {
             return None;

@@ -1,0 +1,87 @@
+//! Adds the panoramas of a background: hills, ground, water, walls and floors.
+
+use kurbo::{Affine, Vec2};
+use rand::RngExt;
+use rand::seq::IndexedRandom;
+
+use super::decoration::Obstacles;
+use super::mask::Mask;
+use super::{Stage, Viewpoint};
+use crate::background::{BackdropAnchor, BackdropRule, Environment, WEATHER};
+use crate::level::is_at_least;
+use crate::library::BACKDROPS;
+
+/// Backdrops are 1400 units wide, so this much panning keeps the frame covered.
+const MAX_PAN: f64 = 180.0;
+const BACKDROP_DEPTH: f64 = -2000.0;
+const OPEN_WATER_ID: &str = "open-water";
+/// The strip of land that stays visible beyond open water, in page units.
+const SHORE_HEIGHT: f64 = 52.0;
+
+impl Stage {
+    pub(super) fn add_backdrops(&mut self, obstacles: &mut Obstacles) {
+        let is_outdoor = self.background.environment == Environment::Outdoor;
+        for rule in WEATHER
+            .backdrops
+            .iter()
+            .filter(|_| is_outdoor)
+            .chain(&self.background.backdrops)
+        {
+            self.add_backdrop(rule, obstacles);
+        }
+        if self.viewpoint == Viewpoint::Afloat {
+            let shoreline = self.get_shoreline();
+            let water = BACKDROPS[OPEN_WATER_ID].draw(self.level);
+            self.add_scenery(
+                water.translate(Vec2::new(self.frame.center().x, shoreline)),
+                shoreline,
+            );
+        }
+    }
+
+    /// The y coordinate at which open water begins when the subjects are afloat.
+    pub(super) fn get_shoreline(&self) -> f64 {
+        self.horizon()
+            + self
+                .background
+                .water
+                .map_or(SHORE_HEIGHT, |[top, _]| top - SHORE_HEIGHT / 2.0)
+    }
+
+    fn add_backdrop(&mut self, rule: &BackdropRule, obstacles: &mut Obstacles) {
+        if !self.is_met(rule.when)
+            || rule
+                .level
+                .is_some_and(|minimum| !is_at_least(self.level, minimum))
+        {
+            return;
+        }
+        let Some(id) = rule.ids.choose(&mut self.random) else {
+            return;
+        };
+        let anchor = match rule.anchor {
+            BackdropAnchor::Horizon => {
+                Vec2::new(self.random.random_range(-MAX_PAN..=MAX_PAN), self.horizon())
+            }
+            BackdropAnchor::Top => Vec2::new(0.0, self.frame.y0),
+            BackdropAnchor::Bottom => Vec2::new(0.0, self.frame.y1),
+        };
+        let origin = anchor + Vec2::new(self.frame.center().x, rule.offset);
+        let mirror = if self.random.random() {
+            Affine::FLIP_X
+        } else {
+            Affine::IDENTITY
+        };
+        let sprite = BACKDROPS[id]
+            .draw(self.level)
+            .transform(mirror.then_translate(origin));
+        if rule.is_kept_clear {
+            obstacles
+                .decoration
+                .insert_padded(&Mask::from_sprite(&sprite));
+        } else if self.background.environment != Environment::Indoor {
+            obstacles.terrain.insert_padded(&Mask::from_sprite(&sprite));
+        }
+        self.add_scenery(sprite, BACKDROP_DEPTH);
+    }
+}

@@ -1,0 +1,128 @@
+//! The character rig.
+
+use crayonberry_illustration::{draw_figure, draw_portrait};
+use crayonberry_page::Shape;
+use crayonberry_types::{
+    Actor, AgeGroup, Appearance, DetailLevel, Expression, Figure, HairStyle, Outfit, Pose,
+};
+use strum::VariantArray;
+
+use crate::catalog::CREATURE_IDS;
+
+fn draw_shapes(actor: Actor) -> Vec<Shape> {
+    draw_figure(&actor, DetailLevel::Medium)
+        .unwrap()
+        .to_shapes(DetailLevel::Medium)
+}
+
+fn create_person(age_group: AgeGroup) -> Actor {
+    Actor {
+        figure: Figure::Person {
+            age_group,
+            appearance: Appearance::default(),
+        },
+        ..Actor::default()
+    }
+}
+
+fn assert_all_different<T: PartialEq>(pictures: impl Iterator<Item = T>) {
+    let pictures: Vec<T> = pictures.collect();
+    for (index, picture) in pictures.iter().enumerate() {
+        assert!(
+            !pictures[..index].contains(picture),
+            "picture {index} repeats an earlier one"
+        );
+    }
+}
+
+#[test]
+fn every_outfit_looks_different() {
+    assert_all_different(Outfit::VARIANTS.iter().map(|&outfit| {
+        draw_shapes(Actor {
+            outfit,
+            ..Actor::default()
+        })
+    }));
+}
+
+#[test]
+fn every_pose_looks_different() {
+    assert_all_different(Pose::VARIANTS.iter().map(|&pose| {
+        draw_shapes(Actor {
+            pose,
+            ..Actor::default()
+        })
+    }));
+}
+
+#[test]
+fn every_expression_looks_different() {
+    assert_all_different(Expression::VARIANTS.iter().map(|&expression| {
+        draw_shapes(Actor {
+            expression,
+            ..Actor::default()
+        })
+    }));
+}
+
+#[test]
+fn every_creature_looks_different() {
+    let create_creature = |id: &str| Actor {
+        figure: Figure::Asset { id: id.to_owned() },
+        ..Actor::default()
+    };
+    assert_all_different(
+        CREATURE_IDS
+            .split_whitespace()
+            .map(create_creature)
+            .map(draw_shapes),
+    );
+}
+
+#[test]
+fn every_appearance_has_its_own_portrait() {
+    let options = [(false, false), (true, false), (false, true), (true, true)];
+    let appearances = HairStyle::VARIANTS.iter().flat_map(|&hair_style| {
+        options.map(|(has_glasses, uses_wheelchair)| Appearance {
+            hair_style,
+            has_glasses,
+            uses_wheelchair,
+        })
+    });
+    assert_all_different(appearances.map(draw_portrait));
+}
+
+#[test]
+fn height_grows_from_baby_to_adult() {
+    let heights = [
+        AgeGroup::Baby,
+        AgeGroup::Child,
+        AgeGroup::Senior,
+        AgeGroup::Adult,
+    ]
+    .map(|age_group| {
+        draw_figure(&create_person(age_group), DetailLevel::Medium)
+            .unwrap()
+            .bounds()
+            .height()
+    });
+    assert!(heights.is_sorted(), "{heights:?}");
+}
+
+#[test]
+fn a_held_prop_is_drawn_in_every_pose() {
+    for &pose in Pose::VARIANTS {
+        let actor = Actor {
+            pose,
+            ..Actor::default()
+        };
+        let holder = Actor {
+            held_prop_id: Some("red-apple".into()),
+            ..actor.clone()
+        };
+        assert!(
+            draw_shapes(holder).len() > draw_shapes(actor).len(),
+            "{pose:?}"
+        );
+    }
+}
