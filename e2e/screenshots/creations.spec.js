@@ -117,6 +117,21 @@ test('canvas after a conflict', async ({ page }) => {
   await captureScreens(page, 'canvas-other-version');
 });
 
+test('canvas without its page', async ({ page }) => {
+  const account = await createAccount();
+  const creation = await createLearnPage(account);
+  await page.route('**/files/*', (route) => route.abort());
+  await openApp(page, account, '/gallery');
+  await page.getByText('Not downloaded yet').waitFor();
+  await captureScreens(page, 'gallery-not-downloaded');
+  await page.goto(`/creations/${creation.id}`);
+  await page.getByText('isn’t on this device yet').waitFor();
+  await captureScreens(page, 'viewer-not-downloaded');
+  await pressButton(page, 'Color');
+  await page.getByText('Not on this device yet', { exact: true }).waitFor();
+  await captureScreens(page, 'canvas-not-downloaded');
+});
+
 test('gallery', async ({ page }) => {
   const account = await createAccount({ plan: 'premium' });
   await openApp(page, account, '/gallery');

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigateBack } from '@/core/ui/Header';
 import { IconButton } from '@/core/ui/IconButton';
 import { Landscape } from '@/core/ui/Landscape';
-import { shadows, useLayout } from '@/core/ui/theme';
+import { useLayout } from '@/core/ui/theme';
 import { showToast } from '@/core/ui/toast';
 import { useDeviceCopiesContext } from '@/features/creations/deviceCopies';
 import type { Coloring } from '@/features/creations/storage/ColoringStore';
@@ -18,8 +18,7 @@ import type { PageId } from '@/features/creations/types';
 
 import { Celebration } from './Celebration';
 import { isPageComplete } from './completion';
-import { PaletteTray } from './controls/PaletteTray';
-import { ToolRail } from './controls/ToolRail';
+import { ToolPanel } from './controls/ToolPanel';
 import { useToolSettings } from './controls/useToolSettings';
 import { VersionDialog } from './controls/VersionDialog';
 import type { Operation } from './operations';
@@ -41,7 +40,7 @@ interface ColoringEditorProps {
 
 export function ColoringEditor({ pageId, page, initialColoring, childAge }: ColoringEditorProps) {
   const insets = useSafeAreaInsets();
-  const { gutter, isTablet } = useLayout();
+  const { gutter } = useLayout();
   const { colorings } = useDeviceCopiesContext();
   const settings = useToolSettings(childAge);
   const history = useDrawingHistory(initialColoring.operations);
@@ -75,10 +74,7 @@ export function ColoringEditor({ pageId, page, initialColoring, childAge }: Colo
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       <Landscape />
-      <View
-        className="flex-row items-center gap-2 pb-0.5 pt-1.5"
-        style={{ paddingHorizontal: gutter }}
-      >
+      <View className="flex-row items-center gap-2 py-1.5" style={{ paddingHorizontal: gutter }}>
         <View className="flex-1 items-start">
           <IconButton
             icon={ChevronLeft}
@@ -126,16 +122,7 @@ export function ColoringEditor({ pageId, page, initialColoring, childAge }: Colo
         accessibilityLabel="Coloring page"
       />
 
-      <View
-        className={`mt-0.5 rounded-t-[28px] border-t-4 border-white bg-rail ${isTablet ? 'gap-3 pt-3' : 'gap-1.5 pt-1.5'}`}
-        style={{
-          paddingBottom: Math.max(insets.bottom, isTablet ? 16 : 6),
-          boxShadow: shadows.panel,
-        }}
-      >
-        <ToolRail settings={settings} />
-        <PaletteTray color={settings.color} onSelect={settings.selectColor} />
-      </View>
+      <ToolPanel settings={settings} />
 
       {isNewlyComplete && <Celebration />}
       {openDialog === 'startOver' && (

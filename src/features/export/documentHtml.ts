@@ -39,7 +39,7 @@ function selectTitleFontSize(title: string): number {
 }
 
 function buildFontFace(family: string, base64: string): string {
-  return `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); }`;
+  return `@font-face { font-family: ${family}; font-display: swap; src: url(data:font/ttf;base64,${base64}); }`;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/core/ui/theme';
 import { CreationCard } from '@/features/creations/CreationCard';
@@ -41,10 +42,13 @@ interface CreationGridProps {
 
 export function CreationGrid({ creations, selectedIds, onToggle, header }: CreationGridProps) {
   const { isTablet, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
   const syncCreations = useSyncCreations();
   const [itemCount, setItemCount] = useState(PAGE_SIZE);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const columnCount = isTablet ? 4 : 2;
+  // The list scrolls through the screen's bottom padding, to its edge or to the selection bar.
+  const bottomPadding = 16 + (selectedIds ? 0 : insets.bottom);
 
   async function refresh() {
     setIsRefreshing(true);
@@ -53,7 +57,7 @@ export function CreationGrid({ creations, selectedIds, onToggle, header }: Creat
   }
 
   return (
-    <View className="-mb-4 flex-1" style={{ marginHorizontal: -gutter }}>
+    <View className="flex-1" style={{ marginHorizontal: -gutter, marginBottom: -bottomPadding }}>
       <FlatList
         // FlatList cannot change numColumns in place.
         key={columnCount}
@@ -76,7 +80,10 @@ export function CreationGrid({ creations, selectedIds, onToggle, header }: Creat
         onRefresh={() => void refresh()}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={{ paddingHorizontal: GAP / 2, paddingBottom: GAP / 2 }}
-        contentContainerStyle={{ paddingHorizontal: gutter - GAP / 2, paddingBottom: 16 }}
+        contentContainerStyle={{
+          paddingHorizontal: gutter - GAP / 2,
+          paddingBottom: bottomPadding,
+        }}
       />
     </View>
   );

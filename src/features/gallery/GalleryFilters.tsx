@@ -14,7 +14,7 @@ const TYPE_OPTIONS = [
   { type: undefined, label: 'All', icon: undefined },
   { type: 'photoPage', label: 'Photos', icon: Camera },
   { type: 'storyBook', label: 'Books', icon: BookOpen },
-  { type: 'learnPage', label: 'Learning', icon: Shapes },
+  { type: 'learnPage', label: 'Learn', icon: Shapes },
 ] as const;
 
 function ChipRow({ label, children }: PropsWithChildren<{ label: string }>) {

@@ -82,6 +82,7 @@ export function PaletteTray({ color, onSelect }: PaletteProps) {
         role="radiogroup"
         aria-label="Colors"
         showsHorizontalScrollIndicator={false}
+        className="rounded-l-[26px]"
         contentContainerStyle={{
           flexGrow: 1,
           gap: 8,

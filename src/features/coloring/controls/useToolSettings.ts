@@ -25,35 +25,37 @@ export function useToolSettings(childAge: number | undefined) {
   const staysInsideLines =
     insideLinesChoice ?? (childAge !== undefined && childAge <= MAX_ASSISTED_AGE);
 
-  const tool = useMemo((): Tool => {
-    if (isErasing) return { kind: 'erase', width: size.width };
-    if (paintKind === 'fill') return { kind: 'fill', color };
-    return { kind: 'brush', color, width: size.width, staysInsideLines };
+  return useMemo(() => {
+    function getTool(): Tool {
+      if (isErasing) return { kind: 'erase', width: size.width };
+      if (paintKind === 'fill') return { kind: 'fill', color };
+      return { kind: 'brush', color, width: size.width, staysInsideLines };
+    }
+
+    function selectKind(kind: Tool['kind']) {
+      setIsErasing(kind === 'erase');
+      if (kind !== 'erase') setPaintKind(kind);
+    }
+
+    // Each control also selects a tool that it affects, so no tap appears to do nothing.
+    return {
+      tool: getTool(),
+      color,
+      size,
+      staysInsideLines,
+      selectKind,
+      selectColor(nextColor: string) {
+        setColor(nextColor);
+        setIsErasing(false);
+      },
+      selectSize(nextSize: BrushSize) {
+        setSize(nextSize);
+        if (!isErasing) setPaintKind('brush');
+      },
+      toggleInsideLines() {
+        setInsideLinesChoice(!staysInsideLines);
+        selectKind('brush');
+      },
+    };
   }, [isErasing, paintKind, color, size, staysInsideLines]);
-
-  function selectKind(kind: Tool['kind']) {
-    setIsErasing(kind === 'erase');
-    if (kind !== 'erase') setPaintKind(kind);
-  }
-
-  // Each control also selects a tool that it affects, so no tap appears to do nothing.
-  return {
-    tool,
-    color,
-    size,
-    staysInsideLines,
-    selectKind,
-    selectColor(nextColor: string) {
-      setColor(nextColor);
-      setIsErasing(false);
-    },
-    selectSize(nextSize: BrushSize) {
-      setSize(nextSize);
-      if (!isErasing) setPaintKind('brush');
-    },
-    toggleInsideLines() {
-      setInsideLinesChoice(!staysInsideLines);
-      selectKind('brush');
-    },
-  };
 }

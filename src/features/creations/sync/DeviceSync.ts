@@ -61,13 +61,20 @@ export class DeviceSync {
   private async downloadMissing(): Promise<void> {
     for (const creation of this.creations.filter(({ status }) => status === 'ready')) {
       await this.runStep(async () => {
-        if (!this.downloadedIds.has(creation.id)) await this.pageFiles.downloadCreation(creation);
-        this.downloadedIds.add(creation.id);
+        await this.ensureDownloaded(creation);
         for (const page of creation.pages) {
           await downloadColoring(this.api, this.colorings, creation.id, page);
         }
       });
     }
+  }
+
+  private async ensureDownloaded(creation: Creation): Promise<void> {
+    if (this.downloadedIds.has(creation.id)) return;
+    await this.pageFiles.downloadCreation(creation);
+    this.downloadedIds.add(creation.id);
+    // File checks are synchronous, so a large gallery would block the thread without this yield.
+    await new Promise((resolve) => setTimeout(resolve));
   }
 
   /** A failed step changes nothing, so the next sync repeats it. It does not block later steps. */
