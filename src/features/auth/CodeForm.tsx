@@ -53,7 +53,8 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
         />
         <View className="flex-row flex-wrap justify-center">
           <Button
-            label="Resend code"
+            label="Resend"
+            accessibilityLabel="Resend the code"
             variant="link"
             isLoading={requestCode.isPending}
             onPress={resendCode}

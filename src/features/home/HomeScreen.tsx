@@ -24,6 +24,14 @@ import { LatestCreations } from './LatestCreations';
 import { Tile, type TileProps } from './Tile';
 import { useStartupNavigation } from './useStartupNavigation';
 
+const PHOTO_TILE: TileProps = {
+  title: 'Photo Page',
+  description: 'Any photo, ready to color',
+  href: '/photo-page',
+  artwork: 'tilePhoto',
+  tintClass: 'bg-pink-tint',
+};
+
 const TILES: TileProps[] = [
   {
     title: 'Storybook',
@@ -64,7 +72,7 @@ function Greeting({ name }: { name: string | undefined }) {
           {name ? `Hi, ${name}!` : 'Welcome!'}
         </Text>
         <Text variant="caption" color="label">
-          What shall we make today?
+          Let’s make something!
         </Text>
       </View>
       <IconButton
@@ -79,6 +87,7 @@ function Greeting({ name }: { name: string | undefined }) {
 export function HomeScreen() {
   const { data: account } = useAccount();
   const childrenQuery = useChildren();
+  const profiles = childrenQuery.data;
   const { child } = useSelectedChild();
   const { hasLargeText } = useLayout();
   useStartupNavigation();
@@ -86,35 +95,23 @@ export function HomeScreen() {
   return (
     <Screen>
       <Greeting name={child?.name} />
-      {childrenQuery.data ? (
-        <>
-          <OfflineBanner />
-          {child ? <ChildSwitcher profiles={childrenQuery.data} /> : <AddChildPrompt />}
-          {account && <CreditPill balances={account.balances} />}
-          {account && child && getCreditCount(account.balances, 'page') === 0 && (
-            <ExamplePanel hasPlan={account.plan !== 'none'} />
-          )}
-          {child && <OpenStoryRequests childId={child.id} />}
-          <View>
-            <Tile
-              isFeatured
-              title="Photo Page"
-              description="Turn any photo into a coloring page"
-              href="/photo-page"
-              artwork="tilePhoto"
-              tintClass="bg-pink-tint"
-            />
-          </View>
-          <Grid columnCount={hasLargeText ? 1 : 2}>
-            {TILES.map((tile) => (
-              <Tile key={tile.title} {...tile} />
-            ))}
-          </Grid>
-          {child && <LatestCreations child={child} />}
-        </>
-      ) : (
-        <QueryFallback query={childrenQuery} />
+      <OfflineBanner />
+      {!profiles && !childrenQuery.isPaused && <QueryFallback query={childrenQuery} />}
+      {profiles && (child ? <ChildSwitcher profiles={profiles} /> : <AddChildPrompt />)}
+      {account && <CreditPill balances={account.balances} />}
+      {account && child && getCreditCount(account.balances, 'page') === 0 && (
+        <ExamplePanel hasPlan={account.plan !== 'none'} />
       )}
+      {child && <OpenStoryRequests childId={child.id} />}
+      <View>
+        <Tile isFeatured {...PHOTO_TILE} />
+      </View>
+      <Grid columnCount={hasLargeText ? 1 : 2}>
+        {TILES.map((tile) => (
+          <Tile key={tile.title} {...tile} />
+        ))}
+      </Grid>
+      {child && <LatestCreations child={child} />}
     </Screen>
   );
 }

@@ -69,7 +69,7 @@ export function ChildEditor({ child, children }: PropsWithChildren<{ child?: Chi
           control={control}
           name="name"
           label="Name"
-          placeholder="First name or nickname"
+          placeholder="First name"
           characterLimit={MAX_NAME_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
