@@ -28,7 +28,7 @@ const CHARACTER_KINDS = {
   pet: { label: 'Pet', picture: 'paw-prints' },
   toy: { label: 'Toy', picture: 'teddy-bear' },
   drawing: { label: 'Drawing', picture: 'crayon' },
-  person: { label: 'Favorite person', picture: 'red-heart' },
+  person: { label: 'Person', picture: 'red-heart' },
 } as const;
 
 function ChildPortrait({ child, size }: { child: Child; size: number }) {
@@ -62,10 +62,7 @@ function HeroStep({ child }: { child: Child }) {
       <StepProgress step={STEPS.hero} stepCount={STEP_COUNT} />
       <OfflineBanner message="You can work on your idea. Writing the story needs a connection." />
       <Panel>
-        <Section
-          title="Who is the hero?"
-          description="The hero is on every page, and saves the day."
-        >
+        <Section title="Who is the hero?" description="The hero always saves the day.">
           <View role="radiogroup" aria-label="Hero">
             <Grid columnCount={columnCount}>
               <OptionCard

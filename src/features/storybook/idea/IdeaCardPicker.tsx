@@ -38,19 +38,7 @@ export function IdeaCardPicker({
   return (
     <Panel>
       <Tabs labels={CARD_GROUPS} value={group} onChange={setGroup} />
-      <Section title={CARD_GROUP_QUESTIONS[group]} description="Tap to add it to your idea.">
-        {group === 'Who' && absentNames.length > 0 && (
-          <View className="flex-row flex-wrap gap-2">
-            {absentNames.map((name, index) => (
-              <Chip
-                key={index}
-                label={name}
-                icon={Plus}
-                onPress={() => onChangePrompt(addCompanion(prompt, name))}
-              />
-            ))}
-          </View>
-        )}
+      <Section title={CARD_GROUP_QUESTIONS[group]}>
         <View role="radiogroup" aria-label={CARD_GROUP_QUESTIONS[group]}>
           <Grid columnCount={columnCount} gap={isTablet ? 12 : 6}>
             {IDEA_CARDS[group].map((card, index) => (
@@ -66,6 +54,18 @@ export function IdeaCardPicker({
             ))}
           </Grid>
         </View>
+        {group === 'Who' && absentNames.length > 0 && (
+          <View className="flex-row flex-wrap gap-2">
+            {absentNames.map((name, index) => (
+              <Chip
+                key={index}
+                label={name}
+                icon={Plus}
+                onPress={() => onChangePrompt(addCompanion(prompt, name))}
+              />
+            ))}
+          </View>
+        )}
       </Section>
     </Panel>
   );

@@ -10,6 +10,7 @@ import { Screen } from '@/core/ui/Screen';
 import { StepProgress } from '@/core/ui/StepProgress';
 import { Tabs } from '@/core/ui/Tabs';
 import { Text } from '@/core/ui/Text';
+import { useLayout } from '@/core/ui/theme';
 import { showToast } from '@/core/ui/toast';
 import { CreditCost } from '@/features/billing/CreditCost';
 import { useCreditCheck } from '@/features/billing/useCreditCheck';
@@ -37,6 +38,7 @@ function buildRequest(childId: string, draft: StoryDraft): StoryRequestInput {
 function IdeaStep({ child }: { child: Child }) {
   const { draft, heroName, updateDraft } = useStoryDraft(child);
   const isOnline = useIsOnline();
+  const { isCompact } = useLayout();
   const checkCredit = useCreditCheck('story');
   const creation = useCreateStory();
   const request = buildRequest(child.id, draft);
@@ -68,7 +70,7 @@ function IdeaStep({ child }: { child: Child }) {
 
   const footer = (
     <>
-      {selectedTheme && (
+      {selectedTheme && !isCompact && (
         <Text variant="caption" color="label" numberOfLines={2} className="text-center">
           {selectedTheme.seedPrompt}
         </Text>

@@ -53,7 +53,7 @@ export function PromptEditor({ child, liveReview }: PromptEditorProps) {
           onChangeText={changePrompt}
           characterLimit={MAX_PROMPT_LENGTH}
           error={isTooLong ? lengthMessage : undefined}
-          hint={prompt === '' ? 'An adventure, a few favorite things, or a worry.' : lengthMessage}
+          hint={lengthMessage ?? 'An adventure, a wish or a worry.'}
         />
         <ReviewSummary {...liveReview} />
         {questionWords.map((word) => (

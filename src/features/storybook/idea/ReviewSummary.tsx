@@ -18,6 +18,7 @@ import { colors } from '@/core/ui/theme';
 import type { PromptReview } from '../queries';
 import type { LiveReview } from './useLiveReview';
 
+const HEADING = 'We’ll write about';
 const REFUSAL_TITLE = 'Let’s try a different idea';
 
 const REJECTION_NOTICES = {
@@ -80,20 +81,11 @@ function Remark({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
   );
 }
 
-function Understanding({ review, isChecking }: { review: PromptReview; isChecking: boolean }) {
+function Understanding({ review }: { review: PromptReview }) {
   const { topics, exclusions, approximations, unusedPhrases } = review;
   return (
-    <View
-      aria-live="polite"
-      className="gap-2 rounded-card border-control border-divider bg-white p-3"
-    >
-      <View className="flex-row items-center justify-between">
-        <Text variant="label" color="label">
-          We’ll write about
-        </Text>
-        {isChecking && <ActivityIndicator color={colors.pink} style={{ height: 20 }} />}
-      </View>
-      <View role="list" aria-label="We’ll write about" className="flex-row flex-wrap gap-1.5">
+    <>
+      <View role="list" aria-label={HEADING} className="flex-row flex-wrap gap-1.5">
         {topics.map((topic) => (
           <Topic key={topic.label} {...topic} />
         ))}
@@ -101,34 +93,48 @@ function Understanding({ review, isChecking }: { review: PromptReview; isCheckin
       {exclusions.length > 0 && (
         <Remark icon={Ban} text={`Leaving out: ${exclusions.join(', ')}.`} />
       )}
-      {approximations.map(({ word, drawnAs }) => (
-        <Remark key={word} icon={Brush} text={`We’ll draw the ${word} a bit like ${drawnAs}.`} />
+      {approximations.map(({ word, drawnAs }, index) => (
+        <Remark key={index} icon={Brush} text={`We’ll draw the ${word} a bit like ${drawnAs}.`} />
       ))}
       {unusedPhrases.map((phrase, index) => (
         <Remark key={index} icon={Scissors} text={`We couldn’t fit in “${phrase}”.`} />
       ))}
-    </View>
+    </>
   );
 }
 
-/** What the free check understood, or why the idea cannot be written. */
-export function ReviewSummary({ review, isChecking, isUnavailable }: LiveReview) {
+function describeMissingReview({ isChecking, isUnavailable }: LiveReview): string {
   if (isUnavailable) {
-    return (
-      <Text variant="caption" color="muted">
-        We can’t preview your idea right now. It’s saved, and we’ll check it before using a credit.
-      </Text>
-    );
+    return 'We can’t preview your idea right now. We’ll check it before using a credit.';
   }
+  return isChecking
+    ? 'Reading your idea…'
+    : 'As you write, we’ll show what we understood. It’s free.';
+}
+
+/** What the free check understood, or why the idea cannot be written. */
+export function ReviewSummary(liveReview: LiveReview) {
+  const { review, isChecking } = liveReview;
   if (review?.rejection) return <Notice {...REJECTION_NOTICES[review.rejection]} />;
-  if (review) return <Understanding review={review} isChecking={isChecking} />;
-  if (!isChecking) return null;
   return (
-    <View className="flex-row items-center gap-2">
-      <ActivityIndicator color={colors.pink} />
-      <Text variant="caption" color="muted">
-        Reading your idea…
-      </Text>
+    // The minimum height holds two rows of topics, so the cards below rarely move under a finger.
+    <View
+      aria-live="polite"
+      className="min-h-[120px] gap-2 rounded-card border-control border-dashed border-divider bg-white p-3"
+    >
+      <View className="flex-row items-center justify-between">
+        <Text variant="label" color="label">
+          {HEADING}
+        </Text>
+        {isChecking && <ActivityIndicator color={colors.pink} style={{ height: 20 }} />}
+      </View>
+      {review ? (
+        <Understanding review={review} />
+      ) : (
+        <Text variant="caption" color="muted">
+          {describeMissingReview(liveReview)}
+        </Text>
+      )}
     </View>
   );
 }

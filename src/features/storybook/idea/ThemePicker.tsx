@@ -78,7 +78,7 @@ export function ThemePicker({ age, onWriteOwn, ...selection }: ThemePickerProps)
     <Panel>
       <TextField
         label="Search themes"
-        placeholder="Pirates, space, bedtime…"
+        placeholder="Pirates, space…"
         icon={Search}
         value={query}
         onChangeText={setQuery}

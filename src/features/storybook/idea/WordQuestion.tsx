@@ -27,7 +27,7 @@ interface WordQuestionProps {
 export function WordQuestion({ word, category, onAnswer }: WordQuestionProps) {
   const question = `What is ${/^[aeiou]/i.test(word) ? 'an' : 'a'} ${word}?`;
   return (
-    <Section title={question} description="That’s a new word for us. You can skip this.">
+    <Section title={question} description="New to us! You can skip this.">
       <ChipGroup
         accessibilityLabel={question}
         options={CATEGORY_OPTIONS}

@@ -22,12 +22,13 @@ export function useLiveReview(request: StoryRequestInput) {
   const isCheckable = validatePromptLength(checkedPrompt) === undefined;
   const query = usePromptReview({ ...request, prompt: checkedPrompt }, isCheckable);
   const isValid = validatePromptLength(prompt) === undefined;
+  const isUnavailable = isValid && (query.isError || query.isPaused);
   return {
-    review: isValid && isCheckable ? query.data : undefined,
+    review: isValid && isCheckable && !isUnavailable ? query.data : undefined,
     /** Whether `review` describes the prompt as it is now. */
     isCurrent: prompt === checkedPrompt && !query.isPlaceholderData,
     isChecking: isValid && (prompt !== checkedPrompt || query.isFetching),
-    isUnavailable: isValid && (query.isError || query.isPaused),
+    isUnavailable,
   };
 }
 

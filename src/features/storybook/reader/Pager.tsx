@@ -1,10 +1,9 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
-import { shadows } from '@/core/ui/theme';
 import type { Size } from '@/features/coloring/pageDocument';
 
-/** The space beside and below a sheet, which holds its shadow. */
+/** Half of the gap between two sheets. */
 const SHEET_MARGIN = 6;
 
 export interface PagerHandle {
@@ -30,7 +29,7 @@ function PageList({
   const list = useRef<FlatList<number>>(null);
   const [initialIndex] = useState(pageIndex);
   const { width, height } = size;
-  const sheetSize = { width: width - 2 * SHEET_MARGIN, height: height - SHEET_MARGIN };
+  const sheetSize = { width: width - 2 * SHEET_MARGIN, height };
 
   useImperativeHandle(ref, () => ({
     scrollToPage: (index) => list.current?.scrollToOffset({ offset: index * width }),
@@ -59,10 +58,7 @@ function PageList({
       scrollEventThrottle={32}
       renderItem={({ item: index }) => (
         <View aria-hidden={index !== pageIndex} className="items-center" style={size}>
-          <View
-            className="overflow-hidden rounded-card bg-white"
-            style={{ ...sheetSize, boxShadow: shadows.panel }}
-          >
+          <View className="overflow-hidden rounded-card bg-white" style={sheetSize}>
             {renderPage(index, sheetSize)}
           </View>
         </View>
