@@ -3,12 +3,13 @@
 use axum::Json;
 use axum::extract::{Path, Query, State};
 use axum::response::Response;
-use crayonberry_types::{Appearance, HairStyle, LearnCategory, Theme};
+use crayonberry_types::{Appearance, DetailLevel, HairStyle, LearnCategory, Theme};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::auth::Session;
+use crate::children::get_typical_age;
 use crate::generator::{Background, Picture};
 use crate::http::responses::{BinaryFile, create_public_png_response};
 use crate::{ApiResult, AppState, ErrorCode};
@@ -84,17 +85,26 @@ async fn get_background_picture(
     respond_with_picture(&state, Picture::Background { id }).await
 }
 
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+struct LearnPictureQuery {
+    /// `medium` when absent.
+    detail_level: Option<DetailLevel>,
+}
+
 /// Returns a small sample page of a learning category.
 #[utoipa::path(
     get, path = "/learn-categories/{category}/picture", security(()),
-    params(("category" = LearnCategory, Path)),
+    params(("category" = LearnCategory, Path), LearnPictureQuery),
     responses((status = OK, content_type = "image/png", body = BinaryFile))
 )]
 async fn get_learn_picture(
     State(state): State<AppState>,
     Path(category): Path<LearnCategory>,
+    Query(query): Query<LearnPictureQuery>,
 ) -> ApiResult<Response> {
-    respond_with_picture(&state, Picture::LearnSample(category)).await
+    let age = get_typical_age(query.detail_level.unwrap_or(DetailLevel::Medium));
+    respond_with_picture(&state, Picture::LearnSample { category, age }).await
 }
 
 #[derive(Deserialize, IntoParams)]

@@ -67,6 +67,15 @@ struct ChildInput {
     avatar_photo_id: Option<Uuid>,
 }
 
+/// An age within the band that has `level` as its default.
+pub fn get_typical_age(level: DetailLevel) -> u8 {
+    match level {
+        DetailLevel::Simple => 3,
+        DetailLevel::Medium => 6,
+        DetailLevel::Detailed => 9,
+    }
+}
+
 fn calculate_age(birth_year: i32, now: DateTime<Utc>) -> u8 {
     u8::try_from(now.year().saturating_sub(birth_year)).unwrap_or(0)
 }

@@ -131,8 +131,14 @@ impl From<ErrorCode> for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        let code = match error {
+        let code = match &error {
             sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut => ErrorCode::Unavailable,
+            // SQLSTATE class 57P: the server is shutting down or starting up.
+            sqlx::Error::Database(cause)
+                if cause.code().is_some_and(|code| code.starts_with("57P")) =>
+            {
+                ErrorCode::Unavailable
+            }
             _ => ErrorCode::Internal,
         };
         Self::from_cause(code, error)

@@ -42,6 +42,14 @@ async fn main() -> anyhow::Result<()> {
         .with_env_filter(filter)
         .init();
 
+    // The message of a panic can quote a prompt or a name, so only its location is logged.
+    std::panic::set_hook(Box::new(|panic| {
+        tracing::error!(
+            location = panic.location().map(ToString::to_string),
+            "panic"
+        );
+    }));
+
     match command {
         Command::Serve(config) => {
             let state = create_state(&config).await?;

@@ -9,6 +9,7 @@ use crate::ledger::{
 
 /// A plan or credits that an operator gives to an account.
 #[derive(Debug, Default, clap::Args)]
+#[group(skip)]
 #[command(group = clap::ArgGroup::new("benefit").required(true).multiple(true))]
 pub struct Grant {
     /// The account's e-mail address. The account is created if it does not exist.

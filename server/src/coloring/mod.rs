@@ -7,6 +7,7 @@ use axum::Json;
 use axum::extract::{DefaultBodyLimit, Path, Query, State};
 use chrono::{DateTime, SubsecRound, Utc};
 use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -92,7 +93,8 @@ struct ColoringQuery {
 #[serde(rename_all = "camelCase")]
 struct ColoringVersion {
     updated_at: DateTime<Utc>,
-    state: ColoringState,
+    #[schema(value_type = ColoringState)]
+    state: Box<RawValue>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -100,7 +102,8 @@ struct ColoringVersion {
 struct PageColoring {
     page_ref: String,
     updated_at: DateTime<Utc>,
-    state: ColoringState,
+    #[schema(value_type = ColoringState)]
+    state: Box<RawValue>,
     /// The version that lost the latest conflict. To recover it, save its state as a new edit.
     #[schema(required)]
     replaced: Option<ColoringVersion>,
@@ -120,7 +123,7 @@ async fn list_colorings(
     // The lock keeps a concurrent save from removing a file before it is read.
     let mut transaction = lock_account(&state, account_id).await?;
     let creation = load_creation(&mut transaction, account_id, *creation_path).await?;
-    let read_state = async |file_name: &str| -> ApiResult<ColoringState> {
+    let read_state = async |file_name: &str| -> ApiResult<Box<RawValue>> {
         let path = get_generation_file_path(account_id, creation.id, file_name);
         Ok(serde_json::from_slice(&state.media.read(&path).await?)?)
     };

@@ -16,7 +16,7 @@ use super::model::{
 };
 use crate::accounts::lock_account;
 use crate::auth::Session;
-use crate::children::load_child;
+use crate::children::{get_typical_age, load_child};
 use crate::database::Transaction;
 use crate::generations::idempotency::IdempotencyKey;
 use crate::generations::retry_generation;
@@ -162,15 +162,6 @@ pub async fn create_creation(
     let id = start_page(&mut transaction, account_id, parameters, state.now()).await?;
     request.record_result(&mut transaction, id).await?;
     commit_creation(transaction, account_id, id).await
-}
-
-/// The middle of the age band that has `level` as its default.
-fn get_typical_age(level: DetailLevel) -> u8 {
-    match level {
-        DetailLevel::Simple => 3,
-        DetailLevel::Medium => 6,
-        DetailLevel::Detailed => 10,
-    }
 }
 
 /// Charges one page credit, and starts a new page from the same source with a new seed. The

@@ -36,11 +36,11 @@ use crate::{ApiError, ApiResult, ErrorCode};
 const ANALYSIS_CACHE_CAPACITY: u64 = 16;
 /// An analysis holds face landmarks, so it stays in memory only while a parent is likely to need it.
 const ANALYSIS_CACHE_LIFETIME: Duration = Duration::from_secs(10 * 60);
+const ANALYSIS_EVICTION_INTERVAL: Duration = Duration::from_secs(30);
 /// Prompt checks and pictures take milliseconds, and have their own threads so as not to wait for pages.
 const SHORT_TASK_CONCURRENCY: usize = 2;
 const PREVIEW_WIDTH_PIXELS: u32 = 900;
 const PICTURE_WIDTH_PIXELS: u32 = 420;
-const LEARN_SAMPLE_AGE: u8 = 5;
 const LEARN_SAMPLE_SEED: u64 = 1;
 
 pub struct LocalGenerator {
@@ -60,6 +60,7 @@ impl LocalGenerator {
             .eviction_policy(EvictionPolicy::lru())
             .time_to_live(ANALYSIS_CACHE_LIFETIME)
             .build();
+        tokio::spawn(evict_expired_analyses(analyses.clone()));
         let backgrounds = list_photo_backgrounds()
             .into_iter()
             .map(|background| Background {
@@ -173,6 +174,14 @@ impl BlockingPool {
 #[derive(Clone)]
 struct AnalysisCache(Cache<(Uuid, PhotoSubject), Arc<PhotoAnalysis>>);
 
+/// The cache frees an expired entry only when it is used, which an idle server never does.
+async fn evict_expired_analyses(cache: Cache<(Uuid, PhotoSubject), Arc<PhotoAnalysis>>) {
+    loop {
+        tokio::time::sleep(ANALYSIS_EVICTION_INTERVAL).await;
+        cache.run_pending_tasks();
+    }
+}
+
 impl AnalysisCache {
     fn get_or_analyze(
         &self,
@@ -258,13 +267,13 @@ fn render_picture(picture: Picture) -> anyhow::Result<Vec<u8>> {
                 shapes,
             }
         }
-        Picture::LearnSample(category) => {
+        Picture::LearnSample { category, age } => {
             let options = LearnOptions {
                 category,
                 letter: None,
                 number: None,
             };
-            let page = generate_learn_page(&options, LEARN_SAMPLE_AGE, LEARN_SAMPLE_SEED)?;
+            let page = generate_learn_page(&options, age, LEARN_SAMPLE_SEED)?;
             return Ok(page.render_png(PICTURE_WIDTH_PIXELS)?);
         }
     };

@@ -135,7 +135,7 @@ pub enum Picture {
     Portrait(Appearance),
     Background { id: String },
     Prop { id: String },
-    LearnSample(LearnCategory),
+    LearnSample { category: LearnCategory, age: u8 },
 }
 
 /// A drawn background that a photo page can use.

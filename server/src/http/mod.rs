@@ -7,6 +7,7 @@ pub(crate) mod responses;
 use std::net::SocketAddr;
 
 use axum::Router;
+use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 use utoipa::openapi::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
@@ -49,6 +50,8 @@ pub async fn serve(state: &AppState, listener: TcpListener, router: Router) -> a
     tokio::spawn(events::forward_notifications(state.clone(), notifications));
 
     tracing::info!(address = %listener.local_addr()?, "listening");
+    // Nagle's algorithm would delay the last chunk of a compressed response.
+    let listener = listener.tap_io(|stream| drop(stream.set_nodelay(true)));
     axum::serve(
         listener,
         router.into_make_service_with_connect_info::<SocketAddr>(),

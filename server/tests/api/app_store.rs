@@ -5,6 +5,7 @@ use crayonberry_server::billing::AppStoreVerifier;
 use jsonwebtoken::{Algorithm, EncodingKey, Header};
 use rcgen::{
     BasicConstraints, CertificateParams, CertifiedIssuer, CustomExtension, DnType, IsCa, KeyPair,
+    PKCS_ECDSA_P256_SHA256, PKCS_ECDSA_P384_SHA384,
 };
 
 use crate::harness::*;
@@ -14,6 +15,10 @@ const LEAF_OID: &[u64] = &[1, 2, 840, 113635, 100, 6, 11, 1];
 const INTERMEDIATE_OID: &[u64] = &[1, 2, 840, 113635, 100, 6, 2, 1];
 const OTHER_OID: &[u64] = &[1, 2, 3, 4];
 const DAY_MILLISECONDS: i64 = 24 * 60 * 60 * 1000;
+
+fn create_leaf_key() -> KeyPair {
+    KeyPair::generate_for(&PKCS_ECDSA_P256_SHA256).unwrap()
+}
 
 /// A certificate chain in the shape of Apple's.
 struct Chain {
@@ -35,8 +40,9 @@ impl Chain {
             parameters
         };
         let authority = IsCa::Ca(BasicConstraints::Unconstrained);
-        let [root_key, intermediate_key, leaf_key] =
-            std::array::from_fn(|_| KeyPair::generate().unwrap());
+        let [root_key, intermediate_key] =
+            std::array::from_fn(|_| KeyPair::generate_for(&PKCS_ECDSA_P384_SHA384).unwrap());
+        let leaf_key = create_leaf_key();
         let root =
             CertifiedIssuer::self_signed(create_parameters("Root", OTHER_OID, authority), root_key)
                 .unwrap();
@@ -371,7 +377,7 @@ async fn signature_that_does_not_lead_to_the_configured_root_is_refused() {
     let other_chain = Chain::create(LEAF_OID, INTERMEDIATE_OID);
     let other_key_chain = Chain {
         certificates: store.chain.certificates.clone(),
-        leaf_key: KeyPair::generate().unwrap(),
+        leaf_key: create_leaf_key(),
     };
     let mut other_leaf_chain = Chain::create(LEAF_OID, INTERMEDIATE_OID);
     other_leaf_chain.certificates[1..].clone_from_slice(&store.chain.certificates[1..]);

@@ -19,9 +19,13 @@ impl TemporaryDatabase {
             .parse()
             .unwrap();
         url.set_path(&name);
+        // The data is disposable, so a commit need not wait for the disk.
+        let options = PgConnectOptions::from_url(&url)
+            .unwrap()
+            .options([("synchronous_commit", "off")]);
         let database = Self {
             name,
-            options: PgConnectOptions::from_url(&url).unwrap(),
+            options,
             url: url.into(),
         };
         database
