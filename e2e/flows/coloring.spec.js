@@ -55,6 +55,16 @@ test('acceptance 7, palette: 35 swatches, a fill tap colors a region, and undo r
   await expect.poll(() => countPixelColors(getCanvas(page))).toEqual(blankPixels);
 });
 
+test('a stroke shows while the finger is still down', async ({ page }) => {
+  await openCanvas(page);
+  await selectOption(page, 'Brush');
+
+  await drawStroke(page, LINE_ACROSS_PAGE, async () => {
+    await expectPixels(getCanvas(page), isRed);
+    await expect(getButton(page, 'Undo')).toBeDisabled();
+  });
+});
+
 test('the eraser removes a stroke and leaves the line art', async ({ page }) => {
   await openCanvas(page);
   const blankPixels = await countPixelColors(getCanvas(page));

@@ -7,10 +7,12 @@ const {
   openApp,
   pressButton,
   setAirplaneMode,
+  solveParentGate,
 } = require('../support/app');
 const {
   expectNoPixels,
   expectPixels,
+  fillAllRegions,
   getCanvas,
   isBlue,
   isRed,
@@ -18,7 +20,7 @@ const {
   selectOption,
   tapCanvas,
 } = require('../support/coloring');
-const { countPdfPages, getCards, waitForDownload } = require('../support/creations');
+const { countPdfPages, createBook, getCards, waitForDownload } = require('../support/creations');
 const { createAccount, getSignInCode } = require('../support/serverClient');
 
 const CENTER = [0.5, 0.5];
@@ -117,6 +119,29 @@ test('a page that was never opened is colored and exported after an offline cold
 
   expect(countPdfPages(await getPrintedPdf(page))).toBe(1);
   expect(await page.locator('#print-frame').getAttribute('srcdoc')).toContain(RED);
+});
+
+test('a colored book exported offline has every picture inline', async ({ page }) => {
+  const book = await createBook(account);
+  await fillAllRegions(account, book, () => RED, { pageIndex: 1 });
+  await openApp(page, account);
+  await waitForDownload(page, book);
+  await setAirplaneMode(page, true);
+  await page.goto('/gallery');
+
+  await pressButton(page, 'Select');
+  await getCards(page).first().click();
+  await pressButton(page, 'Export PDF');
+  await solveParentGate(page);
+  await pressButton(page, 'Colored');
+
+  const printFrame = page.frameLocator('#print-frame');
+  await expect(printFrame.locator('.sheet svg')).toHaveCount(book.pages.length);
+  await expect(printFrame.locator('.sheet').nth(1).locator('use[fill]').first()).toHaveAttribute(
+    'fill',
+    RED,
+  );
+  await expect(printFrame.locator('img, image, link')).toHaveCount(0);
 });
 
 test('leaving a page without drawing keeps what another device colored meanwhile', async ({

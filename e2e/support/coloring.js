@@ -13,7 +13,7 @@ async function locatePoint(locator, [xFraction, yFraction]) {
 }
 
 /** Plays frames of finger positions, given as fractions of the canvas, then lifts every finger. */
-async function playTouches(page, frames) {
+async function playTouches(page, frames, beforeLift) {
   const session = await page.context().newCDPSession(page);
   const { x, y, width, height } = await getCanvas(page).boundingBox();
   let fingerCount = 0;
@@ -27,16 +27,18 @@ async function playTouches(page, frames) {
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
     fingerCount = fingers.length;
   }
+  await beforeLift?.();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
 
 const tapCanvas = (page, point) => playTouches(page, [[point]]);
 
-const drawStroke = (page, points) =>
+const drawStroke = (page, points, beforeLift) =>
   playTouches(
     page,
     points.map((point) => [point]),
+    beforeLift,
   );
 
 /** Zooms to four times the size about the center. */

@@ -24,7 +24,7 @@ const PIECE_COLORS = [
   colors.sky,
   colors.violet,
 ];
-const MASCOT_SIZE = 190;
+const MASCOT_SIZE = 170;
 
 /** Scatters indexes over 0 to 1, differently for each irrational `step`. */
 const scatterIndex = (index: number, step: number) => (index * step) % 1;
@@ -91,7 +91,7 @@ export function Celebration() {
   return (
     <View
       testID="celebration"
-      className="absolute inset-0 items-center justify-center overflow-hidden"
+      className="absolute inset-0 items-center justify-end overflow-hidden pb-10"
       style={{ pointerEvents: 'none' }}
     >
       {Array.from({ length: PIECE_COUNT }, (_, index) => (

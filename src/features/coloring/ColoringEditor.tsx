@@ -49,10 +49,9 @@ export function ColoringEditor({ pageId, page, initialColoring, childAge }: Colo
   );
   const [openDialog, setOpenDialog] = useState<'startOver' | 'otherVersion' | null>(null);
   const [wasCompleteAtStart] = useState(() =>
-    isPageComplete(page.regions.length, initialColoring.operations),
+    isPageComplete(page.regions, initialColoring.operations),
   );
-  const isNewlyComplete =
-    !wasCompleteAtStart && isPageComplete(page.regions.length, history.operations);
+  const isNewlyComplete = !wasCompleteAtStart && isPageComplete(page.regions, history.operations);
   useGatedExit(useAutosave(pageId, history.operations));
 
   async function swapVersions(otherOperations: readonly Operation[]) {

@@ -1,12 +1,23 @@
 import { getRegionIndex, type Operation } from './operations';
+import type { PageDocument } from './pageDocument';
 
-/** Less than all, because some regions are slivers and some things are meant to be white. */
+/** Less than all, because some things are meant to be white. */
 const COMPLETE_FRACTION = 0.8;
-/** A page with fewer regions would be complete after a tap or two. */
-const MIN_REGION_COUNT = 4;
+/** A page with fewer colored regions took only a tap or two. */
+const MIN_COLORED_REGION_COUNT = 4;
 
-export function isPageComplete(regionCount: number, operations: readonly Operation[]): boolean {
-  const coloredRegions = new Set(operations.map(getRegionIndex));
-  coloredRegions.delete(undefined);
-  return regionCount >= MIN_REGION_COUNT && coloredRegions.size >= regionCount * COMPLETE_FRACTION;
+type Regions = PageDocument['regions'];
+
+/** The length of a region's path data grows with its outline, so slivers count for little. */
+function sumOutlineLengths(regions: Regions): number {
+  return regions.reduce((sum, region) => sum + region.path.length, 0);
+}
+
+export function isPageComplete(regions: Regions, operations: readonly Operation[]): boolean {
+  const coloredIndexes = new Set(operations.map(getRegionIndex));
+  const coloredRegions = regions.filter((_, index) => coloredIndexes.has(index));
+  return (
+    coloredRegions.length >= MIN_COLORED_REGION_COUNT &&
+    sumOutlineLengths(coloredRegions) >= sumOutlineLengths(regions) * COMPLETE_FRACTION
+  );
 }

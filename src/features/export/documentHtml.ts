@@ -23,6 +23,8 @@ export type PrintDocument = { title: string; sheets: Sheet[]; paper: Paper; font
 const SHEET_MARGIN = 28;
 /** Points by which a sheet falls short of the paper, so that rounding never adds a blank page. */
 const HEIGHT_ALLOWANCE = 6;
+/** Smaller text runs to many lines, which read better from a straight left edge. */
+const MIN_CENTERED_FONT_SIZE = 19;
 
 /** Returns one font size in points for a whole book, from its longest page. */
 export function selectStoryFontSize(pageTexts: string[]): number {
@@ -65,6 +67,12 @@ function buildStyles(paper: Paper, fonts: PrintFonts | undefined): string {
     footer { position: absolute; inset: auto 0 3%; font: 11pt StoryHeading, sans-serif; }`;
 }
 
+function buildStoryHtml({ text, pageNumber, fontSize }: NonNullable<Sheet['story']>): string {
+  const alignment = fontSize >= MIN_CENTERED_FONT_SIZE ? 'center' : 'left';
+  const style = `font-size: ${fontSize}pt; text-align: ${alignment}`;
+  return `<p style="${style}">${escapeHtml(text)}</p><footer>${pageNumber}</footer>`;
+}
+
 function buildSheetHtml({ page, operations, title, story }: Sheet, index: number): string {
   const isRotated = !story && page.width > page.height;
   const svg = buildPageSvg(page, operations, { idPrefix: `sheet-${index}`, isRotated });
@@ -72,8 +80,7 @@ function buildSheetHtml({ page, operations, title, story }: Sheet, index: number
     `<section class="sheet${story ? ' story' : ''}"><div class="content">`,
     title ? `<h1 style="font-size: ${selectTitleFontSize(title)}pt">${escapeHtml(title)}</h1>` : '',
     `<div class="picture">${svg}</div>`,
-    story ? `<p style="font-size: ${story.fontSize}pt">${escapeHtml(story.text)}</p>` : '',
-    story ? `<footer>${story.pageNumber}</footer>` : '',
+    story ? buildStoryHtml(story) : '',
     '</div></section>',
   ].join('');
 }

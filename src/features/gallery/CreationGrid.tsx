@@ -46,7 +46,7 @@ export function CreationGrid({ creations, selectedIds, onToggle, header }: Creat
   const syncCreations = useSyncCreations();
   const [itemCount, setItemCount] = useState(PAGE_SIZE);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const columnCount = isTablet ? 4 : 2;
+  const columnCount = isTablet ? 3 : 2;
   // The list scrolls through the screen's bottom padding, to its edge or to the selection bar.
   const bottomPadding = 16 + (selectedIds ? 0 : insets.bottom);
 

@@ -9,6 +9,7 @@ import { IconButton } from '@/core/ui/IconButton';
 import { OfflineBanner } from '@/core/ui/OfflineBanner';
 import { QueryFallback } from '@/core/ui/QueryFallback';
 import { Screen } from '@/core/ui/Screen';
+import { useChildren } from '@/features/children/queries';
 import { useCreations } from '@/features/creations/queries';
 import type { Creation } from '@/features/creations/types';
 import { OpenStoryRequests } from '@/features/storybook/OpenStoryRequests';
@@ -25,6 +26,11 @@ const TITLE = 'My Gallery';
 
 function Gallery({ allCreations }: { allCreations: Creation[] }) {
   const [filter, setFilter] = useState<GalleryFilter>({});
+  const { data: children } = useChildren();
+  // The chosen child was deleted, possibly on another device.
+  if (filter.childId && !children?.some(({ id }) => id === filter.childId)) {
+    setFilter({ type: filter.type });
+  }
   const { selectedIds, toggleId, startSelection, endSelection } = useSelection();
   const creations = useMemo(() => filterCreations(allCreations, filter), [allCreations, filter]);
   const selectedCreations = allCreations.filter(({ id }) => selectedIds?.has(id));
