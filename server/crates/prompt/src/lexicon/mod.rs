@@ -173,7 +173,9 @@ impl Lexicon {
 
         let noun = self.nouns.find(word).map(|entry| &entry.noun);
         let is_word = word.starts_with(char::is_alphanumeric);
-        let is_number = is_word && word.chars().all(|c| c.is_ascii_digit() || c == ',');
+        let suffix = word
+            .trim_start_matches(|character: char| character.is_ascii_digit() || character == ',');
+        let is_number = is_word && suffix != word && ["", "st", "nd", "rd", "th"].contains(&suffix);
         let computed_labels = [
             ("@word", is_word),
             ("@number", is_number || self.is_in_set("@numeral", word)),

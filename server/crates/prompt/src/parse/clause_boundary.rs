@@ -172,6 +172,12 @@ impl BoundaryFinder<'_> {
         }
         let starts_joint_subject = matches!(rest, [Chunk::Phrase(first), and, Chunk::Phrase(_), verb, ..] if first.is_animate() && and.has_any(&["and"]) && verb.get_verb().is_some());
         let starts_plural_clause = matches!(rest, [Chunk::Phrase(phrase), verb, ..] if verb.get_verb().is_some_and(|verb| verb.form == VerbForm::Past || (verb.form == VerbForm::Base && phrase.is_plural())));
+        // "a pirate who is scared of water and a mermaid who helps".
+        if self.is_relative
+            && matches!(rest, [Chunk::Phrase(_), next, ..] if next.is(Tag::Relative))
+        {
+            return true;
+        }
         let is_list_item =
             rest[0].get_phrase().is_some() || rest[0].is(Tag::Adjective) || rest[0].is(Tag::Number);
         if rest[0].is(Tag::Modal)

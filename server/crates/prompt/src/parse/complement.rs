@@ -26,6 +26,8 @@ pub struct Complement {
     pub has_excluded_word: bool,
     /// It gives the subject a trait or a role.
     pub has_trait: bool,
+    /// It has a verb or an adjective of its own: "learns to say sorry".
+    pub has_content_word: bool,
 }
 
 pub fn read_complement(
@@ -191,6 +193,10 @@ impl ComplementReader<'_, '_> {
             .iter()
             .rfind(|chunk| !chunk.is(Tag::Adverb));
         self.complement.has_excluded_word |= self.discourse.is_excluded_word(text);
+        self.complement.has_content_word |= word.token.has_any(&["@verb", "@adjective"])
+            && !word
+                .token
+                .has_any(&["@vague-adjective", "@conversation-verb"]);
         match &word.tag {
             Tag::Modal if self.is_embedded => return self.push_tensed(text, get_past_modal(text)),
             Tag::Verb(verb) => {

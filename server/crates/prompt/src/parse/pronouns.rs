@@ -10,13 +10,20 @@ impl Discourse<'_> {
         let is_parent = self.has_concern_cue && self.has_third_person_child();
         self.mentions_parent |= (is_parent && pronoun == "my")
             || (self.has_concern_cue && matches!(pronoun, "we" | "us"));
+        let is_after_verb = !is_subject || (self.is_in_clause && matches!(pronoun, "he" | "she"));
         let referents = match pronoun {
             "i" | "me" if is_parent => return Mention::default(),
             "i" | "me" | "my" | "our" | "you" | "your" => vec![Referent::Cast(self.add_child())],
             "we" | "us" => self.list_group(true),
-            "he" | "him" | "his" => vec![self.find_gendered(Pronouns::He, pronoun == "him")],
+            "he" | "him" | "his" => {
+                vec![self.find_gendered(Pronouns::He, pronoun == "him", is_after_verb)]
+            }
             "she" | "her" => {
-                vec![self.find_gendered(Pronouns::She, pronoun == "her" && !is_subject)]
+                vec![self.find_gendered(
+                    Pronouns::She,
+                    pronoun == "her" && !is_subject,
+                    is_after_verb,
+                )]
             }
             "they" | "their" => self.list_group(false),
             "them" => self.find_plural().into_iter().collect(),
@@ -53,7 +60,12 @@ impl Discourse<'_> {
     }
 
     /// A subject or possessive prefers the current subject. An object ("helps him") is someone else.
-    fn find_gendered(&mut self, pronouns: Pronouns, is_object: bool) -> Referent {
+    fn find_gendered(
+        &mut self,
+        pronouns: Pronouns,
+        is_object: bool,
+        is_after_verb: bool,
+    ) -> Referent {
         let cast = &self.parsed.cast;
         let subjects = &self.subject.referents;
         let first_choices = self.list_antecedents(is_object);
@@ -82,15 +94,15 @@ impl Discourse<'_> {
         let index = found
             .or(is_hero_compatible.then_some(0))
             .unwrap_or_else(|| self.add_child());
-        // An object pronoun with several candidates is too uncertain to settle anyone's pronouns.
-        if !is_object
+        // After a verb ("asks where he is"), several candidates leave the antecedent too uncertain.
+        if !is_after_verb
             || self
                 .parsed
                 .cast
                 .iter()
                 .filter(|member| member.is_in_prompt)
                 .count()
-                <= 2
+                <= 1
         {
             self.parsed.cast[index].pronouns.get_or_insert(pronouns);
         }

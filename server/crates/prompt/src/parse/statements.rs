@@ -78,6 +78,7 @@ impl<'a> StatementParser<'a, '_> {
 
     fn add_descriptor(&mut self, word: &str) {
         if !LEXICON.is_in_set("@vague-adjective", word) && !self.discourse.is_excluded_word(word) {
+            self.discourse.has_topic |= LEXICON.is_in_set("@color", word);
             self.discourse.parsed.descriptors.push(word.to_owned());
         }
     }
@@ -164,8 +165,9 @@ impl<'a> StatementParser<'a, '_> {
         let is_story_verb = LEXICON.is_in_set("@verb", &complement.action_verb)
             && !is_light_verb
             && !LEXICON.is_in_set("@conversation-verb", &complement.action_verb);
-        self.discourse.has_topic |=
-            is_story_verb || (has_named_subject && (complement.has_trait || !is_light_verb));
+        self.discourse.has_topic |= is_story_verb
+            || complement.has_trait
+            || (has_named_subject && (!is_light_verb || complement.has_content_word));
         let mut clause = create_clause(subject, group, complement, &referents);
         clause.kind = match (mentions_parent, self.has_negative_subject()) {
             (true, _) => ClauseKind::Background,

@@ -177,7 +177,7 @@ fn is_third_person(phrase: &NounPhrase) -> bool {
 fn can_be_personified(noun: &Noun) -> bool {
     let is_personifiable_class = matches!(
         noun.class,
-        NounClass::Nature | NounClass::Vehicle | NounClass::Plant
+        NounClass::Nature | NounClass::Vehicle | NounClass::Plant | NounClass::Food
     );
     is_personifiable_class && !noun.is_mass && noun.weather.is_none()
 }

@@ -137,3 +137,9 @@ fn an_invented_word_takes_the_picture_of_its_ending() {
         }
     );
 }
+
+#[test]
+fn an_ambiguous_pronoun_settles_no_ones_pronouns() {
+    let parsed = parse_text("Biscuit is lost and Mia asks where he is");
+    assert_eq!(parsed.cast[0].pronouns, None);
+}

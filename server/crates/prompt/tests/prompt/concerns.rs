@@ -65,3 +65,18 @@ fn a_complaint_about_the_child_is_not_quoted() {
     let parsed = parse_text("Mia won't share and is being selfish");
     assert_eq!(parsed.clauses[1].kind, ClauseKind::Background);
 }
+
+#[test]
+fn a_fear_without_a_subject_is_the_childs() {
+    let parsed = parse_text("scared of thunder");
+    assert_eq!(parsed.clauses[0].kind, ClauseKind::Fear);
+    assert_eq!(parsed.clauses[0].cast_indexes, [0]);
+}
+
+#[test]
+fn the_parents_own_life_is_not_quoted() {
+    assert_eq!(
+        parse_text("we're expecting twins").clauses[0].kind,
+        ClauseKind::Background
+    );
+}
