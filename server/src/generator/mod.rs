@@ -1,9 +1,6 @@
 //! The interface between the server and the code that draws and writes.
 
-#[cfg(feature = "local-generator")]
 mod local;
-#[cfg(feature = "local-generator")]
-mod watermark;
 
 use async_trait::async_trait;
 use axum::body::Bytes;
@@ -16,7 +13,6 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-#[cfg(feature = "local-generator")]
 pub use self::local::LocalGenerator;
 use crate::ApiResult;
 

@@ -9,7 +9,6 @@ use crayonberry_server::{AppState, Services, Settings, database, worker};
 use futures_util::future::join_all;
 use reqwest::Method;
 
-use crate::generation::read_events_until_ready;
 use crate::harness::*;
 
 /// Starts a page on a worker with its own runtime and connections, and destroys that runtime in the
@@ -181,23 +180,7 @@ async fn start_app_with_smtp() -> (TestApp, SmtpServer) {
     )
 }
 
-pub async fn sign_in_by_smtp(client: &Client, smtp: &SmtpServer, email: &str) -> Client {
-    client
-        .post("/auth/request", json!({ "email": email }))
-        .await
-        .expect_success();
-    let sign_in = client
-        .post(
-            "/auth/verify",
-            json!({ "email": email, "code": smtp.find_latest_code() }),
-        )
-        .await;
-    let mut client = client.clone();
-    client.token = sign_in.expect_success()["token"].as_str().map(String::from);
-    client
-}
-
-/// Puts a file in the place of the media directory while `action` runs. Unlike a permission change,
+/// Puts a file at the path of the media directory while `action` runs. Unlike a permission change,
 /// this also stops root.
 async fn make_media_unwritable_during<T>(app: &TestApp, action: impl Future<Output = T>) -> T {
     let path = app.media_directory.path();

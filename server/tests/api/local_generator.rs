@@ -230,7 +230,7 @@ async fn every_catalog_entry_has_a_picture() {
 
 #[tokio::test]
 async fn unknown_catalog_entry_has_no_picture() {
-    let (app, _) = start_app().await;
+    let (app, _parent) = start_app().await;
 
     app.client
         .get("/themes/unknown/picture")

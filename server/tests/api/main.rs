@@ -18,16 +18,15 @@ mod children;
 mod coloring;
 mod creations;
 mod deletion;
+mod dev_entry;
 mod faults;
 mod generation;
 mod google_play;
 mod http;
 mod ledger;
-#[cfg(feature = "local-generator")]
 mod local_generator;
 mod openapi;
 mod privacy;
-#[cfg(feature = "local-generator")]
 mod production;
 mod retention;
 mod stories;

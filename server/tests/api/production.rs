@@ -5,7 +5,6 @@ use std::process::{Child, ChildStdout, Command, Stdio};
 
 use tempfile::TempDir;
 
-use crate::faults::sign_in_by_smtp;
 use crate::harness::*;
 use crate::support::database::TemporaryDatabase;
 

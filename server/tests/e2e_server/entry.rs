@@ -2,9 +2,6 @@
 //! start, and adds the routes of `control.rs`.
 
 mod control;
-#[cfg(not(feature = "local-generator"))]
-#[path = "../support/fake_generator.rs"]
-mod fake_generator;
 #[path = "../support/fault_injector.rs"]
 mod fault_injector;
 #[path = "../support/mailbox.rs"]
@@ -20,6 +17,8 @@ use crayonberry_dev_server::{
     bind_listener, create_dev_receipt_verifiers, initialize_logging, prepare_database, run_server,
 };
 use crayonberry_server::clock::SystemClock;
+use crayonberry_server::config::get_default_job_concurrency;
+use crayonberry_server::generator::LocalGenerator;
 use crayonberry_server::media::MediaStore;
 use crayonberry_server::rate_limit::RateLimits;
 use crayonberry_server::{AppState, Services, Settings, http};
@@ -76,12 +75,7 @@ async fn main() -> anyhow::Result<()> {
     let media_directory = arguments
         .media_directory
         .unwrap_or_else(|| temporary_directory.path().into());
-    #[cfg(feature = "local-generator")]
-    let generator = crayonberry_server::generator::LocalGenerator::new(
-        crayonberry_server::config::get_default_job_concurrency().get(),
-    );
-    #[cfg(not(feature = "local-generator"))]
-    let generator = fake_generator::FakeGenerator::default();
+    let generator = LocalGenerator::new(get_default_job_concurrency().get());
     let generator = Arc::new(FaultInjector::new(Arc::new(generator)));
     let mailbox = Arc::new(Mailbox::default());
     let services = Services {

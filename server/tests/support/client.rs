@@ -143,3 +143,14 @@ impl Client {
         .await
     }
 }
+
+/// Reads server-sent events until one has the status `ready`.
+pub async fn read_events_until_ready(mut stream: reqwest::Response) -> Vec<Value> {
+    let mut text = String::new();
+    while !(text.contains("\"ready\"") && text.ends_with("\n\n")) {
+        text += std::str::from_utf8(&stream.chunk().await.unwrap().unwrap()).unwrap();
+    }
+    text.lines()
+        .filter_map(|line| serde_json::from_str(line.strip_prefix("data: ")?).ok())
+        .collect()
+}

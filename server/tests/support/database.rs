@@ -1,10 +1,15 @@
 use reqwest::Url;
 use sqlx::postgres::PgConnectOptions;
 use sqlx::{AssertSqlSafe, ConnectOptions, Executor};
+use tokio::sync::{Semaphore, SemaphorePermit};
 use uuid::Uuid;
+
+/// Keeps parallel tests within PostgreSQL's default of 100 connections, whatever the core count.
+static DATABASE_SLOTS: Semaphore = Semaphore::const_new(4);
 
 /// An empty database on the server at `DATABASE_URL`. It is dropped with this value.
 pub struct TemporaryDatabase {
+    _slot: SemaphorePermit<'static>,
     name: String,
     pub url: String,
     pub options: PgConnectOptions,
@@ -24,6 +29,7 @@ impl TemporaryDatabase {
             .unwrap()
             .options([("synchronous_commit", "off")]);
         let database = Self {
+            _slot: DATABASE_SLOTS.acquire().await.unwrap(),
             name,
             options,
             url: url.into(),

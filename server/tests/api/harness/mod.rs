@@ -1,4 +1,5 @@
 mod app;
+pub mod certificate_chain;
 mod database_proxy;
 mod parent;
 mod play_api;
@@ -12,6 +13,6 @@ pub use self::app::TestApp;
 pub use self::database_proxy::DatabaseProxy;
 pub use self::parent::{Parent, get_creation_path};
 pub use self::play_api::PlayApi;
-pub use self::smtp_server::SmtpServer;
-pub use crate::support::client::{Client, Response, get_id, wait_until};
+pub use self::smtp_server::{SmtpServer, sign_in_by_smtp};
+pub use crate::support::client::{Client, Response, get_id, read_events_until_ready, wait_until};
 pub use crate::support::fault_injector::GeneratorMode;

@@ -3,6 +3,8 @@ use std::sync::{Arc, Mutex};
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
 
+use super::{Client, json};
+
 /// A loopback SMTP server that keeps the messages it receives.
 #[derive(Clone)]
 pub struct SmtpServer {
@@ -72,4 +74,20 @@ impl SmtpServer {
         }
         Ok(())
     }
+}
+
+pub async fn sign_in_by_smtp(client: &Client, smtp: &SmtpServer, email: &str) -> Client {
+    client
+        .post("/auth/request", json!({ "email": email }))
+        .await
+        .expect_success();
+    let sign_in = client
+        .post(
+            "/auth/verify",
+            json!({ "email": email, "code": smtp.find_latest_code() }),
+        )
+        .await;
+    let mut client = client.clone();
+    client.token = sign_in.expect_success()["token"].as_str().map(String::from);
+    client
 }
