@@ -82,7 +82,7 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
             guests.push(cast_index);
         }
     }
-    if party.len() == 1 && party[0] != index.child_index {
+    if party.len() == 1 && party[0] != index.child_index && is_available(&index.child_index) {
         party.push(index.child_index);
     }
     Casting { party, guests }
@@ -97,8 +97,20 @@ fn cast_concern(
     bindings: &mut Bindings,
 ) -> Casting {
     let cast = &index.prompt.cast;
+    // A hero who is not the one with the concern gives the arc's advice. Only a pet or a toy can
+    // also share the child's pillow.
+    if party.get(1) == Some(&0) {
+        bindings.bind_index("critter", 0);
+        party.truncate(
+            if cast[0].kind == CastKind::Person && concern != ConcernKind::Bereavement {
+                1
+            } else {
+                2
+            },
+        );
+    }
     let mut grownup_slots = ["grownup", "second_grownup"].into_iter();
-    for cast_index in (1..cast.len()).filter(is_available) {
+    for cast_index in (1..cast.len()).chain([0]).filter(is_available) {
         let member = &cast[cast_index];
         let is_grownup = matches!(
             index.entities[cast_index].get_age_group(),
@@ -125,11 +137,15 @@ fn cast_concern(
 /// Tells whether the plot is about its subject's own wish or trouble, with the hero as helper.
 fn is_personal(kind: PremiseKind) -> bool {
     use PremiseKind::{
-        Concern, Fear, Friendship, Habit, Learn, Liking, Mission, Perform, Role, Sleep, Sport,
+        Concern, Dwelling, Fear, Fix, Friendship, Habit, Learn, Liking, Mission, Perform, Play,
+        Role, Sleep, Sport,
     };
     matches!(
         kind,
         Concern(_)
+            | Dwelling
+            | Fix
+            | Play
             | Fear
             | Friendship
             | Habit
@@ -162,7 +178,7 @@ fn find_outsider(index: &PromptIndex, premise: &Premise) -> Option<(&'static str
                 .find(is_recipient)
                 .map(|recipient| ("recipient", recipient))
         }
-        PremiseKind::Mission => {
+        PremiseKind::Mission | PremiseKind::Play => {
             let target = index
                 .find_direct_object(clause)
                 .filter(|target| *target > 0)?;

@@ -70,10 +70,11 @@ impl Entity {
 
     /// Turns a noun with an asset into a character.
     pub fn into_character(mut self) -> Self {
-        self.actor = self.noun.asset_id.clone().map(|id| Actor {
+        let create_actor = |id| Actor {
             figure: Figure::Asset { id },
             ..Actor::default()
-        });
+        };
+        self.actor = self.actor.or(self.noun.asset_id.clone().map(create_actor));
         self
     }
 
@@ -97,7 +98,7 @@ impl Entity {
             entity.name = name.clone();
         } else if let Some(owner_name) = owner.map(|owner| owner.format_reference(cast)) {
             entity.introduction = format!("{owner_name}'s {}", noun.format_bare());
-            if noun.class == NounClass::Relative && noun.lemma != "baby" {
+            if noun.class == NounClass::Relative && !noun.format_bare().contains("baby") {
                 entity.reference = format!("{owner_name}'s {}", noun.singular);
             }
         } else if noun.singular.is_empty() {
@@ -119,6 +120,16 @@ impl Entity {
         Self {
             introduction: format!("{} {words}", select_indefinite_article(&words)),
             reference: format!("the {words}"),
+            ..self.clone()
+        }
+    }
+
+    /// "Pip the raccoon", and later "Pip".
+    pub fn with_name(&self, name: &str) -> Self {
+        Self {
+            introduction: format!("{name} the {}", self.noun.format_bare()),
+            reference: name.to_owned(),
+            name: name.to_owned(),
             ..self.clone()
         }
     }
@@ -163,6 +174,12 @@ impl Entity {
             "he" => select_pronoun("she", "he", &self.reference),
             "him" => select_pronoun("her", "him", &self.reference),
             "his" => select_pronoun("her", "his", &possessive),
+            "they" if self.actor.is_some() && self.name == self.reference => {
+                return self.format("he");
+            }
+            "them" if self.actor.is_some() && self.name == self.reference => {
+                return self.format("him");
+            }
             "they" => select_number("it", "they"),
             "them" => select_number("it", "them"),
             _ => return None,

@@ -9,6 +9,7 @@ mod composer;
 mod content;
 mod entity;
 mod exclusions;
+mod leveling;
 mod normalization;
 mod pagination;
 mod planner;

@@ -20,21 +20,28 @@ fn convert_help_to_goal(clause: &Clause) -> Option<Clause> {
     else {
         return None;
     };
-    let infinitive = text.strip_prefix("to ").unwrap_or(text);
+    let infinitive = text.trim_start_matches("how ").trim_start_matches("to ");
     let verb = infinitive.split(' ').next()?;
     let is_preposition = [
         "in", "on", "at", "with", "who", "that", "out", "and", "across", "from", "home", "through",
     ]
     .contains(&verb);
-    if clause.verb.base != "help" || is_preposition || clause.is_negated {
+    if !["help", "teach"].contains(&clause.verb.base.as_str())
+        || is_preposition
+        || clause.is_negated
+    {
         return None;
     }
     Some(Clause {
         kind: ClauseKind::Goal,
         subject: vec![Segment::Cast(*helped_index)],
         is_subject_plural: false,
-        verb: conjugate_verb("want"),
-        action: if clause.action == "help" {
+        verb: conjugate_verb(if clause.verb.base == "teach" {
+            "learn"
+        } else {
+            "want"
+        }),
+        action: if clause.action == clause.verb.base {
             verb.to_owned()
         } else {
             clause.action.clone()

@@ -115,6 +115,13 @@ impl<'a> Planner<'a> {
             .chain(&casting.party)
             .chain(&casting.guests))
         .filter(|index| **index > 0 && entities[**index].get_age_group().is_none())
+        .filter(|index| {
+            !self
+                .index
+                .prompt
+                .unknown_words
+                .contains(&entities[**index].noun.singular)
+        })
         .flat_map(|index| {
             [
                 list_pack_keys(&entities[*index].noun),
@@ -179,6 +186,28 @@ impl<'a> Planner<'a> {
                 .filter(|(_, is_relevant)| *is_relevant)
                 .filter_map(|(pack, _)| pack.home.as_ref())
                 .find(is_allowed);
+            // "Camping" or a volcano to climb suggests a setting without being the place of the story.
+            let is_climbed = self
+                .get_clause()
+                .is_some_and(|clause| clause.action == "climb");
+            let climbed_id = prompt
+                .settings
+                .first()
+                .filter(|_| is_climbed)
+                .map(|setting| &setting.background_id);
+            let suggestions: Vec<&String> = climbed_id
+                .into_iter()
+                .chain(
+                    prompt
+                        .objects
+                        .iter()
+                        .filter(|noun| noun.class != NounClass::Building)
+                        .map(|noun| &noun.lemma),
+                )
+                .collect();
+            if let Some(pack) = settings.find(&suggestions).filter(|_| !is_concern) {
+                return pack;
+            }
             let default_ids: Vec<&String> = self
                 .content
                 .vocabulary
@@ -340,7 +369,9 @@ impl<'a> Planner<'a> {
             .filter(|_| self.premise.kind == PremiseKind::Mystery);
         let goal_index = self.premise.goal_index.or(default_goal_index);
         let peer_index = goal_index.filter(|index| bindings.entities[*index].actor.is_some());
+        let marvel_index = goal_index.filter(|_| self.premise.kind == PremiseKind::Journey);
         for (slot, entity_index) in [
+            ("marvel", marvel_index),
             ("clue", clue_index),
             ("goal", goal_index),
             ("peer", peer_index),
@@ -349,13 +380,48 @@ impl<'a> Planner<'a> {
                 .into_iter()
                 .for_each(|entity_index| bindings.bind_index(slot, entity_index));
         }
-        // One vehicle is ridden, even when the prompt says "trains".
-        if let Some(vehicle_index) = bindings.get_index("vehicle") {
+        // One vehicle is ridden or repaired, even when the prompt says "trains".
+        let repaired_index = goal_index.filter(|index| {
+            self.premise.kind == PremiseKind::Fix && bindings.entities[*index].actor.is_none()
+        });
+        for entity_index in bindings
+            .get_index("vehicle")
+            .into_iter()
+            .chain(repaired_index)
+        {
             let noun = Noun {
                 is_plural: false,
-                ..bindings.entities[vehicle_index].noun.clone()
+                ..bindings.entities[entity_index].noun.clone()
             };
-            bindings.entities[vehicle_index] = Entity::from_noun(&noun);
+            bindings.entities[entity_index] = Entity::from_noun(&noun);
+        }
+        // The plot says that the character is lost, so its introduction does not.
+        if let Some(entity_index) = goal_index.filter(|_| self.premise.kind == PremiseKind::Lost) {
+            let entity = &mut bindings.entities[entity_index];
+            if entity.introduction.starts_with("a lost ")
+                || entity.introduction.starts_with("a missing ")
+            {
+                entity.noun.modifiers.remove(0);
+                entity.introduction = entity.noun.format_indefinite();
+            }
+        }
+        if self.premise.kind == PremiseKind::Stuck {
+            let trap_index = self.get_clause().and_then(|clause| {
+                self.index
+                    .list_mentions(clause)
+                    .find(|index| self.index.entities[*index].actor.is_none())
+            });
+            if let Some(trap_index) = trap_index {
+                let trap = &self.index.entities[trap_index].noun;
+                let is_high =
+                    ["tree", "roof", "tower", "cliff", "ladder"].contains(&trap.lemma.as_str());
+                for (slot, is_suitable) in [("mire", trap.is_mass), ("high", is_high)] {
+                    match is_suitable {
+                        true => bindings.bind_index(slot, trap_index),
+                        false => bindings.bind_flag(&format!("stuck_away_from_{slot}")),
+                    }
+                }
+            }
         }
         let Some(goal) = bindings.get_entity("goal") else {
             return;
@@ -363,6 +429,13 @@ impl<'a> Planner<'a> {
         let flags = [
             ("goal_is_character", goal.actor.is_some()),
             ("goal_is_many", goal.noun.is_plural || goal.noun.is_mass),
+            (
+                "goal_is_toy",
+                self.premise
+                    .goal_index
+                    .and_then(|index| self.index.prompt.cast.get(index))
+                    .is_some_and(|member| member.kind == crayonberry_prompt::CastKind::Toy),
+            ),
             (
                 "goal_is_egg",
                 goal.noun.singular.ends_with("egg") && !goal.noun.is_plural,
@@ -408,6 +481,9 @@ impl<'a> Planner<'a> {
                 extras.pop()
             };
             party.splice(1..1, pal_index);
+        }
+        if !is_concern && self.premise.kind != PremiseKind::Meet {
+            self.name_pal(&party, bindings);
         }
         if self.premise.kind == PremiseKind::Role {
             // The lead is the pirate of the story, so the prompt's unnamed pirate is "the old pirate".
@@ -459,6 +535,31 @@ impl<'a> Planner<'a> {
             .collect();
         bindings.bind_phrase("party", format_list(&references));
         party
+    }
+
+    /// Names a pal who is a resident, or one of a group whose other members also appear.
+    fn name_pal(&mut self, party: &[usize], bindings: &mut Bindings) {
+        let needs_name = |pal_index: &&usize| match self.index.prompt.cast.get(**pal_index) {
+            Some(member) => member.is_plural(),
+            None => **pal_index != self.index.child_index,
+        };
+        let is_unused = |name: &&String| {
+            self.index
+                .entities
+                .iter()
+                .all(|entity| entity.name != **name)
+        };
+        let names: Vec<&String> = self
+            .content
+            .vocabulary
+            .pal_names
+            .iter()
+            .filter(is_unused)
+            .collect();
+        if let Some((pal_index, name)) = party.get(1).filter(needs_name).zip(names.choose(self.rng))
+        {
+            bindings.entities[*pal_index] = bindings.entities[*pal_index].with_name(name);
+        }
     }
 
     /// Returns members of a group in the prompt, then the setting's residents in random order.

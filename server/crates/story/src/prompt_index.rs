@@ -2,7 +2,9 @@
 
 use std::ops::Range;
 
-use crayonberry_prompt::{CastMember, Clause, ClauseKind, Noun, ParsedPrompt, Segment, Tense};
+use crayonberry_prompt::{
+    CastMember, Clause, ClauseKind, Noun, ParsedPrompt, Segment, Tense, conjugate_verb,
+};
 use crayonberry_types::{AgeGroup, Figure, Pronouns, StoryInput};
 
 use crate::{content::Vocabulary, entity::Entity, text::list_words};
@@ -165,14 +167,23 @@ impl<'a> PromptIndex<'a> {
             "like to ",
             "have to ",
             "need to ",
-            "want to ",
-            "help ",
         ];
-        let stripped = prefixes
+        if let Some(task) = prefixes
             .iter()
-            .filter(|prefix| **prefix != "help " || clause.action != "help")
-            .find_map(|prefix| infinitive.strip_prefix(prefix));
-        stripped.unwrap_or(&infinitive).to_owned()
+            .find_map(|prefix| infinitive.strip_prefix(prefix))
+        {
+            return task.to_owned();
+        }
+        // "loves dancing" and "keeps jumping" have the task as a gerund.
+        let verb = clause.action.split(' ').next().unwrap_or_default();
+        match infinitive.strip_prefix(&format!(
+            "{} {}",
+            clause.verb.base,
+            conjugate_verb(verb).gerund
+        )) {
+            Some(rest) if clause.verb.base != "go" => format!("{verb}{rest}"),
+            _ => infinitive,
+        }
     }
 
     fn format_mention(&self, cast_index: usize) -> String {

@@ -11,6 +11,7 @@ use crate::{
     text::capitalize,
 };
 
+#[derive(Clone)]
 pub struct Realizer<'a> {
     creatures: &'a PackTable,
     rng: ChaCha8Rng,
@@ -30,6 +31,11 @@ impl<'a> Realizer<'a> {
     pub fn realize(&mut self, template: &Template, bindings: &Bindings) -> String {
         let text = self.realize_nodes(template, bindings);
         text.split_whitespace().collect::<Vec<_>>().join(" ")
+    }
+
+    /// Makes the next mention of an entity its first.
+    pub fn forget_entity(&mut self, entity_index: usize) {
+        self.introduced_indexes.remove(&entity_index);
     }
 
     /// Replaces the reference to each new character in `text` with its introduction.

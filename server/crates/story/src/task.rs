@@ -31,7 +31,12 @@ pub fn bind_clauses(
     if let Some(clause) = clause {
         let suffixes = list_redundant_suffixes(index, premise, clause, party, bindings);
         task = Some(strip_suffixes(
-            index.format_task(clause, premise.goal_index),
+            index.format_task(
+                clause,
+                premise
+                    .goal_index
+                    .filter(|_| premise.kind != PremiseKind::Collect),
+            ),
             &suffixes,
         ));
         bindings.bind_phrase(
@@ -39,6 +44,21 @@ pub fn bind_clauses(
             strip_suffixes(index.format_predicate(clause), &suffixes),
         );
         bindings.bind_phrase("statement", index.format_statement(clause));
+        let complement = index.format_complement(clause);
+        let location = complement
+            .trim_start_matches("stuck ")
+            .trim_start_matches("trapped ");
+        if matches!(premise.kind, PremiseKind::Stuck | PremiseKind::Dwelling)
+            && location.contains(' ')
+        {
+            bindings.bind_phrase("location", location);
+        }
+        let first_thing = index
+            .list_mentions(clause)
+            .find(|mention| index.entities[*mention].actor.is_none());
+        if let Some(thing_index) = first_thing.filter(|_| !bindings.is_bound("target")) {
+            bindings.bind_index("target", thing_index);
+        }
         if clause.kind == ClauseKind::Fear {
             bindings.bind_phrase("fear", format_fear(&index.format_complement(clause)));
         }
@@ -82,7 +102,7 @@ fn list_redundant_suffixes(
     };
     let mut suffixes: Vec<String> = party.iter().flat_map(list_company).collect();
     let is_location = |setting_index: &usize| {
-        premise.kind != PremiseKind::Habit
+        !matches!(premise.kind, PremiseKind::Habit | PremiseKind::Dwelling)
             && bindings.get_index("setting")
                 == Some(index.list_setting_indexes().start + setting_index)
     };
@@ -97,6 +117,14 @@ fn list_redundant_suffixes(
 }
 
 fn strip_suffixes(mut phrase: String, suffixes: &[String]) -> String {
+    for company in suffixes
+        .iter()
+        .filter(|suffix| suffix.starts_with(" with "))
+    {
+        for preposition in [" in ", " on ", " at ", " to "] {
+            phrase = phrase.replace(&format!("{company}{preposition}"), preposition);
+        }
+    }
     while let Some(rest) = suffixes
         .iter()
         .find_map(|suffix| phrase.strip_suffix(suffix))

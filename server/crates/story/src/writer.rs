@@ -21,7 +21,7 @@ use crate::{
 // These adjust the scores of `premise`.
 const TONE_BONUS: i32 = 6;
 const MAX_RANDOM_BONUS: i32 = 8;
-const READABILITY_FAULT_PENALTY: i32 = 4;
+const READABILITY_FAULT_PENALTY: i32 = 3;
 const FAULT_PENALTY: i32 = 150;
 const UNUSABLE_PENALTY: i32 = 5000;
 /// The penalty of a recently read plot grows from the first value to the second, newest.
@@ -30,7 +30,7 @@ const REUSE_PENALTY: (i32, i32) = (75, 110);
 /// Fifteen books of twelve pages.
 const RECENT_PASSAGE_COUNT: usize = 180;
 /// A book with a fault is written again with other random choices, up to this many times in all.
-const ATTEMPT_COUNT: usize = 3;
+const ATTEMPT_COUNT: usize = 2;
 
 /// A book with what the planner knows about it.
 #[derive(Debug, Clone)]
@@ -67,7 +67,12 @@ pub fn write_drafts(
     let mut candidates = writer.rank_candidates(recent_passage_ids);
     let first_variant = writer.rng.random_range(0..60);
     let mut write_next = |position: usize| {
-        let draft = writer.write_best_draft(&candidates, first_variant + position)?;
+        let variant = first_variant + position;
+        let mut draft = writer.write_best_draft(&candidates, variant)?;
+        while draft.faults.contains(&Fault::UnsafeText) {
+            candidates.retain(|candidate| candidate.plot.id != draft.plot_id);
+            draft = writer.write_best_draft(&candidates, variant)?;
+        }
         candidates.retain(|candidate| candidate.plot.structure != draft.structure);
         Ok(draft)
     };
@@ -161,6 +166,10 @@ impl<'a> Writer<'a> {
             }
         }
         let (_, mut draft) = best.ok_or(StoryError::NoSuitablePlot)?;
+        // The safety check costs more than writing a book, so only the chosen book gets it.
+        if check_safety(&join_pages(&draft.book)).is_err() {
+            draft.faults.push(Fault::UnsafeText);
+        }
         self.finish_text(&mut draft);
         Ok(draft)
     }
@@ -201,9 +210,7 @@ impl<'a> Writer<'a> {
         if exclusions.matches_text(&text) {
             faults.push(Fault::ExcludedWord);
         }
-        if check_safety(&text).is_err() {
-            faults.push(Fault::UnsafeText);
-        }
+
         Some(Draft {
             book,
             plot_id: plot.id.clone(),

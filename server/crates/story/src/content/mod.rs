@@ -48,7 +48,13 @@ pub struct Connectives {
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
 pub struct Asides {
+    pub lead: Vec<Template>,
+    pub party: Vec<Template>,
+    pub companion: Vec<Template>,
+    pub comforter: Vec<Template>,
     pub character: Vec<Template>,
+    pub setting: Vec<Template>,
+    pub sequel: Vec<Template>,
     pub descriptor: Vec<Template>,
     pub noun: Vec<Template>,
     pub concern: Vec<Template>,
@@ -62,6 +68,12 @@ pub struct Vocabulary {
     pub verbs: Vec<VerbGroup>,
     /// Verbs that a plot conveys without quoting their clause.
     pub implicit_verbs: Vec<String>,
+    /// Verbs that name no activity, so that their clause cannot be a plot's task.
+    pub stative_verbs: Vec<String>,
+    /// Names for a pal whom the prompt does not supply.
+    pub pal_names: Vec<String>,
+    /// Replacements that raise a book's reading grade.
+    pub richer_words: Vec<(String, String)>,
     /// Adjectives that tell the members of a group apart.
     pub group_adjectives: Vec<String>,
     /// Settings for a prompt that suggests none.

@@ -43,6 +43,14 @@ pub enum LetterCase {
     Upper,
 }
 
+impl Template {
+    pub fn has_slot(&self, slot: &str) -> bool {
+        self.nodes
+            .iter()
+            .any(|node| matches!(node, Node::Slot { name, .. } if name == slot))
+    }
+}
+
 impl TryFrom<String> for Template {
     type Error = String;
 
