@@ -1,6 +1,8 @@
-//! Polygon helpers for patterns and masks.
+//! Polygon helpers.
 
 use kurbo::{BezPath, Line, PathEl, Point};
+
+use crate::sprite::Sprite;
 
 /// Approximates `path` by line segments, within `tolerance`.
 pub(crate) fn flatten_to_lines(path: &BezPath, tolerance: f64) -> Vec<Line> {
@@ -49,4 +51,24 @@ pub(crate) fn find_intersection(line: Line, edge: Line) -> Option<f64> {
     let edge_parameter = offset.cross(direction) / denominator;
     ((0.0..1.0).contains(&line_parameter) && (0.0..=1.0).contains(&edge_parameter))
         .then_some(line_parameter)
+}
+
+/// The leftmost and rightmost x coordinates of the lines of `sprite` between two heights.
+pub(crate) fn find_extent(sprite: &Sprite, top: f64, bottom: f64) -> (f64, f64) {
+    let bounds = sprite.bounds();
+    sprite
+        .elements()
+        .iter()
+        .flat_map(|element| flatten_to_lines(&element.path, 1.0))
+        .filter(|line| line.p0.y.max(line.p1.y) >= top && line.p0.y.min(line.p1.y) <= bottom)
+        .map(|line| {
+            if (top..=bottom).contains(&line.p0.y) {
+                line.p0.x
+            } else {
+                line.p1.x
+            }
+        })
+        .fold((bounds.x1, bounds.x0), |(left, right), x| {
+            (left.min(x), right.max(x))
+        })
 }

@@ -16,6 +16,8 @@ pub(crate) struct LevelParameters {
     /// 0 for the simplest level. It indexes the per-level arrays of the data files.
     pub index: usize,
     pub strokes: Strokes,
+    /// Replaces the outline width around actors, so that they stand out from a busy background.
+    pub actor_outline: f64,
     /// Page units per artwork unit for the actors of an uncrowded scene.
     pub actor_scale: f64,
     /// Multiplies the minimum size of a prop.
@@ -35,6 +37,7 @@ const SIMPLE: LevelParameters = LevelParameters {
         inner: 8.0,
         background: 7.0,
     },
+    actor_outline: 14.5,
     actor_scale: 1.62,
     prop_scale: 1.6,
     decoration_scale: 1.3,
@@ -45,10 +48,11 @@ const SIMPLE: LevelParameters = LevelParameters {
 const MEDIUM: LevelParameters = LevelParameters {
     index: 1,
     strokes: Strokes {
-        outline: 10.0,
+        outline: 8.5,
         inner: 5.2,
         background: 4.4,
     },
+    actor_outline: 12.5,
     actor_scale: 1.42,
     prop_scale: 1.35,
     decoration_scale: 1.1,
@@ -59,10 +63,11 @@ const MEDIUM: LevelParameters = LevelParameters {
 const DETAILED: LevelParameters = LevelParameters {
     index: 2,
     strokes: Strokes {
-        outline: 9.0,
+        outline: 6.8,
         inner: 3.8,
         background: 3.0,
     },
+    actor_outline: 12.0,
     actor_scale: 1.32,
     prop_scale: 1.2,
     decoration_scale: 1.0,

@@ -7,21 +7,35 @@ use rand::SeedableRng;
 use rand::seq::IndexedRandom;
 use rand_chacha::ChaCha8Rng;
 
-use crate::background::BACKGROUNDS;
+use crate::background::{BACKGROUNDS, Environment};
 use crate::rig::{Character, Stance};
 use crate::scene::{PAGE_WIDTH, get_frame};
 use crate::sprite::Sprite;
-use crate::stage::Stage;
+use crate::stage::{Role, Stage};
 
 const PORTRAIT_PAGE_HEIGHT: f64 = 1400.0;
 /// Page units per artwork unit in the appearance portrait. The widest hair style just fits.
 const PORTRAIT_SCALE: f64 = 2.55;
 /// A portrait is shown as a small icon, so its lines are this much wider than a page's.
 const PORTRAIT_STROKE_SCALE: f64 = 2.0;
+const HORIZON_BELOW_SUBJECT_TOP: f64 = 290.0;
 /// The space for a whole cut-out, which stands on the ground.
 const STANDING_CUTOUT_AREA: Rect = Rect::new(110.0, 340.0, 890.0, 1290.0);
 /// The space for a cut-out that ends in a straight edge, which the frame hides.
 const CROPPED_CUTOUT_AREA: Rect = Rect::new(50.0, 320.0, 950.0, 1396.0);
+
+/// Backgrounds in which any person, pet or toy looks at home.
+const DEFAULT_BACKGROUND_IDS: [&str; 9] = [
+    "meadow",
+    "garden",
+    "park",
+    "forest",
+    "enchanted-forest",
+    "beach",
+    "mountains",
+    "farm",
+    "castle",
+];
 
 /// A background that a parent can choose for a photo page.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -101,26 +115,23 @@ pub fn draw_cutout_scene(
     } else {
         STANDING_CUTOUT_AREA
     };
-    stage.add(Sprite::from_cutout(cutout, level).fit_into(area));
+    let bounds = stage.add_subject(
+        Sprite::from_cutout(cutout, level).fit_into(area),
+        Role::Actor,
+    );
+    // A subject is narrowest at its head, so that is where the scenery can be seen.
+    if background.ground_fraction > 0.0 {
+        stage.set_horizon(stage.horizon().min(bounds.y0 + HORIZON_BELOW_SUBJECT_TOP));
+    }
+    if !cutout.is_cropped_at_bottom && background.environment == Environment::Outdoor {
+        stage.add_ground_line();
+    }
     Drawing {
         width: PAGE_WIDTH,
         height: PORTRAIT_PAGE_HEIGHT,
         shapes: stage.finish(),
     }
 }
-
-/// Backgrounds in which any person, pet or toy looks at home.
-const DEFAULT_BACKGROUND_IDS: [&str; 9] = [
-    "meadow",
-    "garden",
-    "park",
-    "forest",
-    "enchanted-forest",
-    "beach",
-    "mountains",
-    "farm",
-    "castle",
-];
 
 /// Draws a background without subjects on a square page.
 pub fn draw_background_sample(id: &str) -> Option<Drawing> {

@@ -14,6 +14,9 @@ const MIN_LINE_WIDTH: f64 = 2.1;
 /// The width of pattern lines relative to the outline of the patterned shape.
 const PATTERN_WEIGHT: f64 = 0.7;
 const INNER_OUTLINE_WEIGHT: f64 = 1.6;
+/// A cut-out is drawn to fill a page. Its lines get thinner once it has shrunk by these factors.
+const CUTOUT_DETAIL_SHRINK_TOLERANCE: f64 = 1.8;
+const CUTOUT_OUTLINE_SHRINK_TOLERANCE: f64 = 3.0;
 
 #[derive(Debug, Clone)]
 pub(crate) struct Element {
@@ -71,10 +74,9 @@ impl Sprite {
     /// Converts a cut-out whose stroke widths were chosen for `level`.
     pub(crate) fn from_cutout(cutout: &Cutout, level: DetailLevel) -> Self {
         let inner_width = get_strokes(level).inner;
-        // A cut-out is drawn to fill a page. Its lines thin out once it is much smaller.
-        let max_line_width = inner_width * 1.6;
+        let max_line_width = inner_width * CUTOUT_DETAIL_SHRINK_TOLERANCE;
         let silhouette = Element {
-            max_line_width,
+            max_line_width: inner_width * CUTOUT_OUTLINE_SHRINK_TOLERANCE,
             ..Element::from_path(cutout.silhouette.clone())
         };
         let details = cutout.shapes.iter().map(|shape| Element {
@@ -180,8 +182,12 @@ impl Sprite {
 
     /// Paints the sprite as a subject, with a heavier line around it than inside it.
     pub fn to_shapes(&self, level: DetailLevel) -> Vec<Shape> {
+        self.to_outlined_shapes(get_strokes(level).outline, level)
+    }
+
+    pub(crate) fn to_outlined_shapes(&self, outline_width: f64, level: DetailLevel) -> Vec<Shape> {
         let strokes = get_strokes(level);
-        let outline_ratio = strokes.outline / strokes.inner;
+        let outline_ratio = outline_width / strokes.inner;
         // The second pass covers all of the first except the outer half of the outermost lines.
         let outlines = self
             .elements

@@ -9,7 +9,7 @@ use std::path::PathBuf;
 use anyhow::{Context, Result};
 use clap::Parser;
 use crayonberry_illustration::{Sprite, draw_asset, draw_figure, draw_portrait, draw_scene};
-use crayonberry_page::{Drawing, encode_png};
+use crayonberry_page::{Cutout, Drawing, encode_png};
 use crayonberry_types::{Actor, Appearance, DetailLevel, Scene};
 use kurbo::Rect;
 use serde::{Deserialize, Serialize};
@@ -88,6 +88,31 @@ fn create_random_picture(seed: u64) -> Picture {
     }
 }
 
+/// Stands in for photos: the id of a saved character names the asset that becomes its cut-out,
+/// followed by `:cropped` for one that ends in a straight edge.
+fn create_cutouts(scene: &Scene, level: DetailLevel) -> Result<HashMap<String, Cutout>> {
+    let create_cutout = |id: &String| {
+        let asset_id = id.trim_end_matches(":cropped");
+        let shapes = draw_asset(asset_id, level)?
+            .resize(1000.0)
+            .to_background_shapes(level);
+        Ok((
+            id.clone(),
+            Cutout {
+                silhouette: shapes[0].path.clone(),
+                shapes,
+                is_cropped_at_bottom: asset_id != id,
+            },
+        ))
+    };
+    scene
+        .actors
+        .iter()
+        .filter_map(|actor| actor.character_id.as_ref())
+        .map(create_cutout)
+        .collect()
+}
+
 fn draw_picture(picture: &Picture) -> Result<Drawing> {
     let level = picture.level;
     let draw_alone = |sprite: Sprite| Drawing {
@@ -98,7 +123,9 @@ fn draw_picture(picture: &Picture) -> Result<Drawing> {
             .to_shapes(level),
     };
     Ok(match &picture.content {
-        Content::Scene(scene) => draw_scene(scene, level, &HashMap::new(), picture.seed)?,
+        Content::Scene(scene) => {
+            draw_scene(scene, level, &create_cutouts(scene, level)?, picture.seed)?
+        }
         Content::Actor(actor) => draw_alone(draw_figure(actor, level)?),
         Content::Asset(id) => draw_alone(draw_asset(id, level)?),
         Content::Portrait(appearance) => draw_portrait(*appearance),

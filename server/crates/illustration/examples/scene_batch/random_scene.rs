@@ -2,6 +2,7 @@
 
 use std::sync::LazyLock;
 
+use crayonberry_illustration::get_asset_tags;
 use crayonberry_types::{
     Actor, AgeGroup, Appearance, Expression, Figure, HairStyle, Layout, Outfit, Pose, Scene,
     SceneProp, Weather,
@@ -43,6 +44,8 @@ const LAYOUT_WEIGHTS: [(Layout, u8); 6] = [
     (Layout::Gathering, 2),
 ];
 
+/// In child heights.
+const MAX_PORTABLE_SIZE: f64 = 0.45;
 const LIVELY_EXPRESSIONS: [Expression; 4] = [
     Expression::Happy,
     Expression::Laughing,
@@ -85,7 +88,7 @@ pub fn create_random_scene(seed: u64) -> Scene {
     let mut prop_ids = setting.props.clone();
     prop_ids.shuffle(random);
     if actors[0].pose == Pose::Holding || random.random_bool(0.15) {
-        actors[0].held_prop_id = prop_ids.pop();
+        actors[0].held_prop_id = prop_ids.extract_if(.., |id| is_portable(id)).next();
     }
     let mut props = Vec::new();
     if layout == Layout::Riding {
@@ -94,12 +97,14 @@ pub fn create_random_scene(seed: u64) -> Scene {
         props.push(create_prop(choose(&setting.landmarks, random), 1));
     }
     let prop_count = choose(&[0, 1, 1, 2], random);
-    props.extend(
-        prop_ids
-            .into_iter()
-            .take(prop_count)
-            .map(|id| create_prop(id, choose(&[1, 1, 1, 1, 1, 3], random))),
-    );
+    props.extend(prop_ids.into_iter().take(prop_count).map(|id| {
+        let count = if is_portable(&id) && random.random_bool(0.2) {
+            3
+        } else {
+            1
+        };
+        create_prop(id, count)
+    }));
 
     Scene {
         background_id: setting
@@ -118,6 +123,10 @@ pub fn create_random_scene(seed: u64) -> Scene {
         props,
         excluded_asset_ids: Vec::new(),
     }
+}
+
+fn is_portable(asset_id: &str) -> bool {
+    get_asset_tags(asset_id).is_some_and(|tags| tags.size <= MAX_PORTABLE_SIZE)
 }
 
 fn create_person(age_group: AgeGroup, random: &mut ChaCha8Rng) -> Figure {

@@ -6,7 +6,7 @@ use super::biped::{Biped, NECK};
 use super::limb::Limb;
 use super::parts::get_name;
 use super::pose::{ArmPose, Hand};
-use crate::geometry::flatten_to_lines;
+use crate::geometry::find_extent;
 use crate::sprite::Sprite;
 use crate::tags::Coverage;
 
@@ -168,26 +168,6 @@ pub(super) fn is_bulky(prop: &Sprite) -> bool {
         .map(|element| element.path.area().abs())
         .fold(0.0, f64::max);
     largest_area > MIN_BULKY_AREA_FRACTION * prop.bounds().size().max_side().powi(2)
-}
-
-/// The leftmost and rightmost x coordinates of the lines of `sprite` between two heights.
-fn find_extent(sprite: &Sprite, top: f64, bottom: f64) -> (f64, f64) {
-    let bounds = sprite.bounds();
-    sprite
-        .elements()
-        .iter()
-        .flat_map(|element| flatten_to_lines(&element.path, 1.0))
-        .filter(|line| line.p0.y.max(line.p1.y) >= top && line.p0.y.min(line.p1.y) <= bottom)
-        .map(|line| {
-            if (top..=bottom).contains(&line.p0.y) {
-                line.p0.x
-            } else {
-                line.p1.x
-            }
-        })
-        .fold((bounds.x1, bounds.x0), |(left, right), x| {
-            (left.min(x), right.max(x))
-        })
 }
 
 /// The middle of the lowest part of a prop.

@@ -110,6 +110,7 @@ pub(super) fn draw_biped(
         has_legs.then(|| biped.draw_legs()),
         Some(biped.draw_arms(false)),
         Some(draw_torso_layer("torso")),
+        (has_legs && biped.pose.shows_soles()).then(|| biped.draw_soles()),
         has_wheelchair.then(|| biped.draw_wheelchair_layer("front")),
         Some(head.front.transform(head_transform)),
     ];
@@ -150,7 +151,8 @@ impl Biped<'_> {
             .scale(leg_ratio.powf(0.6))
     }
 
-    fn draw_legs(&self) -> Sprite {
+    /// Creates each leg with its side. A creature without legs has none.
+    fn create_legs(&self) -> Vec<(f64, Limb)> {
         let default_length = if self.has_skin {
             self.proportions.leg_length
         } else {
@@ -158,59 +160,74 @@ impl Biped<'_> {
         };
         let length = self.parts.tags().leg_length.unwrap_or(default_length);
         if length == 0.0 {
-            return Sprite::default();
+            return Vec::new();
         }
         // A long leg that points at the viewer is foreshortened toward a child's.
-        let child_length = get_proportions(AgeGroup::Child).leg_length;
-        let length = length
-            .min(child_length + (length - child_length) * self.pose.long_leg_factor.unwrap_or(1.0))
+        let excess = (length - get_proportions(AgeGroup::Child).leg_length).max(0.0);
+        let length = (length - excess * (1.0 - self.pose.long_leg_factor.unwrap_or(1.0)))
             * self.pose.leg_reach.unwrap_or(1.0);
-        Sprite::stack(
-            SIDES
-                .into_iter()
-                .zip(self.pose.legs)
-                .map(|(side, angles)| self.draw_leg(side, angles, length)),
-        )
+        let create_leg = |(side, angles)| {
+            (
+                side,
+                Limb::new(
+                    self.torso_transform * Point::new(side * HIP_X, 0.0),
+                    angles,
+                    length,
+                ),
+            )
+        };
+        SIDES
+            .into_iter()
+            .zip(self.pose.legs)
+            .map(create_leg)
+            .collect()
     }
 
-    fn draw_leg(&self, side: f64, angles: [f64; 2], length: f64) -> Sprite {
-        let leg = Limb::new(
-            self.torso_transform * Point::new(side * HIP_X, 0.0),
-            angles,
-            length,
-        );
-        let is_foot_flat = (leg.end_angle - self.pose.lean).abs() < MAX_FLAT_FOOT_ANGLE;
-        let foot_angle = if is_foot_flat {
-            self.pose.lean
-        } else {
-            0.9 * leg.end_angle
-        };
-        let foot_transform = leg.get_end_transform(
-            foot_angle,
-            self.proportions.limb_scale,
-            side < 0.0 && !self.pose.is_in_profile,
-        );
-
+    fn draw_legs(&self) -> Sprite {
         let (_, trousers) = self.parts.get_coverage();
         let default_radii = if self.has_skin || trousers != Coverage::None {
             SKIN_LEG_RADII
         } else {
             FUR_LEG_RADII
         };
-        let garment = match trousers {
-            Coverage::None => Sprite::default(),
-            Coverage::Short => leg.draw(0.52, self.scale_radii(SHORTS_RADII), false),
-            Coverage::Long => leg.draw(0.95, self.scale_radii(TROUSERS_RADII), false),
+        let radii = self.scale_radii(self.parts.tags().leg_radii.unwrap_or(default_radii));
+        Sprite::stack(self.create_legs().into_iter().map(|(side, leg)| {
+            let garment = match trousers {
+                Coverage::None => Sprite::default(),
+                Coverage::Short => leg.draw(0.52, self.scale_radii(SHORTS_RADII), false),
+                Coverage::Long => leg.draw(0.95, self.scale_radii(TROUSERS_RADII), false),
+            };
+            let foot = if self.pose.shows_soles() {
+                Sprite::default()
+            } else {
+                self.draw_foot(side, &leg)
+            };
+            Sprite::stack([leg.draw(1.05, radii, false), garment, foot])
+        }))
+    }
+
+    fn draw_foot(&self, side: f64, leg: &Limb) -> Sprite {
+        let is_flat = (leg.end_angle - self.pose.lean).abs() < MAX_FLAT_FOOT_ANGLE;
+        let angle = if is_flat {
+            self.pose.lean
+        } else {
+            0.9 * leg.end_angle
         };
-        let skin = leg.draw(
-            1.05,
-            self.scale_radii(self.parts.tags().leg_radii.unwrap_or(default_radii)),
-            false,
-        );
-        Sprite::stack([
-            skin,
-            garment,
-            self.parts.draw_layer("foot").transform(foot_transform),
-        ])
+        let is_mirrored = side < 0.0 && !self.pose.is_in_profile;
+        self.parts
+            .draw_layer("foot")
+            .transform(leg.get_end_transform(angle, self.proportions.limb_scale, is_mirrored))
+    }
+
+    fn draw_soles(&self) -> Sprite {
+        let sole = self.parts.draw_layer("sole");
+        let draw_sole = |(side, leg): (f64, Limb)| {
+            sole.clone().transform(leg.get_end_transform(
+                0.0,
+                self.proportions.limb_scale,
+                side < 0.0,
+            ))
+        };
+        Sprite::stack(self.create_legs().into_iter().map(draw_sole))
     }
 }

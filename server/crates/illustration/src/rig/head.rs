@@ -8,6 +8,7 @@ use crate::sprite::Sprite;
 
 /// The features sit this far toward the facing direction, which turns the face.
 const FACE_TURN: f64 = 7.0;
+const BROW_LIFT_FOR_GLASSES: f64 = 7.0;
 /// A helmet is scaled about the chin, so that it keeps meeting its collar.
 const CHIN: Point = Point::new(0.0, 96.0);
 const MOUTH_CENTER: Point = Point::new(0.0, 52.0);
@@ -36,7 +37,12 @@ pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) ->
     let mouth = parts
         .draw_expression_layer(expression, "mouth")
         .transform(Affine::scale_about(mouth_scale, MOUTH_CENTER));
-    let brow_offset = tags.eye_offset - if has_glasses { 11.0 } else { 0.0 };
+    let brow_offset = tags.eye_offset
+        - if has_glasses {
+            BROW_LIFT_FOR_GLASSES
+        } else {
+            0.0
+        };
     let features = Sprite::stack([
         draw_if(!has_glasses, "cheeks"),
         parts.draw_layer("markings"),
@@ -65,7 +71,6 @@ pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) ->
             parts.draw_layer("face"),
             features.translate(Vec2::new(FACE_TURN, 0.0)),
             parts.draw_layer("head-front"),
-            shift(parts.draw_layer("mask"), tags.eye_offset),
             shift(draw_if(has_hat, "hat"), tags.hat_offset),
         ]),
     }

@@ -25,12 +25,14 @@ pub(crate) use quadruped::draw_mount;
 
 /// The range of the longest side of a prop in a hand, in artwork units.
 const HELD_SIZE_RANGE: (f64, f64) = (112.0, 175.0);
+/// A wider prop would cover the face of the figure that holds it.
+const MAX_HELD_WIDTH: f64 = 128.0;
 /// The longest side of the smallest actor, such as a snail, in artwork units.
 const MIN_ACTOR_SIZE: f64 = 170.0;
 /// The longest side of the cut-out of a pet, toy or drawing, in artwork units.
 const CUTOUT_SIZE: f64 = 320.0;
 /// The height of the hips of a figure without a rig, as a fraction of its height.
-const STATIC_HIP_FRACTION: f64 = 0.2;
+const STATIC_HIP_FRACTION: f64 = 0.1;
 
 /// What a layout does with a figure. It overrides parts of the actor's pose.
 #[derive(Debug, Clone, Copy, PartialEq)]
@@ -267,5 +269,7 @@ fn draw_held_prop(id: &str, level: DetailLevel) -> Result<Sprite> {
         .size()
         .max_side()
         .clamp(HELD_SIZE_RANGE.0, HELD_SIZE_RANGE.1);
-    Ok(sprite.resize(size).add_outline())
+    let sprite = sprite.resize(size);
+    let width_scale = (MAX_HELD_WIDTH / sprite.bounds().width()).min(1.0);
+    Ok(sprite.scale(width_scale).add_outline())
 }

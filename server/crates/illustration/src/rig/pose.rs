@@ -77,6 +77,13 @@ pub(super) struct PoseDefinition {
     pub long_leg_factor: Option<f64>,
 }
 
+impl PoseDefinition {
+    /// Shortened legs point at the viewer, who sees the soles.
+    pub fn shows_soles(&self) -> bool {
+        self.leg_reach.is_some_and(|reach| reach < 1.0)
+    }
+}
+
 pub(super) fn get_proportions(age_group: AgeGroup) -> Proportions {
     SKELETON.proportions[&age_group]
 }

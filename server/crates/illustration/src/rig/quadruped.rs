@@ -4,7 +4,7 @@ use crayonberry_types::{Actor, DetailLevel, Expression, Outfit, Pose};
 use kurbo::{Affine, Point, Vec2};
 
 use super::Stance;
-use super::head::draw_head;
+use super::head::{Head, draw_head};
 use super::parts::Parts;
 use crate::artwork::Artwork;
 use crate::library::RIG_PARTS;
@@ -41,7 +41,13 @@ pub(super) fn draw_quadruped(
         actor.expression
     };
     let has_tail = !matches!(stance, Stance::Inside | Stance::Passenger | Stance::Asleep);
-    let figure = assemble(parts, body, expression, 1.0, has_tail);
+    let figure = assemble(
+        parts,
+        body,
+        draw_head(parts, expression, stance != Stance::Asleep),
+        1.0,
+        has_tail,
+    );
     let prop_anchor = if has_tail {
         HELD_PROP_ANCHOR
     } else {
@@ -59,7 +65,13 @@ pub(crate) fn draw_mount(creature: &'static Artwork, level: DetailLevel) -> (Spr
     let body = &RIG_PARTS["bodies/mount"];
     let [seat_x, seat_y] = body.tags.back_anchor;
     (
-        assemble(&parts, body, Expression::Happy, MOUNT_HEAD_SCALE, true),
+        assemble(
+            &parts,
+            body,
+            draw_head(&parts, Expression::Happy, true),
+            MOUNT_HEAD_SCALE,
+            true,
+        ),
         Point::new(seat_x, seat_y),
     )
 }
@@ -67,7 +79,7 @@ pub(crate) fn draw_mount(creature: &'static Artwork, level: DetailLevel) -> (Spr
 fn assemble(
     parts: &Parts,
     body: &'static Artwork,
-    expression: Expression,
+    head: Head,
     scale: f64,
     has_tail: bool,
 ) -> Sprite {
@@ -76,7 +88,6 @@ fn assemble(
             .then_rotate(degrees.to_radians())
             .then_translate(Vec2::new(x, y))
     };
-    let head = draw_head(parts, expression, true);
     let head_transform = attach(body.tags.head_anchor, HEAD_TILT_DEGREES);
     let tail = if has_tail {
         parts.draw_layer("tail")

@@ -1,35 +1,22 @@
 //! Places the subjects of a scene, at the largest size at which they all fit.
 
+use crayonberry_types::DetailLevel;
 use kurbo::{Affine, Point, Rect, Size};
 use rand::RngExt;
 
+use super::depth::Depths;
 use super::groups::Cast;
 use super::sizing::get_scales;
 use super::subject::{Kind, Subject};
 use crate::background::Environment;
 use crate::error::{IllustrationError, Result};
 use crate::sprite::Sprite;
-use crate::stage::{Request, Role, Stage, Viewpoint};
+use crate::stage::Stage;
 use crate::tags::{Facing, Habitat};
 
 /// Subjects that do not fit are shrunk by this factor.
 const SHRINK_FACTOR: f64 = 0.93;
 const MAX_SHRINK_COUNT: i32 = 36;
-/// The distance from the bottom of the frame to the feet of the actors.
-const BASELINE_MARGIN: f64 = 62.0;
-/// How far behind the baseline an actor may stand on an uncrowded page.
-const ACTOR_DEPTH_RANGE: f64 = 60.0;
-/// How far behind the baseline a small prop may stand on an uncrowded page.
-const PROP_DEPTH_RANGE: f64 = 130.0;
-/// How much further back things may stand, and how far the horizon rises, at a `shrink` of 0.
-const CROWDED_DEPTH_GAIN: f64 = 420.0;
-/// The highest horizon of a crowded page, as a fraction of the frame's height from the top.
-const HIGHEST_HORIZON_FRACTION: f64 = 0.47;
-/// How far a close-up actor's hips are below the frame.
-const CLOSE_UP_OVERHANG: f64 = 8.0;
-/// How far the actors step back to make room for a row of props in front of them.
-const FRONT_ROW_DEPTH: f64 = 96.0;
-const FLOOR_COVERING_HEIGHT: f64 = 250.0;
 
 #[derive(Clone, Copy, PartialEq, Eq)]
 enum PropRow {
@@ -57,9 +44,18 @@ struct Slot<'a> {
 
 pub(super) fn arrange(mut stage: Stage, cast: &Cast) -> Result<Stage> {
     let is_mirrored = stage.random.random();
+    let has_ground_props = cast
+        .subjects
+        .iter()
+        .any(|subject| subject.kind == Kind::Prop && subject.habitat == Habitat::Ground);
+    let prop_rows: &[PropRow] = if has_ground_props {
+        &[PropRow::BetweenActors, PropRow::InFront]
+    } else {
+        &[PropRow::BetweenActors]
+    };
     (0..MAX_SHRINK_COUNT)
         .flat_map(|shrink_count| {
-            [PropRow::BetweenActors, PropRow::InFront].map(|prop_row| Attempt {
+            prop_rows.iter().map(move |&prop_row| Attempt {
                 shrink: SHRINK_FACTOR.powi(shrink_count),
                 prop_row,
                 is_mirrored,
@@ -70,22 +66,13 @@ pub(super) fn arrange(mut stage: Stage, cast: &Cast) -> Result<Stage> {
 }
 
 fn try_arrangement(mut stage: Stage, cast: &Cast, attempt: Attempt) -> Option<Stage> {
-    // A crowded page gets more ground, which also lifts the scenery above the actors' heads.
-    let extra_depth = CROWDED_DEPTH_GAIN * (1.0 - attempt.shrink);
-    let front_row_depth = if attempt.prop_row == PropRow::InFront {
-        FRONT_ROW_DEPTH
-    } else {
-        0.0
-    };
-    if stage.viewpoint != Viewpoint::Aerial {
-        let highest_horizon = stage.frame.y0 + HIGHEST_HORIZON_FRACTION * stage.frame.height();
-        stage.set_horizon(
-            (stage.horizon() - extra_depth - front_row_depth / 2.0)
-                .max(highest_horizon)
-                .min(stage.horizon()),
-        );
-    }
-
+    let depths = Depths::new(
+        stage.frame,
+        attempt.shrink,
+        attempt.prop_row == PropRow::InFront,
+        cast.floor_covering.is_some(),
+    );
+    depths.raise_horizon(&mut stage);
     let mut slots: Vec<Slot> = cast
         .subjects
         .iter()
@@ -111,41 +98,43 @@ fn try_arrangement(mut stage: Stage, cast: &Cast, attempt: Attempt) -> Option<St
         )
     });
 
-    let baseline = stage.frame.y1
-        - BASELINE_MARGIN
-            * if cast.floor_covering.is_some() {
-                1.8
-            } else {
-                1.0
-            };
-    for slot in slots {
-        // Smaller actors also stand further back, so that they stay near the middle of the page.
-        let setback = if slot.subject.kind.has_actors() {
-            front_row_depth + extra_depth / 4.0
-        } else {
-            0.0
+    let has_plain_ground = cast.floor_covering.is_none()
+        && match stage.background.environment {
+            Environment::Space => false,
+            Environment::Indoor => stage.level == DetailLevel::Simple,
+            _ => true,
         };
-        let mut request = create_request(&stage, &slot, baseline - setback, extra_depth / 2.0);
-        let sprite = slot.sprite.face(slot.facing);
-        for _ in 0..slot.subject.copy_count {
+    for Slot {
+        subject,
+        sprite,
+        target_x,
+        facing,
+        ..
+    } in slots
+    {
+        let sprite = sprite.face(facing);
+        let mut request = depths.create_request(&stage, subject, sprite.bounds(), target_x);
+        for _ in 0..subject.copy_count {
             match stage.place_near(sprite.clone(), &request) {
                 Some(bounds) => request.target = Point::new(bounds.center().x, bounds.y1),
-                None if slot.subject.is_required => return None,
+                None if subject.is_required => return None,
                 None => break,
+            }
+            if has_plain_ground && subject.habitat == Habitat::Ground && subject.has_ground_line {
+                stage.add_ground_line();
             }
         }
     }
     if let Some(covering) = &cast.floor_covering {
-        let size = covering.bounds().size();
-        let stretch = Affine::scale_non_uniform(
-            0.96 * stage.frame.width() / size.width,
-            (FLOOR_COVERING_HEIGHT + front_row_depth + extra_depth / 2.0) / size.height,
+        let (area, size) = (depths.get_floor_area(), covering.bounds().size());
+        let stretch =
+            Affine::scale_non_uniform(area.width() / size.width, area.height() / size.height);
+        stage.add_floor_covering(
+            covering
+                .clone()
+                .transform(stretch)
+                .move_to(Point::new(area.center().x, area.y1)),
         );
-        let anchor = Point::new(
-            stage.frame.center().x,
-            stage.frame.y1 - BASELINE_MARGIN / 3.0,
-        );
-        stage.add_floor_covering(covering.clone().transform(stretch).move_to(anchor));
     }
     Some(stage)
 }
@@ -216,57 +205,5 @@ fn assign_targets(slots: &mut [Slot], frame: Rect, attempt: Attempt) {
             Facing::Left
         };
         x += width * compression + gap;
-    }
-}
-
-fn create_request(stage: &Stage, slot: &Slot, baseline: f64, extra_depth: f64) -> Request {
-    let Subject { kind, habitat, .. } = *slot.subject;
-    let height = slot.size.height;
-    let (mut top, mut bottom) = stage.get_y_range(habitat, height).into_inner();
-    let is_airborne = match stage.background.environment {
-        Environment::Space => true,
-        Environment::Underwater => habitat != Habitat::Ground,
-        _ => habitat == Habitat::Air,
-    };
-    let is_behind_close_up = stage
-        .items
-        .iter()
-        .any(|item| item.bounds.y1 > stage.frame.y1);
-    let target_y = match kind {
-        Kind::CloseUpActor => {
-            top = stage.frame.y1 + slot.sprite.bounds().y1 + CLOSE_UP_OVERHANG;
-            bottom = top;
-            top
-        }
-        Kind::Landmark if is_airborne => stage.frame.y0 + BASELINE_MARGIN + height,
-        Kind::Prop if is_airborne => stage.frame.y0 + 0.3 * stage.frame.height() + height / 2.0,
-        _ if is_airborne => {
-            bottom = bottom.max(baseline - 2.0 * BASELINE_MARGIN);
-            stage.frame.center().y + height / 2.0 - BASELINE_MARGIN
-        }
-        Kind::Landmark => top + BASELINE_MARGIN,
-        _ if habitat != Habitat::Ground => baseline - BASELINE_MARGIN / 2.0,
-        _ => {
-            let depth_range = if kind == Kind::Prop || is_behind_close_up {
-                PROP_DEPTH_RANGE
-            } else {
-                ACTOR_DEPTH_RANGE
-            };
-            top = top.max(baseline - depth_range - extra_depth);
-            if kind != Kind::Prop {
-                bottom = bottom.min(baseline + ACTOR_DEPTH_RANGE).max(top);
-            }
-            baseline
-        }
-    };
-    let role = if kind == Kind::Landmark {
-        Role::Landmark
-    } else {
-        Role::Foreground
-    };
-    Request {
-        role,
-        y_range: top..=bottom,
-        target: Point::new(slot.target_x, target_y),
     }
 }

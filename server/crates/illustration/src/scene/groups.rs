@@ -1,12 +1,12 @@
 //! Turns the actors and props of a scene into subjects, as its layout prescribes.
 
-use crayonberry_types::{DetailLevel, Expression, Layout, Placement, Scene, SceneProp};
-use kurbo::Rect;
+use crayonberry_types::{DetailLevel, Expression, Layout, Placement, Pose, Scene, SceneProp};
 
 use super::hug::draw_hug;
 use super::seating::{find_sleeping_place, find_vehicle, seat_in_set_piece, seat_on_mount};
 use super::subject::{Kind, Subject};
-use crate::asset::{draw_asset, get_asset_tags};
+use super::table::group_at_table;
+use crate::asset::get_asset_tags;
 use crate::background::Environment;
 use crate::error::{IllustrationError, Result};
 use crate::level::get_parameters;
@@ -19,14 +19,8 @@ use crate::tags::{Habitat, Seating};
 const MOUNT_SEAT_COUNT: usize = 2;
 /// The largest prop that goes on a table or into a hand, in child heights.
 const MAX_SMALL_PROP_SIZE: f64 = 0.6;
-/// The size of the space that one prop takes on a table, in artwork units.
-const TABLEWARE_SLOT_SIZE: f64 = 125.0;
-const DEFAULT_TABLEWARE_ID: &str = "scenery-fruit-bowl";
-const MAX_TABLEWARE_COUNT: usize = 6;
 /// A second actor joins a close-up when it is at least this fraction of the first one's height.
 const MIN_CLOSE_UP_HEIGHT_RATIO: f64 = 0.7;
-/// A blanket lies flat, so the ground has to reach above it. As a fraction of the frame's height.
-const SLEEPING_GROUND_FRACTION: f64 = 0.6;
 
 /// Everything that a scene shows, the most important first.
 #[derive(Default)]
@@ -37,13 +31,13 @@ pub(super) struct Cast {
 }
 
 /// The actors and props that are not yet part of a subject. Props keep their index in the scene.
-struct Remaining<'a> {
-    characters: Vec<&'a Character<'a>>,
-    props: Vec<(usize, &'a SceneProp)>,
+pub(super) struct Remaining<'a> {
+    pub characters: Vec<&'a Character<'a>>,
+    pub props: Vec<(usize, &'a SceneProp)>,
 }
 
 impl<'a> Remaining<'a> {
-    fn take_prop(&mut self, predicate: impl Fn(&str) -> bool) -> Option<&'a SceneProp> {
+    pub fn take_prop(&mut self, predicate: impl Fn(&str) -> bool) -> Option<&'a SceneProp> {
         let position = self
             .props
             .iter()
@@ -72,7 +66,14 @@ pub(super) fn create_cast(
     let has_table = scene.props.iter().any(|prop| prop.asset_id == "table");
     match scene.layout {
         _ if characters.is_empty() => {}
-        Layout::Wide => {}
+        Layout::Wide => {
+            let is_flight = characters.iter().all(|character| {
+                character.actor.pose == Pose::Flying && character.habitat == Habitat::Air
+            });
+            if is_flight && stage.background.environment == Environment::Outdoor {
+                stage.viewpoint = Viewpoint::Aerial;
+            }
+        }
         Layout::CloseUp => cast
             .subjects
             .extend(group_close_up(&mut remaining, stage.level)?),
@@ -129,7 +130,7 @@ fn group_close_up(remaining: &mut Remaining, level: DetailLevel) -> Result<Vec<S
             .sum::<usize>();
     match (cropped.len(), ground_count, &ground_props[..]) {
         (1, 0..=2, _) | (2, 0, _) => {}
-        (2, 1, [prop]) => {
+        (2, 1, [prop]) if !SET_PIECES.contains_key(&prop.asset_id) => {
             let Some(holder) = cropped[0].give_prop(&prop.asset_id, level)? else {
                 return Ok(Vec::new());
             };
@@ -151,7 +152,7 @@ fn group_close_up(remaining: &mut Remaining, level: DetailLevel) -> Result<Vec<S
         .collect())
 }
 
-fn is_small_ground_prop(prop: &SceneProp) -> bool {
+pub(super) fn is_small_ground_prop(prop: &SceneProp) -> bool {
     prop.placement == Placement::Natural
         && get_asset_tags(&prop.asset_id)
             .is_some_and(|tags| tags.habitat == Habitat::Ground && tags.size <= MAX_SMALL_PROP_SIZE)
@@ -209,15 +210,13 @@ fn group_sleepers(remaining: &mut Remaining, stage: &mut Stage) -> Option<Subjec
     let default_id = if stage.background.environment == Environment::Indoor {
         "bed"
     } else {
-        "blanket"
+        "camping-tent"
     };
+    // Every sleeping place is drawn with a blanket.
     remaining.take_prop(|id| id == "blanket");
     let id = remaining
         .take_prop(|id| find_sleeping_place(id).is_some())
         .map_or(default_id, |prop| &prop.asset_id);
-    if id == "blanket" {
-        stage.set_horizon(stage.frame.y1 - SLEEPING_GROUND_FRACTION * stage.frame.height());
-    }
     stage.subject_ids.extend([id.to_owned(), "bed".to_owned()]);
 
     let mut sleepers = vec![remaining.characters.remove(0)];
@@ -244,63 +243,4 @@ fn group_huggers(remaining: &mut Remaining, stage: &Stage) -> Option<Subject> {
     }
     remaining.characters.drain(..2);
     Some(draw_hug(first, second, stage))
-}
-
-/// Seats every actor behind a table, and lays the small props on it.
-fn group_at_table(remaining: &mut Remaining, stage: &mut Stage) -> Result<Subject> {
-    remaining.take_prop(|id| id == "table");
-    stage.subject_ids.push("table".to_owned());
-    let table = &SET_PIECES["table"];
-    let seated = seat_in_set_piece(
-        table,
-        &std::mem::take(&mut remaining.characters),
-        Stance::Inside,
-        stage.level,
-    );
-
-    let mut tableware_ids: Vec<&str> = Vec::new();
-    remaining.props.retain(|(_, prop)| {
-        let count = usize::from(prop.count.max(1));
-        let is_tableware =
-            is_small_ground_prop(prop) && tableware_ids.len() + count <= MAX_TABLEWARE_COUNT;
-        if is_tableware {
-            // Each goes to alternate ends, which keeps the most important in the middle.
-            for _ in 0..count {
-                tableware_ids.insert(
-                    if tableware_ids.len().is_multiple_of(2) {
-                        0
-                    } else {
-                        tableware_ids.len()
-                    },
-                    &prop.asset_id,
-                );
-            }
-        }
-        !is_tableware
-    });
-
-    if tableware_ids.is_empty() {
-        tableware_ids.push(DEFAULT_TABLEWARE_ID);
-    }
-
-    let surface_y = table.tags.surface.unwrap_or_default();
-    let slot_width =
-        (0.8 * seated.bounds().width() / tableware_ids.len() as f64).min(1.5 * TABLEWARE_SLOT_SIZE);
-    let mut layers = vec![seated];
-    for (index, id) in tableware_ids.iter().enumerate() {
-        let center_x = (index as f64 - (tableware_ids.len() - 1) as f64 / 2.0) * slot_width;
-        let half_width = 0.46 * slot_width.min(1.1 * TABLEWARE_SLOT_SIZE);
-        let slot = Rect::new(
-            center_x - half_width,
-            surface_y - TABLEWARE_SLOT_SIZE,
-            center_x + half_width,
-            surface_y,
-        );
-        layers.push(draw_asset(id, stage.level)?.fit_into(slot).add_outline());
-    }
-    Ok(Subject::new(
-        Sprite::stack(layers),
-        Kind::Ensemble,
-        Habitat::Ground,
-    ))
 }

@@ -1,11 +1,13 @@
 //! Composes the picture of a story page.
 
 mod arrangement;
+mod depth;
 mod groups;
 mod hug;
 mod seating;
 mod sizing;
 mod subject;
+mod table;
 #[cfg(test)]
 mod tests;
 

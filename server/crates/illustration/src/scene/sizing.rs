@@ -23,12 +23,12 @@ fn get_max_scale(subject: &Subject) -> f64 {
         (Kind::CloseUpActor, _) => Size::new(800.0, 830.0),
         (Kind::Ensemble, Habitat::Air) => Size::new(840.0, 730.0),
         (Kind::Ensemble, _) => Size::new(880.0, 780.0),
-        (Kind::Bed, _) => Size::new(820.0, 700.0),
+        (Kind::Bed, _) => Size::new(800.0, 660.0),
         (Kind::Actor, Habitat::Ground) => Size::new(780.0, 790.0),
         (Kind::Actor, _) => Size::new(700.0, 540.0),
         (Kind::Landmark, Habitat::Ground) => Size::new(540.0, 620.0),
         (Kind::Landmark, _) => Size::new(460.0, 440.0),
-        (Kind::Prop, _) => Size::new(340.0, 360.0),
+        (Kind::Prop, _) => Size::new(330.0 * f64::from(subject.cluster_size).sqrt(), 360.0),
     };
     let size = subject.sprite.bounds().size();
     (max_size.width / size.width).min(max_size.height / size.height)
@@ -72,7 +72,7 @@ pub(super) fn get_scales(stage: &Stage, subjects: &[Subject], shrink: f64) -> Ve
                 Habitat::Air => false,
             };
             let distance_scale = if is_distant { DISTANCE_SCALE } else { 1.0 };
-            let crowding = f64::from(subject.copy_count).powf(-0.25);
+            let crowding = f64::from(subject.copy_count * subject.cluster_size).powf(-0.25);
             match subject.kind {
                 Kind::Actor => actor_scale * distance_scale * shrink.powf(0.8),
                 Kind::CloseUpActor => {

@@ -1,6 +1,6 @@
 //! The things that a scene has to show, each as one sprite that is placed as a whole.
 
-use crayonberry_types::{Placement, SceneProp};
+use crayonberry_types::{Placement, Pose, SceneProp};
 use kurbo::{Affine, Point, Rect, Vec2};
 
 use crate::artwork::CHILD_HEIGHT;
@@ -22,6 +22,9 @@ const MAX_COPY_COUNT: u8 = 10;
 const MIN_LANDMARK_SIZE: f64 = 0.85;
 /// The first prop is what the page is about, so its minimum size is this much larger.
 const FOCUS_SCALE: f64 = 1.45;
+/// A prop is turned when that lowers it to this fraction of its height.
+const MAX_FLAT_HEIGHT_FRACTION: f64 = 0.56;
+const MIN_LONG_ASPECT_RATIO: f64 = 1.8;
 /// The fraction of a swimmer's height that is under the surface.
 const SUBMERGED_FRACTION: f64 = 0.16;
 /// The largest animal that is shown in a bowl indoors, in artwork units.
@@ -56,7 +59,11 @@ pub(super) struct Subject {
     pub habitat: Habitat,
     /// The smallest longest side on an uncrowded page, in page units.
     pub min_size: f64,
+    /// How many times the sprite is placed.
     pub copy_count: u8,
+    /// How many of one prop stand side by side in the sprite.
+    pub cluster_size: u8,
+    pub has_ground_line: bool,
     /// An optional subject is left out when there is no room for it.
     pub is_required: bool,
 }
@@ -69,6 +76,8 @@ impl Subject {
             habitat,
             min_size: 0.0,
             copy_count: 1,
+            cluster_size: 1,
+            has_ground_line: kind != Kind::CloseUpActor,
             is_required: true,
         }
     }
@@ -78,7 +87,12 @@ impl Subject {
         if character.is_cropped_at_bottom {
             sprite = hide_bottom_edge(sprite, stage);
         }
-        Self::new(sprite, Kind::Actor, character.habitat).adapt_to(stage)
+        let is_jumping = stance == Stance::Free && character.actor.pose == Pose::Jumping;
+        Self {
+            has_ground_line: !is_jumping,
+            ..Self::new(sprite, Kind::Actor, character.habitat)
+        }
+        .adapt_to(stage)
     }
 
     /// `index` is the position of `prop` in the scene's list.
@@ -107,9 +121,51 @@ impl Subject {
             },
             min_size: tags.min_size * get_parameters(stage.level).prop_scale * focus_scale,
             copy_count,
+            cluster_size: 1,
+            has_ground_line: true,
             is_required: index < REQUIRED_PROP_COUNT,
         };
-        Ok(subject.adapt_to(stage))
+        let is_resting = subject.kind == Kind::Prop
+            && subject.habitat == Habitat::Ground
+            && stage.background.environment != Environment::Space;
+        Ok(if is_resting {
+            subject.into_cluster()
+        } else {
+            subject
+        }
+        .adapt_to(stage))
+    }
+
+    /// Puts all copies side by side. Placed one by one, they could seem to be stacked in the air.
+    fn into_cluster(self) -> Self {
+        let copy = lay_flat(self.sprite).move_to(Point::ZERO);
+        let size = copy.bounds().size();
+        let (step, rise) = match self.copy_count {
+            // Long things lie one behind the other.
+            _ if size.width > MIN_LONG_ASPECT_RATIO * size.height => {
+                (Vec2::new(0.22 * size.width, -1.05 * size.height), 0.0)
+            }
+            ..=2 => (Vec2::new(1.08 * size.width, 0.0), 0.0),
+            _ => (Vec2::new(0.96 * size.width, 0.0), 0.16 * size.height),
+        };
+        let mut offsets: Vec<Vec2> = (0..self.copy_count)
+            .map(|index| step * f64::from(index) - Vec2::new(0.0, rise * f64::from(index % 2)))
+            .collect();
+        offsets.sort_by(|first, second| first.y.total_cmp(&second.y));
+        let mut sprite = Sprite::stack(
+            offsets
+                .into_iter()
+                .map(|offset| copy.clone().translate(offset)),
+        );
+        sprite.is_front_facing = copy.is_front_facing;
+        let min_size = self.min_size * sprite.bounds().size().max_side() / size.max_side();
+        Self {
+            sprite,
+            min_size,
+            copy_count: 1,
+            cluster_size: self.copy_count,
+            ..self
+        }
     }
 
     /// Gives the subject what it needs to be on this stage: water for a swimmer, land for the rest.
@@ -154,8 +210,22 @@ impl Subject {
         let original_size = self.sprite.bounds().size().max_side();
         self.sprite = add_support(self.sprite, support_id, submerged_fraction, stage);
         self.min_size *= self.sprite.bounds().size().max_side() / original_size;
-        Self { habitat, ..self }
+        Self {
+            habitat,
+            has_ground_line: false,
+            ..self
+        }
     }
+}
+
+/// Turns something long that is drawn on a diagonal, such as a crayon, so that it lies flat.
+pub(super) fn lay_flat(sprite: Sprite) -> Sprite {
+    let max_height = MAX_FLAT_HEIGHT_FRACTION * sprite.bounds().height();
+    [-45.0, 45.0]
+        .into_iter()
+        .map(|degrees| sprite.clone().rotate(degrees))
+        .find(|turned| turned.bounds().height() < max_height)
+        .unwrap_or(sprite)
 }
 
 /// Puts `sprite` between the two layers of a piece of scenery whose origin is on its surface.
@@ -184,11 +254,11 @@ fn put_in_bowl(sprite: Sprite, stage: &Stage) -> Sprite {
     Sprite::stack([bowl.draw(stage.level), sprite.fit_into(interior)])
 }
 
-/// Puts a cut-out that ends in a straight edge behind a shrub, or indoors behind a cushion.
+/// Puts a cut-out that ends in a straight edge behind a shrub, or indoors in a basket.
 fn hide_bottom_edge(sprite: Sprite, stage: &Stage) -> Sprite {
     let cover_id = match stage.background.environment {
         Environment::Outdoor => "scenery-hedge",
-        Environment::Indoor => "scenery-cushion",
+        Environment::Indoor => "scenery-pet-basket",
         _ => "scenery-rock-pile",
     };
     let bounds = sprite.bounds();

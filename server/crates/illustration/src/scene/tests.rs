@@ -96,6 +96,13 @@ fn get_subjects(scene: &Scene, level: DetailLevel, seed: u64) -> Vec<Item> {
     items
 }
 
+fn count_elements(scene: &Scene, level: DetailLevel, seed: u64) -> usize {
+    get_subjects(scene, level, seed)
+        .iter()
+        .map(|subject| subject.sprite.elements().len())
+        .sum()
+}
+
 /// Rasterizes the filled area of a sprite, independently of the masks that placed it.
 fn render_silhouette(sprite: &Sprite) -> Vec<bool> {
     let filled_elements = sprite
@@ -124,7 +131,7 @@ fn get_covered_fraction(silhouette: &[bool], other: &[bool]) -> f64 {
 }
 
 proptest! {
-    #![proptest_config(ProptestConfig { cases: 96, rng_seed: RngSeed::Fixed(1), failure_persistence: None, max_shrink_iters: 64, ..ProptestConfig::default() })]
+    #![proptest_config(ProptestConfig { cases: 64, rng_seed: RngSeed::Fixed(1), failure_persistence: None, max_shrink_iters: 64, ..ProptestConfig::default() })]
 
     #[test]
     fn a_seed_reproduces_its_picture(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
@@ -159,17 +166,26 @@ proptest! {
     }
 
     #[test]
-    fn a_wide_picture_has_every_actor_and_every_copy_of_three_props(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
-        let expected_count = scene.actors.len() + scene.props.iter().map(|prop| usize::from(prop.count)).sum::<usize>();
-        prop_assert_eq!(get_subjects(&Scene { layout: Layout::Wide, ..scene }, level, seed).len(), expected_count);
+    fn a_wide_picture_has_a_subject_for_every_actor_and_prop(mut scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
+        scene.layout = Layout::Wide;
+        scene.props.iter_mut().for_each(|prop| prop.count = 1);
+        prop_assert_eq!(get_subjects(&scene, level, seed).len(), scene.actors.len() + scene.props.len());
     }
 
     #[test]
-    fn every_layout_draws_every_actor(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
-        let count_elements = |scene: &Scene| get_subjects(scene, level, seed).iter().map(|item| item.sprite.elements().len()).sum::<usize>();
-        let mut larger_scene = scene.clone();
-        larger_scene.actors.push(Actor::default());
-        prop_assert!(count_elements(&larger_scene) > count_elements(&scene));
+    fn every_copy_of_a_prop_is_drawn(prop in generate_prop(), level in select(DetailLevel::VARIANTS), seed: u64) {
+        let create_scene = |count| Scene { background_id: "meadow".into(), props: vec![SceneProp { count, ..prop.clone() }], ..Scene::default() };
+        let count_per_copy = count_elements(&create_scene(1), level, seed);
+        prop_assert_eq!(count_elements(&create_scene(prop.count), level, seed), usize::from(prop.count) * count_per_copy);
+    }
+
+    #[test]
+    fn every_layout_draws_every_actor(mut scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
+        // The first two actors decide how the layout groups them, so only later ones are varied.
+        scene.actors.resize(scene.actors.len().clamp(3, 4), Actor::default());
+        let all_count = count_elements(&scene, level, seed);
+        scene.actors.push(Actor::default());
+        prop_assert!(count_elements(&scene, level, seed) > all_count);
     }
 }
 

@@ -8,17 +8,21 @@ mod zone;
 
 use crayonberry_page::{Fill, Shape};
 use crayonberry_types::{DetailLevel, Weather};
-use kurbo::{Rect, Shape as _};
+use kurbo::{Line, Rect, Shape as _};
 use rand::SeedableRng;
 use rand_chacha::ChaCha8Rng;
 
 use crate::background::{BACKGROUNDS, Background};
 use crate::error::{IllustrationError, Result};
-use crate::level::get_strokes;
-use crate::sprite::Sprite;
+use crate::geometry::find_extent;
+use crate::level::{get_parameters, get_strokes};
+use crate::sprite::{Element, Sprite};
 use mask::Mask;
 pub(crate) use placement::Request;
 
+/// How far a ground line is above the lowest point of its subject, and extends on either side.
+const GROUND_LINE_RISE: f64 = 9.0;
+const GROUND_LINE_OVERHANG: f64 = 30.0;
 const FRAME_CORNER_RADIUS: f64 = 30.0;
 /// How far beyond the frame scenery is painted over, in page units.
 const FRAME_MATTE_WIDTH: f64 = 2000.0;
@@ -38,8 +42,10 @@ pub(crate) enum Viewpoint {
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub(crate) enum Role {
-    /// An actor or a small prop. Nothing covers it.
-    Foreground,
+    /// One actor or several. Nothing covers it.
+    Actor,
+    /// A small prop. Nothing covers it.
+    Prop,
     /// A large prop behind the actors, which may cover a little of it.
     Landmark,
     Scenery,
@@ -132,10 +138,10 @@ impl Stage {
 
     /// Adds a subject where it is. Later subjects avoid it.
     pub fn add(&mut self, sprite: Sprite) {
-        self.add_subject(sprite, Role::Foreground);
+        self.add_subject(sprite, Role::Prop);
     }
 
-    fn add_subject(&mut self, sprite: Sprite, role: Role) -> Rect {
+    pub(crate) fn add_subject(&mut self, sprite: Sprite, role: Role) -> Rect {
         let mask = if role == Role::Landmark {
             &mut self.landmark_mask
         } else {
@@ -150,6 +156,26 @@ impl Stage {
             depth: bounds.y1,
         });
         bounds
+    }
+
+    /// Draws a short line behind the base of the last subject, which shows that it is on the ground.
+    pub(crate) fn add_ground_line(&mut self) {
+        let Some(subject) = self.items.last() else {
+            return;
+        };
+        let y = subject.bounds.y1 - GROUND_LINE_RISE;
+        let (left, right) = find_extent(&subject.sprite, y - GROUND_LINE_RISE, subject.bounds.y1);
+        let path = Line::new(
+            (left - GROUND_LINE_OVERHANG, y),
+            (right + GROUND_LINE_OVERHANG, y),
+        )
+        .to_path(0.1);
+        let line = Element {
+            fill: Fill::None,
+            weight: 0.8,
+            ..Element::from_path(path)
+        };
+        self.add_scenery([line].into_iter().collect(), y);
     }
 
     /// Adds something flat, such as a rug, that subjects stand on and decoration avoids.
@@ -185,7 +211,10 @@ impl Stage {
             .iter()
             .flat_map(|item| match item.role {
                 Role::Scenery => item.sprite.to_background_shapes(self.level),
-                Role::Foreground | Role::Landmark => item.sprite.to_shapes(self.level),
+                Role::Prop | Role::Landmark => item.sprite.to_shapes(self.level),
+                Role::Actor => item
+                    .sprite
+                    .to_outlined_shapes(get_parameters(self.level).actor_outline, self.level),
             })
             .collect();
 

@@ -14,7 +14,7 @@ use crate::tags::Habitat;
 /// The gap between a subject and the frame.
 const FRAME_MARGIN: f64 = 18.0;
 /// The horizon undulates, so only what stands this far below it is certainly on the ground.
-const HORIZON_CLEARANCE: f64 = 56.0;
+const HORIZON_CLEARANCE: f64 = 64.0;
 /// The fraction of a landmark that actors may hide.
 const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.16;
 /// The cost of overlapping completely, as a distance from the target in page units.
@@ -46,7 +46,7 @@ impl Stage {
         self.place_near(
             sprite,
             &Request {
-                role: Role::Foreground,
+                role: Role::Prop,
                 y_range,
                 target,
             },
@@ -103,7 +103,7 @@ impl Stage {
         };
         let foreground_overlap = footprint.get_covered_fraction(&self.foreground_mask, offset);
         if role == Role::Landmark {
-            let is_behind = get_neighbors(Role::Foreground)
+            let is_behind = get_neighbors(Role::Actor)
                 .all(|item| item.bounds.y1 > bounds.y1 + HORIZON_CLEARANCE / 2.0);
             let max_overlap = if is_behind {
                 MAX_HIDDEN_LANDMARK_FRACTION

@@ -92,7 +92,7 @@ impl Stage {
                 top + FRAME_MARGIN..=horizon - 200.0
             }
             Zone::Sky => top..=horizon - 110.0,
-            Zone::Skyline => horizon + 26.0..=horizon + 44.0,
+            Zone::Skyline => horizon + 40.0..=horizon + 56.0,
             Zone::Edge => ground.start() + 16.0..=ground.start() + 60.0,
             Zone::Water => {
                 let water = self.get_water_range()?;

@@ -42,15 +42,19 @@ fn every_background_varies_with_the_seed() {
 }
 
 #[test]
-fn every_background_has_more_shapes_at_each_level() {
+fn every_background_has_more_line_segments_at_each_level() {
     for id in list_background_ids() {
-        let shape_counts: Vec<usize> = DetailLevel::VARIANTS
-            .iter()
-            .map(|&level| draw(&create_scene(id), level, 1).shapes.len())
-            .collect();
+        let count_segments = |&level| {
+            draw(&create_scene(id), level, 1)
+                .shapes
+                .iter()
+                .map(|shape| shape.path.elements().len())
+                .sum()
+        };
+        let segment_counts: Vec<usize> = DetailLevel::VARIANTS.iter().map(count_segments).collect();
         assert!(
-            shape_counts.is_sorted_by(|lower, higher| lower < higher),
-            "{id}: {shape_counts:?}"
+            segment_counts.is_sorted_by(|lower, higher| lower < higher),
+            "{id}: {segment_counts:?}"
         );
     }
 }
@@ -96,9 +100,16 @@ fn every_weather_changes_an_outdoor_picture() {
 
 #[test]
 fn excluding_all_decoration_leaves_only_the_frame() {
-    let excluded_asset_ids = ["ringed-planet", "earth", "comet", "glowing-star", "sparkle"]
-        .map(String::from)
-        .to_vec();
+    let excluded_asset_ids = [
+        "ringed-planet",
+        "earth",
+        "comet",
+        "galaxy",
+        "glowing-star",
+        "sparkle",
+    ]
+    .map(String::from)
+    .to_vec();
     let scene = Scene {
         background_id: "space".into(),
         excluded_asset_ids,
