@@ -15,8 +15,6 @@ from tflite_conversion import Converter
 WHEEL_REQUIREMENT = "mediapipe==0.10.14"
 WHEEL_MODELS = {
     "face_landmark": "face_landmark/face_landmark_with_attention.tflite",
-    "hand_landmark": "hand_landmark/hand_landmark_lite.tflite",
-    "palm_detection": "palm_detection/palm_detection_lite.tflite",
     "pose_landmark": "pose_landmark/pose_landmark_full.tflite",
     "selfie_segmentation": "selfie_segmentation/selfie_segmentation.tflite",
 }

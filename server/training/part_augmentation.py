@@ -11,8 +11,9 @@ from part_labels import ANY_PART, CLOTHES, Part, Sample
 
 CROP_SIDE = 160
 # Share of crops from each source. COCO has the varied poses, CCP the garments, FairFace the ages and skin tones.
-SOURCE_WEIGHTS = {"coco": 0.54, "ccp": 0.28, "fairface": 0.14, "empty": 0.04}
-FACE_PHOTO_WEIGHT = 3
+SOURCE_WEIGHTS = {"coco": 0.6, "ccp": 0.28, "fairface": 0.09, "empty": 0.03}
+FACE_PHOTO_WEIGHT = 4
+HAT_PHOTO_WEIGHT = 9
 # COCO marks no garment boundaries, so its unmarked pixels are weak negatives.
 NON_BOUNDARY_WEIGHTS = {"coco": 0.25, "ccp": 1.0, "fairface": 0.0, "empty": 0.1}
 
@@ -37,9 +38,9 @@ def choose_square(sample: Sample, source: str) -> tuple[np.ndarray, float]:
     """Returns the center and side of a head, upper body or whole body crop."""
     if source == "fairface":
         center, side = np.float32([112, 112]), random.uniform(240, 420)
-    elif len(sample.faces) > 0 and random.random() < 0.68:
+    elif len(sample.faces) > 0 and random.random() < 0.85:
         x, y, size = random.choice(sample.faces)
-        side = max(size * random.uniform(2.2, 6.5), 90)
+        side = max(size * random.uniform(2.1, 5.2), 90)
         center = np.float32([x, y + 0.35 * max(0, side - 2.4 * size)])
     else:
         x, y, size = random.choice(sample.bodies)
@@ -103,13 +104,22 @@ def vary_exposure(image: np.ndarray) -> np.ndarray:
     return np.clip((gray + (image - gray) * saturation) * gain, 0, 1) ** random.uniform(0.62, 1.2)
 
 
+def choose_sample_weight(sample: Sample) -> int:
+    """Favors photos with faces, and those with hats most of all, because they are rare."""
+    if len(sample.faces) == 0:
+        return 1
+    x, y, size = sample.faces[0]
+    is_hat = sample.parts[max(0, int(y - 0.75 * size)), np.clip(int(x), 0, sample.parts.shape[1] - 1)] == Part.ACCESSORY
+    return HAT_PHOTO_WEIGHT if is_hat else FACE_PHOTO_WEIGHT
+
+
 class CropSampler:
     def __init__(self, paths: list[Path]) -> None:
         self.samples: dict[str, list[Sample]] = {source: [] for source in SOURCE_WEIGHTS}
         for path in paths:
             source = "empty" if "empty" in path.stem else path.stem.split("_")[0]
             sample = Sample.load(path)
-            self.samples[source] += [sample] * (FACE_PHOTO_WEIGHT if len(sample.faces) > 0 else 1)
+            self.samples[source] += [sample] * choose_sample_weight(sample)
 
     def cut_random_crop(self, source: str, offset_x: float = 0) -> Crop:
         return cut_crop(random.choice(self.samples[source]), source, offset_x)

@@ -84,9 +84,6 @@ class Converter:
                 return graph.add_node("Relu", value)
             case "LOGISTIC":
                 return graph.add_node("Sigmoid", value)
-            case "MEAN":
-                pooled = graph.add_node("GlobalAveragePool", value)
-                return pooled if len(output_shape) == 4 else graph.add_reshape(pooled, output_shape)
             case "CONV_2D" | "DEPTHWISE_CONV_2D":
                 return self.convert_convolution(operator, value, is_depthwise=kind != "CONV_2D")
             case "MAX_POOL_2D" | "AVERAGE_POOL_2D":
@@ -97,8 +94,6 @@ class Converter:
                     return result
                 options = read_options(operator, tflite.AddOptions if kind == "ADD" else tflite.MulOptions)
                 return self.add_activation(result, options.FusedActivationFunction())
-            case "FULLY_CONNECTED":
-                return graph.add_node("Gemm", value, *map(self.get_value, inputs[1:]), transB=1)
             case "HARD_SWISH":
                 return graph.add_node("HardSwish", value)
             case "PRELU":
@@ -114,9 +109,6 @@ class Converter:
                     value = graph.add_node("Transpose", value, perm=TO_NHWC)
                 value = graph.add_reshape(value, output_shape)
                 return graph.add_node("Transpose", value, perm=TO_NCHW) if len(output_shape) == 4 else value
-            case "CONCATENATION" if len(output_shape) != 4:
-                axis = read_options(operator, tflite.ConcatenationOptions).Axis()
-                return graph.add_node("Concat", *map(self.get_value, inputs), axis=axis)
             case "STRIDED_SLICE" if input_shape == output_shape:
                 return value
             case "Convolution2DTransposeBias":

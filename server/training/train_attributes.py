@@ -1,7 +1,7 @@
 """Trains face_attributes.onnx: the MediaPipe face mesh encoder with a classifier.
 
 Input: a 128 px RGB crop in 0..1, from the top of the forehead to just below the chin.
-Output: logits for glasses, beard, mustache and child.
+Output: logits for glasses, beard, mustache, child and feminine features.
 """
 
 import argparse
@@ -23,9 +23,9 @@ from paths import LABELS_DIRECTORY, MODELS_DIRECTORY
 from training_loop import configure_training, export_network, stack_images, train_network
 
 CROP_SIDE = 128
-ATTRIBUTE_NAMES = ("glasses", "beard", "mustache", "child")
-LABELLED_BATCH_SIZE = 9
-UNLABELLED_BATCH_SIZE = 7
+ATTRIBUTE_NAMES = ("glasses", "beard", "mustache", "child", "feminine")
+LABELLED_BATCH_SIZE = 5
+UNLABELLED_BATCH_SIZE = 11
 HEAD_LEARNING_RATE = 2e-3
 VALIDATION_INTERVAL = 8
 # Target of the child logit by FairFace age group. Spreadsheet exports of its labels turn two groups into dates.
@@ -65,14 +65,17 @@ def load_examples(directory: Path) -> tuple[list[Example], list[Example]]:
     with (directory / "fairface_label_train.csv").open() as file:
         for row in csv.DictReader(file):
             path, child = directory / row["file"], CHILD_TARGETS.get(row["age"], 0.0)
+            feminine = float(row["gender"] == "Female")
             if row["file"] in labels:
                 values = [float(labels[row["file"]][name] or "nan") for name in ATTRIBUTE_NAMES[:3]]
-                labelled.append(Example(path, (*values, child)))
+                labelled.append(Example(path, (*values, child, feminine)))
             elif path.exists():
-                facial_hair = 0.0 if child == 1 or row["gender"] == "Female" else np.nan
+                facial_hair = 0.0 if child == 1 or feminine else np.nan
                 # Few young children wear glasses, so a missing label is close to 0.
                 glasses = 0.02 if child == 1 else np.nan
-                unlabelled += [Example(path, (glasses, facial_hair, facial_hair, child))] * (3 if child == 1 else 1)
+                unlabelled += [Example(path, (glasses, facial_hair, facial_hair, child, feminine))] * (
+                    3 if child == 1 else 1
+                )
     return labelled, unlabelled
 
 
@@ -107,7 +110,7 @@ def report_errors(network: AttributeNetwork, examples: list[Example]) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
-    parser.add_argument("--cpu-seconds", type=float, default=300)
+    parser.add_argument("--cpu-seconds", type=float, default=480)
     arguments = parser.parse_args()
     configure_training()
     labelled, unlabelled = load_examples(arguments.data_directory / "fairface")

@@ -28,10 +28,10 @@ FEATURE_NAMES = ("n22", "n38", "n77", "n105", "n115")
 # The frozen selfie model's features at strides 16, 8, 4 and 2.
 SELFIE_FEATURE_NAMES = ("n83", "n104", "n119", "n134")
 SELFIE_LOGIT_SCALE = 0.3
-# Weight of a pixel by its label set: the small classes around the head decide the likeness.
+# Weight of a pixel by its label set: small classes count a little more.
 PIXEL_WEIGHTS = torch.ones(1 << CLASS_COUNT)
-PIXEL_WEIGHTS[[Part.HAIR, Part.FACE, Part.SKIN, Part.ACCESSORY]] = torch.tensor([2.0, 1.6, 2.0, 1.6])
-BOUNDARY_WEIGHT = 5.0
+PIXEL_WEIGHTS[[Part.HAIR, Part.FACE, Part.SKIN, Part.ACCESSORY]] = torch.tensor([1.15, 1.1, 1.4, 2.0])
+BOUNDARY_WEIGHT = 2.0
 
 
 class PartsNetwork(nn.Module):

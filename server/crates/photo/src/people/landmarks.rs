@@ -19,10 +19,6 @@ pub const FACE_SIDES: [[usize; 19]; 2] = [
         152,
     ],
 ];
-/// The outline of a face in profile, from the top of the forehead to the chin.
-pub const MIDLINE: [usize; 18] = [
-    10, 151, 9, 168, 6, 195, 5, 4, 1, 2, 164, 0, 13, 17, 18, 199, 175, 152,
-];
 /// The points that form the outline on the far side of a turned face.
 pub const CHEEKS: [[usize; 8]; 2] = [
     [70, 105, 111, 117, 50, 187, 214, 211],
@@ -71,42 +67,39 @@ pub const LIPS: LipIndices = LipIndices {
     outer_lower: [61, 146, 91, 181, 84, 17, 314, 405, 321, 375, 291],
 };
 
-/// Beyond this yaw, in radians, the far eye is hidden and the nose is part of the outline.
-const PROFILE_YAW: f64 = 0.85;
-
-/// In face coordinates the origin lies between the eyes, y points to the chin, and the unit is the
-/// face size: the distance from the top of the forehead to the chin.
+/// A face, turned toward the viewer if the photo shows it from far aside, above or below.
+///
+/// In face coordinates the origin lies between the temples at eye level, y points to the chin,
+/// and the unit is the face size: the distance from the top of the forehead to the chin.
 #[derive(Debug, Clone)]
 pub struct FaceLandmarks {
-    /// The 468 mesh points and the two iris centers, in face coordinates.
+    /// The 468 mesh points and the two iris centers of the drawn face, in face coordinates.
     pub points: Vec<Point>,
-    /// Maps face coordinates to the pixels of the photo or of a window.
-    pub to_image: Affine,
-    /// In radians, positive when the face turns to the viewer's right.
+    /// The drawn face's turn in radians, positive toward the viewer's right.
     pub yaw: f64,
+    /// Maps face coordinates to photo pixels.
+    pub to_photo: Affine,
+    pub photographed_yaw: f64,
+    /// The point between the eyes as the photo shows it, in face coordinates.
+    pub photographed_eyes: Point,
+    pub photographed_chin: Point,
 }
 
 impl FaceLandmarks {
-    /// Returns the face size in image pixels.
+    /// Returns the face size in photo pixels.
     pub fn get_size(&self) -> f64 {
-        self.to_image.determinant().abs().sqrt()
+        self.to_photo.determinant().abs().sqrt()
+    }
+
+    /// Returns the center of the head in photo pixels.
+    pub fn get_center(&self) -> Point {
+        self.to_photo * Point::ZERO
     }
 
     /// Returns the clockwise tilt in radians.
     pub fn get_roll(&self) -> f64 {
-        let [x, y, ..] = self.to_image.as_coeffs();
+        let [x, y, ..] = self.to_photo.as_coeffs();
         y.atan2(x)
-    }
-
-    /// Returns the landmark at `index` in image pixels.
-    pub fn locate(&self, index: usize) -> Point {
-        self.to_image * self.points[index]
-    }
-
-    /// Returns the center of the skull in face coordinates. It lies behind a turned face.
-    pub fn get_head_center(&self) -> Point {
-        let [left, right] = TEMPLES.map(|index| self.points[index]);
-        Point::new(left.midpoint(right).x, -0.02)
     }
 
     pub fn select_points(&self, indices: &[usize]) -> Vec<Point> {
@@ -116,16 +109,5 @@ impl FaceLandmarks {
     /// Returns the index, in a pair, of the side that faces the viewer.
     pub fn get_near_side(&self) -> usize {
         usize::from(self.yaw < 0.0)
-    }
-
-    pub fn is_profile(&self) -> bool {
-        self.yaw.abs() > PROFILE_YAW
-    }
-
-    pub fn apply_transform(&self, transform: Affine) -> Self {
-        Self {
-            to_image: transform * self.to_image,
-            ..self.clone()
-        }
     }
 }

@@ -1,12 +1,11 @@
-//! Turns the networks' outputs into clean regions and curves.
+//! Measures each person: the few shapes and choices that an illustrator would note before drawing.
 
-pub mod boundaries;
-pub mod clothes;
-pub mod crop;
-pub mod figure;
-pub mod hair;
-pub mod hands;
-pub mod head;
-pub mod owners;
+pub mod body;
+mod colors;
+pub mod hairstyle;
+pub mod hat;
+pub mod outfit;
 pub mod portrait;
-pub mod regions;
+mod segmentation;
+pub mod skull;
+mod strands;

@@ -1,314 +1,206 @@
-//! Runs the analysis stages in order.
+//! Measures each person, and arranges the people in a picture.
 
-use kurbo::{Point, Rect};
+use kurbo::{Affine, Point, Rect, Vec2};
 
-use super::boundaries::{Boundary, trace_boundaries};
-use super::clothes::{complete_torso, paint_garment_pieces, paint_sleeves};
-use super::crop::{Crop, choose_crop, compute_mean_size, compute_search_area};
-use super::figure::Figure;
-use super::hair::Hair;
-use super::hands::{find_hands, open_finger_roots, paint_hand};
-use super::head::{Ear, build_feature_zone, paint_ears, paint_face};
-use super::owners::{Claim, assign_owners};
-use super::regions::{Part, Region, RegionMap};
-use crate::people::models::hands::Hand;
-use crate::people::models::parts::{Class, PartMaps, PartPrediction, fit_window, predict_parts};
-use crate::people::models::pose::Pose;
-use crate::raster::{ColorImage, Mask, Plane};
+use super::body::{Body, BodyEvidence};
+use super::hairstyle::Hairstyle;
+use super::hat::Hat;
+use super::outfit::Outfit;
+use super::segmentation::{Segmentation, list_grid};
+use super::skull::Skull;
+use crate::people::landmarks::FaceLandmarks;
+use crate::people::models::attributes::{FaceAttributes, classify_face};
+use crate::people::models::parts::{Class, PartPrediction, fit_window, predict_parts};
+use crate::people::models::pose::{Skeleton, estimate_pose};
 use crate::{Photo, photo::Window};
 
-const SEARCH_WINDOW_SIDE: usize = 224;
-const WINDOW_SIDE: usize = 560;
-/// The parts network was trained on faces of about 20 to 75 input pixels.
-const SEARCH_FACE_PIXELS: f64 = 26.0;
-const BODY_FACE_PIXELS: f64 = 50.0;
-const HEAD_INPUT_SIDE: usize = 160;
-/// The side of a head's own network input, in face sizes.
-const HEAD_EXTENT: f64 = 2.3;
-const MAXIMUM_HEAD_PASS_COUNT: usize = 6;
-/// On a page that spans more face sizes than this, fingers would be too thin to color.
-const MAXIMUM_FINGER_EXTENT: f64 = 7.0;
-/// The color gradient, in CIELAB units per pixel, that counts as half an edge.
-const EDGE_GRADIENT: f32 = 4.0;
+/// The area that the network sees of one head, in face coordinates.
+const HEAD_AREA: Rect = Rect::new(-1.25, -1.25, 1.25, 1.75);
+const HEAD_INPUT_SIDE: f64 = 192.0;
+const HEAD_GRID_SIDE: usize = 288;
+/// The area around a face where its body can be, in face sizes.
+const BODY_AREA: Rect = Rect::new(-2.6, -1.3, 2.6, 7.0);
+const BODY_INPUT_SIDE: f64 = 288.0;
+const BODY_GRID_SIDE: usize = 320;
+/// The pose model is the slowest, and figures in a larger group stand side by side anyway.
+const MAXIMUM_POSED_COUNT: usize = 2;
+/// A face above this share of the photo's longer side has the detail for a portrait.
+const PORTRAIT_FACE_SHARE: f64 = 0.085;
+/// In radians. A head that is tilted further, as when lying down, is set upright.
+const MAXIMUM_ROLL: f64 = 0.3;
 
-/// One drawn person. Positions are in the portrait's window.
+/// One person, ready to draw.
 pub struct Person {
-    pub figure: Figure,
-    pub hair: Hair,
-    pub ears: Vec<Ear>,
+    pub face: FaceLandmarks,
+    pub attributes: FaceAttributes,
+    pub skull: Skull,
+    pub hairstyle: Hairstyle,
+    pub hat: Option<Hat>,
+    pub outfit: Outfit,
+    pub body: Body,
+    /// The tilt of the drawn head, in radians.
+    pub roll: f64,
+    /// The center of the head and the face size in the picture, in photo pixels.
+    pub center: Point,
+    pub size: f64,
 }
 
-/// The people of a photo as regions and curves.
-pub struct Portrait {
-    pub window: Window,
-    pub people: Vec<Person>,
-    pub regions: RegionMap,
-    pub outlines: Vec<Vec<Point>>,
-    pub boundaries: Vec<Boundary>,
-    /// The mean face size in window pixels.
-    pub face_size: f64,
+impl Person {
+    /// Returns the transform from body coordinates to the picture.
+    pub fn get_body_transform(&self) -> Affine {
+        Affine::translate(self.center.to_vec2()) * Affine::scale(self.size)
+    }
+
+    /// Returns the transform from face coordinates to the picture.
+    pub fn get_face_transform(&self) -> Affine {
+        self.get_body_transform() * Affine::rotate(self.roll)
+    }
 }
 
-/// `poses` has one element for each of `figures`. All positions are in photo pixels.
-pub fn build_portrait(
-    photo: &Photo,
-    figures: &[Figure],
-    poses: &[Option<Pose>],
-    bystander_faces: &[Point],
-) -> Portrait {
-    let size = compute_mean_size(figures);
-    let segment = |window: &Window, predictions: &[PartPrediction]| {
-        Segmentation::new(photo, window, predictions, figures, poses, bystander_faces)
-    };
-
-    let search_area = compute_search_area(figures).intersect(photo.get_bounds());
-    let search_side =
-        (search_area.size().max_side() / size * SEARCH_FACE_PIXELS).clamp(96.0, 320.0);
-    let mut predictions = vec![predict_parts(photo, fit_window(search_area, search_side))];
-    let search_window = Window::from_bounds(search_area, SEARCH_WINDOW_SIDE);
-    let search = segment(&search_window, &predictions);
-    let Crop { bounds, is_bust } =
-        choose_crop(&search.figures, &search.owners.map(|owner| owner.is_some()));
-    let bounds = search_window
-        .to_photo
-        .transform_rect_bbox(bounds)
-        .intersect(search_area);
-
-    predictions.extend(predict_details(photo, figures, bounds));
-    let window = Window::from_bounds(bounds, WINDOW_SIDE);
-    let segmentation = segment(&window, &predictions);
-    let has_room_for_fingers = bounds.size().max_side() < MAXIMUM_FINGER_EXTENT * size;
-    let hands = if has_room_for_fingers {
-        find_hands(photo, figures, bounds)
-    } else {
-        Vec::new()
-    };
-    let hands: Vec<Hand> = hands
+/// Measures the people of `faces`, in the same order. A face without face skin, such as one on a
+/// toy or printed on a shirt, is left out.
+pub fn measure_people(photo: &Photo, faces: &[FaceLandmarks]) -> Vec<Person> {
+    let areas = faces.iter().map(|face| {
+        (Affine::translate(face.get_center().to_vec2()) * Affine::scale(face.get_size()))
+            .transform_rect_bbox(BODY_AREA)
+    });
+    let area = areas
+        .reduce(|left, right| left.union(right))
+        .unwrap_or_default()
+        .intersect(photo.get_bounds());
+    let prediction = predict_parts(
+        photo,
+        fit_window(
+            area,
+            BODY_INPUT_SIDE.min(48.0 * area.size().max_side() / faces[0].get_size()),
+        ),
+    );
+    let bodies = Segmentation::new(
+        photo,
+        &Window::from_bounds(area, BODY_GRID_SIDE),
+        &[&prediction],
+    );
+    faces
         .iter()
-        .map(|hand| hand.apply_transform(window.to_photo.inverse()))
-        .collect();
-    segmentation.into_portrait(window, is_bust, &hands)
-}
-
-fn predict_details(photo: &Photo, figures: &[Figure], bounds: Rect) -> Vec<PartPrediction> {
-    let size = compute_mean_size(figures);
-    let body_side = (bounds.size().max_side() / size * BODY_FACE_PIXELS).clamp(128.0, 384.0);
-    let mut windows = vec![fit_window(bounds, body_side).mirror()];
-    windows.extend(figures.iter().take(MAXIMUM_HEAD_PASS_COUNT).map(|figure| {
-        let center = figure.face.to_image * (figure.face.get_head_center() + (0.0, 0.15));
-        Window::from_square(
-            center,
-            HEAD_EXTENT * figure.get_size(),
-            figure.face.get_roll(),
-            HEAD_INPUT_SIDE,
-        )
-    }));
-    windows
-        .into_iter()
-        .map(|window| predict_parts(photo, window))
+        .filter_map(|face| measure_person(photo, face, faces, &prediction, &bodies))
         .collect()
 }
 
-/// The per-pixel evidence in one window.
-struct Segmentation {
-    figures: Vec<Figure>,
-    lab: ColorImage,
-    maps: PartMaps,
-    /// The strength of color edges and predicted boundaries together, from 0 to 1.
-    edges: Plane,
-    owners: Plane<Option<u8>>,
-}
-
-impl Segmentation {
-    fn new(
-        photo: &Photo,
-        window: &Window,
-        predictions: &[PartPrediction],
-        figures: &[Figure],
-        poses: &[Option<Pose>],
-        bystander_faces: &[Point],
-    ) -> Self {
-        let figures: Vec<Figure> = figures
-            .iter()
-            .map(|figure| figure.to_window(window))
-            .collect();
-        let lab = photo.sample(window).to_lab();
-        let maps = PartMaps::from_predictions(predictions, window);
-        let gradient = lab
-            .blur((0.02 * compute_mean_size(&figures)).max(0.8) as f32)
-            .compute_gradient_magnitude();
-        let edges = gradient.zip_map(&maps.boundary, |gradient, boundary| {
-            0.5 * gradient / (gradient + EDGE_GRADIENT) + 0.5 * boundary
-        });
-        let claims: Vec<Claim> = figures
-            .iter()
-            .zip(poses)
-            .map(|(figure, pose)| Claim {
-                figure,
-                pose_mask: pose.as_ref().map(|pose| pose.project_mask(window)),
-            })
-            .collect();
-        let bystander_faces =
-            crate::curve::transform_points(window.to_photo.inverse(), bystander_faces);
-        let owners = assign_owners(&claims, &maps, &edges, &bystander_faces);
-        Self {
-            figures,
-            lab,
-            maps,
-            edges,
-            owners,
-        }
+fn measure_person(
+    photo: &Photo,
+    face: &FaceLandmarks,
+    faces: &[FaceLandmarks],
+    body_prediction: &PartPrediction,
+    bodies: &Segmentation,
+) -> Option<Person> {
+    let (center, size) = (face.get_center(), face.get_size());
+    let others: Vec<&FaceLandmarks> = faces
+        .iter()
+        .filter(|other| other.get_center() != center)
+        .collect();
+    let head = segment_head(photo, face, &others, body_prediction);
+    let features = Rect::from_center_size(face.photographed_eyes + (0.0, 0.15), (0.35, 0.4));
+    if head.measure_share(list_grid(features), &[Class::Face, Class::Skin]) < 0.3 {
+        return None;
     }
+    let attributes = classify_face(photo, face);
+    let skull = Skull::from_landmarks(face, attributes.youth);
+    let hat = Hat::find(&head, face, &skull);
+    let hairstyle = Hairstyle::measure(&head, face, &skull, hat.is_some());
 
-    fn into_portrait(self, window: Window, is_bust: bool, hands: &[Hand]) -> Portrait {
-        let face_size = compute_mean_size(&self.figures);
-        let classes = self.maps.classify_pixels();
-        let skin = classes.map(|class| matches!(class, Class::Skin | Class::Face));
-        let mut regions = self.label_regions(&classes);
-        for (figure, person) in self.figures.iter().zip(0..) {
-            paint_face(&mut regions, person, figure);
+    let to_photo = Affine::translate(center.to_vec2()) * Affine::scale(size);
+    let is_upright = face.get_roll().abs() < 2.0 * MAXIMUM_ROLL;
+    let skeleton = (is_upright && faces.len() <= MAXIMUM_POSED_COUNT)
+        .then(|| estimate_pose(photo, face, attributes.youth, &others))
+        .flatten();
+    let skeleton: Option<Skeleton> =
+        skeleton.map(|skeleton| skeleton.apply_transform(to_photo.inverse()));
+    let segmentation = bodies.view_from(to_photo);
+    let evidence = skeleton.as_ref().map(|skeleton| BodyEvidence {
+        skeleton,
+        segmentation: &segmentation,
+    });
+    let roll = face.get_roll().clamp(-MAXIMUM_ROLL, MAXIMUM_ROLL);
+    let mut body = Body::build_upright(evidence.as_ref(), roll, attributes.youth);
+    if let Some(evidence) = evidence.filter(|_| others.is_empty()) {
+        if size < PORTRAIT_FACE_SHARE * photo.get_bounds().size().max_side() {
+            body.pose_legs(&evidence);
         }
-        regions = clean_regions(&regions, face_size);
-        for (figure, person) in self.figures.iter().zip(0..) {
-            complete_torso(&mut regions, person, figure, is_bust);
-            paint_sleeves(&mut regions, person, figure, &self.edges);
-            paint_garment_pieces(
-                &mut regions,
-                person,
-                figure,
-                &self.maps.boundary,
-                &self.edges,
-            );
-        }
-        regions = clean_regions(&regions.smooth((0.02 * face_size) as f32), face_size);
-        let faces = regions.map(|region| region.is_some_and(|region| region.part == Part::Face));
-        regions.paint(
-            &regions
-                .map(|region| region.is_some())
-                .retain_seeded_components(&faces)
-                .invert(),
-            None,
+        body.pose_arms(
+            &evidence,
+            if body.legs.is_some() {
+                f64::INFINITY
+            } else {
+                body.pelvis.y - 0.75
+            },
         );
-
-        let mut features = Mask::new(regions.width, regions.height, false);
-        for figure in &self.figures {
-            features.fill_polygon(&crate::curve::transform_points(
-                figure.face.to_image,
-                &build_feature_zone(&figure.face),
-            ));
-        }
-        let finger_roots: Vec<_> = hands
-            .iter()
-            .zip(0..)
-            .flat_map(|(hand, index)| {
-                paint_hand(&mut regions, hand, index, &self.figures, &skin, &features)
-            })
-            .collect();
-
-        let people = self.figures.into_iter().zip(0..).map(|(figure, person)| {
-            let ears = paint_ears(&mut regions, person, &figure, &skin);
-            let select = |selected| regions.select_parts(person, |part| part == selected);
-            let hair = Hair::analyze(
-                &figure,
-                &select(Part::Hair),
-                &select(Part::Face),
-                &self.lab.channels[0],
-            );
-            Person { figure, hair, ears }
-        });
-        let people = people.collect();
-        let regions = regions.remove_fragments((0.025 * face_size) as f32, |_| {
-            0.003 * face_size * face_size
-        });
-        Portrait {
-            window,
-            people,
-            outlines: regions.map(|region| region.is_some()).trace_outlines(1.0),
-            boundaries: open_finger_roots(trace_boundaries(&regions), &finger_roots),
-            regions,
-            face_size,
-        }
     }
 
-    /// Names the part of each owned pixel. Accessories other than hats and shoes are left out.
-    fn label_regions(&self, classes: &Plane<Class>) -> RegionMap {
-        let mut regions = classes.zip_map(&self.owners, |class, owner| {
-            let part = match class {
-                Class::Hair => Part::Hair,
-                Class::Face => Part::Face,
-                Class::Skin => Part::Skin,
-                Class::UpperClothes => Part::Top(0),
-                Class::LowerClothes => Part::Bottom,
-                Class::Accessory | Class::Background => return None,
-            };
-            part.of(owner?)
-        });
-        let (width, height) = (regions.width, regions.height);
-        let mut unknown = Mask::new(width, height, false);
-        for (figure, person) in self.figures.iter().zip(0..) {
-            let to_face = figure.face.to_image.inverse();
-            let select = |selected: &[Class]| {
-                classes.zip_map(&self.owners, |class, owner| {
-                    selected.contains(&class) && owner == Some(person)
-                })
-            };
-            let head = Mask::from_polygon(width, height, &figure.build_head_ellipse(1.1, 1.25));
-            let above_eyes = Mask::from_points(width, height, |point| (to_face * point).y < -0.08);
-            let accessories = select(&[Class::Accessory]);
-            let crown = Mask::from_polygon(width, height, &figure.build_head_ellipse(0.6, 0.9))
-                .intersect(&above_eyes);
-            let hat = accessories
-                .intersect(&head)
-                .retain_seeded_components(&crown);
-            let hat = hat.union(
-                &select(&[Class::UpperClothes, Class::LowerClothes])
-                    .intersect(&above_eyes)
-                    .intersect(&head)
-                    .retain_seeded_components(&hat.dilate(2.0)),
-            );
-            regions.paint(&hat, Part::Hat.of(person));
-            let shoes = accessories.retain_seeded_components(&figure.find_feet(width, height));
-            regions.paint(&shoes, Part::Shoe.of(person));
-            unknown = unknown.union(&accessories.subtract(&hat).subtract(&shoes));
-            // Hair that does not touch the head is fur or a shadow.
-            let hair = select(&[Class::Hair]);
-            unknown = unknown.union(&hair.subtract(&hair.retain_seeded_components(&head)));
-            // Trousers are never as high as the chest.
-            let chest = Mask::from_polygon(width, height, &figure.build_head_ellipse(1.5, 1.7));
-            regions.paint(
-                &regions
-                    .select_parts(person, |part| part == Part::Bottom)
-                    .intersect(&chest),
-                Part::Top(0).of(person),
-            );
-        }
-        regions.inpaint(&unknown)
-    }
+    let chin = face.photographed_chin + Vec2::new(-0.15 * face.photographed_yaw.sin(), 0.0);
+    let upright = Affine::rotate(if is_upright {
+        -0.7 * face.get_roll()
+    } else {
+        0.0
+    });
+    let outfit = Outfit::recognize(
+        &head.view_from(Affine::translate(chin.to_vec2()) * upright),
+        attributes.youth,
+    );
+    Some(Person {
+        face: face.clone(),
+        attributes,
+        skull,
+        hairstyle,
+        hat,
+        outfit,
+        body,
+        roll,
+        center,
+        size,
+    })
 }
 
-fn clean_regions(regions: &RegionMap, face_size: f64) -> RegionMap {
-    regions.remove_fragments((0.05 * face_size) as f32, |region| {
-        let minimum_area = match region {
-            None => 0.03,
-            Some(Region {
-                part: Part::Hair | Part::Skin,
-                ..
-            }) => 0.015,
-            Some(Region {
-                part: Part::Face, ..
-            }) => 0.1,
-            Some(Region {
-                part: Part::Hat, ..
-            }) => 0.06,
-            Some(Region {
-                part: Part::Bottom, ..
-            }) => 0.2,
-            Some(Region {
-                part: Part::Sleeve(_),
-                ..
-            }) => 0.08,
-            Some(_) => 0.03,
-        };
-        minimum_area * face_size * face_size
-    })
+/// Returns the classes around `face`, in its face coordinates, without the heads of the `others`.
+fn segment_head(
+    photo: &Photo,
+    face: &FaceLandmarks,
+    others: &[&FaceLandmarks],
+    body_prediction: &PartPrediction,
+) -> Segmentation {
+    let place = |window: Window| Window {
+        to_photo: face.to_photo * window.to_photo,
+        ..window
+    };
+    let input = place(fit_window(HEAD_AREA, HEAD_INPUT_SIDE));
+    let windows = if others.len() < MAXIMUM_POSED_COUNT {
+        vec![input, input.mirror()]
+    } else {
+        vec![input]
+    };
+    let predictions: Vec<PartPrediction> = windows
+        .into_iter()
+        .map(|window| predict_parts(photo, window))
+        .collect();
+    let all_predictions: Vec<&PartPrediction> =
+        predictions.iter().chain([body_prediction]).collect();
+    let mut head = Segmentation::new(
+        photo,
+        &place(Window::from_bounds(HEAD_AREA, HEAD_GRID_SIDE)),
+        &all_predictions,
+    )
+    .view_from(face.to_photo);
+
+    // Hair hangs down, so a point belongs to the head that it is more nearly under.
+    let measure_distance = |owner: &FaceLandmarks, point: Point| {
+        let offset = (face.to_photo * point - owner.get_center()) / owner.get_size();
+        offset
+            .x
+            .hypot(offset.y * if offset.y > 0.0 { 0.5 } else { 1.0 })
+    };
+    head.erase(|point| {
+        others
+            .iter()
+            .any(|other| measure_distance(other, point) < measure_distance(face, point))
+    });
+    head
 }

@@ -1,128 +1,159 @@
-//! Silhouettes, and the lines between people and between their parts.
+//! The trunk with its arms and legs. Positions are in body coordinates.
 
-use kurbo::Point;
+use kurbo::{Affine, Point};
 
-use super::hair::add_tufts;
-use crate::curve::{Topology, fair_curve, find_nearest_index, smooth_curve};
-use crate::people::analysis::boundaries::Boundary;
-use crate::people::analysis::portrait::Portrait;
-use crate::people::analysis::regions::Part;
-use crate::sketch::Sketch;
+use super::clothes::{draw_chest, locate_neck_base};
+use super::limbs::{Tube, draw_hand, draw_shoe};
+use super::pen::Pen;
+use crate::curve::{Topology, interpolate_spline, normalize_vector};
+use crate::people::analysis::body::{Body, Limb};
 
-/// The scale of the wobbles that are smoothed away at each level, in face sizes.
-const SMOOTHING: [f64; 3] = [0.065, 0.05, 0.04];
-/// The line of a face is smoothed less, because it carries the likeness.
-const FACE_SMOOTHING: f64 = 0.035;
+// Positions along a limb, from 0 at its root to 1.
+const ARMPIT_POSITION: f64 = 0.16;
+const SHORT_SLEEVE_POSITION: f64 = 0.28;
+const FOREARM_POSITION: f64 = 0.56;
+const SHORTS_POSITION: f64 = 0.4;
 
-pub fn draw_bodies(sketch: &mut Sketch, portrait: &Portrait) {
-    let sigma = sketch.style.select(SMOOTHING) * portrait.face_size;
-    let outlines: Vec<Vec<Point>> = portrait
-        .outlines
+/// Draws the body down to `bottom_y`. `variant` varies the decoration within a group.
+pub fn draw_body(pen: &mut Pen, bottom_y: f64, variant: usize) {
+    let body = &pen.person.body;
+    match body.legs {
+        Some(legs) => draw_legs(pen, legs),
+        // The trousers of a tall person show beside a small one.
+        None if body.pelvis.y < bottom_y => {
+            let half_width = 0.9 * body.half_width;
+            let corners = [
+                (-half_width, -0.2),
+                (half_width, -0.2),
+                (half_width, bottom_y),
+                (-half_width, bottom_y),
+            ];
+            pen.fill_silhouette(&[corners.map(|offset| body.pelvis + offset).to_vec()]);
+        }
+        None => {}
+    }
+    let trunk = build_trunk(pen);
+    let arms = body.arms.map(|arm| build_arm(body, &arm));
+    for arm in body
+        .arms
         .iter()
-        .map(|outline| {
-            add_tufts(
-                sketch,
-                portrait,
-                &smooth_outline(portrait, outline, sigma),
-                Topology::Closed,
-            )
-        })
-        .collect();
-    sketch.fill_silhouette(&outlines);
+        .filter(|arm| !is_raised(arm) && arm.joints[2].y < bottom_y)
+    {
+        draw_hand(pen, arm.joints);
+    }
+    let mut shapes = vec![trunk.clone()];
+    shapes.extend(
+        arms.iter()
+            .flat_map(|arm| [arm.build_root_cap(), arm.build_section(0.0, 1.0)]),
+    );
+    pen.fill_silhouette(&shapes);
 
-    let outline_points = outlines.concat();
-    for boundary in &portrait.boundaries {
-        let Some(width) = choose_width(sketch, boundary) else {
-            continue;
-        };
-        let has_part = |part| boundary.regions.iter().any(|region| region.part == part);
-        let sigma = if boundary
-            .regions
-            .iter()
-            .any(|region| matches!(region.part, Part::Ear | Part::Finger(_)))
-        {
-            0.015 * portrait.face_size
-        } else if has_part(Part::Face) {
-            FACE_SMOOTHING * portrait.face_size
-        } else {
-            sigma
-        };
-        let mut points = fair_curve(&boundary.points, boundary.topology, sigma);
-        if has_part(Part::Hair) {
-            points = add_tufts(sketch, portrait, &points, boundary.topology);
+    let to_chest: Affine = body.from_chest.inverse();
+    draw_chest(
+        &mut pen.transform(body.from_chest),
+        &crate::curve::transform_points(to_chest, &trunk),
+        (to_chest * Point::new(0.0, bottom_y)).y,
+        variant,
+    );
+    for (tube, arm) in arms.iter().zip(&body.arms) {
+        draw_arm_section(pen, tube, ARMPIT_POSITION);
+        if arm.is_bare && !pen.person.outfit.has_jacket {
+            tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
         }
-        if boundary.topology == Topology::Open {
-            for _ in 0..2 {
-                attach_start(portrait, &mut points, &outline_points);
-                points.reverse();
-            }
-        }
-        sketch.stroke(&points, boundary.topology, width);
     }
 }
 
-/// Smooths the body by `sigma`, and faces, ears and hands much less.
-fn smooth_outline(portrait: &Portrait, outline: &[Point], sigma: f64) -> Vec<Point> {
-    let fine = smooth_curve(outline, Topology::Closed, 0.016 * portrait.face_size);
-    let radius = 0.03 * portrait.face_size;
-    let is_delicate = |point: Point| {
-        let is_at_edge = !portrait.regions.get_bounds().inset(-1.5).contains(point);
-        let neighbors = [(radius, 0.0), (-radius, 0.0), (0.0, radius), (0.0, -radius)]
-            .map(|offset| portrait.regions.get_nearest(point + offset));
-        is_at_edge
-            || neighbors
-                .into_iter()
-                .flatten()
-                .any(|region| matches!(region.part, Part::Face | Part::Ear | Part::Finger(_)))
-    };
-    let Some(first_delicate) = fine.iter().position(|&point| is_delicate(point)) else {
-        return fair_curve(outline, Topology::Closed, sigma);
-    };
-    let mut points = fine;
-    points.rotate_left(first_delicate);
-    points
-        .chunk_by(|&left, &right| is_delicate(left) == is_delicate(right))
-        .flat_map(|run| {
-            if is_delicate(run[0]) {
-                run.to_vec()
-            } else {
-                fair_curve(run, Topology::Open, sigma)
-            }
-        })
-        .collect()
-}
-
-/// Returns the line width in millimeters, or `None` when the level leaves the boundary out.
-fn choose_width(sketch: &Sketch, boundary: &Boundary) -> Option<f64> {
-    let style = sketch.style;
-    if boundary.is_between_people() {
-        return Some(style.outline_width);
-    }
-    match boundary.regions.map(|region| region.part) {
-        [Part::Top(_), Part::Top(_)] => {
-            style.select([None, Some(style.inner_width), Some(style.inner_width)])
+/// Draws the forearms that are in front of the chest or the hair.
+pub fn draw_raised_forearms(pen: &mut Pen) {
+    let body = &pen.person.body;
+    for arm in body.arms.iter().filter(|arm| is_raised(arm)) {
+        draw_hand(pen, arm.joints);
+        let tube = build_arm(body, arm);
+        draw_arm_section(pen, &tube, FOREARM_POSITION);
+        if !arm.is_bare {
+            tube.draw_hem(pen, 1.0);
         }
-        [Part::Skin | Part::Finger(_), Part::Finger(_)] => Some(style.minimum_width),
-        _ => Some(style.inner_width),
     }
 }
 
-/// Bends the start of a line onto the smoothed silhouette, when it started on the unsmoothed one.
-fn attach_start(portrait: &Portrait, points: &mut [Point], outline_points: &[Point]) {
-    let Some(&start) = points.first() else {
-        return;
-    };
-    let corners = [(-0.5, -0.5), (0.5, -0.5), (-0.5, 0.5), (0.5, 0.5)];
-    let touches_background = corners
+/// Whether the hand is anywhere but hanging beside the trunk.
+fn is_raised(arm: &Limb) -> bool {
+    let [shoulder, elbow, wrist] = arm.joints;
+    normalize_vector(wrist - elbow).y < 0.9 || wrist.x.abs() < shoulder.x.abs()
+}
+
+fn build_arm(body: &Body, arm: &Limb) -> Tube {
+    Tube::new(arm.joints, [body.arm_radius, 0.62 * body.arm_radius])
+}
+
+/// Draws the arm from `start` to the wrist over whatever is there, with both ends open.
+fn draw_arm_section(pen: &mut Pen, tube: &Tube, start: f64) {
+    pen.erase_inside(&tube.build_section(start, 1.0));
+    for sign in [-1.0, 1.0] {
+        pen.stroke(
+            &tube.build_edge(sign, start, 1.0),
+            Topology::Open,
+            pen.line_width,
+        );
+    }
+}
+
+/// Returns the clockwise outline from the neck over the shoulders to the hem.
+fn build_trunk(pen: &Pen) -> Vec<Point> {
+    let body = &pen.person.body;
+    let neck = locate_neck_base(pen);
+    let across =
+        -normalize_vector(body.pelvis - body.from_chest * Point::ZERO).turn_90() * body.half_width;
+    let [left, right] = [-1.0, 1.0].map(|sign| {
+        let locate = |x: f64, y: f64| body.from_chest * Point::new(sign * x, y);
+        let shoulder_top = 0.06 - body.arm_radius;
+        let shoulder = locate(
+            body.half_width + 0.3 * body.arm_radius,
+            shoulder_top + 0.05 * body.arm_radius,
+        );
+        let slope = locate(
+            neck.x.midpoint(body.half_width),
+            neck.y.midpoint(shoulder_top) + 0.005,
+        );
+        let hem = body.pelvis + across * sign;
+        let armpit = locate(body.half_width, 0.5);
+        [
+            locate(neck.x, neck.y),
+            locate(neck.x, neck.y),
+            slope,
+            shoulder,
+            shoulder,
+            armpit,
+            armpit.midpoint(hem) - across * sign * 0.03,
+            hem,
+            hem,
+        ]
+    });
+    let knots: Vec<Point> = right
         .into_iter()
-        .any(|offset| portrait.regions.get_nearest(start + offset).is_none());
-    let Some(nearest) = find_nearest_index(outline_points, start).filter(|_| touches_background)
-    else {
-        return;
-    };
-    let shift = outline_points[nearest] - start;
-    let bent_count = points.len().div_ceil(2).min(12);
-    for (index, point) in points[..bent_count].iter_mut().enumerate() {
-        *point += shift * (1.0 - index as f64 / bent_count as f64);
+        .chain([body.pelvis + (0.0, 0.07)])
+        .chain(left.into_iter().rev())
+        .collect();
+    interpolate_spline(&knots, Topology::Closed)
+}
+
+fn draw_legs(pen: &mut Pen, legs: [Limb; 2]) {
+    let body = &pen.person.body;
+    let radius = 0.52 * body.half_width;
+    for (leg, sign) in legs.iter().zip([-1.0, 1.0]) {
+        let tube = Tube::new(leg.joints, [radius, 0.5 * radius]);
+        pen.fill_silhouette(&[tube.build_root_cap(), tube.build_section(0.0, 1.0)]);
+        if legs.iter().any(|leg| leg.is_bare) {
+            tube.draw_hem(pen, SHORTS_POSITION);
+        }
+        draw_shoe(
+            pen,
+            leg.joints[2],
+            if pen.face.yaw.abs() > 0.3 {
+                pen.face.yaw.signum()
+            } else {
+                sign
+            },
+        );
     }
 }

@@ -2,16 +2,14 @@
 
 use kurbo::{Point, Vec2};
 
-use super::pen::{FacePen, join_curves, sample_curve};
-use crate::curve::{Topology, build_ellipse, interpolate_spline, smooth_curve, split_runs};
+use super::pen::{Pen, join_curves, sample_curve};
+use crate::curve::{
+    Topology, build_ellipse, interpolate_spline, is_inside_polygon, smooth_curve, split_runs,
+};
 use crate::people::landmarks::{EYES, EyeIndices, FaceLandmarks};
 
-/// Below this distance between the lids, in face sizes, the eyes are closed.
-const CLOSED_OPENING: f64 = 0.017;
 /// The share of an eye's height that lies above the line through its corners.
 const UPPER_SHARE: f64 = 0.66;
-/// The far eye of a turned face is drawn only while it is at least this wide, in face sizes.
-const MINIMUM_FAR_EYE_WIDTH: f64 = 0.075;
 
 /// An eye in face coordinates.
 struct Eye {
@@ -68,25 +66,15 @@ fn measure_width(face: &FaceLandmarks, eye: &EyeIndices) -> f64 {
     face.points[eye.upper_lid[0]].distance(face.points[eye.upper_lid[8]])
 }
 
-pub fn list_visible_sides(face: &FaceLandmarks) -> Vec<usize> {
-    let is_visible = |&side: &usize| {
-        side == face.get_near_side()
-            || (!face.is_profile() && measure_width(face, &EYES[side]) > MINIMUM_FAR_EYE_WIDTH)
-    };
-    (0..2).filter(is_visible).collect()
-}
-
 pub fn locate_eye(face: &FaceLandmarks, side: usize) -> Point {
     face.points[EYES[side].upper_lid[0]].midpoint(face.points[EYES[side].upper_lid[8]])
 }
 
-pub fn draw_eyes(pen: &mut FacePen, has_lashes: bool, has_glasses: bool) {
+pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_glasses: bool) {
     let face = pen.face;
-    let sides = list_visible_sides(face);
+
     // Both eyes share one opening and one gaze, because any difference reads as a squint.
-    let average = |measure: &dyn Fn(usize) -> f64| {
-        sides.iter().map(|&side| measure(side)).sum::<f64>() / sides.len() as f64
-    };
+    let average = |measure: &dyn Fn(usize) -> f64| measure(0).midpoint(measure(1));
     let opening = average(&|side| {
         face.points[EYES[side].upper_lid[4]].distance(face.points[EYES[side].lower_lid[4]])
     });
@@ -94,9 +82,9 @@ pub fn draw_eyes(pen: &mut FacePen, has_lashes: bool, has_glasses: bool) {
         (face.points[EYES[side].iris].x - locate_eye(face, side).x)
             / measure_width(face, &EYES[side]).max(0.05)
     });
-    let height = (0.034 + 0.85 * opening).clamp(0.066, 0.1) * pen.blend_by_age(1.0, 1.28);
+    let height = (0.042 + 0.8 * opening).clamp(0.082, 0.105) * pen.blend_by_age(1.0, 1.3);
 
-    for side in sides.iter().copied() {
+    for side in 0..2 {
         let outward = if side == 0 { -1.0 } else { 1.0 };
         let [outer, inner] = [0, 8].map(|index| face.points[EYES[side].upper_lid[index]]);
         let width_factor = if side == face.get_near_side() || face.yaw.abs() < 0.3 {
@@ -111,25 +99,23 @@ pub fn draw_eyes(pen: &mut FacePen, has_lashes: bool, has_glasses: bool) {
             tilt: ((outer.y - inner.y) * 0.4).clamp(-0.01, 0.006) * outward,
             outward,
         };
-        if opening < CLOSED_OPENING {
-            draw_closed_eye(pen, &eye);
-        } else if pen.has_room_for_outlined_eyes() {
+        if pen.has_room_for_outlined_eyes() {
             draw_outlined_eye(pen, &eye, gaze, has_lashes);
         } else {
             draw_solid_eye(pen, &eye, has_lashes && !has_glasses);
         }
-        draw_brow(pen, side, &eye, has_lashes, has_glasses);
+        draw_brow(pen, face_outline, side, &eye, has_lashes, has_glasses);
     }
 }
 
-fn draw_outlined_eye(pen: &mut FacePen, eye: &Eye, gaze: f64, has_lashes: bool) {
+fn draw_outlined_eye(pen: &mut Pen, eye: &Eye, gaze: f64, has_lashes: bool) {
     let upper_lid = sample_lid(|position| eye.locate_upper_lid(position));
     let lower_lid = sample_lid(|position| eye.locate_lower_lid(position));
-    pen.fill_white(&join_curves(&upper_lid, &lower_lid), pen.fine_width * 0.8);
+    pen.fill_white(&join_curves(&upper_lid, &lower_lid), pen.fine_width);
 
     // An iris that touches both lids looks calm; white above or below it makes a stare.
     let radius = (0.56 * eye.height).min(0.72 * eye.half_width);
-    let shift = (gaze * 1.5).clamp(-0.35, 0.35) * eye.half_width;
+    let shift = gaze.clamp(-0.16, 0.16) * eye.half_width;
     let center = eye.center + (shift, -0.19 * eye.height);
     let clip = |polygon: Vec<Point>| {
         polygon
@@ -162,7 +148,7 @@ fn draw_outlined_eye(pen: &mut FacePen, eye: &Eye, gaze: f64, has_lashes: bool) 
     }
 }
 
-fn draw_solid_eye(pen: &mut FacePen, eye: &Eye, has_lashes: bool) {
+fn draw_solid_eye(pen: &mut Pen, eye: &Eye, has_lashes: bool) {
     let radius = pen.blend_by_age(0.036, 0.045).max(0.9 * pen.line_width);
     let center = eye.center - (0.0, 0.01);
     pen.fill_black(&build_ellipse(center, radius, 1.22 * radius));
@@ -186,18 +172,14 @@ fn draw_solid_eye(pen: &mut FacePen, eye: &Eye, has_lashes: bool) {
     }
 }
 
-fn draw_closed_eye(pen: &mut FacePen, eye: &Eye) {
-    let lid = sample_lid(|position| {
-        eye.center
-            + (
-                0.9 * position * eye.half_width,
-                0.03 * (1.0 - position * position) - 0.015,
-            )
-    });
-    pen.stroke_swelling(&lid, pen.line_width.max(0.02), 0.5);
-}
-
-fn draw_brow(pen: &mut FacePen, side: usize, eye: &Eye, is_slim: bool, has_glasses: bool) {
+fn draw_brow(
+    pen: &mut Pen,
+    face_outline: &[Point],
+    side: usize,
+    eye: &Eye,
+    is_slim: bool,
+    has_glasses: bool,
+) {
     let indices = &EYES[side];
     let mut knots: Vec<Point> = indices
         .brow_top
@@ -209,7 +191,7 @@ fn draw_brow(pen: &mut FacePen, side: usize, eye: &Eye, is_slim: bool, has_glass
     knots[4].y = knots[4].y.min(knots[2].y + 0.012);
     knots[3].y = knots[3].y.min(knots[2].y + 0.001);
     let clearance = if has_glasses {
-        0.135
+        0.165
     } else {
         UPPER_SHARE * eye.height + 0.055 + pen.line_width
     };
@@ -227,7 +209,7 @@ fn draw_brow(pen: &mut FacePen, side: usize, eye: &Eye, is_slim: bool, has_glass
 
     let margin = Vec2::new(eye.outward, -1.0) * pen.line_width;
     let runs = split_runs(&brow, Topology::Open, |point| {
-        pen.is_on_face(point) && pen.is_on_face(point + margin)
+        is_inside_polygon(face_outline, point + margin)
     });
     let width = if is_slim {
         pen.blend_by_age(0.02, 0.014)

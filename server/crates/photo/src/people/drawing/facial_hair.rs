@@ -5,9 +5,9 @@ use std::f64::consts::PI;
 use kurbo::Point;
 
 use super::mouth::Mouth;
-use super::pen::{FacePen, join_curves};
+use super::pen::{Pen, join_curves};
 use crate::curve::{Topology, compute_tangents, interpolate_spline, resample_curve};
-use crate::people::analysis::head::build_face_outline;
+
 use crate::people::landmarks::NOSE_BASE;
 
 // Lengths are in face sizes.
@@ -17,26 +17,12 @@ const CHIN_GROWTH: f64 = 0.045;
 const TUFT_LENGTH: f64 = 0.13;
 const TUFT_HEIGHT: f64 = 0.014;
 
-pub fn draw_beard(pen: &mut FacePen, mouth: &Mouth) {
-    let mut outline = resample_curve(&build_face_outline(pen.face), Topology::Closed, 0.008);
-    let top_index =
-        (0..outline.len()).min_by(|&left, &right| outline[left].y.total_cmp(&outline[right].y));
-    outline.rotate_left(top_index.unwrap_or(0));
-    let is_jaw = |point: &Point| {
-        let is_front = pen.face.is_profile() && (point.x - mouth.center.x) * pen.face.yaw > 0.0;
-        point.y
-            > if is_front {
-                mouth.center.y + mouth.opening + 0.04
-            } else {
-                SIDEBURN_Y
-            }
-    };
-    let mut jaw: Vec<Point> = outline.into_iter().filter(is_jaw).collect();
+pub fn draw_beard(pen: &mut Pen, mouth: &Mouth) {
+    let mut jaw = resample_curve(&pen.person.skull.jaw, Topology::Open, 0.008);
+    jaw.retain(|point| point.y > SIDEBURN_Y);
+    jaw.reverse();
     if jaw.len() < 3 {
         return;
-    }
-    if jaw[0].x > jaw[jaw.len() - 1].x {
-        jaw.reverse();
     }
 
     let tuft_count = (jaw.len() as f64 * 0.008 / TUFT_LENGTH).round();
@@ -87,7 +73,7 @@ pub fn draw_beard(pen: &mut FacePen, mouth: &Mouth) {
     }
 }
 
-pub fn draw_mustache(pen: &mut FacePen, mouth: &Mouth) {
+pub fn draw_mustache(pen: &mut Pen, mouth: &Mouth) {
     let [left, right] = [(mouth.corners[0], -1.0), (mouth.corners[1], 1.0)]
         .map(|(corner, outward)| corner + (0.035 * outward, 0.012));
     let bottom_y = mouth.center.y - 0.012;

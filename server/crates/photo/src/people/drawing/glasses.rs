@@ -4,29 +4,28 @@ use std::f64::consts::TAU;
 
 use kurbo::Point;
 
-use super::eyes::{list_visible_sides, locate_eye};
-use super::pen::FacePen;
-use crate::curve::{Topology, interpolate_spline, split_runs};
-use crate::people::landmarks::TEMPLES;
+use super::eyes::locate_eye;
+use super::pen::Pen;
+use crate::curve::{Topology, interpolate_spline};
 
 // Lengths are in face sizes.
-const LENS_HALF_HEIGHT: f64 = 0.1;
+const LENS_HALF_HEIGHT: f64 = 0.112;
 const LENS_POINT_COUNT: u32 = 48;
 /// The exponent of the lens's superellipse: 1 is an ellipse, and less is squarer.
 const LENS_ROUNDNESS: f64 = 0.62;
 
-pub fn draw_glasses(pen: &mut FacePen) {
+pub fn draw_glasses(pen: &mut Pen) {
     let face = pen.face;
     let eyes = [0, 1].map(|side| locate_eye(face, side));
     let eye_distance = (eyes[1].x - eyes[0].x).max(0.0);
     let frame_width = pen.line_width.max(0.016);
-    let sides = list_visible_sides(face);
+
     let mut bridge_ends = Vec::new();
-    for &side in &sides {
+    for side in 0..2 {
         let outward = if side == 0 { -1.0 } else { 1.0 };
         let turn = -outward * face.yaw.sin();
-        let half_width = (0.41 * eye_distance * (1.0 + 0.25 * turn)).max(0.09);
-        let center = eyes[side] + (0.008 * outward + 0.025 * face.yaw.sin(), 0.012);
+        let half_width = (0.43 * eye_distance * (1.0 + 0.25 * turn)).max(0.09);
+        let center = eyes[side] + (0.008 * outward + 0.025 * face.yaw.sin(), 0.002);
         pen.stroke(
             &build_lens(center, half_width),
             Topology::Closed,
@@ -35,14 +34,9 @@ pub fn draw_glasses(pen: &mut FacePen) {
         bridge_ends.push(center + (-outward * half_width, -0.03));
 
         let hinge = center + (outward * half_width, -0.04);
-        let ear = face.points[TEMPLES[side]] + (0.0, -0.08);
-        if (ear.x - hinge.x) * outward > 0.0 {
-            let arm: Vec<Point> = (0..=12)
-                .map(|step| hinge.lerp(ear, f64::from(step) / 12.0))
-                .collect();
-            for run in split_runs(&arm, Topology::Open, |point| pen.is_on_face(point)) {
-                pen.stroke(&run, Topology::Open, frame_width);
-            }
+        let edge = Point::new(pen.person.skull.get_face_edges()[side], -0.02);
+        if (edge.x - hinge.x) * outward > 0.0 {
+            pen.stroke(&[hinge, edge], Topology::Open, frame_width);
         }
     }
     if let [left, right] = bridge_ends[..] {

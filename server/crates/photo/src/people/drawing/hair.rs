@@ -1,156 +1,207 @@
-//! Locks and curls along the edges of hair, and strands inside it.
+//! Hair as one shape behind the face, with locks, curls and strands. Positions are in face coordinates.
 
 use std::f64::consts::PI;
 
 use kurbo::{Point, Vec2};
 
-use crate::curve::{Topology, compute_tangents, measure_length, resample_curve};
-use crate::people::analysis::hair::HairTexture;
-use crate::people::analysis::portrait::{Person, Portrait};
-use crate::people::analysis::regions::Part;
-use crate::sketch::{Sketch, Taper};
+use super::pen::{Pen, sample_curve};
+use crate::curve::{
+    Topology, compute_tangents, interpolate_spline, measure_length, normalize_vector,
+    resample_curve, smooth_curve,
+};
+use crate::people::analysis::hairstyle::{EAR_COVERING_LENGTH, HairTexture};
 
-// Lengths are in face sizes.
-const LOCK_WIDTH: f64 = 0.15;
-const LOCK_LENGTH: f64 = 0.085;
-const CURL_WIDTH: f64 = 0.16;
-const CURL_HEIGHT: f64 = 0.04;
-const PROBE_DISTANCE: f64 = 0.035;
+const LOCK_WIDTH: f64 = 0.16;
+const LOCK_LENGTH: f64 = 0.1;
+const CURL_WIDTH: f64 = 0.17;
 /// A lock or curl is at least this many line widths wide, or it would print as a blot.
-const MINIMUM_TUFT_WIDTH: f64 = 5.0;
-/// Relative lock widths, repeated along an edge so that it looks drawn by hand.
-const WIDTH_VARIATION: [f64; 5] = [1.0, 0.7, 1.25, 0.85, 1.15];
+const MINIMUM_TUFT_WIDTH: f64 = 5.5;
+/// Hair that ends above this y is a hairline and not a fringe.
+const FRINGE_Y: f64 = -0.3;
+/// Relative tuft widths, repeated along an edge so that it looks drawn by hand.
+const WIDTH_VARIATION: [f64; 5] = [1.0, 0.75, 1.2, 0.85, 1.15];
 
-/// Reshapes the stretches of a curve that border hair: pointed locks where straight hair ends,
-/// and scallops around curly hair.
-pub fn add_tufts(
-    sketch: &Sketch,
-    portrait: &Portrait,
-    points: &[Point],
-    topology: Topology,
-) -> Vec<Point> {
-    let mut points = resample_curve(points, topology, sketch.to_pixels(0.4));
-    let tangents = compute_tangents(&points, topology);
-    let probe_distance = PROBE_DISTANCE * portrait.face_size;
-    // For each point: the person whose hair it borders, and the side of the curve that the hair is on.
-    let owners: Vec<Option<(u8, bool)>> = points
-        .iter()
-        .zip(&tangents)
-        .map(|(&point, tangent)| {
-            let is_inside_window = portrait.regions.get_bounds().inset(-2.0).contains(point);
-            let sides = [1.0, -1.0].map(|sign| {
-                portrait
-                    .regions
-                    .get_nearest(point + tangent.turn_90() * sign * probe_distance)
-            });
-            let is_part = |side: usize, part| sides[side].is_some_and(|region| region.part == part);
-            let hair_side = (0..2).find(|&side| {
-                is_part(side, Part::Hair)
-                    && ![Part::Hair, Part::Hat, Part::Ear]
-                        .into_iter()
-                        .any(|part| is_part(1 - side, part))
-            })?;
-            Some((sides[hair_side]?.person, hair_side == 0)).filter(|_| is_inside_window)
-        })
-        .collect();
-
-    let mut start = 0;
-    for run in owners.chunk_by(|left, right| left == right) {
-        let range = start..start + run.len();
-        start = range.end;
-        if let Some((person, is_hair_on_right)) = run[0] {
-            let sign = if is_hair_on_right { -1.0 } else { 1.0 };
-            let normals: Vec<Vec2> = tangents[range.clone()]
-                .iter()
-                .map(|tangent| tangent.turn_90() * sign)
-                .collect();
-            shape_edge(
-                sketch,
-                &portrait.people[usize::from(person)],
-                &mut points[range],
-                &normals,
-            );
-        }
-    }
-    points
-}
-
-/// `normals` point out of the hair.
-fn shape_edge(sketch: &Sketch, person: &Person, points: &mut [Point], normals: &[Vec2]) {
-    let size = person.figure.get_size();
-    let is_curly = person.hair.texture == HairTexture::Curly;
-    let minimum_width = sketch.to_pixels(MINIMUM_TUFT_WIDTH * sketch.style.inner_width);
-    let width = (size * if is_curly { CURL_WIDTH } else { LOCK_WIDTH }).max(minimum_width);
-    let tuft_count = (measure_length(points) / width).round() as usize;
-    if person.hair.texture == HairTexture::Short || tuft_count < 2 {
+pub fn draw_hair(pen: &mut Pen) {
+    let (hairstyle, skull) = (&pen.person.hairstyle, &pen.person.skull);
+    if hairstyle.texture == HairTexture::Bald {
         return;
     }
-    let shares: Vec<f64> = WIDTH_VARIATION
+    let [left, right] = [0, 1].map(|side| {
+        let mut edge = hairstyle.build_side_edge(skull, side);
+        let inner_end = hairstyle.locate_inner_end(skull, side);
+        let outer_end = edge.last().copied().unwrap_or(inner_end);
+        if hairstyle.sides[side].length >= EAR_COVERING_LENGTH {
+            let ends = interpolate_spline(
+                &[
+                    outer_end,
+                    outer_end.lerp(inner_end, 0.45) + (0.0, 0.07),
+                    inner_end,
+                ],
+                Topology::Open,
+            );
+            edge.extend(if hairstyle.texture == HairTexture::Straight {
+                add_locks(pen, &ends, |_| Vec2::new(0.0, -1.0))
+            } else {
+                ends
+            });
+            edge.extend(interpolate_spline(
+                &[
+                    inner_end,
+                    Point::new(0.85 * inner_end.x, inner_end.y.midpoint(0.6)),
+                    Point::new(0.0, 0.55),
+                ],
+                Topology::Open,
+            ));
+        }
+        edge
+    });
+    let mut outline: Vec<Point> = left
         .into_iter()
-        .cycle()
-        .take(tuft_count)
+        .rev()
+        .chain(hairstyle.crown.iter().copied())
+        .chain(right)
         .collect();
-    let points_per_share = points.len() as f64 / shares.iter().sum::<f64>();
-    let to_face = person.figure.face.to_image.inverse();
-    let mut position = 0.0;
-    for share in shares {
-        let start = (position * points_per_share) as usize;
-        position += share;
-        let end = ((position * points_per_share) as usize).min(points.len());
-        let (middle, count) = ((start + end) / 2, (end - start).max(1) as f64);
-        let normal = normals[middle.min(normals.len() - 1)];
-        let center = points[middle.min(normals.len() - 1)];
-        let direction = person.hair.get_direction(center);
-        let face_point = to_face * center;
-        // Locks end where the hair flows out of its region, but never over the eyes.
-        let is_near_eyes = face_point.x.abs() < 0.36 && (-0.15..0.5).contains(&face_point.y);
-        let outflow = direction.dot(normal);
-        let is_forward = direction
-            .dot(points[end.saturating_sub(1)] - points[start.min(normals.len() - 1)])
-            > 0.0;
-        for index in start..end {
-            let progress = (index - start) as f64 / count;
-            if is_curly {
-                points[index] += normals[index]
-                    * CURL_HEIGHT
-                    * size
-                    * share
-                    * ((PI * progress).sin() - if is_near_eyes { 0.9 } else { 0.4 });
-            } else if outflow > 0.45 && face_point.y > -0.55 {
-                // A notch cut back along the hair separates this lock from the next.
-                let progress = if is_forward { progress } else { 1.0 - progress };
-                let depth = if progress < 0.7 {
-                    (progress / 0.7).powi(3)
+    match hairstyle.texture {
+        HairTexture::Curly => {
+            outline = add_curls(pen, &smooth_curve(&outline, Topology::Open, 0.06), 0.045)
+        }
+        HairTexture::Cloth => {
+            outline = smooth_curve(
+                &crate::curve::compute_convex_hull(&outline),
+                Topology::Closed,
+                0.1,
+            )
+        }
+        _ => {}
+    }
+    pen.fill_silhouette(&[outline]);
+    draw_strands(pen);
+}
+
+/// Returns the edge of the forehead from left to right, with the locks of a fringe or with curls.
+pub fn build_hairline(pen: &Pen) -> Vec<Point> {
+    let hairstyle = &pen.person.hairstyle;
+    let hairline = smooth_curve(&hairstyle.hairline, Topology::Open, 0.035);
+    match hairstyle.texture {
+        _ if pen.person.hat.is_some() => hairline,
+        HairTexture::Curly => add_curls(pen, &hairline, -0.03),
+        HairTexture::Straight => {
+            let tangents = compute_tangents(&hairline, Topology::Open);
+            // Locks end where low hair falls across the edge, and not where it sweeps along it.
+            let is_fringe = |index: usize| {
+                hairline[index].y > FRINGE_Y
+                    && normalize_vector(hairline[index] - hairstyle.parting)
+                        .cross(tangents[index])
+                        .abs()
+                        > 0.7
+            };
+            let indices: Vec<usize> = (0..hairline.len()).collect();
+            let runs = indices.chunk_by(|&left, &right| is_fringe(left) == is_fringe(right));
+            runs.flat_map(|run| {
+                let points = &hairline[run[0]..=run[run.len() - 1]];
+                if is_fringe(run[0]) {
+                    add_locks(pen, points, |point| {
+                        normalize_vector(hairstyle.parting - point)
+                    })
                 } else {
-                    ((1.0 - progress) / 0.3).powf(1.5)
-                };
-                points[index] -= direction * LOCK_LENGTH * size * share * outflow * depth;
+                    points.to_vec()
+                }
+            })
+            .collect()
+        }
+        _ => hairline,
+    }
+}
+
+/// Divides `edge` into tufts of about `width`, and moves each point by `displace` of the point,
+/// its tangent, its position from 0 to 1 within its tuft, and the tuft's relative width.
+fn shape_tufts(
+    pen: &Pen,
+    edge: &[Point],
+    width: f64,
+    displace: impl Fn(Point, Vec2, f64, f64) -> Vec2,
+) -> Vec<Point> {
+    const POINTS_PER_TUFT: usize = 20;
+    let length = measure_length(edge);
+    let count = (length / width.max(MINIMUM_TUFT_WIDTH * pen.line_width)).round() as usize;
+    if count == 0 {
+        return edge.to_vec();
+    }
+    let points = resample_curve(
+        edge,
+        Topology::Open,
+        length / (count * POINTS_PER_TUFT * 4) as f64,
+    );
+    let tangents = compute_tangents(&points, Topology::Open);
+    let shares: Vec<f64> = WIDTH_VARIATION.into_iter().cycle().take(count).collect();
+    let points_per_share = (points.len() - 1) as f64 / shares.iter().sum::<f64>();
+    let mut shaped = Vec::new();
+    let mut start = 0.0;
+    for share in shares {
+        for step in 0..POINTS_PER_TUFT {
+            let progress = step as f64 / POINTS_PER_TUFT as f64;
+            let index = ((start + progress * share) * points_per_share) as usize;
+            shaped.push(points[index] + displace(points[index], tangents[index], progress, share));
+        }
+        start += share;
+    }
+    shaped.extend(edge.last());
+    shaped
+}
+
+/// Cuts notches into `edge`, each along `get_root_direction` of its position.
+fn add_locks(pen: &Pen, edge: &[Point], get_root_direction: impl Fn(Point) -> Vec2) -> Vec<Point> {
+    shape_tufts(pen, edge, LOCK_WIDTH, |point, _, progress, share| {
+        let depth = if progress < 0.7 {
+            (progress / 0.7).powi(3)
+        } else {
+            ((1.0 - progress) / 0.3).powf(1.5)
+        };
+        get_root_direction(point) * LOCK_LENGTH * share * depth
+    })
+}
+
+/// Scallops a clockwise `edge` outward by `height`.
+fn add_curls(pen: &Pen, edge: &[Point], height: f64) -> Vec<Point> {
+    shape_tufts(pen, edge, CURL_WIDTH, |_, tangent, progress, share| {
+        -tangent.turn_90() * height * share * (PI * progress).sin()
+    })
+}
+
+fn draw_strands(pen: &mut Pen) {
+    let hairstyle = &pen.person.hairstyle;
+    let room = (0.016 / pen.fine_width).min(1.0);
+    let count = (pen.select([6.0, 12.0, 24.0]) * room).round() as usize;
+    for (index, strand) in hairstyle.strands.iter().take(count).enumerate() {
+        match hairstyle.texture {
+            HairTexture::Curly => {
+                let (center, start_angle) = (strand[strand.len() / 2], 2.4 * index as f64);
+                let curl = sample_curve(|progress| {
+                    center
+                        + Vec2::from_angle(start_angle + 3.8 * progress) * (0.04 - 0.01 * progress)
+                });
+                pen.stroke(&curl, Topology::Open, pen.fine_width);
             }
+            HairTexture::Straight => {
+                pen.stroke_swelling(strand, pen.fine_width.midpoint(pen.line_width), 0.5)
+            }
+            HairTexture::Bald | HairTexture::Cloth => {}
         }
     }
 }
 
-pub fn draw_strands(sketch: &mut Sketch, person: &Person) {
-    let size = person.figure.get_size();
-    let room = sketch.to_millimeters(size) / (60.0 * sketch.style.minimum_width);
-    let count = (sketch.style.select([5.0, 11.0, 24.0]) * room.min(1.0)).round() as usize;
-    for (index, strand) in person.hair.strands.iter().take(count).enumerate() {
-        match person.hair.texture {
-            HairTexture::Curly => {
-                let center = strand[strand.len() / 2];
-                let start_angle = 2.4 * index as f64;
-                let curl = super::pen::sample_curve(|progress| {
-                    center
-                        + Vec2::from_angle(start_angle + 3.8 * progress)
-                            * size
-                            * (0.05 - 0.015 * progress)
-                });
-                sketch.stroke(&curl, Topology::Open, sketch.style.minimum_width);
-            }
-            HairTexture::Straight => {
-                sketch.stroke_tapered(strand, sketch.style.fine_width, Taper::Both)
-            }
-            HairTexture::Short => {}
-        }
+/// Draws a few wisps on the bare head of a baby.
+pub fn draw_baby_curl(pen: &mut Pen) {
+    if pen.person.attributes.youth < 0.5 {
+        return;
+    }
+    let top = pen.person.skull.locate(PI / 2.0, 0.0);
+    for (x, length) in [(-0.09, 0.13), (0.0, 0.18), (0.09, 0.13)] {
+        let knots = [
+            (0.4 * x + 0.03, 0.0),
+            (x - 0.01, 0.5 * length),
+            (1.2 * x + 0.01, length),
+        ];
+        pen.stroke_spline(&knots.map(|offset| top + offset), pen.line_width);
     }
 }

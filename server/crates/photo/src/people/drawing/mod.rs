@@ -1,68 +1,45 @@
-//! Draws analyzed people at a detail level.
+//! Draws measured people at a detail level, from back to front.
 
 mod body;
+mod clothes;
 mod eyes;
 mod facial_hair;
 mod glasses;
 mod hair;
+mod hat;
+mod head;
+mod limbs;
 mod mouth;
 mod nose;
 mod pen;
 
-use self::pen::FacePen;
-use super::analysis::portrait::{Person, Portrait};
-use super::analysis::regions::Part;
-use crate::curve::Topology;
+use self::pen::Pen;
+use super::analysis::portrait::Person;
 use crate::sketch::Sketch;
 
-/// Draws every person. `has_glasses` adds glasses to the first one, who has the largest face.
-pub fn draw_portrait(sketch: &mut Sketch, portrait: &Portrait, has_glasses: bool) {
-    body::draw_bodies(sketch, portrait);
-    for (person, index) in portrait.people.iter().zip(0..) {
-        hair::draw_strands(sketch, person);
-        let is_on_face = |point| portrait.regions.get_nearest(point) == Part::Face.of(index);
-        let mut pen = FacePen::new(sketch, &person.figure, &is_on_face);
-        draw_face(
-            &mut pen,
-            person,
-            person.figure.attributes.has_glasses || (has_glasses && index == 0),
+/// Draws `people` down to `bottom_y`, in photo pixels. `has_glasses` adds glasses to the first person.
+pub fn draw_people(sketch: &mut Sketch, people: &[Person], bottom_y: f64, has_glasses: bool) {
+    // A lower head is nearer: a child in front of a parent, or the front row.
+    let mut order: Vec<usize> = (0..people.len()).collect();
+    order.sort_by(|&left, &right| people[left].center.y.total_cmp(&people[right].center.y));
+    for index in order {
+        let person = &people[index];
+        let (to_body, to_face) = (person.get_body_transform(), person.get_face_transform());
+        body::draw_body(
+            &mut Pen::new(sketch, person, to_body),
+            (bottom_y - person.center.y) / person.size,
+            index,
         );
-    }
-}
-
-fn draw_face(pen: &mut FacePen, person: &Person, has_glasses: bool) {
-    let attributes = person.figure.attributes;
-    if pen.has_room_for_detail() {
-        for ear in &person.ears {
-            let knots = [
-                (0.015, -0.045),
-                (0.04, -0.055),
-                (0.05, -0.01),
-                (0.02, 0.045),
-            ]
-            .map(|(x, y)| ear.center + (x * ear.direction, y));
-            pen.stroke(
-                &crate::curve::interpolate_spline(&knots, Topology::Open),
-                Topology::Open,
-                pen.fine_width,
-            );
-        }
-    }
-    let mouth = mouth::Mouth::from_landmarks(pen.face, attributes.youth);
-    if attributes.has_beard {
-        facial_hair::draw_beard(pen, &mouth);
-    }
-    mouth.draw(pen, person.hair.is_long);
-    if attributes.has_mustache {
-        facial_hair::draw_mustache(pen, &mouth);
-    }
-    nose::draw_nose(pen, has_glasses);
-    eyes::draw_eyes(
-        pen,
-        person.hair.is_long && !attributes.has_mustache,
-        has_glasses,
-    );
-    if has_glasses {
-        glasses::draw_glasses(pen);
+        hair::draw_hair(&mut Pen::new(sketch, person, to_face));
+        clothes::draw_neck(&mut Pen::new(
+            sketch,
+            person,
+            to_body * person.body.from_chest,
+        ));
+        head::draw_head(
+            &mut Pen::new(sketch, person, to_face),
+            person.attributes.has_glasses || (has_glasses && index == 0),
+        );
+        body::draw_raised_forearms(&mut Pen::new(sketch, person, to_body));
     }
 }

@@ -2,17 +2,18 @@
 
 use kurbo::{Point, Vec2};
 
-use super::pen::{FacePen, join_curves, sample_curve};
+use super::pen::{Pen, join_curves, sample_curve};
 use crate::curve::{Topology, interpolate_spline};
 use crate::people::landmarks::{FaceLandmarks, LIPS};
 
 // Lengths are in face sizes.
 const MINIMUM_OPENING: f64 = 0.024;
+const MAXIMUM_OPENING: f64 = 0.125;
 /// A wider opening shows the inside of the mouth below the teeth.
-const TEETH_ONLY_OPENING: f64 = 0.08;
+const TEETH_ONLY_OPENING: f64 = 0.095;
 /// The least sag of the upper lip, as a share of the mouth's width.
-const MINIMUM_CLOSED_SMILE: f64 = 0.13;
-const MINIMUM_OPEN_SMILE: f64 = 0.07;
+const MINIMUM_CLOSED_SMILE: f64 = 0.16;
+const MINIMUM_OPEN_SMILE: f64 = 0.1;
 
 /// A mouth in face coordinates.
 pub struct Mouth {
@@ -31,12 +32,9 @@ impl Mouth {
         let [upper, lower] = [LIPS.inner_upper[5], LIPS.inner_lower[5]].map(|index| points[index]);
         let mut corners = [0, 10]
             .map(|index| points[LIPS.outer_upper[index]].midpoint(points[LIPS.inner_upper[index]]));
-        if face.is_profile() {
-            corners[1 - face.get_near_side()] = upper;
-        }
         let gap = lower.y - upper.y;
         let opening = if gap > MINIMUM_OPENING {
-            gap * 1.1 + 0.018
+            (gap + 0.03).min(MAXIMUM_OPENING)
         } else {
             0.0
         };
@@ -45,33 +43,29 @@ impl Mouth {
         } else {
             upper.midpoint(lower)
         };
-        if face.is_profile() {
-            center.x = corners[0].midpoint(corners[1]).x;
-            corners[face.get_near_side()].y = center.y - 0.03;
-        } else {
-            // A lopsided mouth reads as a smirk, and a narrow one as a pout.
-            let corner_y = corners[0].midpoint(corners[1]).y;
-            let widening = ((0.27 - 0.02 * youth) * face.yaw.cos()
-                / (corners[1].x - corners[0].x).max(0.05))
-            .clamp(1.0, 1.25);
-            let width = (corners[1].x - corners[0].x) * widening;
-            let minimum_sag = width
-                * if opening > 0.0 {
-                    MINIMUM_OPEN_SMILE
-                } else {
-                    MINIMUM_CLOSED_SMILE
-                };
-            let sag = ((center.y - corner_y) * 1.2 + 0.012)
-                .clamp(minimum_sag, minimum_sag.max(0.22 * width));
-            center.y += 0.25 * (sag - (center.y - corner_y)).min(0.03);
-            corners = corners.map(|corner| {
-                Point::new(
-                    center.x + (corner.x - center.x) * widening,
-                    center.y - sag + 0.4 * (corner.y - corner_y),
-                )
-            });
-            center.x = center.x.midpoint(corners[0].midpoint(corners[1]).x);
-        }
+
+        // A lopsided mouth reads as a smirk, and a narrow one as a pout.
+        let corner_y = corners[0].midpoint(corners[1]).y;
+        let widening = ((0.27 - 0.02 * youth) * face.yaw.cos()
+            / (corners[1].x - corners[0].x).max(0.05))
+        .clamp(1.0, 1.25);
+        let width = (corners[1].x - corners[0].x) * widening;
+        let minimum_sag = width
+            * if opening > 0.0 {
+                MINIMUM_OPEN_SMILE
+            } else {
+                MINIMUM_CLOSED_SMILE
+            };
+        let sag =
+            ((center.y - corner_y) * 1.2 + 0.012).clamp(minimum_sag, minimum_sag.max(0.22 * width));
+        center.y += 0.25 * (sag - (center.y - corner_y)).min(0.03);
+        corners = corners.map(|corner| {
+            Point::new(
+                center.x + (corner.x - center.x) * widening,
+                center.y - sag + 0.4 * (corner.y - corner_y),
+            )
+        });
+        center.x = center.x.midpoint(corners[0].midpoint(corners[1]).x);
         Self {
             corners,
             center,
@@ -103,7 +97,7 @@ impl Mouth {
         })
     }
 
-    pub fn draw(&self, pen: &mut FacePen, has_full_lips: bool) {
+    pub fn draw(&self, pen: &mut Pen, has_full_lips: bool) {
         let upper_edge = self.build_edge(0.0);
         let is_open = self.opening > 0.0;
         let opening = if is_open {
@@ -115,7 +109,6 @@ impl Mouth {
         let has_lips = pen.has_room_for_detail()
             && is_adult
             && !pen.attributes.has_mustache
-            && !pen.face.is_profile()
             && pen.select([false, has_full_lips, true]);
         if has_lips {
             pen.fill_white(
@@ -125,10 +118,7 @@ impl Mouth {
                 ),
                 pen.fine_width,
             );
-        } else if pen.has_room_for_outlined_eyes()
-            && !pen.attributes.has_beard
-            && !pen.face.is_profile()
-        {
+        } else if pen.has_room_for_outlined_eyes() && is_adult && !pen.attributes.has_beard {
             let lip = self.center + (0.0, opening + 0.85 * self.lower_lip_height);
             let half_width = 0.15 * self.get_width();
             let knots = [lip + (-half_width, -0.008), lip, lip + (half_width, -0.008)];
@@ -143,11 +133,7 @@ impl Mouth {
             self.draw_interior(pen, opening);
         }
         pen.stroke_swelling(&upper_edge, pen.line_width * 1.15, 0.5);
-        if pen.has_room_for_detail()
-            && !has_lips
-            && !pen.attributes.has_mustache
-            && !pen.face.is_profile()
-        {
+        if pen.has_room_for_detail() && !has_lips && !pen.attributes.has_mustache {
             for (corner, outward) in self.corners.into_iter().zip([-1.0, 1.0]) {
                 let knots = [(-0.012, -0.014), (0.004, -0.004), (0.013, 0.012)]
                     .map(|(x, y)| corner + Vec2::new(x * outward, y));
@@ -160,12 +146,16 @@ impl Mouth {
         }
     }
 
-    fn draw_interior(&self, pen: &mut FacePen, opening: f64) {
+    fn draw_interior(&self, pen: &mut Pen, opening: f64) {
         let lower_edge = self.build_edge(opening);
         let outline = join_curves(&self.build_edge(0.0), &lower_edge);
         pen.fill_white(&outline, pen.line_width);
         if opening > TEETH_ONLY_OPENING.max(4.5 * pen.line_width) {
-            let teeth_depth = 0.042_f64.max(1.8 * pen.line_width);
+            let teeth_depth = if pen.attributes.youth < 0.5 {
+                0.045_f64.max(1.8 * pen.line_width)
+            } else {
+                0.0
+            };
             let teeth_edge: Vec<Point> = self
                 .build_edge(0.0)
                 .iter()
@@ -173,7 +163,7 @@ impl Mouth {
                 .map(|(upper, lower)| Point::new(upper.x, (upper.y + teeth_depth).min(lower.y)))
                 .collect();
             pen.fill_black(&join_curves(&teeth_edge, &lower_edge));
-            let tongue_height = 0.62 * (opening - teeth_depth);
+            let tongue_height = 0.55 * (opening - teeth_depth);
             if tongue_height > 1.8 * pen.line_width {
                 let bottom = &lower_edge[7..lower_edge.len() - 7];
                 let top = interpolate_spline(
@@ -223,8 +213,11 @@ mod tests {
         points[LIPS.inner_lower[5]].y += gap;
         FaceLandmarks {
             points,
-            to_image: Affine::IDENTITY,
             yaw: 0.0,
+            to_photo: Affine::IDENTITY,
+            photographed_yaw: 0.0,
+            photographed_eyes: Point::ZERO,
+            photographed_chin: Point::ZERO,
         }
     }
 

@@ -2,7 +2,7 @@
 
 use kurbo::Point;
 
-use super::pen::FacePen;
+use super::pen::Pen;
 use crate::curve::{Topology, interpolate_spline, smooth_curve};
 use crate::people::landmarks::{NOSE_BASE, NOSE_TIP};
 
@@ -11,9 +11,9 @@ const WING_TOPS: [usize; 2] = [49, 279];
 const TIP_SIDES: [usize; 2] = [45, 275];
 const RIDGE_SIDES: [usize; 2] = [3, 248];
 /// Beyond this yaw, in radians, the ridge of the nose shows against the far cheek.
-const TURNED_YAW: f64 = 0.3;
+const TURNED_YAW: f64 = 0.25;
 
-pub fn draw_nose(pen: &mut FacePen, has_glasses: bool) {
+pub fn draw_nose(pen: &mut Pen, has_glasses: bool) {
     let face = pen.face;
     let points = &face.points;
     let near_side = face.get_near_side();
@@ -21,14 +21,7 @@ pub fn draw_nose(pen: &mut FacePen, has_glasses: bool) {
     let narrow =
         |index: usize, share: f64| Point::new(base.x, points[index].y).lerp(points[index], share);
 
-    let knots = if face.is_profile() {
-        let wing = points[WINGS[near_side]];
-        vec![
-            wing.lerp(points[WING_TOPS[near_side]], 0.7),
-            wing + (0.0, 0.008),
-            wing.lerp(points[NOSE_BASE], 0.45),
-        ]
-    } else if face.yaw.abs() > TURNED_YAW {
+    let knots = if face.yaw.abs() > TURNED_YAW {
         let forward = face.yaw.signum();
         let tip = points[TIP_SIDES[1 - near_side]] + (0.018 * forward, 0.01);
         let ridge_share = if has_glasses {

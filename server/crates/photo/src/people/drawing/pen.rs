@@ -1,9 +1,11 @@
-//! Draws in face coordinates.
+//! Draws in one of a person's coordinate systems, whose unit is the face size.
 
-use kurbo::Point;
+use kurbo::{Affine, Point};
 
-use crate::curve::{Topology, compute_tangents, transform_points};
-use crate::people::analysis::figure::Figure;
+use crate::curve::{
+    Topology, compute_tangents, interpolate_spline, offset_curve, transform_points,
+};
+use crate::people::analysis::portrait::Person;
 use crate::people::landmarks::FaceLandmarks;
 use crate::people::models::attributes::FaceAttributes;
 use crate::sketch::Sketch;
@@ -11,46 +13,48 @@ use crate::sketch::Sketch;
 /// A face needs to be this many line widths tall for eyes with whites, and for lips and ear folds.
 const OUTLINED_EYE_SIZE: f64 = 38.0;
 const DETAIL_SIZE: f64 = 48.0;
-/// Lines on a small face thin down to this share of its size, but not below `THINNEST_LINE` of the level's minimum.
+/// Lines on a small face thin down to this share of its size, but not below the level's minimum.
 const MAXIMUM_LINE_SHARE: f64 = 0.026;
-const THINNEST_LINE: f64 = 0.7;
 
 /// Points and widths are in face sizes.
-pub struct FacePen<'a> {
+pub struct Pen<'a> {
+    pub person: &'a Person,
     pub face: &'a FaceLandmarks,
     pub attributes: FaceAttributes,
-    /// The width of the main features.
+    pub outline_width: f64,
+    /// The width of the main features, and of the lines between parts.
     pub line_width: f64,
     /// The width of secondary lines.
     pub fine_width: f64,
     sketch: &'a mut Sketch,
+    to_photo: Affine,
     face_millimeters: f64,
-    is_on_face: &'a dyn Fn(Point) -> bool,
 }
 
-impl<'a> FacePen<'a> {
-    /// `is_on_face` tells whether a window pixel shows the face, and not hair or something else.
-    pub fn new(
-        sketch: &'a mut Sketch,
-        figure: &'a Figure,
-        is_on_face: &'a dyn Fn(Point) -> bool,
-    ) -> Self {
-        let face_millimeters = sketch.to_millimeters(figure.get_size());
+impl<'a> Pen<'a> {
+    /// `to_photo` maps the pen's coordinates to photo pixels.
+    pub fn new(sketch: &'a mut Sketch, person: &'a Person, to_photo: Affine) -> Self {
+        let face_millimeters = sketch.to_millimeters(person.size);
         let style = sketch.style;
-        let fit_width = |millimeters: f64| {
-            (millimeters / face_millimeters)
-                .min(MAXIMUM_LINE_SHARE)
-                .max(THINNEST_LINE * style.minimum_width / face_millimeters)
-        };
+        let fine_width = style.minimum_width / face_millimeters;
         Self {
-            face: &figure.face,
-            attributes: figure.attributes,
-            line_width: fit_width(style.inner_width),
-            fine_width: fit_width(style.minimum_width),
+            person,
+            face: &person.face,
+            attributes: person.attributes,
+            outline_width: style.outline_width / face_millimeters,
+            line_width: (style.inner_width / face_millimeters)
+                .min(MAXIMUM_LINE_SHARE)
+                .max(fine_width),
+            fine_width,
             sketch,
+            to_photo,
             face_millimeters,
-            is_on_face,
         }
+    }
+
+    /// Returns a pen for the coordinates that `transform` maps to this pen's.
+    pub fn transform(&mut self, transform: Affine) -> Pen<'_> {
+        Pen::new(self.sketch, self.person, self.to_photo * transform)
     }
 
     pub fn has_room_for_outlined_eyes(&self) -> bool {
@@ -72,13 +76,44 @@ impl<'a> FacePen<'a> {
         adult + (child - adult) * self.attributes.youth
     }
 
-    pub fn is_on_face(&self, point: Point) -> bool {
-        (self.is_on_face)(self.face.to_image * point)
+    /// Draws the union of clockwise `shapes` in white with the outline width, as part of the silhouette.
+    pub fn fill_silhouette(&mut self, shapes: &[Vec<Point>]) {
+        let contours: Vec<Vec<Point>> = shapes
+            .iter()
+            .map(|shape| transform_points(self.to_photo, shape))
+            .collect();
+        self.sketch.fill_silhouette(&contours);
+        if shapes.len() > 1 {
+            shapes.iter().for_each(|shape| self.erase_inside(shape));
+        }
+    }
+
+    /// Draws a white shape with an inner line around it.
+    pub fn fill_part(&mut self, polygon: &[Point]) {
+        self.fill_white(polygon, self.line_width);
+    }
+
+    /// Erases the inside of a clockwise `polygon`, but not an outline along its edge.
+    pub fn erase_inside(&mut self, polygon: &[Point]) {
+        let dense = crate::curve::resample_curve(polygon, Topology::Closed, 0.01);
+        self.fill_white(
+            &offset_curve(&dense, Topology::Closed, -self.outline_width / 2.0),
+            0.0,
+        );
+    }
+
+    /// Draws a smooth, open line through `knots`.
+    pub fn stroke_spline(&mut self, knots: &[Point], width: f64) {
+        self.stroke(
+            &interpolate_spline(knots, Topology::Open),
+            Topology::Open,
+            width,
+        );
     }
 
     pub fn stroke(&mut self, points: &[Point], topology: Topology, width: f64) {
         self.sketch.stroke(
-            &transform_points(self.face.to_image, points),
+            &transform_points(self.to_photo, points),
             topology,
             width * self.face_millimeters,
         );
@@ -107,13 +142,13 @@ impl<'a> FacePen<'a> {
 
     pub fn fill_black(&mut self, polygon: &[Point]) {
         self.sketch
-            .fill_black(&transform_points(self.face.to_image, polygon));
+            .fill_black(&transform_points(self.to_photo, polygon));
     }
 
     /// Draws a white shape with an outline of `width`, which may be 0.
     pub fn fill_white(&mut self, polygon: &[Point], width: f64) {
         self.sketch.fill_white(
-            &transform_points(self.face.to_image, polygon),
+            &transform_points(self.to_photo, polygon),
             width * self.face_millimeters,
         );
     }

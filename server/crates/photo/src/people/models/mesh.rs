@@ -1,9 +1,8 @@
 //! Facial landmarks from MediaPipe's attention face mesh.
 
-use kurbo::{Affine, Point};
+use kurbo::{Affine, Point, Vec2};
 
 use super::detector::FaceBox;
-use crate::curve::{compute_bounds, transform_points};
 use crate::people::landmarks::{CHIN, EYES, FOREHEAD_TOP, FaceLandmarks, LIPS, TEMPLES};
 use crate::{Photo, network::Network, photo::Window, raster::compute_sigmoid};
 
@@ -12,18 +11,32 @@ static MESH: Network = Network::new(include_bytes!("../../../models/face_landmar
 const INPUT_SIDE: usize = 192;
 /// The side of the model's crop, in face sizes.
 const CROP_FACTOR: f64 = 1.5;
+/// A drawn face is turned at most this far, in radians: a three-quarter view.
+const MAXIMUM_YAW: f64 = 0.42;
+/// The share of a nod that the drawn face keeps.
+const PITCH_SHARE: f64 = 0.2;
+
+/// x, y and the distance from the camera.
+type Vector = [f64; 3];
 
 /// Returns the landmarks in photo pixels, and the probability that they lie on a human face.
 pub fn fit_landmarks(photo: &Photo, face: &FaceBox) -> (FaceLandmarks, f32) {
     let window = Window::from_square(face.center, face.size * CROP_FACTOR, face.roll, INPUT_SIDE);
     let (estimate, _) = run_mesh(photo, &window);
     // A second pass, on a crop centered on the first estimate, is much more accurate.
-    let bounds = compute_bounds(&estimate.points);
-    let extent = bounds.size().max_side() * estimate.get_size() * CROP_FACTOR;
-    let center = estimate.to_image * bounds.center();
+    let center = estimate.to_photo
+        * estimate
+            .photographed_eyes
+            .lerp(estimate.photographed_chin, 0.28)
+            .lerp(Point::new(0.0, 0.2), 0.3);
     run_mesh(
         photo,
-        &Window::from_square(center, extent, estimate.get_roll(), INPUT_SIDE),
+        &Window::from_square(
+            center,
+            estimate.get_size() * CROP_FACTOR,
+            estimate.get_roll(),
+            INPUT_SIDE,
+        ),
     )
 }
 
@@ -58,26 +71,127 @@ fn run_mesh(photo: &Photo, window: &Window) -> (FaceLandmarks, f32) {
             points[index] = point;
         }
     }
-    points.extend([read_points(4, 2)[0], read_points(5, 2)[0]]);
+    let mut mesh: Vec<Vector> = points
+        .iter()
+        .enumerate()
+        .map(|(index, point)| [point.x, point.y, get_depth(index)])
+        .collect();
+    for (eye, output_index) in EYES.iter().zip([4, 5]) {
+        let iris = read_points(output_index, 2)[0];
+        mesh.push([
+            iris.x,
+            iris.y,
+            get_depth(eye.upper_lid[4]).midpoint(get_depth(eye.lower_lid[4])),
+        ]);
+    }
+    (
+        turn_to_viewer(&mesh, window.to_photo),
+        compute_sigmoid(outputs[6].values[0]),
+    )
+}
 
-    let eye_corners = EYES.map(|eye| points[eye.upper_lid[0]]);
-    let [left_temple, right_temple] = TEMPLES;
-    let yaw = (get_depth(right_temple) - get_depth(left_temple))
-        .atan2(points[left_temple].distance(points[right_temple]));
-    let size = points[FOREHEAD_TOP]
-        .distance(points[CHIN])
-        .hypot(get_depth(FOREHEAD_TOP) - get_depth(CHIN));
-    // The line through the eyes tilts and shortens as the head turns; the midline does not.
-    let across = eye_corners[1]
-        - eye_corners[0]
-        - (points[CHIN] - points[FOREHEAD_TOP]).turn_90() * yaw.sin().abs();
-    let to_window = Affine::translate(eye_corners[0].midpoint(eye_corners[1]).to_vec2())
-        * Affine::rotate(across.atan2())
-        * Affine::scale(size.max(1.0));
-    let landmarks = FaceLandmarks {
-        points: transform_points(to_window.inverse(), &points),
-        to_image: window.to_photo * to_window,
+/// Rotates `mesh`, in the pixels that `to_photo` maps from, into a nearly frontal view.
+fn turn_to_viewer(mesh: &[Vector], to_photo: Affine) -> FaceLandmarks {
+    let [left, right] = TEMPLES.map(|index| mesh[index]);
+    let pivot: Vector = std::array::from_fn(|axis| left[axis].midpoint(right[axis]));
+    let height = subtract(mesh[CHIN], mesh[FOREHEAD_TOP]);
+    let size = dot(height, height).sqrt().max(1.0);
+    let across = normalize(subtract(right, left));
+    let down = normalize(subtract(
+        height,
+        across.map(|value| value * dot(height, across)),
+    ));
+    let back: Vector = std::array::from_fn(|axis| {
+        across[(axis + 1) % 3] * down[(axis + 2) % 3]
+            - across[(axis + 2) % 3] * down[(axis + 1) % 3]
+    });
+
+    let photographed_yaw = across[2].asin();
+    let yaw = (0.8 * photographed_yaw).clamp(-MAXIMUM_YAW, MAXIMUM_YAW);
+    let pitch = PITCH_SHARE * down[2].asin();
+    let mut points: Vec<Point> = mesh
+        .iter()
+        .map(|&point| {
+            let [x, y, z] =
+                [across, down, back].map(|axis| dot(subtract(point, pivot), axis) / size);
+            Point::new(
+                x * yaw.cos() - z * yaw.sin(),
+                y * pitch.cos() - z * pitch.sin(),
+            )
+        })
+        .collect();
+    let [left_eye, right_eye] = EYES.map(|eye| eye.upper_lid[0]);
+    let eye_y = points[left_eye].midpoint(points[right_eye]).y;
+    points.iter_mut().for_each(|point| point.y -= eye_y);
+
+    // The line through the temples shortens as the head turns, and the midline then gives the tilt.
+    let flatten = |[x, y, _]: Vector| Vec2::new(x, y);
+    let roll = (flatten(across) * photographed_yaw.cos()
+        - flatten(down).turn_90() * photographed_yaw.sin().abs())
+    .atan2();
+    let to_mesh = Affine::translate(flatten(pivot))
+        * Affine::rotate(roll)
+        * Affine::scale(size)
+        * Affine::translate((0.0, eye_y));
+    let locate = |index: usize| to_mesh.inverse() * flatten(mesh[index]).to_point();
+    FaceLandmarks {
+        points,
         yaw,
-    };
-    (landmarks, compute_sigmoid(outputs[6].values[0]))
+        to_photo: to_photo * to_mesh,
+        photographed_yaw,
+        photographed_eyes: locate(left_eye).midpoint(locate(right_eye)),
+        photographed_chin: locate(CHIN),
+    }
+}
+
+fn subtract(left: Vector, right: Vector) -> Vector {
+    std::array::from_fn(|axis| left[axis] - right[axis])
+}
+
+fn dot(left: Vector, right: Vector) -> f64 {
+    (0..3).map(|axis| left[axis] * right[axis]).sum()
+}
+
+fn normalize(vector: Vector) -> Vector {
+    let length = dot(vector, vector).sqrt().max(f64::EPSILON);
+    vector.map(|value| value / length)
+}
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+
+    /// Returns a mesh with only its temples, forehead and chin, turned by `yaw`.
+    fn build_mesh(yaw: f64) -> Vec<Vector> {
+        let mut mesh = vec![[0.0; 3]; 470];
+        let landmarks = [
+            (TEMPLES[0], [-40.0, 0.0, 0.0]),
+            (TEMPLES[1], [40.0, 0.0, 0.0]),
+            (FOREHEAD_TOP, [0.0, -35.0, -40.0]),
+            (CHIN, [0.0, 65.0, -40.0]),
+        ];
+        for (index, [x, y, z]) in landmarks {
+            mesh[index] = [
+                x * yaw.cos() - z * yaw.sin(),
+                y,
+                x * yaw.sin() + z * yaw.cos(),
+            ];
+        }
+        mesh
+    }
+
+    proptest! {
+        #[test]
+        fn photographed_yaw_is_recovered(yaw in -1.4..1.4) {
+            prop_assert!((turn_to_viewer(&build_mesh(yaw), Affine::IDENTITY).photographed_yaw - yaw).abs() < 1e-6);
+        }
+
+        #[test]
+        fn drawn_chin_stays_between_the_temples(yaw in -1.4..1.4) {
+            let points = turn_to_viewer(&build_mesh(yaw), Affine::IDENTITY).points;
+            prop_assert!((points[TEMPLES[0]].x..points[TEMPLES[1]].x).contains(&points[CHIN].x));
+        }
+    }
 }

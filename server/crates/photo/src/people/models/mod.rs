@@ -2,7 +2,6 @@
 
 pub mod attributes;
 pub mod detector;
-pub mod hands;
 pub mod mesh;
 pub mod parts;
 pub mod pose;

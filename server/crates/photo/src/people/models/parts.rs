@@ -1,8 +1,8 @@
 //! Hair, skin and clothes maps from our own segmentation network.
 
-use kurbo::Rect;
+use kurbo::{Affine, Point, Rect};
 
-use crate::raster::{Mask, Plane, compute_sigmoid};
+use crate::raster::{Plane, label_components};
 use crate::{Photo, network::Network, photo::Window};
 
 static SEGMENTER: Network = Network::new(include_bytes!("../../../models/person_parts.onnx"));
@@ -10,6 +10,8 @@ static SEGMENTER: Network = Network::new(include_bytes!("../../../models/person_
 /// The network's input sides are multiples of its largest stride.
 const STRIDE: usize = 32;
 const CLASS_COUNT: usize = 7;
+/// In output pixels.
+const MINIMUM_FACE_AREA: usize = 12;
 
 /// The network's classes, in channel order.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -36,15 +38,13 @@ const PERSON_CLASSES: [Class; 6] = [
 /// The result of one run of the network.
 pub struct PartPrediction {
     window: Window,
-    /// A logit plane for each class, then one for boundaries.
+    /// A logit plane for each class.
     logits: Vec<Plane>,
 }
 
 /// Probabilities for each pixel of a window.
 pub struct PartMaps {
     classes: Vec<Plane>,
-    /// The probability of a boundary between two people or two garments.
-    pub boundary: Plane,
 }
 
 /// Returns a window of a size that the network accepts, centered on `bounds` and covering them,
@@ -68,7 +68,7 @@ pub fn predict_parts(photo: &Photo, window: Window) -> PartPrediction {
     let outputs = SEGMENTER.run(&photo.sample(&window));
     PartPrediction {
         window,
-        logits: (0..=CLASS_COUNT)
+        logits: (0..CLASS_COUNT)
             .map(|channel| outputs[0].get_plane(channel))
             .collect(),
     }
@@ -77,9 +77,9 @@ pub fn predict_parts(photo: &Photo, window: Window) -> PartPrediction {
 impl PartMaps {
     /// Averages `predictions` over `window`. Each counts more the finer its pixels are, and fades
     /// toward its edges, where it lacks context.
-    pub fn from_predictions(predictions: &[PartPrediction], window: &Window) -> Self {
+    pub fn from_predictions(predictions: &[&PartPrediction], window: &Window) -> Self {
         let empty = Plane::new(window.width, window.height, 0.0_f32);
-        let mut sums = vec![empty.clone(); CLASS_COUNT + 1];
+        let mut sums = vec![empty.clone(); CLASS_COUNT];
         let mut total_weights = empty;
         for prediction in predictions {
             prediction.accumulate(window, &mut sums, &mut total_weights);
@@ -93,23 +93,29 @@ impl PartMaps {
                 plane.values[index] = exponential / total;
             }
         }
-        let boundary = sums[CLASS_COUNT].zip_map(&total_weights, |sum, weight| {
-            compute_sigmoid(sum / weight.max(f32::MIN_POSITIVE))
-        });
-        sums.truncate(CLASS_COUNT);
-        Self {
-            classes: sums,
-            boundary,
-        }
+        Self { classes: sums }
     }
 
     pub fn get(&self, class: Class) -> &Plane {
         &self.classes[class as usize]
     }
 
-    pub fn find_foreground(&self) -> Mask {
-        self.get(Class::Background)
-            .map(|probability| probability < 0.5)
+    /// Multiplies the probability of `class` by `factors`. Call `normalize` after the last factor.
+    pub fn weight_class(&mut self, class: Class, factors: &Plane) {
+        self.classes[class as usize] = self
+            .get(class)
+            .zip_map(factors, |probability, factor| probability * factor);
+    }
+
+    pub fn normalize(&mut self) {
+        let totals = self
+            .classes
+            .iter()
+            .cloned()
+            .reduce(|sum, plane| sum.zip_map(&plane, |left, right| left + right));
+        for (plane, totals) in self.classes.iter_mut().zip(totals.iter().cycle()) {
+            *plane = plane.zip_map(totals, |probability, total| probability / total);
+        }
     }
 
     /// Returns each pixel's most probable class. A pixel is background only when that is more
@@ -132,9 +138,29 @@ impl PartMaps {
 }
 
 impl PartPrediction {
+    /// Returns the center and the size, in photo pixels, of the largest patch of face skin.
+    pub fn find_face(&self) -> Option<(Point, f64)> {
+        let plane = &self.logits[0];
+        let window = Window {
+            to_photo: self.window.to_photo * Affine::scale(2.0),
+            width: plane.width,
+            height: plane.height,
+        };
+        let maps = PartMaps::from_predictions(&[self], &window);
+        let patches = label_components(&maps.get(Class::Face).threshold(0.6)).1;
+        let largest = patches
+            .into_iter()
+            .filter(|patch| patch.area >= MINIMUM_FACE_AREA)
+            .max_by_key(|patch| patch.area)?;
+        Some((
+            window.to_photo * largest.centroid,
+            largest.bounds.size().max_side() * window.get_scale(),
+        ))
+    }
+
     fn accumulate(&self, window: &Window, sums: &mut [Plane], total_weights: &mut Plane) {
         let bounds = self.logits[0].get_bounds();
-        let to_logits = kurbo::Affine::scale(bounds.width() / self.window.width as f64)
+        let to_logits = Affine::scale(bounds.width() / self.window.width as f64)
             * self.window.to_photo.inverse()
             * window.to_photo;
         let fade_width = 0.15 * bounds.size().min_side();

@@ -1,8 +1,8 @@
-//! One person's joints and silhouette from MediaPipe's pose model.
+//! One person's joints from MediaPipe's pose model.
 
-use kurbo::{Affine, Point, Rect, Vec2};
+use kurbo::{Affine, Point, Vec2};
 
-use crate::people::landmarks::{FaceLandmarks, NOSE_TIP};
+use crate::people::landmarks::FaceLandmarks;
 use crate::raster::{Plane, compute_sigmoid};
 use crate::{Photo, network::Network, photo::Window};
 
@@ -10,6 +10,7 @@ static POSE: Network = Network::new(include_bytes!("../../../models/pose_landmar
 
 const INPUT_SIDE: usize = 256;
 const VALUES_PER_JOINT: usize = 5;
+const MINIMUM_VISIBILITY: f32 = 0.8;
 const NOSE: usize = 0;
 /// The distance from the eyes to the hips, in face sizes.
 const ADULT_HIP_DISTANCE: f64 = 3.5;
@@ -23,8 +24,7 @@ pub enum Joint {
     Shoulder = 11,
     Elbow = 13,
     Wrist = 15,
-    LittleFinger = 17,
-    IndexFinger = 19,
+
     Hip = 23,
     Knee = 25,
     Ankle = 27,
@@ -36,36 +36,28 @@ pub struct Skeleton {
     visibilities: Vec<f32>,
 }
 
-pub struct Pose {
-    /// In photo pixels.
-    pub skeleton: Skeleton,
-    window: Window,
-    mask: Plane,
-}
-
-/// Estimates the pose of the person whose `face` is given in photo pixels.
+/// Estimates the skeleton, in photo pixels, of the upright person with `face`.
 pub fn estimate_pose(
     photo: &Photo,
     face: &FaceLandmarks,
     youth: f64,
-    other_faces: &[Rect],
-) -> Option<Pose> {
+    other_faces: &[&FaceLandmarks],
+) -> Option<Skeleton> {
     // The model expects the hips at the center of a square that holds the whole body.
-    let size = face.get_size();
+    let (head, size) = (face.get_center(), face.get_size());
     let hip_distance = ADULT_HIP_DISTANCE + (CHILD_HIP_DISTANCE - ADULT_HIP_DISTANCE) * youth;
-    // A small tilt is the head's own; a large one means that the body lies down.
-    let roll = face.get_roll();
-    let angle = if roll.abs() > 0.7 { roll } else { roll * 0.3 };
-    let center = face.to_image * face.get_head_center()
-        + Vec2::from_angle(angle).turn_90() * hip_distance * size;
-    let window = Window::from_square(center, 2.5 * (hip_distance + 0.7) * size, angle, INPUT_SIDE);
+    let window = Window::from_square(
+        head + Vec2::new(0.0, hip_distance * size),
+        2.5 * (hip_distance + 0.7) * size,
+        0.0,
+        INPUT_SIDE,
+    );
 
     // The model follows the most prominent face, so the others are blanked out.
-    let own_head = face.to_image * face.get_head_center();
     let visibility = Plane::from_points(INPUT_SIDE, INPUT_SIDE, |point| {
         let point = window.to_photo * point;
-        let is_on_other = |other: &Rect| {
-            point.distance(other.center()) < (0.9 * other.width()).min(point.distance(own_head))
+        let is_on_other = |other: &&FaceLandmarks| {
+            point.distance(other.get_center()) < (0.8 * other.get_size()).min(point.distance(head))
         };
         f32::from(!other_faces.iter().any(is_on_other))
     });
@@ -81,20 +73,9 @@ pub fn estimate_pose(
             .collect(),
         visibilities: rows.map(|row| compute_sigmoid(row[3])).collect(),
     };
-    let is_same_person =
-        skeleton.points[NOSE].distance(face.locate(NOSE_TIP)) < MAXIMUM_NOSE_ERROR * size;
-    (outputs[1].values[0] > 0.5 && is_same_person).then(|| Pose {
-        skeleton,
-        window,
-        mask: outputs[2].get_plane(0).map(compute_sigmoid),
-    })
-}
-
-impl Pose {
-    /// Returns the probability that each pixel of `window` shows this person.
-    pub fn project_mask(&self, window: &Window) -> Plane {
-        window.project(&self.mask, &self.window, 0.0)
-    }
+    let nose = face.to_photo * face.photographed_eyes.lerp(face.photographed_chin, 0.3);
+    let is_same_person = skeleton.points[NOSE].distance(nose) < MAXIMUM_NOSE_ERROR * size;
+    (outputs[1].values[0] > 0.5 && is_same_person).then_some(skeleton)
 }
 
 impl Skeleton {
@@ -104,7 +85,8 @@ impl Skeleton {
     }
 
     pub fn find_visible(&self, joint: Joint, side: usize) -> Option<Point> {
-        (self.visibilities[joint as usize + side] > 0.6).then(|| self.locate(joint, side))
+        (self.visibilities[joint as usize + side] > MINIMUM_VISIBILITY)
+            .then(|| self.locate(joint, side))
     }
 
     pub fn apply_transform(&self, transform: Affine) -> Self {

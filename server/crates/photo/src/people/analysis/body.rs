@@ -1,0 +1,236 @@
+//! A person's pose as a figure with safe proportions.
+//!
+//! Body coordinates start at the center of the head, have the photo's axes, and the face size as unit.
+
+use kurbo::{Affine, Point, Vec2};
+
+use super::segmentation::{Segmentation, list_steps};
+use crate::curve::normalize_vector;
+use crate::people::models::parts::Class;
+use crate::people::models::pose::{Joint, Skeleton};
+
+const MAXIMUM_LEAN: f64 = 0.22;
+const MAXIMUM_SHOULDER_TILT: f64 = 0.13;
+/// A hand closer than this to the center of the head would cover the face.
+const FACE_CLEARANCE: f64 = 1.0;
+/// A limb is trusted when this share of it lies on the person.
+const MINIMUM_LIMB_SUPPORT: f64 = 0.85;
+
+/// Lengths in face sizes, for an adult and for a young child.
+const SHOULDER_Y: [f64; 2] = [1.17, 0.98];
+const MINIMUM_HALF_WIDTH: [f64; 2] = [0.6, 0.47];
+const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.8, 0.58];
+const ARM_RADIUS: [f64; 2] = [0.235, 0.19];
+const ARM_BONE: [f64; 2] = [1.25, 0.9];
+const LEG_BONE: [f64; 2] = [1.6, 1.05];
+const TRUNK_LENGTH: [f64; 2] = [2.25, 1.6];
+
+/// An arm from the shoulder to the wrist, or a leg from the hip to the ankle.
+#[derive(Debug, Clone, Copy)]
+pub struct Limb {
+    pub joints: [Point; 3],
+    /// Whether the sleeve or the trouser leg is short.
+    pub is_bare: bool,
+}
+
+/// Pairs list the viewer's left first.
+#[derive(Debug, Clone)]
+pub struct Body {
+    /// Maps chest coordinates, which start between the shoulders and tilt with them, to the body's.
+    pub from_chest: Affine,
+    /// The distance from the spine to each shoulder joint.
+    pub half_width: f64,
+    pub arm_radius: f64,
+    /// The point between the hips.
+    pub pelvis: Point,
+    pub arms: [Limb; 2],
+    /// Present when the whole body is drawn.
+    pub legs: Option<[Limb; 2]>,
+    youth: f64,
+}
+
+/// The photographed body, in body coordinates.
+pub struct BodyEvidence<'a> {
+    pub skeleton: &'a Skeleton,
+    pub segmentation: &'a Segmentation,
+}
+
+impl Body {
+    /// Returns an upright body with hanging arms, under a head that is tilted by `roll`.
+    pub fn build_upright(evidence: Option<&BodyEvidence>, roll: f64, youth: f64) -> Self {
+        let blend = |[adult, child]: [f64; 2]| adult + (child - adult) * youth;
+        let shoulders = evidence.map(|evidence| {
+            evidence
+                .list_sides()
+                .map(|side| evidence.skeleton.locate(Joint::Shoulder, side))
+        });
+        let under_chin = -0.55 * roll.sin();
+        let (x, tilt, half_width) = shoulders.map_or(
+            (under_chin, 0.3 * roll, 0.9 * blend(MAXIMUM_HALF_WIDTH)),
+            |[left, right]| {
+                (
+                    under_chin.midpoint(left.midpoint(right).x),
+                    0.6 * (right - left).atan2(),
+                    0.43 * left.distance(right),
+                )
+            },
+        );
+        let center = Point::new(
+            x.clamp(
+                under_chin - MAXIMUM_LEAN / 2.0,
+                under_chin + MAXIMUM_LEAN / 2.0,
+            ),
+            blend(SHOULDER_Y),
+        );
+        let from_chest = Affine::translate(center.to_vec2())
+            * Affine::rotate(tilt.clamp(-MAXIMUM_SHOULDER_TILT, MAXIMUM_SHOULDER_TILT));
+        let half_width = half_width.clamp(blend(MINIMUM_HALF_WIDTH), blend(MAXIMUM_HALF_WIDTH));
+        let arms = [0, 1].map(|index| {
+            let sign = if index == 0 { -1.0 } else { 1.0 };
+            let shoulder = from_chest * Point::new(sign * half_width, 0.06);
+            let elbow = shoulder + Vec2::new(sign * 0.15, 1.0) * blend(ARM_BONE);
+            let is_bare = evidence.is_some_and(|evidence| evidence.is_arm_bare(index));
+            Limb {
+                joints: [
+                    shoulder,
+                    elbow,
+                    elbow + Vec2::new(sign * 0.03, 0.95) * blend(ARM_BONE),
+                ],
+                is_bare,
+            }
+        });
+        Self {
+            from_chest,
+            half_width,
+            arm_radius: blend(ARM_RADIUS),
+            pelvis: center + (0.0, blend(TRUNK_LENGTH)),
+            arms,
+            legs: None,
+            youth,
+        }
+    }
+
+    /// Moves each arm into its photographed pose, if that is certain and its hand ends above `maximum_y`.
+    pub fn pose_arms(&mut self, evidence: &BodyEvidence, maximum_y: f64) {
+        let bone_length = self.blend_by_age(ARM_BONE);
+        for (arm, side) in self.arms.iter_mut().zip(evidence.list_sides()) {
+            let posed = evidence.fit_limb(
+                [Joint::Shoulder, Joint::Elbow, Joint::Wrist],
+                side,
+                arm.joints[0],
+                bone_length,
+            );
+            let is_clear = |&[shoulder, elbow, wrist]: &[Point; 3]| {
+                let fingertip = wrist + normalize_vector(wrist - elbow) * 0.55;
+                let is_folded =
+                    normalize_vector(elbow - shoulder).dot(normalize_vector(wrist - elbow)) < -0.8;
+                !is_folded
+                    && [wrist, fingertip].iter().all(|point| {
+                        point.y < maximum_y && point.to_vec2().hypot() > FACE_CLEARANCE
+                    })
+            };
+            arm.joints = posed.filter(is_clear).unwrap_or(arm.joints);
+        }
+    }
+
+    /// Adds the legs in their photographed pose, if both are certain and the person is on their feet.
+    pub fn pose_legs(&mut self, evidence: &BodyEvidence) {
+        let sides = evidence.list_sides();
+        let [shoulders, hips] = [Joint::Shoulder, Joint::Hip].map(|joint| {
+            evidence
+                .skeleton
+                .locate(joint, 0)
+                .midpoint(evidence.skeleton.locate(joint, 1))
+        });
+        let spine = normalize_vector(hips - shoulders);
+        let pelvis = self.from_chest * Point::ZERO + spine * self.blend_by_age(TRUNK_LENGTH);
+        let [left, right] = [(-1.0, sides[0]), (1.0, sides[1])].map(|(sign, side)| {
+            let hip = pelvis - spine.turn_90() * sign * 0.46 * self.half_width;
+            let joints = evidence.fit_limb(
+                [Joint::Hip, Joint::Knee, Joint::Ankle],
+                side,
+                hip,
+                self.blend_by_age(LEG_BONE),
+            )?;
+            let is_bare =
+                evidence.measure_share([Joint::Knee, Joint::Ankle], side, &[Class::Skin]) > 0.4;
+            (joints[1].y > hip.y + 0.4 && joints[2].y > joints[1].y)
+                .then_some(Limb { joints, is_bare })
+        });
+        if let Some((left, right)) = left.zip(right).filter(|_| spine.y > 0.85) {
+            (self.pelvis, self.legs) = (pelvis, Some([left, right]));
+        }
+    }
+
+    fn blend_by_age(&self, [adult, child]: [f64; 2]) -> f64 {
+        adult + (child - adult) * self.youth
+    }
+}
+
+impl BodyEvidence<'_> {
+    /// Returns the skeleton's sides in the order that the viewer sees them.
+    fn list_sides(&self) -> [usize; 2] {
+        let [first, second] = [0, 1].map(|side| self.skeleton.locate(Joint::Shoulder, side).x);
+        if first < second { [0, 1] } else { [1, 0] }
+    }
+
+    fn is_arm_bare(&self, index: usize) -> bool {
+        let side = self.list_sides()[index];
+        let is_bare = |side| {
+            self.measure_share([Joint::Shoulder, Joint::Elbow], side, &[Class::Skin]) > 0.3
+                || self.measure_share([Joint::Elbow, Joint::Wrist], side, &[Class::Skin]) > 0.7
+        };
+        is_bare(side) || is_bare(1 - side)
+    }
+
+    fn measure_share(&self, bone: [Joint; 2], side: usize, classes: &[Class]) -> f64 {
+        let [start, end] = bone.map(|joint| self.skeleton.locate(joint, side));
+        self.segmentation.measure_share(
+            list_steps(0.0, 1.0, 12).map(|progress| start.lerp(end, progress)),
+            classes,
+        )
+    }
+
+    /// Returns the limb from `root` with the photographed directions and about `bone_length`.
+    fn fit_limb(
+        &self,
+        joints: [Joint; 3],
+        side: usize,
+        root: Point,
+        bone_length: f64,
+    ) -> Option<[Point; 3]> {
+        let [start, middle, end] = joints.map(|joint| {
+            self.skeleton
+                .find_visible(joint, side)
+                .filter(|&point| self.segmentation.get_class(point).is_some())
+        });
+        let (start, middle, end) = (start?, middle?, end?);
+        let is_supported = |bone| {
+            1.0 - self.measure_share(bone, side, &[Class::Background]) > MINIMUM_LIMB_SUPPORT
+        };
+        // A bone that points at the camera cannot be drawn flat.
+        let is_flat = start.distance(middle).min(middle.distance(end)) > 0.55 * bone_length;
+        let resize = |bone: Vec2| {
+            normalize_vector(bone) * bone.hypot().clamp(0.8 * bone_length, bone_length)
+        };
+        let elbow = root + resize(middle - start);
+        (is_flat && is_supported([joints[0], joints[1]]) && is_supported([joints[1], joints[2]]))
+            .then(|| [root, elbow, elbow + resize(end - middle)])
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+
+    proptest! {
+        #[test]
+        fn upright_body_has_an_arm_on_each_side_below_the_chin(roll in -0.4..0.4, youth in 0.0..1.0) {
+            let body = Body::build_upright(None, roll, youth);
+            let [left, right] = body.arms.map(|arm| arm.joints[0]);
+            prop_assert!(left.x < 0.0 && right.x > 0.0 && left.y.min(right.y) > 0.9);
+        }
+    }
+}

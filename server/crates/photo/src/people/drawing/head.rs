@@ -1,0 +1,84 @@
+//! Draws the face over the hair, with its ears, features and hat.
+
+use kurbo::Point;
+
+use super::mouth::Mouth;
+use super::pen::Pen;
+use super::{eyes, facial_hair, glasses, hair, hat, nose};
+use crate::curve::{Topology, build_ellipse, compute_convex_hull, smooth_curve};
+use crate::people::analysis::hairstyle::{EAR_COVERING_LENGTH, HairTexture};
+use crate::people::analysis::skull::list_crown_angles;
+
+const EAR_CENTER_Y: f64 = 0.12;
+/// The far ear disappears behind a face that is turned further than this, in radians.
+const HIDDEN_EAR_YAW: f64 = 0.3;
+
+pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
+    let (person, attributes) = (pen.person, pen.person.attributes);
+    let skull = &person.skull;
+    for side in 0..2 {
+        draw_ear(pen, side);
+    }
+    let outline = if person.hairstyle.texture == HairTexture::Bald {
+        let points: Vec<Point> = list_crown_angles(24)
+            .map(|angle| skull.locate(angle, 0.0))
+            .chain(skull.jaw.iter().copied())
+            .collect();
+        let outline = smooth_curve(&compute_convex_hull(&points), Topology::Closed, 0.05);
+        pen.fill_silhouette(std::slice::from_ref(&outline));
+        hair::draw_baby_curl(pen);
+        outline
+    } else {
+        let outline = [hair::build_hairline(pen), skull.jaw.clone()].concat();
+        pen.fill_part(&outline);
+        pen.stroke_swelling(&skull.jaw, pen.outline_width, 0.5);
+        outline
+    };
+
+    let mouth = Mouth::from_landmarks(pen.face, attributes.youth);
+    if attributes.has_beard {
+        facial_hair::draw_beard(pen, &mouth);
+    }
+    let has_lashes = person.hairstyle.is_long() && !attributes.has_mustache;
+    mouth.draw(pen, has_lashes);
+    if attributes.has_mustache {
+        facial_hair::draw_mustache(pen, &mouth);
+    }
+    nose::draw_nose(pen, has_glasses);
+    eyes::draw_eyes(pen, &outline, has_lashes, has_glasses);
+    if let Some(hat) = person
+        .hat
+        .filter(|_| person.hairstyle.texture != HairTexture::Cloth)
+    {
+        hat::draw_hat(pen, &hat);
+    }
+    if has_glasses {
+        glasses::draw_glasses(pen);
+    }
+}
+
+fn draw_ear(pen: &mut Pen, side: usize) {
+    let outward = if side == 0 { -1.0 } else { 1.0 };
+    let is_covered = pen.person.hairstyle.sides[side].length >= EAR_COVERING_LENGTH
+        && pen.person.hairstyle.texture != HairTexture::Bald;
+    if is_covered || pen.face.yaw * outward > HIDDEN_EAR_YAW {
+        return;
+    }
+    let center = Point::new(
+        pen.person.skull.get_face_edges()[side] + outward * 0.015,
+        EAR_CENTER_Y,
+    );
+    pen.fill_silhouette(&[build_ellipse(center, 0.09, 0.115)]);
+    if pen.has_room_for_detail() {
+        let knots = [
+            (0.012, -0.04),
+            (0.036, -0.045),
+            (0.04, -0.005),
+            (0.015, 0.04),
+        ];
+        pen.stroke_spline(
+            &knots.map(|(x, y)| center + (x * outward, y)),
+            pen.fine_width,
+        );
+    }
+}
