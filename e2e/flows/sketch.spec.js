@@ -5,6 +5,9 @@ const { getButton, openApp, pressButton, setAirplaneMode } = require('../support
 const { getPracticeArea, traceStroke } = require('../support/lessons');
 const { createAccount } = require('../support/serverClient');
 
+/** The app writes its copy of the account to the device at most once a second. */
+const QUERY_CACHE_WRITE_DELAY_MS = 2500;
+
 async function openSunLesson(page) {
   await pressButton(page, 'Sketch');
   await pressButton(page, sun.title);
@@ -14,6 +17,7 @@ async function openSunLesson(page) {
 test('a lesson runs to its final step after a cold start in airplane mode', async ({ page }) => {
   await openApp(page, await createAccount());
   await expect(page.getByText('Mia').first()).toBeVisible();
+  await page.waitForTimeout(QUERY_CACHE_WRITE_DELAY_MS);
   await setAirplaneMode(page, true);
   await page.reload();
   await openSunLesson(page);

@@ -4,17 +4,15 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import opentype from 'opentype.js';
-
 const CHARACTERS = " !'+,-.:=?−0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz";
 /** Output coordinates have the baseline at y = 0 and the top of a capital at y = -CAP_HEIGHT. */
 const CAP_HEIGHT = 1000;
 const OUTPUT_FILE = new URL('../../server/crates/learn/data/glyphs.toml', import.meta.url);
 
-const fontFile = createRequire(import.meta.url).resolve(
-  '@expo-google-fonts/andika/Andika_700Bold.ttf',
-);
-const font = opentype.parse(new Uint8Array(readFileSync(fontFile)).buffer);
+const require = createRequire(import.meta.url);
+const { parse } = require('opentype.js');
+const fontFile = require.resolve('@expo-google-fonts/andika/Andika_700Bold.ttf');
+const font = parse(new Uint8Array(readFileSync(fontFile)).buffer);
 const scale = CAP_HEIGHT / font.charToGlyph('H').getBoundingBox().y2;
 
 function formatGlyph(character) {

@@ -45,6 +45,7 @@ pub struct Glyph {
 #[derive(Deserialize)]
 pub struct LetterContent {
     pub words: Vec<Word>,
+    pub blocked_words: Vec<String>,
 }
 
 #[derive(Deserialize)]

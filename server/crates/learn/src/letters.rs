@@ -9,7 +9,7 @@ use crate::Result;
 use crate::content::{Picture, Word, list_words};
 use crate::handwriting::draw_tracing_row;
 use crate::layout::{
-    create_band, fit_centered, fit_into_circle, split_bottom, split_columns, split_left, split_rows,
+    create_band, fit_centered, fit_into_circle, split_bottom, split_columns, split_left,
 };
 use crate::lettering::exclude_descenders;
 use crate::patterns::{BACKDROP_PATTERNS, create_rosette, draw_headline, draw_panel};
@@ -97,13 +97,15 @@ pub fn draw_page(sheet: &mut Worksheet, letter: Option<char>) -> Result<()> {
             .shapes
             .extend(draw_tracing_row(&letter_pair, parameters.exercise)),
         DetailLevel::Medium => {
-            for (text, row) in [&letter_pair, &main_word.name].into_iter().zip(split_rows(
-                parameters.exercise,
-                2,
-                36.0,
-            )) {
-                sheet.shapes.extend(draw_tracing_row(text, row));
-            }
+            // The word's row is the taller one, because a word often has a descender.
+            let (letter_row, word_row) = split_bottom(parameters.exercise, 146.0);
+            sheet.shapes.extend(draw_tracing_row(
+                &letter_pair,
+                letter_row.inset((0.0, 0.0, 0.0, -26.0)),
+            ));
+            sheet
+                .shapes
+                .extend(draw_tracing_row(&main_word.name, word_row));
         }
         DetailLevel::Detailed => draw_word_search(sheet, &words, parameters.exercise)?,
     }

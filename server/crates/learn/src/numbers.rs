@@ -33,6 +33,8 @@ const HORIZON_CLEARANCE: f64 = 70.0;
 const SKYLINE_OVERLAP_RATIO: f64 = 0.3;
 /// Decoration that a child might count along with things that swim.
 const SEA_ANIMAL_IDS: [&str; 3] = ["fish", "jellyfish", "seahorse"];
+/// Keeps things that swim below the water's surface, which is near the top of the picture.
+const SURFACE_CLEARANCE: f64 = 44.0;
 /// The size of a thing relative to its cell.
 const CELL_FILL_RATIO: f64 = 0.84;
 
@@ -116,6 +118,7 @@ fn draw_scene(sheet: &mut Worksheet, subject: &CountingSubject, count: usize) ->
     if is_grounded {
         area.y0 += scenery_height;
     } else {
+        area.y0 += SURFACE_CLEARANCE;
         area.y1 -= scenery_height * 0.8;
     }
     let sprite = sheet.create_sprite(&subject.asset)?;

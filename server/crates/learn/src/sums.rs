@@ -4,12 +4,13 @@ use kurbo::Rect;
 use rand::seq::SliceRandom;
 use rand_chacha::ChaCha8Rng;
 
+use crate::NUMBER_RANGE;
 use crate::layout::{split_columns, split_left, split_rows};
 use crate::worksheet::Worksheet;
 
 const EQUATION_COUNT: usize = 6;
-/// The largest number that a subtraction takes away.
-const MAX_SUBTRAHEND: u8 = 12;
+/// A page has this many subtractions, unless its number leaves too few of one operation.
+const SUBTRACTION_COUNT: usize = 2;
 const TEXT_HEIGHT: f64 = 44.0;
 
 /// `operand operator ☐ = result`
@@ -61,7 +62,7 @@ fn create_equations(result: u8, random: &mut ChaCha8Rng) -> Vec<Equation> {
             result,
         })
         .collect();
-    let mut subtractions: Vec<Equation> = (result + 1..=result + MAX_SUBTRAHEND)
+    let mut subtractions: Vec<Equation> = (result + 1..=*NUMBER_RANGE.end())
         .map(|operand| Equation {
             operand,
             operator: '−',
@@ -70,7 +71,7 @@ fn create_equations(result: u8, random: &mut ChaCha8Rng) -> Vec<Equation> {
         .collect();
     equations.shuffle(random);
     subtractions.shuffle(random);
-    equations.truncate(EQUATION_COUNT - 2);
+    equations.truncate(EQUATION_COUNT - subtractions.len().min(SUBTRACTION_COUNT));
     equations.extend(subtractions);
     equations.truncate(EQUATION_COUNT);
     equations
@@ -81,15 +82,14 @@ mod tests {
     use rand::SeedableRng;
 
     use super::*;
-    use crate::NUMBER_RANGE;
 
     #[test]
-    fn every_number_has_six_equations_with_positive_answers() {
+    fn every_number_has_six_equations_within_1_to_20() {
         for result in NUMBER_RANGE {
             let equations = create_equations(result, &mut ChaCha8Rng::seed_from_u64(result.into()));
             let solvable_equations = equations.iter().filter(|equation| match equation.operator {
                 '+' => equation.operand < result,
-                _ => equation.operand > result,
+                _ => (result + 1..=20).contains(&equation.operand),
             });
             assert_eq!(
                 solvable_equations.count(),

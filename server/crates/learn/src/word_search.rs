@@ -5,7 +5,7 @@ use rand::seq::IndexedRandom;
 use rand_chacha::ChaCha8Rng;
 
 use crate::Result;
-use crate::content::Word;
+use crate::content::{LETTERS, Word};
 use crate::layout::{fit_centered, split_bottom, split_columns, split_left, split_rows};
 use crate::letters::create_word_sprite;
 use crate::worksheet::Worksheet;
@@ -14,17 +14,13 @@ const COLUMN_COUNT: usize = 11;
 const ROW_COUNT: usize = 7;
 const MAX_WORD_COUNT: usize = 5;
 const CELL_SIZE: f64 = 56.0;
-/// No vowels and few common consonants, so that the filler spells nothing by accident.
+/// No vowels and few common consonants, so that the filler rarely spells anything.
 const FILLER_LETTERS: &[u8] = b"BDHLMQRVWXYZ";
 
 type LetterGrid = [[Option<char>; COLUMN_COUNT]; ROW_COUNT];
 
 pub fn draw_word_search(sheet: &mut Worksheet, words: &[&Word], area: Rect) -> Result<()> {
-    let mut grid = LetterGrid::default();
-    let hidden_words: Vec<&Word> = (words.iter().copied())
-        .filter(|word| insert_word(&mut grid, &word.name, &mut sheet.random))
-        .take(MAX_WORD_COUNT)
-        .collect();
+    let (grid, hidden_words) = create_puzzle(words, &mut sheet.random);
 
     let (puzzle_area, list_area) = split_left(area, CELL_SIZE * COLUMN_COUNT as f64);
     let (instruction_area, grid_area) = split_bottom(puzzle_area, CELL_SIZE * ROW_COUNT as f64);
@@ -50,11 +46,62 @@ pub fn draw_word_search(sheet: &mut Worksheet, words: &[&Word], area: Rect) -> R
     Ok(())
 }
 
+/// Returns a full grid, and those of `words` that it hides.
+fn create_puzzle<'a>(words: &[&'a Word], random: &mut ChaCha8Rng) -> (LetterGrid, Vec<&'a Word>) {
+    loop {
+        let mut grid = LetterGrid::default();
+        let hidden_words: Vec<&Word> = (words.iter().copied())
+            .filter(|word| insert_word(&mut grid, &word.name, random))
+            .take(MAX_WORD_COUNT)
+            .collect();
+        for cell in grid
+            .as_flattened_mut()
+            .iter_mut()
+            .filter(|cell| cell.is_none())
+        {
+            *cell = FILLER_LETTERS.choose(random).copied().map(char::from);
+        }
+        let names: Vec<String> = hidden_words
+            .iter()
+            .map(|word| normalize_word(&word.name))
+            .collect();
+        if !has_blocked_word(&read_lines(&grid), &names) {
+            return (grid, hidden_words);
+        }
+    }
+}
+
+/// Whether `lines` spell a blocked word anywhere but inside one of `hidden_words`.
+fn has_blocked_word(lines: &[String], hidden_words: &[String]) -> bool {
+    LETTERS.blocked_words.iter().any(|blocked_word| {
+        let count_matches = |texts: &[String]| {
+            texts
+                .iter()
+                .map(|text| text.matches(blocked_word.as_str()).count())
+                .sum::<usize>()
+        };
+        count_matches(lines) > count_matches(hidden_words)
+    })
+}
+
+/// The rows and the columns of `grid`.
+fn read_lines(grid: &LetterGrid) -> Vec<String> {
+    let rows = grid
+        .iter()
+        .map(|row| row.iter().map(|cell| cell.unwrap_or(' ')).collect());
+    let columns =
+        (0..COLUMN_COUNT).map(|column| grid.iter().map(|row| row[column].unwrap_or(' ')).collect());
+    rows.chain(columns).collect()
+}
+
+fn normalize_word(word: &str) -> String {
+    word.to_ascii_uppercase().replace([' ', '-'], "")
+}
+
 fn draw_grid(sheet: &mut Worksheet, grid: &LetterGrid, area: Rect) {
     let rows = split_rows(area, ROW_COUNT, 0.0);
-    for (letters, &row) in grid.iter().zip(&rows) {
-        for (letter, cell) in letters.iter().zip(split_columns(row, COLUMN_COUNT, 0.0)) {
-            let letter = letter.unwrap_or_else(|| char::from(*sheet.choose(FILLER_LETTERS)));
+    for (letters, &row) in read_lines(grid).iter().zip(&rows) {
+        for (letter, cell) in letters.chars().zip(split_columns(row, COLUMN_COUNT, 0.0)) {
             sheet.add_text(&letter.to_string(), cell.inflate(-6.0, -15.0));
         }
     }
@@ -75,11 +122,7 @@ fn draw_grid(sheet: &mut Worksheet, grid: &LetterGrid, area: Rect) {
 
 /// Writes the letters of `word` into free or matching cells. Returns false if it fits nowhere.
 fn insert_word(grid: &mut LetterGrid, word: &str, random: &mut ChaCha8Rng) -> bool {
-    let letters: Vec<char> = word
-        .to_ascii_uppercase()
-        .chars()
-        .filter(char::is_ascii_alphabetic)
-        .collect();
+    let letters: Vec<char> = normalize_word(word).chars().collect();
     let placements: Vec<Vec<(usize, usize)>> = (0..ROW_COUNT)
         .flat_map(|row| (0..COLUMN_COUNT).map(move |column| (row, column)))
         .flat_map(|(row, column)| {
@@ -114,13 +157,31 @@ mod tests {
 
     use super::*;
 
-    fn read_lines(grid: &LetterGrid) -> Vec<String> {
-        let rows = grid
-            .iter()
-            .map(|row| row.iter().map(|cell| cell.unwrap_or('.')).collect());
-        let columns = (0..COLUMN_COUNT)
-            .map(|column| grid.iter().map(|row| row[column].unwrap_or('.')).collect());
-        rows.chain(columns).collect()
+    use crate::content::list_words;
+
+    #[test]
+    fn a_blocked_word_in_the_filler_is_detected() {
+        assert!(has_blocked_word(
+            &["BEEHELLQ".to_owned()],
+            &["BEE".to_owned()]
+        ));
+    }
+
+    #[test]
+    fn a_blocked_word_inside_a_hidden_word_is_allowed() {
+        assert!(!has_blocked_word(
+            &["QGLASSESQ".to_owned()],
+            &["GLASSES".to_owned()]
+        ));
+    }
+
+    #[test]
+    fn every_letter_has_a_puzzle_with_at_least_three_words() {
+        for (letter, seed) in ('A'..='Z').zip(0..) {
+            let (_, words) =
+                create_puzzle(&list_words(letter), &mut ChaCha8Rng::seed_from_u64(seed));
+            assert!(words.len() >= 3, "{letter}");
+        }
     }
 
     #[test]

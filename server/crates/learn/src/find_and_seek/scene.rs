@@ -15,6 +15,8 @@ const HORIZON_Y: f64 = 450.0;
 /// The horizon undulates, so things on the ground stand at least this far below it.
 const HORIZON_CLEARANCE: f64 = 70.0;
 const FRAME_MARGIN: f64 = 26.0;
+/// Some backgrounds have a strip of grass along the bottom of the frame.
+const BOTTOM_MARGIN: f64 = 50.0;
 const MIN_GAP: f64 = 9.0;
 const LANDMARK_SIZE: f64 = 290.0;
 
@@ -22,7 +24,7 @@ const CANDIDATE_COUNT: usize = 400;
 /// The most isolated of this many free positions is used, which spreads things evenly.
 const COMPARED_CANDIDATE_COUNT: usize = 5;
 /// The part of a target's height that its cover reaches up to.
-const COVERED_HEIGHT_RATIO: f64 = 0.36;
+const COVERED_HEIGHT_RATIO: f64 = 0.3;
 
 pub struct SearchScene<'a> {
     theme: &'static SearchTheme,
@@ -44,6 +46,7 @@ impl<'a> SearchScene<'a> {
         let mut stage = sheet.create_stage(&theme.background, PICTURE)?;
         stage.set_horizon(HORIZON_Y);
         stage.exclude(&theme.targets);
+        stage.exclude(&theme.landmarks);
 
         let (facing, side) = *sheet.choose(&[(Facing::Right, -1.0), (Facing::Left, 1.0)]);
         let center_x = PICTURE.center().x;
@@ -148,6 +151,7 @@ impl<'a> SearchScene<'a> {
     fn allocate_space(&mut self, sheet: &mut Worksheet, bounds: Rect, top: f64) -> Option<Vec2> {
         let area = Rect {
             y0: top,
+            y1: PICTURE.y1 - BOTTOM_MARGIN,
             ..PICTURE.inflate(-FRAME_MARGIN, -FRAME_MARGIN)
         };
         let slack = area.size() - bounds.size();

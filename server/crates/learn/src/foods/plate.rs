@@ -18,8 +18,8 @@ use crate::worksheet::Worksheet;
 const TITLE: Rect = create_band(20.0, 116.0);
 const TABLE: Rect = create_band(156.0, 1146.0);
 const PLATE_CENTER: Point = Point::new(500.0, 606.0);
-const PLATE_RADIUS: f64 = 432.0;
-const WELL_RADIUS: f64 = 386.0;
+const PLATE_RADIUS: f64 = 438.0;
+const WELL_RADIUS: f64 = 398.0;
 /// Cutlery lies below the plate, and points right from the origin.
 const FORK: &str = "M0-16H190C210-16 215-42 250-42H360Q372-32 360-22H280V-10H360Q372 0 360 10H280V22H360Q372 32 360 42H250C215 42 210 16 190 16H0C-26 16-26-16 0-16Z";
 const SPOON: &str =
@@ -41,17 +41,17 @@ fn get_parameters(level: DetailLevel) -> Parameters {
     match level {
         DetailLevel::Simple => Parameters {
             row_lengths: &[2, 2],
-            cell_size: Size::new(290.0, 286.0),
+            cell_size: Size::new(304.0, 298.0),
             label_height: 56.0,
         },
         DetailLevel::Medium => Parameters {
-            row_lengths: &[1, 3, 1],
-            cell_size: Size::new(232.0, 226.0),
-            label_height: 48.0,
+            row_lengths: &[2, 3, 2],
+            cell_size: Size::new(246.0, 222.0),
+            label_height: 42.0,
         },
         DetailLevel::Detailed => Parameters {
             row_lengths: &[2, 3, 2],
-            cell_size: Size::new(228.0, 200.0),
+            cell_size: Size::new(248.0, 220.0),
             label_height: 0.0,
         },
     }
@@ -85,11 +85,11 @@ pub fn draw_table<'a, 'b>(
         let (picture_area, label_area) = split_bottom(cell, parameters.label_height);
         let sprite = sheet.create_sprite(&food.asset)?;
         let sprite = sheet.vary_pose(sprite, 10.0);
-        sheet.add_sprite(&fit_centered(sprite, picture_area.inflate(-18.0, -10.0)));
+        sheet.add_sprite(&fit_centered(sprite, picture_area.inflate(-10.0, -6.0)));
         if parameters.label_height > 0.0 {
             sheet.add_text(
                 &food.name,
-                label_area.inset((-20.0, -4.0, -20.0, -parameters.label_height * 0.38)),
+                label_area.inset((-30.0, -4.0, -30.0, -parameters.label_height * 0.38)),
             );
         }
     }
@@ -108,7 +108,7 @@ fn draw_place_setting(sheet: &mut Worksheet) {
         for angle in (0..dot_count).map(|index| TAU * f64::from(index) / f64::from(dot_count)) {
             let center =
                 PLATE_CENTER + Vec2::from_angle(angle) * f64::midpoint(PLATE_RADIUS, WELL_RADIUS);
-            sheet.add_line(Circle::new(center, 12.0), sheet.strokes.background);
+            sheet.add_line(Circle::new(center, 10.0), sheet.strokes.background);
         }
     }
     for (path_data, x) in [(FORK, 60.0), (SPOON, 600.0)] {
