@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addCompanion, createSurprisePrompt, findSelectedCard, toggleCard } from './composePrompt';
 import { CARD_GROUPS, IDEA_CARDS } from './ideaCards';

@@ -12,7 +12,7 @@ use crate::{
 
 #[derive(Debug, Clone)]
 pub enum Chunk {
-    Phrase(NounPhrase),
+    Phrase(Box<NounPhrase>),
     Word(Word),
 }
 
@@ -148,7 +148,7 @@ pub fn group_phrases(words: Vec<Word>) -> Vec<Chunk> {
             .clone()
             .filter(|head| head.noun.is_plural && phrase.name.is_some());
         let Some(mut head) = group_head else {
-            chunks.push(Chunk::Phrase(phrase));
+            chunks.push(Chunk::Phrase(Box::new(phrase)));
             continue;
         };
         head.noun.is_plural = false;
@@ -157,16 +157,16 @@ pub fn group_phrases(words: Vec<Word>) -> Vec<Chunk> {
             count: None,
             ..phrase
         };
-        chunks.push(Chunk::Phrase(member.clone()));
+        chunks.push(Chunk::Phrase(Box::new(member.clone())));
         while let [conjunction, name, ..] = &words[index..]
             && (&conjunction.tag, &name.tag) == (&Tag::Conjunction, &Tag::Name)
         {
             let name = Some(name.token.text.clone());
             chunks.push(Chunk::Word(conjunction.clone()));
-            chunks.push(Chunk::Phrase(NounPhrase {
+            chunks.push(Chunk::Phrase(Box::new(NounPhrase {
                 name,
                 ..member.clone()
-            }));
+            })));
             index += 2;
         }
     }

@@ -55,7 +55,7 @@ impl<'a> StatementParser<'a, '_> {
 
     /// Returns the phrases, and whether "and" precedes the last of them.
     fn read_phrase_list(&mut self) -> (Vec<&'a NounPhrase>, bool) {
-        let mut phrases = Vec::new();
+        let mut phrases: Vec<&NounPhrase> = Vec::new();
         let mut ends_with_and = false;
         while let [Chunk::Phrase(phrase), rest @ ..] = self.get_rest() {
             phrases.push(phrase);

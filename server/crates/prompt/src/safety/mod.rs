@@ -77,7 +77,7 @@ pub fn check_safety(text: &str) -> Result<(), PromptRejection> {
     for span in find_all_matches(&RULES.innocent, &indexed_tokens) {
         masked_tokens[span].fill(Token::new("thing"));
     }
-    if is_unsafe(&masked_tokens) {
+    if obfuscation::contains_censored_word(&text) || is_unsafe(&masked_tokens) {
         return Err(PromptRejection::UnsafeContent);
     }
     let has_personal_data = personal_data::contains_contact_details(&text)

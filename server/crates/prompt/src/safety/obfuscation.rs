@@ -19,8 +19,19 @@ static DISGUISED_WORD_REGEX: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(r"[A-Za-z0-9@$]+(?:[!*#%_.-]+[A-Za-z0-9@$]+)*[*#]*").expect("the pattern is valid")
 });
 
+/// "f**k", "sh#t".
+static CENSORED_WORD_REGEX: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"(?i-u)[a-z][*#]+[a-z]|(?:^|\s)[a-z]+\*{2,}").expect("the pattern is valid")
+});
+
 const WILDCARD: char = '*';
 const MIN_BLOCKED_LENGTH: usize = 3;
+
+/// Only swearing is written with letters starred out, whatever the word.
+pub fn contains_censored_word(text: &str) -> bool {
+    // "**very big**" is emphasis.
+    !text.contains(" **") && !text.starts_with("**") && CENSORED_WORD_REGEX.is_match(text)
+}
 
 pub fn restore_text(text: &str) -> String {
     let latin_text: String = remove_accents(text)
@@ -77,11 +88,16 @@ fn find_blocked_word(typed_word: &str) -> Option<String> {
         .chars()
         .filter_map(decode_symbol)
         .collect();
-    LEXICON
+    let blocked_form = LEXICON
         .blocked_forms
         .iter()
-        .find(|form| is_disguise_of(&letters, form))
+        .find(|form| is_disguise_of(&letters, form));
+    // A rule can also depend on an ordinary word: "f1reworks".
+    let decoded_word = String::from_iter(&letters).replace(WILDCARD, "i");
+    let has_digit = typed_word.contains(|character: char| character.is_ascii_digit());
+    blocked_form
         .cloned()
+        .or((has_digit && LEXICON.is_known(&decoded_word)).then_some(decoded_word))
 }
 
 fn decode_symbol(character: char) -> Option<char> {

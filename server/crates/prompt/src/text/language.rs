@@ -19,13 +19,13 @@ pub fn check_language(tokens: &[Token]) -> Result<(), PromptRejection> {
     let foreign_count = count_words(&|token| token.has("@foreign"));
     let english_count = count_words(&|token| token.has("@function") && token.word.len() > 2);
     let curated_count = count_words(&|token| token.has_any(&["@noun", "@verb", "@adjective"]));
-    let unknown_count =
-        count_words(&|token| is_unknown(token) && spelling::find_correction(&token.word).is_none());
+    let is_uncorrectable =
+        |token: &Token| is_unknown(token) && spelling::find_correction(&token.word).is_none();
     let gibberish_count =
         count_words(&|token| is_unknown(token) && !spelling::is_pronounceable(&token.word));
 
     let has_foreign_grammar = foreign_count >= 2 && foreign_count > english_count;
-    let is_mostly_unknown = unknown_count * 2 > words.len() && english_count == 0;
+    let is_mostly_unknown = english_count == 0 && count_words(&is_uncorrectable) * 2 > words.len();
     if non_latin_count * 2 > words.len() || has_foreign_grammar {
         Err(PromptRejection::NotEnglish)
     } else if gibberish_count * 2 >= words.len().max(1) && curated_count < 2 {

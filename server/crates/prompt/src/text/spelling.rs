@@ -11,6 +11,8 @@ const MIN_CORRECTED_LENGTH: usize = 4;
 const MIN_SUBSTITUTION_LENGTH: usize = 6;
 /// From this length, a word is recognizable with one consonant misheard: "cattapiller".
 const MIN_APPROXIMATE_SOUND_LENGTH: usize = 10;
+/// Letters that only one of two words has. The limit spares most edit-distance computations.
+const MAX_DIFFERENT_LETTER_COUNT: u32 = 4;
 
 /// The curated word that the unknown lower-case `word` most likely stands for.
 pub fn find_correction(word: &str) -> Option<&'static str> {
@@ -18,6 +20,7 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
         return None;
     }
     let sound = encode_sound(word);
+    let letter_set = get_letter_set(word);
     let score_candidate = |candidate: &'static String| {
         let distance = osa_distance(word, candidate);
         let max_sound_distance = match word.len() {
@@ -45,6 +48,9 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
         .iter()
         .filter(|candidate| candidate.len().abs_diff(word.len()) <= 2)
         .filter(|candidate| get_initial_sound(candidate) == get_initial_sound(word))
+        .filter(|candidate| {
+            (get_letter_set(candidate) ^ letter_set).count_ones() <= MAX_DIFFERENT_LETTER_COUNT
+        })
         .filter_map(score_candidate)
         .min()
         .map(|(_, candidate)| candidate)
@@ -101,6 +107,13 @@ pub fn collapse_repeats(word: &str) -> Vec<char> {
     let mut letters: Vec<char> = word.chars().collect();
     letters.dedup();
     letters
+}
+
+/// One bit for each letter of the alphabet that `word` contains.
+fn get_letter_set(word: &str) -> u32 {
+    word.bytes()
+        .filter(u8::is_ascii_lowercase)
+        .fold(0, |set, letter| set | 1 << (letter - b'a'))
 }
 
 fn get_initial_sound(word: &str) -> u8 {
