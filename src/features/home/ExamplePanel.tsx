@@ -26,7 +26,8 @@ function ExamplePicture({
     >
       <Image
         source={source}
-        alt={alt}
+        accessible
+        accessibilityLabel={alt}
         style={{ width: '100%', aspectRatio: 1 / 1.4, borderRadius: 8 }}
       />
     </View>

@@ -53,7 +53,13 @@ export function CropView({ uri, photo, view, state }: CropViewProps) {
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.image, imageSize, imageStyle]}>
-          <Image source={uri} alt="Your photo" cachePolicy="none" style={imageSize} />
+          <Image
+            source={uri}
+            accessible
+            accessibilityLabel="Your photo"
+            cachePolicy="none"
+            style={imageSize}
+          />
         </Animated.View>
         <Animated.View testID="crop-frame" style={[styles.frame, frameStyle]}>
           <View className="absolute -inset-[1200px] border-[1200px] border-ink/60" />

@@ -46,7 +46,8 @@ export function PetFaceDialog({ photoUri, photoSize, onDone, onClose }: PetFaceD
         >
           <Image
             source={photoUri}
-            alt="Your pet"
+            accessible
+            accessibilityLabel="Your pet"
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
           />

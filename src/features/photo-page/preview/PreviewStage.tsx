@@ -69,7 +69,8 @@ function PagePreview({
     >
       <Image
         {...imageProps}
-        alt="Preview of the coloring page"
+        accessible
+        accessibilityLabel="Preview of the coloring page"
         transition={MOTION_DURATION_MS}
         style={{ flex: 1, opacity: isUpdating ? 0.35 : 1 }}
       />
@@ -86,7 +87,8 @@ function PagePreview({
         >
           <Image
             {...imageProps}
-            alt="Enlarged preview"
+            accessible
+            accessibilityLabel="Enlarged preview"
             style={{ width: '100%', aspectRatio, borderRadius: 14 }}
           />
         </Dialog>
@@ -119,7 +121,8 @@ export function PreviewStage({
         >
           <Image
             source={photoUri}
-            alt="Your photo"
+            accessible
+            accessibilityLabel="Your photo"
             cachePolicy="none"
             style={{ width: '100%', aspectRatio: photoAspectRatio, borderRadius: 5 }}
           />
