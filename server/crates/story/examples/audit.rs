@@ -103,7 +103,7 @@ fn report_reuse() -> Result<()> {
 fn report_plot_faults() -> Result<()> {
     let mut drafts_by_plot: BTreeMap<(String, u8), Vec<Draft>> = BTreeMap::new();
     for (input, seed) in list_inputs()
-        .take(list_prompts().len() * AGES.len() * 2)
+        .take(list_prompts().len() * AGES.len())
         .zip(0..)
     {
         for draft in write_all_drafts(&input, &parse_prompt(&input), seed)? {

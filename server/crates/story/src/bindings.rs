@@ -19,6 +19,13 @@ pub struct Bindings {
 }
 
 impl Bindings {
+    pub fn new(entities: Vec<Entity>) -> Self {
+        Self {
+            entities,
+            values: HashMap::new(),
+        }
+    }
+
     pub fn add_entity(&mut self, entity: Entity) -> usize {
         self.entities.push(entity);
         self.entities.len() - 1
@@ -27,6 +34,13 @@ impl Bindings {
     pub fn bind_index(&mut self, slot: &str, entity_index: usize) {
         self.values
             .insert(slot.to_owned(), Value::Entity(entity_index));
+    }
+
+    /// Leaves the slot as it is when `entity_index` is `None`.
+    pub fn bind_optional(&mut self, slot: &str, entity_index: Option<usize>) {
+        if let Some(entity_index) = entity_index {
+            self.bind_index(slot, entity_index);
+        }
     }
 
     pub fn bind_entity(&mut self, slot: &str, entity: Entity) {

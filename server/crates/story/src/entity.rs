@@ -173,6 +173,9 @@ impl Entity {
             "s" => possessive,
             "he" => select_pronoun("she", "he", &self.reference),
             "him" => select_pronoun("her", "him", &self.reference),
+            "his" if self.name != self.reference && self.get_age_group().is_none() => {
+                select_pronoun("her", "his", "its")
+            }
             "his" => select_pronoun("her", "his", &possessive),
             "they" if self.actor.is_some() && self.name == self.reference => {
                 return self.format("he");

@@ -1,7 +1,7 @@
 //! Adjusts a book's sentences and words to its reading level.
 //!
-//! Short names lower a book's grade and long phrases lengthen its sentences, so authored passages
-//! cannot be in range for every prompt.
+//! Short names lower a book's grade and long phrases raise it, so authored passages cannot be in
+//! range for every prompt.
 
 use crayonberry_types::{BookPage, DetailLevel};
 
@@ -11,130 +11,207 @@ use crate::{
     text::{capitalize, count_words, split_sentences},
 };
 
-/// Syllable counters disagree a little, so the grade is raised this far above its minimum.
-const GRADE_MARGIN: f64 = 0.3;
+/// Syllable counters disagree a little, so the grade is kept this far inside its range.
+const GRADE_MARGIN: f64 = 0.2;
 /// A joined sentence stays this many words below the level's maximum.
-const JOIN_MARGIN: usize = 2;
+const JOIN_MARGIN: usize = 1;
+const MIN_CLAUSE_WORD_COUNT: usize = 3;
 
-/// The first word of a sentence, and the words that join that sentence to the previous one.
-type Joint = (&'static str, &'static str);
-
-const CONJUNCTIONS: [Joint; 4] = [
-    ("But", ", but"),
-    ("And", ", and"),
-    ("So", ", so"),
-    ("Then", ", and then"),
+const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
+/// First words of a sentence that lose their capital in the middle of one.
+const OPENERS: [&str; 16] = [
+    "Then",
+    "It",
+    "It's",
+    "They",
+    "There",
+    "We",
+    "We'll",
+    "You",
+    "Soon",
+    "Now",
+    "That",
+    "This",
+    "The",
+    "Everybody",
+    "Nobody",
+    "Her",
 ];
-const OPENERS: [Joint; 12] = [
-    ("It", ", and it"),
-    ("It's", ", and it's"),
-    ("They", ", and they"),
-    ("There", ", and there"),
-    ("I", ", and I"),
-    ("I'll", ", and I'll"),
-    ("We", ", and we"),
-    ("Soon", ", and soon"),
-    ("Now", ", and now"),
-    ("That", ", and that"),
-    ("This", ", and this"),
-    ("The", ", and the"),
-];
+const FIRST_PERSON_WORDS: [&str; 4] = ["I", "I'll", "I'm", "I've"];
 
 #[derive(Clone, Copy)]
 enum Step {
-    JoinAtConjunctions,
-    EnrichWords,
+    UseRicherWords,
+    UsePlainerWords,
+    /// `"Look!" said Mia.` becomes `"Look," said Mia.`
     CalmExclamations,
-    JoinAtOpener,
+    /// Joins every sentence that starts with a conjunction to the previous one.
+    JoinAtConjunctions,
+    /// Joins one pair of statements on each page.
+    JoinWith(&'static str),
+    /// Splits the sentences that have more than this many words.
+    SplitOver(usize),
 }
 
-/// The steps that change the prose least come first.
-const STEPS: [Step; 6] = [
-    Step::EnrichWords,
+// The steps that change the prose least come first.
+const RAISING_STEPS: [Step; 7] = [
+    Step::UseRicherWords,
     Step::JoinAtConjunctions,
     Step::CalmExclamations,
-    Step::JoinAtOpener,
-    Step::JoinAtOpener,
-    Step::JoinAtOpener,
+    Step::JoinWith(", and"),
+    Step::JoinWith(";"),
+    Step::JoinWith(", and"),
+    Step::JoinWith(";"),
+];
+const LOWERING_STEPS: [Step; 4] = [
+    Step::UsePlainerWords,
+    Step::SplitOver(14),
+    Step::SplitOver(11),
+    Step::SplitOver(8),
 ];
 
-pub fn fit_reading_level(pages: &mut [BookPage], level: DetailLevel, vocabulary: &Vocabulary) {
-    let limits = get_reading_limits(level);
-    for page in pages.iter_mut() {
-        page.text = split_long_sentences(&page.text, limits.max_sentence_word_count);
-    }
-    let max_word_count = limits.max_sentence_word_count - JOIN_MARGIN;
-    for step in STEPS {
-        let texts: Vec<&str> = pages.iter().map(|page| page.text.as_str()).collect();
-        if compute_reading_grade(&texts.join(" ")) >= limits.grade.start() + GRADE_MARGIN {
-            return;
-        }
+pub struct Leveler<'a> {
+    pub level: DetailLevel,
+    pub vocabulary: &'a Vocabulary,
+    /// Characters' names, which keep their capital in the middle of a sentence.
+    pub names: Vec<&'a str>,
+}
+
+impl Leveler<'_> {
+    pub fn fit_pages(&self, pages: &mut [BookPage]) {
+        let limits = get_reading_limits(self.level);
         for page in pages.iter_mut() {
-            let text = match step {
-                Step::EnrichWords => (vocabulary.richer_words.iter())
-                    .fold(page.text.clone(), |text, (plain, richer)| {
-                        text.replace(plain, richer)
-                    }),
-                Step::JoinAtConjunctions => {
-                    join_sentences(&page.text, &CONJUNCTIONS, max_word_count, usize::MAX)
+            page.text = split_long_sentences(&page.text, limits.max_sentence_word_count);
+        }
+        self.apply_until(pages, &RAISING_STEPS, |grade| {
+            grade >= limits.grade.start() + GRADE_MARGIN
+        });
+        self.apply_until(pages, &LOWERING_STEPS, |grade| {
+            grade <= limits.grade.end() - GRADE_MARGIN
+        });
+    }
+
+    fn apply_until(
+        &self,
+        pages: &mut [BookPage],
+        steps: &[Step],
+        is_in_range: impl Fn(f64) -> bool,
+    ) {
+        let limits = get_reading_limits(self.level);
+        for step in steps {
+            let texts: Vec<&str> = pages.iter().map(|page| page.text.as_str()).collect();
+            if is_in_range(compute_reading_grade(&texts.join(" "))) {
+                return;
+            }
+            for page in pages.iter_mut() {
+                let text = self.apply_step(*step, &page.text);
+                let get_longest =
+                    |text: &str| list_sentence_lengths(text).into_iter().max().unwrap_or(0);
+                let is_too_long = get_longest(&text)
+                    > get_longest(&page.text).max(limits.max_sentence_word_count);
+                let is_too_short = count_words(&text)
+                    < count_words(&page.text).min(*limits.page_word_count.start());
+                if !is_too_long && !is_too_short {
+                    page.text = text;
                 }
-                Step::CalmExclamations => page.text.replace("!\" said ", ",\" said "),
-                Step::JoinAtOpener => join_sentences(&page.text, &OPENERS, max_word_count, 1),
-            };
-            let is_short_enough = list_sentence_lengths(&text)
-                .into_iter()
-                .all(|length| length <= limits.max_sentence_word_count);
-            if is_short_enough
-                && count_words(&text)
-                    >= count_words(&page.text).min(*limits.page_word_count.start())
-            {
-                page.text = text;
             }
         }
     }
-}
 
-fn join_sentences(
-    text: &str,
-    joints: &[Joint],
-    max_word_count: usize,
-    mut remaining_count: usize,
-) -> String {
-    let mut sentences: Vec<String> = Vec::new();
-    for sentence in split_sentences(text) {
-        let joined = sentences
-            .last()
-            .filter(|_| remaining_count > 0)
-            .and_then(|previous| join_pair(previous, &sentence, joints));
-        match (
-            joined.filter(|joined| count_words(joined) <= max_word_count),
-            sentences.last_mut(),
-        ) {
-            (Some(joined), Some(previous)) => {
-                *previous = joined;
-                remaining_count -= 1;
+    fn apply_step(&self, step: Step, text: &str) -> String {
+        let replace_all = |pairs: &[(String, String)]| {
+            pairs
+                .iter()
+                .fold(text.to_owned(), |text, (from, to)| text.replace(from, to))
+        };
+        match step {
+            Step::UseRicherWords => replace_all(&self.vocabulary.richer_words),
+            Step::UsePlainerWords => replace_all(&self.vocabulary.plainer_words),
+            Step::CalmExclamations => text.replace("!\" said ", ",\" said "),
+            Step::JoinAtConjunctions => self.join_sentences(text, None, usize::MAX),
+            // Semicolons are for the oldest readers.
+            Step::JoinWith(";") if self.level != DetailLevel::Detailed => {
+                self.join_sentences(text, Some(", and"), 1)
             }
-            _ => sentences.push(sentence),
+            Step::JoinWith(joint) => self.join_sentences(text, Some(joint), 1),
+            Step::SplitOver(word_count) => split_long_sentences(text, word_count),
         }
     }
-    sentences.join(" ")
-}
 
-/// Joins two plain statements. A speech tag, a question or a second conjunction prevents it.
-fn join_pair(previous: &str, next: &str, joints: &[Joint]) -> Option<String> {
-    const MIN_CLAUSE_WORD_COUNT: usize = 3;
-    let clause = previous
-        .strip_suffix('.')
-        .filter(|clause| !clause.ends_with('.'))?;
-    let (first_word, rest) = next.split_once(' ')?;
-    let (_, joint) = joints.iter().find(|(word, _)| *word == first_word)?;
-    let conjunction: String = joint.split_inclusive(' ').take(2).collect();
-    let is_compound = |sentence: &str| sentence.contains(conjunction.trim_end());
-    let is_plain = !clause.contains("\" ")
-        && !next.contains('?')
-        && count_words(clause) >= MIN_CLAUSE_WORD_COUNT;
-    (is_plain && !is_compound(clause) && !is_compound(next))
-        .then(|| format!("{clause}{joint} {rest}"))
+    fn join_sentences(
+        &self,
+        text: &str,
+        joint: Option<&str>,
+        mut remaining_count: usize,
+    ) -> String {
+        let max_word_count = get_reading_limits(self.level).max_sentence_word_count - JOIN_MARGIN;
+        let mut sentences: Vec<String> = Vec::new();
+        for sentence in split_sentences(text) {
+            let previous = sentences.last_mut().filter(|_| remaining_count > 0);
+            let joined = previous
+                .as_ref()
+                .and_then(|previous| self.join_pair(previous, &sentence, joint));
+            match previous.zip(joined.filter(|joined| count_words(joined) <= max_word_count)) {
+                Some((previous, joined)) => {
+                    *previous = joined;
+                    remaining_count -= 1;
+                }
+                None => sentences.push(sentence),
+            }
+        }
+        sentences.join(" ")
+    }
+
+    /// Joins two statements with `joint`, or with the second one's own conjunction.
+    fn join_pair(&self, previous: &str, next: &str, joint: Option<&str>) -> Option<String> {
+        let clause = previous
+            .strip_suffix('.')
+            .filter(|clause| !clause.ends_with('.'))?;
+        // After a speech tag, only the same speech can continue: `"No," said Mia, "but I can."`
+        let has_speech_tag = clause.contains("\" ");
+        let (quote, next) = next
+            .strip_prefix('"')
+            .map_or(("", next), |rest| ("\"", rest));
+        let is_same_speech = clause.contains(",\" ") && !next.contains("\" ");
+        let is_joinable = if quote.is_empty() {
+            !has_speech_tag
+        } else {
+            is_same_speech && joint != Some(";")
+        };
+        if !is_joinable || next.contains('?') || count_words(clause) < MIN_CLAUSE_WORD_COUNT {
+            return None;
+        }
+        let (first_word, rest) = next.split_once(' ')?;
+        let (punctuation, link) = match joint {
+            None if CONJUNCTIONS.contains(&first_word) => (",", first_word.to_lowercase()),
+            None => return None,
+            Some(joint) => {
+                let word = self
+                    .format_inner_word(first_word)
+                    .filter(|_| quote.is_empty() || !self.names.contains(&first_word))?;
+                let (punctuation, conjunction) = joint.split_at(1);
+                (
+                    punctuation,
+                    format!("{conjunction} {word}").trim_start().to_owned(),
+                )
+            }
+        };
+        // A second "and" or a second semicolon would make a run-on sentence.
+        let repeated = if punctuation == ";" {
+            ";".to_owned()
+        } else {
+            format!(", {} ", link.split(' ').next()?)
+        };
+        (!clause.contains(&repeated) && !rest.contains(&repeated))
+            .then(|| format!("{clause}{punctuation} {quote}{link} {rest}"))
+    }
+
+    fn format_inner_word(&self, word: &str) -> Option<String> {
+        if OPENERS.contains(&word) {
+            return Some(word.to_lowercase());
+        }
+        (FIRST_PERSON_WORDS.contains(&word) || self.names.contains(&word)).then(|| word.to_owned())
+    }
 }
 
 fn split_long_sentences(text: &str, max_word_count: usize) -> String {
@@ -148,7 +225,18 @@ fn split_long_sentences(text: &str, max_word_count: usize) -> String {
         let breaks = [", but ", ", so ", ", and "]
             .into_iter()
             .flat_map(|joint| sentence.match_indices(joint));
+        // ", and ran" continues a predicate, and would become a fragment.
+        let starts_clause = |(index, joint): &(usize, &str)| {
+            let word = sentence[index + joint.len()..]
+                .split(' ')
+                .next()
+                .unwrap_or_default();
+            *joint != ", and "
+                || word.starts_with(char::is_uppercase)
+                || OPENERS.contains(&capitalize(word).as_str())
+        };
         match breaks
+            .filter(starts_clause)
             .map(|(index, _)| index)
             .min_by_key(|index| index.abs_diff(sentence.len() / 2))
         {
@@ -170,25 +258,49 @@ fn split_long_sentences(text: &str, max_word_count: usize) -> String {
 #[cfg(test)]
 mod tests {
     use super::*;
+    use crate::content::get_content;
+
+    fn apply_step(step: Step, text: &str) -> String {
+        let leveler = Leveler {
+            level: DetailLevel::Medium,
+            vocabulary: &get_content().unwrap().vocabulary,
+            names: vec!["Bo"],
+        };
+        leveler.apply_step(step, text)
+    }
 
     #[test]
     fn sentence_that_starts_with_a_conjunction_joins_the_previous_one() {
         assert_eq!(
-            join_sentences("Mia ran fast. But Bo won.", &CONJUNCTIONS, 16, 1),
+            apply_step(Step::JoinAtConjunctions, "Mia ran fast. But Bo won."),
             "Mia ran fast, but Bo won."
         );
     }
 
     #[test]
-    fn sentence_is_not_joined_to_a_speech_tag() {
+    fn name_keeps_its_capital_in_a_joined_sentence() {
+        assert_eq!(
+            apply_step(Step::JoinWith(", and"), "Mia ran fast. Bo ran, too."),
+            "Mia ran fast, and Bo ran, too."
+        );
+    }
+
+    #[test]
+    fn narration_is_not_joined_to_a_speech_tag() {
         let text = r#""Run," said Mia. But Bo sat."#;
-        assert_eq!(join_sentences(text, &CONJUNCTIONS, 16, 1), text);
+        assert_eq!(apply_step(Step::JoinAtConjunctions, text), text);
+    }
+
+    #[test]
+    fn speech_continues_after_its_tag() {
+        let joined = apply_step(Step::JoinAtConjunctions, r#""No," said Mia. "But I can.""#);
+        assert_eq!(joined, r#""No," said Mia, "but I can.""#);
     }
 
     #[test]
     fn long_sentence_is_split_at_its_conjunction() {
         assert_eq!(
-            split_long_sentences("Mia ran fast, but Bo won.", 4),
+            apply_step(Step::SplitOver(4), "Mia ran fast, but Bo won."),
             "Mia ran fast. But Bo won."
         );
     }

@@ -4,7 +4,6 @@
 //! writes its pages, `validator` checks them, and `writer` keeps the best three books.
 
 mod bindings;
-mod casting;
 mod composer;
 mod content;
 mod entity;
@@ -18,16 +17,16 @@ mod prompt_index;
 mod readability;
 mod realizer;
 mod scene;
-mod task;
 mod text;
 mod validator;
+mod variation;
 mod writer;
 
 use crayonberry_prompt::ParsedPrompt;
 use crayonberry_types::{Book, StoryInput};
 
 pub use crate::{
-    content::Structure,
+    content::{ArtworkIds, Structure, list_artwork_ids},
     readability::compute_reading_grade,
     validator::Fault,
     writer::{Draft, write_all_drafts, write_drafts},

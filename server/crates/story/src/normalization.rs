@@ -15,8 +15,8 @@ pub fn normalize_prompt(prompt: &ParsedPrompt) -> ParsedPrompt {
 /// "Mia helps the dragon learn to fly" becomes "the dragon wants to learn to fly", because every
 /// plot already makes the hero the helper.
 fn convert_help_to_goal(clause: &Clause) -> Option<Clause> {
-    let [Segment::Cast(helped_index), Segment::Text(text), rest @ ..] =
-        clause.complement.as_slice()
+    let complement = merge_texts(&clause.complement);
+    let [Segment::Cast(helped_index), Segment::Text(text), rest @ ..] = complement.as_slice()
     else {
         return None;
     };
@@ -49,4 +49,18 @@ fn convert_help_to_goal(clause: &Clause) -> Option<Clause> {
         complement: [&[Segment::Text(format!("to {infinitive}"))], rest].concat(),
         ..clause.clone()
     })
+}
+
+fn merge_texts(segments: &[Segment]) -> Vec<Segment> {
+    let mut merged: Vec<Segment> = Vec::new();
+    for segment in segments {
+        match (merged.last_mut(), segment) {
+            (
+                Some(Segment::Text(text)),
+                Segment::Text(next) | Segment::Tensed { present: next, .. },
+            ) => *text = format!("{text} {next}"),
+            _ => merged.push(segment.clone()),
+        }
+    }
+    merged
 }

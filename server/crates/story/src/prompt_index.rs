@@ -159,6 +159,11 @@ impl<'a> PromptIndex<'a> {
         let infinitive = self
             .replace_own_possessives(clause, false)
             .realize_infinitive(Tense::Past, &mut format_mention);
+        let infinitive = [" his ", " her ", " its ", " their "]
+            .iter()
+            .fold(infinitive, |text, possessive| {
+                text.replace(possessive, " the ")
+            });
         let prefixes = [
             "learn how to ",
             "learn to ",
@@ -186,7 +191,7 @@ impl<'a> PromptIndex<'a> {
         }
     }
 
-    fn format_mention(&self, cast_index: usize) -> String {
+    pub fn format_mention(&self, cast_index: usize) -> String {
         let member = &self.prompt.cast[cast_index];
         match &member.species {
             Some(species) if member.is_plural() => species.format_bare(),

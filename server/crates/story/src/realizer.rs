@@ -2,6 +2,7 @@
 
 use std::collections::HashSet;
 
+use crayonberry_prompt::select_indefinite_article;
 use rand::seq::IndexedRandom;
 use rand_chacha::ChaCha8Rng;
 
@@ -30,7 +31,18 @@ impl<'a> Realizer<'a> {
     /// An unbound slot stays in the text as `{name}`, where the validator finds it.
     pub fn realize(&mut self, template: &Template, bindings: &Bindings) -> String {
         let text = self.realize_nodes(template, bindings);
-        text.split_whitespace().collect::<Vec<_>>().join(" ")
+        let mut words: Vec<&str> = text.split_whitespace().collect();
+        // A template writes "a {goal.one} hat" without knowing the sound that follows.
+        for index in 1..words.len() {
+            if words[index - 1] == "a" {
+                words[index - 1] = select_indefinite_article(words[index].trim_start_matches('"'));
+            }
+        }
+        words.join(" ")
+    }
+
+    pub fn is_introduced(&self, entity_index: usize) -> bool {
+        self.introduced_indexes.contains(&entity_index)
     }
 
     /// Makes the next mention of an entity its first.

@@ -141,7 +141,7 @@ fn list_grammar_faults(text: &str, pronouns: &[&str]) -> Vec<Fault> {
         let is_speech_end = pair[0].ends_with("!\"") || pair[0].ends_with("?\"");
         if is_sentence_end(pair[0])
             && !is_speech_end
-            && !pair[0].ends_with("..")
+            && !pair[0].contains("...")
             && pair[1]
                 .trim_start_matches('"')
                 .starts_with(char::is_lowercase)

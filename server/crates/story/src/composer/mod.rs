@@ -10,15 +10,16 @@ use crate::{
     bindings::Bindings,
     content::{Content, Passage, Plot, PremiseKind},
     exclusions::Exclusions,
-    leveling::fit_reading_level,
+    leveling::Leveler,
     pagination::{PAGE_COUNT, paginate},
+    planner::bind_illustration,
     premise::Premise,
     prompt_index::PromptIndex,
     readability::get_reading_limits,
     realizer::Realizer,
     scene::build_scene,
-    task::bind_illustration,
     text::{capitalize, count_words, format_title},
+    variation::vary_wording,
 };
 
 use self::asides::{append_sentence, insert_second_sentence, is_mentioned};
@@ -74,7 +75,28 @@ impl Composer<'_> {
         self.add_later_clauses(&clauses, &mut pages, &mut realizer);
         self.add_interludes(&mut pages, &mut realizer);
         self.add_asides(&mut pages, &mut realizer);
-        fit_reading_level(&mut pages, self.level, &self.content.vocabulary);
+        let mut wording_rng = rng.clone();
+        for page in &mut pages {
+            page.text = vary_wording(
+                &page.text,
+                &self.bindings,
+                &self.content.vocabulary,
+                &mut wording_rng,
+            );
+        }
+        let characters = self
+            .bindings
+            .entities
+            .iter()
+            .filter(|entity| entity.actor.is_some() && entity.name == entity.reference);
+        let leveler = Leveler {
+            level: self.level,
+            vocabulary: &self.content.vocabulary,
+            names: characters
+                .filter_map(|entity| entity.name.split(' ').next())
+                .collect(),
+        };
+        leveler.fit_pages(&mut pages);
         let motif = realizer.realize(&self.plot.motif, &self.bindings);
         let book = Book {
             title: format_title(&realizer.realize(&self.plot.title, &self.bindings)),
@@ -101,7 +123,10 @@ impl Composer<'_> {
         for (clause_index, clause) in self.index.prompt.clauses.iter().enumerate() {
             let is_told =
                 Some(clause_index) == self.premise.clause_index || self.index.is_implicit(clause);
-            if is_told || clause.kind == ClauseKind::Background {
+            // A concern without a subject is the child's, although the parser gives it to the hero.
+            let is_misattributed =
+                self.is_concern() && party[0] != Some(0) && clause.list_subject_indexes() == [0];
+            if is_told || is_misattributed || clause.kind == ClauseKind::Background {
                 continue;
             }
             let is_later = clause.kind == ClauseKind::Event
@@ -143,8 +168,20 @@ impl Composer<'_> {
         let party = realizer
             .clone()
             .introduce_characters(bindings.get_phrase("party").unwrap_or_default(), &bindings);
+        let text = passage.get_text(self.level);
+        let is_pal_unknown = bindings.get_index("pal").is_some_and(|pal_index| {
+            !realizer.is_introduced(pal_index)
+                && bindings.entities[pal_index].introduction.starts_with('a')
+        });
+        if is_pal_unknown
+            && text.has_slot("pal")
+            && !text.has_slot("party")
+            && self.premise.kind != PremiseKind::Meet
+        {
+            sentences.push(realizer.realize(self.select_variant(&asides.pal), &bindings));
+        }
         if self.level == DetailLevel::Simple
-            && passage.get_text(self.level).has_slot("party")
+            && text.starts_with_slot("party")
             && count_words(&party) > MAX_SIMPLE_PARTY_WORD_COUNT
         {
             sentences.push(realizer.realize(self.select_variant(&asides.party), &bindings));

@@ -1,5 +1,6 @@
 //! The authored content, read from the crate's `content` directory and validated once.
 
+mod assets;
 mod pack;
 mod plot;
 mod scene_template;
@@ -11,7 +12,7 @@ use crayonberry_prompt::ConcernKind;
 use rust_embed::Embed;
 use serde::{Deserialize, de::DeserializeOwned};
 
-pub use self::{pack::*, plot::*, scene_template::*, template::*};
+pub use self::{assets::*, pack::*, plot::*, scene_template::*, template::*};
 use crate::StoryError;
 
 #[derive(Embed)]
@@ -49,6 +50,7 @@ pub struct Connectives {
 #[serde(deny_unknown_fields)]
 pub struct Asides {
     pub lead: Vec<Template>,
+    pub pal: Vec<Template>,
     pub party: Vec<Template>,
     pub companion: Vec<Template>,
     pub comforter: Vec<Template>,
@@ -72,8 +74,12 @@ pub struct Vocabulary {
     pub stative_verbs: Vec<String>,
     /// Names for a pal whom the prompt does not supply.
     pub pal_names: Vec<String>,
+    /// Phrases, each with another that can always stand in for it.
+    pub synonyms: Vec<(String, String)>,
     /// Replacements that raise a book's reading grade.
     pub richer_words: Vec<(String, String)>,
+    /// Replacements that lower it.
+    pub plainer_words: Vec<(String, String)>,
     /// Adjectives that tell the members of a group apart.
     pub group_adjectives: Vec<String>,
     /// Settings for a prompt that suggests none.

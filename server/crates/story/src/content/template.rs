@@ -44,6 +44,10 @@ pub enum LetterCase {
 }
 
 impl Template {
+    pub fn starts_with_slot(&self, slot: &str) -> bool {
+        matches!(self.nodes.first(), Some(Node::Slot { name, .. }) if name == slot)
+    }
+
     pub fn has_slot(&self, slot: &str) -> bool {
         self.nodes
             .iter()

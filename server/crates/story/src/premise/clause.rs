@@ -137,7 +137,8 @@ impl Classifier<'_> {
             .subject_index
             .and_then(|subject_index| self.index.prompt.cast[subject_index].role.as_ref());
         if kind == ClauseKind::Fear {
-            Some((Kind::Fear, self.object_index))
+            self.has_word(&["of", "about", "by", "to"])
+                .then_some((Kind::Fear, self.object_index))
         } else if seeks_friend || self.has_word(&["lonely"]) {
             Some((Kind::Friendship, None))
         } else if is_other_in_state(&["stuck", "trapped"]) {

@@ -176,7 +176,12 @@ fn list_cast_premises(prompt: &ParsedPrompt) -> Vec<Premise> {
             premises.push(
                 Premise::new(get_role_kind(role), STRONG_NOUN_SCORE, None).with_subject(cast_index),
             );
-        } else if let Some(job) = get_job(member) {
+        } else if let Some(job) = get_job(member).filter(|_| {
+            prompt
+                .clauses
+                .iter()
+                .all(|clause| !clause.list_subject_indexes().contains(&cast_index))
+        }) {
             premises.push(Premise::new(
                 get_role_kind(job),
                 STRONG_NOUN_SCORE - 5,

@@ -101,6 +101,12 @@ fn list_redundant_suffixes(
             .map(|word| format!(" {word} {}", bindings.entities[*entity_index].reference))
     };
     let mut suffixes: Vec<String> = party.iter().flat_map(list_company).collect();
+    for entity_index in party
+        .iter()
+        .filter(|entity_index| **entity_index < index.prompt.cast.len())
+    {
+        suffixes.push(format!(" with {}", index.format_mention(*entity_index)));
+    }
     let is_location = |setting_index: &usize| {
         !matches!(premise.kind, PremiseKind::Habit | PremiseKind::Dwelling)
             && bindings.get_index("setting")
@@ -150,7 +156,7 @@ fn format_fear(complement: &str) -> String {
                 .trim_end()
                 .to_owned()
         }
-        None => "the scary thing".to_owned(),
+        None => complement.to_owned(),
     }
 }
 

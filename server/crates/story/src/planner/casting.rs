@@ -101,6 +101,7 @@ fn cast_concern(
     // also share the child's pillow.
     if party.get(1) == Some(&0) {
         bindings.bind_index("critter", 0);
+        bindings.bind_flag("hero_advises");
         party.truncate(
             if cast[0].kind == CastKind::Person && concern != ConcernKind::Bereavement {
                 1

@@ -1,0 +1,189 @@
+//! Completes the cast with the setting's residents, and binds the character slots.
+
+use crayonberry_types::{AgeGroup, Outfit};
+use rand::seq::{IndexedRandom, SliceRandom};
+
+use super::{Planner, casting::Casting};
+use crate::{
+    bindings::Bindings,
+    content::{Pack, PremiseKind},
+    entity::Entity,
+    premise::get_job,
+    text::format_list,
+};
+
+const GUEST_SLOTS: [&str; 3] = ["first", "second", "third"];
+/// The pack nouns that are drawn as characters.
+const CHARACTER_SLOTS: [&str; 3] = ["critter", "toy", "hatchling"];
+
+impl Planner<'_> {
+    /// Returns the entity indexes of the complete party.
+    pub(super) fn bind_characters(
+        &mut self,
+        casting: Casting,
+        setting_pack: &Pack,
+        bindings: &mut Bindings,
+    ) -> Vec<usize> {
+        let Casting { mut party, guests } = casting;
+        for slot in CHARACTER_SLOTS {
+            if let Some(index) = bindings.get_index(slot) {
+                bindings.entities[index] = bindings.entities[index].clone().into_character();
+            }
+        }
+        let extras = [self.list_group_members(), self.list_residents(setting_pack)].concat();
+        let mut extras: Vec<usize> = extras
+            .into_iter()
+            .map(|entity| bindings.add_entity(entity))
+            .collect();
+        if !can_talk(party.get(1), bindings) {
+            let pal_index = if self.is_concern() {
+                bindings.get_index("toy")
+            } else {
+                extras.pop()
+            };
+            party.splice(1..1, pal_index);
+        }
+        self.rename_companions(&party, bindings);
+        for (slot, index) in GUEST_SLOTS
+            .into_iter()
+            .zip(guests.into_iter().chain(extras))
+        {
+            bindings.bind_index(slot, index);
+        }
+        for (slot, index) in ["lead", "pal", "follower", "second_follower"]
+            .into_iter()
+            .zip(&party)
+        {
+            bindings.bind_index(slot, *index);
+        }
+        let buddy_position = if can_talk(party.get(2), bindings) {
+            2
+        } else {
+            1
+        };
+        bindings.bind_optional("buddy", party.get(buddy_position).copied());
+        for (slot, preferred_slot, default_slot) in [
+            ("confidant", "grownup", "pal"),
+            ("culprit", "culprit", "critter"),
+            ("recipient", "recipient", "critter"),
+        ] {
+            bindings.bind_optional(
+                slot,
+                bindings
+                    .get_index(preferred_slot)
+                    .or(bindings.get_index(default_slot)),
+            );
+        }
+        let references: Vec<String> = party
+            .iter()
+            .map(|index| bindings.entities[*index].reference.clone())
+            .collect();
+        bindings.bind_phrase("party", format_list(&references));
+        party
+    }
+
+    fn rename_companions(&mut self, party: &[usize], bindings: &mut Bindings) {
+        if self.is_concern() || self.premise.kind == PremiseKind::Meet {
+            return;
+        }
+        let is_unused = |name: &&String| {
+            self.index
+                .entities
+                .iter()
+                .all(|entity| entity.name != **name)
+        };
+        let names: Vec<&String> = self
+            .content
+            .vocabulary
+            .pal_names
+            .iter()
+            .filter(is_unused)
+            .collect();
+        let mut names = names.sample(self.rng, party.len());
+        for index in party.iter().skip(1) {
+            let member = self.index.prompt.cast.get(*index);
+            let entity = &mut bindings.entities[*index];
+            // A resident, or one of a group whose other members also appear, needs a name.
+            let needs_name = member.map_or(*index != self.index.child_index, |member| {
+                member.is_plural()
+            });
+            if self.premise.kind == PremiseKind::Role && member.and_then(get_job).is_some() {
+                // The lead is the story's pirate, so the prompt's is "the old pirate".
+                *entity = entity.create_group_member("old");
+            } else if let Some(name) = names.next().filter(|_| needs_name) {
+                *entity = entity.with_name(name);
+            }
+        }
+    }
+
+    /// "A tall dinosaur" and "a shy dinosaur", when the prompt has "dinosaurs".
+    fn list_group_members(&mut self) -> Vec<Entity> {
+        let cast = &self.index.prompt.cast;
+        let group_indexes: Vec<usize> = (0..cast.len())
+            .filter(|index| cast[*index].is_plural() && Some(*index) != self.premise.goal_index)
+            .collect();
+        let adjectives = self
+            .content
+            .vocabulary
+            .group_adjectives
+            .sample(self.rng, GUEST_SLOTS.len());
+        let members = group_indexes.iter().cycle().zip(adjectives);
+        members
+            .map(|(index, adjective)| self.index.entities[*index].create_group_member(adjective))
+            .collect()
+    }
+
+    /// Returns enough residents for the guests and a pal, from the default pack if necessary.
+    fn list_residents(&mut self, setting_pack: &Pack) -> Vec<Entity> {
+        let mut residents: Vec<Entity> = Vec::new();
+        for pack in [setting_pack, &self.content.settings.default_pack] {
+            let source = pack.nouns.get("residents").map_or("", String::as_str);
+            let mut notations: Vec<&str> = source.split('|').collect();
+            notations.shuffle(self.rng);
+            for notation in notations {
+                if residents.len() > GUEST_SLOTS.len() {
+                    return residents;
+                }
+                let resident = Entity::from_notation(notation);
+                let is_duplicate = residents
+                    .iter()
+                    .any(|other| other.noun.asset_id == resident.noun.asset_id);
+                if !is_duplicate
+                    && !self.is_in_cast(&resident.noun)
+                    && !self.exclusions.matches_text(notation)
+                {
+                    residents.push(resident.into_character());
+                }
+            }
+        }
+        residents
+    }
+}
+
+fn can_talk(entity_index: Option<&usize>, bindings: &Bindings) -> bool {
+    entity_index
+        .is_some_and(|index| bindings.entities[*index].get_age_group() != Some(AgeGroup::Baby))
+}
+
+/// A setting's outfit, such as a spacesuit, is for all people; an activity's is for the lead alone.
+pub fn dress_party(
+    party: &[usize],
+    setting_outfit: Option<Outfit>,
+    activity_outfit: Option<Outfit>,
+    bindings: &mut Bindings,
+) {
+    for (position, entity_index) in party.iter().enumerate() {
+        let entity = &mut bindings.entities[*entity_index];
+        let is_person = entity.get_age_group().is_some();
+        let outfit = setting_outfit
+            .filter(|_| is_person)
+            .or(activity_outfit.filter(|_| position == 0));
+        if let Some(actor) = entity
+            .actor
+            .as_mut()
+            .filter(|actor| actor.outfit == Outfit::Everyday)
+        {
+            actor.outfit = outfit.unwrap_or_default();
+        }
+    }
+}

@@ -1,0 +1,115 @@
+//! Gives the prompt's own nouns their slots, in place of the packs' nouns.
+
+use crayonberry_prompt::{Noun, NounClass};
+use crayonberry_types::Weather;
+
+use super::Planner;
+use crate::{bindings::Bindings, content::PremiseKind, entity::Entity, premise::is_portable};
+
+const HIGH_PLACES: [&str; 5] = ["tree", "roof", "tower", "cliff", "ladder"];
+
+impl Planner<'_> {
+    pub(super) fn bind_prompt_nouns(&self, bindings: &mut Bindings) {
+        let is_snack =
+            |noun: &Noun| noun.class == NounClass::Food && (noun.is_plural || noun.is_mass);
+        let is_stuff = |noun: &Noun| noun.class == NounClass::Material;
+        let is_place = |noun: &Noun| matches!(noun.class, NounClass::Place | NounClass::Building);
+        let is_weather = |noun: &Noun| {
+            noun.weather
+                .is_some_and(|weather| weather != Weather::Clear)
+        };
+        let is_extra = |noun: &Noun| is_portable(noun) && noun.class != NounClass::Food;
+        bindings.bind_optional("vehicle", self.find_vehicle());
+        bindings.bind_optional("snack", self.find_spare_object(is_snack));
+        bindings.bind_optional("stuff", self.find_spare_object(is_stuff));
+        bindings.bind_optional("marvel", self.find_spare_object(is_place));
+        bindings.bind_optional("weather", self.find_spare_object(is_weather));
+        bindings.bind_optional("extra", self.find_spare_object(is_extra));
+        bindings.bind_optional(
+            "clue",
+            bindings
+                .get_index("extra")
+                .or(bindings.get_index("trinket")),
+        );
+        // One vehicle is ridden, even when the prompt says "trains".
+        if let Some(vehicle_index) = bindings.get_index("vehicle") {
+            bindings.entities[vehicle_index] =
+                create_singular(&bindings.entities[vehicle_index].noun);
+        }
+        if let Some(role) = self.get_role() {
+            bindings.bind_entity("role", create_singular(role));
+        }
+        if let Some(concern) = &self.index.prompt.concern {
+            for (slot, phrase) in [("occasion", &concern.topic), ("feeling", &concern.feeling)] {
+                if let Some(phrase) = phrase {
+                    bindings.bind_phrase(slot, phrase);
+                }
+            }
+        }
+        self.bind_goal(bindings);
+    }
+
+    fn bind_goal(&self, bindings: &mut Bindings) {
+        let default_index = bindings
+            .get_index("loot")
+            .filter(|_| self.premise.kind == PremiseKind::Mystery);
+        let Some(goal_index) = self.premise.goal_index.or(default_index) else {
+            return;
+        };
+        bindings.bind_index("goal", goal_index);
+        let goal = &mut bindings.entities[goal_index];
+        match self.premise.kind {
+            PremiseKind::Fix if goal.actor.is_none() => *goal = create_singular(&goal.noun),
+            // The plot says that the character is lost, so its introduction does not.
+            PremiseKind::Lost if goal.introduction == goal.noun.format_indefinite() => {
+                goal.noun
+                    .modifiers
+                    .retain(|modifier| modifier != "lost" && modifier != "missing");
+                goal.introduction = goal.noun.format_indefinite();
+            }
+            PremiseKind::Journey => bindings.bind_index("marvel", goal_index),
+            PremiseKind::Stuck => self.bind_trap(bindings),
+            _ => {}
+        }
+        let Entity { noun, actor, .. } = bindings.entities[goal_index].clone();
+        if actor.is_some() {
+            bindings.bind_flag("goal_is_character");
+            bindings.bind_index("peer", goal_index);
+        }
+        if noun.is_plural || noun.is_mass {
+            bindings.bind_flag("goal_is_many");
+        } else if noun.singular.ends_with("egg") {
+            bindings.bind_flag("goal_is_egg");
+        }
+    }
+
+    /// Rules out the plots in which the character is stuck somewhere other than the prompt says.
+    fn bind_trap(&self, bindings: &mut Bindings) {
+        let mut mentions = self
+            .get_clause()
+            .into_iter()
+            .flat_map(|clause| self.index.list_mentions(clause));
+        let Some(trap_index) = mentions.find(|index| self.index.entities[*index].actor.is_none())
+        else {
+            return;
+        };
+        let trap = &self.index.entities[trap_index].noun;
+        for (slot, is_suitable) in [
+            ("mire", trap.is_mass),
+            ("high", HIGH_PLACES.contains(&trap.lemma.as_str())),
+        ] {
+            if is_suitable {
+                bindings.bind_index(slot, trap_index);
+            } else {
+                bindings.bind_flag(&format!("stuck_away_from_{slot}"));
+            }
+        }
+    }
+}
+
+fn create_singular(noun: &Noun) -> Entity {
+    Entity::from_noun(&Noun {
+        is_plural: false,
+        ..noun.clone()
+    })
+}

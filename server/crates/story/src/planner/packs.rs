@@ -1,0 +1,125 @@
+//! Selects the packs that suit a prompt, and binds their slots.
+
+use super::{Planner, casting::Casting};
+use crate::{
+    bindings::Bindings,
+    content::{Pack, PackTable, PremiseKind},
+    entity::{Entity, list_pack_keys},
+};
+
+/// These verbs leave the craft to their object: making a cake is baking, but drawing one is not.
+const NEUTRAL_VERBS: [&str; 3] = ["make", "build", "create"];
+/// The number of a noun's pack keys that are its own words, before its asset and its class.
+const WORD_KEY_COUNT: usize = 3;
+
+#[derive(Default)]
+pub struct Packs<'a> {
+    /// One pack of each table, so that every slot has a value.
+    pub all: Vec<&'a Pack>,
+    /// The packs that may choose the story's setting and outfit, most important first.
+    pub relevant: Vec<&'a Pack>,
+}
+
+impl<'a> Planner<'a> {
+    pub(super) fn select_packs(&self, casting: &Casting) -> Packs<'a> {
+        use PremiseKind as Kind;
+        let (content, kind) = (self.content, self.premise.kind);
+        let vehicle = self.find_vehicle().map(|index| &self.index.entities[index]);
+        let list_keys = |entity: Option<&Entity>| {
+            entity.map_or(Vec::new(), |entity| list_pack_keys(&entity.noun))
+        };
+        let goal_keys = list_keys(self.get_goal());
+        let activity_keys = self.list_activity_keys(&goal_keys);
+        let role_keys = self.get_role().map(list_pack_keys).unwrap_or_default();
+        let concern_keys = match kind {
+            Kind::Concern(concern) => vec![concern.to_string()],
+            _ => Vec::new(),
+        };
+        let is_skill = matches!(kind, Kind::Learn | Kind::Perform | Kind::Sport);
+
+        let mut packs = Packs::default();
+        let mut add = |table: &'a PackTable, keys: &[String], is_relevant: bool| {
+            let pack = table.find_or_default(keys);
+            packs.all.push(pack);
+            packs.relevant.extend(is_relevant.then_some(pack));
+        };
+        add(&content.concerns, &concern_keys, self.is_concern());
+        add(&content.roles, &role_keys, kind == Kind::Role);
+        add(&content.vehicles, &list_keys(vehicle), vehicle.is_some());
+        add(&content.crafts, &activity_keys, kind == Kind::Make);
+        add(&content.businesses, &goal_keys, kind == Kind::Business);
+        add(&content.creatures, &self.list_creature_keys(casting), true);
+        add(&content.skills, &activity_keys, is_skill);
+        add(&content.occasions, &goal_keys, kind == Kind::Celebrate);
+        packs
+    }
+
+    fn list_activity_keys(&self, goal_keys: &[String]) -> Vec<String> {
+        let mut keys = goal_keys.to_vec();
+        if let Some(clause) = self.get_clause() {
+            let is_verb_decisive = self.premise.kind == PremiseKind::Make
+                && !NEUTRAL_VERBS.contains(&clause.action.as_str());
+            let position = if is_verb_decisive {
+                0
+            } else {
+                keys.len().min(WORD_KEY_COUNT)
+            };
+            keys.insert(position, clause.action.clone());
+        }
+        keys
+    }
+
+    /// Returns the keys of the prompt's known creatures. "A dragon egg" has the key "dragon".
+    fn list_creature_keys(&self, casting: &Casting) -> Vec<String> {
+        let unknown_words = &self.index.prompt.unknown_words;
+        let indexes = casting.party.iter().chain(&casting.guests);
+        let characters = indexes
+            .filter(|index| **index > 0)
+            .map(|index| &self.index.entities[*index]);
+        (self.get_goal().into_iter().chain(characters))
+            .filter(|entity| {
+                entity.get_age_group().is_none() && !unknown_words.contains(&entity.noun.singular)
+            })
+            .flat_map(|entity| {
+                [list_pack_keys(&entity.noun), entity.noun.modifiers.clone()].concat()
+            })
+            .filter(|key| !key.starts_with("class:"))
+            .collect()
+    }
+
+    /// Binds the pack's slots that are still unbound.
+    pub(super) fn bind_pack(&self, pack: &Pack, bindings: &mut Bindings) {
+        for property in &pack.properties {
+            bindings.bind_flag(property);
+        }
+        for (slot, alternatives) in &pack.phrases {
+            if !bindings.is_bound(slot) {
+                bindings.bind_phrase(slot, self.select_alternative(alternatives, |_| true));
+            }
+        }
+        for (slot, alternatives) in &pack.nouns {
+            if !bindings.is_bound(slot) {
+                let is_distinct =
+                    |notation: &str| !self.is_in_cast(&Entity::from_notation(notation).noun);
+                let notation = self.select_alternative(alternatives, is_distinct);
+                bindings.bind_entity(slot, Entity::from_notation(notation));
+            }
+        }
+    }
+
+    fn select_alternative<'s>(&self, source: &'s str, accepts: impl Fn(&str) -> bool) -> &'s str {
+        if !source.contains('|') {
+            return source;
+        }
+        let mut alternatives: Vec<&str> = source.split('|').collect();
+        let offset = self.variant % alternatives.len();
+        alternatives.rotate_left(offset);
+        let is_allowed =
+            |alternative: &&str| !self.exclusions.matches_text(alternative) && accepts(alternative);
+        alternatives
+            .iter()
+            .copied()
+            .find(is_allowed)
+            .unwrap_or(alternatives[0])
+    }
+}
