@@ -8,12 +8,16 @@ use crate::raster::Mask;
 const PORTRAIT_SIZE: Size = Size::new(1000.0, 1400.0);
 const LANDSCAPE_SIZE: Size = Size::new(1400.0, 1000.0);
 /// A subject wider than this multiple of its height gets a landscape page.
-const LANDSCAPE_ASPECT_RATIO: f64 = 1.12;
+const LANDSCAPE_ASPECT_RATIO: f64 = 1.05;
 /// A side counts as cropped when the subject touches this share of its length.
 const MINIMUM_CROPPED_SHARE: f64 = 0.07;
 /// The frame covers this share of the subject's size on a cropped side, which hides the line
 /// that closes the silhouette there.
 const CROP_OVERLAP: f64 = 0.018;
+/// The most empty space opposite a cropped side, as a share of the subject's size.
+const MAXIMUM_ONE_SIDED_ROOM: f64 = 0.3;
+/// A picture that is cropped on all sides loses at most this share of its length to fill the page.
+const MAXIMUM_TRIM: f64 = 0.15;
 
 /// The part of a subject's window that the page shows.
 #[derive(Debug, Clone, Copy)]
@@ -70,12 +74,30 @@ impl Framing {
         }
     }
 
+    /// Grows the bounds to contain `bounds`, except on the cropped sides.
+    pub fn include(self, bounds: Rect) -> Self {
+        self.extend_free_sides(self.bounds.union(bounds))
+    }
+
+    /// Moves the sides that are not cropped to those of `bounds`.
+    pub fn extend_free_sides(self, bounds: Rect) -> Self {
+        let (sides, own) = (self.cropped_sides, self.bounds);
+        let select = |is_cropped, own, other| if is_cropped { own } else { other };
+        let bounds = Rect::new(
+            select(sides.left, own.x0, bounds.x0),
+            select(sides.top, own.y0, bounds.y0),
+            select(sides.right, own.x1, bounds.x1),
+            select(sides.bottom, own.y1, bounds.y1),
+        );
+        Self { bounds, ..self }
+    }
+
     /// Fits the subject into a frame at least `page_margin` units from the page's edge.
     /// `random` varies the zoom and the position.
     pub fn compute_layout(&self, page_margin: f64, random: &mut impl Rng) -> Layout {
         let sides = self.cropped_sides;
         let extent = self.bounds.size().max_side();
-        let free_margin = extent * random.random_range(0.04..0.085);
+        let free_margin = extent * random.random_range(0.03..0.08);
         let mut get_margin = |is_cropped| match is_cropped {
             true => -extent * (CROP_OVERLAP + random.random_range(0.0..0.012)),
             false => free_margin,
@@ -92,16 +114,23 @@ impl Framing {
             PORTRAIT_SIZE
         };
         let available = page_size.to_rect().inset(-page_margin);
+        if sides == CroppedSides::ALL {
+            let filling_size = available.size()
+                * (view.width() / available.width()).min(view.height() / available.height());
+            view = Rect::from_center_size(
+                view.center(),
+                filling_size.max(view.size() * (1.0 - MAXIMUM_TRIM)),
+            );
+        }
         let scale = (available.width() / view.width()).min(available.height() / view.height());
 
-        // Spare room goes to the sides that are not cropped, up to a third of the subject's size.
+        // Spare room goes to the sides that are not cropped.
         let mut distribute = |spare: f64, is_start_cropped, is_end_cropped| {
-            let spare = spare.min(extent / 3.0);
             let start_share = random.random_range(0.42..0.58);
             match (is_start_cropped, is_end_cropped) {
                 (false, false) => (spare * start_share, spare * (1.0 - start_share)),
-                (false, true) => (spare / 2.0, 0.0),
-                (true, false) => (0.0, spare / 2.0),
+                (false, true) => (spare.min(extent * MAXIMUM_ONE_SIDED_ROOM), 0.0),
+                (true, false) => (0.0, spare.min(extent * MAXIMUM_ONE_SIDED_ROOM)),
                 (true, true) => (0.0, 0.0),
             }
         };

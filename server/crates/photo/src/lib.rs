@@ -4,17 +4,25 @@
 //! `draw_photo` and `draw_cutout` draw the result at any detail level.
 
 mod analysis;
+mod border;
 mod compose;
 pub mod curve;
 mod decode;
+mod drawing;
 pub mod framing;
+pub mod lines;
 pub mod network;
+mod object;
 pub mod people;
+mod pet;
 pub mod photo;
 pub mod raster;
+mod scene;
 pub mod sketch;
 pub mod style;
 pub mod subject;
+pub mod subject_mask;
+mod warnings;
 
 pub use analysis::{PhotoAnalysis, analyze_photo};
 pub use compose::{draw_cutout, draw_photo};

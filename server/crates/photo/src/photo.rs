@@ -90,6 +90,17 @@ impl Window {
             }
         })
     }
+
+    /// Like `project`, for the coarse logits of a network whose input was `source`.
+    pub fn project_logits(&self, logits: &Plane, source: &Window) -> Plane {
+        const ABSENT_LOGIT: f32 = -5.0;
+        let clamped = logits.map(|logit| logit.clamp(ABSENT_LOGIT, -ABSENT_LOGIT));
+        self.project(
+            &clamped.resize(source.width, source.height).blur(1.5),
+            source,
+            ABSENT_LOGIT,
+        )
+    }
 }
 
 impl Photo {

@@ -124,6 +124,11 @@ impl Sketch {
     /// subject's silhouette, which hides a drawn background.
     pub fn fill_silhouette(&mut self, contours: &[Vec<Point>]) {
         self.fill_contours(contours, Fill::White, self.style.outline_width);
+        self.add_silhouette(contours);
+    }
+
+    /// Records `contours` as part of the subject's silhouette without drawing them.
+    pub fn add_silhouette(&mut self, contours: &[Vec<Point>]) {
         for contour in contours {
             self.silhouette
                 .extend(self.build_path(contour, Topology::Closed));

@@ -1,6 +1,6 @@
 use std::f64::consts::TAU;
 
-use kurbo::{Affine, CubicBez, ParamCurve, Point};
+use kurbo::{Affine, CubicBez, ParamCurve, Point, Rect};
 
 use super::{Topology, compute_tangents, get_neighbor};
 
@@ -79,4 +79,15 @@ pub fn compute_convex_hull(points: &[Point]) -> Vec<Point> {
         sorted.reverse();
     }
     hull
+}
+
+/// Returns the corners of `bounds`, clockwise from the top left.
+pub fn list_corners(bounds: Rect) -> [Point; 4] {
+    [
+        (bounds.x0, bounds.y0),
+        (bounds.x1, bounds.y0),
+        (bounds.x1, bounds.y1),
+        (bounds.x0, bounds.y1),
+    ]
+    .map(Into::into)
 }

@@ -107,3 +107,20 @@ pub fn split_runs(
         .map(<[Point]>::to_vec)
         .collect()
 }
+
+/// Returns the distance from `origin` to the farthest crossing of `polygon` along the unit vector
+/// `direction`, or 0 when there is none.
+pub fn cast_ray(polygon: &[Point], origin: Point, direction: Vec2) -> f64 {
+    let edges = polygon.iter().zip(polygon.iter().cycle().skip(1));
+    edges
+        .filter_map(|(&start, &end)| {
+            let (start_side, end_side) = (
+                direction.cross(start - origin),
+                direction.cross(end - origin),
+            );
+            ((start_side > 0.0) != (end_side > 0.0)).then(|| {
+                (start.lerp(end, start_side / (start_side - end_side)) - origin).dot(direction)
+            })
+        })
+        .fold(0.0, f64::max)
+}

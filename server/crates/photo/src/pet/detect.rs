@@ -1,0 +1,326 @@
+//! Runs the two pet networks. `server/training/pet_samples.py` defines their channels.
+
+use kurbo::{Point, Rect};
+
+use super::landmarks::Species;
+use crate::network::{Network, NetworkOutput};
+use crate::photo::{Photo, Window};
+use crate::raster::{Plane, compute_sigmoid};
+use crate::subject_mask::fit_network_window;
+
+static BODY_NETWORK: Network = Network::new(include_bytes!("../../models/pet.onnx"));
+static HEAD_NETWORK: Network = Network::new(include_bytes!("../../models/pet_face.onnx"));
+
+/// The output channels of both networks.
+pub mod channel {
+    pub const MASK: usize = 0;
+    pub const CAT_HEAD: usize = 1;
+    pub const DOG_HEAD: usize = 2;
+    pub const EYE: usize = 3;
+    pub const NOSE: usize = 4;
+    // The head network only.
+    pub const FACE: usize = 5;
+    pub const HANGING_EAR: usize = 6;
+    pub const UPRIGHT_EAR: usize = 7;
+    pub const OPEN_MOUTH: usize = 8;
+    // The body network only. From `KNEE_X` on they are lengths, valid at the peaks before them.
+    pub const FRONT_PAW: usize = 5;
+    pub const HIND_PAW: usize = 6;
+    pub const THIGH: usize = 7;
+    pub const KNEE_X: usize = 8;
+    pub const KNEE_Y: usize = 9;
+    pub const SHOULDER_X: usize = 10;
+    pub const SHOULDER_Y: usize = 11;
+    pub const LEG_WIDTH: usize = 12;
+    pub const THIGH_RADIUS: usize = 13;
+}
+
+/// Input pixels per output cell.
+const STRIDE: f64 = 4.0;
+/// Input pixels per unit of a length channel.
+const LENGTH_UNIT: f64 = 16.0;
+const SEARCH_SIDE: usize = 256;
+const HEAD_SIDE: usize = 128;
+/// The head network sees a square of this many head sizes.
+const HEAD_EXTENT: f64 = 1.7;
+/// Channels of the body network, and the score from which a peak in each may be a head.
+const FAINT_HEAD_SCORES: [(usize, f32); 4] = [
+    (channel::NOSE, 0.04),
+    (channel::EYE, 0.04),
+    (channel::DOG_HEAD, 0.08),
+    (channel::CAT_HEAD, 0.08),
+];
+const MAXIMUM_HEAD_COUNT: usize = 3;
+/// The smallest head, as a radius in output cells.
+const MINIMUM_HEAD_RADIUS: f32 = 1.9;
+
+/// The output of one network pass over `window`.
+pub struct PetMaps {
+    pub window: Window,
+    output: NetworkOutput,
+}
+
+/// A point in photo pixels, and the network's confidence in it from 0 to 1.
+#[derive(Debug, Clone, Copy)]
+pub struct Peak {
+    pub position: Point,
+    pub score: f32,
+}
+
+/// A possible pet head.
+pub struct HeadDetection {
+    pub maps: PetMaps,
+    /// The mean head probability near the center of the window.
+    pub head_score: f32,
+    /// How much likelier a cat is than a dog, from -1 to 1.
+    cat_lead: f32,
+    pub nose: Peak,
+    /// The two best candidates, best first.
+    pub eyes: Vec<Peak>,
+}
+
+impl PetMaps {
+    pub fn from_body(photo: &Photo, bounds: Rect, longest_side: usize) -> Self {
+        Self::new(
+            &BODY_NETWORK,
+            photo,
+            fit_network_window(bounds, longest_side),
+        )
+    }
+
+    pub fn from_photo(photo: &Photo) -> Self {
+        Self::from_body(photo, photo.get_bounds(), SEARCH_SIDE)
+    }
+
+    fn new(network: &Network, photo: &Photo, window: Window) -> Self {
+        let output = network.run(&photo.sample_padded(&window)).swap_remove(0);
+        Self { window, output }
+    }
+
+    pub fn get_probability(&self, channel: usize) -> Plane {
+        self.output.get_plane(channel).map(compute_sigmoid)
+    }
+
+    /// Resamples the logits of `channel` onto `target`.
+    pub fn project_logits(&self, channel: usize, target: &Window) -> Plane {
+        target.project_logits(&self.output.get_plane(channel), &self.window)
+    }
+
+    /// Returns the `count` best peaks of `channel` that lie `spacing` output cells apart.
+    pub fn find_peaks(&self, channel: usize, count: usize, spacing: f64) -> Vec<Peak> {
+        let peaks = self
+            .output
+            .get_plane(channel)
+            .find_peaks(count, spacing)
+            .into_iter();
+        peaks
+            .map(|(cell, logit)| Peak {
+                position: self.to_photo(cell),
+                score: compute_sigmoid(logit),
+            })
+            .collect()
+    }
+
+    /// Returns a length channel at `position`. Both are in photo pixels.
+    pub fn read_length(&self, channel: usize, position: Point) -> f64 {
+        let cell = ((self.window.to_photo.inverse() * position).to_vec2() / STRIDE).to_point();
+        f64::from(self.output.get_plane(channel).sample(cell))
+            * LENGTH_UNIT
+            * self.window.get_scale()
+    }
+
+    fn get_head_probability(&self) -> Plane {
+        self.get_probability(channel::CAT_HEAD)
+            .zip_map(&self.get_probability(channel::DOG_HEAD), |cat, dog| {
+                cat + dog
+            })
+    }
+
+    fn to_photo(&self, cell: Point) -> Point {
+        self.window.to_photo * (cell.to_vec2() * STRIDE).to_point()
+    }
+
+    /// Returns the center and diameter, in photo pixels, of the largest circles in the head map.
+    fn list_head_circles(&self, threshold: f32) -> Vec<(Point, f64)> {
+        let heads = self.get_head_probability().threshold(threshold);
+        let bounds = heads.get_bounds();
+        let depth = heads.invert().compute_distance();
+        // A head that the photo cuts may reach a little past the edge.
+        let depth = Plane::from_points(depth.width, depth.height, |cell| {
+            let edge_distance = cell
+                .x
+                .min(cell.y)
+                .min(bounds.x1 - cell.x)
+                .min(bounds.y1 - cell.y);
+            depth.get_nearest(cell).min(edge_distance as f32 * 1.3)
+        });
+        let mut circles: Vec<(Point, f64)> = Vec::new();
+        for (cell, radius) in depth.blur(0.7).find_peaks(12, 3.0) {
+            let (center, diameter) = (
+                self.to_photo(cell),
+                f64::from(radius) * 2.2 * STRIDE * self.window.get_scale(),
+            );
+            if radius > MINIMUM_HEAD_RADIUS
+                && circles
+                    .iter()
+                    .all(|(other, size)| other.distance(center) > size * 0.7)
+            {
+                circles.push((center, diameter));
+            }
+        }
+        circles
+    }
+}
+
+impl HeadDetection {
+    /// Analyzes the head of diameter `size` at `center`, both in photo pixels.
+    pub fn new(photo: &Photo, center: Point, size: f64) -> Self {
+        let window = Window::from_square(center, size * HEAD_EXTENT, 0.0, HEAD_SIDE);
+        let maps = PetMaps::new(&HEAD_NETWORK, photo, window);
+        let measure_center = |channel| {
+            let plane = maps.get_probability(channel);
+            let middle = plane.get_bounds().center();
+            plane.sample_mean(&crate::curve::build_ellipse(
+                middle,
+                middle.x * 0.22,
+                middle.y * 0.22,
+            ))
+        };
+        let (cat_score, dog_score) = (
+            measure_center(channel::CAT_HEAD),
+            measure_center(channel::DOG_HEAD),
+        );
+        let find_central_peaks = |channel, count| {
+            let peaks = maps.find_peaks(channel, 5, 2.6).into_iter();
+            peaks
+                .filter(|peak| peak.position.distance(center) < size * 0.68)
+                .take(count)
+                .collect::<Vec<Peak>>()
+        };
+        let nose = find_central_peaks(channel::NOSE, 1).pop().unwrap_or(Peak {
+            position: center,
+            score: 0.0,
+        });
+        let eyes = find_central_peaks(channel::EYE, 2);
+        Self {
+            head_score: cat_score + dog_score,
+            cat_lead: cat_score - dog_score,
+            nose,
+            eyes,
+            maps,
+        }
+    }
+
+    pub fn get_center(&self) -> Point {
+        self.maps.window.to_photo * self.maps.window.get_bounds().center()
+    }
+
+    /// Returns the head's diameter in photo pixels.
+    pub fn get_size(&self) -> f64 {
+        self.maps.window.get_scale() * HEAD_SIDE as f64 / HEAD_EXTENT
+    }
+
+    /// Decides between cat and dog by both networks, and by the length of the muzzle.
+    pub fn classify(&self, body: &PetMaps) -> Species {
+        let cell =
+            ((body.window.to_photo.inverse() * self.get_center()).to_vec2() / STRIDE).to_point();
+        let body_lead = body.get_probability(channel::CAT_HEAD).sample(cell)
+            - body.get_probability(channel::DOG_HEAD).sample(cell);
+        let has_long_muzzle = matches!(self.eyes[..], [first, second] if second.score.min(self.nose.score) > 0.4
+            && first.position.midpoint(second.position).distance(self.nose.position) > first.position.distance(second.position) * 0.85);
+        if self.cat_lead + body_lead * 0.8 > f32::from(has_long_muzzle) {
+            Species::Cat
+        } else {
+            Species::Dog
+        }
+    }
+
+    /// Combines the head, nose and eye scores into one from 0 to 1.
+    pub fn compute_confidence(&self) -> f32 {
+        let eye_score = self.eyes.first().map_or(0.0, |eye| eye.score);
+        0.5 * self.head_score + 0.25 * self.nose.score + 0.25 * eye_score
+    }
+
+    /// Repeats the analysis on the head that this one found, unless it is well framed already.
+    fn recenter(self, photo: &Photo) -> Self {
+        let (center, size) = (self.get_center(), self.get_size());
+        let circles = self.maps.list_head_circles(0.5).into_iter();
+        match circles
+            .min_by(|left, right| left.0.distance(center).total_cmp(&right.0.distance(center)))
+        {
+            Some((found_center, found_size))
+                if found_center.distance(center) > size * 0.1
+                    || (found_size / size).ln().abs() > 0.15 =>
+            {
+                Self::new(
+                    photo,
+                    found_center,
+                    found_size.clamp(size * 0.7, size * 1.5),
+                )
+            }
+            _ => self,
+        }
+    }
+}
+
+/// Analyzes each possible head in `search`, and returns the distinct ones, best first.
+/// The networks can take a person for a pet, so heads at `human_faces` are skipped.
+pub fn detect_heads(photo: &Photo, search: &PetMaps, human_faces: &[Rect]) -> Vec<HeadDetection> {
+    let mut circles = search.list_head_circles(0.3);
+    // The head map often shows only one of two pets clearly, and a turned head hardly at all.
+    let pet_area = search
+        .output
+        .get_plane(channel::MASK)
+        .threshold(0.0)
+        .measure_area() as f64;
+    let size = circles.first().map_or(
+        pet_area.sqrt() * 0.5 * STRIDE * search.window.get_scale(),
+        |&(_, size)| size,
+    );
+    for (channel, minimum_score) in FAINT_HEAD_SCORES
+        .into_iter()
+        .filter(|_| pet_area > 0.0 && human_faces.is_empty())
+    {
+        for peak in search.find_peaks(channel, 3, 6.0) {
+            if peak.score > minimum_score
+                && circles
+                    .iter()
+                    .all(|(center, _)| center.distance(peak.position) > size * 0.85)
+            {
+                circles.push((peak.position, size));
+            }
+        }
+    }
+    circles
+        .iter_mut()
+        .for_each(|(_, diameter)| *diameter = diameter.max(size * 0.75));
+    let is_human = |center: Point| {
+        human_faces
+            .iter()
+            .any(|face| face.center().distance(center) < face.height() * 1.1)
+    };
+    let circles = circles
+        .into_iter()
+        .filter(|(center, _)| !is_human(*center))
+        .take(MAXIMUM_HEAD_COUNT);
+    let mut candidates: Vec<HeadDetection> = circles
+        .map(|(center, size)| HeadDetection::new(photo, center, size).recenter(photo))
+        .collect();
+    candidates.sort_by(|left, right| {
+        right
+            .compute_confidence()
+            .total_cmp(&left.compute_confidence())
+    });
+    let mut heads: Vec<HeadDetection> = Vec::new();
+    for candidate in candidates {
+        let is_distinct = |head: &HeadDetection| {
+            let size = head.get_size().max(candidate.get_size());
+            head.get_center().distance(candidate.get_center()) > size * 0.7
+                && head.nose.position.distance(candidate.nose.position) > size * 0.4
+        };
+        if heads.iter().all(is_distinct) && !is_human(candidate.get_center()) {
+            heads.push(candidate);
+        }
+    }
+    heads
+}

@@ -1,0 +1,6 @@
+mod curves;
+mod decoding;
+mod pages;
+mod rasters;
+mod subjects;
+mod support;
