@@ -19,7 +19,17 @@ const MIN_CLAUSE_WORD_COUNT: usize = 3;
 
 const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
 /// First words of a sentence that lose their capital in the middle of one.
-const OPENERS: [&str; 16] = [
+const OPENERS: [&str; 26] = [
+    "A",
+    "An",
+    "Everyone",
+    "Everything",
+    "Nothing",
+    "Next",
+    "Somebody",
+    "Something",
+    "She",
+    "He",
     "Then",
     "It",
     "It's",
@@ -54,13 +64,14 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 7] = [
+const RAISING_STEPS: [Step; 8] = [
     Step::UseRicherWords,
     Step::JoinAtConjunctions,
     Step::CalmExclamations,
     Step::JoinWith(", and"),
     Step::JoinWith(";"),
     Step::JoinWith(", and"),
+    Step::JoinWith(";"),
     Step::JoinWith(";"),
 ];
 const LOWERING_STEPS: [Step; 4] = [
@@ -103,7 +114,11 @@ impl Leveler<'_> {
             if is_in_range(compute_reading_grade(&texts.join(" "))) {
                 return;
             }
-            for page in pages.iter_mut() {
+            // The first page has the prompt's own sentences, which are unrelated to their neighbors.
+            for page in pages
+                .iter_mut()
+                .skip(usize::from(matches!(step, Step::JoinWith(_))))
+            {
                 let text = self.apply_step(*step, &page.text);
                 let get_longest =
                     |text: &str| list_sentence_lengths(text).into_iter().max().unwrap_or(0);
@@ -146,8 +161,13 @@ impl Leveler<'_> {
     ) -> String {
         let max_word_count = get_reading_limits(self.level).max_sentence_word_count - JOIN_MARGIN;
         let mut sentences: Vec<String> = Vec::new();
+        let mut quote_count = 0;
         for sentence in split_sentences(text) {
-            let previous = sentences.last_mut().filter(|_| remaining_count > 0);
+            // Speech is only joined at its own conjunctions, because an added "and" sounds false in it.
+            let is_speech = quote_count % 2 == 1 || sentence.starts_with('"');
+            quote_count += sentence.matches('"').count();
+            let is_allowed = remaining_count > 0 && !(is_speech && joint == Some(", and"));
+            let previous = sentences.last_mut().filter(|_| is_allowed);
             let joined = previous
                 .as_ref()
                 .and_then(|previous| self.join_pair(previous, &sentence, joint));
@@ -188,7 +208,7 @@ impl Leveler<'_> {
             Some(joint) => {
                 let word = self
                     .format_inner_word(first_word)
-                    .filter(|_| quote.is_empty() || !self.names.contains(&first_word))?;
+                    .filter(|_| !next.ends_with('!'))?;
                 let (punctuation, conjunction) = joint.split_at(1);
                 (
                     punctuation,
@@ -231,7 +251,7 @@ fn split_long_sentences(text: &str, max_word_count: usize) -> String {
                 .split(' ')
                 .next()
                 .unwrap_or_default();
-            *joint != ", and "
+            *joint == ", so "
                 || word.starts_with(char::is_uppercase)
                 || OPENERS.contains(&capitalize(word).as_str())
         };

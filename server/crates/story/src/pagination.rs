@@ -11,10 +11,10 @@ use crate::text::{count_words, split_sentences};
 
 pub const PAGE_COUNT: RangeInclusive<usize> = 8..=12;
 
-const COST_PER_WORD_OUT_OF_RANGE: usize = 200;
-const COST_OF_BREAK_IN_SPEECH: usize = 60;
-const COST_OF_JOINING_PASSAGES: usize = 30;
-const COST_OF_BREAK_IN_PASSAGE: usize = 20;
+const COST_PER_WORD_OUT_OF_RANGE: usize = 2000;
+const COST_OF_BREAK_IN_SPEECH: usize = 600;
+const COST_OF_JOINING_PASSAGES: usize = 300;
+const COST_OF_BREAK_IN_PASSAGE: usize = 200;
 
 struct Sentence {
     text: String,
@@ -121,7 +121,7 @@ fn compute_page_cost(sentences: &[Sentence], word_count: &RangeInclusive<usize>)
     let total: usize = sentences.iter().map(|sentence| sentence.word_count).sum();
     let excess = total.abs_diff(total.clamp(*word_count.start(), *word_count.end()));
     // Among equally valid breaks, this term selects the one that gives the most even pages.
-    let unevenness = 10
+    let unevenness = 100
         * total
             .abs_diff(word_count.start().midpoint(*word_count.end()))
             .pow(2)

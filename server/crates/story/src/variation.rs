@@ -3,11 +3,27 @@
 use rand::RngExt;
 use rand_chacha::ChaCha8Rng;
 
-use crate::{bindings::Bindings, content::Vocabulary};
+use crate::{
+    bindings::Bindings,
+    content::Vocabulary,
+    entity::Entity,
+    text::{capitalize, split_sentences},
+};
 
-const SPEAKER_SLOTS: [&str; 5] = ["lead", "pal", "confidant", "critter", "helper"];
+const SPEAKER_SLOTS: [&str; 9] = [
+    "first",
+    "second",
+    "third",
+    "goal",
+    "lead",
+    "pal",
+    "confidant",
+    "critter",
+    "helper",
+];
 const SPEECH_VERBS: [&str; 2] = ["said", "asked"];
-const INVERSION_PROBABILITY: f64 = 0.35;
+const SENTENCE_BOUNDARY: &str = ". ";
+const INVERSION_PROBABILITY: f64 = 0.4;
 
 pub fn vary_wording(
     text: &str,
@@ -16,6 +32,12 @@ pub fn vary_wording(
     rng: &mut ChaCha8Rng,
 ) -> String {
     let mut text = text.to_owned();
+    for character in SPEAKER_SLOTS
+        .iter()
+        .filter_map(|slot| bindings.get_entity(slot))
+    {
+        text = substitute_pronouns(&text, character);
+    }
     for speaker in SPEAKER_SLOTS
         .iter()
         .filter_map(|slot| bindings.get_entity(slot))
@@ -31,10 +53,42 @@ pub fn vary_wording(
             }
         }
     }
+    // With this prefix, a synonym that starts a sentence can also start the page.
+    text.insert_str(0, SENTENCE_BOUNDARY);
     for (phrase, synonym) in &vocabulary.synonyms {
         if text.contains(phrase) && rng.random() {
             text = text.replace(phrase, synonym);
         }
     }
-    text
+    text.split_off(SENTENCE_BOUNDARY.len())
+}
+
+/// "Mia sat. Mia thought." becomes "Mia sat. She thought.", in narration only.
+fn substitute_pronouns(text: &str, character: &Entity) -> String {
+    let is_unnamed_creature =
+        character.name != character.reference && character.get_age_group().is_none();
+    let pronoun = match character.format("he") {
+        Some(pronoun) if pronoun != character.reference => capitalize(&pronoun),
+        _ if is_unnamed_creature => "It".to_owned(),
+        _ => return text.to_owned(),
+    };
+    let subject = format!("{} ", capitalize(&character.reference));
+    let speech_tag = format!("said {}.", character.reference);
+    let (mut quote_count, mut is_topic) = (0, false);
+    let substitute = |sentence: String| {
+        let predicate = sentence.strip_prefix(&subject).filter(|rest| {
+            quote_count % 2 == 0 && !rest.starts_with("and ") && !rest.starts_with("the ")
+        });
+        let result = predicate
+            .filter(|_| is_topic)
+            .map(|predicate| format!("{pronoun} {predicate}"));
+        is_topic = predicate.is_some() || sentence.ends_with(&speech_tag);
+        quote_count += sentence.matches('"').count();
+        result.unwrap_or(sentence)
+    };
+    split_sentences(text)
+        .into_iter()
+        .map(substitute)
+        .collect::<Vec<_>>()
+        .join(" ")
 }

@@ -52,6 +52,7 @@ struct Writer<'a> {
     index: PromptIndex<'a>,
     exclusions: Exclusions,
     level: DetailLevel,
+    seed: u64,
     rng: ChaCha8Rng,
 }
 
@@ -106,6 +107,7 @@ impl<'a> Writer<'a> {
             index: PromptIndex::new(input, prompt, &content.vocabulary),
             exclusions: Exclusions::new(prompt),
             level: DetailLevel::from_age(input.child_age),
+            seed,
             rng: ChaCha8Rng::seed_from_u64(seed),
         })
     }
@@ -167,7 +169,13 @@ impl<'a> Writer<'a> {
         }
         let (_, mut draft) = best.ok_or(StoryError::NoSuitablePlot)?;
         // The safety check costs more than writing a book, so only the chosen book gets it.
-        if check_safety(&join_pages(&draft.book)).is_err() {
+        // Its rules match words anywhere in a text, so each page is checked on its own.
+        if draft
+            .book
+            .pages
+            .iter()
+            .any(|page| check_safety(&page.text).is_err())
+        {
             draft.faults.push(Fault::UnsafeText);
         }
         self.finish_text(&mut draft);
@@ -186,6 +194,7 @@ impl<'a> Writer<'a> {
             exclusions,
             premise,
             variant,
+            seed: self.seed,
             rng: &mut rng,
         };
         let bindings = planner.bind_slots();

@@ -1,8 +1,9 @@
 //! Writes one book from a plot, and works in the parts of the prompt that the plot has no slot for.
 
 mod asides;
+mod quoted;
 
-use crayonberry_prompt::{Clause, ClauseKind, ConcernKind};
+use crayonberry_prompt::Clause;
 use crayonberry_types::{Book, BookPage, DetailLevel};
 use rand_chacha::ChaCha8Rng;
 
@@ -12,17 +13,16 @@ use crate::{
     exclusions::Exclusions,
     leveling::Leveler,
     pagination::{PAGE_COUNT, paginate},
-    planner::bind_illustration,
     premise::Premise,
     prompt_index::PromptIndex,
     readability::get_reading_limits,
     realizer::Realizer,
     scene::build_scene,
-    text::{capitalize, count_words, format_title},
+    text::{count_words, format_title},
     variation::vary_wording,
 };
 
-use self::asides::{append_sentence, insert_second_sentence, is_mentioned};
+use self::asides::{insert_second_sentence, is_mentioned};
 
 const MAX_INTERLUDE_COUNT: usize = 2;
 /// At the simplest level, a longer list of names gets a sentence of its own.
@@ -38,17 +38,6 @@ pub struct Composer<'a> {
     pub level: DetailLevel,
     /// Selects among the wordings of connectives. It differs between the books of a run.
     pub variant: usize,
-}
-
-/// The clauses that the plot does not tell, by where they go.
-#[derive(Default)]
-struct QuotedClauses<'a> {
-    /// Stated at the start.
-    backstory: Vec<&'a Clause>,
-    /// What the party does next, stated near the end.
-    sequels: Vec<&'a Clause>,
-    /// What others do next, which gets a page.
-    twists: Vec<&'a Clause>,
 }
 
 impl Composer<'_> {
@@ -111,43 +100,7 @@ impl Composer<'_> {
         matches!(self.premise.kind, PremiseKind::Concern(_))
     }
 
-    fn sort_quoted_clauses(&self) -> QuotedClauses<'_> {
-        let mut quoted = QuotedClauses::default();
-        if matches!(
-            self.premise.kind,
-            PremiseKind::Events | PremiseKind::Concern(ConcernKind::Bereavement)
-        ) {
-            return quoted;
-        }
-        let party = ["lead", "pal", "follower"].map(|slot| self.bindings.get_index(slot));
-        for (clause_index, clause) in self.index.prompt.clauses.iter().enumerate() {
-            let is_told =
-                Some(clause_index) == self.premise.clause_index || self.index.is_implicit(clause);
-            // A concern without a subject is the child's, although the parser gives it to the hero.
-            let is_misattributed =
-                self.is_concern() && party[0] != Some(0) && clause.list_subject_indexes() == [0];
-            if is_told || is_misattributed || clause.kind == ClauseKind::Background {
-                continue;
-            }
-            let is_later = clause.kind == ClauseKind::Event
-                && clause_index > self.premise.clause_index.unwrap_or(0);
-            let is_by_party = party.contains(&Some(
-                clause
-                    .list_subject_indexes()
-                    .first()
-                    .copied()
-                    .unwrap_or(usize::MAX),
-            ));
-            match (is_later, is_by_party) {
-                (false, _) => quoted.backstory.push(clause),
-                (true, true) => quoted.sequels.push(clause),
-                (true, false) => quoted.twists.push(clause),
-            }
-        }
-        quoted
-    }
-
-    fn realize_first_page(&self, backstory: &[&Clause], realizer: &mut Realizer) -> BookPage {
+    fn realize_first_page(&self, backstory: &[Clause], realizer: &mut Realizer) -> BookPage {
         let passage = &self.plot.pages[0];
         // A concern's arc names the occasion first; an adventure introduces its characters first.
         if self.is_concern() {
@@ -193,61 +146,6 @@ impl Composer<'_> {
             .collect::<Vec<_>>()
             .join(" ");
         page
-    }
-
-    fn realize_statements(&self, clauses: &[&Clause], realizer: &mut Realizer) -> String {
-        let realize = |clause: &&Clause| {
-            let statement =
-                realizer.introduce_characters(&self.index.format_statement(clause), &self.bindings);
-            format!("{}.", capitalize(&statement))
-        };
-        clauses.iter().map(realize).collect::<Vec<_>>().join(" ")
-    }
-
-    fn add_later_clauses(
-        &self,
-        clauses: &QuotedClauses,
-        pages: &mut Vec<BookPage>,
-        realizer: &mut Realizer,
-    ) {
-        let climax_index = pages.len() - 2;
-        let mut bindings = self.bindings.clone();
-        for (position, clause) in clauses.sequels.iter().enumerate() {
-            bindings.bind_phrase("topic", self.index.format_predicate(clause));
-            let sequels = &self.content.connectives.asides.sequel;
-            let sentence = realizer.realize(
-                &sequels[(self.variant + position) % sequels.len()],
-                &bindings,
-            );
-            // A thing is finished on the last page, and nothing can be done with it before.
-            let page_index = climax_index + usize::from(self.premise.kind == PremiseKind::Make);
-            append_sentence(&mut pages[page_index], &sentence);
-        }
-        if clauses.twists.is_empty() {
-            return;
-        }
-        if self.premise.kind == PremiseKind::Deliver {
-            return append_sentence(
-                &mut pages[1],
-                &self.realize_statements(&clauses.twists, realizer),
-            );
-        }
-        let statements: Vec<String> = clauses
-            .twists
-            .iter()
-            .map(|clause| self.index.format_statement(clause))
-            .collect();
-        bindings.bind_phrase("event", statements.join(". Then "));
-        bind_illustration(self.index, &clauses.twists, "", &mut bindings);
-        let page = self.realize_passage(
-            self.select_variant(&self.content.connectives.twists),
-            &bindings,
-            realizer,
-        );
-        pages.insert(
-            climax_index + 1 + usize::from(self.premise.kind == PremiseKind::Make),
-            page,
-        );
     }
 
     fn select_variant<'t, T>(&self, variants: &'t [T]) -> &'t T {

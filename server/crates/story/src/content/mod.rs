@@ -86,6 +86,13 @@ pub struct Vocabulary {
     pub default_settings: Vec<String>,
 }
 
+impl Vocabulary {
+    pub fn find_premise(&self, verb: &str) -> Option<PremiseKind> {
+        let has_verb = |group: &&VerbGroup| group.lemmas.iter().any(|lemma| lemma == verb);
+        self.verbs.iter().find(has_verb).map(|group| group.premise)
+    }
+}
+
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
 pub struct VerbGroup {

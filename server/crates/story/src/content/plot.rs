@@ -28,6 +28,7 @@ pub enum Structure {
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Deserialize)]
 #[serde(rename_all = "kebab-case")]
 pub enum PremiseKind {
+    Alive,
     Business,
     Care,
     Celebrate,
@@ -38,6 +39,7 @@ pub enum PremiseKind {
     Dwelling,
     Events,
     Explore,
+    Farewell,
     Fear,
     Fix,
     Friendship,

@@ -38,13 +38,31 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
     } else {
         0
     }];
+    // A hero who comes alive needs someone to see it.
+    if premise.kind == PremiseKind::Alive && premise.goal_index == Some(0) {
+        party = vec![index.child_index];
+    }
     let mut join = |entity_index: usize| {
         if !party.contains(&entity_index) {
             party.push(entity_index);
         }
     };
-    if premise.kind == PremiseKind::Meet {
+    if matches!(
+        premise.kind,
+        PremiseKind::Alive | PremiseKind::Farewell | PremiseKind::Meet
+    ) {
         premise.goal_index.into_iter().for_each(&mut join);
+    }
+    if let Some(clause_index) = premise
+        .clause_index
+        .filter(|_| premise.kind == PremiseKind::Friendship)
+    {
+        index.prompt.clauses[clause_index]
+            .cast_indexes
+            .iter()
+            .copied()
+            .filter(|cast_index| !cast[*cast_index].is_plural())
+            .for_each(&mut join);
     }
     if is_available(&0) {
         join(0);
@@ -165,7 +183,19 @@ fn find_outsider(index: &PromptIndex, premise: &Premise) -> Option<(&'static str
     let clause = &index.prompt.clauses[premise.clause_index?];
     let subject_indexes = clause.list_subject_indexes();
     let is_thief = !["be", "become", "solve", "investigate"].contains(&clause.action.as_str());
+    let is_guarding = clause.action == "stop" || clause.action == "catch";
     match premise.kind {
+        PremiseKind::Mystery if is_guarding => {
+            let is_suspect = |cast_index: &&usize| {
+                !subject_indexes.contains(cast_index)
+                    && !index.prompt.cast[**cast_index].is_plural()
+            };
+            clause
+                .cast_indexes
+                .iter()
+                .find(is_suspect)
+                .map(|suspect| ("culprit", *suspect))
+        }
         PremiseKind::Mystery if is_thief && premise.subject_index > 0 => {
             Some(("culprit", premise.subject_index))
         }
@@ -204,7 +234,12 @@ fn is_only_quoted(index: &PromptIndex, premise: &Premise, cast_index: usize) -> 
         .clauses
         .first()
         .is_some_and(|clause| clause.list_subject_indexes().contains(&cast_index));
-    prompt.cast[cast_index].name.is_none()
+    let member = &prompt.cast[cast_index];
+    let is_incidental = member.is_plural()
+        || member
+            .owner_index
+            .is_some_and(|owner| prompt.cast[owner].name.is_none());
+    is_incidental
         && !is_in_main_clause
         && !is_first_subject
         && mentions().next().is_some()

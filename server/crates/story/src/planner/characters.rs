@@ -1,5 +1,6 @@
 //! Completes the cast with the setting's residents, and binds the character slots.
 
+use crayonberry_prompt::Noun;
 use crayonberry_types::{AgeGroup, Outfit};
 use rand::seq::{IndexedRandom, SliceRandom};
 
@@ -30,7 +31,12 @@ impl Planner<'_> {
                 bindings.entities[index] = bindings.entities[index].clone().into_character();
             }
         }
-        let extras = [self.list_group_members(), self.list_residents(setting_pack)].concat();
+        let extras = [
+            self.list_sleepers(),
+            self.list_group_members(),
+            self.list_residents(setting_pack),
+        ]
+        .concat();
         let mut extras: Vec<usize> = extras
             .into_iter()
             .map(|entity| bindings.add_entity(entity))
@@ -83,7 +89,8 @@ impl Planner<'_> {
     }
 
     fn rename_companions(&mut self, party: &[usize], bindings: &mut Bindings) {
-        if self.is_concern() || self.premise.kind == PremiseKind::Meet {
+        if self.is_concern() || matches!(self.premise.kind, PremiseKind::Alive | PremiseKind::Meet)
+        {
             return;
         }
         let is_unused = |name: &&String| {
@@ -114,6 +121,34 @@ impl Planner<'_> {
                 *entity = entity.with_name(name);
             }
         }
+    }
+
+    /// In a bedtime story, the prompt's trucks and toys go to sleep too.
+    fn list_sleepers(&mut self) -> Vec<Entity> {
+        let can_sleep = |noun: &&Noun| {
+            self.premise.kind == PremiseKind::Sleep && noun.is_plural && noun.asset_id.is_some()
+        };
+        let nouns: Vec<&Noun> = self.index.prompt.objects.iter().filter(can_sleep).collect();
+        let adjectives = self
+            .content
+            .vocabulary
+            .group_adjectives
+            .sample(self.rng, GUEST_SLOTS.len());
+        let create_sleeper = |(noun, adjective): (&&Noun, &String)| {
+            let noun = Noun {
+                is_plural: false,
+                ..(*noun).clone()
+            };
+            Entity::from_noun(&noun)
+                .create_group_member(adjective)
+                .into_character()
+        };
+        nouns
+            .iter()
+            .cycle()
+            .zip(adjectives)
+            .map(create_sleeper)
+            .collect()
     }
 
     /// "A tall dinosaur" and "a shy dinosaur", when the prompt has "dinosaurs".

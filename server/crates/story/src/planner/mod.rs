@@ -28,6 +28,8 @@ pub struct Planner<'a> {
     pub premise: &'a Premise,
     /// Selects among a pack slot's alternatives. It differs between the books of a run.
     pub variant: usize,
+    /// The seed of the whole run.
+    pub seed: u64,
     pub rng: &'a mut ChaCha8Rng,
 }
 

@@ -1,11 +1,14 @@
 //! Gives the prompt's own nouns their slots, in place of the packs' nouns.
 
-use crayonberry_prompt::{Noun, NounClass};
+use crayonberry_prompt::{ConcernKind, Noun, NounClass};
 use crayonberry_types::Weather;
 
 use super::Planner;
 use crate::{bindings::Bindings, content::PremiseKind, entity::Entity, premise::is_portable};
 
+const HIDING_PLACES: [&str; 9] = [
+    "couch", "sofa", "bed", "closet", "rug", "table", "cupboard", "shed", "porch",
+];
 const HIGH_PLACES: [&str; 5] = ["tree", "roof", "tower", "cliff", "ladder"];
 
 impl Planner<'_> {
@@ -18,7 +21,11 @@ impl Planner<'_> {
             noun.weather
                 .is_some_and(|weather| weather != Weather::Clear)
         };
-        let is_extra = |noun: &Noun| is_portable(noun) && noun.class != NounClass::Food;
+        let is_extra = |noun: &Noun| {
+            is_portable(noun)
+                && !HIDING_PLACES.contains(&noun.lemma.as_str())
+                && noun.class != NounClass::Food
+        };
         bindings.bind_optional("vehicle", self.find_vehicle());
         bindings.bind_optional("snack", self.find_spare_object(is_snack));
         bindings.bind_optional("stuff", self.find_spare_object(is_stuff));
@@ -31,6 +38,18 @@ impl Planner<'_> {
                 .get_index("extra")
                 .or(bindings.get_index("trinket")),
         );
+        let is_furniture = |noun: &Noun| HIDING_PLACES.contains(&noun.lemma.as_str());
+        bindings.bind_optional(
+            "hideout",
+            self.find_spare_object(is_furniture)
+                .or(bindings.get_index("nook")),
+        );
+        if self.premise.kind == PremiseKind::Concern(ConcernKind::Sharing) {
+            let is_one_thing = |noun: &Noun| {
+                !noun.is_plural && (is_portable(noun) || noun.class == NounClass::Vehicle)
+            };
+            bindings.bind_optional("token", self.find_spare_object(is_one_thing));
+        }
         // One vehicle is ridden, even when the prompt says "trains".
         if let Some(vehicle_index) = bindings.get_index("vehicle") {
             bindings.entities[vehicle_index] =

@@ -1,5 +1,7 @@
 //! Selects the packs that suit a prompt, and binds their slots.
 
+use std::hash::{BuildHasher, BuildHasherDefault, DefaultHasher};
+
 use super::{Planner, casting::Casting};
 use crate::{
     bindings::Bindings,
@@ -94,25 +96,32 @@ impl<'a> Planner<'a> {
         }
         for (slot, alternatives) in &pack.phrases {
             if !bindings.is_bound(slot) {
-                bindings.bind_phrase(slot, self.select_alternative(alternatives, |_| true));
+                bindings.bind_phrase(slot, self.select_alternative(slot, alternatives, |_| true));
             }
         }
         for (slot, alternatives) in &pack.nouns {
             if !bindings.is_bound(slot) {
                 let is_distinct =
                     |notation: &str| !self.is_in_cast(&Entity::from_notation(notation).noun);
-                let notation = self.select_alternative(alternatives, is_distinct);
+                let notation = self.select_alternative(slot, alternatives, is_distinct);
                 bindings.bind_entity(slot, Entity::from_notation(notation));
             }
         }
     }
 
-    fn select_alternative<'s>(&self, source: &'s str, accepts: impl Fn(&str) -> bool) -> &'s str {
+    fn select_alternative<'s>(
+        &self,
+        slot: &str,
+        source: &'s str,
+        accepts: impl Fn(&str) -> bool,
+    ) -> &'s str {
         if !source.contains('|') {
             return source;
         }
         let mut alternatives: Vec<&str> = source.split('|').collect();
-        let offset = self.variant % alternatives.len();
+        // Each slot starts at its own offset, and the books of a run take consecutive alternatives.
+        let hash = BuildHasherDefault::<DefaultHasher>::default().hash_one((self.seed, slot));
+        let offset = (usize::from(hash as u16) + self.variant) % alternatives.len();
         alternatives.rotate_left(offset);
         let is_allowed =
             |alternative: &&str| !self.exclusions.matches_text(alternative) && accepts(alternative);

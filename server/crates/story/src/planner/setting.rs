@@ -19,10 +19,19 @@ impl<'a> Planner<'a> {
             .index
             .list_setting_indexes()
             .zip(&self.index.prompt.settings);
-        let locations: Vec<(usize, &Setting)> = settings.filter(is_location).collect();
+        let mut locations: Vec<(usize, &Setting)> = settings.filter(is_location).collect();
+        if self.premise.kind == PremiseKind::Explore && self.get_clause().is_some() {
+            // A door in the library that leads to a jungle starts a story in the jungle.
+            locations.drain(..locations.len().saturating_sub(1));
+        }
+        // Shrinking changes what a place is like.
+        let action_pack = self
+            .get_clause()
+            .filter(|_| self.premise.kind == PremiseKind::Explore)
+            .and_then(|clause| self.content.settings.find(&[&clause.action]));
         // A concern's arc has rooms of its own.
         let Some((entity_index, setting)) = locations.first().filter(|_| !self.is_concern()) else {
-            return self.infer_setting(packs);
+            return action_pack.unwrap_or_else(|| self.infer_setting(packs));
         };
         bindings.bind_index("setting", *entity_index);
         if let Some((second_index, _)) = locations.get(1) {
@@ -47,7 +56,7 @@ impl<'a> Planner<'a> {
             &setting.noun.lemma,
             &setting.background_id,
         ];
-        self.content.settings.find_or_default(&keys)
+        action_pack.unwrap_or(self.content.settings.find_or_default(&keys))
     }
 
     fn infer_setting(&mut self, packs: &[&Pack]) -> &'a Pack {
@@ -70,10 +79,16 @@ impl<'a> Planner<'a> {
                 .objects
                 .iter()
                 .filter(|noun| noun.class != NounClass::Building);
-            keys.extend(nouns.map(|noun| noun.lemma.as_str()));
+            // "A school choir" is at school.
+            keys.extend(nouns.flat_map(|noun| {
+                noun.modifiers
+                    .iter()
+                    .map(String::as_str)
+                    .chain(noun.singular.split(' '))
+            }));
         }
         keys.extend(packs.iter().filter_map(|pack| pack.home.as_deref()));
-        if self.premise.kind == PremiseKind::Sleep {
+        if matches!(self.premise.kind, PremiseKind::Alive | PremiseKind::Sleep) {
             keys.push("bedroom");
         }
         let default_ids = &self.content.vocabulary.default_settings;

@@ -11,8 +11,8 @@ use crate::{
 
 const EVENT_SLOT_COUNT: usize = 5;
 /// Verbs that take a skill as their object without saying how it is practiced.
-const VAGUE_VERBS: [&str; 9] = [
-    "learn", "love", "like", "enjoy", "want", "try", "start", "have", "be",
+const VAGUE_VERBS: [&str; 10] = [
+    "join", "learn", "love", "like", "enjoy", "want", "try", "start", "have", "be",
 ];
 
 pub fn bind_clauses(
@@ -43,7 +43,10 @@ pub fn bind_clauses(
             "habit",
             strip_suffixes(index.format_predicate(clause), &suffixes),
         );
-        bindings.bind_phrase("statement", index.format_statement(clause));
+        // "They became friends" is how a friendship story ends, and not how it opens.
+        if premise.kind != PremiseKind::Friendship || clause.kind != ClauseKind::Event {
+            bindings.bind_phrase("statement", index.format_statement(clause));
+        }
         let complement = index.format_complement(clause);
         let location = complement
             .trim_start_matches("stuck ")
@@ -59,8 +62,13 @@ pub fn bind_clauses(
         if let Some(thing_index) = first_thing.filter(|_| !bindings.is_bound("target")) {
             bindings.bind_index("target", thing_index);
         }
-        if clause.kind == ClauseKind::Fear {
-            bindings.bind_phrase("fear", format_fear(&index.format_complement(clause)));
+        if premise.kind == PremiseKind::Fear {
+            let fear = if clause.kind == ClauseKind::Fear {
+                format_fear(&complement)
+            } else {
+                complement.clone()
+            };
+            bindings.bind_phrase("fear", fear);
         }
     }
     let is_vague = |task: &String| {
@@ -73,6 +81,13 @@ pub fn bind_clauses(
             if task.as_ref().is_none_or(is_vague) =>
         {
             format_skill_task(bindings).or(task)
+        }
+        PremiseKind::Chase
+            if clause.is_some_and(|clause| clause.list_subject_indexes().is_empty()) =>
+        {
+            bindings
+                .get_entity("goal")
+                .map(|goal| format!("catch {}", goal.reference))
         }
         _ => task,
     };
@@ -166,6 +181,7 @@ fn format_skill_task(bindings: &Bindings) -> Option<String> {
     let verb = bindings.get_phrase("verb")?;
     Some(match noun.class {
         NounClass::Instrument => format!("play {}", noun.format_definite()),
+        _ if verb == "sing" => verb.to_owned(),
         NounClass::Pastime if noun.singular.ends_with("ing") => format!("go {}", noun.singular),
         NounClass::Pastime if noun.singular == verb => verb.to_owned(),
         NounClass::Pastime if verb == "go" => format!("play {}", noun.format_indefinite()),

@@ -8,10 +8,12 @@ use super::{
 };
 use crate::{
     content::{Content, PremiseKind as Kind},
-    entity::Entity,
+    entity::{Entity, list_pack_keys},
     prompt_index::PromptIndex,
-    text::list_words,
+    text::{count_words, list_words},
 };
+
+const MAX_REFRAIN_WORD_COUNT: usize = 9;
 
 /// A premise's kind and its goal.
 type Reading = (Kind, Option<usize>);
@@ -74,11 +76,11 @@ pub fn classify_clause(clause: &Clause, index: &PromptIndex, content: &Content) 
 /// When a prompt has several clauses, the one with the most at stake becomes the plot.
 fn get_score(kind: Kind) -> i32 {
     match kind {
-        Kind::Mystery => URGENT_CLAUSE_SCORE + 15,
+        Kind::Alive | Kind::Mystery => URGENT_CLAUSE_SCORE + 25,
         Kind::Fear | Kind::Lost | Kind::Rescue | Kind::Sleep | Kind::Stuck | Kind::Wake => {
             URGENT_CLAUSE_SCORE
         }
-        Kind::Business => CLAUSE_SCORE + 12,
+        Kind::Business | Kind::Chase | Kind::Explore => CLAUSE_SCORE + 12,
         Kind::Discover | Kind::Learn | Kind::Make | Kind::Seek => CLAUSE_SCORE + 3,
         Kind::Dwelling | Kind::Journey | Kind::Liking | Kind::Ride => GENERAL_CLAUSE_SCORE + 3,
         _ => CLAUSE_SCORE,
@@ -109,7 +111,11 @@ impl Classifier<'_> {
     }
 
     fn find_skill(&self) -> Option<usize> {
-        self.find_mention(|noun| matches!(noun.class, NounClass::Pastime | NounClass::Instrument))
+        self.find_mention(|noun| {
+            let is_joined = self.has_action(&["join"])
+                && self.content.skills.find(&list_pack_keys(noun)).is_some();
+            is_joined || matches!(noun.class, NounClass::Pastime | NounClass::Instrument)
+        })
     }
 
     fn is_learning(&self) -> bool {
@@ -131,18 +137,36 @@ impl Classifier<'_> {
                 && self.has_action(&["be", "get", "go"])
                 && self.has_word(states)
         };
-        let seeks_friend = matches!(kind, ClauseKind::Lack | ClauseKind::Goal)
-            && self.has_word(&["friend", "friends"]);
+        let is_wanted = matches!(kind, ClauseKind::Lack | ClauseKind::Goal)
+            || self.has_action(&["make", "become", "find"]);
+        let seeks_friend = is_wanted && self.has_word(&["friend", "friends"]);
         let role = self
             .subject_index
             .and_then(|subject_index| self.index.prompt.cast[subject_index].role.as_ref());
         if kind == ClauseKind::Fear {
             self.has_word(&["of", "about", "by", "to"])
                 .then_some((Kind::Fear, self.object_index))
+        } else if self.has_action(&["hate", "dislike"])
+            || (self.has_action(&["like"]) && self.clause.is_negated)
+        {
+            self.object_index
+                .map(|object_index| (Kind::Fear, Some(object_index)))
         } else if seeks_friend || self.has_word(&["lonely"]) {
             Some((Kind::Friendship, None))
         } else if is_other_in_state(&["stuck", "trapped"]) {
             Some((Kind::Stuck, other_subject_index))
+        } else if let Some(reading) = self.read_wonder() {
+            Some(reading)
+        } else if is_other_in_state(&["lost"])
+            && other_subject_index.is_some_and(|subject_index| {
+                self.index.entities[subject_index].get_age_group().is_some()
+            })
+        {
+            // A lost person is on the journey, and is not hiding behind a bush.
+            let destination_index = self.find_mention(|noun| !is_portable(noun));
+            Some(destination_index.map_or((Kind::Explore, None), |_| {
+                (Kind::Journey, destination_index)
+            }))
         } else if is_other_in_state(&["lost", "left", "missing"])
             || (other_subject_index.is_some()
                 && self.has_action(&["run away", "go missing", "escape"]))
@@ -165,14 +189,28 @@ impl Classifier<'_> {
         }
     }
 
+    /// Reads a thing that comes alive, runs away or is stolen.
+    fn read_wonder(&self) -> Option<Reading> {
+        let is_alive = self.has_action(&["come alive", "come to life"])
+            || (self.has_action(&["come"]) && self.has_word(&["alive", "life"]));
+        let has_run_away = self.subject_index.is_none()
+            && (self.clause.action.ends_with(" away") || self.has_word(&["away"]));
+        if is_alive {
+            self.subject_index
+                .map(|subject_index| (Kind::Alive, Some(subject_index)))
+        } else if has_run_away {
+            self.find_mention(is_portable)
+                .map(|thing_index| (Kind::Chase, Some(thing_index)))
+        } else {
+            self.has_word(&["stealing"])
+                .then(|| (Kind::Mystery, self.find_mention(is_portable)))
+        }
+    }
+
     fn read_verb(&self) -> Option<Reading> {
-        let groups = &self.content.vocabulary.verbs;
-        let group = groups
-            .iter()
-            .find(|group| group.lemmas.contains(&self.clause.action));
         let find_vehicle = || self.find_mention(|noun| noun.class == NounClass::Vehicle);
-        match group.map(|group| group.premise) {
-            Some(Kind::Sleep) => Some((Kind::Sleep, None)),
+        match self.content.vocabulary.find_premise(&self.clause.action) {
+            Some(kind @ (Kind::Sleep | Kind::Explore)) => Some((kind, None)),
             _ if self.is_learning() => Some((Kind::Learn, self.find_skill().or(self.object_index))),
             Some(Kind::Mystery) if self.has_action(&["take"]) && self.subject_index.is_some() => {
                 None
@@ -185,6 +223,25 @@ impl Classifier<'_> {
             Some(Kind::Deliver) => self
                 .find_mention(|noun| is_portable(noun) || noun.class == NounClass::Abstract)
                 .map(|parcel_index| (Kind::Deliver, Some(parcel_index))),
+            Some(Kind::Ride) if self.has_action(&["race"]) => {
+                let vehicle_index = self
+                    .index
+                    .find_object(|noun| noun.class == NounClass::Vehicle);
+                Some((
+                    if vehicle_index.is_some() {
+                        Kind::Ride
+                    } else {
+                        Kind::Sport
+                    },
+                    vehicle_index,
+                ))
+            }
+            Some(Kind::Ride)
+                if self.has_action(&["ride"])
+                    && self.get_object().is_some_and(|mount| mount.actor.is_some()) =>
+            {
+                Some((Kind::Explore, None))
+            }
             Some(Kind::Ride) => {
                 find_vehicle().map(|vehicle_index| (Kind::Ride, Some(vehicle_index)))
             }
@@ -254,7 +311,7 @@ impl Classifier<'_> {
         }
         let is_collectible =
             is_portable(noun) || matches!(noun.class, NounClass::Vehicle | NounClass::Material);
-        (self.clause.kind == ClauseKind::Liking && is_collectible)
+        ((self.clause.kind == ClauseKind::Liking || self.has_action(&["eat"])) && is_collectible)
             .then_some((Kind::Liking, self.object_index))
     }
 
@@ -280,6 +337,14 @@ impl Classifier<'_> {
         let is_person =
             subject_index == 0 || self.index.prompt.cast[subject_index].kind == CastKind::Person;
         match clause.kind {
+            // These plots repeat the task on most pages, which only a short one can bear.
+            ClauseKind::Goal | ClauseKind::Event
+                if is_person
+                    && count_words(&self.index.format_task(clause, None))
+                        > MAX_REFRAIN_WORD_COUNT =>
+            {
+                vec![Kind::Mission]
+            }
             ClauseKind::Goal => vec![Kind::Mission, Kind::Play],
             _ if clause.is_negated => Vec::new(),
             ClauseKind::Event | ClauseKind::Liking if is_person => vec![Kind::Play, Kind::Mission],

@@ -24,6 +24,9 @@ const NOUN_SCORE: i32 = 70;
 const ALTERNATIVE_SCORE: i32 = 55;
 const FALLBACK_SCORE: i32 = 35;
 
+/// A noun that the parent wrote later matters less.
+const POSITION_PENALTY: i32 = 5;
+
 const MIN_EVENT_COUNT: usize = 3;
 
 #[derive(Debug, Clone, Copy)]
@@ -81,13 +84,19 @@ pub fn list_premises(index: &PromptIndex, content: &Content) -> Vec<Premise> {
         );
     }
     premises.extend(list_cast_premises(prompt));
-    for entity_index in index.list_object_indexes() {
+    for (entity_index, position) in index.list_object_indexes().zip(0..) {
         let premises_of_noun = classify_noun(&index.entities[entity_index].noun, content);
-        premises.extend(
-            premises_of_noun
-                .into_iter()
-                .map(|(kind, score)| Premise::new(kind, score, Some(entity_index))),
-        );
+        premises.extend(premises_of_noun.into_iter().map(|(kind, score)| {
+            Premise::new(
+                kind,
+                score - POSITION_PENALTY * position,
+                if kind == PremiseKind::Mystery {
+                    index.find_object(is_portable)
+                } else {
+                    Some(entity_index)
+                },
+            )
+        }));
     }
     if !prompt.settings.is_empty() {
         let is_visited = prompt
@@ -155,15 +164,36 @@ fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
         .chain((0..prompt.cast.len()).filter(|cast_index| prompt.cast[*cast_index].is_in_prompt))
         .find(is_candidate)
         .unwrap_or(index.child_index);
+    let is_friend = |cast_index: &usize| {
+        prompt.cast[*cast_index]
+            .relation
+            .as_ref()
+            .is_some_and(|relation| relation.ends_with("friend"))
+    };
+    if concern.kind == ConcernKind::Moving
+        && let Some(friend_index) = (1..prompt.cast.len()).find(is_friend)
+    {
+        return Some(Premise::new(
+            PremiseKind::Farewell,
+            CONCERN_SCORE,
+            Some(friend_index),
+        ));
+    }
     if concern.kind == ConcernKind::Fear {
         // The clause that names the fear gives the same premise, with its object as the goal.
         return None;
     }
+    let is_rival = |cast_index: &usize| {
+        concern.kind == ConcernKind::Sharing
+            && *cast_index != subject_index
+            && index.is_young_person(*cast_index)
+    };
+    let peer_index = concern.cast_index.or((1..prompt.cast.len()).find(is_rival));
     Some(
         Premise::new(
             PremiseKind::Concern(concern.kind),
             CONCERN_SCORE,
-            concern.cast_index,
+            peer_index,
         )
         .with_subject(subject_index),
     )
@@ -244,6 +274,9 @@ fn classify_noun(noun: &Noun, content: &Content) -> Vec<(PremiseKind, i32)> {
         }
         NounClass::Pastime | NounClass::Instrument => {
             vec![(get_skill_kind(noun, content), STRONG_NOUN_SCORE)]
+        }
+        _ if ["mystery", "clue"].contains(&noun.lemma.as_str()) => {
+            vec![(PremiseKind::Mystery, STRONG_NOUN_SCORE + 10)]
         }
         _ if noun.lemma == "treasure" || has_modifier(&["lost", "missing", "hidden", "buried"]) => {
             vec![(PremiseKind::Seek, STRONG_NOUN_SCORE + 2)]
