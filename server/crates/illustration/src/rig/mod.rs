@@ -192,6 +192,11 @@ impl<'a> Character<'a> {
         matches!(&self.body, Body::Rig(parts) if parts.tags().body_plan != BodyPlan::Quadruped)
     }
 
+    /// Whether the figure is a prop, whose eyes cannot close.
+    pub fn is_prop(&self) -> bool {
+        matches!(self.body, Body::Static(_)) && self.actor.character_id.is_none()
+    }
+
     /// The same character holding an asset, or `None` if it has no free hand.
     pub fn give_prop(&self, asset_id: &str, level: DetailLevel) -> Result<Option<Self>> {
         if self.held_prop.is_some() || !self.is_biped() {

@@ -62,7 +62,13 @@ pub(super) fn draw_quadruped(
 /// Draws any creature on all fours, to be ridden. Returns it with the point where a rider sits.
 pub(crate) fn draw_mount(creature: &'static Artwork, level: DetailLevel) -> (Sprite, Point) {
     let parts = Parts::for_creature(creature, Outfit::Everyday, level);
-    let body = &RIG_PARTS["bodies/mount"];
+    // A coat with a body of its own, such as a dragon's plates, includes the tail.
+    let own_body = creature
+        .tags
+        .coat
+        .as_ref()
+        .and_then(|coat| RIG_PARTS.get(&format!("bodies/mount-{coat}")));
+    let body = own_body.unwrap_or_else(|| &RIG_PARTS["bodies/mount"]);
     let [seat_x, seat_y] = body.tags.back_anchor;
     (
         assemble(
@@ -70,7 +76,7 @@ pub(crate) fn draw_mount(creature: &'static Artwork, level: DetailLevel) -> (Spr
             body,
             draw_head(&parts, Expression::Happy, true),
             MOUNT_HEAD_SCALE,
-            true,
+            own_body.is_none(),
         ),
         Point::new(seat_x, seat_y),
     )

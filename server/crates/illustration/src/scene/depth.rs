@@ -9,6 +9,8 @@ use crate::tags::Habitat;
 
 /// The distance from the bottom of the frame to the baseline.
 const BASELINE_MARGIN: f64 = 62.0;
+/// Props stay above the fringe of grass or pebbles at the bottom of the frame.
+const MIN_PROP_MARGIN: f64 = 38.0;
 /// How far the actors step back to make room for a row of props in front of them.
 const FRONT_ROW_DEPTH: f64 = 96.0;
 /// How far from their line actors may stand on an uncrowded page.
@@ -92,7 +94,12 @@ impl Depths {
             Kind::Prop if is_airborne => self.frame.y0 + 0.3 * self.frame.height() + height / 2.0,
             _ if is_airborne => {
                 bottom = bottom.max(self.baseline - 2.0 * BASELINE_MARGIN);
-                self.frame.center().y + height / 2.0 - BASELINE_MARGIN / 2.0
+                let centered_y = self.frame.center().y + height / 2.0 - BASELINE_MARGIN / 2.0;
+                if stage.viewpoint == Viewpoint::Aerial {
+                    centered_y.min(stage.horizon() - BASELINE_MARGIN)
+                } else {
+                    centered_y
+                }
             }
             Kind::Landmark => {
                 bottom = bottom.min(self.actor_line.max(top + BASELINE_MARGIN));
@@ -101,6 +108,7 @@ impl Depths {
             _ if habitat != Habitat::Ground => self.actor_line - BASELINE_MARGIN / 2.0,
             Kind::Prop => {
                 top = top.max(self.baseline - PROP_DEPTH_RANGE - self.crowding_depth / 2.0);
+                bottom = bottom.min(self.frame.y1 - MIN_PROP_MARGIN).max(top);
                 self.baseline
             }
             Kind::Actor | Kind::Ensemble | Kind::Bed => {

@@ -205,31 +205,28 @@ fn group_riders(remaining: &mut Remaining, stage: &mut Stage) -> Result<Option<S
     ))
 }
 
-/// Puts the first actor and every sleepy one to bed.
+/// Puts the first actor to bed, with as many other sleepy ones as there is room for.
 fn group_sleepers(remaining: &mut Remaining, stage: &mut Stage) -> Option<Subject> {
-    let default_id = if stage.background.environment == Environment::Indoor {
-        "bed"
-    } else {
-        "camping-tent"
-    };
+    let can_camp = matches!(
+        stage.background.environment,
+        Environment::Outdoor | Environment::Sheltered
+    );
+    let default_id = if can_camp { "camping-tent" } else { "bed" };
     // Every sleeping place is drawn with a blanket.
     remaining.take_prop(|id| id == "blanket");
     let id = remaining
         .take_prop(|id| find_sleeping_place(id).is_some())
         .map_or(default_id, |prop| &prop.asset_id);
     stage.subject_ids.extend([id.to_owned(), "bed".to_owned()]);
+    let sleeping_place = find_sleeping_place(id)?;
 
     let mut sleepers = vec![remaining.characters.remove(0)];
-    sleepers.extend(remaining.characters.extract_if(.., |character| {
-        character.actor.expression == Expression::Sleepy
-    }));
-    let bed = seat_in_set_piece(
-        find_sleeping_place(id)?,
-        &sleepers,
-        Stance::Asleep,
-        stage.level,
-    );
-    Some(Subject::new(bed, Kind::Bed, Habitat::Ground))
+    let others = remaining.characters.extract_if(.., |character| {
+        character.actor.expression == Expression::Sleepy && !character.is_prop()
+    });
+    sleepers.extend(others.take(sleeping_place.tags.seat_count.unwrap_or(usize::MAX) - 1));
+    let sprite = seat_in_set_piece(sleeping_place, &sleepers, Stance::Asleep, stage.level);
+    Some(Subject::new(sprite, Kind::Bed, Habitat::Ground))
 }
 
 fn group_huggers(remaining: &mut Remaining, stage: &Stage) -> Option<Subject> {

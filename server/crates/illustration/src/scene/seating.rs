@@ -75,10 +75,16 @@ fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
         let sprite = sprite
             .scale(height.clamp(RIDER_HEIGHT_RANGE.0, RIDER_HEIGHT_RANGE.1) / height)
             .add_outline();
+        // A side view has its face at the front, where any overlap would hide it.
+        let shared_cell_count = if rider.is_prop() {
+            0
+        } else {
+            SHARED_CELL_COUNT
+        };
         let offset = if index == 0 {
             0.0
         } else {
-            get_contact_offset(&sprite, &row, SHARED_CELL_COUNT)
+            get_contact_offset(&sprite, &row, shared_cell_count)
         };
         row = Sprite::stack([sprite.translate(Vec2::new(offset, 0.0)), row]);
     }

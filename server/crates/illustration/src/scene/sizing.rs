@@ -21,7 +21,7 @@ const MIN_LEAD_SIZE: f64 = 370.0;
 fn get_max_scale(subject: &Subject) -> f64 {
     let max_size = match (subject.kind, subject.habitat) {
         (Kind::CloseUpActor, _) => Size::new(800.0, 830.0),
-        (Kind::Ensemble, Habitat::Air) => Size::new(840.0, 730.0),
+        (Kind::Ensemble, Habitat::Air) => Size::new(840.0, 700.0),
         (Kind::Ensemble, _) => Size::new(880.0, 780.0),
         (Kind::Bed, _) => Size::new(800.0, 660.0),
         (Kind::Actor, Habitat::Ground) => Size::new(780.0, 790.0),

@@ -24,7 +24,8 @@ const MIN_LANDMARK_SIZE: f64 = 0.85;
 const FOCUS_SCALE: f64 = 1.45;
 /// A prop is turned when that lowers it to this fraction of its height.
 const MAX_FLAT_HEIGHT_FRACTION: f64 = 0.56;
-const MIN_LONG_ASPECT_RATIO: f64 = 1.8;
+/// The gap between copies of a prop, as a fraction of its size.
+const CLUSTER_GAP_FRACTION: f64 = 0.14;
 /// The fraction of a swimmer's height that is under the surface.
 const SUBMERGED_FRACTION: f64 = 0.16;
 /// The largest animal that is shown in a bowl indoors, in artwork units.
@@ -138,25 +139,17 @@ impl Subject {
 
     /// Puts all copies side by side. Placed one by one, they could seem to be stacked in the air.
     fn into_cluster(self) -> Self {
-        let copy = lay_flat(self.sprite).move_to(Point::ZERO);
-        let size = copy.bounds().size();
-        let (step, rise) = match self.copy_count {
-            // Long things lie one behind the other.
-            _ if size.width > MIN_LONG_ASPECT_RATIO * size.height => {
-                (Vec2::new(0.22 * size.width, -1.05 * size.height), 0.0)
-            }
-            ..=2 => (Vec2::new(1.08 * size.width, 0.0), 0.0),
-            _ => (Vec2::new(0.96 * size.width, 0.0), 0.16 * size.height),
+        let copy = if self.copy_count == 1 {
+            lay_flat(self.sprite)
+        } else {
+            self.sprite
         };
-        let mut offsets: Vec<Vec2> = (0..self.copy_count)
-            .map(|index| step * f64::from(index) - Vec2::new(0.0, rise * f64::from(index % 2)))
-            .collect();
-        offsets.sort_by(|first, second| first.y.total_cmp(&second.y));
-        let mut sprite = Sprite::stack(
-            offsets
-                .into_iter()
-                .map(|offset| copy.clone().translate(offset)),
-        );
+        let size = copy.bounds().size();
+        let step = size.width + CLUSTER_GAP_FRACTION * size.max_side();
+        let mut sprite = Sprite::stack((0..self.copy_count).map(|index| {
+            copy.clone()
+                .translate(Vec2::new(step * f64::from(index), 0.0))
+        }));
         sprite.is_front_facing = copy.is_front_facing;
         let min_size = self.min_size * sprite.bounds().size().max_side() / size.max_side();
         Self {

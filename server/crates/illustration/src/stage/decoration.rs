@@ -19,9 +19,11 @@ const SKY_DEPTH: f64 = -1000.0;
 const ATTEMPT_SCALES: [f64; 6] = [1.0, 1.0, 0.92, 0.85, 0.78, 0.7];
 const CANDIDATE_COUNT: usize = 48;
 /// How far the middle of an `Edge` decoration is inside the frame, as fractions of its width.
-const EDGE_INSETS: [f64; 4] = [0.36, 0.26, 0.16, 0.06];
+const EDGE_INSETS: [f64; 3] = [0.42, 0.32, 0.22];
 /// Clearance beyond this, in page units, makes a position no better.
 const MAX_USEFUL_CLEARANCE: f64 = 130.0;
+/// The fraction of the smaller bounding box that a landmark and scenery behind it may share.
+const MAX_LANDMARK_BOUNDS_OVERLAP: f64 = 0.25;
 /// The cost of being completely hidden, as a clearance in page units.
 const OVERLAP_COST: f64 = 600.0;
 
@@ -31,7 +33,7 @@ pub(super) struct Obstacles {
     /// Hills and other backdrops that hide the sky.
     pub terrain: Mask,
     pub decoration: Mask,
-    /// The subjects with a wide margin. What floats right above a head seems to rest on it.
+    /// The subjects with a wide margin. Something right next to a figure seems to be part of it.
     surroundings: Mask,
 }
 
@@ -194,13 +196,15 @@ impl Stage {
             + 3.0 * footprint.get_covered_fraction(&self.landmark_mask, offset);
         let shared = footprint.get_covered_fraction(&obstacles.decoration, offset);
         let needs_sky = matches!(rule.zone, Zone::Zenith | Zone::Sky);
+        let needs_margin = limits.max_hidden == 0.0 && (needs_sky || rule.zone == Zone::Ground);
         let is_free = cropped <= limits.max_cropped
             && hidden <= limits.max_hidden
             && shared <= limits.max_shared
             && !(needs_sky && footprint.get_covered_fraction(&obstacles.terrain, offset) > 0.0)
-            && !(needs_sky
-                && limits.max_hidden == 0.0
+            && !(needs_margin
                 && footprint.get_covered_fraction(&obstacles.surroundings, offset) > 0.0)
+            && !(matches!(rule.zone, Zone::Skyline | Zone::Edge)
+                && self.is_behind_a_landmark(bounds))
             && !(hidden > 0.0 && rule.zone == Zone::Edge && self.is_in_front_of_a_subject(bounds));
         is_free.then(|| {
             let clearance = self
@@ -208,6 +212,17 @@ impl Stage {
                 .min(bounds.width() / 2.0 + MAX_USEFUL_CLEARANCE);
             clearance - OVERLAP_COST * (hidden + shared + cropped / 2.0)
         })
+    }
+
+    /// Whether `bounds` would show through the gaps of a landmark, such as the frame of a swing.
+    fn is_behind_a_landmark(&self, bounds: Rect) -> bool {
+        self.items
+            .iter()
+            .filter(|item| item.role == Role::Landmark)
+            .any(|item| {
+                item.bounds.intersect(bounds).area()
+                    > MAX_LANDMARK_BOUNDS_OVERLAP * bounds.area().min(item.bounds.area())
+            })
     }
 
     /// Whether something standing at `bounds` would be nearer than a subject that it overlaps.

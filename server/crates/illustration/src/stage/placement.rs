@@ -17,6 +17,8 @@ const FRAME_MARGIN: f64 = 18.0;
 const HORIZON_CLEARANCE: f64 = 64.0;
 /// The fraction of a landmark that actors may hide.
 const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.16;
+/// A smaller landmark behind a head looks like a hat.
+const MIN_HIDEABLE_LANDMARK_SIZE: f64 = 340.0;
 /// The cost of overlapping completely, as a distance from the target in page units.
 const OVERLAP_COST: f64 = 1200.0;
 /// Vertical distance from the target costs more, because it reads as a change of depth.
@@ -105,7 +107,8 @@ impl Stage {
         if role == Role::Landmark {
             let is_behind = get_neighbors(Role::Actor)
                 .all(|item| item.bounds.y1 > bounds.y1 + HORIZON_CLEARANCE / 2.0);
-            let max_overlap = if is_behind {
+            let is_large = bounds.size().max_side() >= MIN_HIDEABLE_LANDMARK_SIZE;
+            let max_overlap = if is_behind && is_large {
                 MAX_HIDDEN_LANDMARK_FRACTION
             } else {
                 0.0

@@ -101,6 +101,10 @@ impl Stage {
             Zone::Ground => ground.start() + 0.4 * height..=*ground.end(),
             Zone::Corner => at(self.frame.y1 + FRAME_MARGIN),
             Zone::Foreground => at(self.frame.y1 + 6.0),
+            // Rain or snow that is drawn on the ground would seem to lie there.
+            Zone::Anywhere if self.background.environment == Environment::Outdoor => {
+                top..=*ground.start()
+            }
             Zone::Anywhere => top..=*ground.end(),
         };
         (!range.is_empty()).then_some(range)
