@@ -2,6 +2,8 @@
 
 use crate::grid::Grid;
 
+const SCAN_BLOCK_LENGTH: usize = 32;
+
 /// One cell side on a boundary, as the indices of the two cells that share it.
 #[derive(Clone, Copy)]
 pub struct BoundaryEdge {
@@ -19,11 +21,23 @@ pub struct Contour<T> {
 pub fn trace_contours<T: Copy + Eq>(labels: &Grid<T>, background: T) -> Vec<Contour<T>> {
     let mut is_left_edge_traced = vec![false; labels.cells.len()];
     let mut contours = Vec::new();
-    for (left_index, pair) in labels.cells.windows(2).enumerate() {
-        let (index, label) = (left_index + 1, pair[1]);
-        if label != pair[0] && label != background && !is_left_edge_traced[index] {
-            let edges = follow_boundary(labels, index, &mut is_left_edge_traced);
-            contours.push(Contour { label, edges });
+    let blocks = labels.cells[1..].chunks(SCAN_BLOCK_LENGTH);
+    for (block, start) in blocks.zip((1..).step_by(SCAN_BLOCK_LENGTH)) {
+        let left_label = labels.cells[start - 1];
+        // Without a short circuit, this test is vectorized. Most blocks have no boundary.
+        if block.iter().fold(true, |is_uniform, &label| {
+            is_uniform & (label == left_label)
+        }) {
+            continue;
+        }
+        for (index, &label) in (start..).zip(block) {
+            if label != labels.cells[index - 1]
+                && label != background
+                && !is_left_edge_traced[index]
+            {
+                let edges = follow_boundary(labels, index, &mut is_left_edge_traced);
+                contours.push(Contour { label, edges });
+            }
         }
     }
     contours

@@ -5,7 +5,10 @@ use crate::line_art::trace_line_art;
 use crate::page::{PAGE_VERSION, Page, Region};
 use crate::path_data::format_path_data;
 use crate::raster::rasterize_shapes;
-use crate::regions::{SUPERSAMPLING_FACTOR, extract_regions};
+use crate::regions::extract_regions;
+
+/// Pixels per page unit of the image that is traced: 200 dpi, refined by its antialiasing.
+const TRACING_SCALE: f64 = 1.5;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Fill {
@@ -62,19 +65,15 @@ impl Drawing {
     /// Traces the visible ink and the closed regions between the lines.
     pub fn to_page(&self) -> Page {
         let (width, height) = (self.width.round() as u32, self.height.round() as u32);
-        let scale = f64::from(SUPERSAMPLING_FACTOR);
-        let image = rasterize_shapes(
-            &self.shapes,
-            scale,
-            width * SUPERSAMPLING_FACTOR,
-            height * SUPERSAMPLING_FACTOR,
-        );
+        let [width_px, height_px] =
+            [width, height].map(|length| (f64::from(length) * TRACING_SCALE).ceil() as u32);
+        let image = rasterize_shapes(&self.shapes, TRACING_SCALE, width_px, height_px);
         Page {
             version: PAGE_VERSION,
             width,
             height,
-            line_art: format_path_data(&trace_line_art(&image, scale)),
-            regions: extract_regions(&image)
+            line_art: format_path_data(&trace_line_art(&image, TRACING_SCALE)),
+            regions: extract_regions(&image, TRACING_SCALE)
                 .iter()
                 .map(|path| Region {
                     path: format_path_data(path),

@@ -49,7 +49,10 @@ impl<T: Copy> Grid<T> {
 
     /// The center of a cell, with the origin at the top left corner of the interior.
     pub fn get_center(&self, index: usize) -> kurbo::Point {
-        let (column, row) = (index % self.get_stride(), index / self.get_stride());
-        kurbo::Point::new(column as f64 - 0.5, row as f64 - 0.5)
+        let (index, stride) = (index as u32, self.get_stride() as u32);
+        kurbo::Point::new(
+            f64::from(index % stride) - 0.5,
+            f64::from(index / stride) - 0.5,
+        )
     }
 }

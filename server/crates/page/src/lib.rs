@@ -7,6 +7,7 @@ mod contour;
 mod curve_fit;
 mod drawing;
 mod grid;
+mod labeling;
 mod line_art;
 mod page;
 mod path_data;

@@ -6,7 +6,9 @@ use kurbo::{BezPath, Point};
 use crate::contour::{BoundaryEdge, trace_contours};
 use crate::curve_fit::append_closed_curve;
 use crate::grid::Grid;
-use crate::raster::INK_THRESHOLD;
+
+/// Pixels darker than this value are ink.
+const INK_THRESHOLD: u8 = 128;
 
 /// In page units: 0.04 mm, less than one dot of a 600 dpi printer.
 const FIT_TOLERANCE: f64 = 0.21;

@@ -3,14 +3,11 @@
 use image::GrayImage;
 use kurbo::{BezPath, PathEl};
 use tiny_skia::{
-    BYTES_PER_PIXEL, Color, FillRule, LineCap, LineJoin, Paint, PathBuilder, Pixmap, Stroke,
+    BYTES_PER_PIXEL, Color, FillRule, LineCap, LineJoin, Paint, PathBuilder, PixmapMut, Stroke,
     Transform,
 };
 
 use crate::drawing::{Fill, Shape};
-
-/// Pixels darker than this value are ink.
-pub const INK_THRESHOLD: u8 = 128;
 
 /// Paints `shapes` at `scale` pixels per unit.
 pub fn rasterize_shapes(shapes: &[Shape], scale: f64, width_px: u32, height_px: u32) -> GrayImage {
@@ -55,13 +52,13 @@ pub fn rasterize_even_odd(path: &BezPath, width_px: u32, height_px: u32) -> Gray
     })
 }
 
-fn paint_image(width_px: u32, height_px: u32, paint: impl FnOnce(&mut Pixmap)) -> GrayImage {
+fn paint_image(width_px: u32, height_px: u32, paint: impl FnOnce(&mut PixmapMut)) -> GrayImage {
     let mut image = GrayImage::new(width_px, height_px);
+    let mut bytes = vec![u8::MAX; image.len() * BYTES_PER_PIXEL];
     // A pixmap cannot have a side of 0 pixels; such an image has nothing to paint.
-    if let Some(mut pixmap) = Pixmap::new(width_px, height_px) {
-        pixmap.fill(Color::WHITE);
+    if let Some(mut pixmap) = PixmapMut::from_bytes(&mut bytes, width_px, height_px) {
         paint(&mut pixmap);
-        let (pixels, _) = pixmap.data().as_chunks::<BYTES_PER_PIXEL>();
+        let (pixels, _) = bytes.as_chunks::<BYTES_PER_PIXEL>();
         for (luma, rgba) in image.iter_mut().zip(pixels) {
             *luma = rgba[0];
         }

@@ -6,11 +6,10 @@ use kurbo::{BezPath, Point};
 use crate::contour::{Contour, trace_contours};
 use crate::curve_fit::append_closed_curve;
 use crate::grid::Grid;
-use crate::raster::INK_THRESHOLD;
+use crate::labeling::{BORDER, Label, Labeling, Span, UNLABELED};
 
-/// Pixels per page unit in the image that `extract_regions` reads.
-pub const SUPERSAMPLING_FACTOR: u32 = 2;
-
+/// Lighter than mid-gray, so that a thin diagonal line stays connected.
+const MAX_INK_CELL_LUMA: u16 = 170;
 /// The chamfer distances to an orthogonal and a diagonal neighbor.
 const ORTHOGONAL_DISTANCE: u8 = 5;
 const DIAGONAL_DISTANCE: u8 = 7;
@@ -20,18 +19,15 @@ const CORE_DISTANCE: u8 = 3 * ORTHOGONAL_DISTANCE;
 /// A smaller core is a bulge in a narrow passage, and joins the region that the passage leads to.
 const MIN_CORE_AREA: usize = 24;
 /// An enclosed area that has no core is a region of its own if some cell is farther than this from
-/// the ink, as in the highlight of an eye. Otherwise it is a sliver, and its neighbors absorb it.
+/// the ink, as in the highlight of an eye. Otherwise it is a sliver, and a neighbor absorbs it.
 const SLIVER_DISTANCE: u8 = DIAGONAL_DISTANCE;
 /// In page units. A region's boundary lies under the middle of a line, so this is not visible.
 const FIT_TOLERANCE: f64 = 0.5;
 
-type Label = u32;
-const UNLABELED: Label = 0;
-const BORDER: Label = Label::MAX;
-
 /// Returns one even-odd path per region, in page units. Together they cover the page.
-pub fn extract_regions(image: &GrayImage) -> Vec<BezPath> {
-    let distances = compute_ink_distances(image);
+/// `scale` is the image's pixels per unit, from 1 to 2.
+pub fn extract_regions(image: &GrayImage, scale: f64) -> Vec<BezPath> {
+    let distances = compute_ink_distances(image, scale);
     let mut labeling = Labeling::new(distances.width, distances.height);
     let get_distance = |index: usize| distances.cells[index];
     let is_paper = |index: usize| get_distance(index) > 0;
@@ -45,7 +41,10 @@ pub fn extract_regions(image: &GrayImage) -> Vec<BezPath> {
         let mut indices = spans.iter().cloned().flatten();
         indices.any(|index| get_distance(index) > SLIVER_DISTANCE)
     });
+    let region_count = labeling.label_count;
+    labeling.label_components(is_paper, |_| true);
     labeling.grow_labels(|_| true);
+    absorb_slivers(&mut labeling, region_count);
 
     let mut paths = vec![BezPath::new(); labeling.label_count as usize];
     for contour in trace_contours(&labeling.labels, BORDER) {
@@ -62,21 +61,54 @@ pub fn extract_regions(image: &GrayImage) -> Vec<BezPath> {
     paths
 }
 
+/// Labels above `region_count` are slivers. Each goes whole to the region that it shares the most
+/// edges with, so that it never shows two colors.
+fn absorb_slivers(labeling: &mut Labeling, region_count: Label) {
+    let labels = &mut labeling.labels;
+    let mut owners: Vec<Label> = (0..=labeling.label_count).collect();
+    for contour in trace_contours(
+        &labels.map(|label| if label > region_count { label } else { BORDER }),
+        BORDER,
+    ) {
+        let mut neighbors: Vec<Label> = (contour.edges.iter())
+            .map(|edge| labels.cells[edge.outside])
+            .filter(|&label| label <= region_count)
+            .collect();
+        neighbors.sort_unstable();
+        if let Some(run) = neighbors.chunk_by(Label::eq).max_by_key(|run| run.len()) {
+            owners[contour.label as usize] = run[0];
+        }
+    }
+    for label in &mut labels.cells {
+        *label = owners.get(*label as usize).copied().unwrap_or(BORDER);
+    }
+}
+
 /// Computes each cell's chamfer distance to the nearest ink, saturating at `u8::MAX`. A cell is ink
-/// if any of its pixels is, so that a thin line stays connected.
-fn compute_ink_distances(image: &GrayImage) -> Grid<u8> {
-    const FACTOR: usize = SUPERSAMPLING_FACTOR as usize;
-    let (width, height) = (image.width() as usize, image.height() as usize);
-    let mut distances = Grid::new(width / FACTOR, height / FACTOR, u8::MAX);
-    for (y, row) in image.chunks_exact(width.max(1)).enumerate() {
-        let (pixel_groups, _) = row.as_chunks::<FACTOR>();
-        for (cell, pixels) in distances
-            .get_row_mut(y / FACTOR)
-            .iter_mut()
-            .zip(pixel_groups)
-        {
-            let has_ink = pixels.iter().any(|&luma| luma < INK_THRESHOLD);
-            *cell = if has_ink { 0 } else { *cell };
+/// if the 2 by 2 pixels at its position are darker than `MAX_INK_CELL_LUMA` on average.
+fn compute_ink_distances(image: &GrayImage, scale: f64) -> Grid<u8> {
+    let list_pixel_pairs = |pixel_count: u32| -> Vec<[usize; 2]> {
+        (0..(f64::from(pixel_count) / scale) as u32)
+            .map(|cell| (f64::from(cell) * scale) as u32)
+            .map(|first| [first, (first + 1).min(pixel_count - 1)].map(|index| index as usize))
+            .collect()
+    };
+    let (column_pairs, row_pairs) = (
+        list_pixel_pairs(image.width()),
+        list_pixel_pairs(image.height()),
+    );
+    let rows: Vec<&[u8]> = image.chunks_exact(image.width().max(1) as usize).collect();
+    let mut distances = Grid::new(column_pairs.len(), row_pairs.len(), u8::MAX);
+    for (y, row_pair) in row_pairs.into_iter().enumerate() {
+        let [upper, lower] = row_pair.map(|index| rows[index]);
+        for (cell, &[left, right]) in distances.get_row_mut(y).iter_mut().zip(&column_pairs) {
+            let pixels = [upper[left], upper[right], lower[left], lower[right]];
+            let luma_sum: u16 = pixels.into_iter().map(u16::from).sum();
+            *cell = if luma_sum < 4 * MAX_INK_CELL_LUMA {
+                0
+            } else {
+                u8::MAX
+            };
         }
     }
     // The second pass is the first one on the grid rotated by 180 degrees.
@@ -103,113 +135,6 @@ fn propagate_distances_forward(distances: &mut Grid<u8>) {
         for cell in row {
             left = (*cell).min(left.saturating_add(ORTHOGONAL_DISTANCE));
             *cell = left;
-        }
-    }
-}
-
-/// A horizontal run of cell indices.
-type Span = std::ops::Range<usize>;
-
-/// Region labels from 1 to `label_count`.
-struct Labeling {
-    labels: Grid<Label>,
-    label_count: Label,
-}
-
-impl Labeling {
-    fn new(width: usize, height: usize) -> Self {
-        let mut labels = Grid::new(width, height, BORDER);
-        for y in 0..height {
-            labels.get_row_mut(y).fill(UNLABELED);
-        }
-        Self {
-            labels,
-            label_count: 0,
-        }
-    }
-
-    /// Gives a new label to each accepted 4-connected component of unlabeled member cells.
-    fn label_components(
-        &mut self,
-        is_member: impl Fn(usize) -> bool,
-        is_accepted: impl Fn(&[Span]) -> bool,
-    ) {
-        let mut rejected_spans = Vec::new();
-        for index in 0..self.labels.cells.len() {
-            if self.labels.cells[index] == UNLABELED && is_member(index) {
-                let spans = self.flood_fill(index, self.label_count + 1, &is_member);
-                if is_accepted(&spans) {
-                    self.label_count += 1;
-                } else {
-                    rejected_spans.extend(spans);
-                }
-            }
-        }
-        for span in rejected_spans {
-            self.labels.cells[span].fill(UNLABELED);
-        }
-    }
-
-    fn flood_fill(
-        &mut self,
-        start: usize,
-        label: Label,
-        is_member: impl Fn(usize) -> bool,
-    ) -> Vec<Span> {
-        let stride = self.labels.get_stride();
-        let cells = &mut self.labels.cells;
-        let is_open = |cells: &[Label], index: usize| cells[index] == UNLABELED && is_member(index);
-        let (mut spans, mut stack) = (Vec::new(), vec![start]);
-        while let Some(seed) = stack.pop() {
-            if cells[seed] != UNLABELED {
-                continue;
-            }
-            let mut span = seed..seed + 1;
-            while is_open(cells, span.start - 1) {
-                span.start -= 1;
-            }
-            while is_open(cells, span.end) {
-                span.end += 1;
-            }
-            cells[span.clone()].fill(label);
-            for row_start in [span.start - stride, span.start + stride] {
-                let mut was_open = false;
-                for index in row_start..row_start + span.len() {
-                    let is_now_open = is_open(cells, index);
-                    if is_now_open && !was_open {
-                        stack.push(index);
-                    }
-                    was_open = is_now_open;
-                }
-            }
-            spans.push(span);
-        }
-        spans
-    }
-
-    /// Extends all labels breadth-first into the unlabeled member cells that they can reach.
-    fn grow_labels(&mut self, is_member: impl Fn(usize) -> bool) {
-        let labels = &mut self.labels;
-        let mut queue = std::collections::VecDeque::new();
-        for (index, &label) in labels.cells.iter().enumerate() {
-            if label == UNLABELED && is_member(index) {
-                let neighbors = labels.get_neighbors(index).map(|other| labels.cells[other]);
-                let source = neighbors
-                    .iter()
-                    .find(|&&other| other != UNLABELED && other != BORDER);
-                queue.extend(source.map(|&source| (index, source)));
-            }
-        }
-        for &(index, label) in &queue {
-            labels.cells[index] = label;
-        }
-        while let Some((index, label)) = queue.pop_front() {
-            for neighbor in labels.get_neighbors(index) {
-                if labels.cells[neighbor] == UNLABELED && is_member(neighbor) {
-                    labels.cells[neighbor] = label;
-                    queue.push_back((neighbor, label));
-                }
-            }
         }
     }
 }

@@ -174,6 +174,21 @@ fn a_sliver_between_two_lines_is_not_a_region() {
 }
 
 #[test]
+fn a_sliver_between_two_regions_goes_whole_to_one_of_them() {
+    let page = create_drawing(vec![
+        create_line(Point::new(0.0, 100.0), Point::new(PAGE_SIZE, 100.0)),
+        Shape::new(
+            Rect::new(50.0, 97.0, 150.0, 103.0).to_path(0.01),
+            Fill::White,
+            STROKE_WIDTH,
+        ),
+    ])
+    .to_page();
+    let [upper, lower] = [99.2, 100.8].map(|y| find_region(&page, Point::new(100.0, y)).unwrap());
+    assert_eq!((page.regions.len(), upper), (2, lower));
+}
+
+#[test]
 fn a_circle_is_traced_with_few_curves() {
     let page = create_drawing(vec![create_circle(CENTER, 80.0, Fill::Black, 0.0)]).to_page();
     assert!(
