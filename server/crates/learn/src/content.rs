@@ -102,6 +102,9 @@ pub enum FoodLayout {
 pub struct Food {
     pub name: String,
     pub asset: String,
+    /// Round enough for a pile of three at a market.
+    #[serde(default)]
+    pub is_stackable: bool,
 }
 
 #[derive(Deserialize)]

@@ -72,19 +72,19 @@ pub fn draw_panel(sheet: &mut Worksheet, patterns: &[Pattern], frame: Rect) {
 /// Draws large hollow text, with a pattern inside it at the detailed level.
 pub fn draw_headline(sheet: &mut Worksheet, text: &str, area: Rect) {
     let [outline, interior] = draw_outlined_text(text, area, sheet.strokes.outline);
+    let boundary = interior.path.clone();
+    sheet.shapes.extend([outline, interior]);
     if sheet.level != DetailLevel::Detailed {
-        sheet.shapes.extend([outline, interior]);
         return;
     }
     let pattern = *sheet.choose(&LETTER_PATTERNS);
     let lines = create_pattern(
         sheet,
         pattern,
-        interior.path.bounding_box(),
+        boundary.bounding_box(),
         LETTER_PATTERN_PITCH,
     );
-    sheet.add_line(clip_lines(&lines, &interior.path), sheet.strokes.background);
-    sheet.add_line(outline.path, sheet.strokes.outline);
+    sheet.add_line(clip_lines(&lines, &boundary), sheet.strokes.background);
 }
 
 /// Returns the parts of `lines` that are inside `boundary`, to within `CLIP_STEP`.
@@ -92,16 +92,17 @@ fn clip_lines(lines: &BezPath, boundary: &BezPath) -> BezPath {
     let mut clipped = BezPath::new();
     for segment in lines.segments() {
         let step_count = (segment.arclen(CLIP_STEP) / CLIP_STEP).ceil();
-        let mut was_inside = false;
-        for point in (0..=step_count as u32).map(|step| segment.eval(f64::from(step) / step_count))
+        let (mut previous, mut was_drawing) = (segment.start(), false);
+        for point in (1..=step_count as u32).map(|step| segment.eval(f64::from(step) / step_count))
         {
-            let is_inside = boundary.contains(point);
-            match (was_inside, is_inside) {
-                (false, true) => clipped.move_to(point),
-                (true, true) => clipped.line_to(point),
-                (_, false) => {}
+            let is_drawing = boundary.contains(previous.midpoint(point));
+            if is_drawing && !was_drawing {
+                clipped.move_to(previous);
             }
-            was_inside = is_inside;
+            if is_drawing {
+                clipped.line_to(point);
+            }
+            (previous, was_drawing) = (point, is_drawing);
         }
     }
     clipped

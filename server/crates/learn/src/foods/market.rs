@@ -20,15 +20,15 @@ const POSTS: [Rect; 2] = [
 ];
 const SHELVES: Rect = Rect::new(70.0, 304.0, 930.0, 1116.0);
 const BOARD_HEIGHT: f64 = 26.0;
-/// The price of the food at each index, in coins. The foods are shuffled, so prices vary by page.
-const PRICES: [u8; 9] = [7, 12, 4, 9, 15, 6, 11, 3, 8];
+/// In coins. No two foods on a page have the same price.
+const PRICE_RANGE: std::ops::RangeInclusive<u8> = 3..=19;
 
 struct Parameters {
     row_count: usize,
     column_count: usize,
     stripe_count: usize,
     crate_height: f64,
-    /// The number of pieces of each food in its crate.
+    /// The number of pieces of a stackable food in its crate.
     pile_count: usize,
 }
 
@@ -74,7 +74,7 @@ pub fn draw_stall<'a, 'b>(
     sheet.add_white_shape(SIGN.to_rounded_rect(40.0), sheet.strokes.outline);
     sheet.add_outlined_text(title, SIGN.inset((-40.0, -27.0, -40.0, -35.0)));
 
-    let mut stock = foods.iter().zip(PRICES);
+    let mut stock = foods.iter().zip(sheet.shuffle(PRICE_RANGE));
     for shelf in split_rows(SHELVES, parameters.row_count, 0.0) {
         let (display, board) = split_bottom(shelf, BOARD_HEIGHT);
         let cells = split_columns(display, parameters.column_count, 0.0);
@@ -85,7 +85,12 @@ pub fn draw_stall<'a, 'b>(
         for (cell, (food, price)) in cells.into_iter().zip(&mut stock) {
             let (pile_area, crate_area) =
                 split_bottom(cell.inflate(-14.0, 0.0), parameters.crate_height);
-            draw_pile(sheet, food, parameters.pile_count, pile_area)?;
+            let pile_count = if food.is_stackable {
+                parameters.pile_count
+            } else {
+                1
+            };
+            draw_pile(sheet, food, pile_count, pile_area)?;
             draw_crate(sheet, food, price, crate_area);
         }
     }

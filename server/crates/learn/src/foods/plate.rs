@@ -15,16 +15,16 @@ use crate::layout::{
 use crate::patterns::{TABLECLOTH_PATTERNS, draw_panel};
 use crate::worksheet::Worksheet;
 
-const TITLE: Rect = create_band(20.0, 116.0);
+const TITLE: Rect = create_band(20.0, 108.0);
 const TABLE: Rect = create_band(156.0, 1146.0);
 const PLATE_CENTER: Point = Point::new(500.0, 606.0);
-const PLATE_RADIUS: f64 = 438.0;
-const WELL_RADIUS: f64 = 398.0;
+const PLATE_RADIUS: f64 = 432.0;
+const WELL_RADIUS: f64 = 394.0;
 /// Cutlery lies below the plate, and points right from the origin.
 const FORK: &str = "M0-16H190C210-16 215-42 250-42H360Q372-32 360-22H280V-10H360Q372 0 360 10H280V22H360Q372 32 360 42H250C215 42 210 16 190 16H0C-26 16-26-16 0-16Z";
 const SPOON: &str =
     "M0-16H200C230-16 235-48 295-48C390-48 390 48 295 48C235 48 230 16 200 16H0C-26 16-26-16 0-16Z";
-const CUTLERY_Y: f64 = 1080.0;
+const CUTLERY_Y: f64 = 1088.0;
 const CUTLERY_LINE_WIDTH: f64 = 6.5;
 const VOWELS: &str = "aeiou";
 const SPELLING_WORD_COUNT: usize = 4;
@@ -89,7 +89,7 @@ pub fn draw_table<'a, 'b>(
         if parameters.label_height > 0.0 {
             sheet.add_text(
                 &food.name,
-                label_area.inset((-30.0, -4.0, -30.0, -parameters.label_height * 0.38)),
+                label_area.inset((-44.0, -4.0, -44.0, -parameters.label_height * 0.38)),
             );
         }
     }
@@ -111,7 +111,7 @@ fn draw_place_setting(sheet: &mut Worksheet) {
             sheet.add_line(Circle::new(center, 10.0), sheet.strokes.background);
         }
     }
-    for (path_data, x) in [(FORK, 60.0), (SPOON, 600.0)] {
+    for (path_data, x) in [(FORK, 52.0), (SPOON, 596.0)] {
         let path = BezPath::from_svg(path_data).unwrap_or_default();
         sheet.add_white_shape(Affine::translate((x, CUTLERY_Y)) * path, CUTLERY_LINE_WIDTH);
     }
