@@ -62,7 +62,8 @@ export function CropView({ uri, photo, view, state }: CropViewProps) {
           />
         </Animated.View>
         <Animated.View testID="crop-frame" style={[styles.frame, frameStyle]}>
-          <View className="absolute -inset-[1200px] border-[1200px] border-ink/60" />
+          {/* Without overflow-hidden, iOS draws this border into a bitmap of about 200 MB. */}
+          <View className="absolute -inset-[1200px] overflow-hidden border-[1200px] border-ink/60" />
           <View className="absolute inset-0 border-control border-white" />
           <View className="absolute inset-y-0 left-1/3 w-1/3 border-x border-white/40" />
           <View className="absolute inset-x-0 top-1/3 h-1/3 border-y border-white/40" />
