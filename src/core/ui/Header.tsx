@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useLayout } from './theme';
 
 export interface HeaderProps {
   title: string;
@@ -21,6 +22,7 @@ export function navigateBack(): void {
 }
 
 export function Header({ title, subtitle, onBack = navigateBack, action }: HeaderProps) {
+  const { hasLargeText } = useLayout();
   return (
     <View className="min-h-16 flex-row items-center gap-2 py-2">
       <View className="min-w-12">
@@ -40,7 +42,7 @@ export function Header({ title, subtitle, onBack = navigateBack, action }: Heade
           <Text
             variant="caption"
             color="label"
-            numberOfLines={1}
+            numberOfLines={hasLargeText ? 2 : 1}
             maxFontSizeMultiplier={1.4}
             className="text-center"
           >

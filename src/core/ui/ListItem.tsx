@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from './Text';
-import { colors } from './theme';
+import { colors, useLayout } from './theme';
 
 interface ListItemProps {
   label: string;
@@ -24,6 +24,8 @@ export function ListItem({
   isDestructive = false,
   onPress,
 }: ListItemProps) {
+  const { hasLargeText } = useLayout();
+  const maxLineCount = hasLargeText ? 4 : 2;
   return (
     <Pressable
       role="button"
@@ -33,7 +35,7 @@ export function ListItem({
       className="min-h-[60px] flex-row items-center gap-3 rounded-card border-control border-divider bg-white px-3 py-2 active:bg-rail"
     >
       {picture}
-      {Icon && (
+      {Icon && !hasLargeText && (
         <View
           className={`size-10 items-center justify-center rounded-tool ${isDestructive ? 'bg-error-fill' : 'bg-pink-tint'}`}
         >
@@ -41,11 +43,15 @@ export function ListItem({
         </View>
       )}
       <View className="flex-1">
-        <Text variant="heading" color={isDestructive ? 'error' : 'ink'} numberOfLines={2}>
+        <Text
+          variant="heading"
+          color={isDestructive ? 'error' : 'ink'}
+          numberOfLines={maxLineCount}
+        >
           {label}
         </Text>
         {description ? (
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="caption" color="muted" numberOfLines={maxLineCount}>
             {description}
           </Text>
         ) : null}

@@ -40,7 +40,7 @@ export function BalancePanel({ account }: { account: Account }) {
   return (
     <Panel>
       <View className="flex-row items-center gap-2">
-        <Artwork name="credits" width={96} height={66} />
+        {!hasLargeText && <Artwork name="credits" width={96} height={66} />}
         <View className="flex-1">
           <Text variant="title" role="heading">
             {plan === 'none' ? 'No plan yet' : `${PLAN_NAMES[plan]} plan`}

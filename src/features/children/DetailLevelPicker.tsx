@@ -5,6 +5,7 @@ import { Artwork } from '@/core/ui/Artwork';
 import type { ArtworkName } from '@/core/ui/artworkSources';
 import { Grid } from '@/core/ui/Grid';
 import { OptionCard } from '@/core/ui/OptionCard';
+import { useLayout } from '@/core/ui/theme';
 
 type DetailLevel = Schemas['DetailLevel'];
 
@@ -20,9 +21,10 @@ interface DetailLevelPickerProps {
 }
 
 export function DetailLevelPicker({ value, onChange }: DetailLevelPickerProps) {
+  const { hasLargeText } = useLayout();
   return (
     <View role="radiogroup" aria-label="Detail level">
-      <Grid columnCount={3} gap={8}>
+      <Grid columnCount={hasLargeText ? 1 : 3} gap={8}>
         {OPTIONS.map(({ level, label, ages, artwork }) => (
           <OptionCard
             key={level}

@@ -39,6 +39,7 @@ export function ActionButton({
         color="label"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
         className="text-center"
       >
         {label}

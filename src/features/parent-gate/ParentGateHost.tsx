@@ -58,7 +58,7 @@ const cancelRequest = () => answerGateRequest(false);
 /** Shows the question whenever requireParent is waiting for an answer. */
 export function ParentGateHost() {
   const isRequested = useGateStore((state) => state.resolveRequest !== null);
-  const { height } = useLayout();
+  const { height, hasLargeText } = useLayout();
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
@@ -75,7 +75,7 @@ export function ParentGateHost() {
   return (
     <Dialog
       title="Grown-ups only"
-      artwork={height > 700 ? 'lock' : undefined}
+      artwork={height > 700 && !hasLargeText ? 'lock' : undefined}
       onClose={cancelRequest}
     >
       <GateForm />

@@ -9,8 +9,8 @@ import type { Creation, CreationPage } from '@/features/creations/types';
 /** Younger readers get larger type, and their shorter text leaves more of the height to the picture. */
 const LEVEL_STYLES = {
   simple: { fontSize: 24, pictureShare: 0.64 },
-  medium: { fontSize: 20, pictureShare: 0.54 },
-  detailed: { fontSize: 18, pictureShare: 0.44 },
+  medium: { fontSize: 22, pictureShare: 0.54 },
+  detailed: { fontSize: 20, pictureShare: 0.44 },
 };
 const PAGE_PADDING = 12;
 
@@ -26,7 +26,7 @@ interface BookPageProps {
 export function BookPage({ book, page, pageNumber, size, onColor }: BookPageProps) {
   const { isTablet, isCompact } = useLayout();
   const style = LEVEL_STYLES[book.detailLevel];
-  const fontSize = style.fontSize + (isTablet ? 6 : isCompact ? -2 : 0);
+  const fontSize = style.fontSize + (isTablet ? 4 : isCompact ? -2 : 0);
   const isWide = size.width > size.height * 1.2;
   const maxPictureSize = isWide
     ? Math.min(size.height, size.width / 2)
