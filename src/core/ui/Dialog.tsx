@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -20,19 +21,20 @@ interface DialogProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** Open for as long as it is rendered. */
-export function Dialog({ title, message, artwork, onClose, children }: DialogProps) {
+function VisibleDialog({ title, message, artwork, onClose, children }: DialogProps) {
   const insets = useSafeAreaInsets();
   const { gutter, isCompact } = useLayout();
+  const handleBackPress = useEffectEvent(onClose);
 
   useEffect(() => Keyboard.dismiss(), []);
+  // Android calls the newest listener first. Subscribing only once keeps that the topmost dialog's.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Overlay>
@@ -79,4 +81,9 @@ export function Dialog({ title, message, artwork, onClose, children }: DialogPro
       </Animated.View>
     </Overlay>
   );
+}
+
+/** Open for as long as it is rendered, except while another screen covers the one that renders it. */
+export function Dialog(props: DialogProps) {
+  return useIsFocused() ? <VisibleDialog {...props} /> : null;
 }

@@ -52,7 +52,7 @@ export function EmailForm({ email, onChangeEmail, onCodeSent }: EmailFormProps) 
         <Button
           label="How we protect your family"
           variant="link"
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       </View>
     </>

@@ -59,11 +59,15 @@ function PlanContent({ account }: { account: Account }) {
               onPress={() => void openExternalUrl(billing.manageSubscriptionUrl)}
             />
           )}
-          <ListItem icon={FileText} label="Terms of use" onPress={() => router.push('/terms')} />
+          <ListItem
+            icon={FileText}
+            label="Terms of use"
+            onPress={() => router.navigate('/terms')}
+          />
           <ListItem
             icon={ShieldCheck}
             label="Privacy notice"
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
         </View>
       </Panel>

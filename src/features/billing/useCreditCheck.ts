@@ -37,7 +37,7 @@ export function useCreditCheck(kind: CreditKind): () => Promise<boolean> {
     if (!account || getCreditCount(account.balances, kind) > 0) return requireParentInChildMode();
     const offer = describeOffer(account, kind);
     if (await requestConfirmation({ ...offer, artwork: 'credits', cancelLabel: 'Not now' }))
-      router.push('/plan');
+      router.navigate('/plan');
     return false;
   };
 }

@@ -13,7 +13,7 @@ export function AddChildPrompt() {
         title="Who’s coloring?"
         message="Add your child, so that every page and story fits their age."
       >
-        <Button label="Add a child" icon={Plus} onPress={() => router.push('/children/new')} />
+        <Button label="Add a child" icon={Plus} onPress={() => router.navigate('/children/new')} />
       </EmptyState>
     </Panel>
   );

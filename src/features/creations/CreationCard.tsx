@@ -95,7 +95,7 @@ function RetryOverlay({ creation }: { creation: Creation }) {
 /** A creation's thumbnail, title and state. It takes the width of its parent. */
 export function CreationCard({
   creation,
-  onPress = () => router.push(getCreationHref(creation)),
+  onPress = () => router.navigate(getCreationHref(creation)),
   onLongPress,
   isSelected,
 }: CreationCardProps) {

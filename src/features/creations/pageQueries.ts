@@ -24,7 +24,7 @@ const DEVICE_QUERY_OPTIONS = {
 } as const;
 
 /** The revision of the page's coloring, or null while the page is blank. */
-export function useColoringRevision(creationId: string, pageRef: string): number | null {
+function useColoringRevision(creationId: string, pageRef: string): number | null {
   const { colorings } = useDeviceCopiesContext();
   return useStore(colorings.index, ({ entries }) => {
     const entry = entries[getPageKey({ creationId, pageRef })];

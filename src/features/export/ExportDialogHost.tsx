@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -27,6 +28,8 @@ export function requestExportVersion(sample: Sheet): Promise<ExportVersion | nul
 
 export function ExportDialogHost() {
   const request = useVersionRequest((state) => state.request);
+  // The request holds a child's picture, which the next account must not see.
+  useEffect(() => () => answerRequest(null), []);
   if (!request) return null;
   const { page, operations } = request.sample;
   return (

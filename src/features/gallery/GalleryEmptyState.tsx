@@ -43,7 +43,7 @@ export function GalleryEmptyState({ filter }: { filter: GalleryFilter }) {
   const { buttonLabel, href, ...content } = CONTENT_BY_TYPE[filter.type ?? 'all'];
   function startCreating() {
     if (filter.childId) selectChild(filter.childId);
-    router.push(href);
+    router.navigate(href);
   }
   return (
     <Panel>

@@ -14,7 +14,7 @@ export function CreditPill({ balances }: { balances: Schemas['Balances'] }) {
       role="button"
       aria-label={formatBalance(balances)}
       accessibilityHint="Opens Plan & Credits"
-      onPress={() => router.push('/plan')}
+      onPress={() => router.navigate('/plan')}
       className="min-h-12 flex-row items-center gap-2 rounded-full border-control border-secondary-border bg-secondary px-4 active:opacity-75"
     >
       <Star size={20} color={colors.orange} fill={colors.yellow} />

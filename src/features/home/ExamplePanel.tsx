@@ -59,7 +59,7 @@ export function ExamplePanel({ hasPlan }: { hasPlan: boolean }) {
       </View>
       <Button
         label={hasPlan ? 'Get more pages' : 'See plans'}
-        onPress={() => router.push('/plan')}
+        onPress={() => router.navigate('/plan')}
       />
     </Panel>
   );

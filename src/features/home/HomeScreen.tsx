@@ -78,7 +78,7 @@ function Greeting({ name }: { name: string | undefined }) {
       <IconButton
         icon={Settings}
         accessibilityLabel="Settings"
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </View>
   );

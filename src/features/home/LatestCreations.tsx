@@ -28,7 +28,7 @@ export function LatestCreations({ child }: { child: Child }) {
             label="Start with a photo"
             icon={Camera}
             variant="secondary"
-            onPress={() => router.push('/photo-page')}
+            onPress={() => router.navigate('/photo-page')}
           />
         </EmptyState>
       ) : (

@@ -32,7 +32,7 @@ export function Tile({
       role="button"
       aria-label={title}
       accessibilityHint={description}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       className="grow rounded-[28px] bg-white p-1.5 active:opacity-80"
       style={{ boxShadow: shadows.panel }}
     >

@@ -16,7 +16,7 @@ export function useStartupNavigation(): void {
     hasRun.current = true;
     // The parent may have opened another screen while the profiles were loading.
     if (!isFocused) return;
-    if (children.length === 0) router.push('/children/new');
-    else if (isPickerOpen) router.push('/photo-page');
+    if (children.length === 0) router.navigate('/children/new');
+    else if (isPickerOpen) router.navigate('/photo-page');
   }, [children, isPickerOpen, isFocused]);
 }

@@ -49,7 +49,7 @@ function DraftItem() {
           picture={
             <Image source={uri} alt="" style={{ width: 48, height: 48, borderRadius: 12 }} />
           }
-          onPress={() => router.push('/photo-page/crop')}
+          onPress={() => router.navigate('/photo-page/crop')}
         />
       </View>
       <IconButton

@@ -21,7 +21,7 @@ export function usePagePhotoPicker() {
   const [isPickerOpen, setIsPickerOpen] = useIsPickerOpen();
   const picker = usePhotoPicker(async (photo) => {
     await startDraft(photo);
-    router.push('/photo-page/crop');
+    router.navigate('/photo-page/crop');
   });
 
   const resumePick = useEffectEvent(async () => {

@@ -80,7 +80,7 @@ export function ConsentScreen() {
           label="Read the privacy notice"
           variant="link"
           className="-my-2"
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       </Panel>
     </Screen>

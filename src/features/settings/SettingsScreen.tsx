@@ -36,10 +36,10 @@ function ChildrenSection() {
           label={name}
           description={`Age ${age}`}
           picture={<Avatar name={name} photoId={avatarPhotoId} size={40} />}
-          onPress={() => router.push(`/children/${id}`)}
+          onPress={() => router.navigate(`/children/${id}`)}
         />
       ))}
-      <ListItem icon={Plus} label="Add a child" onPress={() => router.push('/children/new')} />
+      <ListItem icon={Plus} label="Add a child" onPress={() => router.navigate('/children/new')} />
     </Section>
   );
 }
@@ -62,7 +62,7 @@ function SettingsContent() {
             description={
               account && `${PLAN_NAMES[account.plan]} · ${formatBalance(account.balances)}`
             }
-            onPress={() => router.push('/plan')}
+            onPress={() => router.navigate('/plan')}
           />
           <ListItem icon={LogOut} label="Sign out" onPress={() => signOut.mutate()} />
         </Section>
@@ -74,9 +74,13 @@ function SettingsContent() {
             icon={ShieldCheck}
             label="Privacy notice"
             description="What we keep, and for how long"
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
-          <ListItem icon={FileText} label="Terms of use" onPress={() => router.push('/terms')} />
+          <ListItem
+            icon={FileText}
+            label="Terms of use"
+            onPress={() => router.navigate('/terms')}
+          />
           {account && (
             <ListItem
               icon={LifeBuoy}
@@ -89,7 +93,7 @@ function SettingsContent() {
             icon={Info}
             label="About Crayonberry"
             description="Version and licenses"
-            onPress={() => router.push('/about')}
+            onPress={() => router.navigate('/about')}
           />
         </Section>
       </Panel>

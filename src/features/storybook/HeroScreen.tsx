@@ -56,7 +56,7 @@ function HeroStep({ child }: { child: Child }) {
     <Screen
       header={{ title: TITLE, subtitle: `For ${child.name}` }}
       footer={
-        <Button label="Next" icon={ArrowRight} onPress={() => router.push('/storybook/idea')} />
+        <Button label="Next" icon={ArrowRight} onPress={() => router.navigate('/storybook/idea')} />
       }
     >
       <StepProgress step={STEPS.hero} stepCount={STEP_COUNT} />
@@ -101,7 +101,7 @@ function HeroStep({ child }: { child: Child }) {
           label="Add a character"
           description="A pet, toy, drawing or favorite person can be the hero too."
           icon={Plus}
-          onPress={() => router.push({ pathname: '/children/[id]', params: { id: child.id } })}
+          onPress={() => router.navigate({ pathname: '/children/[id]', params: { id: child.id } })}
         />
       </Panel>
     </Screen>

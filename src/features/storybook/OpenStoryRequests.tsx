@@ -45,7 +45,7 @@ function OpenRequestCard({ request }: { request: StoryRequest }) {
       label={describeStatus(request)}
       description={request.prompt ?? theme?.title}
       picture={picture}
-      onPress={() => router.push({ pathname: '/stories/[id]', params: { id: request.id } })}
+      onPress={() => router.navigate({ pathname: '/stories/[id]', params: { id: request.id } })}
     />
   );
 }

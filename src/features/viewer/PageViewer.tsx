@@ -60,7 +60,7 @@ export function PageViewer({ creation, page, header, onDelete }: PageViewerProps
           label="Color"
           icon={Palette}
           className="flex-1"
-          onPress={() => router.push(getColoringHref(creation.id, page.pageRef))}
+          onPress={() => router.navigate(getColoringHref(creation.id, page.pageRef))}
         />
         <Button
           label="Print"

@@ -32,7 +32,7 @@ function PurgedPhotoDialog({ creation, onClose }: RegenerateDialogProps) {
   function pickPhotoAgain() {
     onClose();
     selectChild(creation.childId);
-    router.push('/photo-page');
+    router.navigate('/photo-page');
   }
   return (
     <Dialog

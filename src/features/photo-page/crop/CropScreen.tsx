@@ -28,7 +28,7 @@ function CropEditor({ draft }: { draft: PhotoDraft }) {
   const viewport = useSharedValue(draft.crop);
   const saveMutation = useMutation({
     mutationFn: () => saveCrop(draft, roundCrop(crop.get(), draft.size)),
-    onSuccess: () => router.push('/photo-page/preview'),
+    onSuccess: () => router.navigate('/photo-page/preview'),
   });
 
   function setCrop(nextCrop: Rectangle) {

@@ -81,7 +81,7 @@ function PreviewEditor({ child, draft, uploadPath }: PreviewEditorProps) {
       {
         onSuccess(creation) {
           router.dismissTo('/');
-          router.push(getCreationHref(creation));
+          router.navigate(getCreationHref(creation));
           void discardDraft();
         },
       },

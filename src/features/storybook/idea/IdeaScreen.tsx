@@ -56,7 +56,7 @@ function IdeaStep({ child }: { child: Child }) {
       draft.source === 'theme' ? { themeId: undefined } : { prompt: '', wordDefinitions: [] },
     );
     router.dismissTo('/');
-    router.push({ pathname: '/stories/[id]', params: { id } });
+    router.navigate({ pathname: '/stories/[id]', params: { id } });
   }
 
   async function createStory() {

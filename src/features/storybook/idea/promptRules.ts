@@ -1,6 +1,6 @@
 import { countCharacters, formatCount } from '@/core/text';
 
-export const MIN_PROMPT_LENGTH = 10;
+const MIN_PROMPT_LENGTH = 10;
 export const MAX_PROMPT_LENGTH = 300;
 
 /** The message for a prompt of the wrong length, or undefined for a valid one. */

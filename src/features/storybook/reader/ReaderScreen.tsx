@@ -37,7 +37,8 @@ function BookReader({ book, onDelete }: { book: Creation; onDelete: () => void }
   // The closing page follows the last story page, so it has no entry in `pages`.
   const currentPage = pages[pageIndex];
 
-  const colorPage = ({ pageRef }: CreationPage) => router.push(getColoringHref(book.id, pageRef));
+  const colorPage = ({ pageRef }: CreationPage) =>
+    router.navigate(getColoringHref(book.id, pageRef));
   const turnToPage = (index: number) => pager.current?.scrollToPage(index);
 
   function changePage(index: number) {
