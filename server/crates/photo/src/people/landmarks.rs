@@ -67,6 +67,9 @@ pub const LIPS: LipIndices = LipIndices {
     outer_lower: [61, 146, 91, 181, 84, 17, 314, 405, 321, 375, 291],
 };
 
+const ADULT_CHIN_Y: f64 = 0.66;
+const CHILD_CHIN_Y: f64 = 0.56;
+
 /// A face, turned toward the viewer if the photo shows it from far aside, above or below.
 ///
 /// In face coordinates the origin lies between the temples at eye level, y points to the chin,
@@ -100,6 +103,20 @@ impl FaceLandmarks {
     pub fn get_roll(&self) -> f64 {
         let [x, y, ..] = self.to_photo.as_coeffs();
         y.atan2(x)
+    }
+
+    /// Shortens the nose and the chin, the more the greater the `youth` (0 to 1).
+    pub fn soften_proportions(&self, youth: f64) -> Self {
+        let target_chin_y = ADULT_CHIN_Y + (CHILD_CHIN_Y - ADULT_CHIN_Y) * youth;
+        let factor = (target_chin_y / self.points[CHIN].y).clamp(0.8, 1.05);
+        let points = self
+            .points
+            .iter()
+            .map(|point| Point::new(point.x, point.y.min(0.0) + point.y.max(0.0) * factor));
+        Self {
+            points: points.collect(),
+            ..self.clone()
+        }
     }
 
     pub fn select_points(&self, indices: &[usize]) -> Vec<Point> {

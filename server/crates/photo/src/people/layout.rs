@@ -9,15 +9,15 @@ use crate::framing::{CroppedSides, Framing};
 
 /// The range of the horizontal distance between neighboring heads at the same height.
 const MINIMUM_HEAD_SPACING: f64 = 1.2;
-const MAXIMUM_HEAD_SPACING: f64 = 1.6;
+const MAXIMUM_HEAD_SPACING: f64 = 1.4;
 /// The largest difference in height between a head and the group's mean.
-const MAXIMUM_HEAD_RISE: f64 = 0.75;
+const MAXIMUM_HEAD_RISE: f64 = 0.5;
 /// The range of the distance from the lowest head's center to the bottom of the picture.
-const MINIMUM_BUST_LENGTH: f64 = 1.85;
-const MAXIMUM_BUST_LENGTH: f64 = 2.35;
+const MINIMUM_BUST_LENGTH: f64 = 1.7;
+const MAXIMUM_BUST_LENGTH: f64 = 2.5;
 const PAGE_ASPECT_RATIO: f64 = 1.4;
 /// A group with more people stands in two rows, so that the faces stay large.
-const MAXIMUM_ROW_LENGTH: usize = 5;
+const MAXIMUM_ROW_LENGTH: usize = 4;
 const ROW_SPACING: f64 = 1.35;
 
 /// Evens out the sizes of a group's heads and moves them close together, in the photographed order.
@@ -104,13 +104,20 @@ pub fn frame_people(people: &[Person]) -> Framing {
         })
     });
     let minimum_bottom = raised_elbows.fold(find_bottom(MINIMUM_BUST_LENGTH), f64::max);
-    let bounds = enclose(find_bottom(MAXIMUM_BUST_LENGTH + 0.3).max(minimum_bottom));
-    let is_landscape = bounds.width() > 1.1 * (minimum_bottom - bounds.y0);
+    let bounds = enclose(find_bottom(MINIMUM_BUST_LENGTH + 0.3).max(minimum_bottom));
+    let is_landscape = bounds.width() > 0.92 * (minimum_bottom - bounds.y0);
+    // A nearly square group gets larger faces on a landscape page, so it is widened into one.
+    let padding = if is_landscape {
+        (1.22 * (minimum_bottom - bounds.y0) - bounds.width()).max(0.0) / 2.0
+    } else {
+        0.0
+    };
+    let bounds = bounds.inflate(padding, 0.0);
     let page_height = bounds.width()
         * if is_landscape {
             1.0 / PAGE_ASPECT_RATIO
         } else {
-            PAGE_ASPECT_RATIO
+            1.05 * PAGE_ASPECT_RATIO
         };
     let bottom = (bounds.y0 + page_height)
         .min(find_bottom(MAXIMUM_BUST_LENGTH))
@@ -130,6 +137,11 @@ pub fn frame_people(people: &[Person]) -> Framing {
 /// Returns points around the head and the limbs, in photo pixels.
 fn list_extremes(person: &Person) -> Vec<Point> {
     let mut head = person.hairstyle.crown.clone();
+    if person.hairstyle.is_tied_back {
+        let (top, left, right) = (head[head.len() / 2], head[0], head[head.len() - 1]);
+        head.extend([top - (0.0, 0.22), left - (0.22, 0.0), right + (0.22, 0.0)]);
+    }
+    head.extend((0..2).flat_map(|side| person.hairstyle.build_side_edge(&person.skull, side)));
     if let Some(hat) = person.hat {
         let half_width = if let Brim::Full(half_width) = hat.brim {
             half_width
@@ -137,7 +149,7 @@ fn list_extremes(person: &Person) -> Vec<Point> {
             0.7
         };
         head.extend([
-            Point::new(0.0, hat.top_y - 0.05),
+            Point::new(0.0, hat.top_y - 0.12),
             Point::new(-half_width, hat.edge_y),
             Point::new(half_width, hat.edge_y),
         ]);
@@ -157,7 +169,7 @@ fn list_extremes(person: &Person) -> Vec<Point> {
             end + normalize_vector(end - middle) * 0.4,
         ]
     });
-    let margin = 1.1 * person.body.arm_radius;
+    let margin = 0.9 * person.body.arm_radius;
     let body: Vec<Point> = joints
         .flat_map(|joint| [joint - (margin, margin), joint + (margin, margin)])
         .collect();

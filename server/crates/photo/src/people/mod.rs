@@ -23,7 +23,7 @@ use crate::{Photo, framing::Framing, photo::Window, sketch::Sketch, subject::Sub
 const MINIMUM_PRESENCE: f32 = 0.7;
 const CONFIDENT_DETECTOR_SCORE: f32 = 0.8;
 /// A face smaller than this share of the largest one is a bystander's.
-const MINIMUM_RELATIVE_FACE_SIZE: f64 = 0.5;
+const MINIMUM_RELATIVE_FACE_SIZE: f64 = 0.55;
 const MAXIMUM_PERSON_COUNT: usize = 12;
 const SKIN_SEARCH_SIDE: f64 = 224.0;
 
@@ -67,7 +67,7 @@ fn fit_face(photo: &Photo, face: &FaceBox) -> Option<Face> {
 fn find_face_by_skin(photo: &Photo) -> Option<Face> {
     let (center, size) =
         predict_parts(photo, fit_window(photo.get_bounds(), SKIN_SEARCH_SIDE)).find_face()?;
-    [0.0, 1.3, -1.3].into_iter().find_map(|roll| {
+    [0.0, 0.6, -0.6, 1.4, -1.4].into_iter().find_map(|roll| {
         fit_face(
             photo,
             &FaceBox {

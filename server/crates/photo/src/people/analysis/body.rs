@@ -9,18 +9,20 @@ use crate::curve::normalize_vector;
 use crate::people::models::parts::Class;
 use crate::people::models::pose::{Joint, Skeleton};
 
-const MAXIMUM_LEAN: f64 = 0.22;
+/// The y of the shoulder joints in chest coordinates.
+pub const SHOULDER_DROP: f64 = 0.11;
+const MAXIMUM_LEAN: f64 = 0.1;
 const MAXIMUM_SHOULDER_TILT: f64 = 0.13;
 /// A hand closer than this to the center of the head would cover the face.
 const FACE_CLEARANCE: f64 = 1.0;
 /// A limb is trusted when this share of it lies on the person.
-const MINIMUM_LIMB_SUPPORT: f64 = 0.85;
+const MINIMUM_LIMB_SUPPORT: f64 = 0.7;
 
 /// Lengths in face sizes, for an adult and for a young child.
-const SHOULDER_Y: [f64; 2] = [1.17, 0.98];
-const MINIMUM_HALF_WIDTH: [f64; 2] = [0.6, 0.47];
-const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.8, 0.58];
-const ARM_RADIUS: [f64; 2] = [0.235, 0.19];
+const SHOULDER_Y: [f64; 2] = [1.1, 0.89];
+const MINIMUM_HALF_WIDTH: [f64; 2] = [0.56, 0.44];
+const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.7, 0.52];
+const ARM_RADIUS: [f64; 2] = [0.23, 0.185];
 const ARM_BONE: [f64; 2] = [1.25, 0.9];
 const LEG_BONE: [f64; 2] = [1.6, 1.05];
 const TRUNK_LENGTH: [f64; 2] = [2.25, 1.6];
@@ -87,8 +89,8 @@ impl Body {
         let half_width = half_width.clamp(blend(MINIMUM_HALF_WIDTH), blend(MAXIMUM_HALF_WIDTH));
         let arms = [0, 1].map(|index| {
             let sign = if index == 0 { -1.0 } else { 1.0 };
-            let shoulder = from_chest * Point::new(sign * half_width, 0.06);
-            let elbow = shoulder + Vec2::new(sign * 0.15, 1.0) * blend(ARM_BONE);
+            let shoulder = from_chest * Point::new(sign * half_width, SHOULDER_DROP);
+            let elbow = shoulder + Vec2::new(sign * 0.13, 1.0) * blend(ARM_BONE);
             let is_bare = evidence.is_some_and(|evidence| evidence.is_arm_bare(index));
             Limb {
                 joints: [
@@ -110,9 +112,11 @@ impl Body {
         }
     }
 
-    /// Moves each arm into its photographed pose, if that is certain and its hand ends above `maximum_y`.
-    pub fn pose_arms(&mut self, evidence: &BodyEvidence, maximum_y: f64) {
+    /// Moves each arm into its photographed pose. In a bust only a raised hand beside the body
+    /// is kept, because a hand across the chest is usually holding something.
+    pub fn pose_arms(&mut self, evidence: &BodyEvidence) {
         let bone_length = self.blend_by_age(ARM_BONE);
+        let is_bust = self.legs.is_none();
         for (arm, side) in self.arms.iter_mut().zip(evidence.list_sides()) {
             let posed = evidence.fit_limb(
                 [Joint::Shoulder, Joint::Elbow, Joint::Wrist],
@@ -126,7 +130,9 @@ impl Body {
                     normalize_vector(elbow - shoulder).dot(normalize_vector(wrist - elbow)) < -0.8;
                 !is_folded
                     && [wrist, fingertip].iter().all(|point| {
-                        point.y < maximum_y && point.to_vec2().hypot() > FACE_CLEARANCE
+                        point.to_vec2().hypot() > FACE_CLEARANCE
+                            && (!is_bust
+                                || (point.y < shoulder.y + 0.2 && point.x / shoulder.x > 1.6))
                     })
             };
             arm.joints = posed.filter(is_clear).unwrap_or(arm.joints);
@@ -204,6 +210,15 @@ impl BodyEvidence<'_> {
                 .find_visible(joint, side)
                 .filter(|&point| self.segmentation.get_class(point).is_some())
         });
+        if std::env::var("HAIR").is_ok() {
+            eprintln!(
+                "{joints:?} {start:.1?} {middle:.1?} {end:.1?} {:.2?}",
+                [[joints[0], joints[1]], [joints[1], joints[2]]].map(|b| self.measure_share(
+                    b,
+                    side,
+                    &[Class::Background]
+                ))
+            );
         let (start, middle, end) = (start?, middle?, end?);
         let is_supported = |bone| {
             1.0 - self.measure_share(bone, side, &[Class::Background]) > MINIMUM_LIMB_SUPPORT
@@ -230,7 +245,7 @@ mod tests {
         fn upright_body_has_an_arm_on_each_side_below_the_chin(roll in -0.4..0.4, youth in 0.0..1.0) {
             let body = Body::build_upright(None, roll, youth);
             let [left, right] = body.arms.map(|arm| arm.joints[0]);
-            prop_assert!(left.x < 0.0 && right.x > 0.0 && left.y.min(right.y) > 0.9);
+            prop_assert!(left.x < 0.0 && right.x > 0.0 && left.y.min(right.y) > 0.85);
         }
     }
 }

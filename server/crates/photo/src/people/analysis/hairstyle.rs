@@ -7,12 +7,14 @@ use super::skull::{Skull, list_crown_angles};
 use super::strands::HairFlow;
 use crate::curve::{Topology, interpolate_spline};
 use crate::people::landmarks::FaceLandmarks;
+use crate::people::models::attributes::FaceAttributes;
 use crate::people::models::parts::Class;
 
 const CROWN_RAY_COUNT: usize = 15;
 const HAIRLINE_COLUMN_COUNT: usize = 11;
 const MINIMUM_THICKNESS: f64 = 0.04;
 const MAXIMUM_THICKNESS: f64 = 0.42;
+const CROPPED_THICKNESS: f64 = 0.06;
 /// A fringe ends above this y, so that the eyes stay free.
 const LOWEST_HAIRLINE_Y: f64 = -0.16;
 const MAXIMUM_LENGTH: f64 = 1.5;
@@ -20,7 +22,7 @@ const MAXIMUM_LENGTH: f64 = 1.5;
 pub const EAR_COVERING_LENGTH: f64 = 0.3;
 /// A head is bald when hair covers less than this share of its crown.
 const BALD_SHARE: f64 = 0.13;
-const MAXIMUM_CURLY_COHERENCE: f32 = 0.19;
+
 /// Beyond this photographed yaw, in radians, the far side of the hair is hidden.
 const HIDDEN_SIDE_YAW: f64 = 0.65;
 
@@ -29,6 +31,8 @@ pub const WORN: [Class; 3] = [Class::Accessory, Class::UpperClothes, Class::Lowe
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum HairTexture {
     Bald,
+    /// Clipped close to the skull, or receding.
+    Cropped,
     Straight,
     Curly,
     /// A headscarf or a hood.
@@ -53,6 +57,8 @@ pub struct Hairstyle {
     pub sides: [HairSide; 2],
     /// The point that the hair falls away from.
     pub parting: Point,
+    /// Whether the hair is pulled into a bun or pigtails.
+    pub is_tied_back: bool,
     /// Lines along the hair, most prominent first.
     pub strands: Vec<Vec<Point>>,
 }
@@ -63,6 +69,7 @@ impl Hairstyle {
         head: &Segmentation,
         face: &FaceLandmarks,
         skull: &Skull,
+        attributes: &FaceAttributes,
         has_hat: bool,
     ) -> Self {
         let cheek_sides = [-1.0, 1.0].map(|sign| Rect::new(sign * 0.48, -0.1, sign * 0.58, 0.35));
@@ -79,13 +86,30 @@ impl Hairstyle {
             let back = sides[face.get_near_side()];
             // Seen from the side, even short hair reaches the nape.
             sides = [HairSide {
-                length: if back.length < 0.55 { 0.0 } else { back.length },
+                length: if back.length < 0.8 - 0.4 * attributes.femininity {
+                    0.0
+                } else {
+                    back.length
+                },
                 widths: [0.0; 2],
             }; 2];
             let typical = compute_median(thicknesses.iter().copied()).unwrap_or(0.0);
             thicknesses.fill(typical.clamp(0.06, 0.16));
         }
-        balance_sides(&mut sides);
+        balance_sides(&mut sides, attributes);
+        let is_short = sides[0].length < EAR_COVERING_LENGTH;
+        let top_thickness = thicknesses[CROWN_RAY_COUNT / 2];
+        for (angle, thickness) in list_crown_angles(CROWN_RAY_COUNT).zip(&mut thicknesses) {
+            // Short hair narrows toward the ears, and all hair has some height on top.
+            let limit = if is_short && !is_covered {
+                0.05 + 0.36 * angle.sin()
+            } else {
+                MAXIMUM_THICKNESS
+            };
+            *thickness = thickness
+                .min(limit)
+                .max(MINIMUM_THICKNESS + 0.05 * angle.sin());
+        }
         if is_covered {
             sides = [HairSide {
                 length: 0.95,
@@ -98,8 +122,8 @@ impl Hairstyle {
             .collect();
         for (side, temple) in sides.iter_mut().zip([knots[0], knots[CROWN_RAY_COUNT - 1]]) {
             let temple_width = (temple.x - skull.center.x).abs();
-            let middle = side.widths[0].clamp(temple_width, temple_width + 0.13);
-            side.widths = [middle, side.widths[1].clamp(middle - 0.08, middle + 0.08)];
+            let middle = side.widths[0].clamp(temple_width, temple_width + 0.1);
+            side.widths = [middle, side.widths[1].clamp(middle - 0.1, middle + 0.03)];
         }
 
         let scalp = list_crown_angles(21).skip(4).take(13).flat_map(|angle| {
@@ -111,6 +135,7 @@ impl Hairstyle {
             .count()
             > 30;
         let is_bald = !has_hat
+            && (attributes.femininity < 0.6 || attributes.youth > 0.9)
             && is_scalp_visible
             && head.measure_share(scalp.clone(), &[Class::Hair]) < BALD_SHARE
             && head.measure_share(scalp, &[Class::Face, Class::Skin]) > 0.3;
@@ -125,17 +150,28 @@ impl Hairstyle {
             knots[CROWN_RAY_COUNT / 2].y + 0.1,
         );
         let flow = HairFlow::measure(head, parting);
-        let texture = match () {
-            () if is_covered => HairTexture::Cloth,
-            () if is_bald => HairTexture::Bald,
-            () if !has_hat
-                && flow
-                    .coherence
-                    .is_some_and(|coherence| coherence < MAXIMUM_CURLY_COHERENCE) =>
-            {
-                HairTexture::Curly
-            }
-            () => HairTexture::Straight,
+        if std::env::var("HAIR").is_ok() {
+            eprintln!("t{top_thickness:.2} p{:.2}", peak.y);
+        let is_tied_back = is_short
+            && !has_hat
+            && !is_bald
+            && attributes.femininity > 0.58 + 0.16 * attributes.youth
+            && (top_thickness < 0.2 || attributes.femininity > 0.85)
+            && peak.y < -0.26;
+        let texture = if is_covered {
+            HairTexture::Cloth
+        } else if is_bald {
+            HairTexture::Bald
+        } else if !has_hat && flow.is_curly {
+            HairTexture::Curly
+        } else if is_short
+            && attributes.femininity < 0.4
+            && top_thickness < CROPPED_THICKNESS
+            && peak.y < -0.3
+        {
+            HairTexture::Cropped
+        } else {
+            HairTexture::Straight
         };
         let mut hairstyle = Self {
             texture,
@@ -143,6 +179,7 @@ impl Hairstyle {
             hairline,
             sides,
             parting,
+            is_tied_back,
             strands: Vec::new(),
         };
         hairstyle.strands = flow.trace_strands(
@@ -170,8 +207,8 @@ impl Hairstyle {
             vec![
                 above,
                 temple,
-                locate(skull.radii.x - 0.01, 0.12),
-                locate(skull.radii.x - 0.15, 0.3),
+                locate(skull.radii.x - 0.01, 0.1),
+                locate(skull.radii.x - 0.2, 0.25),
             ]
         } else {
             vec![
@@ -301,14 +338,21 @@ fn measure_side(head: &Segmentation, skull: &Skull, sign: f64) -> HairSide {
 }
 
 /// Long hair is about as long on both sides; a small difference is an error or a shadow.
-fn balance_sides(sides: &mut [HairSide; 2]) {
+fn balance_sides(sides: &mut [HairSide; 2], attributes: &FaceAttributes) {
     let longest = sides[0].length.max(sides[1].length);
     let shortest = sides[0].length.min(sides[1].length);
+    // A beard or a dark collar beside the jaw passes for long hair.
+    let required_length = if attributes.has_beard {
+        0.95
+    } else {
+        0.62 - 0.3 * attributes.femininity
+    };
+    let evidence = shortest + (longest - shortest) * (0.4 + 0.6 * attributes.femininity);
     for side in sides {
-        if longest < 0.42 || (longest < 0.7 && shortest < EAR_COVERING_LENGTH) {
+        if evidence < required_length {
             side.length = 0.0;
         } else {
-            side.length = side.length.max((0.8 * longest).min(1.0));
+            side.length = side.length.max((0.8 * longest).clamp(0.42, 1.0));
         }
     }
 }

@@ -10,13 +10,17 @@ use crate::people::models::parts::Class;
 
 /// A hat covers at least this share of the top of the head.
 const MINIMUM_COVERAGE: f64 = 0.5;
+const TALL_HAT_Y: f64 = -0.85;
+/// On a smaller face, in photo pixels, a brim cannot be told from blur.
+const MINIMUM_BRIM_FACE_PIXELS: f64 = 45.0;
 /// A brim reaches at least this far beyond the skull.
-const MINIMUM_BRIM_WIDTH: f64 = 0.17;
+const MINIMUM_BRIM_WIDTH: f64 = 0.08;
 
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub enum Brim {
-    /// A visor, or the cuff of a knitted hat.
     Visor,
+    /// The turned-up edge of a tall, soft hat.
+    Cuff,
     /// A brim all around, with the given half width.
     Full(f64),
 }
@@ -36,7 +40,16 @@ impl Hat {
         let top = Rect::new(x - 0.3, y - skull.radii.y - 0.05, x + 0.3, -0.3);
         let [worn, hair, skin] = [&WORN[..], &[Class::Hair], &[Class::Face, Class::Skin]]
             .map(|classes| head.measure_share(list_grid(top), classes));
-        if worn < 0.25 || worn < MINIMUM_COVERAGE * (worn + hair + 0.5 * skin) {
+        // Sunglasses and headbands leave hair above them.
+        let crest = Rect::new(
+            x - 0.25,
+            y - skull.radii.y - 0.15,
+            x + 0.25,
+            y - skull.radii.y + 0.02,
+        );
+        let is_crest_hair = head.measure_share(list_grid(crest), &[Class::Hair])
+            > head.measure_share(list_grid(crest), &WORN);
+        if is_crest_hair || worn < 0.25 || worn < MINIMUM_COVERAGE * (worn + hair + 0.5 * skin) {
             return None;
         }
         let edge_y = list_steps(-0.1, -0.5, 20).find(|&y| {
@@ -46,28 +59,35 @@ impl Hat {
             )
         });
         let top_y = list_steps(-1.1, -0.5, 30).find(|&y| head.has_class((x, y), &WORN));
-        let [left, right] = [-1.0, 1.0].map(|sign| {
-            let is_brim = |width: &f64| {
-                list_steps(-0.55, -0.05, 14).any(|y| {
-                    head.has_class((x + sign * width, y), &[Class::Accessory, Class::Hair])
-                })
+        let edge_y = edge_y.unwrap_or(-0.3).clamp(-0.34, -0.23);
+        let measure_width = |sign: f64, top: f64, bottom: f64| {
+            let is_hat = |width: &f64| {
+                list_steps(top, bottom, 8).any(|y| head.has_class((x + sign * width, y), &WORN))
             };
-            list_steps(skull.radii.x, 1.0, 20)
-                .take_while(is_brim)
+            list_steps(0.2, 1.0, 40)
+                .take_while(is_hat)
                 .last()
                 .unwrap_or(0.0)
-        });
-        let half_width = left.midpoint(right);
-        let has_full_brim = left.min(right) > skull.radii.x + 0.5 * MINIMUM_BRIM_WIDTH
-            && half_width > skull.radii.x + MINIMUM_BRIM_WIDTH
-            && face.photographed_yaw.abs() < 0.6;
+        };
+        // A brim sticks out below the crown on both sides; a helmet is as wide higher up.
+        let [low, high] = [(edge_y - 0.15, edge_y + 0.2), (edge_y - 0.36, edge_y - 0.3)]
+            .map(|(top, bottom)| [-1.0, 1.0].map(|sign| measure_width(sign, top, bottom)));
+        let half_width = low[0].midpoint(low[1]);
+        let has_full_brim = (0..2).all(|side| {
+            low[side]
+                > (skull.radii.x + MINIMUM_BRIM_WIDTH).max(high[side] + 1.5 * MINIMUM_BRIM_WIDTH)
+        }) && face.photographed_yaw.abs() < 0.4
+            && face.get_size() > MINIMUM_BRIM_FACE_PIXELS;
+        let is_tall = top_y.is_some_and(|y| y < TALL_HAT_Y) && face.photographed_yaw.abs() < 0.4;
         Some(Self {
-            edge_y: edge_y.unwrap_or(-0.3).clamp(-0.34, -0.23),
+            edge_y,
             top_y: top_y
                 .unwrap_or(-0.75)
                 .clamp(-0.95, y - skull.radii.y - 0.14),
             brim: if has_full_brim {
                 Brim::Full(half_width.max(skull.radii.x + 0.25))
+            } else if is_tall {
+                Brim::Cuff
             } else {
                 Brim::Visor
             },

@@ -8,6 +8,7 @@ use kurbo::{Affine, Point, Rect};
 
 use super::hairstyle::WORN;
 use super::segmentation::{Segmentation, list_grid, list_steps};
+use crate::people::models::attributes::FaceAttributes;
 use crate::people::models::parts::Class;
 use crate::raster::measure_color_distance;
 
@@ -16,7 +17,7 @@ const EDGE_PROBE: f64 = 0.04;
 /// Skin that reaches this far below the chin shows in a low neckline.
 const LOW_NECKLINE_DEPTH: f64 = 0.52;
 // Contrasts are in CIELAB units.
-const MINIMUM_TIE_CONTRAST: f32 = 21.0;
+const MINIMUM_TIE_CONTRAST: f32 = 17.0;
 const MINIMUM_JACKET_CONTRAST: f32 = 26.0;
 const MINIMUM_PATTERN_CONTRAST: f32 = 7.0;
 
@@ -64,7 +65,7 @@ impl Seam {
 
 impl Outfit {
     /// `below_chin` has its origin at the chin, and y down the breastbone.
-    pub fn recognize(below_chin: &Segmentation, youth: f64) -> Self {
+    pub fn recognize(below_chin: &Segmentation, attributes: &FaceAttributes) -> Self {
         let is_skin = |y: &f64| {
             below_chin.measure_share(
                 list_steps(-0.15, 0.15, 9).map(|x| Point::new(x, *y)),
@@ -76,21 +77,23 @@ impl Outfit {
             .last()
             .unwrap_or(0.05);
         let chest = below_chin.view_from(Affine::translate((0.0, skin_depth)));
-        let tie = find_tie(&chest).filter(|_| skin_depth < 0.42 && youth < 0.8);
+        let tie = find_tie(&chest)
+            .filter(|_| skin_depth < 0.45 && attributes.youth < 0.6 && attributes.femininity < 0.5);
         let center = tie.unwrap_or(Seam {
             offset: 0.0,
             slope: 0.0,
         });
-        let clearance = if tie.is_some() { 0.17 } else { 0.06 };
+        let clearance = if tie.is_some() { 0.22 } else { 0.06 };
         Self {
             neckline: match tie {
                 Some(_) => Neckline::Tie,
-                None if skin_depth > LOW_NECKLINE_DEPTH && youth < 0.8 => Neckline::Low,
+                None if skin_depth > LOW_NECKLINE_DEPTH && attributes.youth < 0.6 => Neckline::Low,
                 None => Neckline::Crew,
             },
-            has_jacket: [-1.0, 1.0]
-                .into_iter()
-                .all(|sign| has_jacket_edge(&chest, sign, center, clearance)),
+            has_jacket: attributes.youth < 0.9
+                && [-1.0, 1.0]
+                    .into_iter()
+                    .all(|sign| has_jacket_edge(&chest, sign, center, clearance)),
             pattern: recognize_pattern(&chest),
         }
     }
@@ -98,12 +101,12 @@ impl Outfit {
 
 /// Returns the mean color along `seam`, which averages patterns away, or `None` when little of it is on clothes.
 fn measure_color(chest: &Segmentation, seam: Seam) -> Option<[f32; 3]> {
-    let points = list_steps(0.2, 0.95, SEAM_SAMPLE_COUNT).map(|y| seam.locate(y));
+    let points = list_steps(0.12, 0.8, SEAM_SAMPLE_COUNT).map(|y| seam.locate(y));
     let points: Vec<Point> = points
         .filter(|&point| chest.has_class(point, &WORN))
         .map(|point| chest.to_grid * point)
         .collect();
-    (points.len() >= SEAM_SAMPLE_COUNT / 2).then(|| chest.lab.sample_mean(&points))
+    (points.len() >= SEAM_SAMPLE_COUNT / 3).then(|| chest.lab.sample_mean(&points))
 }
 
 fn measure_contrast(chest: &Segmentation, first: Seam, second: Seam) -> Option<f32> {
@@ -121,7 +124,7 @@ fn list_seams(offsets: Range<f64>, slopes: Range<f64>) -> impl Iterator<Item = S
 
 /// Returns the center line of a stripe that has one other color on both sides.
 fn find_tie(chest: &Segmentation) -> Option<Seam> {
-    let candidates = list_seams(-0.2..0.2, -0.21..0.21)
+    let candidates = list_seams(-0.24..0.24, -0.21..0.21)
         .flat_map(|seam| [0.07, 0.1].map(|half_width| (seam, half_width)));
     let scored = candidates.filter_map(|(seam, half_width)| {
         let [left, right] = [-1.0, 1.0].map(|sign| seam.shift(sign * (half_width + EDGE_PROBE)));
@@ -191,7 +194,7 @@ mod tests {
     fn recognize(get_lightness: impl Fn(Point) -> f32) -> Outfit {
         Outfit::recognize(
             &Segmentation::from_fn(|_| Some(Class::UpperClothes), get_lightness),
-            0.0,
+            &FaceAttributes::default(),
         )
     }
 

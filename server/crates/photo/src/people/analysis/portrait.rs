@@ -19,15 +19,15 @@ const HEAD_AREA: Rect = Rect::new(-1.25, -1.25, 1.25, 1.75);
 const HEAD_INPUT_SIDE: f64 = 192.0;
 const HEAD_GRID_SIDE: usize = 288;
 /// The area around a face where its body can be, in face sizes.
-const BODY_AREA: Rect = Rect::new(-2.6, -1.3, 2.6, 7.0);
+const BODY_AREA: Rect = Rect::new(-2.8, -1.3, 2.8, 9.5);
 const BODY_INPUT_SIDE: f64 = 288.0;
 const BODY_GRID_SIDE: usize = 320;
 /// The pose model is the slowest, and figures in a larger group stand side by side anyway.
 const MAXIMUM_POSED_COUNT: usize = 2;
 /// A face above this share of the photo's longer side has the detail for a portrait.
-const PORTRAIT_FACE_SHARE: f64 = 0.085;
+const PORTRAIT_FACE_SHARE: f64 = 0.115;
 /// In radians. A head that is tilted further, as when lying down, is set upright.
-const MAXIMUM_ROLL: f64 = 0.3;
+const MAXIMUM_ROLL: f64 = 0.22;
 
 /// One person, ready to draw.
 pub struct Person {
@@ -46,6 +46,19 @@ pub struct Person {
 }
 
 impl Person {
+    /// Whether to draw lashes, slim brows and a slim neck. Long hair adds to the classifier's evidence.
+    pub fn has_feminine_features(&self) -> bool {
+        self.attributes.femininity
+            > if self.hairstyle.is_long() {
+                0.35
+            } else if self.hairstyle.is_tied_back {
+                0.5
+            } else if self.hat.is_some() {
+                0.85
+            } else {
+                0.7
+            }
+    }
     /// Returns the transform from body coordinates to the picture.
     pub fn get_body_transform(&self) -> Affine {
         Affine::translate(self.center.to_vec2()) * Affine::scale(self.size)
@@ -104,36 +117,38 @@ fn measure_person(
         return None;
     }
     let attributes = classify_face(photo, face);
+    let face = &face.soften_proportions(attributes.youth);
     let skull = Skull::from_landmarks(face, attributes.youth);
     let hat = Hat::find(&head, face, &skull);
-    let hairstyle = Hairstyle::measure(&head, face, &skull, hat.is_some());
+    let hairstyle = Hairstyle::measure(&head, face, &skull, &attributes, hat.is_some());
 
     let to_photo = Affine::translate(center.to_vec2()) * Affine::scale(size);
-    let is_upright = face.get_roll().abs() < 2.0 * MAXIMUM_ROLL;
+    let is_upright = face.get_roll().abs() < 3.0 * MAXIMUM_ROLL;
+    let is_whole_body =
+        others.is_empty() && size < PORTRAIT_FACE_SHARE * photo.get_bounds().size().max_side();
     let skeleton = (is_upright && faces.len() <= MAXIMUM_POSED_COUNT)
-        .then(|| estimate_pose(photo, face, attributes.youth, &others))
+        .then(|| estimate_pose(photo, face, attributes.youth, is_whole_body, &others))
         .flatten();
     let skeleton: Option<Skeleton> =
         skeleton.map(|skeleton| skeleton.apply_transform(to_photo.inverse()));
+    if std::env::var("HAIR").is_ok() {
+        eprintln!(
+            "pose {} {:.3}",
+            skeleton.is_some(),
+            size / photo.get_bounds().size().max_side()
+        );
     let segmentation = bodies.view_from(to_photo);
     let evidence = skeleton.as_ref().map(|skeleton| BodyEvidence {
         skeleton,
         segmentation: &segmentation,
     });
-    let roll = face.get_roll().clamp(-MAXIMUM_ROLL, MAXIMUM_ROLL);
+    let roll = (0.8 * face.get_roll()).clamp(-MAXIMUM_ROLL, MAXIMUM_ROLL);
     let mut body = Body::build_upright(evidence.as_ref(), roll, attributes.youth);
     if let Some(evidence) = evidence.filter(|_| others.is_empty()) {
-        if size < PORTRAIT_FACE_SHARE * photo.get_bounds().size().max_side() {
+        if is_whole_body {
             body.pose_legs(&evidence);
         }
-        body.pose_arms(
-            &evidence,
-            if body.legs.is_some() {
-                f64::INFINITY
-            } else {
-                body.pelvis.y - 0.75
-            },
-        );
+        body.pose_arms(&evidence);
     }
 
     let chin = face.photographed_chin + Vec2::new(-0.15 * face.photographed_yaw.sin(), 0.0);
@@ -144,7 +159,7 @@ fn measure_person(
     });
     let outfit = Outfit::recognize(
         &head.view_from(Affine::translate(chin.to_vec2()) * upright),
-        attributes.youth,
+        &attributes,
     );
     Some(Person {
         face: face.clone(),

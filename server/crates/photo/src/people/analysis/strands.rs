@@ -5,7 +5,7 @@ use kurbo::{Affine, Point, Vec2};
 use super::segmentation::{Segmentation, list_steps};
 use crate::curve::{Topology, measure_length, normalize_vector, smooth_curve, transform_points};
 use crate::people::models::parts::Class;
-use crate::raster::{Mask, Plane};
+use crate::raster::{Mask, Plane, compute_percentile};
 
 const ORIENTATION_SIGMA: f64 = 0.08;
 /// The weight of the way hair usually falls, against a photographed direction of coherence 1.
@@ -18,12 +18,16 @@ const EDGE_CLEARANCE: f64 = 0.04;
 const MINIMUM_STRAND_LENGTH: f64 = 0.13;
 const MAXIMUM_STEP_COUNT: usize = 28;
 const MAXIMUM_STRAND_COUNT: usize = 24;
+/// Coherence is how much neighboring strands agree in direction, from 0 to 1.
+const MAXIMUM_CURLY_COHERENCE: f32 = 0.2;
+/// In CIELAB lightness units.
+const MINIMUM_CURLY_ROUGHNESS: f32 = 1.25;
+const MAXIMUM_CURLY_LIGHTNESS: f32 = 28.0;
 /// Coherence needs this many pixels of hair to mean anything.
 const MINIMUM_SAMPLE_COUNT: usize = 200;
 
 pub struct HairFlow {
-    /// How much neighboring strands agree in direction, from 0 to 1.
-    pub coherence: Option<f32>,
+    pub is_curly: bool,
     /// The cosine and sine of twice the photographed direction, scaled by its coherence.
     orientation: [Plane; 2],
     to_grid: Affine,
@@ -46,8 +50,29 @@ impl HairFlow {
             .select(&interior);
         let coherence = (coherences.len() > MINIMUM_SAMPLE_COUNT)
             .then(|| coherences.iter().sum::<f32>() / coherences.len() as f32);
+        let [fine, coarse] = [0.008, 0.03].map(|sigma| lightness.blur((sigma * scale) as f32));
+        let roughness = compute_percentile(
+            fine.zip_map(&coarse, |fine, coarse| (fine - coarse).abs())
+                .select(&hair.erode((0.05 * scale) as f32)),
+            0.6,
+        );
+        if std::env::var("HAIR").is_ok() {
+            let o = measure_orientation(&lightness.blur(1.3), &interior, (0.12 * scale) as f32);
+            eprintln!(
+                "  c{:.2} C{:.2} r{roughness:.1} L{:.0}",
+                coherence.unwrap_or(9.0),
+                compute_percentile(o[0].zip_map(&o[1], f32::hypot).select(&interior), 0.7),
+                compute_percentile(lightness.select(&interior), 0.5)
+            );
+        // Smooth dark hair has no direction either, but it lacks the contrast of curls. In light hair,
+        // highlights pass for curls.
+        let is_dark =
+            compute_percentile(lightness.select(&interior), 0.5) < MAXIMUM_CURLY_LIGHTNESS;
+        let is_curly = is_dark
+            && roughness > MINIMUM_CURLY_ROUGHNESS
+            && coherence.is_some_and(|coherence| coherence < MAXIMUM_CURLY_COHERENCE);
         Self {
-            coherence,
+            is_curly,
             orientation,
             to_grid: head.to_grid,
             parting,

@@ -6,16 +6,16 @@ use super::clothes::{draw_chest, locate_neck_base};
 use super::limbs::{Tube, draw_hand, draw_shoe};
 use super::pen::Pen;
 use crate::curve::{Topology, interpolate_spline, normalize_vector};
-use crate::people::analysis::body::{Body, Limb};
+use crate::people::analysis::body::{Body, Limb, SHOULDER_DROP};
 
 // Positions along a limb, from 0 at its root to 1.
-const ARMPIT_POSITION: f64 = 0.16;
-const SHORT_SLEEVE_POSITION: f64 = 0.28;
+const ARMPIT_POSITION: f64 = 0.09;
+const SHORT_SLEEVE_POSITION: f64 = 0.22;
 const FOREARM_POSITION: f64 = 0.56;
 const SHORTS_POSITION: f64 = 0.4;
 
-/// Draws the body down to `bottom_y`. `variant` varies the decoration within a group.
-pub fn draw_body(pen: &mut Pen, bottom_y: f64, variant: usize) {
+/// Draws the body down to `bottom_y`.
+pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
     let body = &pen.person.body;
     match body.legs {
         Some(legs) => draw_legs(pen, legs),
@@ -53,7 +53,6 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64, variant: usize) {
         &mut pen.transform(body.from_chest),
         &crate::curve::transform_points(to_chest, &trunk),
         (to_chest * Point::new(0.0, bottom_y)).y,
-        variant,
     );
     for (tube, arm) in arms.iter().zip(&body.arms) {
         draw_arm_section(pen, tube, ARMPIT_POSITION);
@@ -102,11 +101,12 @@ fn draw_arm_section(pen: &mut Pen, tube: &Tube, start: f64) {
 fn build_trunk(pen: &Pen) -> Vec<Point> {
     let body = &pen.person.body;
     let neck = locate_neck_base(pen);
-    let across =
-        -normalize_vector(body.pelvis - body.from_chest * Point::ZERO).turn_90() * body.half_width;
+    let across = -normalize_vector(body.pelvis - body.from_chest * Point::ZERO).turn_90()
+        * body.half_width
+        * if body.legs.is_some() { 1.0 } else { 1.12 };
     let [left, right] = [-1.0, 1.0].map(|sign| {
         let locate = |x: f64, y: f64| body.from_chest * Point::new(sign * x, y);
-        let shoulder_top = 0.06 - body.arm_radius;
+        let shoulder_top = SHOULDER_DROP - body.arm_radius;
         let shoulder = locate(
             body.half_width + 0.3 * body.arm_radius,
             shoulder_top + 0.05 * body.arm_radius,
@@ -124,7 +124,7 @@ fn build_trunk(pen: &Pen) -> Vec<Point> {
             shoulder,
             shoulder,
             armpit,
-            armpit.midpoint(hem) - across * sign * 0.03,
+            armpit.midpoint(hem),
             hem,
             hem,
         ]

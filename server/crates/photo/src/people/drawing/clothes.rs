@@ -24,17 +24,24 @@ const HEART: [(f64, f64); 10] = [
 
 /// Returns the point where the right side of the neck meets the shoulder.
 pub fn locate_neck_base(pen: &Pen) -> Point {
-    let is_slim = pen.person.hairstyle.is_long() && !pen.attributes.has_mustache;
+    let is_slim = pen.person.has_feminine_features();
     Point::new(
-        pen.blend_by_age(if is_slim { 0.2 } else { 0.245 }, 0.2),
-        pen.blend_by_age(-0.35, -0.27),
+        pen.blend_by_age(if is_slim { 0.2 } else { 0.245 }, 0.18),
+        pen.blend_by_age(-0.33, -0.25),
     )
 }
 
 fn get_neckline_depth(pen: &Pen) -> f64 {
     match pen.person.outfit.neckline {
-        Neckline::Crew => pen.blend_by_age(0.19, 0.17),
-        Neckline::Low => 0.42,
+        Neckline::Crew if pen.person.has_feminine_features() => pen.blend_by_age(0.28, 0.17),
+        Neckline::Crew => pen.blend_by_age(0.19, 0.16),
+        Neckline::Low => {
+            if pen.person.has_feminine_features() {
+                0.4
+            } else {
+                0.24
+            }
+        }
         Neckline::Tie => 0.17,
     }
 }
@@ -43,10 +50,12 @@ fn get_neckline_depth(pen: &Pen) -> f64 {
 fn build_neckline(pen: &Pen, margin: f64) -> Vec<Point> {
     let (base, depth) = (locate_neck_base(pen), get_neckline_depth(pen));
     sample_curve(|progress| {
-        let (sine, cosine) = (progress * TAU / 2.0).sin_cos();
+        // Dense samples at the ends let the collar be clipped close to the shoulder line.
+        let eased = 0.5 - 0.5 * (progress * TAU / 2.0).cos();
+        let (sine, cosine) = (eased.midpoint(progress) * TAU / 2.0).sin_cos();
         Point::new(
             (base.x + margin) * cosine,
-            base.y + 0.25 * margin + (depth + 0.75 * margin) * sine,
+            base.y + 0.2 * margin + (depth + 0.8 * margin) * sine,
         )
     })
 }
@@ -62,10 +71,10 @@ pub fn draw_neck(pen: &mut Pen) {
         let throat = base.y + get_neckline_depth(pen) - 0.02;
         for sign in [-1.0, 1.0] {
             let corners = [
-                (0.0, throat),
+                (0.02, throat),
                 (base.x + 0.01, base.y - 0.06),
                 (base.x + 0.08, base.y + 0.04),
-                (0.19, throat + 0.18),
+                (0.23, throat + 0.12),
             ];
             pen.fill_white(
                 &corners.map(|(x, y)| Point::new(sign * x, y)),
@@ -76,7 +85,7 @@ pub fn draw_neck(pen: &mut Pen) {
 }
 
 /// Draws everything on the `trunk` that shows above `bottom_y`.
-pub fn draw_chest(pen: &mut Pen, trunk: &[Point], bottom_y: f64, variant: usize) {
+pub fn draw_chest(pen: &mut Pen, trunk: &[Point], bottom_y: f64) {
     let outfit = pen.person.outfit;
     let hem_y = trunk.iter().map(|point| point.y).fold(0.0, f64::max);
     let throat_y = locate_neck_base(pen).y + get_neckline_depth(pen);
@@ -84,20 +93,16 @@ pub fn draw_chest(pen: &mut Pen, trunk: &[Point], bottom_y: f64, variant: usize)
         draw_tie(pen, throat_y, hem_y);
     } else {
         if !outfit.has_jacket {
-            draw_pattern(
-                pen,
-                trunk,
-                throat_y + COLLAR_WIDTH,
-                bottom_y.min(hem_y),
-                variant,
-            );
+            draw_pattern(pen, trunk, throat_y + COLLAR_WIDTH, bottom_y.min(hem_y));
         }
         if COLLAR_WIDTH > 2.8 * pen.line_width {
-            pen.stroke(
+            for run in split_runs(
                 &build_neckline(pen, COLLAR_WIDTH),
                 Topology::Open,
-                pen.line_width,
-            );
+                |point| is_inside_polygon(trunk, point),
+            ) {
+                pen.stroke(&run, Topology::Open, pen.line_width);
+            }
         }
     }
     if outfit.has_jacket {
@@ -159,18 +164,18 @@ fn draw_jacket(pen: &mut Pen, hem_y: f64) {
     }
 }
 
-fn draw_pattern(pen: &mut Pen, trunk: &[Point], top_y: f64, bottom_y: f64, variant: usize) {
+fn draw_pattern(pen: &mut Pen, trunk: &[Point], top_y: f64, bottom_y: f64) {
     let half_width = pen.person.body.half_width - pen.person.body.arm_radius;
     match pen.person.outfit.pattern {
         Pattern::Stripes => {
             let spacing = pen.select([0.36, 0.24, 0.17_f64]).max(6.0 * pen.line_width);
             for y in (0..)
-                .map(|row| top_y.max(0.2) + 0.22 + spacing * f64::from(row))
+                .map(|row| top_y.max(0.3) + 0.16 + spacing * f64::from(row))
                 .take_while(|&y| y < bottom_y)
             {
                 let stripe: Vec<Point> = (-60..=60)
                     .map(|step| f64::from(step) / 60.0)
-                    .map(|x| Point::new(x, y - 0.12 * x * x))
+                    .map(|x| Point::new(x, y - 0.06 * x * x))
                     .collect();
                 for run in split_runs(&stripe, Topology::Open, |point| {
                     is_inside_polygon(trunk, point)
@@ -180,32 +185,69 @@ fn draw_pattern(pen: &mut Pen, trunk: &[Point], top_y: f64, bottom_y: f64, varia
             }
         }
         Pattern::Print => {
-            let radius = pen
-                .select([0.09, 0.075, 0.06_f64])
-                .max(2.5 * pen.line_width);
+            let radius = pen.select([0.1, 0.08, 0.062_f64]).max(2.5 * pen.line_width);
             let rows = (0..)
-                .map(|row| (row, top_y + 2.4 * radius * f64::from(row + 1)))
-                .take_while(|&(_, y)| y < bottom_y - 1.8 * radius);
+                .map(|row| (row, top_y + radius * (1.7 + 2.0 * f64::from(row))))
+                .take_while(|&(_, y)| y < bottom_y - 2.2 * radius);
             for (row, y) in rows {
                 let columns = (-4..=4)
                     .filter(|column| (column + row) % 2 == 0)
-                    .map(|column| 2.3 * radius * f64::from(column));
-                for x in columns.filter(|x| x.abs() < half_width - 0.6 * radius) {
-                    pen.fill_white(&build_ellipse((x, y), radius, radius), pen.fine_width);
+                    .map(|column| 2.0 * radius * f64::from(column));
+                for x in columns.filter(|x| {
+                    x.abs()
+                        < if y < 0.2 {
+                            half_width + 0.15
+                        } else {
+                            half_width - 0.6 * radius
+                        }
+                }) {
+                    pen.fill_white(&build_motif(pen, Point::new(x, y), radius), pen.fine_width);
                 }
             }
         }
-        Pattern::Plain => draw_emblem(pen, half_width, top_y, bottom_y, variant),
+        Pattern::Plain => draw_emblem(pen, half_width, top_y, bottom_y),
     }
 }
 
-/// Gives a plain top something to color: a heart or a star for a child, and buttons for an adult.
-fn draw_emblem(pen: &mut Pen, half_width: f64, top_y: f64, bottom_y: f64, variant: usize) {
-    if pen.attributes.youth < 0.5 {
-        let radius = 0.04_f64.max(1.6 * pen.fine_width);
-        let heights = (0..pen.select([0, 2, 3])).map(|row| top_y + 0.15 + 0.2 * f64::from(row));
-        for y in heights.take_while(|&y| y < bottom_y - 0.2) {
-            pen.fill_white(&build_ellipse((0.0, y), radius, radius), pen.fine_width);
+/// Returns a flower, or a dot where petals would not print or not suit.
+fn build_motif(pen: &Pen, center: Point, radius: f64) -> Vec<Point> {
+    if !pen.person.has_feminine_features() || radius < 4.0 * pen.fine_width {
+        return build_ellipse(center, 0.75 * radius, 0.75 * radius);
+    }
+    let angles = (0..60).map(|step| TAU * f64::from(step) / 60.0);
+    angles
+        .map(|angle| {
+            center + Vec2::from_angle(angle) * radius * (0.6 + 0.5 * (2.5 * angle).sin().abs())
+        })
+        .collect()
+}
+
+/// Gives a plain top something to color: a heart or a star for a child, and a small heart or a pocket for an adult.
+fn draw_emblem(pen: &mut Pen, half_width: f64, top_y: f64, bottom_y: f64) {
+    if pen.attributes.youth < 0.55 {
+        if !pen.has_room_for_outlined_eyes() || bottom_y < 0.75 {
+            return;
+        }
+        if pen.person.has_feminine_features() {
+            let center = Point::new(0.0, top_y + 0.2);
+            pen.fill_part(&interpolate_spline(
+                &HEART.map(|offset| center + Vec2::from(offset) * 0.12),
+                Topology::Closed,
+            ));
+        } else {
+            let pocket = [
+                (-0.28, 0.26),
+                (0.0, 0.26),
+                (0.0, 0.52),
+                (-0.14, 0.6),
+                (-0.28, 0.52),
+            ];
+            pen.fill_part(&pocket.map(|(x, y)| Point::new(half_width - 0.04 + x, y)));
+            pen.stroke(
+                &[-0.32, -0.04].map(|x| Point::new(half_width + x, 0.34)),
+                Topology::Open,
+                pen.fine_width,
+            );
         }
         return;
     }
@@ -214,7 +256,7 @@ fn draw_emblem(pen: &mut Pen, half_width: f64, top_y: f64, bottom_y: f64, varian
         return;
     }
     let center = Point::new(0.0, top_y + 0.14 + radius);
-    let outline = if pen.person.hairstyle.is_long() == variant.is_multiple_of(2) {
+    let outline = if pen.person.has_feminine_features() {
         interpolate_spline(
             &HEART.map(|offset| center + Vec2::from(offset) * radius),
             Topology::Closed,

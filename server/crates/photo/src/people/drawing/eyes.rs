@@ -82,7 +82,8 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
         (face.points[EYES[side].iris].x - locate_eye(face, side).x)
             / measure_width(face, &EYES[side]).max(0.05)
     });
-    let height = (0.042 + 0.8 * opening).clamp(0.082, 0.105) * pen.blend_by_age(1.0, 1.3);
+    let height = (0.04 + 0.9 * opening).clamp(0.078, 0.11)
+        * pen.blend_by_age(if has_lashes { 1.1 } else { 1.0 }, 1.4);
 
     for side in 0..2 {
         let outward = if side == 0 { -1.0 } else { 1.0 };
@@ -94,7 +95,9 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
         };
         let eye = Eye {
             center: locate_eye(face, side) + (0.0, 0.1 * height),
-            half_width: (measure_width(face, &EYES[side]) * width_factor / 2.0).max(0.55 * height),
+            half_width: (measure_width(face, &EYES[side]) * width_factor / 2.0)
+                .max(0.58 * height)
+                .min(0.118),
             height,
             tilt: ((outer.y - inner.y) * 0.4).clamp(-0.01, 0.006) * outward,
             outward,
@@ -114,7 +117,7 @@ fn draw_outlined_eye(pen: &mut Pen, eye: &Eye, gaze: f64, has_lashes: bool) {
     pen.fill_white(&join_curves(&upper_lid, &lower_lid), pen.fine_width);
 
     // An iris that touches both lids looks calm; white above or below it makes a stare.
-    let radius = (0.56 * eye.height).min(0.72 * eye.half_width);
+    let radius = (0.54 * eye.height).min(0.7 * eye.half_width);
     let shift = gaze.clamp(-0.16, 0.16) * eye.half_width;
     let center = eye.center + (shift, -0.19 * eye.height);
     let clip = |polygon: Vec<Point>| {
@@ -214,7 +217,7 @@ fn draw_brow(
     let width = if is_slim {
         pen.blend_by_age(0.02, 0.014)
     } else {
-        pen.blend_by_age(0.03, 0.016)
+        pen.blend_by_age(0.034, 0.018)
     };
     for run in runs.iter().filter(|run| run.len() * 2 > brow.len()) {
         pen.stroke_swelling(run, width, 0.7);

@@ -6,8 +6,8 @@ use kurbo::{Point, Vec2};
 
 use super::pen::{Pen, sample_curve};
 use crate::curve::{
-    Topology, compute_tangents, interpolate_spline, measure_length, normalize_vector,
-    resample_curve, smooth_curve,
+    Topology, build_ellipse, compute_tangents, interpolate_spline, measure_length,
+    normalize_vector, resample_curve, smooth_curve,
 };
 use crate::people::analysis::hairstyle::{EAR_COVERING_LENGTH, HairTexture};
 
@@ -17,7 +17,7 @@ const CURL_WIDTH: f64 = 0.17;
 /// A lock or curl is at least this many line widths wide, or it would print as a blot.
 const MINIMUM_TUFT_WIDTH: f64 = 5.5;
 /// Hair that ends above this y is a hairline and not a fringe.
-const FRINGE_Y: f64 = -0.3;
+const FRINGE_Y: f64 = -0.28;
 /// Relative tuft widths, repeated along an edge so that it looks drawn by hand.
 const WIDTH_VARIATION: [f64; 5] = [1.0, 0.75, 1.2, 0.85, 1.15];
 
@@ -55,12 +55,19 @@ pub fn draw_hair(pen: &mut Pen) {
         }
         edge
     });
-    let mut outline: Vec<Point> = left
-        .into_iter()
-        .rev()
-        .chain(hairstyle.crown.iter().copied())
-        .chain(right)
-        .collect();
+    if hairstyle.is_tied_back {
+        if pen.attributes.youth > 0.7 {
+            draw_pigtails(pen)
+        } else {
+            draw_bun(pen)
+        }
+    }
+    let crown = if is_tousled(pen) {
+        add_crown_locks(pen)
+    } else {
+        hairstyle.crown.clone()
+    };
+    let mut outline: Vec<Point> = left.into_iter().rev().chain(crown).chain(right).collect();
     match hairstyle.texture {
         HairTexture::Curly => {
             outline = add_curls(pen, &smooth_curve(&outline, Topology::Open, 0.06), 0.045)
@@ -85,6 +92,9 @@ pub fn build_hairline(pen: &Pen) -> Vec<Point> {
     match hairstyle.texture {
         _ if pen.person.hat.is_some() => hairline,
         HairTexture::Curly => add_curls(pen, &hairline, -0.03),
+        HairTexture::Straight if hairline[hairline.len() / 2].y < FRINGE_Y => {
+            part_hairline(pen, hairline)
+        }
         HairTexture::Straight => {
             let tangents = compute_tangents(&hairline, Topology::Open);
             // Locks end where low hair falls across the edge, and not where it sweeps along it.
@@ -110,6 +120,150 @@ pub fn build_hairline(pen: &Pen) -> Vec<Point> {
             .collect()
         }
         _ => hairline,
+    }
+}
+
+/// Whether the hair is short and loose, so that locks break up its outline.
+fn is_tousled(pen: &Pen) -> bool {
+    let hairstyle = &pen.person.hairstyle;
+    hairstyle.texture == HairTexture::Straight
+        && hairstyle.sides[0].length < EAR_COVERING_LENGTH
+        && !hairstyle.is_tied_back
+        && pen.person.hat.is_none()
+        && pen.attributes.femininity < 0.7
+}
+
+/// Splits `edge` under the parting, and applies `shape` to each half as it runs away from there.
+fn shape_from_parting(
+    pen: &Pen,
+    edge: &[Point],
+    shape: impl Fn(&[Point], f64) -> Vec<Point>,
+) -> Vec<Point> {
+    let parting_x = pen.person.hairstyle.parting.x;
+    let (left, right) = edge.split_at(
+        edge.iter()
+            .position(|point| point.x > parting_x)
+            .unwrap_or(0),
+    );
+    let left: Vec<Point> = left.iter().rev().copied().collect();
+    shape(&left, -1.0)
+        .into_iter()
+        .rev()
+        .chain(shape(right, 1.0))
+        .collect()
+}
+
+fn add_crown_locks(pen: &Pen) -> Vec<Point> {
+    shape_from_parting(pen, &pen.person.hairstyle.crown, |half, sign| {
+        shape_tufts(
+            pen,
+            half,
+            1.7 * LOCK_WIDTH,
+            |point, tangent, progress, _| {
+                let lift = if progress < 0.93 {
+                    progress.powi(2)
+                } else {
+                    0.0
+                };
+                (tangent * 0.03 - tangent.turn_90() * sign * 0.036)
+                    * lift
+                    * (-3.0 * point.y - 0.4).clamp(0.0, 1.0)
+            },
+        )
+    })
+}
+
+/// Shapes a hairline that leaves the forehead free: swept locks on short hair, and two smooth
+/// sweeps that meet at the parting on long hair.
+fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
+    let parting_x = pen.person.hairstyle.parting.x;
+    if !is_tousled(pen) {
+        let lift = |point: Point| {
+            0.075 * (-(point.x - parting_x).abs() / 0.09).exp()
+                - 0.025 * (-4.0 * point.y).clamp(0.0, 1.0)
+        };
+        return hairline
+            .into_iter()
+            .map(|point| point - (0.0, lift(point)))
+            .collect();
+    }
+    shape_from_parting(pen, &hairline, |half, sign| {
+        shape_tufts(
+            pen,
+            half,
+            1.2 * LOCK_WIDTH,
+            |point, tangent, progress, _| {
+                let drop = if progress < 0.93 {
+                    progress * (2.0 - progress)
+                } else {
+                    0.0
+                };
+                (tangent * 0.035 + tangent.turn_90() * sign * 0.045)
+                    * drop
+                    * (-6.0 * point.y - 0.9).clamp(0.0, 1.0)
+            },
+        )
+    })
+}
+
+fn draw_pigtails(pen: &mut Pen) {
+    const PIGTAIL: [(f64, f64); 8] = [
+        (-0.08, 0.0),
+        (0.08, -0.09),
+        (0.22, 0.02),
+        (0.25, 0.26),
+        (0.16, 0.52),
+        (0.16, 0.52),
+        (0.04, 0.34),
+        (0.0, 0.14),
+    ];
+    let crown = &pen.person.hairstyle.crown;
+    for (root, sign) in [
+        (crown[crown.len() / 7], -1.0),
+        (crown[crown.len() * 6 / 7], 1.0),
+    ] {
+        let locate = |(x, y): (f64, f64)| root + (sign * x, y);
+        let mut outline = interpolate_spline(&PIGTAIL.map(locate), Topology::Closed);
+        if sign < 0.0 {
+            outline.reverse();
+        }
+        let is_curly = pen.person.hairstyle.texture == HairTexture::Curly;
+        pen.fill_silhouette(&[if is_curly {
+            add_curls(
+                pen,
+                &build_ellipse(locate((0.08, -0.08)), 0.17, 0.17),
+                0.035,
+            )
+        } else {
+            outline
+        }]);
+        if !is_curly && pen.has_room_for_outlined_eyes() {
+            pen.stroke_spline(
+                &[(0.08, 0.02), (0.15, 0.16), (0.14, 0.34)].map(locate),
+                pen.fine_width,
+            );
+        }
+    }
+}
+
+fn draw_bun(pen: &mut Pen) {
+    const RADIUS: f64 = 0.19;
+    let crown = &pen.person.hairstyle.crown;
+    let center = crown[crown.len() / 2] + (-0.5 * pen.face.yaw, -0.03);
+    let outline = build_ellipse(center, 1.15 * RADIUS, RADIUS);
+    let is_curly = pen.person.hairstyle.texture == HairTexture::Curly;
+    pen.fill_silhouette(&[if is_curly {
+        add_curls(pen, &outline, 0.035)
+    } else {
+        outline
+    }]);
+    if !is_curly && pen.has_room_for_outlined_eyes() {
+        for sign in [-1.0, 1.0] {
+            pen.stroke_spline(
+                &[(0.09, 0.0), (0.09, -0.07), (0.04, -0.13)].map(|(x, y)| center + (sign * x, y)),
+                pen.fine_width,
+            );
+        }
     }
 }
 
@@ -185,7 +339,7 @@ fn draw_strands(pen: &mut Pen) {
             HairTexture::Straight => {
                 pen.stroke_swelling(strand, pen.fine_width.midpoint(pen.line_width), 0.5)
             }
-            HairTexture::Bald | HairTexture::Cloth => {}
+            HairTexture::Bald | HairTexture::Cropped | HairTexture::Cloth => {}
         }
     }
 }

@@ -1,4 +1,4 @@
-//! A cap with a visor, or a hat with a band and a brim. Positions are in face coordinates.
+//! A cap with a visor, a soft hat with a pompom, or a hat with a band and a brim. Positions are in face coordinates.
 
 use kurbo::Point;
 
@@ -51,6 +51,32 @@ pub fn draw_hat(pen: &mut Pen, hat: &Hat) {
                 ],
                 pen.line_width,
             );
+        }
+        Brim::Cuff => {
+            let dome = [
+                (-radius, 0.0),
+                (-0.9 * radius, 0.5 * height),
+                (-0.45 * radius, 0.88 * height),
+                (0.0, 0.95 * height),
+                (0.45 * radius, 0.88 * height),
+                (0.9 * radius, 0.5 * height),
+                (radius, 0.0),
+                (0.0, -0.1),
+            ];
+            pen.fill_silhouette(&[build_shape(&dome)]);
+            pen.fill_silhouette(&[build_ellipse(locate(0.0, height), 0.12, 0.12)]);
+            let width = radius + 0.03;
+            let cuff = [
+                (-width, 0.09),
+                (-width - 0.02, -0.02),
+                (-width + 0.04, -0.13),
+                (0.0, -0.2),
+                (width - 0.04, -0.13),
+                (width + 0.02, -0.02),
+                (width, 0.09),
+                (0.0, 0.0),
+            ];
+            pen.fill_silhouette(&[build_shape(&cuff)]);
         }
         Brim::Visor => {
             pen.fill_silhouette(&[build_ellipse(locate(0.0, height), 0.06, 0.045)]);

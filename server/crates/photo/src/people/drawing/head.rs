@@ -9,9 +9,9 @@ use crate::curve::{Topology, build_ellipse, compute_convex_hull, smooth_curve};
 use crate::people::analysis::hairstyle::{EAR_COVERING_LENGTH, HairTexture};
 use crate::people::analysis::skull::list_crown_angles;
 
-const EAR_CENTER_Y: f64 = 0.12;
+const EAR_CENTER_Y: f64 = 0.1;
 /// The far ear disappears behind a face that is turned further than this, in radians.
-const HIDDEN_EAR_YAW: f64 = 0.3;
+const HIDDEN_EAR_YAW: f64 = 0.25;
 
 pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     let (person, attributes) = (pen.person, pen.person.attributes);
@@ -39,10 +39,22 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     if attributes.has_beard {
         facial_hair::draw_beard(pen, &mouth);
     }
-    let has_lashes = person.hairstyle.is_long() && !attributes.has_mustache;
+    let has_lashes = person.has_feminine_features();
     mouth.draw(pen, has_lashes);
     if attributes.has_mustache {
         facial_hair::draw_mustache(pen, &mouth);
+    }
+    if attributes.youth > 0.6 && !has_glasses && pen.has_room_for_detail() {
+        draw_cheeks(pen, &mouth);
+    }
+    if attributes.youth < 0.1
+        && !attributes.has_mustache
+        && !has_lashes
+        && mouth.opening > 0.0
+        && pen.has_room_for_detail()
+        && pen.select([false, false, true])
+    {
+        draw_smile_lines(pen, &mouth);
     }
     nose::draw_nose(pen, has_glasses);
     eyes::draw_eyes(pen, &outline, has_lashes, has_glasses);
@@ -54,6 +66,38 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     }
     if has_glasses {
         glasses::draw_glasses(pen);
+    }
+}
+
+/// Draws a round, colorable blush on each cheek that has room for it.
+fn draw_cheeks(pen: &mut Pen, mouth: &Mouth) {
+    const RADIUS: f64 = 0.052;
+    for side in 0..2 {
+        let eye = eyes::locate_eye(pen.face, side);
+        let center = Point::new(eye.x + (eye.x - mouth.center.x).signum() * 0.085, 0.2);
+        if pen
+            .person
+            .skull
+            .jaw
+            .iter()
+            .chain(&mouth.corners)
+            .all(|point| point.distance(center) > RADIUS + 0.04)
+        {
+            pen.fill_white(
+                &build_ellipse(center, 1.15 * RADIUS, 0.85 * RADIUS),
+                pen.fine_width,
+            );
+        }
+    }
+}
+
+fn draw_smile_lines(pen: &mut Pen, mouth: &Mouth) {
+    for (corner, outward) in mouth.corners.into_iter().zip([-1.0, 1.0]) {
+        pen.stroke_spline(
+            &[(-0.005, -0.085), (0.032, -0.045), (0.048, 0.0)]
+                .map(|(x, y)| corner + (outward * x, y)),
+            pen.fine_width,
+        );
     }
 }
 

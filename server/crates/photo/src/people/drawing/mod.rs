@@ -28,7 +28,6 @@ pub fn draw_people(sketch: &mut Sketch, people: &[Person], bottom_y: f64, has_gl
         body::draw_body(
             &mut Pen::new(sketch, person, to_body),
             (bottom_y - person.center.y) / person.size,
-            index,
         );
         hair::draw_hair(&mut Pen::new(sketch, person, to_face));
         clothes::draw_neck(&mut Pen::new(

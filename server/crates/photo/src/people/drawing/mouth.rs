@@ -105,11 +105,9 @@ impl Mouth {
         } else {
             0.0
         };
-        let is_adult = pen.attributes.youth < 0.5;
-        let has_lips = pen.has_room_for_detail()
-            && is_adult
-            && !pen.attributes.has_mustache
-            && pen.select([false, has_full_lips, true]);
+        let is_adult = pen.attributes.youth < 0.25;
+        let has_lips =
+            pen.has_room_for_detail() && is_adult && !pen.attributes.has_mustache && has_full_lips;
         if has_lips {
             pen.fill_white(
                 &join_curves(

@@ -38,7 +38,7 @@ pub fn draw_nose(pen: &mut Pen, has_glasses: bool) {
             Point::new(narrow(WINGS[near_side], 0.55).x, base.y - 0.006),
         ]
     } else {
-        let share = pen.blend_by_age(0.8, 0.58);
+        let share = pen.blend_by_age(0.85, 0.66);
         let [left, right] = WINGS.map(|index| Point::new(narrow(index, share).x, base.y - 0.024));
         if pen.has_room_for_detail() && pen.attributes.youth < 0.5 {
             let top = |side: usize| Point::new(narrow(WING_TOPS[side], 0.92).x, base.y - 0.07);

@@ -17,7 +17,7 @@ const CROP_EXTENT: f64 = 1.1;
 const CROP_CENTER_Y: f64 = 0.21;
 /// A false beard is worse than a missed one, so facial hair needs more evidence than glasses.
 const GLASSES_THRESHOLD: f32 = 0.6;
-const BEARD_THRESHOLD: f32 = 0.6;
+const BEARD_THRESHOLD: f32 = 0.5;
 const MUSTACHE_THRESHOLD: f32 = 0.85;
 
 #[derive(Debug, Default, Clone, Copy)]
@@ -25,6 +25,8 @@ pub struct FaceAttributes {
     pub has_glasses: bool,
     pub has_beard: bool,
     pub has_mustache: bool,
+    /// The probability that the features read as feminine. It chooses lashes, lips and the cut of a top.
+    pub femininity: f64,
     /// From 0 for an adult to 1 for a young child.
     pub youth: f64,
 }
@@ -40,15 +42,18 @@ pub fn classify_face(photo: &Photo, landmarks: &FaceLandmarks) -> FaceAttributes
     );
     let [direct, mirrored] = [window, window.mirror()]
         .map(|window| CLASSIFIER.run(&lift_exposure(&photo.sample(&window))));
-    let [glasses, beard, mustache, child] = std::array::from_fn(|index| {
+    let [glasses, beard, mustache, child, feminine] = std::array::from_fn(|index| {
         compute_sigmoid((direct[0].values[index] + mirrored[0].values[index]) / 2.0)
     });
-    let is_adult = child < 0.3;
+    let is_adult = child < 0.3 && feminine < 0.5;
+    if std::env::var("HAIR").is_ok() {
+        eprintln!("  b{beard:.1} k{child:.2} f{feminine:.2}");
     FaceAttributes {
         has_glasses: glasses > GLASSES_THRESHOLD,
         has_beard: is_adult && beard > BEARD_THRESHOLD,
         has_mustache: is_adult && (beard > BEARD_THRESHOLD || mustache > MUSTACHE_THRESHOLD),
-        youth: f64::from(child * 1.5).min(1.0),
+        femininity: feminine.into(),
+        youth: f64::from((child - 0.06) / 0.45).clamp(0.0, 1.0),
     }
 }
 

@@ -12,7 +12,8 @@ const INPUT_SIDE: usize = 192;
 /// The side of the model's crop, in face sizes.
 const CROP_FACTOR: f64 = 1.5;
 /// A drawn face is turned at most this far, in radians: a three-quarter view.
-const MAXIMUM_YAW: f64 = 0.42;
+const MAXIMUM_YAW: f64 = 0.27;
+const MINIMUM_FACE_WIDTH: f64 = 0.88;
 /// The share of a nod that the drawn face keeps.
 const PITCH_SHARE: f64 = 0.2;
 
@@ -107,15 +108,19 @@ fn turn_to_viewer(mesh: &[Vector], to_photo: Affine) -> FaceLandmarks {
     });
 
     let photographed_yaw = across[2].asin();
-    let yaw = (0.8 * photographed_yaw).clamp(-MAXIMUM_YAW, MAXIMUM_YAW);
+    let yaw = (0.6 * photographed_yaw).clamp(-MAXIMUM_YAW, MAXIMUM_YAW);
     let pitch = PITCH_SHARE * down[2].asin();
+    // The mesh of a profile is too narrow, because its depth is a guess.
+    let width = subtract(right, left);
+    let widening =
+        (MINIMUM_FACE_WIDTH * size / dot(width, width).sqrt().max(1.0)).clamp(1.03, 1.25);
     let mut points: Vec<Point> = mesh
         .iter()
         .map(|&point| {
             let [x, y, z] =
                 [across, down, back].map(|axis| dot(subtract(point, pivot), axis) / size);
             Point::new(
-                x * yaw.cos() - z * yaw.sin(),
+                widening * x * yaw.cos() - z * yaw.sin(),
                 y * pitch.cos() - z * pitch.sin(),
             )
         })
