@@ -1,8 +1,13 @@
+use std::time::Duration;
+
 use reqwest::Url;
 use sqlx::postgres::PgConnectOptions;
 use sqlx::{AssertSqlSafe, ConnectOptions, Executor};
 use tokio::sync::{Semaphore, SemaphorePermit};
 use uuid::Uuid;
+
+const DROP_RETRY_COUNT: usize = 20;
+const DROP_RETRY_DELAY: Duration = Duration::from_millis(100);
 
 /// Keeps parallel tests within PostgreSQL's default of 100 connections, whatever the core count.
 static DATABASE_SLOTS: Semaphore = Semaphore::const_new(4);
@@ -41,6 +46,18 @@ impl TemporaryDatabase {
         database
     }
 
+    /// Without superuser rights, FORCE fails while autovacuum runs or a connection is still signing in.
+    async fn drop_database(&self) -> sqlx::Result<()> {
+        let sql = format!("DROP DATABASE {} WITH (FORCE)", self.name);
+        for _ in 0..DROP_RETRY_COUNT {
+            if self.execute_on_server(sql.clone()).await.is_ok() {
+                return Ok(());
+            }
+            tokio::time::sleep(DROP_RETRY_DELAY).await;
+        }
+        self.execute_on_server(sql).await
+    }
+
     async fn execute_on_server(&self, sql: String) -> sqlx::Result<()> {
         let mut connection = self.options.clone().database("postgres").connect().await?;
         connection.execute(AssertSqlSafe(sql)).await.map(drop)
@@ -55,9 +72,7 @@ impl Drop for TemporaryDatabase {
                 .enable_all()
                 .build()
                 .unwrap();
-            runtime.block_on(
-                self.execute_on_server(format!("DROP DATABASE {} WITH (FORCE)", self.name)),
-            )
+            runtime.block_on(self.drop_database())
         };
         if let Err(error) = std::thread::scope(|scope| scope.spawn(drop_database).join().unwrap()) {
             eprintln!("cannot drop a temporary database: {error}");
