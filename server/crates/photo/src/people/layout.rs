@@ -14,7 +14,7 @@ const MAXIMUM_HEAD_SPACING: f64 = 1.4;
 const MAXIMUM_HEAD_RISE: f64 = 0.5;
 /// The range of the distance from the lowest head's center to the bottom of the picture.
 const MINIMUM_BUST_LENGTH: f64 = 1.7;
-const MAXIMUM_BUST_LENGTH: f64 = 2.5;
+const MAXIMUM_BUST_LENGTH: f64 = 2.3;
 const PAGE_ASPECT_RATIO: f64 = 1.4;
 /// A group with more people stands in two rows, so that the faces stay large.
 const MAXIMUM_ROW_LENGTH: usize = 4;

@@ -23,9 +23,9 @@ const SHOULDER_Y: [f64; 2] = [1.1, 0.89];
 const MINIMUM_HALF_WIDTH: [f64; 2] = [0.56, 0.44];
 const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.7, 0.52];
 const ARM_RADIUS: [f64; 2] = [0.23, 0.185];
-const ARM_BONE: [f64; 2] = [1.25, 0.9];
-const LEG_BONE: [f64; 2] = [1.6, 1.05];
-const TRUNK_LENGTH: [f64; 2] = [2.25, 1.6];
+const ARM_BONE: [f64; 2] = [1.05, 0.72];
+const LEG_BONE: [f64; 2] = [1.15, 0.72];
+const TRUNK_LENGTH: [f64; 2] = [1.9, 1.3];
 
 /// An arm from the shoulder to the wrist, or a leg from the hip to the ankle.
 #[derive(Debug, Clone, Copy)]
@@ -132,7 +132,7 @@ impl Body {
                     && [wrist, fingertip].iter().all(|point| {
                         point.to_vec2().hypot() > FACE_CLEARANCE
                             && (!is_bust
-                                || (point.y < shoulder.y + 0.2 && point.x / shoulder.x > 1.6))
+                                || (point.y < shoulder.y + 0.1 && point.x / shoulder.x > 1.6))
                     })
             };
             arm.joints = posed.filter(is_clear).unwrap_or(arm.joints);
@@ -151,7 +151,7 @@ impl Body {
         let spine = normalize_vector(hips - shoulders);
         let pelvis = self.from_chest * Point::ZERO + spine * self.blend_by_age(TRUNK_LENGTH);
         let [left, right] = [(-1.0, sides[0]), (1.0, sides[1])].map(|(sign, side)| {
-            let hip = pelvis - spine.turn_90() * sign * 0.46 * self.half_width;
+            let hip = pelvis - spine.turn_90() * sign * 0.5 * self.half_width;
             let joints = evidence.fit_limb(
                 [Joint::Hip, Joint::Knee, Joint::Ankle],
                 side,
@@ -160,7 +160,7 @@ impl Body {
             )?;
             let is_bare =
                 evidence.measure_share([Joint::Knee, Joint::Ankle], side, &[Class::Skin]) > 0.4;
-            (joints[1].y > hip.y + 0.4 && joints[2].y > joints[1].y)
+            (joints[1].y > hip.y + 0.3 && joints[2].y > joints[1].y)
                 .then_some(Limb { joints, is_bare })
         });
         if let Some((left, right)) = left.zip(right).filter(|_| spine.y > 0.85) {
@@ -210,21 +210,12 @@ impl BodyEvidence<'_> {
                 .find_visible(joint, side)
                 .filter(|&point| self.segmentation.get_class(point).is_some())
         });
-        if std::env::var("HAIR").is_ok() {
-            eprintln!(
-                "{joints:?} {start:.1?} {middle:.1?} {end:.1?} {:.2?}",
-                [[joints[0], joints[1]], [joints[1], joints[2]]].map(|b| self.measure_share(
-                    b,
-                    side,
-                    &[Class::Background]
-                ))
-            );
         let (start, middle, end) = (start?, middle?, end?);
         let is_supported = |bone| {
             1.0 - self.measure_share(bone, side, &[Class::Background]) > MINIMUM_LIMB_SUPPORT
         };
         // A bone that points at the camera cannot be drawn flat.
-        let is_flat = start.distance(middle).min(middle.distance(end)) > 0.55 * bone_length;
+        let is_flat = start.distance(middle).min(middle.distance(end)) > 0.7 * bone_length;
         let resize = |bone: Vec2| {
             normalize_vector(bone) * bone.hypot().clamp(0.8 * bone_length, bone_length)
         };

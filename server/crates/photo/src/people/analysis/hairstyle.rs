@@ -150,8 +150,6 @@ impl Hairstyle {
             knots[CROWN_RAY_COUNT / 2].y + 0.1,
         );
         let flow = HairFlow::measure(head, parting);
-        if std::env::var("HAIR").is_ok() {
-            eprintln!("t{top_thickness:.2} p{:.2}", peak.y);
         let is_tied_back = is_short
             && !has_hat
             && !is_bald

@@ -19,7 +19,7 @@ const HEAD_AREA: Rect = Rect::new(-1.25, -1.25, 1.25, 1.75);
 const HEAD_INPUT_SIDE: f64 = 192.0;
 const HEAD_GRID_SIDE: usize = 288;
 /// The area around a face where its body can be, in face sizes.
-const BODY_AREA: Rect = Rect::new(-2.8, -1.3, 2.8, 9.5);
+const BODY_AREA: Rect = Rect::new(-2.8, -1.3, 2.8, 10.0);
 const BODY_INPUT_SIDE: f64 = 288.0;
 const BODY_GRID_SIDE: usize = 320;
 /// The pose model is the slowest, and figures in a larger group stand side by side anyway.
@@ -131,12 +131,6 @@ fn measure_person(
         .flatten();
     let skeleton: Option<Skeleton> =
         skeleton.map(|skeleton| skeleton.apply_transform(to_photo.inverse()));
-    if std::env::var("HAIR").is_ok() {
-        eprintln!(
-            "pose {} {:.3}",
-            skeleton.is_some(),
-            size / photo.get_bounds().size().max_side()
-        );
     let segmentation = bodies.view_from(to_photo);
     let evidence = skeleton.as_ref().map(|skeleton| BodyEvidence {
         skeleton,

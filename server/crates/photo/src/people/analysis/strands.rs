@@ -56,14 +56,6 @@ impl HairFlow {
                 .select(&hair.erode((0.05 * scale) as f32)),
             0.6,
         );
-        if std::env::var("HAIR").is_ok() {
-            let o = measure_orientation(&lightness.blur(1.3), &interior, (0.12 * scale) as f32);
-            eprintln!(
-                "  c{:.2} C{:.2} r{roughness:.1} L{:.0}",
-                coherence.unwrap_or(9.0),
-                compute_percentile(o[0].zip_map(&o[1], f32::hypot).select(&interior), 0.7),
-                compute_percentile(lightness.select(&interior), 0.5)
-            );
         // Smooth dark hair has no direction either, but it lacks the contrast of curls. In light hair,
         // highlights pass for curls.
         let is_dark =

@@ -9,8 +9,8 @@ use crate::curve::{Topology, interpolate_spline, normalize_vector};
 use crate::people::analysis::body::{Body, Limb, SHOULDER_DROP};
 
 // Positions along a limb, from 0 at its root to 1.
-const ARMPIT_POSITION: f64 = 0.09;
-const SHORT_SLEEVE_POSITION: f64 = 0.22;
+const ARMPIT_POSITION: f64 = 0.11;
+const SHORT_SLEEVE_POSITION: f64 = 0.27;
 const FOREARM_POSITION: f64 = 0.56;
 const SHORTS_POSITION: f64 = 0.4;
 
@@ -21,7 +21,7 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
         Some(legs) => draw_legs(pen, legs),
         // The trousers of a tall person show beside a small one.
         None if body.pelvis.y < bottom_y => {
-            let half_width = 0.9 * body.half_width;
+            let half_width = body.half_width;
             let corners = [
                 (-half_width, -0.2),
                 (half_width, -0.2),
@@ -32,7 +32,7 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
         }
         None => {}
     }
-    let trunk = build_trunk(pen);
+    let trunk = build_trunk(pen, bottom_y);
     let arms = body.arms.map(|arm| build_arm(body, &arm));
     for arm in body
         .arms
@@ -98,9 +98,19 @@ fn draw_arm_section(pen: &mut Pen, tube: &Tube, start: f64) {
 }
 
 /// Returns the clockwise outline from the neck over the shoulders to the hem.
-fn build_trunk(pen: &Pen) -> Vec<Point> {
+fn build_trunk(pen: &Pen, bottom_y: f64) -> Vec<Point> {
     let body = &pen.person.body;
     let neck = locate_neck_base(pen);
+    // A hem just above the frame would leave a sliver, so the top runs into the frame instead.
+    let is_hem_hidden = body.legs.is_none() && body.pelvis.y > bottom_y - 0.45;
+    let pelvis = Point::new(
+        body.pelvis.x,
+        if is_hem_hidden {
+            body.pelvis.y.max(bottom_y + 0.1)
+        } else {
+            body.pelvis.y
+        },
+    );
     let across = -normalize_vector(body.pelvis - body.from_chest * Point::ZERO).turn_90()
         * body.half_width
         * if body.legs.is_some() { 1.0 } else { 1.12 };
@@ -115,7 +125,7 @@ fn build_trunk(pen: &Pen) -> Vec<Point> {
             neck.x.midpoint(body.half_width),
             neck.y.midpoint(shoulder_top) + 0.005,
         );
-        let hem = body.pelvis + across * sign;
+        let hem = pelvis + across * sign;
         let armpit = locate(body.half_width, 0.5);
         [
             locate(neck.x, neck.y),
@@ -131,7 +141,7 @@ fn build_trunk(pen: &Pen) -> Vec<Point> {
     });
     let knots: Vec<Point> = right
         .into_iter()
-        .chain([body.pelvis + (0.0, 0.07)])
+        .chain([pelvis + (0.0, 0.07)])
         .chain(left.into_iter().rev())
         .collect();
     interpolate_spline(&knots, Topology::Closed)
@@ -139,11 +149,13 @@ fn build_trunk(pen: &Pen) -> Vec<Point> {
 
 fn draw_legs(pen: &mut Pen, legs: [Limb; 2]) {
     let body = &pen.person.body;
-    let radius = 0.52 * body.half_width;
+    let radius = 0.5 * body.half_width;
+    let is_bare = legs.iter().any(|leg| leg.is_bare);
+    let has_skirt = is_bare && pen.person.has_feminine_features();
     for (leg, sign) in legs.iter().zip([-1.0, 1.0]) {
-        let tube = Tube::new(leg.joints, [radius, 0.5 * radius]);
+        let tube = Tube::new(leg.joints, [radius, 0.6 * radius]);
         pen.fill_silhouette(&[tube.build_root_cap(), tube.build_section(0.0, 1.0)]);
-        if legs.iter().any(|leg| leg.is_bare) {
+        if is_bare && !has_skirt {
             tube.draw_hem(pen, SHORTS_POSITION);
         }
         draw_shoe(
@@ -155,5 +167,27 @@ fn draw_legs(pen: &mut Pen, legs: [Limb; 2]) {
                 sign
             },
         );
+    }
+    if has_skirt {
+        let [left, right] = legs.map(|leg| leg.joints[0].lerp(leg.joints[1], 0.85));
+        let (hem_y, flare) = (left.y.max(right.y), 1.7 * radius);
+        let [left, right] = [
+            Point::new(left.x.min(right.x) - flare, hem_y),
+            Point::new(left.x.max(right.x) + flare, hem_y),
+        ];
+        let [waist_left, waist_right] =
+            [-0.95, 0.95].map(|sign| body.pelvis + (sign * body.half_width, -0.1));
+        let knots = [
+            waist_left,
+            waist_left,
+            waist_right,
+            waist_right,
+            right,
+            right,
+            left.midpoint(right) + (0.0, 0.1),
+            left,
+            left,
+        ];
+        pen.fill_silhouette(&[interpolate_spline(&knots, Topology::Closed)]);
     }
 }

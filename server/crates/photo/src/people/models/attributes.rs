@@ -46,8 +46,6 @@ pub fn classify_face(photo: &Photo, landmarks: &FaceLandmarks) -> FaceAttributes
         compute_sigmoid((direct[0].values[index] + mirrored[0].values[index]) / 2.0)
     });
     let is_adult = child < 0.3 && feminine < 0.5;
-    if std::env::var("HAIR").is_ok() {
-        eprintln!("  b{beard:.1} k{child:.2} f{feminine:.2}");
     FaceAttributes {
         has_glasses: glasses > GLASSES_THRESHOLD,
         has_beard: is_adult && beard > BEARD_THRESHOLD,
