@@ -198,7 +198,12 @@ impl Leveler<'_> {
         } else {
             is_same_speech && joint != Some(";")
         };
-        if !is_joinable || next.contains('?') || count_words(clause) < MIN_CLAUSE_WORD_COUNT {
+        let is_sound = clause.contains(", ") && count_words(clause) <= MIN_CLAUSE_WORD_COUNT;
+        if !is_joinable
+            || is_sound
+            || next.contains('?')
+            || count_words(clause) < MIN_CLAUSE_WORD_COUNT
+        {
             return None;
         }
         let (first_word, rest) = next.split_once(' ')?;

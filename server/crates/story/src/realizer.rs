@@ -153,6 +153,11 @@ impl<'a> Realizer<'a> {
         match form {
             None if self.introduced_indexes.insert(index) => Some(entity.introduction.clone()),
             None => Some(entity.reference.clone()),
+            Some("s")
+                if entity.name != entity.reference && self.introduced_indexes.insert(index) =>
+            {
+                Some(format!("{}'s", entity.introduction))
+            }
             Some(form) => {
                 if ["a", "the", "full"].contains(&form) {
                     self.introduced_indexes.insert(index);

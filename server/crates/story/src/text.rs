@@ -84,6 +84,7 @@ pub fn apply_typography(text: &str) -> String {
         let converted = match character {
             '"' if previous.is_whitespace() => '“',
             '"' => '”',
+            '\'' if previous.is_whitespace() => '‘',
             '\'' => '’',
             other => other,
         };

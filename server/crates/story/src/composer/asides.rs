@@ -137,7 +137,7 @@ pub fn append_sentence(page: &mut BookPage, sentence: &str) {
 }
 
 /// Inserts after the first sentence that is not a speech or a sound.
-pub fn insert_second_sentence(page: &mut BookPage, sentence: &str) {
+fn insert_second_sentence(page: &mut BookPage, sentence: &str) {
     if sentence.is_empty() {
         return;
     }

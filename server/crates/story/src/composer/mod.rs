@@ -22,7 +22,7 @@ use crate::{
     variation::vary_wording,
 };
 
-use self::asides::{insert_second_sentence, is_mentioned};
+use self::asides::is_mentioned;
 
 const MAX_INTERLUDE_COUNT: usize = 2;
 /// At the simplest level, a longer list of names gets a sentence of its own.
@@ -102,12 +102,6 @@ impl Composer<'_> {
 
     fn realize_first_page(&self, backstory: &[Clause], realizer: &mut Realizer) -> BookPage {
         let passage = &self.plot.pages[0];
-        // A concern's arc names the occasion first; an adventure introduces its characters first.
-        if self.is_concern() {
-            let mut page = self.realize_passage(passage, &self.bindings, realizer);
-            insert_second_sentence(&mut page, &self.realize_statements(backstory, realizer));
-            return page;
-        }
         let asides = &self.content.connectives.asides;
         let mut bindings = self.bindings.clone();
         let mut sentences = Vec::new();
@@ -129,7 +123,7 @@ impl Composer<'_> {
         if is_pal_unknown
             && text.has_slot("pal")
             && !text.has_slot("party")
-            && self.premise.kind != PremiseKind::Meet
+            && !matches!(self.premise.kind, PremiseKind::Alive | PremiseKind::Meet)
         {
             sentences.push(realizer.realize(self.select_variant(&asides.pal), &bindings));
         }

@@ -32,7 +32,7 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
             && outsider_index.is_none_or(|(_, outsider)| outsider != *cast_index)
     };
     let mut party = vec![if is_personal(premise.kind)
-        || (premise.kind == PremiseKind::Mystery && outsider_index.is_none())
+        || (premise.kind == PremiseKind::Mystery && is_available(&premise.subject_index))
     {
         premise.subject_index
     } else {
@@ -193,7 +193,7 @@ fn find_outsider(index: &PromptIndex, premise: &Premise) -> Option<(&'static str
             clause
                 .cast_indexes
                 .iter()
-                .find(is_suspect)
+                .rfind(is_suspect)
                 .map(|suspect| ("culprit", *suspect))
         }
         PremiseKind::Mystery if is_thief && premise.subject_index > 0 => {

@@ -44,6 +44,8 @@ impl Planner<'_> {
         if !can_talk(party.get(1), bindings) {
             let pal_index = if self.is_concern() {
                 bindings.get_index("toy")
+            } else if self.premise.kind == PremiseKind::Sleep && !extras.is_empty() {
+                Some(extras.remove(0))
             } else {
                 extras.pop()
             };

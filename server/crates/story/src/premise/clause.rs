@@ -185,7 +185,14 @@ impl Classifier<'_> {
             Some((Kind::Dwelling, None))
         } else {
             role.filter(|_| self.has_action(&["be", "become"]))
-                .map(|role| (get_role_kind(role), None))
+                .map(|role| {
+                    (
+                        get_role_kind(role),
+                        self.index
+                            .find_object(is_portable)
+                            .filter(|_| get_role_kind(role) == Kind::Mystery),
+                    )
+                })
         }
     }
 
@@ -196,14 +203,19 @@ impl Classifier<'_> {
         let has_run_away = self.subject_index.is_none()
             && (self.clause.action.ends_with(" away") || self.has_word(&["away"]));
         if is_alive {
-            self.subject_index
-                .map(|subject_index| (Kind::Alive, Some(subject_index)))
+            // In "he comes to life", the pronoun can resolve to the child, who is alive already.
+            let cast = &self.index.prompt.cast;
+            let mut candidates = self.subject_index.into_iter().chain(0..cast.len());
+            candidates
+                .find(|cast_index| cast[*cast_index].kind != CastKind::Person)
+                .map(|cast_index| (Kind::Alive, Some(cast_index)))
         } else if has_run_away {
             self.find_mention(is_portable)
                 .map(|thing_index| (Kind::Chase, Some(thing_index)))
         } else {
-            self.has_word(&["stealing"])
-                .then(|| (Kind::Mystery, self.find_mention(is_portable)))
+            (self.has_word(&["stealing"])
+                || (self.subject_index.is_none() && self.has_word(&["missing"])))
+            .then(|| (Kind::Mystery, self.find_mention(is_portable)))
         }
     }
 
