@@ -1,13 +1,14 @@
 //! A whole photo, or a subject's background, as regions.
 
 use crayonberry_types::PhotoOptions;
-use kurbo::{Affine, Rect};
+use kurbo::Affine;
 
 use crate::border::{Motif, draw_motif};
 use crate::framing::{CroppedSides, Framing};
 use crate::lines::{LineFinder, LineSettings};
+use crate::object::ObjectDetection;
 use crate::photo::{Photo, Window};
-use crate::raster::{ColorImage, Mask};
+use crate::raster::{ColorImage, Mask, Plane};
 use crate::sketch::Sketch;
 use crate::subject::Subject;
 
@@ -30,19 +31,36 @@ pub struct Scene {
     sky: Mask,
 }
 
-/// Analyzes the part of `photo` within `bounds`.
-pub fn analyze_scene(photo: &Photo, bounds: Rect) -> Scene {
-    let window = Window::from_bounds(bounds, WINDOW_SIDE);
-    let lab = calm_foliage(&photo.sample(&window).to_lab());
-    Scene {
-        window,
-        sky: find_sky(&lab),
-        lines: LineFinder::new(
-            &lab,
-            &Mask::new(window.width, window.height, true),
-            SETTINGS,
-        ),
+pub fn analyze_scene(photo: &Photo) -> Scene {
+    let window = Window::from_bounds(photo.get_bounds(), WINDOW_SIDE);
+    Scene::new(window, &photo.sample(&window).to_lab())
+}
+
+/// Analyzes `photo` with its main subject painted over by the colors around it. The subject is
+/// redrawn in a shape of its own, so its outline in the photo must not show.
+pub fn analyze_background(photo: &Photo) -> Scene {
+    let window = Window::from_bounds(photo.get_bounds(), WINDOW_SIDE);
+    let mut lab = photo.sample(&window).to_lab();
+    if let Some(object) = ObjectDetection::new(photo) {
+        let subject = object.project_mask(photo, &window).threshold(-1.5).dilate(10.0);
+        lab = lab.map_channels(|channel| {
+            let surroundings = channel.blur_within(&subject.invert(), 60.0);
+            blend_planes(channel, &surroundings, &subject.dilate(14.0).to_plane().blur(10.0))
+        });
     }
+    Scene::new(window, &lab)
+}
+
+impl Scene {
+    fn new(window: Window, lab: &ColorImage) -> Self {
+        let lab = calm_foliage(lab);
+        Self { window, sky: find_sky(&lab), lines: LineFinder::new(&lab, &Mask::new(window.width, window.height, true), SETTINGS) }
+    }
+}
+
+/// `weight` runs from 0, which gives `base`, to 1, which gives `overlay`.
+fn blend_planes(base: &Plane, overlay: &Plane, weight: &Plane) -> Plane {
+    Plane::from_fn(base.width, base.height, |x, y| base[(x, y)] + (overlay[(x, y)] - base[(x, y)]) * weight[(x, y)])
 }
 
 /// Returns the smooth, light or blue area that reaches the top of the picture.
@@ -73,16 +91,7 @@ fn calm_foliage(lab: &ColorImage) -> ColorImage {
         .intersect(&detail.threshold(2.0))
         .close(5.0)
         .open(7.0);
-    lab.map_channels(|channel| {
-        let calm = channel.blur_within(&foliage, 40.0);
-        crate::raster::Plane::from_fn(channel.width, channel.height, |x, y| {
-            if foliage[(x, y)] {
-                calm[(x, y)]
-            } else {
-                channel[(x, y)]
-            }
-        })
-    })
+    lab.map_channels(|channel| blend_planes(channel, &channel.blur_within(&foliage, 40.0), &foliage.to_plane()))
 }
 
 impl Subject for Scene {

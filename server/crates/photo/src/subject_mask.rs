@@ -10,6 +10,8 @@ const NETWORK_SIZE_STEP: usize = 32;
 const HISTOGRAM_SIDE: usize = 16;
 /// The most that a pixel's color can add to or take from its logit.
 const MAXIMUM_COLOR_EVIDENCE: f32 = 3.0;
+/// A subject often shares a color with its background, so such a color counts less.
+const BACKGROUND_EVIDENCE_SHARE: f32 = 0.45;
 /// A pixel with a logit beyond this, on either side of 0, keeps its class.
 const CERTAIN_LOGIT: f32 = 1.3;
 /// The Lab gradient, per pixel, of the strongest edges.
@@ -46,7 +48,7 @@ pub fn locate_mask(mask: &Mask, window: &Window, margin_share: f64) -> Option<Re
 pub fn refine_mask(logits: &Plane, lab: &ColorImage, color_weight: f32) -> Mask {
     let lab = lab.blur(1.2);
     let evidence = compute_color_evidence(logits, &lab).blur(2.0);
-    let logits = logits.zip_map(&evidence, |logit, evidence| logit + evidence * color_weight);
+    let logits = logits.zip_map(&evidence, |logit, evidence| logit + evidence.max(evidence * BACKGROUND_EVIDENCE_SHARE) * color_weight);
     let seeds = logits.map(|logit| match logit {
         _ if logit < -CERTAIN_LOGIT => 1,
         _ if logit > CERTAIN_LOGIT => 2,

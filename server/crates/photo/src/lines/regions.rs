@@ -11,6 +11,7 @@ pub const OUTSIDE: u32 = 0;
 const SEED_CELL_SIDE: usize = 6;
 /// A steeper edge, in Lab units per pixel, is no more convincing than this.
 const MAXIMUM_EDGE_STRENGTH: f32 = 14.0;
+const SPARSE_STRENGTH_SHARE: f32 = 0.65;
 
 #[derive(Debug, Clone, Copy, Default)]
 struct Border {
@@ -133,8 +134,10 @@ impl Basins {
                 queue.push(current_entry);
                 continue;
             }
-            if f32::from_bits(cost_bits) > limits.minimum_strength
-                && region_count <= limits.maximum_region_count
+            // A picture of low contrast keeps its weaker borders rather than end up nearly empty.
+            let is_sparse = region_count <= limits.maximum_region_count / 3;
+            let minimum_strength = limits.minimum_strength * if is_sparse { SPARSE_STRENGTH_SHARE } else { 1.0 };
+            if f32::from_bits(cost_bits) > minimum_strength && region_count <= limits.maximum_region_count
             {
                 break;
             }

@@ -20,6 +20,8 @@ pub mod channel {
 }
 
 const MINIMUM_PLUSH_SCORE: f32 = 0.35;
+/// A pet that is drawn as a teddy bear is worse than the reverse.
+const PLUSH_MARGIN: f32 = 0.12;
 const SEARCH_SIDE: usize = 160;
 const CLOSE_SIDE: usize = 192;
 /// An object below this share of the photo is part of a scene.
@@ -100,7 +102,7 @@ impl ObjectDetection {
     }
 
     pub fn is_plush(&self) -> bool {
-        self.plush_score > self.animal_score.max(MINIMUM_PLUSH_SCORE)
+        self.plush_score > (self.animal_score + PLUSH_MARGIN).max(MINIMUM_PLUSH_SCORE)
     }
 
     /// Returns the mask logits in `window`, averaged over both passes and a mirrored one.
