@@ -1,7 +1,8 @@
 """Trains person_parts.onnx: a new decoder on the features of MediaPipe's pose and selfie models.
 
 Input: RGB in 0..1, with sides that are multiples of 32. Output, at half the input size: a logit for each `Part`,
-then a logit for boundaries between people and between garments.
+then a logit for boundaries between people and between garments. The server ignores that last one; it is
+an auxiliary target that sharpens the edges.
 """
 
 import argparse
@@ -104,7 +105,7 @@ def measure_iou(network: PartsNetwork, crops: list[Crop]) -> dict[str, float]:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
-    parser.add_argument("--cpu-seconds", type=float, default=2400)
+    parser.add_argument("--cpu-seconds", type=float, default=2000)
     arguments = parser.parse_args()
     configure_training()
     paths = sorted((arguments.data_directory / "samples").glob("*.npz"))

@@ -119,8 +119,9 @@ pub fn frame_people(people: &[Person]) -> Framing {
         } else {
             1.05 * PAGE_ASPECT_RATIO
         };
+    let maximum_length = MAXIMUM_BUST_LENGTH + if people.len() > 2 { 0.4 } else { 0.0 };
     let bottom = (bounds.y0 + page_height)
-        .min(find_bottom(MAXIMUM_BUST_LENGTH))
+        .min(find_bottom(maximum_length))
         .max(minimum_bottom);
     Framing {
         bounds: Rect {
@@ -169,7 +170,7 @@ fn list_extremes(person: &Person) -> Vec<Point> {
             end + normalize_vector(end - middle) * 0.4,
         ]
     });
-    let margin = 0.9 * person.body.arm_radius;
+    let margin = person.body.arm_radius;
     let body: Vec<Point> = joints
         .flat_map(|joint| [joint - (margin, margin), joint + (margin, margin)])
         .collect();

@@ -8,6 +8,8 @@ mod drawing;
 mod landmarks;
 mod layout;
 mod models;
+#[cfg(test)]
+mod tests;
 
 use crayonberry_types::PhotoOptions;
 use kurbo::{Affine, Rect};

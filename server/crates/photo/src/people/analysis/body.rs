@@ -10,7 +10,7 @@ use crate::people::models::parts::Class;
 use crate::people::models::pose::{Joint, Skeleton};
 
 /// The y of the shoulder joints in chest coordinates.
-pub const SHOULDER_DROP: f64 = 0.11;
+pub const SHOULDER_DROP: f64 = 0.19;
 const MAXIMUM_LEAN: f64 = 0.1;
 const MAXIMUM_SHOULDER_TILT: f64 = 0.13;
 /// A hand closer than this to the center of the head would cover the face.
@@ -19,10 +19,10 @@ const FACE_CLEARANCE: f64 = 1.0;
 const MINIMUM_LIMB_SUPPORT: f64 = 0.7;
 
 /// Lengths in face sizes, for an adult and for a young child.
-const SHOULDER_Y: [f64; 2] = [1.1, 0.89];
-const MINIMUM_HALF_WIDTH: [f64; 2] = [0.56, 0.44];
-const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.7, 0.52];
-const ARM_RADIUS: [f64; 2] = [0.23, 0.185];
+const SHOULDER_Y: [f64; 2] = [1.03, 0.79];
+const MINIMUM_HALF_WIDTH: [f64; 2] = [0.54, 0.42];
+const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.67, 0.5];
+const ARM_RADIUS: [f64; 2] = [0.24, 0.2];
 const ARM_BONE: [f64; 2] = [1.05, 0.72];
 const LEG_BONE: [f64; 2] = [1.15, 0.72];
 const TRUNK_LENGTH: [f64; 2] = [1.9, 1.3];
@@ -90,7 +90,7 @@ impl Body {
         let arms = [0, 1].map(|index| {
             let sign = if index == 0 { -1.0 } else { 1.0 };
             let shoulder = from_chest * Point::new(sign * half_width, SHOULDER_DROP);
-            let elbow = shoulder + Vec2::new(sign * 0.13, 1.0) * blend(ARM_BONE);
+            let elbow = shoulder + Vec2::new(sign * 0.15, 1.0) * blend(ARM_BONE);
             let is_bare = evidence.is_some_and(|evidence| evidence.is_arm_bare(index));
             Limb {
                 joints: [
@@ -163,7 +163,7 @@ impl Body {
             (joints[1].y > hip.y + 0.3 && joints[2].y > joints[1].y)
                 .then_some(Limb { joints, is_bare })
         });
-        if let Some((left, right)) = left.zip(right).filter(|_| spine.y > 0.85) {
+        if let Some((left, right)) = left.zip(right).filter(|_| spine.y > 0.8) {
             (self.pelvis, self.legs) = (pelvis, Some([left, right]));
         }
     }
@@ -236,7 +236,7 @@ mod tests {
         fn upright_body_has_an_arm_on_each_side_below_the_chin(roll in -0.4..0.4, youth in 0.0..1.0) {
             let body = Body::build_upright(None, roll, youth);
             let [left, right] = body.arms.map(|arm| arm.joints[0]);
-            prop_assert!(left.x < 0.0 && right.x > 0.0 && left.y.min(right.y) > 0.85);
+            prop_assert!(left.x < 0.0 && right.x > 0.0 && left.y.min(right.y) > 0.8);
         }
     }
 }

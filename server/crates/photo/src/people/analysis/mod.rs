@@ -2,10 +2,11 @@
 
 pub mod body;
 mod colors;
+mod hair_shape;
 pub mod hairstyle;
 pub mod hat;
 pub mod outfit;
 pub mod portrait;
-mod segmentation;
+pub mod segmentation;
 pub mod skull;
 mod strands;

@@ -18,7 +18,7 @@ const EDGE_PROBE: f64 = 0.04;
 const LOW_NECKLINE_DEPTH: f64 = 0.52;
 // Contrasts are in CIELAB units.
 const MINIMUM_TIE_CONTRAST: f32 = 17.0;
-const MINIMUM_JACKET_CONTRAST: f32 = 26.0;
+const MINIMUM_JACKET_CONTRAST: f32 = 22.0;
 const MINIMUM_PATTERN_CONTRAST: f32 = 7.0;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -83,7 +83,7 @@ impl Outfit {
             offset: 0.0,
             slope: 0.0,
         });
-        let clearance = if tie.is_some() { 0.22 } else { 0.06 };
+        let clearance = if tie.is_some() { 0.2 } else { 0.06 };
         Self {
             neckline: match tie {
                 Some(_) => Neckline::Tie,
@@ -104,9 +104,8 @@ fn measure_color(chest: &Segmentation, seam: Seam) -> Option<[f32; 3]> {
     let points = list_steps(0.12, 0.8, SEAM_SAMPLE_COUNT).map(|y| seam.locate(y));
     let points: Vec<Point> = points
         .filter(|&point| chest.has_class(point, &WORN))
-        .map(|point| chest.to_grid * point)
         .collect();
-    (points.len() >= SEAM_SAMPLE_COUNT / 3).then(|| chest.lab.sample_mean(&points))
+    (points.len() >= SEAM_SAMPLE_COUNT / 3).then(|| chest.measure_color(&points))
 }
 
 fn measure_contrast(chest: &Segmentation, first: Seam, second: Seam) -> Option<f32> {

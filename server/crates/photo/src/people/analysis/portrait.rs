@@ -18,8 +18,9 @@ use crate::{Photo, photo::Window};
 const HEAD_AREA: Rect = Rect::new(-1.25, -1.25, 1.25, 1.75);
 const HEAD_INPUT_SIDE: f64 = 192.0;
 const HEAD_GRID_SIDE: usize = 288;
-/// The area around a face where its body can be, in face sizes.
-const BODY_AREA: Rect = Rect::new(-2.8, -1.3, 2.8, 10.0);
+/// The area around a face where its arms, or its whole body, can be, in face sizes.
+const BUST_AREA: Rect = Rect::new(-2.8, -1.3, 2.8, 4.5);
+const WHOLE_BODY_AREA: Rect = Rect::new(-4.5, -1.3, 4.5, 12.5);
 const BODY_INPUT_SIDE: f64 = 288.0;
 const BODY_GRID_SIDE: usize = 320;
 /// The pose model is the slowest, and figures in a larger group stand side by side anyway.
@@ -73,9 +74,14 @@ impl Person {
 /// Measures the people of `faces`, in the same order. A face without face skin, such as one on a
 /// toy or printed on a shirt, is left out.
 pub fn measure_people(photo: &Photo, faces: &[FaceLandmarks]) -> Vec<Person> {
+    let body_area = if shows_whole_body(photo, faces) {
+        WHOLE_BODY_AREA
+    } else {
+        BUST_AREA
+    };
     let areas = faces.iter().map(|face| {
         (Affine::translate(face.get_center().to_vec2()) * Affine::scale(face.get_size()))
-            .transform_rect_bbox(BODY_AREA)
+            .transform_rect_bbox(body_area)
     });
     let area = areas
         .reduce(|left, right| left.union(right))
@@ -97,6 +103,10 @@ pub fn measure_people(photo: &Photo, faces: &[FaceLandmarks]) -> Vec<Person> {
         .iter()
         .filter_map(|face| measure_person(photo, face, faces, &prediction, &bodies))
         .collect()
+}
+
+fn shows_whole_body(photo: &Photo, faces: &[FaceLandmarks]) -> bool {
+    matches!(faces, [face] if face.get_size() < PORTRAIT_FACE_SHARE * photo.get_bounds().size().max_side())
 }
 
 fn measure_person(
@@ -124,8 +134,7 @@ fn measure_person(
 
     let to_photo = Affine::translate(center.to_vec2()) * Affine::scale(size);
     let is_upright = face.get_roll().abs() < 3.0 * MAXIMUM_ROLL;
-    let is_whole_body =
-        others.is_empty() && size < PORTRAIT_FACE_SHARE * photo.get_bounds().size().max_side();
+    let is_whole_body = shows_whole_body(photo, faces);
     let skeleton = (is_upright && faces.len() <= MAXIMUM_POSED_COUNT)
         .then(|| estimate_pose(photo, face, attributes.youth, is_whole_body, &others))
         .flatten();

@@ -90,6 +90,12 @@ impl Segmentation {
         self.lab.sample(self.to_grid * point)
     }
 
+    /// Returns the mean CIELAB color at `points`.
+    pub fn measure_color(&self, points: &[Point]) -> [f32; 3] {
+        self.lab
+            .sample_mean(&crate::curve::transform_points(self.to_grid, points))
+    }
+
     /// Returns the share of the known `points` that have one of `classes`, or 0 when none is known.
     pub fn measure_share(&self, points: impl IntoIterator<Item = Point>, classes: &[Class]) -> f64 {
         let known: Vec<Class> = points

@@ -20,14 +20,22 @@ const MAXIMUM_STEP_COUNT: usize = 28;
 const MAXIMUM_STRAND_COUNT: usize = 24;
 /// Coherence is how much neighboring strands agree in direction, from 0 to 1.
 const MAXIMUM_CURLY_COHERENCE: f32 = 0.2;
+const MAXIMUM_WAVY_COHERENCE: f32 = 0.255;
 /// In CIELAB lightness units.
+const MAXIMUM_SMOOTH_ROUGHNESS: f32 = 1.4;
+const MINIMUM_WAVY_ROUGHNESS: f32 = 3.0;
 const MINIMUM_CURLY_ROUGHNESS: f32 = 1.25;
 const MAXIMUM_CURLY_LIGHTNESS: f32 = 28.0;
 /// Coherence needs this many pixels of hair to mean anything.
 const MINIMUM_SAMPLE_COUNT: usize = 200;
 
 pub struct HairFlow {
+    /// Whether the hair has tight curls.
     pub is_curly: bool,
+    /// Whether it has loose ones, if it is also thick.
+    pub is_wavy: bool,
+    /// Whether no strands show in it.
+    pub is_smooth: bool,
     /// The cosine and sine of twice the photographed direction, scaled by its coherence.
     orientation: [Plane; 2],
     to_grid: Affine,
@@ -63,8 +71,12 @@ impl HairFlow {
         let is_curly = is_dark
             && roughness > MINIMUM_CURLY_ROUGHNESS
             && coherence.is_some_and(|coherence| coherence < MAXIMUM_CURLY_COHERENCE);
+        let is_wavy = roughness > MINIMUM_WAVY_ROUGHNESS
+            && coherence.is_some_and(|coherence| coherence < MAXIMUM_WAVY_COHERENCE);
         Self {
             is_curly,
+            is_wavy,
+            is_smooth: roughness < MAXIMUM_SMOOTH_ROUGHNESS,
             orientation,
             to_grid: head.to_grid,
             parting,

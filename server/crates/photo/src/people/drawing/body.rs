@@ -1,16 +1,16 @@
 //! The trunk with its arms and legs. Positions are in body coordinates.
 
-use kurbo::{Affine, Point};
+use kurbo::{Affine, ParamCurve, Point, QuadBez};
 
 use super::clothes::{draw_chest, locate_neck_base};
 use super::limbs::{Tube, draw_hand, draw_shoe};
-use super::pen::Pen;
-use crate::curve::{Topology, interpolate_spline, normalize_vector};
+use super::pen::{Pen, sample_curve};
+use crate::curve::{Topology, find_nearest_index, interpolate_spline, normalize_vector};
 use crate::people::analysis::body::{Body, Limb, SHOULDER_DROP};
 
 // Positions along a limb, from 0 at its root to 1.
 const ARMPIT_POSITION: f64 = 0.11;
-const SHORT_SLEEVE_POSITION: f64 = 0.27;
+const SHORT_SLEEVE_POSITION: f64 = 0.23;
 const FOREARM_POSITION: f64 = 0.56;
 const SHORTS_POSITION: f64 = 0.4;
 
@@ -56,10 +56,40 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
     );
     for (tube, arm) in arms.iter().zip(&body.arms) {
         draw_arm_section(pen, tube, ARMPIT_POSITION);
+        if pen.select([false, true, true]) {
+            draw_shoulder_seam(pen, &trunk, tube, arm);
+        }
         if arm.is_bare && !pen.person.outfit.has_jacket {
             tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
         }
+        if pen.select([false, false, true]) {
+            tube.draw_hem(pen, SHORT_SLEEVE_POSITION - 0.06);
+            tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
+        }
     }
+}
+
+/// Continues the inner edge of the sleeve up to the shoulder, which closes the sleeve off.
+fn draw_shoulder_seam(pen: &mut Pen, trunk: &[Point], tube: &Tube, arm: &Limb) {
+    let [shoulder, ..] = arm.joints;
+    let sign = shoulder.x.signum();
+    let edge = tube.build_edge(sign, ARMPIT_POSITION, 0.3);
+    let (Some(&armpit), Some(&below)) = (edge.first(), edge.last()) else {
+        return;
+    };
+    let above = shoulder
+        + (
+            sign * 0.3 * pen.person.body.arm_radius,
+            -1.3 * pen.person.body.arm_radius,
+        );
+    let top = find_nearest_index(trunk, above).map_or(above, |index| trunk[index]);
+    let bend = armpit + normalize_vector(armpit - below) * 0.45 * armpit.distance(top);
+    let seam = QuadBez::new(armpit, bend, top);
+    pen.stroke(
+        &sample_curve(|progress| seam.eval(progress)),
+        Topology::Open,
+        pen.line_width,
+    );
 }
 
 /// Draws the forearms that are in front of the chest or the hair.
@@ -118,15 +148,15 @@ fn build_trunk(pen: &Pen, bottom_y: f64) -> Vec<Point> {
         let locate = |x: f64, y: f64| body.from_chest * Point::new(sign * x, y);
         let shoulder_top = SHOULDER_DROP - body.arm_radius;
         let shoulder = locate(
-            body.half_width + 0.3 * body.arm_radius,
-            shoulder_top + 0.05 * body.arm_radius,
+            body.half_width + 0.45 * body.arm_radius,
+            shoulder_top + 0.11 * body.arm_radius,
         );
         let slope = locate(
             neck.x.midpoint(body.half_width),
-            neck.y.midpoint(shoulder_top) + 0.005,
+            neck.y.midpoint(shoulder_top) - 0.005,
         );
         let hem = pelvis + across * sign;
-        let armpit = locate(body.half_width, 0.5);
+        let armpit = locate(body.half_width, 0.6);
         [
             locate(neck.x, neck.y),
             locate(neck.x, neck.y),

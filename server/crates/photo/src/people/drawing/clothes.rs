@@ -1,33 +1,22 @@
-//! The neck, collar, jacket, tie and the decoration of the top. Positions are in chest coordinates.
+//! The neck, collar, jacket and tie. Positions are in chest coordinates.
 
 use std::f64::consts::TAU;
 
-use kurbo::{Point, Vec2};
+use kurbo::Point;
 
+use super::patterns::draw_pattern;
 use super::pen::{Pen, sample_curve};
-use crate::curve::{Topology, build_ellipse, interpolate_spline, is_inside_polygon, split_runs};
+use crate::curve::{Topology, interpolate_spline, is_inside_polygon, split_runs};
 use crate::people::analysis::outfit::{Neckline, Pattern};
 
 const COLLAR_WIDTH: f64 = 0.085;
-const HEART: [(f64, f64); 10] = [
-    (0.0, -0.45),
-    (0.0, -0.45),
-    (0.45, -0.85),
-    (1.0, -0.4),
-    (0.65, 0.35),
-    (0.0, 0.95),
-    (0.0, 0.95),
-    (-0.65, 0.35),
-    (-1.0, -0.4),
-    (-0.45, -0.85),
-];
 
 /// Returns the point where the right side of the neck meets the shoulder.
 pub fn locate_neck_base(pen: &Pen) -> Point {
     let is_slim = pen.person.has_feminine_features();
     Point::new(
-        pen.blend_by_age(if is_slim { 0.2 } else { 0.245 }, 0.18),
-        pen.blend_by_age(-0.33, -0.25),
+        pen.blend_by_age(if is_slim { 0.2 } else { 0.25 }, 0.2),
+        pen.blend_by_age(-0.3, -0.23),
     )
 }
 
@@ -65,22 +54,63 @@ pub fn draw_neck(pen: &mut Pen) {
     let base = locate_neck_base(pen);
     let to_chest = pen.person.body.from_chest.inverse() * kurbo::Affine::rotate(pen.person.roll);
     let [left_top, right_top] =
-        [-1.0, 1.0].map(|sign| to_chest * Point::new(sign * 0.97 * base.x, 0.4));
+        [-1.0, 1.0].map(|sign| to_chest * Point::new(sign * 0.94 * base.x, 0.35));
     pen.fill_part(&[vec![left_top, right_top], build_neckline(pen, 0.0)].concat());
-    if pen.person.outfit.neckline == Neckline::Tie {
-        let throat = base.y + get_neckline_depth(pen) - 0.02;
-        for sign in [-1.0, 1.0] {
-            let corners = [
-                (0.02, throat),
-                (base.x + 0.01, base.y - 0.06),
-                (base.x + 0.08, base.y + 0.04),
-                (0.23, throat + 0.12),
+    let throat = base.y + get_neckline_depth(pen) - 0.02;
+    let wing = match choose_collar(pen) {
+        Collar::Band => return,
+        Collar::Pointed => [
+            (0.02, throat),
+            (base.x + 0.01, base.y - 0.05),
+            (base.x + 0.09, base.y + 0.05),
+            (0.23, throat + 0.12),
+        ]
+        .map(Point::from)
+        .to_vec(),
+        Collar::Round => {
+            let (front, side) = ((0.0, throat + 0.02), (base.x, base.y));
+            let knots = [
+                front,
+                front,
+                (0.7 * base.x, throat - 0.035),
+                side,
+                side,
+                (base.x + 0.12, base.y + 0.1),
+                (base.x + 0.04, throat + 0.11),
+                (0.08, throat + 0.14),
             ];
-            pen.fill_white(
-                &corners.map(|(x, y)| Point::new(sign * x, y)),
-                pen.line_width,
-            );
+            interpolate_spline(&knots, Topology::Closed)
         }
+    };
+    for sign in [-1.0, 1.0] {
+        pen.fill_part(
+            &wing
+                .iter()
+                .map(|point| Point::new(sign * point.x, point.y))
+                .collect::<Vec<_>>(),
+        );
+    }
+}
+
+#[derive(Clone, Copy, PartialEq, Eq)]
+enum Collar {
+    Band,
+    Pointed,
+    Round,
+}
+
+fn choose_collar(pen: &Pen) -> Collar {
+    let (outfit, is_feminine) = (pen.person.outfit, pen.person.has_feminine_features());
+    let is_child = pen.attributes.youth > 0.6;
+    // Shirts with a collar show a jacket, checks or more of the throat than a T-shirt does.
+    let is_shirt =
+        outfit.has_jacket || outfit.pattern == Pattern::Print || outfit.neckline == Neckline::Low;
+    if outfit.neckline == Neckline::Tie || (is_shirt && !is_feminine && !is_child) {
+        Collar::Pointed
+    } else if is_feminine && is_child && !outfit.has_jacket && pen.has_room_for_outlined_eyes() {
+        Collar::Round
+    } else {
+        Collar::Band
     }
 }
 
@@ -93,9 +123,19 @@ pub fn draw_chest(pen: &mut Pen, trunk: &[Point], bottom_y: f64) {
         draw_tie(pen, throat_y, hem_y);
     } else {
         if !outfit.has_jacket {
-            draw_pattern(pen, trunk, throat_y + COLLAR_WIDTH, bottom_y.min(hem_y));
+            draw_pattern(
+                pen,
+                trunk,
+                throat_y
+                    + if choose_collar(pen) == Collar::Band {
+                        COLLAR_WIDTH
+                    } else {
+                        0.14
+                    },
+                bottom_y.min(hem_y),
+            );
         }
-        if COLLAR_WIDTH > 2.8 * pen.line_width {
+        if choose_collar(pen) == Collar::Band && COLLAR_WIDTH > 2.8 * pen.line_width {
             for run in split_runs(
                 &build_neckline(pen, COLLAR_WIDTH),
                 Topology::Open,
@@ -162,119 +202,4 @@ fn draw_jacket(pen: &mut Pen, hem_y: f64) {
         ];
         pen.fill_white(&mirror(&lapel), pen.line_width);
     }
-}
-
-fn draw_pattern(pen: &mut Pen, trunk: &[Point], top_y: f64, bottom_y: f64) {
-    let half_width = pen.person.body.half_width - pen.person.body.arm_radius;
-    match pen.person.outfit.pattern {
-        Pattern::Stripes => {
-            let spacing = pen.select([0.36, 0.24, 0.17_f64]).max(6.0 * pen.line_width);
-            for y in (0..)
-                .map(|row| top_y.max(0.3) + 0.16 + spacing * f64::from(row))
-                .take_while(|&y| y < bottom_y)
-            {
-                let stripe: Vec<Point> = (-60..=60)
-                    .map(|step| f64::from(step) / 60.0)
-                    .map(|x| Point::new(x, y - 0.06 * x * x))
-                    .collect();
-                for run in split_runs(&stripe, Topology::Open, |point| {
-                    is_inside_polygon(trunk, point)
-                }) {
-                    pen.stroke(&run, Topology::Open, pen.line_width);
-                }
-            }
-        }
-        Pattern::Print => {
-            let radius = pen.select([0.1, 0.08, 0.062_f64]).max(2.5 * pen.line_width);
-            let rows = (0..)
-                .map(|row| (row, top_y + radius * (1.7 + 2.0 * f64::from(row))))
-                .take_while(|&(_, y)| y < bottom_y - 2.2 * radius);
-            for (row, y) in rows {
-                let columns = (-4..=4)
-                    .filter(|column| (column + row) % 2 == 0)
-                    .map(|column| 2.0 * radius * f64::from(column));
-                for x in columns.filter(|x| {
-                    x.abs()
-                        < if y < 0.2 {
-                            half_width + 0.15
-                        } else {
-                            half_width - 0.6 * radius
-                        }
-                }) {
-                    pen.fill_white(&build_motif(pen, Point::new(x, y), radius), pen.fine_width);
-                }
-            }
-        }
-        Pattern::Plain => draw_emblem(pen, half_width, top_y, bottom_y),
-    }
-}
-
-/// Returns a flower, or a dot where petals would not print or not suit.
-fn build_motif(pen: &Pen, center: Point, radius: f64) -> Vec<Point> {
-    if !pen.person.has_feminine_features() || radius < 4.0 * pen.fine_width {
-        return build_ellipse(center, 0.75 * radius, 0.75 * radius);
-    }
-    let angles = (0..60).map(|step| TAU * f64::from(step) / 60.0);
-    angles
-        .map(|angle| {
-            center + Vec2::from_angle(angle) * radius * (0.6 + 0.5 * (2.5 * angle).sin().abs())
-        })
-        .collect()
-}
-
-/// Gives a plain top something to color: a heart or a star for a child, and a small heart or a pocket for an adult.
-fn draw_emblem(pen: &mut Pen, half_width: f64, top_y: f64, bottom_y: f64) {
-    if pen.attributes.youth < 0.55 {
-        if !pen.has_room_for_outlined_eyes() || bottom_y < 0.75 {
-            return;
-        }
-        if pen.person.has_feminine_features() {
-            let center = Point::new(0.0, top_y + 0.2);
-            pen.fill_part(&interpolate_spline(
-                &HEART.map(|offset| center + Vec2::from(offset) * 0.12),
-                Topology::Closed,
-            ));
-        } else {
-            let pocket = [
-                (-0.28, 0.26),
-                (0.0, 0.26),
-                (0.0, 0.52),
-                (-0.14, 0.6),
-                (-0.28, 0.52),
-            ];
-            pen.fill_part(&pocket.map(|(x, y)| Point::new(half_width - 0.04 + x, y)));
-            pen.stroke(
-                &[-0.32, -0.04].map(|x| Point::new(half_width + x, 0.34)),
-                Topology::Open,
-                pen.fine_width,
-            );
-        }
-        return;
-    }
-    let radius = (0.72 * half_width).min((bottom_y - top_y - 0.3) / 2.0);
-    if radius < 6.0 * pen.line_width {
-        return;
-    }
-    let center = Point::new(0.0, top_y + 0.14 + radius);
-    let outline = if pen.person.has_feminine_features() {
-        interpolate_spline(
-            &HEART.map(|offset| center + Vec2::from(offset) * radius),
-            Topology::Closed,
-        )
-    } else {
-        let get_radius = |corner: u32| {
-            if corner.is_multiple_of(2) {
-                1.08 * radius
-            } else {
-                0.52 * radius
-            }
-        };
-        (0..10)
-            .map(|corner| {
-                center
-                    + Vec2::from_angle(TAU * (f64::from(corner) / 10.0 - 0.25)) * get_radius(corner)
-            })
-            .collect()
-    };
-    pen.fill_white(&outline, pen.line_width);
 }

@@ -85,9 +85,9 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
     let height = (0.04 + 0.9 * opening).clamp(0.078, 0.11)
         * pen.blend_by_age(if has_lashes { 1.1 } else { 1.0 }, 1.4);
 
-    for side in 0..2 {
+    for (side, indices) in EYES.iter().enumerate() {
         let outward = if side == 0 { -1.0 } else { 1.0 };
-        let [outer, inner] = [0, 8].map(|index| face.points[EYES[side].upper_lid[index]]);
+        let [outer, inner] = [0, 8].map(|index| face.points[indices.upper_lid[index]]);
         let width_factor = if side == face.get_near_side() || face.yaw.abs() < 0.3 {
             pen.blend_by_age(1.14, 1.2)
         } else {
@@ -95,7 +95,7 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
         };
         let eye = Eye {
             center: locate_eye(face, side) + (0.0, 0.1 * height),
-            half_width: (measure_width(face, &EYES[side]) * width_factor / 2.0)
+            half_width: (measure_width(face, indices) * width_factor / 2.0)
                 .max(0.58 * height)
                 .min(0.118),
             height,
@@ -105,7 +105,7 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
         if pen.has_room_for_outlined_eyes() {
             draw_outlined_eye(pen, &eye, gaze, has_lashes);
         } else {
-            draw_solid_eye(pen, &eye, has_lashes && !has_glasses);
+            draw_solid_eye(pen, &eye);
         }
         draw_brow(pen, face_outline, side, &eye, has_lashes, has_glasses);
     }
@@ -127,6 +127,19 @@ fn draw_outlined_eye(pen: &mut Pen, eye: &Eye, gaze: f64, has_lashes: bool) {
             .collect::<Vec<_>>()
     };
     pen.fill_black(&clip(build_ellipse(center, radius, 0.58 * eye.height)));
+    let ring_width = 0.36 * radius;
+    if pen.select([false, false, true]) && ring_width > 2.4 * pen.fine_width {
+        // A colorable iris shows below the pupil, which stays joined to the upper lid.
+        pen.fill_white(
+            &clip(build_ellipse(center, radius, 0.58 * eye.height)),
+            pen.fine_width,
+        );
+        pen.fill_black(&clip(build_ellipse(
+            center - (0.0, 0.25 * radius),
+            0.72 * radius,
+            0.85 * radius,
+        )));
+    }
     let highlight_radius = (0.29 * radius).max(0.6 * pen.fine_width);
     pen.fill_white(
         &build_ellipse(
@@ -151,8 +164,8 @@ fn draw_outlined_eye(pen: &mut Pen, eye: &Eye, gaze: f64, has_lashes: bool) {
     }
 }
 
-fn draw_solid_eye(pen: &mut Pen, eye: &Eye, has_lashes: bool) {
-    let radius = pen.blend_by_age(0.036, 0.045).max(0.9 * pen.line_width);
+fn draw_solid_eye(pen: &mut Pen, eye: &Eye) {
+    let radius = pen.blend_by_age(0.04, 0.05).max(0.9 * pen.line_width);
     let center = eye.center - (0.0, 0.01);
     pen.fill_black(&build_ellipse(center, radius, 1.22 * radius));
     if radius > 1.3 * pen.fine_width {
@@ -163,14 +176,6 @@ fn draw_solid_eye(pen: &mut Pen, eye: &Eye, has_lashes: bool) {
                 0.34 * radius,
             ),
             0.0,
-        );
-    }
-    if has_lashes {
-        let root = center + Vec2::new(0.5 * eye.outward, -0.6) * radius;
-        pen.stroke(
-            &[root, root + Vec2::new(eye.outward, -0.45) * radius],
-            Topology::Open,
-            pen.fine_width,
         );
     }
 }

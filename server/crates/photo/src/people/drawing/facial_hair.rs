@@ -40,7 +40,7 @@ pub fn draw_beard(pen: &mut Pen, mouth: &Mouth) {
     let [left, right] = mouth.corners;
     let (start, end) = (jaw[0], jaw[jaw.len() - 1]);
     let cheek = |side: Point, corner: Point| side.lerp(corner, 0.45) + (0.0, 0.055);
-    let lip_y = mouth.center.y + mouth.opening + mouth.lower_lip_height + 0.012;
+    let lip_y = mouth.center.y + mouth.opening + mouth.lower_lip_height + 0.03;
     let under_lip = |corner: Point| Point::new(corner.lerp(mouth.center, 0.35).x, lip_y - 0.018);
     let knots = [
         start,

@@ -21,11 +21,11 @@ pub fn draw_glasses(pen: &mut Pen) {
     let frame_width = pen.line_width.max(0.016);
 
     let mut bridge_ends = Vec::new();
-    for side in 0..2 {
+    for (side, eye) in eyes.into_iter().enumerate() {
         let outward = if side == 0 { -1.0 } else { 1.0 };
         let turn = -outward * face.yaw.sin();
         let half_width = (0.43 * eye_distance * (1.0 + 0.25 * turn)).max(0.09);
-        let center = eyes[side] + (0.008 * outward + 0.025 * face.yaw.sin(), 0.002);
+        let center = eye + (0.008 * outward + 0.025 * face.yaw.sin(), 0.002);
         pen.stroke(
             &build_lens(center, half_width),
             Topology::Closed,

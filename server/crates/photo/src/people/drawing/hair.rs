@@ -5,21 +5,16 @@ use std::f64::consts::PI;
 use kurbo::{Point, Vec2};
 
 use super::pen::{Pen, sample_curve};
+use super::tied_hair::{draw_bun, draw_pigtails};
+use super::tufts::{LOCK_WIDTH, add_curls, add_locks, shape_tufts};
 use crate::curve::{
-    Topology, build_ellipse, compute_tangents, interpolate_spline, measure_length,
-    normalize_vector, resample_curve, smooth_curve,
+    Topology, compute_convex_hull, compute_tangents, interpolate_spline, normalize_vector,
+    smooth_curve,
 };
 use crate::people::analysis::hairstyle::{EAR_COVERING_LENGTH, HairTexture};
 
-const LOCK_WIDTH: f64 = 0.16;
-const LOCK_LENGTH: f64 = 0.1;
-const CURL_WIDTH: f64 = 0.17;
-/// A lock or curl is at least this many line widths wide, or it would print as a blot.
-const MINIMUM_TUFT_WIDTH: f64 = 5.5;
 /// Hair that ends above this y is a hairline and not a fringe.
 const FRINGE_Y: f64 = -0.28;
-/// Relative tuft widths, repeated along an edge so that it looks drawn by hand.
-const WIDTH_VARIATION: [f64; 5] = [1.0, 0.75, 1.2, 0.85, 1.15];
 
 pub fn draw_hair(pen: &mut Pen) {
     let (hairstyle, skull) = (&pen.person.hairstyle, &pen.person.skull);
@@ -73,11 +68,7 @@ pub fn draw_hair(pen: &mut Pen) {
             outline = add_curls(pen, &smooth_curve(&outline, Topology::Open, 0.06), 0.045)
         }
         HairTexture::Cloth => {
-            outline = smooth_curve(
-                &crate::curve::compute_convex_hull(&outline),
-                Topology::Closed,
-                0.1,
-            )
+            outline = smooth_curve(&compute_convex_hull(&outline), Topology::Closed, 0.1)
         }
         _ => {}
     }
@@ -203,122 +194,6 @@ fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
                     * (-6.0 * point.y - 0.9).clamp(0.0, 1.0)
             },
         )
-    })
-}
-
-fn draw_pigtails(pen: &mut Pen) {
-    const PIGTAIL: [(f64, f64); 8] = [
-        (-0.08, 0.0),
-        (0.08, -0.09),
-        (0.22, 0.02),
-        (0.25, 0.26),
-        (0.16, 0.52),
-        (0.16, 0.52),
-        (0.04, 0.34),
-        (0.0, 0.14),
-    ];
-    let crown = &pen.person.hairstyle.crown;
-    for (root, sign) in [
-        (crown[crown.len() / 7], -1.0),
-        (crown[crown.len() * 6 / 7], 1.0),
-    ] {
-        let locate = |(x, y): (f64, f64)| root + (sign * x, y);
-        let mut outline = interpolate_spline(&PIGTAIL.map(locate), Topology::Closed);
-        if sign < 0.0 {
-            outline.reverse();
-        }
-        let is_curly = pen.person.hairstyle.texture == HairTexture::Curly;
-        pen.fill_silhouette(&[if is_curly {
-            add_curls(
-                pen,
-                &build_ellipse(locate((0.08, -0.08)), 0.17, 0.17),
-                0.035,
-            )
-        } else {
-            outline
-        }]);
-        if !is_curly && pen.has_room_for_outlined_eyes() {
-            pen.stroke_spline(
-                &[(0.08, 0.02), (0.15, 0.16), (0.14, 0.34)].map(locate),
-                pen.fine_width,
-            );
-        }
-    }
-}
-
-fn draw_bun(pen: &mut Pen) {
-    const RADIUS: f64 = 0.19;
-    let crown = &pen.person.hairstyle.crown;
-    let center = crown[crown.len() / 2] + (-0.5 * pen.face.yaw, -0.03);
-    let outline = build_ellipse(center, 1.15 * RADIUS, RADIUS);
-    let is_curly = pen.person.hairstyle.texture == HairTexture::Curly;
-    pen.fill_silhouette(&[if is_curly {
-        add_curls(pen, &outline, 0.035)
-    } else {
-        outline
-    }]);
-    if !is_curly && pen.has_room_for_outlined_eyes() {
-        for sign in [-1.0, 1.0] {
-            pen.stroke_spline(
-                &[(0.09, 0.0), (0.09, -0.07), (0.04, -0.13)].map(|(x, y)| center + (sign * x, y)),
-                pen.fine_width,
-            );
-        }
-    }
-}
-
-/// Divides `edge` into tufts of about `width`, and moves each point by `displace` of the point,
-/// its tangent, its position from 0 to 1 within its tuft, and the tuft's relative width.
-fn shape_tufts(
-    pen: &Pen,
-    edge: &[Point],
-    width: f64,
-    displace: impl Fn(Point, Vec2, f64, f64) -> Vec2,
-) -> Vec<Point> {
-    const POINTS_PER_TUFT: usize = 20;
-    let length = measure_length(edge);
-    let count = (length / width.max(MINIMUM_TUFT_WIDTH * pen.line_width)).round() as usize;
-    if count == 0 {
-        return edge.to_vec();
-    }
-    let points = resample_curve(
-        edge,
-        Topology::Open,
-        length / (count * POINTS_PER_TUFT * 4) as f64,
-    );
-    let tangents = compute_tangents(&points, Topology::Open);
-    let shares: Vec<f64> = WIDTH_VARIATION.into_iter().cycle().take(count).collect();
-    let points_per_share = (points.len() - 1) as f64 / shares.iter().sum::<f64>();
-    let mut shaped = Vec::new();
-    let mut start = 0.0;
-    for share in shares {
-        for step in 0..POINTS_PER_TUFT {
-            let progress = step as f64 / POINTS_PER_TUFT as f64;
-            let index = ((start + progress * share) * points_per_share) as usize;
-            shaped.push(points[index] + displace(points[index], tangents[index], progress, share));
-        }
-        start += share;
-    }
-    shaped.extend(edge.last());
-    shaped
-}
-
-/// Cuts notches into `edge`, each along `get_root_direction` of its position.
-fn add_locks(pen: &Pen, edge: &[Point], get_root_direction: impl Fn(Point) -> Vec2) -> Vec<Point> {
-    shape_tufts(pen, edge, LOCK_WIDTH, |point, _, progress, share| {
-        let depth = if progress < 0.7 {
-            (progress / 0.7).powi(3)
-        } else {
-            ((1.0 - progress) / 0.3).powf(1.5)
-        };
-        get_root_direction(point) * LOCK_LENGTH * share * depth
-    })
-}
-
-/// Scallops a clockwise `edge` outward by `height`.
-fn add_curls(pen: &Pen, edge: &[Point], height: f64) -> Vec<Point> {
-    shape_tufts(pen, edge, CURL_WIDTH, |_, tangent, progress, share| {
-        -tangent.turn_90() * height * share * (PI * progress).sin()
     })
 }
 

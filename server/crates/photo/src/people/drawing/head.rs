@@ -11,7 +11,7 @@ use crate::people::analysis::skull::list_crown_angles;
 
 const EAR_CENTER_Y: f64 = 0.1;
 /// The far ear disappears behind a face that is turned further than this, in radians.
-const HIDDEN_EAR_YAW: f64 = 0.25;
+const HIDDEN_EAR_YAW: f64 = 0.21;
 
 pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     let (person, attributes) = (pen.person, pen.person.attributes);
@@ -40,11 +40,14 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
         facial_hair::draw_beard(pen, &mouth);
     }
     let has_lashes = person.has_feminine_features();
-    mouth.draw(pen, has_lashes);
+    // A mustache would hide the upper lip, and with it the smile.
+    mouth
+        .shift_down(if attributes.has_mustache { 0.022 } else { 0.0 })
+        .draw(pen, has_lashes);
     if attributes.has_mustache {
         facial_hair::draw_mustache(pen, &mouth);
     }
-    if attributes.youth > 0.6 && !has_glasses && pen.has_room_for_detail() {
+    if attributes.youth > 0.85 && !has_glasses && pen.has_room_for_detail() {
         draw_cheeks(pen, &mouth);
     }
     if attributes.youth < 0.1
@@ -69,20 +72,19 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     }
 }
 
-/// Draws a round, colorable blush on each cheek that has room for it.
+/// Draws a round, colorable blush on both cheeks, if both have room for it.
 fn draw_cheeks(pen: &mut Pen, mouth: &Mouth) {
     const RADIUS: f64 = 0.052;
-    for side in 0..2 {
-        let eye = eyes::locate_eye(pen.face, side);
-        let center = Point::new(eye.x + (eye.x - mouth.center.x).signum() * 0.085, 0.2);
-        if pen
-            .person
-            .skull
-            .jaw
+    let centers = [(0, -1.0), (1, 1.0)].map(|(side, outward)| {
+        Point::new(eyes::locate_eye(pen.face, side).x + outward * 0.075, 0.19)
+    });
+    let mut obstacles = pen.person.skull.jaw.iter().chain(&mouth.corners);
+    if obstacles.all(|point| {
+        centers
             .iter()
-            .chain(&mouth.corners)
-            .all(|point| point.distance(center) > RADIUS + 0.04)
-        {
+            .all(|&center| point.distance(center) > RADIUS + 0.04)
+    }) {
+        for center in centers {
             pen.fill_white(
                 &build_ellipse(center, 1.15 * RADIUS, 0.85 * RADIUS),
                 pen.fine_width,

@@ -11,7 +11,10 @@ mod head;
 mod limbs;
 mod mouth;
 mod nose;
+mod patterns;
 mod pen;
+mod tied_hair;
+mod tufts;
 
 use self::pen::Pen;
 use super::analysis::portrait::Person;

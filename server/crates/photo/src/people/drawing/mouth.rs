@@ -75,6 +75,14 @@ impl Mouth {
         }
     }
 
+    pub fn shift_down(&self, distance: f64) -> Self {
+        Self {
+            corners: self.corners.map(|corner| corner + (0.0, distance)),
+            center: self.center + (0.0, distance),
+            ..*self
+        }
+    }
+
     pub fn get_width(&self) -> f64 {
         self.corners[0].distance(self.corners[1])
     }

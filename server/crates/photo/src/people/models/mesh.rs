@@ -12,7 +12,7 @@ const INPUT_SIDE: usize = 192;
 /// The side of the model's crop, in face sizes.
 const CROP_FACTOR: f64 = 1.5;
 /// A drawn face is turned at most this far, in radians: a three-quarter view.
-const MAXIMUM_YAW: f64 = 0.27;
+const MAXIMUM_YAW: f64 = 0.22;
 const MINIMUM_FACE_WIDTH: f64 = 0.88;
 /// The share of a nod that the drawn face keeps.
 const PITCH_SHARE: f64 = 0.2;
