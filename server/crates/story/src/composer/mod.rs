@@ -105,9 +105,11 @@ impl Composer<'_> {
         let asides = &self.content.connectives.asides;
         let mut bindings = self.bindings.clone();
         let mut sentences = Vec::new();
-        let unnamed_lead = bindings
-            .get_entity("lead")
-            .filter(|lead| lead.name != lead.reference && lead.noun.lemma != "baby");
+        let unnamed_lead = bindings.get_entity("lead").filter(|lead| {
+            lead.name != lead.reference
+                && lead.introduction.starts_with(char::is_lowercase)
+                && lead.noun.lemma != "baby"
+        });
         if unnamed_lead.is_some() && !self.plot.premises.contains(&PremiseKind::Habit) {
             sentences.push(realizer.realize(self.select_variant(&asides.lead), &bindings));
         }

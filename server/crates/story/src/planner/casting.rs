@@ -38,8 +38,8 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
     } else {
         0
     }];
-    // A hero who comes alive needs someone to see it.
-    if premise.kind == PremiseKind::Alive && premise.goal_index == Some(0) {
+    // When the hero comes alive or gets lost, the child is the one who sees it or searches.
+    if premise.goal_index == Some(0) && !matches!(premise.kind, PremiseKind::Concern(_)) {
         party = vec![index.child_index];
     }
     let mut join = |entity_index: usize| {

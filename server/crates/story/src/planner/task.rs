@@ -121,6 +121,10 @@ fn list_redundant_suffixes(
         .filter(|entity_index| **entity_index < index.prompt.cast.len())
     {
         suffixes.push(format!(" with {}", index.format_mention(*entity_index)));
+        suffixes.push(format!(
+            " with the {}",
+            index.entities[*entity_index].noun.format_bare()
+        ));
     }
     let is_location = |setting_index: &usize| {
         !matches!(premise.kind, PremiseKind::Habit | PremiseKind::Dwelling)

@@ -120,7 +120,16 @@ impl Classifier<'_> {
 
     fn is_learning(&self) -> bool {
         let clause = self.clause;
-        let is_attempt = clause.kind == ClauseKind::Lack
+        let has_own_plots = self
+            .content
+            .vocabulary
+            .find_premise(&clause.action)
+            .is_some_and(|kind| kind != Kind::Ride);
+        let wants_skill = clause.kind == ClauseKind::Goal
+            && !has_own_plots
+            && self.content.skills.find(&[&clause.action]).is_some();
+        let is_attempt = wants_skill
+            || clause.kind == ClauseKind::Lack
             || clause.verb.base == "learn"
             || self.has_word(&["learn"]);
         is_attempt && self.subject_index.is_some() && !self.has_action(&["have", "be", "find"])
@@ -129,9 +138,11 @@ impl Classifier<'_> {
     /// Reads the state that a character is in, whatever the verb.
     fn read_situation(&self) -> Option<Reading> {
         let kind = self.clause.kind;
-        let other_subject_index = self
-            .subject_index
-            .filter(|subject_index| *subject_index > 0);
+        // The child can do the rescuing when the hero is a pet, a toy or a drawing.
+        let can_need_help = |subject_index: &usize| {
+            *subject_index > 0 || self.index.prompt.cast[0].kind != CastKind::Person
+        };
+        let other_subject_index = self.subject_index.filter(can_need_help);
         let is_other_in_state = |states: &[&str]| {
             other_subject_index.is_some()
                 && self.has_action(&["be", "get", "go"])
@@ -202,7 +213,10 @@ impl Classifier<'_> {
             || (self.has_action(&["come"]) && self.has_word(&["alive", "life"]));
         let has_run_away = self.subject_index.is_none()
             && (self.clause.action.ends_with(" away") || self.has_word(&["away"]));
-        if is_alive {
+        let leaves_picture =
+            self.has_action(&["escape", "jump out", "climb out", "step out", "come out"])
+                && self.has_word(&["drawing", "picture", "page", "paper"]);
+        if is_alive || leaves_picture {
             // In "he comes to life", the pronoun can resolve to the child, who is alive already.
             let cast = &self.index.prompt.cast;
             let mut candidates = self.subject_index.into_iter().chain(0..cast.len());

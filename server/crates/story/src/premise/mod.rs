@@ -15,7 +15,7 @@ use crate::{
 
 // A plot's rank starts from the score of its premise.
 const CONCERN_SCORE: i32 = 1000;
-const EVENTS_SCORE: i32 = 125;
+const EVENTS_SCORE: i32 = 135;
 const URGENT_CLAUSE_SCORE: i32 = 115;
 const CLAUSE_SCORE: i32 = 105;
 const GENERAL_CLAUSE_SCORE: i32 = 92;
@@ -202,7 +202,11 @@ fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
 fn list_cast_premises(prompt: &ParsedPrompt) -> Vec<Premise> {
     let mut premises = Vec::new();
     for (cast_index, member) in prompt.cast.iter().enumerate() {
-        if let Some(role) = member.role.as_ref().filter(|role| role.lemma != "baby") {
+        if let Some(role) = member
+            .role
+            .as_ref()
+            .filter(|role| role.lemma != "baby" && role.class != NounClass::Animal)
+        {
             premises.push(
                 Premise::new(get_role_kind(role), STRONG_NOUN_SCORE, None).with_subject(cast_index),
             );
@@ -210,7 +214,7 @@ fn list_cast_premises(prompt: &ParsedPrompt) -> Vec<Premise> {
             prompt
                 .clauses
                 .iter()
-                .all(|clause| !clause.list_subject_indexes().contains(&cast_index))
+                .all(|clause| !clause.cast_indexes.contains(&cast_index))
         }) {
             premises.push(Premise::new(
                 get_role_kind(job),
