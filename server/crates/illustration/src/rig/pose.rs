@@ -117,7 +117,6 @@ pub(super) fn resolve_pose(
         (Stance::Passenger, _) => poses["resting"],
         (_, Some(name)) if !has_gesture => poses[name],
         (_, Some(_)) if matches!(pose, Pose::Flying | Pose::Dancing) => poses["cheering"],
-        _ if pose == Pose::Holding && !is_holding => poses["offering"],
         _ => poses[&get_name(pose)],
     };
     if let Some(name) = seated_pose_name {

@@ -44,10 +44,9 @@ struct Slot<'a> {
 
 pub(super) fn arrange(mut stage: Stage, cast: &Cast) -> Result<Stage> {
     let is_mirrored = stage.random.random();
-    let has_ground_props = cast
-        .subjects
-        .iter()
-        .any(|subject| subject.kind == Kind::Prop && subject.habitat == Habitat::Ground);
+    let has_ground_props = cast.subjects.iter().any(|subject| {
+        subject.kind == Kind::Prop && matches!(subject.habitat, Habitat::Ground | Habitat::Surface)
+    });
     let prop_rows: &[PropRow] = if has_ground_props {
         &[PropRow::BetweenActors, PropRow::InFront]
     } else {

@@ -105,6 +105,11 @@ impl Depths {
                 bottom = bottom.min(self.actor_line.max(top + BASELINE_MARGIN));
                 top + BASELINE_MARGIN
             }
+            // Behind a boat, a prop would seem to hover over its deck.
+            Kind::Prop if stage.viewpoint == Viewpoint::Afloat => {
+                top = top.max(self.baseline - PROP_DEPTH_RANGE);
+                self.baseline
+            }
             _ if habitat != Habitat::Ground => self.actor_line - BASELINE_MARGIN / 2.0,
             Kind::Prop => {
                 top = top.max(self.baseline - PROP_DEPTH_RANGE - self.crowding_depth / 2.0);

@@ -22,8 +22,8 @@ const CANDIDATE_COUNT: usize = 48;
 const EDGE_INSETS: [f64; 3] = [0.42, 0.32, 0.22];
 /// Clearance beyond this, in page units, makes a position no better.
 const MAX_USEFUL_CLEARANCE: f64 = 130.0;
-/// The fraction of the smaller bounding box that a landmark and scenery behind it may share.
-const MAX_LANDMARK_BOUNDS_OVERLAP: f64 = 0.25;
+/// The fraction of the smaller bounding box that a prop and scenery behind it may share.
+const MAX_PROP_BOUNDS_OVERLAP: f64 = 0.25;
 /// The cost of being completely hidden, as a clearance in page units.
 const OVERLAP_COST: f64 = 600.0;
 
@@ -203,8 +203,8 @@ impl Stage {
             && !(needs_sky && footprint.get_covered_fraction(&obstacles.terrain, offset) > 0.0)
             && !(needs_margin
                 && footprint.get_covered_fraction(&obstacles.surroundings, offset) > 0.0)
-            && !(matches!(rule.zone, Zone::Skyline | Zone::Edge)
-                && self.is_behind_a_landmark(bounds))
+            && (matches!(rule.zone, Zone::Ground | Zone::Corner | Zone::Foreground)
+                || !self.is_behind_a_prop(bounds))
             && !(hidden > 0.0 && rule.zone == Zone::Edge && self.is_in_front_of_a_subject(bounds));
         is_free.then(|| {
             let clearance = self
@@ -214,14 +214,18 @@ impl Stage {
         })
     }
 
-    /// Whether `bounds` would show through the gaps of a landmark, such as the frame of a swing.
-    fn is_behind_a_landmark(&self, bounds: Rect) -> bool {
+    /// Whether `bounds` would show through the gaps of a landmark, such as the frame of a swing,
+    /// or lie behind a prop in the air, which would seem to be attached to it.
+    fn is_behind_a_prop(&self, bounds: Rect) -> bool {
         self.items
             .iter()
-            .filter(|item| item.role == Role::Landmark)
+            .filter(|item| {
+                item.role == Role::Landmark
+                    || item.role == Role::Prop && item.bounds.y1 < self.horizon()
+            })
             .any(|item| {
                 item.bounds.intersect(bounds).area()
-                    > MAX_LANDMARK_BOUNDS_OVERLAP * bounds.area().min(item.bounds.area())
+                    > MAX_PROP_BOUNDS_OVERLAP * bounds.area().min(item.bounds.area())
             })
     }
 

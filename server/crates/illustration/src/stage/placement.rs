@@ -16,9 +16,9 @@ const FRAME_MARGIN: f64 = 18.0;
 /// The horizon undulates, so only what stands this far below it is certainly on the ground.
 const HORIZON_CLEARANCE: f64 = 64.0;
 /// The fraction of a landmark that actors may hide.
-const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.16;
+const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.2;
 /// A smaller landmark behind a head looks like a hat.
-const MIN_HIDEABLE_LANDMARK_SIZE: f64 = 340.0;
+const MIN_HIDEABLE_LANDMARK_SIZE: f64 = 230.0;
 /// The cost of overlapping completely, as a distance from the target in page units.
 const OVERLAP_COST: f64 = 1200.0;
 /// Vertical distance from the target costs more, because it reads as a change of depth.
@@ -119,7 +119,21 @@ impl Stage {
                 .items
                 .iter()
                 .any(|item| item.role == Role::Landmark && item.bounds.overlaps(surroundings));
-            return (is_alone && foreground_overlap <= max_overlap).then_some(foreground_overlap);
+            // So would one whose base is level with the top of a head.
+            let is_on_a_head = self.items.iter().any(|item| {
+                let top = Rect {
+                    y1: item.bounds.y0,
+                    ..item.bounds
+                }
+                .inflate(-HORIZON_CLEARANCE / 2.0, HORIZON_CLEARANCE * 0.75);
+                item.role == Role::Actor
+                    && top.overlaps(Rect {
+                        y0: bounds.y1,
+                        ..bounds
+                    })
+            });
+            return (is_alone && !is_on_a_head && foreground_overlap <= max_overlap)
+                .then_some(foreground_overlap);
         }
         if foreground_overlap > 0.0 {
             return None;
