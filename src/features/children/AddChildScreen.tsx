@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { QueryFallback } from '@/core/ui/QueryFallback';
 import { Screen } from '@/core/ui/Screen';
 import { useAccount } from '@/features/account/queries';
+import { useGateStore } from '@/features/parent-gate/gateStore';
 import { ParentOnly } from '@/features/parent-gate/ParentOnly';
 import { ConsentScreen } from '@/features/privacy/ConsentScreen';
 
@@ -23,9 +24,11 @@ function ConsentThenEditor() {
 
 export function AddChildScreen() {
   const { data: children } = useChildren();
-  // The first profile follows sign-in, which only a parent can complete.
-  const [isFirstChild] = useState(children?.length === 0);
-  if (isFirstChild) return <ConsentThenEditor />;
+  const isChildModeActive = useGateStore((state) => state.isChildModeActive);
+  // The first profile follows sign-in, which only a parent can complete. After a lesson, which
+  // needs no profile, a child may be holding the device and must not be able to give consent.
+  const [isGateSkipped] = useState(children?.length === 0 && !isChildModeActive);
+  if (isGateSkipped) return <ConsentThenEditor />;
   return (
     <ParentOnly>
       <ConsentThenEditor />

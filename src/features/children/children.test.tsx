@@ -4,6 +4,8 @@ import { createErrorResponse } from '@test/fakeServer';
 import { createAccount, createChild } from '@test/fixtures';
 import { pressButton, renderApp, solveParentGate } from '@test/renderApp';
 
+import { enterChildMode } from '@/features/parent-gate/gateStore';
+
 const renderFirstChildForm = (routes) =>
   renderApp({ routes: { 'GET /children': [], 'POST /children': createChild(), ...routes } });
 
@@ -29,6 +31,18 @@ test('the form appears only after consent', async () => {
 
   await pressButton('I agree');
   expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+});
+
+test('consent is behind the parent gate once a child has used the app', async () => {
+  await renderApp({
+    routes: { 'GET /children': [], 'GET /account': createAccount({ consent: null }) },
+    prepare: enterChildMode,
+  });
+  await screen.findByText('Grown-ups only');
+  expect(screen.queryByText('I agree', { includeHiddenElements: true })).toBeNull();
+
+  await solveParentGate();
+  expect(await screen.findByText('I agree')).toBeOnTheScreen();
 });
 
 test('a name of 31 characters is refused on the device', async () => {
