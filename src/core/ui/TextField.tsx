@@ -39,7 +39,11 @@ export function TextField({
           {label}
         </Text>
         {characterLimit !== undefined && (
-          <Text variant="caption" color={characterCount > characterLimit ? 'error' : 'muted'}>
+          <Text
+            variant="caption"
+            color={characterCount > characterLimit ? 'error' : 'muted'}
+            className="shrink-0"
+          >
             {characterCount} / {characterLimit}
           </Text>
         )}

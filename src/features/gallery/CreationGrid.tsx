@@ -41,16 +41,16 @@ interface CreationGridProps {
 }
 
 export function CreationGrid({ creations, selectedIds, onToggle, header }: CreationGridProps) {
-  const { isTablet, gutter } = useLayout();
+  const { isTablet, hasLargeText, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const syncCreations = useSyncCreations();
   const [itemCount, setItemCount] = useState(PAGE_SIZE);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const columnCount = isTablet ? 3 : 2;
+  const columnCount = (isTablet ? 3 : 2) - (hasLargeText ? 1 : 0);
   // The list scrolls through the screen's bottom padding, to its edge or to the selection bar.
   const bottomPadding = 16 + (selectedIds ? 0 : insets.bottom);
 
-  async function refresh() {
+  async function refreshCreations() {
     setIsRefreshing(true);
     await syncCreations();
     setIsRefreshing(false);
@@ -77,7 +77,7 @@ export function CreationGrid({ creations, selectedIds, onToggle, header }: Creat
           setItemCount(Math.max(itemCount, Math.min(itemCount + PAGE_SIZE, creations.length)))
         }
         refreshing={isRefreshing}
-        onRefresh={() => void refresh()}
+        onRefresh={() => void refreshCreations()}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={{ paddingHorizontal: GAP / 2, paddingBottom: GAP / 2 }}
         contentContainerStyle={{

@@ -7,6 +7,7 @@ import { EmptyState } from '@/core/ui/EmptyState';
 import { OptionRow } from '@/core/ui/OptionRow';
 import { Panel } from '@/core/ui/Panel';
 import { Section } from '@/core/ui/Section';
+import { useLayout } from '@/core/ui/theme';
 import type { Child } from '@/features/children/queries';
 import { CreationCard } from '@/features/creations/CreationCard';
 import { useLatestCreations } from '@/features/creations/queries';
@@ -15,6 +16,7 @@ const LATEST_CREATION_COUNT = 8;
 
 export function LatestCreations({ child }: { child: Child }) {
   const { creations, isLoading } = useLatestCreations(child.id, LATEST_CREATION_COUNT);
+  const { hasLargeText } = useLayout();
   if (isLoading) return null;
   return (
     <Panel>
@@ -35,7 +37,7 @@ export function LatestCreations({ child }: { child: Child }) {
         <Section title="Latest creations">
           <OptionRow>
             {creations.map((creation) => (
-              <View key={creation.id} className="w-[136px]">
+              <View key={creation.id} className={hasLargeText ? 'w-[220px]' : 'w-[136px]'}>
                 <CreationCard creation={creation} />
               </View>
             ))}

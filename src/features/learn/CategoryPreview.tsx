@@ -12,11 +12,11 @@ const PAGE_ASPECT_RATIO = 1000 / 1400;
 
 /** An example page, and what the category holds at the child's age. */
 export function CategoryPreview({ category, child }: { category: Category; child: Child }) {
-  const { isTablet, isCompact } = useLayout();
+  const { isTablet, isCompact, hasLargeText } = useLayout();
   const [isPictureMissing, setIsPictureMissing] = useState(false);
   const width = isTablet ? 210 : isCompact ? 92 : 116;
   return (
-    <View className="flex-row items-center gap-4">
+    <View className={`items-center gap-4 ${hasLargeText ? '' : 'flex-row'}`}>
       {!isPictureMissing && (
         <View className="-rotate-2 rounded-lg border-control border-divider bg-white p-1.5">
           <ServerImage
@@ -27,7 +27,7 @@ export function CategoryPreview({ category, child }: { category: Category; child
           />
         </View>
       )}
-      <View className="flex-1 gap-1">
+      <View className={`gap-1 ${hasLargeText ? 'self-stretch' : 'flex-1'}`}>
         <Text variant={isTablet ? 'title' : 'heading'}>Made for age {child.age}</Text>
         <Text variant={isTablet ? 'body' : 'small'} color="label">
           {CATEGORIES[category].descriptions[child.defaultDetailLevel]}

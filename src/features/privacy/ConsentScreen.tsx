@@ -59,7 +59,7 @@ export function ConsentScreen() {
           {grantConsent.error && (
             <Notice variant="error" message={describeError(grantConsent.error)} />
           )}
-          <Text variant="caption" color="label" className="text-center">
+          <Text variant="caption" color="label" maxFontSizeMultiplier={1.5} className="text-center">
             I’m the child’s parent or guardian, and Crayonberry may keep this information.
           </Text>
           <Button

@@ -36,7 +36,7 @@ function FramedPicture({ caption, borderClass, children }: FramedPictureProps) {
       >
         {children}
       </View>
-      <Text variant="label" color="label" numberOfLines={2} className="text-center">
+      <Text variant="label" color="label" numberOfLines={3} className="text-center">
         {caption}
       </Text>
     </View>

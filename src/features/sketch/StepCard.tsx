@@ -20,7 +20,9 @@ interface StepCardProps extends PropsWithChildren {
 
 /** The example and the hint of one step. `children` are the example's Skia nodes in page units. */
 export function StepCard({ hint, onReplay, children }: StepCardProps) {
-  const { height, isTablet, isCompact } = useLayout();
+  const { height, isTablet, isCompact, hasLargeText } = useLayout();
+  // The card's height is fixed, so large text starts from the smallest variant.
+  const phoneVariant = hasLargeText ? 'label' : isCompact ? 'heading' : 'title';
   const size = Math.round(height * getExampleRatio(height));
   return (
     <View
@@ -40,8 +42,16 @@ export function StepCard({ hint, onReplay, children }: StepCardProps) {
           <RotateCw size={14} strokeWidth={3} color={colors.white} />
         </View>
       </Pressable>
-      <ScrollView style={{ height: size }} contentContainerClassName="grow justify-center pl-1">
-        <Text variant={isTablet ? 'display' : isCompact ? 'heading' : 'title'} aria-live="polite">
+      <ScrollView
+        persistentScrollbar
+        style={{ height: size }}
+        contentContainerClassName="grow justify-center pl-1"
+      >
+        <Text
+          variant={isTablet ? 'display' : phoneVariant}
+          maxFontSizeMultiplier={1.6}
+          aria-live="polite"
+        >
           {hint}
         </Text>
       </ScrollView>

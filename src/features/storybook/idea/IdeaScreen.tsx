@@ -38,7 +38,7 @@ function buildRequest(childId: string, draft: StoryDraft): StoryRequestInput {
 function IdeaStep({ child }: { child: Child }) {
   const { draft, heroName, updateDraft } = useStoryDraft(child);
   const isOnline = useIsOnline();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const checkCredit = useCreditCheck('story');
   const creation = useCreateStory();
   const request = buildRequest(child.id, draft);
@@ -70,7 +70,7 @@ function IdeaStep({ child }: { child: Child }) {
 
   const footer = (
     <>
-      {selectedTheme && !isCompact && (
+      {selectedTheme && !isCompact && !hasLargeText && (
         <Text variant="caption" color="label" numberOfLines={2} className="text-center">
           {selectedTheme.seedPrompt}
         </Text>
