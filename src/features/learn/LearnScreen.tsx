@@ -47,7 +47,7 @@ function LearnForm({ child }: { child: Child }) {
     if (!(await checkCredit())) return;
     createPage.mutate(
       { childId: child.id, options },
-      { onSuccess: (creation) => router.push(getCreationHref(creation)) },
+      { onSuccess: (creation) => router.navigate(getCreationHref(creation)) },
     );
   }
 

@@ -20,7 +20,7 @@ export function LessonCard({ lesson, tintClass, isFinished }: LessonCardProps) {
     <Pressable
       role="button"
       aria-label={isFinished ? `${lesson.title}, finished` : lesson.title}
-      onPress={() => router.push(getLessonHref(lesson.id))}
+      onPress={() => router.navigate(getLessonHref(lesson.id))}
       className="grow rounded-card border-card border-divider bg-white p-1 active:opacity-75"
     >
       <View className={`aspect-square rounded-tool p-1.5 ${tintClass}`}>
