@@ -23,3 +23,18 @@ export function useLayout() {
     gutter: isTablet ? 32 : isCompact ? 12 : 16,
   };
 }
+
+/** Seven entries, so that no column of a grid of two to six columns repeats one tint. */
+const TINT_CLASSES = [
+  'bg-sky-tint',
+  'bg-yellow-tint',
+  'bg-teal-tint',
+  'bg-violet-tint',
+  'bg-pink-tint',
+  'bg-orange-tint',
+  'bg-teal-tint',
+] as const;
+
+export function getTintClass(index: number): string {
+  return TINT_CLASSES[index % TINT_CLASSES.length] ?? TINT_CLASSES[0];
+}

@@ -3,14 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ServerImage } from '@/core/ui/ServerImage';
 import { Text } from '@/core/ui/Text';
-
-const TINT_CLASSES = [
-  'bg-pink-tint',
-  'bg-teal-tint',
-  'bg-yellow-tint',
-  'bg-violet-tint',
-  'bg-sky-tint',
-];
+import { getTintClass } from '@/core/ui/theme';
 
 interface AvatarProps {
   name: string;
@@ -27,7 +20,7 @@ export function Avatar({ name, size, photoId, localUri }: AvatarProps) {
   return (
     <View
       aria-hidden
-      className={`items-center justify-center overflow-hidden rounded-full ${TINT_CLASSES[nameHash % TINT_CLASSES.length]}`}
+      className={`items-center justify-center overflow-hidden rounded-full ${getTintClass(nameHash)}`}
       style={{ width: size, height: size }}
     >
       <Text

@@ -72,7 +72,7 @@ function CardPicture({ creation }: { creation: Creation }) {
 
 /** A sibling of the card's button, laid over its picture, because buttons cannot nest. */
 function RetryOverlay({ creation }: { creation: Creation }) {
-  const { retry, isRetrying } = useRetry(creation);
+  const { retryCreation, isRetrying } = useRetry(creation);
   const isOnline = useIsOnline();
   return (
     <View
@@ -85,7 +85,7 @@ function RetryOverlay({ creation }: { creation: Creation }) {
         icon={RotateCw}
         isLoading={isRetrying}
         isDisabled={!isOnline}
-        onPress={retry}
+        onPress={retryCreation}
         className="!px-1"
       />
     </View>

@@ -4,6 +4,6 @@ export function getCreationNoun(creation: Creation): 'book' | 'page' {
   return creation.type === 'storyBook' ? 'book' : 'page';
 }
 
-export function isInProgress({ status }: Creation): boolean {
+export function isInProgress({ status }: Pick<Creation, 'status'>): boolean {
   return status === 'pending' || status === 'generating';
 }

@@ -124,13 +124,13 @@ export function useDeleteCreations() {
   });
 }
 
-/** For signing out: how many pages would lose coloring, and `erase` to end every transfer. */
+/** For signing out: how many pages would lose coloring, and `eraseCopies` to end every transfer. */
 export function useDeviceCopies() {
   const { colorings, pageFiles, sync } = useDeviceCopiesContext();
   const unsyncedCount = useStore(colorings.index, (index) => selectQueuedEntries(index).length);
-  async function erase() {
+  async function eraseCopies() {
     await sync.stop();
     await colorings.deleteCreations(pageFiles.listCreationIds());
   }
-  return { unsyncedCount, erase };
+  return { unsyncedCount, eraseCopies };
 }

@@ -1,6 +1,9 @@
+import { useState } from 'react';
+
 import { describeError } from '@/core/api/errorMessages';
 import { useIsOnline } from '@/core/connectivity/connectivityStore';
 import { requestConfirmation } from '@/core/ui/confirmation';
+import { navigateBack } from '@/core/ui/Header';
 import { showToast } from '@/core/ui/toast';
 import { requireParent } from '@/features/parent-gate/gateStore';
 
@@ -42,4 +45,18 @@ export function useConfirmedDelete() {
       return false;
     }
   };
+}
+
+/** For a creation's own screen. `isDeleting` stays true while that screen closes. */
+export function useDeleteAndLeave() {
+  const deleteCreations = useConfirmedDelete();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function deleteAndLeave(creation: Creation) {
+    setIsDeleting(true);
+    if (await deleteCreations([creation])) navigateBack();
+    else setIsDeleting(false);
+  }
+
+  return { deleteAndLeave, isDeleting };
 }

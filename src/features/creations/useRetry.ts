@@ -51,9 +51,9 @@ export function useRetry(creation: Creation) {
     });
   }
 
-  async function retry() {
+  async function confirmAndRetry() {
     if (isRetryFree || (await confirmCharge())) mutate();
   }
 
-  return { retry: () => void retry(), isRetrying: isPending };
+  return { retryCreation: () => void confirmAndRetry(), isRetrying: isPending };
 }

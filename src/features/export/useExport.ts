@@ -82,7 +82,7 @@ export function useExport() {
 
   return {
     exportPdf: (creations: Creation[]) => runExport(creations, 'pdf'),
-    print: (creations: Creation[]) => runExport(creations, 'printer'),
+    printCreations: (creations: Creation[]) => runExport(creations, 'printer'),
     isBusy: activeDestination !== null,
     activeDestination,
   };

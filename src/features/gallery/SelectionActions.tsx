@@ -14,7 +14,7 @@ interface SelectionActionsProps {
 }
 
 export function SelectionActions({ creations, onDeleted }: SelectionActionsProps) {
-  const { exportPdf, print, activeDestination } = useExport();
+  const { exportPdf, printCreations, activeDestination } = useExport();
   const deleteCreations = useConfirmedDelete();
   const readyCreations = creations.filter((creation) => creation.status === 'ready');
 
@@ -29,7 +29,7 @@ export function SelectionActions({ creations, onDeleted }: SelectionActionsProps
         icon={Printer}
         isLoading={activeDestination === 'printer'}
         isDisabled={readyCreations.length === 0}
-        onPress={() => void print(readyCreations)}
+        onPress={() => void printCreations(readyCreations)}
       />
       <ActionButton
         label="Export PDF"

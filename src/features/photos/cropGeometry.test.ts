@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getCenteredCrop, moveCrop, resizeCrop, roundCrop, zoomCrop } from './cropGeometry';
 import { getUploadSize, isImageTooSmall } from './photoLimits';

@@ -9,7 +9,7 @@ export interface Corner {
   isTop: boolean;
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);
 }
@@ -24,8 +24,8 @@ export function getCenteredCrop(photo: Size, maxAspectRatio = MAX_ASPECT_RATIO):
 export function moveCrop(crop: Rectangle, deltaX: number, deltaY: number, photo: Size): Rectangle {
   'worklet';
   return {
-    x: clamp(crop.x + deltaX, 0, photo.width - crop.width),
-    y: clamp(crop.y + deltaY, 0, photo.height - crop.height),
+    x: clampValue(crop.x + deltaX, 0, photo.width - crop.width),
+    y: clampValue(crop.y + deltaY, 0, photo.height - crop.height),
     width: crop.width,
     height: crop.height,
   };
@@ -34,7 +34,7 @@ export function moveCrop(crop: Rectangle, deltaX: number, deltaY: number, photo:
 /** Shrinks the crop about its center for a `zoomFactor` above 1, and grows it below 1. */
 export function zoomCrop(crop: Rectangle, zoomFactor: number, photo: Size): Rectangle {
   'worklet';
-  const scale = clamp(
+  const scale = clampValue(
     1 / zoomFactor,
     MIN_PHOTO_SIDE / Math.min(crop.width, crop.height),
     Math.min(photo.width / crop.width, photo.height / crop.height),
@@ -59,12 +59,12 @@ export function resizeCrop(
   'worklet';
   const right = crop.x + crop.width;
   const bottom = crop.y + crop.height;
-  const width = clamp(
+  const width = clampValue(
     crop.width + (isLeft ? -deltaX : deltaX),
     Math.max(MIN_PHOTO_SIDE, crop.height / MAX_ASPECT_RATIO),
     Math.min(isLeft ? right : photo.width - crop.x, crop.height * MAX_ASPECT_RATIO),
   );
-  const height = clamp(
+  const height = clampValue(
     crop.height + (isTop ? -deltaY : deltaY),
     Math.max(MIN_PHOTO_SIDE, width / MAX_ASPECT_RATIO),
     Math.min(isTop ? bottom : photo.height - crop.y, width * MAX_ASPECT_RATIO),

@@ -22,7 +22,7 @@ function useClearDevice() {
   const { accountId } = useSession();
   const deviceCopies = useDeviceCopies();
   return async () => {
-    await deviceCopies.erase();
+    await deviceCopies.eraseCopies();
     await endSession(tokenStore);
     clearStoredValues(accountId);
     await Promise.all([fileStore.deletePath(getAccountDirectoryPath(accountId)), clearCaches()]);

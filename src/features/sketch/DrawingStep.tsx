@@ -73,7 +73,7 @@ export function DrawingStep({ lesson, stroke, practice }: DrawingStepProps) {
             onPress={() => setIsGuideVisible(!isGuideVisible)}
           />
         </View>
-        <StepCard hint={stroke.hint} onReplay={animation.replay}>
+        <StepCard hint={stroke.hint} onReplay={animation.replayStroke}>
           <StepStrokes variant="example" {...strokeProps} />
         </StepCard>
       </View>

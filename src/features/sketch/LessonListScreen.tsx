@@ -7,7 +7,7 @@ import { Grid } from '@/core/ui/Grid';
 import { Panel } from '@/core/ui/Panel';
 import { Screen } from '@/core/ui/Screen';
 import { Text } from '@/core/ui/Text';
-import { colors, useLayout } from '@/core/ui/theme';
+import { colors, getTintClass, useLayout } from '@/core/ui/theme';
 
 import { DIFFICULTIES, type Difficulty } from './lesson';
 import { LessonCard } from './LessonCard';
@@ -16,13 +16,6 @@ import { isLessonFinished } from './practiceFiles';
 import { usePracticeFiles } from './usePracticeFiles';
 
 const DIFFICULTY_LABELS: Record<Difficulty, string> = { 1: 'Easy', 2: 'Medium', 3: 'Tricky' };
-const TINT_CLASSES = [
-  'bg-sky-tint',
-  'bg-yellow-tint',
-  'bg-teal-tint',
-  'bg-violet-tint',
-  'bg-pink-tint',
-];
 
 function useFinishedLessonIds(): string[] {
   const { files } = usePracticeFiles();
@@ -93,7 +86,7 @@ export function LessonListScreen() {
               <LessonCard
                 key={lesson.id}
                 lesson={lesson}
-                tintClass={TINT_CLASSES[index % TINT_CLASSES.length]!}
+                tintClass={getTintClass(index)}
                 isFinished={finishedIds.includes(lesson.id)}
               />
             ),

@@ -39,7 +39,7 @@ export function useStrokeAnimation(pathData: string) {
   const points = useMemo(() => samplePath(pathData), [pathData]);
   const progress = useSharedValue(0);
 
-  const replay = useCallback(() => {
+  const replayStroke = useCallback(() => {
     const naturalDuration = (1000 * points.length * SAMPLE_SPACING) / UNITS_PER_SECOND;
     const duration = Math.min(Math.max(naturalDuration, MIN_DURATION_MS), MAX_DURATION_MS);
     progress.set(0);
@@ -47,7 +47,7 @@ export function useStrokeAnimation(pathData: string) {
       withDelay(START_DELAY_MS, withTiming(1, { duration, easing: Easing.inOut(Easing.sin) })),
     );
   }, [points, progress]);
-  useEffect(replay, [replay]);
+  useEffect(replayStroke, [replayStroke]);
 
   const pencilTransform = useDerivedValue(() => {
     const point = points[Math.round(progress.get() * (points.length - 1))];
@@ -56,7 +56,7 @@ export function useStrokeAnimation(pathData: string) {
   const pencilOpacity = useDerivedValue(() => (progress.get() < 1 ? 1 : 0));
   const fillOpacity = useDerivedValue(() => Math.max(0, 4 * progress.get() - 3));
 
-  return { progress, pencilTransform, pencilOpacity, fillOpacity, replay };
+  return { progress, pencilTransform, pencilOpacity, fillOpacity, replayStroke };
 }
 
 export type StrokeAnimation = ReturnType<typeof useStrokeAnimation>;

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import { Artwork } from '@/core/ui/Artwork';
 import { ListItem } from '@/core/ui/ListItem';
+import { isInProgress } from '@/features/creations/creationText';
 
 import { BookCover } from './outlines/BookCover';
-import { isGenerating, useOpenStoryRequests, useThemes, type StoryRequest } from './queries';
+import { useOpenStoryRequests, useThemes, type StoryRequest } from './queries';
 
 const PICTURE_SIZE = { width: 72, height: 56 };
 
@@ -28,7 +29,7 @@ function CoverFan({ request }: { request: StoryRequest }) {
 }
 
 function describeStatus(request: StoryRequest): string {
-  if (isGenerating(request)) return 'Writing your stories…';
+  if (isInProgress(request)) return 'Writing your stories…';
   return request.status === 'failed' ? 'A story needs another try' : 'Three stories are waiting';
 }
 

@@ -1,17 +1,9 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { storyPictureSources, type StoryPictureName } from './storyPictureSources';
+import { getTintClass } from '@/core/ui/theme';
 
-const TINT_CLASSES = [
-  'bg-sky-tint',
-  'bg-yellow-tint',
-  'bg-teal-tint',
-  'bg-violet-tint',
-  'bg-pink-tint',
-  'bg-orange-tint',
-  'bg-teal-tint',
-];
+import { storyPictureSources, type StoryPictureName } from './storyPictureSources';
 
 export function isStoryPictureName(name: string): name is StoryPictureName {
   return Object.hasOwn(storyPictureSources, name);
@@ -28,7 +20,7 @@ interface StoryPictureProps {
 export function StoryPicture({ name, size, tintIndex }: StoryPictureProps) {
   return (
     <View
-      className={`items-center justify-center rounded-full ${TINT_CLASSES[tintIndex % TINT_CLASSES.length]}`}
+      className={`items-center justify-center rounded-full ${getTintClass(tintIndex)}`}
       style={{ width: size, height: size }}
     >
       <Image

@@ -6,6 +6,7 @@ import { useApi } from '@/core/api/useApi';
 import { useIdempotencyKey } from '@/core/api/useIdempotencyKey';
 import { createQueryKey, PERSISTED_QUERY } from '@/core/query/queryKeys';
 import { accountQueryKey } from '@/features/account/queries';
+import { isInProgress } from '@/features/creations/creationText';
 import { useAddCreation } from '@/features/creations/queries';
 
 export type StoryRequest = Schemas['StoryRequest'];
@@ -19,10 +20,6 @@ const STORIES_ROOT = 'stories';
 
 const openRequestsQueryKey = createQueryKey(STORIES_ROOT, 'open');
 const createRequestQueryKey = (id: string) => createQueryKey(STORIES_ROOT, 'request', id);
-
-export function isGenerating({ status }: StoryRequest): boolean {
-  return status === 'pending' || status === 'generating';
-}
 
 export function useThemes() {
   const api = useApi();
@@ -61,7 +58,7 @@ export function useOpenStoryRequests(childId?: string): StoryRequest[] {
   const { data: requests = [] } = useQuery({
     queryKey: openRequestsQueryKey,
     queryFn: () => unwrapResponse(api.GET('/stories')),
-    refetchInterval: ({ state }) => (state.data?.some(isGenerating) ? POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) => (state.data?.some(isInProgress) ? POLL_INTERVAL_MS : false),
   });
   return requests.filter((request) => childId === undefined || request.childId === childId);
 }
@@ -72,7 +69,7 @@ export function useStoryRequest(id: string) {
     queryKey: createRequestQueryKey(id),
     queryFn: () => unwrapResponse(api.GET('/stories/{id}', { params: { path: { id } } })),
     refetchInterval: ({ state }) =>
-      state.data && isGenerating(state.data) && !state.error ? POLL_INTERVAL_MS : false,
+      state.data && isInProgress(state.data) && !state.error ? POLL_INTERVAL_MS : false,
   });
 }
 

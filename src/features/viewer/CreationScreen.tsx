@@ -1,8 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 
-import { navigateBack } from '@/core/ui/Header';
 import { IconButton } from '@/core/ui/IconButton';
 import { OfflineBanner } from '@/core/ui/OfflineBanner';
 import { Screen } from '@/core/ui/Screen';
@@ -12,7 +10,7 @@ import { MissingCreation } from '@/features/creations/MissingCreation';
 import { useCreation } from '@/features/creations/queries';
 import { getCreationHref } from '@/features/creations/routes';
 import type { Creation } from '@/features/creations/types';
-import { useConfirmedDelete } from '@/features/creations/useConfirmedDelete';
+import { useDeleteAndLeave } from '@/features/creations/useConfirmedDelete';
 
 import { FailedCreation } from './FailedCreation';
 import { GenerationProgress } from './GenerationProgress';
@@ -53,14 +51,7 @@ function CreationDetails({ creation, onDelete }: { creation: Creation; onDelete:
 export function CreationScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { creation, isLoading } = useCreation(id);
-  const deleteCreations = useConfirmedDelete();
-  const [isDeleting, setIsDeleting] = useState(false);
-
-  async function deleteAndLeave(target: Creation) {
-    setIsDeleting(true);
-    if (await deleteCreations([target])) navigateBack();
-    else setIsDeleting(false);
-  }
+  const { deleteAndLeave, isDeleting } = useDeleteAndLeave();
 
   if (creation) {
     return <CreationDetails creation={creation} onDelete={() => void deleteAndLeave(creation)} />;

@@ -50,7 +50,7 @@ interface PageViewerProps extends PageProps {
 }
 
 export function PageViewer({ creation, page, header, onDelete }: PageViewerProps) {
-  const { exportPdf, print, activeDestination } = useExport();
+  const { exportPdf, printCreations, activeDestination } = useExport();
   const [isRegenerating, setIsRegenerating] = useState(false);
 
   const footer = (
@@ -68,7 +68,7 @@ export function PageViewer({ creation, page, header, onDelete }: PageViewerProps
           variant="secondary"
           className="flex-1"
           isLoading={activeDestination === 'printer'}
-          onPress={() => void print([creation])}
+          onPress={() => void printCreations([creation])}
         />
       </View>
       <View className="-mb-1.5 flex-row">

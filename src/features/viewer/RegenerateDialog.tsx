@@ -67,7 +67,7 @@ export function RegenerateDialog({ creation, onClose }: RegenerateDialogProps) {
     },
   });
 
-  async function regenerate() {
+  async function regeneratePage() {
     if (await checkCredit()) mutate();
   }
 
@@ -86,7 +86,7 @@ export function RegenerateDialog({ creation, onClose }: RegenerateDialogProps) {
           icon={Sparkles}
           isLoading={isPending}
           isDisabled={!isOnline}
-          onPress={() => void regenerate()}
+          onPress={() => void regeneratePage()}
         />
         <CreditCost kind="page" />
       </View>

@@ -20,9 +20,9 @@ function getFitScale({ viewSize, pageSize }: SurfaceLayout): number {
 /** Centers paper that is smaller than the view, and keeps larger paper covering it. */
 function clampOffset(offset: number, viewLength: number, paperLength: number): number {
   'worklet';
-  const slack = viewLength - paperLength;
-  if (slack >= 2 * PAPER_MARGIN) return slack / 2;
-  return Math.min(PAPER_MARGIN, Math.max(slack - PAPER_MARGIN, offset));
+  const freeLength = viewLength - paperLength;
+  if (freeLength >= 2 * PAPER_MARGIN) return freeLength / 2;
+  return Math.min(PAPER_MARGIN, Math.max(freeLength - PAPER_MARGIN, offset));
 }
 
 /** Returns the allowed viewport nearest to one that shows `pagePoint` at `viewPoint`. */

@@ -93,7 +93,7 @@ export class ColoringStore {
         replacedUpdatedAt = null,
       } = this.getEntry(pageId) ?? {};
       const serverTime = editedAt + this.index.getState().clockOffsetMs;
-      const index = this.withEntry({
+      const index = this.buildIndexWithEntry({
         ...pageId,
         revision: revision + 1,
         updatedAt: Math.max(serverTime, (baseUpdatedAt ?? 0) + 1),
@@ -117,7 +117,8 @@ export class ColoringStore {
     return this.runExclusively(async () => {
       await this.writeState(pageId, 'replaced', operations);
       const entry = this.getEntry(pageId);
-      if (entry) await this.commitIndex(this.withEntry({ ...entry, baseUpdatedAt: null }));
+      if (entry)
+        await this.commitIndex(this.buildIndexWithEntry({ ...entry, baseUpdatedAt: null }));
     });
   }
 
@@ -126,7 +127,7 @@ export class ColoringStore {
       const entry = this.getEntry(uploadedEntry);
       if (!entry) return;
       await this.commitIndex(
-        this.withEntry({
+        this.buildIndexWithEntry({
           ...entry,
           baseUpdatedAt: result.isAccepted ? result.updatedAt : entry.baseUpdatedAt,
           isQueued: entry.revision !== uploadedEntry.revision,
@@ -151,7 +152,7 @@ export class ColoringStore {
       if (replacedOperations) await this.writeState(pageId, 'replaced', replacedOperations);
       await this.writeState(pageId, 'coloring', operations);
       await this.commitIndex(
-        this.withEntry({
+        this.buildIndexWithEntry({
           ...pageId,
           revision: (this.getEntry(pageId)?.revision ?? 0) + 1,
           ...version,
@@ -192,7 +193,7 @@ export class ColoringStore {
     return result;
   }
 
-  private withEntry(entry: ColoringEntry): ColoringIndex {
+  private buildIndexWithEntry(entry: ColoringEntry): ColoringIndex {
     const index = this.index.getState();
     return { ...index, entries: { ...index.entries, [getPageKey(entry)]: entry } };
   }

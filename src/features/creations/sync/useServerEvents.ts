@@ -31,9 +31,9 @@ export function useServerEvents(onChange: () => void): void {
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
     function scheduleReconnect() {
-      if (!controller.signal.aborted) reconnectTimer = setTimeout(connect, RECONNECT_DELAY_MS);
+      if (!controller.signal.aborted) reconnectTimer = setTimeout(openStream, RECONNECT_DELAY_MS);
     }
-    function connect() {
+    function openStream() {
       // Polling covers the time without a stream, so a failure is handled like a normal end.
       readEvents(api, controller.signal, () => handleEvent()).then(
         scheduleReconnect,
@@ -41,7 +41,7 @@ export function useServerEvents(onChange: () => void): void {
       );
     }
 
-    connect();
+    openStream();
     return () => {
       controller.abort();
       clearTimeout(reconnectTimer);

@@ -35,7 +35,7 @@ function CropEditor({ draft }: { draft: PhotoDraft }) {
     crop.set(nextCrop);
     viewport.set(nextCrop);
   }
-  const zoomBy = (factor: number) => setCrop(zoomCrop(crop.get(), factor, draft.size));
+  const applyZoom = (factor: number) => setCrop(zoomCrop(crop.get(), factor, draft.size));
 
   return (
     <Screen
@@ -73,7 +73,7 @@ function CropEditor({ draft }: { draft: PhotoDraft }) {
         <IconButton
           icon={ZoomOut}
           accessibilityLabel="Zoom out"
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
+          onPress={() => applyZoom(1 / ZOOM_STEP)}
         />
         <Button
           label="Whole photo"
@@ -82,7 +82,11 @@ function CropEditor({ draft }: { draft: PhotoDraft }) {
           className="shrink"
           onPress={() => setCrop(getCenteredCrop(draft.size))}
         />
-        <IconButton icon={ZoomIn} accessibilityLabel="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
+        <IconButton
+          icon={ZoomIn}
+          accessibilityLabel="Zoom in"
+          onPress={() => applyZoom(ZOOM_STEP)}
+        />
       </View>
     </Screen>
   );

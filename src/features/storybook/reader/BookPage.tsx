@@ -8,9 +8,9 @@ import type { Creation, CreationPage } from '@/features/creations/types';
 
 /** Younger readers get larger type, and their shorter text leaves more of the height to the picture. */
 const LEVEL_STYLES = {
-  simple: { fontSize: 24, pictureShare: 0.64 },
-  medium: { fontSize: 22, pictureShare: 0.54 },
-  detailed: { fontSize: 20, pictureShare: 0.44 },
+  simple: { fontSize: 24, pictureHeightFraction: 0.64 },
+  medium: { fontSize: 22, pictureHeightFraction: 0.54 },
+  detailed: { fontSize: 20, pictureHeightFraction: 0.44 },
 };
 const PAGE_PADDING = 12;
 
@@ -32,7 +32,7 @@ export function BookPage({ book, page, pageNumber, size, onColor }: BookPageProp
     ? Math.min(size.height, size.width / 2)
     : Math.min(
         size.width,
-        size.height * (style.pictureShare + (isTablet ? 0.12 : 0)) + PAGE_PADDING,
+        size.height * (style.pictureHeightFraction + (isTablet ? 0.12 : 0)) + PAGE_PADDING,
       );
   const pictureSize = maxPictureSize - 2 * PAGE_PADDING;
 

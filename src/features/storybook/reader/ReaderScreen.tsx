@@ -10,7 +10,6 @@ import { z } from 'zod';
 
 import { useStoredValue } from '@/core/storage/storedValues';
 import { Button } from '@/core/ui/Button';
-import { navigateBack } from '@/core/ui/Header';
 import { IconButton } from '@/core/ui/IconButton';
 import { Screen } from '@/core/ui/Screen';
 import type { Size } from '@/features/coloring/pageDocument';
@@ -18,7 +17,7 @@ import { MissingCreation } from '@/features/creations/MissingCreation';
 import { useCreation } from '@/features/creations/queries';
 import { getColoringHref, getCreationHref } from '@/features/creations/routes';
 import type { Creation, CreationPage } from '@/features/creations/types';
-import { useConfirmedDelete } from '@/features/creations/useConfirmedDelete';
+import { useDeleteAndLeave } from '@/features/creations/useConfirmedDelete';
 import { useExport } from '@/features/export/useExport';
 import { useChildScreen } from '@/features/parent-gate/useChildScreen';
 
@@ -32,7 +31,7 @@ function BookReader({ book, onDelete }: { book: Creation; onDelete: () => void }
   const [bookmarkIndex = 0, storeBookmark] = useStoredValue(`bookmark:${book.id}`, pageIndexSchema);
   const [pageIndex, setPageIndex] = useState(bookmarkIndex);
   const pager = useRef<PagerHandle>(null);
-  const { exportPdf, print, isBusy, activeDestination } = useExport();
+  const { exportPdf, printCreations, isBusy, activeDestination } = useExport();
   const { pages } = book;
   // The closing page follows the last story page, so it has no entry in `pages`.
   const currentPage = pages[pageIndex];
@@ -60,7 +59,7 @@ function BookReader({ book, onDelete }: { book: Creation; onDelete: () => void }
     ) : (
       <ClosingPage
         isPrinting={activeDestination === 'printer'}
-        onPrint={() => void print([book])}
+        onPrint={() => void printCreations([book])}
         onDelete={onDelete}
       />
     );
@@ -119,15 +118,8 @@ function BookReader({ book, onDelete }: { book: Creation; onDelete: () => void }
 export function ReaderScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { creation, isLoading } = useCreation(id);
-  const deleteCreations = useConfirmedDelete();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const { deleteAndLeave, isDeleting } = useDeleteAndLeave();
   useChildScreen();
-
-  async function deleteAndLeave(book: Creation) {
-    setIsDeleting(true);
-    if (await deleteCreations([book])) navigateBack();
-    else setIsDeleting(false);
-  }
 
   if (!creation) {
     return (
