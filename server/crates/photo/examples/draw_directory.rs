@@ -31,6 +31,9 @@ struct Arguments {
     seed: u64,
     #[arg(long, default_value_t = 700)]
     width: u32,
+    /// Writes A4 sheets at 200 dpi, as they print.
+    #[arg(long, conflicts_with = "width")]
+    a4: bool,
 }
 
 fn main() -> anyhow::Result<()> {
@@ -58,13 +61,16 @@ fn main() -> anyhow::Result<()> {
         let analysis = analyze_photo(&photo, arguments.subject);
         println!("{name}: {} {:?}", analysis.subject, analysis.warnings);
         for &level in &arguments.levels {
-            let image =
-                draw_photo(&analysis, level, &options, seed).render_grayscale(arguments.width);
-            image.save(
-                arguments
-                    .output_directory
-                    .join(format!("{name}.{level}.png")),
-            )?;
+            let drawing = draw_photo(&analysis, level, &options, seed);
+            let output_path = arguments
+                .output_directory
+                .join(format!("{name}.{level}.png"));
+            match arguments.a4 {
+                true => fs::write(output_path, drawing.to_page().render_a4_png()?)?,
+                false => drawing
+                    .render_grayscale(arguments.width)
+                    .save(output_path)?,
+            }
         }
     }
     Ok(())

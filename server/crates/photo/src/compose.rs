@@ -1,8 +1,8 @@
 //! Composes a page from an analyzed photo.
 
-use crayonberry_page::{Cutout, Drawing};
+use crayonberry_page::{Cutout, Drawing, Shape};
 use crayonberry_types::{DetailLevel, PhotoBackground, PhotoOptions, PhotoSubject};
-use kurbo::Affine;
+use kurbo::{Affine, Rect};
 use rand::SeedableRng;
 use rand_chacha::ChaCha8Rng;
 
@@ -15,8 +15,10 @@ use crate::subject::Subject;
 
 /// A cut-out is drawn to fit a square of this many page units, about its size in a scene.
 const CUTOUT_SIZE: f64 = 820.0;
-/// The photo's own background shows this share of the subject's size around it.
-const BACKGROUND_MARGIN_SHARE: f64 = 0.22;
+/// The range of a pet's height, as shares of the height of the people beside it.
+const COMPANION_HEIGHTS: (f64, f64) = (0.5, 0.68);
+/// The distance from the people's edge to the pet's center, as a share of the pet's width.
+const COMPANION_OFFSET: f64 = 0.22;
 
 /// Draws the photo in a frame. `seed` varies the framing and the border.
 ///
@@ -34,24 +36,7 @@ pub fn draw_photo(
         options.background,
         PhotoBackground::Auto | PhotoBackground::Drawn { .. }
     );
-    let mut layers: Vec<&dyn Subject> = analysis.layers.iter().map(Box::as_ref).collect();
-    let mut framing = frame_layers(analysis);
-    if options.background == PhotoBackground::Original && analysis.subject != PhotoSubject::Scene {
-        let background = analysis.get_background();
-        let bounds = framing
-            .bounds
-            .inset(framing.bounds.size().max_side() * BACKGROUND_MARGIN_SHARE);
-        framing = Framing {
-            bounds: framing
-                .extend_free_sides(bounds)
-                .bounds
-                .intersect(frame_layer(background).bounds),
-            cropped_sides: CroppedSides::ALL,
-        };
-        layers.insert(0, background);
-    }
-
-    let layout = framing.compute_layout(
+    let layout = frame_layers(analysis).compute_layout(
         if is_decorated {
             DECORATED_MARGIN
         } else {
@@ -59,7 +44,11 @@ pub fn draw_photo(
         },
         &mut random,
     );
-    let mut shapes = draw_layers(&layers, style, layout.to_page, options).shapes;
+    let mut shapes = Vec::new();
+    if options.background == PhotoBackground::Original && analysis.subject != PhotoSubject::Scene {
+        shapes = draw_background(analysis.get_background(), layout.frame, style, options);
+    }
+    shapes.extend(draw_layers(analysis, style, layout.to_page, options).shapes);
     shapes.extend(match is_decorated {
         true => draw_decorated_border(&layout, style, analysis.subject, &mut random),
         false => draw_plain_frame(&layout, style, &mut random),
@@ -84,10 +73,10 @@ pub fn draw_cutout(
     }
     let to_page = Affine::scale(CUTOUT_SIZE / framing.bounds.size().max_side())
         * Affine::translate(-framing.bounds.origin().to_vec2());
-    let layers: Vec<&dyn Subject> = analysis.layers.iter().map(Box::as_ref).collect();
+
     let Sketch {
         shapes, silhouette, ..
-    } = draw_layers(&layers, LineStyle::from_level(level), to_page, options);
+    } = draw_layers(analysis, LineStyle::from_level(level), to_page, options);
     (!silhouette.is_empty()).then_some(Cutout {
         silhouette,
         shapes,
@@ -119,28 +108,84 @@ fn frame_layer(layer: &dyn Subject) -> Framing {
 
 /// Returns the framing of all layers in photo pixels. The first decides which sides are cropped.
 fn frame_layers(analysis: &PhotoAnalysis) -> Framing {
-    let framings = analysis
+    let main = frame_layer(analysis.layers[0].as_ref());
+    analysis
         .layers
         .iter()
-        .map(|layer| frame_layer(layer.as_ref()));
-    framings
-        .reduce(|first, next| first.include(next.bounds))
-        .expect("an analysis has at least one layer")
+        .zip(place_layers(analysis))
+        .fold(main, |framing, (layer, placement)| {
+            framing.include(placement.transform_rect_bbox(frame_layer(layer.as_ref()).bounds))
+        })
+}
+
+/// Returns a transform in photo pixels for each layer. People are redrawn at a size and position
+/// of their own, so a pet is moved to stand beside them on the same ground.
+fn place_layers(analysis: &PhotoAnalysis) -> Vec<Affine> {
+    let main = frame_layer(analysis.layers[0].as_ref());
+    let companions = analysis.layers[1..].iter().map(|layer| {
+        let Framing {
+            bounds,
+            cropped_sides,
+        } = frame_layer(layer.as_ref());
+        let height = bounds.height().clamp(
+            main.bounds.height() * COMPANION_HEIGHTS.0,
+            main.bounds.height() * COMPANION_HEIGHTS.1,
+        );
+        let scale = height / bounds.height();
+        let side = (bounds.center().x - main.bounds.center().x).signum();
+        let x = main.bounds.center().x
+            + side * (main.bounds.width() / 2.0 + bounds.width() * scale * COMPANION_OFFSET);
+        // The frame hides the cut of a bust, and must not hide the paws of a whole pet.
+        let lift = if main.cropped_sides.bottom && !cropped_sides.bottom {
+            main.bounds.height() * 0.07
+        } else {
+            0.0
+        };
+        Affine::translate((-bounds.center().x, -bounds.y1))
+            .then_scale(scale)
+            .then_translate((x, main.bounds.y1 - lift).into())
+    });
+    std::iter::once(Affine::IDENTITY)
+        .chain(companions)
+        .collect()
 }
 
 /// `to_page` maps photo pixels to page units.
 fn draw_layers(
-    layers: &[&dyn Subject],
+    analysis: &PhotoAnalysis,
     style: LineStyle,
     to_page: Affine,
     options: &PhotoOptions,
 ) -> Sketch {
     let mut combined = Sketch::new(style, to_page);
-    for layer in layers {
-        let mut sketch = Sketch::new(style, to_page * layer.get_window().to_photo);
+    for (layer, placement) in analysis.layers.iter().zip(place_layers(analysis)) {
+        let mut sketch = Sketch::new(style, to_page * placement * layer.get_window().to_photo);
         layer.draw(&mut sketch, options);
         combined.shapes.extend(sketch.shapes);
         combined.silhouette.extend(sketch.silhouette);
     }
     combined
+}
+
+/// Draws `background` at the smallest size that covers `frame`.
+fn draw_background(
+    background: &dyn Subject,
+    frame: Rect,
+    style: LineStyle,
+    options: &PhotoOptions,
+) -> Vec<Shape> {
+    let bounds = background.get_framing().bounds;
+    let scale = (frame.width() / bounds.width()).max(frame.height() / bounds.height());
+    let to_page = Affine::translate(-bounds.center().to_vec2())
+        .then_scale(scale)
+        .then_translate(frame.center().to_vec2());
+    let mut sketch = Sketch::new(
+        LineStyle {
+            inner_width: style.fine_width,
+            ..style
+        },
+        to_page,
+    );
+    background.draw(&mut sketch, options);
+    sketch.shapes
 }

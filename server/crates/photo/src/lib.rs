@@ -8,6 +8,7 @@ mod border;
 mod compose;
 pub mod curve;
 mod decode;
+mod detection;
 mod drawing;
 pub mod framing;
 pub mod lines;

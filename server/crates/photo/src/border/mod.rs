@@ -90,7 +90,8 @@ pub fn draw_decorated_border(
         _ => &[],
     };
     let themes = [own_themes, own_themes, &GENERAL_THEMES].concat();
-    let [corner_motif, side_motifs @ ..] = themes[random.random_range(..themes.len())];
+    let [corner_motif, side_motifs @ ..] = themes[random.random_range(..themes.len())]
+        .map(|motif| style.select([motif.simplify(), motif, motif]));
     let pattern = PATTERNS[random.random_range(..PATTERNS.len())];
     let spacing = style.select([190.0, 140.0, 120.0]);
 
@@ -107,7 +108,7 @@ pub fn draw_decorated_border(
     for (index, &start) in corners.iter().enumerate() {
         let side = Side::new(start, corners[(index + 1) % 4], spacing);
         match pattern {
-            Pattern::Garland => side.draw_motifs(&mut sketch, side_motifs, 0.37, random),
+            Pattern::Garland => side.draw_motifs(&mut sketch, side_motifs, 0.39, random),
             Pattern::Patchwork => {
                 side.draw_dividers(&mut sketch, 1);
                 side.draw_motifs(&mut sketch, side_motifs, 0.34, random);
@@ -233,13 +234,8 @@ impl Side {
             .map(|index| Point::new(f64::from(index) / 2.0, f64::from(1 - index % 2)))
             .collect();
         self.stroke(sketch, &corners);
-        for peak in corners
-            .iter()
-            .skip(1)
-            .step_by(2)
-            .filter(|_| sketch.style.select([false, true, true]))
-            .collect::<Vec<_>>()
-        {
+        let has_dots = sketch.style.select([false, true, true]);
+        for peak in corners.iter().skip(1).step_by(2).filter(|_| has_dots) {
             let center = self.to_page * (*peak + Vec2::new(0.0, 0.66));
             draw_motif(
                 sketch,

@@ -26,6 +26,15 @@ pub enum Motif {
 }
 
 impl Motif {
+    /// Returns a motif that stays open under the heaviest lines.
+    pub fn simplify(self) -> Self {
+        match self {
+            Self::Rainbow | Self::Sun | Self::Crayon => Self::Star,
+            Self::Butterfly | Self::Flower | Self::Paw => Self::Heart,
+            motif => motif,
+        }
+    }
+
     /// Returns closed outlines in painting order.
     pub fn build_outlines(self) -> Vec<Vec<Point>> {
         match self {

@@ -7,7 +7,7 @@ use crayonberry_page::Fill;
 use crayonberry_types::PhotoOptions;
 use kurbo::Point;
 
-pub use self::paper::{Sheet, find_sheet};
+pub use self::paper::{Sheet, detect_sheet, find_sheet};
 use crate::curve::{Topology, fair_curve, measure_length, smooth_curve};
 use crate::framing::{CroppedSides, Framing};
 use crate::lines::{LineFinder, LineSettings, get_topology};

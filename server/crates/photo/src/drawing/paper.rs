@@ -11,6 +11,7 @@ const SEARCH_SIDE: usize = 384;
 /// Paper under warm indoor light reaches this Lab chroma.
 const MAXIMUM_PAPER_CHROMA: f32 = 26.0;
 const MINIMUM_PAPER_LIGHTNESS: f32 = 45.0;
+const MINIMUM_PAPER_SHARE: f32 = 0.35;
 /// Ink that takes less than this share of the paper's brightness is noise.
 const MINIMUM_INK: f32 = 0.075;
 /// Marks farther apart than this share of the photo are separate pictures.
@@ -32,12 +33,24 @@ pub struct Sheet {
     drawing_area: Plane,
 }
 
+/// Like `find_sheet`, but returns `None` early when the photo shows too little paper for a drawing.
+pub fn detect_sheet(photo: &Photo) -> Option<Sheet> {
+    measure_sheet(photo, MINIMUM_PAPER_SHARE)
+}
+
 /// Returns `None` when the photo has no marks on a lighter ground.
 pub fn find_sheet(photo: &Photo) -> Option<Sheet> {
+    measure_sheet(photo, 0.0)
+}
+
+fn measure_sheet(photo: &Photo, minimum_paper_share: f32) -> Option<Sheet> {
     let window = Window::from_bounds(photo.get_bounds(), SEARCH_SIDE);
     let image = photo.sample(&window);
     let lab = image.to_lab();
     let paper = find_paper(&lab);
+    if (paper.measure_area() as f32) < paper.values.len() as f32 * minimum_paper_share {
+        return None;
+    }
     let paper_color = image.map_channels(|channel| {
         let (near, far) = (
             channel.blur_within(&paper, 5.0),
@@ -77,9 +90,8 @@ pub fn find_sheet(photo: &Photo) -> Option<Sheet> {
     let groups = marks.dilate(thickness).retain_large_components(0.25);
     let marks = marks.intersect(&groups);
 
-    let [paper_area, table_area, mark_area, thick_area] =
-        [&paper, &table, &marks, &marks.open(MAXIMUM_PEN_RADIUS)]
-            .map(|mask| mask.measure_area() as f32 / mask.values.len() as f32);
+    let [table_area, mark_area, thick_area] = [&table, &marks, &marks.open(MAXIMUM_PEN_RADIUS)]
+        .map(|mask| mask.measure_area() as f32 / mask.values.len() as f32);
     let unexplained_area = paper
         .union(&table)
         .union(&marks)
@@ -88,15 +100,7 @@ pub fn find_sheet(photo: &Photo) -> Option<Sheet> {
         .measure_area() as f32
         / marks.values.len() as f32;
     let darkest_lightness = compute_percentile(lab.channels[0].select(&marks), 0.2);
-    if std::env::var("PHOTO_DEBUG").is_ok() && paper_area > 0.2 {
-        eprintln!(
-            " paper {paper_area:.2} table {table_area:.2} marks {mark_area:.3} thick {:.2} other {unexplained_area:.2} dark {darkest_lightness:.0} even {}",
-            thick_area / mark_area,
-            is_evenly_lit(&paper_color, &paper)
-        );
-    } // DEBUG
-    let is_sheet =
-        paper_area > 0.35 && unexplained_area < 0.08 && table_area < 0.35 && mark_area > 0.003;
+    let is_sheet = unexplained_area < 0.08 && table_area < 0.35 && mark_area > 0.003;
     let is_line_drawing = is_sheet && thick_area < mark_area * 0.5;
     let is_colored_drawing =
         is_sheet && darkest_lightness > 40.0 && is_evenly_lit(&paper_color, &paper);

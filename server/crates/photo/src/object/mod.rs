@@ -1,5 +1,6 @@
 //! Toys, vehicles and other single objects.
 
+mod chassis;
 mod detect;
 mod panel;
 mod plush;

@@ -67,7 +67,7 @@ impl Animal {
         let is_bust = trunk.is_none();
         // A large head looks young, and leaves room for the face.
         let head = head.enlarge(trunk.as_ref().map_or(1.0, |trunk| {
-            (trunk.radius * 1.5 / head.get_diameter()).clamp(1.06, 1.35)
+            (trunk.radius * 1.7 / head.get_diameter()).clamp(1.06, 1.42)
         }));
         let pose = trunk
             .as_ref()

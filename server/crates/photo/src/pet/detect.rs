@@ -1,45 +1,11 @@
-//! Runs the two pet networks. `server/training/pet_samples.py` defines their channels.
+//! Finds the heads of pets.
 
 use kurbo::{Point, Rect};
 
 use super::landmarks::Species;
-use crate::network::{Network, NetworkOutput};
+use super::maps::{Peak, PetMaps, STRIDE, channel};
 use crate::photo::{Photo, Window};
-use crate::raster::{Plane, compute_sigmoid};
-use crate::subject_mask::fit_network_window;
 
-static BODY_NETWORK: Network = Network::new(include_bytes!("../../models/pet.onnx"));
-static HEAD_NETWORK: Network = Network::new(include_bytes!("../../models/pet_face.onnx"));
-
-/// The output channels of both networks.
-pub mod channel {
-    pub const MASK: usize = 0;
-    pub const CAT_HEAD: usize = 1;
-    pub const DOG_HEAD: usize = 2;
-    pub const EYE: usize = 3;
-    pub const NOSE: usize = 4;
-    // The head network only.
-    pub const FACE: usize = 5;
-    pub const HANGING_EAR: usize = 6;
-    pub const UPRIGHT_EAR: usize = 7;
-    pub const OPEN_MOUTH: usize = 8;
-    // The body network only. From `KNEE_X` on they are lengths, valid at the peaks before them.
-    pub const FRONT_PAW: usize = 5;
-    pub const HIND_PAW: usize = 6;
-    pub const THIGH: usize = 7;
-    pub const KNEE_X: usize = 8;
-    pub const KNEE_Y: usize = 9;
-    pub const SHOULDER_X: usize = 10;
-    pub const SHOULDER_Y: usize = 11;
-    pub const LEG_WIDTH: usize = 12;
-    pub const THIGH_RADIUS: usize = 13;
-}
-
-/// Input pixels per output cell.
-const STRIDE: f64 = 4.0;
-/// Input pixels per unit of a length channel.
-const LENGTH_UNIT: f64 = 16.0;
-const SEARCH_SIDE: usize = 256;
 const HEAD_SIDE: usize = 128;
 /// The head network sees a square of this many head sizes.
 const HEAD_EXTENT: f64 = 1.7;
@@ -50,22 +16,9 @@ const FAINT_HEAD_SCORES: [(usize, f32); 4] = [
     (channel::DOG_HEAD, 0.08),
     (channel::CAT_HEAD, 0.08),
 ];
+/// A pet that covers this share of the photo may be a close-up of its face.
+const CLOSE_UP_SHARE: f64 = 0.5;
 const MAXIMUM_HEAD_COUNT: usize = 3;
-/// The smallest head, as a radius in output cells.
-const MINIMUM_HEAD_RADIUS: f32 = 1.9;
-
-/// The output of one network pass over `window`.
-pub struct PetMaps {
-    pub window: Window,
-    output: NetworkOutput,
-}
-
-/// A point in photo pixels, and the network's confidence in it from 0 to 1.
-#[derive(Debug, Clone, Copy)]
-pub struct Peak {
-    pub position: Point,
-    pub score: f32,
-}
 
 /// A possible pet head.
 pub struct HeadDetection {
@@ -79,104 +32,11 @@ pub struct HeadDetection {
     pub eyes: Vec<Peak>,
 }
 
-impl PetMaps {
-    pub fn from_body(photo: &Photo, bounds: Rect, longest_side: usize) -> Self {
-        Self::new(
-            &BODY_NETWORK,
-            photo,
-            fit_network_window(bounds, longest_side),
-        )
-    }
-
-    pub fn from_photo(photo: &Photo) -> Self {
-        Self::from_body(photo, photo.get_bounds(), SEARCH_SIDE)
-    }
-
-    fn new(network: &Network, photo: &Photo, window: Window) -> Self {
-        let output = network.run(&photo.sample_padded(&window)).swap_remove(0);
-        Self { window, output }
-    }
-
-    pub fn get_probability(&self, channel: usize) -> Plane {
-        self.output.get_plane(channel).map(compute_sigmoid)
-    }
-
-    /// Resamples the logits of `channel` onto `target`.
-    pub fn project_logits(&self, channel: usize, target: &Window) -> Plane {
-        target.project_logits(&self.output.get_plane(channel), &self.window)
-    }
-
-    /// Returns the `count` best peaks of `channel` that lie `spacing` output cells apart.
-    pub fn find_peaks(&self, channel: usize, count: usize, spacing: f64) -> Vec<Peak> {
-        let peaks = self
-            .output
-            .get_plane(channel)
-            .find_peaks(count, spacing)
-            .into_iter();
-        peaks
-            .map(|(cell, logit)| Peak {
-                position: self.to_photo(cell),
-                score: compute_sigmoid(logit),
-            })
-            .collect()
-    }
-
-    /// Returns a length channel at `position`. Both are in photo pixels.
-    pub fn read_length(&self, channel: usize, position: Point) -> f64 {
-        let cell = ((self.window.to_photo.inverse() * position).to_vec2() / STRIDE).to_point();
-        f64::from(self.output.get_plane(channel).sample(cell))
-            * LENGTH_UNIT
-            * self.window.get_scale()
-    }
-
-    fn get_head_probability(&self) -> Plane {
-        self.get_probability(channel::CAT_HEAD)
-            .zip_map(&self.get_probability(channel::DOG_HEAD), |cat, dog| {
-                cat + dog
-            })
-    }
-
-    fn to_photo(&self, cell: Point) -> Point {
-        self.window.to_photo * (cell.to_vec2() * STRIDE).to_point()
-    }
-
-    /// Returns the center and diameter, in photo pixels, of the largest circles in the head map.
-    fn list_head_circles(&self, threshold: f32) -> Vec<(Point, f64)> {
-        let heads = self.get_head_probability().threshold(threshold);
-        let bounds = heads.get_bounds();
-        let depth = heads.invert().compute_distance();
-        // A head that the photo cuts may reach a little past the edge.
-        let depth = Plane::from_points(depth.width, depth.height, |cell| {
-            let edge_distance = cell
-                .x
-                .min(cell.y)
-                .min(bounds.x1 - cell.x)
-                .min(bounds.y1 - cell.y);
-            depth.get_nearest(cell).min(edge_distance as f32 * 1.3)
-        });
-        let mut circles: Vec<(Point, f64)> = Vec::new();
-        for (cell, radius) in depth.blur(0.7).find_peaks(12, 3.0) {
-            let (center, diameter) = (
-                self.to_photo(cell),
-                f64::from(radius) * 2.2 * STRIDE * self.window.get_scale(),
-            );
-            if radius > MINIMUM_HEAD_RADIUS
-                && circles
-                    .iter()
-                    .all(|(other, size)| other.distance(center) > size * 0.7)
-            {
-                circles.push((center, diameter));
-            }
-        }
-        circles
-    }
-}
-
 impl HeadDetection {
     /// Analyzes the head of diameter `size` at `center`, both in photo pixels.
     pub fn new(photo: &Photo, center: Point, size: f64) -> Self {
         let window = Window::from_square(center, size * HEAD_EXTENT, 0.0, HEAD_SIDE);
-        let maps = PetMaps::new(&HEAD_NETWORK, photo, window);
+        let maps = PetMaps::from_head(photo, window);
         let measure_center = |channel| {
             let plane = maps.get_probability(channel);
             let middle = plane.get_bounds().center();
@@ -241,7 +101,8 @@ impl HeadDetection {
         0.5 * self.head_score + 0.25 * self.nose.score + 0.25 * eye_score
     }
 
-    /// Repeats the analysis on the head that this one found, unless it is well framed already.
+    /// Repeats the analysis on the head that this one found, unless it is well framed already
+    /// or the new framing is clearly worse.
     fn recenter(self, photo: &Photo) -> Self {
         let (center, size) = (self.get_center(), self.get_size());
         let circles = self.maps.list_head_circles(0.5).into_iter();
@@ -252,11 +113,16 @@ impl HeadDetection {
                 if found_center.distance(center) > size * 0.1
                     || (found_size / size).ln().abs() > 0.15 =>
             {
-                Self::new(
+                let centered = Self::new(
                     photo,
                     found_center,
                     found_size.clamp(size * 0.7, size * 1.5),
-                )
+                );
+                if centered.compute_confidence() > self.compute_confidence() - 0.06 {
+                    centered
+                } else {
+                    self
+                }
             }
             _ => self,
         }
@@ -269,9 +135,8 @@ pub fn detect_heads(photo: &Photo, search: &PetMaps, human_faces: &[Rect]) -> Ve
     let mut circles = search.list_head_circles(0.3);
     // The head map often shows only one of two pets clearly, and a turned head hardly at all.
     let pet_area = search
-        .output
-        .get_plane(channel::MASK)
-        .threshold(0.0)
+        .get_probability(channel::MASK)
+        .threshold(0.5)
         .measure_area() as f64;
     let size = circles.first().map_or(
         pet_area.sqrt() * 0.5 * STRIDE * search.window.get_scale(),
@@ -294,6 +159,16 @@ pub fn detect_heads(photo: &Photo, search: &PetMaps, human_faces: &[Rect]) -> Ve
     circles
         .iter_mut()
         .for_each(|(_, diameter)| *diameter = diameter.max(size * 0.75));
+    // A head that fills the photo is larger than any that the body network knows.
+    let bounds = photo.get_bounds();
+    if pet_area * (STRIDE * search.window.get_scale()).powi(2) > bounds.area() * CLOSE_UP_SHARE
+        && human_faces.is_empty()
+    {
+        circles.insert(
+            circles.len().min(1),
+            (bounds.center(), bounds.size().min_side() * 1.1),
+        );
+    }
     let is_human = |center: Point| {
         human_faces
             .iter()

@@ -109,9 +109,9 @@ impl EarStyle {
             },
             false => Self {
                 is_hanging,
-                length: (length * 0.82).clamp(0.72, 1.3),
-                width: width.clamp(0.78, 1.0),
-                lean: lean.clamp(0.3, 0.7),
+                length: (length * 0.9).clamp(0.78, 1.55),
+                width: width.clamp(0.8, 1.1),
+                lean: lean.clamp(0.35, 0.8),
             },
         })
     }

@@ -4,11 +4,12 @@ use std::f64::consts::TAU;
 
 use kurbo::{Affine, Point, Rect, Vec2};
 
-use super::detect::{HeadDetection, channel};
+use super::detect::HeadDetection;
 use super::ears::{Ear, EarStyle};
 use super::face::{Mouth, build_feature_hulls, draw_features};
 use super::fur::add_tufts;
 use super::landmarks::{Landmarks, Species};
+use super::maps::channel;
 use crate::curve::{
     Topology, build_ellipse, cast_ray, compute_bounds, compute_centroid, compute_convex_hull,
     measure_signed_area, smooth_curve, transform_points,

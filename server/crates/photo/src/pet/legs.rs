@@ -2,7 +2,7 @@
 
 use kurbo::{Affine, Point, Vec2};
 
-use super::detect::{Peak, PetMaps, channel};
+use super::maps::{Peak, PetMaps, channel};
 use crate::curve::{Topology, interpolate_spline, normalize_vector};
 use crate::photo::Window;
 use crate::raster::Mask;

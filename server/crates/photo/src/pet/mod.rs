@@ -8,7 +8,9 @@ mod fur;
 mod head;
 mod landmarks;
 mod legs;
+mod maps;
 mod markings;
+mod muzzle;
 mod pose;
 mod trunk;
 
@@ -16,12 +18,13 @@ use crayonberry_types::{PetFacePoints, PhotoOptions, PhotoPoint};
 use kurbo::{Point, Rect, Size};
 
 use self::body::{Animal, Sighting};
-use self::detect::channel;
-pub use self::detect::{HeadDetection, PetMaps, detect_heads};
+pub use self::detect::{HeadDetection, detect_heads};
 use self::fur::Coat;
 pub use self::head::Head;
 pub use self::landmarks::Species;
 use self::legs::VisibleLimbs;
+pub use self::maps::PetMaps;
+use self::maps::channel;
 use crate::curve::compute_bounds;
 use crate::framing::{CroppedSides, Framing};
 use crate::photo::{Photo, Window};

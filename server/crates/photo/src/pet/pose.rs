@@ -50,10 +50,16 @@ impl Pose {
         let hanging_paw = limbs.hind_paws.iter().copied().find(is_hanging);
         let is_level = trunk.bounds.width() > trunk.bounds.height() * 1.05
             || hip.y < head.get_center().y + head.get_diameter() * 0.5;
-        let is_standing = near_leg.get_direction().y > 0.8
-            && front_drop > width * 0.6
-            && (is_level || hanging_paw.is_some());
-        let is_frontal = trunk.bounds.width() < head.get_diameter() * FRONTAL_TRUNK_WIDTH
+        let stands_in_front = near_leg.get_direction().y > 0.8 && front_drop > width * 0.6;
+        let is_standing = if hanging_paw.is_some() {
+            stands_in_front || is_level && near_leg.paw.y > rear_floor.y + width
+        } else {
+            stands_in_front && is_level
+        };
+        let is_centered = !is_level
+            && (head.get_center().x - trunk.bounds.center().x).abs() < trunk.bounds.width() * 0.11;
+        let is_frontal = is_centered
+            || trunk.bounds.width() < head.get_diameter() * FRONTAL_TRUNK_WIDTH
             || (hip.x - near_leg.top.x).abs() < width * 1.3;
 
         let mut pose = Self {

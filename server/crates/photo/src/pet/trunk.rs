@@ -163,7 +163,7 @@ pub fn find_tail(mask: &Mask, trunk: &Trunk, head: &Head, paws: &[Point]) -> Opt
             let is_leg =
                 direction.y > 0.6 || paws.iter().any(|paw| paw.distance(tip) < diameter * 0.45);
             let is_long =
-                f64::from(length) > diameter * 0.55 && (part.area as f32) < length * length * 0.8;
+                f64::from(length) > diameter * 0.8 && (part.area as f32) < length * length * 0.8;
             let is_at_rear = (root.x - trunk.bounds.center().x) * trunk.rear_side > 0.0
                 || root.y < head.get_center().y;
             (is_long && is_at_rear && !is_leg).then(|| {
