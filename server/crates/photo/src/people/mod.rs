@@ -27,6 +27,7 @@ const CONFIDENT_DETECTOR_SCORE: f32 = 0.8;
 /// A face smaller than this share of the largest one is a bystander's.
 const MINIMUM_RELATIVE_FACE_SIZE: f64 = 0.55;
 const MAXIMUM_PERSON_COUNT: usize = 12;
+const MAXIMUM_PRINT_SCORE: f32 = 0.75;
 const SKIN_SEARCH_SIDE: f64 = 224.0;
 
 pub struct Face {
@@ -82,12 +83,23 @@ fn find_face_by_skin(photo: &Photo) -> Option<Face> {
     })
 }
 
+/// A doubtful face on the chest of a clearer one is printed on that person's shirt.
+fn is_printed_on(face: &Face, wearer: &Face) -> bool {
+    let offset = (face.bounds.center() - wearer.bounds.center()) / wearer.bounds.height();
+    face.score < MAXIMUM_PRINT_SCORE.min(wearer.score)
+        && offset.x.abs() < 0.45
+        && (1.3..3.0).contains(&offset.y)
+}
+
 /// Analyzes the people that `faces` belong to. Returns `None` when there is nobody to draw.
 pub fn analyze_people(photo: &Photo, mut faces: Vec<Face>) -> Option<People> {
     if faces.is_empty() {
         faces.push(find_face_by_skin(photo)?);
     }
-    let mut faces: Vec<FaceLandmarks> = faces.into_iter().map(|face| face.landmarks).collect();
+    let faces = faces
+        .iter()
+        .filter(|face| !faces.iter().any(|wearer| is_printed_on(face, wearer)));
+    let mut faces: Vec<FaceLandmarks> = faces.map(|face| face.landmarks.clone()).collect();
     faces.sort_by(|left, right| right.get_size().total_cmp(&left.get_size()));
     let minimum_size = faces[0].get_size() * MINIMUM_RELATIVE_FACE_SIZE;
     faces.retain(|face| face.get_size() >= minimum_size);

@@ -19,6 +19,10 @@ const CROPPED_THICKNESS: f64 = 0.06;
 const BALD_SHARE: f64 = 0.27;
 /// A baby's hair is down when its CIELAB color is this close to the forehead's.
 const MAXIMUM_DOWN_CONTRAST: f32 = 15.0;
+/// On a smaller face, in photo pixels, waves cannot be told from noise.
+const MINIMUM_WAVY_FACE_PIXELS: f64 = 85.0;
+/// Under a hat, shorter hair than this is more likely its shadow or its ear flaps.
+const MINIMUM_LENGTH_UNDER_HAT: f64 = 0.62;
 const SCARF_LENGTH: f64 = 0.95;
 
 pub const WORN: [Class; 3] = [Class::Accessory, Class::UpperClothes, Class::LowerClothes];
@@ -73,6 +77,12 @@ impl Hairstyle {
             sides = [HairSide::from_length(SCARF_LENGTH); 2];
         } else if has_hat {
             thicknesses.fill(MINIMUM_THICKNESS);
+            if sides
+                .iter()
+                .all(|side| side.length < MINIMUM_LENGTH_UNDER_HAT)
+            {
+                sides = [HairSide::from_length(0.0); 2];
+            }
         }
         let is_short = sides[0].length < EAR_COVERING_LENGTH;
         let top_thickness = thicknesses[CROWN_RAY_COUNT / 2];
@@ -97,7 +107,12 @@ impl Hairstyle {
             HairTexture::Cloth
         } else if !has_hat && is_short && is_bald(head, skull, attributes, &flow) {
             HairTexture::Bald
-        } else if !has_hat && (flow.is_curly || (flow.is_wavy && top_thickness > 0.17)) {
+        } else if !has_hat
+            && (flow.is_curly
+                || (flow.is_wavy
+                    && top_thickness > 0.17
+                    && face.get_size() > MINIMUM_WAVY_FACE_PIXELS))
+        {
             HairTexture::Curly
         } else if has_free_forehead
             && attributes.femininity < 0.4

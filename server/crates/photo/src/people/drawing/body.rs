@@ -56,7 +56,7 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
     );
     for (tube, arm) in arms.iter().zip(&body.arms) {
         draw_arm_section(pen, tube, ARMPIT_POSITION);
-        if pen.select([false, true, true]) {
+        if pen.select([false, true, true]) && !pen.person.outfit.has_jacket {
             draw_shoulder_seam(pen, &trunk, tube, arm);
         }
         if arm.is_bare && !pen.person.outfit.has_jacket {

@@ -195,9 +195,9 @@ fn draw_jacket(pen: &mut Pen, hem_y: f64) {
         pen.stroke(&mirror(&front[..3]), Topology::Open, pen.line_width);
         let lapel = [
             base,
-            base + (0.17, 0.3),
-            base + (0.08, 0.37),
-            base + (0.15, 0.47),
+            base + (0.13, 0.27),
+            base + (0.05, 0.33),
+            base + (0.1, 0.43),
             closing,
         ];
         pen.fill_white(&mirror(&lapel), pen.line_width);

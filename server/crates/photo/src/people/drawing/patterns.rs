@@ -26,9 +26,10 @@ pub fn draw_pattern(pen: &mut Pen, trunk: &[Point], top_y: f64, bottom_y: f64) {
     let half_width = pen.person.body.half_width - pen.person.body.arm_radius;
     match pen.person.outfit.pattern {
         Pattern::Stripes => {
-            let spacing = pen.select([0.36, 0.24, 0.17_f64]).max(6.0 * pen.line_width);
+            let spacing = pen.select([0.26, 0.17, 0.12_f64]).max(6.0 * pen.line_width);
+            let first_y = (top_y + 0.16).max(pen.blend_by_age(0.46, 0.38));
             for y in (0..)
-                .map(|row| top_y.max(0.3) + 0.16 + spacing * f64::from(row))
+                .map(|row| first_y + spacing * f64::from(row))
                 .take_while(|&y| y < bottom_y)
             {
                 let stripe: Vec<Point> = (-60..=60)
@@ -45,7 +46,7 @@ pub fn draw_pattern(pen: &mut Pen, trunk: &[Point], top_y: f64, bottom_y: f64) {
         Pattern::Print if pen.select([false, true, true]) => {
             let radius = pen
                 .select([0.1, 0.075, 0.055_f64])
-                .max(2.5 * pen.line_width);
+                .max(3.6 * pen.line_width);
             let rows = (0..)
                 .map(|row| (row, top_y + radius * (1.7 + 2.0 * f64::from(row))))
                 .take_while(|&(_, y)| y < bottom_y - 2.2 * radius);

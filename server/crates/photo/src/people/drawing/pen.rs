@@ -11,9 +11,9 @@ use crate::people::models::attributes::FaceAttributes;
 use crate::sketch::Sketch;
 
 /// A face needs to be this many line widths tall for eyes with whites, and for lips and ear folds.
-const OUTLINED_EYE_SIZE: f64 = 38.0;
-const DETAIL_SIZE: f64 = 48.0;
-/// Lines on a small face thin down to this share of its size, but not below the level's minimum.
+const OUTLINED_EYE_SIZE: f64 = 44.0;
+const DETAIL_SIZE: f64 = 54.0;
+/// Lines on a small face thin down to this share of its size, but not below the level's fine width.
 const MAXIMUM_LINE_SHARE: f64 = 0.026;
 
 /// Points and widths are in face sizes.
@@ -36,7 +36,7 @@ impl<'a> Pen<'a> {
     pub fn new(sketch: &'a mut Sketch, person: &'a Person, to_photo: Affine) -> Self {
         let face_millimeters = sketch.to_millimeters(person.size);
         let style = sketch.style;
-        let fine_width = style.minimum_width / face_millimeters;
+        let fine_width = style.fine_width / face_millimeters;
         Self {
             person,
             face: &person.face,

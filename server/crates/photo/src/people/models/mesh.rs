@@ -113,7 +113,7 @@ fn turn_to_viewer(mesh: &[Vector], to_photo: Affine) -> FaceLandmarks {
     // The mesh of a profile is too narrow, because its depth is a guess.
     let width = subtract(right, left);
     let widening =
-        (MINIMUM_FACE_WIDTH * size / dot(width, width).sqrt().max(1.0)).clamp(1.03, 1.25);
+        (MINIMUM_FACE_WIDTH * size / dot(width, width).sqrt().max(1.0)).clamp(1.03, 1.12);
     let mut points: Vec<Point> = mesh
         .iter()
         .map(|&point| {
