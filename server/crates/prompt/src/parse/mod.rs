@@ -5,6 +5,7 @@ mod cast;
 mod classification;
 mod clause_boundary;
 mod complement;
+mod compound_adjectives;
 mod concern;
 mod correction;
 mod description;

@@ -2,7 +2,10 @@
 
 use crayonberry_types::StoryInput;
 
-use super::noun_detection::{join_compound_nouns, refine_unknown_noun};
+use super::{
+    compound_adjectives::{is_compound_adjective, join_compound_adjectives},
+    noun_detection::{join_compound_nouns, refine_unknown_noun},
+};
 use crate::{
     lexicon::{LEXICON, NounEntry, VerbForm, VerbReading},
     text::Token,
@@ -54,7 +57,7 @@ impl Word {
 }
 
 pub fn tag_words(tokens: &[Token], input: &StoryInput) -> Vec<Word> {
-    let tokens = join_compound_nouns(tokens);
+    let tokens = join_compound_nouns(&join_compound_adjectives(tokens));
     let mut words: Vec<Word> = Vec::new();
     for (index, token) in tokens.iter().enumerate() {
         let context = TagContext {
@@ -148,12 +151,33 @@ impl TagContext<'_> {
                 || self.following.first().is_some_and(is_predicative))
     }
 
+    /// "and one rolls away", unlike "and one pancake".
+    fn is_pronominal_one(&self) -> bool {
+        let follows_conjunction = self
+            .get_previous()
+            .is_some_and(|word| matches!(word.tag, Tag::Conjunction | Tag::Subordinator));
+        let is_finite_verb = |next: &Token| {
+            next.has_any(&["@verb", "@auxiliary"])
+                && !next.has("@adjective")
+                && LEXICON
+                    .find_verb(&next.word)
+                    .is_some_and(|verb| matches!(verb.form, VerbForm::ThirdPerson | VerbForm::Past))
+        };
+        self.token.word == "one"
+            && follows_conjunction
+            && self.following.first().is_some_and(is_finite_verb)
+    }
+
     fn select_tag(&self) -> Tag {
         let token = self.token;
         if token.has("@name") {
             Tag::Name
+        } else if self.is_pronominal_one() {
+            Tag::Pronoun
         } else if token.has("@number") {
             Tag::Number
+        } else if is_compound_adjective(token) {
+            Tag::Adjective
         } else if token.has("@function") || !token.has("@word") {
             self.select_function_tag()
         } else if self.is_verb() {
@@ -172,7 +196,7 @@ impl TagContext<'_> {
         );
         let follows_determiner = matches!(previous_tag, Some(Tag::Determiner | Tag::Possessive));
         let starts_phrase =
-            self.precedes_nominal() || self.precedes(&["@number", "@degree", "own"]);
+            self.precedes_nominal() || self.precedes(&["@number", "@degree", "own", "first"]);
         let is_verb_next =
             self.precedes(&["@verb", "@auxiliary", "@modal"]) && !self.precedes(&["@noun"]);
         match token.word.as_str() {

@@ -35,13 +35,13 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
         let is_noun = LEXICON.nouns.find(candidate).is_some();
         let is_doubling = collapse_repeats(candidate) == collapse_repeats(word);
         let rank = (
+            !is_doubling,
             !is_same_sound,
             distance,
-            !is_doubling,
             !is_noun,
             candidate.len() < word.len(),
         );
-        (is_same_sound || is_slip).then_some((rank, candidate.as_str()))
+        (is_same_sound || is_slip || is_doubling).then_some((rank, candidate.as_str()))
     };
     LEXICON
         .spelling_targets

@@ -143,3 +143,11 @@ fn an_ambiguous_pronoun_settles_no_ones_pronouns() {
     let parsed = parse_text("Biscuit is lost and Mia asks where he is");
     assert_eq!(parsed.cast[0].pronouns, None);
 }
+
+#[test]
+fn a_compound_adjective_keeps_its_number() {
+    let parsed = parse_text("a three eyed dragon");
+    let species = parsed.cast[1].species.as_ref().unwrap();
+
+    assert_eq!(species.format_bare(), "three-eyed dragon");
+}

@@ -158,3 +158,48 @@ fn a_setting_under_the_sea_is_underwater() {
         "underwater"
     );
 }
+
+#[test]
+fn an_ordinal_stays_inside_its_noun_phrase() {
+    assert_eq!(
+        retell_prompt("Mia goes to her first dance recital"),
+        ["Mia went to her first dance recital"]
+    );
+}
+
+#[test]
+fn the_pronoun_one_starts_a_clause() {
+    assert_eq!(
+        retell_prompt("Nana makes pancakes and one rolls away"),
+        ["Nana made pancakes", "one rolled away"]
+    );
+}
+
+#[test]
+fn whose_makes_the_possession_the_subject() {
+    assert_eq!(
+        retell_prompt("a wizard whose spells always go wrong"),
+        ["the wizard's spells always went wrong"]
+    );
+}
+
+#[test]
+fn a_plural_owner_needs_no_apostrophe() {
+    assert_eq!(
+        retell_prompt("Mia follows the neighbors cat"),
+        ["Mia followed the neighbor's cat"]
+    );
+}
+
+#[test]
+fn a_missing_double_letter_is_the_likeliest_typo() {
+    assert_eq!(retell_prompt("Mia plays socer"), ["Mia played soccer"]);
+}
+
+#[test]
+fn the_reason_for_an_exclusion_is_not_a_clause() {
+    assert_eq!(
+        retell_prompt("dinosaurs playing soccer, no t-rex he's scared of them"),
+        ["the dinosaurs played soccer"]
+    );
+}
