@@ -23,6 +23,8 @@ const SPEAKER_SLOTS: [&str; 9] = [
 ];
 const SPEECH_VERBS: [&str; 2] = ["said", "asked"];
 const SENTENCE_BOUNDARY: &str = ". ";
+/// Words that can stand before the subject of a sentence.
+const CONNECTIVES: [&str; 5] = ["", "So ", "Then ", "But ", "Now "];
 const INVERSION_PROBABILITY: f64 = 0.4;
 
 pub fn vary_wording(
@@ -68,21 +70,30 @@ fn substitute_pronouns(text: &str, character: &Entity) -> String {
     let is_unnamed_creature =
         character.name != character.reference && character.get_age_group().is_none();
     let pronoun = match character.format("he") {
-        Some(pronoun) if pronoun != character.reference => capitalize(&pronoun),
-        _ if is_unnamed_creature => "It".to_owned(),
+        Some(pronoun) if pronoun != character.reference => pronoun,
+        _ if is_unnamed_creature => "it".to_owned(),
         _ => return text.to_owned(),
     };
-    let subject = format!("{} ", capitalize(&character.reference));
+    let subjects =
+        CONNECTIVES.map(|connective| capitalize(&format!("{connective}{} ", character.reference)));
     let speech_tag = format!("said {}.", character.reference);
     let (mut quote_count, mut is_topic) = (0, false);
     let substitute = |sentence: String| {
-        let predicate = sentence.strip_prefix(&subject).filter(|rest| {
-            quote_count % 2 == 0 && !rest.starts_with("and ") && !rest.starts_with("the ")
+        let split_subject = |(connective, subject): (&'static str, &String)| {
+            Some((connective, sentence.strip_prefix(subject)?))
+        };
+        let is_narrated = |(_, predicate): &(&str, &str)| {
+            quote_count % 2 == 0 && !predicate.starts_with("and ") && !predicate.starts_with("the ")
+        };
+        let parts = CONNECTIVES
+            .into_iter()
+            .zip(&subjects)
+            .find_map(split_subject)
+            .filter(is_narrated);
+        let result = parts.filter(|_| is_topic).map(|(connective, predicate)| {
+            capitalize(&format!("{connective}{pronoun} {predicate}"))
         });
-        let result = predicate
-            .filter(|_| is_topic)
-            .map(|predicate| format!("{pronoun} {predicate}"));
-        is_topic = predicate.is_some() || sentence.ends_with(&speech_tag);
+        is_topic = parts.is_some() || sentence.ends_with(&speech_tag);
         quote_count += sentence.matches('"').count();
         result.unwrap_or(sentence)
     };

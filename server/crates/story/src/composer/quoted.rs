@@ -41,7 +41,17 @@ impl Composer<'_> {
                 .first()
                 .is_some_and(|subject| party.contains(&Some(*subject)));
             let is_event = clause.kind == ClauseKind::Event;
-            let is_later = is_event && clause_index > main_index && kind != PremiseKind::Alive;
+            // What a creature in the party does is a habit of its own, and so belongs to its introduction.
+            let is_by_person = clause
+                .list_subject_indexes()
+                .iter()
+                .all(|subject| self.index.entities[*subject].get_age_group().is_some());
+            let is_habit = (is_by_party && !is_by_person)
+                || matches!(
+                    kind,
+                    PremiseKind::Alive | PremiseKind::Liking | PremiseKind::Habit
+                );
+            let is_later = is_event && clause_index > main_index && !is_habit;
             if is_later && is_by_party {
                 quoted.sequels.push(self.index.format_predicate(clause));
             } else if is_later {
@@ -74,7 +84,13 @@ impl Composer<'_> {
             && self.bindings.get_index("lead") != Some(0)
             && clause.list_subject_indexes() == [0];
         let is_goodnight = self.premise.kind == PremiseKind::Sleep && clause.action == "say";
+        let is_amends = self.premise.kind == PremiseKind::Mischief
+            && self
+                .premise
+                .clause_index
+                .is_some_and(|main_index| clause_index > main_index);
         !(is_told
+            || is_amends
             || is_misattributed
             || is_goodnight
             || self.index.is_implicit(clause)

@@ -50,6 +50,7 @@ pub enum PremiseKind {
     Lost,
     Make,
     Meet,
+    Mischief,
     Mission,
     Mystery,
     Perform,
@@ -61,6 +62,7 @@ pub enum PremiseKind {
     Sleep,
     Sport,
     Stuck,
+    Visit,
     Wake,
     #[serde(untagged)]
     Concern(ConcernKind),

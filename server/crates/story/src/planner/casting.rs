@@ -135,7 +135,7 @@ fn cast_concern(
             index.entities[cast_index].get_age_group(),
             Some(AgeGroup::Adult | AgeGroup::Senior)
         );
-        if is_grownup && member.name.is_some() || is_grownup && member.relation.is_some() {
+        if is_grownup && (member.name.is_some() || member.relation.is_some()) {
             if let Some(slot) = grownup_slots.next() {
                 bindings.bind_index(slot, cast_index);
             }
@@ -156,8 +156,8 @@ fn cast_concern(
 /// Tells whether the plot is about its subject's own wish or trouble, with the hero as helper.
 fn is_personal(kind: PremiseKind) -> bool {
     use PremiseKind::{
-        Concern, Dwelling, Fear, Fix, Friendship, Habit, Learn, Liking, Mission, Perform, Play,
-        Role, Sleep, Sport,
+        Concern, Dwelling, Fear, Fix, Friendship, Habit, Learn, Liking, Mischief, Mission, Perform,
+        Play, Role, Sleep, Sport,
     };
     matches!(
         kind,
@@ -170,6 +170,7 @@ fn is_personal(kind: PremiseKind) -> bool {
             | Habit
             | Learn
             | Liking
+            | Mischief
             | Mission
             | Perform
             | Role
@@ -239,10 +240,9 @@ fn is_only_quoted(index: &PromptIndex, premise: &Premise, cast_index: usize) -> 
         || member
             .owner_index
             .is_some_and(|owner| prompt.cast[owner].name.is_none());
-    is_incidental
-        && !is_in_main_clause
-        && !is_first_subject
-        && mentions().next().is_some()
-        && premise.clause_index.is_some()
-        || premise.kind == PremiseKind::Events && !is_first_subject && mentions().next().is_some()
+    let is_outside_plot = match premise.kind {
+        PremiseKind::Events => true,
+        _ => is_incidental && premise.clause_index.is_some() && !is_in_main_clause,
+    };
+    is_outside_plot && !is_first_subject && mentions().next().is_some()
 }

@@ -91,8 +91,7 @@ impl Planner<'_> {
     }
 
     fn rename_companions(&mut self, party: &[usize], bindings: &mut Bindings) {
-        if self.is_concern() || matches!(self.premise.kind, PremiseKind::Alive | PremiseKind::Meet)
-        {
+        if matches!(self.premise.kind, PremiseKind::Alive | PremiseKind::Meet) {
             return;
         }
         let is_unused = |name: &&String| {
