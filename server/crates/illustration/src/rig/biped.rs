@@ -25,6 +25,8 @@ const FUR_LEG_RADII: [f64; 2] = [27.0, 21.0];
 const SHORTS_RADII: [f64; 2] = [25.0, 23.0];
 const TROUSERS_RADII: [f64; 2] = [25.0, 20.0];
 const FUR_LEG_LENGTH: f64 = 66.0;
+/// A leg that swings further than this disappears into a one-piece body.
+const MAX_ONE_PIECE_LEG_ANGLE: f64 = 16.0;
 /// A foot stays flat on the ground while its shin is within this many degrees of vertical.
 const MAX_FLAT_FOOT_ANGLE: f64 = 20.0;
 
@@ -74,14 +76,10 @@ pub(super) fn draw_biped(
     {
         biped.pose.arms[1] = biped.aim_arm(1.0, target, true);
     }
-    // A one-piece creature's arms are too far apart to meet in front of it.
-    let can_carry = !has_wheelchair && parts.tags().body_plan != BodyPlan::OnePiece;
+    // A cabin or a wheel would hide a carried prop, and a one-piece creature's arms do not meet.
+    let can_carry = has_legs && !has_wheelchair && parts.tags().body_plan != BodyPlan::OnePiece;
     let held_prop = match held_prop {
-        Some(prop)
-            if can_carry
-                && (stance == Stance::Passenger
-                    || actor.pose == Pose::Holding && is_bulky(&prop)) =>
-        {
+        Some(prop) if can_carry && actor.pose == Pose::Holding && is_bulky(&prop) => {
             biped.carry_prop(prop)
         }
         Some(prop) => biped.grip_prop(prop),
@@ -166,12 +164,20 @@ impl Biped<'_> {
         let excess = (length - get_proportions(AgeGroup::Child).leg_length).max(0.0);
         let length = (length - excess * (1.0 - self.pose.long_leg_factor.unwrap_or(1.0)))
             * self.pose.leg_reach.unwrap_or(1.0);
-        let create_leg = |(side, angles)| {
+        let is_mostly_hidden =
+            self.parts.tags().body_plan == BodyPlan::OnePiece && !self.pose.shows_soles();
+        let max_angle = if is_mostly_hidden {
+            MAX_ONE_PIECE_LEG_ANGLE
+        } else {
+            f64::INFINITY
+        };
+        let create_leg = |(side, angles): (f64, [f64; 2])| {
+            let hip = self.torso_transform * Point::new(side * HIP_X, 0.0);
             (
                 side,
                 Limb::new(
-                    self.torso_transform * Point::new(side * HIP_X, 0.0),
-                    angles,
+                    hip,
+                    angles.map(|angle| angle.clamp(-max_angle, max_angle)),
                     length,
                 ),
             )

@@ -110,6 +110,5 @@ fn assemble(
             .transform(attach(body.tags.back_anchor, 0.0)),
         head.back.transform(head_transform),
         head.front.transform(head_transform),
-        body.draw_layer("raised-paw", parts.level),
     ])
 }

@@ -21,9 +21,11 @@ const MAX_COPY_COUNT: u8 = 10;
 /// A prop at least this many child heights long stands behind the actors.
 const MIN_LANDMARK_SIZE: f64 = 0.85;
 /// The first prop is what the page is about, so its minimum size is this much larger.
-const FOCUS_SCALE: f64 = 1.45;
+const FOCUS_SCALE: f64 = 1.3;
 /// A prop is turned when that lowers it to this fraction of its height.
 const MAX_FLAT_HEIGHT_FRACTION: f64 = 0.56;
+/// More copies than this stay diagonal, or their row would be too long.
+const MAX_FLAT_COPY_COUNT: u8 = 3;
 /// The gap between copies of a prop, as a fraction of its size.
 const CLUSTER_GAP_FRACTION: f64 = 0.14;
 /// The fraction of a swimmer's height that is under the surface.
@@ -139,7 +141,7 @@ impl Subject {
 
     /// Puts all copies side by side. Placed one by one, they could seem to be stacked in the air.
     fn into_cluster(self) -> Self {
-        let copy = if self.copy_count == 1 {
+        let copy = if self.copy_count <= MAX_FLAT_COPY_COUNT {
             lay_flat(self.sprite)
         } else {
             self.sprite

@@ -24,6 +24,9 @@ const EDGE_INSETS: [f64; 3] = [0.42, 0.32, 0.22];
 const MAX_USEFUL_CLEARANCE: f64 = 130.0;
 /// The fraction of the smaller bounding box that a prop and scenery behind it may share.
 const MAX_PROP_BOUNDS_OVERLAP: f64 = 0.25;
+/// The height of the band around a base or a top in which two things seem to touch.
+const STACKING_RANGE: f64 = 44.0;
+const MAX_NARROW_WIDTH: f64 = 190.0;
 /// The cost of being completely hidden, as a clearance in page units.
 const OVERLAP_COST: f64 = 600.0;
 
@@ -205,6 +208,7 @@ impl Stage {
                 && footprint.get_covered_fraction(&obstacles.surroundings, offset) > 0.0)
             && (matches!(rule.zone, Zone::Ground | Zone::Corner | Zone::Foreground)
                 || !self.is_behind_a_prop(bounds))
+            && !self.seems_stacked(bounds, rule.zone, obstacles)
             && !(hidden > 0.0 && rule.zone == Zone::Edge && self.is_in_front_of_a_subject(bounds));
         is_free.then(|| {
             let clearance = self
@@ -227,6 +231,27 @@ impl Stage {
                 item.bounds.intersect(bounds).area()
                     > MAX_PROP_BOUNDS_OVERLAP * bounds.area().min(item.bounds.area())
             })
+    }
+
+    /// Whether something narrow at `bounds` would seem to grow from a subject, or to balance on or
+    /// under other decoration.
+    fn seems_stacked(&self, bounds: Rect, zone: Zone, obstacles: &Obstacles) -> bool {
+        let get_area_around = |y: f64| {
+            Rect::from_center_size(
+                (bounds.center().x, y),
+                (bounds.width() / 2.0, STACKING_RANGE),
+            )
+        };
+        let (base, top) = (get_area_around(bounds.y1), get_area_around(bounds.y0));
+        match zone {
+            Zone::Skyline => {
+                bounds.width() < MAX_NARROW_WIDTH && self.foreground_mask.intersects(base)
+            }
+            Zone::Ground => {
+                obstacles.decoration.intersects(base) || obstacles.decoration.intersects(top)
+            }
+            _ => false,
+        }
     }
 
     /// Whether something standing at `bounds` would be nearer than a subject that it overlaps.

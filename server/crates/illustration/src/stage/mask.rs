@@ -107,6 +107,12 @@ impl Mask {
         padded
     }
 
+    pub fn intersects(&self, rectangle: Rect) -> bool {
+        let mut other = Self::default();
+        other.fill_rectangle(rectangle);
+        self.count_overlap(&other, CellOffset::default()) > 0
+    }
+
     pub fn count_cells(&self) -> u32 {
         self.rows.iter().map(|bits| bits.count_ones()).sum()
     }
