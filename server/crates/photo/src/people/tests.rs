@@ -25,6 +25,9 @@ use super::models::parts::Class;
 use super::{analyze_people, detect_faces};
 use crate::{Photo, sketch::Sketch, style::LineStyle};
 
+/// Page units per photo pixel.
+const PAGE_SCALE: f64 = 4.0;
+
 /// The mesh model returns an average face for a blank photo.
 static AVERAGE_FACE: LazyLock<FaceLandmarks> = LazyLock::new(|| {
     let face_box = FaceBox {
@@ -85,7 +88,7 @@ fn measure_person_with_hair(attributes: FaceAttributes, length: f64) -> Person {
 }
 
 fn draw_shapes(people: &[Person], level: DetailLevel, has_glasses: bool) -> Vec<Shape> {
-    let mut sketch = Sketch::new(LineStyle::from_level(level), Affine::scale(4.0));
+    let mut sketch = Sketch::new(LineStyle::from_level(level), Affine::scale(PAGE_SCALE));
     draw_people(
         &mut sketch,
         people,
@@ -184,6 +187,18 @@ fn each_level_draws_more_than_the_one_before() {
     ]
     .map(|level| draw_shapes(&people, level, false).len());
     assert!(simple < medium && medium < detailed);
+}
+
+#[test]
+fn bust_ends_at_the_bottom_of_its_frame() {
+    let people = [measure_person_with_hair(FaceAttributes::default(), 0.0)];
+    let bottom_y = PAGE_SCALE * frame_people(&people).bounds.y1;
+    let shapes = draw_shapes(&people, DetailLevel::Medium, false);
+    assert!(
+        shapes
+            .iter()
+            .all(|shape| shape.path.control_box().y1 <= bottom_y + 1e-6)
+    );
 }
 
 proptest! {

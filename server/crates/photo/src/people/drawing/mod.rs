@@ -29,19 +29,20 @@ pub fn draw_people(sketch: &mut Sketch, people: &[Person], bottom_y: f64, has_gl
         let person = &people[index];
         let (to_body, to_face) = (person.get_body_transform(), person.get_face_transform());
         body::draw_body(
-            &mut Pen::new(sketch, person, to_body),
+            &mut Pen::new(sketch, person, to_body, bottom_y),
             (bottom_y - person.center.y) / person.size,
         );
-        hair::draw_hair(&mut Pen::new(sketch, person, to_face));
+        hair::draw_hair(&mut Pen::new(sketch, person, to_face, bottom_y));
         clothes::draw_neck(&mut Pen::new(
             sketch,
             person,
             to_body * person.body.from_chest,
+            bottom_y,
         ));
         head::draw_head(
-            &mut Pen::new(sketch, person, to_face),
+            &mut Pen::new(sketch, person, to_face, bottom_y),
             person.attributes.has_glasses || (has_glasses && index == 0),
         );
-        body::draw_raised_forearms(&mut Pen::new(sketch, person, to_body));
+        body::draw_raised_forearms(&mut Pen::new(sketch, person, to_body, bottom_y));
     }
 }

@@ -2,9 +2,7 @@
 
 use kurbo::{Affine, Point};
 
-use crate::curve::{
-    Topology, compute_tangents, interpolate_spline, offset_curve, transform_points,
-};
+use crate::curve::{Topology, compute_tangents, interpolate_spline, offset_curve};
 use crate::people::analysis::portrait::Person;
 use crate::people::landmarks::FaceLandmarks;
 use crate::people::models::attributes::FaceAttributes;
@@ -28,12 +26,19 @@ pub struct Pen<'a> {
     pub fine_width: f64,
     sketch: &'a mut Sketch,
     to_photo: Affine,
+    bottom_y: f64,
     face_millimeters: f64,
 }
 
 impl<'a> Pen<'a> {
-    /// `to_photo` maps the pen's coordinates to photo pixels.
-    pub fn new(sketch: &'a mut Sketch, person: &'a Person, to_photo: Affine) -> Self {
+    /// `to_photo` maps the pen's coordinates to photo pixels. Nothing is drawn below `bottom_y`, in
+    /// photo pixels, so a bust has a flat base.
+    pub fn new(
+        sketch: &'a mut Sketch,
+        person: &'a Person,
+        to_photo: Affine,
+        bottom_y: f64,
+    ) -> Self {
         let face_millimeters = sketch.to_millimeters(person.size);
         let style = sketch.style;
         let fine_width = style.fine_width / face_millimeters;
@@ -48,13 +53,26 @@ impl<'a> Pen<'a> {
             fine_width,
             sketch,
             to_photo,
+            bottom_y,
             face_millimeters,
         }
     }
 
     /// Returns a pen for the coordinates that `transform` maps to this pen's.
     pub fn transform(&mut self, transform: Affine) -> Pen<'_> {
-        Pen::new(self.sketch, self.person, self.to_photo * transform)
+        Pen::new(
+            self.sketch,
+            self.person,
+            self.to_photo * transform,
+            self.bottom_y,
+        )
+    }
+
+    fn project(&self, points: &[Point]) -> Vec<Point> {
+        let projected = points.iter().map(|&point| self.to_photo * point);
+        projected
+            .map(|point| Point::new(point.x, point.y.min(self.bottom_y)))
+            .collect()
     }
 
     pub fn has_room_for_outlined_eyes(&self) -> bool {
@@ -78,10 +96,7 @@ impl<'a> Pen<'a> {
 
     /// Draws the union of clockwise `shapes` in white with the outline width, as part of the silhouette.
     pub fn fill_silhouette(&mut self, shapes: &[Vec<Point>]) {
-        let contours: Vec<Vec<Point>> = shapes
-            .iter()
-            .map(|shape| transform_points(self.to_photo, shape))
-            .collect();
+        let contours: Vec<Vec<Point>> = shapes.iter().map(|shape| self.project(shape)).collect();
         self.sketch.fill_silhouette(&contours);
         if shapes.len() > 1 {
             shapes.iter().for_each(|shape| self.erase_inside(shape));
@@ -113,7 +128,7 @@ impl<'a> Pen<'a> {
 
     pub fn stroke(&mut self, points: &[Point], topology: Topology, width: f64) {
         self.sketch.stroke(
-            &transform_points(self.to_photo, points),
+            &self.project(points),
             topology,
             width * self.face_millimeters,
         );
@@ -141,16 +156,13 @@ impl<'a> Pen<'a> {
     }
 
     pub fn fill_black(&mut self, polygon: &[Point]) {
-        self.sketch
-            .fill_black(&transform_points(self.to_photo, polygon));
+        self.sketch.fill_black(&self.project(polygon));
     }
 
     /// Draws a white shape with an outline of `width`, which may be 0.
     pub fn fill_white(&mut self, polygon: &[Point], width: f64) {
-        self.sketch.fill_white(
-            &transform_points(self.to_photo, polygon),
-            width * self.face_millimeters,
-        );
+        self.sketch
+            .fill_white(&self.project(polygon), width * self.face_millimeters);
     }
 }
 

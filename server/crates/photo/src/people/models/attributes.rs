@@ -20,6 +20,10 @@ const GLASSES_THRESHOLD: f32 = 0.6;
 const BEARD_THRESHOLD: f32 = 0.5;
 const MUSTACHE_THRESHOLD: f32 = 0.85;
 
+/// The child scores at which youth is 0 and 1. They are low because older children score low.
+const ADULT_SCORE: f32 = 0.06;
+const CHILD_SCORE: f32 = 0.6;
+
 #[derive(Debug, Default, Clone, Copy)]
 pub struct FaceAttributes {
     pub has_glasses: bool,
@@ -51,7 +55,7 @@ pub fn classify_face(photo: &Photo, landmarks: &FaceLandmarks) -> FaceAttributes
         has_beard: is_adult && beard > BEARD_THRESHOLD,
         has_mustache: is_adult && (beard > BEARD_THRESHOLD || mustache > MUSTACHE_THRESHOLD),
         femininity: feminine.into(),
-        youth: f64::from((child - 0.06) / 0.45).clamp(0.0, 1.0),
+        youth: f64::from((child - ADULT_SCORE) / (CHILD_SCORE - ADULT_SCORE)).clamp(0.0, 1.0),
     }
 }
 
