@@ -1,39 +1,92 @@
-//! A whole photo, or a subject's background, as regions.
+//! A whole photo, or a subject's background, as lines.
 
+use crate::curve::list_corners;
 use crayonberry_types::PhotoOptions;
-use kurbo::Affine;
+use kurbo::{Affine, Rect, Size, Vec2};
 
 use crate::border::{Motif, draw_motif};
 use crate::framing::{CroppedSides, Framing};
-use crate::lines::{LineFinder, LineSettings};
+use crate::lines::StrokeFinder;
 use crate::object::ObjectDetection;
 use crate::photo::{Photo, Window};
 use crate::raster::{ColorImage, Mask, Plane};
 use crate::sketch::Sketch;
 use crate::subject::Subject;
 
-const WINDOW_SIDE: usize = 600;
+const WINDOW_SIDE: usize = 720;
+const PAGE_ASPECT_RATIO: f64 = 1.4;
+const CROP_MARGIN_FACTOR: f64 = 1.2;
+/// A crop's shorter side is at least this share of the photo's.
+const MINIMUM_CROP_SHARE: f64 = 0.5;
+/// A mask logit above this marks the subject.
+const SALIENT_LOGIT: f32 = -1.8;
+/// In pixels.
+const TEXTURE_SIGMA: f32 = 2.0;
 /// In millimeters.
 const SKY_MOTIF_RADIUS: f64 = 20.0;
 /// The frame may hide this share of the picture on each side.
-const HIDDEN_MARGIN_SHARE: f64 = 0.08;
-const SETTINGS: LineSettings = LineSettings {
-    texture_sigma: 2.6,
-    minimum_strength: 2.2,
-    region_counts: [18, 46, 100],
-    ..LineSettings::RIGID
-};
+const HIDDEN_MARGIN_SHARE: f64 = 0.04;
 
 pub struct Scene {
     window: Window,
-    lines: LineFinder,
+    lines: StrokeFinder,
     /// The open sky, which gets a sun and clouds so that it has something to color.
     sky: Mask,
 }
 
+/// Analyzes `photo`, cropped to its main object when it has one.
 pub fn analyze_scene(photo: &Photo) -> Scene {
+    if let Some(object) = ObjectDetection::new(photo) {
+        return analyze_object_scene(photo, &object);
+    }
     let window = Window::from_bounds(photo.get_bounds(), WINDOW_SIDE);
-    Scene::new(window, &photo.sample(&window).to_lab())
+    Scene::new(
+        window,
+        &photo.sample(&window).to_lab(),
+        Plane::new(window.width, window.height, 0.6),
+    )
+}
+
+/// Analyzes the part of `photo` around `object`, with more lines on it than on its surroundings.
+fn analyze_object_scene(photo: &Photo, object: &ObjectDetection) -> Scene {
+    let window = Window::from_bounds(select_crop(object.bounds, photo.get_bounds()), WINDOW_SIDE);
+    let logits = object.project_mask(photo, &window);
+
+    // The less clearly the object stands out, the more its surroundings matter.
+    let minimum_saliency = (0.45 - object.confidence * 1.5).max(0.0);
+    let saliency = logits
+        .threshold(SALIENT_LOGIT)
+        .dilate(12.0)
+        .to_plane()
+        .blur(8.0)
+        .map(|saliency| saliency.max(minimum_saliency));
+    Scene::new(window, &photo.sample(&window).to_lab(), saliency)
+}
+
+/// Returns the part of `photo_bounds` that shows `subject_bounds` with some surroundings, in the
+/// page's proportions where the photo is large enough.
+fn select_crop(subject_bounds: Rect, photo_bounds: Rect) -> Rect {
+    let page = match subject_bounds.width() > subject_bounds.height() * 1.15 {
+        true => Size::new(PAGE_ASPECT_RATIO, 1.0),
+        false => Size::new(1.0, PAGE_ASPECT_RATIO),
+    };
+    let scale = (subject_bounds.width() / page.width).max(subject_bounds.height() / page.height)
+        * CROP_MARGIN_FACTOR;
+    let minimum_scale = photo_bounds.size().min_side() * MINIMUM_CROP_SHARE;
+    let size = (page * scale.max(minimum_scale)).min(photo_bounds.size());
+    // Masks miss masts, towers and antennas, so the crop has more room above than below.
+    let center =
+        subject_bounds.center() - Vec2::new(0.0, (size.height - subject_bounds.height()) * 0.3);
+    let origin = center - size.to_vec2() / 2.0;
+    let x = origin
+        .x
+        .min(photo_bounds.x1 - size.width)
+        .max(photo_bounds.x0);
+    let y = origin
+        .y
+        .min(photo_bounds.y1 - size.height)
+        .max(photo_bounds.y0);
+    Rect::from_origin_size((x, y), size)
 }
 
 /// Analyzes `photo` with its main subject painted over by the colors around it. The subject is
@@ -42,25 +95,48 @@ pub fn analyze_background(photo: &Photo) -> Scene {
     let window = Window::from_bounds(photo.get_bounds(), WINDOW_SIDE);
     let mut lab = photo.sample(&window).to_lab();
     if let Some(object) = ObjectDetection::new(photo) {
-        let subject = object.project_mask(photo, &window).threshold(-1.5).dilate(10.0);
+        let subject = object
+            .project_mask(photo, &window)
+            .threshold(-1.5)
+            .dilate(10.0);
         lab = lab.map_channels(|channel| {
             let surroundings = channel.blur_within(&subject.invert(), 60.0);
-            blend_planes(channel, &surroundings, &subject.dilate(14.0).to_plane().blur(10.0))
+            blend_planes(
+                channel,
+                &surroundings,
+                &subject.dilate(14.0).to_plane().blur(10.0),
+            )
         });
     }
-    Scene::new(window, &lab)
+    Scene::new(window, &lab, Plane::new(window.width, window.height, 0.3))
 }
 
 impl Scene {
-    fn new(window: Window, lab: &ColorImage) -> Self {
-        let lab = calm_foliage(lab);
-        Self { window, sky: find_sky(&lab), lines: LineFinder::new(&lab, &Mask::new(window.width, window.height, true), SETTINGS) }
+    fn new(window: Window, lab: &ColorImage, saliency: Plane) -> Self {
+        let lab = calm_foliage(lab, &saliency.threshold(0.7));
+        let sky = find_sky(&lab);
+        // Whatever stands against the sky makes a scene recognizable.
+        let saliency = saliency.zip_map(&sky.to_plane().blur(14.0), |saliency, sky_share| {
+            saliency.max((6.0 * sky_share * (1.0 - sky_share)).min(0.9))
+        });
+        Self {
+            window,
+            sky,
+            lines: StrokeFinder::new(
+                &lab,
+                &saliency.map(|_| true),
+                saliency.clone(),
+                TEXTURE_SIGMA,
+            ),
+        }
     }
 }
 
 /// `weight` runs from 0, which gives `base`, to 1, which gives `overlay`.
 fn blend_planes(base: &Plane, overlay: &Plane, weight: &Plane) -> Plane {
-    Plane::from_fn(base.width, base.height, |x, y| base[(x, y)] + (overlay[(x, y)] - base[(x, y)]) * weight[(x, y)])
+    Plane::from_fn(base.width, base.height, |x, y| {
+        base[(x, y)] + (overlay[(x, y)] - base[(x, y)]) * weight[(x, y)]
+    })
 }
 
 /// Returns the smooth, light or blue area that reaches the top of the picture.
@@ -81,17 +157,25 @@ fn find_sky(lab: &ColorImage) -> Mask {
 }
 
 /// Gives leaves and grass one smooth color, so that only their outline gets a line.
-fn calm_foliage(lab: &ColorImage) -> ColorImage {
+fn calm_foliage(lab: &ColorImage, subject: &Mask) -> ColorImage {
     let smooth = lab.blur(4.0);
+    let is_green = smooth.channels[1].zip_map(&smooth.channels[2], |a, b| a < -3.0 && b > 4.0);
+    // The border of a plain green area is not texture, so only its interior is measured.
     let detail = lab.channels[0]
         .zip_map(&smooth.channels[0], |fine, coarse| (fine - coarse).abs())
-        .blur(6.0);
-    let is_green = smooth.channels[1].zip_map(&smooth.channels[2], |a, b| a < -3.0 && b > 4.0);
+        .blur_within(&is_green.close(5.0).erode(12.0), 8.0);
     let foliage = is_green
         .intersect(&detail.threshold(2.0))
+        .subtract(subject)
         .close(5.0)
         .open(7.0);
-    lab.map_channels(|channel| blend_planes(channel, &channel.blur_within(&foliage, 40.0), &foliage.to_plane()))
+    lab.map_channels(|channel| {
+        blend_planes(
+            channel,
+            &channel.blur_within(&foliage, 40.0),
+            &foliage.to_plane(),
+        )
+    })
 }
 
 impl Subject for Scene {
@@ -107,15 +191,15 @@ impl Subject for Scene {
     }
 
     fn draw(&self, sketch: &mut Sketch, _options: &PhotoOptions) {
-        let lines = self.lines.draw(sketch, &[]);
+        let lines = self
+            .lines
+            .draw(sketch, &[list_corners(self.window.get_bounds()).to_vec()]);
         let visible = self
             .sky
             .get_bounds()
             .inset(-self.sky.get_bounds().size().max_side() * HIDDEN_MARGIN_SHARE);
         let mut occupied = Mask::from_points(self.sky.width, self.sky.height, |point| {
-            !self.sky.get_nearest(point)
-                || !visible.contains(point) && point.y > visible.y0
-                || point.y < 14.0
+            !self.sky.get_nearest(point) || !visible.contains(point)
         });
         lines.iter().for_each(|line| occupied.set_points(line));
         let radius = sketch.to_pixels(SKY_MOTIF_RADIUS);
@@ -125,7 +209,7 @@ impl Subject for Scene {
                 .into_iter()
                 .zip([Motif::Sun, Motif::Cloud, Motif::Cloud])
         {
-            if f64::from(clearance) > radius * 0.8 {
+            if f64::from(clearance) > radius * 0.7 {
                 draw_motif(
                     sketch,
                     motif,
@@ -134,5 +218,19 @@ impl Subject for Scene {
                 );
             }
         }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn a_crop_contains_a_subject_in_a_corner_and_stays_inside_the_photo() {
+        let photo_bounds = Rect::new(0.0, 0.0, 1500.0, 1000.0);
+        let subject_bounds = Rect::new(1200.0, 600.0, 1500.0, 1000.0);
+        let crop = select_crop(subject_bounds, photo_bounds);
+        assert!(crop.contains_rect(subject_bounds) && photo_bounds.contains_rect(crop));
+        assert!(crop.area() < photo_bounds.area() / 2.0);
     }
 }

@@ -19,6 +19,13 @@ const MAXIMUM_GRADIENT: f32 = 12.0;
 /// Holes below this share of the subject's area are filled.
 const MAXIMUM_HOLE_SHARE: f32 = 0.012;
 
+/// How much a color that is typical of the subject, or of the background, moves a pixel's logit.
+#[derive(Debug, Clone, Copy)]
+pub struct ColorWeights {
+    pub subject: f32,
+    pub background: f32,
+}
+
 /// Returns a network input window that is centered on `bounds` and covers it.
 pub fn fit_network_window(bounds: Rect, longest_side: usize) -> Window {
     let window = Window::from_bounds(bounds, longest_side);
@@ -46,9 +53,20 @@ pub fn locate_mask(mask: &Mask, window: &Window, margin_share: f64) -> Option<Re
 /// Moves the boundary of the subject in `logits` onto the edges of `lab`, which has the same
 /// size. `color_weight` scales the evidence of the subject's and the background's colors.
 pub fn refine_mask(logits: &Plane, lab: &ColorImage, color_weight: f32) -> Mask {
+    let weights = ColorWeights {
+        subject: color_weight,
+        background: color_weight * BACKGROUND_EVIDENCE_SHARE,
+    };
+    refine_mask_with_weights(logits, lab, weights)
+}
+
+/// Like `refine_mask`, with separate `weights` for the subject's and the background's colors.
+pub fn refine_mask_with_weights(logits: &Plane, lab: &ColorImage, weights: ColorWeights) -> Mask {
     let lab = lab.blur(1.2);
     let evidence = compute_color_evidence(logits, &lab).blur(2.0);
-    let logits = logits.zip_map(&evidence, |logit, evidence| logit + evidence.max(evidence * BACKGROUND_EVIDENCE_SHARE) * color_weight);
+    let logits = logits.zip_map(&evidence, |logit, evidence| {
+        logit + evidence.max(0.0) * weights.subject + evidence.min(0.0) * weights.background
+    });
     let seeds = logits.map(|logit| match logit {
         _ if logit < -CERTAIN_LOGIT => 1,
         _ if logit > CERTAIN_LOGIT => 2,

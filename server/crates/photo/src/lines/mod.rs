@@ -1,10 +1,17 @@
-//! Finds the lines inside a subject whose parts no network knows.
+//! Finds the lines inside a subject whose parts no network knows. `StrokeFinder` traces edges,
+//! and `LineFinder` draws the borders of color regions.
 
 mod chains;
+mod edges;
 mod flatten;
+mod joins;
 mod regions;
+mod ridges;
 mod shapes;
 mod straighten;
+mod strokes;
+#[cfg(test)]
+mod tests;
 
 use kurbo::Point;
 
@@ -12,6 +19,7 @@ pub use self::chains::{GridGraph, get_topology, group_ends, link_chains};
 use self::regions::{Basins, MergeLimits};
 pub use self::shapes::fit_ellipse;
 pub use self::straighten::straighten_curve;
+pub use self::strokes::StrokeFinder;
 use crate::curve::{Topology, find_nearest_index, measure_length, resample_curve, smooth_curve};
 use crate::raster::{ColorImage, Mask, Plane};
 use crate::sketch::{Sketch, Taper};
@@ -36,8 +44,6 @@ pub struct LineSettings {
     pub smoothing: f64,
     /// A line within this many millimeters of straight is drawn straight.
     pub straight_tolerance: f64,
-    /// Whether nearly rectangular regions are made rectangular, like windows.
-    pub has_corners: bool,
 }
 
 impl LineSettings {
@@ -48,24 +54,6 @@ impl LineSettings {
         region_counts: [7, 14, 30],
         smoothing: 2.6,
         straight_tolerance: 0.3,
-        has_corners: false,
-    };
-    /// Buildings and machines.
-    pub const RIGID: Self = Self {
-        texture_sigma: 2.0,
-        minimum_strength: 3.6,
-        region_counts: [16, 40, 90],
-        smoothing: 1.5,
-        straight_tolerance: 0.9,
-        has_corners: true,
-    };
-    /// Plastic, rubber and wood.
-    pub const MOLDED: Self = Self {
-        texture_sigma: 2.6,
-        minimum_strength: 2.3,
-        region_counts: [13, 32, 70],
-        smoothing: 2.1,
-        ..Self::SOFT
     };
 }
 
@@ -110,7 +98,7 @@ impl LineFinder {
             comfortable_thickness: sketch.to_pixels(style.inner_width * 2.2) as f32,
             maximum_region_count: style.select(self.settings.region_counts),
         });
-        shapes::regularize_regions(&mut labels, self.settings.has_corners);
+        shapes::regularize_regions(&mut labels);
         let mut chains = GridGraph::from_borders(&labels).into_chains();
         chains.retain(|chain| self.is_convincing(sketch, chain));
         let strokes: Vec<Vec<Point>> = link_chains(&self.prune_stubs(sketch, chains))

@@ -136,8 +136,14 @@ impl Basins {
             }
             // A picture of low contrast keeps its weaker borders rather than end up nearly empty.
             let is_sparse = region_count <= limits.maximum_region_count / 3;
-            let minimum_strength = limits.minimum_strength * if is_sparse { SPARSE_STRENGTH_SHARE } else { 1.0 };
-            if f32::from_bits(cost_bits) > minimum_strength && region_count <= limits.maximum_region_count
+            let minimum_strength = limits.minimum_strength
+                * if is_sparse {
+                    SPARSE_STRENGTH_SHARE
+                } else {
+                    1.0
+                };
+            if f32::from_bits(cost_bits) > minimum_strength
+                && region_count <= limits.maximum_region_count
             {
                 break;
             }

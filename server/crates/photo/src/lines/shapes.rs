@@ -1,25 +1,25 @@
-//! Recognizes regions that are ellipses or quadrilaterals, such as wheels and windows.
+//! Recognizes regions that are ellipses, such as eyes and wheels.
 
 use std::collections::BTreeMap;
 
-use kurbo::{Affine, Line, Point, Vec2};
+use kurbo::{Affine, Point, Vec2};
 
 use super::regions::OUTSIDE;
 use crate::curve::{
-    build_ellipse, compute_centroid, compute_convex_hull, measure_signed_area, transform_points,
+    Topology, build_ellipse, compute_centroid, compute_convex_hull, measure_signed_area,
+    resample_curve, transform_points,
 };
 use crate::raster::{Mask, Plane};
 
 /// A region must fill this share of its convex hull.
 const MINIMUM_SOLIDITY: f64 = 0.8;
-/// The hull's area may differ from the ideal shape's by this share.
-const MAXIMUM_AREA_ERROR: f64 = 0.13;
+/// An outline's mean distance from its ellipse may be this share of the radius.
+const MAXIMUM_RADIAL_ERROR: f64 = 0.07;
 /// Larger regions, as a share of the image, are bodies rather than parts.
 const MAXIMUM_AREA_SHARE: f64 = 0.08;
 
-/// Repaints each nearly regular region of `labels` as its ideal shape. Only ellipses count
-/// unless `has_corners` is set.
-pub fn regularize_regions(labels: &mut Plane<u32>, has_corners: bool) {
+/// Repaints each nearly elliptical region of `labels` as its ellipse.
+pub fn regularize_regions(labels: &mut Plane<u32>) {
     let mut regions: BTreeMap<u32, (usize, Vec<Point>)> = BTreeMap::new();
     for (y, row) in labels.values.chunks_exact(labels.width).enumerate() {
         let mut x = 0;
@@ -39,7 +39,7 @@ pub fn regularize_regions(labels: &mut Plane<u32>, has_corners: bool) {
         if hull.len() >= 4
             && solidity > MINIMUM_SOLIDITY
             && (area as f64) < labels.values.len() as f64 * MAXIMUM_AREA_SHARE
-            && let Some(outline) = fit_shape(&hull, has_corners)
+            && let Some(outline) = match_ellipse(&hull)
         {
             let inset = Affine::scale_about(solidity.min(1.0).powf(0.25), compute_centroid(&hull));
             let shape = Mask::from_polygon(
@@ -58,23 +58,17 @@ pub fn regularize_regions(labels: &mut Plane<u32>, has_corners: bool) {
     }
 }
 
-/// Returns the ellipse or quadrilateral that matches the convex `hull`.
-fn fit_shape(hull: &[Point], has_corners: bool) -> Option<Vec<Point>> {
-    let area = measure_signed_area(hull);
-    let quadrilateral = circumscribe_quadrilateral(hull);
-    let excess = measure_signed_area(&quadrilateral) / area - 1.0;
-    let ellipse_frame = fit_ellipse(hull);
-    let outline = crate::curve::resample_curve(hull, crate::curve::Topology::Closed, 2.0);
+/// Returns the ellipse that matches the closed `polygon`, when there is one.
+pub fn match_ellipse(polygon: &[Point]) -> Option<Vec<Point>> {
+    let ellipse_frame = fit_ellipse(polygon);
+    let outline = resample_curve(polygon, Topology::Closed, 2.0);
     let radii = transform_points(ellipse_frame.inverse(), &outline);
     let radial_error = radii
         .iter()
         .map(|point| (point.to_vec2().length() - 1.0).abs())
         .sum::<f64>()
         / radii.len() as f64;
-    if excess < MAXIMUM_AREA_ERROR && quadrilateral.len() == 4 {
-        return has_corners.then_some(quadrilateral);
-    }
-    (radial_error < MAXIMUM_AREA_ERROR / 2.0)
+    (radial_error < MAXIMUM_RADIAL_ERROR)
         .then(|| transform_points(ellipse_frame, &build_ellipse(Point::ZERO, 1.0, 1.0)))
 }
 
@@ -109,26 +103,4 @@ pub fn fit_ellipse(polygon: &[Point]) -> Affine {
         origin.x + mean.x,
         origin.y + mean.y,
     ])
-}
-
-/// Removes edges of the convex `hull`, by extending their neighbors, until four remain.
-fn circumscribe_quadrilateral(hull: &[Point]) -> Vec<Point> {
-    let mut polygon = hull.to_vec();
-    while polygon.len() > 4 {
-        let count = polygon.len();
-        let removals = (0..count).filter_map(|index| {
-            let [before, start, end, after] =
-                [count - 1, 0, 1, 2].map(|offset| polygon[(index + offset) % count]);
-            let corner = Line::new(before, start).crossing_point(Line::new(end, after))?;
-            ((start - before).cross(after - end) > 0.0)
-                .then(|| ((corner - start).cross(end - start).abs(), index, corner))
-        });
-        let Some((_, index, corner)) = removals.min_by(|left, right| left.0.total_cmp(&right.0))
-        else {
-            break;
-        };
-        polygon[index] = corner;
-        polygon.remove((index + 1) % count);
-    }
-    polygon
 }

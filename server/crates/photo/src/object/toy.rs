@@ -1,75 +1,70 @@
-//! A toy or any other object: its silhouette, the borders of its colors, and its eyes.
+//! A toy or any other object: its silhouette, its inner edges, and its eyes.
 
 use crayonberry_types::PhotoOptions;
-use kurbo::{Affine, Point, Rect};
+use kurbo::{Affine, Point};
 
-use crate::curve::{Topology, build_ellipse, measure_signed_area, transform_points};
+use crate::curve::{
+    Topology, build_ellipse, compute_bounds, fair_curve, measure_signed_area, smooth_curve,
+    transform_points,
+};
 use crate::framing::Framing;
-use crate::lines::{LineFinder, LineSettings, fit_ellipse, straighten_curve};
-
+use crate::lines::{StrokeFinder, fit_ellipse, get_topology};
 use crate::photo::Window;
-use crate::raster::{ColorImage, Mask, Plane, compute_percentile};
+use crate::raster::{ColorImage, Mask, measure_color_distance};
 use crate::sketch::Sketch;
 use crate::subject::Subject;
 
-/// The range of a dark spot's area, in pixels.
-const SPOT_AREAS: std::ops::Range<f64> = 55.0..1500.0;
-const MAXIMUM_SPOT_COUNT: usize = 4;
+/// In pixels.
+const TEXTURE_SIGMA: f32 = 2.2;
+/// The sigmas, in millimeters, that remove the silhouette's noise and then round it between corners.
+const OUTLINE_SIGMAS: [f64; 2] = [1.3, 2.8];
+/// In pixels.
+const MAXIMUM_PUPIL_AREA: f64 = 1300.0;
+/// A pupil's Lab color is at most this far from black.
+const MAXIMUM_PUPIL_COLOR_DISTANCE: f32 = 42.0;
+const MINIMUM_PUPIL_CONTRAST: f32 = 20.0;
 
 pub struct Toy {
     window: Window,
     framing: Framing,
     outlines: Vec<Vec<Point>>,
-    settings: LineSettings,
-    lines: LineFinder,
-    /// Maps the unit circle to each small, dark, round part, which is most often an eye.
-    dark_spots: Vec<Affine>,
+    strokes: StrokeFinder,
+    lab: ColorImage,
 }
 
 impl Toy {
     /// `lab` and `mask` cover `window`.
-    pub fn new(window: Window, lab: &ColorImage, mask: &Mask, settings: LineSettings) -> Self {
+    pub fn new(window: Window, lab: &ColorImage, mask: &Mask) -> Self {
         Self {
             window,
             framing: Framing::from_mask(mask),
             outlines: mask.trace_outlines(2.0),
-            settings,
-            lines: LineFinder::new(lab, mask, settings),
-            dark_spots: find_dark_spots(&lab.channels[0], mask),
+            strokes: StrokeFinder::new(lab, mask, mask.map(|_| 1.0), TEXTURE_SIGMA),
+            lab: lab.clone(),
         }
     }
 }
 
-fn find_dark_spots(lightness: &Plane, mask: &Mask) -> Vec<Affine> {
-    let lightness = lightness.blur(1.5);
-    let is_dark = lightness.zip_map(&lightness.blur(14.0), |center, surround| {
-        center < 36.0 && center < surround * 0.6 && surround - center > 14.0
+/// Returns the map from the unit circle to `stroke` when that encloses a small, dark area on a
+/// lighter one.
+fn match_pupil(lab: &ColorImage, stroke: &[Point]) -> Option<Affine> {
+    if get_topology(stroke) == Topology::Open
+        || measure_signed_area(stroke).abs() > MAXIMUM_PUPIL_AREA
+    {
+        return None;
+    }
+    let frame = fit_ellipse(stroke);
+    let [inside, surround] = [0.6, 1.5].map(|radius| {
+        lab.sample_mean(&transform_points(
+            frame,
+            &build_ellipse(Point::ZERO, radius, radius),
+        ))
     });
-    let spots = is_dark
-        .intersect(&mask.erode(3.0))
-        .close(2.0)
-        .fill_holes(80)
-        .open(2.0);
-    let is_round = |outline: &[Point], frame: Affine| {
-        let errors = transform_points(frame.inverse(), outline)
-            .iter()
-            .map(|point| (point.to_vec2().length() as f32 - 1.0).abs())
-            .collect();
-        let size = frame
-            .transform_rect_bbox(Rect::new(-1.0, -1.0, 1.0, 1.0))
-            .size();
-        compute_percentile(errors, 0.9) < 0.16 && size.max_side() < size.min_side() * 2.0
-    };
-    let outlines = spots
-        .trace_outlines(1.0)
-        .into_iter()
-        .filter(|outline| SPOT_AREAS.contains(&measure_signed_area(outline)));
-    outlines
-        .filter_map(|outline| {
-            Some(fit_ellipse(&outline)).filter(|&frame| is_round(&outline, frame))
-        })
-        .take(MAXIMUM_SPOT_COUNT)
-        .collect()
+    let size = compute_bounds(stroke).size();
+    let is_pupil = measure_color_distance(inside, [0.0; 3]) < MAXIMUM_PUPIL_COLOR_DISTANCE
+        && surround[0] - inside[0] > MINIMUM_PUPIL_CONTRAST
+        && size.max_side() < size.min_side() * 2.5;
+    is_pupil.then_some(frame)
 }
 
 impl Subject for Toy {
@@ -82,27 +77,56 @@ impl Subject for Toy {
     }
 
     fn draw(&self, sketch: &mut Sketch, _options: &PhotoOptions) {
-        let [sigma, tolerance] = [
-            self.settings.smoothing * 1.4,
-            self.settings.straight_tolerance,
-        ]
-        .map(|length| sketch.to_pixels(length));
+        let [noise_sigma, fairing_sigma] = OUTLINE_SIGMAS.map(|sigma| sketch.to_pixels(sigma));
         let outlines: Vec<Vec<Point>> = self
             .outlines
             .iter()
-            .map(|outline| straighten_curve(outline, Topology::Closed, sigma, tolerance))
+            .map(|outline| smooth_curve(outline, Topology::Closed, noise_sigma))
+            .map(|outline| fair_curve(&outline, Topology::Closed, fairing_sigma))
             .collect();
         sketch.fill_silhouette(&outlines);
-        self.lines.draw(sketch, &outlines);
-        for &spot in &self.dark_spots {
-            sketch.fill_black(&transform_points(
-                spot,
-                &build_ellipse(Point::ZERO, 1.15, 1.15),
-            ));
-            sketch.fill_white(
-                &transform_points(spot, &build_ellipse((0.25, -0.35), 0.33, 0.33)),
-                0.0,
-            );
+        for stroke in self.strokes.draw(sketch, &outlines) {
+            if let Some(frame) = match_pupil(&self.lab, &stroke) {
+                sketch.fill_black(&stroke);
+                let highlight = build_ellipse((0.2, -0.3), 0.33, 0.33);
+                sketch.fill_white(&transform_points(frame, &highlight), 0.0);
+            }
         }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::raster::Plane;
+
+    fn match_disk(disk_lightness: f32) -> Option<Affine> {
+        let center = Point::new(30.0, 30.0);
+        let lightness = Plane::from_points(60, 60, |point| {
+            if point.distance(center) < 10.0 {
+                disk_lightness
+            } else {
+                70.0
+            }
+        });
+        let chroma = Plane::new(60, 60, 0.0);
+        let mut stroke = build_ellipse(center, 10.0, 10.0);
+        stroke.push(stroke[0]);
+        match_pupil(
+            &ColorImage {
+                channels: [lightness, chroma.clone(), chroma],
+            },
+            &stroke,
+        )
+    }
+
+    #[test]
+    fn a_dark_disk_is_a_pupil() {
+        assert!(match_disk(10.0).is_some());
+    }
+
+    #[test]
+    fn a_light_disk_is_not_a_pupil() {
+        assert!(match_disk(95.0).is_none());
     }
 }
