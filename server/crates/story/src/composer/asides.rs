@@ -5,7 +5,7 @@ use crayonberry_types::BookPage;
 
 use super::Composer;
 use crate::{
-    content::Template,
+    content::{PremiseKind, Template},
     realizer::Realizer,
     text::{capitalize, contains_term, format_list, split_sentences},
 };
@@ -100,6 +100,9 @@ impl Composer<'_> {
     /// "The shark was nice." for each trait or job that no page mentions.
     fn describe_characters(&self, pages: &[BookPage]) -> String {
         let mut sentences = Vec::new();
+        if matches!(self.premise.kind, PremiseKind::Lost | PremiseKind::Stuck) {
+            return String::new();
+        }
         for (member, entity) in self.index.prompt.cast.iter().zip(&self.bindings.entities) {
             let roles = member
                 .role

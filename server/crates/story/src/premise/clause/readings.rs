@@ -47,6 +47,8 @@ impl Classifier<'_> {
             Some((Kind::Friendship, None))
         } else if is_other_in_state(&["stuck", "trapped"]) {
             Some((Kind::Stuck, other_subject_index))
+        } else if let Some(host_index) = self.find_host() {
+            Some((Kind::Visit, Some(host_index)))
         } else if let Some(reading) = self.read_wonder() {
             Some(reading)
         } else if is_other_in_state(&["lost"])
@@ -86,6 +88,22 @@ impl Classifier<'_> {
                     )
                 })
         }
+    }
+
+    /// Returns the person in "flies on a plane to visit Nana".
+    fn find_host(&self) -> Option<usize> {
+        let subject_indexes = self.clause.list_subject_indexes();
+        let is_host = |cast_index: &usize| {
+            *cast_index > 0
+                && !subject_indexes.contains(cast_index)
+                && self.index.entities[*cast_index].get_age_group().is_some()
+        };
+        self.clause
+            .cast_indexes
+            .iter()
+            .copied()
+            .find(is_host)
+            .filter(|_| self.has_word(&["visit"]))
     }
 
     /// Reads a thing that comes alive, runs away or is stolen.
