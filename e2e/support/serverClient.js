@@ -4,7 +4,8 @@ const path = require('node:path');
 
 const { SERVER_URL } = require('./addresses');
 
-const EXAMPLE_PHOTO_PATH = path.resolve(__dirname, '../../assets/example-photo.jpg');
+/** By NASA, in the public domain. */
+const EXAMPLE_PHOTO_PATH = path.join(__dirname, 'astronaut.jpg');
 
 async function sendRequest(method, route, { token, body } = {}) {
   const isJson = body !== undefined && !(body instanceof FormData);
