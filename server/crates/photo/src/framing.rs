@@ -97,7 +97,7 @@ impl Framing {
     pub fn compute_layout(&self, page_margin: f64, random: &mut impl Rng) -> Layout {
         let sides = self.cropped_sides;
         let extent = self.bounds.size().max_side();
-        let free_margin = extent * random.random_range(0.03..0.08);
+        let free_margin = extent * random.random_range(0.025..0.07);
         let mut get_margin = |is_cropped| match is_cropped {
             true => -extent * (CROP_OVERLAP + random.random_range(0.0..0.012)),
             false => free_margin,

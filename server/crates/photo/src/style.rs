@@ -10,9 +10,9 @@ pub struct LineStyle {
     pub outline_width: f64,
     /// The width of the lines between parts.
     pub inner_width: f64,
-    /// The width of facial features and texture strokes. No tapered stroke ends thinner than
-    /// `minimum_width`.
+    /// The width of facial features and texture strokes.
     pub fine_width: f64,
+    /// The width of a tapered stroke's tip.
     pub minimum_width: f64,
     /// The smallest region worth coloring, in square millimeters.
     pub minimum_region_area: f64,
@@ -24,17 +24,17 @@ impl LineStyle {
             DetailLevel::Simple => Self {
                 level,
                 outline_width: 3.0,
-                inner_width: 2.2,
-                fine_width: 1.9,
-                minimum_width: 1.75,
+                inner_width: 2.35,
+                fine_width: 2.15,
+                minimum_width: 1.9,
                 minimum_region_area: 300.0,
             },
             DetailLevel::Medium => Self {
                 level,
                 outline_width: 2.0,
-                inner_width: 1.45,
-                fine_width: 1.2,
-                minimum_width: 1.0,
+                inner_width: 1.5,
+                fine_width: 1.32,
+                minimum_width: 1.12,
                 minimum_region_area: 120.0,
             },
             DetailLevel::Detailed => Self {

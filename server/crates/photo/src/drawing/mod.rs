@@ -90,7 +90,8 @@ pub fn analyze_drawing(photo: &Photo, sheet: &Sheet) -> ChildDrawing {
         .dilate(MAXIMUM_GAP as f32 / 2.0)
         .invert()
         .retain_components(|paper| !window.get_bounds().inset(-1.0).contains_rect(paper.bounds));
-    let silhouette = silhouette.subtract(&outer_paper);
+    // A scene strokes the silhouette, so it must lie under the outer lines and omit the loose ones.
+    let silhouette = silhouette.subtract(&outer_paper).erode(7.0).dilate(3.0);
     ChildDrawing {
         window,
         framing: Framing {

@@ -6,7 +6,7 @@ use super::fur::{Coat, add_tufts};
 use super::head::Head;
 use super::landmarks::Species;
 use super::legs::{Leg, VisibleLimbs};
-use super::markings::draw_markings;
+use super::markings::{draw_forehead_stripes, draw_markings};
 use super::pose::Pose;
 use super::trunk::{Trunk, build_raised_tail, find_tail, shape_tail};
 use crate::curve::{
@@ -180,6 +180,7 @@ impl Animal {
             draw_toes(sketch, leg, is_visible);
         }
         self.head.draw(sketch, self.coat.fluffiness);
+        draw_forehead_stripes(sketch, self);
     }
 
     /// Above the simple level, a tail has a tip of its own to color, and a striped one has rings.

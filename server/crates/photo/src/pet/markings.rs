@@ -5,8 +5,8 @@ use kurbo::{Affine, Point, Vec2};
 use super::body::Animal;
 use super::landmarks::Species;
 use crate::curve::{
-    Topology, build_ellipse, compute_bounds, compute_tangents, interpolate_spline, resample_curve,
-    split_runs, transform_points,
+    Topology, build_ellipse, cast_ray, compute_bounds, compute_tangents, interpolate_spline,
+    resample_curve, split_runs, transform_points,
 };
 use crate::sketch::Sketch;
 
@@ -28,6 +28,37 @@ pub fn draw_markings(sketch: &mut Sketch, animal: &Animal) {
         draw_spots(sketch, animal, obstacles);
     } else if animal.head.species == Species::Cat && animal.coat.is_striped {
         draw_stripes(sketch, animal, &obstacles);
+    }
+}
+
+/// Draws a tabby's wedges on its forehead, and at the detailed level on any cat's.
+pub fn draw_forehead_stripes(sketch: &mut Sketch, animal: &Animal) {
+    let (head, landmarks) = (&animal.head, &animal.head.landmarks);
+    let has_stripes = sketch.style.select([false, animal.coat.is_striped, true]);
+    if head.species != Species::Cat
+        || !has_stripes
+        || sketch.to_millimeters(landmarks.scale) < sketch.style.fine_width * 15.0
+    {
+        return;
+    }
+    let (frame, up) = (
+        landmarks.build_frame(landmarks.get_eye_center()),
+        -landmarks.get_down(),
+    );
+    let find_hairline = |x: f64| {
+        let origin = frame * Point::new(x, 0.0);
+        origin + up * cast_ray(&head.face, origin, up)
+    };
+    for (x, tip_y) in [(-0.33, -0.56), (0.0, -0.42), (0.33, -0.56)] {
+        sketch.stroke(
+            &[
+                find_hairline(x - 0.11),
+                frame * Point::new(x * 0.8, tip_y),
+                find_hairline(x + 0.11),
+            ],
+            Topology::Open,
+            sketch.style.fine_width,
+        );
     }
 }
 
