@@ -22,10 +22,12 @@ const MINIMUM_CROP_SHARE: f64 = 0.5;
 const SALIENT_LOGIT: f32 = -1.8;
 /// In pixels.
 const TEXTURE_SIGMA: f32 = 2.0;
+/// In pixels.
+const MAXIMUM_CLOUD_AREA: usize = 4000;
 /// In millimeters.
 const SKY_MOTIF_RADIUS: f64 = 20.0;
 /// The frame may hide this share of the picture on each side.
-const HIDDEN_MARGIN_SHARE: f64 = 0.04;
+const HIDDEN_MARGIN_SHARE: f64 = 0.05;
 
 pub struct Scene {
     window: Window,
@@ -113,8 +115,11 @@ pub fn analyze_background(photo: &Photo) -> Scene {
 
 impl Scene {
     fn new(window: Window, lab: &ColorImage, saliency: Plane) -> Self {
-        let lab = calm_foliage(lab, &saliency.threshold(0.7));
-        let sky = find_sky(&lab);
+        let subject = saliency.threshold(0.7);
+        let lab = calm_foliage(lab, &subject);
+        // Real clouds are holes in the sky. They get no lines, because drawn ones replace them.
+        let sky = find_sky(&lab).fill_holes(MAXIMUM_CLOUD_AREA);
+        let traced_area = sky.erode(8.0).invert().union(&subject);
         // Whatever stands against the sky makes a scene recognizable.
         let saliency = saliency.zip_map(&sky.to_plane().blur(14.0), |saliency, sky_share| {
             saliency.max((6.0 * sky_share * (1.0 - sky_share)).min(0.9))
@@ -122,12 +127,7 @@ impl Scene {
         Self {
             window,
             sky,
-            lines: StrokeFinder::new(
-                &lab,
-                &saliency.map(|_| true),
-                saliency.clone(),
-                TEXTURE_SIGMA,
-            ),
+            lines: StrokeFinder::new(&lab, &traced_area, saliency, TEXTURE_SIGMA),
         }
     }
 }
@@ -142,17 +142,17 @@ fn blend_planes(base: &Plane, overlay: &Plane, weight: &Plane) -> Plane {
 /// Returns the smooth, light or blue area that reaches the top of the picture.
 fn find_sky(lab: &ColorImage) -> Mask {
     let is_sky_colored = lab.channels[0].zip_map(&lab.channels[2], |lightness, yellowness| {
-        lightness > 45.0 && yellowness < -5.0
+        lightness > 45.0 && yellowness < -4.0
     });
     let is_smooth = lab
         .blur(1.5)
         .compute_gradient_magnitude()
-        .map(|gradient| gradient < 1.0);
+        .map(|gradient| gradient < 1.6);
     let is_high = |limit: usize| Mask::from_fn(lab.width(), lab.height(), |_, y| y < limit);
     is_sky_colored
         .intersect(&is_smooth)
         .intersect(&is_high(lab.height() / 2))
-        .close(6.0)
+        .close(7.0)
         .retain_seeded_components(&is_high(3))
 }
 
@@ -209,7 +209,7 @@ impl Subject for Scene {
                 .into_iter()
                 .zip([Motif::Sun, Motif::Cloud, Motif::Cloud])
         {
-            if f64::from(clearance) > radius * 0.7 {
+            if f64::from(clearance) > radius * 0.85 {
                 draw_motif(
                     sketch,
                     motif,

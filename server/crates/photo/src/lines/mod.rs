@@ -17,7 +17,7 @@ use kurbo::Point;
 
 pub use self::chains::{GridGraph, get_topology, group_ends, link_chains};
 use self::regions::{Basins, MergeLimits};
-pub use self::shapes::fit_ellipse;
+pub use self::shapes::{fit_ellipse, match_ellipse};
 pub use self::straighten::straighten_curve;
 pub use self::strokes::StrokeFinder;
 use crate::curve::{Topology, find_nearest_index, measure_length, resample_curve, smooth_curve};

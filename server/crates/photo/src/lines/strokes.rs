@@ -82,7 +82,7 @@ impl StrokeFinder {
             .map(|outline| resample_curve(outline, Topology::Closed, 1.0))
             .collect();
         let strokes = self.select_strokes(sketch, &outlines);
-        let gap = sketch.to_pixels(sketch.style.select([11.0, 9.0, 6.0]));
+        let gap = sketch.to_pixels(sketch.style.select([11.0, 9.0, 7.5]));
         let mut strokes = join_strokes(strokes, &outlines, gap);
         let minimum_length = sketch.to_pixels(sketch.style.select([30.0, 22.0, 12.0]));
         strokes.retain(|stroke| {
@@ -107,11 +107,11 @@ impl StrokeFinder {
     fn select_strokes(&self, sketch: &Sketch, outlines: &[Vec<Point>]) -> Vec<Vec<Point>> {
         let style = sketch.style;
         let clearance = sketch
-            .to_pixels(style.select([3.4, 2.3, 1.6]))
+            .to_pixels(style.select([3.2, 2.3, 1.6]))
             .min(DISTANCE_RADIUS / 2.0);
-        let minimum_quality = style.select([0.24, 0.18, 0.12]);
-        let minimum_evidence = style.select([7.5, 3.8, 1.8]);
-        let mut remaining_length = sketch.to_pixels(style.select([1800.0, 3600.0, 6500.0]));
+        let minimum_quality = style.select([0.21, 0.18, 0.09]);
+        let minimum_evidence = style.select([6.5, 3.8, 1.6]);
+        let mut remaining_length = sketch.to_pixels(style.select([2300.0, 3600.0, 6500.0]));
         let mut line_distance = self.saliency.map(|_| DISTANCE_RADIUS as f32);
         outlines
             .iter()
@@ -142,7 +142,7 @@ impl StrokeFinder {
                 })
                 .sum();
             let background_share = 1.0 - self.saliency.sample_mean(&ridge);
-            let quality = self.measure_quality(&ridge)
+            let quality = self.measure_quality(&ridge, background_share)
                 - minimum_quality
                 - background_share * BACKGROUND_QUALITY_PENALTY;
             let evidence =
@@ -154,7 +154,7 @@ impl StrokeFinder {
             if evidence < minimum_evidence * evidence_factor || is_sliver(&ridge, clearance) {
                 continue;
             }
-            let sigma = style.select([2.0, 1.6, 1.1]) * (1.0 + f64::from(background_share) * 0.6);
+            let sigma = style.select([2.3, 1.8, 1.3]) * (1.0 + f64::from(background_share) * 0.6);
             let stroke = fit_stroke(
                 &ridge,
                 sketch.to_pixels(sigma),
@@ -171,7 +171,8 @@ impl StrokeFinder {
     }
 
     /// Returns about 1 for a smooth edge between two plain colors, and about 0 for texture.
-    fn measure_quality(&self, ridge: &[Point]) -> f32 {
+    /// Raggedness costs more with `background_share`, from 0 to 1, which rejects leaves and rocks.
+    fn measure_quality(&self, ridge: &[Point], background_share: f32) -> f32 {
         let course = smooth_curve(ridge, Topology::Open, 6.0);
         let tangents = compute_tangents(&course, Topology::Open);
         let [left, right] = [SIDE_OFFSET, -SIDE_OFFSET].map(|offset| -> Vec<Point> {
@@ -193,7 +194,7 @@ impl StrokeFinder {
             + 0.6 * self.edges.response.sample_mean(ridge)
             + 0.25 * (color_step / 25.0).min(1.0)
             - 0.25 * clutter
-            - raggedness.min(0.2)
+            - raggedness.min(0.2) * (1.0 + 2.5 * background_share)
     }
 }
 

@@ -8,21 +8,23 @@ use crate::curve::{
     transform_points,
 };
 use crate::framing::Framing;
-use crate::lines::{StrokeFinder, fit_ellipse, get_topology};
+use crate::lines::{StrokeFinder, fit_ellipse, get_topology, match_ellipse};
 use crate::photo::Window;
 use crate::raster::{ColorImage, Mask, measure_color_distance};
 use crate::sketch::Sketch;
 use crate::subject::Subject;
 
 /// In pixels.
-const TEXTURE_SIGMA: f32 = 2.2;
+const TEXTURE_SIGMA: f32 = 1.8;
 /// The sigmas, in millimeters, that remove the silhouette's noise and then round it between corners.
-const OUTLINE_SIGMAS: [f64; 2] = [1.3, 2.8];
+const OUTLINE_SIGMAS: [f64; 2] = [1.8, 3.0];
 /// In pixels.
 const MAXIMUM_PUPIL_AREA: f64 = 1300.0;
 /// A pupil's Lab color is at most this far from black.
 const MAXIMUM_PUPIL_COLOR_DISTANCE: f32 = 42.0;
 const MINIMUM_PUPIL_CONTRAST: f32 = 20.0;
+/// Eyes lie in this share of the height, from the top.
+const EYE_ZONE_SHARE: f64 = 0.7;
 
 pub struct Toy {
     window: Window,
@@ -53,7 +55,7 @@ fn match_pupil(lab: &ColorImage, stroke: &[Point]) -> Option<Affine> {
     {
         return None;
     }
-    let frame = fit_ellipse(stroke);
+    let frame = fit_ellipse(&match_ellipse(stroke)?);
     let [inside, surround] = [0.6, 1.5].map(|radius| {
         lab.sample_mean(&transform_points(
             frame,
@@ -85,8 +87,12 @@ impl Subject for Toy {
             .map(|outline| fair_curve(&outline, Topology::Closed, fairing_sigma))
             .collect();
         sketch.fill_silhouette(&outlines);
+        let bounds = self.framing.bounds;
+        let lowest_eye_y = bounds.y0 + bounds.height() * EYE_ZONE_SHARE;
         for stroke in self.strokes.draw(sketch, &outlines) {
-            if let Some(frame) = match_pupil(&self.lab, &stroke) {
+            if stroke[0].y < lowest_eye_y
+                && let Some(frame) = match_pupil(&self.lab, &stroke)
+            {
                 sketch.fill_black(&stroke);
                 let highlight = build_ellipse((0.2, -0.3), 0.33, 0.33);
                 sketch.fill_white(&transform_points(frame, &highlight), 0.0);
