@@ -110,7 +110,7 @@ impl StrokeFinder {
             .to_pixels(style.select([3.2, 2.3, 1.6]))
             .min(DISTANCE_RADIUS / 2.0);
         let minimum_quality = style.select([0.21, 0.18, 0.09]);
-        let minimum_evidence = style.select([6.5, 3.8, 1.6]);
+        let minimum_evidence = style.select([8.0, 3.8, 1.3]);
         let mut remaining_length = sketch.to_pixels(style.select([2300.0, 3600.0, 6500.0]));
         let mut line_distance = self.saliency.map(|_| DISTANCE_RADIUS as f32);
         outlines
