@@ -32,6 +32,12 @@ export type Tool =
 export const PAPER_COLOR = '#FFFFFF';
 export const INK_COLOR = '#000000';
 
+/**
+ * In page units. A fill is also outlined in its color, because two regions that meet in a gap of
+ * the line art would otherwise leave a light seam between them.
+ */
+export const FILL_OUTLINE_WIDTH = 1;
+
 /** The eraser paints with the paper's color. Line art is drawn last, so it is never erased. */
 export function getPaintColor(source: Operation | Tool): string {
   return source.kind === 'erase' ? PAPER_COLOR : source.color;

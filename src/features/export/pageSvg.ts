@@ -1,5 +1,6 @@
 import {
   buildStrokePathData,
+  FILL_OUTLINE_WIDTH,
   getPaintColor,
   getRegionIndex,
   INK_COLOR,
@@ -32,7 +33,9 @@ function buildOperationElement(operation: Operation, idPrefix: string): string {
   const color = escapeHtml(getPaintColor(operation));
   const regionIndex = getRegionIndex(operation);
   const regionId = `${idPrefix}-region-${regionIndex}`;
-  if (operation.kind === 'fill') return `<use href="#${regionId}" fill="${color}"/>`;
+  if (operation.kind === 'fill') {
+    return `<use href="#${regionId}" fill="${color}" stroke="${color}" stroke-width="${FILL_OUTLINE_WIDTH}"/>`;
+  }
   const clip = regionIndex === undefined ? '' : ` clip-path="url(#${regionId}-clip)"`;
   const pathData = buildStrokePathData(operation.points);
   return `<path d="${pathData}" stroke="${color}" stroke-width="${operation.width}"${clip}/>`;

@@ -10,6 +10,7 @@ import {
 
 import {
   buildStrokePathData,
+  FILL_OUTLINE_WIDTH,
   getPaintColor,
   getRegionIndex,
   INK_COLOR,
@@ -41,8 +42,12 @@ export function drawOperations(
     paint.setColor(Skia.Color(getPaintColor(operation)));
     const region = geometry.regions[getRegionIndex(operation) ?? -1];
     if (operation.kind === 'fill') {
-      paint.setStyle(PaintStyle.Fill);
-      if (region) canvas.drawPath(region.path, paint);
+      if (!region) continue;
+      paint.setStrokeWidth(FILL_OUTLINE_WIDTH);
+      for (const style of [PaintStyle.Fill, PaintStyle.Stroke]) {
+        paint.setStyle(style);
+        canvas.drawPath(region.path, paint);
+      }
       continue;
     }
     const path = Skia.Path.MakeFromSVGString(buildStrokePathData(operation.points));
