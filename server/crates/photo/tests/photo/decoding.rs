@@ -88,6 +88,20 @@ fn webp_and_16_bit_png_decode_to_the_same_pixels() {
     }
 }
 
+/// The fixtures show `build_quadrants` in encodings that the `image` crate cannot write.
+#[test]
+fn cmyk_progressive_and_palette_files_decode_to_the_same_picture() {
+    let fixtures: [&[u8]; 3] = [
+        include_bytes!("fixtures/quadrants_cmyk.jpg"),
+        include_bytes!("fixtures/quadrants_progressive.jpg"),
+        include_bytes!("fixtures/quadrants_palette.png"),
+    ];
+    for bytes in fixtures {
+        let photo = decode_photo(bytes).unwrap();
+        assert!(measure_mean_difference(photo.as_image(), &build_quadrants()) < 3);
+    }
+}
+
 #[test]
 fn grayscale_jpeg_decodes_to_gray() {
     let gray = DynamicImage::from(build_quadrants()).grayscale();
