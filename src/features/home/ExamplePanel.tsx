@@ -10,15 +10,14 @@ import { Panel } from '@/core/ui/Panel';
 import { Text } from '@/core/ui/Text';
 import { colors, shadows } from '@/core/ui/theme';
 
-function ExamplePicture({
-  source,
-  alt,
-  tiltClass,
-}: {
+interface ExamplePictureProps {
   source: number;
   alt: string;
+  aspectRatio: number;
   tiltClass: string;
-}) {
+}
+
+function ExamplePicture({ source, alt, aspectRatio, tiltClass }: ExamplePictureProps) {
   return (
     <View
       className={`max-w-[200px] flex-1 rounded-tool bg-white p-1.5 ${tiltClass}`}
@@ -28,7 +27,7 @@ function ExamplePicture({
         source={source}
         accessible
         accessibilityLabel={alt}
-        style={{ width: '100%', aspectRatio: 1 / 1.4, borderRadius: 8 }}
+        style={{ width: '100%', aspectRatio, borderRadius: 8 }}
       />
     </View>
   );
@@ -39,11 +38,17 @@ export function ExamplePanel({ hasPlan }: { hasPlan: boolean }) {
   return (
     <Panel>
       <View className="flex-row items-center justify-center gap-2 px-1 pt-1">
-        <ExamplePicture source={examplePhoto} alt="An example photo" tiltClass="-rotate-3" />
+        <ExamplePicture
+          source={examplePhoto}
+          alt="An example photo"
+          aspectRatio={1.1}
+          tiltClass="-rotate-3"
+        />
         <ArrowRight size={26} strokeWidth={3} color={colors.primary} />
         <ExamplePicture
           source={examplePage}
           alt="The coloring page made from it"
+          aspectRatio={1 / 1.4}
           tiltClass="rotate-3"
         />
       </View>
