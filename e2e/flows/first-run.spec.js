@@ -1,6 +1,7 @@
 const { expect, test } = require('@playwright/test');
 
 const { getButton, openApp, pressButton, solveParentGate } = require('../support/app');
+const { listDeviceFiles } = require('../support/creations');
 const {
   controlServer,
   createAccount,
@@ -67,15 +68,5 @@ test('signing out revokes the session and clears the device', async ({ page }) =
 
   await expect(page.getByLabel('Parent’s e-mail')).toBeVisible();
   await expect(account.request('GET', '/account')).rejects.toThrow('401');
-  await expect.poll(() => page.evaluate(countStoredFiles)).toBe(0);
+  await expect.poll(() => listDeviceFiles(page)).toEqual([]);
 });
-
-/** Runs in the page, on the database of the browser's file store. */
-function countStoredFiles() {
-  return new Promise((resolve) => {
-    indexedDB.open('keyval-store').onsuccess = ({ target }) => {
-      const request = target.result.transaction('keyval').objectStore('keyval').count();
-      request.onsuccess = () => resolve(request.result);
-    };
-  });
-}

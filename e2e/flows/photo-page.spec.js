@@ -8,6 +8,7 @@ const {
   pressButton,
   solveParentGate,
 } = require('../support/app');
+const { countPdfPages } = require('../support/creations');
 const { createAccount } = require('../support/serverClient');
 const {
   createQuadrantJpeg,
@@ -34,7 +35,7 @@ test('acceptance 3, photo page credit: the viewer shows line art and the balance
   await pressButton(page, 'Export PDF');
   await solveParentGate(page);
   const pdf = await getPrintedPdf(page);
-  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  expect(countPdfPages(pdf)).toBe(1);
   await pressButton(page, 'Back');
   await expect(getButton(page, '99 pages · 1 story left')).toBeVisible();
 });
