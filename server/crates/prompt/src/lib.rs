@@ -16,7 +16,7 @@ use std::collections::BTreeSet;
 
 use lexicon::LEXICON;
 pub use model::*;
-pub use parse::parse_prompt;
+pub use parse::{create_child, parse_prompt};
 pub use safety::check_safety;
 pub use themes::list_themes;
 

@@ -3,9 +3,9 @@
 use std::ops::Range;
 
 use crayonberry_prompt::{
-    CastMember, Clause, ClauseKind, Noun, ParsedPrompt, Segment, Tense, conjugate_verb,
+    Clause, ClauseKind, Noun, ParsedPrompt, Segment, Tense, conjugate_verb, create_child,
 };
-use crayonberry_types::{AgeGroup, Figure, Pronouns, StoryInput};
+use crayonberry_types::{AgeGroup, Pronouns, StoryInput};
 
 use crate::{content::Vocabulary, entity::Entity, text::list_words};
 
@@ -38,7 +38,7 @@ impl<'a> PromptIndex<'a> {
             .iter()
             .position(|member| member.is_child)
             .unwrap_or_else(|| {
-                entities.push(create_child(input));
+                entities.push(Entity::from_cast_member(&create_child(input), &[]));
                 entities.len() - 1
             });
         Self {
@@ -218,18 +218,4 @@ impl<'a> PromptIndex<'a> {
         }
         clause
     }
-}
-
-fn create_child(input: &StoryInput) -> Entity {
-    let child = CastMember {
-        name: Some(input.child_name.clone()),
-        pronouns: input.child_pronouns,
-        is_child: true,
-        figure: Figure::Person {
-            age_group: AgeGroup::Child,
-            appearance: input.child_appearance,
-        },
-        ..CastMember::default()
-    };
-    Entity::from_cast_member(&child, &[])
 }

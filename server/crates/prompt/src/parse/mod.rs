@@ -28,6 +28,7 @@ mod verb_group;
 
 use crayonberry_types::{PromptRejection, StoryInput};
 use discourse::Discourse;
+pub use profile::create_child;
 
 use crate::{
     ParsedPrompt, check_safety,

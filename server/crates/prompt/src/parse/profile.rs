@@ -14,6 +14,7 @@ use crate::{
     text::{Token, tokenize},
 };
 
+/// The child of `input` as a cast member.
 pub fn create_child(input: &StoryInput) -> CastMember {
     CastMember {
         name: Some(input.child_name.clone()),
