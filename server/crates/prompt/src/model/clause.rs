@@ -19,6 +19,57 @@ pub enum ClauseKind {
     Background,
 }
 
+/// How a clause relates to the clause before it in `ParsedPrompt::clauses`.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize)]
+pub enum ClauseLink {
+    And,
+    Then,
+    But,
+    /// This clause is the cause of the previous one.
+    Because,
+    /// This clause is the result of the previous one.
+    So,
+    /// This clause is the purpose of the previous one: "so that they can cross".
+    SoThat,
+    When,
+    While,
+    If,
+    Until,
+    Before,
+    After,
+    /// A relative clause, which describes its subject: "a dragon who cannot fly".
+    Relative,
+}
+
+impl ClauseLink {
+    /// The words that join the two clauses in one sentence. A relative clause has none.
+    pub fn get_conjunction(self) -> Option<&'static str> {
+        Some(match self {
+            Self::And => "and",
+            Self::Then => "and then",
+            Self::But => "but",
+            Self::Because => "because",
+            Self::So => "so",
+            Self::SoThat => "so that",
+            Self::When => "when",
+            Self::While => "while",
+            Self::If => "if",
+            Self::Until => "until",
+            Self::Before => "before",
+            Self::After => "after",
+            Self::Relative => return None,
+        })
+    }
+
+    /// The clause qualifies the previous one, and does not state a fact by itself.
+    pub fn is_dependent(self) -> bool {
+        matches!(
+            self,
+            Self::SoThat | Self::When | Self::While | Self::If | Self::Until | Self::Before
+        )
+    }
+}
+
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Tense {
     Present,
@@ -53,6 +104,11 @@ pub enum Segment {
 #[derive(Debug, Clone, PartialEq, Serialize)]
 pub struct Clause {
     pub kind: ClauseKind,
+    /// Absent for the first clause of a sentence.
+    pub link: Option<ClauseLink>,
+    /// The grammar accounts for every word and each pronoun has an antecedent, so `realize` gives
+    /// a grammatical sentence. Otherwise only the clause's nouns and `action` are dependable.
+    pub is_well_formed: bool,
     pub subject: Vec<Segment>,
     pub is_subject_plural: bool,
     /// An adverb that stands before the verb: "secretly", "never".

@@ -192,6 +192,8 @@ fn create_clause(
 ) -> Clause {
     let mut clause = Clause {
         kind: ClauseKind::Event,
+        link: None,
+        is_well_formed: true,
         subject: subject.segments,
         is_subject_plural: subject.is_plural,
         adverb: group.adverb,
