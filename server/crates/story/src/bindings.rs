@@ -62,8 +62,14 @@ impl Bindings {
         self.values.get(slot)
     }
 
+    /// `slot` can also name a property of a slot's entity: `lead.pet`.
     pub fn is_bound(&self, slot: &str) -> bool {
-        self.values.contains_key(slot)
+        match slot.split_once('.') {
+            Some((slot, property)) => self
+                .get_entity(slot)
+                .is_some_and(|entity| entity.has_property(property)),
+            None => self.values.contains_key(slot),
+        }
     }
 
     pub fn get_index(&self, slot: &str) -> Option<usize> {

@@ -20,6 +20,10 @@ pub struct Entity {
     /// Present for a character, which is drawn with a pose and an expression.
     pub actor: Option<Actor>,
     pub weather: Option<Weather>,
+    /// What the prompt or the profile says that a character is.
+    pub kind: Option<CastKind>,
+    /// The properties of a live creature's pack, such as `flies`.
+    pub pack_properties: Vec<String>,
 }
 
 impl Entity {
@@ -104,6 +108,7 @@ impl Entity {
         } else if noun.singular.is_empty() {
             entity = Self::from_notation("a friend");
         }
+        entity.kind = Some(member.kind);
         entity.pronouns = member.pronouns.filter(|_| !member.is_plural());
         entity.actor = Some(Actor {
             figure: member.figure.clone(),
@@ -139,6 +144,51 @@ impl Entity {
             Figure::Person { age_group, .. } => Some(age_group),
             Figure::Asset { .. } => None,
         }
+    }
+
+    /// Tests a property that content can name, as in `[?lead.pet ...]`.
+    pub fn has_property(&self, property: &str) -> bool {
+        let (noun, age_group) = (&self.noun, self.get_age_group());
+        let is_character = self.actor.is_some();
+        let is_named = is_character && self.name == self.reference;
+        let is_person = age_group.is_some() || self.kind == Some(CastKind::Person);
+        match property {
+            "character" => is_character,
+            "object" => !is_character,
+            "named" => is_named,
+            "person" => is_person,
+            "creature" => is_character && !is_person,
+            "baby" => age_group == Some(AgeGroup::Baby),
+            "child" => age_group == Some(AgeGroup::Child),
+            "grownup" => matches!(age_group, Some(AgeGroup::Adult | AgeGroup::Senior)),
+            "pet" => {
+                self.kind == Some(CastKind::Animal)
+                    && (is_named || self.introduction.contains('\''))
+            }
+            "toy" if is_character => self.kind == Some(CastKind::Toy),
+            "drawing" => self.kind == Some(CastKind::Drawing),
+            "many" => noun.is_plural || noun.is_mass,
+            "portable" => !is_character && is_portable(noun),
+            "weather" => self
+                .weather
+                .is_some_and(|weather| weather != Weather::Clear),
+            _ => {
+                (!is_character && property.parse() == Ok(noun.class))
+                    || self.pack_properties.iter().any(|other| other == property)
+            }
+        }
+    }
+
+    pub fn has_any_property(&self, properties: &[impl AsRef<str>]) -> bool {
+        let mut properties = properties.iter();
+        properties.any(|property| self.has_property(property.as_ref()))
+    }
+
+    /// Returns the creature pack that replaces the species' pack for habits such as `joy`.
+    pub fn get_nature_key(&self) -> Option<&'static str> {
+        ["toy", "drawing"]
+            .into_iter()
+            .find(|key| self.actor.is_some() && self.has_property(key))
     }
 
     /// Returns the keys that select the entity's packs, most specific first.
@@ -188,6 +238,16 @@ impl Entity {
             _ => return None,
         })
     }
+}
+
+pub fn is_portable(noun: &Noun) -> bool {
+    use NounClass::{Clothing, Food, Instrument, Material, Nature, Plant, Thing, Toy};
+    let is_small = match noun.class {
+        Clothing | Food | Instrument | Plant | Thing | Toy => true,
+        Material | Nature => !noun.is_mass && noun.weather.is_none(),
+        _ => false,
+    };
+    is_small && !noun.is_unique && !noun.is_proper
 }
 
 /// Returns the person that a pack names in place of an asset id.

@@ -2,7 +2,7 @@
 
 use crayonberry_prompt::ParsedPrompt;
 
-use crate::text::{list_words, split_sentences};
+use crate::text::{pad_words, split_sentences};
 
 pub struct Exclusions {
     /// Each term as lower-case words between spaces.
@@ -48,10 +48,6 @@ impl Exclusions {
             .collect();
         close_quotes(&sentences.join(" "))
     }
-}
-
-fn pad_words(text: &str) -> String {
-    format!(" {} ", list_words(text).join(" "))
 }
 
 /// Attaches each free-standing quotation mark to the speech that it opens or closes.

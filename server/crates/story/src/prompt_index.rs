@@ -3,11 +3,16 @@
 use std::ops::Range;
 
 use crayonberry_prompt::{
-    Clause, ClauseKind, Noun, ParsedPrompt, Segment, Tense, conjugate_verb, create_child,
+    Clause, ClauseKind, ClauseLink, Noun, ParsedPrompt, Segment, Tense, conjugate_verb,
+    create_child,
 };
 use crayonberry_types::{AgeGroup, Pronouns, StoryInput};
 
-use crate::{content::Vocabulary, entity::Entity, text::list_words};
+use crate::{
+    content::{Content, Vocabulary},
+    entity::Entity,
+    text::{capitalize, contains_phrase, list_words, pad_words},
+};
 
 const PREPOSITIONS: [&str; 9] = [
     "with", "in", "on", "at", "to", "from", "into", "under", "for",
@@ -18,11 +23,15 @@ pub struct PromptIndex<'a> {
     /// The cast, then the objects, then the settings, then the child if the cast omits the child.
     pub entities: Vec<Entity>,
     pub child_index: usize,
+    /// The flags of `cues.toml` whose words the prompt has.
+    pub cue_flags: Vec<&'a str>,
     vocabulary: &'a Vocabulary,
+    /// The words that the parent typed and their corrected nouns, as from `pad_words`.
+    padded_words: String,
 }
 
 impl<'a> PromptIndex<'a> {
-    pub fn new(input: &StoryInput, prompt: &'a ParsedPrompt, vocabulary: &'a Vocabulary) -> Self {
+    pub fn new(input: &StoryInput, prompt: &'a ParsedPrompt, content: &'a Content) -> Self {
         let cast = prompt
             .cast
             .iter()
@@ -41,12 +50,28 @@ impl<'a> PromptIndex<'a> {
                 entities.push(Entity::from_cast_member(&create_child(input), &[]));
                 entities.len() - 1
             });
-        Self {
+        let nouns = entities.iter().map(|entity| entity.noun.format_definite());
+        let texts: Vec<String> = [input.prompt.clone()]
+            .into_iter()
+            .chain(nouns.skip(prompt.cast.len()))
+            .collect();
+        let mut index = Self {
+            cue_flags: Vec::new(),
+            padded_words: pad_words(&texts.join(" ")),
             prompt,
             entities,
             child_index,
-            vocabulary,
-        }
+            vocabulary: &content.vocabulary,
+        };
+        let has_term = |term: &String| {
+            index.has_phrase(&["", "s", "es"].map(|suffix| format!("{term}{suffix}")))
+        };
+        let cues = content
+            .cues
+            .iter()
+            .filter(|(_, terms)| terms.iter().any(has_term));
+        index.cue_flags = cues.map(|(flag, _)| flag.as_str()).collect();
+        index
     }
 
     pub fn list_object_indexes(&self) -> Range<usize> {
@@ -61,6 +86,50 @@ impl<'a> PromptIndex<'a> {
     pub fn find_object(&self, accepts: impl Fn(&Noun) -> bool) -> Option<usize> {
         self.list_object_indexes()
             .find(|index| accepts(&self.entities[*index].noun))
+    }
+
+    /// Tells whether the prompt has one of `phrases`, outside its exclusions.
+    pub fn has_phrase(&self, phrases: &[impl AsRef<str>]) -> bool {
+        let excluded_terms = || {
+            self.prompt
+                .exclusions
+                .iter()
+                .flat_map(|exclusion| &exclusion.terms)
+        };
+        phrases.iter().any(|phrase| {
+            contains_phrase(&self.padded_words, &[phrase])
+                && !excluded_terms().any(|term| phrase.as_ref().ends_with(term))
+        })
+    }
+
+    pub fn has_clause_phrase(&self, clause: &Clause, phrases: &[impl AsRef<str>]) -> bool {
+        let text = clause.realize(Tense::Present, &mut |index| self.format_mention(index));
+        contains_phrase(&pad_words(&text), phrases)
+    }
+
+    /// Returns the object or setting whose words contain one of `phrases`.
+    pub fn find_noun_with_phrase(&self, phrases: &[String]) -> Option<usize> {
+        (self
+            .list_object_indexes()
+            .chain(self.list_setting_indexes()))
+        .find(|index| contains_phrase(&pad_words(&self.entities[*index].introduction), phrases))
+    }
+
+    /// Returns the cast member of "Grandpa's birthday" or "a party for Biscuit".
+    pub fn find_honoree(&self, occasion_index: usize) -> Option<usize> {
+        let occasion = &self.entities[occasion_index].noun.singular;
+        (0..self.prompt.cast.len()).find(|cast_index| {
+            let name = list_words(&self.entities[*cast_index].name).join(" ");
+            let phrases = [
+                format!("{name} s {occasion}"),
+                format!("{name} s birthday"),
+                format!("{name}s birthday"),
+                format!("for {name}"),
+                format!("{name} turns"),
+                format!("{name} is turning"),
+            ];
+            self.has_phrase(&phrases)
+        })
     }
 
     pub fn is_young_person(&self, entity_index: usize) -> bool {
@@ -129,6 +198,28 @@ impl<'a> PromptIndex<'a> {
             .first()
             .is_some_and(|index| *index == 0 || self.entities[*index].get_age_group().is_some());
         is_plain && is_subject_person && self.vocabulary.implicit_verbs.contains(&clause.action)
+    }
+
+    pub fn is_activity(&self, clause: &Clause) -> bool {
+        !self.vocabulary.stative_verbs.contains(&clause.action)
+    }
+
+    /// Returns the clauses as sentences without the last full stop. A dependent clause joins the previous one.
+    pub fn format_sentences(&self, clauses: &[&Clause]) -> String {
+        let mut text = String::new();
+        for clause in clauses {
+            let statement = self.format_statement(clause);
+            text = match clause
+                .link
+                .filter(|link| link.is_dependent())
+                .and_then(ClauseLink::get_conjunction)
+            {
+                _ if text.is_empty() => statement,
+                Some(conjunction) => format!("{text} {conjunction} {statement}"),
+                None => format!("{text}. {}", capitalize(&statement)),
+            };
+        }
+        text
     }
 
     pub fn format_complement(&self, clause: &Clause) -> String {

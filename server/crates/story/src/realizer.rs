@@ -12,6 +12,9 @@ use crate::{
     text::capitalize,
 };
 
+/// The creature pack values that a toy or a drawing shares with the animal that it depicts.
+const BODY_FORMS: [&str; 6] = ["sound", "trick", "tricked", "hands", "feet", "feature"];
+
 #[derive(Clone)]
 pub struct Realizer<'a> {
     creatures: &'a PackTable,
@@ -163,7 +166,12 @@ impl<'a> Realizer<'a> {
                     self.introduced_indexes.insert(index);
                 }
                 entity.format(form).or_else(|| {
-                    let pack = self.creatures.find_or_default(&entity.list_pack_keys());
+                    let nature_key = entity
+                        .get_nature_key()
+                        .filter(|_| !BODY_FORMS.contains(&form));
+                    let keys = nature_key
+                        .map_or_else(|| entity.list_pack_keys(), |key| vec![key.to_owned()]);
+                    let pack = self.creatures.find_or_default(&keys);
                     pack.phrases.get(form).cloned()
                 })
             }

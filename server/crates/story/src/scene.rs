@@ -4,7 +4,7 @@ use crayonberry_types::{Actor, Expression, Layout, Pose, Scene, SceneProp};
 
 use crate::{
     bindings::Bindings,
-    content::{SceneItem, SceneTemplate},
+    content::{SceneItem, SceneTemplate, parse_keyword},
 };
 
 /// The scene composer guarantees room for this many actors.
@@ -47,11 +47,14 @@ pub fn build_scene(
         if let Some(actor) = character.filter(|_| item.count.is_none() && !item.is_ridden) {
             expression = item.expression.unwrap_or(expression);
             let held_prop_id = item.held_subject.as_deref().and_then(find_asset);
+            let pose = (item.pose_slot.as_ref())
+                .and_then(|slot| parse_keyword(bindings.get_phrase(slot)?))
+                .unwrap_or(item.pose);
             scene.actors.push(Actor {
-                pose: if held_prop_id.is_some() && item.pose == Pose::Standing {
+                pose: if held_prop_id.is_some() && pose == Pose::Standing {
                     Pose::Holding
                 } else {
-                    item.pose
+                    pose
                 },
                 expression,
                 held_prop_id,

@@ -40,6 +40,17 @@ pub fn list_words(text: &str) -> Vec<String> {
         .collect()
 }
 
+/// Returns the words in lower case, with a space on both sides of each.
+pub fn pad_words(text: &str) -> String {
+    format!(" {} ", list_words(text).join(" "))
+}
+
+/// Tells whether `padded_words`, a result of `pad_words`, has one of `phrases` as whole words.
+pub fn contains_phrase(padded_words: &str, phrases: &[impl AsRef<str>]) -> bool {
+    let mut phrases = phrases.iter();
+    phrases.any(|phrase| padded_words.contains(&format!(" {} ", phrase.as_ref())))
+}
+
 /// Tells whether a word of `text` starts with `term`, ignoring case.
 pub fn contains_term(text: &str, term: &str) -> bool {
     let text = text.to_lowercase();

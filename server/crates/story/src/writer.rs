@@ -20,6 +20,8 @@ use crate::{
 
 // These adjust the scores of `premise`.
 const TONE_BONUS: i32 = 6;
+/// For each precondition of a plot, which was then written for prompts like this one.
+const SPECIFIC_PLOT_BONUS: i32 = 12;
 const MAX_RANDOM_BONUS: i32 = 8;
 const READABILITY_FAULT_PENALTY: i32 = 3;
 const FAULT_PENALTY: i32 = 150;
@@ -104,7 +106,7 @@ impl<'a> Writer<'a> {
         let content = get_content()?;
         Ok(Self {
             content,
-            index: PromptIndex::new(input, prompt, &content.vocabulary),
+            index: PromptIndex::new(input, prompt, content),
             exclusions: Exclusions::new(prompt),
             level: DetailLevel::from_age(input.child_age),
             seed,
@@ -121,12 +123,19 @@ impl<'a> Writer<'a> {
                 .iter()
                 .filter(|plot| plot.premises.contains(&premise.kind))
             {
+                if plot.requires.iter().any(|slot| {
+                    self.content.cues.contains_key(slot)
+                        && !self.index.cue_flags.contains(&slot.as_str())
+                }) {
+                    continue;
+                }
                 let has_tone = self
                     .index
                     .prompt
                     .tone
                     .is_some_and(|tone| plot.tones.contains(&tone));
                 let score = premise.score
+                    + SPECIFIC_PLOT_BONUS * plot.requires.len() as i32
                     + TONE_BONUS * i32::from(has_tone)
                     + self.rng.random_range(0..=MAX_RANDOM_BONUS)
                     - compute_reuse_penalty(plot, recent_passage_ids);

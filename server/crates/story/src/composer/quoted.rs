@@ -27,7 +27,12 @@ impl Composer<'_> {
             PremiseKind::Events
                 | PremiseKind::Farewell
                 | PremiseKind::Concern(ConcernKind::Bereavement)
-        ) {
+        ) || self
+            .plot
+            .pages
+            .iter()
+            .any(|passage| passage.get_text(self.level).has_slot("detail"))
+        {
             return quoted;
         }
         let party = ["lead", "pal", "follower"].map(|slot| self.bindings.get_index(slot));

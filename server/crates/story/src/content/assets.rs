@@ -44,6 +44,8 @@ pub fn list_artwork_ids() -> Result<ArtworkIds, StoryError> {
         &content.businesses,
         &content.occasions,
         &content.concerns,
+        &content.fears,
+        &content.chores,
     ];
     for pack in tables.iter().flat_map(|table| table.packs.values()) {
         let notations = pack

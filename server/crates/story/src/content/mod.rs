@@ -32,6 +32,10 @@ pub struct Content {
     pub businesses: PackTable,
     pub occasions: PackTable,
     pub concerns: PackTable,
+    pub fears: PackTable,
+    pub chores: PackTable,
+    /// Flags for plots, each with the words of a prompt that bind it.
+    pub cues: BTreeMap<String, Vec<String>>,
 }
 
 /// Text for the parts of a prompt that the plot itself has no slot for.
@@ -68,6 +72,7 @@ pub struct Asides {
 pub struct Vocabulary {
     /// The premise that each verb lemma suggests.
     pub verbs: Vec<VerbGroup>,
+    pub triggers: Vec<Trigger>,
     /// Verbs that a plot conveys without quoting their clause.
     pub implicit_verbs: Vec<String>,
     /// Verbs that name no activity, so that their clause cannot be a plot's task.
@@ -100,6 +105,32 @@ pub struct VerbGroup {
     pub lemmas: Vec<String>,
 }
 
+/// Phrases that suggest a premise. `subject`, `goal` and `company` list entity properties, of
+/// which one must hold.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Trigger {
+    pub premise: PremiseKind,
+    pub score: i32,
+    /// When empty, the trigger applies to every prompt.
+    #[serde(default)]
+    pub phrases: Vec<String>,
+    pub subject: Vec<String>,
+    /// Something else that the prompt must mention.
+    #[serde(default)]
+    pub company: Vec<String>,
+    #[serde(default)]
+    pub goal: Vec<String>,
+    /// The goal is the noun that contains one of `phrases`.
+    #[serde(default)]
+    pub is_goal_matched: bool,
+    #[serde(default)]
+    pub requires_goal: bool,
+    /// The plot's task is a clause other than the one that contains the phrase.
+    #[serde(default)]
+    pub has_task: bool,
+}
+
 pub fn get_content() -> Result<&'static Content, StoryError> {
     static CONTENT: LazyLock<Result<Content, StoryError>> = LazyLock::new(load_content);
     CONTENT.as_ref().map_err(Clone::clone)
@@ -124,6 +155,9 @@ fn load_content() -> Result<Content, StoryError> {
         businesses: load_file("packs/businesses.toml")?,
         occasions: load_file("packs/occasions.toml")?,
         concerns: load_file("packs/concerns.toml")?,
+        fears: load_file("packs/fears.toml")?,
+        chores: load_file("packs/chores.toml")?,
+        cues: load_file("cues.toml")?,
     })
 }
 

@@ -14,6 +14,9 @@ pub struct Pack {
     words: String,
     /// The pack that supplies missing values. It is `default` when absent.
     extends: Option<String>,
+    /// The ids of the pack and of its ancestors, nearest first.
+    #[serde(skip)]
+    pub lineage: Vec<String>,
     /// Flags that plots can test, such as `indoors`.
     pub properties: Vec<String>,
     pub outfit: Option<Outfit>,
@@ -87,10 +90,14 @@ fn resolve_pack(id: &str, declared_packs: &BTreeMap<String, Pack>) -> Result<Pac
         .get(id)
         .ok_or_else(|| format!("pack `{id}` does not exist"))?;
     if id == DEFAULT_PACK_ID {
-        return Ok(declared_pack.clone());
+        return Ok(Pack {
+            lineage: vec![id.to_owned()],
+            ..declared_pack.clone()
+        });
     }
     let parent_id = declared_pack.extends.as_deref().unwrap_or(DEFAULT_PACK_ID);
     let mut pack = resolve_pack(parent_id, declared_packs)?;
+    pack.lineage.insert(0, id.to_owned());
     pack.properties.extend(declared_pack.properties.clone());
     pack.outfit = declared_pack.outfit.or(pack.outfit);
     pack.home = declared_pack.home.clone().or(pack.home);

@@ -22,6 +22,8 @@ pub struct SceneItem {
     /// A slot name, or `@` and an asset id.
     pub subject: String,
     pub pose: Pose,
+    /// A slot whose phrase is a pose, which replaces `pose`.
+    pub pose_slot: Option<String>,
     /// The previous actor's expression is the default.
     pub expression: Option<Expression>,
     pub held_subject: Option<String>,
@@ -69,6 +71,8 @@ fn parse_item(entry: &str) -> Result<SceneItem, String> {
             item.count = Some(count);
         } else if let Some(held_subject) = word.strip_prefix("holds=") {
             item.held_subject = Some(held_subject.to_owned());
+        } else if let Some(pose_slot) = word.strip_prefix("pose=") {
+            item.pose_slot = Some(pose_slot.to_owned());
         } else if word == "ridden" {
             item.is_ridden = true;
         } else {
@@ -78,6 +82,6 @@ fn parse_item(entry: &str) -> Result<SceneItem, String> {
     Ok(item)
 }
 
-fn parse_keyword<'a, T: Deserialize<'a>>(word: &'a str) -> Option<T> {
+pub fn parse_keyword<'a, T: Deserialize<'a>>(word: &'a str) -> Option<T> {
     T::deserialize(StrDeserializer::<Error>::new(word)).ok()
 }

@@ -49,9 +49,16 @@ impl Template {
     }
 
     pub fn has_slot(&self, slot: &str) -> bool {
-        self.nodes
-            .iter()
-            .any(|node| matches!(node, Node::Slot { name, .. } if name == slot))
+        self.nodes.iter().any(|node| match node {
+            Node::Slot { name, .. } => name == slot,
+            Node::Choice(branches) => branches.iter().any(|branch| branch.has_slot(slot)),
+            Node::Condition {
+                when_bound,
+                when_unbound,
+                ..
+            } => when_bound.has_slot(slot) || when_unbound.has_slot(slot),
+            Node::Text(_) | Node::Agreement { .. } => false,
+        })
     }
 }
 

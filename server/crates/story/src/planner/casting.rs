@@ -1,6 +1,5 @@
 //! Gives the prompt's characters their parts in a plot.
 
-use crayonberry_prompt::{CastKind, ConcernKind};
 use crayonberry_types::AgeGroup;
 
 use crate::{
@@ -12,6 +11,9 @@ use crate::{
 
 /// The lead, the pal and one buddy. More travel along only when the parent named them.
 const PARTY_SIZE: usize = 3;
+const SIGHT_VERBS: [&str; 4] = ["see", "watch", "look at", "spot"];
+const PROFESSIONAL_TITLES: [&str; 8] =
+    ["Doctor", "Dr", "Miss", "Mr", "Mrs", "Ms", "Nurse", "Coach"];
 
 /// Entity indexes of the characters.
 pub struct Casting {
@@ -22,6 +24,9 @@ pub struct Casting {
 }
 
 pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bindings) -> Casting {
+    if matches!(premise.kind, PremiseKind::Concern(_)) {
+        return cast_concern(index, premise, bindings);
+    }
     let cast = &index.prompt.cast;
     let outsider_index = find_outsider(index, premise);
     if let Some((slot, entity_index)) = outsider_index {
@@ -39,7 +44,7 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
         0
     }];
     // When the hero comes alive or gets lost, the child is the one who sees it or searches.
-    if premise.goal_index == Some(0) && !matches!(premise.kind, PremiseKind::Concern(_)) {
+    if !is_available(&party[0]) {
         party = vec![index.child_index];
     }
     let mut join = |entity_index: usize| {
@@ -47,6 +52,20 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
             party.push(entity_index);
         }
     };
+    if is_with_owner(premise.kind) {
+        let owner_index = cast[premise.subject_index].owner_index;
+        join(
+            owner_index
+                .filter(|owner| index.is_young_person(*owner))
+                .unwrap_or(index.child_index),
+        );
+    }
+    if premise.kind == PremiseKind::Lesson {
+        (0..cast.len())
+            .find(|cast_index| index.entities[*cast_index].has_property("grownup"))
+            .into_iter()
+            .for_each(&mut join);
+    }
     if matches!(
         premise.kind,
         PremiseKind::Alive | PremiseKind::Farewell | PremiseKind::Meet
@@ -66,9 +85,6 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
     }
     if is_available(&0) {
         join(0);
-    }
-    if let PremiseKind::Concern(concern) = premise.kind {
-        return cast_concern(index, concern, party, is_available, bindings);
     }
     let mut others: Vec<usize> = (1..cast.len())
         .filter(|cast_index| {
@@ -91,7 +107,13 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
         let member = &cast[cast_index];
         let size_limit = if member.is_plural() { 2 } else { PARTY_SIZE };
         let is_family = member.name.is_some() || member.owner_index.is_some();
-        if is_family
+        let is_seen = list_story_clauses(index.prompt).any(|clause| {
+            SIGHT_VERBS.contains(&clause.action.as_str())
+                && clause.cast_indexes.contains(&cast_index)
+        });
+        if is_seen && !is_family {
+            guests.push(cast_index);
+        } else if is_family
             || (party.len() < size_limit
                 && !(member.is_plural() && premise.kind == PremiseKind::Business))
         {
@@ -106,49 +128,43 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
     Casting { party, guests }
 }
 
-/// In a concern's arc the pal is a toy or a pet, and the family stays in its own slots.
-fn cast_concern(
-    index: &PromptIndex,
-    concern: ConcernKind,
-    mut party: Vec<usize>,
-    is_available: impl Fn(&usize) -> bool,
-    bindings: &mut Bindings,
-) -> Casting {
+/// In a concern's plot the pal is a toy, a pet or their child, and the family has slots of its own.
+fn cast_concern(index: &PromptIndex, premise: &Premise, bindings: &mut Bindings) -> Casting {
     let cast = &index.prompt.cast;
-    // A hero who is not the one with the concern gives the arc's advice. Only a pet or a toy can
-    // also share the child's pillow.
-    if party.get(1) == Some(&0) {
-        bindings.bind_index("critter", 0);
-        bindings.bind_flag("hero_advises");
-        party.truncate(
-            if cast[0].kind == CastKind::Person && concern != ConcernKind::Bereavement {
-                1
-            } else {
-                2
-            },
-        );
+    let lead_index = premise.subject_index;
+    let has_property =
+        |cast_index: &usize, property| index.entities[*cast_index].has_property(property);
+    let others = (0..cast.len())
+        .filter(|cast_index| *cast_index != lead_index && Some(*cast_index) != premise.goal_index);
+    let is_professional = |cast_index: &usize| {
+        let member = &cast[*cast_index];
+        let title = member
+            .name
+            .as_ref()
+            .and_then(|name| name.split([' ', '.']).next());
+        *cast_index > 0
+            && member.relation.is_none()
+            && title.is_some_and(|title| PROFESSIONAL_TITLES.contains(&title))
+    };
+    bindings.bind_optional("helper", others.clone().find(is_professional));
+    let grownups = others.clone().filter(|cast_index| {
+        let member = &cast[*cast_index];
+        has_property(cast_index, "grownup")
+            && !is_professional(cast_index)
+            && (member.name.is_some() || member.relation.is_some())
+    });
+    for (slot, cast_index) in ["grownup", "second_grownup"].into_iter().zip(grownups) {
+        bindings.bind_index(slot, cast_index);
     }
-    let mut grownup_slots = ["grownup", "second_grownup"].into_iter();
-    for cast_index in (1..cast.len()).chain([0]).filter(is_available) {
-        let member = &cast[cast_index];
-        let is_grownup = matches!(
-            index.entities[cast_index].get_age_group(),
-            Some(AgeGroup::Adult | AgeGroup::Senior)
-        );
-        if is_grownup && (member.name.is_some() || member.relation.is_some()) {
-            if let Some(slot) = grownup_slots.next() {
-                bindings.bind_index(slot, cast_index);
-            }
-        } else if member.name.is_some()
-            && member.kind != CastKind::Person
-            && party.len() == 1
-            && concern != ConcernKind::Bereavement
-        {
-            party.push(cast_index);
-        }
-    }
+    let pal_index = if has_property(&lead_index, "child") {
+        others.clone().find(|cast_index| {
+            has_property(cast_index, "creature") && cast[*cast_index].name.is_some()
+        })
+    } else {
+        Some(index.child_index)
+    };
     Casting {
-        party,
+        party: [lead_index].into_iter().chain(pal_index).collect(),
         guests: Vec::new(),
     }
 }
@@ -156,31 +172,73 @@ fn cast_concern(
 /// Tells whether the plot is about its subject's own wish or trouble, with the hero as helper.
 fn is_personal(kind: PremiseKind) -> bool {
     use PremiseKind::{
-        Concern, Dwelling, Fear, Fix, Friendship, Habit, Learn, Liking, Mischief, Mission, Perform,
-        Play, Role, Sleep, Sport,
+        Become, Contest, Dwelling, Fear, Fix, Friendship, Gift, Habit, Learn, Lesson, Liking,
+        Mischief, Mission, Perform, Play, Role, Sleep, Sport, Tooth, Transform,
+    };
+    is_with_owner(kind)
+        || matches!(
+            kind,
+            Become
+                | Contest
+                | Gift
+                | Lesson
+                | Tooth
+                | Transform
+                | Dwelling
+                | Fix
+                | Play
+                | Fear
+                | Friendship
+                | Habit
+                | Learn
+                | Liking
+                | Mischief
+                | Mission
+                | Perform
+                | Role
+                | Sleep
+                | Sport
+        )
+}
+
+/// Tells whether the plot is about a pet, a toy, a drawing or a relative, with its child as the pal.
+fn is_with_owner(kind: PremiseKind) -> bool {
+    use PremiseKind::{
+        Accompany, Bath, Checkup, Childhood, HomeAlone, Laundry, LeftBehind, OffThePage, Outing,
+        Torn,
     };
     matches!(
         kind,
-        Concern(_)
-            | Dwelling
-            | Fix
-            | Play
-            | Fear
-            | Friendship
-            | Habit
-            | Learn
-            | Liking
-            | Mischief
-            | Mission
-            | Perform
-            | Role
-            | Sleep
-            | Sport
+        Accompany
+            | Bath
+            | Checkup
+            | Childhood
+            | HomeAlone
+            | Laundry
+            | LeftBehind
+            | OffThePage
+            | Outing
+            | Torn
     )
 }
 
 /// Returns the slot and index of a character who must stay outside the party.
 fn find_outsider(index: &PromptIndex, premise: &Premise) -> Option<(&'static str, usize)> {
+    let find_other = |property: &str| {
+        (0..index.prompt.cast.len()).rfind(|cast_index| {
+            *cast_index != premise.subject_index
+                && index.entities[*cast_index].has_property(property)
+        })
+    };
+    match premise.kind {
+        PremiseKind::Gift => return Some(("recipient", find_other("person")?)),
+        PremiseKind::Celebrate => {
+            let honoree_index = index.find_honoree(premise.goal_index?)?;
+            return (honoree_index != index.child_index).then_some(("honoree", honoree_index));
+        }
+        PremiseKind::Torn => return Some(("grownup", find_other("grownup")?)),
+        _ => {}
+    }
     let clause = &index.prompt.clauses[premise.clause_index?];
     let subject_indexes = clause.list_subject_indexes();
     let is_thief = !["be", "become", "solve", "investigate"].contains(&clause.action.as_str());

@@ -36,6 +36,11 @@ pub struct Planner<'a> {
 impl<'a> Planner<'a> {
     pub fn bind_slots(mut self) -> Bindings {
         let mut bindings = Bindings::new(self.index.entities.clone());
+        bindings.bind_index("hero", 0);
+        bindings.bind_index("child", self.index.child_index);
+        for flag in &self.index.cue_flags {
+            bindings.bind_flag(flag);
+        }
         let casting = cast_characters(self.index, self.premise, &mut bindings);
         let packs = self.select_packs(&casting);
         let setting_pack = self.bind_setting(&packs.relevant, &mut bindings);
@@ -47,6 +52,7 @@ impl<'a> Planner<'a> {
         bind_clauses(self.index, self.premise, &party, &mut bindings);
         let activity_outfit = packs.relevant.iter().find_map(|pack| pack.outfit);
         dress_party(&party, setting_pack.outfit, activity_outfit, &mut bindings);
+        self.bind_pack_properties(&mut bindings);
         bindings
     }
 

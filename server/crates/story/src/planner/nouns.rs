@@ -4,10 +4,22 @@ use crayonberry_prompt::{ConcernKind, Noun, NounClass};
 use crayonberry_types::Weather;
 
 use super::Planner;
-use crate::{bindings::Bindings, content::PremiseKind, entity::Entity, premise::is_portable};
+use crate::{
+    bindings::Bindings,
+    content::PremiseKind,
+    entity::{Entity, is_portable},
+};
 
 const HIDING_PLACES: [&str; 9] = [
     "couch", "sofa", "bed", "closet", "rug", "table", "cupboard", "shed", "porch",
+];
+const NIGHT_WORDS: [&str; 6] = [
+    "night",
+    "midnight",
+    "overnight",
+    "asleep",
+    "sleeping",
+    "sleeps",
 ];
 const HIGH_PLACES: [&str; 5] = ["tree", "roof", "tower", "cliff", "ladder"];
 
@@ -44,9 +56,16 @@ impl Planner<'_> {
             self.find_spare_object(is_furniture)
                 .or(bindings.get_index("nook")),
         );
-        if self.premise.kind == PremiseKind::Concern(ConcernKind::Sharing) {
+        if let PremiseKind::Concern(
+            ConcernKind::Sharing
+            | ConcernKind::PickyEating
+            | ConcernKind::Pacifier
+            | ConcernKind::Separation,
+        ) = self.premise.kind
+        {
             let is_one_thing = |noun: &Noun| {
-                !noun.is_plural && (is_portable(noun) || noun.class == NounClass::Vehicle)
+                noun.class == NounClass::Food
+                    || !noun.is_plural && (is_portable(noun) || noun.class == NounClass::Vehicle)
             };
             bindings.bind_optional("token", self.find_spare_object(is_one_thing));
         }
@@ -64,6 +83,15 @@ impl Planner<'_> {
                     bindings.bind_phrase(slot, phrase);
                 }
             }
+        }
+        if self.index.has_phrase(&NIGHT_WORDS) {
+            bindings.bind_flag("at_night");
+        }
+        if let Some(index) = self
+            .index
+            .find_object(|noun| noun.class == NounClass::Occasion)
+        {
+            bindings.bind_phrase("occasion_name", &self.index.entities[index].noun.singular);
         }
         self.bind_goal(bindings);
     }
@@ -86,6 +114,12 @@ impl Planner<'_> {
                     .retain(|modifier| modifier != "lost" && modifier != "missing");
                 goal.introduction = goal.noun.format_indefinite();
             }
+            PremiseKind::Celebrate
+                if self.index.find_honoree(goal_index) == Some(self.index.child_index)
+                    && self.index.child_index == 0 =>
+            {
+                bindings.bind_flag("lead_is_honoree")
+            }
             PremiseKind::Journey => bindings.bind_index("marvel", goal_index),
             PremiseKind::Stuck => self.bind_trap(bindings),
             _ => {}
@@ -94,6 +128,9 @@ impl Planner<'_> {
         if actor.is_some() {
             bindings.bind_flag("goal_is_character");
             bindings.bind_index("peer", goal_index);
+        }
+        if noun.lemma == "treasure" {
+            bindings.bind_flag("goal_is_treasure");
         }
         if noun.is_plural || noun.is_mass {
             bindings.bind_flag("goal_is_many");

@@ -7,6 +7,7 @@ use crate::{
     bindings::Bindings,
     content::{Pack, PackTable, PremiseKind},
     entity::{Entity, list_pack_keys},
+    text::list_words,
 };
 
 /// These verbs leave the craft to their object: making a cake is baking, but drawing one is not.
@@ -37,7 +38,10 @@ impl<'a> Planner<'a> {
             Kind::Concern(concern) => vec![concern.to_string()],
             _ => Vec::new(),
         };
-        let is_skill = matches!(kind, Kind::Learn | Kind::Perform | Kind::Sport);
+        let is_skill = matches!(
+            kind,
+            Kind::Contest | Kind::Learn | Kind::Lesson | Kind::Perform | Kind::Sport
+        );
 
         let mut packs = Packs::default();
         let mut add = |table: &'a PackTable, keys: &[String], is_relevant: bool| {
@@ -53,14 +57,59 @@ impl<'a> Planner<'a> {
         add(&content.creatures, &self.list_creature_keys(casting), true);
         add(&content.skills, &activity_keys, is_skill);
         add(&content.occasions, &goal_keys, kind == Kind::Celebrate);
+        let clause_words = self.get_clause().map_or(Vec::new(), |clause| {
+            let mut words = list_words(&self.index.format_complement(clause));
+            words.extend(
+                self.get_goal()
+                    .into_iter()
+                    .flat_map(|goal| goal.noun.modifiers.clone()),
+            );
+            words.push(clause.action.clone());
+            words
+        });
+        let fear_keys = [goal_keys, clause_words.clone()].concat();
+        add(
+            &content.fears,
+            if kind == Kind::Fear { &fear_keys } else { &[] },
+            false,
+        );
+        let chore_keys = match kind {
+            Kind::Bath => vec!["bath".to_owned()],
+            Kind::Care => clause_words,
+            _ => Vec::new(),
+        };
+        add(&content.chores, &chore_keys, false);
         packs
     }
 
     fn list_activity_keys(&self, goal_keys: &[String]) -> Vec<String> {
         let mut keys = goal_keys.to_vec();
+        if let Some(contest) = self
+            .get_goal()
+            .filter(|_| self.premise.kind == PremiseKind::Contest)
+        {
+            keys.splice(0..0, list_words(&contest.introduction));
+        }
         if let Some(clause) = self.get_clause() {
+            if keys.is_empty() {
+                let mut mentions = self
+                    .index
+                    .list_mentions(clause)
+                    .map(|index| &self.index.entities[index]);
+                let target = mentions
+                    .find(|entity| entity.has_any_property(&["portable", "vehicle", "pastime"]));
+                keys = target.map_or(Vec::new(), |target| list_pack_keys(&target.noun));
+            }
+            let crafts = &self.content.crafts;
+            let is_object_refinement = crafts
+                .find(&keys)
+                .zip(crafts.find(&[&clause.action]))
+                .is_some_and(|(object_pack, verb_pack)| {
+                    object_pack.lineage.contains(&verb_pack.lineage[0])
+                });
             let is_verb_decisive = self.premise.kind == PremiseKind::Make
-                && !NEUTRAL_VERBS.contains(&clause.action.as_str());
+                && !NEUTRAL_VERBS.contains(&clause.action.as_str())
+                && !is_object_refinement;
             let position = if is_verb_decisive {
                 0
             } else {
@@ -87,6 +136,18 @@ impl<'a> Planner<'a> {
             })
             .filter(|key| !key.starts_with("class:"))
             .collect()
+    }
+
+    pub(super) fn bind_pack_properties(&self, bindings: &mut Bindings) {
+        let is_alive =
+            |entity: &&mut Entity| entity.actor.is_some() && entity.get_nature_key().is_none();
+        for entity in bindings.entities.iter_mut().filter(is_alive) {
+            let pack = self
+                .content
+                .creatures
+                .find_or_default(&entity.list_pack_keys());
+            entity.pack_properties.clone_from(&pack.properties);
+        }
     }
 
     /// Binds the pack's slots that are still unbound.

@@ -1,6 +1,8 @@
 //! Binds the phrases that come from the prompt's clauses.
 
-use crayonberry_prompt::{Clause, ClauseKind, NounClass, conjugate_verb};
+use crayonberry_prompt::{
+    Clause, ClauseKind, ConcernKind, NounClass, Segment, VerbForms, conjugate_verb,
+};
 
 use crate::{
     bindings::Bindings,
@@ -9,6 +11,9 @@ use crate::{
     prompt_index::PromptIndex,
 };
 
+const MOURNING_WORDS: [&str; 9] = [
+    "dies", "die", "passes", "misses", "miss", "asking", "asks", "cries", "crying",
+];
 const EVENT_SLOT_COUNT: usize = 5;
 /// Verbs that take a skill as their object without saying how it is practiced.
 const VAGUE_VERBS: [&str; 10] = [
@@ -23,6 +28,9 @@ pub fn bind_clauses(
 ) {
     if premise.kind == PremiseKind::Events {
         return bind_events(index, bindings);
+    }
+    if matches!(premise.kind, PremiseKind::Concern(_)) {
+        return bind_concern_clauses(index, premise, bindings);
     }
     let clause = premise
         .clause_index
@@ -50,9 +58,26 @@ pub fn bind_clauses(
         let complement = index.format_complement(clause);
         let location = complement
             .trim_start_matches("stuck ")
-            .trim_start_matches("trapped ");
-        if matches!(premise.kind, PremiseKind::Stuck | PremiseKind::Dwelling)
-            && location.contains(' ')
+            .trim_start_matches("trapped ")
+            .trim_start_matches("lost")
+            .trim_start_matches("left ")
+            .trim_start_matches("behind")
+            .trim_start();
+        if clause.kind == ClauseKind::Lack {
+            bindings.bind_flag("task_is_inability");
+        }
+        if ["lose", "misplace"].contains(&clause.action.as_str())
+            || clause
+                .complement
+                .iter()
+                .any(|segment| matches!(segment, Segment::Possessive(_)))
+        {
+            bindings.bind_flag("goal_is_owned");
+        }
+        if matches!(
+            premise.kind,
+            PremiseKind::Stuck | PremiseKind::Dwelling | PremiseKind::LeftBehind
+        ) && location.contains(' ')
         {
             bindings.bind_phrase("location", location);
         }
@@ -77,7 +102,7 @@ pub fn bind_clauses(
             .is_some_and(|verb| VAGUE_VERBS.contains(&verb))
     };
     let task = match premise.kind {
-        PremiseKind::Learn | PremiseKind::Perform | PremiseKind::Sport
+        PremiseKind::Learn | PremiseKind::Lesson | PremiseKind::Perform | PremiseKind::Sport
             if task.as_ref().is_none_or(is_vague) =>
         {
             format_skill_task(bindings).or(task)
@@ -92,15 +117,60 @@ pub fn bind_clauses(
         _ => task,
     };
     if let Some(task) = task {
-        let (verb, complement) = task.split_once(' ').unwrap_or((&task, ""));
-        let forms = conjugate_verb(verb);
-        bindings.bind_phrase(
-            "tasking",
-            format!("{} {complement}", forms.gerund).trim_end(),
-        );
-        bindings.bind_phrase("tasked", format!("{} {complement}", forms.past).trim_end());
-        bindings.bind_phrase("task", &task);
+        bind_task(&task, bindings);
     }
+}
+
+/// Binds `detail` to the parent's sentences about the worry, or `pastime` to what the lead used to
+/// do with someone who has died.
+fn bind_concern_clauses(index: &PromptIndex, premise: &Premise, bindings: &mut Bindings) {
+    let mut clauses = index
+        .prompt
+        .clauses
+        .iter()
+        .filter(|clause| clause.is_well_formed);
+    if premise.kind == PremiseKind::Concern(ConcernKind::Bereavement) {
+        let is_pastime = |clause: &&Clause| {
+            clause.kind != ClauseKind::Background
+                && !clause.is_negated
+                && index.is_activity(clause)
+                && !index.has_clause_phrase(clause, &MOURNING_WORDS)
+        };
+        if let Some(clause) = clauses.find(is_pastime) {
+            let company: Vec<String> = (0..index.prompt.cast.len())
+                .map(|cast_index| format!(" with {}", index.format_mention(cast_index)))
+                .chain([" together".to_owned()])
+                .collect();
+            let task = strip_suffixes(index.format_task(clause, None), &company);
+            bindings.bind_phrase("pastime", conjugate_phrase(&task, |forms| forms.past));
+        }
+        return;
+    }
+    // A concern without a subject is the child's, although the parser gives it to the hero.
+    let is_misattributed =
+        |clause: &Clause| premise.subject_index != 0 && clause.list_subject_indexes() == [0];
+    let quoted = clauses.filter(|clause| {
+        clause.kind != ClauseKind::Background
+            && !index.is_implicit(clause)
+            && !is_misattributed(clause)
+    });
+    let detail = index.format_sentences(&quoted.collect::<Vec<_>>());
+    if !detail.is_empty() {
+        bindings.bind_phrase("detail", detail);
+    }
+}
+
+fn conjugate_phrase(task: &str, select_form: impl Fn(VerbForms) -> String) -> String {
+    let (verb, complement) = task.split_once(' ').unwrap_or((task, ""));
+    format!("{} {complement}", select_form(conjugate_verb(verb)))
+        .trim_end()
+        .to_owned()
+}
+
+pub fn bind_task(task: &str, bindings: &mut Bindings) {
+    bindings.bind_phrase("tasking", conjugate_phrase(task, |forms| forms.gerund));
+    bindings.bind_phrase("tasked", conjugate_phrase(task, |forms| forms.past));
+    bindings.bind_phrase("task", task);
 }
 
 /// The plot itself says who comes along and where they are.

@@ -2,6 +2,7 @@
 
 mod clause;
 mod noun;
+mod trigger;
 
 use crayonberry_prompt::{
     CastKind, CastMember, Clause, ClauseKind, ConcernKind, Noun, NounClass, ParsedPrompt, Tone,
@@ -10,10 +11,11 @@ use crayonberry_prompt::{
 use self::{
     clause::classify_clause,
     noun::{classify_noun, list_cast_premises},
+    trigger::list_trigger_premises,
 };
 use crate::{
     content::{Content, PremiseKind},
-    entity::list_pack_keys,
+    entity::{is_portable, list_pack_keys},
     prompt_index::PromptIndex,
 };
 
@@ -87,6 +89,7 @@ pub fn list_premises(index: &PromptIndex, content: &Content) -> Vec<Premise> {
                 }),
         );
     }
+    premises.extend(list_trigger_premises(index, content));
     premises.extend(list_cast_premises(prompt));
     for (entity_index, position) in index.list_object_indexes().zip(0..) {
         let mut premises_of_noun = classify_noun(&index.entities[entity_index].noun, content);
@@ -151,16 +154,6 @@ pub fn list_story_clauses(prompt: &ParsedPrompt) -> impl Iterator<Item = &Clause
         .filter(|clause| clause.kind != ClauseKind::Background)
 }
 
-pub fn is_portable(noun: &Noun) -> bool {
-    use NounClass::{Clothing, Food, Instrument, Material, Nature, Plant, Thing, Toy};
-    let is_small = match noun.class {
-        Clothing | Food | Instrument | Plant | Thing | Toy => true,
-        Material | Nature => !noun.is_mass && noun.weather.is_none(),
-        _ => false,
-    };
-    is_small && !noun.is_unique && !noun.is_proper
-}
-
 /// Returns the job of an unnamed character such as "a pirate", which the hero can share.
 pub fn get_job(member: &CastMember) -> Option<&Noun> {
     let is_unnamed_person = member.name.is_none() && member.kind == CastKind::Person;
@@ -173,7 +166,12 @@ fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
     let prompt = index.prompt;
     let concern = prompt.concern.as_ref()?;
     let is_candidate = |cast_index: &usize| {
-        Some(*cast_index) != concern.cast_index && index.is_young_person(*cast_index)
+        let is_saved_hero = *cast_index == 0
+            && prompt.cast[0].kind != CastKind::Person
+            && prompt.cast[0].is_in_prompt
+            && concern.kind != ConcernKind::Bereavement;
+        Some(*cast_index) != concern.cast_index
+            && (index.is_young_person(*cast_index) || is_saved_hero)
     };
     let subject_index = (prompt.clauses.iter().flat_map(Clause::list_subject_indexes))
         .chain((0..prompt.cast.len()).filter(|cast_index| prompt.cast[*cast_index].is_in_prompt))
@@ -198,12 +196,13 @@ fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
         // The clause that names the fear gives the same premise, with its object as the goal.
         return None;
     }
-    let is_rival = |cast_index: &usize| {
-        concern.kind == ConcernKind::Sharing
+    let is_peer = |cast_index: &usize| {
+        concern.kind != ConcernKind::Bereavement
             && *cast_index != subject_index
+            && *cast_index != index.child_index
             && index.is_young_person(*cast_index)
     };
-    let peer_index = concern.cast_index.or((1..prompt.cast.len()).find(is_rival));
+    let peer_index = concern.cast_index.or((1..prompt.cast.len()).find(is_peer));
     Some(
         Premise::new(
             PremiseKind::Concern(concern.kind),

@@ -4,11 +4,11 @@ use crayonberry_prompt::{CastKind, Noun, NounClass, ParsedPrompt};
 
 use super::{
     GENERAL_CLAUSE_SCORE, NOUN_SCORE, Premise, STRONG_NOUN_SCORE, get_job, get_role_kind,
-    get_skill_kind, is_portable,
+    get_skill_kind,
 };
 use crate::{
     content::{Content, PremiseKind},
-    entity::list_pack_keys,
+    entity::{is_portable, list_pack_keys},
 };
 
 pub fn list_cast_premises(prompt: &ParsedPrompt) -> Vec<Premise> {

@@ -76,9 +76,13 @@ pub fn classify_clause(clause: &Clause, index: &PromptIndex, content: &Content) 
 fn get_score(kind: Kind) -> i32 {
     match kind {
         Kind::Alive | Kind::Mischief | Kind::Mystery => URGENT_CLAUSE_SCORE + 25,
-        Kind::Fear | Kind::Lost | Kind::Rescue | Kind::Sleep | Kind::Stuck | Kind::Wake => {
-            URGENT_CLAUSE_SCORE
-        }
+        Kind::Fear
+        | Kind::Lost
+        | Kind::Rescue
+        | Kind::Sleep
+        | Kind::Stuck
+        | Kind::Unwell
+        | Kind::Wake => URGENT_CLAUSE_SCORE,
         Kind::Business | Kind::Chase | Kind::Explore | Kind::Visit => CLAUSE_SCORE + 12,
         Kind::Discover | Kind::Learn | Kind::Make | Kind::Seek => CLAUSE_SCORE + 3,
         Kind::Dwelling | Kind::Journey | Kind::Liking | Kind::Ride => GENERAL_CLAUSE_SCORE + 3,

@@ -5,8 +5,8 @@ use crayonberry_prompt::{CastKind, ClauseKind, NounClass};
 use super::{Classifier, Reading};
 use crate::{
     content::PremiseKind as Kind,
-    entity::Entity,
-    premise::{get_role_kind, get_skill_kind, is_portable},
+    entity::{Entity, is_portable},
+    premise::{get_role_kind, get_skill_kind},
 };
 
 impl Classifier<'_> {
@@ -43,6 +43,25 @@ impl Classifier<'_> {
                         .is_some_and(|word| !word.ends_with("ing"))
                 }),
             ))
+        } else if self.has_action(&["cheer up", "cheer", "comfort"])
+            && self
+                .get_object()
+                .is_some_and(|object| object.actor.is_some())
+        {
+            Some((Kind::Unwell, self.object_index))
+        } else if other_subject_index.is_some()
+            && self.has_action(&["be", "get", "feel", "have", "catch"])
+            && self.has_word(&[
+                "sick",
+                "ill",
+                "poorly",
+                "unwell",
+                "sad",
+                "flu",
+                "chickenpox",
+            ])
+        {
+            Some((Kind::Unwell, other_subject_index))
         } else if seeks_friend || self.has_word(&["lonely"]) {
             Some((Kind::Friendship, None))
         } else if is_other_in_state(&["stuck", "trapped"]) {
