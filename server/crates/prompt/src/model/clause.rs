@@ -32,8 +32,10 @@ pub enum ClauseLink {
     /// This clause is the purpose of the previous one: "so that they can cross".
     SoThat,
     When,
+    Whenever,
     While,
     If,
+    Unless,
     Until,
     Before,
     After,
@@ -52,7 +54,9 @@ impl ClauseLink {
             Self::So => "so",
             Self::SoThat => "so that",
             Self::When => "when",
+            Self::Whenever => "whenever",
             Self::While => "while",
+            Self::Unless => "unless",
             Self::If => "if",
             Self::Until => "until",
             Self::Before => "before",
@@ -63,9 +67,10 @@ impl ClauseLink {
 
     /// The clause qualifies the previous one, and does not state a fact by itself.
     pub fn is_dependent(self) -> bool {
+        use ClauseLink::*;
         matches!(
             self,
-            Self::SoThat | Self::When | Self::While | Self::If | Self::Until | Self::Before
+            SoThat | When | Whenever | While | If | Unless | Until | Before
         )
     }
 }

@@ -86,6 +86,15 @@ pub enum ConcernKind {
     PickyEating,
     Separation,
     Teasing,
+    Glasses,
+    Bedtime,
+    Losing,
+    Siblings,
+    Sleepover,
+    Toothbrushing,
+    Tidying,
+    Honesty,
+    Flying,
     /// Any other fear. A clause of kind `Fear` names it.
     Fear,
 }
