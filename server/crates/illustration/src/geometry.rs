@@ -23,6 +23,18 @@ pub(crate) fn flatten_to_lines(path: &BezPath, tolerance: f64) -> Vec<Line> {
     lines
 }
 
+/// Like `flatten_to_lines`, and closes each open subpath as its fill does.
+pub(crate) fn flatten_to_polygons(path: &BezPath, tolerance: f64) -> Vec<Line> {
+    let mut lines = flatten_to_lines(path, tolerance);
+    let closing_lines: Vec<Line> = lines
+        .chunk_by(|previous, next| previous.p1 == next.p0)
+        .map(|subpath| Line::new(subpath[subpath.len() - 1].p1, subpath[0].p0))
+        .filter(|line| line.p0 != line.p1)
+        .collect();
+    lines.extend(closing_lines);
+    lines
+}
+
 /// The x coordinates at which `edges` cross the horizontal line at `y`, in no order.
 pub(crate) fn find_crossings(edges: &[Line], y: f64) -> impl Iterator<Item = f64> {
     edges

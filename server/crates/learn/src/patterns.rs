@@ -2,7 +2,7 @@
 
 use std::f64::consts::{PI, TAU};
 
-use crayonberry_page::{Fill, Shape};
+use crayonberry_page::{Drawing, Fill, Shape};
 use crayonberry_types::DetailLevel;
 use kurbo::{
     Affine, BezPath, Circle, Line, ParamCurve, ParamCurveArclen, Point, Rect, Shape as _, Vec2,
@@ -89,13 +89,25 @@ pub fn draw_headline(sheet: &mut Worksheet, text: &str, area: Rect) {
 
 /// Returns the parts of `lines` that are inside `boundary`, to within `CLIP_STEP`.
 fn clip_lines(lines: &BezPath, boundary: &BezPath) -> BezPath {
+    let bounds = boundary.bounding_box();
+    // One pixel per page unit. A lookup is much faster than a winding test on the curves.
+    let silhouette = Drawing {
+        width: bounds.x1.ceil(),
+        height: bounds.y1.ceil(),
+        shapes: vec![Shape::new(boundary.clone(), Fill::Black, 0.0)],
+    }
+    .render_grayscale(bounds.x1.ceil() as u32);
+    let is_inside = |point: Point| {
+        let pixel = silhouette.get_pixel_checked(point.x as u32, point.y as u32);
+        bounds.contains(point) && pixel.is_some_and(|luma| luma.0[0] < u8::MAX / 2)
+    };
     let mut clipped = BezPath::new();
     for segment in lines.segments() {
         let step_count = (segment.arclen(CLIP_STEP) / CLIP_STEP).ceil();
         let (mut previous, mut was_drawing) = (segment.start(), false);
         for point in (1..=step_count as u32).map(|step| segment.eval(f64::from(step) / step_count))
         {
-            let is_drawing = boundary.contains(previous.midpoint(point));
+            let is_drawing = is_inside(previous.midpoint(point));
             if is_drawing && !was_drawing {
                 clipped.move_to(previous);
             }

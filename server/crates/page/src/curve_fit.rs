@@ -13,6 +13,11 @@ const MAX_REPARAMETERIZATION_COUNT: usize = 3;
 /// A fit whose error exceeds this multiple of the tolerance is split without reparameterization.
 const REPARAMETERIZATION_ERROR_RATIO: f64 = 12.0;
 
+/// Reparameterization stops once a step leaves more than this fraction of the error.
+const STALLED_ERROR_RATIO: f64 = 0.8;
+/// A long run is first fitted with about this many of its points, which rejects most runs cheaply.
+const COARSE_POINT_COUNT: usize = 10;
+
 /// Appends a closed subpath that stays within about `tolerance` of `points`.
 pub fn append_closed_curve(path: &mut BezPath, points: &[Point], tolerance: f64) {
     let count = points.len();
@@ -22,7 +27,8 @@ pub fn append_closed_curve(path: &mut BezPath, points: &[Point], tolerance: f64)
     let corners = find_corners(points);
     let breakpoints = match corners[..] {
         [] => vec![0, count / 2],
-        [corner] => vec![corner, corner + count / 2],
+        [corner] if corner < count / 2 => vec![corner, corner + count / 2],
+        [corner] => vec![corner - count / 2, corner],
         _ => corners.clone(),
     };
 
@@ -31,7 +37,8 @@ pub fn append_closed_curve(path: &mut BezPath, points: &[Point], tolerance: f64)
     for (&start, end) in breakpoints.iter().zip(ends.chain([breakpoints[0] + count])) {
         let step_count = (end - start).div_ceil(SAMPLE_STEP);
         let samples: Vec<Point> = (0..=step_count)
-            .map(|step| points[(start + (end - start) * step / step_count) % count])
+            .map(|step| start + ((end - start) * step) / step_count)
+            .map(|index| points[index.checked_sub(count).unwrap_or(index)])
             .collect();
         let get_tangent = |index: usize, one_sided_chord: Vec2| {
             if corners.contains(&(index % count)) {
@@ -52,15 +59,20 @@ pub fn append_closed_curve(path: &mut BezPath, points: &[Point], tolerance: f64)
 /// Returns the indices, in ascending order, at which the turning angle has a sharp local maximum.
 fn find_corners(points: &[Point]) -> Vec<usize> {
     let count = points.len();
-    let chords: Vec<Vec2> = points
-        .iter()
-        .zip(points.iter().cycle().skip(CORNER_WINDOW))
-        .map(|(&start, &end)| normalize(end - start))
-        .collect();
-    let cosines: Vec<f64> = chords
-        .iter()
-        .zip(chords.iter().cycle().skip(count - CORNER_WINDOW))
-        .map(|(outgoing, &incoming)| outgoing.dot(incoming))
+    let wrapped = [
+        &points[count - CORNER_WINDOW..],
+        points,
+        &points[..CORNER_WINDOW],
+    ]
+    .concat();
+    let cosines: Vec<f64> = wrapped
+        .windows(2 * CORNER_WINDOW + 1)
+        .map(|window| {
+            let incoming = window[CORNER_WINDOW] - window[0];
+            let outgoing = window[2 * CORNER_WINDOW] - window[CORNER_WINDOW];
+            let length_product = (incoming.hypot2() * outgoing.hypot2()).sqrt();
+            incoming.dot(outgoing) / length_product.max(f64::EPSILON)
+        })
         .collect();
     (0..count)
         .filter(|&index| {
@@ -85,22 +97,10 @@ fn append_open_curve(path: &mut BezPath, points: &[Point], tangents: [Vec2; 2], 
         return;
     }
 
-    let mut parameters = parameterize_by_chord_length(points);
-    let mut split_index = last / 2;
-    for _ in 0..=MAX_REPARAMETERIZATION_COUNT {
-        let curve = solve_control_points(points, &parameters, tangents);
-        let error;
-        (split_index, error) = find_max_error(&curve, points, &parameters);
-        if error <= tolerance {
-            path.curve_to(curve.p1, curve.p2, curve.p3);
-            return;
-        }
-        if error > tolerance * REPARAMETERIZATION_ERROR_RATIO {
-            break;
-        }
-        reparameterize(&curve, points, &mut parameters);
-    }
-
+    let split_index = match fit_cubic(points, tangents, tolerance) {
+        Fit::Curve(curve) => return path.curve_to(curve.p1, curve.p2, curve.p3),
+        Fit::Split { index } => index,
+    };
     let tangent = normalize(points[split_index + 1] - points[split_index - 1]);
     append_open_curve(
         path,
@@ -116,9 +116,49 @@ fn append_open_curve(path: &mut BezPath, points: &[Point], tangents: [Vec2; 2], 
     );
 }
 
+enum Fit {
+    Curve(CubicBez),
+    /// No curve is close enough. `index` is the interior point with the largest error.
+    Split {
+        index: usize,
+    },
+}
+
+fn fit_cubic(points: &[Point], tangents: [Vec2; 2], tolerance: f64) -> Fit {
+    let step = points.len() / COARSE_POINT_COUNT;
+    if step > 1 {
+        let last = points.len() - 1;
+        let indices = (0..last).step_by(step).chain([last]);
+        let coarse_points: Vec<Point> = indices.map(|index| points[index]).collect();
+        if let Fit::Split { index } = fit_cubic(&coarse_points, tangents, tolerance) {
+            return Fit::Split {
+                index: index * step,
+            };
+        }
+    }
+
+    let mut parameters = parameterize_by_chord_length(points);
+    let mut max_promising_error = tolerance * REPARAMETERIZATION_ERROR_RATIO;
+    let mut remaining_count = MAX_REPARAMETERIZATION_COUNT;
+    loop {
+        let curve = solve_control_points(points, &parameters, tangents);
+        let (index, error) = find_max_error(&curve, points, &parameters);
+        if error <= tolerance {
+            return Fit::Curve(curve);
+        }
+        if error > max_promising_error || remaining_count == 0 {
+            return Fit::Split { index };
+        }
+        max_promising_error = error * STALLED_ERROR_RATIO;
+        remaining_count -= 1;
+        reparameterize(&curve, points, &mut parameters);
+    }
+}
+
 fn parameterize_by_chord_length(points: &[Point]) -> Vec<f64> {
     let mut length = 0.0;
-    let mut parameters = vec![0.0];
+    let mut parameters = Vec::with_capacity(points.len());
+    parameters.push(0.0);
     parameters.extend(points.windows(2).map(|pair| {
         length += (pair[1] - pair[0]).hypot2().sqrt();
         length

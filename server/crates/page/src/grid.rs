@@ -17,14 +17,6 @@ impl<T: Copy> Grid<T> {
         }
     }
 
-    pub fn map<U>(&self, convert: impl Fn(T) -> U) -> Grid<U> {
-        Grid {
-            width: self.width,
-            height: self.height,
-            cells: self.cells.iter().map(|&cell| convert(cell)).collect(),
-        }
-    }
-
     /// The index difference between a cell and the cell below it.
     pub fn get_stride(&self) -> usize {
         self.width + 2

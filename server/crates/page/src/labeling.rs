@@ -1,10 +1,16 @@
 //! Connected-component labeling and label growth on a grid.
 
+use std::collections::VecDeque;
+
 use crate::grid::Grid;
 
-pub type Label = u32;
+/// Signed, so that the largest label of a cell's neighbors is never `BORDER`.
+pub type Label = i16;
 pub const UNLABELED: Label = 0;
-pub const BORDER: Label = Label::MAX;
+pub const BORDER: Label = -1;
+/// The steps of growth that sweep the whole grid. They reach most cells, and are vectorized.
+const SWEEP_COUNT: usize = 4;
+const SCAN_BLOCK_LENGTH: usize = 16;
 
 /// A horizontal run of cell indices.
 pub type Span = std::ops::Range<usize>;
@@ -13,6 +19,8 @@ pub type Span = std::ops::Range<usize>;
 pub struct Labeling {
     pub labels: Grid<Label>,
     pub label_count: Label,
+    /// The unlabeled cells in ascending order, so that no step has to scan the whole grid.
+    unlabeled_spans: Vec<Span>,
 }
 
 impl Labeling {
@@ -22,81 +30,52 @@ impl Labeling {
             labels.get_row_mut(y).fill(UNLABELED);
         }
         Self {
+            unlabeled_spans: (0..height).map(|y| labels.get_row_range(y)).collect(),
             labels,
             label_count: 0,
         }
     }
 
-    /// Gives a new label to each accepted 4-connected component of unlabeled member cells.
-    pub fn label_components(
-        &mut self,
-        is_member: impl Fn(usize) -> bool,
-        is_accepted: impl Fn(&[Span]) -> bool,
-    ) {
-        let mut rejected_spans = Vec::new();
-        for index in 0..self.labels.cells.len() {
-            if self.labels.cells[index] == UNLABELED && is_member(index) {
-                let spans = self.flood_fill(index, self.label_count + 1, &is_member);
-                if is_accepted(&spans) {
-                    self.label_count += 1;
-                } else {
-                    rejected_spans.extend(spans);
-                }
-            }
-        }
-        for span in rejected_spans {
-            self.labels.cells[span].fill(UNLABELED);
-        }
+    pub fn get_unlabeled_spans(&self) -> &[Span] {
+        &self.unlabeled_spans
     }
 
-    fn flood_fill(
+    /// Gives a new label to each accepted 4-connected component of unlabeled member cells.
+    /// `is_member` tests a cell's entry in `values`.
+    pub fn label_components(
         &mut self,
-        start: usize,
-        label: Label,
-        is_member: impl Fn(usize) -> bool,
-    ) -> Vec<Span> {
-        let stride = self.labels.get_stride();
-        let cells = &mut self.labels.cells;
-        let is_open = |cells: &[Label], index: usize| cells[index] == UNLABELED && is_member(index);
-        let (mut spans, mut stack) = (Vec::new(), vec![start]);
-        while let Some(seed) = stack.pop() {
-            if cells[seed] != UNLABELED {
-                continue;
-            }
-            let mut span = seed..seed + 1;
-            while is_open(cells, span.start - 1) {
-                span.start -= 1;
-            }
-            while is_open(cells, span.end) {
-                span.end += 1;
-            }
-            cells[span.clone()].fill(label);
-            for row_start in [span.start - stride, span.start + stride] {
-                let mut was_open = false;
-                for index in row_start..row_start + span.len() {
-                    let is_now_open = is_open(cells, index);
-                    if is_now_open && !was_open {
-                        stack.push(index);
-                    }
-                    was_open = is_now_open;
+        values: &Grid<u8>,
+        is_member: impl Fn(u8) -> bool,
+        is_accepted: impl Fn(&[Span]) -> bool,
+    ) {
+        let member_spans = select_spans(&self.unlabeled_spans, &values.cells, is_member);
+        for component in group_connected_spans(member_spans, self.labels.get_stride()) {
+            // Components beyond the last label stay unlabeled, and their neighbors grow into them.
+            if self.label_count < Label::MAX && is_accepted(&component) {
+                self.label_count += 1;
+                for span in component {
+                    self.labels.cells[span].fill(self.label_count);
                 }
             }
-            spans.push(span);
         }
-        spans
+        self.update_unlabeled_spans();
     }
 
     /// Extends all labels breadth-first into the unlabeled member cells that they can reach.
-    pub fn grow_labels(&mut self, is_member: impl Fn(usize) -> bool) {
+    pub fn grow_labels(&mut self, values: &Grid<u8>, is_member: impl Fn(u8) -> bool) {
+        for _ in 0..SWEEP_COUNT {
+            self.grow_by_one_cell(values, &is_member);
+        }
+        self.update_unlabeled_spans();
+
         let labels = &mut self.labels;
-        let mut queue = std::collections::VecDeque::new();
-        for (index, &label) in labels.cells.iter().enumerate() {
-            if label == UNLABELED && is_member(index) {
-                let neighbors = labels.get_neighbors(index).map(|other| labels.cells[other]);
-                let source = neighbors
-                    .iter()
-                    .find(|&&other| other != UNLABELED && other != BORDER);
-                queue.extend(source.map(|&source| (index, source)));
+        let mut queue = VecDeque::new();
+        let spans = select_spans(&self.unlabeled_spans, &values.cells, &is_member);
+        for index in spans.into_iter().flatten() {
+            let neighbors = labels.get_neighbors(index).map(|other| labels.cells[other]);
+            let source = neighbors.into_iter().fold(UNLABELED, Label::max);
+            if source != UNLABELED {
+                queue.push_back((index, source));
             }
         }
         for &(index, label) in &queue {
@@ -104,11 +83,101 @@ impl Labeling {
         }
         while let Some((index, label)) = queue.pop_front() {
             for neighbor in labels.get_neighbors(index) {
-                if labels.cells[neighbor] == UNLABELED && is_member(neighbor) {
+                if labels.cells[neighbor] == UNLABELED && is_member(values.cells[neighbor]) {
                     labels.cells[neighbor] = label;
                     queue.push_back((neighbor, label));
                 }
             }
         }
+        self.update_unlabeled_spans();
     }
+
+    /// Gives each unlabeled member cell the largest label of its four neighbors.
+    fn grow_by_one_cell(&mut self, values: &Grid<u8>, is_member: impl Fn(u8) -> bool) {
+        let (width, stride) = (self.labels.width, self.labels.get_stride());
+        // Two rows as they were before this step, with their border cells.
+        let (mut upper_row, mut current_row) = (vec![BORDER; stride], vec![BORDER; stride]);
+        for y in 0..self.labels.height {
+            let range = self.labels.get_row_range(y);
+            current_row.copy_from_slice(&self.labels.cells[range.start - 1..range.end + 1]);
+            let (row, lower) = self.labels.cells[range.start..].split_at_mut(stride);
+            let (row, lower, upper) =
+                (&mut row[..width], &lower[..width], &upper_row[1..][..width]);
+            let (left, right) = (&current_row[..width], &current_row[2..][..width]);
+            let row_values = &values.cells[range.start..][..width];
+            for x in 0..width {
+                let source = left[x].max(right[x]).max(upper[x].max(lower[x]));
+                let is_open = (row[x] == UNLABELED) & is_member(row_values[x]);
+                row[x] |= source.max(UNLABELED) & -Label::from(is_open);
+            }
+            std::mem::swap(&mut upper_row, &mut current_row);
+        }
+    }
+
+    fn update_unlabeled_spans(&mut self) {
+        let is_unlabeled = |label| label == UNLABELED;
+        self.unlabeled_spans =
+            select_spans(&self.unlabeled_spans, &self.labels.cells, is_unlabeled);
+    }
+}
+
+/// Returns the runs of member cells within `spans`.
+pub fn select_spans<T: Copy>(
+    spans: &[Span],
+    cells: &[T],
+    is_member: impl Fn(T) -> bool,
+) -> Vec<Span> {
+    let mut selected = Vec::new();
+    for span in spans {
+        let mut end = span.start;
+        while end < span.end {
+            let start = end + count_leading(&cells[end..span.end], |cell| !is_member(cell));
+            end = start + count_leading(&cells[start..span.end], &is_member);
+            if start < end {
+                selected.push(start..end);
+            }
+        }
+    }
+    selected
+}
+
+/// Counts the cells at the start that satisfy `predicate`.
+fn count_leading<T: Copy>(cells: &[T], predicate: impl Fn(T) -> bool) -> usize {
+    // Without a short circuit, the test of a block is vectorized.
+    let (blocks, _) = cells.as_chunks::<SCAN_BLOCK_LENGTH>();
+    let block_count = (blocks.iter())
+        .take_while(|block| block.iter().fold(true, |all, &cell| all & predicate(cell)))
+        .count();
+    let skipped_count = block_count * SCAN_BLOCK_LENGTH;
+    let remainder = cells[skipped_count..].iter();
+    skipped_count + remainder.take_while(|&&cell| predicate(cell)).count()
+}
+
+/// Groups ascending `spans` by 4-connectivity with a union-find, in the order of their first cells.
+fn group_connected_spans(spans: Vec<Span>, stride: usize) -> Vec<Vec<Span>> {
+    let mut parents: Vec<usize> = (0..spans.len()).collect();
+    let mut first_upper = 0;
+    for (index, span) in spans.iter().enumerate() {
+        while spans[first_upper].end + stride <= span.start {
+            first_upper += 1;
+        }
+        for upper in (first_upper..).take_while(|&upper| spans[upper].start + stride < span.end) {
+            let [first, second] = [upper, index].map(|node| find_root(&mut parents, node));
+            parents[first.max(second)] = first.min(second);
+        }
+    }
+    let mut components = vec![Vec::new(); spans.len()];
+    for (index, span) in spans.into_iter().enumerate() {
+        components[find_root(&mut parents, index)].push(span);
+    }
+    components.retain(|component| !component.is_empty());
+    components
+}
+
+fn find_root(parents: &mut [usize], mut node: usize) -> usize {
+    while parents[node] != node {
+        parents[node] = parents[parents[node]];
+        node = parents[node];
+    }
+    node
 }

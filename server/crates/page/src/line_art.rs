@@ -20,14 +20,15 @@ pub fn trace_line_art(image: &GrayImage, scale: f64) -> BezPath {
         luma.get_row_mut(y).copy_from_slice(row);
     }
     let mut path = BezPath::new();
-    for contour in trace_contours(&luma.map(|value| value < INK_THRESHOLD), false) {
-        let points: Vec<Point> = contour
-            .edges
+    let is_ink = |value: u8| value < INK_THRESHOLD;
+    let units_per_pixel = scale.recip();
+    trace_contours(&luma, is_ink, false, |_, edges| {
+        let points: Vec<Point> = edges
             .iter()
-            .map(|&edge| (interpolate_crossing(&luma, edge).to_vec2() / scale).to_point())
+            .map(|&edge| (interpolate_crossing(&luma, edge).to_vec2() * units_per_pixel).to_point())
             .collect();
         append_closed_curve(&mut path, &points, FIT_TOLERANCE);
-    }
+    });
     path
 }
 
@@ -36,6 +37,5 @@ fn interpolate_crossing(luma: &Grid<u8>, edge: BoundaryEdge) -> Point {
     let inside = f64::from(luma.cells[edge.inside]);
     let outside = f64::from(luma.cells[edge.outside]);
     let fraction = (f64::from(INK_THRESHOLD) - 0.5 - inside) / (outside - inside);
-    luma.get_center(edge.inside)
-        .lerp(luma.get_center(edge.outside), fraction)
+    edge.interpolate(luma, fraction)
 }

@@ -32,9 +32,17 @@ fn append_number(data: &mut String, tenths: i64) {
     } else if data.ends_with(|character: char| character.is_ascii_digit()) {
         data.push(' ');
     }
-    data.push_str(&(tenths.abs() / 10).to_string());
-    let fraction = (tenths.abs() % 10) as u8;
-    if fraction > 0 {
-        data.extend(['.', char::from(b'0' + fraction)]);
+    append_digits(data, tenths.abs() / 10);
+    if tenths % 10 != 0 {
+        data.push('.');
+        append_digits(data, tenths.abs() % 10);
     }
+}
+
+/// Appends a non-negative `value` without the allocation of `to_string`.
+fn append_digits(data: &mut String, value: i64) {
+    if value >= 10 {
+        append_digits(data, value / 10);
+    }
+    data.push(char::from(b'0' + (value % 10) as u8));
 }

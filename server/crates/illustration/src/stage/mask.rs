@@ -1,9 +1,11 @@
 //! Coarse silhouettes for overlap tests: one bit per cell, one integer per row.
 
-use crayonberry_page::Fill;
-use kurbo::{ParamCurve as _, Rect, Shape as _, Vec2};
+use std::ops::Range;
 
-use crate::geometry::{find_crossings, flatten_to_lines};
+use crayonberry_page::Fill;
+use kurbo::{Line, Rect, Vec2};
+
+use crate::geometry::{flatten_to_lines, flatten_to_polygons};
 use crate::sprite::Sprite;
 
 /// The side of a cell in page units. A row of 128 cells spans the width of a page.
@@ -40,29 +42,42 @@ pub(crate) struct Mask {
 impl Mask {
     pub fn from_sprite(sprite: &Sprite) -> Self {
         let mut mask = Self::default();
+        // The cells whose centers are inside the current element, by the even-odd rule.
+        let mut interior_rows = [0; MAX_ROW_COUNT as usize];
         for element in sprite.elements() {
-            let edges = flatten_to_lines(&element.path, CELL_SIZE / 4.0);
-            for edge in &edges {
-                let step_count = (2.0 * edge.length() / CELL_SIZE).ceil().max(1.0);
-                for step in 0..=step_count as u32 {
-                    let point = edge.eval(f64::from(step) / step_count);
-                    mask.fill_span(to_cell(point.y), point.x, point.x);
+            let mut touched_rows = MAX_ROW_COUNT..0;
+            let is_filled = element.fill != Fill::None;
+            let flatten = if is_filled {
+                flatten_to_polygons
+            } else {
+                flatten_to_lines
+            };
+            for edge in flatten(&element.path, CELL_SIZE / 4.0) {
+                mask.insert_line(edge);
+                if is_filled {
+                    let rows = toggle_right_of(&mut interior_rows, edge);
+                    touched_rows =
+                        touched_rows.start.min(rows.start)..touched_rows.end.max(rows.end);
                 }
             }
-            if element.fill == Fill::None {
-                continue;
-            }
-            let bounds = element.path.bounding_box();
-            for row in to_cell(bounds.y0).max(0)..=to_cell(bounds.y1).min(MAX_ROW_COUNT) {
-                let mut crossings: Vec<f64> =
-                    find_crossings(&edges, (f64::from(row) + 0.5) * CELL_SIZE).collect();
-                crossings.sort_by(f64::total_cmp);
-                for pair in crossings.chunks_exact(2) {
-                    mask.fill_span(row, pair[0], pair[1]);
-                }
+            for row in touched_rows {
+                mask.set_bits(row, std::mem::take(&mut interior_rows[row as usize]));
             }
         }
         mask
+    }
+
+    fn insert_line(&mut self, line: Line) {
+        let delta = line.p1 - line.p0;
+        let step_count = (delta.x.abs().max(delta.y.abs()) / CELL_SIZE) as u32 + 1;
+        let step = delta / f64::from(step_count);
+        for index in 0..step_count + 1 {
+            let point = line.p0 + step * f64::from(index);
+            let column = to_cell(point.x);
+            if (0..COLUMN_COUNT).contains(&column) {
+                self.set_bits(to_cell(point.y), 1 << column);
+            }
+        }
     }
 
     pub fn fill_rectangle(&mut self, rectangle: Rect) {
@@ -138,7 +153,22 @@ impl Mask {
 }
 
 fn to_cell(coordinate: f64) -> i32 {
-    (coordinate / CELL_SIZE).floor() as i32
+    // The offset makes the cast round down, and `floor` is a library call on baseline x86-64.
+    const OFFSET: i32 = 1 << 16;
+    (coordinate / CELL_SIZE + f64::from(OFFSET)) as i32 - OFFSET
+}
+
+/// Inverts the cells to the right of `edge` in each row whose center it crosses. Returns those rows.
+fn toggle_right_of(rows: &mut [u128], edge: Line) -> Range<i32> {
+    let [start, end] =
+        [edge.p0.y, edge.p1.y].map(|y| to_cell(y + CELL_SIZE / 2.0).clamp(0, MAX_ROW_COUNT));
+    let crossed_rows = start.min(end)..start.max(end);
+    let slope = (edge.p1.x - edge.p0.x) / (edge.p1.y - edge.p0.y);
+    for row in crossed_rows.clone() {
+        let x = edge.p0.x + ((f64::from(row) + 0.5) * CELL_SIZE - edge.p0.y) * slope;
+        rows[row as usize] ^= u128::MAX.unbounded_shl(to_cell(x).max(0) as u32);
+    }
+    crossed_rows
 }
 
 /// A sprite with its top left corner at the origin, and its mask, ready to be tried at many offsets.

@@ -2,7 +2,7 @@
 
 use std::ops::RangeInclusive;
 
-use kurbo::{Point, Rect};
+use kurbo::{Point, Rect, Vec2};
 use rand::RngExt;
 
 use super::mask::{CELL_SIZE, CellOffset, Footprint};
@@ -74,8 +74,11 @@ impl Stage {
             for columns in first.columns..=last.columns {
                 let offset = CellOffset { columns, rows };
                 let bounds = footprint.get_bounds_at(offset);
-                let distance = (bounds.center().x - request.target.x)
-                    .hypot(VERTICAL_COST_FACTOR * (bounds.y1 - request.target.y));
+                let distance = Vec2::new(
+                    bounds.center().x - request.target.x,
+                    VERTICAL_COST_FACTOR * (bounds.y1 - request.target.y),
+                )
+                .length();
                 let best_cost = best.map_or(f64::INFINITY, |(cost, _)| cost);
                 if distance < best_cost
                     && let Some(overlap) =
