@@ -9,6 +9,7 @@ mod model;
 mod parse;
 mod review;
 mod safety;
+mod syntax;
 mod text;
 mod themes;
 

@@ -99,8 +99,16 @@ fn format_member(member: &CastMember, cast: &[CastMember]) -> String {
             _ => member.format_reference(cast),
         };
     };
-    let is_informative =
-        |noun: &&Noun| !name.to_lowercase().contains(&noun.singular.to_lowercase());
+    let is_informative = |noun: &&Noun| {
+        let is_synonym = |word| {
+            LEXICON
+                .nouns
+                .find(word)
+                .is_some_and(|entry| entry.noun.lemma == noun.lemma)
+        };
+        !name.to_lowercase().contains(&noun.singular.to_lowercase())
+            && !name.split(' ').any(is_synonym)
+    };
     match member
         .species
         .iter()

@@ -9,7 +9,7 @@ use super::{
 };
 use crate::{NounClass, data};
 
-#[derive(Debug, Default, Clone, Copy)]
+#[derive(Debug, Default, Clone, Copy, PartialEq)]
 pub struct PartsOfSpeech {
     pub is_noun: bool,
     pub is_verb: bool,

@@ -11,8 +11,10 @@ use crate::{VerbForms, data, text::is_vowel};
 pub enum VerbForm {
     Base,
     ThirdPerson,
+    /// "they bake". Only the grammar tells it from the base form.
+    PluralPresent,
     Past,
-    /// Only where it differs from the past: "eaten".
+    /// Outside the grammar, only where it differs from the past: "eaten".
     PastParticiple,
     Gerund,
 }

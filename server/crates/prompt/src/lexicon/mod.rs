@@ -21,9 +21,10 @@ use crate::{NounClass, data};
 pub static LEXICON: LazyLock<Lexicon> = LazyLock::new(Lexicon::load);
 
 /// Labels that are computed for a token, and not listed in a data file.
-const COMPUTED_SETS: [&str; 9] = [
+const COMPUTED_SETS: [&str; 11] = [
     "@word",
     "@name",
+    "@emoji",
     "@capitalized",
     "@number",
     "@noun",
@@ -31,6 +32,7 @@ const COMPUTED_SETS: [&str; 9] = [
     "@animate",
     "@function",
     "@unknown",
+    "@manner-adverb",
 ];
 
 /// A file of `data/words`. Each set is a list of words separated by white space.
@@ -180,6 +182,10 @@ impl Lexicon {
             ("@word", is_word),
             ("@number", is_number || self.is_in_set("@numeral", word)),
             ("@unknown", is_word && !is_number && !self.is_known(word)),
+            (
+                "@manner-adverb",
+                word.ends_with("ly") && self.dictionary.get(word).is_adverb,
+            ),
             ("@noun", noun.is_some()),
             ("@plural", noun.is_some_and(|noun| noun.is_plural)),
             ("@animate", noun.is_some_and(|noun| noun.class.is_animate())),
@@ -211,17 +217,21 @@ impl Lexicon {
         forms
     }
 
-    /// The reading of `word` as a verb. A curated verb takes precedence over the dictionary.
+    /// The likeliest reading of `word` as a verb.
     pub fn find_verb(&self, word: &str) -> Option<VerbReading> {
-        let readings = self.conjugator.analyze(word);
-        let curated = readings
-            .iter()
-            .find(|reading| self.is_in_set("@verb", &reading.base));
-        let is_dictionary_verb =
-            |reading: &&VerbReading| self.dictionary.get(&reading.base).is_verb;
-        curated
-            .or_else(|| readings.iter().find(is_dictionary_verb))
-            .cloned()
+        self.list_verb_readings(word).into_iter().next()
+    }
+
+    /// The readings of `word` as a curated verb, or else its first as a verb of the dictionary.
+    pub fn list_verb_readings(&self, word: &str) -> Vec<VerbReading> {
+        let readings = self.conjugator.analyze(word).into_iter();
+        let (curated, others): (Vec<_>, Vec<_>) =
+            readings.partition(|reading| self.is_in_set("@verb", &reading.base));
+        if !curated.is_empty() {
+            return curated;
+        }
+        let is_dictionary_verb = |reading: &VerbReading| self.dictionary.get(&reading.base).is_verb;
+        Vec::from_iter(others.into_iter().find(is_dictionary_verb))
     }
 
     /// What `word` can be, counting its inflections.

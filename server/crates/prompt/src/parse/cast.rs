@@ -2,16 +2,11 @@
 
 use crayonberry_types::Figure;
 
-use super::{
-    description::describe_member,
-    discourse::Discourse,
-    phrases::NounPhrase,
-    profile::{create_child, create_saved_character},
-    tagger::{Tag, Word},
-};
+use super::{description::describe_member, discourse::Discourse, profile::create_child};
 use crate::{
     CastKind, CastMember, Noun, NounClass,
     lexicon::{LEXICON, NounEntry},
+    syntax::{NounPhrase, Tag, Word},
     text::{Token, capitalize_word},
 };
 
@@ -25,8 +20,12 @@ impl Discourse<'_> {
     /// Returns the index of the cast member that `phrase` introduces or refers to.
     pub fn add_cast_member(&mut self, phrase: &NounPhrase, owner_index: Option<usize>) -> usize {
         let phrase = &promote_species_modifier(phrase);
-        let is_own_child = is_offspring(phrase) && !phrase.is_plural();
-        let index = match self.find_cast_member(phrase, owner_index) {
+        let is_own_child = is_offspring(phrase)
+            && phrase
+                .head
+                .as_ref()
+                .is_some_and(|head| !head.noun.is_plural);
+        let index = match self.find_cast_member(phrase) {
             Some(index) => index,
             None if is_own_child && phrase.name.is_none() => self.add_child(),
             None => {
@@ -44,6 +43,7 @@ impl Discourse<'_> {
         let owner_figure = owner_index.map(|owner| self.parsed.cast[owner].figure.clone());
         let member = &mut self.parsed.cast[index];
         member.is_in_prompt = true;
+        self.has_third_person_child |= member.is_child;
         member.owner_index = member.owner_index.or(owner_index);
         if member.name.is_none() {
             member.name = phrase.name.clone();
@@ -62,17 +62,12 @@ impl Discourse<'_> {
         index
     }
 
-    fn push_member(&mut self, member: CastMember) -> usize {
+    pub fn push_member(&mut self, member: CastMember) -> usize {
         self.parsed.cast.push(member);
         self.parsed.cast.len() - 1
     }
 
-    fn find_cast_member(
-        &mut self,
-        phrase: &NounPhrase,
-        owner_index: Option<usize>,
-    ) -> Option<usize> {
-        let input = self.input;
+    fn find_cast_member(&mut self, phrase: &NounPhrase) -> Option<usize> {
         if let Some(name) = &phrase.name {
             let is_named =
                 |own_name: &String| own_name == name || own_name.ends_with(&format!(" {name}"));
@@ -84,14 +79,13 @@ impl Discourse<'_> {
             if existing.is_some() {
                 return existing;
             }
-            if *name == input.child_name {
+            if *name == self.input.child_name {
                 return Some(self.add_child());
             }
-            let saved = input
-                .characters
-                .iter()
-                .find(|character| character.name == *name)?;
-            return Some(self.push_member(create_saved_character(saved, input)));
+            let mut saved_members = self.saved_members.iter();
+            let saved_index =
+                saved_members.position(|member| member.name.as_ref().is_some_and(is_named))?;
+            return Some(self.add_saved_member(saved_index));
         }
         let noun = create_noun(phrase, phrase.head.as_ref()?);
         let is_new = matches!(phrase.determiner.as_deref(), Some("a" | "an" | "another"));
@@ -113,17 +107,7 @@ impl Discourse<'_> {
                         && phrase.determiner.as_deref() != Some("another")
                 })
         };
-        if let Some(index) = self.parsed.cast.iter().position(is_same) {
-            return Some(index);
-        }
-        // "her dog" is the saved dog.
-        let is_childs = owner_index.is_some_and(|owner| self.parsed.cast[owner].is_child);
-        let mut saved_members = input
-            .characters
-            .iter()
-            .map(|character| create_saved_character(character, input));
-        let saved_member = saved_members.find(|member| is_childs && is_same(member))?;
-        Some(self.push_member(saved_member))
+        self.parsed.cast.iter().position(is_same)
     }
 
     /// "her grandma" is called Grandma, unless she is the grandma of someone else.
@@ -147,11 +131,7 @@ impl Discourse<'_> {
 
 /// "my son", "our little girl", "my twins".
 fn is_offspring(phrase: &NounPhrase) -> bool {
-    let owner = phrase
-        .owner
-        .as_ref()
-        .and_then(|owner| owner.pronoun.as_deref());
-    matches!(owner, Some("my" | "our"))
+    matches!(phrase.get_owner_pronoun(), Some("my" | "our"))
         && phrase
             .head
             .as_ref()
@@ -186,7 +166,7 @@ pub fn create_noun(phrase: &NounPhrase, head: &NounEntry) -> Noun {
     let count = phrase.count.as_deref().and_then(parse_count);
     let is_superlative = |word: &Word| {
         word.tag == Tag::Adjective
-            && (word.token.has_any(&["first", "last", "only"])
+            && (word.token.has_any(&["first", "last"])
                 || (word.token.word.ends_with("est") && !word.token.has_any(&["best", "honest"])))
     };
     Noun {

@@ -1,288 +1,321 @@
-//! Reads what follows a verb, up to the start of the next clause, keeping the parent's words.
+//! Reads what follows a verb, keeping the parent's words.
 
 use super::{
-    cast::create_noun,
-    clause_boundary::measure_complement,
-    description::describe_member,
     discourse::{Discourse, Mention, Position, Referent},
-    phrases::{Chunk, NounPhrase},
-    tagger::{Tag, Word},
-    verb_group::{VerbGroup, starts_predicate},
+    verb_group::VerbGroup,
 };
 use crate::{
-    NounClass, Segment, conjugate_verb,
-    lexicon::{LEXICON, NounOrigin, VerbForm},
+    Segment, conjugate_verb,
+    lexicon::{LEXICON, VerbForm, VerbReading},
+    syntax::{NounPhrase, Part, Predicate, Tag, Word},
 };
 
+/// An antecedent and what is said of it.
+pub type RelativeClause<'a> = (Mention, &'a [Predicate]);
+
 #[derive(Default)]
-pub struct Complement {
+pub struct Complement<'a> {
     pub segments: Vec<Segment>,
-    /// The number of chunks read.
-    pub length: usize,
     /// The innermost verb, without and with its particle.
     pub action_verb: String,
     pub action: String,
-    pub last_mention: Option<Mention>,
+    /// Who acts in a passive: "is chased by a goose". `segments` then has only the words after it.
+    pub agent: Option<Mention>,
+    pub relative_clauses: Vec<RelativeClause<'a>>,
     pub has_excluded_word: bool,
     /// It gives the subject a trait or a role.
     pub has_trait: bool,
     /// It has a verb or an adjective of its own: "learns to say sorry".
     pub has_content_word: bool,
+    /// It has a pronoun without an antecedent.
+    pub is_vague: bool,
 }
 
-pub fn read_complement(
-    chunks: &[Chunk],
-    group: &VerbGroup,
-    is_relative: bool,
-    discourse: &mut Discourse,
-) -> Complement {
-    let span = measure_complement(chunks, group, is_relative);
-    let mut reader = ComplementReader {
-        chunks,
-        group,
-        discourse,
-        governor: group.base.clone(),
-        is_embedded: span.has_embedded_clause,
-        complement: Complement {
-            action_verb: group.base.clone(),
-            action: group.base.clone(),
-            ..Complement::default()
-        },
-    };
-    let length = span.chunk_count;
-    for index in 0..length {
-        reader.read_chunk(index);
+impl Discourse<'_> {
+    pub fn read_complement<'a>(&mut self, parts: &'a [Part], group: &VerbGroup) -> Complement<'a> {
+        self.is_in_clause = true;
+        let complement = self.read_modifiers(parts, None, group);
+        self.is_in_clause = false;
+        complement
     }
-    Complement {
-        length,
-        ..reader.complement
+
+    /// Reads the parts after the noun phrase `head`, or after the verb of `group`.
+    pub fn read_modifiers<'a>(
+        &mut self,
+        parts: &'a [Part],
+        head: Option<Mention>,
+        group: &VerbGroup,
+    ) -> Complement<'a> {
+        let mut reader = ComplementReader {
+            group,
+            discourse: self,
+            governor: group.base.clone(),
+            latest_verb: group.base.clone(),
+            is_embedded: false,
+            has_inner_subject: false,
+            antecedents: Vec::from_iter(head.map(|mention| (mention, true))),
+            complement: Complement {
+                action_verb: group.base.clone(),
+                action: group.base.clone(),
+                ..Complement::default()
+            },
+        };
+        let parts = reader.read_agent(parts);
+        for index in 0..parts.len() {
+            reader.read_part(parts, index);
+        }
+        reader.complement
     }
 }
 
-struct ComplementReader<'a, 'input> {
-    chunks: &'a [Chunk],
+struct ComplementReader<'a, 'parts, 'input> {
     group: &'a VerbGroup,
     discourse: &'a mut Discourse<'input>,
     /// The latest verb or preposition.
     governor: String,
-    /// The complement contains a clause of its own: "thinks that the moon is cheese".
+    latest_verb: String,
+    /// A clause inside the complement has started: "thinks that the moon is cheese".
     is_embedded: bool,
-    complement: Complement,
+    /// The latest verb is not the subject's: "helps the dragon be brave".
+    has_inner_subject: bool,
+    /// The mentions so far, each with whether it is new to the reader: "a door", unlike "the tree".
+    antecedents: Vec<(Mention, bool)>,
+    complement: Complement<'parts>,
 }
 
-impl ComplementReader<'_, '_> {
-    fn read_chunk(&mut self, index: usize) {
-        match &self.chunks[index] {
-            Chunk::Phrase(phrase) => self.read_phrase(phrase, index),
-            Chunk::Word(word) => self.read_word(word, index),
+impl<'parts> ComplementReader<'_, 'parts, '_> {
+    /// Reads "chased by a goose" after "is". Returns the remaining parts.
+    fn read_agent(&mut self, parts: &'parts [Part]) -> &'parts [Part] {
+        let [Part::Word(word), by, Part::Phrase(agent), rest @ ..] = parts else {
+            return parts;
+        };
+        let is_passive = ["be", "get"].contains(&self.group.base.as_str())
+            && word.has_verb_form(VerbForm::PastParticiple)
+            && by.has_any(&["by"])
+            && (agent.is_animate() || agent.is_indefinite())
+            && !rest
+                .first()
+                .is_some_and(|next| next.has_any(&["and", ",", "of"]));
+        let Some(verb) = word.get_verb().filter(|_| is_passive) else {
+            return parts;
+        };
+        self.set_action(&verb.base);
+        let mention = self.resolve_phrase(agent, Position::Subject { is_actor: false });
+        self.complement.agent = Some(mention);
+        rest
+    }
+
+    fn read_part(&mut self, parts: &'parts [Part], index: usize) {
+        match &parts[index] {
+            Part::Phrase(phrase) => self.read_phrase(phrase),
+            Part::Word(word) => self.read_word(word, &parts[..index], parts.get(index + 1)),
+            Part::Relative {
+                is_personal,
+                predicates,
+            } => {
+                let antecedent = self.find_antecedent(*is_personal);
+                self.complement
+                    .relative_clauses
+                    .push((antecedent, predicates));
+            }
         }
     }
 
-    fn read_phrase(&mut self, phrase: &NounPhrase, index: usize) {
+    /// "who" is the latest character. "that" is the latest new mention: "a door in the tree that".
+    fn find_antecedent(&self, is_personal: bool) -> Mention {
+        let is_likely = |(mention, is_new): &&(Mention, bool)| match is_personal {
+            true => matches!(mention.referents[..], [Referent::Cast(_), ..]),
+            false => *is_new,
+        };
+        let antecedent = self.antecedents.iter().rfind(is_likely);
+        antecedent
+            .or(self.antecedents.last())
+            .map(|(mention, _)| mention.clone())
+            .unwrap_or_default()
+    }
+
+    fn read_phrase(&mut self, phrase: &NounPhrase) {
         self.complement.has_excluded_word |= self.discourse.is_excluded(phrase);
+        self.is_embedded |= phrase.is_embedded_subject;
         if self.read_identity(phrase) {
             return;
         }
-        let is_embedded_subject = self.is_embedded && starts_predicate(&self.chunks[index + 1..]);
-        // In "wants someone to read to him", "him" is the subject.
-        let follows_indefinite = self.chunks[..index]
-            .iter()
-            .filter_map(Chunk::get_phrase)
-            .any(|earlier| {
-                earlier
-                    .pronoun
-                    .as_ref()
-                    .is_some_and(|word| LEXICON.is_in_set("@indefinite-pronoun", word))
-            });
-        if let Some(pronoun @ ("him" | "her" | "them")) = phrase.pronoun.as_deref()
-            && follows_indefinite
-        {
-            return self.push_text(pronoun);
-        }
-        let position = match is_embedded_subject {
-            true => Position::Subject { is_actor: false },
-            false => Position::After(&self.governor),
+        let governor = self.governor.clone();
+        let position = match phrase.is_embedded_subject {
+            true => Position::EmbeddedSubject(&governor),
+            false if self.has_inner_subject || self.is_embedded => Position::Inner(&governor),
+            false => Position::After(&governor),
         };
+        let mention = self.resolve_phrase(phrase, position);
+        self.complement.segments.extend(mention.segments);
+    }
+
+    fn resolve_phrase(&mut self, phrase: &NounPhrase, position: Position) -> Mention {
         let mention = self.discourse.resolve_phrase(phrase, position);
-        // "thinks she can fly" keeps its pronoun.
-        match &phrase.pronoun {
-            Some(pronoun)
-                if mention.referents == self.discourse.subject.referents
-                    && ["he", "she", "they", "it"].contains(&pronoun.as_str()) =>
-            {
-                self.push_text(pronoun)
-            }
-            _ => self
-                .complement
-                .segments
-                .extend(mention.segments.iter().cloned()),
-        }
         self.complement.has_excluded_word |= mention.segments.is_empty();
-        self.complement.last_mention = Some(mention);
+        self.complement.is_vague |= mention.is_vague;
+        let is_material = self.governor == "of" && phrase.determiner.is_none();
+        let is_known = phrase.determiner.as_deref() == Some("the") || phrase.owner.is_some();
+        self.antecedents
+            .push((mention.clone(), !is_known && !is_material));
+        mention
     }
 
     /// "is a detective" and "turns into a frog" describe the subject, and add no one to the cast.
     fn read_identity(&mut self, phrase: &NounPhrase) -> bool {
         let is_transformation = self.governor == "into"
-            && ["turn", "change", "transform"].contains(&self.complement.action_verb.as_str())
-            && self.complement.last_mention.is_none();
+            && ["turn", "change", "transform"].contains(&self.latest_verb.as_str())
+            && self.antecedents.is_empty();
         let is_identity =
             is_transformation || ["be", "become", "as"].contains(&self.governor.as_str());
-        let Some(mut head) = phrase
-            .head
-            .clone()
-            .filter(|_| is_identity && phrase.name.is_none() && phrase.owner.is_none())
-        else {
+        let is_about_subject = match self.has_inner_subject {
+            true => self.discourse.inner_subject == self.discourse.subject.referents,
+            false => !self.is_embedded,
+        };
+        if !is_identity || !is_about_subject {
+            return false;
+        }
+        let Some(segments) = self.discourse.describe_subject(phrase, self.group) else {
             return false;
         };
-        if head.origin == NounOrigin::Unknown {
-            head.noun.class = NounClass::Creature;
-        }
-        let subject_indexes = self.list_subject_indexes();
-        if !head.noun.class.is_animate() || subject_indexes.is_empty() || self.is_embedded {
-            return false;
-        }
-        self.discourse.record_noun(phrase, &head);
-        let noun = create_noun(phrase, &head);
-        let segments = self
-            .discourse
-            .format_phrase(phrase, &noun, None, Position::After("be"));
         self.complement.segments.extend(segments);
-        self.complement.last_mention = Some(self.discourse.subject.clone());
-        if self.group.is_negated || noun.class == NounClass::Relative {
-            return true;
-        }
-        head.noun.is_plural = false;
-        let phrase = NounPhrase {
-            head: Some(head.clone()),
-            ..phrase.clone()
-        };
-        for index in subject_indexes {
-            let member = &mut self.discourse.parsed.cast[index];
-            let is_undescribed = member
-                .species
-                .as_ref()
-                .is_none_or(|own| own.lemma == "friend")
-                && !member.is_child;
-            if noun.class == NounClass::Person || (is_undescribed && self.group.base == "be") {
-                describe_member(member, &phrase, false);
-            } else {
-                member.role = Some(create_noun(&phrase, &head));
-            }
-        }
         self.complement.has_trait = true;
+        self.antecedents
+            .push((self.discourse.subject.clone(), true));
         true
     }
 
-    fn list_subject_indexes(&self) -> Vec<usize> {
-        let get_index = |referent: &Referent| match referent {
-            Referent::Cast(index) => Some(*index),
-            _ => None,
-        };
-        self.discourse
-            .subject
-            .referents
-            .iter()
-            .filter_map(get_index)
-            .collect()
-    }
-
-    fn read_word(&mut self, word: &Word, index: usize) {
-        let text = &word.token.word;
-        let previous = self.chunks[..index]
-            .iter()
-            .rfind(|chunk| !chunk.is(Tag::Adverb));
-        self.complement.has_excluded_word |= self.discourse.is_excluded_word(text);
-        self.complement.has_content_word |= word.token.has_any(&["@verb", "@adjective"])
-            && !word
-                .token
-                .has_any(&["@vague-adjective", "@conversation-verb"]);
+    fn read_word(&mut self, word: &Word, preceding: &[Part], next: Option<&Part>) {
+        let token = &word.token;
+        self.complement.has_excluded_word |= self.discourse.is_excluded_word(&token.word);
+        self.complement.has_content_word |= token.has_any(&["@verb", "@adjective", "upside"])
+            && !token.has_any(&["@vague-adjective", "@conversation-verb"]);
+        let mut tensed = None;
         match &word.tag {
-            Tag::Modal if self.is_embedded => return self.push_tensed(text, get_past_modal(text)),
-            Tag::Verb(verb) => {
-                let follows_subject = previous.is_some_and(|chunk| {
-                    chunk.get_phrase().is_some() || chunk.is(Tag::Interrogative)
-                });
-                self.governor = verb.base.clone();
-                if self.is_embedded
-                    && follows_subject
-                    && matches!(verb.form, VerbForm::Base | VerbForm::ThirdPerson)
-                {
-                    let past = if text == "are" {
-                        "were".to_owned()
-                    } else {
-                        conjugate_verb(&verb.base).past
-                    };
-                    return self.push_tensed(text, &past);
-                }
-                let is_leading = LEXICON.is_in_set("@catenative", &self.complement.action_verb)
-                    || LEXICON.is_in_set("@light-verb", &self.complement.action_verb);
-                if is_leading
-                    && !self.is_embedded
-                    && !previous.is_some_and(|chunk| chunk.is(Tag::Conjunction))
-                {
-                    (self.complement.action_verb, self.complement.action) =
-                        (verb.base.clone(), verb.base.clone());
-                }
+            Tag::Modal => {
+                self.is_embedded = true;
+                tensed = Some(create_tensed_modal(&token.word));
             }
-            Tag::Preposition | Tag::Adverb => {
-                let follows_action = previous.is_none_or(|chunk| {
-                    chunk
-                        .get_verb()
-                        .is_some_and(|verb| verb.base == self.complement.action)
-                });
-                let is_search =
-                    text == "for" && LEXICON.is_in_set("@searching", &self.complement.action);
-                if follows_action
-                    && (is_search || word.token.has("@verb-particle"))
-                    && !self.complement.action.contains(' ')
-                {
-                    self.complement.action.push_str(&format!(" {text}"));
-                }
-                if word.tag == Tag::Preposition {
-                    self.governor = text.clone();
-                }
-            }
+            Tag::Verb(verb) => tensed = self.read_verb(verb, &token.word, preceding),
+            Tag::Preposition | Tag::Adverb => self.read_particle(word, preceding, next),
             Tag::Adjective => self.read_adjective(word),
+            _ if token.has_any(&["@interrogative", "@preposition"]) => {
+                self.governor.clone_from(&token.word)
+            }
             _ => {}
         }
-        if !word.token.has("@filler-adverb") {
-            self.push_text(text);
+        if !token.has("@filler-adverb") {
+            let segment = tensed.unwrap_or_else(|| Segment::Text(token.word.clone()));
+            self.complement.segments.push(segment);
+        }
+    }
+
+    /// Returns the segment for a verb in the present tense.
+    fn read_verb(&mut self, verb: &VerbReading, text: &str, preceding: &[Part]) -> Option<Segment> {
+        self.governor.clone_from(&verb.base);
+        self.latest_verb.clone_from(&verb.base);
+        // The "does" of a question has been dropped before a base form.
+        let subject = preceding.last().and_then(Part::get_phrase);
+        let is_present = matches!(verb.form, VerbForm::ThirdPerson | VerbForm::PluralPresent)
+            || (verb.form == VerbForm::Base
+                && subject.is_some_and(|phrase| phrase.is_embedded_subject));
+        self.is_embedded |= is_present || verb.form == VerbForm::Past;
+        let previous = preceding
+            .iter()
+            .rfind(|part| !part.has_any(&["to", "how", "not", "@modal"]));
+        let follows_phrase = previous.and_then(Part::get_phrase);
+        if follows_phrase.is_some_and(|phrase| phrase.is_animate() || phrase.is_embedded_subject)
+            && let Some((mention, _)) = self.antecedents.last()
+        {
+            self.has_inner_subject = true;
+            self.discourse.inner_subject.clone_from(&mention.referents);
+        }
+
+        let is_leading = ["@catenative", "@light-verb"]
+            .iter()
+            .any(|set| LEXICON.is_in_set(set, &self.complement.action_verb));
+        // In "makes a hat covered in stars" and "learns to sing and dance", the action is the first.
+        let is_secondary = previous.is_some_and(|part| part.has_any(&["and", "or", ","]))
+            || (follows_phrase.is_some() && verb.form != VerbForm::Base);
+        if is_leading && !self.is_embedded && !is_secondary {
+            self.set_action(&verb.base);
+        }
+        let latest_mention = self.antecedents.last().filter(|_| subject.is_some());
+        let is_singular = latest_mention
+            .is_some_and(|(mention, _)| mention.referents.len() == 1 && !mention.is_plural)
+            && !preceding
+                .iter()
+                .rev()
+                .nth(1)
+                .is_some_and(|part| part.has_any(&["and"]));
+        is_present.then(|| create_tensed_verb(verb, text, is_singular))
+    }
+
+    fn set_action(&mut self, verb: &str) {
+        verb.clone_into(&mut self.complement.action_verb);
+        verb.clone_into(&mut self.complement.action);
+    }
+
+    /// Adds the particle of "wakes up", "wakes it up" and "looks for" to the action.
+    fn read_particle(&mut self, word: &Word, preceding: &[Part], next: Option<&Part>) {
+        let text = &word.token.word;
+        let action = &mut self.complement.action;
+        let follows_action = self.governor == *action;
+        let is_adjacent = preceding
+            .last()
+            .is_none_or(|part| part.get_phrase().is_none());
+        let is_search = text == "for" && LEXICON.is_in_set("@searching", action) && is_adjacent;
+        let is_separated =
+            word.tag == Tag::Adverb && !next.is_some_and(|next| next.has_any(&["of"]));
+        let is_particle = word.token.has("@verb-particle") && (is_adjacent || is_separated);
+        if follows_action && (is_search || is_particle) {
+            action.push_str(&format!(" {text}"));
+        }
+        if word.tag == Tag::Preposition {
+            self.governor.clone_from(text);
         }
     }
 
     fn read_adjective(&mut self, word: &Word) {
         let text = &word.token.word;
         let is_linked = self.governor == "be" || LEXICON.is_in_set("@linking", &self.governor);
-        if is_linked && !self.group.is_negated && !self.is_embedded {
-            self.complement.has_trait |= !word.token.has("@vague-adjective");
-            for index in self.list_subject_indexes() {
+        let is_about_subject = is_linked && !self.is_embedded && !self.has_inner_subject;
+        if !is_about_subject || self.group.is_negated {
+            if word.token.has("@color") {
+                self.discourse.add_descriptor(text);
+            }
+            return;
+        }
+        self.complement.has_trait |= !word.token.has("@vague-adjective");
+        // Whoever "wants to be tall" is not tall.
+        if self.governor == self.group.base {
+            for index in self.discourse.subject.list_cast_indexes() {
                 self.discourse.parsed.cast[index].traits.push(text.clone());
             }
-        } else if word.token.has("@color") {
-            self.discourse.parsed.descriptors.push(text.clone());
         }
-    }
-
-    fn push_text(&mut self, text: &str) {
-        self.complement
-            .segments
-            .push(Segment::Text(text.to_owned()));
-    }
-
-    fn push_tensed(&mut self, present: &str, past: &str) {
-        self.complement.segments.push(Segment::Tensed {
-            present: present.to_owned(),
-            past: past.to_owned(),
-        });
     }
 }
 
-fn get_past_modal(modal: &str) -> &str {
-    match modal {
+fn create_tensed_verb(verb: &VerbReading, text: &str, is_singular: bool) -> Segment {
+    let forms = conjugate_verb(&verb.base);
+    let (present, past) = match (text, verb.form) {
+        ("are", _) if !is_singular => (text.to_owned(), "were".to_owned()),
+        (_, VerbForm::ThirdPerson) => (text.to_owned(), forms.past),
+        _ if is_singular => (forms.third_person, forms.past),
+        _ => (text.to_owned(), forms.past),
+    };
+    Segment::Tensed { present, past }
+}
+
+fn create_tensed_modal(modal: &str) -> Segment {
+    let past = match modal {
         "can" => "could",
         "will" => "would",
         "may" => "might",
         other => other,
+    };
+    Segment::Tensed {
+        present: modal.to_owned(),
+        past: past.to_owned(),
     }
 }

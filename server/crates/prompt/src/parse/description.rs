@@ -2,10 +2,11 @@
 
 use crayonberry_types::{AgeGroup, Appearance, Figure, HairStyle, Pronouns};
 
-use super::{cast::create_noun, phrases::NounPhrase, profile::create_asset_figure};
+use super::{cast::create_noun, profile::create_asset_figure};
 use crate::{
     CastKind, CastMember, Noun, NounClass,
     lexicon::{LEXICON, NounEntry},
+    syntax::NounPhrase,
 };
 
 /// Records what `phrase` says that the member is.
@@ -124,7 +125,7 @@ pub fn apply_species(member: &mut CastMember, entry: &NounEntry, mut noun: Noun)
     member.species = Some(noun);
 }
 
-fn find_gender(word: &str) -> Option<Pronouns> {
+pub fn find_gender(word: &str) -> Option<Pronouns> {
     let word = word.to_lowercase();
     if LEXICON.is_in_set("@feminine", &word) {
         Some(Pronouns::She)
@@ -135,7 +136,7 @@ fn find_gender(word: &str) -> Option<Pronouns> {
     }
 }
 
-fn create_person_figure(age_group: AgeGroup, pronouns: Option<Pronouns>) -> Figure {
+pub fn create_person_figure(age_group: AgeGroup, pronouns: Option<Pronouns>) -> Figure {
     let hair_style = match (age_group, pronouns) {
         (AgeGroup::Senior, Some(Pronouns::She)) => HairStyle::Bun,
         (AgeGroup::Adult, Some(Pronouns::She)) => HairStyle::Long,

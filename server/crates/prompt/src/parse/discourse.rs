@@ -2,11 +2,8 @@
 
 use crayonberry_types::{PromptRejection, StoryInput};
 
-use super::{
-    phrases::NounPhrase,
-    profile::{create_child, create_saved_character},
-};
-use crate::{ParsedPrompt, Segment};
+use super::profile::{create_child, create_saved_character};
+use crate::{CastMember, ClauseLink, ParsedPrompt, Segment, lexicon::LEXICON, syntax::NounPhrase};
 
 /// An index into one of the lists of `ParsedPrompt`.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -22,6 +19,33 @@ pub struct Mention {
     pub referents: Vec<Referent>,
     pub segments: Vec<Segment>,
     pub is_plural: bool,
+    /// A character other than the parent and the app, who are "I" and "you".
+    pub is_third_person: bool,
+    /// A pronoun without an antecedent.
+    pub is_vague: bool,
+}
+
+impl Mention {
+    pub fn from_text(text: &str, is_plural: bool) -> Self {
+        Self {
+            segments: vec![Segment::Text(text.to_owned())],
+            is_plural,
+            ..Self::default()
+        }
+    }
+
+    /// "nobody", "no dragon".
+    pub fn is_negative(&self) -> bool {
+        matches!(self.segments.first(), Some(Segment::Text(text)) if text == "nobody" || text.starts_with("no "))
+    }
+
+    pub fn list_cast_indexes(&self) -> Vec<usize> {
+        let get_index = |referent: &Referent| match referent {
+            Referent::Cast(index) => Some(*index),
+            _ => None,
+        };
+        self.referents.iter().filter_map(get_index).collect()
+    }
 }
 
 /// Where a noun phrase stands.
@@ -29,59 +53,119 @@ pub struct Mention {
 pub enum Position<'a> {
     /// `is_actor`: even a thing is a character here, as in "a tractor who is shy".
     Subject { is_actor: bool },
+    /// The subject of a clause that follows this word: "thinks", "where".
+    EmbeddedSubject(&'a str),
     /// Outside any clause: "dinosaurs and trucks".
     Fragment,
+    /// Before the noun that it owns.
+    Owner,
     /// After this verb or preposition.
     After(&'a str),
+    /// Likewise, where someone other than the subject acts: "asks the fox to help him".
+    Inner(&'a str),
+}
+
+impl<'a> Position<'a> {
+    /// The verb or preposition that the phrase is the object of.
+    pub fn get_governor(self) -> Option<&'a str> {
+        match self {
+            Self::After(word) | Self::Inner(word) => Some(word),
+            _ => None,
+        }
+    }
+
+    pub fn follows_set(self, set_name: &str) -> bool {
+        self.get_governor()
+            .is_some_and(|word| LEXICON.is_in_set(set_name, word))
+    }
+}
+
+#[derive(Debug, Clone, Copy, PartialEq)]
+pub enum GrammaticalRole {
+    Subject,
+    Object,
+    /// After a preposition, or an owner.
+    Other,
+}
+
+/// One mention of a referent, as a candidate antecedent.
+pub struct Occurrence {
+    pub referent: Referent,
+    pub role: GrammaticalRole,
+    pub clause_number: usize,
 }
 
 pub struct Discourse<'a> {
     pub input: &'a StoryInput,
     pub parsed: ParsedPrompt,
+    /// The saved characters of `input`, whether or not they are in the cast.
+    pub saved_members: Vec<CastMember>,
     pub has_concern_cue: bool,
-    /// A complement is being read, so its words are quoted in a clause.
-    pub is_in_clause: bool,
-    /// The current clause is about the parent's own life: "we are expecting twins".
-    pub mentions_parent: bool,
+    /// The prompt speaks of the child by name or as "he" or "she", so the parent is its "I".
+    pub has_third_person_child: bool,
+    /// Some statement is about "he", "she" or a name, so "we" may be the family and not the story.
+    pub has_third_person_subject: bool,
+    /// The prompt is one noun phrase: "a cloud".
+    pub has_single_phrase: bool,
     /// The prompt names something that a story can be about.
     pub has_topic: bool,
-    /// Every mention, oldest first.
-    pub history: Vec<Referent>,
-    pub subject: Mention,
-    /// The mentions of the current clause.
-    pub clause_referents: Vec<Referent>,
-    pub previous_clause_referents: Vec<Referent>,
-    pub previous_subjects: Vec<Referent>,
     /// The setting where things happen, as opposed to one that is only mentioned.
     pub main_setting_index: Option<usize>,
+    /// Oldest first.
+    pub history: Vec<Occurrence>,
+    /// The subject of the latest main clause, which a predicate without a subject continues.
+    pub main_subject: Mention,
+    /// The latest statement or predicate gave a clause, which the next one can be linked to.
+    pub follows_clause: bool,
+
+    // The current clause.
+    pub clause_number: usize,
+    pub link: Option<ClauseLink>,
+    pub subject: Mention,
+    /// Who acts in the infinitive or the embedded clause: the fox in "asks the fox to help".
+    pub inner_subject: Vec<Referent>,
+    pub clause_referents: Vec<Referent>,
+    /// Its predicate describes the subject: "is sad".
+    pub is_stative: bool,
+    /// Its complement is being read, so the words are quoted.
+    pub is_in_clause: bool,
+    /// It is about the parent's own life: "we are expecting twins".
+    pub mentions_parent: bool,
 }
 
 impl<'a> Discourse<'a> {
     pub fn new(input: &'a StoryInput) -> Self {
-        let saved_hero = input
-            .characters
+        let characters = input.characters.iter();
+        let saved_members: Vec<CastMember> = characters
+            .map(|character| create_saved_character(character, input))
+            .collect();
+        let saved_hero = saved_members
             .iter()
-            .find(|character| Some(&character.id) == input.hero_character_id.as_ref());
-        let hero = saved_hero.map_or_else(
-            || create_child(input),
-            |hero| create_saved_character(hero, input),
-        );
+            .find(|member| member.character_id == input.hero_character_id);
         Self {
             input,
             parsed: ParsedPrompt {
-                cast: vec![hero],
+                cast: vec![saved_hero.cloned().unwrap_or_else(|| create_child(input))],
                 ..ParsedPrompt::default()
             },
+            saved_members,
             has_concern_cue: false,
+            has_third_person_child: false,
+            has_third_person_subject: false,
+            has_single_phrase: false,
+            has_topic: false,
+            main_setting_index: None,
+            history: Vec::new(),
+            main_subject: Mention::default(),
+            follows_clause: false,
+            clause_number: 0,
+            link: None,
+            subject: Mention::default(),
+            inner_subject: Vec::new(),
+            clause_referents: Vec::new(),
+            is_stative: false,
             is_in_clause: false,
             mentions_parent: false,
-            has_topic: false,
-            history: Vec::new(),
-            subject: Mention::default(),
-            clause_referents: Vec::new(),
-            previous_clause_referents: Vec::new(),
-            previous_subjects: Vec::new(),
-            main_setting_index: None,
         }
     }
 
@@ -91,12 +175,8 @@ impl<'a> Discourse<'a> {
         }
         if let Some(main_index) = self.main_setting_index {
             self.parsed.settings.swap(0, main_index);
-            for index in self
-                .parsed
-                .clauses
-                .iter_mut()
-                .filter_map(|clause| clause.setting_index.as_mut())
-            {
+            let clauses = self.parsed.clauses.iter_mut();
+            for index in clauses.filter_map(|clause| clause.setting_index.as_mut()) {
                 *index = match *index {
                     0 => main_index,
                     other if other == main_index => 0,
@@ -107,57 +187,109 @@ impl<'a> Discourse<'a> {
         Ok(self.parsed)
     }
 
+    pub fn start_clause(&mut self, subject: &Mention) {
+        self.subject = subject.clone();
+        self.inner_subject.clear();
+        self.clause_referents.clear();
+        self.record_occurrences(subject, GrammaticalRole::Subject);
+    }
+
+    pub fn finish_clause(&mut self) {
+        self.clause_number += 1;
+        self.mentions_parent = false;
+    }
+
+    pub fn add_descriptor(&mut self, word: &str) {
+        if self.parsed.descriptors.iter().all(|own| own != word) {
+            self.parsed.descriptors.push(word.to_owned());
+        }
+    }
+
     pub fn is_excluded(&self, phrase: &NounPhrase) -> bool {
-        let modifiers = phrase.list_modifier_nouns();
-        phrase
-            .head
-            .iter()
-            .chain(modifiers)
-            .any(|entry| self.is_excluded_word(&entry.noun.singular))
+        let mut entries = phrase.head.iter().chain(phrase.list_modifier_nouns());
+        entries.any(|entry| self.is_excluded_word(&entry.noun.singular))
     }
 
     pub fn is_excluded_word(&self, word: &str) -> bool {
         let word = word.to_lowercase();
-        self.parsed
-            .exclusions
-            .iter()
-            .any(|exclusion| exclusion.terms.contains(&word))
+        let mut exclusions = self.parsed.exclusions.iter();
+        exclusions.any(|exclusion| exclusion.terms.contains(&word))
     }
 
     pub fn resolve_phrase(&mut self, phrase: &NounPhrase, position: Position) -> Mention {
-        let mention = match &phrase.pronoun {
-            Some(pronoun) => self.resolve_pronoun(pronoun, !matches!(position, Position::After(_))),
+        let mut mention = match &phrase.pronoun {
+            Some(pronoun) => self.resolve_pronoun(pronoun, position),
             None if self.is_excluded(phrase) => Mention::default(),
             None => self.resolve_noun_phrase(phrase, position),
         };
-        self.history.extend(&mention.referents);
-        self.clause_referents.extend(&mention.referents);
+        mention.is_third_person = match phrase.pronoun.as_deref() {
+            Some(pronoun) => ["he", "she"].contains(&pronoun),
+            None => phrase.is_animate(),
+        };
+        let role = match position {
+            Position::Subject { .. } | Position::Fragment => GrammaticalRole::Subject,
+            Position::Owner if self.is_in_clause => GrammaticalRole::Other,
+            Position::Owner => GrammaticalRole::Object,
+            // "looks for the key" has the key as its object.
+            Position::After("for") if self.clause_referents == self.subject.referents => {
+                GrammaticalRole::Object
+            }
+            _ if position.follows_set("@preposition") => GrammaticalRole::Other,
+            _ => GrammaticalRole::Object,
+        };
+        self.record_occurrences(&mention, role);
         mention
+    }
+
+    fn record_occurrences(&mut self, mention: &Mention, role: GrammaticalRole) {
+        self.clause_referents.extend(&mention.referents);
+        self.history
+            .extend(mention.referents.iter().map(|referent| Occurrence {
+                referent: *referent,
+                role,
+                clause_number: self.clause_number,
+            }));
+    }
+
+    /// The subject as a later clause words it: "the hat" for "a hat".
+    pub fn repeat_subject(&self, subject: &Mention) -> Mention {
+        match subject.referents.is_empty() {
+            true => subject.clone(),
+            false => Mention {
+                is_third_person: subject.is_third_person,
+                ..self.create_mention(subject.referents.clone())
+            },
+        }
     }
 
     /// The mention of known referents: "Mia, Leo and the crown".
     pub fn create_mention(&self, referents: Vec<Referent>) -> Mention {
-        let mentions = referents.iter().map(|referent| {
-            let (segment, is_plural) = match *referent {
-                Referent::Cast(index) => {
-                    (Segment::Cast(index), self.parsed.cast[index].is_plural())
-                }
+        let mentions = referents.into_iter().map(|referent| {
+            let segment = match referent {
+                Referent::Cast(index) => Segment::Cast(index),
                 Referent::Object(index) => {
-                    let noun = &self.parsed.objects[index];
-                    (Segment::Text(noun.format_definite()), noun.is_plural)
+                    Segment::Text(self.parsed.objects[index].format_definite())
                 }
-                Referent::Setting(index) => (
-                    Segment::Text(self.parsed.settings[index].phrase.clone()),
-                    false,
-                ),
+                Referent::Setting(index) => {
+                    Segment::Text(self.parsed.settings[index].phrase.clone())
+                }
             };
             Mention {
-                referents: vec![*referent],
+                referents: vec![referent],
                 segments: vec![segment],
-                is_plural,
+                is_plural: self.is_plural(referent),
+                ..Mention::default()
             }
         });
         coordinate_mentions(mentions.collect())
+    }
+
+    pub fn is_plural(&self, referent: Referent) -> bool {
+        match referent {
+            Referent::Cast(index) => self.parsed.cast[index].is_plural(),
+            Referent::Object(index) => self.parsed.objects[index].is_plural,
+            Referent::Setting(index) => self.parsed.settings[index].noun.is_plural,
+        }
     }
 }
 
@@ -176,6 +308,8 @@ pub fn coordinate_mentions(mentions: Vec<Mention>) -> Mention {
         group.referents.extend(mention.referents);
         group.segments.extend(mention.segments);
         group.is_plural |= mention.is_plural;
+        group.is_third_person |= mention.is_third_person;
+        group.is_vague |= mention.is_vague;
     }
     group
 }

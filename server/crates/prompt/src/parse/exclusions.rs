@@ -89,6 +89,19 @@ fn read_items(tokens: &[Token], start_index: usize) -> (Vec<Vec<Token>>, usize) 
         if follows_comma && !list_continues && (item.len() > 1 || !item[0].has("@plural")) {
             break;
         }
+        // "anything that bites" names no word to exclude.
+        if rest
+            .first()
+            .is_some_and(|next| next.has("@relative-pronoun"))
+        {
+            let clause_length = rest.iter().take_while(|token| !token.is_boundary()).count();
+            items.extend(
+                item.iter()
+                    .any(|token| token.has("@noun"))
+                    .then(|| item.clone()),
+            );
+            return (items, index + item.len() + clause_length);
+        }
         end_index = index + item.len();
         items.push(item);
         let separator_count = rest

@@ -1,29 +1,25 @@
 //! The parser. `parse_usable_prompt` lists its stages.
 
-mod apposition;
+mod antecedents;
 mod cast;
 mod classification;
-mod clause_boundary;
 mod complement;
-mod compound_adjectives;
 mod concern;
 mod correction;
 mod description;
 mod directives;
 mod discourse;
 mod exclusions;
+mod identity;
 mod names;
-mod noun_detection;
-mod phrases;
 mod profile;
 mod pronouns;
 mod quotation;
 mod reference;
+mod saved_characters;
 mod statements;
 mod subjects;
-mod tagger;
 mod things;
-mod verb_detection;
 mod verb_group;
 
 use crayonberry_types::{PromptRejection, StoryInput};
@@ -32,6 +28,7 @@ pub use profile::create_child;
 
 use crate::{
     ParsedPrompt, check_safety,
+    syntax::parse_statements,
     text::{language::check_language, tokenize},
 };
 
@@ -55,8 +52,8 @@ fn parse_usable_prompt(input: &StoryInput) -> Result<ParsedPrompt, PromptRejecti
     directives::extract_directives(&mut tokens, &mut discourse.parsed);
     discourse.has_concern_cue = concern_cue.is_some();
 
-    let words = tagger::tag_words(&names::mark_names(tokens), input);
-    statements::parse_statements(&phrases::group_phrases(words), &mut discourse);
+    let statements = parse_statements(&names::mark_names(tokens), input);
+    discourse.read_statements(&statements);
     if let Some(cue) = concern_cue {
         concern::apply_concern(&cue, &mut discourse.parsed);
     }

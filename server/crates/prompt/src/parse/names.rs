@@ -110,7 +110,7 @@ impl NameContext<'_> {
     /// The number of tokens of the name that starts here.
     fn measure_name(&self) -> Option<usize> {
         let token = &self.tokens[0];
-        if !token.has("@word") || token.has("@number") || token.is_emoji {
+        if !token.has("@word") || token.has("@number") || token.has("@emoji") {
             return None;
         }
         let is_titled = token.has("@title")
@@ -185,7 +185,7 @@ impl NameContext<'_> {
             return self.is_unknown_word_a_name();
         }
         let precedes_companion =
-            self.tokens.get(1).is_some_and(|next| next.is_emoji) && !token.has("@noun");
+            self.tokens.get(1).is_some_and(|next| next.has("@emoji")) && !token.has("@noun");
         self.has_capital(token)
             && (self.precedes_predicate() || precedes_companion)
             && self.is_bare_count_noun()
@@ -250,6 +250,7 @@ impl NameContext<'_> {
         spelling::is_pronounceable(&token.word)
             && !is_classified
             && (self.precedes_predicate()
+                || (self.previous.is_none() && self.precedes(&["."]) && self.tokens.len() > 2)
                 || self.has_capital(token)
                 || (is_introduced && !is_plural))
     }

@@ -1,29 +1,35 @@
 //! Cast members for the child and the saved characters.
 
-use crayonberry_types::{AgeGroup, CharacterKind, Figure, Pronouns, SavedCharacter, StoryInput};
+use crayonberry_types::{
+    AgeGroup, Appearance, CharacterKind, Figure, Pronouns, SavedCharacter, StoryInput,
+};
 
 use super::{
     cast::create_noun,
-    description::apply_species,
-    phrases::{Chunk, NounPhrase, group_phrases},
-    tagger::tag_words,
+    description::{apply_species, create_person_figure, find_gender},
 };
 use crate::{
     CastKind, CastMember, NounClass,
     lexicon::NounOrigin,
+    syntax::{NounPhrase, Statement, Tag, parse_statements},
     text::{Token, tokenize},
 };
 
 /// The child of `input` as a cast member.
 pub fn create_child(input: &StoryInput) -> CastMember {
+    let figure = match input.child_appearance == Appearance::default() {
+        // No appearance was chosen, so the pronouns select the hair.
+        true => create_person_figure(AgeGroup::Child, input.child_pronouns),
+        false => Figure::Person {
+            age_group: AgeGroup::Child,
+            appearance: input.child_appearance,
+        },
+    };
     CastMember {
         name: Some(input.child_name.clone()),
         pronouns: input.child_pronouns,
         is_child: true,
-        figure: Figure::Person {
-            age_group: AgeGroup::Child,
-            appearance: input.child_appearance,
-        },
+        figure,
         ..CastMember::default()
     }
 }
@@ -37,20 +43,33 @@ pub fn create_saved_character(character: &SavedCharacter, input: &StoryInput) ->
         CharacterKind::Person => (CastKind::Person, Figure::default()),
     };
     let description = tokenize(&character.description);
+    let name = tokenize(&character.name);
+    let title_pronouns = name.first().and_then(|title| find_gender(&title.word));
     let mut member = CastMember {
         name: Some(character.name.clone()),
         character_id: Some(character.id.clone()),
-        pronouns: description.iter().find_map(find_pronouns),
+        pronouns: description
+            .iter()
+            .find_map(find_pronouns)
+            .or(title_pronouns),
         figure,
         ..CastMember::default()
     };
-    let species_phrase = [description, tokenize(&character.name)]
-        .iter()
-        .find_map(|tokens| find_species_phrase(tokens, character.kind, input));
-    if let Some(phrase) = species_phrase
+    let mut phrases = list_species_phrases(&description, character.kind, input);
+    phrases.extend(list_species_phrases(&name, character.kind, input));
+    // Grandpa, "a retired teacher", is a grandfather first.
+    let is_relative = |phrase: &&NounPhrase| {
+        let head = phrase.head.as_ref();
+        head.is_some_and(|head| {
+            head.noun.class == NounClass::Relative && head.noun.lemma != "friend"
+        })
+    };
+    if let Some(phrase) = phrases.iter().find(is_relative).or(phrases.first())
         && let Some(head) = &phrase.head
     {
-        apply_species(&mut member, head, create_noun(&phrase, head));
+        let noun = create_noun(phrase, head);
+        member.relation = (noun.class == NounClass::Relative).then(|| noun.format_bare());
+        apply_species(&mut member, head, noun);
     }
     member.kind = kind;
     member
@@ -70,17 +89,15 @@ fn find_pronouns(token: &Token) -> Option<Pronouns> {
     }
 }
 
-fn find_species_phrase(
+/// The phrases of `tokens` that can say what a character of this kind is.
+fn list_species_phrases(
     tokens: &[Token],
     kind: CharacterKind,
     input: &StoryInput,
-) -> Option<NounPhrase> {
-    let chunks = group_phrases(tag_words(tokens, input));
-    let mut phrases: Vec<NounPhrase> = chunks
-        .iter()
-        .filter_map(Chunk::get_phrase)
-        .cloned()
-        .collect();
+) -> Vec<NounPhrase> {
+    let statements = parse_statements(tokens, input);
+    let phrases = statements.iter().flat_map(Statement::list_phrases);
+    let mut phrases: Vec<NounPhrase> = phrases.cloned().collect();
     for phrase in &mut phrases {
         // "a dinosaur toy" is a dinosaur.
         let is_generic = phrase
@@ -93,11 +110,11 @@ fn find_species_phrase(
             phrase.modifiers.pop();
         }
         phrase.modifiers.retain(|word| {
-            word.token.has_any(&["@adjective", "@noun"])
+            matches!(word.tag, Tag::Adjective | Tag::Noun(_))
                 && !word.token.has_any(&["favorite", "favourite"])
         });
     }
-    phrases.into_iter().find(|phrase| {
+    phrases.retain(|phrase| {
         phrase.head.as_ref().is_some_and(|head| {
             let class = head.noun.class;
             let is_person = matches!(class, NounClass::Person | NounClass::Relative);
@@ -112,5 +129,6 @@ fn find_species_phrase(
                 }
             }
         })
-    })
+    });
+    phrases
 }

@@ -2,11 +2,10 @@
 
 use crayonberry_types::Pronouns;
 
-use super::{
-    discourse::{Discourse, Mention, Position, Referent},
-    phrases::NounPhrase,
+use super::discourse::{Discourse, Mention, Position, Referent};
+use crate::{
+    Noun, NounClass, Segment, lexicon::LEXICON, select_indefinite_article, syntax::NounPhrase,
 };
-use crate::{Noun, NounClass, Segment, lexicon::LEXICON, select_indefinite_article};
 
 impl Discourse<'_> {
     /// The phrase as a clause quotes it, with an article added where the parent left it out.
@@ -17,74 +16,83 @@ impl Discourse<'_> {
         owner: Option<&Mention>,
         position: Position,
     ) -> Vec<Segment> {
-        let bare: Vec<String> = phrase
-            .count
-            .iter()
-            .cloned()
-            .chain([noun.format_bare()])
-            .collect();
-        let bare = bare.join(" ");
-
-        let is_bare_idiom = matches!(position, Position::After("by" | "move"))
-            || LEXICON.is_in_set("@bare-noun", &noun.singular);
-        let needs_article =
-            !noun.is_plural && !noun.is_mass && !noun.is_proper && phrase.count.is_none();
+        let bare = match &phrase.count {
+            Some(count) => format!("{count} {}", noun.format_bare()),
+            None => noun.format_bare(),
+        };
+        if let Some(owner) = owner {
+            let quantifier = phrase.determiner.clone().map(Segment::Text);
+            // "his" of "his sister's".
+            let outer_owner = owner.segments.split_last().map(|(_, start)| start);
+            let outer_owner = outer_owner
+                .filter(|_| owner.referents.len() <= 1)
+                .unwrap_or_default();
+            let possessive = self.format_owner(phrase.get_owner_pronoun(), owner);
+            let segments = quantifier.into_iter().chain(outer_owner.iter().cloned());
+            return segments.chain([possessive, Segment::Text(bare)]).collect();
+        }
         let text = match phrase.determiner.as_deref() {
-            _ if let Some(owner) = owner => {
-                return [self.format_owner(phrase, owner), vec![Segment::Text(bare)]].concat();
-            }
-            Some("a" | "an") if !noun.is_plural => {
-                format!("{} {bare}", select_indefinite_article(&bare))
-            }
-            Some("a" | "an") => bare,
+            Some("a" | "an") if noun.is_plural && phrase.count.is_none() => bare,
+            Some("a" | "an") => format!("{} {bare}", select_indefinite_article(&bare)),
             Some(determiner) => format!("{determiner} {bare}"),
-            None if needs_article && !is_bare_idiom => match noun.class {
-                NounClass::Place if matches!(position, Position::After(word) if LEXICON.is_in_set("@locative", word)) =>
-                {
-                    format!("the {bare}")
-                }
-                _ => noun.format_indefinite(),
-            },
-            None => bare,
+            None if phrase.count.is_some() => bare,
+            None => supply_article(noun, position),
         };
         vec![Segment::Text(text)]
     }
 
-    /// A subject's own things take a pronoun, to avoid "Mia lost Mia's hat".
-    fn format_owner(&self, phrase: &NounPhrase, owner: &Mention) -> Vec<Segment> {
-        let pronoun = phrase
-            .owner
-            .as_ref()
-            .and_then(|owner| owner.pronoun.as_deref());
-        let is_subject = !owner.referents.is_empty() && owner.referents == self.subject.referents;
+    /// An owner whom the clause has already named takes a pronoun, to avoid "Mia lost Mia's hat".
+    fn format_owner(&self, pronoun: Option<&str>, owner: &Mention) -> Segment {
+        let count_mentions = |referent: &Referent| {
+            let referents = self.clause_referents.iter();
+            referents.filter(|other| *other == referent).count()
+        };
+        let is_repeated = self.is_in_clause
+            && owner
+                .referents
+                .iter()
+                .all(|referent| count_mentions(referent) > 1);
         let text = match (&owner.referents[..], pronoun) {
-            (_, Some("our")) => "the".to_owned(),
-            (_, Some(pronoun @ ("its" | "their"))) => pronoun.to_owned(),
-            ([Referent::Cast(index)], Some(pronoun @ ("his" | "her")))
-                if !is_subject
-                    && self
-                        .clause_referents
-                        .iter()
-                        .filter(|referent| **referent == Referent::Cast(*index))
-                        .count()
-                        > 1 =>
-            {
-                pronoun.to_owned()
-            }
-            ([Referent::Cast(index)], Some(_)) if is_subject => {
+            (_, Some("our")) | ([], Some("my")) => "the",
+            ([Referent::Cast(index)], Some("my" | "your" | "his" | "her")) if is_repeated => {
                 match self.parsed.cast[*index].pronouns {
-                    Some(Pronouns::She) => "her".to_owned(),
-                    Some(Pronouns::He) => "his".to_owned(),
-                    Some(Pronouns::They) => "their".to_owned(),
-                    None => "the".to_owned(),
+                    Some(Pronouns::She) => "her",
+                    Some(Pronouns::He) => "his",
+                    Some(Pronouns::They) => "their",
+                    None => "the",
                 }
             }
-            ([Referent::Cast(index)], _) => return vec![Segment::Possessive(*index)],
+            (_, Some(pronoun @ ("its" | "their"))) if is_repeated => pronoun,
+            ([_, _, ..], _) => "their",
             _ => match owner.segments.last() {
-                Some(Segment::Text(owner_text)) => format!("{owner_text}'s"),
-                _ => "the".to_owned(),
+                Some(Segment::Cast(index)) => return Segment::Possessive(*index),
+                Some(Segment::Text(text)) if owner.is_plural && text.ends_with('s') => {
+                    return Segment::Text(format!("{text}'"));
+                }
+                Some(Segment::Text(text)) => return Segment::Text(format!("{text}'s")),
+                _ => "the",
             },
         };
-        vec![Segment::Text(text)]
+        Segment::Text(text.to_owned())
+    }
+}
+
+/// The noun of a phrase without a determiner: "goes to the zoo", "finds a map", "travels by bus".
+fn supply_article(noun: &Noun, position: Position) -> String {
+    let governor = position.get_governor();
+    let is_bare_idiom = matches!(governor, Some("by" | "move"))
+        || LEXICON.is_in_set("@bare-noun", &noun.singular)
+        || (governor == Some("of") && !noun.is_unique);
+    let is_definite = match noun.class {
+        NounClass::Place | NounClass::Building => position.follows_set("@locative"),
+        NounClass::Instrument => matches!(governor, Some("play" | "learn")),
+        _ => false,
+    };
+    if is_bare_idiom || noun.is_plural || noun.is_mass || noun.is_proper {
+        noun.format_bare()
+    } else if is_definite {
+        format!("the {}", noun.format_bare())
+    } else {
+        noun.format_indefinite()
     }
 }

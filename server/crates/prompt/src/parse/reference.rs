@@ -3,20 +3,25 @@
 use super::{
     cast::create_noun,
     discourse::{Discourse, Mention, Position, Referent},
-    phrases::NounPhrase,
 };
 use crate::{
     NounClass,
     lexicon::{LEXICON, NounEntry, NounOrigin},
+    syntax::NounPhrase,
     text::spelling::is_pronounceable,
 };
 
 impl Discourse<'_> {
     pub fn resolve_noun_phrase(&mut self, phrase: &NounPhrase, position: Position) -> Mention {
+        if let Some(index) = self.find_described_character(phrase, position) {
+            self.parsed.cast[index].is_in_prompt = true;
+            self.has_topic = true;
+            return self.create_mention(vec![Referent::Cast(index)]);
+        }
         let owner = phrase
             .owner
             .as_ref()
-            .map(|owner| self.resolve_phrase(owner, Position::Subject { is_actor: false }));
+            .map(|owner| self.resolve_phrase(owner, Position::Owner));
         let owner_index = owner.as_ref().and_then(|owner| match owner.referents[..] {
             [Referent::Cast(index), ..] => Some(index),
             _ => None,
@@ -28,18 +33,9 @@ impl Discourse<'_> {
                 self.parsed.cast[index].character_id.is_some() || (index > 0 && is_with_hero);
             return self.create_mention(vec![Referent::Cast(index)]);
         };
-        let is_liked =
-            matches!(position, Position::After(verb) if LEXICON.is_in_set("@liking", verb));
-        let is_bare_invariant = head.noun.singular == head.noun.plural
-            && phrase.determiner.is_none()
-            && owner.is_none()
-            && phrase.name.is_none()
-            && matches!(position, Position::After(_));
-        if is_bare_invariant
-            || (is_liked && phrase.is_emoji && !head.noun.is_mass && !head.noun.is_unique)
-        {
-            head.noun.is_plural = true;
-        }
+        let is_liked = position.follows_set("@liking");
+        head.noun.is_plural |=
+            is_liked && phrase.is_emoji && !head.noun.is_mass && !head.noun.is_unique;
         // An unlisted noun that the parent wrote without an article takes none: "makes gnocchi".
         let is_bare = phrase.determiner.is_none() && phrase.count.is_none() && owner.is_none();
         head.noun.is_mass |= is_bare
@@ -65,7 +61,7 @@ impl Discourse<'_> {
             || (is_bare_plural
                 && noun.lemma == "friend"
                 && noun.modifiers.is_empty()
-                && matches!(position, Position::After(_)));
+                && position.get_governor().is_some());
         let is_plural = noun.is_plural;
         let referent = if is_generic && phrase.name.is_none() {
             self.add_modifier_topics(phrase, &head, position);
@@ -73,10 +69,9 @@ impl Discourse<'_> {
         } else if is_character {
             let index = self.add_cast_member(phrase, owner_index);
             self.add_modifier_topics(phrase, &head, position);
-            // "loves horses" and "helps his sister" read best in the parent's own words.
-            let is_quoted =
-                is_bare_plural || (owner.is_some() && self.parsed.cast[index].name.is_none());
-            if !(is_quoted && matches!(position, Position::After(_))) {
+            if self.parsed.cast[index].name.is_some()
+                || !is_quoted(phrase, is_bare_plural, position)
+            {
                 return self.create_mention(vec![Referent::Cast(index)]);
             }
             Some(Referent::Cast(index))
@@ -89,6 +84,7 @@ impl Discourse<'_> {
             referents: referent.into_iter().collect(),
             segments,
             is_plural,
+            ..Mention::default()
         }
     }
 
@@ -148,6 +144,25 @@ impl Discourse<'_> {
     }
 }
 
+/// Whether an unnamed character keeps the parent's words: "loves horses", "helps his sister",
+/// "every dragon", "turns him into a frog".
+fn is_quoted(phrase: &NounPhrase, is_bare_plural: bool, position: Position) -> bool {
+    let determiner = phrase.determiner.as_deref();
+    let is_quantified =
+        !phrase.is_indefinite() && !matches!(determiner, None | Some("the" | "this" | "that"));
+    let is_friend = phrase
+        .head
+        .as_ref()
+        .is_some_and(|head| head.noun.lemma == "friend");
+    match position.get_governor() {
+        Some(
+            "be" | "become" | "into" | "like" | "as" | "than" | "of" | "want" | "need" | "have",
+        ) => true,
+        Some(_) => is_quantified || is_bare_plural || is_friend || phrase.owner.is_some(),
+        None => is_quantified || (position == Position::Owner && phrase.owner.is_some()),
+    }
+}
+
 /// A noun that only makes sense inside its clause: "size" in "the size of an ant".
 fn is_incidental(head: &NounEntry) -> bool {
     let is_unlisted_idea =
@@ -168,14 +183,16 @@ fn is_character(phrase: &NounPhrase, head: &NounEntry, position: Position) -> bo
         );
     let can_act = is_drawable || head.origin == NounOrigin::Unknown || noun.class == NounClass::Toy;
     let is_eaten =
-        matches!(position, Position::After("eat" | "cook")) && phrase.determiner.is_none();
+        matches!(position.get_governor(), Some("eat" | "cook")) && phrase.determiner.is_none();
     (noun.class.is_animate() && !is_eaten)
         || phrase.name.is_some()
-        || LEXICON.is_in_set("@companion-toy", &noun.lemma)
+        || [&noun.lemma, &noun.singular]
+            .iter()
+            .any(|word| LEXICON.is_in_set("@companion-toy", word))
         || (can_act && (has_personality || position == Position::Subject { is_actor: true }))
         || (head.origin == NounOrigin::Unknown
             && matches!(
-                position,
-                Position::After("meet" | "with" | "befriend" | "help")
+                position.get_governor(),
+                Some("meet" | "with" | "befriend" | "help")
             ))
 }

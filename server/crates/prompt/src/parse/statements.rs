@@ -1,190 +1,200 @@
-//! Reads subjects and predicates. A prompt is seldom a full sentence, so whatever fits no clause is
-//! kept as a fragment.
+//! Turns statements into clauses, in the order of the prompt.
 
 use super::{
     classification::classify_clause,
-    complement::{Complement, read_complement},
-    discourse::{Discourse, Mention, Position, Referent},
-    phrases::Chunk,
-    tagger::Tag,
-    verb_group::{VerbGroup, starts_predicate},
+    complement::{Complement, RelativeClause},
+    discourse::{Discourse, Mention, Referent},
+    verb_group::{VerbGroup, read_verb_group},
 };
-use crate::{Clause, ClauseKind, Segment, conjugate_verb, lexicon::LEXICON};
+use crate::{
+    Clause, ClauseKind, ClauseLink, Segment, conjugate_verb,
+    lexicon::LEXICON,
+    syntax::{Predicate, Statement},
+};
 
-pub fn parse_statements(chunks: &[Chunk], discourse: &mut Discourse) {
-    let mut parser = StatementParser {
-        chunks,
-        index: 0,
-        discourse,
-        main_subject: None,
-        last_mention: Mention::default(),
-    };
-    while parser.index < chunks.len() {
-        parser.read_next();
-    }
-}
-
-pub struct StatementParser<'a, 'input> {
-    pub chunks: &'a [Chunk],
-    pub index: usize,
-    pub discourse: &'a mut Discourse<'input>,
-    /// The subject of the main clause, while a relative clause has another.
-    pub main_subject: Option<Mention>,
-    pub last_mention: Mention,
-}
-
-impl<'a> StatementParser<'a, '_> {
-    pub fn get_rest(&self) -> &'a [Chunk] {
-        &self.chunks[self.index..]
-    }
-
-    fn read_next(&mut self) {
-        let rest = self.get_rest();
-        let Chunk::Word(word) = &rest[0] else {
-            return self.read_subjects();
-        };
-        if starts_predicate(rest) {
-            return self.read_predicate(false);
-        }
-        self.index += 1;
-        match word.tag {
-            Tag::Relative
-                if starts_predicate(&rest[1..]) && !self.last_mention.referents.is_empty() =>
-            {
-                let subject = self
-                    .discourse
-                    .create_mention(self.last_mention.referents.clone());
-                self.main_subject = Some(std::mem::replace(&mut self.discourse.subject, subject));
-                self.read_predicate(true);
-            }
-            Tag::Preposition => {
-                if let Some(phrase) = rest.get(1).and_then(Chunk::get_phrase)
-                    && !rest.get(2).is_some_and(|next| {
-                        next.is_finite_verb() && word.token.has("@subordinator")
-                    })
-                {
-                    self.last_mention = self
-                        .discourse
-                        .resolve_phrase(phrase, Position::After(&word.token.word));
-                    self.index += 1;
-                }
-            }
-            Tag::Adjective => self.add_descriptor(&word.token.word),
-            Tag::Adverb if !word.token.has("@function") => self.add_descriptor(&word.token.word),
-            Tag::Stop => self.main_subject = None,
-            _ => {}
-        }
-    }
-
-    fn add_descriptor(&mut self, word: &str) {
-        if !LEXICON.is_in_set("@vague-adjective", word) && !self.discourse.is_excluded_word(word) {
-            self.discourse.has_topic |= LEXICON.is_in_set("@color", word);
-            self.discourse.parsed.descriptors.push(word.to_owned());
-        }
-    }
-
-    /// Reads a predicate whose subject is that of an earlier clause, or else the hero.
-    fn read_predicate(&mut self, is_relative: bool) {
-        let follows_conjunction =
-            self.index > 0 && self.chunks[self.index - 1].has_any(&["and", "but", "then", "or"]);
-        let follows_phrase = self.index > 0 && self.chunks[self.index - 1].get_phrase().is_some();
-        let group = self.read_verb_group();
-        let has_object_pronoun = self
-            .get_rest()
-            .first()
-            .and_then(Chunk::get_phrase)
-            .is_some_and(|phrase| phrase.pronoun.is_some());
-        // "meets a dragon who is lost and helps him": the helper is the main subject again.
-        if !is_relative
-            && (has_object_pronoun || follows_phrase)
-            && let Some(subject) = self.main_subject.take()
-        {
-            self.discourse.subject = subject;
-        }
-        let referents = self.discourse.subject.referents.clone();
-        let is_cast = referents
+impl Discourse<'_> {
+    pub fn read_statements(&mut self, statements: &[Statement]) {
+        self.has_single_phrase = statements.iter().flat_map(Statement::list_phrases).count() == 1;
+        let mut first_phrases = statements
             .iter()
-            .any(|referent| matches!(referent, Referent::Cast(_)));
-        if is_cast || is_relative || (follows_conjunction && !referents.is_empty()) {
-            self.discourse.subject = self.discourse.create_mention(referents);
-        } else if !follows_conjunction || self.discourse.subject.segments.is_empty() {
-            self.discourse.parsed.cast[0].is_in_prompt = true;
-            self.discourse.subject = self.discourse.create_mention(vec![Referent::Cast(0)]);
+            .filter_map(|statement| statement.list_phrases().next());
+        self.has_third_person_subject = first_phrases.any(|phrase| {
+            phrase.name.is_some() || matches!(phrase.pronoun.as_deref(), Some("he" | "she"))
+        });
+        for statement in statements {
+            self.read_statement(statement);
         }
-        self.finish_clause(group, is_relative, false);
     }
 
-    pub fn has_negative_subject(&self) -> bool {
-        matches!(&self.discourse.subject.segments[..], [Segment::Text(text)] if text == "nobody" || text.starts_with("no "))
+    fn read_statement(&mut self, statement: &Statement) {
+        let Some(condition) = &statement.condition else {
+            return self.read_main_statement(statement, statement.link);
+        };
+        let condition_index = self.parsed.clauses.len();
+        self.read_main_statement(condition, statement.link);
+        let main_index = self.parsed.clauses.len() - condition_index;
+        self.read_main_statement(statement, None);
+        link_condition(
+            &mut self.parsed.clauses[condition_index..],
+            main_index,
+            condition.link,
+        );
     }
 
-    pub fn finish_clause(&mut self, group: VerbGroup, is_relative: bool, has_named_subject: bool) {
-        if group.base.is_empty() {
+    fn read_main_statement(&mut self, statement: &Statement, link: Option<ClauseLink>) {
+        self.parsed
+            .unused_phrases
+            .extend_from_slice(&statement.skipped_words);
+        let clause_count = self.parsed.clauses.len();
+        let link = link.filter(|_| self.follows_clause);
+        self.link = link;
+        let subject = self.read_subjects(statement);
+        // After the subject's own relative clause, the link no longer joins neighbors.
+        let link = link.filter(|_| self.parsed.clauses.len() == clause_count);
+        self.read_predicates(&subject, &statement.predicates, link);
+        if let Some(referent) = subject.referents.first()
+            && (!statement.predicates.is_empty() || matches!(referent, Referent::Cast(_)))
+        {
+            self.main_subject = subject;
+        }
+        self.follows_clause &= self.parsed.clauses.len() > clause_count;
+    }
+
+    pub fn read_relative_clauses(&mut self, relative_clauses: Vec<RelativeClause>) {
+        for (antecedent, predicates) in relative_clauses {
+            let subject = self.repeat_subject(&antecedent);
+            self.read_predicates(&subject, predicates, Some(ClauseLink::Relative));
+        }
+    }
+
+    fn read_predicates(
+        &mut self,
+        subject: &Mention,
+        predicates: &[Predicate],
+        first_link: Option<ClauseLink>,
+    ) {
+        let Some((first, others)) = predicates.split_first() else {
             return;
+        };
+        self.read_predicate(subject, first, first_link);
+        for predicate in others {
+            let link = predicate.link.filter(|_| self.follows_clause);
+            self.read_predicate(&self.repeat_subject(subject), predicate, link);
         }
-        let subject = self.discourse.subject.clone();
-        self.discourse.clause_referents = subject.referents.clone();
-        self.discourse.is_in_clause = true;
-        let complement = read_complement(self.get_rest(), &group, is_relative, self.discourse);
-        self.discourse.is_in_clause = false;
-        let mentions_parent = std::mem::take(&mut self.discourse.mentions_parent);
-        self.index += complement.length;
-        if let Some(mention) = &complement.last_mention {
-            self.last_mention = mention.clone();
-        }
-        let referents = std::mem::take(&mut self.discourse.clause_referents);
-        self.discourse.previous_subjects = subject.referents.clone();
-        self.discourse.previous_clause_referents = referents.clone();
+    }
 
-        let is_light_verb = LEXICON.is_in_set("@light-verb", &complement.action_verb);
-        let is_empty = complement.segments.is_empty()
-            && (is_light_verb || LEXICON.is_in_set("@transitive", &group.base));
+    fn read_predicate(
+        &mut self,
+        subject: &Mention,
+        predicate: &Predicate,
+        link: Option<ClauseLink>,
+    ) {
+        self.start_clause(subject);
+        let (mut group, parts) = read_verb_group(&predicate.parts, subject, self.has_concern_cue);
+        let mut complement = self.read_complement(parts, &group);
+        let relative_clauses = std::mem::take(&mut complement.relative_clauses);
+        let mut subject = subject.clone();
+        if let Some(agent) = complement.agent.take() {
+            // "Mia is chased by a goose" is told as "the goose chases Mia".
+            group.base.clone_from(&complement.action_verb);
+            complement.segments.splice(0..0, subject.segments);
+            self.clause_referents.splice(0..0, agent.referents.clone());
+            subject = agent;
+        }
+        let is_well_formed = !predicate.is_doubtful && !subject.is_vague && !complement.is_vague;
+        let clause = self.create_clause(subject, group, complement);
+        self.follows_clause = clause.is_some();
+        self.parsed.clauses.extend(clause.map(|clause| Clause {
+            link,
+            is_well_formed,
+            ..clause
+        }));
+        self.finish_clause();
+        self.read_relative_clauses(relative_clauses);
+    }
+
+    /// Returns nothing for a clause that a book has no use for.
+    fn create_clause(
+        &mut self,
+        subject: Mention,
+        group: VerbGroup,
+        complement: Complement,
+    ) -> Option<Clause> {
         let has_excluded_part = complement.has_excluded_word
             || subject.segments.is_empty()
-            || self.discourse.is_excluded_word(&group.base);
-        let is_impersonal = subject.referents.is_empty() && referents.is_empty() && is_light_verb;
-        // "has a cat called Marmalade" only introduces the cat.
-        if let ("have", [Segment::Cast(owner)], [Segment::Cast(index)]) = (
-            group.base.as_str(),
-            &subject.segments[..],
-            &complement.segments[..],
-        ) && self.discourse.parsed.cast[*index].name.is_some()
+            || self.is_excluded_word(&group.base);
+        if has_excluded_part || self.record_ownership(&subject, &group, &complement) {
+            return None;
+        }
+        let is_light_verb = LEXICON.is_in_set("@light-verb", &complement.action_verb);
+        let says_nothing = is_light_verb && !complement.has_content_word;
+        let is_impersonal = self.clause_referents.is_empty();
+        if (is_impersonal && says_nothing) || (group.base == "be" && complement.segments.is_empty())
         {
-            self.discourse.parsed.cast[*index]
-                .owner_index
-                .get_or_insert(*owner);
-            return;
+            return None;
         }
-        if is_empty || has_excluded_part || is_impersonal {
-            if !is_light_verb && !has_excluded_part {
-                self.discourse.parsed.unused_phrases.push(complement.action);
-            }
-            return;
-        }
-
         let is_story_verb = LEXICON.is_in_set("@verb", &complement.action_verb)
             && !is_light_verb
             && !LEXICON.is_in_set("@conversation-verb", &complement.action_verb);
-        self.discourse.has_topic |= is_story_verb
-            || complement.has_trait
-            || (has_named_subject && (!is_light_verb || complement.has_content_word));
-        let mut clause = create_clause(subject, group, complement, &referents);
-        clause.kind = match (mentions_parent, self.has_negative_subject()) {
+        self.has_topic |=
+            is_story_verb || complement.has_trait || (subject.is_third_person && !says_nothing);
+
+        let is_negative = subject.is_negative();
+        let mut clause = assemble_clause(subject, group, complement, &self.clause_referents);
+        clause.kind = match (self.mentions_parent, is_negative) {
             (true, _) => ClauseKind::Background,
             (_, true) => ClauseKind::Lack,
             _ => classify_clause(&clause),
         };
         // "No wolves, she is terrified of them" gives the reason for an exclusion.
         let is_reason = clause.kind == ClauseKind::Fear
-            && referents.len() <= 1
-            && !self.discourse.parsed.exclusions.is_empty();
-        if !is_reason {
-            self.discourse.parsed.clauses.push(clause);
+            && self.clause_referents.len() <= 1
+            && !self.parsed.exclusions.is_empty();
+        (!is_reason).then_some(clause)
+    }
+
+    /// "has a cat called Marmalade" only introduces the cat. Returns whether the clause is such.
+    fn record_ownership(
+        &mut self,
+        subject: &Mention,
+        group: &VerbGroup,
+        complement: &Complement,
+    ) -> bool {
+        let ("have", [Segment::Cast(owner_index)], [Segment::Cast(index)]) = (
+            group.base.as_str(),
+            &subject.segments[..],
+            &complement.segments[..],
+        ) else {
+            return false;
+        };
+        let member = &mut self.parsed.cast[*index];
+        let is_introduction = member.name.is_some() && !group.is_negated && index != owner_index;
+        if is_introduction {
+            member.owner_index.get_or_insert(*owner_index);
         }
+        is_introduction
     }
 }
 
-fn create_clause(
+/// `clauses` are those of a subordinate clause and, from `main_index`, those of its main clause.
+/// Events keep their order; any other condition moves behind the clause that it qualifies.
+fn link_condition(clauses: &mut [Clause], main_index: usize, link: Option<ClauseLink>) {
+    if main_index == 0 || main_index >= clauses.len() {
+        return;
+    }
+    let is_event = clauses[0].kind == ClauseKind::Event;
+    clauses[main_index].link = match link {
+        Some(ClauseLink::Because) => Some(ClauseLink::So),
+        Some(ClauseLink::But) => link,
+        Some(ClauseLink::When | ClauseLink::After) if is_event => Some(ClauseLink::Then),
+        _ => {
+            clauses[main_index].link = std::mem::replace(&mut clauses[0].link, link);
+            return clauses.rotate_left(main_index);
+        }
+    };
+}
+
+fn assemble_clause(
     subject: Mention,
     group: VerbGroup,
     complement: Complement,
@@ -193,7 +203,7 @@ fn create_clause(
     let mut clause = Clause {
         kind: ClauseKind::Event,
         link: None,
-        is_well_formed: true,
+        is_well_formed: false,
         subject: subject.segments,
         is_subject_plural: subject.is_plural,
         adverb: group.adverb,

@@ -1,177 +1,217 @@
-//! Reads the noun phrases that start a statement.
+//! Resolves the subjects of a statement, and the phrases of a fragment.
 
 use super::{
-    discourse::{Position, Referent, coordinate_mentions},
-    phrases::{Chunk, NounPhrase},
-    statements::StatementParser,
-    tagger::Tag,
-    verb_group::{VerbGroup, starts_predicate},
+    discourse::{Discourse, Mention, Position, Referent, coordinate_mentions},
+    verb_group::VerbGroup,
 };
 use crate::{
     Noun, NounClass,
     lexicon::{LEXICON, NounOrigin, VerbForm},
+    syntax::{NounPhrase, Part, Predicate, Statement, Tag},
 };
 
-impl<'a> StatementParser<'a, '_> {
-    /// Reads a list of noun phrases, of which the last ones may be the subject of a predicate.
-    pub fn read_subjects(&mut self) {
-        let (phrases, ends_with_and) = self.read_phrase_list();
-        let rest = self.get_rest();
-        let is_relative = rest.first().is_some_and(|chunk| chunk.is(Tag::Relative))
-            && starts_predicate(&rest[1..]);
-        // "a dragon afraid of heights".
-        let has_implied_be = matches!(rest, [adjective, next, ..] if adjective.is(Tag::Adjective) && (next.is(Tag::Preposition) || next.is(Tag::Infinitive)));
-        if !(is_relative || has_implied_be || starts_predicate(rest)) {
-            self.resolve_fragments(&phrases);
-            return self.read_possession();
+impl Discourse<'_> {
+    /// For a fragment, returns its first character.
+    pub fn read_subjects(&mut self, statement: &Statement) -> Mention {
+        if statement.subjects.is_empty() {
+            return self.find_implied_subject(&statement.predicates);
         }
-        let verb = rest.iter().find_map(Chunk::get_verb);
-        let is_singular_relative = is_relative
-            && verb.is_some_and(|verb| verb.form == VerbForm::ThirdPerson && verb.base != "be");
-        let (fragments, subjects) = phrases.split_at(find_subject_start(
-            &phrases,
-            ends_with_and && !is_singular_relative,
-        ));
-        let is_personified = rest[0].has_any(&["who"])
-            || verb.is_some_and(|verb| LEXICON.is_in_set("@mental-verb", &verb.base));
-        let is_actor = is_personified || (self.is_cast_empty() && !self.discourse.has_concern_cue);
-        self.resolve_fragments(fragments);
-        self.resolve_subjects(subjects, Position::Subject { is_actor });
-
-        self.index += usize::from(is_relative);
-        let group = match has_implied_be {
-            true => VerbGroup {
-                base: "be".to_owned(),
-                ..VerbGroup::default()
-            },
-            false => self.read_verb_group(),
-        };
-        self.finish_clause(
-            group,
-            is_relative,
-            subjects.iter().any(|phrase| is_third_person(phrase)),
-        );
+        self.start_clause(&Mention::default());
+        if has_dummy_subject(statement) {
+            return Mention::from_text("it", false);
+        }
+        self.is_stative = statement.predicates.first().is_some_and(is_stative);
+        let mut mentions: Vec<Mention> = Vec::new();
+        for parts in &statement.subjects {
+            self.read_conjunct(parts, statement, &mut mentions);
+        }
+        self.mentions_parent |= self.has_third_person_subject && is_family_news(statement);
+        if statement.predicates.is_empty() {
+            self.finish_clause();
+            let is_character =
+                |mention: &Mention| matches!(mention.referents[..], [Referent::Cast(_)]);
+            return mentions.into_iter().find(is_character).unwrap_or_default();
+        }
+        mentions.retain(|mention| !mention.segments.is_empty());
+        coordinate_mentions(mentions)
     }
 
-    /// Returns the phrases, and whether "and" precedes the last of them.
-    fn read_phrase_list(&mut self) -> (Vec<&'a NounPhrase>, bool) {
-        let mut phrases: Vec<&NounPhrase> = Vec::new();
-        let mut ends_with_and = false;
-        while let [Chunk::Phrase(phrase), rest @ ..] = self.get_rest() {
-            phrases.push(phrase);
-            self.index += 1;
-            let conjunction_count = rest
-                .iter()
-                .take_while(|chunk| chunk.is(Tag::Conjunction))
-                .count();
-            if conjunction_count == 0
-                || rest
-                    .get(conjunction_count)
-                    .and_then(Chunk::get_phrase)
-                    .is_none()
-            {
-                break;
+    /// Appends the conjunct to `mentions`, and reads its relative clauses.
+    fn read_conjunct(
+        &mut self,
+        parts: &[Part],
+        statement: &Statement,
+        mentions: &mut Vec<Mention>,
+    ) {
+        let (mut mention, modifiers) = match parts {
+            [Part::Phrase(phrase), modifiers @ ..] => {
+                let position = self.select_position(phrase, modifiers, statement);
+                (self.resolve_phrase(phrase, position), modifiers)
             }
-            ends_with_and = rest[conjunction_count - 1].has_any(&["and"]);
-            self.index += conjunction_count;
+            [there] if there.has_any(&["there"]) && !statement.predicates.is_empty() => {
+                let is_plural = has_verb_form(&statement.predicates, VerbForm::PluralPresent);
+                return mentions.push(Mention::from_text("there", is_plural));
+            }
+            _ => (Mention::default(), parts),
+        };
+        let is_fragment = statement.predicates.is_empty();
+        if is_fragment {
+            self.add_descriptors(modifiers);
         }
-        (phrases, ends_with_and)
+        let head = Some(mention.clone()).filter(|mention| !mention.referents.is_empty());
+        let mut complement = self.read_modifiers(modifiers, head, &VerbGroup::default());
+        // A character is known by its name alone, except "the king of the frogs".
+        let is_character = matches!(mention.referents[..], [Referent::Cast(_)]);
+        if !is_character || modifiers.first().is_some_and(|part| part.has_any(&["of"])) {
+            mention.segments.append(&mut complement.segments);
+        }
+        mentions.push(mention);
+        // In "a cat and a dog who are friends", the verb shows that both are meant.
+        for (antecedent, predicates) in &mut complement.relative_clauses {
+            if !antecedent.is_plural && has_verb_form(predicates, VerbForm::PluralPresent) {
+                *antecedent = coordinate_mentions(mentions.clone());
+            }
+        }
+        self.read_relative_clauses(complement.relative_clauses);
     }
 
-    /// No one has been mentioned and nothing has happened yet.
-    fn is_cast_empty(&self) -> bool {
-        let parsed = &self.discourse.parsed;
-        parsed.clauses.is_empty() && parsed.cast.iter().all(|member| !member.is_in_prompt)
-    }
-
-    fn resolve_fragments(&mut self, phrases: &[&NounPhrase]) {
-        let is_only_phrase = self.chunks.iter().filter_map(Chunk::get_phrase).count() == 1;
-        for (index, phrase) in phrases.iter().enumerate() {
-            // "a story about a cloud" and "a flibberjib from Mars" name their main character.
-            let is_main_character = phrase.determiner.is_some()
-                && self.is_cast_empty()
-                && phrase.head.as_ref().is_some_and(|head| {
-                    head.origin == NounOrigin::Unknown
-                        || (is_only_phrase && can_be_personified(&head.noun))
-                });
-            let position = match is_main_character {
+    fn select_position(
+        &self,
+        phrase: &NounPhrase,
+        modifiers: &[Part],
+        statement: &Statement,
+    ) -> Position<'static> {
+        let relative = modifiers.iter().find_map(|part| match part {
+            Part::Relative {
+                is_personal,
+                predicates,
+            } => Some((*is_personal, predicates)),
+            _ => None,
+        });
+        let predicates = relative.map_or(&statement.predicates, |(_, predicates)| predicates);
+        let Some(verb) = predicates.first().and_then(Predicate::get_first_verb) else {
+            return match self.is_title_character(phrase) {
                 true => Position::Subject { is_actor: true },
                 false => Position::Fragment,
             };
-            self.discourse.clause_referents.clear();
-            self.last_mention = self.discourse.resolve_phrase(phrase, position);
-            if index == 0 && phrase.is_animate() && phrase.pronoun.is_none() {
-                self.discourse.subject = self.last_mention.clone();
+        };
+        let is_personified =
+            relative.is_some_and(|(is_personal, _)| is_personal) || verb.token.has("@mental-verb");
+        let opens_story = self.is_cast_empty()
+            && !self.has_concern_cue
+            && phrase.owner.is_none()
+            && !phrase
+                .head
+                .as_ref()
+                .is_some_and(|head| LEXICON.is_in_set("@scenery", &head.noun.lemma));
+        let is_invented = phrase
+            .head
+            .as_ref()
+            .is_some_and(|head| head.origin == NounOrigin::Unknown);
+        Position::Subject {
+            is_actor: is_personified || opens_story || is_invented,
+        }
+    }
+
+    /// "a story about a cloud" and "a flibberjib from Mars" name their main character.
+    fn is_title_character(&self, phrase: &NounPhrase) -> bool {
+        phrase.determiner.is_some()
+            && self.is_cast_empty()
+            && phrase.head.as_ref().is_some_and(|head| {
+                head.origin == NounOrigin::Unknown
+                    || (self.has_single_phrase && can_be_personified(&head.noun))
+            })
+    }
+
+    /// No one has been mentioned and nothing has happened yet.
+    pub fn is_cast_empty(&self) -> bool {
+        let parsed = &self.parsed;
+        parsed.clauses.is_empty() && parsed.cast.iter().all(|member| !member.is_in_prompt)
+    }
+
+    /// The previous subject if the verb agrees with it, or else the hero.
+    fn find_implied_subject(&mut self, predicates: &[Predicate]) -> Mention {
+        if predicates.is_empty() {
+            return Mention::default();
+        }
+        let previous = &self.main_subject;
+        let is_character = matches!(previous.referents[..], [Referent::Cast(_), ..]);
+        let disagrees = previous.is_plural && has_verb_form(predicates, VerbForm::ThirdPerson);
+        if (is_character || (self.link.is_some() && !previous.referents.is_empty())) && !disagrees {
+            return self.repeat_subject(previous);
+        }
+        // A real-life concern is the child's, whoever the hero is.
+        let index = match self.has_concern_cue && !self.parsed.cast[0].is_in_prompt {
+            true => self.add_child(),
+            false => 0,
+        };
+        self.parsed.cast[index].is_in_prompt = true;
+        Mention {
+            is_third_person: has_verb_form(predicates, VerbForm::ThirdPerson),
+            ..self.create_mention(vec![Referent::Cast(index)])
+        }
+    }
+
+    fn add_descriptors(&mut self, parts: &[Part]) {
+        for word in parts.iter().filter_map(Part::get_word) {
+            let token = &word.token;
+            if matches!(word.tag, Tag::Adjective | Tag::Adverb)
+                && !token.has_any(&["@vague-adjective", "@function"])
+                && !self.is_excluded_word(&token.word)
+            {
+                self.has_topic |= LEXICON.is_in_set("@color", &token.word);
+                self.add_descriptor(&token.word);
             }
         }
     }
-
-    fn resolve_subjects(&mut self, phrases: &[&NounPhrase], position: Position) {
-        let mut mentions = Vec::new();
-        for phrase in phrases {
-            self.discourse.clause_referents.clear();
-            self.last_mention = self.discourse.resolve_phrase(phrase, position);
-            mentions.push(self.last_mention.clone());
-            // In "Teodor and his sister", the first phrase is the antecedent of the second.
-            self.discourse.subject = mentions[0].clone();
-        }
-        self.discourse.subject = coordinate_mentions(mentions);
-        self.main_subject = None;
-    }
-
-    /// "a zebra with no stripes" says that the zebra has no stripes.
-    fn read_possession(&mut self) {
-        let [with, Chunk::Phrase(phrase), rest @ ..] = self.get_rest() else {
-            return;
-        };
-        let is_character = matches!(self.last_mention.referents[..], [Referent::Cast(_)]);
-        let is_feature = phrase.determiner.as_deref() == Some("no")
-            || phrase.head.as_ref().is_some_and(|head| {
-                matches!(head.noun.class, NounClass::BodyPart | NounClass::Clothing)
-            });
-        let is_negated = with.has_any(&["without"]);
-        if (is_negated || (with.has_any(&["with"]) && is_feature))
-            && is_character
-            && rest.first().is_none_or(|next| next.is(Tag::Stop))
-        {
-            self.index += 1;
-            self.discourse.subject = self.last_mention.clone();
-            self.finish_clause(
-                VerbGroup {
-                    base: "have".to_owned(),
-                    is_negated,
-                    ..VerbGroup::default()
-                },
-                false,
-                true,
-            );
-        }
-    }
 }
 
-/// The index of the first phrase of the subject. Characters after a thing start a new subject.
-fn find_subject_start(phrases: &[&NounPhrase], is_coordinated: bool) -> usize {
-    let last_index = phrases.len() - 1;
-    let is_lone_pronoun = phrases[last_index]
-        .pronoun
-        .as_ref()
-        .is_some_and(|pronoun| pronoun != "i");
-    if !is_coordinated || is_lone_pronoun {
-        return last_index;
-    }
-    let starts_characters = |pair: &[&NounPhrase]| !pair[0].is_animate() && pair[1].is_animate();
-    phrases
-        .windows(2)
-        .rposition(starts_characters)
-        .map_or(0, |index| index + 1)
+fn has_verb_form(predicates: &[Predicate], form: VerbForm) -> bool {
+    let verb = predicates.first().and_then(Predicate::get_first_verb);
+    verb.is_some_and(|verb| verb.has_verb_form(form))
 }
 
-/// A character other than the parent and the app, who are "I" and "you".
-fn is_third_person(phrase: &NounPhrase) -> bool {
-    match phrase.pronoun.as_deref() {
-        Some(pronoun) => pronoun == "he" || pronoun == "she",
-        None => phrase.is_animate(),
-    }
+/// "we just got back from the seaside", "we have been reading about bees".
+fn is_family_news(statement: &Statement) -> bool {
+    let first_phrase = statement.list_phrases().next();
+    let is_we =
+        first_phrase.is_some_and(|phrase| matches!(phrase.pronoun.as_deref(), Some("we" | "i")));
+    let mut parts = statement
+        .predicates
+        .iter()
+        .flat_map(|predicate| predicate.parts.iter().take(2));
+    is_we
+        && (has_verb_form(&statement.predicates, VerbForm::Past)
+            || parts.any(|part| part.has_any(&["just", "been", "going"])))
+}
+
+/// "it snows", "it is her birthday", "it turns out that".
+fn has_dummy_subject(statement: &Statement) -> bool {
+    let ([subject], [predicate, ..]) = (&statement.subjects[..], &statement.predicates[..]) else {
+        return false;
+    };
+    let is_it = |part: &Part| {
+        part.get_phrase()
+            .is_some_and(|phrase| phrase.pronoun.as_deref() == Some("it"))
+    };
+    let is_time = |phrase: &NounPhrase| {
+        phrase.head.as_ref().is_some_and(|head| {
+            head.noun.class == NounClass::Occasion
+                || LEXICON.is_in_set("@time-noun", &head.noun.singular)
+        })
+    };
+    subject.iter().any(is_it)
+        && match &predicate.parts[..] {
+            [verb, Part::Phrase(phrase), ..] if verb.has_any(&["@be"]) => is_time(phrase),
+            [verb, particle, ..] if verb.has_any(&["turn"]) => particle.has_any(&["out"]),
+            parts => parts.iter().any(|part| part.has_any(&["@weather-word"])),
+        }
+}
+
+/// The predicate describes its subject: "is sad", "cannot fly".
+fn is_stative(predicate: &Predicate) -> bool {
+    let is_cue = |part: &Part| part.has_any(&["@auxiliary", "can", "@stative"]);
+    predicate.parts.iter().take(2).any(is_cue)
 }
 
 fn can_be_personified(noun: &Noun) -> bool {

@@ -1,12 +1,10 @@
 //! Adds objects and settings.
 
-use super::{
-    discourse::{Discourse, Position, Referent},
-    phrases::NounPhrase,
-};
+use super::discourse::{Discourse, Position, Referent};
 use crate::{
     Noun, NounClass, Setting,
     lexicon::{LEXICON, NounEntry},
+    syntax::NounPhrase,
 };
 
 /// The background of a place that the lexicon does not know.
@@ -22,10 +20,8 @@ impl Discourse<'_> {
         position: Position,
         owner_index: Option<usize>,
     ) -> Referent {
-        let is_locative =
-            matches!(position, Position::After(word) if LEXICON.is_in_set("@locative", word));
-        let is_made =
-            matches!(position, Position::After(word) if LEXICON.is_in_set("@making", word));
+        let is_locative = position.follows_set("@locative");
+        let is_made = position.follows_set("@making");
         let is_place = matches!(noun.class, NounClass::Place | NounClass::Building);
         // "on the moon" and "on a pirate ship" are settings, although neither noun is only a place.
         let is_setting = (is_place && !is_made) || (is_locative && head.background_id.is_some());
@@ -83,7 +79,7 @@ fn create_setting(
         head.background_id.as_deref(),
         Some("ocean" | UNDERWATER_BACKGROUND_ID)
     );
-    let is_submerged = is_sea && position == Position::After("under");
+    let is_submerged = is_sea && position.get_governor() == Some("under");
     // "planet Zog" is drawn as a planet.
     let pictured = [head]
         .into_iter()

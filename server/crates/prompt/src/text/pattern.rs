@@ -8,6 +8,7 @@
 //! | `x?`, `x*`, `x+` | `x` at most once, any number of times, at least once |
 //! | `~3`, `...` | up to 3 tokens of one sentence, any tokens |
 //! | `^`, `$` | the start and the end of the text, or a position next to `.` or `,` |
+//! | `>x`, `<x` | a position that `x` follows, or precedes |
 //! | `!x`, `<!x` | a position that `x` does not follow, or does not precede |
 //! | `[`, `]` | the bounds of the part that a rule acts on; the whole match by default |
 
@@ -26,9 +27,17 @@ enum Element {
     Required(Alternatives),
     Optional(Alternatives),
     Repeated(Alternatives),
-    NotFollowedBy(Alternatives),
-    NotPrecededBy(Alternatives),
-    Gap { max_length: usize },
+    Lookahead {
+        phrases: Alternatives,
+        is_negated: bool,
+    },
+    Lookbehind {
+        phrases: Alternatives,
+        is_negated: bool,
+    },
+    Gap {
+        max_length: usize,
+    },
     AnyTokens,
     Start,
     End,
@@ -93,12 +102,14 @@ fn parse_element(part: &str) -> Result<Element, String> {
         _ if let Some(length) = part.strip_prefix('~') => Element::Gap {
             max_length: length.parse().map_err(|_| format!("invalid gap {part}"))?,
         },
-        _ if let Some(rest) = part.strip_prefix("<!") => {
-            Element::NotPrecededBy(parse_alternatives(rest)?)
-        }
-        _ if let Some(rest) = part.strip_prefix('!') => {
-            Element::NotFollowedBy(parse_alternatives(rest)?)
-        }
+        _ if let Some(rest) = part.strip_prefix('<') => Element::Lookbehind {
+            phrases: parse_alternatives(rest.trim_start_matches('!'))?,
+            is_negated: rest.starts_with('!'),
+        },
+        _ if let Some(rest) = part.strip_prefix(['>', '!']) => Element::Lookahead {
+            phrases: parse_alternatives(rest)?,
+            is_negated: part.starts_with('!'),
+        },
         _ if let Some(rest) = part.strip_suffix('?') => {
             Element::Optional(parse_alternatives(rest)?)
         }
@@ -134,7 +145,7 @@ impl Pattern {
         let is_lookaround = |element: &&Element| {
             matches!(
                 element,
-                Element::NotPrecededBy(_) | Element::NotFollowedBy(_)
+                Element::Lookahead { .. } | Element::Lookbehind { .. }
             )
         };
         match self.elements.iter().find(|element| !is_lookaround(element)) {
@@ -176,13 +187,20 @@ fn match_elements(
             .next()
             .and_then(|next| match_elements(elements, tokens, next, capture_start, capture_end))
             .or_else(|| match_rest(index)),
-        Element::NotFollowedBy(phrases) => {
-            match_rest_if(list_ends(phrases, tokens, index).next().is_none())
+        Element::Lookahead {
+            phrases,
+            is_negated,
+        } => match_rest_if(list_ends(phrases, tokens, index).next().is_some() != *is_negated),
+        Element::Lookbehind {
+            phrases,
+            is_negated,
+        } => {
+            let ends_here = |phrase: &Vec<String>| {
+                let start = index.checked_sub(phrase.len());
+                start.is_some_and(|start| is_phrase_at(phrase, tokens, start))
+            };
+            match_rest_if(phrases.iter().any(ends_here) != *is_negated)
         }
-        Element::NotPrecededBy(phrases) => match_rest_if(!phrases.iter().any(|phrase| {
-            let start = index.checked_sub(phrase.len());
-            start.is_some_and(|start| is_phrase_at(phrase, tokens, start))
-        })),
         Element::Gap { max_length } => {
             let sentence = tokens[index..].iter().take_while(|token| token.word != ".");
             (index..=index + sentence.take(*max_length).count()).find_map(match_rest)

@@ -38,8 +38,9 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
             !is_doubling,
             !is_same_sound,
             distance,
+            // A letter is left out more often than it is replaced or added.
+            candidate.len() <= word.len(),
             !is_noun,
-            candidate.len() < word.len(),
         );
         (is_same_sound || is_slip || is_doubling).then_some((rank, candidate.as_str()))
     };

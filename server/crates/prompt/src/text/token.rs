@@ -20,7 +20,6 @@ pub struct Token {
     pub word: String,
     /// What a pattern can match: the word, its base forms and its `@` word sets.
     pub(super) labels: Vec<String>,
-    pub is_emoji: bool,
 }
 
 impl Token {
@@ -30,7 +29,6 @@ impl Token {
             text: text.to_owned(),
             labels: LEXICON.list_labels(&word),
             word,
-            is_emoji: false,
         };
         if token.is_capitalized() {
             token.labels.push("@capitalized".to_owned());
@@ -44,7 +42,6 @@ impl Token {
             text: name.to_owned(),
             word: name.to_lowercase(),
             labels: vec!["@name".to_owned(), "@word".to_owned()],
-            is_emoji: false,
         }
     }
 
@@ -104,7 +101,7 @@ pub fn tokenize(text: &str) -> Vec<Token> {
 fn split_word(word: &str) -> Vec<Token> {
     if let Some(noun) = word.strip_prefix(EMOJI_MARKER) {
         let mut token = Token::new(&noun.replace('-', " "));
-        token.is_emoji = true;
+        token.labels.push("@emoji".to_owned());
         return vec![token];
     }
     if let Some(expansion) = LEXICON.get_expansion(&word.to_lowercase()) {
