@@ -19,6 +19,8 @@ const KIND_BONUS: i32 = 3;
 const NEWCOMER_BONUS: i32 = 6;
 /// For an object, when the pronoun is one too: "the wind takes the hat and Mia chases it".
 const PARALLEL_BONUS: i32 = 3;
+/// For the subject of the pronoun's own clause: "the dragon loses his hat".
+const OWN_SUBJECT_BONUS: i32 = 4;
 /// Against the subject as the object of its own verb, which would be "himself".
 const REFLEXIVE_PENALTY: i32 = 20;
 /// A plural noun from this many clauses ago can still be "they".
@@ -43,7 +45,7 @@ impl Discourse<'_> {
         let is_reflexive = |index| self.is_reflexive(Referent::Cast(index), position);
         match self.find_most_salient(position, get_bonus) {
             Some(Referent::Cast(index)) if !is_reflexive(index) => index,
-            _ if agrees(0) && !is_reflexive(0) && !self.has_concern_cue => 0,
+            _ if agrees(0) && !is_reflexive(0) => 0,
             Some(Referent::Cast(index)) if cast[index].is_child || !cast[0].is_child => index,
             _ => self.add_child(),
         }
@@ -68,7 +70,8 @@ impl Discourse<'_> {
                     _ => KIND_BONUS,
                 },
                 Referent::Setting(_) if occurrence.role == GrammaticalRole::Object => KIND_BONUS,
-                Referent::Setting(_) => -KIND_BONUS,
+                Referent::Incidental(_) if occurrence.role != GrammaticalRole::Other => 0,
+                Referent::Setting(_) | Referent::Incidental(_) => -KIND_BONUS,
             };
             (!self.is_plural(occurrence.referent)).then_some(bonus)
         };
@@ -80,12 +83,7 @@ impl Discourse<'_> {
 
     /// A plural noun, a joint subject, or else the characters so far.
     pub fn find_plural_antecedents(&mut self, position: Position) -> Vec<Referent> {
-        let get_bonus = |occurrence: &Occurrence| {
-            let is_candidate = self.is_plural(occurrence.referent)
-                && !self.is_reflexive(occurrence.referent, position);
-            is_candidate.then_some(0)
-        };
-        let plural = self.find_most_salient(position, get_bonus);
+        let plural = self.find_plural_noun(position);
         if let Position::After(_) = position {
             return plural.map_or_else(|| self.list_other_referents(), |referent| vec![referent]);
         }
@@ -104,6 +102,13 @@ impl Discourse<'_> {
             _ if is_subject_they => subject.referents.clone(),
             _ => plural.map_or_else(|| self.list_default_group(), |referent| vec![referent]),
         }
+    }
+
+    pub fn find_plural_noun(&self, position: Position) -> Option<Referent> {
+        self.find_most_salient(position, |occurrence| {
+            let referent = occurrence.referent;
+            (self.is_plural(referent) && !self.is_reflexive(referent, position)).then_some(0)
+        })
     }
 
     /// The characters who have been mentioned in a role of their own.
@@ -158,9 +163,22 @@ impl Discourse<'_> {
             };
             let age = (self.clause_number - occurrence.clause_number) as i32;
             let is_reflexive = self.is_reflexive(occurrence.referent, position);
-            let is_parallel =
-                occurrence.role == GrammaticalRole::Object && position.get_governor().is_some();
-            let score = salience + PARALLEL_BONUS * i32::from(is_parallel) + get_bonus(occurrence)?
+            let is_parallel = occurrence.role == GrammaticalRole::Object
+                && (position.get_governor().is_some()
+                    || position == Position::EmbeddedSubject("where"));
+            let is_own_subject =
+                self.is_in_clause && self.subject.referents.contains(&occurrence.referent);
+            let score = salience
+                + OWN_SUBJECT_BONUS
+                    * i32::from(
+                        is_own_subject
+                            && matches!(
+                                position,
+                                Position::Owner | Position::Inner("to" | "with" | "for")
+                            ),
+                    )
+                + PARALLEL_BONUS * i32::from(is_parallel)
+                + get_bonus(occurrence)?
                 - SALIENCE_PER_CLAUSE * age
                 - REFLEXIVE_PENALTY * i32::from(is_reflexive);
             Some((score, occurrence.referent))

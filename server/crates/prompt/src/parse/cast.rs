@@ -153,6 +153,12 @@ fn promote_species_modifier(phrase: &NounPhrase) -> NounPhrase {
         species.noun.is_plural = std::mem::take(&mut head.noun.is_plural);
         std::mem::swap(&mut **species, head);
         modifier.token = Token::new(&species.noun.singular);
+        // A "frog prince" is a frog that keeps both words.
+        if species.noun.class == NounClass::Person {
+            let animal = head.noun.singular.clone();
+            head.noun.singular = format!("{animal} {}", species.noun.singular);
+            head.noun.plural = format!("{animal} {}", species.noun.plural);
+        }
     }
     phrase
 }
@@ -171,7 +177,9 @@ pub fn create_noun(phrase: &NounPhrase, head: &NounEntry) -> Noun {
     };
     Noun {
         is_unique: head.noun.is_unique || phrase.modifiers.iter().any(is_superlative),
-        modifiers: modifiers.collect(),
+        modifiers: modifiers
+            .filter(|word| !head.noun.singular.ends_with(&format!(" {word}")))
+            .collect(),
         count,
         ..head.noun.clone()
     }

@@ -113,7 +113,7 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
                 is_personal,
                 predicates,
             } => {
-                let antecedent = self.find_antecedent(*is_personal);
+                let antecedent = self.find_antecedent(*is_personal, predicates);
                 self.complement
                     .relative_clauses
                     .push((antecedent, predicates));
@@ -122,14 +122,22 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
     }
 
     /// "who" is the latest character. "that" is the latest new mention: "a door in the tree that".
-    fn find_antecedent(&self, is_personal: bool) -> Mention {
-        let is_likely = |(mention, is_new): &&(Mention, bool)| match is_personal {
-            true => matches!(mention.referents[..], [Referent::Cast(_), ..]),
-            false => *is_new,
+    fn find_antecedent(&self, is_personal: bool, predicates: &[Predicate]) -> Mention {
+        let verb = predicates.first().and_then(Predicate::get_first_verb);
+        let rank_antecedent = |(mention, is_new): &&(Mention, bool)| {
+            let wrong_form = match mention.is_plural {
+                true => VerbForm::ThirdPerson,
+                false => VerbForm::PluralPresent,
+            };
+            let agrees = !verb.is_some_and(|verb| verb.has_verb_form(wrong_form));
+            let is_likely = match is_personal {
+                true => matches!(mention.referents[..], [Referent::Cast(_), ..]),
+                false => *is_new,
+            };
+            (!mention.referents.is_empty(), agrees, is_likely)
         };
-        let antecedent = self.antecedents.iter().rfind(is_likely);
+        let antecedent = self.antecedents.iter().max_by_key(rank_antecedent);
         antecedent
-            .or(self.antecedents.last())
             .map(|(mention, _)| mention.clone())
             .unwrap_or_default()
     }

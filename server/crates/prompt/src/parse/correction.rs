@@ -32,7 +32,19 @@ fn split_possessive(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
     let token = &tokens[index];
     let owner = Token::new(token.text.strip_suffix(['s', 'S'])?);
     let is_name = owner.has("@given-name") && !token.has_any(&["@given-name", "@noun"]);
-    let can_own = is_name || owner.has_any(&["@address", "@indefinite-pronoun"]);
+    let follows_determiner = index > 0 && tokens[index - 1].has_any(&["@article", "@possessive"]);
+    // In "gives the dogs bones" the dogs own nothing.
+    let is_recipient = index > 1
+        && tokens[index - 2].has("@ditransitive")
+        && !tokens[index - 2].has_any(&["find", "get", "paint"]);
+    let is_owning_noun = owner.has("@animate")
+        && token.has("@plural")
+        && follows_determiner
+        && !is_recipient
+        && tokens
+            .get(index + 1)
+            .is_some_and(|next| next.has("@noun") && !next.has("@bare-noun"));
+    let can_own = is_name || is_owning_noun || owner.has_any(&["@address", "@indefinite-pronoun"]);
     let is_counted = index > 0 && tokens[index - 1].has("@number");
     let next = tokens.get(index + 1)?;
     let precedes_noun = next.has_any(&["@noun", "@adjective"]) && (is_name || !next.has("@verb"));

@@ -3,14 +3,17 @@
 use crayonberry_types::{PromptRejection, StoryInput};
 
 use super::profile::{create_child, create_saved_character};
-use crate::{CastMember, ClauseLink, ParsedPrompt, Segment, lexicon::LEXICON, syntax::NounPhrase};
+use crate::{
+    CastMember, ClauseLink, Noun, ParsedPrompt, Segment, lexicon::LEXICON, syntax::NounPhrase,
+};
 
-/// An index into one of the lists of `ParsedPrompt`.
+/// An index into one of the lists of `ParsedPrompt`, or into `Discourse::incidental_nouns`.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Referent {
     Cast(usize),
     Object(usize),
     Setting(usize),
+    Incidental(usize),
 }
 
 /// A resolved noun phrase, and the words that stand for it in a clause.
@@ -21,6 +24,8 @@ pub struct Mention {
     pub is_plural: bool,
     /// A character other than the parent and the app, who are "I" and "you".
     pub is_third_person: bool,
+    /// "I" or "we", which "he" and "she" cannot refer to.
+    pub is_first_person: bool,
     /// A pronoun without an antecedent.
     pub is_vague: bool,
 }
@@ -111,8 +116,11 @@ pub struct Discourse<'a> {
     pub has_topic: bool,
     /// The setting where things happen, as opposed to one that is only mentioned.
     pub main_setting_index: Option<usize>,
+    /// Nouns that are no topic but can be an antecedent: "forgets her lines".
+    pub incidental_nouns: Vec<Noun>,
     /// Oldest first.
     pub history: Vec<Occurrence>,
+    pub previous_clause_referents: Vec<Referent>,
     /// The subject of the latest main clause, which a predicate without a subject continues.
     pub main_subject: Mention,
     /// The latest statement or predicate gave a clause, which the next one can be linked to.
@@ -121,6 +129,8 @@ pub struct Discourse<'a> {
     // The current clause.
     pub clause_number: usize,
     pub link: Option<ClauseLink>,
+    /// No one was mentioned and nothing happened before its statement.
+    pub is_opening_statement: bool,
     pub subject: Mention,
     /// Who acts in the infinitive or the embedded clause: the fox in "asks the fox to help".
     pub inner_subject: Vec<Referent>,
@@ -129,6 +139,8 @@ pub struct Discourse<'a> {
     pub is_stative: bool,
     /// Its complement is being read, so the words are quoted.
     pub is_in_clause: bool,
+    /// It has "anyone" or "someone", which "them" can refer to.
+    pub has_indefinite_person: bool,
     /// It is about the parent's own life: "we are expecting twins".
     pub mentions_parent: bool,
 }
@@ -155,16 +167,20 @@ impl<'a> Discourse<'a> {
             has_single_phrase: false,
             has_topic: false,
             main_setting_index: None,
+            incidental_nouns: Vec::new(),
             history: Vec::new(),
+            previous_clause_referents: Vec::new(),
             main_subject: Mention::default(),
             follows_clause: false,
             clause_number: 0,
             link: None,
+            is_opening_statement: true,
             subject: Mention::default(),
             inner_subject: Vec::new(),
             clause_referents: Vec::new(),
             is_stative: false,
             is_in_clause: false,
+            has_indefinite_person: false,
             mentions_parent: false,
         }
     }
@@ -196,6 +212,8 @@ impl<'a> Discourse<'a> {
 
     pub fn finish_clause(&mut self) {
         self.clause_number += 1;
+        self.previous_clause_referents = std::mem::take(&mut self.clause_referents);
+        self.has_indefinite_person = false;
         self.mentions_parent = false;
     }
 
@@ -243,6 +261,9 @@ impl<'a> Discourse<'a> {
 
     fn record_occurrences(&mut self, mention: &Mention, role: GrammaticalRole) {
         self.clause_referents.extend(&mention.referents);
+        if mention.is_first_person {
+            return;
+        }
         self.history
             .extend(mention.referents.iter().map(|referent| Occurrence {
                 referent: *referent,
@@ -257,6 +278,7 @@ impl<'a> Discourse<'a> {
             true => subject.clone(),
             false => Mention {
                 is_third_person: subject.is_third_person,
+                is_first_person: subject.is_first_person,
                 ..self.create_mention(subject.referents.clone())
             },
         }
@@ -269,6 +291,9 @@ impl<'a> Discourse<'a> {
                 Referent::Cast(index) => Segment::Cast(index),
                 Referent::Object(index) => {
                     Segment::Text(self.parsed.objects[index].format_definite())
+                }
+                Referent::Incidental(index) => {
+                    Segment::Text(self.incidental_nouns[index].format_definite())
                 }
                 Referent::Setting(index) => {
                     Segment::Text(self.parsed.settings[index].phrase.clone())
@@ -289,6 +314,7 @@ impl<'a> Discourse<'a> {
             Referent::Cast(index) => self.parsed.cast[index].is_plural(),
             Referent::Object(index) => self.parsed.objects[index].is_plural,
             Referent::Setting(index) => self.parsed.settings[index].noun.is_plural,
+            Referent::Incidental(index) => self.incidental_nouns[index].is_plural,
         }
     }
 }
@@ -309,6 +335,7 @@ pub fn coordinate_mentions(mentions: Vec<Mention>) -> Mention {
         group.segments.extend(mention.segments);
         group.is_plural |= mention.is_plural;
         group.is_third_person |= mention.is_third_person;
+        group.is_first_person |= mention.is_first_person && count == 1;
         group.is_vague |= mention.is_vague;
     }
     group

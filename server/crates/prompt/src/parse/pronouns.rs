@@ -23,14 +23,22 @@ impl Discourse<'_> {
             "myself" | "ourselves" | "yourself" => return self.create_reflexive(),
             "he" | "him" | "his" => self.resolve_gendered(Pronouns::He, position),
             "she" | "her" => self.resolve_gendered(Pronouns::She, position),
+            "they" | "them" if self.has_indefinite_person && self.is_in_clause => {
+                return Mention::from_text(pronoun, true);
+            }
             "they" | "them" | "their" => self.find_plural_antecedents(position),
             "it" | "its" => Vec::from_iter(self.find_neuter_antecedent(position)),
             _ => {
+                self.has_indefinite_person |=
+                    self.is_in_clause && (pronoun.ends_with("one") || pronoun.ends_with("body"));
                 let is_plural = LEXICON.is_in_set("@plural-pronoun", pronoun);
                 return Mention::from_text(&pronoun.replace("each-other", "each other"), is_plural);
             }
         };
-        let mention = self.create_mention(referents);
+        let mention = Mention {
+            is_first_person: LEXICON.is_in_set("@first-person", pronoun),
+            ..self.create_mention(referents)
+        };
         // "our" says whose the dog is, and not that the child takes part.
         if !["my", "our"].contains(&pronoun) {
             for index in mention.list_cast_indexes() {
@@ -38,6 +46,24 @@ impl Discourse<'_> {
             }
         }
         self.word_pronoun(pronoun, mention, position)
+    }
+
+    /// "makes pancakes and one rolls away" has "one of the pancakes".
+    pub fn resolve_one(&mut self) -> Mention {
+        let Some(referent) = self.find_plural_noun(Position::Fragment) else {
+            return Mention {
+                is_vague: true,
+                ..Mention::from_text("one", false)
+            };
+        };
+        let mut mention = self.create_mention(vec![referent]);
+        mention
+            .segments
+            .insert(0, Segment::Text("one of".to_owned()));
+        Mention {
+            is_plural: false,
+            ..mention
+        }
     }
 
     /// A pronoun stays where its antecedent is in the same clause: "thinks she can fly".
@@ -50,8 +76,7 @@ impl Discourse<'_> {
         }
         let mut referents = mention.referents.iter();
         let is_repeated = referents.all(|referent| self.clause_referents.contains(referent));
-        let is_third_person = !["i", "me", "we", "us", "you"].contains(&pronoun);
-        let is_kept = is_repeated && is_third_person && position != Position::Owner;
+        let is_kept = is_repeated && !mention.is_first_person && position != Position::Owner;
         match is_kept && self.is_in_clause {
             true => Mention {
                 segments: vec![Segment::Text(pronoun.to_owned())],
@@ -99,9 +124,20 @@ impl Discourse<'_> {
     /// "we": the child, with whoever the child has just been acting with.
     fn list_family(&mut self) -> Vec<Referent> {
         let child = Referent::Cast(self.add_child());
-        match self.main_subject.referents.contains(&child) {
-            true => self.main_subject.referents.clone(),
-            false => vec![child],
+        let is_character = |referent: &&Referent| matches!(referent, Referent::Cast(_));
+        let mut group: Vec<Referent> = self
+            .main_subject
+            .referents
+            .iter()
+            .filter(is_character)
+            .copied()
+            .collect();
+        if !self.previous_clause_referents.contains(&child) {
+            group.clear();
         }
+        if !group.contains(&child) {
+            group.push(child);
+        }
+        group
     }
 }

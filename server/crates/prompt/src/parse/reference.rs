@@ -34,8 +34,11 @@ impl Discourse<'_> {
             return self.create_mention(vec![Referent::Cast(index)]);
         };
         let is_liked = position.follows_set("@liking");
-        head.noun.is_plural |=
-            is_liked && phrase.is_emoji && !head.noun.is_mass && !head.noun.is_unique;
+        head.noun.is_plural |= is_liked
+            && phrase.is_emoji
+            && phrase.determiner.is_none()
+            && !head.noun.is_mass
+            && !head.noun.is_unique;
         // An unlisted noun that the parent wrote without an article takes none: "makes gnocchi".
         let is_bare = phrase.determiner.is_none() && phrase.count.is_none() && owner.is_none();
         head.noun.is_mass |= is_bare
@@ -65,7 +68,10 @@ impl Discourse<'_> {
         let is_plural = noun.is_plural;
         let referent = if is_generic && phrase.name.is_none() {
             self.add_modifier_topics(phrase, &head, position);
-            None
+            is_incidental(&head).then(|| {
+                self.incidental_nouns.push(noun);
+                Referent::Incidental(self.incidental_nouns.len() - 1)
+            })
         } else if is_character {
             let index = self.add_cast_member(phrase, owner_index);
             self.add_modifier_topics(phrase, &head, position);
@@ -127,7 +133,13 @@ impl Discourse<'_> {
             let is_place = matches!(entry.noun.class, NounClass::Place | NounClass::Building);
             let is_guest = entry.noun.class.is_animate()
                 && !LEXICON.is_in_set("@offspring", &entry.noun.singular)
-                && entry.noun.lemma != "baby";
+                && entry.noun.lemma != "baby"
+                && !self.parsed.cast.iter().any(|member| {
+                    member
+                        .species
+                        .as_ref()
+                        .is_some_and(|own| own.lemma == entry.noun.lemma)
+                });
             entry.noun.is_plural =
                 is_guest && !entry.noun.is_unique && entry.noun.class != NounClass::Relative;
             let modifier_phrase = NounPhrase {
@@ -136,7 +148,10 @@ impl Discourse<'_> {
             };
             let is_new_place = is_place
                 && self.parsed.settings.is_empty()
-                && (is_gathering || head.noun.class.is_animate() || position == Position::Fragment);
+                && (is_gathering
+                    || is_incidental(head)
+                    || head.noun.class.is_animate()
+                    || position == Position::Fragment);
             if is_new_place || (is_gathering && is_guest) || is_generic {
                 self.resolve_noun_phrase(&modifier_phrase, Position::Fragment);
             }
@@ -148,8 +163,11 @@ impl Discourse<'_> {
 /// "every dragon", "turns him into a frog".
 fn is_quoted(phrase: &NounPhrase, is_bare_plural: bool, position: Position) -> bool {
     let determiner = phrase.determiner.as_deref();
-    let is_quantified =
-        !phrase.is_indefinite() && !matches!(determiner, None | Some("the" | "this" | "that"));
+    let is_quantified = !phrase.is_indefinite()
+        && !matches!(
+            determiner,
+            None | Some("the" | "this" | "that" | "these" | "those")
+        );
     let is_friend = phrase
         .head
         .as_ref()
@@ -159,7 +177,11 @@ fn is_quoted(phrase: &NounPhrase, is_bare_plural: bool, position: Position) -> b
             "be" | "become" | "into" | "like" | "as" | "than" | "of" | "want" | "need" | "have",
         ) => true,
         Some(_) => is_quantified || is_bare_plural || is_friend || phrase.owner.is_some(),
-        None => is_quantified || (position == Position::Owner && phrase.owner.is_some()),
+        None => {
+            is_quantified
+                || (phrase.owner.is_some()
+                    && matches!(position, Position::Owner | Position::EmbeddedSubject(_)))
+        }
     }
 }
 

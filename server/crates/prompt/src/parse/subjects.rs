@@ -5,7 +5,7 @@ use super::{
     verb_group::VerbGroup,
 };
 use crate::{
-    Noun, NounClass,
+    Noun, NounClass, Segment,
     lexicon::{LEXICON, NounOrigin, VerbForm},
     syntax::{NounPhrase, Part, Predicate, Statement, Tag},
 };
@@ -22,6 +22,7 @@ impl Discourse<'_> {
         }
         self.is_stative = statement.predicates.first().is_some_and(is_stative);
         let mut mentions: Vec<Mention> = Vec::new();
+        self.is_opening_statement = self.is_cast_empty();
         for parts in &statement.subjects {
             self.read_conjunct(parts, statement, &mut mentions);
         }
@@ -44,6 +45,19 @@ impl Discourse<'_> {
         mentions: &mut Vec<Mention>,
     ) {
         let (mut mention, modifiers) = match parts {
+            [Part::Phrase(phrase)] if phrase.pronoun.as_deref() == Some("one") => {
+                return mentions.push(self.resolve_one());
+            }
+            [Part::Word(focus), rest @ ..]
+                if focus.token.has("only") && !statement.predicates.is_empty() =>
+            {
+                self.read_conjunct(rest, statement, mentions);
+                let only = Segment::Text(focus.token.word.clone());
+                return mentions
+                    .last_mut()
+                    .into_iter()
+                    .for_each(|mention| mention.segments.insert(0, only.clone()));
+            }
             [Part::Phrase(phrase), modifiers @ ..] => {
                 let position = self.select_position(phrase, modifiers, statement);
                 (self.resolve_phrase(phrase, position), modifiers)
@@ -95,21 +109,23 @@ impl Discourse<'_> {
                 false => Position::Fragment,
             };
         };
-        let is_personified =
-            relative.is_some_and(|(is_personal, _)| is_personal) || verb.token.has("@mental-verb");
-        let opens_story = self.is_cast_empty()
-            && !self.has_concern_cue
-            && phrase.owner.is_none()
-            && !phrase
-                .head
-                .as_ref()
-                .is_some_and(|head| LEXICON.is_in_set("@scenery", &head.noun.lemma));
-        let is_invented = phrase
-            .head
-            .as_ref()
-            .is_some_and(|head| head.origin == NounOrigin::Unknown);
+        let has_feelings = predicates[0]
+            .parts
+            .iter()
+            .take(3)
+            .any(|part| part.has_any(&["@personality"]));
+        let is_personified = relative.is_some_and(|(is_personal, _)| is_personal)
+            || verb.token.has("@mental-verb")
+            || has_feelings;
+        let is_actor = phrase.head.as_ref().is_some_and(|head| {
+            let is_scenery = head.noun.is_mass || LEXICON.is_in_set("@scenery", &head.noun.lemma);
+            let opens_story = self.is_opening_statement
+                && phrase.owner.is_none()
+                && (phrase.is_indefinite() || !self.has_concern_cue);
+            head.origin == NounOrigin::Unknown || (opens_story && !is_scenery)
+        });
         Position::Subject {
-            is_actor: is_personified || opens_story || is_invented,
+            is_actor: is_personified || is_actor,
         }
     }
 
@@ -140,15 +156,10 @@ impl Discourse<'_> {
         if (is_character || (self.link.is_some() && !previous.referents.is_empty())) && !disagrees {
             return self.repeat_subject(previous);
         }
-        // A real-life concern is the child's, whoever the hero is.
-        let index = match self.has_concern_cue && !self.parsed.cast[0].is_in_prompt {
-            true => self.add_child(),
-            false => 0,
-        };
-        self.parsed.cast[index].is_in_prompt = true;
+        self.parsed.cast[0].is_in_prompt = true;
         Mention {
             is_third_person: has_verb_form(predicates, VerbForm::ThirdPerson),
-            ..self.create_mention(vec![Referent::Cast(index)])
+            ..self.create_mention(vec![Referent::Cast(0)])
         }
     }
 
@@ -210,8 +221,16 @@ fn has_dummy_subject(statement: &Statement) -> bool {
 
 /// The predicate describes its subject: "is sad", "cannot fly".
 fn is_stative(predicate: &Predicate) -> bool {
-    let is_cue = |part: &Part| part.has_any(&["@auxiliary", "can", "@stative"]);
-    predicate.parts.iter().take(2).any(is_cue)
+    let is_cue = |part: &Part| part.has_any(&["@be", "can", "not", "@stative"]);
+    let is_lack = |part: &Part| {
+        part.get_phrase()
+            .is_some_and(|phrase| phrase.determiner.as_deref() == Some("no"))
+    };
+    predicate
+        .parts
+        .iter()
+        .take(2)
+        .any(|part| is_cue(part) || is_lack(part))
 }
 
 fn can_be_personified(noun: &Noun) -> bool {

@@ -16,10 +16,11 @@ impl Discourse<'_> {
         &mut self,
         phrase: &NounPhrase,
         head: &NounEntry,
-        noun: Noun,
+        mut noun: Noun,
         position: Position,
         owner_index: Option<usize>,
     ) -> Referent {
+        noun.modifiers.retain(|word| word != "own");
         let is_locative = position.follows_set("@locative");
         let is_made = position.follows_set("@making");
         let is_place = matches!(noun.class, NounClass::Place | NounClass::Building);

@@ -48,6 +48,23 @@ struct Span {
     derivation_index: usize,
 }
 
+/// What happens when a span costs the same as an earlier one with its end. Prefixes are extended
+/// from the shortest and repetitions are added last, so a modifier attaches to the nearest phrase.
+#[derive(Clone, Copy, PartialEq)]
+enum Tie {
+    Keep,
+    Replace,
+}
+
+fn insert_span(spans: &mut Vec<Span>, span: Span, tie: Tie) {
+    match spans.binary_search_by_key(&span.end, |other| other.end) {
+        Ok(index) if span.cost < spans[index].cost => spans[index] = span,
+        Ok(index) if span.cost == spans[index].cost && tie == Tie::Replace => spans[index] = span,
+        Ok(_) => {}
+        Err(index) => spans.insert(index, span),
+    }
+}
+
 const EMPTY_DERIVATION_INDEX: usize = 0;
 
 enum Derivation<'a> {
@@ -76,11 +93,18 @@ impl<'a> Chart<'a> {
         }
         let symbol = &GRAMMAR.symbols[symbol_index];
         let mut spans: Vec<Span> = Vec::new();
-        // In reverse, so that the earlier of two rules wins a tie.
-        for rule in symbol.rules.iter().rev() {
+        for rule in &symbol.rules {
             for span in self.match_rule(rule, start) {
                 let node = Derivation::Node(&symbol.node_name, span.derivation_index);
-                self.offer_span(&mut spans, span.end, span.cost, node);
+                let derivation_index = self.add_derivation(node);
+                insert_span(
+                    &mut spans,
+                    Span {
+                        derivation_index,
+                        ..span
+                    },
+                    Tie::Keep,
+                );
             }
         }
         self.spans_by_symbol_and_start[memo_index]
@@ -96,22 +120,15 @@ impl<'a> Chart<'a> {
         }];
         for (element, repetition) in &rule.elements {
             if *repetition == Repetition::AnyNumber {
-                let (unextended_spans, mut index) = (spans.clone(), 0);
-                while let Some(prefix) = spans.get(index).copied() {
-                    self.extend_span(prefix, element, &mut spans);
-                    index += 1;
-                }
-                for span in unextended_spans {
-                    self.offer_unchanged_span(&mut spans, span);
-                }
+                self.repeat_element(element, &mut spans);
                 continue;
             }
             let mut extended_spans = Vec::new();
             for prefix in spans {
                 if *repetition == Repetition::AtMostOnce {
-                    self.offer_unchanged_span(&mut extended_spans, prefix);
+                    insert_span(&mut extended_spans, prefix, Tie::Replace);
                 }
-                self.extend_span(prefix, element, &mut extended_spans);
+                self.extend_span(prefix, element, &mut extended_spans, Tie::Replace);
             }
             spans = extended_spans;
             if spans.is_empty() {
@@ -121,12 +138,31 @@ impl<'a> Chart<'a> {
         spans
     }
 
+    fn repeat_element(&mut self, element: &'static Element, spans: &mut Vec<Span>) {
+        let mut index = 0;
+        while let Some(prefix) = spans.get(index).copied() {
+            self.extend_span(prefix, element, spans, Tie::Keep);
+            index += 1;
+        }
+    }
+
     /// Offers to `spans` every way of following `prefix` with `element`.
-    fn extend_span(&mut self, prefix: Span, element: &'static Element, spans: &mut Vec<Span>) {
+    fn extend_span(
+        &mut self,
+        prefix: Span,
+        element: &'static Element,
+        spans: &mut Vec<Span>,
+        tie: Tie,
+    ) {
         let start = prefix.end;
         let mut append = |chart: &mut Self, end, cost, derivation_index| {
             let sequence = Derivation::Sequence(prefix.derivation_index, derivation_index);
-            chart.offer_span(spans, end, prefix.cost + cost, sequence);
+            let span = Span {
+                end,
+                cost: prefix.cost + cost,
+                derivation_index: chart.add_derivation(sequence),
+            };
+            insert_span(spans, span, tie);
         };
         match element {
             Element::Symbol(index) => {
@@ -157,35 +193,6 @@ impl<'a> Chart<'a> {
                 append(self, start, 0, index);
             }
         }
-    }
-
-    /// Keeps the derivation unless `spans` has a cheaper one with this end. Prefixes are extended
-    /// from the shortest, so on a tie a modifier attaches to the nearest phrase.
-    fn offer_span(
-        &mut self,
-        spans: &mut Vec<Span>,
-        end: usize,
-        cost: u32,
-        derivation: Derivation<'a>,
-    ) {
-        let position = spans.binary_search_by_key(&end, |span| span.end);
-        if position.is_ok_and(|index| spans[index].cost < cost) {
-            return;
-        }
-        let span = Span {
-            end,
-            cost,
-            derivation_index: self.add_derivation(derivation),
-        };
-        match position {
-            Ok(index) => spans[index] = span,
-            Err(index) => spans.insert(index, span),
-        }
-    }
-
-    fn offer_unchanged_span(&mut self, spans: &mut Vec<Span>, span: Span) {
-        let unchanged = Derivation::Sequence(span.derivation_index, EMPTY_DERIVATION_INDEX);
-        self.offer_span(spans, span.end, span.cost, unchanged);
     }
 
     fn add_derivation(&mut self, derivation: Derivation<'a>) -> usize {

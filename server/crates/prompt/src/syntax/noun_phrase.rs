@@ -67,7 +67,13 @@ impl NounPhrase {
             // "the" of "Biscuit the dog".
             Tag::Determiner if self.name.is_some() => {}
             Tag::Determiner => append_word(&mut self.determiner, text),
-            Tag::Literal if word.token.has("@degree") => append_word(&mut self.determiner, text),
+            Tag::Literal
+                if word
+                    .token
+                    .has_any(&["@degree", "@interrogative", "which", "many"]) =>
+            {
+                append_word(&mut self.determiner, text)
+            }
             Tag::Number => append_word(&mut self.count, text),
             Tag::Pronoun => append_word(&mut self.pronoun, text),
             Tag::Name => self.name = Some(word.token.text.clone()),

@@ -159,6 +159,7 @@ impl ReadingLister<'_> {
         let has_no_part_of_speech = self.parts == PartsOfSpeech::default();
         Some(match token.has("@verb") {
             true if token.has("@abstract") => POSSIBLE,
+            _ if token.has("@unknown") && self.next.is_some_and(|next| next.has("@noun")) => LIKELY,
             _ if token.has_any(&["@noun", "@unknown"]) => USUAL,
             _ if token.has("@nominal-adjective") => LIKELY,
             _ if token.has("@adjective") => self.parts.is_noun.then_some(RARE)?,
@@ -190,11 +191,15 @@ impl ReadingLister<'_> {
             class if class.is_animate() => POSSIBLE,
             _ => LIKELY,
         };
+        let precedes_place_name = self
+            .next
+            .is_some_and(|next| next.is_capitalized() && next.has("@place"))
+            && !token.has("@place");
         let is_invariant = noun.singular == noun.plural;
         let categories = [
             (Category::SingularNoun, USUAL, !noun.is_plural),
             (Category::BareNoun, bare_cost, !noun.is_plural),
-            (Category::ModifierNoun, modifier_cost, true),
+            (Category::ModifierNoun, modifier_cost, !precedes_place_name),
             (Category::PluralNoun, USUAL, noun.is_plural),
             (Category::PluralNoun, LIKELY, is_invariant),
         ];
@@ -208,8 +213,10 @@ impl ReadingLister<'_> {
     fn get_adjective_cost(&self) -> Option<u32> {
         let token = self.token;
         let participle_forms = [VerbForm::Gerund, VerbForm::Past, VerbForm::PastParticiple];
-        let is_invented_adjective =
-            token.has("@unknown") && (token.word.ends_with('y') || token.word.ends_with("ish"));
+        let is_invented_adjective = token.has("@unknown")
+            && ["y", "ish", "ier", "iest"]
+                .iter()
+                .any(|ending| token.word.ends_with(ending));
         if token.has_any(&["@adjective", "@nationality"]) || is_compound_adjective(token) {
             Some(USUAL)
         } else if token.has("@noun") {

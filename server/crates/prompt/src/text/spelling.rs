@@ -11,6 +11,8 @@ const MIN_CORRECTED_LENGTH: usize = 4;
 const MIN_SUBSTITUTION_LENGTH: usize = 6;
 /// From this length, a word is recognizable with one consonant misheard: "cattapiller".
 const MIN_APPROXIMATE_SOUND_LENGTH: usize = 10;
+/// Two spellings of one vowel differ by this many edits at most: "brume" and "broom".
+const MAX_RESPELLING_DISTANCE: usize = 3;
 /// Letters that only one of two words has. The limit spares most edit-distance computations.
 const MAX_DIFFERENT_LETTER_COUNT: u32 = 4;
 
@@ -19,6 +21,7 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
     if word.len() < MIN_CORRECTED_LENGTH || !word.chars().all(|c| c.is_ascii_lowercase()) {
         return None;
     }
+    let respelled_word = respell_vowels(word);
     let sound = encode_sound(word);
     let letter_set = get_letter_set(word);
     let score_candidate = |candidate: &'static String| {
@@ -29,8 +32,9 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
             _ => 3,
         };
         let max_sound_error_count = usize::from(word.len() >= MIN_APPROXIMATE_SOUND_LENGTH);
-        let is_same_sound = distance <= max_sound_distance
-            && osa_distance(&encode_sound(candidate), &sound) <= max_sound_error_count;
+        let is_same_sound = (distance <= max_sound_distance
+            && osa_distance(&encode_sound(candidate), &sound) <= max_sound_error_count)
+            || (distance <= MAX_RESPELLING_DISTANCE && respell_vowels(candidate) == respelled_word);
         let is_slip = distance == 1 && is_typing_slip(word, candidate);
         let is_noun = LEXICON.nouns.find(candidate).is_some();
         let is_doubling = collapse_repeats(candidate) == collapse_repeats(word);
@@ -128,6 +132,41 @@ fn get_initial_sound(word: &str) -> u8 {
         [first, ..] => *first,
         [] => 0,
     }
+}
+
+/// `word` with one spelling for each long vowel and for a final "uh": "brume" and "broom" agree.
+fn respell_vowels(word: &str) -> String {
+    const EQUIVALENT_VOWELS: [(&str, &str); 8] = [
+        ("oo", "U"),
+        ("ew", "U"),
+        ("ee", "E"),
+        ("ea", "E"),
+        ("ai", "A"),
+        ("ay", "A"),
+        ("oa", "O"),
+        ("igh", "I"),
+    ];
+    let stem = word.trim_end_matches('s');
+    let mut letters: Vec<char> = stem
+        .strip_suffix("er")
+        .map_or(stem.to_owned(), |start| format!("{start}a"))
+        .chars()
+        .collect();
+    // A silent final "e" lengthens the vowel before it.
+    if let [.., before, vowel, consonant, 'e'] = &mut letters[..]
+        && !is_vowel(*before)
+        && is_vowel(*vowel)
+        && !is_vowel(*consonant)
+    {
+        vowel.make_ascii_uppercase();
+        letters.pop();
+    }
+    let respelled_stem = EQUIVALENT_VOWELS
+        .iter()
+        .fold(String::from_iter(letters), |text, (from, to)| {
+            text.replace(from, to)
+        });
+    respelled_stem + &word[stem.len()..]
 }
 
 /// The consonant skeleton of a word, in which spellings of one sound are equal.

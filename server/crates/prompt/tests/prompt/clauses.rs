@@ -171,7 +171,7 @@ fn an_ordinal_stays_inside_its_noun_phrase() {
 fn the_pronoun_one_starts_a_clause() {
     assert_eq!(
         retell_prompt("Nana makes pancakes and one rolls away"),
-        ["Nana made pancakes", "one rolled away"]
+        ["Nana made pancakes", "one of the pancakes rolled away"]
     );
 }
 
