@@ -56,6 +56,10 @@ pub(crate) enum Seating {
     Inside,
     /// The riders' legs show.
     OnTop,
+    /// One rider, with the hips at the bottom middle of the cabin and a hand on the handlebar.
+    Astride,
+    /// The riders' feet are on the bottom of the cabin, as on a skateboard.
+    Standing,
 }
 
 /// Every tag. `docs/artwork.md` says which kinds of file use which.
@@ -68,6 +72,8 @@ pub(crate) struct Tags {
     pub size: Option<f64>,
     /// The smallest legible longest side, in page units.
     pub min_size: Option<f64>,
+    /// Whether the asset is part of the back wall in a room, as a door is.
+    pub is_in_wall: bool,
 
     /// The box that riders are fitted into, from the hips up.
     cabin: Option<[f64; 4]>,
@@ -109,9 +115,15 @@ pub(crate) struct Tags {
     /// Clockwise degrees.
     pub tail_rotation: f64,
     pub back_anchor: [f64; 2],
+    /// The raised paw, which holds a prop.
+    pub grip_anchor: [f64; 2],
 }
 
 impl Tags {
+    pub fn omits_layer(&self, layer: &str) -> bool {
+        self.omit.iter().any(|omitted| omitted == layer)
+    }
+
     pub fn cabin(&self) -> Option<Rect> {
         self.cabin.map(|[x0, y0, x1, y1]| Rect::new(x0, y0, x1, y1))
     }

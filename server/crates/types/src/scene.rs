@@ -155,6 +155,7 @@ pub enum Expression {
     Curious,
     Determined,
     Sleepy,
+    Angry,
 }
 
 #[derive(Debug, Default, Clone, PartialEq, Serialize, Deserialize)]

@@ -8,7 +8,9 @@ use std::path::PathBuf;
 
 use anyhow::{Context, Result};
 use clap::Parser;
-use crayonberry_illustration::{Sprite, draw_asset, draw_figure, draw_portrait, draw_scene};
+use crayonberry_illustration::{
+    Sprite, draw_asset, draw_cutout_scene, draw_figure, draw_portrait, draw_scene,
+};
 use crayonberry_page::{Cutout, Drawing, encode_png};
 use crayonberry_types::{Actor, Appearance, DetailLevel, Scene};
 use kurbo::Rect;
@@ -45,6 +47,8 @@ enum Content {
     Actor(Actor),
     Asset(String),
     Portrait(Appearance),
+    /// A photo page with a drawn background. The id names the cut-out, as in `create_cutout`.
+    CutoutScene(String),
 }
 
 fn main() -> Result<()> {
@@ -90,26 +94,24 @@ fn create_random_picture(seed: u64) -> Picture {
 
 /// Stands in for photos: the id of a saved character names the asset that becomes its cut-out,
 /// followed by `:cropped` for one that ends in a straight edge.
+fn create_cutout(id: &str, level: DetailLevel) -> Result<Cutout> {
+    let asset_id = id.trim_end_matches(":cropped");
+    let shapes = draw_asset(asset_id, level)?
+        .resize(1000.0)
+        .to_background_shapes(level);
+    Ok(Cutout {
+        silhouette: shapes[0].path.clone(),
+        shapes,
+        is_cropped_at_bottom: asset_id != id,
+    })
+}
+
 fn create_cutouts(scene: &Scene, level: DetailLevel) -> Result<HashMap<String, Cutout>> {
-    let create_cutout = |id: &String| {
-        let asset_id = id.trim_end_matches(":cropped");
-        let shapes = draw_asset(asset_id, level)?
-            .resize(1000.0)
-            .to_background_shapes(level);
-        Ok((
-            id.clone(),
-            Cutout {
-                silhouette: shapes[0].path.clone(),
-                shapes,
-                is_cropped_at_bottom: asset_id != id,
-            },
-        ))
-    };
     scene
         .actors
         .iter()
         .filter_map(|actor| actor.character_id.as_ref())
-        .map(create_cutout)
+        .map(|id| Ok((id.clone(), create_cutout(id, level)?)))
         .collect()
 }
 
@@ -129,5 +131,8 @@ fn draw_picture(picture: &Picture) -> Result<Drawing> {
         Content::Actor(actor) => draw_alone(draw_figure(actor, level)?),
         Content::Asset(id) => draw_alone(draw_asset(id, level)?),
         Content::Portrait(appearance) => draw_portrait(*appearance),
+        Content::CutoutScene(id) => {
+            draw_cutout_scene(&create_cutout(id, level)?, None, level, picture.seed)
+        }
     })
 }

@@ -1,12 +1,12 @@
 //! The arms and hands of an upright figure, and what they hold.
 
-use kurbo::{Affine, Point, Shape as _, Vec2};
+use kurbo::{Affine, Point};
 
-use super::biped::{Biped, NECK};
+use super::biped::Biped;
+use super::held_prop::put_in_hand;
 use super::limb::Limb;
 use super::parts::get_name;
 use super::pose::{ArmPose, Hand};
-use crate::geometry::find_extent;
 use crate::sprite::Sprite;
 use crate::tags::Coverage;
 
@@ -18,12 +18,8 @@ const SKIN_RADII: [f64; 2] = [15.0, 12.5];
 const FUR_RADII: [f64; 2] = [20.0, 16.0];
 const SHORT_SLEEVE_RADII: [f64; 2] = [19.0, 20.5];
 const LONG_SLEEVE_RADII: [f64; 2] = [19.0, 17.0];
-/// The middle of the top edge of a prop that is held in both hands, relative to the neck.
-const CARRIED_PROP_OFFSET: Vec2 = Vec2::new(4.0, 10.0);
-const MAX_CARRIED_PROP_SIZE: f64 = 126.0;
 /// The bend of an arm that reaches for a point, in degrees on either side of the straight line.
 const REACHING_BEND: f64 = 22.0;
-const MIN_BULKY_AREA_FRACTION: f64 = 0.45;
 const MAX_REACH: f64 = 1.55;
 
 /// The trailing side, then the leading side, as signs of x.
@@ -108,71 +104,16 @@ impl Biped<'_> {
         arm.get_end_transform(arm.end_angle, self.proportions.limb_scale, side < 0.0)
     }
 
-    /// Puts a prop in front of the torso, aims both arms at its sides, and draws the fingers over it.
-    pub(super) fn carry_prop(&mut self, prop: Sprite) -> Sprite {
-        let size = prop
-            .bounds()
-            .size()
-            .max_side()
-            .min(MAX_CARRIED_PROP_SIZE * self.proportions.limb_scale);
-        let prop = prop.resize(size);
-        let top = self.torso_transform * NECK + CARRIED_PROP_OFFSET;
-        let palm_y = self.get_shoulder(1.0).y + 0.72 * self.proportions.arm_length;
-        let height = prop.bounds().height();
-        let prop = prop.move_to(Point::new(
-            top.x,
-            (top.y + height).max(palm_y + 0.4 * height),
-        ));
-
-        let (left, right) = find_extent(&prop, palm_y - 20.0, palm_y + 20.0);
-        let palms = [
-            Point::new(left - 5.0, palm_y),
-            Point::new(right + 5.0, palm_y),
-        ];
-        let mut layers = vec![prop];
-        for (index, side) in SIDES.into_iter().enumerate() {
-            self.pose.arms[index] = self.aim_arm(side, palms[index], true);
-            let arm = self.create_arm(side, self.pose.arms[index]);
-            layers.push(
-                self.parts
-                    .draw_layer("grip")
-                    .transform(self.get_hand_transform(&arm, side)),
-            );
-        }
-        Sprite::stack(layers)
+    /// Puts a prop in the hand on `side`, beside a head that reaches `head_radius` from the middle.
+    pub(super) fn hold_prop(&self, prop: Sprite, side: f64, head_radius: f64) -> Sprite {
+        let arm = self.create_arm(side, self.pose.arms[usize::from(side > 0.0)]);
+        let hand_transform = self.get_hand_transform(&arm, side);
+        // The prop is placed for the leading hand, and mirrored for the trailing one.
+        let mirror = Affine::scale_non_uniform(side, 1.0);
+        let held = put_in_hand(prop, mirror * hand_transform * PALM, head_radius);
+        let fingers = held
+            .has_handle
+            .then(|| self.parts.draw_layer("grip").transform(hand_transform));
+        Sprite::stack([held.sprite.transform(mirror), fingers.unwrap_or_default()])
     }
-
-    /// Puts the lowest part of a prop in the leading hand, and draws the fingers over it.
-    pub(super) fn grip_prop(&self, prop: Sprite) -> Sprite {
-        let hand_transform = self.get_hand_transform(&self.create_arm(1.0, self.pose.arms[1]), 1.0);
-        // A handle that is off center goes toward the figure.
-        let is_handle_leading = find_grip(&prop).x > prop.bounds().center().x + 10.0;
-        let prop = if is_handle_leading {
-            prop.transform(Affine::FLIP_X)
-        } else {
-            prop
-        };
-        let offset = hand_transform * PALM - find_grip(&prop) + Vec2::new(6.0, 0.0);
-        Sprite::stack([
-            prop.translate(offset),
-            self.parts.draw_layer("grip").transform(hand_transform),
-        ])
-    }
-}
-
-/// Whether a prop fills enough of its bounds to be held in both hands. A wand or a key does not.
-pub(super) fn is_bulky(prop: &Sprite) -> bool {
-    let largest_area = prop
-        .elements()
-        .iter()
-        .map(|element| element.path.area().abs())
-        .fold(0.0, f64::max);
-    largest_area > MIN_BULKY_AREA_FRACTION * prop.bounds().size().max_side().powi(2)
-}
-
-/// The middle of the lowest part of a prop.
-fn find_grip(prop: &Sprite) -> Point {
-    let bounds = prop.bounds();
-    let (left, right) = find_extent(prop, bounds.y1 - 0.15 * bounds.height(), bounds.y1);
-    Point::new(left.midpoint(right), bounds.y1 - 0.06 * bounds.height())
 }

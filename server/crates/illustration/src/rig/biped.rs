@@ -1,9 +1,9 @@
 //! People and upright creatures. Torso layers are drawn with their origin at the hips.
 
-use crayonberry_types::{Actor, AgeGroup, Expression, Pose};
+use crayonberry_types::{Actor, AgeGroup, Expression};
 use kurbo::{Affine, Point, Vec2};
 
-use super::arm::{SIDES, is_bulky};
+use super::arm::SIDES;
 use super::head::draw_head;
 use super::limb::Limb;
 use super::parts::Parts;
@@ -15,7 +15,7 @@ use crate::tags::{BodyPlan, Coverage};
 
 // Joints of a child, relative to the hips.
 const HIP_X: f64 = 24.0;
-pub(super) const NECK: Point = Point::new(0.0, -104.0);
+const NECK: Point = Point::new(0.0, -104.0);
 const TAIL_BASE: Vec2 = Vec2::new(-44.0, -8.0);
 /// The distance from the neck to the center of the head.
 const HEAD_HEIGHT: f64 = 78.0;
@@ -46,12 +46,15 @@ pub(super) fn draw_biped(
 ) -> DrawnFigure {
     let has_legs = !matches!(stance, Stance::Inside | Stance::Passenger | Stance::Asleep);
     let has_wheelchair = has_legs
-        && stance != Stance::OnTop
+        && !matches!(stance, Stance::OnTop | Stance::Astride | Stance::Balancing)
         && parts
             .appearance
             .is_some_and(|appearance| appearance.uses_wheelchair);
     let held_prop =
         held_prop.filter(|_| !matches!(stance, Stance::Asleep | Stance::Hugging { .. }));
+    // A rider's leading hand is at the neck of the mount or on the handlebar.
+    let is_rider = stance == Stance::OnTop || stance.is_fitted_to_vehicle();
+    let holding_side = if is_rider { -1.0 } else { 1.0 };
     let proportions = get_proportions(parts.age_group);
     let mut biped = Biped {
         parts,
@@ -59,7 +62,7 @@ pub(super) fn draw_biped(
             parts,
             actor.pose,
             stance,
-            held_prop.is_some(),
+            held_prop.as_ref().map(|_| holding_side),
             has_wheelchair,
         ),
         proportions,
@@ -76,16 +79,6 @@ pub(super) fn draw_biped(
     {
         biped.pose.arms[1] = biped.aim_arm(1.0, target, true);
     }
-    // A cabin or a wheel would hide a carried prop, and a one-piece creature's arms do not meet.
-    let can_carry = has_legs && !has_wheelchair && parts.tags().body_plan != BodyPlan::OnePiece;
-    let held_prop = match held_prop {
-        Some(prop) if can_carry && actor.pose == Pose::Holding && is_bulky(&prop) => {
-            biped.carry_prop(prop)
-        }
-        Some(prop) => biped.grip_prop(prop),
-        None => Sprite::default(),
-    };
-
     let is_awake = stance != Stance::Asleep;
     let head = draw_head(
         parts,
@@ -97,12 +90,22 @@ pub(super) fn draw_biped(
         is_awake,
     );
     let head_transform = biped.get_head_transform();
+    let head_radius = head.front.bounds().x1 * proportions.head_scale;
+    let held_prop = held_prop
+        .map(|prop| biped.hold_prop(prop, holding_side, head_radius))
+        .unwrap_or_default();
+    // Under a figure that sits or has no waist, the hem of a cape looks like a pedestal.
+    let has_cape = has_legs
+        && !has_wheelchair
+        && !biped.pose.shows_soles()
+        && !matches!(stance, Stance::OnTop | Stance::Astride)
+        && parts.tags().body_plan != BodyPlan::OnePiece;
     let draw_torso_layer = |layer: &str| parts.draw_layer(layer).transform(biped.torso_transform);
     let layers = [
         is_awake.then(|| draw_torso_layer("wings")),
         has_legs.then(|| parts.draw_layer("tail").translate(TAIL_BASE)),
-        (has_legs && !has_wheelchair)
-            .then(|| Sprite::stack([draw_torso_layer("cape"), draw_torso_layer("back")])),
+        has_cape.then(|| draw_torso_layer("cape")),
+        (has_legs && !has_wheelchair).then(|| draw_torso_layer("back")),
         has_wheelchair.then(|| biped.draw_wheelchair_layer("back")),
         Some(head.back.transform(head_transform)),
         has_legs.then(|| biped.draw_legs()),
@@ -113,13 +116,8 @@ pub(super) fn draw_biped(
         Some(head.front.transform(head_transform)),
     ];
     let lean = Affine::rotate(biped.pose.lean.to_radians());
-    let mut body = Sprite::stack(layers.into_iter().flatten()).transform(lean);
-    if biped.pose.lift > 0.0 && stance == Stance::Free {
-        let ground = Point::new(0.0, body.bounds().y1 + biped.pose.lift);
-        body = Sprite::stack([parts.draw_layer("shadow").move_to(ground), body]);
-    }
     DrawnFigure {
-        body,
+        body: Sprite::stack(layers.into_iter().flatten()).transform(lean),
         front_arms: Sprite::stack([biped.draw_arms(true), held_prop]).transform(lean),
     }
 }

@@ -5,6 +5,7 @@ use kurbo::{Affine, Point, Vec2};
 
 use super::parts::Parts;
 use crate::sprite::Sprite;
+use crate::tags::BodyPlan;
 
 /// The features sit this far toward the facing direction, which turns the face.
 const FACE_TURN: f64 = 7.0;
@@ -12,6 +13,9 @@ const BROW_LIFT_FOR_GLASSES: f64 = 7.0;
 /// A helmet is scaled about the chin, so that it keeps meeting its collar.
 const CHIN: Point = Point::new(0.0, 96.0);
 const MOUTH_CENTER: Point = Point::new(0.0, 52.0);
+/// An animal's hat shrinks toward this point, so that it sits between the ears.
+const HAT_PIVOT: Point = Point::new(0.0, -110.0);
+const ANIMAL_HAT_SCALE: f64 = 0.56;
 
 pub(super) struct Head {
     /// The helmet and the hair that hang behind the torso.
@@ -62,6 +66,14 @@ pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) ->
     let helmet = parts
         .draw_layer("helmet")
         .transform(Affine::scale_about(tags.helmet_scale.unwrap_or(1.0), CHIN));
+    let has_ears_on_top = parts.appearance.is_none() && tags.body_plan != BodyPlan::Humanoid;
+    let hat_scale = if has_ears_on_top {
+        ANIMAL_HAT_SCALE
+    } else {
+        1.0
+    };
+    let hat = shift(draw_if(has_hat, "hat"), tags.hat_offset)
+        .transform(Affine::scale_about(hat_scale, HAT_PIVOT));
     Head {
         back: Sprite::stack([helmet, parts.draw_layer("hair-back")]),
         front: Sprite::stack([
@@ -71,7 +83,7 @@ pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) ->
             parts.draw_layer("face"),
             features.translate(Vec2::new(FACE_TURN, 0.0)),
             parts.draw_layer("head-front"),
-            shift(draw_if(has_hat, "hat"), tags.hat_offset),
+            hat,
         ]),
     }
 }

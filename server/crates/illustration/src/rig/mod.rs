@@ -5,6 +5,7 @@
 mod arm;
 mod biped;
 mod head;
+mod held_prop;
 mod limb;
 mod parts;
 mod pose;
@@ -17,22 +18,25 @@ use kurbo::{Affine, Point, Vec2};
 use crate::artwork::CHILD_HEIGHT;
 use crate::asset::{draw_asset, get_asset_tags};
 use crate::error::{IllustrationError, Result};
-use crate::library::CREATURES;
+use crate::library::{CREATURES, RIG_PARTS};
 use crate::sprite::Sprite;
 use crate::tags::{BodyPlan, Habitat};
+use held_prop::draw_held_prop;
 use parts::Parts;
-pub(crate) use quadruped::draw_mount;
+pub(crate) use quadruped::{Mount, draw_mount};
 
-/// The range of the longest side of a prop in a hand, in artwork units.
-const HELD_SIZE_RANGE: (f64, f64) = (112.0, 175.0);
-/// A wider prop would cover the face of the figure that holds it.
-const MAX_HELD_WIDTH: f64 = 128.0;
 /// The longest side of the smallest actor, such as a snail, in artwork units.
 const MIN_ACTOR_SIZE: f64 = 170.0;
 /// The longest side of the cut-out of a pet, toy or drawing, in artwork units.
 const CUTOUT_SIZE: f64 = 320.0;
 /// The height of the hips of a figure without a rig, as a fraction of its height.
 const STATIC_HIP_FRACTION: f64 = 0.1;
+/// The gap between a figure without hands and the prop that lies beside it, in artwork units.
+const STATIC_PROP_GAP: f64 = 16.0;
+
+/// The question mark above a thinking figure is this far ahead of its hips, in artwork units.
+const QUESTION_MARK_X: f64 = 96.0;
+const QUESTION_MARK_GAP: f64 = 14.0;
 
 /// What a layout does with a figure. It overrides parts of the actor's pose.
 #[derive(Debug, Clone, Copy, PartialEq)]
@@ -45,6 +49,10 @@ pub(crate) enum Stance {
     Passenger,
     /// Sitting on something, with the legs forward.
     OnTop,
+    /// Like `OnTop`, with the leading hand on a handlebar.
+    Astride,
+    /// Standing on a board, with the arms out.
+    Balancing,
     /// From the hips up, with closed eyes and no hat.
     Asleep,
     /// The leading hand reaches for `hand_target`, which is relative to the hips.
@@ -52,6 +60,14 @@ pub(crate) enum Stance {
         is_seated: bool,
         hand_target: Option<Point>,
     },
+}
+
+impl Stance {
+    /// Whether the limbs have to meet a vehicle that is drawn for a child. Every creature then
+    /// stands upright, at a child's size.
+    pub fn is_fitted_to_vehicle(self) -> bool {
+        matches!(self, Self::Astride | Self::Balancing)
+    }
 }
 
 /// A figure in two layers, so that something can be put in its arms.
@@ -216,7 +232,8 @@ impl<'a> Character<'a> {
             }
         };
         // A creature is drawn at a child's size and then scaled. What it holds shrinks less.
-        let scale = parts.tags().scale.unwrap_or(1.0);
+        let is_fitted = stance.is_fitted_to_vehicle();
+        let scale = parts.tags().scale.filter(|_| !is_fitted).unwrap_or(1.0);
         let held_prop = self
             .held_prop
             .clone()
@@ -231,12 +248,20 @@ impl<'a> Character<'a> {
             },
             other => other,
         };
-        let figure = match parts.tags().body_plan {
-            BodyPlan::Quadruped => DrawnFigure::from_body(quadruped::draw_quadruped(
-                parts, self.actor, stance, held_prop,
-            )),
+        // A four-legged creature gets up on its hind legs to cheer or to dance.
+        let is_celebrating =
+            stance == Stance::Free && matches!(self.actor.pose, Pose::Cheering | Pose::Dancing);
+        let mut figure = match parts.tags().body_plan {
+            BodyPlan::Quadruped if !is_fitted && !is_celebrating => DrawnFigure::from_body(
+                quadruped::draw_quadruped(parts, self.actor, stance, held_prop),
+            ),
             _ => biped::draw_biped(parts, self.actor, stance, held_prop),
         };
+        if stance == Stance::Free && self.actor.pose == Pose::Thinking {
+            let anchor = Point::new(QUESTION_MARK_X, figure.body.bounds().y0 - QUESTION_MARK_GAP);
+            let question_mark = RIG_PARTS["base/question-mark"].draw(parts.level);
+            figure.body = Sprite::stack([figure.body, question_mark.move_to(anchor)]);
+        }
         figure.scale(scale)
     }
 
@@ -262,19 +287,7 @@ impl<'a> Character<'a> {
             0.0
         };
         let prop = prop.move_to(Point::new(bounds.x1, prop_bottom));
-        let overhang = 0.25 * prop.bounds().width();
+        let overhang = prop.bounds().width() / 2.0 + STATIC_PROP_GAP;
         Sprite::stack([sprite, prop.translate(Vec2::new(overhang, 0.0))])
     }
-}
-
-fn draw_held_prop(id: &str, level: DetailLevel) -> Result<Sprite> {
-    let sprite = draw_asset(id, level)?;
-    let size = sprite
-        .bounds()
-        .size()
-        .max_side()
-        .clamp(HELD_SIZE_RANGE.0, HELD_SIZE_RANGE.1);
-    let sprite = sprite.resize(size);
-    let width_scale = (MAX_HELD_WIDTH / sprite.bounds().width()).min(1.0);
-    Ok(sprite.scale(width_scale).add_outline())
 }

@@ -102,23 +102,21 @@ impl Parts {
     /// Draws `layer` from the first file that has or omits it.
     pub fn draw_layer(&self, layer: &str) -> Sprite {
         let outfit = if ACCESSORY_LAYERS.contains(&layer) {
-            self.outfit
+            self.outfit.filter(|_| !self.tags().omits_layer(layer))
         } else {
             self.get_full_outfit()
         };
         outfit
             .iter()
             .chain(&self.fallbacks)
-            .find(|artwork| {
-                artwork.has_layer(layer) || artwork.tags.omit.iter().any(|omitted| omitted == layer)
-            })
+            .find(|artwork| artwork.has_layer(layer) || artwork.tags.omits_layer(layer))
             .map(|artwork| artwork.draw_layer(layer, self.level))
             .unwrap_or_default()
     }
 
     /// Draws a layer of an expression, unless the figure omits that layer.
     pub fn draw_expression_layer(&self, expression: Expression, layer: &str) -> Sprite {
-        if self.tags().omit.iter().any(|omitted| omitted == layer) {
+        if self.tags().omits_layer(layer) {
             return Sprite::default();
         }
         RIG_PARTS[&format!("expressions/{}", get_name(expression))].draw_layer(layer, self.level)

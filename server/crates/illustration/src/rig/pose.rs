@@ -65,9 +65,6 @@ pub(super) struct PoseDefinition {
     pub head_tilt: f64,
     #[serde(default)]
     pub lean: f64,
-    /// The height above the ground, which a shadow marks.
-    #[serde(default)]
-    pub lift: f64,
     /// Whether both feet point in the facing direction, instead of outward.
     #[serde(default)]
     pub is_in_profile: bool,
@@ -89,22 +86,24 @@ pub(super) fn get_proportions(age_group: AgeGroup) -> Proportions {
 }
 
 /// Combines the arms of the actor's pose with the legs that the stance and the figure call for.
+/// `holding_side` is the sign of x of the hand that holds a prop.
 pub(super) fn resolve_pose(
     parts: &Parts,
     pose: Pose,
     stance: Stance,
-    is_holding: bool,
+    holding_side: Option<f64>,
     has_wheelchair: bool,
 ) -> PoseDefinition {
     let poses = &SKELETON.poses;
     let seated_pose_name = match stance {
         _ if has_wheelchair => Some("wheeling"),
-        Stance::OnTop | Stance::Inside | Stance::Passenger => Some("riding"),
+        Stance::OnTop | Stance::Astride | Stance::Inside | Stance::Passenger => Some("riding"),
+        Stance::Balancing => Some("balancing"),
         Stance::Sitting
         | Stance::Hugging {
             is_seated: true, ..
         } => Some("sitting"),
-        _ if parts.age_group == AgeGroup::Baby => Some("sitting"),
+        _ if parts.age_group == AgeGroup::Baby && pose != Pose::Flying => Some("sitting"),
         _ => None,
     };
     let has_gesture = !matches!(
@@ -115,7 +114,7 @@ pub(super) fn resolve_pose(
         (Stance::Asleep, _) => poses["sleeping"],
         (Stance::Hugging { .. }, _) => poses["hugging"],
         (Stance::Passenger, _) => poses["resting"],
-        (_, Some(name)) if !has_gesture => poses[name],
+        (_, Some(name)) if !has_gesture || stance.is_fitted_to_vehicle() => poses[name],
         (_, Some(_)) if matches!(pose, Pose::Flying | Pose::Dancing) => poses["cheering"],
         _ => poses[&get_name(pose)],
     };
@@ -126,8 +125,10 @@ pub(super) fn resolve_pose(
             ..poses[name]
         };
     }
-    if is_holding {
-        resolved.arms[1] = poses["offering"].arms[1];
+    if let Some(side) = holding_side {
+        let arm = poses["offering"].arms[1];
+        let angles = arm.angles.map(|angle| side * angle);
+        resolved.arms[usize::from(side > 0.0)] = ArmPose { angles, ..arm };
     }
     resolved
 }

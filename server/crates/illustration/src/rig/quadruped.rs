@@ -5,6 +5,7 @@ use kurbo::{Affine, Point, Vec2};
 
 use super::Stance;
 use super::head::{Head, draw_head};
+use super::held_prop::put_in_hand;
 use super::parts::Parts;
 use crate::artwork::Artwork;
 use crate::library::RIG_PARTS;
@@ -13,8 +14,6 @@ use crate::sprite::Sprite;
 /// The height of the hips of a sitting body. Bodies are drawn with their origin on the ground.
 const HIP_HEIGHT: f64 = 44.0;
 const HEAD_TILT_DEGREES: f64 = 5.0;
-/// Where a held prop lies, in front of the paws.
-const HELD_PROP_ANCHOR: Point = Point::new(108.0, 6.0);
 /// A mount has a larger body than other figures, so its head and tail are enlarged to match.
 const MOUNT_HEAD_SCALE: f64 = 1.1;
 
@@ -24,9 +23,11 @@ pub(super) fn draw_quadruped(
     stance: Stance,
     held_prop: Option<Sprite>,
 ) -> Sprite {
+    let held_prop =
+        held_prop.filter(|_| !matches!(stance, Stance::Asleep | Stance::Hugging { .. }));
     let body_name = match (stance, actor.pose) {
+        _ if held_prop.is_some() => "offering",
         (Stance::Asleep | Stance::Passenger | Stance::Hugging { .. }, _) => "sitting",
-        _ if held_prop.is_some() => "sitting",
         (_, Pose::Waving | Pose::Pointing | Pose::Cheering | Pose::Reaching | Pose::Dancing) => {
             "waving"
         }
@@ -41,26 +42,26 @@ pub(super) fn draw_quadruped(
         actor.expression
     };
     let has_tail = !matches!(stance, Stance::Inside | Stance::Passenger | Stance::Asleep);
-    let figure = assemble(
-        parts,
-        body,
-        draw_head(parts, expression, stance != Stance::Asleep),
-        1.0,
-        has_tail,
-    );
-    let prop_anchor = if has_tail {
-        HELD_PROP_ANCHOR
-    } else {
-        HELD_PROP_ANCHOR - (0.0, HIP_HEIGHT)
-    };
+    let head = draw_head(parts, expression, stance != Stance::Asleep);
+    let [paw_x, paw_y] = body.tags.grip_anchor;
     let held_prop = held_prop
-        .map(|prop| prop.move_to(prop_anchor))
+        .map(|prop| put_in_hand(prop, Point::new(paw_x, paw_y), head.front.bounds().x1).sprite)
         .unwrap_or_default();
+    let figure = assemble(parts, body, head, 1.0, has_tail);
     Sprite::stack([figure, held_prop]).translate(Vec2::new(0.0, HIP_HEIGHT))
 }
 
-/// Draws any creature on all fours, to be ridden. Returns it with the point where a rider sits.
-pub(crate) fn draw_mount(creature: &'static Artwork, level: DetailLevel) -> (Sprite, Point) {
+/// Something that is ridden without a cabin.
+pub(crate) struct Mount {
+    pub sprite: Sprite,
+    /// Where a rider sits.
+    pub seat: Point,
+    /// The x coordinate that riders stay behind, so that they do not cover the head.
+    pub max_rider_x: f64,
+}
+
+/// Draws any creature on all fours, to be ridden.
+pub(crate) fn draw_mount(creature: &'static Artwork, level: DetailLevel) -> Mount {
     let parts = Parts::for_creature(creature, Outfit::Everyday, level);
     // A coat with a body of its own, such as a dragon's plates, includes the tail.
     let own_body = creature
@@ -70,16 +71,12 @@ pub(crate) fn draw_mount(creature: &'static Artwork, level: DetailLevel) -> (Spr
         .and_then(|coat| RIG_PARTS.get(&format!("bodies/mount-{coat}")));
     let body = own_body.unwrap_or_else(|| &RIG_PARTS["bodies/mount"]);
     let [seat_x, seat_y] = body.tags.back_anchor;
-    (
-        assemble(
-            &parts,
-            body,
-            draw_head(&parts, Expression::Happy, true),
-            MOUNT_HEAD_SCALE,
-            own_body.is_none(),
-        ),
-        Point::new(seat_x, seat_y),
-    )
+    let head = draw_head(&parts, Expression::Happy, true);
+    Mount {
+        seat: Point::new(seat_x, seat_y),
+        max_rider_x: body.tags.head_anchor[0] + MOUNT_HEAD_SCALE * head.front.bounds().x0,
+        sprite: assemble(&parts, body, head, MOUNT_HEAD_SCALE, own_body.is_none()),
+    }
 }
 
 fn assemble(

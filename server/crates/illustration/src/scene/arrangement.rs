@@ -17,6 +17,8 @@ use crate::tags::{Facing, Habitat};
 /// Subjects that do not fit are shrunk by this factor.
 const SHRINK_FACTOR: f64 = 0.93;
 const MAX_SHRINK_COUNT: i32 = 36;
+/// Subjects that fit shrink as far as this to make room for the key scenery of the background.
+const MIN_SHRINK_FOR_SCENERY: f64 = 0.69;
 
 #[derive(Clone, Copy, PartialEq, Eq)]
 enum PropRow {
@@ -52,7 +54,7 @@ pub(super) fn arrange(mut stage: Stage, cast: &Cast) -> Result<Stage> {
     } else {
         &[PropRow::BetweenActors]
     };
-    (0..MAX_SHRINK_COUNT)
+    let mut arrangements = (0..MAX_SHRINK_COUNT)
         .flat_map(|shrink_count| {
             prop_rows.iter().map(move |&prop_row| Attempt {
                 shrink: SHRINK_FACTOR.powi(shrink_count),
@@ -60,8 +62,29 @@ pub(super) fn arrange(mut stage: Stage, cast: &Cast) -> Result<Stage> {
                 is_mirrored,
             })
         })
-        .find_map(|attempt| try_arrangement(stage.clone(), cast, attempt))
-        .ok_or(IllustrationError::Overcrowded)
+        .filter_map(|attempt| {
+            Some((
+                attempt.shrink,
+                try_arrangement(stage.clone(), cast, attempt)?,
+            ))
+        });
+    let (largest_shrink, largest) = arrangements.next().ok_or(IllustrationError::Overcrowded)?;
+    // A vehicle, a landmark or a close-up fills the page by itself.
+    let needs_scenery = cast
+        .subjects
+        .iter()
+        .all(|subject| matches!(subject.kind, Kind::Actor | Kind::Prop));
+    if !needs_scenery
+        || largest_shrink < MIN_SHRINK_FOR_SCENERY
+        || largest.has_room_for_key_scenery()
+    {
+        return Ok(largest);
+    }
+    Ok(arrangements
+        .take_while(|&(shrink, _)| shrink >= MIN_SHRINK_FOR_SCENERY)
+        .map(|(_, stage)| stage)
+        .find(Stage::has_room_for_key_scenery)
+        .unwrap_or(largest))
 }
 
 fn try_arrangement(mut stage: Stage, cast: &Cast, attempt: Attempt) -> Option<Stage> {

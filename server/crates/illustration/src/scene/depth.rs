@@ -23,6 +23,8 @@ const MAX_CROWDING_DEPTH: f64 = 420.0;
 const HIGHEST_HORIZON_FRACTION: f64 = 0.47;
 /// How far a close-up actor's hips are below the frame.
 const CLOSE_UP_OVERHANG: f64 = 8.0;
+/// How far below the horizon something in the back wall ends, which covers the skirting board.
+const WALL_BASE_DEPTH: f64 = 12.0;
 /// How far a floor covering reaches behind the actors, and how close it comes to the frame.
 const FLOOR_COVERING_DEPTH: f64 = 150.0;
 const FLOOR_COVERING_MARGIN: f64 = 20.0;
@@ -100,6 +102,11 @@ impl Depths {
                 } else {
                     centered_y
                 }
+            }
+            Kind::Landmark if subject.is_in_wall => {
+                top = stage.horizon() + WALL_BASE_DEPTH;
+                bottom = top;
+                top
             }
             Kind::Landmark => {
                 bottom = bottom.min(self.actor_line.max(top + BASELINE_MARGIN));

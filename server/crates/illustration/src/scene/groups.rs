@@ -3,7 +3,9 @@
 use crayonberry_types::{DetailLevel, Expression, Layout, Placement, Pose, Scene, SceneProp};
 
 use super::hug::draw_hug;
-use super::seating::{find_sleeping_place, find_vehicle, seat_in_set_piece, seat_on_mount};
+use super::seating::{
+    find_sleeping_place, find_vehicle, get_riding_stance, seat_in_set_piece, seat_on_mount,
+};
 use super::subject::{Kind, Subject};
 use super::table::group_at_table;
 use crate::asset::get_asset_tags;
@@ -14,7 +16,7 @@ use crate::library::SET_PIECES;
 use crate::rig::{Character, Stance};
 use crate::sprite::Sprite;
 use crate::stage::{Stage, Viewpoint};
-use crate::tags::{Habitat, Seating};
+use crate::tags::Habitat;
 
 const MOUNT_SEAT_COUNT: usize = 2;
 /// The largest prop that goes on a table or into a hand, in child heights.
@@ -191,11 +193,7 @@ fn group_riders(remaining: &mut Remaining, stage: &mut Stage) -> Result<Option<S
 
     let sprite = match vehicle {
         Some(vehicle) => {
-            let stance = if vehicle.tags.seating == Seating::OnTop {
-                Stance::OnTop
-            } else {
-                Stance::Inside
-            };
+            let stance = get_riding_stance(vehicle.tags.seating);
             seat_in_set_piece(vehicle, &riders, stance, stage.level)
         }
         None => seat_on_mount(id, &riders, stage.level)?,

@@ -13,7 +13,7 @@ use crate::tags::Habitat;
 /// The hugger sits down for a partner under this fraction of their height.
 const SEATED_HEIGHT_RATIO: f64 = 0.8;
 /// The mask cells that the two heads share.
-const SHARED_CELL_COUNT: u32 = 44;
+const SHARED_CELL_COUNT: u32 = 24;
 /// The heights above the other's hips at which the two hands rest, in artwork units.
 const HUGGER_HAND_HEIGHT: f64 = 66.0;
 const PARTNER_HAND_HEIGHT: f64 = 34.0;

@@ -12,20 +12,20 @@ use crate::asset::draw_asset;
 use crate::error::Result;
 use crate::geometry::{find_crossings, flatten_to_lines};
 use crate::library::{CREATURES, find_static_asset, load_toml_file};
-use crate::rig::{Character, Stance, draw_mount};
+use crate::rig::{Character, Mount, Stance, draw_mount};
 use crate::sprite::Sprite;
 use crate::stage::mask::{CELL_SIZE, CellOffset, Mask};
-use crate::tags::BodyPlan;
+use crate::tags::{BodyPlan, Seating};
 
 /// The range of a rider's height above the hips, so that a small one can see out.
 const RIDER_HEIGHT_RANGE: (f64, f64) = (215.0, 400.0);
 /// The number of mask cells that neighboring riders may share: a shoulder or an ear.
-const SHARED_CELL_COUNT: u32 = 14;
+const SHARED_CELL_COUNT: u32 = 6;
 const STRETCH_RANGE: (f64, f64) = (0.72, 2.0);
 /// The size of an animal or object that is ridden, in artwork units.
 const MOUNT_SIZE: f64 = 660.0;
-/// The width available to riders on a mount, in artwork units.
-const MOUNT_SEAT_WIDTH: f64 = 370.0;
+/// How far riders reach behind the seat of a mount, and ahead of it unless a head is in the way.
+const MOUNT_SEAT_RADIUS: f64 = 210.0;
 const MAX_MOUNTED_SCALE: f64 = 0.9;
 /// How far the hips of a rider are above the seat.
 const SEAT_CLEARANCE: f64 = 12.0;
@@ -54,7 +54,8 @@ pub(super) fn find_sleeping_place(asset_id: &str) -> Option<&'static Artwork> {
     find_static_asset(SEATING_ARTWORK.sleeping.get(asset_id)?)
 }
 
-/// Draws `riders` side by side with their hips on y = 0, the first one leading, centered on x = 0.
+/// Draws `riders` side by side about x = 0, the first one leading. Their hips are on y = 0, or
+/// their feet if they balance.
 fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
     let mut row = Sprite::default();
     for (index, rider) in riders.iter().enumerate() {
@@ -70,6 +71,10 @@ fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
         if stance == Stance::OnTop && !rider.is_biped() {
             let center_x = sprite.bounds().center().x;
             sprite = sprite.move_to(Point::new(center_x, 2.0 * SEAT_CLEARANCE));
+        }
+        if stance == Stance::Balancing {
+            let bottom = sprite.bounds().y1;
+            sprite = sprite.translate(Vec2::new(0.0, -bottom));
         }
         let height = -sprite.bounds().y0;
         let sprite = sprite
@@ -87,6 +92,9 @@ fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
             get_contact_offset(&sprite, &row, shared_cell_count)
         };
         row = Sprite::stack([sprite.translate(Vec2::new(offset, 0.0)), row]);
+    }
+    if stance.is_fitted_to_vehicle() && riders.len() == 1 {
+        return row;
     }
     let center_x = row.bounds().center().x;
     row.translate(Vec2::new(-center_x, 0.0))
@@ -109,6 +117,15 @@ pub(super) fn get_contact_offset(sprite: &Sprite, leader: &Sprite, shared_cell_c
     leader_bounds.x0 - bounds.x0 + f64::from(columns) * CELL_SIZE
 }
 
+pub(super) fn get_riding_stance(seating: Seating) -> Stance {
+    match seating {
+        Seating::Inside => Stance::Inside,
+        Seating::OnTop => Stance::OnTop,
+        Seating::Astride => Stance::Astride,
+        Seating::Standing => Stance::Balancing,
+    }
+}
+
 /// Fits `riders` into the cabin of a set piece, between its back layer and its `front` layer.
 pub(super) fn seat_in_set_piece(
     set_piece: &'static Artwork,
@@ -125,7 +142,13 @@ pub(super) fn seat_in_set_piece(
             .clamp(STRETCH_RANGE.0, STRETCH_RANGE.1),
         false => 1.0,
     };
-    let scale = height_scale.min(stretch * cabin.width() / row_bounds.width());
+    let is_anchored = stance.is_fitted_to_vehicle() && riders.len() == 1;
+    let max_width = if is_anchored {
+        f64::INFINITY
+    } else {
+        stretch * cabin.width()
+    };
+    let scale = height_scale.min(max_width / row_bounds.width());
     // Riders sink into a cabin in proportion to their size, so small ones are not hidden.
     let sink = set_piece.tags.sink * scale;
     let draw_layer = |layer: &str| {
@@ -151,21 +174,25 @@ pub(super) fn seat_on_mount(
             BodyPlan::Biped | BodyPlan::Quadruped
         )
     };
-    let (mount, seat) = match CREATURES.get(mount_id).filter(walks_on_all_fours) {
+    let mount = match CREATURES.get(mount_id).filter(walks_on_all_fours) {
         Some(creature) => draw_mount(creature, level),
         None => {
-            let mount = draw_asset(mount_id, level)?.resize(MOUNT_SIZE);
-            let seat = find_seat(&mount);
-            (mount, seat)
+            let sprite = draw_asset(mount_id, level)?.resize(MOUNT_SIZE);
+            let seat = find_seat(&sprite);
+            Mount {
+                sprite,
+                seat,
+                max_rider_x: seat.x + MOUNT_SEAT_RADIUS,
+            }
         }
     };
     let row = draw_row(riders, Stance::OnTop);
-    let scale = (MOUNT_SEAT_WIDTH / row.bounds().width()).min(MAX_MOUNTED_SCALE);
-    Ok(Sprite::stack([
-        mount,
-        row.scale(scale)
-            .translate(seat.to_vec2() - Vec2::new(0.0, SEAT_CLEARANCE * scale)),
-    ]))
+    let available_width = mount.max_rider_x - (mount.seat.x - MOUNT_SEAT_RADIUS);
+    let scale = (available_width / row.bounds().width()).min(MAX_MOUNTED_SCALE);
+    let row = row.scale(scale);
+    let x = mount.seat.x.min(mount.max_rider_x - row.bounds().x1);
+    let offset = Vec2::new(x, mount.seat.y - SEAT_CLEARANCE * scale);
+    Ok(Sprite::stack([mount.sprite, row.translate(offset)]))
 }
 
 /// The top of the silhouette, behind its middle.

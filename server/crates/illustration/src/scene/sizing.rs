@@ -86,7 +86,7 @@ pub(super) fn get_scales(stage: &Stage, subjects: &[Subject], shrink: f64) -> Ve
                         * shrink
                 }
                 Kind::Prop => {
-                    let min_scale = subject.min_size / get_length(subject) * shrink.powf(0.7);
+                    let min_scale = subject.min_size / get_length(subject) * shrink.powf(0.6);
                     (actor_scale * crowding * distance_scale * shrink)
                         .max(min_scale)
                         .min(get_max_scale(subject) * shrink)

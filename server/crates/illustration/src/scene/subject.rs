@@ -8,7 +8,7 @@ use crate::asset::{draw_asset, get_asset_tags};
 use crate::background::Environment;
 use crate::error::{IllustrationError, Result};
 use crate::level::get_parameters;
-use crate::library::{CREATURES, SCENERY};
+use crate::library::{CREATURES, SCENERY, find_static_asset};
 use crate::rig::{Character, Stance};
 use crate::sprite::Sprite;
 use crate::stage::{Stage, Viewpoint};
@@ -21,7 +21,9 @@ const MAX_COPY_COUNT: u8 = 10;
 /// A prop at least this many child heights long stands behind the actors.
 const MIN_LANDMARK_SIZE: f64 = 0.85;
 /// The first prop is what the page is about, so its minimum size is this much larger.
-const FOCUS_SCALE: f64 = 1.3;
+const FOCUS_SCALE: f64 = 1.45;
+/// In page units, before the level's factor. A smaller prop is taken for decoration.
+const MIN_PROP_SIZE: f64 = 100.0;
 /// A prop is turned when that lowers it to this fraction of its height.
 const MAX_FLAT_HEIGHT_FRACTION: f64 = 0.56;
 /// More copies than this stay diagonal, or their row would be too long.
@@ -32,6 +34,8 @@ const CLUSTER_GAP_FRACTION: f64 = 0.14;
 const SUBMERGED_FRACTION: f64 = 0.16;
 /// The largest animal that is shown in a bowl indoors, in artwork units.
 const MAX_BOWL_ANIMAL_SIZE: f64 = 190.0;
+/// The distance from the feet of a jumping actor to its shadow, in artwork units.
+const JUMP_HEIGHT: f64 = 44.0;
 /// The width of the support sprites that goes under a subject of the same width.
 const SUPPORT_WIDTH: f64 = 200.0;
 
@@ -67,6 +71,8 @@ pub(super) struct Subject {
     /// How many of one prop stand side by side in the sprite.
     pub cluster_size: u8,
     pub has_ground_line: bool,
+    /// Whether it stands on the horizon, in the back wall of a room.
+    pub is_in_wall: bool,
     /// An optional subject is left out when there is no room for it.
     pub is_required: bool,
 }
@@ -81,6 +87,7 @@ impl Subject {
             copy_count: 1,
             cluster_size: 1,
             has_ground_line: kind != Kind::CloseUpActor,
+            is_in_wall: false,
             is_required: true,
         }
     }
@@ -90,7 +97,18 @@ impl Subject {
         if character.is_cropped_at_bottom {
             sprite = hide_bottom_edge(sprite, stage);
         }
-        let is_jumping = stance == Stance::Free && character.actor.pose == Pose::Jumping;
+        let has_ground = stage.background.environment != Environment::Space
+            && stage.viewpoint != Viewpoint::Afloat;
+        let is_jumping = stance == Stance::Free
+            && character.actor.pose == Pose::Jumping
+            && has_ground
+            && character.habitat == Habitat::Ground
+            && !character.is_cropped_at_bottom;
+        if is_jumping {
+            let shadow = SCENERY["scenery-jump-shadow"].draw(stage.level);
+            let ground = Point::new(0.0, sprite.bounds().y1 + JUMP_HEIGHT);
+            sprite = Sprite::stack([shadow.move_to(ground), sprite]);
+        }
         Self {
             has_ground_line: !is_jumping,
             ..Self::new(sprite, Kind::Actor, character.habitat)
@@ -110,6 +128,8 @@ impl Subject {
             1.0
         };
         let is_floating = prop.placement == Placement::Floating;
+        let is_in_wall = stage.background.environment == Environment::Indoor
+            && find_static_asset(id).is_some_and(|artwork| artwork.tags.is_in_wall);
         let subject = Self {
             sprite: draw_asset(id, stage.level)?,
             kind: if is_landmark {
@@ -122,10 +142,13 @@ impl Subject {
             } else {
                 tags.habitat
             },
-            min_size: tags.min_size * get_parameters(stage.level).prop_scale * focus_scale,
+            min_size: tags.min_size.max(MIN_PROP_SIZE)
+                * get_parameters(stage.level).prop_scale
+                * focus_scale,
             copy_count,
             cluster_size: 1,
-            has_ground_line: true,
+            has_ground_line: !is_in_wall,
+            is_in_wall,
             is_required: index < REQUIRED_PROP_COUNT,
         };
         let is_resting = subject.kind == Kind::Prop
@@ -216,11 +239,19 @@ impl Subject {
 /// Turns something long that is drawn on a diagonal, such as a crayon, so that it lies flat.
 pub(super) fn lay_flat(sprite: Sprite) -> Sprite {
     let max_height = MAX_FLAT_HEIGHT_FRACTION * sprite.bounds().height();
-    [-45.0, 45.0]
+    let get_height = |degrees: f64| sprite.clone().rotate(degrees).bounds().height();
+    // Something upright, such as a candle, is lowest at a right angle, and stays upright.
+    let (degrees, height) = [-70.0, -58.0, -45.0, 45.0, 58.0, 70.0]
+        .map(|degrees| (degrees, get_height(degrees)))
         .into_iter()
-        .map(|degrees| sprite.clone().rotate(degrees))
-        .find(|turned| turned.bounds().height() < max_height)
-        .unwrap_or(sprite)
+        .fold((0.0, get_height(90.0)), |best, other| {
+            if other.1 < best.1 { other } else { best }
+        });
+    if height < max_height {
+        sprite.rotate(degrees)
+    } else {
+        sprite
+    }
 }
 
 /// Puts `sprite` between the two layers of a piece of scenery whose origin is on its surface.

@@ -14,7 +14,7 @@ use crate::stage::Stage;
 use crate::tags::Habitat;
 
 /// The size of the space that one prop takes on a table, in artwork units.
-const TABLEWARE_SLOT_SIZE: f64 = 108.0;
+const TABLEWARE_SLOT_SIZE: f64 = 128.0;
 const DEFAULT_TABLEWARE_ID: &str = "scenery-fruit-bowl";
 const MAX_TABLEWARE_COUNT: usize = 6;
 

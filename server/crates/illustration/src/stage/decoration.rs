@@ -6,7 +6,7 @@ use rand::seq::SliceRandom;
 
 use super::mask::{CellOffset, Footprint, Mask};
 use super::zone::FRAME_MARGIN;
-use super::{Role, Stage};
+use super::{Item, Role, Stage};
 use crate::asset::draw_static_asset;
 use crate::background::{Condition, DecorationRule, Environment, WEATHER, Zone};
 use crate::level::get_parameters;
@@ -16,17 +16,25 @@ use crate::tags::Facing;
 
 const SKY_DEPTH: f64 = -1000.0;
 /// The size of each attempt to place one decoration, relative to its full size.
-const ATTEMPT_SCALES: [f64; 6] = [1.0, 1.0, 0.92, 0.85, 0.78, 0.7];
+const ATTEMPT_SCALES: [f64; 6] = [1.0, 1.0, 0.88, 0.78, 0.69, 0.6];
 const CANDIDATE_COUNT: usize = 48;
 /// How far the middle of an `Edge` decoration is inside the frame, as fractions of its width.
 const EDGE_INSETS: [f64; 3] = [0.42, 0.32, 0.22];
 /// Clearance beyond this, in page units, makes a position no better.
 const MAX_USEFUL_CLEARANCE: f64 = 130.0;
-/// The fraction of the smaller bounding box that a prop and scenery behind it may share.
-const MAX_PROP_BOUNDS_OVERLAP: f64 = 0.25;
+/// The fraction of the smaller bounding box that a landmark and scenery behind it may share.
+const MAX_LANDMARK_BOUNDS_OVERLAP: f64 = 0.12;
+/// The gap between a prop and small decoration, in page units.
+const PROP_MARGIN: f64 = 30.0;
+/// Multiplies the amount of decoration on the ground when props lie there, so that they stand out.
+const GROUND_DENSITY_WITH_PROPS: f64 = 0.6;
 /// The height of the band around a base or a top in which two things seem to touch.
 const STACKING_RANGE: f64 = 44.0;
-const MAX_NARROW_WIDTH: f64 = 190.0;
+/// Narrower scenery cannot be recognized when it is partly hidden, in page units.
+const MIN_HIDEABLE_WIDTH: f64 = 150.0;
+/// A rule with at least this `max-hidden` is for a building or furniture, which still reads as
+/// standing on the ground when a subject hides the middle of its base.
+const MIN_BUILDING_HIDDEN_FRACTION: f64 = 0.3;
 /// The cost of being completely hidden, as a clearance in page units.
 const OVERLAP_COST: f64 = 600.0;
 
@@ -42,12 +50,7 @@ pub(super) struct Obstacles {
 
 impl Stage {
     pub(super) fn decorate(&mut self) {
-        let mut obstacles = Obstacles::default();
-        self.add_backdrops(&mut obstacles);
-        for mask in [&self.foreground_mask, &self.landmark_mask] {
-            obstacles.surroundings.insert_padded(&mask.pad());
-        }
-
+        let mut obstacles = self.create_obstacles();
         let mut rules: Vec<&DecorationRule> = self.background.decorations.iter().collect();
         if self.background.environment == Environment::Outdoor {
             // What stands on the ground comes first, then the weather, then what else is in the sky.
@@ -61,6 +64,31 @@ impl Stage {
         for rule in rules {
             self.scatter(rule, &mut obstacles);
         }
+    }
+
+    /// Whether the subjects leave room for the first scenery on the skyline, which is what makes a
+    /// background recognizable.
+    pub(crate) fn has_room_for_key_scenery(&self) -> bool {
+        let mut trial = self.clone();
+        let mut obstacles = trial.create_obstacles();
+        for rule in &self.background.decorations {
+            let item_count = trial.items.len();
+            trial.scatter(rule, &mut obstacles);
+            if rule.zone == Zone::Skyline {
+                return trial.items.len() > item_count;
+            }
+        }
+        true
+    }
+
+    /// Adds the backdrops, and returns what decoration has to avoid.
+    fn create_obstacles(&mut self) -> Obstacles {
+        let mut obstacles = Obstacles::default();
+        self.add_backdrops(&mut obstacles);
+        for mask in [&self.foreground_mask, &self.landmark_mask] {
+            obstacles.surroundings.insert_padded(mask);
+        }
+        obstacles
     }
 
     pub(super) fn is_met(&self, condition: Option<Condition>) -> bool {
@@ -87,6 +115,13 @@ impl Stage {
         let is_filler = count > rule.ids.len() as f64;
         if is_filler && matches!(rule.zone, Zone::Sky | Zone::Ground | Zone::Anywhere) {
             count *= self.frame.height() / self.frame.width();
+        }
+        let is_ground_prop =
+            |item: &Item| item.role == Role::Prop && item.bounds.y1 > self.horizon();
+        if matches!(rule.zone, Zone::Ground | Zone::Foreground)
+            && self.items.iter().any(is_ground_prop)
+        {
+            count *= GROUND_DENSITY_WITH_PROPS;
         }
         for artwork in ids
             .into_iter()
@@ -177,7 +212,7 @@ impl Stage {
         let sprite = footprint.into_sprite(offset);
         obstacles
             .decoration
-            .insert_padded(&Mask::from_sprite(&sprite));
+            .insert_padded(&Mask::from_sprite(&sprite).pad());
         self.add_scenery(sprite, depth);
         true
     }
@@ -198,17 +233,20 @@ impl Stage {
         let hidden = footprint.get_covered_fraction(&self.foreground_mask, offset)
             + 3.0 * footprint.get_covered_fraction(&self.landmark_mask, offset);
         let shared = footprint.get_covered_fraction(&obstacles.decoration, offset);
-        let needs_sky = matches!(rule.zone, Zone::Zenith | Zone::Sky);
-        let needs_margin = limits.max_hidden == 0.0 && (needs_sky || rule.zone == Zone::Ground);
+        let needs_sky = match rule.zone {
+            Zone::Zenith | Zone::Sky => true,
+            Zone::Anywhere => self.background.environment == Environment::Outdoor,
+            _ => false,
+        };
+        let needs_margin = limits.max_hidden == 0.0 || bounds.width() < MIN_HIDEABLE_WIDTH;
         let is_free = cropped <= limits.max_cropped
             && hidden <= limits.max_hidden
             && shared <= limits.max_shared
             && !(needs_sky && footprint.get_covered_fraction(&obstacles.terrain, offset) > 0.0)
             && !(needs_margin
                 && footprint.get_covered_fraction(&obstacles.surroundings, offset) > 0.0)
-            && (matches!(rule.zone, Zone::Ground | Zone::Corner | Zone::Foreground)
-                || !self.is_behind_a_prop(bounds))
-            && !self.seems_stacked(bounds, rule.zone, obstacles)
+            && !self.crowds_a_subject(bounds, rule.zone)
+            && !self.seems_stacked(bounds, rule, obstacles)
             && !(hidden > 0.0 && rule.zone == Zone::Edge && self.is_in_front_of_a_subject(bounds));
         is_free.then(|| {
             let clearance = self
@@ -218,24 +256,29 @@ impl Stage {
         })
     }
 
-    /// Whether `bounds` would show through the gaps of a landmark, such as the frame of a swing,
-    /// or lie behind a prop in the air, which would seem to be attached to it.
-    fn is_behind_a_prop(&self, bounds: Rect) -> bool {
-        self.items
-            .iter()
-            .filter(|item| {
-                item.role == Role::Landmark
-                    || item.role == Role::Prop && item.bounds.y1 < self.horizon()
-            })
-            .any(|item| {
+    /// Whether decoration at `bounds` would be taken for a part of a subject: it would show between
+    /// legs or through the frame of a swing, or lie right beside or behind a prop.
+    fn crowds_a_subject(&self, bounds: Rect, zone: Zone) -> bool {
+        let is_on_ground = matches!(zone, Zone::Ground | Zone::Corner | Zone::Foreground);
+        self.items.iter().any(|item| match item.role {
+            Role::Scenery => false,
+            Role::Actor => is_on_ground && item.bounds.contains((bounds.center().x, bounds.y0)),
+            Role::Prop if is_on_ground => item
+                .bounds
+                .inflate(PROP_MARGIN, PROP_MARGIN)
+                .overlaps(bounds),
+            Role::Prop => item.bounds.y1 < self.horizon() && item.bounds.overlaps(bounds),
+            Role::Landmark => {
                 item.bounds.intersect(bounds).area()
-                    > MAX_PROP_BOUNDS_OVERLAP * bounds.area().min(item.bounds.area())
-            })
+                    > MAX_LANDMARK_BOUNDS_OVERLAP * bounds.area().min(item.bounds.area())
+            }
+        })
     }
 
-    /// Whether something narrow at `bounds` would seem to grow from a subject, or to balance on or
+    /// Whether something at `bounds` would seem to grow from a subject, or to balance on or
     /// under other decoration.
-    fn seems_stacked(&self, bounds: Rect, zone: Zone, obstacles: &Obstacles) -> bool {
+    fn seems_stacked(&self, bounds: Rect, rule: &DecorationRule, obstacles: &Obstacles) -> bool {
+        let is_building = rule.max_hidden >= Some(MIN_BUILDING_HIDDEN_FRACTION);
         let get_area_around = |y: f64| {
             Rect::from_center_size(
                 (bounds.center().x, y),
@@ -243,10 +286,9 @@ impl Stage {
             )
         };
         let (base, top) = (get_area_around(bounds.y1), get_area_around(bounds.y0));
-        match zone {
-            Zone::Skyline => {
-                bounds.width() < MAX_NARROW_WIDTH && self.foreground_mask.intersects(base)
-            }
+        match rule.zone {
+            Zone::Skyline => !is_building && !self.is_base_visible(bounds),
+            Zone::Edge => !self.is_base_visible(bounds),
             Zone::Ground => {
                 obstacles.decoration.intersects(base) || obstacles.decoration.intersects(top)
             }

@@ -81,18 +81,9 @@ impl Mask {
     }
 
     pub fn fill_rectangle(&mut self, rectangle: Rect) {
+        let bits = get_span_bits(rectangle.x0, rectangle.x1);
         for row in to_cell(rectangle.y0)..=to_cell(rectangle.y1) {
-            self.fill_span(row, rectangle.x0, rectangle.x1);
-        }
-    }
-
-    fn fill_span(&mut self, row: i32, left: f64, right: f64) {
-        let (first, last) = (to_cell(left).max(0), to_cell(right).min(COLUMN_COUNT - 1));
-        if first <= last {
-            self.set_bits(
-                row,
-                (u128::MAX >> (COLUMN_COUNT - 1 - last + first)) << first,
-            );
+            self.set_bits(row, bits);
         }
     }
 
@@ -123,9 +114,14 @@ impl Mask {
     }
 
     pub fn intersects(&self, rectangle: Rect) -> bool {
-        let mut other = Self::default();
-        other.fill_rectangle(rectangle);
-        self.count_overlap(&other, CellOffset::default()) > 0
+        let bits = get_span_bits(rectangle.x0, rectangle.x1);
+        let [first, end] =
+            [to_cell(rectangle.y0), to_cell(rectangle.y1) + 1].map(|row| row.max(0) as usize);
+        self.rows
+            .iter()
+            .take(end)
+            .skip(first)
+            .any(|row| row & bits != 0)
     }
 
     pub fn count_cells(&self) -> u32 {
@@ -150,6 +146,12 @@ impl Mask {
             })
             .sum()
     }
+}
+
+/// The cells of a row from `left` to `right`, in page units.
+fn get_span_bits(left: f64, right: f64) -> u128 {
+    let get_bits_from = |column: i32| u128::MAX.unbounded_shl(column.max(0) as u32);
+    get_bits_from(to_cell(left)) & !get_bits_from(to_cell(right) + 1)
 }
 
 fn to_cell(coordinate: f64) -> i32 {
@@ -216,7 +218,7 @@ impl Footprint {
 
 #[cfg(test)]
 mod tests {
-    use kurbo::Circle;
+    use kurbo::{Circle, Shape as _};
 
     use super::*;
     use crate::sprite::Element;

@@ -147,7 +147,8 @@ impl Stage {
         } else {
             &mut self.foreground_mask
         };
-        mask.insert_padded(&Mask::from_sprite(&sprite));
+        // The outlines of two subjects take up one cell of the gap between them.
+        mask.insert_padded(&Mask::from_sprite(&sprite).pad());
         let bounds = sprite.bounds();
         self.items.push(Item {
             sprite,

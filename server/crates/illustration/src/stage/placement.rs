@@ -16,13 +16,16 @@ const FRAME_MARGIN: f64 = 18.0;
 /// The horizon undulates, so only what stands this far below it is certainly on the ground.
 const HORIZON_CLEARANCE: f64 = 64.0;
 /// The fraction of a landmark that actors may hide.
-const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.2;
+const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.14;
 /// A smaller landmark behind a head looks like a hat.
 const MIN_HIDEABLE_LANDMARK_SIZE: f64 = 230.0;
 /// The cost of overlapping completely, as a distance from the target in page units.
 const OVERLAP_COST: f64 = 1200.0;
 /// Vertical distance from the target costs more, because it reads as a change of depth.
 const VERTICAL_COST_FACTOR: f64 = 2.2;
+/// The area around the bottom middle of a landmark or of scenery that no subject may cover.
+const BASE_WIDTH_FRACTION: f64 = 0.4;
+const BASE_HEIGHT: f64 = 60.0;
 const RANDOM_TARGET_COUNT: usize = 24;
 
 /// Where a subject may stand. Positions are those of the middle of its bottom edge.
@@ -122,21 +125,9 @@ impl Stage {
                 .items
                 .iter()
                 .any(|item| item.role == Role::Landmark && item.bounds.overlaps(surroundings));
-            // So would one whose base is level with the top of a head.
-            let is_on_a_head = self.items.iter().any(|item| {
-                let top = Rect {
-                    y1: item.bounds.y0,
-                    ..item.bounds
-                }
-                .inflate(-HORIZON_CLEARANCE / 2.0, HORIZON_CLEARANCE * 0.75);
-                item.role == Role::Actor
-                    && top.overlaps(Rect {
-                        y0: bounds.y1,
-                        ..bounds
-                    })
-            });
-            return (is_alone && !is_on_a_head && foreground_overlap <= max_overlap)
-                .then_some(foreground_overlap);
+            let is_allowed =
+                is_alone && foreground_overlap <= max_overlap && self.is_base_visible(bounds);
+            return is_allowed.then_some(foreground_overlap);
         }
         if foreground_overlap > 0.0 {
             return None;
@@ -148,11 +139,20 @@ impl Stage {
         let is_in_front = get_neighbors(Role::Landmark)
             .all(|item| bounds.y1 > item.bounds.y1 + HORIZON_CLEARANCE);
         let max_overlap = if is_in_front {
-            2.0 * MAX_HIDDEN_LANDMARK_FRACTION
+            MAX_HIDDEN_LANDMARK_FRACTION
         } else {
             0.0
         };
         (landmark_overlap <= max_overlap).then_some(landmark_overlap / 2.0)
+    }
+
+    /// Whether the ground under the middle of `bounds` is in view. Otherwise whatever stands there
+    /// seems to grow from a head or to balance on it.
+    pub(super) fn is_base_visible(&self, bounds: Rect) -> bool {
+        let center = (bounds.center().x, bounds.y1);
+        let base =
+            Rect::from_center_size(center, (BASE_WIDTH_FRACTION * bounds.width(), BASE_HEIGHT));
+        !self.foreground_mask.intersects(base)
     }
 
     /// The y coordinates of open water, if the stage shows any.

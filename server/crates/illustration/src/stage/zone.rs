@@ -27,11 +27,9 @@ pub(super) struct ZoneLimits {
 impl Stage {
     pub(super) fn get_zone_limits(&self, rule: &DecorationRule) -> ZoneLimits {
         let (max_hidden, max_shared, max_cropped) = match rule.zone {
-            Zone::Skyline if self.background.environment == Environment::Indoor => {
-                (0.25, 0.0, 0.15)
-            }
-            Zone::Skyline => (0.25, 0.03, 0.25),
-            Zone::Edge => (0.2, 0.02, 0.5),
+            Zone::Skyline if self.background.environment == Environment::Indoor => (0.2, 0.0, 0.08),
+            Zone::Skyline => (0.15, 0.02, 0.2),
+            Zone::Edge => (0.14, 0.02, 0.5),
             Zone::Corner => (0.0, 0.0, 1.0),
             Zone::Ceiling | Zone::Foreground => (0.0, 0.0, 0.2),
             Zone::Zenith | Zone::Sky | Zone::Water | Zone::Ground | Zone::Anywhere => {
@@ -39,7 +37,11 @@ impl Stage {
             }
         };
         ZoneLimits {
-            max_hidden: rule.max_hidden.unwrap_or(max_hidden),
+            // Scenery that touches something in flight seems to be attached to it.
+            max_hidden: match self.viewpoint {
+                Viewpoint::Aerial => 0.0,
+                _ => rule.max_hidden.unwrap_or(max_hidden),
+            },
             max_shared: rule.max_shared.unwrap_or(max_shared),
             max_cropped,
         }
@@ -75,9 +77,9 @@ impl Stage {
         }
     }
 
-    /// Grows from 0.7 at the horizon to 1.25 at the bottom of the frame.
+    /// Grows from 0.7 at the horizon to 1.1 at the bottom of the frame.
     pub(super) fn get_perspective_scale(&self, y: f64) -> f64 {
-        0.7 + 0.55 * (y - self.horizon()) / (self.frame.y1 - self.horizon())
+        0.7 + 0.4 * (y - self.horizon()) / (self.frame.y1 - self.horizon())
     }
 
     /// The y coordinates at which the bottom edge of a decoration of this height can be.

@@ -1,7 +1,8 @@
 //! Antialiased rendering of black and white paths to grayscale images.
 //!
-//! A general renderer converts each stroke to an outline and blends four channels, which takes most
-//! of the time budget of a page. Round strokes in one channel need neither.
+//! With tiny-skia, which converts each stroke to an outline, supersamples it and blends four
+//! channels, rendering took so long that detailed pages missed their budget of 150 ms. A page needs
+//! only round strokes in one channel, and the tracer gains from their exact coverage.
 
 mod fill;
 mod stroke;
