@@ -1,19 +1,19 @@
-//! The account and the parent's consent.
+//! The account, and the row lock that orders all writes to it.
 
 use axum::Json;
-use axum::extract::State;
+use axum::extract::{Path, State};
 use axum::http::StatusCode;
 use chrono::{DateTime, Utc};
-use serde::{Deserialize, Serialize};
+use serde::Serialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use crate::auth::Session;
+use crate::auth::{Session, SessionConnection};
 use crate::database::Transaction;
 use crate::ledger::{self, Balances, Plan};
-use crate::{ApiError, ApiResult, AppState, ErrorCode, children};
+use crate::{ApiError, ApiResult, AppState, ErrorCode, billing};
 
 /// RFC 5321, section 4.5.3.1.3.
 const MAX_EMAIL_LENGTH: usize = 254;
@@ -21,7 +21,7 @@ const MAX_EMAIL_LENGTH: usize = 254;
 pub(crate) fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(get_account, delete_account))
-        .routes(routes!(grant_consent, withdraw_consent))
+        .routes(routes!(get_account_status))
 }
 
 #[derive(Serialize, ToSchema)]
@@ -97,20 +97,6 @@ pub(crate) async fn commit_deletion(state: &AppState, transaction: Transaction) 
     Ok(state.media.remove_queued_files(&state.pool).await?)
 }
 
-pub(crate) async fn require_consent(
-    connection: &mut PgConnection,
-    account_id: Uuid,
-) -> ApiResult<()> {
-    sqlx::query_scalar!(
-        "SELECT consent_version FROM accounts WHERE id = $1",
-        account_id
-    )
-    .fetch_one(connection)
-    .await?
-    .ok_or(ErrorCode::ConsentRequired)?;
-    Ok(())
-}
-
 pub(crate) async fn load_account(
     state: &AppState,
     connection: &mut PgConnection,
@@ -143,87 +129,46 @@ pub(crate) async fn load_account(
 
 /// Returns the account with its plan, balances and consent.
 #[utoipa::path(get, path = "/account", responses((status = OK, body = Account)))]
-async fn get_account(State(state): State<AppState>, session: Session) -> ApiResult<Json<Account>> {
-    let mut connection = state.pool.acquire().await?;
-    Ok(Json(
-        load_account(&state, &mut connection, session.account_id).await?,
-    ))
+async fn get_account(
+    State(state): State<AppState>,
+    mut session: SessionConnection,
+) -> ApiResult<Json<Account>> {
+    let account = load_account(&state, &mut session.connection, session.account_id).await?;
+    Ok(Json(account))
 }
 
-/// Deletes the account with all of its rows and files.
+#[derive(Serialize, ToSchema)]
+struct AccountStatus {
+    exists: bool,
+}
+
+/// Tells a device that holds an account's files but no session whether to erase them. The id is
+/// random, and the reply reveals nothing else.
+#[utoipa::path(
+    get, path = "/accounts/{id}/status", security(()),
+    responses((status = OK, body = AccountStatus))
+)]
+async fn get_account_status(
+    State(state): State<AppState>,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<AccountStatus>> {
+    let exists = sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM accounts WHERE id = $1) AS "exists!""#,
+        id
+    )
+    .fetch_one(&state.pool)
+    .await?;
+    Ok(Json(AccountStatus { exists }))
+}
+
+/// Deletes the account with all of its rows and files. Another account can restore its subscription.
 #[utoipa::path(delete, path = "/account", responses((status = NO_CONTENT)))]
 async fn delete_account(State(state): State<AppState>, session: Session) -> ApiResult<StatusCode> {
     let mut transaction = lock_account(&state, session.account_id).await?;
+    billing::detach_periods(&mut transaction, session.account_id, state.now()).await?;
     sqlx::query!("DELETE FROM accounts WHERE id = $1", session.account_id)
         .execute(&mut *transaction)
         .await?;
     commit_deletion(&state, transaction).await?;
     Ok(StatusCode::NO_CONTENT)
-}
-
-#[derive(Deserialize, ToSchema)]
-struct ConsentInput {
-    /// The version of the privacy notice that the parent read.
-    #[schema(minimum = 1)]
-    version: u16,
-}
-
-/// Records the parent's consent. The worker then mails a confirmation.
-#[utoipa::path(put, path = "/consent", responses((status = OK, body = Account)))]
-async fn grant_consent(
-    State(state): State<AppState>,
-    session: Session,
-    Json(input): Json<ConsentInput>,
-) -> ApiResult<Json<Account>> {
-    if input.version == 0 {
-        return Err(ApiError::invalid_field(
-            "version",
-            "version must be at least 1.",
-        ));
-    }
-    let mut transaction = lock_account(&state, session.account_id).await?;
-    sqlx::query!(
-        "UPDATE accounts
-         SET consent_version = $2, consent_granted_at = $3, is_consent_mail_pending = true
-         WHERE id = $1 AND COALESCE(consent_version, 0) < $2",
-        session.account_id,
-        i32::from(input.version),
-        state.now(),
-    )
-    .execute(&mut *transaction)
-    .await?;
-    let account = load_account(&state, &mut transaction, session.account_id).await?;
-    transaction.commit().await?;
-    Ok(Json(account))
-}
-
-/// Withdraws the consent. This erases every child's data, and keeps the account and its credits.
-#[utoipa::path(delete, path = "/consent", responses((status = OK, body = Account)))]
-async fn withdraw_consent(
-    State(state): State<AppState>,
-    session: Session,
-) -> ApiResult<Json<Account>> {
-    let account_id = session.account_id;
-    let mut transaction = lock_account(&state, account_id).await?;
-    let child_ids =
-        sqlx::query_scalar!("SELECT id FROM children WHERE account_id = $1", account_id)
-            .fetch_all(&mut *transaction)
-            .await?;
-    for child_id in child_ids {
-        children::delete_child_rows(&mut transaction, account_id, child_id, state.now()).await?;
-    }
-    sqlx::query!("DELETE FROM photos WHERE account_id = $1", account_id)
-        .execute(&mut *transaction)
-        .await?;
-    sqlx::query!(
-        "UPDATE accounts
-         SET consent_version = NULL, consent_granted_at = NULL, is_consent_mail_pending = false
-         WHERE id = $1",
-        account_id
-    )
-    .execute(&mut *transaction)
-    .await?;
-    let account = load_account(&state, &mut transaction, account_id).await?;
-    commit_deletion(&state, transaction).await?;
-    Ok(Json(account))
 }

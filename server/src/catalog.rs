@@ -45,18 +45,9 @@ async fn get_theme_picture(
     State(state): State<AppState>,
     Path(id): Path<String>,
 ) -> ApiResult<Response> {
-    let themes = state.generator.list_themes();
-    let theme = themes
-        .iter()
-        .find(|theme| theme.id == id)
-        .ok_or(ErrorCode::NotFound)?;
-    respond_with_picture(
-        &state,
-        Picture::Prop {
-            id: theme.prop_id.clone(),
-        },
-    )
-    .await
+    let theme = state.generator.find_theme(&id).ok_or(ErrorCode::NotFound)?;
+    let id = theme.prop_id.clone();
+    respond_with_picture(&state, Picture::Prop { id }).await
 }
 
 /// Lists the drawn backgrounds of photo pages.
@@ -74,12 +65,7 @@ async fn get_background_picture(
     State(state): State<AppState>,
     Path(id): Path<String>,
 ) -> ApiResult<Response> {
-    if !state
-        .generator
-        .list_backgrounds()
-        .iter()
-        .any(|background| background.id == id)
-    {
+    if !state.generator.has_background(&id) {
         return Err(ErrorCode::NotFound.into());
     }
     respond_with_picture(&state, Picture::Background { id }).await

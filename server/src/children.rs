@@ -14,9 +14,10 @@ use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use crate::accounts::{commit_deletion, lock_account, require_consent};
-use crate::auth::Session;
+use crate::accounts::{commit_deletion, lock_account};
+use crate::auth::{Session, SessionConnection};
 use crate::characters::{self, Character};
+use crate::consent::require_consent;
 use crate::text::normalize_text;
 use crate::{ApiError, ApiResult, AppState, ErrorCode, generations, photos};
 
@@ -190,12 +191,10 @@ pub async fn delete_child_rows(
 #[utoipa::path(get, path = "/children", responses((status = OK, body = Vec<Child>)))]
 async fn list_children(
     State(state): State<AppState>,
-    session: Session,
+    mut session: SessionConnection,
 ) -> ApiResult<Json<Vec<Child>>> {
-    let mut connection = state.pool.acquire().await?;
-    Ok(Json(
-        load_children(&mut connection, session.account_id, state.now()).await?,
-    ))
+    let children = load_children(&mut session.connection, session.account_id, state.now()).await?;
+    Ok(Json(children))
 }
 
 /// Adds a child. It needs the parent's consent.
@@ -209,11 +208,8 @@ async fn create_child(
     validate_birth_year(input.birth_year, now)?;
     let mut transaction = lock_account(&state, account_id).await?;
     require_consent(&mut transaction, account_id).await?;
-    if load_children(&mut transaction, account_id, now)
-        .await?
-        .len()
-        >= MAX_CHILD_COUNT
-    {
+    let children = load_children(&mut transaction, account_id, now).await?;
+    if children.len() >= MAX_CHILD_COUNT {
         let message = format!("An account can have up to {MAX_CHILD_COUNT} children.");
         return Err(ApiError::new(ErrorCode::LimitReached, message));
     }
@@ -232,11 +228,8 @@ async fn update_child(
 ) -> ApiResult<Json<Child>> {
     let now = state.now();
     let mut transaction = lock_account(&state, account_id).await?;
-    if load_child(&mut transaction, account_id, id, now)
-        .await?
-        .birth_year
-        != input.birth_year
-    {
+    let saved_child = load_child(&mut transaction, account_id, id, now).await?;
+    if saved_child.birth_year != input.birth_year {
         validate_birth_year(input.birth_year, now)?;
     }
     let child = save_child(&mut transaction, account_id, id, input, now).await?;

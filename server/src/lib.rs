@@ -12,6 +12,7 @@ mod children;
 pub mod clock;
 mod coloring;
 pub mod config;
+mod consent;
 mod creations;
 pub mod database;
 mod error;

@@ -86,6 +86,9 @@ async fn purge_expired_rows(state: &AppState, now: DateTime<Utc>) -> sqlx::Resul
     sqlx::query!("DELETE FROM rate_limit_windows WHERE ends_at <= $1", now)
         .execute(pool)
         .await?;
+    sqlx::query!("DELETE FROM detached_periods WHERE ends_at <= $1", now)
+        .execute(pool)
+        .await?;
     // The queue stamps its rows with the database's clock.
     sqlx::query!("DELETE FROM apalis.jobs WHERE run_at < now() - interval '1 day'")
         .execute(pool)

@@ -34,7 +34,7 @@ impl ReceiptVerifier for DevReceiptVerifier {
             transaction_id: receipt.to_owned(),
             product_id,
             quantity: 1,
-            account_id: None,
+            account_token: None,
             period: product_id
                 .is_subscription()
                 .then(|| now..now + Months::new(1)),

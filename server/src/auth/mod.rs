@@ -12,7 +12,7 @@ use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use self::client_address::ClientAddress;
-pub use self::session::Session;
+pub use self::session::{Session, SessionConnection};
 use crate::accounts::{self, Account, normalize_email};
 use crate::hash::compute_sha256;
 use crate::mail::Mail;

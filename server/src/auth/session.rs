@@ -3,7 +3,8 @@ use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
 use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
 use chrono::{DateTime, TimeDelta, Utc};
-use sqlx::PgConnection;
+use sqlx::pool::PoolConnection;
+use sqlx::{PgConnection, Postgres};
 use uuid::Uuid;
 
 use crate::hash::compute_sha256;
@@ -61,14 +62,33 @@ impl FromRequestParts<AppState> for Session {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self, ApiError> {
+        let session = SessionConnection::from_request_parts(parts, state).await?;
+        Ok(Self {
+            account_id: session.account_id,
+        })
+    }
+}
+
+/// A session with the connection that looked it up, so that a read waits for the pool only once.
+/// A route with a body takes [`Session`], which holds no connection while the body arrives.
+pub struct SessionConnection {
+    pub account_id: Uuid,
+    pub connection: PoolConnection<Postgres>,
+}
+
+impl FromRequestParts<AppState> for SessionConnection {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self, ApiError> {
         let token = BearerToken::from_request_parts(parts, state).await?;
+        let mut connection = state.pool.acquire().await?;
         let now = state.now();
         let session = sqlx::query!(
             "SELECT account_id, expires_at FROM sessions WHERE token_hash = $1 AND expires_at > $2",
             token.hash,
             now,
         )
-        .fetch_optional(&state.pool)
+        .fetch_optional(&mut *connection)
         .await?
         .ok_or(ErrorCode::Unauthorized)?;
 
@@ -84,11 +104,12 @@ impl FromRequestParts<AppState> for Session {
                 now,
                 now + SESSION_LIFETIME,
             )
-            .execute(&state.pool)
+            .execute(&mut *connection)
             .await?;
         }
         Ok(Self {
             account_id: session.account_id,
+            connection,
         })
     }
 }

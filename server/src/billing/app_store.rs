@@ -137,7 +137,7 @@ impl AppStoreVerifier {
         if !self.environments.contains(&transaction.environment) {
             return Err(Invalid("environment is not accepted"));
         }
-        let account_id = transaction
+        let account_token = transaction
             .app_account_token
             .ok_or(Invalid("appAccountToken is missing"))?;
         Ok(VerifiedPurchase {
@@ -147,7 +147,7 @@ impl AppStoreVerifier {
                 .parse()
                 .map_err(|_| Invalid("productId is unknown"))?,
             quantity: transaction.quantity,
-            account_id: Some(account_id),
+            account_token: Some(account_token),
             period: transaction
                 .expires_date
                 .map(|end| transaction.purchase_date..end),

@@ -1,17 +1,64 @@
 //! Applies verified purchases to the ledger, each exactly once.
 
 use chrono::{DateTime, Utc};
-use sqlx::PgConnection;
 use sqlx::types::Text;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
-use super::{ProductId, Store, VerifiedPurchase};
+use super::{ProductId, Store, VerifiedPurchase, transfers};
 use crate::accounts::lock_account;
 use crate::ledger::{PlanPeriod, add_extra_credits, add_plan_period};
 use crate::{ApiResult, AppState, ErrorCode};
 
+/// Returns the account that the receipt names, or the one that has restored its subscription.
+pub async fn find_owner(pool: &PgPool, purchase: &VerifiedPurchase) -> sqlx::Result<Option<Uuid>> {
+    match purchase.account_token {
+        Some(token) if purchase.product_id.is_subscription() => {
+            Ok(transfers::find_successor(pool, token)
+                .await?
+                .or(Some(token)))
+        }
+        token => Ok(token),
+    }
+}
+
+/// Fails if the purchase is another account's. A pack of a deleted account stays refused, because
+/// its credits were delivered.
+pub async fn claim_purchase(
+    pool: &PgPool,
+    account_id: Uuid,
+    purchase: &VerifiedPurchase,
+) -> ApiResult<()> {
+    if let Some(token) = purchase.account_token
+        && purchase.product_id.is_subscription()
+    {
+        transfers::inherit_account_token(pool, token, account_id).await?;
+    }
+    match find_owner(pool, purchase).await? {
+        Some(owner_id) if owner_id != account_id => Err(ErrorCode::ReceiptAlreadyUsed.into()),
+        _ => Ok(()),
+    }
+}
+
+/// Commits the grant first. If the acknowledgement then fails, the sender repeats its request.
+pub async fn deliver_purchase(
+    state: &AppState,
+    account_id: Uuid,
+    store: Store,
+    purchase: &VerifiedPurchase,
+) -> ApiResult<()> {
+    record_purchase(state, account_id, store, purchase).await?;
+    if let Some(receipt) = &purchase.unacknowledged_receipt {
+        let verifier = state.receipt_verifiers.get_verifier(store)?;
+        verifier
+            .acknowledge_receipt(purchase.product_id, receipt)
+            .await?;
+    }
+    Ok(())
+}
+
 /// Records a purchase for the account, or updates its period or revocation if it is known.
-pub async fn record_purchase(
+async fn record_purchase(
     state: &AppState,
     account_id: Uuid,
     store: Store,
@@ -73,6 +120,7 @@ async fn grant_purchase(
                 ends_at: period.end,
             };
             add_plan_period(connection, account_id, Some(purchase_id), &period).await?;
+            transfers::reattach_period(connection, purchase_id).await?;
         }
     } else {
         add_extra_credits(
@@ -91,6 +139,7 @@ pub async fn record_revocation(
     store: Store,
     transaction_id: &str,
 ) -> ApiResult<()> {
+    transfers::revoke_detached_period(&state.pool, store, transaction_id).await?;
     let purchase = sqlx::query!(
         "SELECT id, account_id FROM purchases WHERE store = $1 AND transaction_id = $2",
         store as Store,

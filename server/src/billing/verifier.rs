@@ -26,8 +26,8 @@ pub struct VerifiedPurchase {
     pub transaction_id: String,
     pub product_id: ProductId,
     pub quantity: u16,
-    /// The account token that the app passed to the store, if the receipt has one.
-    pub account_id: Option<Uuid>,
+    /// The account id that the app passed to the store, if the receipt has one.
+    pub account_token: Option<Uuid>,
     /// The paid period of a subscription.
     pub period: Option<Range<DateTime<Utc>>>,
     pub is_revoked: bool,

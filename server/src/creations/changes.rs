@@ -1,14 +1,14 @@
 //! The change feed from which a device keeps its copies current.
 
 use axum::Json;
-use axum::extract::{Query, State};
+use axum::extract::Query;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::model::{Creation, load_creations};
-use crate::auth::Session;
-use crate::{ApiResult, AppState};
+use crate::ApiResult;
+use crate::auth::SessionConnection;
 
 const MAX_CHANGE_COUNT: u16 = 200;
 
@@ -32,12 +32,13 @@ pub struct Changes {
 /// Lists what happened to the account's creations after `cursor`.
 #[utoipa::path(get, path = "/changes", params(ChangeQuery), responses((status = OK, body = Changes)))]
 pub async fn list_changes(
-    State(state): State<AppState>,
-    Session { account_id }: Session,
+    SessionConnection {
+        account_id,
+        mut connection,
+    }: SessionConnection,
     Query(query): Query<ChangeQuery>,
 ) -> ApiResult<Json<Changes>> {
     let cursor = query.cursor.unwrap_or(0);
-    let mut connection = state.pool.acquire().await?;
     let changes = sqlx::query!(
         r#"SELECT id AS "id!", change_number AS "change_number!", false AS "is_deleted!"
            FROM generations WHERE account_id = $1 AND change_number > $2 AND kind = 'creation'

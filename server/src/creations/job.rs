@@ -1,14 +1,13 @@
 use anyhow::Context;
-use crayonberry_types::{CharacterKind, DetailLevel, PhotoSubject, Scene};
 use sqlx::types::Json as Jsonb;
 use uuid::Uuid;
 
 use super::model::{CreationPage, CreationParameters, CreationSource, load_parameters};
 use crate::AppState;
-use crate::characters::load_characters;
 use crate::generations::job::{Job, OutputFile};
-use crate::generator::{CharacterPhoto, DrawnPage, PagesInput, PhotoPageInput};
+use crate::generator::{DrawnPage, PagesInput, PhotoPageInput};
 use crate::photos::load_photo;
+use crate::stories::load_scenes_input;
 
 pub async fn draw_creation(state: &AppState, job: Job) -> anyhow::Result<()> {
     let parameters = load_parameters(
@@ -88,61 +87,8 @@ async fn draw_pages(
         },
         CreationSource::StoryBook { book } => {
             let scenes = book.pages.iter().map(|page| page.scene.clone()).collect();
-            return draw_scenes(state, account_id, scenes, level, seed).await;
+            PagesInput::Scenes(load_scenes_input(state, account_id, scenes, level, seed).await?)
         }
     };
     state.generator.draw_pages(account_id, input).await
-}
-
-/// Draws story scenes, with the cut-outs of the saved characters that appear in them.
-pub async fn draw_scenes(
-    state: &AppState,
-    account_id: Uuid,
-    scenes: Vec<Scene>,
-    level: DetailLevel,
-    seed: u64,
-) -> anyhow::Result<Vec<DrawnPage>> {
-    let characters = load_characters(&mut *state.pool.acquire().await?, account_id).await?;
-    let mut character_photos = Vec::new();
-    for character in characters {
-        let actor_id = Some(character.id.to_string());
-        let is_actor = scenes
-            .iter()
-            .flat_map(|scene| &scene.actors)
-            .any(|actor| actor.character_id == actor_id);
-        if is_actor
-            && character.uses_photo_cutout
-            && let Some(photo_id) = character.photo_id
-            && let Some(subject) = get_cutout_subject(character.kind)
-        {
-            let photo = load_photo(state, account_id, photo_id).await?;
-            character_photos.push(CharacterPhoto {
-                character_id: character.id,
-                subject,
-                photo,
-            });
-        }
-    }
-    state
-        .generator
-        .draw_pages(
-            account_id,
-            PagesInput::Scenes {
-                scenes,
-                level,
-                character_photos,
-                seed,
-            },
-        )
-        .await
-}
-
-/// People are always drawn on the character rig.
-fn get_cutout_subject(kind: CharacterKind) -> Option<PhotoSubject> {
-    match kind {
-        CharacterKind::Toy => Some(PhotoSubject::Toy),
-        CharacterKind::Pet => Some(PhotoSubject::Pet),
-        CharacterKind::Drawing => Some(PhotoSubject::Drawing),
-        CharacterKind::Person => None,
-    }
 }

@@ -14,13 +14,13 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-pub use self::job::{draw_creation, draw_scenes};
+pub use self::job::draw_creation;
 pub use self::model::{
     Creation, CreationParameters, CreationSource, insert_creation, load_creation,
 };
-use self::model::{CreationType, load_creations};
+use self::model::{CreationType, load_creations, load_pages};
 use crate::accounts::{commit_deletion, lock_account};
-use crate::auth::Session;
+use crate::auth::{Session, SessionConnection};
 use crate::http::responses::BinaryFile;
 use crate::media::get_generation_file_path;
 use crate::{ApiResult, AppState, ErrorCode, generations, photos};
@@ -62,15 +62,16 @@ struct CreationList {
 /// Lists creations, newest first.
 #[utoipa::path(get, path = "/creations", params(CreationQuery), responses((status = OK, body = CreationList)))]
 async fn list_creations(
-    State(state): State<AppState>,
-    Session { account_id }: Session,
+    SessionConnection {
+        account_id,
+        mut connection,
+    }: SessionConnection,
     Query(query): Query<CreationQuery>,
 ) -> ApiResult<Json<CreationList>> {
     let limit = query
         .limit
         .unwrap_or(DEFAULT_LIST_LIMIT)
         .clamp(1, MAX_LIST_LIMIT);
-    let mut connection = state.pool.acquire().await?;
     // The ids are UUIDv7, so their order is that of creation. One extra row shows whether more follow.
     let mut ids = sqlx::query_scalar!(
         "SELECT id FROM generations g JOIN creations c USING (id)
@@ -96,14 +97,11 @@ async fn list_creations(
 /// Returns a creation with its current status.
 #[utoipa::path(get, path = "/creations/{id}", responses((status = OK, body = Creation)))]
 async fn get_creation(
-    State(state): State<AppState>,
-    session: Session,
+    mut session: SessionConnection,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Creation>> {
-    let mut connection = state.pool.acquire().await?;
-    Ok(Json(
-        load_creation(&mut connection, session.account_id, id).await?,
-    ))
+    let creation = load_creation(&mut session.connection, session.account_id, id).await?;
+    Ok(Json(creation))
 }
 
 /// Deletes a creation with its files, its coloring, and the photo or story request that it came
@@ -134,17 +132,17 @@ async fn delete_creation(
 )]
 async fn get_creation_file(
     State(state): State<AppState>,
-    Session { account_id }: Session,
+    SessionConnection {
+        account_id,
+        mut connection,
+    }: SessionConnection,
     Path((id, name)): Path<(Uuid, String)>,
 ) -> ApiResult<Response> {
-    let creation = load_creation(&mut *state.pool.acquire().await?, account_id, id).await?;
-    let content_type = if creation.pages.iter().any(|page| page.page_file == name) {
+    let pages = load_pages(&mut connection, account_id, id).await?;
+    drop(connection);
+    let content_type = if pages.iter().any(|page| page.page_file == name) {
         "application/json"
-    } else if creation
-        .pages
-        .iter()
-        .any(|page| page.thumbnail_file == name)
-    {
+    } else if pages.iter().any(|page| page.thumbnail_file == name) {
         "image/png"
     } else {
         return Err(ErrorCode::NotFound.into());

@@ -110,6 +110,29 @@ pub struct CreationPage {
     pub replaced_coloring_updated_at: Option<DateTime<Utc>>,
 }
 
+#[derive(Debug, Deserialize)]
+struct ColoringTimes {
+    page_ref: String,
+    updated_at: DateTime<Utc>,
+    replaced_updated_at: Option<DateTime<Utc>>,
+}
+
+fn add_coloring_times(
+    mut pages: Vec<CreationPage>,
+    colorings: &[ColoringTimes],
+) -> Vec<CreationPage> {
+    for page in &mut pages {
+        if let Some(times) = colorings
+            .iter()
+            .find(|times| times.page_ref == page.page_ref)
+        {
+            page.coloring_updated_at = Some(times.updated_at);
+            page.replaced_coloring_updated_at = times.replaced_updated_at;
+        }
+    }
+    pages
+}
+
 /// Inserts a pending creation that `charge_id` paid for, and enqueues its job.
 pub async fn insert_creation(
     connection: &mut PgConnection,
@@ -178,17 +201,14 @@ pub async fn load_creations(
                   c.detail_level AS "detail_level: Text<DetailLevel>",
                   CASE c.type WHEN 'learn_page' THEN c.source -> 'options' -> 'category' END
                       AS "learn_category: Jsonb<LearnCategory>",
-                  charges.refunded_at IS NOT NULL AS "credit_refunded!",
-                  (SELECT COALESCE(json_agg(page || jsonb_build_object(
-                              'coloringUpdatedAt', k.updated_at,
-                              'replacedColoringUpdatedAt', k.replaced_updated_at
-                          ) ORDER BY position), '[]')
-                   FROM jsonb_array_elements(c.pages) WITH ORDINALITY AS pages (page, position)
-                   LEFT JOIN colorings k ON k.creation_id = c.id AND k.page_ref = page ->> 'pageRef'
-                  ) AS "pages!: Jsonb<Vec<CreationPage>>"
-           FROM creations c
-           JOIN generations g ON g.id = c.id
-           JOIN charges ON charges.id = g.charge_id
+                  (SELECT refunded_at IS NOT NULL FROM charges WHERE id = g.charge_id)
+                      AS "credit_refunded!",
+                  c.pages AS "pages: Jsonb<Vec<CreationPage>>",
+                  (SELECT json_agg(json_build_object(
+                              'page_ref', page_ref, 'updated_at', updated_at,
+                              'replaced_updated_at', replaced_updated_at))
+                   FROM colorings WHERE creation_id = c.id) AS "colorings: Jsonb<Vec<ColoringTimes>>"
+           FROM creations c JOIN generations g USING (id)
            WHERE g.account_id = $1 AND g.id = ANY($2)
            ORDER BY g.id DESC"#,
         account_id,
@@ -205,7 +225,7 @@ pub async fn load_creations(
         source_photo_id: row.source_photo_id,
         credit_refunded: row.credit_refunded,
         is_retry_free: is_retry_free(row.attempt),
-        pages: row.pages.0,
+        pages: add_coloring_times(row.pages.0, &row.colorings.unwrap_or_default()),
         created_at: row.created_at,
     })
     .fetch_all(connection)
@@ -219,4 +239,21 @@ pub async fn load_creation(
 ) -> ApiResult<Creation> {
     let mut creations = load_creations(connection, account_id, &[creation_id]).await?;
     Ok(creations.pop().ok_or(ErrorCode::NotFound)?)
+}
+
+/// Returns the pages of a creation that the account owns, without their coloring times.
+pub async fn load_pages(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+    creation_id: Uuid,
+) -> ApiResult<Vec<CreationPage>> {
+    let pages = sqlx::query_scalar!(
+        r#"SELECT c.pages AS "pages: Jsonb<Vec<CreationPage>>"
+           FROM creations c JOIN generations g USING (id) WHERE id = $1 AND g.account_id = $2"#,
+        creation_id,
+        account_id,
+    )
+    .fetch_optional(connection)
+    .await?;
+    Ok(pages.ok_or(ErrorCode::NotFound)?.0)
 }

@@ -4,6 +4,7 @@ use std::time::{Duration, SystemTime};
 use anyhow::{Context, anyhow};
 use apalis::prelude::TaskBuilder;
 use futures_util::FutureExt;
+use futures_util::future::join_all;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -112,13 +113,13 @@ impl Job {
         if update.rows_affected() == 0 {
             return Ok(None);
         }
-        for file in files {
+        // Concurrent writes share their waits for the disk. All of them end before the lock is released.
+        let writes = files.iter().map(|file| async {
             let path = get_generation_file_path(self.account_id, self.generation_id, &file.name);
-            state
-                .media
-                .write(&path, &file.contents)
-                .await
-                .context("cannot write to the media directory")?;
+            state.media.write(&path, &file.contents).await
+        });
+        for result in join_all(writes).await {
+            result.context("cannot write to the media directory")?;
         }
         Ok(Some(transaction))
     }

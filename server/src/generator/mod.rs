@@ -37,6 +37,9 @@ pub trait Generator: Send + Sync {
 
     async fn write_books(&self, account_id: Uuid, input: BooksInput) -> anyhow::Result<[Book; 3]>;
 
+    /// Returns a PNG of each scene. A cover is never colored, so it has no page document.
+    async fn draw_covers(&self, input: ScenesInput) -> anyhow::Result<Vec<Vec<u8>>>;
+
     async fn review_prompt(&self, input: StoryInput) -> anyhow::Result<PromptReview>;
 
     async fn check_safety(&self, text: String) -> anyhow::Result<Option<PromptRejection>>;
@@ -47,6 +50,16 @@ pub trait Generator: Send + Sync {
     fn list_themes(&self) -> &[Theme];
 
     fn list_backgrounds(&self) -> &[Background];
+
+    fn find_theme(&self, id: &str) -> Option<&Theme> {
+        self.list_themes().iter().find(|theme| theme.id == id)
+    }
+
+    fn has_background(&self, id: &str) -> bool {
+        self.list_backgrounds()
+            .iter()
+            .any(|background| background.id == id)
+    }
 }
 
 pub struct ImportedPhoto {
@@ -82,6 +95,13 @@ pub struct CharacterPhoto {
     pub photo: SourcePhoto,
 }
 
+pub struct ScenesInput {
+    pub scenes: Vec<Scene>,
+    pub level: DetailLevel,
+    pub character_photos: Vec<CharacterPhoto>,
+    pub seed: u64,
+}
+
 pub enum PagesInput {
     Photo(PhotoPageInput),
     Learn {
@@ -90,12 +110,7 @@ pub enum PagesInput {
         seed: u64,
     },
     /// One page per scene.
-    Scenes {
-        scenes: Vec<Scene>,
-        level: DetailLevel,
-        character_photos: Vec<CharacterPhoto>,
-        seed: u64,
-    },
+    Scenes(ScenesInput),
 }
 
 pub struct DrawnPage {

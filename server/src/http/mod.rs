@@ -13,8 +13,8 @@ use utoipa::openapi::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
-    AppState, accounts, auth, billing, catalog, characters, children, coloring, creations, events,
-    health, photos, stories,
+    AppState, accounts, auth, billing, catalog, characters, children, coloring, consent, creations,
+    events, health, photos, stories,
 };
 
 fn create_api_router() -> OpenApiRouter<AppState> {
@@ -22,6 +22,7 @@ fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(health::create_router())
         .merge(auth::create_router())
         .merge(accounts::create_router())
+        .merge(consent::create_router())
         .merge(children::create_router())
         .merge(characters::create_router())
         .merge(photos::create_router())

@@ -5,9 +5,10 @@ use uuid::Uuid;
 
 use super::model::get_cover_file_name;
 use super::prompt::StoryIdea;
+use super::scenes::load_scenes_input;
 use crate::AppState;
 use crate::children::load_child;
-use crate::creations::{CreationSource, draw_scenes};
+use crate::creations::CreationSource;
 use crate::generations::job::{Job, OutputFile};
 use crate::generator::BooksInput;
 
@@ -21,13 +22,14 @@ pub async fn write_outlines(state: &AppState, job: Job) -> anyhow::Result<()> {
     let books = state.generator.write_books(job.account_id, input).await?;
 
     let cover_scenes = books.iter().map(|book| book.cover.clone()).collect();
-    let covers = draw_scenes(state, job.account_id, cover_scenes, level, seed).await?;
+    let covers_input = load_scenes_input(state, job.account_id, cover_scenes, level, seed).await?;
+    let covers = state.generator.draw_covers(covers_input).await?;
     let files = covers
         .into_iter()
         .enumerate()
-        .map(|(index, cover)| OutputFile {
+        .map(|(index, contents)| OutputFile {
             name: get_cover_file_name(index),
-            contents: cover.thumbnail_png,
+            contents,
         });
 
     if let Some(mut transaction) = job.begin_completion(state, files.collect()).await? {

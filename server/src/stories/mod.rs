@@ -4,6 +4,7 @@ mod create;
 mod job;
 mod model;
 mod prompt;
+mod scenes;
 
 use axum::Json;
 use axum::extract::{Path, Query, State};
@@ -17,8 +18,9 @@ use uuid::Uuid;
 pub use self::job::write_outlines;
 use self::model::{StoryRequest, get_cover_file_name, load_story_request, load_story_requests};
 pub use self::prompt::create_rejection_error;
+pub use self::scenes::load_scenes_input;
 use crate::accounts::{commit_deletion, lock_account};
-use crate::auth::Session;
+use crate::auth::{Session, SessionConnection};
 use crate::generations::delete_generations;
 use crate::http::responses::BinaryFile;
 use crate::media::get_generation_file_path;
@@ -47,11 +49,12 @@ struct StoryRequestQuery {
 /// Lists the requests with no chosen outline, failed ones included, newest first.
 #[utoipa::path(get, path = "/stories", params(StoryRequestQuery), responses((status = OK, body = Vec<StoryRequest>)))]
 async fn list_open_story_requests(
-    State(state): State<AppState>,
-    Session { account_id }: Session,
+    SessionConnection {
+        account_id,
+        mut connection,
+    }: SessionConnection,
     Query(query): Query<StoryRequestQuery>,
 ) -> ApiResult<Json<Vec<StoryRequest>>> {
-    let mut connection = state.pool.acquire().await?;
     let ids = sqlx::query_scalar!(
         "SELECT id FROM story_requests s JOIN generations g USING (id)
          WHERE g.account_id = $1 AND s.chosen_index IS NULL AND ($2::uuid IS NULL OR g.child_id = $2)",
@@ -68,14 +71,11 @@ async fn list_open_story_requests(
 /// Returns a story request with its current status.
 #[utoipa::path(get, path = "/stories/{id}", responses((status = OK, body = StoryRequest)))]
 async fn get_story_request(
-    State(state): State<AppState>,
-    session: Session,
+    mut session: SessionConnection,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<StoryRequest>> {
-    let mut connection = state.pool.acquire().await?;
-    Ok(Json(
-        load_story_request(&mut connection, session.account_id, id).await?,
-    ))
+    let request = load_story_request(&mut session.connection, session.account_id, id).await?;
+    Ok(Json(request))
 }
 
 /// Deletes a story request with its prompt and outlines, but not its book. An unfinished request is

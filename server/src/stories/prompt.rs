@@ -11,7 +11,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::auth::Session;
+use crate::auth::{Session, SessionConnection};
 use crate::children::{Child, load_child};
 use crate::text::normalize_text;
 use crate::{ApiError, ApiResult, AppState, ErrorCode};
@@ -119,9 +119,7 @@ impl StoryRequestInput {
             (None, Some(prompt)) => normalize_text("prompt", prompt, PROMPT_LENGTH_RANGE),
             (Some(theme_id), None) => state
                 .generator
-                .list_themes()
-                .iter()
-                .find(|theme| theme.id == *theme_id)
+                .find_theme(theme_id)
                 .map(|theme| theme.seed_prompt.clone())
                 .ok_or_else(|| {
                     ApiError::invalid_field("themeId", "That theme is no longer available.")
@@ -186,11 +184,13 @@ pub async fn check_prompt(
 #[utoipa::path(get, path = "/children/{id}/recent-prompts", responses((status = OK, body = Vec<String>)))]
 pub async fn list_recent_prompts(
     State(state): State<AppState>,
-    session: Session,
+    SessionConnection {
+        account_id,
+        mut connection,
+    }: SessionConnection,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Vec<String>>> {
-    let mut connection = state.pool.acquire().await?;
-    let child = load_child(&mut connection, session.account_id, id, state.now()).await?;
+    let child = load_child(&mut connection, account_id, id, state.now()).await?;
     let prompts = sqlx::query_scalar!(
         "SELECT s.prompt FROM story_requests s JOIN generations g USING (id)
          WHERE g.child_id = $1 AND s.theme_id IS NULL

@@ -1,7 +1,5 @@
 //! The server's side of the specification's acceptance checks.
 
-use crayonberry_server::billing::Grant;
-
 use crate::harness::*;
 
 #[tokio::test]
@@ -44,8 +42,7 @@ async fn check_02_child_profile() {
 
 #[tokio::test]
 async fn check_03_photo_page_credit() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     let creation = parent.create_photo_page("ready").await;
 
@@ -63,8 +60,7 @@ async fn check_03_photo_page_credit() {
 
 #[tokio::test]
 async fn check_04_failed_generation_refund() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     app.set_generator_mode(&parent, GeneratorMode::Fail);
 
     let creation = parent.create_photo_page("failed").await;
@@ -76,8 +72,7 @@ async fn check_04_failed_generation_refund() {
 
 #[tokio::test]
 async fn check_05_story_outlines() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Premium).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Premium).await;
 
     let input =
         json!({ "childId": parent.child_id, "heroRef": "child", "themeId": "space-mission" });
@@ -89,9 +84,8 @@ async fn check_05_story_outlines() {
 
 #[tokio::test]
 async fn check_06_out_of_story_credits() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
-    let input = parent.build_story_input("a picnic with a bear");
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
+    let input = parent.build_story_input(DEFAULT_PROMPT);
     parent.request_story(input.clone(), "ready").await;
 
     parent
@@ -102,13 +96,9 @@ async fn check_06_out_of_story_credits() {
 
 #[tokio::test]
 async fn check_09_offline_coloring() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     let second_device = app.sign_in(&parent.email).await;
-    let path = format!(
-        "/coloring/{}",
-        get_id(&parent.create_learn_page("ready").await)
-    );
+    let path = get_coloring_path(&parent.create_learn_page("ready").await);
     let state = json!({ "version": 1, "operations": [{ "kind": "fill", "region": 1, "color": "#FF0000" }] });
     let edited_at = app.state.now();
     app.clock.advance(TimeDelta::hours(3));
@@ -129,45 +119,26 @@ async fn check_09_offline_coloring() {
 
 #[tokio::test]
 async fn check_11_delete_child() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Premium).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Premium).await;
     parent.create_photo_page("ready").await;
-    parent
-        .create_book(parent.build_story_input("a picnic with a bear"))
-        .await;
-    parent
-        .add_character(
-            json!({ "name": "Biscuit", "kind": "pet", "photoId": parent.add_photo().await }),
-        )
-        .await;
+    parent.create_default_book().await;
+    parent.add_pet_with_photo(&parent.add_photo().await).await;
     assert!(!app.list_media_files().is_empty());
 
-    parent
-        .delete(&format!("/children/{}", parent.child_id))
-        .await
-        .expect_success();
+    parent.delete_child().await;
 
     assert_eq!(
         parent.get("/creations").await.expect_success()["creations"],
         json!([])
     );
-    assert_eq!(app.list_media_files().len(), 0);
+    app.expect_no_media_files();
 }
 
 #[tokio::test]
 async fn check_12_monthly_reset() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
-    app.grant(
-        &parent,
-        Grant {
-            plan: Some(Plan::Basic),
-            months: 2,
-            pages: 20,
-            ..Grant::default()
-        },
-    )
-    .await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
+    app.grant_plan(&parent, Plan::Basic, 2).await;
+    app.grant_credits(&parent, 20, 0).await;
     let sql = "UPDATE plan_periods SET page_monthly = 10 WHERE starts_at <= $1";
     sqlx::query(sql)
         .bind(app.state.now())

@@ -1,6 +1,7 @@
 use std::sync::Arc;
 
 use crayonberry_server::billing::AppStoreVerifier;
+use uuid::Uuid;
 
 use crate::harness::certificate_chain::{
     Chain, INTERMEDIATE_OID, LEAF_OID, OTHER_OID, create_leaf_key,
@@ -40,11 +41,11 @@ impl Store {
     }
 
     /// A subscription lasts 30 days from `start_day`, which is counted from now.
-    fn build_transaction(&self, transaction_id: &str, product_id: &str, start_day: i64) -> Value {
+    fn build_transaction(&self, product_id: &str, start_day: i64) -> Value {
         let now = self.app.state.now().timestamp_millis();
         let purchase_date = now + start_day * DAY_MILLISECONDS;
         json!({
-            "transactionId": transaction_id,
+            "transactionId": Uuid::new_v4(),
             "bundleId": BUNDLE_ID,
             "environment": "Production",
             "productId": product_id,
@@ -56,16 +57,23 @@ impl Store {
         })
     }
 
-    async fn purchase(&self, transaction: &Value) -> Response {
-        self.parent
-            .purchase(
-                transaction["productId"].as_str().unwrap(),
-                &self.chain.sign(transaction),
-            )
+    async fn send_transaction(&self, parent: &Parent, transaction: &Value) -> Response {
+        let product_id = transaction["productId"].as_str().unwrap();
+        parent
+            .send_receipt(product_id, &self.chain.sign(transaction))
             .await
     }
 
-    async fn notify(
+    /// Buys the product as `self.parent`, and returns the transaction.
+    async fn buy_product(&self, product_id: &str, start_day: i64) -> Value {
+        let transaction = self.build_transaction(product_id, start_day);
+        self.send_transaction(&self.parent, &transaction)
+            .await
+            .expect_success();
+        transaction
+    }
+
+    async fn send_notification(
         &self,
         chain: &Chain,
         notification_type: &str,
@@ -85,12 +93,25 @@ impl Store {
             .await
     }
 
-    async fn refund(&self, transaction: &Value) {
-        let mut transaction = transaction.clone();
-        transaction["revocationDate"] = json!(self.app.state.now().timestamp_millis());
-        self.notify(&self.chain, "REFUND", &transaction)
+    async fn report_renewal(&self, product_id: &str, start_day: i64) {
+        let transaction = self.build_transaction(product_id, start_day);
+        self.send_notification(&self.chain, "DID_RENEW", &transaction)
             .await
             .expect_success();
+    }
+
+    async fn report_refund(&self, transaction: &Value) {
+        let mut transaction = transaction.clone();
+        transaction["revocationDate"] = json!(self.app.state.now().timestamp_millis());
+        self.send_notification(&self.chain, "REFUND", &transaction)
+            .await
+            .expect_success();
+    }
+
+    /// Deletes the buyer's account, and returns a new one.
+    async fn replace_account(&self) -> Parent {
+        self.parent.delete_account().await;
+        self.app.create_parent(Plan::None).await
     }
 }
 
@@ -98,10 +119,8 @@ impl Store {
 async fn subscription_gives_its_plan_until_it_expires() {
     let store = Store::start().await;
 
-    let account = store
-        .purchase(&store.build_transaction("1", "basic_monthly", 0))
-        .await
-        .expect_success();
+    store.buy_product("basic_monthly", 0).await;
+    let account = store.parent.get_account().await;
     assert_eq!(account["plan"], "basic");
     assert_eq!(
         account["planPeriodEnd"],
@@ -115,24 +134,24 @@ async fn subscription_gives_its_plan_until_it_expires() {
 #[tokio::test]
 async fn restored_subscription_does_not_refill_the_balance() {
     let store = Store::start().await;
-    let transaction = store.build_transaction("1", "basic_monthly", 0);
-    store.purchase(&transaction).await.expect_success();
+    let transaction = store.buy_product("basic_monthly", 0).await;
     store.parent.create_learn_page("ready").await;
 
-    assert_eq!(
-        store.purchase(&transaction).await.expect_success()["balances"]["pageMonthly"],
-        99
-    );
+    store
+        .send_transaction(&store.parent, &transaction)
+        .await
+        .expect_success();
+
+    assert_eq!(store.parent.get_balance("pageMonthly").await, 99);
 }
 
 #[tokio::test]
 async fn pack_counts_once_even_without_a_plan() {
     let store = Store::start().await;
-    let transaction = store.build_transaction("1", "pages_25", 0);
+    let transaction = store.buy_product("pages_25", 0).await;
 
-    store.purchase(&transaction).await.expect_success();
     store
-        .notify(&store.chain, "ONE_TIME_CHARGE", &transaction)
+        .send_notification(&store.chain, "ONE_TIME_CHARGE", &transaction)
         .await
         .expect_success();
 
@@ -142,20 +161,10 @@ async fn pack_counts_once_even_without_a_plan() {
 #[tokio::test]
 async fn early_renewal_resets_the_balance_when_its_period_starts() {
     let store = Store::start().await;
-    store
-        .purchase(&store.build_transaction("1", "basic_monthly", -29))
-        .await
-        .expect_success();
+    store.buy_product("basic_monthly", -29).await;
     store.parent.create_learn_page("ready").await;
 
-    store
-        .notify(
-            &store.chain,
-            "DID_RENEW",
-            &store.build_transaction("2", "basic_monthly", 1),
-        )
-        .await
-        .expect_success();
+    store.report_renewal("basic_monthly", 1).await;
     assert_eq!(store.parent.get_balance("pageMonthly").await, 99);
 
     store.app.clock.advance(TimeDelta::days(1));
@@ -165,17 +174,12 @@ async fn early_renewal_resets_the_balance_when_its_period_starts() {
 #[tokio::test]
 async fn upgrade_applies_at_once_with_full_allowances() {
     let store = Store::start().await;
-    store
-        .purchase(&store.build_transaction("1", "basic_monthly", -10))
-        .await
-        .expect_success();
+    store.buy_product("basic_monthly", -10).await;
     store.parent.create_learn_page("ready").await;
 
-    let account = store
-        .purchase(&store.build_transaction("2", "premium_monthly", 0))
-        .await
-        .expect_success();
+    store.buy_product("premium_monthly", 0).await;
 
+    let account = store.parent.get_account().await;
     assert_eq!(account["plan"], "premium");
     assert_eq!(
         account["balances"],
@@ -186,19 +190,9 @@ async fn upgrade_applies_at_once_with_full_allowances() {
 #[tokio::test]
 async fn downgrade_applies_at_renewal() {
     let store = Store::start().await;
-    store
-        .purchase(&store.build_transaction("1", "premium_monthly", -29))
-        .await
-        .expect_success();
+    store.buy_product("premium_monthly", -29).await;
 
-    store
-        .notify(
-            &store.chain,
-            "DID_RENEW",
-            &store.build_transaction("2", "basic_monthly", 1),
-        )
-        .await
-        .expect_success();
+    store.report_renewal("basic_monthly", 1).await;
     assert_eq!(store.parent.get_account().await["plan"], "premium");
 
     store.app.clock.advance(TimeDelta::days(1));
@@ -208,25 +202,21 @@ async fn downgrade_applies_at_renewal() {
 #[tokio::test]
 async fn refunded_subscription_ends_and_its_old_receipt_gives_nothing() {
     let store = Store::start().await;
-    let transaction = store.build_transaction("1", "premium_monthly", 0);
-    store.purchase(&transaction).await.expect_success();
+    let transaction = store.buy_product("premium_monthly", 0).await;
 
-    store.refund(&transaction).await;
+    store.report_refund(&transaction).await;
 
-    assert_eq!(
-        store.purchase(&transaction).await.expect_success()["plan"],
-        "none"
-    );
+    let response = store.send_transaction(&store.parent, &transaction).await;
+    assert_eq!(response.expect_success()["plan"], "none");
 }
 
 #[tokio::test]
 async fn refunded_pack_takes_back_what_is_left() {
     let store = Store::start().await;
-    let transaction = store.build_transaction("1", "pages_25", 0);
-    store.purchase(&transaction).await.expect_success();
+    let transaction = store.buy_product("pages_25", 0).await;
     store.parent.create_learn_page("ready").await;
 
-    store.refund(&transaction).await;
+    store.report_refund(&transaction).await;
 
     assert_eq!(store.parent.get_balance("pageExtra").await, 0);
 }
@@ -234,15 +224,11 @@ async fn refunded_pack_takes_back_what_is_left() {
 #[tokio::test]
 async fn repeated_refund_notification_acts_once() {
     let store = Store::start().await;
-    let transaction = store.build_transaction("1", "pages_25", 0);
-    store.purchase(&transaction).await.expect_success();
-    store
-        .purchase(&store.build_transaction("2", "pages_100", 0))
-        .await
-        .expect_success();
+    let transaction = store.buy_product("pages_25", 0).await;
+    store.buy_product("pages_100", 0).await;
 
-    store.refund(&transaction).await;
-    store.refund(&transaction).await;
+    store.report_refund(&transaction).await;
+    store.report_refund(&transaction).await;
 
     assert_eq!(store.parent.get_balance("pageExtra").await, 100);
 }
@@ -250,31 +236,102 @@ async fn repeated_refund_notification_acts_once() {
 #[tokio::test]
 async fn renewal_of_a_deleted_account_is_acknowledged() {
     let store = Store::start().await;
-    store.parent.delete("/account").await.expect_success();
+    store.parent.delete_account().await;
 
-    store
-        .notify(
-            &store.chain,
-            "DID_RENEW",
-            &store.build_transaction("2", "basic_monthly", 0),
-        )
+    store.report_renewal("basic_monthly", 0).await;
+}
+
+#[tokio::test]
+async fn deleted_accounts_subscription_is_restored_with_what_was_left() {
+    let store = Store::start().await;
+    let transaction = store.buy_product("basic_monthly", 0).await;
+    store.parent.create_learn_page("ready").await;
+    let new_parent = store.replace_account().await;
+
+    let account = store
+        .send_transaction(&new_parent, &transaction)
         .await
         .expect_success();
+
+    assert_eq!(account["plan"], "basic");
+    assert_eq!(account["balances"]["pageMonthly"], 99);
+}
+
+#[tokio::test]
+async fn renewal_reaches_the_account_that_restored_the_subscription() {
+    let store = Store::start().await;
+    let transaction = store.buy_product("basic_monthly", -29).await;
+    let new_parent = store.replace_account().await;
+    store
+        .send_transaction(&new_parent, &transaction)
+        .await
+        .expect_success();
+
+    store.report_renewal("basic_monthly", 1).await;
+
+    store.app.clock.advance(TimeDelta::days(2));
+    assert_eq!(new_parent.get_account().await["plan"], "basic");
+}
+
+#[tokio::test]
+async fn deleted_accounts_subscription_is_restored_to_one_account_only() {
+    let store = Store::start().await;
+    let transaction = store.buy_product("basic_monthly", -29).await;
+    let new_parent = store.replace_account().await;
+    store
+        .send_transaction(&new_parent, &transaction)
+        .await
+        .expect_success();
+
+    let other_parent = store.app.create_parent(Plan::None).await;
+    let renewal = store.build_transaction("basic_monthly", 1);
+
+    store
+        .send_transaction(&other_parent, &renewal)
+        .await
+        .expect_error(409, "receiptAlreadyUsed");
+}
+
+#[tokio::test]
+async fn subscription_refunded_after_its_account_was_deleted_restores_no_credits() {
+    let store = Store::start().await;
+    let transaction = store.buy_product("basic_monthly", 0).await;
+    let new_parent = store.replace_account().await;
+    store.report_refund(&transaction).await;
+
+    store
+        .send_transaction(&new_parent, &transaction)
+        .await
+        .expect_success();
+
+    assert_eq!(new_parent.get_balance("pageMonthly").await, 0);
+}
+
+#[tokio::test]
+async fn deleted_accounts_pack_is_not_granted_again() {
+    let store = Store::start().await;
+    let transaction = store.buy_product("pages_25", 0).await;
+
+    let new_parent = store.replace_account().await;
+
+    store
+        .send_transaction(&new_parent, &transaction)
+        .await
+        .expect_error(409, "receiptAlreadyUsed");
 }
 
 #[tokio::test]
 async fn receipt_of_another_account_is_refused() {
     let store = Store::start().await;
-    let receipt = store
-        .chain
-        .sign(&store.build_transaction("1", "pages_25", 0));
-
     let other_parent = store.app.create_parent(Plan::None).await;
 
-    other_parent
-        .purchase("pages_25", &receipt)
-        .await
-        .expect_error(409, "receiptAlreadyUsed");
+    for product_id in ["pages_25", "basic_monthly"] {
+        let transaction = store.build_transaction(product_id, 0);
+        store
+            .send_transaction(&other_parent, &transaction)
+            .await
+            .expect_error(409, "receiptAlreadyUsed");
+    }
 }
 
 #[tokio::test]
@@ -290,11 +347,11 @@ async fn receipt_with_a_wrong_claim_is_refused() {
         ("appAccountToken", Value::Null),
         ("signedDate", json!(after_certificate_expiry)),
     ] {
-        let mut transaction = store.build_transaction("1", "pages_100", 0);
+        let mut transaction = store.build_transaction("pages_100", 0);
         transaction[claim] = value;
         store
             .parent
-            .purchase("pages_100", &store.chain.sign(&transaction))
+            .send_receipt("pages_100", &store.chain.sign(&transaction))
             .await
             .expect_error(422, "invalidReceipt");
     }
@@ -303,7 +360,7 @@ async fn receipt_with_a_wrong_claim_is_refused() {
 #[tokio::test]
 async fn signature_that_does_not_lead_to_the_configured_root_is_refused() {
     let store = Store::start().await;
-    let transaction = store.build_transaction("1", "pages_25", 0);
+    let transaction = store.build_transaction("pages_25", 0);
     let other_chain = Chain::create(LEAF_OID, INTERMEDIATE_OID);
     let other_key_chain = Chain {
         certificates: store.chain.certificates.clone(),
@@ -315,11 +372,11 @@ async fn signature_that_does_not_lead_to_the_configured_root_is_refused() {
     for chain in [other_chain, other_key_chain, other_leaf_chain] {
         store
             .parent
-            .purchase("pages_25", &chain.sign(&transaction))
+            .send_receipt("pages_25", &chain.sign(&transaction))
             .await
             .expect_error(422, "invalidReceipt");
         store
-            .notify(&chain, "ONE_TIME_CHARGE", &transaction)
+            .send_notification(&chain, "ONE_TIME_CHARGE", &transaction)
             .await
             .expect_error(422, "invalidReceipt");
     }
@@ -334,7 +391,7 @@ async fn certificate_without_its_app_store_extension_is_refused() {
         let store = Store::start_with_chain(chain).await;
 
         store
-            .purchase(&store.build_transaction("1", "pages_25", 0))
+            .send_transaction(&store.parent, &store.build_transaction("pages_25", 0))
             .await
             .expect_error(422, "invalidReceipt");
     }
@@ -346,7 +403,7 @@ async fn dev_receipt_is_refused() {
 
     store
         .parent
-        .purchase("pages_25", "dev:1")
+        .send_receipt("pages_25", "dev:1")
         .await
         .expect_error(422, "invalidReceipt");
 }

@@ -18,7 +18,7 @@ async fn nothing_about_a_child_is_stored_before_consent() {
         .upload_photo(b"photo")
         .await
         .expect_error(403, "consentRequired");
-    assert_eq!(app.list_media_files().len(), 0);
+    app.expect_no_media_files();
 }
 
 #[tokio::test]
@@ -49,8 +49,7 @@ async fn consent_is_recorded_and_confirmed_by_one_mail() {
 
 #[tokio::test]
 async fn name_needs_1_to_30_characters() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
     let create_child = async |name: &str| {
         parent
             .post(
@@ -72,8 +71,7 @@ async fn name_needs_1_to_30_characters() {
 
 #[tokio::test]
 async fn birth_year_must_give_an_age_of_2_to_12() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
 
     for (age, expected_status) in [
         (-1, 400),
@@ -95,8 +93,7 @@ async fn birth_year_must_give_an_age_of_2_to_12() {
 
 #[tokio::test]
 async fn child_who_turns_13_keeps_an_editable_profile() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
     let birth_year = app.get_birth_year(5);
     app.clock.advance(TimeDelta::days(8 * 365));
     let client = app.sign_in(&parent.email).await;
@@ -115,8 +112,7 @@ async fn child_who_turns_13_keeps_an_editable_profile() {
 
 #[tokio::test]
 async fn profile_keeps_its_pronouns_appearance_and_characters() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
     let appearance = json!({ "hairStyle": "afro", "hasGlasses": true, "usesWheelchair": false });
     let character = parent
         .add_character(json!({ "name": "Biscuit", "kind": "pet", "description": "A beagle" }))
@@ -136,8 +132,7 @@ async fn profile_keeps_its_pronouns_appearance_and_characters() {
 
 #[tokio::test]
 async fn unsafe_character_note_is_refused() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::None).await;
 
     let input = json!({ "name": "Rex", "kind": "toy", "description": UNSAFE_WORD });
     let response = parent

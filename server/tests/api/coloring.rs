@@ -15,12 +15,8 @@ fn build_state(region: u32) -> Value {
 
 impl Canvas {
     async fn open() -> Self {
-        let app = TestApp::start().await;
-        let parent = app.create_parent(Plan::Basic).await;
-        let path = format!(
-            "/coloring/{}",
-            get_id(&parent.create_learn_page("ready").await)
-        );
+        let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
+        let path = get_coloring_path(&parent.create_learn_page("ready").await);
         Self { app, parent, path }
     }
 
@@ -28,7 +24,7 @@ impl Canvas {
         self.app.state.now() + TimeDelta::minutes(offset_minutes)
     }
 
-    async fn put(
+    async fn put_state(
         &self,
         state: Value,
         updated_at: DateTime<Utc>,
@@ -38,19 +34,19 @@ impl Canvas {
         self.parent.put(&self.path, input).await
     }
 
-    async fn save(
+    async fn save_fill(
         &self,
         region: u32,
         updated_at: DateTime<Utc>,
         base: Option<DateTime<Utc>>,
     ) -> Value {
-        self.put(build_state(region), updated_at, base)
+        self.put_state(build_state(region), updated_at, base)
             .await
             .expect_success()
     }
 
     /// Returns the current state and the replaced one.
-    async fn load(&self) -> (Value, Value) {
+    async fn load_states(&self) -> (Value, Value) {
         let coloring = &self.parent.get(&self.path).await.expect_success()[0];
         (
             coloring["state"].clone(),
@@ -62,68 +58,68 @@ impl Canvas {
 #[tokio::test]
 async fn edit_of_the_stored_version_is_no_conflict() {
     let canvas = Canvas::open().await;
-    canvas.save(1, canvas.get_time(-2), None).await;
+    canvas.save_fill(1, canvas.get_time(-2), None).await;
 
     canvas
-        .save(2, canvas.get_time(-1), Some(canvas.get_time(-2)))
+        .save_fill(2, canvas.get_time(-1), Some(canvas.get_time(-2)))
         .await;
 
-    assert_eq!(canvas.load().await, (build_state(2), Value::Null));
+    assert_eq!(canvas.load_states().await, (build_state(2), Value::Null));
 }
 
 #[tokio::test]
 async fn edit_of_the_stored_version_wins_on_a_slow_clock() {
     let canvas = Canvas::open().await;
-    canvas.save(1, canvas.get_time(0), None).await;
+    canvas.save_fill(1, canvas.get_time(0), None).await;
 
     let result = canvas
-        .save(2, canvas.get_time(-60), Some(canvas.get_time(0)))
+        .save_fill(2, canvas.get_time(-60), Some(canvas.get_time(0)))
         .await;
 
     assert_eq!(
         result["updatedAt"],
         json!(canvas.get_time(0) + TimeDelta::milliseconds(1))
     );
-    assert_eq!(canvas.load().await.0, build_state(2));
+    assert_eq!(canvas.load_states().await.0, build_state(2));
 }
 
 #[tokio::test]
 async fn later_conflicting_edit_wins_and_the_other_is_recoverable() {
     let canvas = Canvas::open().await;
-    canvas.save(1, canvas.get_time(-2), None).await;
+    canvas.save_fill(1, canvas.get_time(-2), None).await;
 
     assert_eq!(
-        canvas.save(2, canvas.get_time(-1), None).await["isAccepted"],
+        canvas.save_fill(2, canvas.get_time(-1), None).await["isAccepted"],
         true
     );
-    assert_eq!(canvas.load().await, (build_state(2), build_state(1)));
+    assert_eq!(canvas.load_states().await, (build_state(2), build_state(1)));
 }
 
 #[tokio::test]
 async fn earlier_conflicting_edit_loses_and_is_recoverable() {
     let canvas = Canvas::open().await;
-    canvas.save(1, canvas.get_time(-1), None).await;
+    canvas.save_fill(1, canvas.get_time(-1), None).await;
 
     assert_eq!(
-        canvas.save(2, canvas.get_time(-2), None).await["isAccepted"],
+        canvas.save_fill(2, canvas.get_time(-2), None).await["isAccepted"],
         false
     );
-    assert_eq!(canvas.load().await, (build_state(1), build_state(2)));
+    assert_eq!(canvas.load_states().await, (build_state(1), build_state(2)));
 }
 
 #[tokio::test]
 async fn replaced_version_stays_until_the_next_conflict() {
     let canvas = Canvas::open().await;
-    canvas.save(1, canvas.get_time(-4), None).await;
-    canvas.save(2, canvas.get_time(-3), None).await;
+    canvas.save_fill(1, canvas.get_time(-4), None).await;
+    canvas.save_fill(2, canvas.get_time(-3), None).await;
 
     canvas
-        .save(3, canvas.get_time(-2), Some(canvas.get_time(-3)))
+        .save_fill(3, canvas.get_time(-2), Some(canvas.get_time(-3)))
         .await;
-    assert_eq!(canvas.load().await, (build_state(3), build_state(1)));
+    assert_eq!(canvas.load_states().await, (build_state(3), build_state(1)));
 
-    canvas.save(4, canvas.get_time(-1), None).await;
-    assert_eq!(canvas.load().await, (build_state(4), build_state(3)));
+    canvas.save_fill(4, canvas.get_time(-1), None).await;
+    assert_eq!(canvas.load_states().await, (build_state(4), build_state(3)));
 }
 
 #[tokio::test]
@@ -131,12 +127,12 @@ async fn superseded_states_leave_no_files() {
     let canvas = Canvas::open().await;
     let page_file_count = canvas.app.list_media_files().len();
 
-    canvas.save(1, canvas.get_time(-4), None).await;
+    canvas.save_fill(1, canvas.get_time(-4), None).await;
     canvas
-        .save(2, canvas.get_time(-3), Some(canvas.get_time(-4)))
+        .save_fill(2, canvas.get_time(-3), Some(canvas.get_time(-4)))
         .await;
-    canvas.save(3, canvas.get_time(-2), None).await;
-    canvas.save(4, canvas.get_time(-1), None).await;
+    canvas.save_fill(3, canvas.get_time(-2), None).await;
+    canvas.save_fill(4, canvas.get_time(-1), None).await;
 
     assert_eq!(canvas.app.list_media_files().len(), page_file_count + 2);
 }
@@ -144,37 +140,29 @@ async fn superseded_states_leave_no_files() {
 #[tokio::test]
 async fn clock_that_is_a_day_ahead_does_not_beat_later_edits() {
     let canvas = Canvas::open().await;
-    canvas.save(1, canvas.get_time(24 * 60), None).await;
+    canvas.save_fill(1, canvas.get_time(24 * 60), None).await;
     canvas.app.clock.advance(TimeDelta::minutes(1));
 
-    canvas.save(2, canvas.get_time(0), None).await;
+    canvas.save_fill(2, canvas.get_time(0), None).await;
 
-    assert_eq!(canvas.load().await.0, build_state(2));
+    assert_eq!(canvas.load_states().await.0, build_state(2));
 }
 
 #[tokio::test]
 async fn repeated_save_is_no_conflict() {
     let canvas = Canvas::open().await;
-    let first_result = canvas.save(1, canvas.get_time(-1), None).await;
+    let first_result = canvas.save_fill(1, canvas.get_time(-1), None).await;
 
     assert_eq!(
-        canvas.save(1, canvas.get_time(-1), None).await,
+        canvas.save_fill(1, canvas.get_time(-1), None).await,
         first_result
     );
 }
 
 #[tokio::test]
 async fn pages_of_one_book_are_colored_independently() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
-    let path = format!(
-        "/coloring/{}",
-        get_id(
-            &parent
-                .create_book(parent.build_story_input("a trip to the zoo"))
-                .await
-        )
-    );
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
+    let path = get_coloring_path(&parent.create_default_book().await);
 
     for (page_ref, region) in [("page-1", 1), ("page-2", 2)] {
         let input = json!({ "pageRef": page_ref, "updatedAt": app.state.now(), "state": build_state(region) });
@@ -195,7 +183,7 @@ async fn pages_of_one_book_are_colored_independently() {
 #[tokio::test]
 async fn invalid_state_is_refused_and_the_stored_one_stays() {
     let canvas = Canvas::open().await;
-    canvas.save(1, canvas.get_time(-1), None).await;
+    canvas.save_fill(1, canvas.get_time(-1), None).await;
 
     for operation in [
         json!({ "kind": "fill", "region": 1, "color": "red\"/><script>" }),
@@ -207,11 +195,11 @@ async fn invalid_state_is_refused_and_the_stored_one_stays() {
     ] {
         let state = json!({ "version": 1, "operations": [operation] });
         canvas
-            .put(state, canvas.get_time(0), None)
+            .put_state(state, canvas.get_time(0), None)
             .await
             .expect_error(400, "invalidRequest");
     }
-    assert_eq!(canvas.load().await.0, build_state(1));
+    assert_eq!(canvas.load_states().await.0, build_state(1));
 }
 
 #[tokio::test]
@@ -238,9 +226,9 @@ async fn state_of_over_3_megabytes_round_trips() {
     let state = json!({ "version": 1, "operations": vec![stroke; 270] });
 
     canvas
-        .put(state.clone(), canvas.get_time(0), None)
+        .put_state(state.clone(), canvas.get_time(0), None)
         .await
         .expect_success();
 
-    assert!(canvas.load().await.0 == state);
+    assert!(canvas.load_states().await.0 == state);
 }

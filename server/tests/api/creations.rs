@@ -18,8 +18,7 @@ async fn list_ids(parent: &Parent, query: &str) -> (Vec<String>, Value) {
 
 #[tokio::test]
 async fn list_is_paged_newest_first() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     let mut ids = Vec::new();
     for _ in 0..3 {
         ids.insert(
@@ -41,8 +40,7 @@ async fn list_is_paged_newest_first() {
 
 #[tokio::test]
 async fn list_is_filtered_by_child_and_type() {
-    let app = TestApp::start().await;
-    let mut parent = app.create_parent(Plan::Basic).await;
+    let (app, mut parent) = TestApp::start_with_parent(Plan::Basic).await;
     let photo_page = parent.create_photo_page("ready").await;
     let sibling = json!({ "name": "Leo", "birthYear": app.get_birth_year(3) });
     parent.child_id = get_id(&parent.post("/children", sibling).await.expect_success()).to_owned();
@@ -62,8 +60,7 @@ async fn list_is_filtered_by_child_and_type() {
 
 #[tokio::test]
 async fn repeated_request_charges_once() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     let create_page = || parent.post_with_key("/creations", "key", parent.build_learn_input());
     let (first, second) = tokio::join!(create_page(), create_page());
@@ -74,8 +71,7 @@ async fn repeated_request_charges_once() {
 
 #[tokio::test]
 async fn key_of_another_request_is_refused() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     parent
         .post_with_key("/creations", "key", parent.build_learn_input())
         .await
@@ -90,8 +86,7 @@ async fn key_of_another_request_is_refused() {
 
 #[tokio::test]
 async fn bad_input_costs_no_credit() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     let photo_id = parent.add_photo().await;
     let build_learn_input =
         |options| json!({ "type": "learnPage", "childId": parent.child_id, "options": options });
@@ -119,12 +114,11 @@ async fn bad_input_costs_no_credit() {
 
 #[tokio::test]
 async fn learning_page_is_titled_by_its_letter() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     let options = json!({ "category": "letters", "letter": "b" });
     let page = parent
-        .create(
+        .create_creation(
             json!({ "type": "learnPage", "childId": parent.child_id, "options": options }),
             "ready",
         )
@@ -138,8 +132,7 @@ async fn learning_page_is_titled_by_its_letter() {
 
 #[tokio::test]
 async fn regenerate_charges_for_a_new_seed_and_keeps_the_original() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     let original_path = get_creation_path(&parent.create_photo_page("ready").await);
 
     let response = parent
@@ -167,8 +160,7 @@ async fn regenerate_charges_for_a_new_seed_and_keeps_the_original() {
 
 #[tokio::test]
 async fn only_the_files_of_its_pages_are_served() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     let creation = parent.create_photo_page("ready").await;
     let files_path = format!("{}/files", get_creation_path(&creation));
 
@@ -200,8 +192,7 @@ async fn request_preview(parent: &Parent, photo_id: &str) -> Response {
 
 #[tokio::test]
 async fn preview_is_free() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     let preview = request_preview(&parent, &parent.add_photo().await)
         .await
@@ -218,8 +209,7 @@ async fn preview_is_free() {
 
 #[tokio::test]
 async fn preview_needs_a_page_credit() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::None).await;
 
     request_preview(&parent, &parent.add_photo().await)
         .await

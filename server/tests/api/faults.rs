@@ -2,7 +2,6 @@
 
 use std::sync::Arc;
 
-use crayonberry_server::billing::Grant;
 use crayonberry_server::mail::SmtpMailer;
 use crayonberry_server::retention::{apply_retention_rules, send_consent_confirmations};
 use crayonberry_server::{AppState, Services, Settings, database, worker};
@@ -114,6 +113,8 @@ async fn server_recovers_from_a_database_restart_during_a_job() {
         .await
         .expect_error(503, "unavailable");
     app.client.get("/health").await.expect_success();
+    // A real restart lasts longer than this.
+    tokio::time::sleep(database::PING_IDLE_THRESHOLD).await;
     proxy.set_down(false);
     app.set_generator_mode(&parent, GeneratorMode::Normal);
 
@@ -195,8 +196,7 @@ async fn make_media_unwritable_during<T>(app: &TestApp, action: impl Future<Outp
 
 #[tokio::test]
 async fn unwritable_media_directory_fails_readiness_and_uploads() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
     app.client.get("/ready").await.expect_success();
 
     make_media_unwritable_during(&app, app.client.get("/ready"))
@@ -209,23 +209,18 @@ async fn unwritable_media_directory_fails_readiness_and_uploads() {
 
 #[tokio::test]
 async fn unwritable_media_directory_refunds_the_page() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     let creation = make_media_unwritable_during(&app, parent.create_learn_page("failed")).await;
 
     assert_eq!(parent.get_balance("pageMonthly").await, 100);
-    parent.retry(&creation, "ready").await;
+    parent.retry_creation(&creation, "ready").await;
 }
 
 #[tokio::test]
 async fn unwritable_media_directory_keeps_the_stored_coloring() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
-    let path = format!(
-        "/coloring/{}",
-        get_id(&parent.create_learn_page("ready").await)
-    );
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
+    let path = get_coloring_path(&parent.create_learn_page("ready").await);
     let build_input = |region: u32| {
         let state = json!({ "version": 1, "operations": [{ "kind": "fill", "region": region, "color": "#000000" }] });
         json!({ "pageRef": "page-1", "updatedAt": app.state.now(), "baseUpdatedAt": app.state.now(), "state": state })
@@ -244,8 +239,7 @@ async fn unwritable_media_directory_keeps_the_stored_coloring() {
 
 #[tokio::test]
 async fn panicking_generator_is_refunded_and_the_worker_continues() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     app.set_generator_mode(&parent, GeneratorMode::Panic);
     parent.create_learn_page("failed").await;
 
@@ -257,16 +251,8 @@ async fn panicking_generator_is_refunded_and_the_worker_continues() {
 
 #[tokio::test]
 async fn two_servers_spend_each_credit_and_run_each_job_once() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
-    app.grant(
-        &parent,
-        Grant {
-            pages: 10,
-            ..Grant::default()
-        },
-    )
-    .await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
+    app.grant_credits(&parent, 10, 0).await;
     let mut clients = [parent.client.clone(), parent.client.clone()];
     clients[1].base_url = app.start_second_server().await;
 

@@ -7,8 +7,7 @@ use crate::harness::*;
 
 #[tokio::test]
 async fn stalled_job_fails_and_is_refunded_after_180_seconds() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     app.set_generator_mode(&parent, GeneratorMode::Stall);
     let path = get_creation_path(&parent.create_learn_page("generating").await);
 
@@ -29,8 +28,7 @@ async fn stalled_job_fails_and_is_refunded_after_180_seconds() {
 
 #[tokio::test]
 async fn result_that_arrives_after_the_timeout_is_discarded() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     app.set_generator_mode(&parent, GeneratorMode::Stall);
     let path = get_creation_path(&parent.create_learn_page("generating").await);
     app.clock.advance(TimeDelta::seconds(180));
@@ -40,7 +38,7 @@ async fn result_that_arrives_after_the_timeout_is_discarded() {
     app.wait_for_idle_queue().await;
 
     assert_eq!(parent.get(&path).await.expect_success()["status"], "failed");
-    assert_eq!(app.list_media_files().len(), 0);
+    app.expect_no_media_files();
 }
 
 #[tokio::test]
@@ -64,27 +62,28 @@ async fn stalled_job_does_not_delay_the_next_one() {
 
 #[tokio::test]
 async fn first_retry_is_free() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     app.set_generator_mode(&parent, GeneratorMode::Fail);
     let creation = parent.create_photo_page("failed").await;
 
     app.set_generator_mode(&parent, GeneratorMode::Normal);
-    parent.retry(&creation, "ready").await;
+    parent.retry_creation(&creation, "ready").await;
 
     assert_eq!(parent.get_balance("pageMonthly").await, 100);
 }
 
 #[tokio::test]
 async fn failed_free_retry_refunds_nothing_more() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
-    parent.purchase("pages_25", "dev:1").await.expect_success();
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
+    parent
+        .send_receipt("pages_25", "dev:1")
+        .await
+        .expect_success();
     app.set_generator_mode(&parent, GeneratorMode::Fail);
     let creation = parent.create_learn_page("failed").await;
 
     assert_eq!(
-        parent.retry(&creation, "failed").await["isRetryFree"],
+        parent.retry_creation(&creation, "failed").await["isRetryFree"],
         false
     );
     assert_eq!(parent.get_balance("pageExtra").await, 25);
@@ -92,16 +91,15 @@ async fn failed_free_retry_refunds_nothing_more() {
 
 #[tokio::test]
 async fn second_retry_costs_a_credit() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     app.set_generator_mode(&parent, GeneratorMode::Fail);
     let creation = parent.create_learn_page("failed").await;
-    parent.retry(&creation, "failed").await;
+    parent.retry_creation(&creation, "failed").await;
 
     app.set_generator_mode(&parent, GeneratorMode::Normal);
 
     assert_eq!(
-        parent.retry(&creation, "ready").await["creditRefunded"],
+        parent.retry_creation(&creation, "ready").await["creditRefunded"],
         false
     );
     assert_eq!(parent.get_balance("pageMonthly").await, 99);
@@ -109,8 +107,7 @@ async fn second_retry_costs_a_credit() {
 
 #[tokio::test]
 async fn repeated_retry_request_starts_one_attempt() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     app.set_generator_mode(&parent, GeneratorMode::Fail);
     let path = get_creation_path(&parent.create_learn_page("failed").await);
     parent
@@ -129,8 +126,7 @@ async fn repeated_retry_request_starts_one_attempt() {
 
 #[tokio::test]
 async fn ready_creation_cannot_be_retried() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     let path = get_creation_path(&parent.create_learn_page("ready").await);
 
     parent

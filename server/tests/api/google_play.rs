@@ -66,7 +66,7 @@ impl Store {
         self.api.state.lock().unwrap().posted_paths.clone()
     }
 
-    async fn notify(&self, token: &str, notification: Value) -> Response {
+    async fn send_notification(&self, token: &str, notification: Value) -> Response {
         let body =
             json!({ "message": { "data": BASE64_STANDARD.encode(notification.to_string()) } });
         self.app
@@ -81,13 +81,13 @@ impl Store {
     async fn notify_subscription_change(&self) {
         let notification =
             json!({ "subscriptionNotification": { "purchaseToken": PURCHASE_TOKEN } });
-        self.notify(NOTIFICATION_TOKEN, notification)
+        self.send_notification(NOTIFICATION_TOKEN, notification)
             .await
             .expect_success();
     }
 }
 
-async fn purchase(parent: &Parent, product_id: &str) -> Response {
+async fn send_token(parent: &Parent, product_id: &str) -> Response {
     parent
         .post(
             "/purchases",
@@ -106,7 +106,7 @@ async fn pack_is_granted_and_consumed() {
     store.set_pack(PURCHASED);
 
     assert_eq!(
-        purchase(&store.parent, "pages_25").await.expect_success()["balances"]["pageExtra"],
+        send_token(&store.parent, "pages_25").await.expect_success()["balances"]["pageExtra"],
         25
     );
     assert_eq!(
@@ -120,14 +120,14 @@ async fn failed_consumption_is_repeated_without_a_second_grant() {
     let store = Store::start().await;
     store.set_pack(PURCHASED);
     store.api.state.lock().unwrap().are_posts_failing = true;
-    purchase(&store.parent, "pages_25")
+    send_token(&store.parent, "pages_25")
         .await
         .expect_error(503, "storeUnavailable");
 
     store.api.state.lock().unwrap().are_posts_failing = false;
 
     assert_eq!(
-        purchase(&store.parent, "pages_25").await.expect_success()["balances"]["pageExtra"],
+        send_token(&store.parent, "pages_25").await.expect_success()["balances"]["pageExtra"],
         25
     );
     assert_eq!(store.list_posted_paths().len(), 1);
@@ -137,7 +137,7 @@ async fn failed_consumption_is_repeated_without_a_second_grant() {
 async fn pending_pack_is_granted_when_the_store_reports_its_payment() {
     let store = Store::start().await;
     store.set_pack(PENDING);
-    purchase(&store.parent, "pages_25")
+    send_token(&store.parent, "pages_25")
         .await
         .expect_error(409, "purchasePending");
     assert_eq!(store.parent.get_balance("pageExtra").await, 0);
@@ -145,7 +145,7 @@ async fn pending_pack_is_granted_when_the_store_reports_its_payment() {
     store.set_pack(PURCHASED);
     let notification = json!({ "oneTimeProductNotification": { "purchaseToken": PURCHASE_TOKEN, "sku": "pages_25" } });
     store
-        .notify(NOTIFICATION_TOKEN, notification)
+        .send_notification(NOTIFICATION_TOKEN, notification)
         .await
         .expect_success();
 
@@ -158,7 +158,7 @@ async fn canceled_pack_gives_nothing() {
     store.set_pack(CANCELED);
 
     assert_eq!(
-        purchase(&store.parent, "pages_25").await.expect_success()["balances"]["pageExtra"],
+        send_token(&store.parent, "pages_25").await.expect_success()["balances"]["pageExtra"],
         0
     );
 }
@@ -167,7 +167,7 @@ async fn canceled_pack_gives_nothing() {
 async fn unknown_token_is_refused() {
     let store = Store::start().await;
 
-    purchase(&store.parent, "pages_25")
+    send_token(&store.parent, "pages_25")
         .await
         .expect_error(422, "invalidReceipt");
 }
@@ -177,7 +177,7 @@ async fn token_of_another_account_is_refused() {
     let store = Store::start().await;
     store.set_pack(PURCHASED);
 
-    purchase(&store.app.create_parent(Plan::None).await, "pages_25")
+    send_token(&store.app.create_parent(Plan::None).await, "pages_25")
         .await
         .expect_error(409, "receiptAlreadyUsed");
 }
@@ -186,10 +186,10 @@ async fn token_of_another_account_is_refused() {
 async fn voided_pack_is_taken_back() {
     let store = Store::start().await;
     store.set_pack(PURCHASED);
-    purchase(&store.parent, "pages_25").await.expect_success();
+    send_token(&store.parent, "pages_25").await.expect_success();
 
     store
-        .notify(NOTIFICATION_TOKEN, build_voided_pack_notification())
+        .send_notification(NOTIFICATION_TOKEN, build_voided_pack_notification())
         .await
         .expect_success();
 
@@ -201,7 +201,7 @@ async fn notification_with_a_wrong_token_is_refused() {
     let store = Store::start().await;
 
     store
-        .notify("wrong", build_voided_pack_notification())
+        .send_notification("wrong", build_voided_pack_notification())
         .await
         .expect_error(422, "invalidReceipt");
 }
@@ -212,7 +212,7 @@ async fn subscription_is_granted_and_acknowledged() {
     store.set_subscription("ACTIVE", "GPA.1", 30);
 
     assert_eq!(
-        purchase(&store.parent, "basic_monthly")
+        send_token(&store.parent, "basic_monthly")
             .await
             .expect_success()["plan"],
         "basic"
@@ -250,7 +250,7 @@ async fn subscription_state_decides_the_plan() {
 async fn only_a_new_order_resets_the_monthly_balance() {
     let store = Store::start().await;
     store.set_subscription("ACTIVE", "GPA.1", 30);
-    purchase(&store.parent, "basic_monthly")
+    send_token(&store.parent, "basic_monthly")
         .await
         .expect_success();
     store.parent.create_learn_page("ready").await;

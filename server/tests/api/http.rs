@@ -34,8 +34,7 @@ async fn response_carries_a_new_or_the_given_request_id() {
 
 #[tokio::test]
 async fn routing_and_parsing_errors_have_the_error_shape() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     parent.get("/unknown").await.expect_error(404, "notFound");
     parent
@@ -78,8 +77,7 @@ async fn missing_field_is_named() {
 
 #[tokio::test]
 async fn charging_request_needs_an_idempotency_key() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     let request = parent
         .build_request(Method::POST, "/creations")
@@ -102,8 +100,7 @@ async fn json_body_over_64_kilobytes_is_refused() {
 
 #[tokio::test]
 async fn upload_limit_is_20_megabytes() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::None).await;
     let limit = 20 * 1024 * 1024;
 
     parent.upload_photo(&vec![0; limit]).await.expect_success();
@@ -115,8 +112,7 @@ async fn upload_limit_is_20_megabytes() {
 
 #[tokio::test]
 async fn shutdown_ends_the_event_streams() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
     let stream = parent
         .build_request(Method::GET, "/events")
         .send()

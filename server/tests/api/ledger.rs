@@ -1,4 +1,3 @@
-use crayonberry_server::billing::Grant;
 use futures_util::future::join_all;
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
@@ -7,8 +6,7 @@ use crate::harness::*;
 
 #[tokio::test]
 async fn account_without_credits_cannot_generate() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::None).await;
 
     parent
         .post("/creations", parent.build_learn_input())
@@ -18,14 +16,14 @@ async fn account_without_credits_cannot_generate() {
 
 #[tokio::test]
 async fn monthly_credits_are_spent_before_extra_ones() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
-    parent.purchase("stories_5", "dev:1").await.expect_success();
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
+    parent
+        .send_receipt("stories_5", "dev:1")
+        .await
+        .expect_success();
 
     for expected in [(0, 5), (0, 4)] {
-        parent
-            .request_story(parent.build_story_input("a picnic with a bear"), "ready")
-            .await;
+        parent.request_default_story("ready").await;
         assert_eq!(
             (
                 parent.get_balance("storyMonthly").await,
@@ -38,9 +36,11 @@ async fn monthly_credits_are_spent_before_extra_ones() {
 
 #[tokio::test]
 async fn extra_credits_stay_usable_after_the_plan_ends() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
-    parent.purchase("pages_25", "dev:1").await.expect_success();
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
+    parent
+        .send_receipt("pages_25", "dev:1")
+        .await
+        .expect_success();
     app.clock.advance(TimeDelta::days(31));
 
     parent.create_learn_page("ready").await;
@@ -55,17 +55,8 @@ async fn extra_credits_stay_usable_after_the_plan_ends() {
 
 #[tokio::test]
 async fn refund_after_a_rollover_does_not_exceed_the_allowance() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
-    app.grant(
-        &parent,
-        Grant {
-            plan: Some(Plan::Basic),
-            months: 2,
-            ..Grant::default()
-        },
-    )
-    .await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
+    app.grant_plan(&parent, Plan::Basic, 2).await;
     app.set_generator_mode(&parent, GeneratorMode::Stall);
     let creation = parent.create_learn_page("generating").await;
 
@@ -79,16 +70,8 @@ async fn refund_after_a_rollover_does_not_exceed_the_allowance() {
 
 #[tokio::test]
 async fn fifty_concurrent_requests_for_the_last_credit_create_one_page() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
-    app.grant(
-        &parent,
-        Grant {
-            pages: 1,
-            ..Grant::default()
-        },
-    )
-    .await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
+    app.grant_credits(&parent, 1, 0).await;
 
     let responses =
         join_all((0..50).map(|_| parent.post("/creations", parent.build_learn_input()))).await;
@@ -110,10 +93,13 @@ async fn receipt_counts_for_one_account() {
         app.create_parent(Plan::Basic).await,
         app.create_parent(Plan::Basic).await,
     );
-    buyer.purchase("pages_25", "dev:1").await.expect_success();
+    buyer
+        .send_receipt("pages_25", "dev:1")
+        .await
+        .expect_success();
 
     other_parent
-        .purchase("pages_25", "dev:1")
+        .send_receipt("pages_25", "dev:1")
         .await
         .expect_error(409, "receiptAlreadyUsed");
 }
@@ -132,7 +118,7 @@ async fn each_product_gives_what_the_list_says() {
     for product in products.as_array().unwrap() {
         let parent = app.create_parent(Plan::None).await;
         let account = parent
-            .purchase(get_id(product), &format!("dev:{}", get_id(product)))
+            .send_receipt(get_id(product), &format!("dev:{}", get_id(product)))
             .await
             .expect_success();
 
@@ -165,7 +151,7 @@ struct LedgerModel {
 
 impl LedgerModel {
     /// Returns false if no credit is left.
-    fn charge(&mut self, is_refunded: bool) -> bool {
+    fn charge_credit(&mut self, is_refunded: bool) -> bool {
         let balance = if self.monthly > 0 {
             &mut self.monthly
         } else {
@@ -182,8 +168,7 @@ impl LedgerModel {
 }
 
 async fn run_random_operations(seed: u64) {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
     let mut random = StdRng::seed_from_u64(seed);
     let mut model = LedgerModel::default();
     // Each failed request, with whether its free retry is left.
@@ -203,7 +188,7 @@ async fn run_random_operations(seed: u64) {
         match random.random_range(0..10) {
             0 => {
                 parent
-                    .purchase("stories_1", &format!("dev:{step}"))
+                    .send_receipt("stories_1", &format!("dev:{step}"))
                     .await
                     .expect_success();
                 model.extra += 1;
@@ -218,7 +203,7 @@ async fn run_random_operations(seed: u64) {
                 let (product_id, allowance) = periods[random.random_range(0..periods.len())];
                 if let Some(product_id) = product_id {
                     parent
-                        .purchase(product_id, &format!("dev:{step}"))
+                        .send_receipt(product_id, &format!("dev:{step}"))
                         .await
                         .expect_success();
                 }
@@ -228,7 +213,7 @@ async fn run_random_operations(seed: u64) {
                 let (path, is_free) =
                     failed_requests.swap_remove(random.random_range(0..failed_requests.len()));
                 let response = parent.post(&format!("{path}/retry"), Value::Null).await;
-                let is_started = is_free || model.charge(fails);
+                let is_started = is_free || model.charge_credit(fails);
                 assert_eq!(
                     response.status,
                     if is_started { 202 } else { 402 },
@@ -243,8 +228,8 @@ async fn run_random_operations(seed: u64) {
                 }
             }
             _ => {
-                let input = parent.build_story_input("a picnic with a bear");
-                if model.charge(fails) {
+                let input = parent.build_story_input(DEFAULT_PROMPT);
+                if model.charge_credit(fails) {
                     let request = parent.request_story(input, status).await;
                     failed_requests
                         .extend(fails.then(|| (format!("/stories/{}", get_id(&request)), true)));

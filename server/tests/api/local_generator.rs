@@ -119,7 +119,7 @@ async fn created_page_is_the_preview_without_its_watermark() {
     let mut input = parent.build_photo_input(&photo_id);
     input["detailLevel"] = json!("simple");
     input["seed"] = preview["seed"].clone();
-    let page = load_page(&parent, &parent.create(input, "ready").await, 0).await;
+    let page = load_page(&parent, &parent.create_creation(input, "ready").await, 0).await;
 
     let (_, png) = preview["imageUri"]
         .as_str()
@@ -153,7 +153,7 @@ async fn created_page_is_the_preview_without_its_watermark() {
 async fn regenerated_page_differs_from_the_original() {
     let (_app, parent) = start_app().await;
     let original = parent
-        .create(parent.build_photo_input(&add_photo(&parent).await), "ready")
+        .create_page_from_photo(&add_photo(&parent).await)
         .await;
 
     let response = parent

@@ -4,7 +4,8 @@ use reqwest::Method;
 
 use crate::harness::*;
 
-const PUBLIC_PATHS: [&str; 10] = [
+const PUBLIC_PATHS: [&str; 11] = [
+    "/accounts/{id}/status",
     "/auth/request",
     "/auth/verify",
     "/backgrounds/{id}/picture",
@@ -62,9 +63,7 @@ impl Owner {
         let character = parent
             .add_character(json!({ "name": "Biscuit", "kind": "pet" }))
             .await;
-        let creation = parent
-            .create(parent.build_photo_input(&photo_id), "ready")
-            .await;
+        let creation = parent.create_page_from_photo(&photo_id).await;
         let story = parent
             .request_story(parent.build_story_input(PRIVATE_PROMPT), "ready")
             .await;
@@ -119,7 +118,7 @@ impl Owner {
         }
     }
 
-    async fn send(&self, client: &Client, operation: &Operation) -> Response {
+    async fn send_operation(&self, client: &Client, operation: &Operation) -> Response {
         if operation.id == "upload_photo" {
             return client.upload_photo(b"photo").await;
         }
@@ -165,7 +164,7 @@ async fn every_private_operation_needs_a_session() {
         client.token = token;
         for operation in list_operations() {
             assert_eq!(
-                owner.send(&client, &operation).await.status,
+                owner.send_operation(&client, &operation).await.status,
                 401,
                 "{}",
                 operation.id
@@ -179,14 +178,14 @@ async fn another_account_can_read_and_change_nothing() {
     let app = TestApp::start().await;
     let owner = Owner::create(&app).await;
     let snapshot = owner.load_snapshot().await;
-    let mut stranger = app.create_parent(Plan::Premium).await;
+    let mut other_parent = app.create_parent(Plan::Premium).await;
 
     // The event stream never ends; `generation.rs` tests its isolation.
     for operation in list_operations()
         .iter()
         .filter(|operation| operation.id != "stream_events")
     {
-        let response = owner.send(&stranger, operation).await;
+        let response = owner.send_operation(&other_parent, operation).await;
 
         let body = String::from_utf8_lossy(&response.body);
         let refers_to_owner = operation.path.contains('{')
@@ -215,7 +214,7 @@ async fn another_account_can_read_and_change_nothing() {
             operation.id
         );
         if SELF_DESTRUCTIVE_OPERATIONS.contains(&operation.id.as_str()) {
-            stranger = app.create_parent(Plan::Premium).await;
+            other_parent = app.create_parent(Plan::Premium).await;
         }
     }
     assert_eq!(owner.load_snapshot().await, snapshot);
@@ -225,16 +224,16 @@ async fn another_account_can_read_and_change_nothing() {
 async fn another_accounts_photo_cannot_be_used_for_ones_own_child() {
     let app = TestApp::start().await;
     let photo_id = app.create_parent(Plan::None).await.add_photo().await;
-    let stranger = app.create_parent(Plan::Basic).await;
+    let other_parent = app.create_parent(Plan::Basic).await;
 
-    stranger
-        .post("/creations", stranger.build_photo_input(&photo_id))
+    other_parent
+        .post("/creations", other_parent.build_photo_input(&photo_id))
         .await
         .expect_error(404, "photoNotFound");
     let character = json!({ "name": "Rex", "kind": "toy", "photoId": photo_id });
-    stranger
+    other_parent
         .post(
-            &format!("/children/{}/characters", stranger.child_id),
+            &format!("/children/{}/characters", other_parent.child_id),
             character,
         )
         .await

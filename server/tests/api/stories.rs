@@ -3,12 +3,9 @@ use crayonberry_server::generator::PagesInput;
 use crate::harness::*;
 use crate::support::fake_generator::{BOOK_PAGE_COUNT, UNSAFE_WORD};
 
-const PROMPT: &str = "a picnic with a bear";
-
 #[tokio::test]
 async fn check_is_free_and_reports_a_refusal_as_a_status() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::None).await;
 
     let review = parent
         .post(
@@ -31,20 +28,19 @@ async fn checks_are_rate_limited() {
     .await;
     let parent = app.create_parent(Plan::Basic).await;
     parent
-        .post("/stories/check", parent.build_story_input(PROMPT))
+        .post("/stories/check", parent.build_story_input(DEFAULT_PROMPT))
         .await
         .expect_success();
 
     parent
-        .post("/stories/check", parent.build_story_input(PROMPT))
+        .post("/stories/check", parent.build_story_input(DEFAULT_PROMPT))
         .await
         .expect_error(429, "rateLimited");
 }
 
 #[tokio::test]
 async fn refused_prompt_costs_nothing() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     let response = parent
         .post(
@@ -62,8 +58,7 @@ async fn refused_prompt_costs_nothing() {
 
 #[tokio::test]
 async fn unusable_prompt_costs_nothing() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     parent
         .post("/stories", parent.build_story_input("??? ??? ???"))
@@ -75,8 +70,7 @@ async fn unusable_prompt_costs_nothing() {
 
 #[tokio::test]
 async fn prompt_needs_10_to_300_characters() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     for (length, expected_status) in [(9, 400), (10, 200), (300, 200), (301, 400)] {
         let input = parent.build_story_input(&format!("  {} ", "é".repeat(length)));
@@ -90,12 +84,11 @@ async fn prompt_needs_10_to_300_characters() {
 
 #[tokio::test]
 async fn request_needs_a_known_hero_and_one_idea() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
 
     for (mut input, field) in [
         (
-            json!({ "heroRef": "stranger", "prompt": PROMPT }),
+            json!({ "heroRef": "unknown", "prompt": DEFAULT_PROMPT }),
             "heroRef",
         ),
         (
@@ -103,7 +96,7 @@ async fn request_needs_a_known_hero_and_one_idea() {
             "themeId",
         ),
         (
-            json!({ "heroRef": "child", "themeId": "space-mission", "prompt": PROMPT }),
+            json!({ "heroRef": "child", "themeId": "space-mission", "prompt": DEFAULT_PROMPT }),
             "prompt",
         ),
         (json!({ "heroRef": "child" }), "prompt"),
@@ -121,12 +114,11 @@ async fn request_needs_a_known_hero_and_one_idea() {
 
 #[tokio::test]
 async fn repeated_request_charges_once() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Premium).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Premium).await;
 
     for _ in 0..2 {
         parent
-            .post_with_key("/stories", "key", parent.build_story_input(PROMPT))
+            .post_with_key("/stories", "key", parent.build_story_input(DEFAULT_PROMPT))
             .await
             .expect_success();
     }
@@ -136,11 +128,8 @@ async fn repeated_request_charges_once() {
 
 #[tokio::test]
 async fn each_outline_has_a_cover() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
-    let request = parent
-        .request_story(parent.build_story_input(PROMPT), "ready")
-        .await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
+    let request = parent.request_default_story("ready").await;
     let get_cover = async |index: u8| {
         parent
             .get(&format!("/stories/{}/covers/{index}", get_id(&request)))
@@ -155,11 +144,8 @@ async fn each_outline_has_a_cover() {
 
 #[tokio::test]
 async fn chosen_outline_becomes_a_book_for_free() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Premium).await;
-    let request = parent
-        .request_story(parent.build_story_input(PROMPT), "ready")
-        .await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Premium).await;
+    let request = parent.request_default_story("ready").await;
 
     let creation = parent.choose_outline(&request, 2).await.expect_success();
 
@@ -174,11 +160,8 @@ async fn chosen_outline_becomes_a_book_for_free() {
 
 #[tokio::test]
 async fn request_is_open_until_an_outline_is_chosen() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
-    let request = parent
-        .request_story(parent.build_story_input(PROMPT), "ready")
-        .await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
+    let request = parent.request_default_story("ready").await;
     assert_eq!(
         parent.get("/stories").await.expect_success(),
         json!([request])
@@ -191,11 +174,8 @@ async fn request_is_open_until_an_outline_is_chosen() {
 
 #[tokio::test]
 async fn only_the_same_outline_can_be_chosen_again() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
-    let request = parent
-        .request_story(parent.build_story_input(PROMPT), "ready")
-        .await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
+    let request = parent.request_default_story("ready").await;
     let book = parent.choose_outline(&request, 0).await.expect_success();
 
     assert_eq!(
@@ -210,11 +190,8 @@ async fn only_the_same_outline_can_be_chosen_again() {
 
 #[tokio::test]
 async fn failed_book_refunds_the_story_credit() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Premium).await;
-    let request = parent
-        .request_story(parent.build_story_input(PROMPT), "ready")
-        .await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Premium).await;
+    let request = parent.request_default_story("ready").await;
     app.set_generator_mode(&parent, GeneratorMode::Fail);
 
     let book = parent.choose_outline(&request, 0).await.expect_success();
@@ -227,13 +204,13 @@ async fn failed_book_refunds_the_story_credit() {
 
 #[tokio::test]
 async fn failed_outlines_and_a_failed_book_refund_one_credit() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::None).await;
-    parent.purchase("stories_1", "dev:1").await.expect_success();
+    let (app, parent) = TestApp::start_with_parent(Plan::None).await;
+    parent
+        .send_receipt("stories_1", "dev:1")
+        .await
+        .expect_success();
     app.set_generator_mode(&parent, GeneratorMode::Fail);
-    let request = parent
-        .request_story(parent.build_story_input(PROMPT), "failed")
-        .await;
+    let request = parent.request_default_story("failed").await;
     let path = format!("/stories/{}", get_id(&request));
     app.set_generator_mode(&parent, GeneratorMode::Normal);
     parent
@@ -253,13 +230,10 @@ async fn failed_outlines_and_a_failed_book_refund_one_credit() {
 
 #[tokio::test]
 async fn writer_is_given_the_passages_of_earlier_books() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Premium).await;
-    parent.create_book(parent.build_story_input(PROMPT)).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Premium).await;
+    parent.create_default_book().await;
 
-    parent
-        .request_story(parent.build_story_input(PROMPT), "ready")
-        .await;
+    parent.request_default_story("ready").await;
 
     let expected: Vec<_> = (0..BOOK_PAGE_COUNT)
         .map(|index| format!("passage-0-{index}"))
@@ -272,9 +246,8 @@ async fn writer_is_given_the_passages_of_earlier_books() {
 
 #[tokio::test]
 async fn recent_prompts_are_distinct_and_newest_first() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Premium).await;
-    for prompt in [PROMPT, "a trip to the zoo", PROMPT] {
+    let (app, parent) = TestApp::start_with_parent(Plan::Premium).await;
+    for prompt in [DEFAULT_PROMPT, "a trip to the zoo", DEFAULT_PROMPT] {
         parent
             .request_story(parent.build_story_input(prompt), "ready")
             .await;
@@ -286,13 +259,12 @@ async fn recent_prompts_are_distinct_and_newest_first() {
         .await
         .expect_success();
 
-    assert_eq!(prompts, json!([PROMPT, "a trip to the zoo"]));
+    assert_eq!(prompts, json!([DEFAULT_PROMPT, "a trip to the zoo"]));
 }
 
 #[tokio::test]
 async fn cutout_follows_the_kind_and_preference_of_the_character() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Premium).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Premium).await;
     let photo_id = parent.add_photo().await;
 
     for (kind, uses_photo_cutout, expected_count) in
@@ -302,19 +274,16 @@ async fn cutout_follows_the_kind_and_preference_of_the_character() {
         let hero = parent.add_character(character).await;
         parent
             .create_book(
-                json!({ "childId": parent.child_id, "heroRef": hero["id"], "prompt": PROMPT }),
+                json!({ "childId": parent.child_id, "heroRef": hero["id"], "prompt": DEFAULT_PROMPT }),
             )
             .await;
 
         let input = app.fake_generator.pages_inputs.lock().unwrap().pop();
-        let Some(PagesInput::Scenes {
-            character_photos, ..
-        }) = input
-        else {
+        let Some(PagesInput::Scenes(input)) = input else {
             panic!("expected a book job")
         };
         assert_eq!(
-            character_photos.len(),
+            input.character_photos.len(),
             expected_count,
             "{kind}, {uses_photo_cutout}"
         );

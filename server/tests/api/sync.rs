@@ -15,8 +15,7 @@ async fn get_latest_cursor(parent: &Parent) -> Value {
 
 #[tokio::test]
 async fn feed_holds_only_what_changed_after_the_cursor() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     parent.create_learn_page("ready").await;
     let cursor = get_latest_cursor(&parent).await;
     let creation = parent.create_learn_page("ready").await;
@@ -32,16 +31,11 @@ async fn feed_holds_only_what_changed_after_the_cursor() {
 
 #[tokio::test]
 async fn feed_reports_a_coloring() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     let creation = parent.create_learn_page("ready").await;
     let cursor = get_latest_cursor(&parent).await;
 
-    let input = json!({ "pageRef": "page-1", "updatedAt": app.state.now(), "state": { "version": 1, "operations": [] } });
-    let result = parent
-        .put(&format!("/coloring/{}", get_id(&creation)), input)
-        .await
-        .expect_success();
+    let result = parent.save_empty_coloring(&creation, app.state.now()).await;
 
     let changes = get_changes(&parent, &cursor).await;
     assert_eq!(
@@ -52,15 +46,11 @@ async fn feed_reports_a_coloring() {
 
 #[tokio::test]
 async fn feed_reports_the_creations_of_a_deleted_child() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (_app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     let creation = parent.create_learn_page("ready").await;
     let cursor = get_latest_cursor(&parent).await;
 
-    parent
-        .delete(&format!("/children/{}", parent.child_id))
-        .await
-        .expect_success();
+    parent.delete_child().await;
 
     assert_eq!(
         get_changes(&parent, &cursor).await["deletedCreationIds"],
@@ -70,8 +60,7 @@ async fn feed_reports_the_creations_of_a_deleted_child() {
 
 #[tokio::test]
 async fn long_feed_continues_at_its_cursor() {
-    let app = TestApp::start().await;
-    let parent = app.create_parent(Plan::Basic).await;
+    let (app, parent) = TestApp::start_with_parent(Plan::Basic).await;
     let sql = "INSERT INTO deleted_creations (id, account_id) SELECT gen_random_uuid(), $1 FROM generate_series(1, 200)";
     sqlx::query(sql)
         .bind(parent.account_id)

@@ -6,7 +6,7 @@ use crayonberry_page::{Drawing, Fill, Page, Shape};
 use crayonberry_server::ApiResult;
 use crayonberry_server::generator::{
     Background, BooksInput, DrawnPage, Generator, ImportedPhoto, PagesInput, PhotoPageInput,
-    Picture, Preview,
+    Picture, Preview, ScenesInput,
 };
 use crayonberry_types::{
     Actor, Book, BookPage, PhotoSubject, PromptRejection, PromptReview, PromptStatus, Scene,
@@ -110,7 +110,7 @@ impl Generator for FakeGenerator {
 
     async fn draw_pages(&self, _: Uuid, input: PagesInput) -> anyhow::Result<Vec<DrawnPage>> {
         let page_count = match &input {
-            PagesInput::Scenes { scenes, .. } => scenes.len(),
+            PagesInput::Scenes(input) => input.scenes.len(),
             _ => 1,
         };
         self.pages_inputs.lock().unwrap().push(input);
@@ -123,6 +123,10 @@ impl Generator for FakeGenerator {
         let books = std::array::from_fn(|index| create_book(&input.story, index));
         self.books_inputs.lock().unwrap().push(input);
         Ok(books)
+    }
+
+    async fn draw_covers(&self, input: ScenesInput) -> anyhow::Result<Vec<Vec<u8>>> {
+        Ok(vec![HOUSE_PAGE.render_png(100)?; input.scenes.len()])
     }
 
     async fn review_prompt(&self, input: StoryInput) -> anyhow::Result<PromptReview> {

@@ -6,7 +6,7 @@ use axum::body::Bytes;
 use crayonberry_server::ApiResult;
 use crayonberry_server::generator::{
     Background, BooksInput, DrawnPage, Generator, ImportedPhoto, PagesInput, PhotoPageInput,
-    Picture, Preview,
+    Picture, Preview, ScenesInput,
 };
 use crayonberry_types::{Book, PromptRejection, PromptReview, StoryInput, Theme};
 use serde::Deserialize;
@@ -72,6 +72,10 @@ impl Generator for FaultInjector {
     async fn write_books(&self, account_id: Uuid, input: BooksInput) -> anyhow::Result<[Book; 3]> {
         self.inject_fault(account_id).await?;
         self.inner.write_books(account_id, input).await
+    }
+
+    async fn draw_covers(&self, input: ScenesInput) -> anyhow::Result<Vec<Vec<u8>>> {
+        self.inner.draw_covers(input).await
     }
 
     async fn import_photo(&self, upload: Bytes) -> ApiResult<ImportedPhoto> {

@@ -143,7 +143,7 @@ impl GooglePlayVerifier {
                 .parse()
                 .map_err(|_| Invalid("productId is unknown"))?,
             quantity: 1,
-            account_id: Some(parse_account_token(account_token)?),
+            account_token: Some(parse_account_token(account_token)?),
             // The API gives no start for a renewal, so a period starts when it is first seen.
             period: Some(
                 now..if is_entitled {
@@ -175,7 +175,7 @@ impl GooglePlayVerifier {
             transaction_id: token.to_owned(),
             product_id,
             quantity: purchase.quantity.unwrap_or(1),
-            account_id: Some(parse_account_token(
+            account_token: Some(parse_account_token(
                 purchase.obfuscated_external_account_id,
             )?),
             period: None,

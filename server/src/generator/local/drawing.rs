@@ -4,19 +4,24 @@ use std::collections::HashMap;
 
 use anyhow::Context;
 use crayonberry_generate::{generate_illustration, generate_learn_page, generate_photo_page};
-use crayonberry_illustration::{draw_asset, draw_background_sample, draw_portrait};
-use crayonberry_page::{Drawing, Page, encode_png};
+use crayonberry_illustration::{draw_asset, draw_background_sample, draw_portrait, draw_scene};
+use crayonberry_page::{Cutout, Drawing, encode_png};
 use crayonberry_photo::draw_cutout;
-use crayonberry_types::{DetailLevel, LearnOptions, PhotoOptions};
+use crayonberry_types::{DetailLevel, LearnOptions, PhotoOptions, Scene};
 use kurbo::Rect;
 
 use super::analysis_cache::AnalysisCache;
 use super::watermark::apply_watermark;
-use crate::generator::{PagesInput, PhotoPageInput, Picture, Preview};
+use crate::generator::{
+    CharacterPhoto, DrawnPage, PhotoPageInput, Picture, Preview, THUMBNAIL_WIDTH_PIXELS,
+};
 
 const PREVIEW_WIDTH_PIXELS: u32 = 900;
 const PICTURE_WIDTH_PIXELS: u32 = 420;
 const LEARN_SAMPLE_SEED: u64 = 1;
+
+/// The line art of saved characters, by character id.
+pub type Cutouts = HashMap<String, Cutout>;
 
 pub fn draw_preview(analyses: &AnalysisCache, input: &PhotoPageInput) -> anyhow::Result<Preview> {
     let analysis = analyses.get_or_analyze(&input.photo, input.options.subject)?;
@@ -32,45 +37,63 @@ pub fn draw_preview(analyses: &AnalysisCache, input: &PhotoPageInput) -> anyhow:
     })
 }
 
-pub fn generate_pages(analyses: &AnalysisCache, input: PagesInput) -> anyhow::Result<Vec<Page>> {
-    match input {
-        PagesInput::Photo(PhotoPageInput {
-            photo,
-            level,
-            options,
-            seed,
-        }) => {
-            let analysis = analyses.get_or_analyze(&photo, options.subject)?;
-            Ok(vec![generate_photo_page(&analysis, level, &options, seed)])
-        }
-        PagesInput::Learn { options, age, seed } => {
-            Ok(vec![generate_learn_page(&options, age, seed)?])
-        }
-        PagesInput::Scenes {
-            scenes,
-            level,
-            character_photos,
-            seed,
-        } => {
-            let mut cutouts = HashMap::new();
-            for character in character_photos {
-                let analysis = analyses.get_or_analyze(&character.photo, character.subject)?;
-                let options = PhotoOptions {
-                    subject: character.subject,
-                    ..PhotoOptions::default()
-                };
-                // A photo with no clear subject gives no cut-out, and the rig draws that character.
-                if let Some(cutout) = draw_cutout(&analysis, level, &options) {
-                    cutouts.insert(character.character_id.to_string(), cutout);
-                }
-            }
-            let pages = scenes
-                .iter()
-                .zip(seed..)
-                .map(|(scene, seed)| generate_illustration(scene, level, &cutouts, seed));
-            Ok(pages.collect::<Result<_, _>>()?)
+pub fn draw_photo_page(
+    analyses: &AnalysisCache,
+    input: &PhotoPageInput,
+) -> anyhow::Result<DrawnPage> {
+    let analysis = analyses.get_or_analyze(&input.photo, input.options.subject)?;
+    DrawnPage::from_page(&generate_photo_page(
+        &analysis,
+        input.level,
+        &input.options,
+        input.seed,
+    ))
+}
+
+pub fn draw_learn_page(options: &LearnOptions, age: u8, seed: u64) -> anyhow::Result<DrawnPage> {
+    DrawnPage::from_page(&generate_learn_page(options, age, seed)?)
+}
+
+/// A photo with no clear subject gives no cut-out, and the rig draws that character.
+pub fn draw_cutouts(
+    analyses: &AnalysisCache,
+    characters: &[CharacterPhoto],
+    level: DetailLevel,
+) -> anyhow::Result<Cutouts> {
+    let mut cutouts = HashMap::new();
+    for character in characters {
+        let analysis = analyses.get_or_analyze(&character.photo, character.subject)?;
+        let options = PhotoOptions {
+            subject: character.subject,
+            ..PhotoOptions::default()
+        };
+        if let Some(cutout) = draw_cutout(&analysis, level, &options) {
+            cutouts.insert(character.character_id.to_string(), cutout);
         }
     }
+    Ok(cutouts)
+}
+
+pub fn draw_book_page(
+    scene: &Scene,
+    level: DetailLevel,
+    cutouts: &Cutouts,
+    seed: u64,
+) -> anyhow::Result<DrawnPage> {
+    DrawnPage::from_page(&generate_illustration(scene, level, cutouts, seed)?)
+}
+
+/// Renders the scene directly, since tracing its lines and regions takes most of a page's time.
+pub fn draw_cover(
+    scene: &Scene,
+    level: DetailLevel,
+    cutouts: &Cutouts,
+    seed: u64,
+) -> anyhow::Result<Vec<u8>> {
+    let drawing = draw_scene(scene, level, cutouts, seed)?;
+    Ok(encode_png(
+        &drawing.render_grayscale(THUMBNAIL_WIDTH_PIXELS),
+    )?)
 }
 
 pub fn render_picture(picture: Picture) -> anyhow::Result<Vec<u8>> {

@@ -1,27 +1,33 @@
-//! Runs the generator crates in this process, on a bounded number of blocking threads.
+//! Runs the generator crates in this process, on a bounded number of threads.
 
 mod analysis_cache;
 mod drawing;
+mod thread_pool;
 mod watermark;
 
 use std::sync::Arc;
 
-use anyhow::anyhow;
 use async_trait::async_trait;
 use axum::body::Bytes;
 use crayonberry_generate::generate_books;
 use crayonberry_illustration::list_photo_backgrounds;
 use crayonberry_photo::{PhotoError, decode_photo};
-use crayonberry_types::{Book, PromptRejection, PromptReview, StoryInput, Theme};
+use crayonberry_types::{
+    Book, DetailLevel, PromptRejection, PromptReview, Scene, StoryInput, Theme,
+};
+use futures_util::future::try_join_all;
 use moka::sync::Cache;
-use tokio::sync::Semaphore;
 use uuid::Uuid;
 
 use self::analysis_cache::AnalysisCache;
-use self::drawing::{draw_preview, generate_pages, render_picture};
+use self::drawing::{
+    Cutouts, draw_book_page, draw_cover, draw_cutouts, draw_learn_page, draw_photo_page,
+    draw_preview, render_picture,
+};
+use self::thread_pool::{Priority, ThreadPool};
 use super::{
     Background, BooksInput, DrawnPage, Generator, ImportedPhoto, PagesInput, PhotoPageInput,
-    Picture, Preview,
+    Picture, Preview, ScenesInput,
 };
 use crate::{ApiError, ApiResult, ErrorCode};
 
@@ -29,8 +35,8 @@ use crate::{ApiError, ApiResult, ErrorCode};
 const SHORT_TASK_CONCURRENCY: usize = 2;
 
 pub struct LocalGenerator {
-    long_tasks: BlockingPool,
-    short_tasks: BlockingPool,
+    long_tasks: ThreadPool,
+    short_tasks: ThreadPool,
     analyses: AnalysisCache,
     /// The set of pictures is finite and small, so none is evicted.
     pictures: Cache<Picture, Bytes>,
@@ -47,12 +53,35 @@ impl LocalGenerator {
                 title: background.name.into(),
             });
         Self {
-            long_tasks: BlockingPool::new(concurrency),
-            short_tasks: BlockingPool::new(SHORT_TASK_CONCURRENCY),
+            long_tasks: ThreadPool::new(concurrency, Priority::Low),
+            short_tasks: ThreadPool::new(SHORT_TASK_CONCURRENCY, Priority::Normal),
             analyses: AnalysisCache::start(),
             pictures: Cache::builder().build(),
             backgrounds: backgrounds.collect(),
         }
+    }
+
+    /// Calls `draw` for each scene in a task of its own, so that a book uses every free core.
+    async fn draw_scenes<T: Send + 'static>(
+        &self,
+        input: ScenesInput,
+        draw: fn(&Scene, DetailLevel, &Cutouts, u64) -> anyhow::Result<T>,
+    ) -> anyhow::Result<Vec<T>> {
+        let ScenesInput {
+            scenes,
+            level,
+            character_photos,
+            seed,
+        } = input;
+        let analyses = self.analyses.clone();
+        let draw_characters = move || draw_cutouts(&analyses, &character_photos, level);
+        let cutouts = Arc::new(self.long_tasks.run(draw_characters).await??);
+        let tasks = scenes.into_iter().zip(seed..).map(|(scene, seed)| {
+            let cutouts = cutouts.clone();
+            self.long_tasks
+                .run(move || draw(&scene, level, &cutouts, seed))
+        });
+        try_join_all(tasks).await?.into_iter().collect()
     }
 }
 
@@ -79,14 +108,25 @@ impl Generator for LocalGenerator {
     }
 
     async fn draw_pages(&self, _: Uuid, input: PagesInput) -> anyhow::Result<Vec<DrawnPage>> {
-        let analyses = self.analyses.clone();
-        let draw = move || {
-            generate_pages(&analyses, input)?
-                .iter()
-                .map(DrawnPage::from_page)
-                .collect()
+        let page = match input {
+            PagesInput::Scenes(input) => return self.draw_scenes(input, draw_book_page).await,
+            PagesInput::Photo(input) => {
+                let analyses = self.analyses.clone();
+                self.long_tasks
+                    .run(move || draw_photo_page(&analyses, &input))
+                    .await?
+            }
+            PagesInput::Learn { options, age, seed } => {
+                self.long_tasks
+                    .run(move || draw_learn_page(&options, age, seed))
+                    .await?
+            }
         };
-        self.long_tasks.run(draw).await?
+        Ok(vec![page?])
+    }
+
+    async fn draw_covers(&self, input: ScenesInput) -> anyhow::Result<Vec<Vec<u8>>> {
+        self.draw_scenes(input, draw_cover).await
     }
 
     async fn write_books(&self, _: Uuid, input: BooksInput) -> anyhow::Result<[Book; 3]> {
@@ -126,27 +166,6 @@ impl Generator for LocalGenerator {
 
     fn list_backgrounds(&self) -> &[Background] {
         &self.backgrounds
-    }
-}
-
-struct BlockingPool(Arc<Semaphore>);
-
-impl BlockingPool {
-    fn new(concurrency: usize) -> Self {
-        Self(Arc::new(Semaphore::new(concurrency)))
-    }
-
-    /// The thread holds the permit, so a task whose caller timed out still counts until it ends.
-    async fn run<T: Send + 'static>(
-        &self,
-        task: impl FnOnce() -> T + Send + 'static,
-    ) -> anyhow::Result<T> {
-        let permit = self.0.clone().acquire_owned().await?;
-        let thread = tokio::task::spawn_blocking(move || {
-            let _permit = permit;
-            task()
-        });
-        thread.await.map_err(|_| anyhow!("the generator panicked"))
     }
 }
 

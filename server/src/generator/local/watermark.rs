@@ -9,8 +9,9 @@ const WORD_PATH: &str = "M0 70V0H26a20 20 0 0 1 0 40H0 M72 70V0H98a20 20 0 0 1 0
 const WORD_CENTER: (f64, f64) = (248.0, 35.0);
 const STROKE_WIDTH: f64 = 13.0;
 const ANGLE_DEGREES: f64 = -24.0;
-/// The center of each copy of the word, in fractions of the page's width and height.
-const WORD_POSITIONS: [(f64, f64); 3] = [(0.33, 0.17), (0.5, 0.55), (0.67, 0.85)];
+/// The center of each copy of the word, in fractions of the page's width and height. They avoid
+/// the middle, where the parent looks for the face.
+const WORD_POSITIONS: [(f64, f64); 3] = [(0.36, 0.17), (0.36, 0.72), (0.64, 0.86)];
 /// The share of black in the watermark's gray.
 const OPACITY: f32 = 0.14;
 

@@ -131,6 +131,11 @@ impl TestApp {
         files
     }
 
+    #[track_caller]
+    pub fn expect_no_media_files(&self) {
+        assert_eq!(self.list_media_files(), [] as [PathBuf; 0]);
+    }
+
     pub async fn query_count(&self, sql: &'static str) -> i64 {
         sqlx::query_scalar(sql)
             .fetch_one(&self.state.pool)

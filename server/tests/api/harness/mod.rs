@@ -11,7 +11,7 @@ pub use serde_json::{Value, json};
 
 pub use self::app::TestApp;
 pub use self::database_proxy::DatabaseProxy;
-pub use self::parent::{Parent, get_creation_path};
+pub use self::parent::{DEFAULT_PROMPT, Parent, get_coloring_path, get_creation_path};
 pub use self::play_api::PlayApi;
 pub use self::smtp_server::{SmtpServer, sign_in_by_smtp};
 pub use crate::support::client::{Client, Response, get_id, read_events_until_ready, wait_until};

@@ -1,12 +1,14 @@
 use std::ops::Deref;
 
-use chrono::Datelike;
+use chrono::{DateTime, Datelike, Utc};
 use crayonberry_server::billing::Grant;
 use crayonberry_server::ledger::Plan;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::{Client, GeneratorMode, Response, TestApp, get_id};
+
+pub const DEFAULT_PROMPT: &str = "a picnic with a bear";
 
 /// A signed-in account with consent and one child, Mia, who is five.
 pub struct Parent {
@@ -28,7 +30,18 @@ pub fn get_creation_path(creation: &Value) -> String {
     format!("/creations/{}", get_id(creation))
 }
 
+pub fn get_coloring_path(creation: &Value) -> String {
+    format!("/coloring/{}", get_id(creation))
+}
+
 impl TestApp {
+    /// The server stops when the returned app is dropped, so bind it to a name.
+    pub async fn start_with_parent(plan: Plan) -> (Self, Parent) {
+        let app = Self::start().await;
+        let parent = app.create_parent(plan).await;
+        (app, parent)
+    }
+
     pub async fn request_code(&self, email: &str) -> String {
         self.client
             .post("/auth/request", json!({ "email": email }))
@@ -71,20 +84,30 @@ impl TestApp {
             child_id,
         };
         if plan != Plan::None {
-            self.grant(
-                &parent,
-                Grant {
-                    plan: Some(plan),
-                    months: 1,
-                    ..Grant::default()
-                },
-            )
-            .await;
+            self.grant_plan(&parent, plan, 1).await;
         }
         parent
     }
 
-    pub async fn grant(&self, parent: &Parent, grant: Grant) {
+    pub async fn grant_plan(&self, parent: &Parent, plan: Plan, months: u32) {
+        let grant = Grant {
+            plan: Some(plan),
+            months,
+            ..Grant::default()
+        };
+        self.apply_grant(parent, grant).await;
+    }
+
+    pub async fn grant_credits(&self, parent: &Parent, pages: u16, stories: u16) {
+        let grant = Grant {
+            pages,
+            stories,
+            ..Grant::default()
+        };
+        self.apply_grant(parent, grant).await;
+    }
+
+    async fn apply_grant(&self, parent: &Parent, grant: Grant) {
         let grant = Grant {
             email: parent.email.clone(),
             ..grant
@@ -110,7 +133,7 @@ impl Parent {
         self.get_account().await["balances"][name].as_i64().unwrap()
     }
 
-    pub async fn purchase(&self, product_id: &str, receipt: &str) -> Response {
+    pub async fn send_receipt(&self, product_id: &str, receipt: &str) -> Response {
         self.post(
             "/purchases",
             json!({ "productId": product_id, "receiptRef": receipt }),
@@ -131,6 +154,35 @@ impl Parent {
         .expect_success()
     }
 
+    pub async fn add_pet_with_photo(&self, photo_id: &str) -> Value {
+        self.add_character(json!({ "name": "Biscuit", "kind": "pet", "photoId": photo_id }))
+            .await
+    }
+
+    pub async fn delete_child(&self) {
+        self.delete(&format!("/children/{}", self.child_id))
+            .await
+            .expect_success();
+    }
+
+    pub async fn delete_creation(&self, creation: &Value) {
+        self.delete(&get_creation_path(creation))
+            .await
+            .expect_success();
+    }
+
+    pub async fn delete_account(&self) {
+        self.delete("/account").await.expect_success();
+    }
+
+    pub async fn save_empty_coloring(&self, creation: &Value, updated_at: DateTime<Utc>) -> Value {
+        let state = json!({ "version": 1, "operations": [] });
+        let input = json!({ "pageRef": "page-1", "updatedAt": updated_at, "state": state });
+        self.put(&get_coloring_path(creation), input)
+            .await
+            .expect_success()
+    }
+
     pub fn build_learn_input(&self) -> Value {
         json!({ "type": "learnPage", "childId": self.child_id, "options": { "category": "foods" } })
     }
@@ -144,23 +196,28 @@ impl Parent {
     }
 
     /// Posts a creation, and returns it once it has `status`.
-    pub async fn create(&self, input: Value, status: &str) -> Value {
+    pub async fn create_creation(&self, input: Value, status: &str) -> Value {
         let creation = self.post("/creations", input).await.expect_success();
         self.wait_for_status(&get_creation_path(&creation), status)
             .await
     }
 
     pub async fn create_learn_page(&self, status: &str) -> Value {
-        self.create(self.build_learn_input(), status).await
+        self.create_creation(self.build_learn_input(), status).await
     }
 
     pub async fn create_photo_page(&self, status: &str) -> Value {
-        self.create(self.build_photo_input(&self.add_photo().await), status)
+        self.create_creation(self.build_photo_input(&self.add_photo().await), status)
+            .await
+    }
+
+    pub async fn create_page_from_photo(&self, photo_id: &str) -> Value {
+        self.create_creation(self.build_photo_input(photo_id), "ready")
             .await
     }
 
     /// Retries the creation, and returns it once it has `status`.
-    pub async fn retry(&self, creation: &Value, status: &str) -> Value {
+    pub async fn retry_creation(&self, creation: &Value, status: &str) -> Value {
         let path = get_creation_path(creation);
         self.post(&format!("{path}/retry"), Value::Null)
             .await
@@ -175,12 +232,22 @@ impl Parent {
             .await
     }
 
+    pub async fn request_default_story(&self, status: &str) -> Value {
+        self.request_story(self.build_story_input(DEFAULT_PROMPT), status)
+            .await
+    }
+
     pub async fn choose_outline(&self, request: &Value, index: u8) -> Response {
         self.post(
             &format!("/stories/{}/choose", get_id(request)),
             json!({ "index": index }),
         )
         .await
+    }
+
+    pub async fn create_default_book(&self) -> Value {
+        self.create_book(self.build_story_input(DEFAULT_PROMPT))
+            .await
     }
 
     pub async fn create_book(&self, input: Value) -> Value {
