@@ -6,9 +6,11 @@ mod corpus;
 
 use std::{collections::BTreeMap, error::Error, time::Instant};
 
-use corpus::{AGES, compute_shared_sequence_ratio, create_input, list_prompts};
+use corpus::{AGES, create_input, list_prompts};
 use crayonberry_prompt::parse_prompt;
-use crayonberry_story::{Draft, Fault, write_all_drafts, write_books, write_drafts};
+use crayonberry_story::{
+    Draft, Fault, compute_shared_sequence_ratio, write_all_drafts, write_books, write_drafts,
+};
 use crayonberry_types::StoryInput;
 use rand::{RngExt, SeedableRng, seq::IndexedRandom};
 use rand_chacha::ChaCha8Rng;

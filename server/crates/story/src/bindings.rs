@@ -1,28 +1,50 @@
 //! The values of a book's slots.
 
-use std::collections::HashMap;
+use std::collections::{BTreeSet, HashMap};
+
+use crayonberry_types::Outfit;
 
 use crate::entity::Entity;
+
+pub const PARTY_SLOTS: [&str; 4] = ["lead", "pal", "follower", "second_follower"];
 
 #[derive(Debug, Clone)]
 pub enum Value {
     /// An index into `Bindings::entities`.
     Entity(usize),
     Phrase(String),
+    /// Hides the value of the slots that these are added to.
+    Unbound,
+}
+
+#[derive(Debug, Clone, Default)]
+pub struct Slots {
+    values: HashMap<String, Value>,
+    /// What people wear in the current place, such as a spacesuit.
+    outfit: Option<Outfit>,
+}
+
+impl Slots {
+    pub fn get_phrase(&self, slot: &str) -> Option<&str> {
+        match self.values.get(slot)? {
+            Value::Phrase(phrase) => Some(phrase),
+            _ => None,
+        }
+    }
 }
 
 #[derive(Debug, Clone, Default)]
 pub struct Bindings {
     /// The prompt's cast, then its objects, then its settings, then everything that packs add.
     pub entities: Vec<Entity>,
-    values: HashMap<String, Value>,
+    slots: Slots,
 }
 
 impl Bindings {
     pub fn new(entities: Vec<Entity>) -> Self {
         Self {
             entities,
-            values: HashMap::new(),
+            slots: Slots::default(),
         }
     }
 
@@ -32,7 +54,8 @@ impl Bindings {
     }
 
     pub fn bind_index(&mut self, slot: &str, entity_index: usize) {
-        self.values
+        self.slots
+            .values
             .insert(slot.to_owned(), Value::Entity(entity_index));
     }
 
@@ -49,7 +72,8 @@ impl Bindings {
     }
 
     pub fn bind_phrase(&mut self, slot: &str, phrase: impl Into<String>) {
-        self.values
+        self.slots
+            .values
             .insert(slot.to_owned(), Value::Phrase(phrase.into()));
     }
 
@@ -59,7 +83,10 @@ impl Bindings {
     }
 
     pub fn get(&self, slot: &str) -> Option<&Value> {
-        self.values.get(slot)
+        self.slots
+            .values
+            .get(slot)
+            .filter(|value| !matches!(value, Value::Unbound))
     }
 
     /// `slot` can also name a property of a slot's entity: `lead.pet`.
@@ -68,14 +95,14 @@ impl Bindings {
             Some((slot, property)) => self
                 .get_entity(slot)
                 .is_some_and(|entity| entity.has_property(property)),
-            None => self.values.contains_key(slot),
+            None => self.get(slot).is_some(),
         }
     }
 
     pub fn get_index(&self, slot: &str) -> Option<usize> {
         match self.get(slot)? {
             Value::Entity(index) => Some(*index),
-            Value::Phrase(_) => None,
+            _ => None,
         }
     }
 
@@ -84,9 +111,42 @@ impl Bindings {
     }
 
     pub fn get_phrase(&self, slot: &str) -> Option<&str> {
-        match self.get(slot)? {
-            Value::Phrase(phrase) => Some(phrase),
-            Value::Entity(_) => None,
-        }
+        self.slots.get_phrase(slot)
+    }
+
+    pub fn bind_outfit(&mut self, outfit: Option<Outfit>) {
+        self.slots.outfit = outfit;
+    }
+
+    pub fn get_outfit(&self) -> Option<Outfit> {
+        self.slots.outfit
+    }
+
+    pub fn unbind(&mut self, slot: &str) {
+        self.slots.values.insert(slot.to_owned(), Value::Unbound);
+    }
+
+    /// Unbinds every slot, and keeps the entities.
+    pub fn take_slots(&mut self) -> Slots {
+        std::mem::take(&mut self.slots)
+    }
+
+    pub fn add_slots(&mut self, slots: &Slots) {
+        self.slots.values.extend(slots.values.clone());
+        self.slots.outfit = slots.outfit.or(self.slots.outfit);
+    }
+
+    pub fn with_slots(&self, slots: &Slots) -> Self {
+        let mut bindings = self.clone();
+        bindings.add_slots(slots);
+        bindings
+    }
+
+    pub fn list_entity_indexes(&self) -> BTreeSet<usize> {
+        let get_index = |value: &Value| match value {
+            Value::Entity(index) => Some(*index),
+            _ => None,
+        };
+        self.slots.values.values().filter_map(get_index).collect()
     }
 }

@@ -5,7 +5,10 @@ use crayonberry_types::{
     Actor, AgeGroup, Appearance, Figure, HairStyle, Outfit, Pronouns, Weather,
 };
 
-use crate::text::{capitalize, contains_term, format_title};
+use crate::{
+    content::PackTable,
+    text::{capitalize, contains_term, format_title},
+};
 
 #[derive(Debug, Clone, Default)]
 pub struct Entity {
@@ -146,6 +149,26 @@ impl Entity {
         }
     }
 
+    /// A toy fish and a drawn bird have none of their species' properties.
+    pub fn with_pack_properties(mut self, creatures: &PackTable) -> Self {
+        if self.actor.is_some() && self.get_nature_key().is_none() {
+            let pack = creatures.find_or_default(&self.list_pack_keys());
+            self.pack_properties.clone_from(&pack.properties);
+        }
+        self
+    }
+
+    /// Returns the lower-case words that show that a text mentions the entity.
+    pub fn list_terms(&self) -> Vec<String> {
+        match self.has_property("named") {
+            true => vec![self.name.to_lowercase()],
+            false => vec![
+                self.noun.singular.to_lowercase(),
+                self.noun.plural.to_lowercase(),
+            ],
+        }
+    }
+
     /// Tests a property that content can name, as in `[?lead.pet ...]`.
     pub fn has_property(&self, property: &str) -> bool {
         let (noun, age_group) = (&self.noun, self.get_age_group());
@@ -167,6 +190,8 @@ impl Entity {
             }
             "toy" if is_character => self.kind == Some(CastKind::Toy),
             "drawing" => self.kind == Some(CastKind::Drawing),
+            "relative" => noun.class == NounClass::Relative,
+            "home" => noun.singular == "home",
             "many" => noun.is_plural || noun.is_mass,
             "portable" => !is_character && is_portable(noun),
             "weather" => self

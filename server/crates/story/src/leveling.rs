@@ -8,7 +8,8 @@ use crayonberry_types::{BookPage, DetailLevel};
 use crate::{
     content::Vocabulary,
     readability::{compute_reading_grade, get_reading_limits, list_sentence_lengths},
-    text::{capitalize, count_words, split_sentences},
+    splitting::{OPENERS, shorten_sentences, split_long_sentences},
+    text::{count_words, split_sentences},
 };
 
 /// Syllable counters disagree a little, so the grade is kept this far inside its range.
@@ -18,35 +19,6 @@ const JOIN_MARGIN: usize = 1;
 const MIN_CLAUSE_WORD_COUNT: usize = 3;
 
 const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
-/// First words of a sentence that lose their capital in the middle of one.
-const OPENERS: [&str; 26] = [
-    "A",
-    "An",
-    "Everyone",
-    "Everything",
-    "Nothing",
-    "Next",
-    "Somebody",
-    "Something",
-    "She",
-    "He",
-    "Then",
-    "It",
-    "It's",
-    "They",
-    "There",
-    "We",
-    "We'll",
-    "You",
-    "Soon",
-    "Now",
-    "That",
-    "This",
-    "The",
-    "Everybody",
-    "Nobody",
-    "Her",
-];
 const FIRST_PERSON_WORDS: [&str; 4] = ["I", "I'll", "I'm", "I've"];
 
 #[derive(Clone, Copy)]
@@ -92,7 +64,7 @@ impl Leveler<'_> {
     pub fn fit_pages(&self, pages: &mut [BookPage]) {
         let limits = get_reading_limits(self.level);
         for page in pages.iter_mut() {
-            page.text = split_long_sentences(&page.text, limits.max_sentence_word_count);
+            page.text = shorten_sentences(&page.text, limits.max_sentence_word_count);
         }
         self.apply_until(pages, &RAISING_STEPS, |grade| {
             grade >= limits.grade.start() + GRADE_MARGIN
@@ -208,7 +180,11 @@ impl Leveler<'_> {
         }
         let (first_word, rest) = next.split_once(' ')?;
         let (punctuation, link) = match joint {
-            None if CONJUNCTIONS.contains(&first_word) => (",", first_word.to_lowercase()),
+            None if CONJUNCTIONS.contains(&first_word)
+                && count_words(rest) >= MIN_CLAUSE_WORD_COUNT =>
+            {
+                (",", first_word.to_lowercase())
+            }
             None => return None,
             Some(joint) => {
                 let word = self
@@ -237,47 +213,6 @@ impl Leveler<'_> {
         }
         (FIRST_PERSON_WORDS.contains(&word) || self.names.contains(&word)).then(|| word.to_owned())
     }
-}
-
-fn split_long_sentences(text: &str, max_word_count: usize) -> String {
-    let split = |sentence: String| {
-        if list_sentence_lengths(&sentence)
-            .into_iter()
-            .all(|length| length <= max_word_count)
-        {
-            return sentence;
-        }
-        let breaks = [", but ", ", so ", ", and "]
-            .into_iter()
-            .flat_map(|joint| sentence.match_indices(joint));
-        // ", and ran" continues a predicate, and would become a fragment.
-        let starts_clause = |(index, joint): &(usize, &str)| {
-            let word = sentence[index + joint.len()..]
-                .split(' ')
-                .next()
-                .unwrap_or_default();
-            *joint == ", so "
-                || word.starts_with(char::is_uppercase)
-                || OPENERS.contains(&capitalize(word).as_str())
-        };
-        match breaks
-            .filter(starts_clause)
-            .map(|(index, _)| index)
-            .min_by_key(|index| index.abs_diff(sentence.len() / 2))
-        {
-            Some(index) => format!(
-                "{}. {}",
-                &sentence[..index],
-                capitalize(&sentence[index + ", ".len()..])
-            ),
-            None => sentence,
-        }
-    };
-    split_sentences(text)
-        .into_iter()
-        .map(split)
-        .collect::<Vec<_>>()
-        .join(" ")
 }
 
 #[cfg(test)]

@@ -1,22 +1,30 @@
 //! Plot planner and text realizer.
 //!
-//! `premise` decides what a prompt is about, `planner` binds a suitable plot's slots, `composer`
-//! writes its pages, `validator` checks them, and `writer` keeps the best three books.
+//! `premise` and `storyline` read a prompt as one idea and as a chain of events, `ranking` orders the
+//! plots and threads that could tell it, `planner` binds their slots, `composer` writes the pages,
+//! `validator` checks them, and `writer` keeps the best three books.
 
 mod bindings;
 mod composer;
 mod content;
+mod coverage;
 mod entity;
 mod exclusions;
 mod leveling;
 mod normalization;
+mod overlap;
 mod pagination;
+mod plan;
 mod planner;
+mod portrait;
 mod premise;
 mod prompt_index;
+mod ranking;
 mod readability;
 mod realizer;
 mod scene;
+mod splitting;
+mod storyline;
 mod text;
 mod validator;
 mod variation;
@@ -27,6 +35,7 @@ use crayonberry_types::{Book, StoryInput};
 
 pub use crate::{
     content::{ArtworkIds, Structure, list_artwork_ids},
+    overlap::compute_shared_sequence_ratio,
     readability::compute_reading_grade,
     validator::Fault,
     writer::{Draft, write_all_drafts, write_drafts},

@@ -4,9 +4,18 @@ use crayonberry_prompt::{Clause, ClauseKind, ParsedPrompt, Segment, conjugate_ve
 
 pub fn normalize_prompt(prompt: &ParsedPrompt) -> ParsedPrompt {
     let mut prompt = prompt.clone();
+    let event_count = prompt
+        .clauses
+        .iter()
+        .filter(|clause| clause.kind == ClauseKind::Event)
+        .count();
+    let is_known = |cast_index: &usize| prompt.cast[*cast_index].name.is_some();
     for clause in &mut prompt.clauses {
-        if let Some(goal) = convert_help_to_goal(clause) {
-            *clause = goal;
+        let is_whole_story = event_count == 1 && clause.list_subject_indexes().iter().any(is_known);
+        let goal =
+            convert_help_to_goal(clause).filter(|_| is_whole_story || clause.verb.base == "teach");
+        if let Some(converted) = goal.or_else(|| convert_outing(clause)) {
+            *clause = converted;
         }
     }
     prompt
@@ -47,6 +56,30 @@ fn convert_help_to_goal(clause: &Clause) -> Option<Clause> {
             clause.action.clone()
         },
         complement: [&[Segment::Text(format!("to {infinitive}"))], rest].concat(),
+        ..clause.clone()
+    })
+}
+
+/// "Grandpa takes Mia fishing" becomes "Grandpa and Mia go fishing".
+fn convert_outing(clause: &Clause) -> Option<Clause> {
+    let complement = merge_texts(&clause.complement);
+    let [guest @ Segment::Cast(_), Segment::Text(text), ..] = complement.as_slice() else {
+        return None;
+    };
+    let activity = text
+        .split(' ')
+        .next()
+        .filter(|word| clause.verb.base == "take" && word.ends_with("ing"))?;
+    Some(Clause {
+        subject: [
+            clause.subject.as_slice(),
+            &[Segment::Text("and".to_owned()), guest.clone()],
+        ]
+        .concat(),
+        is_subject_plural: true,
+        verb: conjugate_verb("go"),
+        action: format!("go {activity}"),
+        complement: complement[1..].to_vec(),
         ..clause.clone()
     })
 }

@@ -11,7 +11,7 @@ use crayonberry_types::{AgeGroup, Pronouns, StoryInput};
 use crate::{
     content::{Content, Vocabulary},
     entity::Entity,
-    text::{capitalize, contains_phrase, list_words, pad_words},
+    text::{capitalize, contains_phrase, contains_term, list_words, pad_words},
 };
 
 const PREPOSITIONS: [&str; 9] = [
@@ -23,6 +23,8 @@ pub struct PromptIndex<'a> {
     /// The cast, then the objects, then the settings, then the child if the cast omits the child.
     pub entities: Vec<Entity>,
     pub child_index: usize,
+    /// The description of a saved character who is the hero.
+    pub hero_note: &'a str,
     /// The flags of `cues.toml` whose words the prompt has.
     pub cue_flags: Vec<&'a str>,
     vocabulary: &'a Vocabulary,
@@ -31,11 +33,10 @@ pub struct PromptIndex<'a> {
 }
 
 impl<'a> PromptIndex<'a> {
-    pub fn new(input: &StoryInput, prompt: &'a ParsedPrompt, content: &'a Content) -> Self {
-        let cast = prompt
-            .cast
-            .iter()
-            .map(|member| Entity::from_cast_member(member, &prompt.cast));
+    pub fn new(input: &'a StoryInput, prompt: &'a ParsedPrompt, content: &'a Content) -> Self {
+        let cast = prompt.cast.iter().map(|member| {
+            Entity::from_cast_member(member, &prompt.cast).with_pack_properties(&content.creatures)
+        });
         let objects = prompt.objects.iter().map(Entity::from_noun);
         let settings = prompt
             .settings
@@ -55,7 +56,12 @@ impl<'a> PromptIndex<'a> {
             .into_iter()
             .chain(nouns.skip(prompt.cast.len()))
             .collect();
+        let hero = input
+            .characters
+            .iter()
+            .find(|character| input.hero_character_id.as_ref() == Some(&character.id));
         let mut index = Self {
+            hero_note: hero.map_or("", |character| &character.description),
             cue_flags: Vec::new(),
             padded_words: pad_words(&texts.join(" ")),
             prompt,
@@ -137,7 +143,7 @@ impl<'a> PromptIndex<'a> {
     }
 
     /// Returns the entity indexes of a clause's objects, cast and setting, in that order.
-    pub fn list_mentions(&self, clause: &Clause) -> impl Iterator<Item = usize> {
+    pub fn list_mentions(&self, clause: &Clause) -> impl Iterator<Item = usize> + Clone {
         let objects = clause
             .object_indexes
             .iter()
@@ -148,6 +154,23 @@ impl<'a> PromptIndex<'a> {
         objects
             .chain(clause.cast_indexes.iter().copied())
             .chain(setting)
+    }
+
+    /// Returns the first cast member of the subject, or else the thing that it names.
+    pub fn find_subject(&self, clause: &Clause) -> Option<usize> {
+        if let Some(cast_index) = clause.list_subject_indexes().first() {
+            return Some(*cast_index);
+        }
+        let (subject, predicate) = self.format_parts(clause, Tense::Past);
+        let is_named_in = |text: &str, mention: &usize| {
+            let terms = self.entities[*mention].list_terms();
+            terms.iter().any(|term| contains_term(text, term))
+        };
+        let mut things = self
+            .list_mentions(clause)
+            .filter(|mention| self.entities[*mention].actor.is_none());
+        // The referent of "it" is among the clause's mentions, although no word names it.
+        things.find(|mention| is_named_in(&subject, mention) || !is_named_in(&predicate, mention))
     }
 
     /// Returns the first entity of the complement, unless a preposition of place or company
@@ -233,6 +256,20 @@ impl<'a> PromptIndex<'a> {
     pub fn format_statement(&self, clause: &Clause) -> String {
         self.replace_own_possessives(clause, true)
             .realize(Tense::Past, &mut |index| self.format_mention(index))
+    }
+
+    /// Returns the subject and the predicate.
+    pub fn format_parts(&self, clause: &Clause, tense: Tense) -> (String, String) {
+        let clause = self.replace_own_possessives(clause, true);
+        let mut format_mention = |index| self.format_mention(index);
+        let predicate = clause.realize_predicate(tense, &mut format_mention);
+        let statement = clause.realize(tense, &mut format_mention);
+        (
+            statement[..statement.len() - predicate.len()]
+                .trim_end()
+                .to_owned(),
+            predicate,
+        )
     }
 
     /// "lived in a castle".

@@ -48,9 +48,8 @@ impl<'a> Realizer<'a> {
         self.introduced_indexes.contains(&entity_index)
     }
 
-    /// Makes the next mention of an entity its first.
-    pub fn forget_entity(&mut self, entity_index: usize) {
-        self.introduced_indexes.remove(&entity_index);
+    pub fn mark_introduced(&mut self, entity_indexes: impl IntoIterator<Item = usize>) {
+        self.introduced_indexes.extend(entity_indexes);
     }
 
     /// Replaces the reference to each new character in `text` with its introduction.
@@ -149,7 +148,7 @@ impl<'a> Realizer<'a> {
             Value::Phrase(phrase) if form.is_none() => {
                 return Some(self.introduce_characters(phrase, bindings));
             }
-            Value::Phrase(_) => return None,
+            Value::Phrase(_) | Value::Unbound => return None,
             Value::Entity(index) => *index,
         };
         let entity = &bindings.entities[index];

@@ -1,14 +1,20 @@
 //! Resolves a passage's scene template against the book's bindings.
 
-use crayonberry_types::{Actor, Expression, Layout, Pose, Scene, SceneProp};
+use crayonberry_types::{
+    Actor, BookPage, Expression, Figure, Layout, Outfit, Pose, Scene, SceneProp,
+};
 
 use crate::{
     bindings::Bindings,
     content::{SceneItem, SceneTemplate, parse_keyword},
+    prompt_index::PromptIndex,
+    text::{contains_phrase, pad_words},
 };
 
 /// The scene composer guarantees room for this many actors.
-pub const MAX_ACTOR_COUNT: usize = 4;
+const MAX_ACTOR_COUNT: usize = 4;
+/// More props than this crowd a picture.
+const MAX_PROP_COUNT: usize = 3;
 
 pub fn build_scene(
     template: &SceneTemplate,
@@ -33,6 +39,9 @@ pub fn build_scene(
     let find_asset = |subject: &str| {
         find_asset_id(subject, bindings).filter(|id| !excluded_asset_ids.contains(id))
     };
+    let place_outfit = bindings
+        .get_outfit()
+        .filter(|_| template.background.is_none());
     let mut expression = Expression::default();
     let mut drawn_indexes = Vec::new();
     for item in template.items.iter().chain(&list_followers(template)) {
@@ -58,6 +67,10 @@ pub fn build_scene(
                 },
                 expression,
                 held_prop_id,
+                outfit: match (&actor.figure, actor.outfit) {
+                    (Figure::Person { .. }, Outfit::Everyday) => place_outfit.unwrap_or_default(),
+                    (_, outfit) => outfit,
+                },
                 ..actor.clone()
             });
         } else if let Some(asset_id) = find_asset(&item.subject) {
@@ -66,6 +79,74 @@ pub fn build_scene(
     }
     scene.actors.truncate(MAX_ACTOR_COUNT);
     scene
+}
+
+/// Adds the things that the page's narration names, and the characters who speak on it. The author
+/// alone decides when `hidden_index` is seen, since a story often names what it is looking for.
+pub fn add_mentioned_entities(
+    page: &mut BookPage,
+    bindings: &Bindings,
+    index: &PromptIndex,
+    hidden_index: Option<usize>,
+) {
+    let narration = pad_words(
+        &page
+            .text
+            .split('"')
+            .step_by(2)
+            .collect::<Vec<_>>()
+            .join(" "),
+    );
+    let mut entity_indexes = bindings.list_entity_indexes();
+    entity_indexes.extend(index.list_object_indexes());
+    entity_indexes.retain(|entity_index| {
+        Some(*entity_index) != hidden_index && Some(*entity_index) != bindings.get_index("setting")
+    });
+    let scene = &mut page.scene;
+    for entity in entity_indexes
+        .into_iter()
+        .map(|entity_index| &bindings.entities[entity_index])
+    {
+        if let Some(actor) = &entity.actor {
+            let is_speaker = ["said", "asked", "cried"].iter().any(|verb| {
+                page.text
+                    .contains(&format!("\" {verb} {}", entity.reference))
+            });
+            let is_drawn = scene
+                .actors
+                .iter()
+                .any(|other| other.figure == actor.figure);
+            if is_speaker
+                && !is_drawn
+                && scene.actors.len() < MAX_ACTOR_COUNT
+                && scene.layout == Layout::Wide
+            {
+                scene.actors.push(actor.clone());
+            }
+        } else if let Some(asset_id) = &entity.noun.asset_id {
+            let drawn_ids = scene.props.iter().map(|prop| &prop.asset_id);
+            let held_ids = scene
+                .actors
+                .iter()
+                .filter_map(|actor| actor.held_prop_id.as_ref());
+            let is_new = !drawn_ids
+                .chain(held_ids)
+                .chain(&scene.excluded_asset_ids)
+                .any(|id| id == asset_id);
+            let phrases = ["a", "an", "the", "some"]
+                .map(|determiner| format!("{determiner} {}", entity.noun.format_bare()));
+            let is_prompt_noun = index.prompt.objects.contains(&entity.noun);
+            let is_named = contains_phrase(&narration, &phrases)
+                || (is_prompt_noun && contains_phrase(&narration, &entity.list_terms()));
+            if is_new && is_named && scene.props.len() < MAX_PROP_COUNT {
+                scene.props.push(SceneProp {
+                    asset_id: asset_id.clone(),
+                    count: if entity.noun.is_plural { 2 } else { 1 },
+                    ..SceneProp::default()
+                });
+            }
+        }
+    }
 }
 
 /// The rest of the party appears wherever the lead and the pal are together.

@@ -53,8 +53,12 @@ pub fn contains_phrase(padded_words: &str, phrases: &[impl AsRef<str>]) -> bool 
 
 /// Tells whether a word of `text` starts with `term`, ignoring case.
 pub fn contains_term(text: &str, term: &str) -> bool {
-    let text = text.to_lowercase();
-    text.match_indices(&term.to_lowercase())
+    contains_lowercase_term(&text.to_lowercase(), &term.to_lowercase())
+}
+
+/// As `contains_term`, for a text and a term that are in lower case already.
+pub fn contains_lowercase_term(text: &str, term: &str) -> bool {
+    text.match_indices(term)
         .any(|(index, _)| !text[..index].ends_with(char::is_alphanumeric))
 }
 

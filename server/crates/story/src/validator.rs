@@ -30,7 +30,8 @@ pub enum Fault {
     UnbalancedQuotes(String),
     UnusedSetUp(String),
     ExcludedWord,
-    UnsafeText,
+    /// The share of four-word sequences that the run's books would have in common.
+    SharedWording(f64),
     EmptyScene(String),
     PageCount(usize),
     PageLength(String, usize),

@@ -1,4 +1,4 @@
-//! Ranks the plots that suit a prompt, and writes the best three.
+//! Writes the best three books for a prompt.
 
 use crayonberry_prompt::{ParsedPrompt, check_safety};
 use crayonberry_types::{Book, DetailLevel, Pronouns, StoryInput};
@@ -8,54 +8,51 @@ use rand_chacha::ChaCha8Rng;
 use crate::{
     StoryError,
     composer::Composer,
-    content::{Content, Plot, Structure, get_content},
+    content::{Content, PremiseKind, Structure, get_content},
+    coverage::compute_noun_penalty,
     exclusions::Exclusions,
     normalization::normalize_prompt,
+    overlap::compute_shared_sequence_ratio,
     planner::Planner,
-    premise::{Premise, list_premises},
+    premise::Premise,
     prompt_index::PromptIndex,
+    ranking::{Candidate, RECENT_PASSAGE_COUNT, Source, rank_candidates},
+    storyline::{Storyline, build_storyline},
     text::apply_typography,
     validator::{Fault, join_pages, list_faults},
 };
 
-// These adjust the scores of `premise`.
-const TONE_BONUS: i32 = 6;
-/// For each precondition of a plot, which was then written for prompts like this one.
-const SPECIFIC_PLOT_BONUS: i32 = 12;
-const MAX_RANDOM_BONUS: i32 = 8;
-const READABILITY_FAULT_PENALTY: i32 = 3;
+// These are subtracted from a candidate's score.
 const FAULT_PENALTY: i32 = 150;
 const UNUSABLE_PENALTY: i32 = 5000;
-/// The penalty of a recently read plot grows from the first value to the second, newest.
-const REUSE_PENALTY: (i32, i32) = (75, 110);
 
-/// Fifteen books of twelve pages.
-const RECENT_PASSAGE_COUNT: usize = 180;
 /// A book with a fault is written again with other random choices, up to this many times in all.
-const ATTEMPT_COUNT: usize = 2;
+const ATTEMPT_COUNT: usize = 3;
+/// A multiple of every usual number of alternatives, so that each is equally likely to be first.
+const VARIANT_COUNT: usize = 60;
+const MAX_SHARED_SEQUENCE_RATIO: f64 = 0.05;
 
 /// A book with what the planner knows about it.
 #[derive(Debug, Clone)]
 pub struct Draft {
     pub book: Book,
+    /// The id of the plot, or of the thread for a book of episodes.
     pub plot_id: String,
     pub structure: Structure,
     pub faults: Vec<Fault>,
 }
 
-struct Candidate<'a> {
-    plot: &'a Plot,
-    premise: Premise,
-    score: i32,
-}
-
 struct Writer<'a> {
     content: &'a Content,
     index: PromptIndex<'a>,
+    storyline: Storyline,
     exclusions: Exclusions,
     level: DetailLevel,
+    recent_passage_ids: &'a [String],
     seed: u64,
     rng: ChaCha8Rng,
+    /// The books of the run that are already chosen.
+    chosen_books: Vec<Book>,
 }
 
 /// Writes three drafts that differ in plot structure.
@@ -66,18 +63,19 @@ pub fn write_drafts(
     seed: u64,
 ) -> Result<[Draft; 3], StoryError> {
     let prompt = normalize_prompt(prompt);
-    let mut writer = Writer::new(input, &prompt, seed)?;
-    let mut candidates = writer.rank_candidates(recent_passage_ids);
-    let first_variant = writer.rng.random_range(0..60);
-    let mut write_next = |position: usize| {
-        let variant = first_variant + position;
-        let mut draft = writer.write_best_draft(&candidates, variant)?;
-        while draft.faults.contains(&Fault::UnsafeText) {
-            candidates.retain(|candidate| candidate.plot.id != draft.plot_id);
-            draft = writer.write_best_draft(&candidates, variant)?;
+    let mut writer = Writer::new(input, &prompt, recent_passage_ids, seed)?;
+    let mut candidates = writer.rank_candidates();
+    let first_variant = writer.rng.random_range(0..VARIANT_COUNT);
+    let mut write_next = |position: usize| loop {
+        let mut draft = writer.write_best_draft(&candidates, first_variant + position)?;
+        // The safety check costs more than writing a book, so only the best book gets it.
+        if is_safe(&draft.book) {
+            candidates.retain(|candidate| candidate.get_structure() != draft.structure);
+            writer.finish_text(&mut draft);
+            writer.chosen_books.push(draft.book.clone());
+            return Ok(draft);
         }
-        candidates.retain(|candidate| candidate.plot.structure != draft.structure);
-        Ok(draft)
+        candidates.retain(|candidate| candidate.get_id() != draft.plot_id);
     };
     Ok([write_next(0)?, write_next(1)?, write_next(2)?])
 }
@@ -89,9 +87,9 @@ pub fn write_all_drafts(
     seed: u64,
 ) -> Result<Vec<Draft>, StoryError> {
     let prompt = normalize_prompt(prompt);
-    let mut writer = Writer::new(input, &prompt, seed)?;
-    let variant = writer.rng.random_range(0..60);
-    let candidates = writer.rank_candidates(&[]);
+    let mut writer = Writer::new(input, &prompt, &[], seed)?;
+    let variant = writer.rng.random_range(0..VARIANT_COUNT);
+    let candidates = writer.rank_candidates();
     Ok(candidates
         .iter()
         .filter_map(|candidate| writer.write_draft(candidate, variant))
@@ -99,55 +97,40 @@ pub fn write_all_drafts(
 }
 
 impl<'a> Writer<'a> {
-    fn new(input: &StoryInput, prompt: &'a ParsedPrompt, seed: u64) -> Result<Self, StoryError> {
+    fn new(
+        input: &'a StoryInput,
+        prompt: &'a ParsedPrompt,
+        recent_passage_ids: &'a [String],
+        seed: u64,
+    ) -> Result<Self, StoryError> {
         if prompt.rejection.is_some() || prompt.cast.is_empty() {
             return Err(StoryError::PromptNotAccepted);
         }
         let content = get_content()?;
+        let index = PromptIndex::new(input, prompt, content);
         Ok(Self {
             content,
-            index: PromptIndex::new(input, prompt, content),
+            storyline: build_storyline(&index, &content.episode_rules),
+            index,
             exclusions: Exclusions::new(prompt),
             level: DetailLevel::from_age(input.child_age),
+            recent_passage_ids: &recent_passage_ids[recent_passage_ids
+                .len()
+                .saturating_sub(RECENT_PASSAGE_COUNT)..],
             seed,
             rng: ChaCha8Rng::seed_from_u64(seed),
+            chosen_books: Vec::new(),
         })
     }
 
-    fn rank_candidates(&mut self, recent_passage_ids: &[String]) -> Vec<Candidate<'a>> {
-        let mut candidates = Vec::new();
-        for premise in list_premises(&self.index, self.content) {
-            for plot in self
-                .content
-                .plots
-                .iter()
-                .filter(|plot| plot.premises.contains(&premise.kind))
-            {
-                if plot.requires.iter().any(|slot| {
-                    self.content.cues.contains_key(slot)
-                        && !self.index.cue_flags.contains(&slot.as_str())
-                }) {
-                    continue;
-                }
-                let has_tone = self
-                    .index
-                    .prompt
-                    .tone
-                    .is_some_and(|tone| plot.tones.contains(&tone));
-                let score = premise.score
-                    + SPECIFIC_PLOT_BONUS * plot.requires.len() as i32
-                    + TONE_BONUS * i32::from(has_tone)
-                    + self.rng.random_range(0..=MAX_RANDOM_BONUS)
-                    - compute_reuse_penalty(plot, recent_passage_ids);
-                candidates.push(Candidate {
-                    plot,
-                    premise,
-                    score,
-                });
-            }
-        }
-        candidates.sort_by_key(|candidate| -candidate.score);
-        candidates
+    fn rank_candidates(&mut self) -> Vec<Candidate<'a>> {
+        rank_candidates(
+            &self.index,
+            &self.storyline,
+            self.content,
+            self.recent_passage_ids,
+            &mut self.rng,
+        )
     }
 
     fn write_best_draft(
@@ -157,17 +140,20 @@ impl<'a> Writer<'a> {
     ) -> Result<Draft, StoryError> {
         let mut best: Option<(i32, Draft)> = None;
         for candidate in candidates {
+            let mut score_limit = candidate.score;
             for attempt in 0..ATTEMPT_COUNT {
                 if best
                     .as_ref()
-                    .is_some_and(|(best_score, _)| *best_score >= candidate.score)
+                    .is_some_and(|(best_score, _)| *best_score >= score_limit)
                 {
                     break;
                 }
+                // The other books of the run have the next two variants.
                 let Some(draft) = self.write_draft(candidate, variant + 3 * attempt) else {
                     break;
                 };
-                let score = candidate.score - draft.faults.iter().map(get_penalty).sum::<i32>();
+                score_limit = candidate.score - compute_noun_penalty(&draft.book, &self.index);
+                let score = score_limit - draft.faults.iter().map(get_penalty).sum::<i32>();
                 if best
                     .as_ref()
                     .is_none_or(|(best_score, _)| score > *best_score)
@@ -176,63 +162,60 @@ impl<'a> Writer<'a> {
                 }
             }
         }
-        let (_, mut draft) = best.ok_or(StoryError::NoSuitablePlot)?;
-        // The safety check costs more than writing a book, so only the chosen book gets it.
-        // Its rules match words anywhere in a text, so each page is checked on its own.
-        if draft
-            .book
-            .pages
-            .iter()
-            .any(|page| check_safety(&page.text).is_err())
-        {
-            draft.faults.push(Fault::UnsafeText);
-        }
-        self.finish_text(&mut draft);
-        Ok(draft)
+        best.map(|(_, draft)| draft)
+            .ok_or(StoryError::NoSuitablePlot)
     }
 
-    /// Returns `None` when the plot's preconditions do not hold.
+    /// Returns `None` when the candidate's preconditions do not hold.
     fn write_draft(&mut self, candidate: &Candidate, variant: usize) -> Option<Draft> {
-        let Candidate { plot, premise, .. } = candidate;
-        let (index, content, exclusions, level) =
-            (&self.index, self.content, &self.exclusions, self.level);
+        let (index, content, exclusions) = (&self.index, self.content, &self.exclusions);
         let mut rng = ChaCha8Rng::seed_from_u64(self.rng.random());
-        let planner = Planner {
+        let create_planner = |premise| Planner {
             index,
             content,
             exclusions,
             premise,
             variant,
             seed: self.seed,
-            rng: &mut rng,
+            rng: rng.clone(),
         };
-        let bindings = planner.bind_slots();
-        if !plot.requires.iter().all(|slot| bindings.is_bound(slot))
-            || plot.forbids.iter().any(|slot| bindings.is_bound(slot))
-        {
-            return None;
-        }
+        let plan = match &candidate.source {
+            Source::Plot {
+                plot,
+                premise,
+                backstory,
+            } => create_planner(*premise).plan_plot(plot, backstory),
+            Source::Thread(thread) => create_planner(Premise::new(PremiseKind::Explore, 0, None))
+                .plan_episodes(thread, &self.storyline, self.recent_passage_ids),
+        }?;
         let composer = Composer {
             index,
+            storyline: &self.storyline,
             content,
             exclusions,
-            premise,
-            plot,
-            bindings,
-            level,
+            plan: &plan,
+            level: self.level,
+            recent_passage_ids: self.recent_passage_ids,
             variant,
         };
-        let (book, motif) = composer.compose_book(&rng);
-        let mut faults = list_faults(&book, level, &motif, &self.list_pronouns());
-        let text = format!("{}. {} {}", book.title, book.summary, join_pages(&book));
-        if exclusions.matches_text(&text) {
+        let (book, motif) = composer.compose_book(&ChaCha8Rng::seed_from_u64(rng.random()));
+        let mut faults = list_faults(&book, self.level, &motif, &self.list_pronouns());
+        if exclusions.matches_text(&format!(
+            "{}. {} {}",
+            book.title,
+            book.summary,
+            join_pages(&book)
+        )) {
             faults.push(Fault::ExcludedWord);
         }
-
+        let shared_ratio = compute_shared_sequence_ratio(self.chosen_books.iter().chain([&book]));
+        if shared_ratio > MAX_SHARED_SEQUENCE_RATIO {
+            faults.push(Fault::SharedWording(shared_ratio));
+        }
         Some(Draft {
             book,
-            plot_id: plot.id.clone(),
-            structure: plot.structure,
+            plot_id: plan.id.to_owned(),
+            structure: plan.structure,
             faults,
         })
     }
@@ -243,13 +226,12 @@ impl<'a> Writer<'a> {
             Pronouns::He => &["he", "him", "his", "himself"],
             Pronouns::They => &[],
         };
-        self.index
+        let pronouns = self
+            .index
             .entities
             .iter()
-            .filter_map(|entity| entity.pronouns)
-            .flat_map(list_forms)
-            .copied()
-            .collect()
+            .filter_map(|entity| entity.pronouns);
+        pronouns.flat_map(list_forms).copied().collect()
     }
 
     fn finish_text(&self, draft: &mut Draft) {
@@ -267,20 +249,16 @@ impl<'a> Writer<'a> {
     }
 }
 
+/// The safety rules match words anywhere in a text, so each page is checked on its own.
+fn is_safe(book: &Book) -> bool {
+    book.pages
+        .iter()
+        .all(|page| check_safety(&page.text).is_ok())
+}
+
 fn get_penalty(fault: &Fault) -> i32 {
     match fault {
         Fault::UnfilledSlot(_) => UNUSABLE_PENALTY,
-        _ if fault.is_readability() => READABILITY_FAULT_PENALTY,
         _ => FAULT_PENALTY,
     }
-}
-
-fn compute_reuse_penalty(plot: &Plot, recent_passage_ids: &[String]) -> i32 {
-    let is_in_plot = |id: &String| plot.pages.iter().any(|passage| passage.id == *id);
-    let (oldest_penalty, newest_penalty) = REUSE_PENALTY;
-    let mut recent_ids = recent_passage_ids.iter().rev().take(RECENT_PASSAGE_COUNT);
-    recent_ids.position(is_in_plot).map_or(0, |distance| {
-        newest_penalty
-            - (newest_penalty - oldest_penalty) * distance as i32 / RECENT_PASSAGE_COUNT as i32
-    })
 }

@@ -8,7 +8,8 @@ use anyhow::{Context, ensure};
 use crayonberry_generate::{generate_books, generate_illustration};
 use crayonberry_prompt::{list_themes, parse_prompt};
 use crayonberry_types::{
-    Book, CharacterKind, DetailLevel, PromptStatus, Pronouns, SavedCharacter, StoryInput,
+    Appearance, Book, CharacterKind, DetailLevel, HairStyle, PromptStatus, Pronouns,
+    SavedCharacter, StoryInput,
 };
 use serde_json::json;
 
@@ -41,6 +42,15 @@ pub struct Arguments {
     /// The child's pronouns: she, he or they.
     #[arg(long)]
     pronouns: Option<Pronouns>,
+    /// The child's hair in the pictures, such as bob, curly or hijab. The default suits the pronouns.
+    #[arg(long)]
+    hair_style: Option<HairStyle>,
+    /// Draws the child with glasses.
+    #[arg(long)]
+    glasses: bool,
+    /// Draws the child in a wheelchair.
+    #[arg(long)]
+    wheelchair: bool,
     /// Makes the hero a saved character: toy, pet, drawing or person.
     #[arg(long, requires = "child_name")]
     hero_kind: Option<CharacterKind>,
@@ -107,6 +117,15 @@ fn build_input(arguments: &Arguments) -> anyhow::Result<StoryInput> {
         child_name: arguments.child_name.clone().unwrap_or(hero_name),
         child_age: arguments.age,
         child_pronouns: arguments.pronouns,
+        child_appearance: Appearance {
+            hair_style: arguments.hair_style.unwrap_or(match arguments.pronouns {
+                Some(Pronouns::She) => HairStyle::Pigtails,
+                Some(Pronouns::He) => HairStyle::Short,
+                Some(Pronouns::They) | None => HairStyle::Curly,
+            }),
+            has_glasses: arguments.glasses,
+            uses_wheelchair: arguments.wheelchair,
+        },
         hero_character_id: character.as_ref().map(|character| character.id.clone()),
         characters: character.into_iter().collect(),
         prompt,

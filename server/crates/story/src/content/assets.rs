@@ -6,7 +6,7 @@ use super::{Content, SceneTemplate, get_content};
 use crate::{StoryError, entity::Entity};
 
 /// The phrase slots whose values are background ids.
-const BACKGROUND_SLOTS: [&str; 2] = ["background", "room"];
+const BACKGROUND_SLOTS: [&str; 3] = ["background", "room", "origin"];
 
 #[derive(Debug, Default)]
 pub struct ArtworkIds {
@@ -46,6 +46,7 @@ pub fn list_artwork_ids() -> Result<ArtworkIds, StoryError> {
         &content.concerns,
         &content.fears,
         &content.chores,
+        &content.contests,
     ];
     for pack in tables.iter().flat_map(|table| table.packs.values()) {
         let notations = pack
@@ -64,11 +65,17 @@ pub fn list_artwork_ids() -> Result<ArtworkIds, StoryError> {
 }
 
 fn list_scenes(content: &Content) -> impl Iterator<Item = &SceneTemplate> {
-    let connectives = &content.connectives;
     let plot_passages = content.plots.iter().flat_map(|plot| &plot.pages);
+    let thread_passages = content.threads.iter().flat_map(|thread| {
+        let variants = thread.episodes.values().flatten();
+        variants
+            .flat_map(|variant| &variant.pages)
+            .chain(&thread.openings)
+            .chain(&thread.closings)
+    });
     let passages = plot_passages
-        .chain(&connectives.interludes)
-        .chain(&connectives.twists);
+        .chain(thread_passages)
+        .chain(content.portraits.list_passages());
     passages
         .map(|passage| &passage.scene)
         .chain(content.plots.iter().map(|plot| &plot.cover))
@@ -81,7 +88,7 @@ mod tests {
     use strum::VariantArray;
 
     use super::*;
-    use crate::Structure;
+    use crate::{Structure, content::EpisodeKind};
 
     #[test]
     fn every_plot_structure_has_a_plot() {
@@ -92,6 +99,19 @@ mod tests {
             .map(|plot| plot.structure)
             .collect();
         assert_eq!(structures.len(), Structure::VARIANTS.len());
+    }
+
+    #[test]
+    fn every_thread_tells_every_kind_of_episode() {
+        for thread in &get_content().unwrap().threads {
+            for kind in EpisodeKind::VARIANTS {
+                assert!(
+                    thread.episodes.contains_key(kind),
+                    "{} lacks {kind}",
+                    thread.id
+                );
+            }
+        }
     }
 
     #[test]

@@ -1,18 +1,25 @@
 //! The authored content, read from the crate's `content` directory and validated once.
 
 mod assets;
+mod episode;
 mod pack;
 mod plot;
+mod portrait;
 mod scene_template;
 mod template;
 
-use std::{collections::BTreeMap, sync::LazyLock};
+use std::{
+    collections::{BTreeMap, HashMap},
+    sync::LazyLock,
+};
 
 use crayonberry_prompt::ConcernKind;
 use rust_embed::Embed;
 use serde::{Deserialize, de::DeserializeOwned};
 
-pub use self::{assets::*, pack::*, plot::*, scene_template::*, template::*};
+pub use self::{
+    assets::*, episode::*, pack::*, plot::*, portrait::*, scene_template::*, template::*,
+};
 use crate::StoryError;
 
 #[derive(Embed)]
@@ -21,6 +28,9 @@ struct ContentFiles;
 
 pub struct Content {
     pub plots: Vec<Plot>,
+    pub threads: Vec<Thread>,
+    pub episode_rules: EpisodeRules,
+    pub portraits: Portraits,
     pub connectives: Connectives,
     pub vocabulary: Vocabulary,
     pub settings: PackTable,
@@ -34,37 +44,43 @@ pub struct Content {
     pub concerns: PackTable,
     pub fears: PackTable,
     pub chores: PackTable,
+    pub contests: PackTable,
     /// Flags for plots, each with the words of a prompt that bind it.
     pub cues: BTreeMap<String, Vec<String>>,
 }
 
-/// Text for the parts of a prompt that the plot itself has no slot for.
+/// The words between and around the passages.
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
 pub struct Connectives {
-    pub asides: Asides,
-    /// Pages about a noun, which is bound to `topic`.
-    pub interludes: Vec<Passage>,
-    /// Pages about a clause that follows the plot's own, which is bound to `event`.
-    pub twists: Vec<Passage>,
+    /// The verb phrase of an episode that has neither a usable clause nor a task of its kind.
+    pub fallback_task: String,
+    /// What a title calls a book of episodes that has no noun to name.
+    pub fallback_topic: String,
+    pub introductions: Introductions,
+    pub links: Links,
 }
 
-/// Single sentences about `topic`. Each book of a run takes a different one.
+/// Single sentences for a first page. Each book of a run takes a different one.
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
-pub struct Asides {
+pub struct Introductions {
     pub lead: Vec<Template>,
     pub pal: Vec<Template>,
     pub party: Vec<Template>,
     pub companion: Vec<Template>,
     pub comforter: Vec<Template>,
-    pub character: Vec<Template>,
     pub setting: Vec<Template>,
-    pub sequel: Vec<Template>,
-    pub descriptor: Vec<Template>,
-    pub noun: Vec<Template>,
-    pub concern: Vec<Template>,
-    pub closing: Vec<Template>,
+}
+
+/// The values of an episode's `when` slot, by how it follows the previous episode.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Links {
+    pub first: Vec<String>,
+    pub next: Vec<String>,
+    pub trouble: Vec<String>,
+    pub result: Vec<String>,
 }
 
 #[derive(Debug, Deserialize)]
@@ -77,6 +93,10 @@ pub struct Vocabulary {
     pub implicit_verbs: Vec<String>,
     /// Verbs that name no activity, so that their clause cannot be a plot's task.
     pub stative_verbs: Vec<String>,
+    /// Verbs of a character's note that tell what the character is like.
+    pub habit_verbs: Vec<String>,
+    /// The setting pack of each premise whose plots happen in one place.
+    pub premise_settings: HashMap<PremiseKind, String>,
     /// Names for a pal whom the prompt does not supply.
     pub pal_names: Vec<String>,
     /// Phrases, each with another that can always stand in for it.
@@ -139,12 +159,14 @@ pub fn get_content() -> Result<&'static Content, StoryError> {
 fn load_content() -> Result<Content, StoryError> {
     let mut plots: Vec<Plot> = load_plots("plots/")?.into_values().collect();
     plots.extend(load_concern_plots()?);
-    let mut connectives: Connectives = load_file("connectives.toml")?;
-    assign_passage_ids(&mut connectives.interludes, "interlude");
-    assign_passage_ids(&mut connectives.twists, "twist");
+    let mut portraits: Portraits = load_file("portraits.toml")?;
+    portraits.assign_passage_ids();
     Ok(Content {
         plots,
-        connectives,
+        threads: load_threads()?,
+        episode_rules: load_file("episodes/rules.toml")?,
+        portraits,
+        connectives: load_file("connectives.toml")?,
         vocabulary: load_file("vocabulary.toml")?,
         settings: load_file("packs/settings.toml")?,
         creatures: load_file("packs/creatures.toml")?,
@@ -157,6 +179,7 @@ fn load_content() -> Result<Content, StoryError> {
         concerns: load_file("packs/concerns.toml")?,
         fears: load_file("packs/fears.toml")?,
         chores: load_file("packs/chores.toml")?,
+        contests: load_file("packs/contests.toml")?,
         cues: load_file("cues.toml")?,
     })
 }
@@ -173,6 +196,29 @@ fn load_plots(directory: &str) -> Result<BTreeMap<String, Plot>, StoryError> {
         }
     }
     Ok(plots)
+}
+
+fn load_threads() -> Result<Vec<Thread>, StoryError> {
+    const DIRECTORY: &str = "episodes/threads/";
+    let load_thread = |path: String| {
+        let mut thread: Thread = load_file(&path)?;
+        thread.id = path
+            .trim_start_matches(DIRECTORY)
+            .trim_end_matches(".toml")
+            .to_owned();
+        assign_passage_ids(&mut thread.openings, &format!("{}/opening", thread.id));
+        assign_passage_ids(&mut thread.closings, &format!("{}/closing", thread.id));
+        for (kind, variants) in &mut thread.episodes {
+            for (variant, number) in variants.iter_mut().zip(1..) {
+                assign_passage_ids(
+                    &mut variant.pages,
+                    &format!("{}/{kind}-{number}", thread.id),
+                );
+            }
+        }
+        Ok(thread)
+    };
+    list_files(DIRECTORY).into_iter().map(load_thread).collect()
 }
 
 fn load_concern_plots() -> Result<Vec<Plot>, StoryError> {

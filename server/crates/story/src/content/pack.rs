@@ -28,6 +28,15 @@ pub struct Pack {
     pub phrases: BTreeMap<String, String>,
 }
 
+impl Pack {
+    pub fn from_nouns(nouns: BTreeMap<String, String>) -> Self {
+        Self {
+            nouns,
+            ..Self::default()
+        }
+    }
+}
+
 /// The packs of one file, with inheritance resolved.
 #[derive(Debug, Default, Deserialize)]
 #[serde(try_from = "BTreeMap<String, Pack>")]

@@ -1,6 +1,6 @@
 //! Plots and their passages.
 
-use crayonberry_prompt::{ConcernKind, NounClass, Tone};
+use crayonberry_prompt::{ConcernKind, Tone};
 use crayonberry_types::DetailLevel;
 use serde::Deserialize;
 use strum::VariantArray;
@@ -43,7 +43,6 @@ pub enum PremiseKind {
     Deliver,
     Discover,
     Dwelling,
-    Events,
     Explore,
     Farewell,
     Fear,
@@ -86,6 +85,12 @@ pub enum PremiseKind {
     Concern(ConcernKind),
 }
 
+impl PremiseKind {
+    pub fn is_concern(self) -> bool {
+        matches!(self, Self::Concern(_))
+    }
+}
+
 #[derive(Debug, Clone, Deserialize)]
 #[serde(deny_unknown_fields)]
 pub struct Plot {
@@ -104,7 +109,7 @@ pub struct Plot {
     pub tones: Vec<Tone>,
     /// Words that the opening pages set up and the closing pages pay off.
     pub motif: Template,
-    /// The number of the page that interludes follow.
+    #[allow(dead_code, reason = "plots are being cleared of it")]
     pub interlude_after: Option<usize>,
     pub title: Template,
     pub summary: Template,
@@ -120,9 +125,6 @@ pub struct Passage {
     pub id: String,
     /// In a concern's arc, the number of the page that the passage becomes.
     pub number: Option<usize>,
-    /// In an interlude, the classes of noun that it can be about.
-    #[serde(default)]
-    pub classes: Vec<NounClass>,
     /// A slot without which the page is left out.
     pub requires: Option<String>,
     pub scene: SceneTemplate,

@@ -298,9 +298,6 @@ fn is_only_quoted(index: &PromptIndex, premise: &Premise, cast_index: usize) -> 
         || member
             .owner_index
             .is_some_and(|owner| prompt.cast[owner].name.is_none());
-    let is_outside_plot = match premise.kind {
-        PremiseKind::Events => true,
-        _ => is_incidental && premise.clause_index.is_some() && !is_in_main_clause,
-    };
+    let is_outside_plot = is_incidental && premise.clause_index.is_some() && !is_in_main_clause;
     is_outside_plot && !is_first_subject && mentions().next().is_some()
 }

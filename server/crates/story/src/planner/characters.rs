@@ -6,7 +6,7 @@ use rand::seq::{IndexedRandom, SliceRandom};
 
 use super::{Planner, casting::Casting};
 use crate::{
-    bindings::Bindings,
+    bindings::{Bindings, PARTY_SLOTS},
     content::{Pack, PremiseKind},
     entity::Entity,
     premise::get_job,
@@ -26,23 +26,14 @@ impl Planner<'_> {
         bindings: &mut Bindings,
     ) -> Vec<usize> {
         let Casting { mut party, guests } = casting;
-        for slot in CHARACTER_SLOTS {
-            if let Some(index) = bindings.get_index(slot) {
-                bindings.entities[index] = bindings.entities[index].clone().into_character();
-            }
-        }
-        let extras = [
-            self.list_sleepers(),
-            self.list_group_members(),
-            self.list_residents(setting_pack),
-        ]
-        .concat();
-        let mut extras: Vec<usize> = extras
+        let group_members = [self.list_sleepers(), self.list_group_members()].concat();
+        let mut extras: Vec<usize> = group_members
             .into_iter()
             .map(|entity| bindings.add_entity(entity))
             .collect();
+        extras.extend(self.add_residents(setting_pack, bindings));
         if !can_talk(party.get(1), bindings) {
-            let pal_index = if self.is_concern() {
+            let pal_index = if self.premise.kind.is_concern() {
                 bindings.get_index("toy")
             } else if self.premise.kind == PremiseKind::Sleep && !extras.is_empty() {
                 Some(extras.remove(0))
@@ -52,24 +43,8 @@ impl Planner<'_> {
             party.splice(1..1, pal_index);
         }
         self.rename_companions(&party, bindings);
-        for (slot, index) in GUEST_SLOTS
-            .into_iter()
-            .zip(guests.into_iter().chain(extras))
-        {
-            bindings.bind_index(slot, index);
-        }
-        for (slot, index) in ["lead", "pal", "follower", "second_follower"]
-            .into_iter()
-            .zip(&party)
-        {
-            bindings.bind_index(slot, *index);
-        }
-        let buddy_position = if can_talk(party.get(2), bindings) {
-            2
-        } else {
-            1
-        };
-        bindings.bind_optional("buddy", party.get(buddy_position).copied());
+        bind_guests(guests.into_iter().chain(extras), bindings);
+        bind_party(&party, bindings);
         for (slot, preferred_slot, default_slot) in [
             ("confidant", "grownup", "pal"),
             ("culprit", "culprit", "critter"),
@@ -82,12 +57,28 @@ impl Planner<'_> {
                     .or(bindings.get_index(default_slot)),
             );
         }
-        let references: Vec<String> = party
-            .iter()
-            .map(|index| bindings.entities[*index].reference.clone())
-            .collect();
-        bindings.bind_phrase("party", format_list(&references));
         party
+    }
+
+    /// Makes characters of the packs' creatures, and returns the entity indexes of new residents.
+    pub(super) fn add_residents(
+        &mut self,
+        setting_pack: &Pack,
+        bindings: &mut Bindings,
+    ) -> Vec<usize> {
+        let creatures = &self.content.creatures;
+        for slot in CHARACTER_SLOTS {
+            if let Some(index) = bindings.get_index(slot) {
+                bindings.entities[index] = bindings.entities[index]
+                    .clone()
+                    .into_character()
+                    .with_pack_properties(creatures);
+            }
+        }
+        let residents = self.list_residents(setting_pack).into_iter();
+        residents
+            .map(|resident| bindings.add_entity(resident.with_pack_properties(creatures)))
+            .collect()
     }
 
     fn rename_companions(&mut self, party: &[usize], bindings: &mut Bindings) {
@@ -107,7 +98,7 @@ impl Planner<'_> {
             .iter()
             .filter(is_unused)
             .collect();
-        let mut names = names.sample(self.rng, party.len());
+        let mut names = names.sample(&mut self.rng, party.len());
         for index in party.iter().skip(1) {
             let member = self.index.prompt.cast.get(*index);
             let entity = &mut bindings.entities[*index];
@@ -134,7 +125,7 @@ impl Planner<'_> {
             .content
             .vocabulary
             .group_adjectives
-            .sample(self.rng, GUEST_SLOTS.len());
+            .sample(&mut self.rng, GUEST_SLOTS.len());
         let create_sleeper = |(noun, adjective): (&&Noun, &String)| {
             let noun = Noun {
                 is_plural: false,
@@ -162,7 +153,7 @@ impl Planner<'_> {
             .content
             .vocabulary
             .group_adjectives
-            .sample(self.rng, GUEST_SLOTS.len());
+            .sample(&mut self.rng, GUEST_SLOTS.len());
         let members = group_indexes.iter().cycle().zip(adjectives);
         members
             .map(|(index, adjective)| self.index.entities[*index].create_group_member(adjective))
@@ -175,7 +166,7 @@ impl Planner<'_> {
         for pack in [setting_pack, &self.content.settings.default_pack] {
             let source = pack.nouns.get("residents").map_or("", String::as_str);
             let mut notations: Vec<&str> = source.split('|').collect();
-            notations.shuffle(self.rng);
+            notations.shuffle(&mut self.rng);
             for notation in notations {
                 if residents.len() > GUEST_SLOTS.len() {
                     return residents;
@@ -201,25 +192,38 @@ fn can_talk(entity_index: Option<&usize>, bindings: &Bindings) -> bool {
         .is_some_and(|index| bindings.entities[*index].get_age_group() != Some(AgeGroup::Baby))
 }
 
-/// A setting's outfit, such as a spacesuit, is for all people; an activity's is for the lead alone.
-pub fn dress_party(
-    party: &[usize],
-    setting_outfit: Option<Outfit>,
-    activity_outfit: Option<Outfit>,
-    bindings: &mut Bindings,
-) {
-    for (position, entity_index) in party.iter().enumerate() {
-        let entity = &mut bindings.entities[*entity_index];
-        let is_person = entity.get_age_group().is_some();
-        let outfit = setting_outfit
-            .filter(|_| is_person)
-            .or(activity_outfit.filter(|_| position == 0));
-        if let Some(actor) = entity
-            .actor
-            .as_mut()
-            .filter(|actor| actor.outfit == Outfit::Everyday)
-        {
-            actor.outfit = outfit.unwrap_or_default();
-        }
+pub fn bind_guests(entity_indexes: impl IntoIterator<Item = usize>, bindings: &mut Bindings) {
+    for (slot, index) in GUEST_SLOTS.into_iter().zip(entity_indexes) {
+        bindings.bind_index(slot, index);
+    }
+}
+
+/// Binds the slots of the party's members. `buddy` is the third member, or else the pal.
+pub fn bind_party(party: &[usize], bindings: &mut Bindings) {
+    for (position, slot) in PARTY_SLOTS.into_iter().enumerate() {
+        bindings.unbind(slot);
+        bindings.bind_optional(slot, party.get(position).copied());
+    }
+    let buddy_position = if can_talk(party.get(2), bindings) {
+        2
+    } else {
+        1
+    };
+    bindings.bind_optional("buddy", party.get(buddy_position).copied());
+    let references: Vec<String> = party
+        .iter()
+        .map(|member| bindings.entities[*member].reference.clone())
+        .collect();
+    bindings.bind_phrase("party", format_list(&references));
+}
+
+/// The place's outfit, such as a spacesuit, comes before the activity's.
+pub fn dress_lead(activity_outfit: Option<Outfit>, bindings: &mut Bindings) {
+    let lead_index = bindings
+        .get_index("lead")
+        .filter(|_| bindings.get_outfit().is_none());
+    let actor = lead_index.and_then(|index| bindings.entities[index].actor.as_mut());
+    if let Some(actor) = actor.filter(|actor| actor.outfit == Outfit::Everyday) {
+        actor.outfit = activity_outfit.unwrap_or_default();
     }
 }

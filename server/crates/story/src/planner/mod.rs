@@ -2,62 +2,92 @@
 
 mod casting;
 mod characters;
+mod episode_clauses;
+mod episodes;
 mod nouns;
 mod packs;
+mod selection;
 mod setting;
 mod task;
 
 use crayonberry_prompt::{Clause, Noun, NounClass};
 use rand_chacha::ChaCha8Rng;
 
-pub use self::task::bind_illustration;
-use self::{casting::cast_characters, characters::dress_party, task::bind_clauses};
+use self::{casting::cast_characters, characters::dress_lead, task::bind_clauses};
 use crate::{
-    bindings::Bindings,
-    content::{Content, PremiseKind},
+    bindings::{Bindings, Slots},
+    content::{Content, Passage, Plot, PremiseKind},
     entity::Entity,
     exclusions::Exclusions,
+    plan::{Plan, Section},
     premise::{Premise, get_job},
     prompt_index::PromptIndex,
+    scene::build_scene,
 };
 
 pub struct Planner<'a> {
     pub index: &'a PromptIndex<'a>,
     pub content: &'a Content,
     pub exclusions: &'a Exclusions,
-    pub premise: &'a Premise,
+    /// In a book of episodes, this describes the episode that is being planned.
+    pub premise: Premise,
     /// Selects among a pack slot's alternatives. It differs between the books of a run.
     pub variant: usize,
     /// The seed of the whole run.
     pub seed: u64,
-    pub rng: &'a mut ChaCha8Rng,
+    pub rng: ChaCha8Rng,
 }
 
 impl<'a> Planner<'a> {
-    pub fn bind_slots(mut self) -> Bindings {
+    /// Returns `None` when the plot's preconditions do not hold.
+    pub fn plan_plot(mut self, plot: &'a Plot, backstory: &[usize]) -> Option<Plan<'a>> {
+        let mut bindings = self.create_bindings();
+        let casting = cast_characters(self.index, &self.premise, &mut bindings);
+        let packs = self.select_packs(&casting);
+        let setting_pack = self.bind_setting(&packs.relevant, &casting.party, &mut bindings);
+        for pack in packs.all {
+            self.bind_pack(pack, &mut bindings);
+        }
+        self.bind_setting_pack(setting_pack, &mut bindings);
+        self.bind_prompt_nouns(&mut bindings);
+        let party = self.bind_characters(casting, setting_pack, &mut bindings);
+        bind_clauses(self.index, &self.premise, &party, &mut bindings);
+        dress_lead(
+            packs.relevant.iter().find_map(|pack| pack.outfit),
+            &mut bindings,
+        );
+        let is_bound = |slot: &String| bindings.is_bound(slot);
+        if !plot.requires.iter().all(is_bound) || plot.forbids.iter().any(is_bound) {
+            return None;
+        }
+        let is_present = |passage: &&Passage| passage.requires.as_ref().is_none_or(is_bound);
+        let section = Section {
+            passages: plot.pages.iter().filter(is_present).collect(),
+            slots: Slots::default(),
+        };
+        Some(Plan {
+            id: &plot.id,
+            structure: plot.structure,
+            premise_kind: Some(self.premise.kind),
+            title: &plot.title,
+            summary: &plot.summary,
+            motif: &plot.motif,
+            cover: build_scene(&plot.cover, &bindings, &self.exclusions.asset_ids),
+            backstory: backstory.to_vec(),
+            bindings,
+            sections: vec![section],
+        })
+    }
+
+    /// Returns the prompt's entities, with the slots that every book has.
+    fn create_bindings(&self) -> Bindings {
         let mut bindings = Bindings::new(self.index.entities.clone());
         bindings.bind_index("hero", 0);
         bindings.bind_index("child", self.index.child_index);
         for flag in &self.index.cue_flags {
             bindings.bind_flag(flag);
         }
-        let casting = cast_characters(self.index, self.premise, &mut bindings);
-        let packs = self.select_packs(&casting);
-        let setting_pack = self.bind_setting(&packs.relevant, &mut bindings);
-        for pack in packs.all.iter().chain([&setting_pack]) {
-            self.bind_pack(pack, &mut bindings);
-        }
-        self.bind_prompt_nouns(&mut bindings);
-        let party = self.bind_characters(casting, setting_pack, &mut bindings);
-        bind_clauses(self.index, self.premise, &party, &mut bindings);
-        let activity_outfit = packs.relevant.iter().find_map(|pack| pack.outfit);
-        dress_party(&party, setting_pack.outfit, activity_outfit, &mut bindings);
-        self.bind_pack_properties(&mut bindings);
         bindings
-    }
-
-    fn is_concern(&self) -> bool {
-        matches!(self.premise.kind, PremiseKind::Concern(_))
     }
 
     fn get_clause(&self) -> Option<&'a Clause> {

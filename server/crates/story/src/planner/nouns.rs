@@ -21,6 +21,7 @@ const NIGHT_WORDS: [&str; 6] = [
     "sleeping",
     "sleeps",
 ];
+const MOUNT_PACK_ID: &str = "mount";
 const HIGH_PLACES: [&str; 5] = ["tree", "roof", "tower", "cliff", "ladder"];
 
 impl Planner<'_> {
@@ -38,7 +39,6 @@ impl Planner<'_> {
                 && !HIDING_PLACES.contains(&noun.lemma.as_str())
                 && noun.class != NounClass::Food
         };
-        bindings.bind_optional("vehicle", self.find_vehicle());
         bindings.bind_optional("snack", self.find_spare_object(is_snack));
         bindings.bind_optional("stuff", self.find_spare_object(is_stuff));
         bindings.bind_optional("marvel", self.find_spare_object(is_place));
@@ -69,10 +69,8 @@ impl Planner<'_> {
             };
             bindings.bind_optional("token", self.find_spare_object(is_one_thing));
         }
-        // One vehicle is ridden, even when the prompt says "trains".
-        if let Some(vehicle_index) = bindings.get_index("vehicle") {
-            bindings.entities[vehicle_index] =
-                create_singular(&bindings.entities[vehicle_index].noun);
+        if let Some(vehicle_index) = self.find_vehicle() {
+            self.bind_vehicle(vehicle_index, bindings);
         }
         if let Some(role) = self.get_role() {
             bindings.bind_entity("role", create_singular(role));
@@ -94,6 +92,25 @@ impl Planner<'_> {
             bindings.bind_phrase("occasion_name", &self.index.entities[index].noun.singular);
         }
         self.bind_goal(bindings);
+    }
+
+    /// Binds `vehicle` and its pack's phrases. A creature can be the vehicle too.
+    pub(super) fn bind_vehicle(&self, entity_index: usize, bindings: &mut Bindings) {
+        let vehicle = &mut bindings.entities[entity_index];
+        // One vehicle is ridden, even when the prompt says "trains".
+        if vehicle.noun.is_plural {
+            *vehicle = create_singular(&vehicle.noun);
+        }
+        let keys = match vehicle.actor {
+            Some(_) => vec![MOUNT_PACK_ID.to_owned()],
+            None => vehicle.list_pack_keys(),
+        };
+        let pack = self.content.vehicles.find_or_default(&keys);
+        for slot in pack.phrases.keys() {
+            bindings.unbind(slot);
+        }
+        self.bind_pack(pack, bindings);
+        bindings.bind_index("vehicle", entity_index);
     }
 
     fn bind_goal(&self, bindings: &mut Bindings) {

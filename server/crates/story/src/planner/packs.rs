@@ -36,11 +36,12 @@ impl<'a> Planner<'a> {
         let role_keys = self.get_role().map(list_pack_keys).unwrap_or_default();
         let concern_keys = match kind {
             Kind::Concern(concern) => vec![concern.to_string()],
+            Kind::Checkup => vec!["checkup".to_owned()],
             _ => Vec::new(),
         };
         let is_skill = matches!(
             kind,
-            Kind::Contest | Kind::Learn | Kind::Lesson | Kind::Perform | Kind::Sport
+            Kind::Learn | Kind::Lesson | Kind::Perform | Kind::Sport
         );
 
         let mut packs = Packs::default();
@@ -49,7 +50,11 @@ impl<'a> Planner<'a> {
             packs.all.push(pack);
             packs.relevant.extend(is_relevant.then_some(pack));
         };
-        add(&content.concerns, &concern_keys, self.is_concern());
+        add(
+            &content.concerns,
+            &concern_keys,
+            self.premise.kind.is_concern(),
+        );
         add(&content.roles, &role_keys, kind == Kind::Role);
         add(&content.vehicles, &list_keys(vehicle), vehicle.is_some());
         add(&content.crafts, &activity_keys, kind == Kind::Make);
@@ -71,7 +76,7 @@ impl<'a> Planner<'a> {
         add(
             &content.fears,
             if kind == Kind::Fear { &fear_keys } else { &[] },
-            false,
+            kind == Kind::Fear,
         );
         let chore_keys = match kind {
             Kind::Bath => vec!["bath".to_owned()],
@@ -79,17 +84,16 @@ impl<'a> Planner<'a> {
             _ => Vec::new(),
         };
         add(&content.chores, &chore_keys, false);
+        add(
+            &content.contests,
+            &self.list_contest_keys(),
+            kind == Kind::Contest,
+        );
         packs
     }
 
     fn list_activity_keys(&self, goal_keys: &[String]) -> Vec<String> {
         let mut keys = goal_keys.to_vec();
-        if let Some(contest) = self
-            .get_goal()
-            .filter(|_| self.premise.kind == PremiseKind::Contest)
-        {
-            keys.splice(0..0, list_words(&contest.introduction));
-        }
         if let Some(clause) = self.get_clause() {
             if keys.is_empty() {
                 let mut mentions = self
@@ -120,6 +124,27 @@ impl<'a> Planner<'a> {
         keys
     }
 
+    /// Returns the words of the contest's name, and then the prompt's verbs and other nouns.
+    pub(super) fn list_contest_keys(&self) -> Vec<String> {
+        if self.premise.kind != PremiseKind::Contest {
+            return Vec::new();
+        }
+        let prompt = self.index.prompt;
+        let names = self
+            .get_goal()
+            .into_iter()
+            .map(|contest| &contest.noun)
+            .chain(&prompt.objects);
+        let words = names.flat_map(|noun| {
+            list_words(&noun.format_bare())
+                .into_iter()
+                .chain([noun.singular.clone()])
+        });
+        words
+            .chain(prompt.clauses.iter().map(|clause| clause.action.clone()))
+            .collect()
+    }
+
     /// Returns the keys of the prompt's known creatures. "A dragon egg" has the key "dragon".
     fn list_creature_keys(&self, casting: &Casting) -> Vec<String> {
         let unknown_words = &self.index.prompt.unknown_words;
@@ -136,18 +161,6 @@ impl<'a> Planner<'a> {
             })
             .filter(|key| !key.starts_with("class:"))
             .collect()
-    }
-
-    pub(super) fn bind_pack_properties(&self, bindings: &mut Bindings) {
-        let is_alive =
-            |entity: &&mut Entity| entity.actor.is_some() && entity.get_nature_key().is_none();
-        for entity in bindings.entities.iter_mut().filter(is_alive) {
-            let pack = self
-                .content
-                .creatures
-                .find_or_default(&entity.list_pack_keys());
-            entity.pack_properties.clone_from(&pack.properties);
-        }
     }
 
     /// Binds the pack's slots that are still unbound.

@@ -1,65 +1,116 @@
 //! Decides where a story takes place.
 
-use crayonberry_prompt::{NounClass, Setting};
+use crayonberry_prompt::NounClass;
 use rand::seq::IndexedRandom;
 
 use super::Planner;
 use crate::{
     bindings::Bindings,
     content::{Pack, PremiseKind},
+    entity::list_pack_keys,
 };
+
+const SEA_SETTING_ID: &str = "underwater";
 
 impl<'a> Planner<'a> {
     /// Binds the prompt's own place, if it has one, and returns the setting's pack.
-    pub(super) fn bind_setting(&mut self, packs: &[&Pack], bindings: &mut Bindings) -> &'a Pack {
-        let is_location = |(entity_index, setting): &(usize, &Setting)| {
-            Some(*entity_index) != self.premise.goal_index && setting.phrase != "home"
+    pub(super) fn bind_setting(
+        &mut self,
+        packs: &[&Pack],
+        party: &[usize],
+        bindings: &mut Bindings,
+    ) -> &'a Pack {
+        let (kind, settings) = (self.premise.kind, &self.content.settings);
+        let is_location = |entity_index: &usize| {
+            Some(*entity_index) != self.premise.goal_index
+                && !self.index.entities[*entity_index].has_property("home")
         };
-        let settings = self
+        let mut locations: Vec<usize> = self
             .index
             .list_setting_indexes()
-            .zip(&self.index.prompt.settings);
-        let mut locations: Vec<(usize, &Setting)> = settings.filter(is_location).collect();
-        if self.premise.kind == PremiseKind::Explore && self.get_clause().is_some() {
+            .filter(is_location)
+            .collect();
+        if kind == PremiseKind::Explore && self.get_clause().is_some() {
             // A door in the library that leads to a jungle starts a story in the jungle.
             locations.drain(..locations.len().saturating_sub(1));
         }
         // Shrinking changes what a place is like.
-        let action_pack = self
-            .get_clause()
-            .filter(|_| self.premise.kind == PremiseKind::Explore)
-            .and_then(|clause| self.content.settings.find(&[&clause.action]));
-        // A concern's arc has rooms of its own.
-        let Some((entity_index, setting)) = locations.first().filter(|_| !self.is_concern()) else {
-            return action_pack.unwrap_or_else(|| self.infer_setting(packs));
-        };
-        bindings.bind_index("setting", *entity_index);
-        if let Some((second_index, _)) = locations.get(1) {
-            bindings.bind_index("marvel", *second_index);
+        let action_pack = (self.get_clause())
+            .filter(|_| kind == PremiseKind::Explore)
+            .and_then(|clause| settings.find(&[&clause.action]));
+        if let Some(setting_id) = self.content.vocabulary.premise_settings.get(&kind) {
+            return settings.find_or_default(&[setting_id]);
         }
+        let characters: Vec<usize> = party
+            .iter()
+            .copied()
+            .chain(self.premise.goal_index)
+            .collect();
+        let habitat_pack = self.find_habitat_pack(&characters);
+        // A concern's plot has rooms of its own.
+        let Some(entity_index) = locations.first().filter(|_| !kind.is_concern()) else {
+            return action_pack
+                .or(habitat_pack)
+                .unwrap_or_else(|| self.infer_setting(packs));
+        };
+        bindings.bind_optional("marvel", locations.get(1).copied());
+        let setting_pack = self.bind_location(*entity_index, habitat_pack.is_some(), bindings);
+        action_pack.unwrap_or(setting_pack)
+    }
+
+    /// Binds the slots of one of the prompt's places, and returns its pack.
+    pub(super) fn bind_location(
+        &self,
+        entity_index: usize,
+        has_sea_creature: bool,
+        bindings: &mut Bindings,
+    ) -> &'a Pack {
+        let (settings, noun) = (
+            &self.content.settings,
+            &self.index.entities[entity_index].noun,
+        );
+        bindings.bind_index("setting", entity_index);
+        let position = entity_index.checked_sub(self.index.list_setting_indexes().start);
+        let Some(setting) = position.and_then(|position| self.index.prompt.settings.get(position))
+        else {
+            bindings.bind_phrase("place", noun.format_definite());
+            bindings.bind_phrase("in_place", format!("at {}", noun.format_definite()));
+            return settings.find_or_default(&list_pack_keys(noun));
+        };
         let place = match setting.phrase.split_once(' ') {
             Some(("a" | "an", words)) => format!("the {words}"),
             _ => setting.phrase.clone(),
         };
         bindings.bind_phrase("place", &place);
-        let has_sea_creature = packs
-            .iter()
-            .any(|pack| pack.home.as_deref() == Some("underwater"));
         if setting.background_id == "ocean" && has_sea_creature {
             bindings.bind_phrase("in_place", format!("in {place}"));
-            return self.content.settings.find_or_default(&["underwater"]);
+            return settings.find_or_default(&[SEA_SETTING_ID]);
         }
         bindings.bind_phrase("in_place", format!("{} {place}", setting.preposition));
-        bindings.bind_phrase("background", &setting.background_id);
-        let keys = [
-            &setting.noun.singular,
-            &setting.noun.lemma,
-            &setting.background_id,
-        ];
-        action_pack.unwrap_or(self.content.settings.find_or_default(&keys))
+        // The pack of the parent's own word has the best picture of it.
+        settings
+            .find(&[&noun.singular, &noun.lemma])
+            .unwrap_or_else(|| {
+                bindings.bind_phrase("background", &setting.background_id);
+                settings.find_or_default(&[&setting.background_id])
+            })
     }
 
-    fn infer_setting(&mut self, packs: &[&Pack]) -> &'a Pack {
+    pub(super) fn bind_setting_pack(&self, setting_pack: &Pack, bindings: &mut Bindings) {
+        self.bind_pack(setting_pack, bindings);
+        bindings.bind_outfit(setting_pack.outfit);
+    }
+
+    /// Returns the sea when one of the characters cannot leave the water.
+    pub(super) fn find_habitat_pack(&self, entity_indexes: &[usize]) -> Option<&'a Pack> {
+        let mut characters = entity_indexes
+            .iter()
+            .filter_map(|entity_index| self.index.entities.get(*entity_index));
+        (self.content.settings.find(&[SEA_SETTING_ID]))
+            .filter(|_| characters.any(|entity| entity.has_property("aquatic")))
+    }
+
+    pub(super) fn infer_setting(&mut self, packs: &[&Pack]) -> &'a Pack {
         let (prompt, settings) = (self.index.prompt, &self.content.settings);
         let mut keys: Vec<&str> = Vec::new();
         // A volcano to climb, or "camping", suggests a setting without being the story's place.
@@ -74,7 +125,7 @@ impl<'a> Planner<'a> {
                     .map(|setting| setting.background_id.as_str()),
             );
         }
-        if !self.is_concern() {
+        if !self.premise.kind.is_concern() {
             let nouns = prompt
                 .objects
                 .iter()
@@ -91,10 +142,17 @@ impl<'a> Planner<'a> {
         if matches!(self.premise.kind, PremiseKind::Alive | PremiseKind::Sleep) {
             keys.push("bedroom");
         }
+        // A saved hero's ordinary day happens at home.
+        let hero = &self.index.entities[0];
+        if hero.has_any_property(&["toy", "drawing"]) {
+            keys.push("living-room");
+        } else if hero.has_any_property(&["pet", "grownup"]) {
+            keys.push("garden");
+        }
         let default_ids = &self.content.vocabulary.default_settings;
         keys.extend(
             default_ids
-                .sample(self.rng, default_ids.len())
+                .sample(&mut self.rng, default_ids.len())
                 .map(String::as_str),
         );
         let is_allowed = |pack: &&Pack| {

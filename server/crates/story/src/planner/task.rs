@@ -5,16 +5,15 @@ use crayonberry_prompt::{
 };
 
 use crate::{
-    bindings::Bindings,
-    content::PremiseKind,
-    premise::{Premise, list_story_clauses},
-    prompt_index::PromptIndex,
+    bindings::Bindings, content::PremiseKind, premise::Premise, prompt_index::PromptIndex,
 };
 
+const LOCATION_PREPOSITIONS: [&str; 10] = [
+    "in", "on", "at", "up", "down", "under", "inside", "behind", "outside", "between",
+];
 const MOURNING_WORDS: [&str; 9] = [
     "dies", "die", "passes", "misses", "miss", "asking", "asks", "cries", "crying",
 ];
-const EVENT_SLOT_COUNT: usize = 5;
 /// Verbs that take a skill as their object without saying how it is practiced.
 const VAGUE_VERBS: [&str; 10] = [
     "join", "learn", "love", "like", "enjoy", "want", "try", "start", "have", "be",
@@ -26,9 +25,6 @@ pub fn bind_clauses(
     party: &[usize],
     bindings: &mut Bindings,
 ) {
-    if premise.kind == PremiseKind::Events {
-        return bind_events(index, bindings);
-    }
     if matches!(premise.kind, PremiseKind::Concern(_)) {
         return bind_concern_clauses(index, premise, bindings);
     }
@@ -56,13 +52,6 @@ pub fn bind_clauses(
             bindings.bind_phrase("statement", index.format_statement(clause));
         }
         let complement = index.format_complement(clause);
-        let location = complement
-            .trim_start_matches("stuck ")
-            .trim_start_matches("trapped ")
-            .trim_start_matches("lost")
-            .trim_start_matches("left ")
-            .trim_start_matches("behind")
-            .trim_start();
         if clause.kind == ClauseKind::Lack {
             bindings.bind_flag("task_is_inability");
         }
@@ -74,11 +63,11 @@ pub fn bind_clauses(
         {
             bindings.bind_flag("goal_is_owned");
         }
-        if matches!(
+        let has_location = matches!(
             premise.kind,
             PremiseKind::Stuck | PremiseKind::Dwelling | PremiseKind::LeftBehind
-        ) && location.contains(' ')
-        {
+        );
+        if let Some(location) = find_location(&complement).filter(|_| has_location) {
             bindings.bind_phrase("location", location);
         }
         let first_thing = index
@@ -160,7 +149,7 @@ fn bind_concern_clauses(index: &PromptIndex, premise: &Premise, bindings: &mut B
     }
 }
 
-fn conjugate_phrase(task: &str, select_form: impl Fn(VerbForms) -> String) -> String {
+pub fn conjugate_phrase(task: &str, select_form: impl Fn(VerbForms) -> String) -> String {
     let (verb, complement) = task.split_once(' ').unwrap_or((task, ""));
     format!("{} {complement}", select_form(conjugate_verb(verb)))
         .trim_end()
@@ -181,21 +170,7 @@ fn list_redundant_suffixes(
     party: &[usize],
     bindings: &Bindings,
 ) -> Vec<String> {
-    let list_company = |entity_index: &usize| {
-        ["with", "and"]
-            .map(|word| format!(" {word} {}", bindings.entities[*entity_index].reference))
-    };
-    let mut suffixes: Vec<String> = party.iter().flat_map(list_company).collect();
-    for entity_index in party
-        .iter()
-        .filter(|entity_index| **entity_index < index.prompt.cast.len())
-    {
-        suffixes.push(format!(" with {}", index.format_mention(*entity_index)));
-        suffixes.push(format!(
-            " with the {}",
-            index.entities[*entity_index].noun.format_bare()
-        ));
-    }
+    let mut suffixes = list_company_suffixes(index, party, bindings);
     let is_location = |setting_index: &usize| {
         !matches!(premise.kind, PremiseKind::Habit | PremiseKind::Dwelling)
             && bindings.get_index("setting")
@@ -211,7 +186,42 @@ fn list_redundant_suffixes(
     suffixes
 }
 
-fn strip_suffixes(mut phrase: String, suffixes: &[String]) -> String {
+pub fn list_company_suffixes(
+    index: &PromptIndex,
+    party: &[usize],
+    bindings: &Bindings,
+) -> Vec<String> {
+    let list_company = |entity_index: &usize| {
+        ["with", "and"]
+            .map(|word| format!(" {word} {}", bindings.entities[*entity_index].reference))
+    };
+    let mut suffixes: Vec<String> = party.iter().flat_map(list_company).collect();
+    for entity_index in party
+        .iter()
+        .filter(|entity_index| **entity_index < index.prompt.cast.len())
+    {
+        suffixes.push(format!(" with {}", index.format_mention(*entity_index)));
+        suffixes.push(format!(
+            " with the {}",
+            index.entities[*entity_index].noun.format_bare()
+        ));
+    }
+    suffixes
+}
+
+/// "in the mud" for "stuck in the mud".
+pub fn find_location(complement: &str) -> Option<String> {
+    let words: Vec<&str> = complement.split(' ').collect();
+    let is_start = |position: &usize| {
+        let is_left_behind =
+            words[*position] == "behind" && words[..*position].ends_with(&["left"]);
+        LOCATION_PREPOSITIONS.contains(&words[*position]) && !is_left_behind
+    };
+    let start = (0..words.len().saturating_sub(1)).find(is_start)?;
+    Some(words[start..].join(" "))
+}
+
+pub fn strip_suffixes(mut phrase: String, suffixes: &[String]) -> String {
     for company in suffixes
         .iter()
         .filter(|suffix| suffix.starts_with(" with "))
@@ -250,7 +260,7 @@ fn format_fear(complement: &str) -> String {
 }
 
 /// "play the ukulele", "dance ballet", "go skating".
-fn format_skill_task(bindings: &Bindings) -> Option<String> {
+pub fn format_skill_task(bindings: &Bindings) -> Option<String> {
     let noun = &bindings.get_entity("goal")?.noun;
     let verb = bindings.get_phrase("verb")?;
     Some(match noun.class {
@@ -262,42 +272,4 @@ fn format_skill_task(bindings: &Bindings) -> Option<String> {
         NounClass::Pastime => format!("{verb} {}", noun.format_indefinite()),
         _ => return None,
     })
-}
-
-/// Binds `event1` to `event5`, and `actor1`, `other1`, `thing1` and so on for their pictures.
-fn bind_events(index: &PromptIndex, bindings: &mut Bindings) {
-    let clauses: Vec<&Clause> = list_story_clauses(index.prompt).collect();
-    let slot_count = clauses.len().min(EVENT_SLOT_COUNT);
-    for slot_index in 0..slot_count {
-        let group = &clauses[(slot_index * clauses.len()).div_ceil(slot_count)
-            ..((slot_index + 1) * clauses.len()).div_ceil(slot_count)];
-        let statements: Vec<String> = group
-            .iter()
-            .map(|clause| index.format_statement(clause))
-            .collect();
-        let number = slot_index + 1;
-        bindings.bind_phrase(&format!("event{number}"), statements.join(". And "));
-        bind_illustration(index, group, &number.to_string(), bindings);
-    }
-}
-
-/// Binds `actor`, `other` and `thing`, each with `suffix`, to what `clauses` mention.
-pub fn bind_illustration(
-    index: &PromptIndex,
-    clauses: &[&Clause],
-    suffix: &str,
-    bindings: &mut Bindings,
-) {
-    let mentions = clauses
-        .iter()
-        .flat_map(|clause| index.list_mentions(clause));
-    let (characters, things): (Vec<usize>, Vec<usize>) =
-        mentions.partition(|mention| index.entities[*mention].actor.is_some());
-    let assignments = ["actor", "other"]
-        .into_iter()
-        .zip(characters)
-        .chain(["thing"].into_iter().zip(things));
-    for (slot, entity_index) in assignments {
-        bindings.bind_index(&format!("{slot}{suffix}"), entity_index);
-    }
 }

@@ -5,7 +5,8 @@ mod noun;
 mod trigger;
 
 use crayonberry_prompt::{
-    CastKind, CastMember, Clause, ClauseKind, ConcernKind, Noun, NounClass, ParsedPrompt, Tone,
+    CastKind, CastMember, Clause, ClauseKind, ClauseLink, ConcernKind, Noun, NounClass,
+    ParsedPrompt, Tone,
 };
 
 use self::{
@@ -21,7 +22,6 @@ use crate::{
 
 // A plot's rank starts from the score of its premise.
 const CONCERN_SCORE: i32 = 1000;
-const EVENTS_SCORE: i32 = 135;
 const URGENT_CLAUSE_SCORE: i32 = 115;
 const CLAUSE_SCORE: i32 = 105;
 const GENERAL_CLAUSE_SCORE: i32 = 92;
@@ -32,8 +32,6 @@ const FALLBACK_SCORE: i32 = 35;
 
 /// A noun that the parent wrote later matters less.
 const POSITION_PENALTY: i32 = 5;
-
-const MIN_EVENT_COUNT: usize = 3;
 
 #[derive(Debug, Clone, Copy)]
 pub struct Premise {
@@ -48,7 +46,7 @@ pub struct Premise {
 }
 
 impl Premise {
-    fn new(kind: PremiseKind, score: i32, goal_index: Option<usize>) -> Self {
+    pub fn new(kind: PremiseKind, score: i32, goal_index: Option<usize>) -> Self {
         Self {
             kind,
             score,
@@ -70,14 +68,10 @@ pub fn list_premises(index: &PromptIndex, content: &Content) -> Vec<Premise> {
     let prompt = index.prompt;
     let mut premises = vec![Premise::new(PremiseKind::Explore, FALLBACK_SCORE, None)];
     premises.extend(find_concern_premise(index));
-    if list_story_clauses(prompt)
-        .filter(|clause| clause.kind == ClauseKind::Event && !index.is_implicit(clause))
-        .count()
-        >= MIN_EVENT_COUNT
-    {
-        premises.push(Premise::new(PremiseKind::Events, EVENTS_SCORE, None));
-    }
     for (clause_index, clause) in prompt.clauses.iter().enumerate() {
+        if clause.link.is_some_and(ClauseLink::is_dependent) {
+            continue;
+        }
         let subject_index = clause.list_subject_indexes().first().copied().unwrap_or(0);
         premises.extend(
             classify_clause(clause, index, content)

@@ -1,7 +1,5 @@
 //! Inputs and measures that the tests and the examples share.
 
-use std::collections::HashSet;
-
 use crayonberry_prompt::list_themes;
 use crayonberry_types::{Book, CharacterKind, Pronouns, SavedCharacter, StoryInput};
 
@@ -33,23 +31,37 @@ pub fn create_input(prompt: &str, age: u8, hero_index: usize) -> StoryInput {
     let (child_name, child_pronouns) = CHILDREN[hero_index % CHILDREN.len()];
     let character_index =
         (hero_index % (CHILDREN.len() + CHARACTERS.len())).checked_sub(CHILDREN.len());
-    let character =
-        character_index
-            .map(|index| CHARACTERS[index])
-            .map(|(name, kind, description)| SavedCharacter {
-                id: name.to_lowercase(),
-                name: name.to_owned(),
-                kind,
-                description: description.to_owned(),
-            });
+    let input = match character_index {
+        Some(index) => create_saved_hero_input(prompt, age, CHARACTERS[index]),
+        None => StoryInput {
+            child_age: age,
+            prompt: prompt.to_owned(),
+            ..StoryInput::default()
+        },
+    };
     StoryInput {
         child_name: child_name.to_owned(),
-        child_age: age,
         child_pronouns,
-        hero_character_id: character.as_ref().map(|character| character.id.clone()),
-        characters: character.into_iter().collect(),
-        prompt: prompt.to_owned(),
-        ..StoryInput::default()
+        ..input
+    }
+}
+
+/// The hero is the first child's character with this name, kind and note.
+pub fn create_saved_hero_input(
+    prompt: &str,
+    age: u8,
+    (name, kind, note): (&str, CharacterKind, &str),
+) -> StoryInput {
+    let character = SavedCharacter {
+        id: name.to_lowercase(),
+        name: name.to_owned(),
+        kind,
+        description: note.to_owned(),
+    };
+    StoryInput {
+        hero_character_id: Some(character.id.clone()),
+        characters: vec![character],
+        ..create_input(prompt, age, 0)
     }
 }
 
@@ -59,26 +71,4 @@ pub fn join_pages(book: &Book) -> String {
         .map(|page| page.text.as_str())
         .collect::<Vec<_>>()
         .join(" ")
-}
-
-/// Returns the share of the books' distinct four-word sequences that occur in more than one book.
-pub fn compute_shared_sequence_ratio(books: &[Book]) -> f64 {
-    let list_sequences = |book: &Book| -> HashSet<Vec<String>> {
-        let text = join_pages(book).to_lowercase();
-        let words: Vec<String> = text
-            .split_whitespace()
-            .map(|word| word.replace(|character: char| !character.is_alphanumeric(), ""))
-            .collect();
-        words.windows(4).map(<[_]>::to_vec).collect()
-    };
-    let sequence_sets: Vec<_> = books.iter().map(list_sequences).collect();
-    let all_sequences: HashSet<_> = sequence_sets.iter().flatten().collect();
-    let is_shared = |sequence: &&&Vec<String>| {
-        sequence_sets
-            .iter()
-            .filter(|set| set.contains(**sequence))
-            .count()
-            > 1
-    };
-    all_sequences.iter().filter(is_shared).count() as f64 / all_sequences.len() as f64
 }

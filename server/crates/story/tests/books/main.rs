@@ -4,9 +4,11 @@ mod corpus;
 
 use std::collections::HashSet;
 
-use corpus::{AGES, compute_shared_sequence_ratio, create_input, join_pages, list_prompts};
+use corpus::{AGES, create_input, join_pages, list_prompts};
 use crayonberry_prompt::{list_themes, parse_prompt};
-use crayonberry_story::{Draft, StoryError, write_books, write_drafts};
+use crayonberry_story::{
+    Draft, StoryError, compute_shared_sequence_ratio, write_books, write_drafts,
+};
 use crayonberry_types::{Book, Figure, StoryInput};
 
 const UNSPECIFIED_PRONOUNS_HERO: usize = 2;

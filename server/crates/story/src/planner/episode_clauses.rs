@@ -1,0 +1,131 @@
+//! Binds the parent's words for an episode, or plain ones when the parse is not certain.
+
+use crayonberry_prompt::{Clause, Tense};
+
+use super::{
+    Planner,
+    task::{
+        bind_task, conjugate_phrase, find_location, format_skill_task, list_company_suffixes,
+        strip_suffixes,
+    },
+};
+use crate::{
+    bindings::Bindings,
+    content::EpisodeKind as Kind,
+    storyline::{Episode, Storyline},
+    text::{capitalize, format_list},
+};
+
+/// The number of events that a summary lists.
+const SYNOPSIS_EVENT_COUNT: usize = 3;
+const GOAL_PLACEHOLDER: &str = "GOAL";
+
+impl Planner<'_> {
+    /// Binds `task` and `statement`, and `location` and `fear` when the clause has them.
+    pub(super) fn bind_episode_clauses(
+        &self,
+        episode: &Episode,
+        party: &[usize],
+        bindings: &mut Bindings,
+    ) {
+        let index = self.index;
+        let clauses: Vec<&Clause> = (episode.clause_indexes.iter())
+            .map(|clause_index| &index.prompt.clauses[*clause_index])
+            .take_while(|clause| clause.is_well_formed)
+            .collect();
+        let is_by_lead = |clause: &&&Clause| {
+            clause
+                .list_subject_indexes()
+                .iter()
+                .any(|subject| Some(*subject) == bindings.get_index("lead"))
+        };
+        let task = match clauses.first().filter(is_by_lead) {
+            Some(clause) => strip_suffixes(
+                index.format_task(clause, None),
+                &list_company_suffixes(index, party, bindings),
+            ),
+            None => self.format_plain_task(episode, bindings),
+        };
+        let statement = match clauses.is_empty() {
+            false => index.format_sentences(&clauses),
+            true => {
+                let subject = bindings
+                    .get_entity("lead")
+                    .map_or("they", |lead| &lead.reference);
+                format!("{subject} {}", conjugate_phrase(&task, |forms| forms.past))
+            }
+        };
+        if let Some(clause) = clauses.first() {
+            bindings.bind_flag("is_quoted");
+            let complement = index.format_complement(clause);
+            if let Some(location) = find_location(&complement) {
+                bindings.bind_phrase("location", location);
+            }
+        }
+        bindings.bind_phrase("statement", statement);
+        bind_task(&task, bindings);
+    }
+
+    fn format_plain_task(&self, episode: &Episode, bindings: &Bindings) -> String {
+        // An episode that was shortened keeps the task of its own kind.
+        let role = self.content.episode_rules.get_role(episode.full_kind);
+        let goal = bindings.get_entity("goal");
+        let skill_task = format_skill_task(bindings)
+            .filter(|_| [Kind::Play, Kind::Perform, Kind::Learn].contains(&episode.full_kind));
+        let goal_words = goal.map(|goal| match episode.is_remedy || goal.actor.is_some() {
+            true => goal.reference.as_str(),
+            false => goal.introduction.as_str(),
+        });
+        let goal_words = match episode.full_kind {
+            Kind::Travel | Kind::Portal => bindings.get_phrase("place"),
+            _ => goal_words,
+        };
+        let task = role
+            .task
+            .as_deref()
+            .filter(|task| goal_words.is_some() || !task.contains(GOAL_PLACEHOLDER));
+        skill_task
+            .or(task.map(|task| task.replace(GOAL_PLACEHOLDER, goal_words.unwrap_or_default())))
+            .unwrap_or_else(|| self.content.connectives.fallback_task.clone())
+    }
+
+    /// "Biscuit chases a squirrel and gets lost", or "Mia has a day with a crab and a kite".
+    pub(super) fn format_synopsis(&self, storyline: &Storyline, bindings: &Bindings) -> String {
+        let index = self.index;
+        let clauses = (storyline.events.iter())
+            .map(|event| &index.prompt.clauses[event.clause_indexes[0]])
+            .filter(|clause| clause.is_well_formed);
+        let mut synopsis = String::new();
+        let mut previous: Option<&Clause> = None;
+        for clause in clauses.take(SYNOPSIS_EVENT_COUNT) {
+            let (subject, predicate) = index.format_parts(clause, Tense::Present);
+            let is_same_subject =
+                previous.is_some_and(|previous| previous.subject == clause.subject);
+            synopsis = match previous {
+                None => format!("{subject} {predicate}"),
+                Some(_) if is_same_subject && !synopsis.contains(" and ") => {
+                    format!("{synopsis} and {predicate}")
+                }
+                Some(_) => format!(
+                    "{synopsis}. {}",
+                    capitalize(&format!("then {subject} {predicate}"))
+                ),
+            };
+            previous = Some(clause);
+        }
+        if !synopsis.is_empty() {
+            return synopsis;
+        }
+        let goal_indexes = storyline
+            .episodes
+            .iter()
+            .filter(|episode| !episode.is_remedy)
+            .filter_map(|episode| episode.goal_index);
+        let goals: Vec<String> = goal_indexes
+            .take(SYNOPSIS_EVENT_COUNT)
+            .map(|goal_index| bindings.entities[goal_index].introduction.clone())
+            .collect();
+        let party = bindings.get_phrase("party").unwrap_or_default();
+        format!("{party} have a day with {} in it", format_list(&goals))
+    }
+}

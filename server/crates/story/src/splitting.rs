@@ -1,0 +1,157 @@
+//! Splits sentences that are too long for a reading level.
+
+use crate::{
+    readability::list_sentence_lengths,
+    text::{capitalize, count_words, is_sentence_end, split_sentences},
+};
+
+/// First words of a sentence that lose their capital in the middle of one.
+pub const OPENERS: [&str; 26] = [
+    "A",
+    "An",
+    "Everyone",
+    "Everything",
+    "Nothing",
+    "Next",
+    "Somebody",
+    "Something",
+    "She",
+    "He",
+    "Then",
+    "It",
+    "It's",
+    "They",
+    "There",
+    "We",
+    "We'll",
+    "You",
+    "Soon",
+    "Now",
+    "That",
+    "This",
+    "The",
+    "Everybody",
+    "Nobody",
+    "Her",
+];
+/// Words that can start a sentence fragment, as picture books do: "She built a robot. Out of boxes."
+/// An earlier group makes a better fragment.
+const FRAGMENT_OPENERS: [&[&str]; 3] = [
+    &[
+        "but", "because", "so", "when", "while", "until", "just", "right", "all",
+    ],
+    &[
+        "with", "in", "on", "at", "under", "inside", "behind", "beside", "through", "across",
+        "over", "from", "for", "out", "into", "by", "like",
+    ],
+    &["and", "to"],
+];
+const MIN_STEM_WORD_COUNT: usize = 4;
+const MIN_FRAGMENT_WORD_COUNT: usize = 3;
+
+/// Splits between clauses where it can, and otherwise before a phrase.
+pub fn shorten_sentences(text: &str, max_word_count: usize) -> String {
+    let text = split_long_sentences(text, max_word_count);
+    let words: Vec<&str> = text.split_whitespace().collect();
+    let sentences = words.split_inclusive(|word| is_sentence_end(word));
+    let shortened: Vec<String> = sentences
+        .map(|sentence| split_fragment(sentence, max_word_count))
+        .collect();
+    shortened.join(" ")
+}
+
+fn split_fragment(words: &[&str], max_word_count: usize) -> String {
+    let sentence = words.join(" ");
+    if count_words(&sentence) <= max_word_count {
+        return sentence;
+    }
+    let rank_position = |position: usize| {
+        let (previous, word) = (words[position - 1], words[position]);
+        let is_after_speech_tag = previous.ends_with(',') && word.starts_with('"');
+        let group = FRAGMENT_OPENERS
+            .iter()
+            .position(|openers| openers.contains(&word));
+        let is_attached = FRAGMENT_OPENERS
+            .iter()
+            .any(|openers| openers.contains(&previous))
+            || previous.ends_with('"');
+        let rank = if is_after_speech_tag {
+            0
+        } else {
+            group.filter(|_| !is_attached)? + 1
+        };
+        Some((
+            !previous.ends_with(','),
+            rank,
+            position > max_word_count,
+            words.len() - position,
+            position,
+        ))
+    };
+    let positions = MIN_STEM_WORD_COUNT..=words.len().saturating_sub(MIN_FRAGMENT_WORD_COUNT);
+    let Some((.., position)) = positions.filter_map(rank_position).min() else {
+        return sentence;
+    };
+    let stem = split_fragment(&words[..position], max_word_count);
+    let fragment = split_fragment(&words[position..], max_word_count);
+    let (quote, fragment) = fragment.split_at(usize::from(fragment.starts_with('"')));
+    format!(
+        "{}. {quote}{}",
+        stem.trim_end_matches(','),
+        capitalize(fragment)
+    )
+}
+
+pub fn split_long_sentences(text: &str, max_word_count: usize) -> String {
+    let split = |sentence: String| {
+        if list_sentence_lengths(&sentence)
+            .into_iter()
+            .all(|length| length <= max_word_count)
+        {
+            return sentence;
+        }
+        let breaks = [", but ", ", so ", ", and "]
+            .into_iter()
+            .flat_map(|joint| sentence.match_indices(joint));
+        // ", and ran" continues a predicate, and would become a fragment.
+        let starts_clause = |(index, joint): &(usize, &str)| {
+            let word = sentence[index + joint.len()..]
+                .split(' ')
+                .next()
+                .unwrap_or_default();
+            *joint == ", so "
+                || word.starts_with(char::is_uppercase)
+                || OPENERS.contains(&capitalize(word).as_str())
+        };
+        match breaks
+            .filter(starts_clause)
+            .map(|(index, _)| index)
+            .min_by_key(|index| index.abs_diff(sentence.len() / 2))
+        {
+            Some(index) => format!(
+                "{}. {}",
+                &sentence[..index],
+                capitalize(&sentence[index + ", ".len()..])
+            ),
+            None => sentence,
+        }
+    };
+    split_sentences(text)
+        .into_iter()
+        .map(split)
+        .collect::<Vec<_>>()
+        .join(" ")
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn long_sentence_without_a_conjunction_ends_in_a_fragment() {
+        assert_eq!(
+            shorten_sentences("Mia built a tall robot out of old boxes.", 8),
+            "Mia built a tall robot. Out of old boxes."
+        );
+    }
+}

@@ -1,0 +1,61 @@
+//! Decides who goes through a storyline together. Everyone else is a stranger whom they meet.
+
+use crayonberry_prompt::{Clause, Segment};
+
+use crate::{premise::list_story_clauses, prompt_index::PromptIndex};
+
+/// Returns entity indexes, the lead first.
+pub fn select_party(index: &PromptIndex) -> Vec<usize> {
+    let prompt = index.prompt;
+    let first_subjects = list_story_clauses(prompt)
+        .map(Clause::list_subject_indexes)
+        .find(|subjects| !subjects.is_empty())
+        .unwrap_or_default();
+    let is_family = |cast_index: &usize| {
+        let member = &prompt.cast[*cast_index];
+        member.name.is_some() || member.owner_index.is_some() || member.relation.is_some()
+    };
+    let is_hero_acting =
+        list_story_clauses(prompt).any(|clause| clause.list_subject_indexes().contains(&0));
+    let mut party = if is_hero_acting { vec![0] } else { Vec::new() };
+    let mut join = |entity_index: usize| {
+        if !party.contains(&entity_index) {
+            party.push(entity_index);
+        }
+    };
+    for subject_index in &first_subjects {
+        if !is_hero_acting || first_subjects.contains(&0) || is_family(subject_index) {
+            join(*subject_index);
+        }
+    }
+    join(0);
+    for cast_index in 1..prompt.cast.len() {
+        let first_clause =
+            list_story_clauses(prompt).find(|clause| clause.cast_indexes.contains(&cast_index));
+        let is_companion = first_clause.map_or(is_family(&cast_index), |clause| {
+            let subjects = clause.list_subject_indexes();
+            (subjects.contains(&cast_index) && subjects.contains(&0))
+                || (follows_with(clause, cast_index)
+                    && !index.has_clause_phrase(clause, &["friends", "share", "shares"])
+                    && (is_family(&cast_index) || !prompt.cast[cast_index].is_plural()))
+                || (clause.action == "take" && is_family(&cast_index))
+        });
+        if is_companion || cast_index == index.child_index {
+            join(cast_index);
+        }
+    }
+    if party == [0] && index.child_index != 0 {
+        party.push(index.child_index);
+    }
+    party
+}
+
+/// Tells whether the cast member is among the names after "with".
+fn follows_with(clause: &Clause, cast_index: usize) -> bool {
+    let is_with = |segment: &Segment| matches!(segment, Segment::Text(text) if text.split(' ').any(|word| word == "with"));
+    let mut segments = clause
+        .complement
+        .iter()
+        .skip_while(|segment| !is_with(segment));
+    segments.any(|segment| *segment == Segment::Cast(cast_index))
+}
