@@ -37,7 +37,7 @@ export function createTestServices(fetch, overrides = {}) {
     },
     photoPicker: {
       pickPhoto: jest.fn(async () => ({ status: 'cancelled' })),
-      getPendingPhoto: jest.fn(async () => null),
+      getPendingResult: jest.fn(async () => ({ status: 'cancelled' })),
     },
     photoEditor: {
       measurePhoto: jest.fn(async () => ({ width: 4000, height: 3000 })),

@@ -27,7 +27,7 @@ export async function createBrowserServices(serverUrl: string): Promise<Omit<Ser
         origin === 'camera' && localStorage.getItem('devIsCameraDenied')
           ? { status: 'denied' }
           : devicePhotoPicker.pickPhoto(origin),
-      getPendingPhoto: async () => null,
+      getPendingResult: async () => ({ status: 'cancelled' }),
     },
     photoEditor: devicePhotoEditor,
     printer: browserPrinter,

@@ -1,6 +1,6 @@
 const { expect, test } = require('@playwright/test');
 
-const { getButton, openApp, pressButton } = require('../support/app');
+const { getButton, openApp, pressButton, selectOption } = require('../support/app');
 const {
   countPixelColors,
   countPixels,
@@ -12,7 +12,6 @@ const {
   isRed,
   leaveCanvas,
   pinchOpen,
-  selectOption,
   tapCanvas,
 } = require('../support/coloring');
 const { createAccount } = require('../support/serverClient');

@@ -1,7 +1,7 @@
 const { expect, test } = require('@playwright/test');
 
 const { getButton, openApp, pressButton, solveParentGate } = require('../support/app');
-const { listDeviceFiles } = require('../support/creations');
+const { listDeviceFiles } = require('../support/deviceFiles');
 const {
   controlServer,
   createAccount,

@@ -5,23 +5,19 @@ const {
   getPrintedPdf,
   openApp,
   pressButton,
+  selectOption,
   solveParentGate,
 } = require('../support/app');
-const { selectOption } = require('../support/coloring');
 const {
   countPdfPages,
   createLearnPage,
   getCards,
-  listDeviceFiles,
   startLearnPage,
-  waitForDownload,
 } = require('../support/creations');
+const { listDeviceFiles, waitForDownload } = require('../support/deviceFiles');
 const { createAccount } = require('../support/serverClient');
 
 const LONG_PRESS = { delay: 900 };
-
-const getPageBalance = async (account) =>
-  (await account.request('GET', '/account')).balances.pageMonthly;
 
 const countCreationFiles = async (page, creation) =>
   (await listDeviceFiles(page)).filter((path) => path.includes(creation.id)).length;
@@ -30,13 +26,13 @@ test('acceptance 4, failed generation refund: the credit returns, and the creati
   page,
 }) => {
   const account = await createAccount();
-  await account.control('generator', { mode: 'stall' });
+  await account.controlServer('generator', { mode: 'stall' });
   const creation = await startLearnPage(account);
   await openApp(page, account, `/creations/${creation.id}`);
   await expect(page.getByText('Drawing your page…')).toBeVisible();
-  expect(await getPageBalance(account)).toBe(99);
+  expect(await account.getBalance('pageMonthly')).toBe(99);
 
-  await account.control('generator', { mode: 'fail' });
+  await account.controlServer('generator', { mode: 'fail' });
 
   await expect(page.getByText('Your credit is back in your balance.')).toBeVisible();
   await expect(getButton(page, 'Retry')).toBeEnabled();
@@ -46,31 +42,48 @@ test('acceptance 4, failed generation refund: the credit returns, and the creati
 
 test('the first Retry is free', async ({ page }) => {
   const account = await createAccount();
-  await account.control('generator', { mode: 'fail' });
+  await account.controlServer('generator', { mode: 'fail' });
   await createLearnPage(account);
-  await account.control('generator', { mode: 'normal' });
+  await account.controlServer('generator', { mode: 'normal' });
   await openApp(page, account, '/gallery');
 
   await pressButton(page, 'Retry');
 
   await expect(getCards(page).getByTestId('page-picture')).toBeVisible();
-  expect(await getPageBalance(account)).toBe(100);
+  expect(await account.getBalance('pageMonthly')).toBe(100);
 });
 
-test('acceptance 11, delete child: their creations leave the gallery and the device', async ({
+test('acceptance 11, delete child: their creations leave the gallery, the device and the server', async ({
   page,
 }) => {
   const account = await createAccount();
   const sibling = await account.addChild({ name: 'Leo' });
   const keptPage = await createLearnPage(account, { letter: 'M' });
   const deletedPage = await createLearnPage(account, { childId: sibling.id, letter: 'L' });
-  await openApp(page, account, '/gallery');
+  await openApp(page, account, `/children/${sibling.id}`);
   await waitForDownload(page, deletedPage);
+  await solveParentGate(page);
 
-  await account.request('DELETE', `/children/${sibling.id}`);
+  await pressButton(page, 'Delete this profile');
+  await pressButton(page, 'Delete everything');
 
+  await pressButton(page, 'My Gallery');
   await expect(getCards(page)).toHaveText([new RegExp(keptPage.title)]);
   await expect.poll(() => countCreationFiles(page, deletedPage)).toBe(0);
+  const filePath = `/creations/${deletedPage.id}/files/${deletedPage.pages[0].pageFile}`;
+  await expect(account.request('GET', filePath)).rejects.toThrow('404');
+});
+
+test('a child deleted on another device leaves this one’s gallery and files', async ({ page }) => {
+  const account = await createAccount();
+  const creation = await createLearnPage(account);
+  await openApp(page, account, '/gallery');
+  await waitForDownload(page, creation);
+
+  await account.request('DELETE', `/children/${account.child.id}`);
+
+  await expect(getCards(page)).toHaveCount(0);
+  await expect.poll(() => countCreationFiles(page, creation)).toBe(0);
 });
 
 test('filters by child and by type, newest first', async ({ page }) => {
@@ -138,11 +151,11 @@ test('Regenerate offers to pick the photo again after it was purged', async ({ p
   const original = await account.createPhotoPage();
   await openApp(page, account, `/creations/${original.id}`);
   await pressButton(page, 'Regenerate');
-  await account.control('purge-photos');
+  await account.controlServer('purge-photos');
 
   await pressButton(page, 'Make a new page');
   await pressButton(page, 'Pick the photo again');
 
   await expect(page).toHaveURL(/photo-page/);
-  expect(await getPageBalance(account)).toBe(99);
+  expect(await account.getBalance('pageMonthly')).toBe(99);
 });

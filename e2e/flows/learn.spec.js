@@ -1,13 +1,7 @@
 const { expect, test } = require('@playwright/test');
 
-const { getButton, openApp, pressButton } = require('../support/app');
+const { getButton, openApp, pressButton, selectOption } = require('../support/app');
 const { createAccount } = require('../support/serverClient');
-
-const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-
-async function getPageBalance(account) {
-  return (await account.request('GET', '/account')).balances.pageMonthly;
-}
 
 test('a letter page costs one page credit and opens in the viewer', async ({ page }) => {
   const account = await createAccount();
@@ -17,16 +11,16 @@ test('a letter page costs one page credit and opens in the viewer', async ({ pag
   await pressButton(page, 'Create a page for D');
 
   await expect(getButton(page, 'Color')).toBeVisible();
-  expect(await getPageBalance(account)).toBe(99);
+  expect(await account.getBalance('pageMonthly')).toBe(99);
 });
 
 test('a failed learning page is refunded and offers Retry', async ({ page }) => {
   const account = await createAccount();
-  await account.control('generator', { mode: 'fail' });
+  await account.controlServer('generator', { mode: 'fail' });
   await openApp(page, account, '/learn');
   await selectOption(page, 'Find-and-Seek');
   await pressButton(page, 'Create');
 
   await expect(getButton(page, /Retry/)).toBeVisible();
-  expect(await getPageBalance(account)).toBe(100);
+  expect(await account.getBalance('pageMonthly')).toBe(100);
 });

@@ -6,6 +6,7 @@ const {
   getPrintedPdf,
   openApp,
   pressButton,
+  selectOption,
   setAirplaneMode,
   solveParentGate,
 } = require('../support/app');
@@ -17,10 +18,10 @@ const {
   isBlue,
   isRed,
   leaveCanvas,
-  selectOption,
   tapCanvas,
 } = require('../support/coloring');
-const { countPdfPages, createBook, getCards, waitForDownload } = require('../support/creations');
+const { countPdfPages, createBook, getCards } = require('../support/creations');
+const { listDeviceFiles, waitForDeviceFile, waitForDownload } = require('../support/deviceFiles');
 const { createAccount, getSignInCode } = require('../support/serverClient');
 
 const CENTER = [0.5, 0.5];
@@ -126,6 +127,7 @@ test('a colored book exported offline has every picture inline', async ({ page }
   await fillAllRegions(account, book, () => RED, { pageIndex: 1 });
   await openApp(page, account);
   await waitForDownload(page, book);
+  await waitForDeviceFile(page, 'coloringIndex.json', book.id);
   await setAirplaneMode(page, true);
   await page.goto('/gallery');
 
@@ -167,6 +169,7 @@ test('a later edit wins over an offline one from a device whose clock is a day a
   await page.clock.setSystemTime(Date.now() + DAY_MS);
   await openViewer(page);
   await waitForDownload(page, creation);
+  await waitForDeviceFile(page, 'coloringIndex.json', '"clockOffsetMs":-');
   await setAirplaneMode(page, true);
   await colorCenter(page, 'Cherry red');
   await colorCenter(await openSecondDevice(browser), 'Ocean blue');
@@ -182,6 +185,7 @@ test('the version that lost a conflict is recovered from the canvas', async ({ p
   await setAirplaneMode(page, true);
   await colorCenter(page, 'Cherry red');
   await colorCenter(await openSecondDevice(browser), 'Ocean blue');
+  await expect.poll(getServerColors).toEqual({ current: BLUE });
   await setAirplaneMode(page, false);
   await expectPixels(getPicture(page), isBlue);
 
@@ -199,7 +203,7 @@ test('coloring outlives an expired session and syncs when the account signs in a
   await openViewer(page);
   await setAirplaneMode(page, true);
   await colorCenter(page, 'Cherry red');
-  await account.control('expire-sessions');
+  await account.controlServer('expire-sessions');
   await setAirplaneMode(page, false);
 
   await page.getByLabel('Parent’s e-mail').fill(account.email);
@@ -211,4 +215,14 @@ test('coloring outlives an expired session and syncs when the account signs in a
   await page.getByLabel('Six-digit code').fill(await getSignInCode(account.email));
 
   expect((await upload).request().postDataJSON().state.operations).toMatchObject([{ color: RED }]);
+});
+
+test('an account deleted on another device is erased from this one', async ({ page }) => {
+  await openViewer(page);
+  await waitForDownload(page, creation);
+
+  await account.request('DELETE', '/account');
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect.poll(() => listDeviceFiles(page)).toEqual([]);
 });

@@ -1,12 +1,13 @@
 const { expect, test } = require('@playwright/test');
 
 const sun = require('../../src/features/sketch/lessons/sun.json');
-const { getButton, openApp, pressButton, setAirplaneMode } = require('../support/app');
+const { openApp, pressButton, setAirplaneMode } = require('../support/app');
+const { expectNoPixels, expectPixels } = require('../support/coloring');
+const { waitForStoredProfile } = require('../support/deviceFiles');
 const { getPracticeArea, traceStroke } = require('../support/lessons');
 const { createAccount } = require('../support/serverClient');
 
-/** The app writes its copy of the account to the device at most once a second. */
-const QUERY_CACHE_WRITE_DELAY_MS = 2500;
+const isMarked = (channels) => Math.min(...channels) < 250;
 
 async function openSunLesson(page) {
   await pressButton(page, 'Sketch');
@@ -16,8 +17,7 @@ async function openSunLesson(page) {
 
 test('a lesson runs to its final step after a cold start in airplane mode', async ({ page }) => {
   await openApp(page, await createAccount());
-  await expect(page.getByText('Mia').first()).toBeVisible();
-  await page.waitForTimeout(QUERY_CACHE_WRITE_DELAY_MS);
+  await waitForStoredProfile(page);
   await setAirplaneMode(page, true);
   await page.reload();
   await openSunLesson(page);
@@ -39,14 +39,11 @@ test('with the guide hidden, undo leaves the paper as it was before the stroke',
   await openApp(page, await createAccount());
   await openSunLesson(page);
   await pressButton(page, 'Hide the tracing guide');
-  await expect(getButton(page, 'Show the tracing guide')).toBeVisible();
-  await page.waitForTimeout(500);
-  const blankPaper = await getPracticeArea(page).screenshot();
-  const isPaperBlank = async () => blankPaper.equals(await getPracticeArea(page).screenshot());
+  await expectNoPixels(getPracticeArea(page), isMarked);
 
   await traceStroke(page, sun.strokes[0]);
-  await expect.poll(isPaperBlank).toBe(false);
+  await expectPixels(getPracticeArea(page), isMarked);
   await pressButton(page, 'Undo');
 
-  await expect.poll(isPaperBlank).toBe(true);
+  await expectNoPixels(getPracticeArea(page), isMarked);
 });

@@ -11,9 +11,6 @@ const { countPdfPages, createBook } = require('../support/creations');
 const { createAccount } = require('../support/serverClient');
 const { getOutlines, openIdeaStep, writeIdea } = require('../support/storybook');
 
-const getStoryBalance = async (account) =>
-  (await account.request('GET', '/account')).balances.storyMonthly;
-
 test('acceptance 5: story outlines', async ({ page }) => {
   await openIdeaStep(page, await createAccount({ plan: 'premium' }));
   await page.getByRole('radio', { name: 'Space mission' }).click();
@@ -26,7 +23,7 @@ test('acceptance 5: story outlines', async ({ page }) => {
 
 test('acceptance 6: out of story credits', async ({ page }) => {
   const account = await createAccount({ plan: 'basic' });
-  await account.control('balances', { storyMonthly: 0, storyExtra: 0 });
+  await account.controlServer('balances', { storyMonthly: 0, storyExtra: 0 });
   const storyRequests = [];
   page.on('request', (request) => {
     if (request.method() === 'POST' && request.url().endsWith('/stories'))
@@ -84,22 +81,22 @@ test('a refused idea keeps its text and costs nothing', async ({ page }) => {
   await expect(page.getByText('Let’s try a different idea')).toBeVisible();
   await expect(page.getByLabel('Your idea', { exact: true })).toHaveValue(idea);
   await expect(getButton(page, 'Create story')).toBeDisabled();
-  expect(await getStoryBalance(account)).toBe(1);
+  expect(await account.getBalance('storyMonthly')).toBe(1);
 });
 
 test('a failed request is refunded and retried for free', async ({ page }) => {
   const account = await createAccount();
-  await account.control('generator', { mode: 'fail' });
+  await account.controlServer('generator', { mode: 'fail' });
   await openIdeaStep(page, account);
   await page.getByRole('radio', { name: 'Space mission' }).click();
   await pressButton(page, 'Create story');
   await expect(page.getByText('Your credit is back in your balance.')).toBeVisible();
 
-  await account.control('generator', { mode: 'normal' });
+  await account.controlServer('generator', { mode: 'normal' });
   await pressButton(page, 'Retry');
 
   await expect(getOutlines(page)).toHaveCount(3);
-  expect(await getStoryBalance(account)).toBe(1);
+  expect(await account.getBalance('storyMonthly')).toBe(1);
 });
 
 test('the reader reopens at the page where it was closed', async ({ page }) => {

@@ -4,6 +4,7 @@ const {
   getButton,
   openApp,
   pressButton,
+  selectOption,
   setAirplaneMode,
   solveParentGate,
 } = require('../support/app');
@@ -12,7 +13,6 @@ const {
   fillAllRegions,
   getCanvas,
   pinchOpen,
-  selectOption,
   tapCanvas,
 } = require('../support/coloring');
 const { createBook, createLearnPage, getCards, startLearnPage } = require('../support/creations');
@@ -26,7 +26,7 @@ test.use({ hasTouch: true });
 
 test('generation', async ({ page }) => {
   const account = await createAccount();
-  await account.control('generator', { mode: 'stall' });
+  await account.controlServer('generator', { mode: 'stall' });
   const creation = await startLearnPage(account);
   await openApp(page, account, `/creations/${creation.id}`);
   await page.getByText('Drawing your page…').waitFor();
@@ -35,7 +35,7 @@ test('generation', async ({ page }) => {
   await captureScreens(page, 'generation-offline');
   await setAirplaneMode(page, false);
 
-  await account.control('generator', { mode: 'fail' });
+  await account.controlServer('generator', { mode: 'fail' });
   await page.getByText('This try is free.').waitFor();
   await captureScreens(page, 'generation-failed');
   await pressButton(page, 'Retry');
@@ -66,7 +66,7 @@ test('viewer', async ({ page }) => {
   await pressButton(page, 'Blank');
   await pressButton(page, 'Regenerate');
   await captureScreens(page, 'viewer-regenerate');
-  await account.control('purge-photos');
+  await account.controlServer('purge-photos');
   await pressButton(page, 'Make a new page');
   await getButton(page, 'Pick the photo again').waitFor();
   await captureScreens(page, 'viewer-photo-purged');
@@ -147,9 +147,9 @@ test('gallery', async ({ page }) => {
   await expect(getCards(page).getByTestId('page-picture')).toHaveCount(4);
   await captureScreens(page, 'gallery');
 
-  await account.control('generator', { mode: 'fail' });
+  await account.controlServer('generator', { mode: 'fail' });
   await createLearnPage(account, { category: 'numbers' });
-  await account.control('generator', { mode: 'stall' });
+  await account.controlServer('generator', { mode: 'stall' });
   await startLearnPage(account, { category: 'findAndSeek' });
   await page.getByText('Drawing…').waitFor();
   await captureScreens(page, 'gallery-pending-and-failed');

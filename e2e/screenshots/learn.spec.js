@@ -1,11 +1,15 @@
 const { expect, test } = require('@playwright/test');
 
 const { SERVER_URL } = require('../support/addresses');
-const { getButton, openApp, pressButton, setAirplaneMode } = require('../support/app');
+const {
+  getButton,
+  openApp,
+  pressButton,
+  selectOption,
+  setAirplaneMode,
+} = require('../support/app');
 const { captureScreens } = require('../support/screenshots');
 const { createAccount } = require('../support/serverClient');
-
-const getOption = (page, name) => page.getByRole('radio', { name, exact: true });
 
 test('learn screens', async ({ page }) => {
   const account = await createAccount();
@@ -13,11 +17,11 @@ test('learn screens', async ({ page }) => {
   await expect(page.getByText('Pick a letter')).toBeVisible();
   await captureScreens(page, 'learn-letters');
 
-  await getOption(page, 'Numbers & Counting').click();
-  await getOption(page, '12').click();
+  await selectOption(page, 'Numbers & Counting');
+  await selectOption(page, '12');
   await captureScreens(page, 'learn-numbers', page.getByText('Every page is different.'));
 
-  await getOption(page, 'Find-and-Seek').click();
+  await selectOption(page, 'Find-and-Seek');
   await page.route(
     `${SERVER_URL}/creations`,
     (route) => route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
@@ -28,7 +32,7 @@ test('learn screens', async ({ page }) => {
   await captureScreens(page, 'learn-error');
 
   await pressButton(page, 'Create');
-  await expect(getButton(page, 'Color')).toBeVisible();
+  await expect(page.getByAltText('Coloring page line art')).toBeVisible();
   await captureScreens(page, 'learn-page');
 
   await pressButton(page, 'Back');

@@ -49,7 +49,7 @@ test('photo page', async ({ page }) => {
 
 test('photo page without credits', async ({ page }) => {
   const account = await createAccount();
-  await account.control('balances', { pageMonthly: 0 });
+  await account.controlServer('balances', { pageMonthly: 0 });
   await openApp(page, account);
   await getButton(page, 'Get more pages').waitFor();
   await pressButton(page, 'Photo Page');

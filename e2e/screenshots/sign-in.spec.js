@@ -1,8 +1,9 @@
 const { expect, test } = require('@playwright/test');
 
 const { openApp, pressButton, setAirplaneMode } = require('../support/app');
+const { waitForStoredProfile } = require('../support/deviceFiles');
 const { captureScreens } = require('../support/screenshots');
-const { createEmail, getSignInCode } = require('../support/serverClient');
+const { createAccount, createEmail, getSignInCode } = require('../support/serverClient');
 
 test('sign-in and the first profile', async ({ page }) => {
   const email = createEmail();
@@ -59,4 +60,24 @@ test('sign-in and the first profile', async ({ page }) => {
   await pressButton(page, 'Save');
   await expect(page.getByText('Hi, Mia!')).toBeVisible();
   await captureScreens(page, 'home-no-credits');
+});
+
+test('an expired session', async ({ page }) => {
+  const account = await createAccount();
+  await openApp(page, account);
+  await waitForStoredProfile(page);
+  await account.controlServer('expire-sessions');
+  await page.reload();
+  await page.getByText('Please sign in again').waitFor();
+  await captureScreens(page, 'sign-in-expired');
+});
+
+test('a deleted account', async ({ page }) => {
+  const account = await createAccount();
+  await openApp(page, account);
+  await waitForStoredProfile(page);
+  await account.request('DELETE', '/account');
+  await page.reload();
+  await page.getByText('Your account was deleted').waitFor();
+  await captureScreens(page, 'sign-in-deleted');
 });

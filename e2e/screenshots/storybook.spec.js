@@ -1,6 +1,12 @@
 const { test } = require('@playwright/test');
 
-const { getButton, openApp, pressButton, setAirplaneMode } = require('../support/app');
+const {
+  getButton,
+  openApp,
+  pressButton,
+  selectOption,
+  setAirplaneMode,
+} = require('../support/app');
 const { createBook } = require('../support/creations');
 const { captureScreens } = require('../support/screenshots');
 const { createAccount } = require('../support/serverClient');
@@ -12,8 +18,6 @@ const CHARACTERS = [
   { name: 'Nana', kind: 'person', description: '' },
 ];
 
-const pickOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-
 test('hero and themes', async ({ page }) => {
   const account = await createAccount({ plan: 'premium' });
   await openApp(page, account, '/storybook');
@@ -24,18 +28,18 @@ test('hero and themes', async ({ page }) => {
     await account.request('POST', `/children/${account.child.id}/characters`, character);
   }
   await page.reload();
-  await pickOption(page, 'Biscuit');
+  await selectOption(page, 'Biscuit');
   await captureScreens(page, 'story-hero');
 
   await pressButton(page, 'Next');
-  await pickOption(page, 'Space mission');
+  await selectOption(page, 'Space mission');
   await captureScreens(page, 'story-themes');
   await page.getByLabel('Search themes').fill('llama drama');
   await captureScreens(page, 'story-themes-empty', getButton(page, 'Write this idea'));
 
   await page.getByRole('tab', { name: 'Write your own' }).click();
   await captureScreens(page, 'story-editor-empty');
-  await pickOption(page, 'Dragon');
+  await selectOption(page, 'Dragon');
   await pressButton(page, 'Nana');
   await page.getByRole('listitem').first().waitFor();
   await captureScreens(page, 'story-editor-cards', page.getByRole('radio', { name: 'Alien' }));
@@ -67,18 +71,18 @@ test('prompt review', async ({ page }) => {
 
 test('outlines', async ({ page }) => {
   const account = await createAccount({ plan: 'premium' });
-  await account.control('generator', { mode: 'stall' });
+  await account.controlServer('generator', { mode: 'stall' });
   await openIdeaStep(page, account);
   await writeIdea(page, 'Mia and her dog Biscuit open a bakery on the moon');
   await pressButton(page, 'Create story');
   await page.getByText('Dreaming up three stories…').waitFor();
   await captureScreens(page, 'story-writing');
 
-  await account.control('time-out');
+  await account.controlServer('time-out');
   await getButton(page, 'Retry').waitFor();
   await captureScreens(page, 'story-failed');
 
-  await account.control('generator', { mode: 'normal' });
+  await account.controlServer('generator', { mode: 'normal' });
   await pressButton(page, 'Retry');
   await getOutlines(page).first().click();
   await captureScreens(page, 'story-outlines');

@@ -36,6 +36,8 @@ const getButton = (page, name) =>
 
 const pressButton = (page, name) => getButton(page, name).click();
 
+const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).last().click();
+
 async function solveParentGate(page) {
   const questionText = await page.getByText(GATE_QUESTION_PATTERN).textContent();
   for (const digit of solveGateQuestion(questionText)) await pressButton(page, digit);
@@ -66,6 +68,7 @@ module.exports = {
   getPrintedPdf,
   openApp,
   pressButton,
+  selectOption,
   setAirplaneMode,
   solveParentGate,
 };

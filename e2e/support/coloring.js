@@ -4,8 +4,6 @@ const { pressButton, solveParentGate } = require('./app');
 
 const getCanvas = (page) => page.getByRole('img', { name: 'Coloring page', exact: true });
 
-const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).last().click();
-
 /** Converts fractions of an element's size to a position in the window. */
 async function locatePoint(locator, [xFraction, yFraction]) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -130,6 +128,5 @@ module.exports = {
   isRed,
   leaveCanvas,
   pinchOpen,
-  selectOption,
   tapCanvas,
 };

@@ -20,27 +20,6 @@ async function createBook(account) {
   return account.waitForCreation(creation.id);
 }
 
-/** The paths in the preview's file store, which is an IndexedDB object store. */
-function listDeviceFiles(page) {
-  return page.evaluate(async () => {
-    const waitForResult = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    if ((await indexedDB.databases()).length === 0) return [];
-    const database = await waitForResult(indexedDB.open('keyval-store'));
-    return waitForResult(database.transaction('keyval').objectStore('keyval').getAllKeys());
-  });
-}
-
-/** Waits until a cold start without a connection would find `creation` and its pages. */
-async function waitForDownload(page, creation) {
-  const expectedPaths = creation.pages.map(({ pageFile }) =>
-    expect.stringContaining(`${creation.id}/${pageFile}`),
-  );
-  await expect.poll(() => listDeviceFiles(page)).toEqual(expect.arrayContaining(expectedPaths));
-  // The query cache is written at most once a second.
-  await page.waitForTimeout(2000);
-}
-
 const getCards = (page) => page.getByTestId('creation-card').filter({ visible: true });
 
 const countPdfPages = (pdf) => pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
@@ -50,7 +29,5 @@ module.exports = {
   createBook,
   createLearnPage,
   getCards,
-  listDeviceFiles,
   startLearnPage,
-  waitForDownload,
 };

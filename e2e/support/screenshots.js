@@ -13,7 +13,13 @@ async function captureScreens(page, name, anchor) {
     await page.setViewportSize(size);
     await page.waitForTimeout(SETTLE_TIME_MS);
     await anchor?.scrollIntoViewIfNeeded();
-    await page.screenshot({ path: `screenshots/${size.width}/${name}.png` });
+    await page.waitForFunction(() =>
+      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+    );
+    await page.screenshot({
+      path: `screenshots/${size.width}/${name}.png`,
+      animations: 'disabled',
+    });
   }
 }
 

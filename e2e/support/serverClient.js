@@ -68,7 +68,7 @@ async function createAccount({ plan = 'basic', child: childFields = {} } = {}) {
     return waitForCreation((await request('POST', '/creations', body)).id);
   }
 
-  const control = (action, fields) => controlServer(email, action, fields);
+  const getBalance = async (name) => (await request('GET', '/account')).balances[name];
 
   return {
     id: account.id,
@@ -76,7 +76,8 @@ async function createAccount({ plan = 'basic', child: childFields = {} } = {}) {
     token,
     child,
     request,
-    control,
+    controlServer: (action, fields) => controlServer(email, action, fields),
+    getBalance,
     addChild,
     uploadPhoto,
     waitForCreation,

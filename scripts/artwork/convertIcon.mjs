@@ -3,7 +3,7 @@
 
 import { Resvg } from '@resvg/resvg-js';
 
-import { createMask, findComponents, inpaint, SIZE, TRANSPARENT } from './raster.mjs';
+import { createMask, findComponents, inpaintMask, SIZE, TRANSPARENT } from './raster.mjs';
 import { formatChains, traceCenterLines, traceColorBoundaries, traceOutlines } from './trace.mjs';
 
 /** Lengths are pixels of the SIZE by SIZE raster. */
@@ -53,7 +53,7 @@ function getColorDifference(first, second) {
 
 function removeSpecks(colors) {
   const isSpeck = ({ radius, area }) => radius < SPECK.maxRadius || area < SPECK.maxArea;
-  inpaint(colors, createMask(findComponents(colors), isSpeck));
+  inpaintMask(colors, createMask(findComponents(colors), isSpeck));
 }
 
 /** Gives each component the color of a larger neighbor within `mergeThreshold`. */
@@ -132,7 +132,7 @@ export function convertIcon(icon, mergeThreshold) {
   const kinds = classifyComponents(labeling.components);
   const inkMask = createMask(labeling, (component) => kinds.get(component) === 'ink');
   const lineMask = createMask(labeling, (component) => kinds.get(component) === 'line');
-  inpaint(
+  inpaintMask(
     colors,
     createMask(labeling, (component) => kinds.get(component) !== 'area'),
   );

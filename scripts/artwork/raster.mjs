@@ -23,7 +23,7 @@ function convertToLab(color) {
 function computeBoundaryDistances(labels) {
   const distances = new Float32Array(labels.length);
   const end = labels.length - SIZE - 1;
-  const relax = (index, step) =>
+  const relaxDistance = (index, step) =>
     Math.min(
       distances[index + step] + 1,
       distances[index + step * SIZE] + 1,
@@ -37,10 +37,10 @@ function computeBoundaryDistances(labels) {
       labels[index + 1] === label &&
       labels[index - SIZE] === label &&
       labels[index + SIZE] === label;
-    distances[index] = isInterior ? relax(index, -1) : 0.5;
+    distances[index] = isInterior ? relaxDistance(index, -1) : 0.5;
   }
   for (let index = end - 1; index > SIZE; index--) {
-    distances[index] = Math.min(distances[index], relax(index, 1));
+    distances[index] = Math.min(distances[index], relaxDistance(index, 1));
   }
   return distances;
 }
@@ -106,7 +106,7 @@ export function listMaskPixels(mask) {
 }
 
 /** Replaces the masked pixels of `colors` by the nearest unmasked color. Clears `mask`. */
-export function inpaint(colors, mask) {
+export function inpaintMask(colors, mask) {
   let pending = listMaskPixels(mask);
   while (pending.length > 0) {
     const updates = [];

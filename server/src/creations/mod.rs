@@ -74,9 +74,9 @@ async fn list_creations(
         .clamp(1, MAX_LIST_LIMIT);
     // The ids are UUIDv7, so their order is that of creation. One extra row shows whether more follow.
     let mut ids = sqlx::query_scalar!(
-        "SELECT id FROM generations g JOIN creations c USING (id)
-         WHERE g.account_id = $1 AND id < $2
-             AND ($3::uuid IS NULL OR g.child_id = $3) AND ($4::creation_type IS NULL OR c.type = $4)
+        "SELECT id FROM generations g
+         WHERE account_id = $1 AND id < $2 AND kind = 'creation' AND ($3::uuid IS NULL OR child_id = $3)
+             AND ($4::creation_type IS NULL OR $4 = (SELECT type FROM creations WHERE id = g.id))
          ORDER BY id DESC LIMIT $5",
         account_id,
         query.cursor.unwrap_or(Uuid::max()),

@@ -1,3 +1,5 @@
+import type { Rectangle, Size } from '../geometry';
+
 export type PhotoOrigin = 'camera' | 'library';
 
 export interface PickedPhoto {
@@ -10,18 +12,8 @@ export type PickResult =
 
 export interface PhotoPicker {
   pickPhoto(origin: PhotoOrigin): Promise<PickResult>;
-  /** The photo that was taken while Android had destroyed the app, if any. */
-  getPendingPhoto(): Promise<PickedPhoto | null>;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Rectangle extends Size {
-  x: number;
-  y: number;
+  /** The result of the pick during which Android destroyed the app. `cancelled` if there was none. */
+  getPendingResult(): Promise<PickResult>;
 }
 
 /** Sizes and rectangles are in pixels of the upright photo, after its EXIF orientation. */

@@ -11,13 +11,13 @@ export interface Session {
 
 interface SessionState {
   session: Session | null;
-  /** True after the server rejected the token. The account's data stays on the device. */
-  isExpired: boolean;
+  /** The session whose token the server rejected. An expired one's data stays on the device. */
+  rejection: { accountId: string; reason: 'expired' | 'deleted' } | null;
 }
 
 const ACCOUNT_ID_KEY = 'accountId';
 
-export const useSessionStore = create<SessionState>(() => ({ session: null, isExpired: false }));
+export const useSessionStore = create<SessionState>(() => ({ session: null, rejection: null }));
 
 export async function restoreSession(tokenStore: TokenStore): Promise<void> {
   const [accountId, token] = await Promise.all([
@@ -26,23 +26,35 @@ export async function restoreSession(tokenStore: TokenStore): Promise<void> {
   ]);
   // The iOS keychain outlives an uninstall and AsyncStorage does not, so both must be present.
   const session = accountId && token ? { accountId, token } : null;
-  useSessionStore.setState({ session, isExpired: Boolean(accountId && !token) });
+  const rejection = accountId && !token ? ({ accountId, reason: 'expired' } as const) : null;
+  useSessionStore.setState({ session, rejection });
 }
 
 export async function startSession(tokenStore: TokenStore, session: Session): Promise<void> {
   await tokenStore.setToken(session.token);
   await AsyncStorage.setItem(ACCOUNT_ID_KEY, session.accountId);
-  useSessionStore.setState({ session, isExpired: false });
+  useSessionStore.setState({ session, rejection: null });
 }
 
 export async function expireSession(tokenStore: TokenStore, token: string): Promise<void> {
-  if (useSessionStore.getState().session?.token !== token) return;
-  useSessionStore.setState({ session: null, isExpired: true });
+  const { session } = useSessionStore.getState();
+  if (session?.token !== token) return;
+  useSessionStore.setState({
+    session: null,
+    rejection: { accountId: session.accountId, reason: 'expired' },
+  });
   await tokenStore.deleteToken();
 }
 
+/** Changes the reason of the rejected session, if it was that of `accountId`. */
+export async function recordAccountDeletion(accountId: string): Promise<void> {
+  if (useSessionStore.getState().rejection?.accountId !== accountId) return;
+  useSessionStore.setState({ rejection: { accountId, reason: 'deleted' } });
+  await AsyncStorage.removeItem(ACCOUNT_ID_KEY);
+}
+
 export async function endSession(tokenStore: TokenStore): Promise<void> {
-  useSessionStore.setState({ session: null, isExpired: false });
+  useSessionStore.setState({ session: null, rejection: null });
   await AsyncStorage.removeItem(ACCOUNT_ID_KEY);
   await tokenStore.deleteToken();
 }

@@ -39,7 +39,7 @@ function VisibleDialog({ title, message, artwork, onClose, children }: DialogPro
   return (
     <Overlay>
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={{ flex: 1 }}>
-        <View className="absolute inset-0 bg-ink/60" />
+        <View className="absolute inset-0 bg-scrim/55" />
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -60,7 +60,7 @@ function VisibleDialog({ title, message, artwork, onClose, children }: DialogPro
             <Panel role="dialog" aria-label={title} className="w-full max-w-[440px] self-center">
               {artwork && <Artwork name={artwork} height={isCompact ? 84 : 120} />}
               <View className={artwork ? 'gap-1' : 'gap-2'}>
-                <View className={artwork ? '' : 'min-h-10 justify-center px-10'}>
+                <View className={artwork ? '' : 'min-h-10 justify-center px-12'}>
                   <Text variant="title" role="heading" className="text-center">
                     {title}
                   </Text>

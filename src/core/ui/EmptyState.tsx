@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Artwork } from './Artwork';
 import type { ArtworkName } from './artworkSources';
-import { Text } from './Text';
 import { useLayout } from './theme';
+import { TitleBlock } from './TitleBlock';
 
 interface EmptyStateProps extends PropsWithChildren {
   artwork: ArtworkName;
@@ -18,14 +18,7 @@ export function EmptyState({ artwork, title, message, children }: EmptyStateProp
   return (
     <View className="w-full max-w-[420px] gap-4 self-center py-2">
       <Artwork name={artwork} height={isCompact ? 110 : 150} />
-      <View className="gap-1">
-        <Text variant="title" role="heading" className="text-center">
-          {title}
-        </Text>
-        <Text color="label" className="text-center">
-          {message}
-        </Text>
-      </View>
+      <TitleBlock title={title} message={message} />
       {children}
     </View>
   );

@@ -15,6 +15,10 @@ export interface HeaderProps {
   action?: ReactNode;
 }
 
+/** In points: the two buttons with the gutters, and an average letter of a title. */
+const RESERVED_WIDTH = 136;
+const TITLE_LETTER_WIDTH = 11;
+
 /** A screen that was opened by a link has no previous screen. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
@@ -22,7 +26,9 @@ export function navigateBack(): void {
 }
 
 export function Header({ title, subtitle, onBack = navigateBack, action }: HeaderProps) {
-  const { hasLargeText } = useLayout();
+  const { width, hasLargeText } = useLayout();
+  // Two lines of the title's size would take too much of a phone's height.
+  const isTitleLong = title.length * TITLE_LETTER_WIDTH > width - RESERVED_WIDTH;
   return (
     <View className="min-h-16 flex-row items-center gap-2 py-2">
       <View className="min-w-12">
@@ -30,11 +36,11 @@ export function Header({ title, subtitle, onBack = navigateBack, action }: Heade
       </View>
       <View className="flex-1">
         <Text
-          variant="title"
+          variant={isTitleLong ? 'heading' : 'title'}
           role="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
-          className="text-center"
+          className={`text-center ${isTitleLong ? 'leading-[20px]' : ''}`}
         >
           {title}
         </Text>

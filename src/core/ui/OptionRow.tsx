@@ -1,11 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView } from 'react-native';
 
+import { useLayout } from './theme';
+
 /** Cards that scroll sideways, to the edges of the surrounding Panel. A label makes them a choice. */
 export function OptionRow({
   accessibilityLabel,
   children,
 }: PropsWithChildren<{ accessibilityLabel?: string }>) {
+  const { panelPadding } = useLayout();
   return (
     <ScrollView
       horizontal
@@ -13,8 +16,8 @@ export function OptionRow({
       aria-label={accessibilityLabel}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      className="-mx-3 grow-0"
-      contentContainerClassName="gap-2 px-3"
+      style={{ flexGrow: 0, marginHorizontal: -panelPadding }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: panelPadding }}
     >
       {children}
     </ScrollView>

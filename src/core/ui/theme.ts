@@ -21,6 +21,7 @@ export function useLayout() {
     /** Rows of several text items stack when this is true. */
     hasLargeText: fontScale > 1.3,
     gutter: isTablet ? 32 : isCompact ? 12 : 16,
+    panelPadding: isTablet ? 28 : isCompact ? 12 : 16,
   };
 }
 

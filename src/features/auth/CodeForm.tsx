@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { describeError } from '@/core/api/errorMessages';
+import { hasErrorCode } from '@/core/api/errors';
 import { Button } from '@/core/ui/Button';
 import { Text } from '@/core/ui/Text';
 import { showToast } from '@/core/ui/toast';
@@ -35,10 +36,17 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
           Check your e-mail
         </Text>
         <Text color="label" className="text-center">
-          We sent a code to <Text variant="strong">{email}</Text>. It works for 10 minutes.
+          For the next 10 minutes, use the code that we sent to
+        </Text>
+        <Text variant="strong" className="text-center">
+          {email}
         </Text>
       </View>
-      <CodeInput value={code} hasError={verifyCode.isError} onChange={changeCode} />
+      <CodeInput
+        value={code}
+        hasError={hasErrorCode(error, 'invalidCode', 'codeExpired')}
+        onChange={changeCode}
+      />
       {error && (
         <Text variant="strong" color="error" role="alert" className="text-center">
           {describeError(error)}

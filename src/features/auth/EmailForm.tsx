@@ -3,12 +3,24 @@ import Mail from 'lucide-react-native/icons/mail';
 import { View } from 'react-native';
 
 import { describeError } from '@/core/api/errorMessages';
+import { hasErrorCode } from '@/core/api/errors';
 import { useSessionStore } from '@/core/session/sessionStore';
 import { Button } from '@/core/ui/Button';
 import { Notice } from '@/core/ui/Notice';
 import { TextField } from '@/core/ui/TextField';
 
 import { useRequestCode } from './mutations';
+
+const REJECTION_NOTICES = {
+  expired: {
+    title: 'Please sign in again',
+    message: 'Everything you colored is safe on this device.',
+  },
+  deleted: {
+    title: 'Your account was deleted',
+    message: 'We removed its profiles, pages and books from this device too.',
+  },
+};
 
 interface EmailFormProps {
   email: string;
@@ -17,18 +29,15 @@ interface EmailFormProps {
 }
 
 export function EmailForm({ email, onChangeEmail, onCodeSent }: EmailFormProps) {
-  const isSessionExpired = useSessionStore((state) => state.isExpired);
+  const rejection = useSessionStore((state) => state.rejection);
   const requestCode = useRequestCode();
+  const { error } = requestCode;
+  const isEmailRejected = hasErrorCode(error, 'invalidEmail');
   const submitEmail = () => requestCode.mutate(email.trim(), { onSuccess: onCodeSent });
 
   return (
     <>
-      {isSessionExpired && (
-        <Notice
-          title="Please sign in again"
-          message="Everything you colored is safe on this device."
-        />
-      )}
+      {rejection && <Notice {...REJECTION_NOTICES[rejection.reason]} />}
       <TextField
         label="Parent’s e-mail"
         icon={Mail}
@@ -40,13 +49,14 @@ export function EmailForm({ email, onChangeEmail, onCodeSent }: EmailFormProps) 
         autoCorrect={false}
         enterKeyHint="send"
         value={email}
-        error={requestCode.error ? describeError(requestCode.error) : undefined}
+        error={isEmailRejected ? describeError(error) : undefined}
         onChangeText={(text) => {
           onChangeEmail(text);
           if (requestCode.isError) requestCode.reset();
         }}
         onSubmitEditing={submitEmail}
       />
+      {error && !isEmailRejected && <Notice variant="error" message={describeError(error)} />}
       <View className="-mb-2">
         <Button label="Send my code" isLoading={requestCode.isPending} onPress={submitEmail} />
         <Button

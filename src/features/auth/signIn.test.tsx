@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { createErrorResponse } from '@test/fakeServer';
 import { ACCOUNT_ID, createAccount } from '@test/fixtures';
@@ -52,15 +52,45 @@ test('a token that outlived a reinstall opens the sign-in screen', async () => {
   expect(await screen.findByLabelText('Parent’s e-mail')).toBeOnTheScreen();
 });
 
-test('an expired session asks to sign in again and keeps the files', async () => {
-  const filePath = `accounts/${ACCOUNT_ID}/note.txt`;
-  const { services } = await renderApp({
-    routes: { 'GET /account': () => createErrorResponse(401, 'unauthorized') },
-    prepare: ({ fileStore }) => fileStore.writeFile(filePath, 'unsynced'),
+describe('with a rejected token', () => {
+  const FILE_PATH = `accounts/${ACCOUNT_ID}/note.txt`;
+
+  const renderWithStatus = (statusRoute) =>
+    renderApp({
+      routes: {
+        'GET /account': () => createErrorResponse(401, 'unauthorized'),
+        'GET /accounts/{id}/status': statusRoute,
+      },
+      prepare: ({ fileStore }) => fileStore.writeFile(FILE_PATH, 'unsynced'),
+    });
+
+  test.each([
+    ['still exists', { exists: true }],
+    ['has an unknown status', () => createErrorResponse(404, 'notFound')],
+  ])('an account that %s keeps its files', async (_, statusRoute) => {
+    const { server, services } = await renderWithStatus(statusRoute);
+    await waitFor(() => expect(server.listRequests('GET /accounts/{id}/status')).not.toEqual([]));
+
+    expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
+    expect(services.fileStore.hasFile(FILE_PATH)).toBe(true);
   });
 
-  expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
-  expect(services.fileStore.hasFile(filePath)).toBe(true);
+  test('an account that was deleted on another device is erased from this one', async () => {
+    const { services } = await renderWithStatus({ exists: false });
+
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+    expect(services.fileStore.listNames('accounts')).toEqual([]);
+  });
+});
+
+test('a deleted account’s files are erased while another account is signed in', async () => {
+  const { services } = await renderApp({
+    routes: { 'GET /accounts/account-2/status': { exists: false } },
+    prepare: ({ fileStore }) => fileStore.writeFile('accounts/account-2/note.txt', 'old'),
+  });
+
+  await waitFor(() => expect(services.fileStore.listNames('accounts/account-2')).toEqual([]));
+  expect(await screen.findByText('Hi, Mia!')).toBeOnTheScreen();
 });
 
 test('Home opens from the device after a cold start without a connection', async () => {

@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
 
+import { useIsOnline } from '@/core/connectivity/connectivityStore';
 import { useServices } from '@/core/services/services';
 import { Button } from '@/core/ui/Button';
 import { ListItem } from '@/core/ui/ListItem';
@@ -24,6 +25,7 @@ import { useRestorePurchases } from './storeQueries';
 
 function PlanContent({ account }: { account: Account }) {
   const { billing } = useServices();
+  const isOnline = useIsOnline();
   const restorePurchases = useRestorePurchases();
   const openExternalUrl = useOpenExternalUrl();
 
@@ -48,6 +50,7 @@ function PlanContent({ account }: { account: Account }) {
               icon={RotateCcw}
               variant="secondary"
               isLoading={restorePurchases.isPending}
+              isDisabled={!isOnline}
               onPress={() => restorePurchases.mutate()}
             />
           )}

@@ -95,7 +95,10 @@ function OfferPanels({ offers, plan }: { offers: Offer[]; plan: Schemas['Plan'] 
 
 export function StorePanels({ plan }: { plan: Schemas['Plan'] }) {
   const offersQuery = useOffers();
+  const isOnline = useIsOnline();
   if (offersQuery.data) return <OfferPanels offers={offersQuery.data} plan={plan} />;
+  // The screen's offline banner already says why there are no prices.
+  if (!isOnline) return null;
   if (!offersQuery.isError || offersQuery.isFetching) {
     return <QueryFallback query={offersQuery} loadingMessage="Getting prices…" />;
   }

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect } from 'react';
 
 import { describeError } from '@/core/api/errorMessages';
@@ -41,7 +41,7 @@ function DeleteChildButton({ child }: { child: Child }) {
   return (
     <Button
       label="Delete this profile"
-      icon={Trash}
+      icon={Trash2}
       variant="outline"
       isLoading={deleteChild.isPending}
       onPress={() => void confirmAndDelete()}

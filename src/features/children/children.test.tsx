@@ -108,3 +108,53 @@ test('deleting an edited profile returns to Home after one confirmation', async 
   await waitFor(() => expect(screen).toHavePathname('/'));
   expect(server.listRequests('DELETE /children/{id}')).toHaveLength(1);
 });
+
+describe('when Android destroys the app while the camera is open', () => {
+  async function takePhotoAcrossRestart({ services, restartApp }) {
+    const photo = { uri: 'file:///camera.jpg', byteCount: 3_000_000 };
+    services.photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
+    services.photoPicker.getPendingResult.mockResolvedValue({ status: 'picked', photo });
+    await pressButton('Take a photo');
+    await restartApp();
+  }
+
+  test('a new child’s typed form returns with the photo', async () => {
+    const app = await renderFirstChildForm({ 'PUT /photos': { id: 'photo-1' } });
+    await fillForm('Leo');
+
+    await takePhotoAcrossRestart(app);
+    await screen.findByRole('button', { name: 'Remove the photo' });
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(app.server.listRequests('POST /children')).toMatchObject([
+        { body: { name: 'Leo', birthYear: createChild().birthYear, avatarPhotoId: 'photo-1' } },
+      ]),
+    );
+  });
+
+  test('an open character returns with the photo, over the edited profile', async () => {
+    const app = await openProfile();
+    await fillForm('Mimi');
+    await pressButton('Add a character');
+    fireEvent.changeText(await screen.findByLabelText('Character’s name'), 'Biscuit');
+
+    await takePhotoAcrossRestart(app);
+    await solveParentGate();
+    await screen.findByText('Draw from this photo');
+    await pressButton('Done');
+
+    expect(await screen.findByRole('button', { name: 'Biscuit' })).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Mimi')).toBeOnTheScreen();
+  });
+
+  test('leaving the restored form asks first', async () => {
+    const app = await renderFirstChildForm();
+    await fillForm('Leo');
+    await takePhotoAcrossRestart(app);
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});

@@ -12,7 +12,7 @@ import { IconButton } from '@/core/ui/IconButton';
 import { Landscape } from '@/core/ui/Landscape';
 import { useLayout } from '@/core/ui/theme';
 import { showToast } from '@/core/ui/toast';
-import { useDeviceCopiesContext } from '@/features/creations/deviceCopies';
+import { useDeviceCopies } from '@/features/creations/deviceCopies';
 import type { Coloring } from '@/features/creations/storage/ColoringStore';
 import type { PageId } from '@/features/creations/types';
 
@@ -41,7 +41,7 @@ interface ColoringEditorProps {
 export function ColoringEditor({ pageId, page, initialColoring, childAge }: ColoringEditorProps) {
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
-  const { colorings } = useDeviceCopiesContext();
+  const { colorings } = useDeviceCopies();
   const settings = useToolSettings(childAge);
   const history = useDrawingHistory(initialColoring.operations);
   const [replacedOperations, setReplacedOperations] = useState<readonly Operation[] | null>(

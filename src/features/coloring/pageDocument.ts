@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Size } from '@/core/geometry';
+
 /** The page format that the server writes. Both kinds of path use the even-odd fill rule. */
 export const pageDocumentSchema = z.object({
   version: z.literal(1),
@@ -10,9 +12,6 @@ export const pageDocumentSchema = z.object({
 });
 
 export type PageDocument = z.infer<typeof pageDocumentSchema>;
-
-export type Size = { width: number; height: number };
-export type Point = { x: number; y: number };
 
 /** A page to draw on. Without `lineArt` and `regions` it is blank paper. */
 export type DrawablePage = Size & Partial<Pick<PageDocument, 'lineArt' | 'regions'>>;

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { showToast } from '@/core/ui/toast';
-import { useDeviceCopiesContext } from '@/features/creations/deviceCopies';
+import { useDeviceCopies } from '@/features/creations/deviceCopies';
 import type { PageId } from '@/features/creations/types';
 
 import type { Operation } from './operations';
@@ -14,7 +14,7 @@ export const AUTOSAVE_INTERVAL_MS = 10_000;
  * returned function saves at once, and resolves to whether everything is saved.
  */
 export function useAutosave(pageId: PageId, operations: readonly Operation[]) {
-  const { colorings, sync } = useDeviceCopiesContext();
+  const { colorings, sync } = useDeviceCopies();
   const lastEditRef = useRef({ operations, editedAt: 0 });
   const savedOperationsRef = useRef<readonly Operation[] | null>(operations);
 

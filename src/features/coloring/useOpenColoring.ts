@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { useDeviceCopiesContext } from '@/features/creations/deviceCopies';
+import { useDeviceCopies } from '@/features/creations/deviceCopies';
 import type { Coloring } from '@/features/creations/storage/ColoringStore';
 import type { PageId } from '@/features/creations/types';
 
 /** Reads a page's coloring once, and holds off downloads of it for as long as it is mounted. */
 export function useOpenColoring(pageId: PageId) {
-  const { colorings, sync } = useDeviceCopiesContext();
+  const { colorings, sync } = useDeviceCopies();
   const [result, setResult] = useState<{ coloring?: Coloring; isError?: boolean }>({});
 
   useEffect(() => {

@@ -10,6 +10,7 @@ import { Artwork } from '@/core/ui/Artwork';
 import { Button } from '@/core/ui/Button';
 import { Text } from '@/core/ui/Text';
 import { colors, shadows } from '@/core/ui/theme';
+import { useChildren } from '@/features/children/queries';
 
 import { isInProgress } from './creationText';
 import { PagePicture } from './PagePicture';
@@ -22,6 +23,8 @@ const dateFormat = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'nume
 
 interface CreationCardProps {
   creation: Creation;
+  /** Names the child, if the account has several. */
+  showsChild?: boolean;
   /** Defaults to opening the creation. */
   onPress?: () => void;
   onLongPress?: () => void;
@@ -95,12 +98,18 @@ function RetryOverlay({ creation }: { creation: Creation }) {
 /** A creation's thumbnail, title and state. It takes the width of its parent. */
 export function CreationCard({
   creation,
+  showsChild = false,
   onPress = () => router.navigate(getCreationHref(creation)),
   onLongPress,
   isSelected,
 }: CreationCardProps) {
   const { title } = creation;
   const status = describeStatus(creation);
+  const { data: children = [] } = useChildren();
+  const child =
+    showsChild && children.length > 1
+      ? children.find(({ id }) => id === creation.childId)
+      : undefined;
   const isSelecting = isSelected !== undefined;
   const stateClasses = isSelected
     ? 'border-selected-border bg-selected-fill'
@@ -111,7 +120,7 @@ export function CreationCard({
       <Pressable
         testID="creation-card"
         role={isSelecting ? 'checkbox' : 'button'}
-        aria-label={`${title}, ${status}`}
+        aria-label={[title, status, child?.name].filter(Boolean).join(', ')}
         aria-checked={isSelected}
         onPress={onPress}
         onLongPress={onLongPress}
@@ -128,8 +137,12 @@ export function CreationCard({
           <Text variant="label" numberOfLines={2} className="leading-[18px]">
             {title}
           </Text>
-          <Text variant="caption" color={creation.status === 'failed' ? 'error' : 'muted'}>
-            {status}
+          <Text
+            variant="caption"
+            color={creation.status === 'failed' ? 'error' : 'muted'}
+            numberOfLines={1}
+          >
+            {child ? `${status} · ${child.name}` : status}
           </Text>
         </View>
         {isSelecting && (

@@ -10,7 +10,7 @@ import { useAccountFiles } from '@/core/storage/accountFiles';
 import { accountQueryKey } from '@/features/account/queries';
 
 import { isInProgress } from './creationText';
-import { createDeviceCopies, DeviceCopiesContext, useDeviceCopiesContext } from './deviceCopies';
+import { createDeviceCopies, DeviceCopiesContext, useDeviceCopies } from './deviceCopies';
 import { creationsQueryKey, useCreationsQueryOptions } from './queries';
 import { useServerEvents } from './sync/useServerEvents';
 
@@ -23,7 +23,7 @@ const LIVE_QUERY_KEYS = [creationsQueryKey, accountQueryKey, createQueryKey('sto
 function BackgroundSync() {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const { sync } = useDeviceCopiesContext();
+  const { sync } = useDeviceCopies();
   const { data: list, dataUpdatedAt } = useQuery({
     ...useCreationsQueryOptions(),
     refetchOnReconnect: 'always',

@@ -25,9 +25,8 @@ export function createDeviceCopies({ api, files, serverUrl, token }: Dependencie
 
 export const DeviceCopiesContext = createContext<DeviceCopies | null>(null);
 
-export function useDeviceCopiesContext(): DeviceCopies {
+export function useDeviceCopies(): DeviceCopies {
   const deviceCopies = use(DeviceCopiesContext);
-  if (!deviceCopies)
-    throw new Error('useDeviceCopiesContext was called outside CreationsProvider.');
+  if (!deviceCopies) throw new Error('useDeviceCopies was called outside CreationsProvider.');
   return deviceCopies;
 }

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { createQueryKey } from '@/core/query/queryKeys';
 import { renderPageDataUri } from '@/features/coloring/rendering/drawing';
 
-import { useDeviceCopiesContext } from './deviceCopies';
+import { useDeviceCopies } from './deviceCopies';
 import { getPageKey } from './storage/ColoringStore';
 import type { CreationPage } from './types';
 
@@ -25,7 +25,7 @@ const DEVICE_QUERY_OPTIONS = {
 
 /** The revision of the page's coloring, or null while the page is blank. */
 function useColoringRevision(creationId: string, pageRef: string): number | null {
-  const { colorings } = useDeviceCopiesContext();
+  const { colorings } = useDeviceCopies();
   return useStore(colorings.index, ({ entries }) => {
     const entry = entries[getPageKey({ creationId, pageRef })];
     return entry?.hasOperations ? entry.revision : null;
@@ -33,7 +33,7 @@ function useColoringRevision(creationId: string, pageRef: string): number | null
 }
 
 export function usePageDocument(creationId: string, page: CreationPage) {
-  const { pageFiles } = useDeviceCopiesContext();
+  const { pageFiles } = useDeviceCopies();
   return useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey: createQueryKey('pageDocument', creationId, page.pageFile),
@@ -47,7 +47,7 @@ export function usePageImage(
   page: CreationPage,
   { size, isColored }: { size: keyof typeof LONG_SIDE_PIXELS; isColored: boolean },
 ) {
-  const { colorings, pageFiles } = useDeviceCopiesContext();
+  const { colorings, pageFiles } = useDeviceCopies();
   const pageId = { creationId, pageRef: page.pageRef };
   const pageKey = getPageKey(pageId);
   const coloringRevision = useColoringRevision(creationId, page.pageRef);

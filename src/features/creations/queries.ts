@@ -1,14 +1,12 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import { hasErrorCode, unwrapResponse } from '@/core/api/errors';
 import { useApi } from '@/core/api/useApi';
 import { createQueryKey, PERSISTED_QUERY } from '@/core/query/queryKeys';
 import { accountQueryKey } from '@/features/account/queries';
 
-import { useDeviceCopiesContext } from './deviceCopies';
-import { selectQueuedEntries } from './storage/ColoringStore';
+import { useDeviceCopies } from './deviceCopies';
 import {
   applyChanges,
   EMPTY_CREATION_LIST,
@@ -22,7 +20,7 @@ export const creationsQueryKey = createQueryKey('creations');
 /** One query holds every creation of the account, so that any filter works offline. */
 export function useCreationsQueryOptions() {
   const api = useApi();
-  const { colorings, pageFiles } = useDeviceCopiesContext();
+  const { colorings, pageFiles } = useDeviceCopies();
   return queryOptions({
     queryKey: creationsQueryKey,
     meta: PERSISTED_QUERY,
@@ -97,7 +95,7 @@ export function useAddCreation() {
 
 export function useDeleteCreations() {
   const api = useApi();
-  const { colorings } = useDeviceCopiesContext();
+  const { colorings } = useDeviceCopies();
   const updateCreations = useUpdateCreations();
 
   async function deleteCreation(id: string) {
@@ -122,15 +120,4 @@ export function useDeleteCreations() {
       }
     },
   });
-}
-
-/** For signing out: how many pages would lose coloring, and `eraseCopies` to end every transfer. */
-export function useDeviceCopies() {
-  const { colorings, pageFiles, sync } = useDeviceCopiesContext();
-  const unsyncedCount = useStore(colorings.index, (index) => selectQueuedEntries(index).length);
-  async function eraseCopies() {
-    await sync.stop();
-    await colorings.deleteCreations(pageFiles.listCreationIds());
-  }
-  return { unsyncedCount, eraseCopies };
 }

@@ -1,43 +1,30 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-
 import { describeError } from '@/core/api/errorMessages';
 import { unwrapResponse } from '@/core/api/errors';
 import { useApi } from '@/core/api/useApi';
-import { useIdempotencyKey } from '@/core/api/useIdempotencyKey';
 import { requestConfirmation } from '@/core/ui/confirmation';
 import { showToast } from '@/core/ui/toast';
-import { accountQueryKey } from '@/features/account/queries';
+import type { CreditKind } from '@/features/billing/credits';
+import { useChargingMutation } from '@/features/billing/useChargingMutation';
 import { useCreditCheck } from '@/features/billing/useCreditCheck';
 
 import { useSyncCreations } from './queries';
 import type { Creation } from './types';
 
-export function getCreditKind(creation: Creation): 'story' | 'page' {
+export function getCreditKind(creation: Creation): CreditKind {
   return creation.type === 'storyBook' ? 'story' : 'page';
 }
 
 /** Generates a failed creation again. A retry that costs a credit asks first. */
 export function useRetry(creation: Creation) {
   const api = useApi();
-  const queryClient = useQueryClient();
   const syncCreations = useSyncCreations();
   const creditKind = getCreditKind(creation);
   const checkCredit = useCreditCheck(creditKind);
-  const { getKey, resetKey } = useIdempotencyKey();
-  const { id, isRetryFree } = creation;
 
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => {
-      const header = { 'Idempotency-Key': getKey({ id, isRetryFree }) };
-      return unwrapResponse(
-        api.POST('/creations/{id}/retry', { params: { path: { id }, header } }),
-      );
-    },
-    async onSuccess() {
-      resetKey();
-      void queryClient.invalidateQueries({ queryKey: accountQueryKey });
-      await syncCreations();
-    },
+  const { mutate, isPending } = useChargingMutation({
+    sendRequest: ({ id }: Creation, header) =>
+      unwrapResponse(api.POST('/creations/{id}/retry', { params: { path: { id }, header } })),
+    onSuccess: syncCreations,
     onError: (error) => showToast(describeError(error)),
   });
 
@@ -52,7 +39,7 @@ export function useRetry(creation: Creation) {
   }
 
   async function confirmAndRetry() {
-    if (isRetryFree || (await confirmCharge())) mutate();
+    if (creation.isRetryFree || (await confirmCharge())) mutate(creation);
   }
 
   return { retryCreation: () => void confirmAndRetry(), isRetrying: isPending };

@@ -6,7 +6,7 @@ import type { Printer } from '@/core/services/printer';
 import { useServices } from '@/core/services/services';
 import { fontAssets } from '@/core/ui/fonts';
 import { showToast } from '@/core/ui/toast';
-import { useDeviceCopiesContext } from '@/features/creations/deviceCopies';
+import { useDeviceCopies } from '@/features/creations/deviceCopies';
 import type { Creation } from '@/features/creations/types';
 import { requireParent } from '@/features/parent-gate/gateStore';
 
@@ -43,7 +43,7 @@ function getDocumentTitle([first, ...others]: Creation[]): string {
 /** Shares or prints ready creations as one document, behind the parent gate. */
 export function useExport() {
   const { printer } = useServices();
-  const deviceCopies = useDeviceCopiesContext();
+  const deviceCopies = useDeviceCopies();
   const isOnline = useIsOnline();
   const [activeDestination, setActiveDestination] = useState<Destination | null>(null);
 

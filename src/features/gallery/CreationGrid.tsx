@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/core/ui/theme';
@@ -25,6 +25,7 @@ const Cell = memo(function Cell({ creation, columnCount, isSelected, onToggle }:
     <View style={{ width: `${100 / columnCount}%`, padding: GAP / 2 }}>
       <CreationCard
         creation={creation}
+        showsChild
         isSelected={isSelected}
         onPress={isSelected === undefined ? undefined : toggleSelection}
         onLongPress={toggleSelection}
@@ -33,14 +34,20 @@ const Cell = memo(function Cell({ creation, columnCount, isSelected, onToggle }:
   );
 });
 
-interface CreationGridProps {
+interface CreationGridProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
   creations: Creation[];
   selectedIds: ReadonlySet<string> | null;
   onToggle: (id: string) => void;
   header: ReactElement;
 }
 
-export function CreationGrid({ creations, selectedIds, onToggle, header }: CreationGridProps) {
+export function CreationGrid({
+  creations,
+  selectedIds,
+  onToggle,
+  header,
+  ...scrollProps
+}: CreationGridProps) {
   const { isTablet, hasLargeText, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const syncCreations = useSyncCreations();
@@ -84,6 +91,7 @@ export function CreationGrid({ creations, selectedIds, onToggle, header }: Creat
           paddingHorizontal: gutter - GAP / 2,
           paddingBottom: bottomPadding,
         }}
+        {...scrollProps}
       />
     </View>
   );

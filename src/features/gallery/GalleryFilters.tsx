@@ -17,6 +17,9 @@ const TYPE_OPTIONS = [
   { type: 'learnPage', label: 'Learn', icon: Shapes },
 ] as const;
 
+/** Of the window. A longer name is shortened, so that the chips after it can be seen. */
+const MAX_NAME_WIDTH_FRACTION = 0.42;
+
 function ChipRow({ label, children }: PropsWithChildren<{ label: string }>) {
   const { gutter } = useLayout();
   return (
@@ -40,17 +43,22 @@ interface GalleryFiltersProps {
 
 export function GalleryFilters({ filter, onChange }: GalleryFiltersProps) {
   const { data: children = [] } = useChildren();
+  const { width, hasLargeText } = useLayout();
   return (
     <View className="gap-2">
       {children.length > 1 && (
         <ChipRow label="Child">
           {[{ id: undefined, name: 'Everyone' }, ...children].map(({ id, name }) => (
-            <Chip
+            <View
               key={id ?? name}
-              label={name}
-              isSelected={filter.childId === id}
-              onPress={() => onChange({ ...filter, childId: id })}
-            />
+              style={{ maxWidth: hasLargeText ? width : width * MAX_NAME_WIDTH_FRACTION }}
+            >
+              <Chip
+                label={name}
+                isSelected={filter.childId === id}
+                onPress={() => onChange({ ...filter, childId: id })}
+              />
+            </View>
           ))}
         </ChipRow>
       )}

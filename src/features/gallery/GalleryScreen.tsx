@@ -9,6 +9,7 @@ import { IconButton } from '@/core/ui/IconButton';
 import { OfflineBanner } from '@/core/ui/OfflineBanner';
 import { QueryFallback } from '@/core/ui/QueryFallback';
 import { Screen } from '@/core/ui/Screen';
+import { useIsScrolled } from '@/core/ui/useIsScrolled';
 import { useChildren } from '@/features/children/queries';
 import { useCreations } from '@/features/creations/queries';
 import type { Creation } from '@/features/creations/types';
@@ -32,6 +33,7 @@ function Gallery({ allCreations }: { allCreations: Creation[] }) {
     setFilter({ type: filter.type });
   }
   const { selectedIds, toggleId, startSelection, endSelection } = useSelection();
+  const { isScrolled, scrollProps } = useIsScrolled();
   const creations = useMemo(() => filterCreations(allCreations, filter), [allCreations, filter]);
   const selectedCreations = allCreations.filter(({ id }) => selectedIds?.has(id));
   const storyRequests = useOpenStoryRequests(filter.childId);
@@ -69,6 +71,7 @@ function Gallery({ allCreations }: { allCreations: Creation[] }) {
     <Screen
       header={header}
       isScrollable={false}
+      isContentScrolled={isScrolled}
       footer={
         selectedIds && <SelectionActions creations={selectedCreations} onDeleted={endSelection} />
       }
@@ -78,6 +81,7 @@ function Gallery({ allCreations }: { allCreations: Creation[] }) {
         selectedIds={selectedIds}
         onToggle={toggleId}
         header={listHeader}
+        {...scrollProps}
       />
     </Screen>
   );

@@ -30,7 +30,7 @@ export function ChildSwitcher({ profiles }: { profiles: Child[] }) {
             role="button"
             aria-label={isSelected ? `Edit ${name}’s profile` : `Switch to ${name}`}
             onPress={() => (isSelected ? router.navigate(`/children/${id}`) : selectChild(id))}
-            className={`max-w-[220px] flex-row items-center gap-2 rounded-full border-control py-1 pl-1 pr-4 active:opacity-75 ${isSelected ? 'border-selected-border bg-white' : 'border-white bg-white/60'}`}
+            className={`max-w-[190px] flex-row items-center gap-2 rounded-full border-control py-1 pl-1 pr-4 active:opacity-75 ${isSelected ? 'border-selected-border bg-white' : 'border-white bg-white/60'}`}
           >
             <Avatar name={name} photoId={avatarPhotoId} size={42} />
             <View className="shrink">

@@ -7,8 +7,8 @@ import examplePage from '@assets/example-page.png';
 import examplePhoto from '@assets/example-photo.jpg';
 import { Button } from '@/core/ui/Button';
 import { Panel } from '@/core/ui/Panel';
-import { Text } from '@/core/ui/Text';
 import { colors, shadows } from '@/core/ui/theme';
+import { TitleBlock } from '@/core/ui/TitleBlock';
 
 interface ExamplePictureProps {
   source: number;
@@ -52,16 +52,14 @@ export function ExamplePanel({ hasPlan }: { hasPlan: boolean }) {
           tiltClass="rotate-3"
         />
       </View>
-      <View>
-        <Text variant="title" role="heading" className="text-center">
-          {hasPlan ? 'Ready for more pages?' : 'Your photos, ready to color'}
-        </Text>
-        <Text color="label" className="text-center">
-          {hasPlan
+      <TitleBlock
+        title={hasPlan ? 'Ready for more pages?' : 'Your photos, ready to color'}
+        message={
+          hasPlan
             ? 'Add a pack any time. Extra pages never expire.'
-            : 'A plan gives you 100 pages like this every month.'}
-        </Text>
-      </View>
+            : 'A plan gives you 100 pages like this every month.'
+        }
+      />
       <Button
         label={hasPlan ? 'Get more pages' : 'See plans'}
         onPress={() => router.navigate('/plan')}

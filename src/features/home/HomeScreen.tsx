@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 
+import { countCharacters } from '@/core/text';
 import { Artwork } from '@/core/ui/Artwork';
 import { Grid } from '@/core/ui/Grid';
 import { IconButton } from '@/core/ui/IconButton';
@@ -63,12 +64,22 @@ const TILES: TileProps[] = [
   },
 ];
 
+/** A longer name gets smaller type and a second line. */
+const MAX_SHORT_NAME_LENGTH = 8;
+
 function Greeting({ name }: { name: string | undefined }) {
+  const { isTablet } = useLayout();
+  const isLong = !isTablet && countCharacters(name ?? '') > MAX_SHORT_NAME_LENGTH;
   return (
     <View className="flex-row items-center gap-2 pt-3">
       <Artwork name="mascot" width={68} height={60} />
       <View className="flex-1">
-        <Text variant="display" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant={isLong ? 'title' : 'display'}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {name ? `Hi, ${name}!` : 'Welcome!'}
         </Text>
         <Text variant="caption" color="label">

@@ -1,13 +1,26 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, type Href } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
+import { useFormDraft } from '@/features/children/form/formDraft';
 import { useChildren } from '@/features/children/queries';
 import { useIsPickerOpen } from '@/features/photo-page/usePagePhotoPicker';
 
-/** Once per start: opens Add Child when there is no profile, or resumes an interrupted photo pick. */
+/** Add Child when there is no profile, or else the screen whose photo pick a restart interrupted. */
+function useStartupHref(): Href | undefined {
+  const { data: children } = useChildren();
+  const [formDraft] = useFormDraft();
+  const [isPickerOpen] = useIsPickerOpen();
+
+  if (children?.length === 0 || (formDraft && !formDraft.child.id)) return '/children/new';
+  const editedChild = children?.find(({ id }) => id === formDraft?.child.id);
+  if (editedChild) return `/children/${editedChild.id}`;
+  return isPickerOpen ? '/photo-page' : undefined;
+}
+
+/** Navigates once per start, when the profiles have loaded. */
 export function useStartupNavigation(): void {
   const { data: children } = useChildren();
-  const [isPickerOpen] = useIsPickerOpen();
+  const href = useStartupHref();
   const isFocused = useIsFocused();
   const hasRun = useRef(false);
 
@@ -15,8 +28,6 @@ export function useStartupNavigation(): void {
     if (!children || hasRun.current) return;
     hasRun.current = true;
     // The parent may have opened another screen while the profiles were loading.
-    if (!isFocused) return;
-    if (children.length === 0) router.navigate('/children/new');
-    else if (isPickerOpen) router.navigate('/photo-page');
-  }, [children, isPickerOpen, isFocused]);
+    if (isFocused && href) router.navigate(href);
+  }, [children, href, isFocused]);
 }

@@ -14,6 +14,7 @@ import { restoreSession, useSessionStore } from '@/core/session/sessionStore';
 import { restoreStoredValues } from '@/core/storage/storedValues';
 import { fontAssets } from '@/core/ui/fonts';
 import { ToastHost } from '@/core/ui/toast';
+import { DeletedAccountCleanup } from '@/features/account/DeletedAccountCleanup';
 import { restoreGateState } from '@/features/parent-gate/gateStore';
 
 import { stackScreenOptions } from './stackScreenOptions';
@@ -62,6 +63,7 @@ export function RootLayout() {
             </Stack.Protected>
           </Stack>
           <ToastHost />
+          <DeletedAccountCleanup />
         </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -5,7 +5,7 @@ import Focus from 'lucide-react-native/icons/focus';
 import Heart from 'lucide-react-native/icons/heart';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Sun from 'lucide-react-native/icons/sun';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { View } from 'react-native';
 
 import type { PhotoOrigin } from '@/core/services/photos';
@@ -53,7 +53,7 @@ function DraftItem() {
         />
       </View>
       <IconButton
-        icon={Trash}
+        icon={Trash2}
         accessibilityLabel="Remove this photo"
         onPress={() => void discardDraft()}
       />
@@ -97,7 +97,7 @@ function PhotoSource({ child }: { child: Child }) {
       <Panel>
         <Artwork name="tilePhoto" height={height / 5} />
         <Text variant="title" role="heading" className="text-center">
-          From photo to coloring page
+          For the best page
         </Text>
         <FactList facts={TIPS} />
       </Panel>

@@ -134,7 +134,7 @@ test('the photo and the selected child return after a restart while the camera w
   await pressButton('Switch to Leo');
   await pressButton('Photo Page');
   services.photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
-  services.photoPicker.getPendingPhoto.mockResolvedValue(PHOTO);
+  services.photoPicker.getPendingResult.mockResolvedValue({ status: 'picked', photo: PHOTO });
   await pressButton('Take a photo');
 
   await restartApp();

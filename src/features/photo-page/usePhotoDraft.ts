@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
-import type { Rectangle } from '@/core/services/photos';
+import type { Rectangle } from '@/core/geometry';
 import { useServices } from '@/core/services/services';
 import { useAccountFiles } from '@/core/storage/accountFiles';
 import { useStoredValue } from '@/core/storage/storedValues';

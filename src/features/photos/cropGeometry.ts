@@ -1,4 +1,4 @@
-import type { Rectangle, Size } from '@/core/services/photos';
+import type { Rectangle, Size } from '@/core/geometry';
 
 import { MAX_ASPECT_RATIO, MIN_PHOTO_SIDE } from './photoLimits';
 

@@ -1,4 +1,5 @@
-import type { PickedPhoto, Size } from '@/core/services/photos';
+import type { Size } from '@/core/geometry';
+import type { PickedPhoto } from '@/core/services/photos';
 
 export const MIN_PHOTO_SIDE = 256;
 const MAX_PHOTO_BYTE_COUNT = 20 * 1024 * 1024;

@@ -1,6 +1,7 @@
-import { useCallback, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { PhotoEditor, PhotoOrigin, PickedPhoto, Size } from '@/core/services/photos';
+import type { Size } from '@/core/geometry';
+import type { PhotoEditor, PhotoOrigin, PickedPhoto, PickResult } from '@/core/services/photos';
 import { useServices } from '@/core/services/services';
 import { requireParentInChildMode } from '@/features/parent-gate/gateStore';
 
@@ -20,39 +21,53 @@ async function validatePhoto(
   return isImageTooSmall(size) ? 'tooSmall' : { uri: photo.uri, size };
 }
 
-/** Opens the camera or the library, and passes a photo within the limits to `onPhoto`. */
-export function usePhotoPicker(onPhoto: (photo: ValidPhoto) => Promise<void>) {
+/**
+ * Android may destroy the app while the camera or the library is open, so the screen stores whether
+ * its picker is open, with whatever else it needs after a restart.
+ */
+export interface StoredPickerState {
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+/**
+ * Opens the camera or the library, and passes a photo within the limits to `onPhoto`. If `isOpen` is
+ * true on mount, it resumes the interrupted pick.
+ */
+export function usePhotoPicker(
+  { isOpen, onOpenChange }: StoredPickerState,
+  onPhoto: (photo: ValidPhoto) => Promise<void>,
+) {
   const { photoPicker, photoEditor } = useServices();
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const [busyOrigin, setBusyOrigin] = useState<PhotoOrigin | null>(null);
 
-  const acceptPhoto = useCallback(
-    async (photo: PickedPhoto) => {
-      try {
-        const result = await validatePhoto(photoEditor, photo);
-        if (typeof result === 'string') setProblem(result);
-        else await onPhoto(result);
-      } catch {
-        setProblem('unreadable');
-      }
-    },
-    [photoEditor, onPhoto],
-  );
+  async function completePick(pick: Promise<PickResult>): Promise<void> {
+    try {
+      const result = await pick.finally(() => onOpenChange(false));
+      if (result.status === 'denied') setProblem('cameraDenied');
+      if (result.status !== 'picked') return;
+      const photo = await validatePhoto(photoEditor, result.photo);
+      if (typeof photo === 'string') setProblem(photo);
+      else await onPhoto(photo);
+    } catch {
+      setProblem('unreadable');
+    }
+  }
 
   async function pickPhoto(origin: PhotoOrigin): Promise<void> {
     if (busyOrigin || !(await requireParentInChildMode())) return;
     setProblem(null);
     setBusyOrigin(origin);
-    try {
-      const result = await photoPicker.pickPhoto(origin);
-      if (result.status === 'denied') setProblem('cameraDenied');
-      if (result.status === 'picked') await acceptPhoto(result.photo);
-    } catch {
-      setProblem('unreadable');
-    } finally {
-      setBusyOrigin(null);
-    }
+    onOpenChange(true);
+    await completePick(photoPicker.pickPhoto(origin));
+    setBusyOrigin(null);
   }
 
-  return { pickPhoto, acceptPhoto, problem, busyOrigin };
+  const resumePick = useEffectEvent(() => {
+    if (isOpen) void completePick(photoPicker.getPendingResult());
+  });
+  useEffect(() => resumePick(), []);
+
+  return { pickPhoto, problem, busyOrigin };
 }

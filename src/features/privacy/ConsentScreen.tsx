@@ -12,6 +12,7 @@ import { Artwork } from '@/core/ui/Artwork';
 import { Button } from '@/core/ui/Button';
 import { FactList, type Fact } from '@/core/ui/FactList';
 import { Notice } from '@/core/ui/Notice';
+import { OfflineBanner } from '@/core/ui/OfflineBanner';
 import { Panel } from '@/core/ui/Panel';
 import { Screen } from '@/core/ui/Screen';
 import { Text } from '@/core/ui/Text';
@@ -70,6 +71,7 @@ export function ConsentScreen() {
         </>
       }
     >
+      <OfflineBanner message="Adding a child needs a connection." />
       <Panel>
         <Artwork name="privacy" height={120} />
         <Text variant="title" role="heading" className="text-center">

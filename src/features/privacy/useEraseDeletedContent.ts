@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/core/services/services';
+import { useFormDraft } from '@/features/children/form/formDraft';
 import { useSyncCreations } from '@/features/creations/queries';
 import { usePhotoDraft } from '@/features/photo-page/usePhotoDraft';
 
@@ -10,7 +11,9 @@ export function useEraseDeletedContent() {
   const { clearCaches } = useServices();
   const syncCreations = useSyncCreations();
   const { discardDraft } = usePhotoDraft();
+  const [, setFormDraft] = useFormDraft();
   return () => {
+    setFormDraft(undefined);
     queryClient.removeQueries({ type: 'inactive' });
     void queryClient.invalidateQueries();
     return Promise.all([syncCreations(), discardDraft(), clearCaches()]);

@@ -49,7 +49,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
       <Notice
         icon={CreditCard}
         title="A subscription keeps running"
-        message="If you have one, cancel it in the store first, or you’ll still be billed."
+        message="Cancel it in the store to stop being billed, or restore it to a new account."
       />
       <DeleteAccountForm onCancel={onClose} />
     </Dialog>

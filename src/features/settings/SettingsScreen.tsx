@@ -7,7 +7,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { formatDate } from '@/core/text';
@@ -73,7 +73,7 @@ function SettingsContent() {
           <ListItem
             icon={ShieldCheck}
             label="Privacy notice"
-            description="What we keep, and for how long"
+            description="What we keep, and why"
             onPress={() => router.navigate('/privacy')}
           />
           <ListItem
@@ -109,7 +109,7 @@ function SettingsContent() {
             />
           )}
           <ListItem
-            icon={Trash}
+            icon={Trash2}
             label="Delete account"
             isDestructive
             onPress={() => setIsDeleteDialogOpen(true)}

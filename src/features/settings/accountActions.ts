@@ -1,38 +1,41 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { describeError } from '@/core/api/errorMessages';
 import { unwrapResponse } from '@/core/api/errors';
 import { useApi } from '@/core/api/useApi';
 import { useServices } from '@/core/services/services';
 import { endSession, useSession } from '@/core/session/sessionStore';
-import { getAccountDirectoryPath } from '@/core/storage/accountFiles';
+import { eraseAccountData } from '@/core/storage/accountFiles';
 import { clearStoredValues } from '@/core/storage/storedValues';
 import { formatCount } from '@/core/text';
 import { requestConfirmation } from '@/core/ui/confirmation';
 import { showToast } from '@/core/ui/toast';
 import { useSetAccount } from '@/features/account/queries';
 import { childrenQueryKey } from '@/features/children/queries';
-import { useDeviceCopies } from '@/features/creations/queries';
+import { useDeviceCopies } from '@/features/creations/deviceCopies';
+import { selectQueuedEntries } from '@/features/creations/storage/ColoringStore';
 import { requireParent } from '@/features/parent-gate/gateStore';
 import { useEraseDeletedContent } from '@/features/privacy/useEraseDeletedContent';
 
 /** Ends the session and removes everything of the account from this device. */
 function useClearDevice() {
-  const { tokenStore, fileStore, clearCaches } = useServices();
+  const services = useServices();
   const { accountId } = useSession();
-  const deviceCopies = useDeviceCopies();
+  const { colorings, pageFiles, sync } = useDeviceCopies();
   return async () => {
-    await deviceCopies.eraseCopies();
-    await endSession(tokenStore);
-    clearStoredValues(accountId);
-    await Promise.all([fileStore.deletePath(getAccountDirectoryPath(accountId)), clearCaches()]);
+    await sync.stop();
+    await colorings.deleteCreations(pageFiles.listCreationIds());
+    await endSession(services.tokenStore);
+    await eraseAccountData(services, accountId);
   };
 }
 
 export function useSignOut() {
   const api = useApi();
   const clearDevice = useClearDevice();
-  const { unsyncedCount } = useDeviceCopies();
+  const { colorings } = useDeviceCopies();
+  const unsyncedCount = useStore(colorings.index, (index) => selectQueuedEntries(index).length);
   const hasUnsyncedWork = unsyncedCount > 0;
 
   return useMutation({

@@ -8,7 +8,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { Point } from '@/features/coloring/pageDocument';
+import type { Point } from '@/core/geometry';
 
 /** In page units. */
 const SAMPLE_SPACING = 4;

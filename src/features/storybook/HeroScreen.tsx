@@ -99,7 +99,7 @@ function HeroStep({ child }: { child: Child }) {
         </Section>
         <ListItem
           label="Add a character"
-          description="A pet, toy, drawing or favorite person can be the hero too."
+          description="A pet, toy, drawing or favorite person"
           icon={Plus}
           onPress={() => router.navigate({ pathname: '/children/[id]', params: { id: child.id } })}
         />

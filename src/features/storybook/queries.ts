@@ -3,9 +3,9 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tansta
 import { unwrapResponse } from '@/core/api/errors';
 import type { Schemas } from '@/core/api/types';
 import { useApi } from '@/core/api/useApi';
-import { useIdempotencyKey } from '@/core/api/useIdempotencyKey';
 import { createQueryKey, PERSISTED_QUERY } from '@/core/query/queryKeys';
 import { accountQueryKey } from '@/features/account/queries';
+import { useChargingMutation } from '@/features/billing/useChargingMutation';
 import { isInProgress } from '@/features/creations/creationText';
 import { useAddCreation } from '@/features/creations/queries';
 
@@ -73,41 +73,32 @@ export function useStoryRequest(id: string) {
   });
 }
 
-/** A request that may spend a credit. Repeating it after a lost response charges once. */
-function useChargingMutation<Variables>(
-  sendRequest: (
-    variables: Variables,
-    header: { 'Idempotency-Key': string },
-  ) => Promise<StoryRequest>,
-) {
+/** The mutation callbacks that show a started request without waiting for a refetch. */
+function useRequestCallbacks() {
   const queryClient = useQueryClient();
-  const { getKey, resetKey } = useIdempotencyKey();
-  return useMutation({
-    mutationFn: (variables: Variables) =>
-      sendRequest(variables, { 'Idempotency-Key': getKey(variables) }),
-    onSuccess(request) {
-      resetKey();
-      queryClient.setQueryData(createRequestQueryKey(request.id), request);
-    },
-    onSettled() {
-      void queryClient.invalidateQueries({ queryKey: accountQueryKey });
-      void queryClient.invalidateQueries({ queryKey: createQueryKey(STORIES_ROOT) });
-    },
-  });
+  return {
+    onSuccess: (request: StoryRequest) =>
+      void queryClient.setQueryData(createRequestQueryKey(request.id), request),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: createQueryKey(STORIES_ROOT) }),
+  };
 }
 
 export function useCreateStory() {
   const api = useApi();
-  return useChargingMutation((body: StoryRequestInput, header) =>
-    unwrapResponse(api.POST('/stories', { params: { header }, body })),
-  );
+  return useChargingMutation({
+    sendRequest: (body: StoryRequestInput, header) =>
+      unwrapResponse(api.POST('/stories', { params: { header }, body })),
+    ...useRequestCallbacks(),
+  });
 }
 
 export function useRetryStory() {
   const api = useApi();
-  return useChargingMutation(({ id }: StoryRequest, header) =>
-    unwrapResponse(api.POST('/stories/{id}/retry', { params: { path: { id }, header } })),
-  );
+  return useChargingMutation({
+    sendRequest: ({ id }: StoryRequest, header) =>
+      unwrapResponse(api.POST('/stories/{id}/retry', { params: { path: { id }, header } })),
+    ...useRequestCallbacks(),
+  });
 }
 
 /** Afterward the request has a `creationId`, also if another device chose first. */

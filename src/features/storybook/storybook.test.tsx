@@ -240,6 +240,16 @@ describe('the reader', () => {
     expect(await screen.findByText('Page 1 of 3')).toBeOnTheScreen();
   });
 
+  test('a page whose text continues below its edge offers to keep reading', async () => {
+    await renderStorybook('/books/book-1', createCreationRoutes([book]));
+    await swipeToPage(0);
+    expect(screen.queryByRole('button', { name: 'Keep reading' })).toBeNull();
+
+    fireEvent(screen.getByText('One.'), 'contentSizeChange', PAGE_WIDTH, 900);
+
+    expect(screen.getByRole('button', { name: 'Keep reading' })).toBeOnTheScreen();
+  });
+
   test('Color opens the current page in the canvas', async () => {
     await renderStorybook('/books/book-1', createCreationRoutes([book]));
     await swipeToPage(1);

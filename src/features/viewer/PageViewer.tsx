@@ -7,11 +7,11 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import type { Size } from '@/core/geometry';
 import { Button } from '@/core/ui/Button';
 import type { HeaderProps } from '@/core/ui/Header';
 import { Screen } from '@/core/ui/Screen';
 import { shadows } from '@/core/ui/theme';
-import type { Size } from '@/features/coloring/pageDocument';
 import { ActionButton } from '@/features/creations/ActionButton';
 import { PagePicture } from '@/features/creations/PagePicture';
 import { getColoringHref } from '@/features/creations/routes';

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -8,13 +7,13 @@ import { View } from 'react-native';
 import { describeError } from '@/core/api/errorMessages';
 import { hasErrorCode, unwrapResponse } from '@/core/api/errors';
 import { useApi } from '@/core/api/useApi';
-import { useIdempotencyKey } from '@/core/api/useIdempotencyKey';
 import { useIsOnline } from '@/core/connectivity/connectivityStore';
 import { Button } from '@/core/ui/Button';
 import { Dialog } from '@/core/ui/Dialog';
 import { Notice } from '@/core/ui/Notice';
 import { OfflineBanner } from '@/core/ui/OfflineBanner';
 import { CreditCost } from '@/features/billing/CreditCost';
+import { useChargingMutation } from '@/features/billing/useChargingMutation';
 import { useCreditCheck } from '@/features/billing/useCreditCheck';
 import { DetailLevelPicker } from '@/features/children/DetailLevelPicker';
 import { useSelectedChild } from '@/features/children/useSelectedChild';
@@ -51,13 +50,11 @@ export function RegenerateDialog({ creation, onClose }: RegenerateDialogProps) {
   const isOnline = useIsOnline();
   const addCreation = useAddCreation();
   const checkCredit = useCreditCheck('page');
-  const { getKey } = useIdempotencyKey();
   const [detailLevel, setDetailLevel] = useState(creation.detailLevel);
 
-  const { mutate, isPending, error } = useMutation({
-    mutationFn() {
-      const body = { detailLevel };
-      const params = { path: { id: creation.id }, header: { 'Idempotency-Key': getKey(body) } };
+  const { mutate, isPending, error } = useChargingMutation({
+    sendRequest(body: Pick<Creation, 'detailLevel'>, header) {
+      const params = { path: { id: creation.id }, header };
       return unwrapResponse(api.POST('/creations/{id}/regenerate', { params, body }));
     },
     async onSuccess(newCreation) {
@@ -68,7 +65,7 @@ export function RegenerateDialog({ creation, onClose }: RegenerateDialogProps) {
   });
 
   async function regeneratePage() {
-    if (await checkCredit()) mutate();
+    if (await checkCredit()) mutate({ detailLevel });
   }
 
   const isPhotoMissing = creation.type === 'photoPage' && creation.sourcePhotoId === null;

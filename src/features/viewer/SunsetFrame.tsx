@@ -2,8 +2,8 @@ import { useId, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { Text } from '@/core/ui/Text';
 import { colors, shadows } from '@/core/ui/theme';
+import { TitleBlock } from '@/core/ui/TitleBlock';
 
 const CLOUD_PATH = 'M0 0a13 13 0 0 1 5-25 19 19 0 0 1 36-4 15 15 0 0 1 13 29Z';
 const STAR_PATH = 'M0-8Q1.5-1.5 8 0 1.5 1.5 0 8-1.5 1.5-8 0-1.5-1.5 0-8Z';
@@ -61,14 +61,13 @@ export function SunsetFrame({ picture, title, message, role, children }: SunsetF
         <View className="grow items-center justify-center py-4">{picture}</View>
         <View className="px-3 pb-3">
           <View className="w-full max-w-[440px] gap-3 self-center rounded-card bg-white p-4">
-            <View accessible role={role} aria-label={`${title} ${message}`} className="gap-1">
-              <Text variant="title" className="text-center">
-                {title}
-              </Text>
-              <Text color="label" className="text-center">
-                {message}
-              </Text>
-            </View>
+            <TitleBlock
+              title={title}
+              message={message}
+              accessible
+              role={role}
+              aria-label={`${title} ${message}`}
+            />
             {children}
           </View>
         </View>

@@ -1,12 +1,13 @@
 import * as ImagePicker from 'expo-image-picker';
 
-import type { PhotoPicker, PickedPhoto } from '../photos';
+import type { PhotoPicker, PickResult } from '../photos';
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 
-function toPickedPhoto(result: ImagePicker.ImagePickerResult): PickedPhoto | null {
+function toPickResult(result: ImagePicker.ImagePickerResult): PickResult {
   const asset = result.assets?.[0];
-  return asset ? { uri: asset.uri, byteCount: asset.fileSize } : null;
+  if (!asset) return { status: 'cancelled' };
+  return { status: 'picked', photo: { uri: asset.uri, byteCount: asset.fileSize } };
 }
 
 export const devicePhotoPicker: PhotoPicker = {
@@ -17,12 +18,11 @@ export const devicePhotoPicker: PhotoPicker = {
     }
     const launchPicker =
       origin === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-    const photo = toPickedPhoto(await launchPicker(PICKER_OPTIONS));
-    return photo ? { status: 'picked', photo } : { status: 'cancelled' };
+    return toPickResult(await launchPicker(PICKER_OPTIONS));
   },
 
-  async getPendingPhoto() {
+  async getPendingResult() {
     const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? toPickedPhoto(result) : null;
+    return result && 'assets' in result ? toPickResult(result) : { status: 'cancelled' };
   },
 };

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Bot from 'lucide-react-native/icons/bot';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smile from 'lucide-react-native/icons/smile';
-import Bot from 'lucide-react-native/icons/bot';
+import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -47,21 +48,32 @@ const NEW_CHARACTER: CharacterForm = {
 interface CharacterDialogProps {
   /** Undefined for a new character. */
   character: CharacterForm | undefined;
+  /** The typed values while the photo picker is open, also after a restart. */
+  draft: CharacterForm | undefined;
+  onPickerChange: (isOpen: boolean, values: CharacterForm) => void;
   onSave: (character: CharacterForm) => void;
   onRemove: () => void;
   onClose: () => void;
 }
 
-export function CharacterDialog({ character, onSave, onRemove, onClose }: CharacterDialogProps) {
-  const { control, handleSubmit, formState } = useForm<CharacterForm>({
+export function CharacterDialog({
+  character,
+  draft,
+  onPickerChange,
+  onSave,
+  onRemove,
+  onClose,
+}: CharacterDialogProps) {
+  const [wasRestored] = useState(draft !== undefined);
+  const { control, handleSubmit, getValues, formState } = useForm<CharacterForm>({
     resolver: zodResolver(characterFormSchema),
-    defaultValues: character ?? NEW_CHARACTER,
+    defaultValues: draft ?? character ?? NEW_CHARACTER,
   });
   const [name, kind, photo] = useWatch({ control, name: ['name', 'kind', 'photo'] });
-  const { isDirty } = formState;
+  const hasChanges = formState.isDirty || wasRestored;
 
   async function closeDialog() {
-    if (!isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) onClose();
+    if (!hasChanges || (await requestConfirmation(DISCARD_CONFIRMATION))) onClose();
   }
 
   return (
@@ -101,7 +113,15 @@ export function CharacterDialog({ character, onSave, onRemove, onClose }: Charac
         control={control}
         name="photo"
         render={({ field }) => (
-          <PhotoField name={name} value={field.value} onChange={field.onChange} />
+          <PhotoField
+            name={name}
+            value={field.value}
+            onChange={field.onChange}
+            pickerState={{
+              isOpen: draft !== undefined,
+              onOpenChange: (isOpen) => onPickerChange(isOpen, getValues()),
+            }}
+          />
         )}
       />
       {photo && kind !== 'person' && (

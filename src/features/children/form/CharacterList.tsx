@@ -7,6 +7,7 @@ import { Section } from '@/core/ui/Section';
 
 import { CharacterDialog, KIND_OPTIONS } from './CharacterDialog';
 import type { CharacterForm } from './childForm';
+import type { FormDraft } from './formDraft';
 import { FormAvatar } from './PhotoField';
 
 interface CharacterListProps {
@@ -14,6 +15,9 @@ interface CharacterListProps {
   onChange: (characters: CharacterForm[]) => void;
   /** Called for a removed character that the server has. */
   onRemoveSaved: (characterId: string) => void;
+  /** The dialog whose photo picker is open, or was when the app was destroyed. */
+  draft: FormDraft['character'];
+  onPickerChange: (isOpen: boolean, draft: FormDraft['character']) => void;
 }
 
 function describeCharacter({ kind, description }: CharacterForm): string {
@@ -21,9 +25,15 @@ function describeCharacter({ kind, description }: CharacterForm): string {
   return [kindLabel, description.trim()].filter(Boolean).join(' · ');
 }
 
-export function CharacterList({ value: characters, onChange, onRemoveSaved }: CharacterListProps) {
+export function CharacterList({
+  value: characters,
+  onChange,
+  onRemoveSaved,
+  draft,
+  onPickerChange,
+}: CharacterListProps) {
   /** `characters.length` while a new one is being added. */
-  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const [editedIndex, setEditedIndex] = useState(draft?.index ?? null);
 
   function replaceCharacter(index: number, replacements: CharacterForm[]) {
     onChange([...characters.slice(0, index), ...replacements, ...characters.slice(index + 1)]);
@@ -59,6 +69,10 @@ export function CharacterList({ value: characters, onChange, onRemoveSaved }: Ch
       {editedIndex !== null && (
         <CharacterDialog
           character={characters[editedIndex]}
+          draft={draft?.values}
+          onPickerChange={(isOpen, values) =>
+            onPickerChange(isOpen, { index: editedIndex, values })
+          }
           onSave={(character) => replaceCharacter(editedIndex, [character])}
           onRemove={() => removeCharacter(editedIndex)}
           onClose={() => setEditedIndex(null)}

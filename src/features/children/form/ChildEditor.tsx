@@ -31,7 +31,7 @@ const PRONOUN_OPTIONS: ChipOption<ChildForm['pronouns']>[] = [
 
 /** `children` follow the form. */
 export function ChildEditor({ child, children }: PropsWithChildren<{ child?: Child }>) {
-  const { form, saveMutation } = useChildEditor(child);
+  const { form, saveMutation, draft, recordPickerState } = useChildEditor(child);
   const { control } = form;
   const name = useWatch({ control, name: 'name' });
   const isOnline = useIsOnline();
@@ -90,7 +90,15 @@ export function ChildEditor({ child, children }: PropsWithChildren<{ child?: Chi
           control={control}
           name="photo"
           render={({ field }) => (
-            <PhotoField name={name} value={field.value} onChange={field.onChange} />
+            <PhotoField
+              name={name}
+              value={field.value}
+              onChange={field.onChange}
+              pickerState={{
+                isOpen: draft !== undefined && !draft.character,
+                onOpenChange: recordPickerState,
+              }}
+            />
           )}
         />
       </Panel>
@@ -127,6 +135,8 @@ export function ChildEditor({ child, children }: PropsWithChildren<{ child?: Chi
             <CharacterList
               value={field.value}
               onChange={field.onChange}
+              draft={draft?.character}
+              onPickerChange={recordPickerState}
               onRemoveSaved={(id) =>
                 form.setValue('removedCharacterIds', [...form.getValues('removedCharacterIds'), id])
               }

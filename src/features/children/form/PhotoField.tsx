@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useServices } from '@/core/services/services';
@@ -12,7 +12,11 @@ import { colors } from '@/core/ui/theme';
 import { getCenteredCrop, roundCrop } from '@/features/photos/cropGeometry';
 import { getUploadSize } from '@/features/photos/photoLimits';
 import { PhotoProblemNotice } from '@/features/photos/PhotoProblemNotice';
-import { usePhotoPicker } from '@/features/photos/usePhotoPicker';
+import {
+  usePhotoPicker,
+  type StoredPickerState,
+  type ValidPhoto,
+} from '@/features/photos/usePhotoPicker';
 
 import { Avatar } from '../Avatar';
 import type { FormPhoto } from './childForm';
@@ -35,17 +39,20 @@ interface PhotoFieldProps {
   name: string;
   value: FormPhoto | null;
   onChange: (photo: FormPhoto | null) => void;
+  pickerState: StoredPickerState;
 }
 
-export function PhotoField({ name, value, onChange }: PhotoFieldProps) {
+export function PhotoField({ name, value, onChange, pickerState }: PhotoFieldProps) {
   const files = useAccountFiles();
   const { photoEditor } = useServices();
-  const { pickPhoto, problem, busyOrigin } = usePhotoPicker(async ({ uri, size }) => {
+
+  async function savePhoto({ uri, size }: ValidPhoto) {
     const crop = roundCrop(getCenteredCrop(size), size);
     const localPath = `${FORM_PHOTO_DIRECTORY}/${randomUUID()}.jpg`;
     await files.writeFile(localPath, await photoEditor.renderJpeg(uri, crop, getUploadSize(crop)));
     onChange({ localPath });
-  });
+  }
+  const { pickPhoto, problem, busyOrigin } = usePhotoPicker(pickerState, savePhoto);
 
   return (
     <View className="gap-3">
@@ -74,7 +81,7 @@ export function PhotoField({ name, value, onChange }: PhotoFieldProps) {
             {busyOrigin && <ActivityIndicator color={colors.accent} />}
             {!busyOrigin && value && (
               <IconButton
-                icon={Trash}
+                icon={Trash2}
                 accessibilityLabel="Remove the photo"
                 onPress={() => onChange(null)}
               />

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useApi } from '@/core/api/useApi';
@@ -14,6 +14,7 @@ import { childrenQueryKey, type Child } from '../queries';
 import { useSelectedChild } from '../useSelectedChild';
 import { childFormSchema, createChildForm, type ChildForm } from './childForm';
 import { DISCARD_CONFIRMATION } from './discardConfirmation';
+import { useFormDraft, type FormDraft } from './formDraft';
 import { FORM_PHOTO_DIRECTORY } from './PhotoField';
 import { saveChildForm } from './saveChildForm';
 
@@ -24,9 +25,12 @@ export function useChildEditor(child: Child | undefined) {
   const queryClient = useQueryClient();
   const navigation = useNavigation();
   const { selectChild } = useSelectedChild();
+  const [storedDraft, setStoredDraft] = useFormDraft();
+  const draft = storedDraft?.child.id === child?.id ? storedDraft : undefined;
+  const [wasRestored] = useState(draft !== undefined);
   const form = useForm<ChildForm>({
     resolver: zodResolver(childFormSchema),
-    defaultValues: createChildForm(child),
+    defaultValues: draft?.child ?? createChildForm(child),
   });
 
   const saveMutation = useMutation({
@@ -36,7 +40,8 @@ export function useChildEditor(child: Child | undefined) {
     onSettled: () => queryClient.invalidateQueries({ queryKey: childrenQueryKey }),
   });
 
-  usePreventRemove(form.formState.isDirty && !saveMutation.isSuccess, async ({ data }) => {
+  const hasChanges = form.formState.isDirty || wasRestored;
+  usePreventRemove(hasChanges && !saveMutation.isSuccess, async ({ data }) => {
     if (await requestConfirmation(DISCARD_CONFIRMATION)) navigation.dispatch(data.action);
   });
 
@@ -46,5 +51,10 @@ export function useChildEditor(child: Child | undefined) {
 
   useEffect(() => () => void files.deletePath(FORM_PHOTO_DIRECTORY), [files]);
 
-  return { form, saveMutation };
+  /** `character` is the dialog that opens the picker, if one does. */
+  function recordPickerState(isOpen: boolean, character?: FormDraft['character']) {
+    setStoredDraft(isOpen ? { child: form.getValues(), character } : undefined);
+  }
+
+  return { form, saveMutation, draft, recordPickerState };
 }

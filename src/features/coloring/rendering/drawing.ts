@@ -8,6 +8,8 @@ import {
   type SkSurface,
 } from '@shopify/react-native-skia';
 
+import type { Size } from '@/core/geometry';
+
 import {
   buildStrokePathData,
   FILL_OUTLINE_WIDTH,
@@ -17,7 +19,7 @@ import {
   PAPER_COLOR,
   type Operation,
 } from '../operations';
-import type { DrawablePage, Size } from '../pageDocument';
+import type { DrawablePage } from '../pageDocument';
 import { createPageGeometry, disposePageGeometry, type PageGeometry } from './geometry';
 
 /** Returns blank paper on the CPU, with `pixelsPerUnit` pixels for each page unit. */

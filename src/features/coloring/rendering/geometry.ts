@@ -1,7 +1,9 @@
 import { FillType, Skia, type SkPath, type SkRect } from '@shopify/react-native-skia';
 
+import type { Point, Size } from '@/core/geometry';
+
 import type { Operation } from '../operations';
-import type { DrawablePage, Point, Size } from '../pageDocument';
+import type { DrawablePage } from '../pageDocument';
 
 type Region = { path: SkPath; bounds: SkRect };
 

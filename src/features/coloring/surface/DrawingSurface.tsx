@@ -12,11 +12,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '@/core/geometry';
 import { IconButton } from '@/core/ui/IconButton';
 import { colors, MOTION_DURATION_MS } from '@/core/ui/theme';
 
 import { getPaintColor, INK_COLOR, PAPER_COLOR, type Operation, type Tool } from '../operations';
-import type { DrawablePage, Size } from '../pageDocument';
+import type { DrawablePage } from '../pageDocument';
 import { createPageGeometry } from '../rendering/geometry';
 import { FillSparkles, FillSpread, useFillEffect } from './fillEffect';
 import { LiveStroke } from './LiveStroke';

@@ -8,8 +8,9 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import type { Point } from '@/core/geometry';
+
 import { PAPER_COLOR } from '../operations';
-import type { Point } from '../pageDocument';
 import type { PageGeometry } from '../rendering/geometry';
 import { toViewPoint, type Viewport } from './viewport';
 

@@ -1,7 +1,8 @@
 import { createGridPage } from '@test/pageFixtures';
 
+import type { Point } from '@/core/geometry';
+
 import type { Operation, Tool } from '../operations';
-import type { Point } from '../pageDocument';
 import { createPageGeometry } from '../rendering/geometry';
 import {
   createOperation,
@@ -17,9 +18,9 @@ const geometry = createPageGeometry(createGridPage(2, 2));
 // The unzoomed page has a scale of 1 and its corner at (6, 6).
 const layout = { viewSize: { width: 1012, height: 1412 }, pageSize: geometry };
 
-const at = (x: number, y: number): Point => ({ x: x + 6, y: y + 6 });
+const toScreenPoint = (x: number, y: number): Point => ({ x: x + 6, y: y + 6 });
 const createDrag = (pointCount: number) =>
-  Array.from({ length: pointCount }, (_, index) => [at(100 + (index % 100) * 5, 100)]);
+  Array.from({ length: pointCount }, (_, index) => [toScreenPoint(100 + (index % 100) * 5, 100)]);
 
 /** Plays frames of finger positions, then lifts every finger. */
 function playTouches(tool: Tool, frames: Point[][]) {
@@ -38,16 +39,16 @@ function playTouches(tool: Tool, frames: Point[][]) {
 }
 
 const PINCH_FRAMES = [
-  [at(400, 700)],
-  [at(395, 700)],
-  [at(400, 700), at(600, 700)],
-  [at(300, 700), at(700, 700)],
-  [at(300, 700)],
-  [at(200, 600)],
+  [toScreenPoint(400, 700)],
+  [toScreenPoint(395, 700)],
+  [toScreenPoint(400, 700), toScreenPoint(600, 700)],
+  [toScreenPoint(300, 700), toScreenPoint(700, 700)],
+  [toScreenPoint(300, 700)],
+  [toScreenPoint(200, 600)],
 ];
 
 test('a drag becomes one stroke in page units', () => {
-  const { operations } = playTouches(BRUSH, [[at(10, 20)], [at(30, 40)]]);
+  const { operations } = playTouches(BRUSH, [[toScreenPoint(10, 20)], [toScreenPoint(30, 40)]]);
 
   expect(operations).toEqual([{ ...BRUSH, points: [10, 20, 30, 40] }]);
 });
@@ -55,13 +56,13 @@ test('a drag becomes one stroke in page units', () => {
 test('a stroke that stays inside the lines is clipped to the region where it starts', () => {
   const tool = { ...BRUSH, staysInsideLines: true };
 
-  const { operations } = playTouches(tool, [[at(700, 100)], [at(100, 100)]]);
+  const { operations } = playTouches(tool, [[toScreenPoint(700, 100)], [toScreenPoint(100, 100)]]);
 
   expect(operations).toMatchObject([{ clipRegion: 1 }]);
 });
 
 test('a fill takes the region of the first touch when the finger slips', () => {
-  const { operations } = playTouches(FILL, [[at(490, 100)], [at(520, 100)]]);
+  const { operations } = playTouches(FILL, [[toScreenPoint(490, 100)], [toScreenPoint(520, 100)]]);
 
   expect(operations).toEqual([{ ...FILL, region: 0 }]);
 });
@@ -74,13 +75,13 @@ test('a pinch zooms about the point between the fingers', () => {
   const { viewport } = playTouches(BRUSH, PINCH_FRAMES);
 
   expect(viewport.scale).toBe(2);
-  expect(toPagePoint(viewport, at(500, 700))).toEqual({ x: 500, y: 700 });
+  expect(toPagePoint(viewport, toScreenPoint(500, 700))).toEqual({ x: 500, y: 700 });
 });
 
 test('zoom stops at its maximum', () => {
   const frames = [
-    [at(495, 700), at(505, 700)],
-    [at(0, 700), at(1000, 700)],
+    [toScreenPoint(495, 700), toScreenPoint(505, 700)],
+    [toScreenPoint(0, 700), toScreenPoint(1000, 700)],
   ];
 
   expect(playTouches(BRUSH, frames).viewport.scale).toBe(MAX_ZOOM);
@@ -88,15 +89,18 @@ test('zoom stops at its maximum', () => {
 
 test('two fingers cannot drag the unzoomed page away', () => {
   const frames = [
-    [at(100, 100), at(200, 100)],
-    [at(700, 900), at(800, 900)],
+    [toScreenPoint(100, 100), toScreenPoint(200, 100)],
+    [toScreenPoint(700, 900), toScreenPoint(800, 900)],
   ];
 
   expect(playTouches(BRUSH, frames).viewport).toEqual(createFitViewport(layout));
 });
 
 test('a long stroke survives a second finger landing on the screen', () => {
-  const { operations } = playTouches(BRUSH, [...createDrag(40), [at(300, 100), at(900, 1300)]]);
+  const { operations } = playTouches(BRUSH, [
+    ...createDrag(40),
+    [toScreenPoint(300, 100), toScreenPoint(900, 1300)],
+  ]);
 
   expect(operations).toHaveLength(1);
 });

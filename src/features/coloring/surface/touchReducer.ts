@@ -1,5 +1,6 @@
+import type { Point } from '@/core/geometry';
+
 import type { Operation, Tool } from '../operations';
-import type { Point } from '../pageDocument';
 import { findRegionIndex, type PageGeometry } from '../rendering/geometry';
 import { createViewport, toPagePoint, type SurfaceLayout, type Viewport } from './viewport';
 

@@ -3,8 +3,9 @@ import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Point } from '@/core/geometry';
+
 import type { Operation } from '../operations';
-import type { Point } from '../pageDocument';
 import type { FillOrigin } from './fillEffect';
 import {
   createOperation,

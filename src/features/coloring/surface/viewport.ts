@@ -1,4 +1,4 @@
-import type { Point, Size } from '../pageDocument';
+import type { Point, Size } from '@/core/geometry';
 
 /** Maps page units to view points: `view = page * scale + (x, y)`. */
 export type Viewport = { scale: number; x: number; y: number };

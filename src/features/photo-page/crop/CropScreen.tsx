@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import type { Rectangle, Size } from '@/core/services/photos';
+import type { Rectangle, Size } from '@/core/geometry';
 import { Button } from '@/core/ui/Button';
 import { IconButton } from '@/core/ui/IconButton';
 import { Screen } from '@/core/ui/Screen';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Size } from '@/core/services/photos';
+import type { Size } from '@/core/geometry';
 import { colors } from '@/core/ui/theme';
 import { fitViewport } from '@/features/photos/cropGeometry';
 

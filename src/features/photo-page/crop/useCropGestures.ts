@@ -1,7 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
-import type { Rectangle, Size } from '@/core/services/photos';
+import type { Rectangle, Size } from '@/core/geometry';
 import { MOTION_DURATION_MS } from '@/core/ui/theme';
 import {
   fitViewport,

@@ -32,7 +32,7 @@ import { SubjectOptions } from './SubjectOptions';
 const TAB_LABELS = ['Detail', 'Subject', 'Background'] as const;
 
 /** Points that the header, the options and the footer take from the preview. */
-const RESERVED_HEIGHT = 410;
+const RESERVED_HEIGHT = { phone: 410, tablet: 460 };
 const MIN_STAGE_HEIGHT = 240;
 
 const WARNING_TIPS: Record<Schemas['PhotoWarning'], string> = {
@@ -51,7 +51,7 @@ interface PreviewEditorProps {
 
 function PreviewEditor({ child, draft, uploadPath }: PreviewEditorProps) {
   const { getFileUri, discardDraft } = usePhotoDraft();
-  const { height } = useLayout();
+  const { height, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const checkCredit = useCreditCheck('page');
@@ -72,6 +72,8 @@ function PreviewEditor({ child, draft, uploadPath }: PreviewEditorProps) {
   const effectiveSubject =
     options.subject === 'auto' ? preview.data?.detectedSubject : options.subject;
   const photoProps = { photoUri: getFileUri(uploadPath), photoSize: draft.crop };
+  const reservedHeight =
+    insets.top + insets.bottom + RESERVED_HEIGHT[isTablet ? 'tablet' : 'phone'];
   const warning = preview.data?.warnings[0];
 
   async function submitPage() {
@@ -111,7 +113,7 @@ function PreviewEditor({ child, draft, uploadPath }: PreviewEditorProps) {
       )}
       <PreviewStage
         {...photoProps}
-        height={Math.max(MIN_STAGE_HEIGHT, height - insets.top - insets.bottom - RESERVED_HEIGHT)}
+        height={Math.max(MIN_STAGE_HEIGHT, height - reservedHeight)}
         preview={preview.data}
         isUpdating={preview.isPlaceholderData}
         error={upload.error ?? preview.error}

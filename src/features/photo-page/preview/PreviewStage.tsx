@@ -7,7 +7,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { describeError } from '@/core/api/errorMessages';
 import type { Schemas } from '@/core/api/types';
 import { useIsOnline } from '@/core/connectivity/connectivityStore';
-import type { Size } from '@/core/services/photos';
+import type { Size } from '@/core/geometry';
 import { Artwork } from '@/core/ui/Artwork';
 import { Button } from '@/core/ui/Button';
 import { Dialog } from '@/core/ui/Dialog';

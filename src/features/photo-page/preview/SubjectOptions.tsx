@@ -1,9 +1,9 @@
+import Bot from 'lucide-react-native/icons/bot';
 import Mountain from 'lucide-react-native/icons/mountain-snow';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Smile from 'lucide-react-native/icons/smile';
-import Bot from 'lucide-react-native/icons/bot';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { View } from 'react-native';
 

@@ -1,18 +1,11 @@
-import {
-  keepPreviousData,
-  skipToken,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode, unwrapResponse } from '@/core/api/errors';
 import type { Schemas } from '@/core/api/types';
 import { useApi } from '@/core/api/useApi';
-import { useIdempotencyKey } from '@/core/api/useIdempotencyKey';
 import { createQueryKey } from '@/core/query/queryKeys';
 import { useAccountFiles } from '@/core/storage/accountFiles';
-import { accountQueryKey } from '@/features/account/queries';
+import { useChargingMutation } from '@/features/billing/useChargingMutation';
 import { useAddCreation } from '@/features/creations/queries';
 import { uploadPhoto } from '@/features/photos/uploadPhoto';
 
@@ -77,19 +70,13 @@ export function useBackgrounds() {
 
 export function useCreatePhotoPage() {
   const api = useApi();
-  const queryClient = useQueryClient();
   const addCreation = useAddCreation();
   const uploadAgainIfPurged = useUploadAgainIfPurged();
-  const { getKey } = useIdempotencyKey();
-  return useMutation({
-    mutationFn: (request: PageSettings & { childId: string; photoId: string }) =>
+  return useChargingMutation({
+    sendRequest: (request: PageSettings & { childId: string; photoId: string }, header) =>
       unwrapResponse(
-        api.POST('/creations', {
-          params: { header: { 'Idempotency-Key': getKey(request) } },
-          body: { type: 'photoPage', ...request },
-        }),
+        api.POST('/creations', { params: { header }, body: { type: 'photoPage', ...request } }),
       ).catch(uploadAgainIfPurged),
     onSuccess: (creation) => addCreation(creation),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: accountQueryKey }),
   });
 }

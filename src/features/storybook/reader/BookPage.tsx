@@ -1,16 +1,18 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import type { Size } from '@/core/geometry';
 import { Text } from '@/core/ui/Text';
 import { useLayout } from '@/core/ui/theme';
-import type { Size } from '@/features/coloring/pageDocument';
 import { PagePicture } from '@/features/creations/PagePicture';
 import type { Creation, CreationPage } from '@/features/creations/types';
 
+import { ScrollingSheet } from './ScrollingSheet';
+
 /** Younger readers get larger type, and their shorter text leaves more of the height to the picture. */
 const LEVEL_STYLES = {
-  simple: { fontSize: 24, pictureHeightFraction: 0.64 },
-  medium: { fontSize: 22, pictureHeightFraction: 0.54 },
-  detailed: { fontSize: 20, pictureHeightFraction: 0.44 },
+  simple: { fontSizes: { compact: 22, phone: 24, tablet: 26 }, pictureHeightFraction: 0.64 },
+  medium: { fontSizes: { compact: 20, phone: 22, tablet: 26 }, pictureHeightFraction: 0.54 },
+  detailed: { fontSizes: { compact: 20, phone: 20, tablet: 24 }, pictureHeightFraction: 0.44 },
 };
 const PAGE_PADDING = 12;
 
@@ -26,7 +28,7 @@ interface BookPageProps {
 export function BookPage({ book, page, pageNumber, size, onColor }: BookPageProps) {
   const { isTablet, isCompact } = useLayout();
   const style = LEVEL_STYLES[book.detailLevel];
-  const fontSize = style.fontSize + (isTablet ? 4 : isCompact ? -2 : 0);
+  const fontSize = style.fontSizes[isTablet ? 'tablet' : isCompact ? 'compact' : 'phone'];
   const isWide = size.width > size.height * 1.2;
   const maxPictureSize = isWide
     ? Math.min(size.height, size.width / 2)
@@ -37,8 +39,8 @@ export function BookPage({ book, page, pageNumber, size, onColor }: BookPageProp
   const pictureSize = maxPictureSize - 2 * PAGE_PADDING;
 
   return (
-    <ScrollView
-      persistentScrollbar
+    <ScrollingSheet
+      height={size.height}
       contentContainerStyle={{
         flexGrow: 1,
         flexDirection: isWide ? 'row' : 'column',
@@ -66,6 +68,6 @@ export function BookPage({ book, page, pageNumber, size, onColor }: BookPageProp
           {page.text}
         </Text>
       </View>
-    </ScrollView>
+    </ScrollingSheet>
   );
 }

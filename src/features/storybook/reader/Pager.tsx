@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
-import type { Size } from '@/features/coloring/pageDocument';
+import type { Size } from '@/core/geometry';
 
 /** Half of the gap between two sheets. */
 const SHEET_MARGIN = 6;
@@ -36,6 +36,8 @@ function PageList({
   }));
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    // During a rotation, the outgoing list reports offsets that belong to another width.
+    if (Math.abs(nativeEvent.layoutMeasurement.width - width) > 1) return;
     const nearestIndex = Math.round(nativeEvent.contentOffset.x / width);
     const visibleIndex = Math.max(0, Math.min(pageCount - 1, nearestIndex));
     if (visibleIndex !== pageIndex) onPageChange(visibleIndex);

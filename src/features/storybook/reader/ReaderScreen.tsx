@@ -8,11 +8,11 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import type { Size } from '@/core/geometry';
 import { useStoredValue } from '@/core/storage/storedValues';
 import { Button } from '@/core/ui/Button';
 import { IconButton } from '@/core/ui/IconButton';
 import { Screen } from '@/core/ui/Screen';
-import type { Size } from '@/features/coloring/pageDocument';
 import { MissingCreation } from '@/features/creations/MissingCreation';
 import { useCreation } from '@/features/creations/queries';
 import { getColoringHref, getCreationHref } from '@/features/creations/routes';
