@@ -16,6 +16,8 @@ use rand::{RngExt, SeedableRng, seq::IndexedRandom};
 use rand_chacha::ChaCha8Rng;
 
 const RUN_COUNT: usize = 3334;
+/// With `--sample`, one run and one child in this many are measured.
+const SAMPLE_STEP: usize = 7;
 const CHILD_COUNT: u64 = 30;
 const BOOKS_PER_CHILD: usize = 30;
 const REMEMBERED_BOOK_COUNT: usize = 15;
@@ -26,8 +28,13 @@ fn main() -> Result<()> {
     if std::env::args().any(|argument| argument == "--all-plots") {
         return report_plot_faults();
     }
-    report_runs()?;
-    report_reuse()
+    let step = if std::env::args().any(|argument| argument == "--sample") {
+        SAMPLE_STEP
+    } else {
+        1
+    };
+    report_runs(step)?;
+    report_reuse(step)
 }
 
 fn list_inputs() -> impl Iterator<Item = StoryInput> {
@@ -42,22 +49,28 @@ fn list_inputs() -> impl Iterator<Item = StoryInput> {
     })
 }
 
-fn report_runs() -> Result<()> {
+fn report_runs(step: usize) -> Result<()> {
     let mut fault_counts: BTreeMap<&str, usize> = BTreeMap::new();
     let (mut ratios, mut milliseconds) = (Vec::new(), Vec::new());
-    for (input, seed) in list_inputs().take(RUN_COUNT).zip(0..) {
+    for (input, seed) in list_inputs().take(RUN_COUNT).zip(0..).step_by(step) {
         let start = Instant::now();
         let drafts = write_drafts(&input, &parse_prompt(&input), &[], seed)
             .map_err(|error| format!("{}: {error}", input.prompt))?;
         milliseconds.push(start.elapsed().as_secs_f64() * 1000.0);
-        for fault in drafts.iter().flat_map(|draft| &draft.faults) {
-            *fault_counts.entry(fault.into()).or_default() += 1;
+        for draft in &drafts {
+            for fault in &draft.faults {
+                println!(
+                    "{} at age {}, `{}`: {fault:.2?}",
+                    draft.plot_id, input.child_age, input.prompt
+                );
+                *fault_counts.entry(fault.into()).or_default() += 1;
+            }
         }
         ratios.push(compute_shared_sequence_ratio(
             &drafts.map(|draft| draft.book),
         ));
     }
-    println!("faults in {} books: {fault_counts:?}", RUN_COUNT * 3);
+    println!("faults in {} books: {fault_counts:?}", ratios.len() * 3);
     println!(
         "runs with over 5% shared sequences: {}",
         ratios.iter().filter(|ratio| **ratio > 0.05).count()
@@ -75,10 +88,10 @@ fn print_distribution(label: &str, mut values: Vec<f64>) {
 }
 
 /// Simulates children who choose a random outline for each of a series of random prompts.
-fn report_reuse() -> Result<()> {
+fn report_reuse(step: usize) -> Result<()> {
     let prompts = list_prompts();
     let (mut page_count, mut reused_count) = (0, 0);
-    for seed in 0..CHILD_COUNT {
+    for seed in (0..CHILD_COUNT).step_by(step) {
         let mut rng = ChaCha8Rng::seed_from_u64(seed);
         let mut history: Vec<Vec<String>> = Vec::new();
         for prompt in prompts.sample(&mut rng, BOOKS_PER_CHILD) {

@@ -1,6 +1,7 @@
 //! Prints books for proofreading. Each line of standard input is `AGE HERO PROMPT`.
 //! `HERO` is an index of the corpus, or `KIND:NAME:NOTE` with underscores for spaces.
 //! `--outlines` prints only the summaries, and `--one` the pages of only one book of each run.
+//! `--all` writes every plot that suits the prompt, best first and without retries.
 
 #[allow(dead_code, reason = "the example needs only part of the shared module")]
 #[path = "../tests/books/corpus.rs"]
@@ -9,7 +10,7 @@ mod corpus;
 use std::{error::Error, io::stdin};
 
 use crayonberry_prompt::{Tense, parse_prompt};
-use crayonberry_story::write_drafts;
+use crayonberry_story::{write_all_drafts, write_drafts};
 
 fn main() -> Result<(), Box<dyn Error>> {
     let has_option = |option: &str| std::env::args().any(|argument| argument == option);
@@ -43,7 +44,11 @@ fn main() -> Result<(), Box<dyn Error>> {
             };
             println!("  > {text} ({:?}, {}{mark})", clause.kind, clause.action);
         }
-        let drafts = match write_drafts(&input, &prompt, &[], line_index) {
+        let drafts = match has_option("--all") {
+            true => write_all_drafts(&input, &prompt, line_index),
+            false => write_drafts(&input, &prompt, &[], line_index).map(Vec::from),
+        };
+        let drafts = match drafts {
             Ok(drafts) => drafts,
             Err(error) => {
                 println!("{error}");

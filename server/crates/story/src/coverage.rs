@@ -16,6 +16,8 @@ use crate::{
 const OMITTED_EVENT_PENALTY: i32 = 85;
 /// For an event, a wish or a fear that the first page states and the plot then ignores.
 const ABANDONED_CLAUSE_PENALTY: i32 = 65;
+/// For a plot about a character whom the prompt's own lead only comes across.
+const WRONG_LEAD_PENALTY: i32 = 55;
 const STATED_CAUSE_PENALTY: i32 = 8;
 const MISSING_NOUN_PENALTY: i32 = 60;
 const SINGLE_MENTION_PENALTY: i32 = 12;
@@ -42,6 +44,12 @@ pub fn measure_clause_coverage(
         return coverage;
     }
     let is_concern = matches!(premise.kind, PremiseKind::Concern(_));
+    if !is_concern
+        && !storyline.party.contains(&premise.subject_index)
+        && premise.goal_index != Some(premise.subject_index)
+    {
+        coverage.penalty += WRONG_LEAD_PENALTY;
+    }
     let rules = &content.episode_rules;
     let triggers = content
         .vocabulary
@@ -85,10 +93,10 @@ pub fn measure_clause_coverage(
         );
         let (is_stated, penalty) = match event {
             _ if is_main || is_concern => (true, 0),
-            Some(_) if is_later => (false, OMITTED_EVENT_PENALTY),
             Some(_) if is_listed(rules.causes_of_plots.get(&premise.kind)) => {
                 (true, STATED_CAUSE_PENALTY)
             }
+            Some(_) if is_later => (false, OMITTED_EVENT_PENALTY),
             Some(_) => (true, ABANDONED_CLAUSE_PENALTY),
             None if is_need && !is_same_need(clause, premise, index) => {
                 (true, ABANDONED_CLAUSE_PENALTY / 2)

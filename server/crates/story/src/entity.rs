@@ -190,6 +190,13 @@ impl Entity {
             }
             "toy" if is_character => self.kind == Some(CastKind::Toy),
             "drawing" => self.kind == Some(CastKind::Drawing),
+            "concrete" => {
+                !is_character
+                    && !matches!(
+                        noun.class,
+                        NounClass::Abstract | NounClass::Occasion | NounClass::Pastime
+                    )
+            }
             "relative" => noun.class == NounClass::Relative,
             "home" => noun.singular == "home",
             "many" => noun.is_plural || noun.is_mass,

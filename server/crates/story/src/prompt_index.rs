@@ -1,6 +1,6 @@
 //! A parsed prompt as entities, and its clauses as phrases.
 
-use std::ops::Range;
+use std::{collections::HashSet, ops::Range};
 
 use crayonberry_prompt::{
     Clause, ClauseKind, ClauseLink, Noun, ParsedPrompt, Segment, Tense, conjugate_verb,
@@ -25,6 +25,9 @@ pub struct PromptIndex<'a> {
     pub child_index: usize,
     /// The description of a saved character who is the hero.
     pub hero_note: &'a str,
+    /// The lower-case words that the prompt and the hero's note can put into a book, without
+    /// names and function words.
+    pub parent_words: HashSet<String>,
     /// The flags of `cues.toml` whose words the prompt has.
     pub cue_flags: Vec<&'a str>,
     vocabulary: &'a Vocabulary,
@@ -63,6 +66,7 @@ impl<'a> PromptIndex<'a> {
         let mut index = Self {
             hero_note: hero.map_or("", |character| &character.description),
             cue_flags: Vec::new(),
+            parent_words: HashSet::new(),
             padded_words: pad_words(&texts.join(" ")),
             prompt,
             entities,
@@ -77,7 +81,31 @@ impl<'a> PromptIndex<'a> {
             .iter()
             .filter(|(_, terms)| terms.iter().any(has_term));
         index.cue_flags = cues.map(|(flag, _)| flag.as_str()).collect();
+        index.parent_words = index.list_parent_words();
         index
+    }
+
+    fn list_parent_words(&self) -> HashSet<String> {
+        let (named, unnamed): (Vec<&Entity>, Vec<&Entity>) = self
+            .entities
+            .iter()
+            .partition(|entity| entity.has_property("named"));
+        let statements = self
+            .prompt
+            .clauses
+            .iter()
+            .map(|clause| self.format_statement(clause));
+        let texts = (unnamed.iter().flat_map(|entity| entity.list_terms()))
+            .chain(statements)
+            .chain([self.padded_words.clone(), self.hero_note.to_owned()]);
+        let names: Vec<String> = named
+            .iter()
+            .flat_map(|entity| list_words(&entity.name))
+            .collect();
+        let words = texts.flat_map(|text| list_words(&text));
+        words
+            .filter(|word| !names.contains(word) && !self.vocabulary.function_words.contains(word))
+            .collect()
     }
 
     pub fn list_object_indexes(&self) -> Range<usize> {

@@ -31,7 +31,7 @@ pub fn build_scene(
             .unwrap_or(background)
             .to_owned(),
         layout: template.layout,
-        is_night: template.is_night,
+        is_night: template.is_night || bindings.is_bound("is_night"),
         weather: template.weather.or(prompt_weather).unwrap_or_default(),
         excluded_asset_ids: excluded_asset_ids.to_vec(),
         ..Scene::default()
@@ -108,10 +108,11 @@ pub fn add_mentioned_entities(
         .map(|entity_index| &bindings.entities[entity_index])
     {
         if let Some(actor) = &entity.actor {
-            let is_speaker = ["said", "asked", "cried"].iter().any(|verb| {
-                page.text
-                    .contains(&format!("\" {verb} {}", entity.reference))
-            });
+            let is_speaker = page.text.contains(&entity.reference)
+                && ["said", "asked", "cried"].iter().any(|verb| {
+                    page.text
+                        .contains(&format!("\" {verb} {}", entity.reference))
+                });
             let is_drawn = scene
                 .actors
                 .iter()
@@ -123,7 +124,12 @@ pub fn add_mentioned_entities(
             {
                 scene.actors.push(actor.clone());
             }
-        } else if let Some(asset_id) = &entity.noun.asset_id {
+        } else if let Some(asset_id) = entity
+            .noun
+            .asset_id
+            .as_ref()
+            .filter(|_| narration.contains(entity.noun.get_head()))
+        {
             let drawn_ids = scene.props.iter().map(|prop| &prop.asset_id);
             let held_ids = scene
                 .actors

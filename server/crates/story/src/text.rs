@@ -47,8 +47,14 @@ pub fn pad_words(text: &str) -> String {
 
 /// Tells whether `padded_words`, a result of `pad_words`, has one of `phrases` as whole words.
 pub fn contains_phrase(padded_words: &str, phrases: &[impl AsRef<str>]) -> bool {
-    let mut phrases = phrases.iter();
-    phrases.any(|phrase| padded_words.contains(&format!(" {} ", phrase.as_ref())))
+    let is_whole = |(start, phrase): (usize, &str)| {
+        padded_words[..start].ends_with(' ')
+            && padded_words[start + phrase.len()..].starts_with(' ')
+    };
+    let mut phrases = phrases.iter().map(AsRef::as_ref);
+    phrases.any(|phrase| {
+        padded_words.contains(phrase) && padded_words.match_indices(phrase).any(is_whole)
+    })
 }
 
 /// Tells whether a word of `text` starts with `term`, ignoring case.

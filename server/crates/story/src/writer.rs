@@ -18,7 +18,7 @@ use crate::{
     prompt_index::PromptIndex,
     ranking::{Candidate, RECENT_PASSAGE_COUNT, Source, rank_candidates},
     storyline::{Storyline, build_storyline},
-    text::apply_typography,
+    text::{apply_typography, list_words, split_sentences},
     validator::{Fault, join_pages, list_faults},
 };
 
@@ -69,7 +69,7 @@ pub fn write_drafts(
     let mut write_next = |position: usize| loop {
         let mut draft = writer.write_best_draft(&candidates, first_variant + position)?;
         // The safety check costs more than writing a book, so only the best book gets it.
-        if is_safe(&draft.book) {
+        if writer.is_safe(&draft.book) {
             candidates.retain(|candidate| candidate.get_structure() != draft.structure);
             writer.finish_text(&mut draft);
             writer.chosen_books.push(draft.book.clone());
@@ -110,7 +110,7 @@ impl<'a> Writer<'a> {
         let index = PromptIndex::new(input, prompt, content);
         Ok(Self {
             content,
-            storyline: build_storyline(&index, &content.episode_rules),
+            storyline: build_storyline(&index, content),
             index,
             exclusions: Exclusions::new(prompt),
             level: DetailLevel::from_age(input.child_age),
@@ -220,6 +220,20 @@ impl<'a> Writer<'a> {
         })
     }
 
+    /// Checks the sentences that have a word of the parent's, since all others are authored. The
+    /// safety rules match words anywhere in a text, so each page is checked on its own.
+    fn is_safe(&self, book: &Book) -> bool {
+        book.pages.iter().all(|page| {
+            let mut sentences = split_sentences(&page.text);
+            sentences.retain(|sentence| {
+                list_words(sentence)
+                    .iter()
+                    .any(|word| self.index.parent_words.contains(word))
+            });
+            sentences.is_empty() || check_safety(&sentences.join(" ")).is_ok()
+        })
+    }
+
     fn list_pronouns(&self) -> Vec<&'static str> {
         let list_forms = |pronouns| match pronouns {
             Pronouns::She => ["she", "her", "hers", "herself"].as_slice(),
@@ -247,13 +261,6 @@ impl<'a> Writer<'a> {
             *text = apply_typography(text);
         }
     }
-}
-
-/// The safety rules match words anywhere in a text, so each page is checked on its own.
-fn is_safe(book: &Book) -> bool {
-    book.pages
-        .iter()
-        .all(|page| check_safety(&page.text).is_ok())
 }
 
 fn get_penalty(fault: &Fault) -> i32 {

@@ -9,11 +9,10 @@ mod scene_template;
 mod template;
 
 use std::{
-    collections::{BTreeMap, HashMap},
+    collections::{BTreeMap, HashMap, HashSet},
     sync::LazyLock,
 };
 
-use crayonberry_prompt::ConcernKind;
 use rust_embed::Embed;
 use serde::{Deserialize, de::DeserializeOwned};
 
@@ -78,6 +77,7 @@ pub struct Introductions {
 #[serde(deny_unknown_fields)]
 pub struct Links {
     pub first: Vec<String>,
+    pub first_at_night: Vec<String>,
     pub next: Vec<String>,
     pub trouble: Vec<String>,
     pub result: Vec<String>,
@@ -97,6 +97,8 @@ pub struct Vocabulary {
     pub habit_verbs: Vec<String>,
     /// The setting pack of each premise whose plots happen in one place.
     pub premise_settings: HashMap<PremiseKind, String>,
+    /// Words that say nothing about a sentence's subject matter.
+    pub function_words: HashSet<String>,
     /// Names for a pal whom the prompt does not supply.
     pub pal_names: Vec<String>,
     /// Phrases, each with another that can always stand in for it.
@@ -157,12 +159,10 @@ pub fn get_content() -> Result<&'static Content, StoryError> {
 }
 
 fn load_content() -> Result<Content, StoryError> {
-    let mut plots: Vec<Plot> = load_plots("plots/")?.into_values().collect();
-    plots.extend(load_concern_plots()?);
     let mut portraits: Portraits = load_file("portraits.toml")?;
     portraits.assign_passage_ids();
     Ok(Content {
-        plots,
+        plots: load_plots()?,
         threads: load_threads()?,
         episode_rules: load_file("episodes/rules.toml")?,
         portraits,
@@ -184,9 +184,9 @@ fn load_content() -> Result<Content, StoryError> {
     })
 }
 
-fn load_plots(directory: &str) -> Result<BTreeMap<String, Plot>, StoryError> {
+fn load_plots() -> Result<Vec<Plot>, StoryError> {
     let mut plots = BTreeMap::new();
-    for path in list_files(directory) {
+    for path in list_files("plots/") {
         for (id, mut plot) in load_file::<BTreeMap<String, Plot>>(&path)? {
             plot.id = id.clone();
             assign_passage_ids(&mut plot.pages, &id);
@@ -195,7 +195,7 @@ fn load_plots(directory: &str) -> Result<BTreeMap<String, Plot>, StoryError> {
             }
         }
     }
-    Ok(plots)
+    Ok(plots.into_values().collect())
 }
 
 fn load_threads() -> Result<Vec<Thread>, StoryError> {
@@ -219,49 +219,6 @@ fn load_threads() -> Result<Vec<Thread>, StoryError> {
         Ok(thread)
     };
     list_files(DIRECTORY).into_iter().map(load_thread).collect()
-}
-
-fn load_concern_plots() -> Result<Vec<Plot>, StoryError> {
-    let frames = load_plots("frames/")?;
-    let mut plots = Vec::new();
-    for path in list_files("concerns/") {
-        let arcs_by_concern: BTreeMap<String, Vec<ConcernArc>> = load_file(&path)?;
-        for (concern_id, arcs) in arcs_by_concern {
-            let concern: ConcernKind = toml::Value::String(concern_id)
-                .try_into()
-                .map_err(|error| create_error(&path, error))?;
-            for arc in arcs {
-                let plot = complete_frame(&frames, concern, arc);
-                plots.push(plot.map_err(|message| create_error(&path, message))?);
-            }
-        }
-    }
-    Ok(plots)
-}
-
-fn complete_frame(
-    frames: &BTreeMap<String, Plot>,
-    concern: ConcernKind,
-    mut arc: ConcernArc,
-) -> Result<Plot, String> {
-    let frame = frames
-        .get(&arc.frame)
-        .ok_or_else(|| format!("frame `{}` does not exist", arc.frame))?;
-    let mut plot = Plot {
-        id: format!("{concern}-{}", arc.frame),
-        premises: vec![PremiseKind::Concern(concern)],
-        title: arc.title,
-        summary: arc.summary,
-        ..frame.clone()
-    };
-    assign_passage_ids(&mut arc.pages, &plot.id);
-    for passage in arc.pages {
-        let number = (passage.number)
-            .filter(|number| (1..=plot.pages.len() + 1).contains(number))
-            .ok_or_else(|| format!("passage `{}` has no valid `number`", passage.id))?;
-        plot.pages.insert(number - 1, passage);
-    }
-    Ok(plot)
 }
 
 fn assign_passage_ids(passages: &mut [Passage], prefix: &str) {

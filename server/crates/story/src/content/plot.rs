@@ -123,8 +123,6 @@ pub struct Plot {
 pub struct Passage {
     #[serde(skip)]
     pub id: String,
-    /// In a concern's arc, the number of the page that the passage becomes.
-    pub number: Option<usize>,
     /// A slot without which the page is left out.
     pub requires: Option<String>,
     pub scene: SceneTemplate,
@@ -141,14 +139,4 @@ impl Passage {
             DetailLevel::Detailed => &self.detailed,
         }
     }
-}
-
-/// A concern's own pages, which complete the frame plot that they name.
-#[derive(Debug, Deserialize)]
-#[serde(deny_unknown_fields)]
-pub struct ConcernArc {
-    pub frame: String,
-    pub title: Template,
-    pub summary: Template,
-    pub pages: Vec<Passage>,
 }

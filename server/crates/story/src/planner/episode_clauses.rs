@@ -1,6 +1,6 @@
 //! Binds the parent's words for an episode, or plain ones when the parse is not certain.
 
-use crayonberry_prompt::{Clause, Tense};
+use crayonberry_prompt::{Clause, ClauseLink, Tense};
 
 use super::{
     Planner,
@@ -12,12 +12,13 @@ use super::{
 use crate::{
     bindings::Bindings,
     content::EpisodeKind as Kind,
+    premise::list_story_clauses,
     storyline::{Episode, Storyline},
     text::{capitalize, format_list},
 };
 
-/// The number of events that a summary lists.
-const SYNOPSIS_EVENT_COUNT: usize = 3;
+/// The most clauses, or nouns, that a summary lists.
+const SYNOPSIS_CLAUSE_COUNT: usize = 4;
 const GOAL_PLACEHOLDER: &str = "GOAL";
 
 impl Planner<'_> {
@@ -92,23 +93,32 @@ impl Planner<'_> {
     /// "Biscuit chases a squirrel and gets lost", or "Mia has a day with a crab and a kite".
     pub(super) fn format_synopsis(&self, storyline: &Storyline, bindings: &Bindings) -> String {
         let index = self.index;
-        let clauses = (storyline.events.iter())
-            .map(|event| &index.prompt.clauses[event.clause_indexes[0]])
-            .filter(|clause| clause.is_well_formed);
+        let clauses = list_story_clauses(index.prompt).filter(|clause| clause.is_well_formed);
         let mut synopsis = String::new();
         let mut previous: Option<&Clause> = None;
-        for clause in clauses.take(SYNOPSIS_EVENT_COUNT) {
+        for (position, clause) in clauses.take(SYNOPSIS_CLAUSE_COUNT).enumerate() {
             let (subject, predicate) = index.format_parts(clause, Tense::Present);
+            let conjunction = clause
+                .link
+                .and_then(ClauseLink::get_conjunction)
+                .unwrap_or("and");
+            let is_dependent = clause
+                .link
+                .is_some_and(|link| link.is_dependent() || link == ClauseLink::Because);
             let is_same_subject =
                 previous.is_some_and(|previous| previous.subject == clause.subject);
-            synopsis = match previous {
-                None => format!("{subject} {predicate}"),
-                Some(_) if is_same_subject && !synopsis.contains(" and ") => {
-                    format!("{synopsis} and {predicate}")
-                }
-                Some(_) => format!(
-                    "{synopsis}. {}",
-                    capitalize(&format!("then {subject} {predicate}"))
+            synopsis = match position % 2 {
+                _ if position == 0 => format!("{subject} {predicate}"),
+                _ if is_dependent => format!("{synopsis} {conjunction} {subject} {predicate}"),
+                1 if is_same_subject => format!("{synopsis} {conjunction} {predicate}"),
+                1 => format!("{synopsis}, {conjunction} {subject} {predicate}"),
+                _ => format!(
+                    "{synopsis}. {} {subject} {predicate}",
+                    capitalize(
+                        conjunction
+                            .strip_prefix("and")
+                            .map_or(conjunction, |_| "then")
+                    )
                 ),
             };
             previous = Some(clause);
@@ -122,10 +132,10 @@ impl Planner<'_> {
             .filter(|episode| !episode.is_remedy)
             .filter_map(|episode| episode.goal_index);
         let goals: Vec<String> = goal_indexes
-            .take(SYNOPSIS_EVENT_COUNT)
+            .take(SYNOPSIS_CLAUSE_COUNT)
             .map(|goal_index| bindings.entities[goal_index].introduction.clone())
             .collect();
         let party = bindings.get_phrase("party").unwrap_or_default();
-        format!("{party} have a day with {} in it", format_list(&goals))
+        format!("{party} have an adventure with {}", format_list(&goals))
     }
 }

@@ -26,6 +26,13 @@ const MEMORY_COUNT: usize = 2;
 /// The setting of the first page when the story starts by leaving home.
 const HOME_SETTING_ID: &str = "garden";
 const FISHING_SETTING_ID: &str = "pond";
+const NIGHT_PHRASES: [&str; 5] = [
+    "at night",
+    "one night",
+    "every night",
+    "midnight",
+    "overnight",
+];
 const DEFAULT_CATCH: &str = "a big silver fish@fish";
 const DEFAULT_WEATHER: &str = "the rain@cloud-with-rain";
 
@@ -278,6 +285,9 @@ impl<'a> Planner<'a> {
         self.bind_episode_clauses(episode, &progress.party, bindings);
         let link = self.select_link(episode, progress.previous_kind);
         bindings.bind_phrase("when", link);
+        if self.index.has_phrase(&NIGHT_PHRASES) {
+            bindings.bind_flag("is_night");
+        }
         progress.previous_kind = Some(episode.kind);
     }
 
@@ -450,7 +460,11 @@ impl<'a> Planner<'a> {
         progress.vehicle_index = (mount_index
             .or(goal_with("vehicle"))
             .or(find_thing(&["vehicle"])))
-        .or(progress.vehicle_index);
+        .or(progress.vehicle_index)
+        .or(self.find_vehicle().filter(|_| {
+            episode.kind == Kind::Travel
+                && (episode.clause_indexes.is_empty() || progress.previous_kind.is_some())
+        }));
         let vehicles = &self.content.episode_rules.vehicles;
         let needed_vehicle = bindings
             .get_phrase("background")
@@ -474,6 +488,7 @@ impl<'a> Planner<'a> {
         let is_result =
             self.get_clause().and_then(|clause: &Clause| clause.link) == Some(ClauseLink::So);
         let alternatives = match previous_kind {
+            None if self.index.has_phrase(&NIGHT_PHRASES) => &links.first_at_night,
             None => &links.first,
             Some(kind) if is_trouble(episode.kind) && !is_trouble(kind) => &links.trouble,
             Some(_) if is_result => &links.result,

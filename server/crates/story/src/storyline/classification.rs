@@ -36,6 +36,10 @@ pub fn classify_clause(
             .find(|mention| !party.contains(mention));
         return Some(create_episode(EpisodeKind::Fright, feared_index));
     }
+    // "Keeps popping the balloons" is a standing trouble, and not one event.
+    if clause.verb.base == "keep" && clause.link == Some(ClauseLink::But) {
+        return Some(create_episode(EpisodeKind::Snag, None));
+    }
     let is_event =
         matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal) && !clause.is_negated;
     let apply_rule = |rule: &ClauseRule| {
@@ -80,6 +84,13 @@ pub fn classify_clause(
             _ if is_trouble && !(is_event && subject_kind == SubjectKind::Party) => {
                 EpisodeKind::Snag
             }
+            SubjectKind::Party if clause.kind == ClauseKind::Goal && clause.action == "be" => {
+                EpisodeKind::Learn
+            }
+            SubjectKind::Party if clause.kind == ClauseKind::Goal && !index.is_activity(clause) => {
+                return None;
+            }
+            SubjectKind::Party if is_event && !index.is_activity(clause) => EpisodeKind::Brief,
             SubjectKind::Party if is_event => EpisodeKind::Deed,
             SubjectKind::Party if is_description => return None,
             _ => EpisodeKind::News,

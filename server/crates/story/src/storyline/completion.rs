@@ -4,7 +4,7 @@ use crayonberry_prompt::Clause;
 
 use super::{Episode, Storyline};
 use crate::{
-    content::{EpisodeKind as Kind, EpisodeRules},
+    content::{Content, EpisodeKind as Kind, EpisodeRules},
     prompt_index::PromptIndex,
 };
 
@@ -24,8 +24,9 @@ pub fn complete_storyline(
     storyline: &mut Storyline,
     deferred: Vec<Episode>,
     index: &PromptIndex,
-    rules: &EpisodeRules,
+    content: &Content,
 ) {
+    let rules = &content.episode_rules;
     let mut episodes = storyline.events.clone();
     for episode in deferred {
         let get_action =
@@ -42,8 +43,9 @@ pub fn complete_storyline(
         }
     }
     storyline.guide_index = take_guide(&mut episodes, index);
-    add_noun_episodes(&mut episodes, storyline, index, rules);
+    add_noun_episodes(&mut episodes, storyline, index, content);
     merge_fishing(&mut episodes);
+    complete_searches(&mut episodes);
     add_troubles(&mut episodes);
     add_remedies(&mut episodes, rules);
     postpone_occasions(&mut episodes, rules);
@@ -99,8 +101,9 @@ fn add_noun_episodes(
     episodes: &mut Vec<Episode>,
     storyline: &Storyline,
     index: &PromptIndex,
-    rules: &EpisodeRules,
+    content: &Content,
 ) {
+    let rules = &content.episode_rules;
     let clauses = &index.prompt.clauses;
     let clause_indexes = (storyline
         .events
@@ -118,7 +121,9 @@ fn add_noun_episodes(
     used.extend(storyline.party.iter().chain(&storyline.guide_index));
     let create_episode = |entity_index: usize| {
         let entity = &index.entities[entity_index];
-        let kind = match index.list_setting_indexes().contains(&entity_index) {
+        let is_place = index.list_setting_indexes().contains(&entity_index)
+            || (entity.noun.is_unique && content.settings.find(&[&entity.noun.singular]).is_some());
+        let kind = match is_place {
             true => (!entity.has_property("home")).then_some(Kind::Travel)?,
             false => {
                 rules
@@ -134,6 +139,14 @@ fn add_noun_episodes(
         (0..index.list_setting_indexes().end).filter(|entity_index| !used.contains(entity_index));
     let mut additions: Vec<Episode> = unused.filter_map(create_episode).collect();
     additions.sort_by_key(|episode| episode.kind);
+    // The journey uses the vehicle.
+    if additions
+        .iter()
+        .chain(episodes.iter())
+        .any(|episode| episode.kind == Kind::Travel)
+    {
+        additions.retain(|episode| episode.kind != Kind::Ride);
+    }
     // A party is what the events lead up to, unless they start by spoiling it.
     let starts_with_trouble = episodes
         .first()
@@ -197,6 +210,19 @@ fn add_troubles(episodes: &mut Vec<Episode>) {
         );
         episodes.splice(position..position, trouble);
         position += 1;
+    }
+}
+
+/// A search without an object is for the last thing that the story named.
+fn complete_searches(episodes: &mut [Episode]) {
+    let mut goal_index = None;
+    for episode in episodes {
+        goal_index = episode.goal_index.or(goal_index);
+        match goal_index {
+            _ if episode.kind != Kind::Seek => {}
+            Some(_) => episode.goal_index = goal_index,
+            None => episode.change_kind(Kind::Explore),
+        }
     }
 }
 

@@ -8,7 +8,7 @@ use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
 
 use self::{classification::classify_clause, completion::complete_storyline, party::select_party};
 use crate::{
-    content::{EpisodeKind, EpisodeRules},
+    content::{Content, EpisodeKind},
     prompt_index::PromptIndex,
 };
 
@@ -62,7 +62,8 @@ pub struct Storyline {
     pub guide_index: Option<usize>,
 }
 
-pub fn build_storyline(index: &PromptIndex, rules: &EpisodeRules) -> Storyline {
+pub fn build_storyline(index: &PromptIndex, content: &Content) -> Storyline {
+    let rules = &content.episode_rules;
     let mut storyline = Storyline {
         party: select_party(index),
         ..Storyline::default()
@@ -93,7 +94,7 @@ pub fn build_storyline(index: &PromptIndex, rules: &EpisodeRules) -> Storyline {
         };
         let has_sequel = clauses[clause_index + 1..]
             .iter()
-            .any(|later| later.kind == ClauseKind::Event);
+            .any(|later| later.kind == ClauseKind::Event || later.link == Some(ClauseLink::But));
         if is_opening && has_sequel && is_standing_need(clause) {
             storyline.backstory.push(clause_index);
             deferred.push(episode);
@@ -106,12 +107,13 @@ pub fn build_storyline(index: &PromptIndex, rules: &EpisodeRules) -> Storyline {
             storyline.events.push(episode);
         }
     }
-    complete_storyline(&mut storyline, deferred, index, rules);
+    complete_storyline(&mut storyline, deferred, index, content);
     storyline
 }
 
+/// A purpose ("goes to the moon to find cheese") is also linked by "because", but is an event to come.
 fn is_reason(clause: &Clause) -> bool {
-    clause.link == Some(ClauseLink::Because)
+    clause.link == Some(ClauseLink::Because) && clause.kind != ClauseKind::Goal
 }
 
 fn is_standing_need(clause: &Clause) -> bool {

@@ -1,7 +1,7 @@
 //! Inputs and measures that the tests and the examples share.
 
 use crayonberry_prompt::list_themes;
-use crayonberry_types::{Book, CharacterKind, Pronouns, SavedCharacter, StoryInput};
+use crayonberry_types::{CharacterKind, Pronouns, SavedCharacter, StoryInput};
 
 pub const AGES: [u8; 3] = [3, 6, 10];
 const CHILDREN: [(&str, Option<Pronouns>); 4] = [
@@ -63,12 +63,4 @@ pub fn create_saved_hero_input(
         characters: vec![character],
         ..create_input(prompt, age, 0)
     }
-}
-
-pub fn join_pages(book: &Book) -> String {
-    book.pages
-        .iter()
-        .map(|page| page.text.as_str())
-        .collect::<Vec<_>>()
-        .join(" ")
 }

@@ -4,7 +4,7 @@ mod corpus;
 
 use std::collections::HashSet;
 
-use corpus::{AGES, create_input, join_pages, list_prompts};
+use corpus::{AGES, create_input, list_prompts};
 use crayonberry_prompt::{list_themes, parse_prompt};
 use crayonberry_story::{
     Draft, StoryError, compute_shared_sequence_ratio, write_books, write_drafts,
@@ -16,6 +16,11 @@ const PET_HERO: usize = 4;
 
 fn write(input: &StoryInput, seed: u64) -> [Book; 3] {
     write_books(input, &parse_prompt(input), &[], seed).unwrap()
+}
+
+fn join_pages(book: &Book) -> String {
+    let texts: Vec<&str> = book.pages.iter().map(|page| page.text.as_str()).collect();
+    texts.join(" ")
 }
 
 fn write_texts(prompt: &str, age: u8, hero_index: usize) -> [String; 3] {

@@ -29,7 +29,9 @@ impl Classifier<'_> {
         let role = self
             .subject_index
             .and_then(|subject_index| self.index.prompt.cast[subject_index].role.as_ref());
-        if kind == ClauseKind::Fear {
+        if kind == ClauseKind::Fear && self.subject_index.is_none() {
+            None
+        } else if kind == ClauseKind::Fear {
             self.has_word(&["of", "about", "by", "to"])
                 .then_some((Kind::Fear, self.object_index))
         } else if ["hate", "dislike"].contains(&self.clause.verb.base.as_str())
@@ -153,7 +155,16 @@ impl Classifier<'_> {
 
     pub(super) fn read_verb(&self) -> Option<Reading> {
         let find_vehicle = || self.find_mention(|noun| noun.class == NounClass::Vehicle);
-        match self.content.vocabulary.find_premise(&self.clause.action) {
+        let vocabulary = &self.content.vocabulary;
+        let bare_verb = self
+            .clause
+            .action
+            .strip_suffix(" up")
+            .or(self.clause.action.strip_suffix(" back"));
+        match vocabulary
+            .find_premise(&self.clause.action)
+            .or_else(|| vocabulary.find_premise(bare_verb?))
+        {
             Some(kind @ (Kind::Sleep | Kind::Explore)) => Some((kind, None)),
             _ if self.is_learning() => Some((Kind::Learn, self.find_skill().or(self.object_index))),
             Some(Kind::Mystery)
