@@ -17,6 +17,8 @@ pub(crate) const CHILD_HEIGHT: f64 = 400.0;
 pub(crate) const DEFAULT_MIN_SIZE: f64 = 90.0;
 /// The widest line, in artwork units, that does not blot artwork drawn in those units.
 pub(crate) const MAX_LINE_WIDTH: f64 = 6.5;
+/// Large artwork has large parts, and tolerates lines of this fraction of its longest side.
+const MAX_LINE_WIDTH_FRACTION: f64 = 0.014;
 /// The line width, in page units, at which an asset of its minimum size is legible.
 const LINE_WIDTH_AT_MIN_SIZE: f64 = 2.6;
 
@@ -105,7 +107,7 @@ impl Artwork {
                 let min_size = self.tags.min_size.unwrap_or(DEFAULT_MIN_SIZE);
                 self.bounds.size().max_side() * LINE_WIDTH_AT_MIN_SIZE / min_size
             }
-            None => MAX_LINE_WIDTH,
+            None => MAX_LINE_WIDTH.max(self.bounds.size().max_side() * MAX_LINE_WIDTH_FRACTION),
         };
         self.paths
             .iter()

@@ -25,14 +25,13 @@ const STANDING_CUTOUT_AREA: Rect = Rect::new(110.0, 340.0, 890.0, 1290.0);
 const CROPPED_CUTOUT_AREA: Rect = Rect::new(50.0, 320.0, 950.0, 1396.0);
 
 /// Backgrounds in which any person, pet or toy looks at home.
-const DEFAULT_BACKGROUND_IDS: [&str; 9] = [
+const DEFAULT_BACKGROUND_IDS: [&str; 8] = [
     "meadow",
     "garden",
     "park",
     "forest",
     "enchanted-forest",
     "beach",
-    "mountains",
     "farm",
     "castle",
 ];

@@ -72,7 +72,7 @@ pub(crate) struct Tags {
     pub size: Option<f64>,
     /// The smallest legible longest side, in page units.
     pub min_size: Option<f64>,
-    /// Whether the asset is part of the back wall in a room, as a door is.
+    /// Whether the asset is set in a wall, as a door is: the back wall of a room, or a garden wall.
     pub is_in_wall: bool,
 
     /// The box that riders are fitted into, from the hips up.

@@ -20,7 +20,7 @@ const SHORT_SLEEVE_RADII: [f64; 2] = [19.0, 20.5];
 const LONG_SLEEVE_RADII: [f64; 2] = [19.0, 17.0];
 /// The bend of an arm that reaches for a point, in degrees on either side of the straight line.
 const REACHING_BEND: f64 = 22.0;
-const MAX_REACH: f64 = 1.55;
+const MIN_REACH: f64 = 0.4;
 
 /// The trailing side, then the leading side, as signs of x.
 pub(super) const SIDES: [f64; 2] = [-1.0, 1.0];
@@ -39,7 +39,11 @@ impl Biped<'_> {
         Limb::new(
             self.get_shoulder(side),
             arm_pose.angles,
-            self.proportions.arm_length * arm_pose.reach.unwrap_or(1.0),
+            self.proportions.arm_length
+                * arm_pose
+                    .reach
+                    .unwrap_or(1.0)
+                    .min(self.proportions.max_reach),
         )
     }
 
@@ -55,7 +59,7 @@ impl Biped<'_> {
         };
         let length = (offset.length() - PALM.y * self.proportions.limb_scale)
             / REACHING_BEND.to_radians().cos();
-        let reach = (length / self.proportions.arm_length).clamp(0.4, MAX_REACH);
+        let reach = (length / self.proportions.arm_length).max(MIN_REACH);
         ArmPose {
             angles: [direction + bend, direction - bend],
             hand: Hand::Closed,

@@ -46,15 +46,14 @@ pub(super) fn draw_biped(
 ) -> DrawnFigure {
     let has_legs = !matches!(stance, Stance::Inside | Stance::Passenger | Stance::Asleep);
     let has_wheelchair = has_legs
-        && !matches!(stance, Stance::OnTop | Stance::Astride | Stance::Balancing)
+        && !stance.is_mounted()
         && parts
             .appearance
             .is_some_and(|appearance| appearance.uses_wheelchair);
     let held_prop =
         held_prop.filter(|_| !matches!(stance, Stance::Asleep | Stance::Hugging { .. }));
     // A rider's leading hand is at the neck of the mount or on the handlebar.
-    let is_rider = stance == Stance::OnTop || stance.is_fitted_to_vehicle();
-    let holding_side = if is_rider { -1.0 } else { 1.0 };
+    let holding_side = if stance.is_mounted() { -1.0 } else { 1.0 };
     let proportions = get_proportions(parts.age_group);
     let mut biped = Biped {
         parts,
@@ -98,7 +97,7 @@ pub(super) fn draw_biped(
     let has_cape = has_legs
         && !has_wheelchair
         && !biped.pose.shows_soles()
-        && !matches!(stance, Stance::OnTop | Stance::Astride)
+        && (!stance.is_mounted() || stance == Stance::Balancing)
         && parts.tags().body_plan != BodyPlan::OnePiece;
     let draw_torso_layer = |layer: &str| parts.draw_layer(layer).transform(biped.torso_transform);
     let layers = [

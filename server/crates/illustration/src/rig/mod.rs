@@ -49,6 +49,8 @@ pub(crate) enum Stance {
     Passenger,
     /// Sitting on something, with the legs forward.
     OnTop,
+    /// Like `OnTop`, with the arms kept close.
+    PassengerOnTop,
     /// Like `OnTop`, with the leading hand on a handlebar.
     Astride,
     /// Standing on a board, with the arms out.
@@ -63,6 +65,11 @@ pub(crate) enum Stance {
 }
 
 impl Stance {
+    /// Whether the whole figure is seen sitting or standing on what it rides.
+    pub fn is_mounted(self) -> bool {
+        matches!(self, Self::OnTop | Self::PassengerOnTop) || self.is_fitted_to_vehicle()
+    }
+
     /// Whether the limbs have to meet a vehicle that is drawn for a child. Every creature then
     /// stands upright, at a child's size.
     pub fn is_fitted_to_vehicle(self) -> bool {

@@ -27,6 +27,8 @@ pub(super) struct Proportions {
     /// Multiplies the thickness of limbs and the size of hands and feet.
     pub limb_scale: f64,
     pub arm_length: f64,
+    /// The most that a pose stretches an arm. Short arms need more, to reach past the head.
+    pub max_reach: f64,
     pub leg_length: f64,
 }
 
@@ -97,7 +99,11 @@ pub(super) fn resolve_pose(
     let poses = &SKELETON.poses;
     let seated_pose_name = match stance {
         _ if has_wheelchair => Some("wheeling"),
-        Stance::OnTop | Stance::Astride | Stance::Inside | Stance::Passenger => Some("riding"),
+        Stance::OnTop
+        | Stance::PassengerOnTop
+        | Stance::Astride
+        | Stance::Inside
+        | Stance::Passenger => Some("riding"),
         Stance::Balancing => Some("balancing"),
         Stance::Sitting
         | Stance::Hugging {
@@ -113,7 +119,7 @@ pub(super) fn resolve_pose(
     let mut resolved = match (stance, seated_pose_name) {
         (Stance::Asleep, _) => poses["sleeping"],
         (Stance::Hugging { .. }, _) => poses["hugging"],
-        (Stance::Passenger, _) => poses["resting"],
+        (Stance::Passenger | Stance::PassengerOnTop, _) => poses["resting"],
         (_, Some(name)) if !has_gesture || stance.is_fitted_to_vehicle() => poses[name],
         (_, Some(_)) if matches!(pose, Pose::Flying | Pose::Dancing) => poses["cheering"],
         _ => poses[&get_name(pose)],

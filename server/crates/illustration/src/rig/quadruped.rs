@@ -27,7 +27,10 @@ pub(super) fn draw_quadruped(
         held_prop.filter(|_| !matches!(stance, Stance::Asleep | Stance::Hugging { .. }));
     let body_name = match (stance, actor.pose) {
         _ if held_prop.is_some() => "offering",
-        (Stance::Asleep | Stance::Passenger | Stance::Hugging { .. }, _) => "sitting",
+        (
+            Stance::Asleep | Stance::Passenger | Stance::PassengerOnTop | Stance::Hugging { .. },
+            _,
+        ) => "sitting",
         (_, Pose::Waving | Pose::Pointing | Pose::Cheering | Pose::Reaching | Pose::Dancing) => {
             "waving"
         }

@@ -20,7 +20,7 @@ const PROP_DEPTH_RANGE: f64 = 110.0;
 /// How far the horizon would rise at a `shrink` of 0.
 const MAX_CROWDING_DEPTH: f64 = 420.0;
 /// The highest horizon of a crowded page, as a fraction of the frame's height from the top.
-const HIGHEST_HORIZON_FRACTION: f64 = 0.47;
+const HIGHEST_HORIZON_FRACTION: f64 = 0.45;
 /// How far a close-up actor's hips are below the frame.
 const CLOSE_UP_OVERHANG: f64 = 8.0;
 /// How far below the horizon something in the back wall ends, which covers the skirting board.
@@ -45,7 +45,7 @@ impl Depths {
         let crowding_depth = MAX_CROWDING_DEPTH * (1.0 - shrink);
         // Smaller actors stand further back, so that they stay near the middle of the page.
         let actor_line =
-            baseline - crowding_depth / 4.0 - if has_front_row { FRONT_ROW_DEPTH } else { 0.0 };
+            baseline - crowding_depth / 10.0 - if has_front_row { FRONT_ROW_DEPTH } else { 0.0 };
         Self {
             frame,
             baseline,

@@ -7,7 +7,7 @@ use super::seating::{
     find_sleeping_place, find_vehicle, get_riding_stance, seat_in_set_piece, seat_on_mount,
 };
 use super::subject::{Kind, Subject};
-use super::table::group_at_table;
+use super::table::{group_at_table, group_on_side_table};
 use crate::asset::get_asset_tags;
 use crate::background::Environment;
 use crate::error::{IllustrationError, Result};
@@ -98,6 +98,10 @@ pub(super) fn create_cast(
             .iter()
             .map(|character| Subject::from_character(character, stance, stage)),
     );
+    if stage.background.environment == Environment::Indoor {
+        cast.subjects
+            .extend(group_on_side_table(&mut remaining, stage.level)?);
+    }
     for (index, prop) in remaining.props {
         cast.subjects.push(Subject::from_prop(prop, index, stage)?);
     }

@@ -19,8 +19,8 @@ use crate::tags::{BodyPlan, Seating};
 
 /// The range of a rider's height above the hips, so that a small one can see out.
 const RIDER_HEIGHT_RANGE: (f64, f64) = (215.0, 400.0);
-/// The number of mask cells that neighboring riders may share: a shoulder or an ear.
-const SHARED_CELL_COUNT: u32 = 6;
+/// The number of mask cells that neighboring riders may share, so that they just touch.
+const SHARED_CELL_COUNT: u32 = 1;
 const STRETCH_RANGE: (f64, f64) = (0.72, 2.0);
 /// The size of an animal or object that is ridden, in artwork units.
 const MOUNT_SIZE: f64 = 660.0;
@@ -60,14 +60,13 @@ fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
     let mut row = Sprite::default();
     for (index, rider) in riders.iter().enumerate() {
         // Only the leader has room to gesture.
-        let is_crowded = stance == Stance::Inside && (index > 0 || riders.len() > 2);
-        let mut sprite = rider
-            .draw(if is_crowded {
-                Stance::Passenger
-            } else {
-                stance
-            })
-            .into_sprite();
+        let is_crowded = index > 0 || riders.len() > 2;
+        let rider_stance = match stance {
+            Stance::Inside if is_crowded => Stance::Passenger,
+            Stance::OnTop if is_crowded => Stance::PassengerOnTop,
+            other => other,
+        };
+        let mut sprite = rider.draw(rider_stance).into_sprite();
         if stance == Stance::OnTop && !rider.is_biped() {
             let center_x = sprite.bounds().center().x;
             sprite = sprite.move_to(Point::new(center_x, 2.0 * SEAT_CLEARANCE));

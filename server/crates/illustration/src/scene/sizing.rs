@@ -11,7 +11,7 @@ use crate::tags::Habitat;
 /// Page units per artwork unit for an actor in close-up.
 const CLOSE_UP_SCALE: f64 = 2.25;
 /// A landmark is drawn smaller than the actors, being further away.
-const LANDMARK_SCALE: f64 = 0.8;
+const LANDMARK_SCALE: f64 = 0.85;
 /// The scale of what is on distant water, or on the ground seen from the air.
 const DISTANCE_SCALE: f64 = 0.68;
 /// Actors that are all smaller than a child are enlarged up to this size, in artwork units.
@@ -58,6 +58,12 @@ pub(super) fn get_scales(stage: &Stage, subjects: &[Subject], shrink: f64) -> Ve
         get_shared_scale(Kind::Ensemble, 1.15 * base_scale),
     );
     let actor_scale = get_shared_scale(Kind::Actor, base_scale.min(ensemble_scale));
+    // A single landmark is what the page is about, and has the room above a row of actors.
+    let landmark_count: u8 = (subjects.iter())
+        .filter(|subject| subject.kind == Kind::Landmark)
+        .map(|subject| subject.copy_count)
+        .sum();
+    let landmark_exponent = if landmark_count == 1 { 0.45 } else { 0.85 };
     let has_water_surface = !matches!(
         stage.background.environment,
         Environment::Underwater | Environment::Space
@@ -83,7 +89,7 @@ pub(super) fn get_scales(stage: &Stage, subjects: &[Subject], shrink: f64) -> Ve
                     (LANDMARK_SCALE * actor_scale).min(get_max_scale(subject))
                         * distance_scale
                         * crowding.powi(2)
-                        * shrink
+                        * shrink.powf(landmark_exponent)
                 }
                 Kind::Prop => {
                     let min_scale = subject.min_size / get_length(subject) * shrink.powf(0.6);

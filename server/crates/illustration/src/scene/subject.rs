@@ -29,7 +29,7 @@ const MAX_FLAT_HEIGHT_FRACTION: f64 = 0.56;
 /// More copies than this stay diagonal, or their row would be too long.
 const MAX_FLAT_COPY_COUNT: u8 = 3;
 /// The gap between copies of a prop, as a fraction of its size.
-const CLUSTER_GAP_FRACTION: f64 = 0.14;
+const CLUSTER_GAP_FRACTION: f64 = 0.2;
 /// The fraction of a swimmer's height that is under the surface.
 const SUBMERGED_FRACTION: f64 = 0.16;
 /// The largest animal that is shown in a bowl indoors, in artwork units.
@@ -128,10 +128,15 @@ impl Subject {
             1.0
         };
         let is_floating = prop.placement == Placement::Floating;
-        let is_in_wall = stage.background.environment == Environment::Indoor
-            && find_static_asset(id).is_some_and(|artwork| artwork.tags.is_in_wall);
+        let needs_wall = find_static_asset(id).is_some_and(|artwork| artwork.tags.is_in_wall);
+        let is_in_wall = needs_wall && stage.background.environment == Environment::Indoor;
+        let mut sprite = draw_asset(id, stage.level)?;
+        if needs_wall && !is_in_wall {
+            let wall = SCENERY["scenery-garden-wall"].draw(stage.level);
+            sprite = Sprite::stack([wall, sprite.move_to(Point::ZERO)]);
+        }
         let subject = Self {
-            sprite: draw_asset(id, stage.level)?,
+            sprite,
             kind: if is_landmark {
                 Kind::Landmark
             } else {

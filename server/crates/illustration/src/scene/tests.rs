@@ -10,6 +10,7 @@ use proptest::test_runner::RngSeed;
 use strum::VariantArray;
 
 use super::seating::SEATING_ARTWORK;
+use super::table::TABLEWARE;
 use super::*;
 use crate::library::{CREATURES, find_static_asset};
 use crate::sprite::Sprite;
@@ -168,6 +169,8 @@ proptest! {
     #[test]
     fn a_wide_picture_has_a_subject_for_every_actor_and_prop(mut scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
         scene.layout = Layout::Wide;
+        // In a room, all tableware is one subject.
+        scene.props.retain(|prop| !TABLEWARE.ids.contains(&prop.asset_id));
         scene.props.iter_mut().for_each(|prop| prop.count = 1);
         prop_assert_eq!(get_subjects(&scene, level, seed).len(), scene.actors.len() + scene.props.len());
     }
@@ -186,6 +189,62 @@ proptest! {
         let all_count = count_elements(&scene, level, seed);
         scene.actors.push(Actor::default());
         prop_assert!(count_elements(&scene, level, seed) > all_count);
+    }
+}
+
+fn create_scene(background_id: &str, actor_count: usize, asset_ids: &[&str]) -> Scene {
+    let create_prop = |&asset_id: &&str| SceneProp {
+        asset_id: asset_id.to_owned(),
+        ..SceneProp::default()
+    };
+    Scene {
+        background_id: background_id.to_owned(),
+        actors: vec![Actor::default(); actor_count],
+        props: asset_ids.iter().map(create_prop).collect(),
+        ..Scene::default()
+    }
+}
+
+#[test]
+fn food_in_a_room_shares_one_table() {
+    let scene = create_scene("kitchen", 0, &["birthday-cake", "teapot"]);
+    assert_eq!(get_subjects(&scene, DetailLevel::Medium, 1).len(), 1);
+}
+
+#[test]
+fn a_landmark_behind_four_actors_is_taller_than_they_are() {
+    let subjects = get_subjects(
+        &create_scene("forest", 4, &["treehouse"]),
+        DetailLevel::Medium,
+        1,
+    );
+    let tallest = subjects
+        .iter()
+        .max_by_key(|subject| subject.bounds.height() as u32);
+    assert_eq!(tallest.unwrap().role, Role::Landmark);
+}
+
+#[test]
+fn a_door_in_a_room_stands_in_the_back_wall() {
+    let scene = create_scene("bedroom", 1, &["door"]);
+    let stage = stage_scene(&scene, DetailLevel::Medium, &HashMap::new(), 1).unwrap();
+    let door = stage.items.iter().find(|item| item.role == Role::Landmark);
+    assert!((door.unwrap().bounds.y1 - stage.horizon()).abs() < 20.0);
+}
+
+#[test]
+fn two_actors_leave_room_for_the_key_scenery() {
+    for seed in 0..8 {
+        let scene = create_scene("farm", 2, &[]);
+        let stage = stage_scene(&scene, DetailLevel::Medium, &HashMap::new(), seed).unwrap();
+        assert!(stage.has_room_for_key_scenery(), "seed {seed}");
+    }
+}
+
+#[test]
+fn all_tableware_exists() {
+    for id in &TABLEWARE.ids {
+        assert!(find_static_asset(id).is_some(), "{id}");
     }
 }
 

@@ -1,6 +1,6 @@
 //! Fills the room that the subjects leave with the decoration of the background.
 
-use kurbo::Rect;
+use kurbo::{Point, Rect};
 use rand::RngExt;
 use rand::seq::SliceRandom;
 
@@ -19,7 +19,7 @@ const SKY_DEPTH: f64 = -1000.0;
 const ATTEMPT_SCALES: [f64; 6] = [1.0, 1.0, 0.88, 0.78, 0.69, 0.6];
 const CANDIDATE_COUNT: usize = 48;
 /// How far the middle of an `Edge` decoration is inside the frame, as fractions of its width.
-const EDGE_INSETS: [f64; 3] = [0.42, 0.32, 0.22];
+const EDGE_INSETS: [f64; 4] = [0.42, 0.32, 0.22, 0.12];
 /// Clearance beyond this, in page units, makes a position no better.
 const MAX_USEFUL_CLEARANCE: f64 = 130.0;
 /// The fraction of the smaller bounding box that a landmark and scenery behind it may share.
@@ -33,8 +33,10 @@ const STACKING_RANGE: f64 = 44.0;
 /// Narrower scenery cannot be recognized when it is partly hidden, in page units.
 const MIN_HIDEABLE_WIDTH: f64 = 150.0;
 /// A rule with at least this `max-hidden` is for a building or furniture, which still reads as
-/// standing on the ground when a subject hides the middle of its base.
+/// standing on the ground when a body hides the middle of its base.
 const MIN_BUILDING_HIDDEN_FRACTION: f64 = 0.3;
+/// The top part of an actor that a building would seem to stand on.
+const HEAD_HEIGHT_FRACTION: f64 = 0.35;
 /// The cost of being completely hidden, as a clearance in page units.
 const OVERLAP_COST: f64 = 600.0;
 
@@ -287,13 +289,31 @@ impl Stage {
         };
         let (base, top) = (get_area_around(bounds.y1), get_area_around(bounds.y0));
         match rule.zone {
-            Zone::Skyline => !is_building && !self.is_base_visible(bounds),
-            Zone::Edge => !self.is_base_visible(bounds),
+            Zone::Skyline => {
+                !self.is_base_visible(bounds)
+                    && (!is_building || self.is_behind_a_head(base.center()))
+            }
+            Zone::Edge => {
+                let trunk = Rect::new(
+                    base.center().x,
+                    bounds.center().y,
+                    base.center().x,
+                    bounds.y1,
+                );
+                !self.is_base_visible(bounds) || self.foreground_mask.intersects(trunk)
+            }
             Zone::Ground => {
                 obstacles.decoration.intersects(base) || obstacles.decoration.intersects(top)
             }
             _ => false,
         }
+    }
+
+    fn is_behind_a_head(&self, point: Point) -> bool {
+        self.items.iter().any(|item| {
+            let y1 = item.bounds.y0 + HEAD_HEIGHT_FRACTION * item.bounds.height();
+            item.role == Role::Actor && Rect { y1, ..item.bounds }.contains(point)
+        })
     }
 
     /// Whether something standing at `bounds` would be nearer than a subject that it overlaps.

@@ -26,6 +26,8 @@ const VERTICAL_COST_FACTOR: f64 = 2.2;
 /// The area around the bottom middle of a landmark or of scenery that no subject may cover.
 const BASE_WIDTH_FRACTION: f64 = 0.4;
 const BASE_HEIGHT: f64 = 60.0;
+/// The least vertical gap between two props on the ground.
+const STACKING_GAP: f64 = 44.0;
 const RANDOM_TARGET_COUNT: usize = 24;
 
 /// Where a subject may stand. Positions are those of the middle of its bottom edge.
@@ -129,7 +131,7 @@ impl Stage {
                 is_alone && foreground_overlap <= max_overlap && self.is_base_visible(bounds);
             return is_allowed.then_some(foreground_overlap);
         }
-        if foreground_overlap > 0.0 {
+        if foreground_overlap > 0.0 || role == Role::Prop && self.is_stacked_on_a_prop(bounds) {
             return None;
         }
         if get_neighbors(Role::Landmark).next().is_none() {
@@ -144,6 +146,17 @@ impl Stage {
             0.0
         };
         (landmark_overlap <= max_overlap).then_some(landmark_overlap / 2.0)
+    }
+
+    /// Whether a prop on the ground at `bounds` would seem to balance on another, or to carry it.
+    fn is_stacked_on_a_prop(&self, bounds: Rect) -> bool {
+        let column = bounds.inflate(0.0, STACKING_GAP);
+        bounds.y1 > self.horizon()
+            && self.items.iter().any(|item| {
+                item.role == Role::Prop
+                    && item.bounds.y1 > self.horizon()
+                    && item.bounds.overlaps(column)
+            })
     }
 
     /// Whether the ground under the middle of `bounds` is in view. Otherwise whatever stands there

@@ -27,9 +27,9 @@ pub(super) struct ZoneLimits {
 impl Stage {
     pub(super) fn get_zone_limits(&self, rule: &DecorationRule) -> ZoneLimits {
         let (max_hidden, max_shared, max_cropped) = match rule.zone {
-            Zone::Skyline if self.background.environment == Environment::Indoor => (0.2, 0.0, 0.08),
-            Zone::Skyline => (0.15, 0.02, 0.2),
-            Zone::Edge => (0.14, 0.02, 0.5),
+            Zone::Skyline if self.background.environment == Environment::Indoor => (0.2, 0.0, 0.0),
+            Zone::Skyline => (0.15, 0.02, 0.14),
+            Zone::Edge => (0.14, 0.02, 0.45),
             Zone::Corner => (0.0, 0.0, 1.0),
             Zone::Ceiling | Zone::Foreground => (0.0, 0.0, 0.2),
             Zone::Zenith | Zone::Sky | Zone::Water | Zone::Ground | Zone::Anywhere => {

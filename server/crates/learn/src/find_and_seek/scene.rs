@@ -55,7 +55,7 @@ impl<'a> SearchScene<'a> {
         let landmark = sheet.create_sprite(landmark_id)?.resize(LANDMARK_SIZE);
         let landmark = landmark.move_to(Point::new(landmark_x, HORIZON_Y + HORIZON_CLEARANCE));
 
-        let pose = *sheet.choose(&[Pose::Pointing, Pose::Waving, Pose::Thinking, Pose::Walking]);
+        let pose = *sheet.choose(&[Pose::Pointing, Pose::Waving, Pose::Walking]);
         let child_x = center_x + side * sheet.random.random_range(170.0..280.0);
         let child_y = sheet.random.random_range(700.0..900.0);
         let child = sheet
