@@ -14,6 +14,7 @@ use crate::{
 
 // These are subtracted from the scores of `premise`.
 const OMITTED_EVENT_PENALTY: i32 = 85;
+const OMITTED_MINOR_EVENT_PENALTY: i32 = 40;
 /// For an event, a wish or a fear that the first page states and the plot then ignores.
 const ABANDONED_CLAUSE_PENALTY: i32 = 65;
 /// For a plot about a character whom the prompt's own lead only comes across.
@@ -95,6 +96,9 @@ pub fn measure_clause_coverage(
             _ if is_main || is_concern => (true, 0),
             Some(_) if is_listed(rules.causes_of_plots.get(&premise.kind)) => {
                 (true, STATED_CAUSE_PENALTY)
+            }
+            Some(event) if is_later && rules.get_role(event.kind).is_minor => {
+                (false, OMITTED_MINOR_EVENT_PENALTY)
             }
             Some(_) if is_later => (false, OMITTED_EVENT_PENALTY),
             Some(_) => (true, ABANDONED_CLAUSE_PENALTY),

@@ -19,6 +19,7 @@ const JOIN_MARGIN: usize = 1;
 const MIN_CLAUSE_WORD_COUNT: usize = 3;
 
 const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
+const SPEECH_VERBS: [&str; 4] = ["said", "called", "cried", "whispered"];
 const FIRST_PERSON_WORDS: [&str; 4] = ["I", "I'll", "I'm", "I've"];
 
 #[derive(Clone, Copy)]
@@ -27,6 +28,8 @@ enum Step {
     UsePlainerWords,
     /// `"Look!" said Mia.` becomes `"Look," said Mia.`
     CalmExclamations,
+    /// "Oops! They fell." becomes "Oops, they fell."
+    JoinInterjections,
     /// Joins every sentence that starts with a conjunction to the previous one.
     JoinAtConjunctions,
     /// Joins one pair of statements on each page.
@@ -36,10 +39,11 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 8] = [
+const RAISING_STEPS: [Step; 9] = [
     Step::UseRicherWords,
     Step::JoinAtConjunctions,
     Step::CalmExclamations,
+    Step::JoinInterjections,
     Step::JoinWith(", and"),
     Step::JoinWith(";"),
     Step::JoinWith(", and"),
@@ -114,7 +118,10 @@ impl Leveler<'_> {
         match step {
             Step::UseRicherWords => replace_all(&self.vocabulary.richer_words),
             Step::UsePlainerWords => replace_all(&self.vocabulary.plainer_words),
-            Step::CalmExclamations => text.replace("!\" said ", ",\" said "),
+            Step::CalmExclamations => SPEECH_VERBS.iter().fold(text.to_owned(), |text, verb| {
+                text.replace(&format!("!\" {verb} "), &format!(",\" {verb} "))
+            }),
+            Step::JoinInterjections => self.join_interjections(text),
             Step::JoinAtConjunctions => self.join_sentences(text, None, usize::MAX),
             // Semicolons are for the oldest readers.
             Step::JoinWith(";") if self.level != DetailLevel::Detailed => {
@@ -123,6 +130,31 @@ impl Leveler<'_> {
             Step::JoinWith(joint) => self.join_sentences(text, Some(joint), 1),
             Step::SplitOver(word_count) => split_long_sentences(text, word_count),
         }
+    }
+
+    fn join_interjections(&self, text: &str) -> String {
+        let mut sentences: Vec<String> = Vec::new();
+        for sentence in split_sentences(text) {
+            let is_interjection = |previous: &&mut String| {
+                previous.strip_suffix('!').is_some_and(|word| {
+                    word.chars().all(char::is_alphabetic) && !self.names.contains(&word)
+                })
+            };
+            let continuation = sentence
+                .split_once(' ')
+                .and_then(|(word, rest)| Some(format!("{} {rest}", self.format_inner_word(word)?)));
+            match sentences
+                .last_mut()
+                .filter(is_interjection)
+                .zip(continuation)
+            {
+                Some((previous, continuation)) => {
+                    *previous = format!("{}, {continuation}", previous.trim_end_matches('!'))
+                }
+                None => sentences.push(sentence),
+            }
+        }
+        sentences.join(" ")
     }
 
     fn join_sentences(

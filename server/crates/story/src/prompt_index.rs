@@ -3,7 +3,7 @@
 use std::{collections::HashSet, ops::Range};
 
 use crayonberry_prompt::{
-    Clause, ClauseKind, ClauseLink, Noun, ParsedPrompt, Segment, Tense, conjugate_verb,
+    Clause, ClauseKind, ClauseLink, Noun, NounClass, ParsedPrompt, Segment, Tense, conjugate_verb,
     create_child,
 };
 use crayonberry_types::{AgeGroup, Pronouns, StoryInput};
@@ -20,7 +20,8 @@ const PREPOSITIONS: [&str; 9] = [
 
 pub struct PromptIndex<'a> {
     pub prompt: &'a ParsedPrompt,
-    /// The cast, then the objects, then the settings, then the child if the cast omits the child.
+    /// The cast, then the objects, then the settings, then the creatures that a cast member wants
+    /// to be, then the child if the cast omits the child.
     pub entities: Vec<Entity>,
     pub child_index: usize,
     /// The description of a saved character who is the hero.
@@ -46,6 +47,13 @@ impl<'a> PromptIndex<'a> {
             .iter()
             .map(|setting| Entity::from_noun(&setting.noun));
         let mut entities: Vec<Entity> = cast.chain(objects).chain(settings).collect();
+        let is_shape = |role: &&Noun| matches!(role.class, NounClass::Animal | NounClass::Creature);
+        let shapes = prompt
+            .cast
+            .iter()
+            .filter_map(|member| member.role.as_ref())
+            .filter(is_shape);
+        entities.extend(shapes.map(|role| Entity::from_noun(role).into_character()));
         let child_index = prompt
             .cast
             .iter()
@@ -320,31 +328,14 @@ impl<'a> PromptIndex<'a> {
             .fold(infinitive, |text, possessive| {
                 text.replace(possessive, " the ")
             });
-        let prefixes = [
-            "learn how to ",
-            "learn to ",
-            "try to ",
-            "love to ",
-            "like to ",
-            "have to ",
-            "need to ",
-        ];
-        if let Some(task) = prefixes
-            .iter()
-            .find_map(|prefix| infinitive.strip_prefix(prefix))
-        {
-            return task.to_owned();
-        }
-        // "loves dancing" and "keeps jumping" have the task as a gerund.
-        let verb = clause.action.split(' ').next().unwrap_or_default();
-        match infinitive.strip_prefix(&format!(
-            "{} {}",
-            clause.verb.base,
-            conjugate_verb(verb).gerund
-        )) {
-            Some(rest) if clause.verb.base != "go" => format!("{verb}{rest}"),
-            _ => infinitive,
-        }
+        remove_catenative(infinitive, clause)
+    }
+
+    /// As `format_task`, with the subject's own possessives: "follow his nose".
+    pub fn format_narrated_task(&self, clause: &Clause) -> String {
+        let infinitive = (self.replace_own_possessives(clause, true))
+            .realize_infinitive(Tense::Past, &mut |index| self.format_mention(index));
+        remove_catenative(infinitive, clause)
     }
 
     pub fn format_mention(&self, cast_index: usize) -> String {
@@ -373,5 +364,34 @@ impl<'a> PromptIndex<'a> {
             }
         }
         clause
+    }
+}
+
+/// Reduces "learn to fly" and "love flying" to "fly".
+fn remove_catenative(infinitive: String, clause: &Clause) -> String {
+    let prefixes = [
+        "learn how to ",
+        "learn to ",
+        "try to ",
+        "love to ",
+        "like to ",
+        "have to ",
+        "need to ",
+    ];
+    if let Some(task) = prefixes
+        .iter()
+        .find_map(|prefix| infinitive.strip_prefix(prefix))
+    {
+        return task.to_owned();
+    }
+    // "loves dancing" and "keeps jumping" have the task as a gerund.
+    let verb = clause.action.split(' ').next().unwrap_or_default();
+    match infinitive.strip_prefix(&format!(
+        "{} {}",
+        clause.verb.base,
+        conjugate_verb(verb).gerund
+    )) {
+        Some(rest) if clause.verb.base != "go" => format!("{verb}{rest}"),
+        _ => infinitive,
     }
 }

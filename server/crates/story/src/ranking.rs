@@ -8,11 +8,13 @@ use crate::{
     coverage::measure_clause_coverage,
     premise::{Premise, list_premises},
     prompt_index::PromptIndex,
-    storyline::Storyline,
+    storyline::{Episode, Storyline},
 };
 
 // These compare with, or adjust, the scores of `premise`.
 const EVENT_CHAIN_SCORE: i32 = 108;
+/// For one main event and a minor one.
+const SHORT_CHAIN_SCORE: i32 = 82;
 /// For episodes that come from one event or from bare nouns.
 const NOUN_CHAIN_SCORE: i32 = 62;
 /// For each precondition of a plot, which was then written for prompts like this one.
@@ -93,21 +95,18 @@ pub fn rank_candidates<'a>(
             });
         }
     }
-    let event_count = storyline
-        .episodes
-        .iter()
-        .filter(|episode| !episode.clause_indexes.is_empty())
-        .count();
-    let has_chain = event_count.max(storyline.events.len())
-        + usize::from(storyline.awakening_index.is_some())
-        > 1;
+    let is_major = |event: &&Episode| !content.episode_rules.get_role(event.kind).is_minor;
+    let thread_score = match (
+        storyline.events.iter().filter(is_major).count(),
+        storyline.events.len(),
+    ) {
+        (2.., _) | (_, 3..) => EVENT_CHAIN_SCORE,
+        (_, 2) => SHORT_CHAIN_SCORE,
+        _ => NOUN_CHAIN_SCORE,
+    };
     candidates.extend(content.threads.iter().map(|thread| Candidate {
         source: Source::Thread(thread),
-        score: if has_chain {
-            EVENT_CHAIN_SCORE
-        } else {
-            NOUN_CHAIN_SCORE
-        },
+        score: thread_score,
     }));
     for candidate in &mut candidates {
         candidate.score += rng.random_range(0..=MAX_RANDOM_BONUS);

@@ -37,15 +37,14 @@ pub const OPENERS: [&str; 26] = [
 /// Words that can start a sentence fragment, as picture books do: "She built a robot. Out of boxes."
 /// An earlier group makes a better fragment.
 const FRAGMENT_OPENERS: [&[&str]; 3] = [
-    &[
-        "but", "because", "so", "when", "while", "until", "just", "right", "all",
-    ],
+    &["but", "because", "so", "when", "while", "until"],
     &[
         "with", "in", "on", "at", "under", "inside", "behind", "beside", "through", "across",
         "over", "from", "for", "out", "into", "by", "like",
     ],
-    &["and", "to"],
+    &["and"],
 ];
+const DETERMINERS: [&str; 7] = ["a", "an", "the", "his", "her", "their", "some"];
 const MIN_STEM_WORD_COUNT: usize = 4;
 const MIN_FRAGMENT_WORD_COUNT: usize = 3;
 
@@ -75,6 +74,15 @@ fn split_fragment(words: &[&str], max_word_count: usize) -> String {
             .iter()
             .any(|openers| openers.contains(&previous))
             || previous.ends_with('"');
+        // A phrase that follows a verb or an adjective completes it, and cannot stand alone.
+        let follows_noun = previous.ends_with(',')
+            || previous.starts_with(char::is_uppercase)
+            || words[..position - 1]
+                .iter()
+                .rev()
+                .take(2)
+                .any(|word| DETERMINERS.contains(word) || word.ends_with("'s"));
+        let is_attached = is_attached || (group != Some(0) && !follows_noun);
         let rank = if is_after_speech_tag {
             0
         } else {

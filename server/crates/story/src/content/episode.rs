@@ -115,7 +115,7 @@ pub struct EpisodeRules {
     pub told_by_plots: HashMap<PremiseKind, Vec<EpisodeKind>>,
     /// The kinds of episode that one sentence can tell, as the cause of a whole plot.
     pub causes_of_plots: HashMap<PremiseKind, Vec<EpisodeKind>>,
-    /// The vehicle that reaches each background, when the prompt has none.
+    /// The vehicle that each verb implies or that reaches each background, when the prompt has none.
     pub vehicles: HashMap<String, String>,
 }
 
@@ -123,6 +123,7 @@ impl EpisodeRules {
     pub fn get_role(&self, kind: EpisodeKind) -> &EpisodeRole {
         static DEFAULT_ROLE: EpisodeRole = EpisodeRole {
             stakes: 0,
+            is_minor: false,
             task: None,
             topic: None,
             premise: None,
@@ -140,6 +141,9 @@ pub struct EpisodeRole {
     /// The episode with the highest gives the cover, and those with the lowest are shortened first.
     #[serde(default)]
     pub stakes: u8,
+    /// Leaving the episode out changes a story little.
+    #[serde(default)]
+    pub is_minor: bool,
     /// The verb phrase for an episode without a usable clause. `GOAL` stands for its goal.
     pub task: Option<String>,
     /// What a title calls an episode that has no goal.

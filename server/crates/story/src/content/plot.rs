@@ -109,8 +109,6 @@ pub struct Plot {
     pub tones: Vec<Tone>,
     /// Words that the opening pages set up and the closing pages pay off.
     pub motif: Template,
-    #[allow(dead_code, reason = "plots are being cleared of it")]
-    pub interlude_after: Option<usize>,
     pub title: Template,
     pub summary: Template,
     pub cover: SceneTemplate,

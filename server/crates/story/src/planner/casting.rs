@@ -36,9 +36,10 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
         Some(*cast_index) != premise.goal_index
             && outsider_index.is_none_or(|(_, outsider)| outsider != *cast_index)
     };
-    let mut party = vec![if is_personal(premise.kind)
-        || (premise.kind == PremiseKind::Mystery && is_available(&premise.subject_index))
-    {
+    // A character whom the prompt is about leads, unless the hero is in the prompt too.
+    let is_subject_lead =
+        is_personal(premise.kind) || premise.kind == PremiseKind::Mystery || !cast[0].is_in_prompt;
+    let mut party = vec![if is_subject_lead && is_available(&premise.subject_index) {
         premise.subject_index
     } else {
         0
@@ -102,6 +103,17 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
             _ => 0,
         },
     );
+    // A saved hero's own child is a better pal than a stranger.
+    let has_named_companion = others
+        .iter()
+        .any(|cast_index| cast[*cast_index].name.is_some());
+    if party == [0]
+        && index.child_index != 0
+        && !has_named_companion
+        && is_available(&index.child_index)
+    {
+        party.push(index.child_index);
+    }
     let mut guests = Vec::new();
     for cast_index in others {
         let member = &cast[cast_index];

@@ -1,6 +1,6 @@
 //! Binds the parent's words for an episode, or plain ones when the parse is not certain.
 
-use crayonberry_prompt::{Clause, ClauseLink, Tense};
+use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, Tense};
 
 use super::{
     Planner,
@@ -42,12 +42,17 @@ impl Planner<'_> {
         };
         let task = match clauses.first().filter(is_by_lead) {
             Some(clause) => strip_suffixes(
-                index.format_task(clause, None),
+                index.format_narrated_task(clause),
                 &list_company_suffixes(index, party, bindings),
             ),
             None => self.format_plain_task(episode, bindings),
         };
-        let statement = match clauses.is_empty() {
+        // An episode fulfills a wish, and does not restate it.
+        let is_wish = clauses
+            .first()
+            .filter(is_by_lead)
+            .is_some_and(|clause| clause.kind == ClauseKind::Goal);
+        let statement = match clauses.is_empty() || is_wish {
             false => index.format_sentences(&clauses),
             true => {
                 let subject = bindings
@@ -109,6 +114,12 @@ impl Planner<'_> {
                 previous.is_some_and(|previous| previous.subject == clause.subject);
             synopsis = match position % 2 {
                 _ if position == 0 => format!("{subject} {predicate}"),
+                _ if is_same_subject
+                    && clause.link == Some(ClauseLink::Because)
+                    && clause.verb.base == "want" =>
+                {
+                    format!("{synopsis} to {}", index.format_narrated_task(clause))
+                }
                 _ if is_dependent => format!("{synopsis} {conjunction} {subject} {predicate}"),
                 1 if is_same_subject => format!("{synopsis} {conjunction} {predicate}"),
                 1 => format!("{synopsis}, {conjunction} {subject} {predicate}"),

@@ -182,10 +182,25 @@ impl<'a> Planner<'a> {
                 .iter()
                 .any(|episode| episode.goal_index == Some(*entity_index))
         };
+        let is_destination = |entity_index: &usize| {
+            let trails = storyline
+                .episodes
+                .iter()
+                .filter(|episode| episode.kind == Kind::Trail);
+            let mut clauses = trails
+                .flat_map(|trail| &trail.clause_indexes)
+                .map(|clause_index| &self.index.prompt.clauses[*clause_index]);
+            is_goal(entity_index)
+                || clauses.any(|clause| {
+                    self.index
+                        .list_mentions(clause)
+                        .any(|mention| mention == *entity_index)
+                })
+        };
         let starts_by_leaving = first_episode.kind == Kind::Travel;
         let setting_index = (self.index.list_setting_indexes()).find(|entity_index| {
             !starts_by_leaving
-                && !is_goal(entity_index)
+                && !is_destination(entity_index)
                 && !self.index.entities[*entity_index].has_property("home")
         });
         self.premise = self.create_premise(first_episode);
@@ -298,6 +313,14 @@ impl<'a> Planner<'a> {
         progress: &mut Progress,
         bindings: &mut Bindings,
     ) {
+        // Shrinking changes what a place is like.
+        let action_pack = self
+            .get_clause()
+            .and_then(|clause| self.content.settings.find(&[&clause.action]));
+        if let Some(setting_pack) = action_pack.filter(|_| episode.kind == Kind::Wonder) {
+            progress.place = self.bind_new_place(setting_pack, bindings);
+            return;
+        }
         let is_journey = [Kind::Travel, Kind::Portal].contains(&episode.kind);
         let clause_setting = (self.get_clause().and_then(|clause| clause.setting_index))
             .map(|position| self.index.list_setting_indexes().start + position)
@@ -313,11 +336,16 @@ impl<'a> Planner<'a> {
         };
         let has_sea_creature = self.find_habitat_pack(&progress.party).is_some();
         let setting_pack = self.bind_location(entity_index, has_sea_creature, bindings);
+        progress.place = self.bind_new_place(setting_pack, bindings);
+        progress.setting_index = Some(entity_index);
+        bindings.bind_flag("has_moved");
+    }
+
+    fn bind_new_place(&mut self, setting_pack: &Pack, bindings: &mut Bindings) -> Slots {
         self.bind_setting_pack(setting_pack, bindings);
         let residents = self.add_residents(setting_pack, bindings);
         bind_guests(residents, bindings);
-        progress.place = bindings.take_slots();
-        progress.setting_index = Some(entity_index);
+        bindings.take_slots()
     }
 
     fn bind_episode_cast(
@@ -466,14 +494,16 @@ impl<'a> Planner<'a> {
                 && (episode.clause_indexes.is_empty() || progress.previous_kind.is_some())
         }));
         let vehicles = &self.content.episode_rules.vehicles;
-        let needed_vehicle = bindings
+        let by_verb = self
+            .get_clause()
+            .and_then(|clause| vehicles.get(&clause.action));
+        let is_swimming = self.find_habitat_pack(&progress.party).is_some();
+        let by_place = bindings
             .get_phrase("background")
             .and_then(|background| vehicles.get(background));
-        if let Some(notation) = needed_vehicle.filter(|_| {
-            episode.kind == Kind::Travel
-                && progress.vehicle_index.is_none()
-                && self.find_habitat_pack(&progress.party).is_none()
-        }) {
+        let needed_vehicle =
+            by_verb.or(by_place.filter(|_| episode.kind == Kind::Travel && !is_swimming));
+        if let Some(notation) = needed_vehicle.filter(|_| progress.vehicle_index.is_none()) {
             progress.vehicle_index = Some(bindings.add_entity(Entity::from_notation(notation)));
         }
         if let Some(vehicle_index) = progress.vehicle_index {

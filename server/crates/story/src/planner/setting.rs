@@ -10,6 +10,7 @@ use crate::{
     entity::list_pack_keys,
 };
 
+const SKY_SETTING_ID: &str = "sky";
 const SEA_SETTING_ID: &str = "underwater";
 
 impl<'a> Planner<'a> {
@@ -75,7 +76,9 @@ impl<'a> Planner<'a> {
         else {
             bindings.bind_phrase("place", noun.format_definite());
             bindings.bind_phrase("in_place", format!("at {}", noun.format_definite()));
-            return settings.find_or_default(&list_pack_keys(noun));
+            let sky_key = (noun.class == NounClass::Nature).then(|| SKY_SETTING_ID.to_owned());
+            let keys: Vec<String> = list_pack_keys(noun).into_iter().chain(sky_key).collect();
+            return settings.find_or_default(&keys);
         };
         let place = match setting.phrase.split_once(' ') {
             Some(("a" | "an", words)) => format!("the {words}"),

@@ -8,6 +8,9 @@ use crate::{
     prompt_index::PromptIndex,
 };
 
+/// "What Flop does at night" names no task.
+const VAGUE_ACTIONS: [&str; 3] = ["do", "get up", "get up to"];
+
 pub fn list_trigger_premises(index: &PromptIndex, content: &Content) -> Vec<Premise> {
     let triggers = content.vocabulary.triggers.iter();
     triggers
@@ -25,6 +28,7 @@ fn read_trigger(trigger: &Trigger, index: &PromptIndex) -> Option<Premise> {
             && !index.is_implicit(clause)
             && !clause.list_subject_indexes().is_empty()
             && index.is_activity(clause)
+            && !VAGUE_ACTIONS.contains(&clause.action.as_str())
     };
     let clause_index = (prompt.clauses.iter()).position(|clause| {
         if trigger.has_task {
@@ -46,14 +50,15 @@ fn read_trigger(trigger: &Trigger, index: &PromptIndex) -> Option<Premise> {
         || first_subjects
             .is_none_or(|subjects| subjects.is_empty() || subjects.contains(&subject_index));
     let find_other = |properties: &[String]| {
-        (0..index.list_setting_indexes().end).find(|entity_index| {
+        (0..index.entities.len()).find(|entity_index| {
             *entity_index != subject_index
+                && (*entity_index != index.child_index || index.child_index < prompt.cast.len())
                 && index.entities[*entity_index].has_any_property(properties)
         })
     };
     let goal_index = match trigger.is_goal_matched {
         true => index.find_noun_with_phrase(&trigger.phrases),
-        false => find_other(&trigger.goal),
+        false => find_other(&trigger.goal).filter(|goal_index| *goal_index > 0),
     };
     let is_complete = (is_main_character || trigger.has_task)
         && (goal_index.is_some() || !trigger.requires_goal)

@@ -90,7 +90,11 @@ pub fn classify_clause(
             SubjectKind::Party if clause.kind == ClauseKind::Goal && !index.is_activity(clause) => {
                 return None;
             }
-            SubjectKind::Party if is_event && !index.is_activity(clause) => EpisodeKind::Brief,
+            SubjectKind::Party
+                if is_event && (is_passive(clause) || !index.is_activity(clause)) =>
+            {
+                EpisodeKind::Brief
+            }
             SubjectKind::Party if is_event => EpisodeKind::Deed,
             SubjectKind::Party if is_description => return None,
             _ => EpisodeKind::News,
@@ -106,6 +110,12 @@ pub fn classify_clause(
 fn has_verb(clause: &Clause, verb: &str) -> bool {
     let rest = clause.action.strip_prefix(verb);
     rest.is_some_and(|rest| rest.is_empty() || rest.starts_with(' '))
+        || (is_passive(clause) && clause.verb.base == verb)
+}
+
+/// "Gets trapped" has the action "trap", which the subject does not do.
+fn is_passive(clause: &Clause) -> bool {
+    ["get", "be"].contains(&clause.verb.base.as_str()) && clause.action != clause.verb.base
 }
 
 fn find_goal(

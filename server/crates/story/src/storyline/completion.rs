@@ -49,6 +49,12 @@ pub fn complete_storyline(
     add_troubles(&mut episodes);
     add_remedies(&mut episodes, rules);
     postpone_occasions(&mut episodes, rules);
+    // A stranger who has the last word ends up as a friend.
+    let is_stranger = |goal: &usize| index.entities[*goal].has_property("creature");
+    let last_news = episodes.last().filter(|last| {
+        last.kind == Kind::News && last.goal_index.as_ref().is_some_and(is_stranger)
+    });
+    episodes.extend(last_news.map(|news| create_remedy(news, Kind::Befriend)));
     for position in 0..episodes.len() {
         let goal_index = episodes[position].goal_index;
         let is_homemade = episodes[..position]

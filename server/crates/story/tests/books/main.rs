@@ -226,3 +226,88 @@ fn prompt_that_needs_clarification_is_an_error() {
         Err(StoryError::PromptNotAccepted)
     ));
 }
+
+#[test]
+fn each_event_of_a_prompt_has_pages_of_its_own() {
+    for book in write(
+        &create_input(
+            "Mia builds a boat and then meets a seal and they share a pizza",
+            6,
+            0,
+        ),
+        1,
+    ) {
+        for term in ["boat", "seal", "pizza"] {
+            let page_count = book
+                .pages
+                .iter()
+                .filter(|page| page.text.contains(term))
+                .count();
+            assert!(
+                page_count >= 2,
+                "`{term}` is on {page_count} pages of {}",
+                book.title
+            );
+        }
+    }
+}
+
+#[test]
+fn trouble_that_the_prompt_leaves_open_gets_a_remedy() {
+    for book in write(&create_input("Mia makes a kite but it blows away", 6, 0), 1) {
+        assert!(
+            book.pages
+                .iter()
+                .any(|page| page.passage_id.contains("/catch-")),
+            "{}",
+            book.title
+        );
+    }
+}
+
+#[test]
+fn first_page_says_what_a_saved_hero_is_and_whose() {
+    for book in write(&create_input("a trip to the moon", 6, PET_HERO), 1) {
+        for term in ["Biscuit", "scruffy dog", "Mia"] {
+            assert!(book.pages[0].text.contains(term), "{}", book.pages[0].text);
+        }
+    }
+}
+
+#[test]
+fn sea_creature_stays_in_the_sea() {
+    for book in write(
+        &create_input("a shark finds a hat and gives it to a crab", 6, 0),
+        1,
+    ) {
+        assert!(
+            book.pages
+                .iter()
+                .all(|page| page.scene.background_id == "underwater"),
+            "{}",
+            book.title
+        );
+    }
+}
+
+#[test]
+fn picture_shows_a_thing_that_only_the_prompt_puts_on_its_page() {
+    for book in write(
+        &create_input("Mia finds a key under a teapot and loses it", 6, 0),
+        1,
+    ) {
+        let page = book
+            .pages
+            .iter()
+            .find(|page| page.text.contains("teapot"))
+            .unwrap();
+        assert!(
+            page.scene
+                .props
+                .iter()
+                .any(|prop| prop.asset_id == "teapot"),
+            "{}",
+            page.text
+        );
+    }
+}
