@@ -109,12 +109,16 @@ impl Biped<'_> {
     }
 
     /// Puts a prop in the hand on `side`, beside a head that reaches `head_radius` from the middle.
-    pub(super) fn hold_prop(&self, prop: Sprite, side: f64, head_radius: f64) -> Sprite {
-        let arm = self.create_arm(side, self.pose.arms[usize::from(side > 0.0)]);
+    pub(super) fn hold_prop(&mut self, prop: Sprite, side: f64, head_radius: f64) -> Sprite {
+        let arm_index = usize::from(side > 0.0);
+        let arm = self.create_arm(side, self.pose.arms[arm_index]);
         let hand_transform = self.get_hand_transform(&arm, side);
         // The prop is placed for the leading hand, and mirrored for the trailing one.
         let mirror = Affine::scale_non_uniform(side, 1.0);
         let held = put_in_hand(prop, mirror * hand_transform * PALM, head_radius);
+        if held.has_handle {
+            self.pose.arms[arm_index].hand = Hand::Closed;
+        }
         let fingers = held
             .has_handle
             .then(|| self.parts.draw_layer("grip").transform(hand_transform));

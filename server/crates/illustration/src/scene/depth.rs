@@ -15,7 +15,8 @@ const MIN_PROP_MARGIN: f64 = 38.0;
 const FRONT_ROW_DEPTH: f64 = 96.0;
 /// How far from their line actors may stand on an uncrowded page.
 const ACTOR_DEPTH_RANGE: f64 = 44.0;
-/// How far behind the baseline a small prop may stand on an uncrowded page.
+/// How far behind the baseline a small prop may float. On land it is half of this, or a prop
+/// beside an actor would seem to hover at its waist.
 const PROP_DEPTH_RANGE: f64 = 110.0;
 /// How far the horizon would rise at a `shrink` of 0.
 const MAX_CROWDING_DEPTH: f64 = 420.0;
@@ -119,7 +120,7 @@ impl Depths {
             }
             _ if habitat != Habitat::Ground => self.actor_line - BASELINE_MARGIN / 2.0,
             Kind::Prop => {
-                top = top.max(self.baseline - PROP_DEPTH_RANGE - self.crowding_depth / 2.0);
+                top = top.max(self.baseline - PROP_DEPTH_RANGE / 2.0 - self.crowding_depth / 4.0);
                 bottom = bottom.min(self.frame.y1 - MIN_PROP_MARGIN).max(top);
                 self.baseline
             }

@@ -186,7 +186,9 @@ fn group_riders(remaining: &mut Remaining, stage: &mut Stage) -> Result<Option<S
         };
     }
     // Swimmers travel beside the vehicle, and so does anyone for whom there is no seat.
-    let seat_count = vehicle.map_or(MOUNT_SEAT_COUNT, |vehicle| {
+    // On a mount, a held prop takes the room of the second rider.
+    let is_holding = remaining.characters[0].actor.held_prop_id.is_some();
+    let seat_count = vehicle.map_or(MOUNT_SEAT_COUNT - usize::from(is_holding), |vehicle| {
         vehicle.tags.seat_count.unwrap_or(usize::MAX)
     });
     let mut riders = vec![remaining.characters.remove(0)];

@@ -4,13 +4,13 @@ use std::collections::HashMap;
 use std::sync::LazyLock;
 
 use crayonberry_types::DetailLevel;
-use kurbo::{Affine, Point, Vec2};
+use kurbo::{Affine, Point, Shape as _, Vec2};
 use serde::Deserialize;
 
 use crate::artwork::Artwork;
 use crate::asset::draw_asset;
 use crate::error::Result;
-use crate::geometry::{find_crossings, flatten_to_lines};
+use crate::geometry::{find_crossings, find_extent, flatten_to_lines};
 use crate::library::{CREATURES, find_static_asset, load_toml_file};
 use crate::rig::{Character, Mount, Stance, draw_mount};
 use crate::sprite::Sprite;
@@ -26,6 +26,12 @@ const STRETCH_RANGE: (f64, f64) = (0.72, 2.0);
 const MOUNT_SIZE: f64 = 660.0;
 /// How far riders reach behind the seat of a mount, and ahead of it unless a head is in the way.
 const MOUNT_SEAT_RADIUS: f64 = 210.0;
+/// How far along an animal or object without a seat of its own a rider sits.
+const SEAT_POSITION_FRACTION: f64 = 0.42;
+/// Whatever rises this far above a seat is a neck or a head, which riders stay behind.
+const MOUNT_NECK_HEIGHT: f64 = 110.0;
+/// Riders may reach this far ahead of the seat even so, or they would slide off the back.
+const MIN_SEAT_REACH: f64 = 50.0;
 const MAX_MOUNTED_SCALE: f64 = 0.9;
 /// How far the hips of a rider are above the seat.
 const SEAT_CLEARANCE: f64 = 12.0;
@@ -178,10 +184,17 @@ pub(super) fn seat_on_mount(
         None => {
             let sprite = draw_asset(mount_id, level)?.resize(MOUNT_SIZE);
             let seat = find_seat(&sprite);
+            let (neck_x, _) = find_extent(&sprite, f64::NEG_INFINITY, seat.y - MOUNT_NECK_HEIGHT);
+            let has_neck_ahead = neck_x > seat.x - MIN_SEAT_REACH;
+            let reach = if has_neck_ahead {
+                (neck_x - seat.x).clamp(MIN_SEAT_REACH, MOUNT_SEAT_RADIUS)
+            } else {
+                MOUNT_SEAT_RADIUS
+            };
             Mount {
                 sprite,
                 seat,
-                max_rider_x: seat.x + MOUNT_SEAT_RADIUS,
+                max_rider_x: seat.x + reach,
             }
         }
     };
@@ -194,18 +207,18 @@ pub(super) fn seat_on_mount(
     Ok(Sprite::stack([mount.sprite, row.translate(offset)]))
 }
 
-/// The top of the silhouette, behind its middle.
+/// The top of the largest shape, which is the body and not a fin, a little behind the middle.
 fn find_seat(mount: &Sprite) -> Point {
     let bounds = mount.bounds();
-    let x = bounds.x0 + 0.38 * bounds.width();
+    let x = bounds.x0 + SEAT_POSITION_FRACTION * bounds.width();
     let transpose = Affine::new([0.0, 1.0, 1.0, 0.0, 0.0, 0.0]);
     let edges: Vec<_> = mount
         .elements()
         .iter()
+        .max_by_key(|element| element.path.area().abs() as u64)
+        .into_iter()
         .flat_map(|element| flatten_to_lines(&(transpose * &element.path), 1.0))
         .collect();
-    Point::new(
-        x,
-        find_crossings(&edges, x).fold(bounds.y1, f64::min) + SEAT_CLEARANCE,
-    )
+    let top = find_crossings(&edges, x).reduce(f64::min);
+    Point::new(x, top.unwrap_or(bounds.center().y) + SEAT_CLEARANCE)
 }

@@ -8,13 +8,16 @@ use strum::VariantArray;
 
 const BACKGROUND_IDS: &str = "meadow forest enchanted-forest jungle savanna desert beach ocean underwater pond \
     mountains snow volcano cave sky space moon farm garden park playground town castle castle-hall campsite \
-    candy-land construction-site stage sports-field bedroom kitchen living-room bathroom classroom shop clinic";
+    candy-land construction-site stage sports-field bedroom kitchen living-room bathroom classroom shop clinic \
+    library museum aquarium workshop zoo fair airport train-station ice-rink swimming-pool";
 
 pub const CREATURE_IDS: &str = "bear panda bunny cat dog fox wolf lion tiger mouse monkey pig elephant koala frog \
-    penguin owl dragon dinosaur unicorn robot monster alien ghost fairy mermaid";
+    penguin owl dragon dinosaur unicorn robot monster alien ghost fairy mermaid horse donkey zebra cow ox bison goat \
+    ewe ram deer llama leopard poodle hamster guinea-pig rat chipmunk raccoon red-panda skunk badger sloth otter \
+    beaver hippopotamus rhinoceros gorilla orangutan kangaroo";
 
 const VEHICLE_IDS: &str = "pirate-ship sailboat rowboat submarine rocket-ship hot-air-balloon airplane car bus \
-    train fire-engine tractor digger magic-carpet sled";
+    train fire-engine tractor digger magic-carpet sled bicycle kick-scooter skateboard garbage-truck";
 
 const OTHER_SET_PIECE_IDS: &str = "treehouse cottage castle-tower lighthouse barn windmill igloo camping-tent \
     market-stall bridge cave-entrance signpost well treasure-chest sandcastle snowman campfire slide swing bed \

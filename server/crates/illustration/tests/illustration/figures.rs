@@ -5,6 +5,7 @@ use crayonberry_page::Shape;
 use crayonberry_types::{
     Actor, AgeGroup, Appearance, DetailLevel, Expression, Figure, HairStyle, Outfit, Pose,
 };
+use kurbo::Shape as _;
 use strum::VariantArray;
 
 use crate::catalog::CREATURE_IDS;
@@ -125,4 +126,33 @@ fn a_held_prop_is_drawn_in_every_pose() {
             "{pose:?}"
         );
     }
+}
+
+#[test]
+fn a_four_legged_creature_holds_a_prop_off_the_ground() {
+    let dog = Actor {
+        figure: Figure::Asset { id: "dog".into() },
+        held_prop_id: Some("birthday-cake".into()),
+        ..Actor::default()
+    };
+    let shapes = draw_shapes(dog);
+    let get_bottom = |shape: &Shape| shape.path.bounding_box().y1;
+    let ground_y = shapes.iter().map(get_bottom).fold(f64::MIN, f64::max);
+    // The prop is painted last.
+    assert!(get_bottom(shapes.last().unwrap()) < ground_y - 40.0);
+}
+
+#[test]
+fn a_unicorn_wears_no_hat_over_its_horn() {
+    let create_unicorn = |outfit| Actor {
+        figure: Figure::Asset {
+            id: "unicorn".into(),
+        },
+        outfit,
+        ..Actor::default()
+    };
+    assert_eq!(
+        draw_shapes(create_unicorn(Outfit::Pirate)),
+        draw_shapes(create_unicorn(Outfit::Everyday))
+    );
 }
