@@ -26,7 +26,6 @@ class PetPhoto:
     head_size: float
     keypoints: dict | None
     head_parts: dict | None
-    body_parts: dict | None
 
     @property
     def is_cat(self) -> bool:
@@ -62,7 +61,7 @@ def read_labels(file_name: str, key: str = "image") -> dict:
 
 def list_pet_photos(directory: Path) -> list[PetPhoto]:
     """Returns the photos that have exactly one head box."""
-    labels = [read_labels(f"pet_{kind}.jsonl") for kind in ("keypoints", "head_parts", "body_parts")]
+    labels = [read_labels(f"pet_{kind}.jsonl") for kind in ("keypoints", "head_parts")]
     photos = []
     for path in sorted((directory / "annotations" / "xmls").glob("*.xml")):
         boxes = ElementTree.parse(path).findall(".//bndbox")

@@ -30,8 +30,9 @@ class PetNetwork(nn.Module):
         self.decoder = nn.ModuleList(build_layer(*shape) for shape in layer_shapes)
         self.head = nn.Conv2d(24, BASE_CHANNEL_COUNT, 1)
         part_shapes = [(232, 64, 1), (64, 64, 3), (128, 40, 1), (40, 40, 3), (64, 32, 1)]
-        self.part_decoder = nn.ModuleList(build_block(*shape) for shape in part_shapes)
-        self.part_head = nn.Conv2d(32, part_count, 1)
+        self.part_decoder = nn.ModuleList(
+            [*(build_block(*shape) for shape in part_shapes), nn.Conv2d(32, part_count, 1)] if part_count else []
+        )
 
     def forward(self, images: torch.Tensor) -> torch.Tensor:
         backbone_32, backbone_16, backbone_8, backbone_4, pyramid_16, pyramid_4 = self.encoder(images)
@@ -39,10 +40,12 @@ class PetNetwork(nn.Module):
         features_16 = torch.cat([upsample(base[0](backbone_32)), backbone_16, pyramid_16], 1)
         features_8 = base[3](torch.cat([upsample(base[2](base[1](features_16))), backbone_8], 1))
         features_4 = base[5](base[4](torch.cat([upsample(features_8), backbone_4, pyramid_4], 1)))
+        if not parts:
+            return self.head(features_4)
         parts_16 = parts[1](parts[0](features_16))
         parts_8 = parts[3](parts[2](torch.cat([upsample(parts_16), features_8, backbone_8], 1)))
         parts_4 = parts[4](torch.cat([upsample(parts_8), features_4], 1))
-        return torch.cat([self.head(features_4), self.part_head(parts_4)], 1)
+        return torch.cat([self.head(features_4), parts[5](parts_4)], 1)
 
 
 def export_network(network: PetNetwork, path: Path) -> None:

@@ -12,12 +12,6 @@ from pet_network import BASE_CHANNEL_COUNT, CAT_HEAD, DOG_HEAD, EYE, MASK, NOSE,
 
 # The part channels of pet_face.onnx.
 FACE, HANGING_EAR, UPRIGHT_EAR, OPEN_MOUTH = range(BASE_CHANNEL_COUNT, BASE_CHANNEL_COUNT + 4)
-# The part channels of pet.onnx: three heatmaps, then values that hold at their peaks.
-FRONT_PAW, HIND_PAW, THIGH, KNEE_X, KNEE_Y, SHOULDER_X, SHOULDER_Y, LEG_WIDTH, THIGH_RADIUS = range(
-    BASE_CHANNEL_COUNT, BASE_CHANNEL_COUNT + 9
-)
-# Regressed lengths are in multiples of this many input pixels.
-LENGTH_UNIT = 16
 PERSON_CATEGORY_ID = 1
 # The range of a head crop, as a share of a padded FairFace portrait.
 FAIRFACE_EXTENTS = (0.5, 0.95)
@@ -117,39 +111,15 @@ def build_head_sample(photo: PetPhoto, size: int) -> Sample:
     return sample
 
 
-def add_leg_targets(sample: Sample, crop: Crop, parts: dict) -> None:
-    """Adds a peak for each paw and thigh, and near each peak the lengths that describe that part."""
-    sigma = crop.size / 42
-    legs, thighs = parts["frontLegs"], parts["thighs"]
-    sample.target[FRONT_PAW] = crop.draw_peaks([leg["joints"][0] for leg in legs], sigma)
-    sample.target[HIND_PAW] = crop.draw_peaks(parts["hindPaws"], sigma)
-    sample.target[THIGH] = crop.draw_peaks([thigh["center"] for thigh in thighs], sigma * 2)
-    sample.weight[FRONT_PAW : THIGH + 1] = 1
-    for leg in legs:
-        paw, knee, shoulder = crop.transform_points(leg["joints"])
-        peak = crop.draw_peaks([leg["joints"][0]], sigma)
-        is_nearest = peak > sample.weight[KNEE_X]
-        lengths = np.r_[knee - paw, shoulder - paw, leg["width"] * crop.scale] / LENGTH_UNIT
-        sample.target[KNEE_X : LEG_WIDTH + 1, is_nearest] = lengths[:, None]
-        sample.weight[KNEE_X : LEG_WIDTH + 1, is_nearest] = peak[is_nearest]
-    for thigh in thighs:
-        peak = crop.draw_peaks([thigh["center"]], sigma * 2)
-        sample.target[THIGH_RADIUS, peak > sample.weight[THIGH_RADIUS]] = thigh["radius"] * crop.scale / LENGTH_UNIT
-        sample.weight[THIGH_RADIUS] = np.maximum(sample.weight[THIGH_RADIUS], peak)
-
-
 def build_body_sample(photo: PetPhoto, background: CocoPhoto, size: int) -> Sample:
     image, mask = photo.load_image(), photo.load_mask()
     if random.random() < 0.25:
         alpha = cv2.GaussianBlur(mask, (0, 0), 1.5)[..., None]
         backdrop = cv2.resize(background.load_image(), image.shape[1::-1])
         image = (image * alpha + backdrop * (1 - alpha)).astype(np.uint8)
-    extent_range = (0.95, 1.4) if photo.body_parts else (0.95, 2.0)
-    crop = crop_around_box(cv2.boundingRect((mask == 1).astype(np.uint8)), size, extent_range)
-    sample = crop.start_sample(image, THIGH_RADIUS + 1)
+    crop = crop_around_box(cv2.boundingRect((mask == 1).astype(np.uint8)), size, (0.95, 2.0))
+    sample = crop.start_sample(image, BASE_CHANNEL_COUNT)
     add_base_targets(sample, crop, photo, mask)
-    if photo.body_parts:
-        add_leg_targets(sample, crop, photo.body_parts)
     return sample
 
 

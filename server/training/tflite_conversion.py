@@ -61,8 +61,12 @@ class Converter:
     def get_value(self, index: int) -> str:
         return self.value_names.get(index) or self.graph.add_constant(self.weights[index])
 
-    def convert_model(self) -> onnx.ModelProto:
+    def convert_model(self, output_indices: Sequence[int] = ()) -> onnx.ModelProto:
+        """Converts the operators up to the tensors at `output_indices`, or else up to the model's outputs."""
+        output_indices = output_indices or self.source.OutputsAsNumpy().tolist()
         for index in range(self.source.OperatorsLength()):
+            if all(output_index in self.value_names for output_index in output_indices):
+                break
             operator = self.source.Operators(index)
             code = self.model.OperatorCodes(operator.OpcodeIndex())
             kind = (code.CustomCode() or b"").decode() or tflite.opcode2name(code.BuiltinCode())
@@ -71,7 +75,7 @@ class Converter:
             else:
                 self.value_names[operator.Outputs(0)] = self.convert_operator(kind, operator)
         input_shape = self.get_shape(self.source.Inputs(0))
-        output_names = [self.value_names[index] for index in self.source.OutputsAsNumpy()]
+        output_names = [self.value_names[index] for index in output_indices]
         return self.graph.build_model([input_shape[axis] for axis in TO_NCHW], output_names)
 
     def convert_operator(self, kind: str, operator: tflite.Operator) -> str:

@@ -1,4 +1,4 @@
-"""Trains pet.onnx (`body`, then `legs`) or pet_face.onnx (`face`). README.md lists the data and the commands."""
+"""Trains pet.onnx (`body`) or pet_face.onnx (`face`). README.md lists the data and the commands."""
 
 import argparse
 import random
@@ -16,8 +16,6 @@ from paths import MODELS_DIRECTORY
 from pet_datasets import CocoPhoto, PetPhoto, list_coco_photos, list_pet_photos
 from pet_network import BASE_CHANNEL_COUNT, PetNetwork, export_network
 from pet_samples import (
-    KNEE_X,
-    THIGH_RADIUS,
     Sample,
     build_body_sample,
     build_head_sample,
@@ -29,7 +27,7 @@ FACE_SIZE = 128
 BODY_SIZE = 192
 # One loss weight for each output channel.
 FACE_LOSS_WEIGHTS = [0.6, 0.2, 0.2, 12, 12, 1.5, 2, 2, 4]
-BODY_LOSS_WEIGHTS = [2.5, 0.8, 0.8, 2, 2, 16, 12, 4, 3, 3, 2, 2, 6, 1]
+BODY_LOSS_WEIGHTS = [2.5, 0.8, 0.8, 2, 2]
 # The encoder drifts at the full rates that `Encoder` proposes.
 ENCODER_RATE_FACTOR = 0.35
 DECODER_LEARNING_RATE = 2e-4
@@ -56,8 +54,6 @@ def compute_channel_losses(network: PetNetwork, samples: list[Sample]) -> torch.
     weights = torch.tensor(np.array([sample.weight for sample in samples]))
     outputs = network(images.contiguous(memory_format=torch.channels_last))
     losses = functional.binary_cross_entropy_with_logits(outputs, targets, reduction="none")
-    if outputs.shape[1] > THIGH_RADIUS:  # The last channels of the body model are lengths.
-        losses = torch.cat([losses[:, :KNEE_X], (outputs - targets)[:, KNEE_X:].abs()], 1)
     return (losses * weights).mean((0, 2, 3))
 
 
@@ -72,7 +68,7 @@ def train_network(
     groups = [
         *({**group, "lr": group["lr"] * ENCODER_RATE_FACTOR} for group in network.encoder.list_parameter_groups()),
         {"params": [*network.decoder.parameters(), *network.head.parameters()], "lr": DECODER_LEARNING_RATE},
-        {"params": [*network.part_decoder.parameters(), *network.part_head.parameters()], "lr": PART_LEARNING_RATE},
+        {"params": [*network.part_decoder.parameters()], "lr": PART_LEARNING_RATE},
     ]
     optimizer = torch.optim.Adam(groups, betas=(0.9, 0.99), fused=True)
     schedule = torch.optim.lr_scheduler.LambdaLR(
@@ -116,7 +112,7 @@ def load_network(arguments: argparse.Namespace, channel_count: int, last_frozen_
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("model", choices=["body", "legs", "face"])
+    parser.add_argument("model", choices=["body", "face"])
     parser.add_argument("--fairface", type=Path, help="a directory of FairFace portraits, for `face`")
     add_common_arguments(parser)
     arguments = parser.parse_args()
@@ -127,12 +123,8 @@ def main() -> None:
         build_batch = partial(build_face_batch, pets, scenes, sorted(arguments.fairface.glob("*.jpg")))
     else:
         loss_weights, file_name = BODY_LOSS_WEIGHTS, "pet.onnx"
-        labelled = [photo for photo in pets if photo.body_parts]
-        build_batch = partial(build_body_batch, labelled if arguments.model == "legs" else pets, scenes)
+        build_batch = partial(build_body_batch, pets, scenes)
     network = load_network(arguments, len(loss_weights), last_frozen_name="n38")
-    if arguments.model == "legs":  # So few labels would degrade the mask, so only the part decoder learns.
-        for module in (network.encoder, network.decoder, network.head):
-            module.requires_grad_(False)
     train_network(network, build_batch, loss_weights, arguments.steps, arguments.checkpoint)
     export_network(network, arguments.output_directory / file_name)
 

@@ -5,9 +5,9 @@ use std::sync::OnceLock;
 use crayonberry_types::{PhotoSubject, PhotoWarning};
 use image::RgbImage;
 
-use crate::detection::{Detection, PetDetection, detect_pets, detect_subject, select_plush_head};
+use crate::detection::{Detection, LIVE_SPECIES, detect_pets, detect_subject, detect_toy};
 use crate::drawing::{analyze_drawing, find_sheet};
-use crate::object::{ObjectDetection, analyze_object};
+use crate::object::analyze_object;
 use crate::people::{analyze_people, detect_faces};
 use crate::pet::analyze_pets;
 use crate::photo::Photo;
@@ -45,13 +45,8 @@ pub fn analyze_photo(photo: &Photo, subject: PhotoSubject) -> PhotoAnalysis {
             faces: detect_faces(photo),
             pets: None,
         },
-        PhotoSubject::Pet => Detection::Pets(detect_pets(photo)),
-        PhotoSubject::Toy => {
-            ObjectDetection::new(photo).map_or(Detection::Scene, |object| Detection::Object {
-                object,
-                plush_head: select_plush_head(detect_pets(photo)),
-            })
-        }
+        PhotoSubject::Pet => Detection::Pets(detect_pets(photo, photo.get_bounds(), LIVE_SPECIES)),
+        PhotoSubject::Toy => detect_toy(photo),
         PhotoSubject::Drawing => find_sheet(photo).map_or(Detection::Scene, Detection::Drawing),
         PhotoSubject::Scene => Detection::Scene,
     };
@@ -67,24 +62,28 @@ pub fn analyze_photo(photo: &Photo, subject: PhotoSubject) -> PhotoAnalysis {
 }
 
 fn build_layers(photo: &Photo, detection: Detection) -> Option<Layers> {
-    let build_pets = |pets: PetDetection| -> Box<dyn Subject> {
-        Box::new(analyze_pets(photo, &pets.search, &pets.heads))
-    };
     Some(match detection {
         Detection::People { faces, pets } => {
             let people: Box<dyn Subject> = Box::new(analyze_people(photo, faces)?);
             (
                 PhotoSubject::Person,
                 std::iter::once(people)
-                    .chain(pets.map(build_pets))
+                    .chain(
+                        pets.map(|pets| Box::new(analyze_pets(photo, &pets)) as Box<dyn Subject>),
+                    )
                     .collect(),
             )
         }
-        Detection::Pets(pets) => (PhotoSubject::Pet, vec![build_pets(pets)]),
-        Detection::Object { object, plush_head } => (
-            PhotoSubject::Toy,
-            vec![analyze_object(photo, &object, plush_head.as_ref())?],
-        ),
+        Detection::Pets(detection) => {
+            let pets = analyze_pets(photo, &detection);
+            let subject = match pets.are_all_plush() {
+                true => PhotoSubject::Toy,
+                false => PhotoSubject::Pet,
+            };
+            (subject, vec![Box::new(pets)])
+        }
+        Detection::Illustration(illustration) => (PhotoSubject::Toy, vec![Box::new(illustration)]),
+        Detection::Object(object) => (PhotoSubject::Toy, vec![analyze_object(photo, &object)?]),
         Detection::Drawing(sheet) => (
             PhotoSubject::Drawing,
             vec![Box::new(analyze_drawing(photo, &sheet))],

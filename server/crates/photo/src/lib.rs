@@ -4,7 +4,9 @@
 //! `draw_photo` and `draw_cutout` draw the result at any detail level.
 
 mod analysis;
+mod artwork;
 mod border;
+mod classifier;
 mod compose;
 pub mod curve;
 mod decode;

@@ -1,7 +1,9 @@
 //! Runs the object network. `server/training/train_object.py` defines its channels.
 
-use kurbo::Rect;
+use kurbo::{Affine, Point, Rect};
 
+use crate::classifier::Classification;
+use crate::curve::transform_points;
 use crate::network::{Network, NetworkOutput};
 use crate::photo::{Photo, Window};
 use crate::raster::{Plane, compute_sigmoid};
@@ -19,9 +21,8 @@ pub mod channel {
     pub const WHEEL: usize = 10;
 }
 
-const MINIMUM_PLUSH_SCORE: f32 = 0.35;
-/// A pet that is drawn as a teddy bear is worse than the reverse.
-const PLUSH_MARGIN: f32 = 0.12;
+/// The classifier sees the object's bounds less this share of their longer side on each side.
+const CLASSIFIER_INSET_SHARE: f64 = 0.03;
 const SEARCH_SIDE: usize = 160;
 const CLOSE_SIDE: usize = 192;
 /// An object below this share of the photo is part of a scene.
@@ -40,8 +41,9 @@ pub struct ObjectDetection {
     /// From 0 to 1: how clearly one object stands out.
     pub confidence: f32,
     pub vehicle_score: f32,
-    plush_score: f32,
+    pub plush_score: f32,
     pub animal_score: f32,
+    pub classification: Classification,
     distant: ObjectMaps,
     close: ObjectMaps,
 }
@@ -96,13 +98,21 @@ impl ObjectDetection {
             vehicle_score,
             plush_score,
             animal_score,
+            classification: Classification::new(
+                photo,
+                bounds.inset(-bounds.size().max_side() * CLASSIFIER_INSET_SHARE),
+            ),
             distant,
             close,
         })
     }
 
-    pub fn is_plush(&self) -> bool {
-        self.plush_score > (self.animal_score + PLUSH_MARGIN).max(MINIMUM_PLUSH_SCORE)
+    /// Returns the photo positions of the output cells that show the object.
+    pub fn list_mask_points(&self) -> Vec<Point> {
+        let mask = self.close.output.get_plane(channel::MASK).threshold(0.0);
+        let window = &self.close.window;
+        let to_photo = window.to_photo * Affine::scale(window.width as f64 / mask.width as f64);
+        transform_points(to_photo, &mask.retain_large_components(1.0).list_points())
     }
 
     /// Returns the mask logits in `window`, averaged over both passes and a mirrored one.

@@ -2,16 +2,16 @@
 
 mod chassis;
 mod detect;
+mod illustration;
 mod panel;
-mod plush;
 mod toy;
 mod vehicle;
 
 use kurbo::Rect;
 
 pub use self::detect::ObjectDetection;
-use self::{plush::Plush, toy::Toy, vehicle::Vehicle};
-use crate::pet::{Head, HeadDetection, Species};
+pub use self::illustration::Illustration;
+use self::{toy::Toy, vehicle::Vehicle};
 use crate::photo::{Photo, Window};
 use crate::subject::Subject;
 use crate::subject_mask::{ColorWeights, refine_mask_with_weights};
@@ -22,7 +22,7 @@ const MACHINE_SCORE: f32 = 0.4;
 /// From this score a machine is a full-size vehicle, which needs its road or rails.
 const LIKELY_VEHICLE_SCORE: f32 = 0.8;
 /// From this score a vehicle is redrawn from its windows and wheels.
-const CERTAIN_VEHICLE_SCORE: f32 = 0.92;
+pub const CERTAIN_VEHICLE_SCORE: f32 = 0.92;
 const MINIMUM_MACHINE_CONFIDENCE: f32 = 0.7;
 /// The network misses thin arms and legs, so color may overrule its surest background.
 const TOY_LOWEST_LOGIT: f32 = -1.8;
@@ -36,14 +36,10 @@ const MACHINE_COLOR_WEIGHTS: ColorWeights = ColorWeights {
     background: 0.1,
 };
 
-/// Analyzes the object of `detection`. `head` is the face of a plush toy.
+/// Analyzes the object of `detection`.
 /// Returns `None` when nothing remains of the object's mask, and for a machine that is better
 /// drawn as a scene.
-pub fn analyze_object(
-    photo: &Photo,
-    detection: &ObjectDetection,
-    head: Option<&HeadDetection>,
-) -> Option<Box<dyn Subject>> {
+pub fn analyze_object(photo: &Photo, detection: &ObjectDetection) -> Option<Box<dyn Subject>> {
     let is_machine = detection.vehicle_score > MACHINE_SCORE;
     // A square window has room for the outstretched arms that the network misses.
     let side = detection.bounds.size().max_side() * 1.1;
@@ -66,15 +62,6 @@ pub fn analyze_object(
         && let Some(vehicle) = Vehicle::new(window, &mask, detection)
     {
         return Some(Box::new(vehicle));
-    }
-    if let Some(plush) = head.and_then(|head| {
-        Plush::new(
-            window,
-            &mask,
-            &Head::from_detection(head, &window, &lab, Species::Plush),
-        )
-    }) {
-        return Some(Box::new(plush));
     }
 
     let is_mask_doubtful = is_machine && detection.confidence < MINIMUM_MACHINE_CONFIDENCE;

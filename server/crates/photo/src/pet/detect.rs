@@ -1,9 +1,12 @@
 //! Finds the heads of pets.
 
+use std::cell::OnceCell;
+
 use kurbo::{Point, Rect};
 
-use super::landmarks::Species;
+use super::appearance::Species;
 use super::maps::{Peak, PetMaps, STRIDE, channel};
+use crate::classifier::{Classification, Kind, select_best};
 use crate::photo::{Photo, Window};
 
 const HEAD_SIDE: usize = 128;
@@ -19,6 +22,10 @@ const FAINT_HEAD_SCORES: [(usize, f32); 4] = [
 /// A pet that covers this share of the photo may be a close-up of its face.
 const CLOSE_UP_SHARE: f64 = 0.5;
 const MAXIMUM_HEAD_COUNT: usize = 3;
+/// The classifier sees a square of this many head sizes.
+const CLASSIFIER_EXTENT: f64 = 1.4;
+/// The head network's weight against the classifier's, in log odds, between cat and dog.
+const CAT_LEAD_WEIGHT: f32 = 1.0;
 
 /// A possible pet head.
 pub struct HeadDetection {
@@ -30,6 +37,7 @@ pub struct HeadDetection {
     pub nose: Peak,
     /// The two best candidates, best first.
     pub eyes: Vec<Peak>,
+    classification: OnceCell<Classification>,
 }
 
 impl HeadDetection {
@@ -68,6 +76,7 @@ impl HeadDetection {
             nose,
             eyes,
             maps,
+            classification: OnceCell::new(),
         }
     }
 
@@ -80,19 +89,31 @@ impl HeadDetection {
         self.maps.window.get_scale() * HEAD_SIDE as f64 / HEAD_EXTENT
     }
 
-    /// Decides between cat and dog by both networks, and by the length of the muzzle.
-    pub fn classify(&self, body: &PetMaps) -> Species {
-        let cell =
-            ((body.window.to_photo.inverse() * self.get_center()).to_vec2() / STRIDE).to_point();
-        let body_lead = body.get_probability(channel::CAT_HEAD).sample(cell)
-            - body.get_probability(channel::DOG_HEAD).sample(cell);
-        let has_long_muzzle = matches!(self.eyes[..], [first, second] if second.score.min(self.nose.score) > 0.4
-            && first.position.midpoint(second.position).distance(self.nose.position) > first.position.distance(second.position) * 0.85);
-        if self.cat_lead + body_lead * 0.8 > f32::from(has_long_muzzle) {
-            Species::Cat
-        } else {
-            Species::Dog
-        }
+    /// Runs the classifier on the head, once.
+    pub fn classify(&self, photo: &Photo) -> &Classification {
+        let extent = self.get_size() * CLASSIFIER_EXTENT;
+        let bounds = Rect::from_center_size(self.get_center(), (extent, extent));
+        (self.classification).get_or_init(|| Classification::new(photo, bounds))
+    }
+
+    /// Returns the likeliest of `candidates`, by `classification` and by the head network.
+    pub fn select_species(
+        &self,
+        classification: &Classification,
+        candidates: &[Species],
+    ) -> Species {
+        let scores = candidates.iter().map(|&species| {
+            let (kind, lead) = match species {
+                Species::Cat => (Kind::Cat, self.cat_lead),
+                Species::Dog => (Kind::Dog, -self.cat_lead.max(0.0)),
+                Species::Plush => (Kind::Plush, 0.0),
+            };
+            (
+                species,
+                classification.compute_probability(&[kind]).ln() + lead * CAT_LEAD_WEIGHT,
+            )
+        });
+        select_best(scores).unwrap_or(Species::Dog)
     }
 
     /// Combines the head, nose and eye scores into one from 0 to 1.

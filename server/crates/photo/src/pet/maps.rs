@@ -22,22 +22,10 @@ pub mod channel {
     pub const HANGING_EAR: usize = 6;
     pub const UPRIGHT_EAR: usize = 7;
     pub const OPEN_MOUTH: usize = 8;
-    // The body network only. From `KNEE_X` on they are lengths, valid at the peaks before them.
-    pub const FRONT_PAW: usize = 5;
-    pub const HIND_PAW: usize = 6;
-    pub const THIGH: usize = 7;
-    pub const KNEE_X: usize = 8;
-    pub const KNEE_Y: usize = 9;
-    pub const SHOULDER_X: usize = 10;
-    pub const SHOULDER_Y: usize = 11;
-    pub const LEG_WIDTH: usize = 12;
-    pub const THIGH_RADIUS: usize = 13;
 }
 
 /// Input pixels per output cell.
 pub const STRIDE: f64 = 4.0;
-/// Input pixels per unit of a length channel.
-const LENGTH_UNIT: f64 = 16.0;
 const SEARCH_SIDE: usize = 256;
 /// The smallest head, as a radius in output cells.
 const MINIMUM_HEAD_RADIUS: f32 = 1.9;
@@ -56,16 +44,13 @@ pub struct Peak {
 }
 
 impl PetMaps {
-    pub fn from_body(photo: &Photo, bounds: Rect, longest_side: usize) -> Self {
+    /// Searches `bounds`, which are in photo pixels, for pets.
+    pub fn from_bounds(photo: &Photo, bounds: Rect) -> Self {
         Self::new(
             &BODY_NETWORK,
             photo,
-            fit_network_window(bounds, longest_side),
+            fit_network_window(bounds, SEARCH_SIDE),
         )
-    }
-
-    pub fn from_photo(photo: &Photo) -> Self {
-        Self::from_body(photo, photo.get_bounds(), SEARCH_SIDE)
     }
 
     pub(super) fn from_head(photo: &Photo, window: Window) -> Self {
@@ -99,14 +84,6 @@ impl PetMaps {
                 score: compute_sigmoid(logit),
             })
             .collect()
-    }
-
-    /// Returns a length channel at `position`. Both are in photo pixels.
-    pub fn read_length(&self, channel: usize, position: Point) -> f64 {
-        let cell = ((self.window.to_photo.inverse() * position).to_vec2() / STRIDE).to_point();
-        f64::from(self.output.get_plane(channel).sample(cell))
-            * LENGTH_UNIT
-            * self.window.get_scale()
     }
 
     fn get_head_probability(&self) -> Plane {

@@ -1,0 +1,102 @@
+//! Everything that decides how one pet is drawn.
+
+use crate::artwork::Coat;
+
+/// Part names are those of the artwork files.
+#[derive(Debug, Clone)]
+pub struct Appearance {
+    pub species: Species,
+    pub build: Build,
+    pub ears: Ears,
+    pub gaze: Gaze,
+    pub pose: Pose,
+    /// The artwork tags of the coat's markings and of an open mouth.
+    pub tags: Vec<&'static str>,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Species {
+    Cat,
+    Dog,
+    Plush,
+}
+
+/// The traits that a pet shares with its breed. Lengths are relative to those of the artwork.
+#[derive(Debug, Clone, Copy)]
+pub struct Build {
+    pub skull: &'static str,
+    pub muzzle: &'static str,
+    pub hanging_ears: &'static str,
+    pub upright_ears: &'static str,
+    pub tail: &'static str,
+    pub coat: Coat,
+    pub body_size: f64,
+    pub girth: f64,
+    pub leg_length: f64,
+    pub muzzle_length: f64,
+    /// The share of such pets whose ears stand up.
+    pub upright_ear_share: f64,
+    pub tabby_share: f64,
+}
+
+#[derive(Debug, Clone, Copy)]
+pub struct Ears {
+    pub part: &'static str,
+    pub is_hanging: bool,
+    /// Relative to the artwork.
+    pub size: f64,
+}
+
+/// The direction of the head.
+#[derive(Debug, Clone, Copy, Default)]
+pub struct Gaze {
+    /// The clockwise tilt, in radians.
+    pub roll: f64,
+    /// From -1, turned far to the left of the picture, to 1.
+    pub yaw: f64,
+    /// Whether the head is seen from the side.
+    pub is_profile: bool,
+}
+
+#[derive(Debug, Clone, Copy)]
+pub struct Pose {
+    pub posture: Posture,
+    /// 1 when the hindquarters lie to the right of the head, and -1 when to the left.
+    pub rear_side: f64,
+    /// From -1 for a trunk that points at the camera to 1 for the longest one.
+    pub trunk_length: f64,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Posture {
+    Bust,
+    SittingFront,
+    Sitting,
+    StandingFront,
+    Standing,
+    Lying,
+    LyingFront,
+    Curled,
+}
+
+impl Appearance {
+    /// Returns whether only the head and shoulders are drawn.
+    pub fn is_bust(&self) -> bool {
+        self.pose.posture == Posture::Bust
+    }
+
+    pub fn get_body_part_name(&self) -> &'static str {
+        match (self.species, self.pose.posture) {
+            (Species::Plush, Posture::StandingFront) => "body.plush-standing",
+            (Species::Plush, _) => "body.plush-sitting",
+            (_, Posture::Bust) => "body.bust",
+            (_, Posture::SittingFront) => "body.sitting-front",
+            (_, Posture::Sitting) => "body.sitting",
+            (_, Posture::StandingFront) => "body.standing-front",
+            (_, Posture::Standing) => "body.standing",
+            (_, Posture::LyingFront) => "body.lying-front",
+            (_, Posture::Lying) => "body.lying",
+            (_, Posture::Curled) => "body.curled",
+        }
+    }
+}

@@ -1,0 +1,163 @@
+//! Deforms the artwork to a pet's appearance. Lengths are in artwork units.
+
+use crayonberry_types::DetailLevel;
+use kurbo::{Affine, Point};
+
+use super::appearance::{Appearance, Posture, Species};
+use crate::artwork::{Figure, get_part};
+
+/// The head tilts about this point, and the body is scaled about it.
+const NECK: Point = Point::new(0.0, 70.0);
+/// The base of the right ear.
+const EAR_ROOT: Point = Point::new(72.0, -70.0);
+/// A cat's chin is higher than a dog's, so its body moves up by this much.
+const CAT_BODY_LIFT: f64 = 26.0;
+/// The change of the trunk's length at a `trunk_length` of 1, as a share of the stretch band.
+const TRUNK_STRETCH_SHARE: f64 = 0.36;
+/// The sideways shifts at a yaw of 1: of the eyes, and further of a dog's and of a cat's nose.
+const FACE_SHIFT: f64 = 24.0;
+const DOG_MUZZLE_SHIFT: f64 = 30.0;
+const CAT_MUZZLE_SHIFT: f64 = 6.0;
+const HIDDEN_EAR_YAW: f64 = 0.3;
+const FACE_RADIUS: f64 = 125.0;
+/// The distance from the eyes to the top of a dog's nose.
+const BRIDGE_LENGTH: f64 = 44.0;
+/// Only dogs with these muzzles are drawn in profile. Other pets turn toward the viewer.
+const PROFILE_MUZZLES: [&str; 3] = ["muzzle.square", "muzzle.pointed", "muzzle.jowled"];
+/// The x at which the profile's muzzle starts, and the `muzzle_length` that it has.
+const PROFILE_MUZZLE_START: f64 = -100.0;
+const PROFILE_MUZZLE_LENGTH: f64 = 1.3;
+/// From the side, a hanging ear shows its whole width.
+const PROFILE_EAR_WIDENING: f64 = 1.4;
+
+pub fn assemble_pet(appearance: &Appearance, level: DetailLevel) -> Figure {
+    let mut figure = Figure::new(level, appearance.build.coat, &appearance.tags);
+    add_body(&mut figure, appearance);
+    match appearance.gaze.is_profile && PROFILE_MUZZLES.contains(&appearance.build.muzzle) {
+        true => add_profile_head(&mut figure, appearance),
+        false => add_head(&mut figure, appearance),
+    }
+    figure
+}
+
+fn add_body(figure: &mut Figure, appearance: &Appearance) {
+    let (build, pose) = (appearance.build, appearance.pose);
+    let body = get_part(appearance.get_body_part_name());
+    let lift = match (appearance.species, pose.posture) {
+        (Species::Dog | Species::Plush, _) => 0.0,
+        (Species::Cat, Posture::Curled) => CAT_BODY_LIFT / 2.0,
+        (Species::Cat, _) => CAT_BODY_LIFT,
+    };
+    let size = match pose.posture {
+        Posture::Bust | Posture::Curled => 1.0,
+        _ => build.body_size,
+    };
+    let placement = Affine::translate((NECK.x, NECK.y - lift))
+        * Affine::scale_non_uniform(size * build.girth * pose.rear_side, size)
+        * Affine::translate(-NECK.to_vec2());
+    let band = body.find_guide("stretch");
+    let stretch = |point: Point| {
+        band.map_or(point, |[start, end]| {
+            let trunk_change = (end.x - start.x) * TRUNK_STRETCH_SHARE * pose.trunk_length;
+            let leg_change = (end.y - start.y) * (build.leg_length - 1.0);
+            let leg_progress = ((point.y - start.y) / (end.y - start.y)).clamp(0.0, 1.0);
+            point
+                + (
+                    trunk_change * compute_smoothstep(start.x, end.x, point.x),
+                    leg_change * leg_progress,
+                )
+        })
+    };
+    if let Some([root, axis]) = body.find_guide("tail") {
+        let tail_placement = placement
+            * Affine::translate(stretch(root).to_vec2())
+            * Affine::rotate((axis - root).atan2());
+        figure.add_part(get_part(build.tail), |point| tail_placement * point);
+    }
+    figure.add_part(body, |point| placement * stretch(point));
+    if let Some([floor, _]) = body.find_guide("plaything") {
+        let position = (placement * stretch(floor)).to_vec2();
+        figure.add_part(get_part("plaything"), |point| point + position);
+    }
+}
+
+fn add_head(figure: &mut Figure, appearance: &Appearance) {
+    let Appearance {
+        build, ears, gaze, ..
+    } = *appearance;
+    let (face, eyes, muzzle_shift) = match appearance.species {
+        Species::Cat => ("cat-face", "cat-eyes", CAT_MUZZLE_SHIFT),
+        Species::Dog => ("dog-face", "dog-eyes", DOG_MUZZLE_SHIFT),
+        Species::Plush => ("plush-face", "plush-eyes", CAT_MUZZLE_SHIFT),
+    };
+    let tilt = Affine::rotate_about(gaze.roll, NECK);
+    let muzzle_shift = muzzle_shift * build.muzzle_length * gaze.yaw;
+    let muzzle_drop = BRIDGE_LENGTH * (build.muzzle_length - 1.0);
+    // The face is a dome, so a turn moves its middle the most.
+    let turn_face = |point: Point| {
+        let height = (1.0 - (point.x / FACE_RADIUS).powi(2)).max(0.0);
+        point + (FACE_SHIFT * gaze.yaw * height, 0.0)
+    };
+    let deform_face = |point: Point| {
+        let protrusion = compute_smoothstep(5.0, BRIDGE_LENGTH, point.y);
+        tilt * (turn_face(point) + (muzzle_shift * protrusion, muzzle_drop * protrusion))
+    };
+    let deform_skull = |point: Point| {
+        let jaw_share = compute_smoothstep(10.0, 120.0, point.y);
+        let jaw_shift = (FACE_SHIFT * gaze.yaw + muzzle_shift) * 0.6;
+        tilt * (point + (jaw_shift * jaw_share, muzzle_drop * jaw_share))
+    };
+    // The far ear of a turned head hangs behind the skull.
+    let add_ears = |figure: &mut Figure, is_in_front: bool| {
+        for side in [-1.0, 1.0] {
+            let placement = tilt
+                * Affine::scale_non_uniform(side, 1.0)
+                * Affine::scale_about(ears.size, EAR_ROOT);
+            if is_in_front == (ears.is_hanging && side * gaze.yaw < HIDDEN_EAR_YAW) {
+                figure.add_part(get_part(ears.part), |point| placement * point);
+            }
+        }
+    };
+
+    add_ears(figure, false);
+    figure.add_part(get_part(build.skull), deform_skull);
+    figure.add_part(get_part(face), deform_face);
+    add_ears(figure, true);
+    figure.add_part(get_part(build.muzzle), deform_face);
+    figure.add_part(get_part(eyes), |point| tilt * turn_face(point));
+}
+
+fn add_profile_head(figure: &mut Figure, appearance: &Appearance) {
+    let (profile, ears) = (get_part("dog-profile"), appearance.ears);
+    let orientation = Affine::scale_non_uniform(-appearance.gaze.yaw.signum(), 1.0);
+    let ear_widening = if ears.is_hanging {
+        PROFILE_EAR_WIDENING
+    } else {
+        1.0
+    };
+    let add_ear = |figure: &mut Figure, guide_name| {
+        let [start, end] = profile.find_guide(guide_name).unwrap_or_default();
+        let placement = orientation
+            * Affine::translate(EAR_ROOT.to_vec2() + (end - start))
+            * Affine::scale_non_uniform(ears.size * ear_widening, ears.size)
+            * Affine::translate(-EAR_ROOT.to_vec2());
+        figure.add_part(get_part(ears.part), |point| placement * point);
+    };
+    let extension = appearance.build.muzzle_length / PROFILE_MUZZLE_LENGTH - 1.0;
+    if !ears.is_hanging {
+        add_ear(figure, "far-ear");
+        add_ear(figure, "upright-ear");
+    }
+    figure.add_part(profile, |point| {
+        orientation * (point + ((point.x - PROFILE_MUZZLE_START).min(0.0) * extension, 0.0))
+    });
+    if ears.is_hanging {
+        add_ear(figure, "near-ear");
+    }
+}
+
+/// Rises smoothly from 0 at `start` to 1 at `end`.
+fn compute_smoothstep(start: f64, end: f64, value: f64) -> f64 {
+    let progress = ((value - start) / (end - start)).clamp(0.0, 1.0);
+    progress * progress * (3.0 - 2.0 * progress)
+}

@@ -1,0 +1,194 @@
+use crayonberry_types::DetailLevel;
+use kurbo::{Point, Rect};
+
+use super::appearance::{Appearance, Build, Gaze, Pose, Posture, Species};
+use super::breeds::{blend_breeds, list_breeds};
+use super::coat::{CoatTones, WhiteArea};
+use super::ears::EarMeasurement;
+use super::landmarks::Landmarks;
+use super::lineup::{arrange_animals, coordinate_poses};
+use super::markings::FaceTones;
+use super::posture::{BodyExtent, select_pose};
+use crate::artwork::get_part;
+
+const LYING: [f32; 4] = [0.0, 0.0, 0.0, 1.0];
+const PLAIN_PATTERN: [f32; 5] = [1.0, 0.0, 0.0, 0.0, 0.0];
+const EVEN_FACE: FaceTones = FaceTones {
+    forehead: 30.0,
+    bridge: 30.0,
+    temples: [30.0; 2],
+    eye_corners: [30.0; 2],
+    cheeks: [30.0; 2],
+    lips: [30.0; 2],
+};
+
+fn build_average_dog() -> Build {
+    blend_breeds(Species::Dog, &vec![1.0; list_breeds().len()], 1.0)
+}
+
+fn build_appearance(posture: Posture) -> Appearance {
+    let build = build_average_dog();
+    let measurement = EarMeasurement {
+        upright_log_odds: -3.0,
+        length: None,
+    };
+    Appearance {
+        species: Species::Dog,
+        build,
+        ears: measurement.select_ears(Species::Dog, &build),
+        gaze: Gaze::default(),
+        pose: Pose {
+            posture,
+            rear_side: 1.0,
+            trunk_length: 0.0,
+        },
+        tags: Vec::new(),
+    }
+}
+
+/// The body reaches `reach` head sizes to the right, and `drop` down.
+fn build_body(reach: f64, drop: f64) -> BodyExtent {
+    let bounds = Rect::new(-0.5, -0.5, reach, drop);
+    BodyExtent {
+        bounds,
+        centroid: bounds.center(),
+    }
+}
+
+fn blend_flat_faced_dog(muzzle_reach: f64) -> Build {
+    let probabilities: Vec<f32> = (list_breeds().iter())
+        .map(|breed| {
+            if breed.build.muzzle == "muzzle.flat" {
+                0.4
+            } else {
+                0.01
+            }
+        })
+        .collect();
+    blend_breeds(Species::Dog, &probabilities, muzzle_reach)
+}
+
+fn list_two_color_tags(transition_share: f32) -> Vec<&'static str> {
+    let tones = CoatTones {
+        median_lightness: 70.0,
+        median_yellowness: 0.0,
+        white_area: Some(WhiteArea {
+            share: 0.6,
+            transition_share,
+        }),
+    };
+    tones.list_pattern_tags(Species::Dog, &build_average_dog(), PLAIN_PATTERN, false)
+}
+
+#[test]
+fn every_part_that_a_breed_names_exists() {
+    for build in list_breeds().iter().map(|breed| breed.build) {
+        for name in [
+            build.skull,
+            build.muzzle,
+            build.hanging_ears,
+            build.upright_ears,
+            build.tail,
+        ] {
+            assert!(!get_part(name).is_empty(), "part {name}");
+        }
+    }
+}
+
+#[test]
+fn a_short_nose_keeps_the_flat_muzzle_of_its_breed() {
+    assert_eq!(blend_flat_faced_dog(0.3).muzzle, "muzzle.flat");
+}
+
+#[test]
+fn a_long_nose_overrules_a_flat_faced_breed() {
+    assert_ne!(blend_flat_faced_dog(1.0).muzzle, "muzzle.flat");
+}
+
+#[test]
+fn measured_upright_ears_overrule_the_breed() {
+    let measurement = EarMeasurement {
+        upright_log_odds: 3.0,
+        length: None,
+    };
+    assert!(
+        !measurement
+            .select_ears(Species::Dog, &build_average_dog())
+            .is_hanging
+    );
+}
+
+#[test]
+fn a_lying_pet_with_its_head_near_the_floor_is_curled() {
+    let postures =
+        [0.6, 1.5].map(|drop| select_pose(Species::Cat, LYING, build_body(2.5, drop)).posture);
+    assert_eq!(postures, [Posture::Curled, Posture::Lying]);
+}
+
+#[test]
+fn a_head_without_a_body_is_a_bust() {
+    let pose = select_pose(Species::Dog, [0.1, 0.1, 0.1, 0.7], build_body(0.6, 0.7));
+    assert_eq!(pose.posture, Posture::Bust);
+}
+
+#[test]
+fn a_white_stripe_between_the_eyes_is_a_blaze() {
+    let tones = FaceTones {
+        bridge: 85.0,
+        ..EVEN_FACE
+    };
+    assert_eq!(tones.find_marking(Species::Dog), Some("blaze"));
+}
+
+#[test]
+fn an_even_face_has_no_marking() {
+    assert_eq!(EVEN_FACE.find_marking(Species::Dog), None);
+}
+
+#[test]
+fn two_sharply_divided_colors_are_patches() {
+    assert!(list_two_color_tags(0.05).contains(&"patches"));
+}
+
+#[test]
+fn shading_is_no_pattern() {
+    assert!(list_two_color_tags(0.4).is_empty());
+}
+
+#[test]
+fn a_head_turns_toward_its_nose() {
+    let eyes = [Point::new(100.0, 0.0), Point::new(0.0, 0.0)];
+    let landmarks = Landmarks::from_points(eyes, Point::new(20.0, 60.0)).unwrap();
+    assert!(landmarks.measure_gaze(Species::Dog).yaw < -0.3);
+}
+
+#[test]
+fn a_bust_beside_a_whole_pet_gets_a_body() {
+    let [mut first, mut second] = [Posture::Bust, Posture::Sitting].map(build_appearance);
+    coordinate_poses(&mut [&mut first, &mut second]);
+    assert!(!first.is_bust());
+}
+
+#[test]
+fn two_pets_do_not_overlap() {
+    let appearance = build_appearance(Posture::Sitting);
+    let placed = arrange_animals(&[(&appearance, 1.0), (&appearance, 0.8)]);
+    assert!(placed[0].1.x1 < placed[1].1.x0);
+}
+
+#[test]
+fn the_detailed_level_stays_within_the_bounds_that_frame_a_pet() {
+    for posture in [
+        Posture::SittingFront,
+        Posture::Sitting,
+        Posture::StandingFront,
+        Posture::Standing,
+        Posture::LyingFront,
+        Posture::Lying,
+        Posture::Curled,
+    ] {
+        let [medium, detailed] = [DetailLevel::Medium, DetailLevel::Detailed]
+            .map(|level| super::assemble_pet(&build_appearance(posture), level).compute_bounds());
+        assert!(medium.inset(12.0).contains_rect(detailed), "{posture:?}");
+    }
+}
