@@ -18,7 +18,9 @@ use std::collections::BTreeSet;
 use lexicon::LEXICON;
 pub use model::*;
 pub use parse::{create_child, parse_prompt};
-pub use safety::check_safety;
+pub use safety::{
+    SafetyFeature, WeightSign, check_book_safety, check_safety, list_safety_features,
+};
 pub use themes::list_themes;
 
 /// All forms of the verb with this base form.

@@ -61,7 +61,11 @@ impl Dictionary {
             .filter(|stem| pluralize_noun(stem) == word)
             .chain([word.to_owned()])
             .find(|candidate| self.get(candidate).is_noun)?;
-        let class = self.entries[&singular].1.unwrap_or(NounClass::Abstract);
+        let class = match self.entries[&singular] {
+            // WordNet's first sense of such a word is often an obscure animal: a "plug" is a horse.
+            (parts, Some(NounClass::Animal)) if parts.is_verb => NounClass::Thing,
+            (_, class) => class.unwrap_or(NounClass::Abstract),
+        };
         let mut entry = NounEntry::new(&singular, class, NounOrigin::Dictionary);
         entry.noun.is_plural = singular != word;
         entry.noun.is_mass =

@@ -40,7 +40,11 @@ impl Discourse<'_> {
             let bonus = KNOWN_GENDER_BONUS * i32::from(member.pronouns.is_some())
                 + KIND_BONUS * i32::from(is_individual)
                 + self.get_newcomer_bonus(occurrence, position);
-            (agrees(index) && !member.is_plural()).then_some(bonus)
+            // In "first time at the dentist and he is scared", the dentist is only the occasion.
+            let is_occasion = self.has_concern_cue
+                && member.name.is_none()
+                && occurrence.role == GrammaticalRole::Other;
+            (agrees(index) && !member.is_plural() && !is_occasion).then_some(bonus)
         };
         let is_reflexive = |index| self.is_reflexive(Referent::Cast(index), position);
         match self.find_most_salient(position, get_bonus) {
@@ -69,7 +73,7 @@ impl Discourse<'_> {
                     NounClass::Pastime | NounClass::Material | NounClass::Occasion => 0,
                     _ => KIND_BONUS,
                 },
-                Referent::Setting(_) if occurrence.role == GrammaticalRole::Object => KIND_BONUS,
+                Referent::Setting(_) if occurrence.role == GrammaticalRole::Object => 0,
                 Referent::Incidental(_) if occurrence.role != GrammaticalRole::Other => 0,
                 Referent::Setting(_) | Referent::Incidental(_) => -KIND_BONUS,
             };

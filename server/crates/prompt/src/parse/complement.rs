@@ -137,9 +137,20 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
             (!mention.referents.is_empty(), agrees, is_likely)
         };
         let antecedent = self.antecedents.iter().max_by_key(rank_antecedent);
-        antecedent
+        let antecedent = antecedent
             .map(|(mention, _)| mention.clone())
-            .unwrap_or_default()
+            .unwrap_or_default();
+        // "meets Ava and Isla, who live on a boat".
+        let is_plural_verb = verb.is_some_and(|verb| verb.has_verb_form(VerbForm::PluralPresent));
+        let referents = self
+            .antecedents
+            .iter()
+            .flat_map(|(mention, _)| mention.list_cast_indexes());
+        let characters: Vec<Referent> = referents.map(Referent::Cast).collect();
+        match is_plural_verb && !antecedent.is_plural && characters.len() > 1 {
+            true => self.discourse.create_mention(characters),
+            false => antecedent,
+        }
     }
 
     fn read_phrase(&mut self, phrase: &NounPhrase) {
@@ -196,8 +207,9 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
     fn read_word(&mut self, word: &Word, preceding: &[Part], next: Option<&Part>) {
         let token = &word.token;
         self.complement.has_excluded_word |= self.discourse.is_excluded_word(&token.word);
-        self.complement.has_content_word |= token.has_any(&["@verb", "@adjective", "upside"])
-            && !token.has_any(&["@vague-adjective", "@conversation-verb"]);
+        self.complement.has_content_word |=
+            token.has_any(&["@verb", "@adjective", "upside", "backwards", "backward"])
+                && !token.has_any(&["@vague-adjective", "@conversation-verb"]);
         let mut tensed = None;
         match &word.tag {
             Tag::Modal => {
@@ -213,7 +225,7 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
             _ => {}
         }
         if !token.has("@filler-adverb") {
-            let segment = tensed.unwrap_or_else(|| Segment::Text(token.word.clone()));
+            let segment = tensed.unwrap_or_else(|| Segment::Text(word.format_text()));
             self.complement.segments.push(segment);
         }
     }
@@ -280,7 +292,9 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
             action.push_str(&format!(" {text}"));
         }
         if word.tag == Tag::Preposition {
-            self.governor.clone_from(text);
+            // "wishes for a puppy" is told like "wants a puppy".
+            let is_request = text == "for" && LEXICON.is_in_set("@requesting", &self.governor);
+            self.governor = if is_request { "want" } else { text }.to_owned();
         }
     }
 

@@ -109,7 +109,9 @@ pub fn apply_concern(cue: &ConcernCue, parsed: &mut ParsedPrompt) {
 fn is_about_fictional_character(parsed: &ParsedPrompt) -> bool {
     let first_subject = parsed
         .clauses
-        .first()
+        .iter()
+        .find(|clause| clause.kind == ClauseKind::Fear)
+        .or(parsed.clauses.first())
         .and_then(|clause| clause.list_subject_indexes().first().copied());
     let only_character = || parsed.cast.iter().position(|member| member.is_in_prompt);
     first_subject.or_else(only_character).is_some_and(|index| {

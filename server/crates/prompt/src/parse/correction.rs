@@ -10,6 +10,8 @@ use crate::{
 
 /// Short words are too close to too many names to be corrected where a name can stand.
 const MIN_LENGTH_IN_NAME_POSITION: usize = 5;
+/// A shorter word starts too many typos by chance.
+const MIN_COMPOUND_START_LENGTH: usize = 5;
 
 pub fn correct_spelling(tokens: Vec<Token>, input: &StoryInput) -> Vec<Token> {
     let is_defined = |token: &Token| {
@@ -58,6 +60,7 @@ fn correct_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
     if !token.has("@unknown")
         || token.has_any(&["@given-name", "@franchise"])
         || follows_naming_word
+        || is_invented_compound(&token.word)
     {
         return None;
     }
@@ -66,9 +69,16 @@ fn correct_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
     if token.is_capitalized() && !is_sentence_start && !is_described {
         return None;
     }
+    let ends_phrase = tokens
+        .get(index + 1)
+        .is_none_or(|next| !next.has_any(&["@noun", "@unknown"]));
+    let find_correction = match is_described && ends_phrase {
+        true => spelling::find_noun_correction,
+        false => spelling::find_correction,
+    };
     let correction = LEXICON
         .find_irregular_form(&token.word)
-        .or_else(|| spelling::find_correction(&token.word).map(String::from));
+        .or_else(|| find_correction(&token.word).map(String::from));
     let Some(correction) = correction else {
         let (first, second) = spelling::split_joined_words(&token.word)?;
         let is_split_safe = !is_name_position(tokens, index) && !is_described;
@@ -82,6 +92,19 @@ fn correct_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
         && token.word.len() >= MIN_LENGTH_IN_NAME_POSITION;
     let may_be_name = is_name_position(tokens, index) || (token.is_capitalized() && !is_described);
     (!may_be_name || is_plausible_character).then(|| vec![corrected_token])
+}
+
+/// A long word and a character: "grumblebug".
+fn is_invented_compound(word: &str) -> bool {
+    let mut splits =
+        (MIN_COMPOUND_START_LENGTH..word.len()).filter_map(|index| word.split_at_checked(index));
+    splits.any(|(start, head)| {
+        LEXICON.is_curated(start)
+            && LEXICON
+                .nouns
+                .find(head)
+                .is_some_and(|entry| entry.noun.class.is_animate())
+    })
 }
 
 /// After a word that introduces someone, or as the subject of a verb.

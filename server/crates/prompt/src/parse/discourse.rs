@@ -236,6 +236,9 @@ impl<'a> Discourse<'a> {
 
     pub fn resolve_phrase(&mut self, phrase: &NounPhrase, position: Position) -> Mention {
         let mut mention = match &phrase.pronoun {
+            Some(_) if phrase.determiner.is_some() || phrase.owner.is_some() => {
+                self.resolve_substitute(phrase, position)
+            }
             Some(pronoun) => self.resolve_pronoun(pronoun, position),
             None if self.is_excluded(phrase) => Mention::default(),
             None => self.resolve_noun_phrase(phrase, position),

@@ -3,7 +3,7 @@
 use crayonberry_types::Pronouns;
 
 use super::discourse::{Discourse, Mention, Position, Referent};
-use crate::{CastKind, Segment, lexicon::LEXICON};
+use crate::{CastKind, Segment, lexicon::LEXICON, syntax::NounPhrase};
 
 /// How a book refers to the parent who wrote "me".
 const PARENT_REFERENCE: &str = "a grown-up";
@@ -32,7 +32,7 @@ impl Discourse<'_> {
                 self.has_indefinite_person |=
                     self.is_in_clause && (pronoun.ends_with("one") || pronoun.ends_with("body"));
                 let is_plural = LEXICON.is_in_set("@plural-pronoun", pronoun);
-                return Mention::from_text(&pronoun.replace("each-other", "each other"), is_plural);
+                return Mention::from_text(&pronoun.replace('-', " "), is_plural);
             }
         };
         let mention = Mention {
@@ -46,6 +46,37 @@ impl Discourse<'_> {
             }
         }
         self.word_pronoun(pronoun, mention, position)
+    }
+
+    /// "his old one" repeats the latest noun: "his old shell".
+    pub fn resolve_substitute(&mut self, phrase: &NounPhrase, position: Position) -> Mention {
+        let get_noun = |referent: Referent| match referent {
+            _ if self.subject.referents.contains(&referent) => None,
+            Referent::Cast(index) => self.parsed.cast[index]
+                .species
+                .as_ref()
+                .filter(|_| self.parsed.objects.is_empty()),
+            Referent::Object(index) => self.parsed.objects.get(index),
+            Referent::Setting(index) => Some(&self.parsed.settings[index].noun),
+            Referent::Incidental(index) => self.incidental_nouns.get(index),
+        };
+        let noun = self
+            .history
+            .iter()
+            .rev()
+            .find_map(|occurrence| get_noun(occurrence.referent));
+        let Some(head) = noun.map(|noun| LEXICON.describe_noun(&noun.singular)) else {
+            return Mention {
+                is_vague: true,
+                ..Mention::from_text("one", false)
+            };
+        };
+        let phrase = NounPhrase {
+            head: Some(head),
+            pronoun: None,
+            ..phrase.clone()
+        };
+        self.resolve_noun_phrase(&phrase, position)
     }
 
     /// "makes pancakes and one rolls away" has "one of the pancakes".

@@ -32,7 +32,12 @@ impl Discourse<'_> {
             return segments.chain([possessive, Segment::Text(bare)]).collect();
         }
         let text = match phrase.determiner.as_deref() {
-            Some("a" | "an") if noun.is_plural && phrase.count.is_none() => bare,
+            Some("a" | "an")
+                if (noun.is_plural && phrase.count.is_none())
+                    || (noun.is_proper && noun.modifiers.is_empty()) =>
+            {
+                bare
+            }
             Some("a" | "an") => format!("{} {bare}", select_indefinite_article(&bare)),
             Some(determiner) => format!("{determiner} {bare}"),
             None if phrase.count.is_some() => bare,

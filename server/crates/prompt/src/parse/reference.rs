@@ -152,7 +152,8 @@ impl Discourse<'_> {
                     || is_incidental(head)
                     || head.noun.class.is_animate()
                     || position == Position::Fragment);
-            if is_new_place || (is_gathering && is_guest) || is_generic {
+            let is_only_topic = position == Position::Fragment && is_incidental(head);
+            if is_new_place || (is_gathering && is_guest) || is_generic || is_only_topic {
                 self.resolve_noun_phrase(&modifier_phrase, Position::Fragment);
             }
         }
@@ -168,15 +169,16 @@ fn is_quoted(phrase: &NounPhrase, is_bare_plural: bool, position: Position) -> b
             determiner,
             None | Some("the" | "this" | "that" | "these" | "those")
         );
-    let is_friend = phrase
+    let is_new_relation = phrase
         .head
         .as_ref()
-        .is_some_and(|head| head.noun.lemma == "friend");
+        .is_some_and(|head| head.noun.class == NounClass::Relative)
+        && phrase.is_indefinite();
     match position.get_governor() {
         Some(
             "be" | "become" | "into" | "like" | "as" | "than" | "of" | "want" | "need" | "have",
         ) => true,
-        Some(_) => is_quantified || is_bare_plural || is_friend || phrase.owner.is_some(),
+        Some(_) => is_quantified || is_bare_plural || is_new_relation || phrase.owner.is_some(),
         None => {
             is_quantified
                 || (phrase.owner.is_some()

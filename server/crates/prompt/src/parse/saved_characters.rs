@@ -35,7 +35,11 @@ impl Discourse<'_> {
                 && match &phrase.owner {
                     Some(owner) => {
                         self.is_child_owner(owner)
-                            && (is_kind_of(member, noun) || is_general_word(member, noun))
+                            && (is_kind_of(member, noun)
+                                || is_general_word(member, noun)
+                                || (owner.pronoun.as_deref() == Some("my")
+                                    && is_hero
+                                    && is_parents_parent(member, noun)))
                     }
                     None if noun.class == NounClass::Relative => {
                         phrase.determiner.is_none() && is_kind_of(member, noun)
@@ -98,6 +102,12 @@ fn is_kind_of(member: &CastMember, noun: &Noun) -> bool {
             && !["animal", "pet"].contains(&noun.lemma.as_str());
         species.lemma == noun.lemma || has_same_picture
     })
+}
+
+/// The parent's "my dad" is the child's grandfather.
+fn is_parents_parent(member: &CastMember, noun: &Noun) -> bool {
+    let species = member.species.as_ref();
+    species.is_some_and(|species| species.lemma.strip_prefix("grand") == Some(&noun.lemma))
 }
 
 /// "pet" for any pet, "teddy" for any toy, "picture" for any drawing.

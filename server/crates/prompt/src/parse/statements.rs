@@ -139,6 +139,9 @@ impl Discourse<'_> {
         self.has_topic |=
             is_story_verb || complement.has_trait || (subject.is_third_person && !says_nothing);
 
+        self.has_topic |= complement.has_content_word
+            && matches!(subject.segments.first(), Some(Segment::Text(text)) if text.starts_with("every"));
+
         let is_negative = subject.is_negative();
         let mut clause = assemble_clause(subject, group, complement, &self.clause_referents);
         clause.kind = match (self.mentions_parent, is_negative) {
@@ -150,7 +153,17 @@ impl Discourse<'_> {
         let is_reason = clause.kind == ClauseKind::Fear
             && self.clause_referents.len() <= 1
             && !self.parsed.exclusions.is_empty();
-        (!is_reason).then_some(clause)
+        // "she looked and looked".
+        let is_repetition = self.parsed.clauses.last().is_some_and(|last| {
+            (&last.subject, &last.verb, &last.complement, last.is_negated)
+                == (
+                    &clause.subject,
+                    &clause.verb,
+                    &clause.complement,
+                    clause.is_negated,
+                )
+        });
+        (!is_reason && !is_repetition).then_some(clause)
     }
 
     /// "has a cat called Marmalade" only introduces the cat. Returns whether the clause is such.

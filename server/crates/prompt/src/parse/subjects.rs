@@ -18,6 +18,7 @@ impl Discourse<'_> {
         }
         self.start_clause(&Mention::default());
         if has_dummy_subject(statement) {
+            self.add_weather(&statement.predicates[0]);
             return Mention::from_text("it", false);
         }
         self.is_stative = statement.predicates.first().is_some_and(is_stative);
@@ -26,7 +27,9 @@ impl Discourse<'_> {
         for parts in &statement.subjects {
             self.read_conjunct(parts, statement, &mut mentions);
         }
-        self.mentions_parent |= self.has_third_person_subject && is_family_news(statement);
+        let follows_topic = !self.is_opening_statement && self.parsed.clauses.is_empty();
+        self.mentions_parent |=
+            (self.has_third_person_subject || follows_topic) && is_family_news(statement);
         if statement.predicates.is_empty() {
             self.finish_clause();
             let is_character =
@@ -45,7 +48,11 @@ impl Discourse<'_> {
         mentions: &mut Vec<Mention>,
     ) {
         let (mut mention, modifiers) = match parts {
-            [Part::Phrase(phrase)] if phrase.pronoun.as_deref() == Some("one") => {
+            [Part::Phrase(phrase)]
+                if phrase.pronoun.as_deref() == Some("one")
+                    && phrase.determiner.is_none()
+                    && phrase.owner.is_none() =>
+            {
                 return mentions.push(self.resolve_one());
             }
             [Part::Word(focus), rest @ ..]
@@ -76,13 +83,18 @@ impl Discourse<'_> {
         let mut complement = self.read_modifiers(modifiers, head, &VerbGroup::default());
         // A character is known by its name alone, except "the king of the frogs".
         let is_character = matches!(mention.referents[..], [Referent::Cast(_)]);
-        if !is_character || modifiers.first().is_some_and(|part| part.has_any(&["of"])) {
+        if !is_fragment
+            && (!is_character || modifiers.first().is_some_and(|part| part.has_any(&["of"])))
+        {
             mention.segments.append(&mut complement.segments);
         }
         mentions.push(mention);
         // In "a cat and a dog who are friends", the verb shows that both are meant.
         for (antecedent, predicates) in &mut complement.relative_clauses {
-            if !antecedent.is_plural && has_verb_form(predicates, VerbForm::PluralPresent) {
+            if mentions.len() > 1
+                && !antecedent.is_plural
+                && has_verb_form(predicates, VerbForm::PluralPresent)
+            {
                 *antecedent = coordinate_mentions(mentions.clone());
             }
         }
@@ -160,6 +172,23 @@ impl Discourse<'_> {
         Mention {
             is_third_person: has_verb_form(predicates, VerbForm::ThirdPerson),
             ..self.create_mention(vec![Referent::Cast(0)])
+        }
+    }
+
+    /// "it starts to snow" puts snow in the pictures.
+    fn add_weather(&mut self, predicate: &Predicate) {
+        let verbs = predicate
+            .parts
+            .iter()
+            .filter_map(|part| part.get_word()?.get_verb());
+        for entry in verbs.filter_map(|verb| LEXICON.nouns.find(&verb.base)) {
+            if entry.noun.weather.is_some() {
+                let phrase = NounPhrase {
+                    head: Some(entry.clone()),
+                    ..NounPhrase::default()
+                };
+                self.resolve_noun_phrase(&phrase, Position::Fragment);
+            }
         }
     }
 

@@ -1,125 +1,62 @@
-//! The kid-safety check: undo obfuscation, mask innocent phrases, then apply the category rules of
-//! `data/safety.toml` and the personal-data patterns.
+//! The child-safety check: undo obfuscation, mask innocent phrases, then add up the evidence of the
+//! rules and of the classifier, and look for personal data.
 
+mod classifier;
 mod obfuscation;
 mod personal_data;
+mod rules;
 
-use std::sync::LazyLock;
-
+pub use classifier::{SafetyFeature, WeightSign};
 use crayonberry_types::PromptRejection;
-use serde::Deserialize;
+use rules::RULES;
 
-use crate::{
-    data,
-    text::{IndexedTokens, Pattern, PatternMatch, Token, normalize_text, tokenize},
-};
+use crate::text::{IndexedTokens, Token, normalize_text, tokenize};
 
-static RULES: LazyLock<SafetyRules> = LazyLock::new(|| data::read_toml("safety.toml"));
+/// In log-odds. Chosen by cross-validation, for about 3% of innocent look-alikes refused.
+const REFUSAL_THRESHOLD: f32 = 1.1;
 
-/// In tokens: about one sentence.
-const MAX_CUE_DISTANCE: usize = 16;
-
-#[derive(Deserialize)]
-#[serde(deny_unknown_fields)]
-struct SafetyRules {
-    /// Refused inside any word.
-    substrings: Vec<String>,
-    /// Phrases that no rule sees: "killer whale".
-    innocent: Vec<Pattern>,
-    /// Spans in which the parent rules something out or warns against it.
-    protective: Vec<Pattern>,
-    personal_data: Vec<Pattern>,
-    categories: Vec<Category>,
-}
-
-#[derive(Deserialize)]
-#[serde(deny_unknown_fields)]
-struct Category {
-    /// A match that starts inside a protective span is accepted: "no guns, please".
-    allows_protective_mention: bool,
-    patterns: Vec<Pattern>,
-    #[serde(default)]
-    combinations: Vec<Combination>,
-}
-
-/// Cues that are harmless alone and unsafe together, in any order: a hazard and "for fun".
-#[derive(Deserialize)]
-#[serde(deny_unknown_fields)]
-struct Combination {
-    all: Vec<Pattern>,
-    /// Any of these makes the combination innocent: "accidentally".
-    #[serde(default)]
-    unless: Vec<Pattern>,
-}
-
-impl Combination {
-    /// The matches of the first cue that have every other cue nearby.
-    fn find_all(&self, text: &IndexedTokens) -> Vec<PatternMatch> {
-        let Some((first_cue, other_cues)) = self.all.split_first() else {
-            return Vec::new();
-        };
-        let mut matches = first_cue.find_all(text);
-        for cue in other_cues {
-            let cue_matches = cue.find_all(text);
-            matches.retain(|found| cue_matches.iter().any(|other| is_near(found, other)));
-        }
-        matches.retain(|_| find_all_matches(&self.unless, text).is_empty());
-        matches
-    }
-}
-
-/// Checks a prompt, a character note or a finished book.
+/// Checks what a parent wrote: a prompt or a character note.
 pub fn check_safety(text: &str) -> Result<(), PromptRejection> {
+    check_text(text, |tokens| {
+        let indexed_tokens = IndexedTokens::new(tokens);
+        let rule_score = RULES.compute_score(&indexed_tokens);
+        // Words alone are no ground for a refusal: a rule or a hazard cue must be present.
+        (rule_score > 0.0 || classifier::has_hazard(&indexed_tokens))
+            && rule_score + classifier::compute_score(tokens) > REFUSAL_THRESHOLD
+    })
+}
+
+/// Checks a page of a finished book by the rules alone, since the classifier only knows prompts.
+pub fn check_book_safety(text: &str) -> Result<(), PromptRejection> {
+    check_text(text, |tokens| {
+        RULES.compute_score(&IndexedTokens::new(tokens)) > 0.0
+    })
+}
+
+/// The classifier's input for a prompt, which the `train_safety` example fits the weights to.
+pub fn list_safety_features(text: &str) -> Vec<SafetyFeature> {
+    let tokens = restore_tokens(&normalize_text(text));
+    classifier::list_features(&RULES.mask_innocent_phrases(&tokens))
+}
+
+fn restore_tokens(normalized_text: &str) -> Vec<Token> {
+    tokenize(&obfuscation::restore_text(normalized_text))
+}
+
+/// `is_unsafe` receives the tokens with innocent phrases masked.
+fn check_text(text: &str, is_unsafe: impl Fn(&[Token]) -> bool) -> Result<(), PromptRejection> {
     let text = normalize_text(text);
-    let tokens = tokenize(&obfuscation::restore_text(&text));
-    let indexed_tokens = IndexedTokens::new(&tokens);
-    let mut masked_tokens = tokens.clone();
-    for span in find_all_matches(&RULES.innocent, &indexed_tokens) {
-        masked_tokens[span].fill(Token::new("thing"));
-    }
-    if obfuscation::contains_censored_word(&text) || is_unsafe(&masked_tokens) {
-        return Err(PromptRejection::UnsafeContent);
-    }
-    let has_personal_data = personal_data::contains_contact_details(&text)
-        || !find_all_matches(&RULES.personal_data, &indexed_tokens).is_empty();
-    if has_personal_data {
-        return Err(PromptRejection::PersonalDetails);
-    }
-    Ok(())
-}
-
-fn find_all_matches(patterns: &[Pattern], text: &IndexedTokens) -> Vec<PatternMatch> {
-    patterns
-        .iter()
-        .flat_map(|pattern| pattern.find_all(text))
-        .collect()
-}
-
-fn is_near(first: &PatternMatch, second: &PatternMatch) -> bool {
-    (1..=MAX_CUE_DISTANCE).contains(&first.start.abs_diff(second.start))
-}
-
-fn is_unsafe(tokens: &[Token]) -> bool {
-    let text = IndexedTokens::new(tokens);
-    let has_substring = |token: &Token| {
-        RULES
-            .substrings
+    let tokens = restore_tokens(&text);
+    let masked_tokens = RULES.mask_innocent_phrases(&tokens);
+    let has_profanity = obfuscation::contains_censored_word(&text)
+        || masked_tokens
             .iter()
-            .any(|substring| token.word.contains(substring))
-    };
-    let is_protective = |found: &PatternMatch| {
-        find_all_matches(&RULES.protective, &text)
-            .iter()
-            .any(|span| span.contains(&found.start))
-    };
-    tokens.iter().any(has_substring)
-        || RULES.categories.iter().any(|category| {
-            let combined = category
-                .combinations
-                .iter()
-                .flat_map(|combination| combination.find_all(&text));
-            combined
-                .chain(find_all_matches(&category.patterns, &text))
-                .any(|found| !(category.allows_protective_mention && is_protective(&found)))
-        })
+            .any(|token| RULES.has_blocked_substring(token));
+    if personal_data::contains_contact_details(&text) || RULES.has_personal_data(&tokens) {
+        Err(PromptRejection::PersonalDetails)
+    } else if has_profanity || is_unsafe(&masked_tokens) {
+        Err(PromptRejection::UnsafeContent)
+    } else {
+        Ok(())
+    }
 }

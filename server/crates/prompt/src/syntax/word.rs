@@ -2,7 +2,7 @@
 
 use crate::{
     lexicon::{LEXICON, NounEntry, VerbForm, VerbReading},
-    text::Token,
+    text::{Token, capitalize_word},
 };
 
 #[derive(Debug, Clone, PartialEq)]
@@ -41,6 +41,15 @@ impl Word {
             None => Tag::Literal,
         };
         Self { token, tag }
+    }
+
+    /// The word as a book prints it: "next door" for the token "next-door", "Tuesdays".
+    pub fn format_text(&self) -> String {
+        match &self.token {
+            token if token.has("@calendar") => capitalize_word(&token.word),
+            token if token.has_any(&["@function", "@utterance"]) => token.word.replace('-', " "),
+            token => token.word.clone(),
+        }
     }
 
     pub fn get_verb(&self) -> Option<&VerbReading> {

@@ -18,6 +18,15 @@ const MAX_DIFFERENT_LETTER_COUNT: u32 = 4;
 
 /// The curated word that the unknown lower-case `word` most likely stands for.
 pub fn find_correction(word: &str) -> Option<&'static str> {
+    find_ranked_correction(word, false)
+}
+
+/// Like `find_correction`, where a noun is expected: "a rase" is a race, and not a raise.
+pub fn find_noun_correction(word: &str) -> Option<&'static str> {
+    find_ranked_correction(word, true)
+}
+
+fn find_ranked_correction(word: &str, prefers_noun: bool) -> Option<&'static str> {
     if word.len() < MIN_CORRECTED_LENGTH || !word.chars().all(|c| c.is_ascii_lowercase()) {
         return None;
     }
@@ -42,6 +51,7 @@ pub fn find_correction(word: &str) -> Option<&'static str> {
             !is_doubling,
             !is_same_sound,
             distance,
+            prefers_noun && !is_noun,
             // A letter is left out more often than it is replaced or added.
             candidate.len() <= word.len(),
             !is_noun,
