@@ -1,6 +1,6 @@
 //! Writes the best three books for a prompt.
 
-use crayonberry_prompt::{ParsedPrompt, check_safety};
+use crayonberry_prompt::{ParsedPrompt, check_book_safety};
 use crayonberry_types::{Book, DetailLevel, Pronouns, StoryInput};
 use rand::{RngExt, SeedableRng};
 use rand_chacha::ChaCha8Rng;
@@ -230,7 +230,7 @@ impl<'a> Writer<'a> {
                     .iter()
                     .any(|word| self.index.parent_words.contains(word))
             });
-            sentences.is_empty() || check_safety(&sentences.join(" ")).is_ok()
+            sentences.is_empty() || check_book_safety(&sentences.join(" ")).is_ok()
         })
     }
 
