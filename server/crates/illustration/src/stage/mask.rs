@@ -45,7 +45,7 @@ impl Mask {
         // The cells whose centers are inside the current element, by the even-odd rule.
         let mut interior_rows = [0; MAX_ROW_COUNT as usize];
         for element in sprite.elements() {
-            let mut touched_rows = MAX_ROW_COUNT..0;
+            let (mut first_row, mut end_row) = (MAX_ROW_COUNT, 0);
             let is_filled = element.fill != Fill::None;
             let flatten = if is_filled {
                 flatten_to_polygons
@@ -56,11 +56,10 @@ impl Mask {
                 mask.insert_line(edge);
                 if is_filled {
                     let rows = toggle_right_of(&mut interior_rows, edge);
-                    touched_rows =
-                        touched_rows.start.min(rows.start)..touched_rows.end.max(rows.end);
+                    (first_row, end_row) = (first_row.min(rows.start), end_row.max(rows.end));
                 }
             }
-            for row in touched_rows {
+            for row in first_row..end_row {
                 mask.set_bits(row, std::mem::take(&mut interior_rows[row as usize]));
             }
         }
