@@ -1,12 +1,12 @@
 //! Measures how much of a prompt a book really tells.
 
-use crayonberry_prompt::{Clause, ClauseKind, ConcernKind};
+use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, ConcernKind};
 use crayonberry_types::Book;
 
 use crate::{
     content::{Content, EpisodeKind, PremiseKind},
     entity::Entity,
-    premise::Premise,
+    premise::{Premise, is_concern_detail},
     prompt_index::PromptIndex,
     storyline::{Episode, Storyline},
     text::contains_lowercase_term,
@@ -19,6 +19,8 @@ const OMITTED_MINOR_EVENT_PENALTY: i32 = 40;
 const ABANDONED_CLAUSE_PENALTY: i32 = 65;
 /// For a plot about a character whom the prompt's own lead only comes across.
 const WRONG_LEAD_PENALTY: i32 = 55;
+/// For a plot that fits any verb, when the verb has an episode of its own.
+const GENERAL_PLOT_PENALTY: i32 = 65;
 const STATED_CAUSE_PENALTY: i32 = 8;
 const MISSING_NOUN_PENALTY: i32 = 60;
 const SINGLE_MENTION_PENALTY: i32 = 12;
@@ -68,26 +70,38 @@ pub fn measure_clause_coverage(
                 .is_some_and(|(event, kinds)| kinds.contains(&event.kind))
         };
         let is_main = premise.clause_index == Some(clause_index);
+        let suited_kinds = rules.suited_to_general_plots.get(&premise.kind);
+        if is_main && event.is_some() && suited_kinds.is_some() && !is_listed(suited_kinds) {
+            coverage.penalty += GENERAL_PLOT_PENALTY;
+        }
+        let is_later = premise
+            .clause_index
+            .is_some_and(|main_index| clause_index > main_index);
         let is_told = clause.kind == ClauseKind::Background
             || storyline.awakening_index == Some(clause_index)
             || (is_main && !is_cause_of_own_plot(premise.kind, clause))
             || (!is_main
                 && triggers
                     .clone()
-                    .any(|trigger| index.has_clause_phrase(clause, &trigger.phrases)))
-            || (!is_main && event.is_some_and(|event| is_conveyed_by_slots(event, clause, index)))
+                    .any(|trigger| index.has_trigger(clause, trigger)))
+            || (!is_main
+                && event.is_some_and(|event| {
+                    is_conveyed_by_slots(event, clause, index)
+                        && !(is_later && event.kind == EpisodeKind::Travel)
+                }))
             || (!is_main
                 && is_listed(rules.told_by_plots.get(&premise.kind))
                 && event.is_some_and(|event| has_same_goal(event, premise)));
-        // A concern without a subject is the child's, although the parser gives it to the hero.
-        let is_misattributed =
-            is_concern && premise.subject_index != 0 && clause.list_subject_indexes() == [0];
-        if is_told || is_misattributed {
+        if is_told || (is_concern && !is_concern_detail(clause, premise, index)) {
             continue;
         }
-        let is_later = premise
-            .clause_index
-            .is_some_and(|main_index| clause_index > main_index);
+        // "When it rains" means nothing without the clause that it qualifies.
+        let is_host_stated = clause_index
+            .checked_sub(1)
+            .is_some_and(|host_index| coverage.backstory.contains(&host_index));
+        if clause.link.is_some_and(ClauseLink::is_dependent) && !is_host_stated {
+            continue;
+        }
         let is_need = matches!(
             clause.kind,
             ClauseKind::Fear | ClauseKind::Goal | ClauseKind::Lack
@@ -97,7 +111,11 @@ pub fn measure_clause_coverage(
             Some(_) if is_listed(rules.causes_of_plots.get(&premise.kind)) => {
                 (true, STATED_CAUSE_PENALTY)
             }
-            Some(event) if is_later && rules.get_role(event.kind).is_minor => {
+            Some(event)
+                if is_later
+                    && event.kind != EpisodeKind::Travel
+                    && rules.get_role(event.kind).is_minor =>
+            {
                 (false, OMITTED_MINOR_EVENT_PENALTY)
             }
             Some(_) if is_later => (false, OMITTED_EVENT_PENALTY),

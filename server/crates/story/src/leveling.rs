@@ -8,6 +8,7 @@ use crayonberry_types::{BookPage, DetailLevel};
 use crate::{
     content::Vocabulary,
     readability::{compute_reading_grade, get_reading_limits, list_sentence_lengths},
+    speech::{calm_exclamations, front_speech_tags},
     splitting::{OPENERS, shorten_sentences, split_long_sentences},
     text::{count_words, split_sentences},
 };
@@ -19,7 +20,6 @@ const JOIN_MARGIN: usize = 1;
 const MIN_CLAUSE_WORD_COUNT: usize = 3;
 
 const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
-const SPEECH_VERBS: [&str; 4] = ["said", "called", "cried", "whispered"];
 const FIRST_PERSON_WORDS: [&str; 4] = ["I", "I'll", "I'm", "I've"];
 
 #[derive(Clone, Copy)]
@@ -28,6 +28,8 @@ enum Step {
     UsePlainerWords,
     /// `"Look!" said Mia.` becomes `"Look," said Mia.`
     CalmExclamations,
+    /// `"Why?" asked Mia.` becomes `Mia asked, "Why?"`
+    FrontSpeechTags,
     /// "Oops! They fell." becomes "Oops, they fell."
     JoinInterjections,
     /// Joins every sentence that starts with a conjunction to the previous one.
@@ -39,10 +41,11 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 9] = [
+const RAISING_STEPS: [Step; 10] = [
     Step::UseRicherWords,
     Step::JoinAtConjunctions,
     Step::CalmExclamations,
+    Step::FrontSpeechTags,
     Step::JoinInterjections,
     Step::JoinWith(", and"),
     Step::JoinWith(";"),
@@ -50,11 +53,12 @@ const RAISING_STEPS: [Step; 9] = [
     Step::JoinWith(";"),
     Step::JoinWith(";"),
 ];
-const LOWERING_STEPS: [Step; 4] = [
+const LOWERING_STEPS: [Step; 5] = [
     Step::UsePlainerWords,
     Step::SplitOver(14),
     Step::SplitOver(11),
     Step::SplitOver(8),
+    Step::SplitOver(5),
 ];
 
 pub struct Leveler<'a> {
@@ -118,9 +122,8 @@ impl Leveler<'_> {
         match step {
             Step::UseRicherWords => replace_all(&self.vocabulary.richer_words),
             Step::UsePlainerWords => replace_all(&self.vocabulary.plainer_words),
-            Step::CalmExclamations => SPEECH_VERBS.iter().fold(text.to_owned(), |text, verb| {
-                text.replace(&format!("!\" {verb} "), &format!(",\" {verb} "))
-            }),
+            Step::CalmExclamations => calm_exclamations(text),
+            Step::FrontSpeechTags => front_speech_tags(text),
             Step::JoinInterjections => self.join_interjections(text),
             Step::JoinAtConjunctions => self.join_sentences(text, None, usize::MAX),
             // Semicolons are for the oldest readers.

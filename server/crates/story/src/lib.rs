@@ -23,6 +23,7 @@ mod ranking;
 mod readability;
 mod realizer;
 mod scene;
+mod speech;
 mod splitting;
 mod storyline;
 mod text;

@@ -9,12 +9,12 @@ use crayonberry_prompt::{
 use crayonberry_types::{AgeGroup, Pronouns, StoryInput};
 
 use crate::{
-    content::{Content, Vocabulary},
+    content::{Content, Trigger, Vocabulary},
     entity::Entity,
     text::{capitalize, contains_phrase, contains_term, list_words, pad_words},
 };
 
-const PREPOSITIONS: [&str; 9] = [
+pub const PREPOSITIONS: [&str; 9] = [
     "with", "in", "on", "at", "to", "from", "into", "under", "for",
 ];
 
@@ -145,8 +145,23 @@ impl<'a> PromptIndex<'a> {
     }
 
     pub fn has_clause_phrase(&self, clause: &Clause, phrases: &[impl AsRef<str>]) -> bool {
-        let text = clause.realize(Tense::Present, &mut |index| self.format_mention(index));
+        self.has_tensed_phrase(clause, Tense::Present, phrases)
+    }
+
+    fn has_tensed_phrase(
+        &self,
+        clause: &Clause,
+        tense: Tense,
+        phrases: &[impl AsRef<str>],
+    ) -> bool {
+        let text = clause.realize(tense, &mut |index| self.format_mention(index));
         contains_phrase(&pad_words(&text), phrases)
+    }
+
+    pub fn has_trigger(&self, clause: &Clause, trigger: &Trigger) -> bool {
+        [Tense::Present, Tense::Past]
+            .into_iter()
+            .any(|tense| self.has_tensed_phrase(clause, tense, &trigger.phrases))
     }
 
     /// Returns the object or setting whose words contain one of `phrases`.

@@ -97,7 +97,8 @@ pub fn rank_candidates<'a>(
     }
     let is_major = |event: &&Episode| !content.episode_rules.get_role(event.kind).is_minor;
     let thread_score = match (
-        storyline.events.iter().filter(is_major).count(),
+        storyline.events.iter().filter(is_major).count()
+            + usize::from(storyline.awakening_index.is_some()),
         storyline.events.len(),
     ) {
         (2.., _) | (_, 3..) => EVENT_CHAIN_SCORE,

@@ -180,6 +180,15 @@ fn add_prop(scene: &mut Scene, item: &SceneItem, asset_id: String, bindings: &Bi
             .unwrap_or(if is_plural && !item.is_ridden { 2 } else { 1 }),
         placement: item.placement,
     };
+    if item.count.is_none()
+        && !item.is_ridden
+        && scene
+            .props
+            .iter()
+            .any(|other| other.asset_id == prop.asset_id)
+    {
+        return;
+    }
     if item.is_ridden {
         scene.props.insert(0, prop);
         if scene.layout != Layout::Sleeping {

@@ -36,13 +36,12 @@ pub const OPENERS: [&str; 26] = [
 ];
 /// Words that can start a sentence fragment, as picture books do: "She built a robot. Out of boxes."
 /// An earlier group makes a better fragment.
-const FRAGMENT_OPENERS: [&[&str]; 3] = [
+const FRAGMENT_OPENERS: [&[&str]; 2] = [
     &["but", "because", "so", "when", "while", "until"],
     &[
         "with", "in", "on", "at", "under", "inside", "behind", "beside", "through", "across",
         "over", "from", "for", "out", "into", "by", "like",
     ],
-    &["and"],
 ];
 const DETERMINERS: [&str; 7] = ["a", "an", "the", "his", "her", "their", "some"];
 const MIN_STEM_WORD_COUNT: usize = 4;
@@ -66,7 +65,11 @@ fn split_fragment(words: &[&str], max_word_count: usize) -> String {
     }
     let rank_position = |position: usize| {
         let (previous, word) = (words[position - 1], words[position]);
-        let is_after_speech_tag = previous.ends_with(',') && word.starts_with('"');
+        let is_after_speech_tag = previous.ends_with(',')
+            && word.starts_with('"')
+            && words[..position]
+                .iter()
+                .any(|earlier| earlier.ends_with('"'));
         let group = FRAGMENT_OPENERS
             .iter()
             .position(|openers| openers.contains(&word));

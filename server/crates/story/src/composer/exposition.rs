@@ -36,6 +36,12 @@ impl Composer<'_> {
         if is_stranger("lead", realizer) && premise_kind != Some(PremiseKind::Habit) {
             sentences.push(realizer.realize(self.select_variant(&introductions.lead), bindings));
         }
+        let toy_index = bindings
+            .get_index("pal")
+            .filter(|pal_index| Some(*pal_index) == bindings.get_index("toy"));
+        if toy_index.is_some() && premise_kind.is_some_and(PremiseKind::is_concern) {
+            sentences.push(realizer.realize(self.select_variant(&introductions.toy), bindings));
+        }
         sentences.push(self.realize_backstory(bindings, realizer));
         let is_pal_met = matches!(premise_kind, Some(PremiseKind::Alive | PremiseKind::Meet));
         if is_stranger("pal", realizer)

@@ -27,6 +27,7 @@ pub enum EpisodeKind {
     Climb,
     Sneak,
     Trail,
+    Conceal,
     Learn,
     Help,
     Chase,
@@ -71,6 +72,10 @@ pub enum EpisodeKind {
     Insight,
     Return,
     Rest,
+    /// One page that shows the place of a short story.
+    Arrive,
+    /// One page on which the party tells a short story to someone else.
+    Recount,
     /// One page that leads up to an occasion, which a trouble then interrupts.
     Prepare,
     /// One page on which a stranger or a thing does something.
@@ -113,6 +118,8 @@ pub struct EpisodeRules {
     pub kinds: HashMap<EpisodeKind, EpisodeRole>,
     /// The kinds of episode that the whole plots of a premise tell anyway.
     pub told_by_plots: HashMap<PremiseKind, Vec<EpisodeKind>>,
+    /// For the premises whose plots fit any verb: the kinds of episode that they tell well.
+    pub suited_to_general_plots: HashMap<PremiseKind, Vec<EpisodeKind>>,
     /// The kinds of episode that one sentence can tell, as the cause of a whole plot.
     pub causes_of_plots: HashMap<PremiseKind, Vec<EpisodeKind>>,
     /// The vehicle that each verb implies or that reaches each background, when the prompt has none.

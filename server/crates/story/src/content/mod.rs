@@ -66,6 +66,8 @@ pub struct Connectives {
 pub struct Introductions {
     pub lead: Vec<Template>,
     pub pal: Vec<Template>,
+    /// For the toy that a concern's plot adds as the pal.
+    pub toy: Vec<Template>,
     pub party: Vec<Template>,
     pub companion: Vec<Template>,
     pub comforter: Vec<Template>,

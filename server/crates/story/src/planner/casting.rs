@@ -1,5 +1,6 @@
 //! Gives the prompt's characters their parts in a plot.
 
+use crayonberry_prompt::ConcernKind;
 use crayonberry_types::AgeGroup;
 
 use crate::{
@@ -159,12 +160,19 @@ fn cast_concern(index: &PromptIndex, premise: &Premise, bindings: &mut Bindings)
             && title.is_some_and(|title| PROFESSIONAL_TITLES.contains(&title))
     };
     bindings.bind_optional("helper", others.clone().find(is_professional));
-    let grownups = others.clone().filter(|cast_index| {
-        let member = &cast[*cast_index];
-        has_property(cast_index, "grownup")
-            && !is_professional(cast_index)
-            && (member.name.is_some() || member.relation.is_some())
-    });
+    // The grown-up who leaves for work is still there to comfort, unlike one who has died.
+    let subject_index = premise
+        .goal_index
+        .filter(|_| premise.kind != PremiseKind::Concern(ConcernKind::Bereavement));
+    let grownups = subject_index
+        .into_iter()
+        .chain(others.clone())
+        .filter(|cast_index| {
+            let member = &cast[*cast_index];
+            has_property(cast_index, "grownup")
+                && !is_professional(cast_index)
+                && (member.name.is_some() || member.relation.is_some())
+        });
     for (slot, cast_index) in ["grownup", "second_grownup"].into_iter().zip(grownups) {
         bindings.bind_index(slot, cast_index);
     }

@@ -34,11 +34,12 @@ impl Planner<'_> {
             .map(|clause_index| &index.prompt.clauses[*clause_index])
             .take_while(|clause| clause.is_well_formed)
             .collect();
+        let lead_index = bindings.get_index("lead");
         let is_by_lead = |clause: &&&Clause| {
             clause
                 .list_subject_indexes()
                 .iter()
-                .any(|subject| Some(*subject) == bindings.get_index("lead"))
+                .any(|subject| Some(*subject) == lead_index)
         };
         let task = match clauses.first().filter(is_by_lead) {
             Some(clause) => strip_suffixes(
@@ -68,6 +69,9 @@ impl Planner<'_> {
                 bindings.bind_phrase("location", location);
             }
         }
+        if clauses.is_empty() || clauses.first().filter(is_by_lead).is_some() {
+            bindings.bind_flag("is_by_lead");
+        }
         bindings.bind_phrase("statement", statement);
         bind_task(&task, bindings);
     }
@@ -83,7 +87,9 @@ impl Planner<'_> {
             false => goal.introduction.as_str(),
         });
         let goal_words = match episode.full_kind {
-            Kind::Travel | Kind::Portal => bindings.get_phrase("place"),
+            Kind::Travel | Kind::Portal if episode.kind != Kind::Prepare => {
+                bindings.get_phrase("place")
+            }
             _ => goal_words,
         };
         let task = role

@@ -71,7 +71,7 @@ impl<'a> Planner<'a> {
             self.variant,
         )?;
         let mut bindings = self.create_bindings();
-        let mut progress = self.start_progress(storyline, &selected[0].episode, &mut bindings);
+        let mut progress = self.start_progress(storyline, &storyline.episodes[0], &mut bindings);
         let book_slots = {
             let pack = Pack::from_nouns(thread.nouns.clone());
             self.bind_pack(&pack, &mut bindings);
@@ -153,6 +153,10 @@ impl<'a> Planner<'a> {
         if !memories.is_empty() {
             bindings.bind_phrase("memories", format_list(&memories));
         }
+        bindings.bind_phrase(
+            "highlight",
+            bindings.get_phrase("topic").unwrap_or_default().to_owned(),
+        );
         bindings.bind_phrase("synopsis", self.format_synopsis(storyline, &bindings));
         Some(Plan {
             id: &thread.id,
@@ -197,7 +201,7 @@ impl<'a> Planner<'a> {
                         .any(|mention| mention == *entity_index)
                 })
         };
-        let starts_by_leaving = first_episode.kind == Kind::Travel;
+        let starts_by_leaving = first_episode.full_kind == Kind::Travel;
         let setting_index = (self.index.list_setting_indexes()).find(|entity_index| {
             !starts_by_leaving
                 && !is_destination(entity_index)
@@ -207,6 +211,11 @@ impl<'a> Planner<'a> {
         let casting = Casting {
             party: storyline.party.clone(),
             guests: Vec::new(),
+        };
+        let guests = (1..self.index.prompt.cast.len()).collect();
+        let everyone = Casting {
+            party: storyline.party.clone(),
+            guests,
         };
         let has_later_journey = storyline
             .episodes
@@ -228,7 +237,7 @@ impl<'a> Planner<'a> {
                 habitat_pack.unwrap_or(self.content.settings.find_or_default(&[HOME_SETTING_ID]))
             }
             None => habitat_pack
-                .unwrap_or_else(|| self.infer_setting(&self.select_packs(&casting).relevant)),
+                .unwrap_or_else(|| self.infer_setting(&self.select_packs(&everyone).relevant)),
         };
         self.bind_setting_pack(setting_pack, bindings);
         self.premise = Premise::new(PremiseKind::Explore, 0, None);
@@ -250,7 +259,11 @@ impl<'a> Planner<'a> {
     }
 
     fn create_premise(&self, episode: &Episode) -> Premise {
-        let kind = self.content.episode_rules.get_role(episode.kind).premise;
+        let kind = self
+            .content
+            .episode_rules
+            .get_role(episode.full_kind)
+            .premise;
         Premise {
             clause_index: episode.clause_indexes.first().copied(),
             ..Premise::new(kind.unwrap_or(PremiseKind::Mission), 0, episode.goal_index)
@@ -321,7 +334,29 @@ impl<'a> Planner<'a> {
             progress.place = self.bind_new_place(setting_pack, bindings);
             return;
         }
-        let is_journey = [Kind::Travel, Kind::Portal].contains(&episode.kind);
+        // Whoever goes to see dinosaurs arrives where dinosaurs live.
+        let host = self.get_goal().filter(|_| {
+            episode.kind == Kind::Meet
+                && self.index.prompt.settings.is_empty()
+                && self
+                    .get_clause()
+                    .is_some_and(|clause| clause.verb.base != clause.action)
+        });
+        let home_id = host.and_then(|host| {
+            self.content
+                .creatures
+                .find(&host.list_pack_keys())?
+                .home
+                .as_ref()
+        });
+        if let Some(setting_pack) = home_id.and_then(|id| self.content.settings.find(&[id])) {
+            progress.place = self.bind_new_place(setting_pack, bindings);
+            return;
+        }
+        if episode.kind == Kind::Prepare {
+            return;
+        }
+        let is_journey = [Kind::Travel, Kind::Portal].contains(&episode.full_kind);
         let clause_setting = (self.get_clause().and_then(|clause| clause.setting_index))
             .map(|position| self.index.list_setting_indexes().start + position)
             .filter(|entity_index| {

@@ -16,7 +16,7 @@ use rand_chacha::ChaCha8Rng;
 use self::{casting::cast_characters, characters::dress_lead, task::bind_clauses};
 use crate::{
     bindings::{Bindings, Slots},
-    content::{Content, Passage, Plot, PremiseKind},
+    content::{Content, Passage, Plot, PremiseKind, Trigger},
     entity::Entity,
     exclusions::Exclusions,
     plan::{Plan, Section},
@@ -112,7 +112,14 @@ impl<'a> Planner<'a> {
     fn find_spare_object(&self, accepts: impl Fn(&Noun) -> bool) -> Option<usize> {
         let mut object_indexes = self.index.list_object_indexes();
         object_indexes.find(|index| {
-            Some(*index) != self.premise.goal_index && accepts(&self.index.entities[*index].noun)
+            let triggers = &self.content.vocabulary.triggers;
+            let is_premise_word = |trigger: &Trigger| {
+                trigger.premise == self.premise.kind
+                    && self.index.find_noun_with_phrase(&trigger.phrases) == Some(*index)
+            };
+            Some(*index) != self.premise.goal_index
+                && accepts(&self.index.entities[*index].noun)
+                && !triggers.iter().any(is_premise_word)
         })
     }
 

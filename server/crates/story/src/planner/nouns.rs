@@ -137,6 +137,15 @@ impl Planner<'_> {
             {
                 bindings.bind_flag("lead_is_honoree")
             }
+            PremiseKind::Business => {
+                let is_ware = |noun: &Noun| is_portable(noun) && !noun.is_mass;
+                if let Some(ware_index) = self.find_spare_object(is_ware) {
+                    bindings.bind_entity(
+                        "ware",
+                        create_singular(&self.index.entities[ware_index].noun),
+                    );
+                }
+            }
             PremiseKind::Journey => bindings.bind_index("marvel", goal_index),
             PremiseKind::Stuck => self.bind_trap(bindings),
             _ => {}

@@ -11,8 +11,27 @@ use crate::{
 /// The pages between a book's opening and its closing.
 const EPISODE_PAGE_COUNT: RangeInclusive<usize> = 6..=9;
 /// The episodes that lengthen a short storyline, in the order in which they are added.
-const PADDING_KINDS: [Kind; 3] = [Kind::Explore, Kind::Return, Kind::Feast];
+const PADDING_KINDS: [Kind; 6] = [
+    Kind::Arrive,
+    Kind::Prepare,
+    Kind::Recount,
+    Kind::Return,
+    Kind::Explore,
+    Kind::Feast,
+];
 const HOMECOMING_KINDS: [Kind; 4] = [Kind::Homing, Kind::Reunite, Kind::Return, Kind::Rest];
+/// The episodes that a party decides on, and so can get ready for.
+const VOLUNTARY_KINDS: [Kind; 9] = [
+    Kind::Travel,
+    Kind::Ride,
+    Kind::Make,
+    Kind::Fishing,
+    Kind::Play,
+    Kind::Give,
+    Kind::Perform,
+    Kind::Compete,
+    Kind::Celebrate,
+];
 
 pub struct SelectedEpisode<'a> {
     pub episode: Episode,
@@ -71,24 +90,8 @@ pub fn select_episodes<'a>(
         * (1 + usize::from(!index.entities[0].has_any_property(&["child", "baby"])));
     let min_page_count = EPISODE_PAGE_COUNT.start() - portrait_page_count;
     for kind in PADDING_KINDS {
-        let has_kind =
-            |kinds: &[Kind]| episodes.iter().any(|episode| kinds.contains(&episode.kind));
-        let is_home = kind == Kind::Return && has_kind(&HOMECOMING_KINDS);
-        let missing_count = min_page_count.saturating_sub(count_pages(&episodes));
-        // Exploring a place that the prompt does not name is the last resort.
-        let is_digression = kind == Kind::Explore
-            && index.prompt.settings.is_empty()
-            && missing_count == 1
-            && !has_kind(&HOMECOMING_KINDS);
-        if missing_count > 0 && !has_kind(&[kind]) && !is_home && !is_digression {
-            let position = match kind {
-                Kind::Explore => usize::from(episodes[0].kind == Kind::Travel),
-                _ => episodes
-                    .iter()
-                    .take_while(|episode| episode.kind < Kind::Return || episode.kind > Kind::Rest)
-                    .count(),
-            };
-            episodes.insert(position, Episode::new(kind, None));
+        if count_pages(&episodes) < min_page_count {
+            add_padding(&mut episodes, kind);
         }
     }
     let mut selected: Vec<SelectedEpisode> = Vec::new();
@@ -111,6 +114,39 @@ pub fn select_episodes<'a>(
         selected.push(SelectedEpisode { episode, pages });
     }
     Some(selected)
+}
+
+/// Adds an episode of `kind` where it belongs, unless the storyline has no use for one.
+fn add_padding(episodes: &mut Vec<Episode>, kind: Kind) {
+    let find_position = |kinds: &[Kind]| {
+        episodes
+            .iter()
+            .position(|episode| kinds.contains(&episode.kind))
+    };
+    let journey_position = find_position(&[Kind::Travel, Kind::Portal, Kind::Trail]);
+    let ending_position = find_position(&[Kind::Return, Kind::Rest]).unwrap_or(episodes.len());
+    let position = match kind {
+        _ if find_position(&[kind]).is_some() => None,
+        Kind::Arrive => {
+            (journey_position.is_none() && find_position(&[Kind::Explore]).is_none()).then_some(0)
+        }
+        Kind::Prepare => find_position(&VOLUNTARY_KINDS).filter(|position| *position == 0),
+        Kind::Return => find_position(&HOMECOMING_KINDS)
+            .is_none()
+            .then_some(ending_position),
+        Kind::Explore => journey_position.map(|position| position + 1),
+        _ => Some(ending_position),
+    };
+    if let Some(position) = position {
+        let episode = match kind {
+            Kind::Prepare => Episode {
+                kind,
+                ..episodes[position].clone()
+            },
+            _ => Episode::new(kind, None),
+        };
+        episodes.insert(position, episode);
+    }
 }
 
 fn get_short_kind(episode: &Episode) -> Kind {

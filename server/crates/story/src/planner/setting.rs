@@ -141,7 +141,15 @@ impl<'a> Planner<'a> {
                     .chain(noun.singular.split(' '))
             }));
         }
-        keys.extend(packs.iter().filter_map(|pack| pack.home.as_deref()));
+        let occasions = prompt
+            .objects
+            .iter()
+            .filter_map(|noun| self.content.occasions.find(&[&noun.singular]));
+        keys.extend(
+            occasions
+                .chain(packs.iter().copied())
+                .filter_map(|pack| pack.home.as_deref()),
+        );
         if matches!(self.premise.kind, PremiseKind::Alive | PremiseKind::Sleep) {
             keys.push("bedroom");
         }

@@ -1,11 +1,14 @@
 //! Binds the phrases that come from the prompt's clauses.
 
 use crayonberry_prompt::{
-    Clause, ClauseKind, ConcernKind, NounClass, Segment, VerbForms, conjugate_verb,
+    Clause, ClauseKind, ClauseLink, ConcernKind, NounClass, Segment, VerbForms, conjugate_verb,
 };
 
 use crate::{
-    bindings::Bindings, content::PremiseKind, premise::Premise, prompt_index::PromptIndex,
+    bindings::Bindings,
+    content::PremiseKind,
+    premise::{Premise, is_concern_detail},
+    prompt_index::PromptIndex,
 };
 
 const LOCATION_PREPOSITIONS: [&str; 10] = [
@@ -28,8 +31,10 @@ pub fn bind_clauses(
     if matches!(premise.kind, PremiseKind::Concern(_)) {
         return bind_concern_clauses(index, premise, bindings);
     }
+    // Leaving the page is the plot itself, and not a task within it.
     let clause = premise
         .clause_index
+        .filter(|_| premise.kind != PremiseKind::OffThePage)
         .map(|clause_index| &index.prompt.clauses[clause_index]);
     let mut task = None;
     if let Some(clause) = clause {
@@ -49,7 +54,16 @@ pub fn bind_clauses(
         );
         // "They became friends" is how a friendship story ends, and not how it opens.
         if premise.kind != PremiseKind::Friendship || clause.kind != ClauseKind::Event {
-            bindings.bind_phrase("statement", index.format_statement(clause));
+            let later_clauses = index.prompt.clauses.iter().skip(
+                premise
+                    .clause_index
+                    .map_or(0, |clause_index| clause_index + 1),
+            );
+            let dependents = later_clauses.take_while(|later| {
+                later.is_well_formed && later.link.is_some_and(ClauseLink::is_dependent)
+            });
+            let clauses: Vec<&Clause> = [clause].into_iter().chain(dependents).collect();
+            bindings.bind_phrase("statement", index.format_sentences(&clauses));
         }
         let complement = index.format_complement(clause);
         if clause.kind == ClauseKind::Lack {
@@ -135,14 +149,7 @@ fn bind_concern_clauses(index: &PromptIndex, premise: &Premise, bindings: &mut B
         }
         return;
     }
-    // A concern without a subject is the child's, although the parser gives it to the hero.
-    let is_misattributed =
-        |clause: &Clause| premise.subject_index != 0 && clause.list_subject_indexes() == [0];
-    let quoted = clauses.filter(|clause| {
-        clause.kind != ClauseKind::Background
-            && !index.is_implicit(clause)
-            && !is_misattributed(clause)
-    });
+    let quoted = clauses.filter(|clause| is_concern_detail(clause, premise, index));
     let detail = index.format_sentences(&quoted.collect::<Vec<_>>());
     if !detail.is_empty() {
         bindings.bind_phrase("detail", detail);

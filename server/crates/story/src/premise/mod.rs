@@ -18,6 +18,7 @@ use crate::{
     content::{Content, PremiseKind},
     entity::{is_portable, list_pack_keys},
     prompt_index::PromptIndex,
+    text::list_words,
 };
 
 // A plot's rank starts from the score of its premise.
@@ -148,6 +149,30 @@ pub fn list_story_clauses(prompt: &ParsedPrompt) -> impl Iterator<Item = &Clause
         .filter(|clause| clause.kind != ClauseKind::Background)
 }
 
+/// Tells whether a clause says more about a concern than its plots do.
+pub fn is_concern_detail(clause: &Clause, premise: &Premise, index: &PromptIndex) -> bool {
+    let topic = index
+        .prompt
+        .concern
+        .as_ref()
+        .and_then(|concern| concern.topic.as_deref());
+    let is_new = |mention: usize| {
+        let entity = &index.entities[mention];
+        !entity.has_any_property(&["person", "named", "home", "place", "building"])
+            && !topic.is_some_and(|topic| topic.contains(&entity.noun.singular))
+    };
+    let is_feeling = clause.is_negated
+        || matches!(
+            clause.kind,
+            ClauseKind::Fear | ClauseKind::Lack | ClauseKind::Liking
+        );
+    // A concern without a subject is the child's, although the parser gives it to the hero.
+    let is_misattributed = premise.subject_index != 0 && clause.list_subject_indexes() == [0];
+    clause.kind != ClauseKind::Background
+        && !is_misattributed
+        && (is_feeling || index.list_mentions(clause).any(is_new))
+}
+
 /// Returns the job of an unnamed character such as "a pirate", which the hero can share.
 pub fn get_job(member: &CastMember) -> Option<&Noun> {
     let is_unnamed_person = member.name.is_none() && member.kind == CastKind::Person;
@@ -162,10 +187,11 @@ fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
     let is_candidate = |cast_index: &usize| {
         let is_saved_hero = *cast_index == 0
             && prompt.cast[0].kind != CastKind::Person
-            && prompt.cast[0].is_in_prompt
+            && index.has_phrase(&[list_words(&index.entities[0].name).join(" ")])
             && concern.kind != ConcernKind::Bereavement;
         Some(*cast_index) != concern.cast_index
-            && (index.is_young_person(*cast_index) || is_saved_hero)
+            && ((index.is_young_person(*cast_index) && prompt.cast[*cast_index].name.is_some())
+                || is_saved_hero)
     };
     let subject_index = (prompt.clauses.iter().flat_map(Clause::list_subject_indexes))
         .chain((0..prompt.cast.len()).filter(|cast_index| prompt.cast[*cast_index].is_in_prompt))

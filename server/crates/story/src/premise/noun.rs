@@ -84,6 +84,9 @@ pub fn classify_noun(noun: &Noun, content: &Content) -> Vec<(PremiseKind, i32)> 
             .any(|modifier| modifiers.contains(&modifier.as_str()))
     };
     match noun.class {
+        NounClass::Vehicle if has_modifier(&["sunken", "wrecked"]) => {
+            vec![(PremiseKind::Journey, STRONG_NOUN_SCORE)]
+        }
         NounClass::Vehicle => vec![(PremiseKind::Ride, STRONG_NOUN_SCORE)],
         NounClass::Occasion if content.occasions.find(&list_pack_keys(noun)).is_some() => {
             vec![(PremiseKind::Celebrate, STRONG_NOUN_SCORE + 12)]

@@ -4,7 +4,7 @@ use crayonberry_prompt::{Clause, ClauseKind};
 
 use super::Premise;
 use crate::{
-    content::{Content, Trigger},
+    content::{Content, PremiseKind, Trigger, Vocabulary},
     prompt_index::PromptIndex,
 };
 
@@ -15,13 +15,17 @@ pub fn list_trigger_premises(index: &PromptIndex, content: &Content) -> Vec<Prem
     let triggers = content.vocabulary.triggers.iter();
     triggers
         .filter(|trigger| trigger.phrases.is_empty() || index.has_phrase(&trigger.phrases))
-        .filter_map(|trigger| read_trigger(trigger, index))
+        .filter_map(|trigger| read_trigger(trigger, index, &content.vocabulary))
         .collect()
 }
 
-fn read_trigger(trigger: &Trigger, index: &PromptIndex) -> Option<Premise> {
+fn read_trigger(
+    trigger: &Trigger,
+    index: &PromptIndex,
+    vocabulary: &Vocabulary,
+) -> Option<Premise> {
     let prompt = index.prompt;
-    let is_matched = |clause: &Clause| index.has_clause_phrase(clause, &trigger.phrases);
+    let is_matched = |clause: &Clause| index.has_trigger(clause, trigger);
     let is_task = |clause: &Clause| {
         matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal)
             && !is_matched(clause)
@@ -60,7 +64,13 @@ fn read_trigger(trigger: &Trigger, index: &PromptIndex) -> Option<Premise> {
         true => index.find_noun_with_phrase(&trigger.phrases),
         false => find_other(&trigger.goal).filter(|goal_index| *goal_index > 0),
     };
-    let is_complete = (is_main_character || trigger.has_task)
+    // The plots for making have the steps of a craft, which a lesson's lack.
+    let is_craft_lesson = trigger.premise == PremiseKind::Lesson
+        && clause_index.is_some_and(|clause_index| {
+            vocabulary.find_premise(&prompt.clauses[clause_index].action) == Some(PremiseKind::Make)
+        });
+    let is_complete = !is_craft_lesson
+        && (is_main_character || trigger.has_task)
         && (goal_index.is_some() || !trigger.requires_goal)
         && (trigger.company.is_empty() || find_other(&trigger.company).is_some());
     is_complete.then_some(Premise {

@@ -5,7 +5,7 @@ use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
 use super::Episode;
 use crate::{
     content::{ClauseRule, EpisodeKind, EpisodeRules, GoalSource, SubjectKind},
-    prompt_index::PromptIndex,
+    prompt_index::{PREPOSITIONS, PromptIndex},
 };
 
 /// Returns `None` for a standing fact. `is_opening` is true until the prompt's first event.
@@ -36,6 +36,18 @@ pub fn classify_clause(
             .find(|mention| !party.contains(mention));
         return Some(create_episode(EpisodeKind::Fright, feared_index));
     }
+    let is_costume = clause.link == Some(ClauseLink::Relative) && clause.action == "wear";
+    let is_job = clause.action == "become"
+        && doer_index.is_some_and(|doer| {
+            index
+                .prompt
+                .cast
+                .get(doer)
+                .is_some_and(|member| member.role.is_some())
+        });
+    if is_opening && (is_costume || is_job) {
+        return None;
+    }
     // "Keeps popping the balloons" is a standing trouble, and not one event.
     if clause.verb.base == "keep" && clause.link == Some(ClauseLink::But) {
         return Some(create_episode(EpisodeKind::Snag, None));
@@ -46,7 +58,13 @@ pub fn classify_clause(
         let subject_index = doer_index.or(index.find_subject(clause));
         let is_match = rule.subject == subject_kind
             && (is_event || rule.reads_states)
-            && (rule.verbs.is_empty() || rule.verbs.iter().any(|verb| has_verb(clause, verb)))
+            && (rule.verbs.is_empty()
+                || rule.verbs.iter().any(|verb| {
+                    has_verb(clause, verb)
+                        || (is_passive(clause)
+                            && !rule.words.is_empty()
+                            && clause.verb.base == *verb)
+                }))
             && (rule.words.is_empty() || index.has_clause_phrase(clause, &rule.words))
             && (rule.doer.is_empty()
                 || subject_index
@@ -90,11 +108,9 @@ pub fn classify_clause(
             SubjectKind::Party if clause.kind == ClauseKind::Goal && !index.is_activity(clause) => {
                 return None;
             }
-            SubjectKind::Party
-                if is_event && (is_passive(clause) || !index.is_activity(clause)) =>
-            {
-                EpisodeKind::Brief
-            }
+            SubjectKind::Party if is_event && is_passive(clause) => EpisodeKind::Snag,
+            SubjectKind::Thing if is_opening => EpisodeKind::Wonder,
+            SubjectKind::Party if is_event && !index.is_activity(clause) => EpisodeKind::Brief,
             SubjectKind::Party if is_event => EpisodeKind::Deed,
             SubjectKind::Party if is_description => return None,
             _ => EpisodeKind::News,
@@ -110,7 +126,6 @@ pub fn classify_clause(
 fn has_verb(clause: &Clause, verb: &str) -> bool {
     let rest = clause.action.strip_prefix(verb);
     rest.is_some_and(|rest| rest.is_empty() || rest.starts_with(' '))
-        || (is_passive(clause) && clause.verb.base == verb)
 }
 
 /// "Gets trapped" has the action "trap", which the subject does not do.
@@ -131,6 +146,13 @@ fn find_goal(
     let mut candidates: Vec<usize> = match rule.goal_source {
         GoalSource::Subject => subject_index.into_iter().collect(),
         GoalSource::PartyMember => objects.filter(|object| party.contains(object)).collect(),
+        // In "draws Zog a hat", the first object is the one who receives.
+        GoalSource::Object
+            if objects.clone().any(|object| party.contains(&object))
+                && !index.has_clause_phrase(clause, &PREPOSITIONS) =>
+        {
+            mentions.filter(is_outside).collect()
+        }
         GoalSource::Object => objects.filter(is_outside).collect(),
         GoalSource::Mention => mentions.filter(is_outside).collect(),
     };

@@ -49,6 +49,7 @@ pub fn complete_storyline(
     add_troubles(&mut episodes);
     add_remedies(&mut episodes, rules);
     postpone_occasions(&mut episodes, rules);
+    adjust_lengths(&mut episodes, index);
     // A stranger who has the last word ends up as a friend.
     let is_stranger = |goal: &usize| index.entities[*goal].has_property("creature");
     let last_news = episodes.last().filter(|last| {
@@ -145,6 +146,8 @@ fn add_noun_episodes(
         (0..index.list_setting_indexes().end).filter(|entity_index| !used.contains(entity_index));
     let mut additions: Vec<Episode> = unused.filter_map(create_episode).collect();
     additions.sort_by_key(|episode| episode.kind);
+    // Events happen in a place that the prompt only names, with no journey there.
+    additions.retain(|episode| episode.kind != Kind::Travel || episodes.is_empty());
     // The journey uses the vehicle.
     if additions
         .iter()
@@ -229,6 +232,49 @@ fn complete_searches(episodes: &mut [Episode]) {
             Some(_) => episode.goal_index = goal_index,
             None => episode.change_kind(Kind::Explore),
         }
+    }
+}
+
+/// Shortens the episodes that later ones contradict, and lengthens one when all are short.
+fn adjust_lengths(episodes: &mut [Episode], index: &PromptIndex) {
+    for position in 0..episodes.len() {
+        let sequel = &episodes[position + 1..];
+        let is_premature = match episodes[position].kind {
+            Kind::Rest => !sequel.is_empty(),
+            // The mangoes are bought for the smoothies, and not eaten.
+            Kind::Feast => {
+                episodes[position].goal_index.is_some()
+                    && sequel.iter().any(|later| later.kind == Kind::Make)
+            }
+            _ => false,
+        };
+        if is_premature {
+            episodes[position].kind = Kind::Brief;
+        }
+    }
+    let has_no_long_episode = episodes.iter().all(|episode| {
+        [Kind::Brief, Kind::News, Kind::Wonder, Kind::Insight].contains(&episode.kind)
+    });
+    let is_effort = |episode: &&mut Episode| {
+        let clause = episode
+            .clause_indexes
+            .first()
+            .map(|clause_index| &index.prompt.clauses[*clause_index]);
+        episode.full_kind == Kind::Brief
+            && clause.is_some_and(|clause| index.list_mentions(clause).count() > 1)
+    };
+    if let Some(episode) = episodes
+        .iter_mut()
+        .rfind(is_effort)
+        .filter(|_| has_no_long_episode)
+    {
+        episode.change_kind(Kind::Deed);
+    }
+    if let Some(episode) = episodes
+        .iter_mut()
+        .find(|episode| has_no_long_episode && episode.kind == Kind::News)
+    {
+        episode.change_kind(Kind::Wonder);
     }
 }
 

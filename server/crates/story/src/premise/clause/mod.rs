@@ -135,7 +135,13 @@ impl Classifier<'_> {
             || clause.kind == ClauseKind::Lack
             || clause.verb.base == "learn"
             || self.has_word(&["learn"]);
-        is_attempt && self.subject_index.is_some() && !self.has_action(&["have", "be", "find"])
+        // A craft is learned by making the thing.
+        let is_craft = self.object_index.is_some()
+            && self.content.vocabulary.find_premise(&clause.action) == Some(Kind::Make);
+        is_attempt
+            && !is_craft
+            && self.subject_index.is_some()
+            && !self.has_action(&["have", "be", "find"])
     }
 
     /// Returns the kinds of plot that can take the clause's whole verb phrase, best first.

@@ -247,7 +247,10 @@ impl Classifier<'_> {
             {
                 Some(Kind::Seek)
             }
-            Kind::Journey => (!is_character && !is_portable(&object.noun)).then_some(Kind::Journey),
+            Kind::Journey => {
+                (!is_character && !is_portable(&object.noun) && !object.has_property("weather"))
+                    .then_some(Kind::Journey)
+            }
             Kind::Business => is_place.then_some(Kind::Business),
             Kind::Collect | Kind::Chase if is_many => Some(Kind::Collect),
             Kind::Chase
