@@ -61,8 +61,8 @@ test('acceptance 11, delete child: their creations leave the gallery, the device
   const keptPage = await createLearnPage(account, { letter: 'M' });
   const deletedPage = await createLearnPage(account, { childId: sibling.id, letter: 'L' });
   await openApp(page, account, `/children/${sibling.id}`);
-  await waitForDownload(page, deletedPage);
   await solveParentGate(page);
+  await waitForDownload(page, deletedPage);
 
   await pressButton(page, 'Delete this profile');
   await pressButton(page, 'Delete everything');
@@ -78,6 +78,7 @@ test('a child deleted on another device leaves this one’s gallery and files', 
   const account = await createAccount();
   const creation = await createLearnPage(account);
   await openApp(page, account, '/gallery');
+  await expect(getCards(page)).toHaveCount(1);
   await waitForDownload(page, creation);
 
   await account.request('DELETE', `/children/${account.child.id}`);

@@ -109,6 +109,7 @@ test('a page that was never opened is colored and exported after an offline cold
   page,
 }) => {
   await openApp(page, account);
+  await expect(page.getByText('Latest creations')).toBeVisible();
   await waitForDownload(page, creation);
   await setAirplaneMode(page, true);
   await page.goto('/gallery');
@@ -126,6 +127,7 @@ test('a colored book exported offline has every picture inline', async ({ page }
   const book = await createBook(account);
   await fillAllRegions(account, book, () => RED, { pageIndex: 1 });
   await openApp(page, account);
+  await expect(page.getByText('Latest creations')).toBeVisible();
   await waitForDownload(page, book);
   await waitForDeviceFile(page, 'coloringIndex.json', book.id);
   await setAirplaneMode(page, true);

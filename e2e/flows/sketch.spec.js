@@ -17,6 +17,7 @@ async function openSunLesson(page) {
 
 test('a lesson runs to its final step after a cold start in airplane mode', async ({ page }) => {
   await openApp(page, await createAccount());
+  await expect(page.getByText('Hi, Mia!')).toBeVisible();
   await waitForStoredProfile(page);
   await setAirplaneMode(page, true);
   await page.reload();

@@ -1,13 +1,7 @@
 const { expect, test } = require('@playwright/test');
 
 const { SERVER_URL } = require('../support/addresses');
-const {
-  getButton,
-  openApp,
-  pressButton,
-  selectOption,
-  setAirplaneMode,
-} = require('../support/app');
+const { openApp, pressButton, selectOption, setAirplaneMode } = require('../support/app');
 const { captureScreens } = require('../support/screenshots');
 const { createAccount } = require('../support/serverClient');
 

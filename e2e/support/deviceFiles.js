@@ -27,12 +27,8 @@ async function waitForDeviceFile(page, pathSuffix, text = '') {
   await expect.poll(hasFile, { message: `${pathSuffix} contains "${text}"` }).toBe(true);
 }
 
-/** Waits until a cold start without a connection would find the account and its children. */
-async function waitForStoredProfile(page) {
-  for (const queryKey of ['["account"]', '["children"]']) {
-    await waitForDeviceFile(page, 'queryCache.json', queryKey);
-  }
-}
+/** Waits until a cold start without a connection would find the children's profiles. */
+const waitForStoredProfile = (page) => waitForDeviceFile(page, 'queryCache.json', '["children"]');
 
 /** Waits until a cold start without a connection would find `creation` and its pages. */
 async function waitForDownload(page, creation) {

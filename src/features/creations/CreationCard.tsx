@@ -32,10 +32,11 @@ interface CreationCardProps {
   isSelected?: boolean;
 }
 
-function describeStatus(creation: Creation): string {
+function describeStatus(creation: Creation, childName: string | undefined): string {
   if (isInProgress(creation)) return 'Drawing…';
   if (creation.status === 'failed') return 'Didn’t finish';
-  return dateFormat.format(new Date(creation.createdAt));
+  const date = dateFormat.format(new Date(creation.createdAt));
+  return childName ? `${date} · ${childName}` : date;
 }
 
 function CardPicture({ creation }: { creation: Creation }) {
@@ -104,12 +105,12 @@ export function CreationCard({
   isSelected,
 }: CreationCardProps) {
   const { title } = creation;
-  const status = describeStatus(creation);
   const { data: children = [] } = useChildren();
   const child =
     showsChild && children.length > 1
       ? children.find(({ id }) => id === creation.childId)
       : undefined;
+  const status = describeStatus(creation, child?.name);
   const isSelecting = isSelected !== undefined;
   const stateClasses = isSelected
     ? 'border-selected-border bg-selected-fill'
@@ -120,7 +121,7 @@ export function CreationCard({
       <Pressable
         testID="creation-card"
         role={isSelecting ? 'checkbox' : 'button'}
-        aria-label={[title, status, child?.name].filter(Boolean).join(', ')}
+        aria-label={`${title}, ${status}`}
         aria-checked={isSelected}
         onPress={onPress}
         onLongPress={onLongPress}
@@ -142,7 +143,7 @@ export function CreationCard({
             color={creation.status === 'failed' ? 'error' : 'muted'}
             numberOfLines={1}
           >
-            {child ? `${status} · ${child.name}` : status}
+            {status}
           </Text>
         </View>
         {isSelecting && (

@@ -41,7 +41,11 @@ export function ChildSwitcher({ profiles }: { profiles: Child[] }) {
                 Age {age}
               </Text>
             </View>
-            {isSelected && <Pencil size={15} strokeWidth={2.5} color={colors.muted} />}
+            {isSelected && (
+              <View>
+                <Pencil size={15} strokeWidth={2.5} color={colors.muted} />
+              </View>
+            )}
           </Pressable>
         );
       })}

@@ -42,18 +42,19 @@ export function usePhotoPicker(
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const [busyOrigin, setBusyOrigin] = useState<PhotoOrigin | null>(null);
 
-  async function completePick(pick: Promise<PickResult>): Promise<void> {
-    try {
-      const result = await pick.finally(() => onOpenChange(false));
-      if (result.status === 'denied') setProblem('cameraDenied');
-      if (result.status !== 'picked') return;
-      const photo = await validatePhoto(photoEditor, result.photo);
-      if (typeof photo === 'string') setProblem(photo);
-      else await onPhoto(photo);
-    } catch {
-      setProblem('unreadable');
-    }
+  async function acceptResult(result: PickResult): Promise<void> {
+    if (result.status === 'denied') setProblem('cameraDenied');
+    if (result.status !== 'picked') return;
+    const photo = await validatePhoto(photoEditor, result.photo);
+    if (typeof photo === 'string') setProblem(photo);
+    else await onPhoto(photo);
   }
+
+  const completePick = (pick: Promise<PickResult>) =>
+    pick
+      .finally(() => onOpenChange(false))
+      .then(acceptResult)
+      .catch(() => setProblem('unreadable'));
 
   async function pickPhoto(origin: PhotoOrigin): Promise<void> {
     if (busyOrigin || !(await requireParentInChildMode())) return;
