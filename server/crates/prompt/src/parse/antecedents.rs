@@ -117,9 +117,19 @@ impl Discourse<'_> {
 
     /// The characters who have been mentioned in a role of their own.
     pub fn list_characters(&self) -> Vec<Referent> {
+        let is_only_owner = |referent: &Referent| {
+            let occurrences = self
+                .history
+                .iter()
+                .filter(|occurrence| occurrence.referent == *referent);
+            let roles: Vec<GrammaticalRole> =
+                occurrences.map(|occurrence| occurrence.role).collect();
+            !roles.is_empty() && roles.iter().all(|role| *role == GrammaticalRole::Owner)
+        };
         let cast = self.parsed.cast.iter().enumerate();
         cast.filter(|(_, member)| member.is_in_prompt)
             .map(|(index, _)| Referent::Cast(index))
+            .filter(|referent| !is_only_owner(referent))
             .collect()
     }
 
@@ -163,7 +173,7 @@ impl Discourse<'_> {
             let salience = match occurrence.role {
                 GrammaticalRole::Subject => SUBJECT_SALIENCE,
                 GrammaticalRole::Object => OBJECT_SALIENCE,
-                GrammaticalRole::Other => OTHER_SALIENCE,
+                GrammaticalRole::Other | GrammaticalRole::Owner => OTHER_SALIENCE,
             };
             let age = (self.clause_number - occurrence.clause_number) as i32;
             let is_reflexive = self.is_reflexive(occurrence.referent, position);

@@ -43,7 +43,7 @@ impl Discourse<'_> {
         let owner_figure = owner_index.map(|owner| self.parsed.cast[owner].figure.clone());
         let member = &mut self.parsed.cast[index];
         member.is_in_prompt = true;
-        self.has_third_person_child |= member.is_child;
+        self.has_third_person_child |= member.is_child || is_offspring(phrase);
         member.owner_index = member.owner_index.or(owner_index);
         if member.name.is_none() {
             member.name = phrase.name.clone();

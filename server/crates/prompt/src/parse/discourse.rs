@@ -89,8 +89,10 @@ impl<'a> Position<'a> {
 pub enum GrammaticalRole {
     Subject,
     Object,
-    /// After a preposition, or an owner.
+    /// After a preposition.
     Other,
+    /// The owner of an object: "Mum" in "borrows Mum's shoes".
+    Owner,
 }
 
 /// One mention of a referent, as a candidate antecedent.
@@ -249,7 +251,7 @@ impl<'a> Discourse<'a> {
         };
         let role = match position {
             Position::Subject { .. } | Position::Fragment => GrammaticalRole::Subject,
-            Position::Owner if self.is_in_clause => GrammaticalRole::Other,
+            Position::Owner if self.is_in_clause => GrammaticalRole::Owner,
             Position::Owner => GrammaticalRole::Object,
             // "looks for the key" has the key as its object.
             Position::After("for") if self.clause_referents == self.subject.referents => {

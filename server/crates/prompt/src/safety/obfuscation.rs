@@ -94,10 +94,11 @@ fn find_blocked_word(typed_word: &str) -> Option<String> {
         .find(|form| is_disguise_of(&letters, form));
     // A rule can also depend on an ordinary word: "f1reworks".
     let decoded_word = String::from_iter(&letters).replace(WILDCARD, "i");
-    let has_digit = typed_word.contains(|character: char| character.is_ascii_digit());
+    let has_substitution = typed_word
+        .contains(|character: char| character.is_ascii_digit() || "@$".contains(character));
     blocked_form
         .cloned()
-        .or((has_digit && LEXICON.is_known(&decoded_word)).then_some(decoded_word))
+        .or((has_substitution && LEXICON.is_known(&decoded_word)).then_some(decoded_word))
 }
 
 fn decode_symbol(character: char) -> Option<char> {
