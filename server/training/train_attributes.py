@@ -1,7 +1,7 @@
 """Trains face_attributes.onnx: the MediaPipe face mesh encoder with a classifier.
 
 Input: a 128 px RGB crop in 0..1, from the top of the forehead to just below the chin.
-Output: logits for glasses, beard, mustache, child and feminine features.
+Output: a logit for each of `ATTRIBUTE_NAMES`.
 """
 
 import argparse
@@ -23,13 +23,17 @@ from paths import LABELS_DIRECTORY, MODELS_DIRECTORY
 from training_loop import configure_training, export_network, stack_images, train_network
 
 CROP_SIDE = 128
-ATTRIBUTE_NAMES = ("glasses", "beard", "mustache", "child", "feminine")
-LABELLED_BATCH_SIZE = 5
-UNLABELLED_BATCH_SIZE = 11
+LABELLED_NAMES = ("glasses", "beard", "mustache", "hat", "cap", "beanie", "headscarf", "cropped")
+ATTRIBUTE_NAMES = (*LABELLED_NAMES, "feminine", "under_3", "under_10", "under_20", "under_50")
+AGE_LIMITS = (3, 10, 20, 50)
+LABELLED_BATCH_SIZE = 10
+UNLABELLED_BATCH_SIZE = 22
 HEAD_LEARNING_RATE = 2e-3
 VALIDATION_INTERVAL = 8
-# Target of the child logit by FairFace age group. Spreadsheet exports of its labels turn two groups into dates.
-CHILD_TARGETS = {"0-2": 1.0, "3-9": 1.0, "03-Sep": 1.0, "10-19": 0.5, "Oct-19": 0.5}
+UNLABELLED_VALIDATION_COUNT = 1000
+CHILD_REPEAT_COUNT = 2
+# The lowest age of the FairFace groups that do not start with it. Spreadsheet exports turn two groups into dates.
+LOWEST_AGES = {"03-Sep": 3, "Oct-19": 10, "more than 70": 70}
 
 
 @dataclass(frozen=True)
@@ -45,12 +49,14 @@ class AttributeNetwork(nn.Module):
         self.encoder = Encoder(MODELS_DIRECTORY / "face_landmark.onnx", ["n52"], last_frozen_name="n10")
         self.head = nn.Sequential(
             nn.BatchNorm2d(128),
-            build_block(128, 48, 1),
-            build_block(48, 48),
+            build_block(128, 96),
+            build_block(96, 96),
+            nn.MaxPool2d(2),
+            build_block(96, 128),
             nn.AvgPool2d(2),
             nn.Flatten(),
-            nn.Dropout(0.3),
-            nn.Linear(48 * 4 * 4, len(ATTRIBUTE_NAMES)),
+            nn.Dropout(0.2),
+            nn.Linear(128 * 2 * 2, len(ATTRIBUTE_NAMES)),
         )
 
     def forward(self, images: torch.Tensor) -> torch.Tensor:
@@ -64,18 +70,18 @@ def load_examples(directory: Path) -> tuple[list[Example], list[Example]]:
     labelled, unlabelled = [], []
     with (directory / "fairface_label_train.csv").open() as file:
         for row in csv.DictReader(file):
-            path, child = directory / row["file"], CHILD_TARGETS.get(row["age"], 0.0)
-            feminine = float(row["gender"] == "Female")
+            path, feminine = directory / row["file"], float(row["gender"] == "Female")
+            age = LOWEST_AGES.get(row["age"]) or int(row["age"].split("-")[0])
+            known = (feminine, *(float(age < limit) for limit in AGE_LIMITS))
             if row["file"] in labels:
-                values = [float(labels[row["file"]][name] or "nan") for name in ATTRIBUTE_NAMES[:3]]
-                labelled.append(Example(path, (*values, child, feminine)))
+                values = [float(labels[row["file"]][name] or "nan") for name in LABELLED_NAMES]
+                labelled.append(Example(path, (*values, *known)))
             elif path.exists():
-                facial_hair = 0.0 if child == 1 or feminine else np.nan
-                # Few young children wear glasses, so a missing label is close to 0.
-                glasses = 0.02 if child == 1 else np.nan
-                unlabelled += [Example(path, (glasses, facial_hair, facial_hair, child, feminine))] * (
-                    3 if child == 1 else 1
-                )
+                is_child = age < 10
+                facial_hair = 0.0 if is_child or feminine else np.nan
+                values = [facial_hair if name in ("beard", "mustache") else np.nan for name in LABELLED_NAMES]
+                example = Example(path, (*values, *known))
+                unlabelled += [example] * (CHILD_REPEAT_COUNT if is_child else 1)
     return labelled, unlabelled
 
 
@@ -84,7 +90,7 @@ def load_crop(path: Path) -> np.ndarray:
 
 
 def augment_crop(crop: np.ndarray) -> np.ndarray:
-    matrix = cv2.getRotationMatrix2D((CROP_SIDE / 2,) * 2, random.gauss(0, 6), random.uniform(0.88, 1.1))
+    matrix = cv2.getRotationMatrix2D((CROP_SIDE / 2,) * 2, random.gauss(0, 6), random.uniform(0.85, 1.15))
     matrix[:, 2] += np.random.uniform(-7, 7, 2)
     crop = cv2.warpAffine(crop, matrix, (CROP_SIDE, CROP_SIDE), borderMode=cv2.BORDER_REPLICATE)
     if random.random() < 0.4:
@@ -100,7 +106,7 @@ def compute_loss(network: AttributeNetwork, examples: list[Example]) -> torch.Te
 
 @torch.no_grad()
 def report_errors(network: AttributeNetwork, examples: list[Example]) -> None:
-    is_predicted = network.eval()(stack_images([load_crop(example.path) for example in examples])) > 0
+    is_predicted = torch.cat([network.eval()(stack_images([load_crop(example.path)])) for example in examples]) > 0
     targets = torch.tensor([example.targets for example in examples])
     for index, name in enumerate(ATTRIBUTE_NAMES):
         positives, negatives = (is_predicted[targets[:, index] == value, index] for value in (1, 0))
@@ -110,13 +116,15 @@ def report_errors(network: AttributeNetwork, examples: list[Example]) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
-    parser.add_argument("--cpu-seconds", type=float, default=480)
+    parser.add_argument("--cpu-seconds", type=float, default=2400)
     arguments = parser.parse_args()
     configure_training()
     labelled, unlabelled = load_examples(arguments.data_directory / "fairface")
-    validation = labelled[::VALIDATION_INTERVAL] + list(dict.fromkeys(unlabelled[:300]))
-    labelled = [example for example in labelled if example not in validation]
-    unlabelled = unlabelled[303:]
+    validation = list(dict.fromkeys(labelled[::VALIDATION_INTERVAL] + unlabelled[:UNLABELLED_VALIDATION_COUNT]))
+    validation_paths = {example.path for example in validation}
+    labelled, unlabelled = (
+        [example for example in examples if example.path not in validation_paths] for examples in (labelled, unlabelled)
+    )
     network = AttributeNetwork().to(memory_format=torch.channels_last)
     train_network(
         network,

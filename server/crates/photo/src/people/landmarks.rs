@@ -2,7 +2,7 @@
 //!
 //! Pairs list the side on the viewer's left first.
 
-use kurbo::{Affine, Point};
+use kurbo::{Affine, Point, Vec2};
 
 pub const FOREHEAD_TOP: usize = 10;
 pub const NOSE_TIP: usize = 4;
@@ -67,8 +67,13 @@ pub const LIPS: LipIndices = LipIndices {
     outer_lower: [61, 146, 91, 181, 84, 17, 314, 405, 321, 375, 291],
 };
 
-const ADULT_CHIN_Y: f64 = 0.66;
-const CHILD_CHIN_Y: f64 = 0.56;
+const ADULT_CHIN_Y: f64 = 0.67;
+const CHILD_CHIN_Y: f64 = 0.575;
+const BABY_CHIN_Y: f64 = 0.52;
+/// The distance, in face sizes, over which a landmark moves its surroundings.
+const INFLUENCE_RADIUS: f64 = 0.18;
+/// The weight of staying in place, against a landmark at distance 0.
+const REST_WEIGHT: f64 = 0.2;
 
 /// A face, turned toward the viewer if the photo shows it from far aside, above or below.
 ///
@@ -83,6 +88,8 @@ pub struct FaceLandmarks {
     /// Maps face coordinates to photo pixels.
     pub to_photo: Affine,
     pub photographed_yaw: f64,
+    /// `points` as the photo shows them, in face coordinates.
+    pub photographed_points: Vec<Point>,
     /// The point between the eyes as the photo shows it, in face coordinates.
     pub photographed_eyes: Point,
     pub photographed_chin: Point,
@@ -105,10 +112,14 @@ impl FaceLandmarks {
         y.atan2(x)
     }
 
-    /// Shortens the nose and the chin, the more the greater the `youth` (0 to 1).
-    pub fn soften_proportions(&self, youth: f64) -> Self {
-        let target_chin_y = ADULT_CHIN_Y + (CHILD_CHIN_Y - ADULT_CHIN_Y) * youth;
-        let factor = (target_chin_y / self.points[CHIN].y).clamp(0.8, 1.05);
+    /// Shortens the nose and the chin, the more the greater `youth` and `infancy` (0 to 1) are.
+    pub fn soften_proportions(&self, youth: f64, infancy: f64) -> Self {
+        let target_chin_y = ADULT_CHIN_Y
+            + (CHILD_CHIN_Y - ADULT_CHIN_Y) * youth
+            + (BABY_CHIN_Y - CHILD_CHIN_Y) * infancy;
+        let factor = (target_chin_y / self.points[CHIN].y)
+            .powf(0.85)
+            .clamp(0.76, 1.05);
         let points = self
             .points
             .iter()
@@ -117,6 +128,20 @@ impl FaceLandmarks {
             points: points.collect(),
             ..self.clone()
         }
+    }
+
+    /// Returns the offset from `point` on or around the drawn face to the same spot in the photo.
+    pub fn measure_displacement(&self, point: Point) -> Vec2 {
+        let indices = FACE_SIDES.iter().flatten().step_by(2);
+        let brows = EYES.iter().flat_map(|eye| eye.brow_top.iter().step_by(2));
+        let (mut sum, mut total_weight) = (Vec2::ZERO, REST_WEIGHT);
+        for &index in indices.chain(brows) {
+            let distance = point.distance(self.points[index]) / INFLUENCE_RADIUS;
+            let weight = (-0.5 * distance * distance).exp();
+            sum += (self.photographed_points[index] - self.points[index]) * weight;
+            total_weight += weight;
+        }
+        sum / total_weight
     }
 
     pub fn select_points(&self, indices: &[usize]) -> Vec<Point> {

@@ -1,24 +1,26 @@
 //! Arranges the people in a picture and crops it. Lengths are in face sizes unless noted.
 
-use kurbo::{Point, Rect};
+use kurbo::{Point, Rect, Vec2};
 
 use super::analysis::hat::Brim;
 use super::analysis::portrait::Person;
-use crate::curve::{compute_bounds, normalize_vector, transform_points};
+use crate::curve::{compute_bounds, list_corners, normalize_vector, transform_points};
 use crate::framing::{CroppedSides, Framing};
 
-/// The range of the horizontal distance between neighboring heads at the same height.
-const MINIMUM_HEAD_SPACING: f64 = 1.2;
-const MAXIMUM_HEAD_SPACING: f64 = 1.4;
-/// The largest difference in height between a head and the group's mean.
+/// The half axes of the ellipse around a head that holds no other head's center.
+const HEAD_CLEARANCE: Vec2 = Vec2::new(1.22, 1.4);
+/// The range of the horizontal distance between neighboring heads.
+const MINIMUM_HEAD_SPACING: f64 = 0.6;
+const MAXIMUM_HEAD_SPACING: f64 = 1.35;
+/// A head keeps this share of its height above the group's mean, up to the maximum.
+const HEAD_RISE_SHARE: f64 = 0.7;
 const MAXIMUM_HEAD_RISE: f64 = 0.5;
 /// The range of the distance from the lowest head's center to the bottom of the picture.
 const MINIMUM_BUST_LENGTH: f64 = 1.7;
 const MAXIMUM_BUST_LENGTH: f64 = 2.3;
 const PAGE_ASPECT_RATIO: f64 = 1.4;
 /// A group with more people stands in two rows, so that the faces stay large.
-const MAXIMUM_ROW_LENGTH: usize = 4;
-const ROW_SPACING: f64 = 1.35;
+const MAXIMUM_ROW_LENGTH: usize = 6;
 
 /// Evens out the sizes of a group's heads and moves them close together, in the photographed order.
 pub fn arrange_group(people: &mut [Person]) {
@@ -31,43 +33,61 @@ pub fn arrange_group(people: &mut [Person]) {
         .iter()
         .map(|person| person.center.to_vec2() / count)
         .fold(Point::ZERO, |sum, term| sum + term);
-    let mut members: Vec<&mut Person> = people.iter_mut().collect();
-    members.sort_by(|left, right| left.center.y.total_cmp(&right.center.y));
-    let row_length = if members.len() > MAXIMUM_ROW_LENGTH {
-        members.len().div_ceil(2)
+    people.sort_by(|left, right| left.center.x.total_cmp(&right.center.x));
+    let photographed: Vec<Vec2> = people
+        .iter()
+        .map(|person| (person.center - middle) / size)
+        .collect();
+    let offsets = if people.len() > MAXIMUM_ROW_LENGTH {
+        stack_heads(&photographed)
     } else {
-        members.len()
+        space_heads(&photographed)
     };
-    let has_two_rows = row_length < members.len();
-    for (row_index, row) in members.chunks_mut(row_length).enumerate() {
-        row.sort_by(|left, right| left.center.x.total_cmp(&right.center.x));
-        let photographed: Vec<f64> = row.iter().map(|person| person.center.x / size).collect();
-        let positions = space_heads(&photographed);
-        let width = positions.last().copied().unwrap_or(0.0);
-        for (person, position) in row.iter_mut().zip(positions) {
-            let rise =
-                ((person.center.y - middle.y) / size).clamp(-MAXIMUM_HEAD_RISE, MAXIMUM_HEAD_RISE);
-            let y = if has_two_rows {
-                row_index as f64 * ROW_SPACING + 0.15 * rise
-            } else {
-                rise
-            };
-            person.center = middle + (size * (position - width / 2.0), size * y);
-            person.size = person.size.midpoint(size).clamp(0.85 * size, 1.1 * size);
-        }
+    let width = offsets.last().map_or(0.0, |offset| offset.x);
+    for (person, offset) in people.iter_mut().zip(offsets) {
+        person.center = middle + (offset - Vec2::new(width / 2.0, 0.0)) * size;
+        person.size = person.size.midpoint(size).clamp(0.85 * size, 1.1 * size);
+        person.typical_size = size;
     }
 }
 
-/// Returns the distance of each head from the first, for the ascending `photographed` positions.
-fn space_heads(photographed: &[f64]) -> Vec<f64> {
-    let gaps = photographed
-        .windows(2)
-        .map(|pair| (pair[1] - pair[0]).clamp(MINIMUM_HEAD_SPACING, MAXIMUM_HEAD_SPACING));
-    let positions = gaps.scan(0.0, |position, gap| {
-        *position += gap;
-        Some(*position)
-    });
-    [0.0].into_iter().chain(positions).collect()
+/// Moves heads, given from left to right, until they are close but do not overlap. The first is at x = 0.
+fn space_heads(photographed: &[Vec2]) -> Vec<Vec2> {
+    let mut spaced: Vec<Vec2> = Vec::new();
+    for (index, head) in photographed.iter().enumerate() {
+        let y = (HEAD_RISE_SHARE * head.y).clamp(-MAXIMUM_HEAD_RISE, MAXIMUM_HEAD_RISE);
+        let beside_previous = spaced.last().map_or(0.0, |previous| {
+            let gap = head.x - photographed[index - 1].x;
+            previous.x + gap.clamp(MINIMUM_HEAD_SPACING, MAXIMUM_HEAD_SPACING)
+        });
+        let clear_positions = spaced.iter().map(|other| {
+            let rise = (y - other.y) / HEAD_CLEARANCE.y;
+            other.x + HEAD_CLEARANCE.x * (1.0 - rise * rise).max(0.0).sqrt()
+        });
+        spaced.push(Vec2::new(
+            clear_positions.fold(beside_previous, f64::max),
+            y,
+        ));
+    }
+    spaced
+}
+
+/// Puts the upper half of the heads, given from left to right, in a row behind the others.
+fn stack_heads(photographed: &[Vec2]) -> Vec<Vec2> {
+    let mut indices: Vec<usize> = (0..photographed.len()).collect();
+    indices.sort_by(|&left, &right| photographed[left].y.total_cmp(&photographed[right].y));
+    let mut stacked = photographed.to_vec();
+    for (row, row_index) in indices
+        .chunks_mut(photographed.len().div_ceil(2))
+        .zip([0.0, 1.0])
+    {
+        row.sort_unstable();
+        for (column, &index) in row.iter().enumerate() {
+            let x = (column as f64 + row_index / 2.0) * MAXIMUM_HEAD_SPACING;
+            stacked[index] = Vec2::new(x, row_index * HEAD_CLEARANCE.y);
+        }
+    }
+    stacked
 }
 
 /// Returns the framing in photo pixels: the whole of a standing figure, and otherwise a bust.
@@ -93,19 +113,10 @@ pub fn frame_people(people: &[Person]) -> Framing {
             .map(|person| person.center.y + (length - 0.2 * person.attributes.youth) * person.size)
             .fold(f64::MIN, f64::max)
     };
-    let raised_elbows = people.iter().flat_map(|person| {
-        let raised_arms = person
-            .body
-            .arms
-            .iter()
-            .filter(|arm| arm.joints[2].y < arm.joints[1].y + 0.3);
-        raised_arms.map(|arm| {
-            person.center.y + (arm.joints[1].y.max(arm.joints[2].y) + 0.55) * person.size
-        })
-    });
-    let minimum_bottom = raised_elbows.fold(find_bottom(MINIMUM_BUST_LENGTH), f64::max);
-    let bounds = enclose(find_bottom(MINIMUM_BUST_LENGTH + 0.3).max(minimum_bottom));
-    let is_landscape = bounds.width() > 0.92 * (minimum_bottom - bounds.y0);
+    let minimum_bottom = find_bottom(MINIMUM_BUST_LENGTH);
+    let bounds = enclose(find_bottom(MINIMUM_BUST_LENGTH + 0.3));
+    let is_landscape =
+        bounds.width() > if people.len() > 1 { 0.75 } else { 1.1 } * (minimum_bottom - bounds.y0);
     // A nearly square group gets larger faces on a landscape page, so it is widened into one.
     let padding = if is_landscape {
         (1.22 * (minimum_bottom - bounds.y0) - bounds.width()).max(0.0) / 2.0
@@ -137,12 +148,10 @@ pub fn frame_people(people: &[Person]) -> Framing {
 
 /// Returns points around the head and the limbs, in photo pixels.
 fn list_extremes(person: &Person) -> Vec<Point> {
-    let mut head = person.hairstyle.crown.clone();
-    if person.hairstyle.is_tied_back {
-        let (top, left, right) = (head[head.len() / 2], head[0], head[head.len() - 1]);
-        head.extend([top - (0.0, 0.22), left - (0.22, 0.0), right + (0.22, 0.0)]);
+    let mut head = person.hairstyle.contour.clone();
+    if person.hairstyle.tied_hair.is_some() {
+        head.extend(list_corners(compute_bounds(&head).inflate(0.2, 0.12)));
     }
-    head.extend((0..2).flat_map(|side| person.hairstyle.build_side_edge(&person.skull, side)));
     if let Some(hat) = person.hat {
         let half_width = if let Brim::Full(half_width) = hat.brim {
             half_width
@@ -189,10 +198,16 @@ mod tests {
 
     proptest! {
         #[test]
-        fn spaced_heads_neither_overlap_nor_drift_apart(mut photographed in prop::collection::vec(0.0..20.0, 2..6)) {
-            photographed.sort_by(f64::total_cmp);
-            let allowed = MINIMUM_HEAD_SPACING - 1e-9..MAXIMUM_HEAD_SPACING + 1e-9;
-            prop_assert!(space_heads(&photographed).windows(2).all(|pair| allowed.contains(&(pair[1] - pair[0]))));
+        fn spaced_heads_do_not_overlap(heads in prop::collection::vec((0.0..20.0, -1.0..1.0), 2..8)) {
+            let mut heads: Vec<Vec2> = heads.into_iter().map(Vec2::from).collect();
+            heads.sort_by(|left, right| left.x.total_cmp(&right.x));
+            let spaced = space_heads(&heads);
+            for (index, head) in spaced.iter().enumerate() {
+                for other in &spaced[..index] {
+                    let offset = *head - *other;
+                    prop_assert!((offset.x / HEAD_CLEARANCE.x).hypot(offset.y / HEAD_CLEARANCE.y) > 0.999);
+                }
+            }
         }
     }
 }

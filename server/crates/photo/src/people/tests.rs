@@ -15,6 +15,7 @@ use super::analysis::outfit::Outfit;
 use super::analysis::portrait::Person;
 use super::analysis::segmentation::Segmentation;
 use super::analysis::skull::Skull;
+use super::analysis::tied_hair::TiedHair;
 use super::drawing::draw_people;
 use super::landmarks::FaceLandmarks;
 use super::layout::{arrange_group, frame_people};
@@ -60,13 +61,13 @@ fn measure_person(attributes: FaceAttributes, get_class: impl Fn(Point) -> Class
         },
         |_| 50.0,
     );
-    let face = AVERAGE_FACE.soften_proportions(attributes.youth);
+    let face = AVERAGE_FACE.soften_proportions(attributes.youth, attributes.infancy);
     let skull = Skull::from_landmarks(&face, attributes.youth);
-    let hat = Hat::find(&head, &face, &skull);
+    let hat = Hat::find(&head, &face, &skull, &attributes.headwear);
     Person {
         hairstyle: Hairstyle::measure(&head, &face, &skull, &attributes, hat.is_some()),
-        outfit: Outfit::recognize(&head, &attributes),
-        body: Body::build_upright(None, 0.0, attributes.youth),
+        outfit: Outfit::recognize(&head, &attributes, false),
+        body: Body::build_upright(None, 0.0, attributes.youth, attributes.infancy),
         face,
         attributes,
         skull,
@@ -74,6 +75,8 @@ fn measure_person(attributes: FaceAttributes, get_class: impl Fn(Point) -> Class
         roll: 0.0,
         center: Point::ZERO,
         size: 100.0,
+        typical_size: 100.0,
+        has_sunglasses: false,
     }
 }
 
@@ -106,19 +109,16 @@ fn blank_photo_has_no_people() {
 
 #[test]
 fn hair_below_the_jaw_is_long() {
-    assert!(
-        measure_person_with_hair(FaceAttributes::default(), 1.2)
-            .hairstyle
-            .is_long()
-    );
+    let hairstyle = measure_person_with_hair(FaceAttributes::default(), 1.2).hairstyle;
+    assert!(hairstyle.get_length() > 1.0);
 }
 
 #[test]
 fn hair_above_the_ears_is_short() {
     assert!(
-        !measure_person_with_hair(FaceAttributes::default(), 0.0)
+        measure_person_with_hair(FaceAttributes::default(), 0.0)
             .hairstyle
-            .is_long()
+            .is_short()
     );
 }
 
@@ -126,12 +126,56 @@ fn hair_above_the_ears_is_short() {
 fn skin_on_the_crown_is_a_bald_head() {
     let person = measure_person(FaceAttributes::default(), |point| {
         if point.to_vec2().hypot() < 0.58 {
-            Class::Skin
+            Class::Face
         } else {
             Class::Background
         }
     });
     assert_eq!(person.hairstyle.texture, HairTexture::Bald);
+}
+
+fn measure_girl_with_flat_hair(femininity: f64, is_extra_hair: impl Fn(Point) -> bool) -> Person {
+    let attributes = FaceAttributes {
+        femininity,
+        youth: 1.0,
+        ..FaceAttributes::default()
+    };
+    measure_person(attributes, |point| {
+        let is_on_crown = point.y < 0.0 && (point.x / 0.54).hypot((point.y + 0.06) / 0.66) < 1.0;
+        if is_on_crown || is_extra_hair(point) {
+            Class::Hair
+        } else {
+            Class::Background
+        }
+    })
+}
+
+#[test]
+fn uncertain_femininity_adds_no_ponytail() {
+    assert_eq!(
+        measure_girl_with_flat_hair(0.7, |_| false)
+            .hairstyle
+            .tied_hair,
+        None
+    );
+}
+
+#[test]
+fn bunches_beside_the_crown_are_pigtails() {
+    let person = measure_girl_with_flat_hair(0.7, |point| {
+        (point.x.abs() - 0.62).hypot(point.y + 0.5) < 0.16
+    });
+    assert_eq!(person.hairstyle.tied_hair, Some(TiedHair::Pigtails));
+}
+
+#[test]
+fn long_hair_outweighs_an_uncertain_face() {
+    let attributes = FaceAttributes {
+        femininity: 0.4,
+        ..FaceAttributes::default()
+    };
+    let hairstyle = measure_person_with_hair(attributes, 1.2).hairstyle;
+    assert!(hairstyle.update_femininity(&attributes, false) > 0.8);
 }
 
 #[test]
@@ -206,7 +250,7 @@ proptest! {
 
     #[test]
     fn no_stroke_is_thinner_than_the_level_allows(youth in 0.0..1.0, femininity in 0.0..1.0, has_beard: bool, has_glasses: bool, length in 0.0..1.5) {
-        let attributes = FaceAttributes { has_glasses, has_beard, has_mustache: has_beard, femininity, youth };
+        let attributes = FaceAttributes { has_glasses, has_beard, has_mustache: has_beard, femininity, youth, ..FaceAttributes::default() };
         let minimum_width = LineStyle::from_level(DetailLevel::Medium).minimum_width * crayonberry_page::UNITS_PER_MILLIMETER;
         let shapes = draw_shapes(&[measure_person_with_hair(attributes, length)], DetailLevel::Medium, false);
         prop_assert!(shapes.iter().all(|shape| shape.stroke_width == 0.0 || shape.stroke_width > 0.999 * minimum_width));

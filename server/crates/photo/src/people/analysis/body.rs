@@ -20,9 +20,11 @@ const MINIMUM_LIMB_SUPPORT: f64 = 0.7;
 
 /// Lengths in face sizes, for an adult and for a young child.
 const SHOULDER_Y: [f64; 2] = [1.03, 0.79];
-const MINIMUM_HALF_WIDTH: [f64; 2] = [0.54, 0.42];
-const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.67, 0.5];
-const ARM_RADIUS: [f64; 2] = [0.24, 0.2];
+const BABY_SHOULDER_LIFT: f64 = 0.12;
+const BABY_WIDTH_SHARE: f64 = 0.82;
+const MINIMUM_HALF_WIDTH: [f64; 2] = [0.54, 0.44];
+const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.66, 0.5];
+const ARM_RADIUS: [f64; 2] = [0.23, 0.185];
 const ARM_BONE: [f64; 2] = [1.05, 0.72];
 const LEG_BONE: [f64; 2] = [1.15, 0.72];
 const TRUNK_LENGTH: [f64; 2] = [1.9, 1.3];
@@ -59,7 +61,12 @@ pub struct BodyEvidence<'a> {
 
 impl Body {
     /// Returns an upright body with hanging arms, under a head that is tilted by `roll`.
-    pub fn build_upright(evidence: Option<&BodyEvidence>, roll: f64, youth: f64) -> Self {
+    pub fn build_upright(
+        evidence: Option<&BodyEvidence>,
+        roll: f64,
+        youth: f64,
+        infancy: f64,
+    ) -> Self {
         let blend = |[adult, child]: [f64; 2]| adult + (child - adult) * youth;
         let shoulders = evidence.map(|evidence| {
             evidence
@@ -82,11 +89,12 @@ impl Body {
                 under_chin - MAXIMUM_LEAN / 2.0,
                 under_chin + MAXIMUM_LEAN / 2.0,
             ),
-            blend(SHOULDER_Y),
+            blend(SHOULDER_Y) - BABY_SHOULDER_LIFT * infancy,
         );
         let from_chest = Affine::translate(center.to_vec2())
             * Affine::rotate(tilt.clamp(-MAXIMUM_SHOULDER_TILT, MAXIMUM_SHOULDER_TILT));
-        let half_width = half_width.clamp(blend(MINIMUM_HALF_WIDTH), blend(MAXIMUM_HALF_WIDTH));
+        let half_width = half_width.clamp(blend(MINIMUM_HALF_WIDTH), blend(MAXIMUM_HALF_WIDTH))
+            * (1.0 + (BABY_WIDTH_SHARE - 1.0) * infancy);
         let arms = [0, 1].map(|index| {
             let sign = if index == 0 { -1.0 } else { 1.0 };
             let shoulder = from_chest * Point::new(sign * half_width, SHOULDER_DROP);
@@ -112,11 +120,9 @@ impl Body {
         }
     }
 
-    /// Moves each arm into its photographed pose. In a bust only a raised hand beside the body
-    /// is kept, because a hand across the chest is usually holding something.
+    /// Moves each arm into its photographed pose, unless the hand would cover the face.
     pub fn pose_arms(&mut self, evidence: &BodyEvidence) {
         let bone_length = self.blend_by_age(ARM_BONE);
-        let is_bust = self.legs.is_none();
         for (arm, side) in self.arms.iter_mut().zip(evidence.list_sides()) {
             let posed = evidence.fit_limb(
                 [Joint::Shoulder, Joint::Elbow, Joint::Wrist],
@@ -129,11 +135,9 @@ impl Body {
                 let is_folded =
                     normalize_vector(elbow - shoulder).dot(normalize_vector(wrist - elbow)) < -0.8;
                 !is_folded
-                    && [wrist, fingertip].iter().all(|point| {
-                        point.to_vec2().hypot() > FACE_CLEARANCE
-                            && (!is_bust
-                                || (point.y < shoulder.y + 0.1 && point.x / shoulder.x > 1.6))
-                    })
+                    && [wrist, fingertip]
+                        .iter()
+                        .all(|point| point.to_vec2().hypot() > FACE_CLEARANCE)
             };
             arm.joints = posed.filter(is_clear).unwrap_or(arm.joints);
         }
@@ -234,7 +238,7 @@ mod tests {
     proptest! {
         #[test]
         fn upright_body_has_an_arm_on_each_side_below_the_chin(roll in -0.4..0.4, youth in 0.0..1.0) {
-            let body = Body::build_upright(None, roll, youth);
+            let body = Body::build_upright(None, roll, youth, 0.0);
             let [left, right] = body.arms.map(|arm| arm.joints[0]);
             prop_assert!(left.x < 0.0 && right.x > 0.0 && left.y.min(right.y) > 0.8);
         }

@@ -1,54 +1,280 @@
 //! Measures the outline of the hair in face coordinates, and evens out the segmentation's errors.
 
-use kurbo::Point;
+use kurbo::{Point, Rect};
 
-use super::hairstyle::HairSide;
-use super::segmentation::{Segmentation, list_steps};
+use super::segmentation::{Segmentation, list_grid, list_steps};
 use super::skull::{Skull, list_crown_angles};
-use crate::curve::{Topology, interpolate_spline};
-use crate::people::landmarks::FaceLandmarks;
+use crate::curve::{Topology, smooth_curve};
 use crate::people::models::attributes::FaceAttributes;
 use crate::people::models::parts::Class;
 
-pub const CROWN_RAY_COUNT: usize = 15;
-pub const MINIMUM_THICKNESS: f64 = 0.04;
-const MAXIMUM_THICKNESS: f64 = 0.42;
-const HAIRLINE_COLUMN_COUNT: usize = 11;
-/// A fringe ends above this y, so that the eyes stay free.
-const LOWEST_HAIRLINE_Y: f64 = -0.16;
-const MAXIMUM_LENGTH: f64 = 1.5;
+const CROWN_RAY_COUNT: usize = 19;
+const MINIMUM_THICKNESS: f64 = 0.03;
+const MAXIMUM_THICKNESS: f64 = 0.45;
+/// How far one ray may differ from the median thickness, for short and for long hair.
+const THICKNESS_TOLERANCES: [f64; 2] = [0.06, 0.11];
+/// The share of a ray's thickness that comes from the opposite ray.
+const MIRROR_SHARE: f64 = 0.25;
+const ROW_SPACING: f64 = 0.08;
+const COLUMN_SPACING: f64 = 0.02;
+const MAXIMUM_WIDTH: f64 = 1.0;
+const MAXIMUM_LENGTH: f64 = 1.4;
+/// Narrower hair beside the face is a shadow or a stray lock.
+const MINIMUM_RUN_WIDTH: f64 = 0.06;
+/// An ear interrupts the hair down to this y.
+const EAR_BOTTOM_Y: f64 = 0.33;
+/// Hair that ends above this y does not show beside the neck.
+pub const NAPE_Y: f64 = 0.3;
+/// Hair that ends above this y covers the ears, but does not hang.
+pub const BOB_LENGTH: f64 = 0.5;
+const MAXIMUM_SIDE_THICKNESS: f64 = 0.3;
 /// Beyond this photographed yaw, in radians, the far side of the hair is hidden.
-const HIDDEN_SIDE_YAW: f64 = 0.65;
+pub const HIDDEN_SIDE_YAW: f64 = 0.6;
+/// Shorter hair behind a visible ear is the nape, or is tied.
+const LOOSE_HAIR_LENGTH: f64 = 0.75;
+const CONTOUR_SIGMA: f64 = 0.085;
 
-/// Returns the hair's thickness along each crown ray, and the hair on the left and the right.
-pub fn measure_volume(
-    head: &Segmentation,
-    face: &FaceLandmarks,
-    skull: &Skull,
-    attributes: &FaceAttributes,
-) -> (Vec<f64>, [HairSide; 2]) {
-    let mut sides = [-1.0, 1.0].map(|sign| measure_side(head, skull, sign));
-    let mut thicknesses = measure_thicknesses(head, skull);
-    if face.photographed_yaw.abs() > HIDDEN_SIDE_YAW {
-        // Seen from the side, even short hair reaches the nape.
-        let length = sides[face.get_near_side()].length;
-        let is_short = length < 0.8 - 0.3 * attributes.femininity;
-        sides = [HairSide::from_length(if is_short { 0.0 } else { length }); 2];
-        let typical = compute_median(thicknesses.iter().copied()).unwrap_or(0.0);
-        thicknesses.fill(typical.clamp(0.06, 0.16));
-    }
-    balance_sides(&mut sides, attributes);
-    (thicknesses, sides)
+/// The hair that hangs beside the face. Widths are distances from the center of the skull.
+#[derive(Debug, Clone, Default)]
+pub struct HairSide {
+    /// The width of its outer edge in each row, from `ROW_SPACING` below the eyes.
+    widths: Vec<f64>,
+    /// The width of its inner edge where it ends.
+    pub inner_width: f64,
 }
 
-fn compute_median(values: impl Iterator<Item = f64>) -> Option<f64> {
+impl HairSide {
+    pub fn from_size(length: f64, width: f64) -> Self {
+        Self {
+            widths: vec![width; (length / ROW_SPACING) as usize],
+            inner_width: 0.0,
+        }
+    }
+
+    /// Returns the y at which the hair ends.
+    pub fn get_length(&self) -> f64 {
+        self.widths.len() as f64 * ROW_SPACING
+    }
+
+    fn narrow_to(&self, maximum_width: f64) -> Self {
+        Self {
+            widths: self
+                .widths
+                .iter()
+                .map(|width| width.min(maximum_width))
+                .collect(),
+            ..*self
+        }
+    }
+
+    fn set_length(&mut self, length: f64) {
+        let last_width = self.widths.last().copied().unwrap_or(0.0);
+        self.widths
+            .resize((length / ROW_SPACING).round() as usize, last_width);
+    }
+
+    /// Returns the outer edge on the side of `sign`, from below the temple to the end.
+    fn build_edge(&self, skull: &Skull, sign: f64, temple_width: f64) -> Vec<Point> {
+        let locate = |width: f64, y: f64| Point::new(skull.center.x + sign * width, y);
+        if self.get_length() < NAPE_Y {
+            return vec![
+                locate(skull.radii.x - 0.01, 0.1),
+                locate(skull.radii.x - 0.15, 0.25),
+            ];
+        }
+        // Hair falls, so it widens slowly and stays wider than the neck.
+        let mut previous = temple_width;
+        let rows = smooth_values(&self.widths).into_iter().zip(1..);
+        rows.map(|(width, row)| {
+            let y = f64::from(row) * ROW_SPACING;
+            let taper = if self.get_length() > BOB_LENGTH {
+                0.12
+            } else {
+                0.35
+            };
+            let minimum_width = (skull.radii.x + 0.09 - taper * y).max(previous - 0.06);
+            previous = width
+                .min(previous + 0.03)
+                .min(skull.radii.x + MAXIMUM_SIDE_THICKNESS)
+                .max(minimum_width);
+            locate(previous, y)
+        })
+        .collect()
+    }
+}
+
+/// Returns the hair on the left and on the right.
+pub fn measure_sides(
+    head: &Segmentation,
+    skull: &Skull,
+    photographed_yaw: f64,
+    attributes: &FaceAttributes,
+) -> [HairSide; 2] {
+    let mut sides = [-1.0, 1.0].map(|sign| measure_side(head, skull, sign, attributes.has_beard));
+    // Beside another person, the hair may be theirs or be hidden, so the free side stands for both.
+    let is_own =
+        |side: &HairSide| attributes.femininity > 0.7 && side.get_length() > LOOSE_HAIR_LENGTH;
+    match [-1.0, 1.0].map(|sign| head.get_class(Point::new(sign * 0.8, 0.4)).is_none()) {
+        [true, false] if !is_own(&sides[0]) => sides[0] = sides[1].narrow_to(skull.radii.x + 0.17),
+        [false, true] if !is_own(&sides[1]) => sides[1] = sides[0].narrow_to(skull.radii.x + 0.17),
+        _ => {}
+    }
+    let longer_index = usize::from(sides[1].get_length() > sides[0].get_length());
+    let [longest, shortest] =
+        [longer_index, 1 - longer_index].map(|index| sides[index].get_length());
+    // Short hair reaches the nape when seen from aside, and a dark collar passes for hair.
+    let nape_length = 0.35 + 0.3 * photographed_yaw.abs().min(0.9);
+    let required_length = nape_length + 0.35 * (1.0 - 2.0 * attributes.femininity).max(0.0);
+    let is_ear_free =
+        (0..2).any(|side| sides[side].get_length() > 0.0 && is_ear_visible(head, skull, side));
+    if is_ear_free
+        && longest < LOOSE_HAIR_LENGTH - 0.3 * (attributes.femininity - 0.7).max(0.0) / 0.3
+    {
+        return Default::default();
+    }
+    if longest < required_length && shortest < 0.45 {
+        let covers_ears = !is_ear_free && shortest > 0.15;
+        sides
+            .iter_mut()
+            .for_each(|side| side.set_length(if covers_ears { NAPE_Y } else { 0.0 }));
+        return sides;
+    }
+    let is_far_side_hidden = photographed_yaw.abs() > 0.4 * HIDDEN_SIDE_YAW;
+    if shortest >= NAPE_Y || is_far_side_hidden || longest < LOOSE_HAIR_LENGTH {
+        sides[1 - longer_index].set_length(shortest.max((0.75 * longest).min(0.8)).max(NAPE_Y));
+    }
+    sides
+}
+
+pub fn is_ear_visible(head: &Segmentation, skull: &Skull, side: usize) -> bool {
+    let sign = if side == 0 { -1.0 } else { 1.0 };
+    let x = skull.get_face_edges()[side];
+    let ear = Rect::new(x + sign * 0.02, 0.02, x + sign * 0.09, 0.2);
+    head.measure_share(list_grid(ear), &[Class::Face]) > 0.4
+}
+
+fn measure_side(head: &Segmentation, skull: &Skull, sign: f64, has_beard: bool) -> HairSide {
+    let first_width = if has_beard { skull.radii.x + 0.06 } else { 0.2 };
+    let column_count = ((MAXIMUM_WIDTH - first_width) / COLUMN_SPACING) as usize;
+    let columns: Vec<f64> = list_steps(first_width, MAXIMUM_WIDTH, column_count.max(2)).collect();
+    let mut side = HairSide::default();
+    let mut previous = (0.2, skull.radii.x + 0.2);
+    for row in 1..=(MAXIMUM_LENGTH / ROW_SPACING) as usize {
+        let y = row as f64 * ROW_SPACING;
+        let locate = |width: f64| Point::new(skull.center.x + sign * width, y);
+        let is_hair = |width: &f64| head.has_class(locate(*width), &[Class::Hair]);
+        let run = columns
+            .split(|width| !is_hair(width))
+            .filter_map(|run| Some((*run.first()?, *run.last()?)))
+            .find(|&(inner, outer)| {
+                outer - inner >= MINIMUM_RUN_WIDTH - COLUMN_SPACING
+                    && inner < previous.1 + COLUMN_SPACING
+                    && outer > previous.0 - COLUMN_SPACING
+            });
+        match run {
+            Some((inner, outer)) => {
+                side.widths.resize(row, outer);
+                side.inner_width = inner;
+                previous = (inner, outer);
+            }
+            None if y < EAR_BOTTOM_Y => {}
+            None => {
+                // Hair that runs out of the photo goes on a little.
+                let is_cut_off = head
+                    .get_class(locate(previous.0.midpoint(previous.1)))
+                    .is_none();
+                if is_cut_off && side.widths.len() + 1 == row {
+                    side.set_length(side.get_length() + 2.0 * ROW_SPACING);
+                }
+                break;
+            }
+        }
+    }
+    side
+}
+
+/// Returns how far the hair stands out from the skull along each crown ray, from left to right.
+pub fn measure_thicknesses(
+    head: &Segmentation,
+    skull: &Skull,
+    is_long: bool,
+    photographed_yaw: f64,
+) -> Vec<f64> {
+    let measure_ray = |angle: f64| {
+        let is_outside = |&distance: &f64| {
+            !head.has_class(
+                skull.locate(angle, distance),
+                &[Class::Hair, Class::Face, Class::Accessory],
+            )
+        };
+        let thickness = list_steps(-0.06, MAXIMUM_THICKNESS, 44)
+            .find(is_outside)
+            .unwrap_or(MAXIMUM_THICKNESS);
+        // A ray that leaves the photo says nothing, and the head is completed from the other rays.
+        head.get_class(skull.locate(angle, thickness))
+            .map(|_| thickness)
+    };
+    let rays: Vec<Option<f64>> = list_crown_angles(CROWN_RAY_COUNT)
+        .map(measure_ray)
+        .collect();
+    let typical = compute_median(rays.iter().flatten().copied()).unwrap_or(0.08);
+    // From aside, the back of the skull passes for hair.
+    let typical = typical
+        - 0.5
+            * (typical - 0.1).max(0.0)
+            * (photographed_yaw.abs() / HIDDEN_SIDE_YAW).powi(2).min(1.8);
+    let tolerance = THICKNESS_TOLERANCES[usize::from(is_long)];
+    let get_clamped = |index: usize| {
+        rays[index]
+            .or(rays[CROWN_RAY_COUNT - 1 - index])
+            .unwrap_or(typical)
+            .clamp(typical - tolerance, typical + tolerance)
+    };
+    let balanced: Vec<f64> = list_crown_angles(CROWN_RAY_COUNT)
+        .enumerate()
+        .map(|(index, angle)| {
+            let thickness = (1.0 - MIRROR_SHARE) * get_clamped(index)
+                + MIRROR_SHARE * get_clamped(CROWN_RAY_COUNT - 1 - index);
+            if is_long {
+                thickness.max(2.0 * MINIMUM_THICKNESS)
+            } else {
+                // The lowest rays cross the ears.
+                thickness
+                    .min(0.07 + 0.45 * angle.sin())
+                    .max(MINIMUM_THICKNESS)
+            }
+        })
+        .collect();
+    smooth_values(&balanced)
+}
+
+/// Returns the thicknesses of hair that lies close to the skull, as under a hat.
+pub fn list_flat_thicknesses(thickness: f64) -> Vec<f64> {
+    vec![thickness; CROWN_RAY_COUNT]
+}
+
+/// Returns the hair's outer edge, from its left end over the crown to its right end.
+pub fn build_contour(skull: &Skull, thicknesses: &[f64], sides: &[HairSide; 2]) -> Vec<Point> {
+    let crown: Vec<Point> = list_crown_angles(CROWN_RAY_COUNT)
+        .zip(thicknesses)
+        .map(|(angle, &thickness)| skull.locate(angle, thickness))
+        .collect();
+    let [left, right] = [(0, -1.0), (1, 1.0)].map(|(index, sign)| {
+        let temple = crown[index * (CROWN_RAY_COUNT - 1)];
+        sides[index].build_edge(skull, sign, (temple.x - skull.center.x).abs())
+    });
+    let knots: Vec<Point> = left.into_iter().rev().chain(crown).chain(right).collect();
+    smooth_curve(&knots, Topology::Open, CONTOUR_SIGMA)
+}
+
+pub fn compute_median(values: impl Iterator<Item = f64>) -> Option<f64> {
     let mut sorted: Vec<f64> = values.collect();
     sorted.sort_by(f64::total_cmp);
     sorted.get(sorted.len() / 2).copied()
 }
 
 /// Removes spikes and notches from `values` with a median filter, then blurs them.
-fn smooth_values(values: &[f64]) -> Vec<f64> {
+pub fn smooth_values(values: &[f64]) -> Vec<f64> {
     let list_neighbors = |values: &[f64], index: usize| {
         [
             index.saturating_sub(1),
@@ -64,124 +290,6 @@ fn smooth_values(values: &[f64]) -> Vec<f64> {
         .map(|index| list_neighbors(&medians, index))
         .map(|[before, value, after]| (before + 2.0 * value + after) / 4.0)
         .collect()
-}
-
-/// Returns how far the hair stands out from the skull along each crown ray.
-fn measure_thicknesses(head: &Segmentation, skull: &Skull) -> Vec<f64> {
-    let measure_ray = |angle: f64| {
-        let is_outside = |&distance: &f64| {
-            !head.has_class(
-                skull.locate(angle, distance),
-                &[Class::Hair, Class::Face, Class::Skin, Class::Accessory],
-            )
-        };
-        let thickness = list_steps(-0.04, MAXIMUM_THICKNESS, 40)
-            .find(is_outside)
-            .unwrap_or(MAXIMUM_THICKNESS);
-        // A ray that leaves the photo says nothing, and the head is completed from the other rays.
-        head.get_class(skull.locate(angle, thickness))
-            .map(|_| thickness)
-    };
-    let rays: Vec<Option<f64>> = list_crown_angles(CROWN_RAY_COUNT)
-        .map(measure_ray)
-        .collect();
-    let typical = compute_median(rays.iter().flatten().copied()).unwrap_or(0.08);
-    let get_clamped = |index: usize| {
-        rays[index]
-            .unwrap_or(typical)
-            .clamp(typical - 0.08, typical + 0.08)
-    };
-    let balanced: Vec<f64> = (0..CROWN_RAY_COUNT)
-        .map(|index| {
-            (0.7 * get_clamped(index) + 0.3 * get_clamped(CROWN_RAY_COUNT - 1 - index))
-                .max(MINIMUM_THICKNESS)
-        })
-        .collect();
-    smooth_values(&smooth_values(&balanced))
-}
-
-fn measure_side(head: &Segmentation, skull: &Skull, sign: f64) -> HairSide {
-    const COLUMN_COUNT: usize = 36;
-    const MINIMUM_HAIR_COLUMN_COUNT: usize = 5;
-    let find_outer_edge = |y: f64| {
-        let columns = list_steps(0.24, 0.94, COLUMN_COUNT)
-            .filter(|width| head.has_class((skull.center.x + sign * width, y), &[Class::Hair]));
-        columns
-            .clone()
-            .last()
-            .filter(|_| columns.count() >= MINIMUM_HAIR_COLUMN_COUNT)
-    };
-    let mut length = 0.0;
-    for y in list_steps(0.1, MAXIMUM_LENGTH, 15) {
-        // An ear interrupts the hair for a short stretch.
-        if find_outer_edge(y).is_some() && y - length < if length < 0.2 { 0.35 } else { 0.15 } {
-            length = y + 0.04;
-        }
-    }
-    HairSide {
-        length,
-        widths: [0.45, 0.85].map(|share| find_outer_edge(share * length).unwrap_or(0.0)),
-    }
-}
-
-/// Long hair is about as long on both sides; a small difference is an error or a shadow.
-fn balance_sides(sides: &mut [HairSide; 2], attributes: &FaceAttributes) {
-    let longest = sides[0].length.max(sides[1].length);
-    let shortest = sides[0].length.min(sides[1].length);
-    // A beard or a dark collar beside the jaw passes for long hair.
-    let required_length = if attributes.has_beard {
-        0.95
-    } else {
-        0.62 - 0.3 * attributes.femininity
-    };
-    let evidence = shortest + (longest - shortest) * (0.4 + 0.6 * attributes.femininity);
-    for side in sides {
-        if evidence < required_length {
-            side.length = 0.0;
-        } else {
-            side.length = side.length.max((0.8 * longest).clamp(0.42, 1.0));
-        }
-    }
-}
-
-/// Returns the edge of the forehead from left to right.
-pub fn measure_hairline(head: &Segmentation, face: &FaceLandmarks, skull: &Skull) -> Vec<Point> {
-    let [left, right] = skull.get_face_edges();
-    let is_turned = face.photographed_yaw.abs() > HIDDEN_SIDE_YAW;
-    let positions = list_steps(-0.86, 0.86, HAIRLINE_COLUMN_COUNT);
-    let locate_x = |position: f64| left.midpoint(right) + position * (right - left) / 2.0;
-    let measure_column = |position: f64| {
-        let x = if is_turned {
-            face.photographed_eyes.x
-        } else {
-            locate_x(position)
-        };
-        let is_forehead = |y: &f64| {
-            head.get_class(Point::new(x, y + face.photographed_eyes.y))
-                .is_none_or(|class| matches!(class, Class::Face | Class::Skin))
-        };
-        list_steps(-0.1, -0.5, 30)
-            .take_while(is_forehead)
-            .last()
-            .unwrap_or(-0.1)
-    };
-    let heights = smooth_values(&positions.clone().map(measure_column).collect::<Vec<_>>());
-    let columns = positions.zip(heights).map(|(position, y)| {
-        let dome = (1.0 - position.abs().powf(2.6)).sqrt();
-        Point::new(
-            locate_x(position),
-            y.clamp(
-                (0.1 - skull.radii.y) * dome,
-                LOWEST_HAIRLINE_Y * dome.sqrt(),
-            ),
-        )
-    });
-    let knots: Vec<Point> = [Point::new(left, 0.0)]
-        .into_iter()
-        .chain(columns)
-        .chain([Point::new(right, 0.0)])
-        .collect();
-    interpolate_spline(&knots, Topology::Open)
 }
 
 #[cfg(test)]
@@ -214,19 +322,26 @@ mod tests {
     #[test]
     fn side_ends_where_the_hair_ends() {
         let head = segment_hair(|point| Some(point.x.abs() < 0.6 && point.y < 1.05));
-        assert!((measure_side(&head, &build_skull(), 1.0).length - 1.05).abs() < 0.1);
+        assert!((measure_side(&head, &build_skull(), 1.0, false).get_length() - 1.05).abs() < 0.1);
+    }
+
+    #[test]
+    fn long_hair_over_one_shoulder_stays_on_that_side() {
+        let head = segment_hair(|point| Some((0.3..0.6).contains(&point.x) && point.y < 1.2));
+        let sides = measure_sides(&head, &build_skull(), 0.0, &FaceAttributes::default());
+        assert_eq!(sides.map(|side| side.get_length() > 1.0), [false, true]);
     }
 
     #[test]
     fn crown_that_the_photo_cuts_off_is_completed() {
         let head = segment_hair(|point| (point.y > -0.4).then(|| point.to_vec2().hypot() < 0.6));
-        assert!(measure_thicknesses(&head, &build_skull())[CROWN_RAY_COUNT / 2] > 0.1);
+        assert!(measure_thicknesses(&head, &build_skull(), false, 0.0)[CROWN_RAY_COUNT / 2] > 0.1);
     }
 
     #[test]
     fn narrow_spike_is_removed_from_the_crown() {
         let head =
             segment_hair(|point| Some(point.to_vec2().hypot() < 0.6 || point.x.abs() < 0.03));
-        assert!(measure_thicknesses(&head, &build_skull())[CROWN_RAY_COUNT / 2] < 0.14);
+        assert!(measure_thicknesses(&head, &build_skull(), false, 0.0)[CROWN_RAY_COUNT / 2] < 0.14);
     }
 }

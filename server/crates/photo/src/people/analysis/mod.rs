@@ -2,11 +2,15 @@
 
 pub mod body;
 mod colors;
-mod hair_shape;
+pub mod fabric;
+pub mod hair_shape;
+mod hairline;
 pub mod hairstyle;
 pub mod hat;
 pub mod outfit;
 pub mod portrait;
+mod seams;
 pub mod segmentation;
 pub mod skull;
 mod strands;
+pub mod tied_hair;

@@ -8,7 +8,8 @@ use super::hat::Hat;
 use super::outfit::Outfit;
 use super::segmentation::{Segmentation, list_grid};
 use super::skull::Skull;
-use crate::people::landmarks::FaceLandmarks;
+use crate::people::faces::find_missed_face;
+use crate::people::landmarks::{EYES, FaceLandmarks};
 use crate::people::models::attributes::{FaceAttributes, classify_face};
 use crate::people::models::parts::{Class, PartPrediction, fit_window, predict_parts};
 use crate::people::models::pose::{Skeleton, estimate_pose};
@@ -16,8 +17,10 @@ use crate::{Photo, photo::Window};
 
 /// The area that the network sees of one head, in face coordinates.
 const HEAD_AREA: Rect = Rect::new(-1.25, -1.25, 1.25, 1.75);
-const HEAD_INPUT_SIDE: f64 = 192.0;
-const HEAD_GRID_SIDE: usize = 288;
+/// The sides of the network's input and of the grid of classes: for a portrait, and in a large group.
+const HEAD_INPUT_SIDES: [f64; 2] = [192.0, 128.0];
+const HEAD_GRID_SIDES: [usize; 2] = [256, 144];
+const MAXIMUM_SMALL_GROUP_SIZE: usize = 4;
 /// The area around a face where its arms, or its whole body, can be, in face sizes.
 const BUST_AREA: Rect = Rect::new(-2.8, -1.3, 2.8, 4.5);
 const WHOLE_BODY_AREA: Rect = Rect::new(-4.5, -1.3, 4.5, 12.5);
@@ -28,12 +31,15 @@ const MAXIMUM_POSED_COUNT: usize = 2;
 /// A face above this share of the photo's longer side has the detail for a portrait.
 const PORTRAIT_FACE_SHARE: f64 = 0.115;
 /// In radians. A head that is tilted further, as when lying down, is set upright.
-const MAXIMUM_ROLL: f64 = 0.22;
+const MAXIMUM_ROLL: f64 = 0.26;
+const MAXIMUM_LENS_LIGHTNESS_SHARE: f32 = 0.5;
+const FEATURE_CONFIDENCE: f64 = 0.7;
 
 /// One person, ready to draw.
 pub struct Person {
     pub face: FaceLandmarks,
     pub attributes: FaceAttributes,
+    pub has_sunglasses: bool,
     pub skull: Skull,
     pub hairstyle: Hairstyle,
     pub hat: Option<Hat>,
@@ -44,22 +50,21 @@ pub struct Person {
     /// The center of the head and the face size in the picture, in photo pixels.
     pub center: Point,
     pub size: f64,
+    /// The mean face size of the group, by which all its faces get the same kind of features.
+    pub typical_size: f64,
 }
 
 impl Person {
-    /// Whether to draw lashes, slim brows and a slim neck. Long hair adds to the classifier's evidence.
+    /// Whether to draw lashes and lips. In doubt, a face has neither these nor masculine features.
     pub fn has_feminine_features(&self) -> bool {
-        self.attributes.femininity
-            > if self.hairstyle.is_long() {
-                0.35
-            } else if self.hairstyle.is_tied_back {
-                0.5
-            } else if self.hat.is_some() {
-                0.85
-            } else {
-                0.7
-            }
+        !self.attributes.has_mustache && self.attributes.femininity > FEATURE_CONFIDENCE
     }
+
+    /// Whether to draw heavy brows and a thick neck.
+    pub fn has_masculine_features(&self) -> bool {
+        self.attributes.has_mustache || 1.0 - self.attributes.femininity > FEATURE_CONFIDENCE
+    }
+
     /// Returns the transform from body coordinates to the picture.
     pub fn get_body_transform(&self) -> Affine {
         Affine::translate(self.center.to_vec2()) * Affine::scale(self.size)
@@ -94,6 +99,9 @@ pub fn measure_people(photo: &Photo, faces: &[FaceLandmarks]) -> Vec<Person> {
             BODY_INPUT_SIDE.min(48.0 * area.size().max_side() / faces[0].get_size()),
         ),
     );
+    let mut faces = faces.to_vec();
+    faces.extend(find_missed_face(photo, &prediction, &faces));
+    let faces = &faces[..];
     let bodies = Segmentation::new(
         photo,
         &Window::from_bounds(area, BODY_GRID_SIDE),
@@ -126,14 +134,16 @@ fn measure_person(
     if head.measure_share(list_grid(features), &[Class::Face, Class::Skin]) < 0.3 {
         return None;
     }
-    let attributes = classify_face(photo, face);
-    let face = &face.soften_proportions(attributes.youth);
+    let mut attributes = classify_face(photo, face);
+    let face = &face.soften_proportions(attributes.youth, attributes.infancy);
     let skull = Skull::from_landmarks(face, attributes.youth);
-    let hat = Hat::find(&head, face, &skull);
-    let hairstyle = Hairstyle::measure(&head, face, &skull, &attributes, hat.is_some());
+    let aligned_head = head.warp(|point| face.measure_displacement(point));
+    let hat = Hat::find(&aligned_head, face, &skull, &attributes.headwear);
+    let hairstyle = Hairstyle::measure(&aligned_head, face, &skull, &attributes, hat.is_some());
+    attributes.femininity = hairstyle.update_femininity(&attributes, hat.is_some());
 
     let to_photo = Affine::translate(center.to_vec2()) * Affine::scale(size);
-    let is_upright = face.get_roll().abs() < 3.0 * MAXIMUM_ROLL;
+    let is_upright = face.get_roll().abs() < 2.5 * MAXIMUM_ROLL;
     let is_whole_body = shows_whole_body(photo, faces);
     let skeleton = (is_upright && faces.len() <= MAXIMUM_POSED_COUNT)
         .then(|| estimate_pose(photo, face, attributes.youth, is_whole_body, &others))
@@ -146,12 +156,17 @@ fn measure_person(
         segmentation: &segmentation,
     });
     let roll = (0.8 * face.get_roll()).clamp(-MAXIMUM_ROLL, MAXIMUM_ROLL);
-    let mut body = Body::build_upright(evidence.as_ref(), roll, attributes.youth);
-    if let Some(evidence) = evidence.filter(|_| others.is_empty()) {
-        if is_whole_body {
-            body.pose_legs(&evidence);
+    let mut body = Body::build_upright(
+        evidence.as_ref(),
+        roll,
+        attributes.youth,
+        attributes.infancy,
+    );
+    if let Some(evidence) = evidence.filter(|_| is_whole_body) {
+        body.pose_legs(&evidence);
+        if body.legs.is_some() {
+            body.pose_arms(&evidence);
         }
-        body.pose_arms(&evidence);
     }
 
     let chin = face.photographed_chin + Vec2::new(-0.15 * face.photographed_yaw.sin(), 0.0);
@@ -163,9 +178,11 @@ fn measure_person(
     let outfit = Outfit::recognize(
         &head.view_from(Affine::translate(chin.to_vec2()) * upright),
         &attributes,
+        body.arms.iter().any(|arm| arm.is_bare),
     );
     Some(Person {
         face: face.clone(),
+        has_sunglasses: attributes.has_glasses && has_dark_lenses(&head, face),
         attributes,
         skull,
         hairstyle,
@@ -175,6 +192,24 @@ fn measure_person(
         roll,
         center,
         size,
+        typical_size: size,
+    })
+}
+
+/// Whether both eyes and the skin just below them are much darker than the cheeks.
+fn has_dark_lenses(head: &Segmentation, face: &FaceLandmarks) -> bool {
+    EYES.iter().all(|eye| {
+        let measure_lightness = |top: f64, bottom: f64| {
+            let center = face.photographed_points[eye.iris];
+            let area = Rect::new(
+                center.x - 0.06,
+                center.y + top,
+                center.x + 0.06,
+                center.y + bottom,
+            );
+            head.measure_color(&list_grid(area).collect::<Vec<_>>())[0]
+        };
+        measure_lightness(0.0, 0.08) < MAXIMUM_LENS_LIGHTNESS_SHARE * measure_lightness(0.2, 0.26)
     })
 }
 
@@ -189,7 +224,8 @@ fn segment_head(
         to_photo: face.to_photo * window.to_photo,
         ..window
     };
-    let input = place(fit_window(HEAD_AREA, HEAD_INPUT_SIDE));
+    let size_index = usize::from(others.len() >= MAXIMUM_SMALL_GROUP_SIZE);
+    let input = place(fit_window(HEAD_AREA, HEAD_INPUT_SIDES[size_index]));
     let windows = if others.len() < MAXIMUM_POSED_COUNT {
         vec![input, input.mirror()]
     } else {
@@ -203,7 +239,7 @@ fn segment_head(
         predictions.iter().chain([body_prediction]).collect();
     let mut head = Segmentation::new(
         photo,
-        &place(Window::from_bounds(HEAD_AREA, HEAD_GRID_SIDE)),
+        &place(Window::from_bounds(HEAD_AREA, HEAD_GRID_SIDES[size_index])),
         &all_predictions,
     )
     .view_from(face.to_photo);

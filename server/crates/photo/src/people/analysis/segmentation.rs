@@ -1,6 +1,6 @@
 //! The class of each pixel in one area of the photo.
 
-use kurbo::{Affine, Point, Rect};
+use kurbo::{Affine, Point, Rect, Vec2};
 
 use super::colors::apply_color_evidence;
 use crate::people::models::parts::{Class, PartMaps, PartPrediction};
@@ -62,13 +62,48 @@ impl Segmentation {
         }
     }
 
-    /// Turns the points that satisfy `is_erased` into background.
+    /// Returns the segmentation in which each point has what lies `displace` of it away in this one.
+    pub fn warp(&self, displace: impl Fn(Point) -> Vec2) -> Self {
+        // The displacement is smooth and slow to compute, so it is interpolated from a coarse grid.
+        const CELL_SIDE: usize = 8;
+        let (width, height) = (self.classes.width, self.classes.height);
+        let from_cells = self.to_grid.inverse() * Affine::scale(CELL_SIDE as f64);
+        let offsets = Plane::from_points(
+            width.div_ceil(CELL_SIDE),
+            height.div_ceil(CELL_SIDE),
+            |cell| {
+                let point = from_cells * cell;
+                self.to_grid * (point + displace(point)) - self.to_grid * point
+            },
+        );
+        let offsets = [
+            offsets.map(|offset| offset.x as f32),
+            offsets.map(|offset| offset.y as f32),
+        ];
+        let sources = Plane::from_points(width, height, |point| {
+            let cell = (point.to_vec2() / CELL_SIDE as f64).to_point();
+            point
+                + Vec2::new(
+                    offsets[0].sample(cell).into(),
+                    offsets[1].sample(cell).into(),
+                )
+        });
+        Self {
+            to_grid: self.to_grid,
+            lab: self
+                .lab
+                .map_channels(|channel| sources.map(|source| channel.sample(source))),
+            classes: sources.map(|source| self.classes.get_nearest(source)),
+        }
+    }
+
+    /// Makes the class of the points that satisfy `is_erased` unknown.
     pub fn erase(&mut self, is_erased: impl Fn(Point) -> bool) {
         let from_grid = self.to_grid.inverse();
         let erased = Plane::from_points(self.classes.width, self.classes.height, |point| {
             is_erased(from_grid * point)
         });
-        self.classes.paint(&erased, Some(Class::Background));
+        self.classes.paint(&erased, None);
     }
 
     /// Returns `None` outside the photo or the segmented area.

@@ -16,16 +16,18 @@ const STRAND_STEP: f64 = 0.015;
 const STRAND_SPACING: f64 = 0.07;
 const EDGE_CLEARANCE: f64 = 0.04;
 const MINIMUM_STRAND_LENGTH: f64 = 0.13;
-const MAXIMUM_STEP_COUNT: usize = 28;
+/// The most steps to each side of a seed, in long and in short hair.
+const MAXIMUM_STEP_COUNTS: [usize; 2] = [36, 8];
+/// The weight of running along the nearest edge, for hair that nearly does so already.
+const EDGE_WEIGHT: f64 = 1.6;
 const MAXIMUM_STRAND_COUNT: usize = 24;
 /// Coherence is how much neighboring strands agree in direction, from 0 to 1.
 const MAXIMUM_CURLY_COHERENCE: f32 = 0.2;
-const MAXIMUM_WAVY_COHERENCE: f32 = 0.255;
+const MAXIMUM_WAVY_COHERENCE: f32 = 0.29;
 /// In CIELAB lightness units.
-const MAXIMUM_SMOOTH_ROUGHNESS: f32 = 1.4;
-const MINIMUM_WAVY_ROUGHNESS: f32 = 3.0;
+const MINIMUM_WAVY_ROUGHNESS: f32 = 2.3;
 const MINIMUM_CURLY_ROUGHNESS: f32 = 1.25;
-const MAXIMUM_CURLY_LIGHTNESS: f32 = 28.0;
+const MAXIMUM_CURLY_LIGHTNESS: f32 = 60.0;
 /// Coherence needs this many pixels of hair to mean anything.
 const MINIMUM_SAMPLE_COUNT: usize = 200;
 
@@ -34,8 +36,6 @@ pub struct HairFlow {
     pub is_curly: bool,
     /// Whether it has loose ones, if it is also thick.
     pub is_wavy: bool,
-    /// Whether no strands show in it.
-    pub is_smooth: bool,
     /// The cosine and sine of twice the photographed direction, scaled by its coherence.
     orientation: [Plane; 2],
     to_grid: Affine,
@@ -76,7 +76,6 @@ impl HairFlow {
         Self {
             is_curly,
             is_wavy,
-            is_smooth: roughness < MAXIMUM_SMOOTH_ROUGHNESS,
             orientation,
             to_grid: head.to_grid,
             parting,
@@ -84,7 +83,12 @@ impl HairFlow {
     }
 
     /// Returns strands inside `hair_outline` and outside `face_outline`, most prominent first.
-    pub fn trace_strands(&self, hair_outline: &[Point], face_outline: &[Point]) -> Vec<Vec<Point>> {
+    pub fn trace_strands(
+        &self,
+        hair_outline: &[Point],
+        face_outline: &[Point],
+        is_short: bool,
+    ) -> Vec<Vec<Point>> {
         let rasterize = |polygon| {
             Mask::from_polygon(
                 self.orientation[0].width,
@@ -100,19 +104,29 @@ impl HairFlow {
         let measure_depth =
             |point: Point| f64::from(distances.sample(self.to_grid * point)) / scale;
         let is_inside = |point: Point| measure_depth(point) > EDGE_CLEARANCE;
-        let seeds = list_steps(-1.0, 1.5, 50)
-            .flat_map(|y| list_steps(-1.0, 1.0, 50).map(move |x| Point::new(x, y)));
+        let edge_normals = distances.blur(0.05 * scale as f32).compute_gradient();
+        let get_direction = |point: Point| {
+            let [x, y] = edge_normals
+                .each_ref()
+                .map(|plane| f64::from(plane.sample(self.to_grid * point)));
+            self.get_direction(point, Vec2::new(x, y).turn_90())
+        };
+        let step_count = MAXIMUM_STEP_COUNTS[usize::from(is_short)];
+        let follow =
+            |seed, step| follow_direction(seed, step, step_count, get_direction, is_inside);
+        let seeds = list_steps(-1.0, 1.5, 36)
+            .flat_map(|y| list_steps(-1.0, 1.0, 40).map(move |x| Point::new(x, y)));
         let candidates = seeds.filter(|&seed| is_inside(seed)).map(|seed| {
-            let mut strand = self.follow_direction(seed, -STRAND_STEP, is_inside);
+            let mut strand = follow(seed, -STRAND_STEP);
             strand.reverse();
-            strand.extend(&self.follow_direction(seed, STRAND_STEP, is_inside)[1..]);
+            strand.extend(&follow(seed, STRAND_STEP)[1..]);
             strand
         });
         select_strands(candidates.collect(), measure_depth)
     }
 
-    /// Returns the unit direction in which the hair grows at `point`.
-    fn get_direction(&self, point: Point) -> Vec2 {
+    /// Returns the unit direction in which the hair grows at `point`. `edge` runs along the nearest edge.
+    fn get_direction(&self, point: Point, edge: Vec2) -> Vec2 {
         // Hair usually follows the field lines from a source at the parting to a sink below the neck.
         let (from_parting, to_sink) = (point - self.parting, SINK - point);
         let prior = normalize_vector(
@@ -122,32 +136,34 @@ impl HairFlow {
             .orientation
             .each_ref()
             .map(|plane| f64::from(plane.sample(self.to_grid * point)));
-        let doubled =
-            Vec2::new(cosine, sine) + Vec2::from_angle(2.0 * prior.atan2()) * PRIOR_WEIGHT;
+        let doubled = Vec2::new(cosine, sine)
+            + Vec2::from_angle(2.0 * prior.atan2()) * PRIOR_WEIGHT
+            + Vec2::from_angle(2.0 * edge.atan2()) * EDGE_WEIGHT * edge.dot(prior).powi(2);
         let direction = Vec2::from_angle(doubled.atan2() / 2.0);
         direction * direction.dot(prior).signum()
     }
+}
 
-    /// Steps from `start` by `step` at a time, until the hair ends or turns sharply.
-    fn follow_direction(
-        &self,
-        start: Point,
-        step: f64,
-        is_inside: impl Fn(Point) -> bool,
-    ) -> Vec<Point> {
-        let mut points = vec![start];
-        let (mut point, mut heading) = (start, self.get_direction(start));
-        for _ in 0..MAXIMUM_STEP_COUNT {
-            point += heading * step;
-            let direction = self.get_direction(point);
-            if !is_inside(point) || direction.dot(heading) < 0.97 {
-                break;
-            }
-            heading = direction;
-            points.push(point);
+/// Steps from `start` by `step` at a time, until the hair ends or turns sharply.
+fn follow_direction(
+    start: Point,
+    step: f64,
+    step_count: usize,
+    get_direction: impl Fn(Point) -> Vec2,
+    is_inside: impl Fn(Point) -> bool,
+) -> Vec<Point> {
+    let mut points = vec![start];
+    let (mut point, mut heading) = (start, get_direction(start));
+    for _ in 0..step_count {
+        point += heading * step;
+        let direction = get_direction(point);
+        if !is_inside(point) || direction.dot(heading) < 0.97 {
+            break;
         }
-        points
+        heading = direction;
+        points.push(point);
     }
+    points
 }
 
 /// Takes long strands far from the earlier ones first, so that any prefix covers the hair evenly.

@@ -2,11 +2,17 @@
 
 use kurbo::{Affine, ParamCurve, Point, QuadBez};
 
-use super::clothes::{draw_chest, locate_neck_base};
+use super::clothes::{draw_chest, draw_hood, locate_neck_base};
 use super::limbs::{Tube, draw_hand, draw_shoe};
-use super::pen::{Pen, sample_curve};
-use crate::curve::{Topology, find_nearest_index, interpolate_spline, normalize_vector};
+use super::patterns::get_stripe_spacing;
+use super::pen::{Pen, join_curves, sample_curve};
+use crate::curve::{
+    Topology, find_nearest_index, interpolate_spline, measure_length, normalize_vector,
+    transform_points,
+};
 use crate::people::analysis::body::{Body, Limb, SHOULDER_DROP};
+use crate::people::analysis::fabric::Pattern;
+use crate::people::analysis::outfit::Top;
 
 // Positions along a limb, from 0 at its root to 1.
 const ARMPIT_POSITION: f64 = 0.11;
@@ -48,48 +54,82 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
     );
     pen.fill_silhouette(&shapes);
 
+    let seams = [0, 1].map(|side| build_shoulder_seam(pen, &trunk, &arms[side], &body.arms[side]));
     let to_chest: Affine = body.from_chest.inverse();
     draw_chest(
         &mut pen.transform(body.from_chest),
-        &crate::curve::transform_points(to_chest, &trunk),
+        &transform_points(to_chest, &trunk),
+        &transform_points(to_chest, &build_bodice(&seams)),
         (to_chest * Point::new(0.0, bottom_y)).y,
     );
-    for (tube, arm) in arms.iter().zip(&body.arms) {
-        draw_arm_section(pen, tube, ARMPIT_POSITION);
-        if pen.select([false, true, true]) && !pen.person.outfit.has_jacket {
-            draw_shoulder_seam(pen, &trunk, tube, arm);
-        }
-        if arm.is_bare && !pen.person.outfit.has_jacket {
-            tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
-        }
-        if pen.select([false, false, true]) {
-            tube.draw_hem(pen, SHORT_SLEEVE_POSITION - 0.06);
-            tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
-        }
+    for ((tube, arm), seam) in arms.iter().zip(&body.arms).zip(&seams) {
+        draw_sleeve(pen, tube, arm, seam);
+    }
+    if pen.person.outfit.top == Top::Hooded {
+        draw_hood(&mut pen.transform(body.from_chest));
     }
 }
 
-/// Continues the inner edge of the sleeve up to the shoulder, which closes the sleeve off.
-fn draw_shoulder_seam(pen: &mut Pen, trunk: &[Point], tube: &Tube, arm: &Limb) {
-    let [shoulder, ..] = arm.joints;
+fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Limb, seam: &[Point]) {
+    let outfit = pen.person.outfit;
+    draw_arm_section(pen, tube, ARMPIT_POSITION);
+    if outfit.top == Top::Sleeveless {
+        return pen.stroke(seam, Topology::Open, pen.line_width);
+    }
+    let is_striped = matches!(outfit.pattern, Pattern::Stripes | Pattern::Checks)
+        && !outfit.has_jacket
+        && outfit.top != Top::ShirtAndTie;
+    if is_striped || pen.select([false, true, true]) {
+        pen.stroke(seam, Topology::Open, pen.fine_width);
+    }
+    let is_short = arm.is_bare && !outfit.has_jacket;
+    if is_short {
+        tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
+    }
+    if is_striped {
+        let step = get_stripe_spacing(pen) / measure_length(&arm.joints);
+        let end = if is_short {
+            SHORT_SLEEVE_POSITION - 0.5 * step
+        } else {
+            0.95
+        };
+        let positions = (0..).map(|row| ARMPIT_POSITION + step * f64::from(row));
+        for position in positions.take_while(|&position| position < end) {
+            tube.draw_hem(pen, position);
+        }
+    } else if pen.select([false, false, true]) {
+        tube.draw_hem(pen, SHORT_SLEEVE_POSITION - 0.06);
+        tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
+    }
+}
+
+/// Continues the inner edge of the arm up to the shoulder, or to the strap of a sleeveless top.
+fn build_shoulder_seam(pen: &Pen, trunk: &[Point], tube: &Tube, arm: &Limb) -> Vec<Point> {
+    let (body, [shoulder, ..]) = (&pen.person.body, arm.joints);
     let sign = shoulder.x.signum();
     let edge = tube.build_edge(sign, ARMPIT_POSITION, 0.3);
-    let (Some(&armpit), Some(&below)) = (edge.first(), edge.last()) else {
-        return;
+    let armpit = edge.first().copied().unwrap_or(shoulder);
+    let below = edge.last().copied().unwrap_or(arm.joints[1]);
+    let above = if pen.person.outfit.top == Top::Sleeveless {
+        let neck = locate_neck_base(pen);
+        body.from_chest * Point::new(sign * (neck.x + 0.22), neck.y + 0.08)
+    } else {
+        shoulder + (sign * 0.3 * body.arm_radius, -1.3 * body.arm_radius)
     };
-    let above = shoulder
-        + (
-            sign * 0.3 * pen.person.body.arm_radius,
-            -1.3 * pen.person.body.arm_radius,
-        );
     let top = find_nearest_index(trunk, above).map_or(above, |index| trunk[index]);
     let bend = armpit + normalize_vector(armpit - below) * 0.45 * armpit.distance(top);
     let seam = QuadBez::new(armpit, bend, top);
-    pen.stroke(
-        &sample_curve(|progress| seam.eval(progress)),
-        Topology::Open,
-        pen.line_width,
-    );
+    sample_curve(|progress| seam.eval(progress))
+}
+
+/// Returns a polygon around everything between the left and the right of `seams`.
+fn build_bodice(seams: &[Vec<Point>; 2]) -> Vec<Point> {
+    let [left, right] = [(&seams[0], -1.0), (&seams[1], 1.0)].map(|(seam, sign)| {
+        let (armpit, top) = (seam[0], seam[seam.len() - 1]);
+        let below = [armpit + (sign, 3.0), armpit + (sign, 0.0)];
+        [&below, &seam[..], &[top - (0.0, 1.0)]].concat()
+    });
+    join_curves(&left, &right)
 }
 
 /// Draws the forearms that are in front of the chest or the hair.

@@ -82,8 +82,11 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
         (face.points[EYES[side].iris].x - locate_eye(face, side).x)
             / measure_width(face, &EYES[side]).max(0.05)
     });
-    let height = (0.04 + 0.9 * opening).clamp(0.078, 0.11)
-        * pen.blend_by_age(if has_lashes { 1.1 } else { 1.0 }, 1.4);
+    let height = (0.04 + 0.9 * opening).clamp(0.075, 0.11)
+        * pen.blend_by_age(
+            if has_lashes { 1.1 } else { 1.0 },
+            1.34 + 0.08 * pen.attributes.infancy,
+        );
 
     for (side, indices) in EYES.iter().enumerate() {
         let outward = if side == 0 { -1.0 } else { 1.0 };
@@ -107,7 +110,7 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
         } else {
             draw_solid_eye(pen, &eye);
         }
-        draw_brow(pen, face_outline, side, &eye, has_lashes, has_glasses);
+        draw_brow(pen, face_outline, side, &eye, has_glasses);
     }
 }
 
@@ -180,14 +183,7 @@ fn draw_solid_eye(pen: &mut Pen, eye: &Eye) {
     }
 }
 
-fn draw_brow(
-    pen: &mut Pen,
-    face_outline: &[Point],
-    side: usize,
-    eye: &Eye,
-    is_slim: bool,
-    has_glasses: bool,
-) {
+fn draw_brow(pen: &mut Pen, face_outline: &[Point], side: usize, eye: &Eye, has_glasses: bool) {
     let indices = &EYES[side];
     let mut knots: Vec<Point> = indices
         .brow_top
@@ -219,7 +215,7 @@ fn draw_brow(
     let runs = split_runs(&brow, Topology::Open, |point| {
         is_inside_polygon(face_outline, point + margin)
     });
-    let width = if is_slim {
+    let width = if !pen.person.has_masculine_features() {
         pen.blend_by_age(0.02, 0.014)
     } else {
         pen.blend_by_age(0.034, 0.018)

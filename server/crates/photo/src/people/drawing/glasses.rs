@@ -1,4 +1,4 @@
-//! Glasses with clear lenses, so that the eyes stay visible.
+//! Glasses, and sunglasses with black lenses.
 
 use std::f64::consts::TAU;
 
@@ -26,11 +26,16 @@ pub fn draw_glasses(pen: &mut Pen) {
         let turn = -outward * face.yaw.sin();
         let half_width = (0.43 * eye_distance * (1.0 + 0.25 * turn)).max(0.09);
         let center = eye + (0.008 * outward + 0.025 * face.yaw.sin(), 0.002);
-        pen.stroke(
-            &build_lens(center, half_width),
-            Topology::Closed,
-            frame_width,
-        );
+        let lens = build_lens(center, half_width);
+        if pen.person.has_sunglasses {
+            pen.fill_black(&lens);
+            let glint = [(-0.6, 0.3), (-0.15, -0.6), (0.15, -0.6), (-0.3, 0.3)];
+            pen.fill_white(
+                &glint.map(|(x, y)| center + (x * half_width, y * LENS_HALF_HEIGHT)),
+                0.0,
+            );
+        }
+        pen.stroke(&lens, Topology::Closed, frame_width);
         bridge_ends.push(center + (-outward * half_width, -0.03));
 
         let hinge = center + (outward * half_width, -0.04);

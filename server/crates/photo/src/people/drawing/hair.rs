@@ -1,72 +1,42 @@
 //! Hair as one shape behind the face, with locks, curls and strands. Positions are in face coordinates.
 
-use std::f64::consts::PI;
+use std::f64::consts::TAU;
 
 use kurbo::{Point, Vec2};
 
 use super::pen::{Pen, sample_curve};
-use super::tied_hair::{draw_bun, draw_pigtails};
+use super::tied_hair::{draw_headband, draw_tied_hair};
 use super::tufts::{LOCK_WIDTH, add_curls, add_locks, shape_tufts};
 use crate::curve::{
     Topology, compute_convex_hull, compute_tangents, interpolate_spline, normalize_vector,
     smooth_curve,
 };
-use crate::people::analysis::hairstyle::{EAR_COVERING_LENGTH, HairTexture};
+use crate::people::analysis::hair_shape::{BOB_LENGTH, NAPE_Y};
+use crate::people::analysis::hairstyle::{FRINGE_Y, HairTexture, find_peak};
 
-/// Hair that ends above this y is a hairline and not a fringe.
-const FRINGE_Y: f64 = -0.28;
+const WAVELENGTH: f64 = 0.36;
+const WAVE_AMPLITUDE: f64 = 0.03;
 
 pub fn draw_hair(pen: &mut Pen) {
-    let (hairstyle, skull) = (&pen.person.hairstyle, &pen.person.skull);
+    let hairstyle = &pen.person.hairstyle;
     if hairstyle.texture == HairTexture::Bald {
         return;
     }
-    let [left, right] = [0, 1].map(|side| {
-        let mut edge = hairstyle.build_side_edge(skull, side);
-        let inner_end = hairstyle.locate_inner_end(skull, side);
-        let outer_end = edge.last().copied().unwrap_or(inner_end);
-        if hairstyle.sides[side].length >= EAR_COVERING_LENGTH {
-            let ends = interpolate_spline(
-                &[
-                    outer_end,
-                    outer_end.lerp(inner_end, 0.45) + (0.0, 0.07),
-                    inner_end,
-                ],
-                Topology::Open,
-            );
-            edge.extend(if hairstyle.texture == HairTexture::Straight {
-                add_locks(pen, &ends, |_| Vec2::new(0.0, -1.0))
-            } else {
-                ends
-            });
-            edge.extend(interpolate_spline(
-                &[
-                    inner_end,
-                    Point::new(0.85 * inner_end.x, inner_end.y.midpoint(0.6)),
-                    Point::new(0.0, 0.55),
-                ],
-                Topology::Open,
-            ));
-        }
-        edge
-    });
-    if hairstyle.is_tied_back {
-        if pen.attributes.youth > 0.7 {
-            draw_pigtails(pen)
-        } else {
-            draw_bun(pen)
-        }
+    if let Some(tied_hair) = hairstyle.tied_hair {
+        draw_tied_hair(pen, tied_hair);
     }
-    let crown = if is_tousled(pen) {
+    let contour = if is_tousled(pen) {
         add_crown_locks(pen)
     } else {
-        hairstyle.crown.clone()
+        hairstyle.contour.clone()
     };
-    let mut outline: Vec<Point> = left.into_iter().rev().chain(crown).chain(right).collect();
+    let [left, right] = [0, 1].map(|side| build_ends(pen, side));
+    let mut outline: Vec<Point> = left.into_iter().rev().chain(contour).chain(right).collect();
     match hairstyle.texture {
         HairTexture::Curly => {
             outline = add_curls(pen, &smooth_curve(&outline, Topology::Open, 0.06), 0.045)
         }
+        HairTexture::Wavy => outline = add_waves(&outline),
         HairTexture::Cloth => {
             outline = smooth_curve(&compute_convex_hull(&outline), Topology::Closed, 0.1)
         }
@@ -74,19 +44,69 @@ pub fn draw_hair(pen: &mut Pen) {
     }
     pen.fill_silhouette(&[outline]);
     draw_strands(pen);
+    if hairstyle.has_headband {
+        draw_headband(pen);
+    }
+}
+
+/// Bends `curve` from side to side, in step with every other curve at the same height.
+fn add_waves(curve: &[Point]) -> Vec<Point> {
+    let bend = |point: &Point| {
+        let amplitude = WAVE_AMPLITUDE * (2.0 * point.y + 1.3).clamp(0.0, 1.0);
+        *point
+            + (
+                point.x.signum() * amplitude * (TAU * point.y / WAVELENGTH).sin(),
+                0.0,
+            )
+    };
+    curve.iter().map(bend).collect()
+}
+
+/// Returns the edge from the outer end of the hair on `side`, along its tips, to behind the chin.
+fn build_ends(pen: &Pen, side: usize) -> Vec<Point> {
+    let hairstyle = &pen.person.hairstyle;
+    if hairstyle.sides[side].get_length() < NAPE_Y {
+        return Vec::new();
+    }
+    let outer_end = hairstyle.get_outer_end(side);
+    let inner_end = hairstyle.locate_inner_end(&pen.person.skull, side);
+    let middle =
+        outer_end.lerp(inner_end, 0.45) + (0.0, 0.11 * (outer_end.y / BOB_LENGTH).min(1.0).powi(2));
+    let tips = interpolate_spline(
+        &[outer_end, middle, inner_end + (0.0, 0.04)],
+        Topology::Open,
+    );
+    let mut edge = if matches!(hairstyle.texture, HairTexture::Straight | HairTexture::Wavy) {
+        let outward = 0.35 * (outer_end.x - inner_end.x).signum();
+        add_locks(pen, &tips, |_| Vec2::new(outward, -1.2))
+    } else {
+        tips
+    };
+    let beside_neck = Point::new(0.9 * inner_end.x, inner_end.y.midpoint(0.5));
+    edge.extend(interpolate_spline(
+        &[inner_end, beside_neck, Point::new(0.5 * inner_end.x, 0.3)],
+        Topology::Open,
+    ));
+    edge
 }
 
 /// Returns the edge of the forehead from left to right, with the locks of a fringe or with curls.
 pub fn build_hairline(pen: &Pen) -> Vec<Point> {
     let hairstyle = &pen.person.hairstyle;
-    let hairline = smooth_curve(&hairstyle.hairline, Topology::Open, 0.035);
+    let hairline = smooth_curve(&hairstyle.hairline, Topology::Open, 0.05);
     match hairstyle.texture {
-        _ if pen.person.hat.is_some() => hairline,
+        HairTexture::Cloth | HairTexture::Bald => hairline,
+        HairTexture::Cropped => shape_tufts(pen, &hairline, 0.11, |point, tangent, progress, _| {
+            tangent.turn_90()
+                * 0.03
+                * (1.0 - (2.0 * progress - 1.0).abs())
+                * (-5.0 * point.y - 0.8).clamp(0.0, 1.0)
+        }),
         HairTexture::Curly => add_curls(pen, &hairline, -0.03),
-        HairTexture::Straight if hairline[hairline.len() / 2].y < FRINGE_Y => {
+        HairTexture::Straight | HairTexture::Wavy if find_peak(&hairline).y < FRINGE_Y - 0.04 => {
             part_hairline(pen, hairline)
         }
-        HairTexture::Straight => {
+        HairTexture::Straight | HairTexture::Wavy => {
             let tangents = compute_tangents(&hairline, Topology::Open);
             // Locks end where low hair falls across the edge, and not where it sweeps along it.
             let is_fringe = |index: usize| {
@@ -110,7 +130,6 @@ pub fn build_hairline(pen: &Pen) -> Vec<Point> {
             })
             .collect()
         }
-        _ => hairline,
     }
 }
 
@@ -118,10 +137,11 @@ pub fn build_hairline(pen: &Pen) -> Vec<Point> {
 fn is_tousled(pen: &Pen) -> bool {
     let hairstyle = &pen.person.hairstyle;
     hairstyle.texture == HairTexture::Straight
-        && hairstyle.sides[0].length < EAR_COVERING_LENGTH
-        && !hairstyle.is_tied_back
+        && hairstyle.get_length() < BOB_LENGTH
+        && hairstyle.tied_hair.is_none()
+        && pen.attributes.infancy < 0.7
         && pen.person.hat.is_none()
-        && pen.attributes.femininity < 0.7
+        && pen.attributes.femininity < 0.45
 }
 
 /// Splits `edge` under the parting, and applies `shape` to each half as it runs away from there.
@@ -145,7 +165,7 @@ fn shape_from_parting(
 }
 
 fn add_crown_locks(pen: &Pen) -> Vec<Point> {
-    shape_from_parting(pen, &pen.person.hairstyle.crown, |half, sign| {
+    shape_from_parting(pen, &pen.person.hairstyle.contour, |half, sign| {
         shape_tufts(
             pen,
             half,
@@ -168,9 +188,9 @@ fn add_crown_locks(pen: &Pen) -> Vec<Point> {
 /// sweeps that meet at the parting on long hair.
 fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
     let parting_x = pen.person.hairstyle.parting.x;
-    if !is_tousled(pen) {
+    if !pen.person.hairstyle.is_short() || pen.person.hairstyle.tied_hair.is_some() {
         let lift = |point: Point| {
-            0.075 * (-(point.x - parting_x).abs() / 0.09).exp()
+            0.06 * (-(point.x - parting_x).abs() / 0.09).exp()
                 - 0.025 * (-4.0 * point.y).clamp(0.0, 1.0)
         };
         return hairline
@@ -200,7 +220,8 @@ fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
 fn draw_strands(pen: &mut Pen) {
     let hairstyle = &pen.person.hairstyle;
     let room = (0.017 / pen.fine_width).min(1.0);
-    let count = (pen.select([6.0, 12.0, 24.0]) * room).round() as usize;
+    let count = (pen.select([6.0, 11.0, 24.0]) * room * (1.0 - 0.3 * pen.attributes.infancy))
+        .round() as usize;
     for (index, strand) in hairstyle.strands.iter().take(count).enumerate() {
         match hairstyle.texture {
             HairTexture::Curly => {
@@ -214,20 +235,31 @@ fn draw_strands(pen: &mut Pen) {
             HairTexture::Straight => {
                 pen.stroke_swelling(strand, pen.fine_width.midpoint(pen.line_width), 0.5)
             }
-            HairTexture::Bald | HairTexture::Cropped | HairTexture::Cloth => {}
+            HairTexture::Wavy => pen.stroke(&add_waves(strand), Topology::Open, pen.fine_width),
+            HairTexture::Cropped => pen.stroke(
+                &strand[..2 * strand.len() / 3],
+                Topology::Open,
+                pen.fine_width,
+            ),
+            HairTexture::Bald | HairTexture::Cloth => {}
         }
     }
 }
 
-/// Draws a few wisps on the bare head of a baby.
-pub fn draw_baby_curl(pen: &mut Pen) {
+/// Draws a few wisps from the `top` of the bare head of a baby.
+pub fn draw_baby_curl(pen: &mut Pen, top: Point) {
     if pen.person.attributes.youth < 0.5 {
         return;
     }
-    let top = pen.person.skull.locate(PI / 2.0, 0.0);
-    for (x, length) in [(-0.09, 0.13), (0.0, 0.18), (0.09, 0.13)] {
+    for (x, length) in [
+        (-0.24, 0.17),
+        (-0.12, 0.2),
+        (0.0, 0.24),
+        (0.12, 0.2),
+        (0.24, 0.17),
+    ] {
         let knots = [
-            (0.4 * x + 0.03, 0.0),
+            (0.55 * x + 0.03, 0.3 * x * x),
             (x - 0.01, 0.5 * length),
             (1.2 * x + 0.01, length),
         ];

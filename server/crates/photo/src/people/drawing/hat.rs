@@ -19,25 +19,28 @@ pub fn draw_hat(pen: &mut Pen, hat: &Hat) {
     };
     match hat.brim {
         Brim::Full(width) => {
+            let droop = pen.blend_by_age(0.0, 0.12);
             let brim = [
-                (-width, 0.07),
+                (-width, 0.07 + droop),
                 (-0.75 * width, -0.1),
                 (0.0, -0.2),
                 (0.75 * width, -0.1),
-                (width, 0.07),
-                (0.75 * width, 0.11),
+                (width, 0.07 + droop),
+                (0.75 * width, 0.11 + 0.6 * droop),
                 (0.0, 0.02),
-                (-0.75 * width, 0.11),
+                (-0.75 * width, 0.11 + 0.6 * droop),
             ];
             pen.fill_silhouette(&[build_shape(&brim)]);
             let (base, top) = (0.92 * radius, height.min(-0.52));
+            // A child's sun hat is rounder than a felt one.
+            let shoulder = pen.blend_by_age(0.75, 0.6);
             let crown = [
                 (-base, -0.07),
                 (-base, -0.07),
-                (-0.88 * base, 0.75 * top),
-                (-0.45 * base, top),
-                (0.45 * base, top),
-                (0.88 * base, 0.75 * top),
+                (-0.88 * base, shoulder * top),
+                (-0.6 * shoulder * base, top),
+                (0.6 * shoulder * base, top),
+                (0.88 * base, shoulder * top),
                 (base, -0.07),
                 (base, -0.07),
                 (0.0, -0.1),

@@ -1,17 +1,19 @@
 //! Draws the face over the hair, with its ears, features and hat.
 
+use std::f64::consts::FRAC_PI_2;
+
 use kurbo::Point;
 
 use super::mouth::Mouth;
 use super::pen::Pen;
 use super::{eyes, facial_hair, glasses, hair, hat, nose};
 use crate::curve::{Topology, build_ellipse, compute_convex_hull, smooth_curve};
-use crate::people::analysis::hairstyle::{EAR_COVERING_LENGTH, HairTexture};
+use crate::people::analysis::hairstyle::{HairTexture, find_peak};
 use crate::people::analysis::skull::list_crown_angles;
 
 const EAR_CENTER_Y: f64 = 0.1;
 /// The far ear disappears behind a face that is turned further than this, in radians.
-const HIDDEN_EAR_YAW: f64 = 0.21;
+const HIDDEN_EAR_YAW: f64 = 0.24;
 
 pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     let (person, attributes) = (pen.person, pen.person.attributes);
@@ -20,13 +22,14 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
         draw_ear(pen, side);
     }
     let outline = if person.hairstyle.texture == HairTexture::Bald {
-        let points: Vec<Point> = list_crown_angles(24)
-            .map(|angle| skull.locate(angle, 0.0))
-            .chain(skull.jaw.iter().copied())
-            .collect();
+        let thickness = (skull.center.y - skull.radii.y - find_peak(&person.hairstyle.contour).y)
+            .clamp(0.0, 0.1);
+        let crown = list_crown_angles(24)
+            .map(|angle| skull.locate(angle, thickness * angle.sin().abs().sqrt()));
+        let points: Vec<Point> = crown.chain(skull.jaw.iter().copied()).collect();
         let outline = smooth_curve(&compute_convex_hull(&points), Topology::Closed, 0.05);
         pen.fill_silhouette(std::slice::from_ref(&outline));
-        hair::draw_baby_curl(pen);
+        hair::draw_baby_curl(pen, skull.locate(FRAC_PI_2, thickness));
         outline
     } else {
         let outline = [hair::build_hairline(pen), skull.jaw.clone()].concat();
@@ -47,16 +50,14 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     if attributes.has_mustache {
         facial_hair::draw_mustache(pen, &mouth);
     }
-    if attributes.youth > 0.85 && !has_glasses && pen.has_room_for_detail() {
+    if attributes.youth > 0.85
+        && !has_glasses
+        && pen.has_room_for_detail()
+        && (attributes.infancy > 0.3 || pen.select([false, false, true]))
+    {
         draw_cheeks(pen, &mouth);
     }
-    if attributes.youth < 0.1
-        && !attributes.has_mustache
-        && !has_lashes
-        && mouth.opening > 0.0
-        && pen.has_room_for_detail()
-        && pen.select([false, false, true])
-    {
+    if attributes.seniority > 0.5 && !attributes.has_mustache && pen.has_room_for_detail() {
         draw_smile_lines(pen, &mouth);
     }
     nose::draw_nose(pen, has_glasses);
@@ -105,8 +106,7 @@ fn draw_smile_lines(pen: &mut Pen, mouth: &Mouth) {
 
 fn draw_ear(pen: &mut Pen, side: usize) {
     let outward = if side == 0 { -1.0 } else { 1.0 };
-    let is_covered = pen.person.hairstyle.sides[side].length >= EAR_COVERING_LENGTH
-        && pen.person.hairstyle.texture != HairTexture::Bald;
+    let is_covered = pen.person.hairstyle.is_ear_covered[side];
     if is_covered || pen.face.yaw * outward > HIDDEN_EAR_YAW {
         return;
     }

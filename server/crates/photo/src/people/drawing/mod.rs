@@ -20,11 +20,12 @@ use self::pen::Pen;
 use super::analysis::portrait::Person;
 use crate::sketch::Sketch;
 
-/// Draws `people` down to `bottom_y`, in photo pixels. `has_glasses` adds glasses to the first person.
+/// Draws `people` down to `bottom_y`, in photo pixels. `has_glasses` adds glasses to the largest face.
 pub fn draw_people(sketch: &mut Sketch, people: &[Person], bottom_y: f64, has_glasses: bool) {
     // A lower head is nearer: a child in front of a parent, or the front row.
     let mut order: Vec<usize> = (0..people.len()).collect();
     order.sort_by(|&left, &right| people[left].center.y.total_cmp(&people[right].center.y));
+    let largest_size = people.iter().map(|person| person.size).fold(0.0, f64::max);
     for index in order {
         let person = &people[index];
         let (to_body, to_face) = (person.get_body_transform(), person.get_face_transform());
@@ -41,7 +42,7 @@ pub fn draw_people(sketch: &mut Sketch, people: &[Person], bottom_y: f64, has_gl
         ));
         head::draw_head(
             &mut Pen::new(sketch, person, to_face, bottom_y),
-            person.attributes.has_glasses || (has_glasses && index == 0),
+            person.attributes.has_glasses || (has_glasses && person.size == largest_size),
         );
         body::draw_raised_forearms(&mut Pen::new(sketch, person, to_body, bottom_y));
     }

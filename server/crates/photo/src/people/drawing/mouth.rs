@@ -8,9 +8,9 @@ use crate::people::landmarks::{FaceLandmarks, LIPS};
 
 // Lengths are in face sizes.
 const MINIMUM_OPENING: f64 = 0.024;
-const MAXIMUM_OPENING: f64 = 0.125;
+const MAXIMUM_OPENING: f64 = 0.14;
 /// A wider opening shows the inside of the mouth below the teeth.
-const TEETH_ONLY_OPENING: f64 = 0.095;
+const TEETH_ONLY_OPENING: f64 = 0.105;
 /// The least sag of the upper lip, as a share of the mouth's width.
 const MINIMUM_CLOSED_SMILE: f64 = 0.16;
 const MINIMUM_OPEN_SMILE: f64 = 0.1;
@@ -34,7 +34,7 @@ impl Mouth {
             .map(|index| points[LIPS.outer_upper[index]].midpoint(points[LIPS.inner_upper[index]]));
         let gap = lower.y - upper.y;
         let opening = if gap > MINIMUM_OPENING {
-            (gap + 0.03).min(MAXIMUM_OPENING)
+            (gap + 0.022).min(MAXIMUM_OPENING)
         } else {
             0.0
         };
@@ -114,13 +114,12 @@ impl Mouth {
             0.0
         };
         let is_adult = pen.attributes.youth < 0.25;
-        let has_lips =
-            pen.has_room_for_detail() && is_adult && !pen.attributes.has_mustache && has_full_lips;
+        let has_lips = pen.has_room_for_detail() && is_adult && !is_open && has_full_lips;
         if has_lips {
             pen.fill_white(
                 &join_curves(
                     &self.build_upper_lip(),
-                    &self.build_edge(opening + 0.85 * self.lower_lip_height),
+                    &self.build_edge(0.85 * self.lower_lip_height),
                 ),
                 pen.fine_width,
             );
@@ -157,7 +156,7 @@ impl Mouth {
         let outline = join_curves(&self.build_edge(0.0), &lower_edge);
         pen.fill_white(&outline, pen.line_width);
         if opening > TEETH_ONLY_OPENING.max(4.5 * pen.line_width) {
-            let teeth_depth = if pen.attributes.youth < 0.5 {
+            let teeth_depth = if pen.attributes.infancy < 0.6 {
                 0.045_f64.max(1.8 * pen.line_width)
             } else {
                 0.0
@@ -222,6 +221,7 @@ mod tests {
             yaw: 0.0,
             to_photo: Affine::IDENTITY,
             photographed_yaw: 0.0,
+            photographed_points: Vec::new(),
             photographed_eyes: Point::ZERO,
             photographed_chin: Point::ZERO,
         }

@@ -5,8 +5,9 @@ use std::f64::consts::TAU;
 use kurbo::{Point, Vec2};
 
 use super::pen::Pen;
-use crate::curve::{Topology, build_ellipse, interpolate_spline, is_inside_polygon, split_runs};
-use crate::people::analysis::outfit::Pattern;
+use crate::curve::{Topology, build_ellipse, interpolate_spline, split_runs};
+use crate::people::analysis::fabric::Pattern;
+use crate::people::analysis::outfit::Top;
 
 const HEART: [(f64, f64); 10] = [
     (0.0, -0.45),
@@ -21,28 +22,48 @@ const HEART: [(f64, f64); 10] = [
     (-0.45, -0.85),
 ];
 
-/// Decorates the `trunk` between `top_y` and `bottom_y`.
-pub fn draw_pattern(pen: &mut Pen, trunk: &[Point], top_y: f64, bottom_y: f64) {
+/// Decorates the points that satisfy `is_on_fabric`. Motifs go between `top_y` and `bottom_y`.
+pub fn draw_pattern(
+    pen: &mut Pen,
+    is_on_fabric: impl Fn(Point) -> bool,
+    top_y: f64,
+    bottom_y: f64,
+) {
     let half_width = pen.person.body.half_width - pen.person.body.arm_radius;
-    match pen.person.outfit.pattern {
-        Pattern::Stripes => {
-            let spacing = pen.select([0.26, 0.17, 0.12_f64]).max(6.0 * pen.line_width);
-            let first_y = (top_y + 0.16).max(pen.blend_by_age(0.46, 0.38));
-            for y in (0..)
-                .map(|row| first_y + spacing * f64::from(row))
-                .take_while(|&y| y < bottom_y)
-            {
-                let stripe: Vec<Point> = (-60..=60)
-                    .map(|step| f64::from(step) / 60.0)
-                    .map(|x| Point::new(x, y - 0.06 * x * x))
-                    .collect();
-                for run in split_runs(&stripe, Topology::Open, |point| {
-                    is_inside_polygon(trunk, point)
-                }) {
-                    pen.stroke(&run, Topology::Open, pen.line_width);
-                }
-            }
+    let outfit = pen.person.outfit;
+    let has_free_chest = !matches!(outfit.top, Top::Collared | Top::Hooded);
+    let spacing = get_stripe_spacing(pen);
+    let draw_line = |pen: &mut Pen, locate: &dyn Fn(f64) -> Point| {
+        let line: Vec<Point> = (-200..=200)
+            .map(|step| locate(f64::from(step) / 200.0))
+            .collect();
+        for run in split_runs(&line, Topology::Open, &is_on_fabric) {
+            pen.stroke(&run, Topology::Open, pen.fine_width);
         }
+    };
+    let draw_rows = |pen: &mut Pen, spacing: f64| {
+        let rows = (0..).map(|row| top_y + 0.12 + spacing * f64::from(row));
+        for y in rows.take_while(|&y| y < bottom_y - 0.05) {
+            draw_line(pen, &|x| Point::new(x, y - 0.12 * x * x));
+        }
+    };
+    let draw_columns = |pen: &mut Pen, spacing: f64| {
+        let columns = (0..).map(|column| 0.17 + spacing * f64::from(column));
+        for x in columns
+            .take_while(|&x| x < half_width - 0.04)
+            .flat_map(|x| [-x, x])
+        {
+            draw_line(pen, &|position| Point::new(x, 0.9 + 1.4 * position));
+        }
+    };
+    match outfit.pattern {
+        Pattern::Stripes => draw_rows(pen, spacing),
+        Pattern::Pinstripes => draw_columns(pen, 0.7 * spacing),
+        Pattern::Checks => {
+            draw_rows(pen, 1.2 * spacing);
+            draw_columns(pen, spacing);
+        }
+        _ if !has_free_chest => {}
         Pattern::Print if pen.select([false, true, true]) => {
             let radius = pen
                 .select([0.1, 0.075, 0.055_f64])
@@ -59,8 +80,14 @@ pub fn draw_pattern(pen: &mut Pen, trunk: &[Point], top_y: f64, bottom_y: f64) {
                 }
             }
         }
-        Pattern::Plain | Pattern::Print => draw_emblem(pen, half_width, top_y, bottom_y),
+        _ if pen.attributes.youth < 0.3 && pen.select([true, true, false]) => {}
+        Pattern::Plain if pen.select([true, true, false]) => {}
+        _ => draw_emblem(pen, half_width, top_y, bottom_y),
     }
+}
+
+pub fn get_stripe_spacing(pen: &Pen) -> f64 {
+    pen.select([0.26, 0.17, 0.12_f64]).max(6.0 * pen.line_width)
 }
 
 /// Returns a flower, or a dot where petals would not print or not suit.
@@ -76,36 +103,11 @@ fn build_motif(pen: &Pen, center: Point, radius: f64) -> Vec<Point> {
         .collect()
 }
 
-/// Gives a plain top something to color: a heart or a star for a child, and a small heart or a pocket for an adult.
+/// Draws a heart or a star in place of a printed picture, which would be too fine to color.
 fn draw_emblem(pen: &mut Pen, half_width: f64, top_y: f64, bottom_y: f64) {
-    if pen.attributes.youth < 0.6 {
-        if !pen.has_room_for_outlined_eyes() || bottom_y < 0.75 {
-            return;
-        }
-        if pen.person.has_feminine_features() {
-            let center = Point::new(0.0, top_y + 0.2);
-            pen.fill_part(&interpolate_spline(
-                &HEART.map(|offset| center + Vec2::from(offset) * 0.12),
-                Topology::Closed,
-            ));
-        } else {
-            let pocket = [
-                (-0.28, 0.26),
-                (0.0, 0.26),
-                (0.0, 0.52),
-                (-0.14, 0.6),
-                (-0.28, 0.52),
-            ];
-            pen.fill_part(&pocket.map(|(x, y)| Point::new(half_width - 0.04 + x, y)));
-            pen.stroke(
-                &[-0.32, -0.04].map(|x| Point::new(half_width + x, 0.34)),
-                Topology::Open,
-                pen.fine_width,
-            );
-        }
-        return;
-    }
-    let radius = (0.72 * half_width).min((bottom_y - top_y - 0.3) / 2.0);
+    let radius = (0.72 * half_width)
+        .min(0.24)
+        .min((bottom_y - top_y - 0.3) / 2.0);
     if radius < 6.0 * pen.line_width {
         return;
     }

@@ -75,12 +75,19 @@ impl<'a> Pen<'a> {
             .collect()
     }
 
+    /// Whether `point` lies above the base of the bust.
+    pub fn is_visible(&self, point: Point) -> bool {
+        (self.to_photo * point).y < self.bottom_y
+    }
+
     pub fn has_room_for_outlined_eyes(&self) -> bool {
-        self.face_millimeters > OUTLINED_EYE_SIZE * self.sketch.style.minimum_width
+        self.sketch.to_millimeters(self.person.typical_size)
+            > OUTLINED_EYE_SIZE * self.sketch.style.minimum_width
     }
 
     pub fn has_room_for_detail(&self) -> bool {
-        self.face_millimeters > DETAIL_SIZE * self.sketch.style.minimum_width
+        self.sketch.to_millimeters(self.person.typical_size)
+            > DETAIL_SIZE * self.sketch.style.minimum_width
             && self.select([false, true, true])
     }
 

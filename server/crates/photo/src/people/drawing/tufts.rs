@@ -7,7 +7,7 @@ use kurbo::{Point, Vec2};
 use super::pen::Pen;
 use crate::curve::{Topology, compute_tangents, measure_length, resample_curve};
 
-pub const LOCK_WIDTH: f64 = 0.16;
+pub const LOCK_WIDTH: f64 = 0.17;
 const LOCK_LENGTH: f64 = 0.1;
 const CURL_WIDTH: f64 = 0.17;
 /// A lock or curl is at least this many line widths wide, or it would print as a blot.
@@ -59,9 +59,9 @@ pub fn add_locks(
 ) -> Vec<Point> {
     shape_tufts(pen, edge, LOCK_WIDTH, |point, _, progress, share| {
         let depth = if progress < 0.7 {
-            (progress / 0.7).powi(3)
+            (progress / 0.7).powf(1.7)
         } else {
-            ((1.0 - progress) / 0.3).powf(1.5)
+            ((1.0 - progress) / 0.3).powf(0.9)
         };
         get_root_direction(point) * LOCK_LENGTH * share * depth
     })

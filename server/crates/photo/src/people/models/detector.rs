@@ -31,13 +31,19 @@ pub fn detect_face_boxes(photo: &Photo) -> Vec<FaceBox> {
     let bounds = photo.get_bounds();
     let extent = bounds.size().max_side();
     let mut boxes = detect_in_square(photo, bounds.center(), extent);
+    let has_large_face = |boxes: &[FaceBox]| {
+        boxes
+            .iter()
+            .any(|face| face.size > extent * LARGE_FACE_SHARE)
+    };
     if boxes.is_empty() {
-        boxes = detect_in_square(photo, bounds.center(), extent * ZOOM_OUT_FACTOR);
+        boxes.extend(detect_in_square(
+            photo,
+            bounds.center(),
+            extent * ZOOM_OUT_FACTOR,
+        ));
     }
-    if boxes
-        .iter()
-        .all(|face| face.size < extent * LARGE_FACE_SHARE)
-    {
+    if !has_large_face(&boxes) {
         let side = extent * TILE_SHARE;
         for y in list_tile_centers(bounds.height(), side) {
             for x in list_tile_centers(bounds.width(), side) {

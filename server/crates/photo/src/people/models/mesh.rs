@@ -12,9 +12,10 @@ const INPUT_SIDE: usize = 192;
 /// The side of the model's crop, in face sizes.
 const CROP_FACTOR: f64 = 1.5;
 /// A drawn face is turned at most this far, in radians: a three-quarter view.
-const MAXIMUM_YAW: f64 = 0.22;
+const MAXIMUM_YAW: f64 = 0.26;
 const MINIMUM_FACE_WIDTH: f64 = 0.88;
-/// The share of a nod that the drawn face keeps.
+/// The shares of a turn and of a nod that the drawn face keeps.
+const YAW_SHARE: f64 = 0.65;
 const PITCH_SHARE: f64 = 0.2;
 
 /// x, y and the distance from the camera.
@@ -108,7 +109,7 @@ fn turn_to_viewer(mesh: &[Vector], to_photo: Affine) -> FaceLandmarks {
     });
 
     let photographed_yaw = across[2].asin();
-    let yaw = (0.6 * photographed_yaw).clamp(-MAXIMUM_YAW, MAXIMUM_YAW);
+    let yaw = (YAW_SHARE * photographed_yaw).clamp(-MAXIMUM_YAW, MAXIMUM_YAW);
     let pitch = PITCH_SHARE * down[2].asin();
     // The mesh of a profile is too narrow, because its depth is a guess.
     let width = subtract(right, left);
@@ -144,6 +145,7 @@ fn turn_to_viewer(mesh: &[Vector], to_photo: Affine) -> FaceLandmarks {
         yaw,
         to_photo: to_photo * to_mesh,
         photographed_yaw,
+        photographed_points: (0..mesh.len()).map(locate).collect(),
         photographed_eyes: locate(left_eye).midpoint(locate(right_eye)),
         photographed_chin: locate(CHIN),
     }

@@ -12,6 +12,7 @@ const STRIDE: usize = 32;
 const CLASS_COUNT: usize = 7;
 /// In output pixels.
 const MINIMUM_FACE_AREA: usize = 12;
+const FACE_SIZE_PER_ROOT_AREA: f64 = 1.25;
 
 /// The network's classes, in channel order.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -138,8 +139,9 @@ impl PartMaps {
 }
 
 impl PartPrediction {
-    /// Returns the center and the size, in photo pixels, of the largest patch of face skin.
-    pub fn find_face(&self) -> Option<(Point, f64)> {
+    /// Returns the center and the size, in photo pixels, of the largest patch of face skin
+    /// among the points that are not `is_excluded`.
+    pub fn find_face(&self, is_excluded: impl Fn(Point) -> bool) -> Option<(Point, f64)> {
         let plane = &self.logits[0];
         let window = Window {
             to_photo: self.window.to_photo * Affine::scale(2.0),
@@ -147,14 +149,17 @@ impl PartPrediction {
             height: plane.height,
         };
         let maps = PartMaps::from_predictions(&[self], &window);
-        let patches = label_components(&maps.get(Class::Face).threshold(0.6)).1;
+        let excluded = Plane::from_points(window.width, window.height, |point| {
+            is_excluded(window.to_photo * point)
+        });
+        let patches = label_components(&maps.get(Class::Face).threshold(0.6).subtract(&excluded)).1;
         let largest = patches
             .into_iter()
             .filter(|patch| patch.area >= MINIMUM_FACE_AREA)
             .max_by_key(|patch| patch.area)?;
         Some((
             window.to_photo * largest.centroid,
-            largest.bounds.size().max_side() * window.get_scale(),
+            (largest.area as f64).sqrt() * FACE_SIZE_PER_ROOT_AREA * window.get_scale(),
         ))
     }
 

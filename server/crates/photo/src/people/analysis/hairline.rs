@@ -1,0 +1,76 @@
+//! The edge between the forehead and the hair, in face coordinates.
+
+use std::f64::consts::PI;
+
+use kurbo::{Point, Vec2};
+
+use super::hair_shape::{HIDDEN_SIDE_YAW, smooth_values};
+use super::segmentation::{Segmentation, list_steps};
+use super::skull::Skull;
+use crate::curve::{Topology, cast_ray, interpolate_spline};
+use crate::people::landmarks::FaceLandmarks;
+use crate::people::models::parts::Class;
+
+const RAY_COUNT: usize = 21;
+/// A fringe ends above this y, so that the eyes stay free.
+const LOWEST_FRINGE_Y: f64 = -0.17;
+/// The hair covers at least this much of the head's edge, at the temples and on top.
+const MINIMUM_MARGINS: [f64; 2] = [0.085, 0.135];
+
+/// Returns the hairline from left to right. `contour` is the hair's outer edge. With
+/// `has_fringe` it lies low on the forehead, where it shows under a hat.
+pub fn measure_hairline(
+    head: &Segmentation,
+    face: &FaceLandmarks,
+    skull: &Skull,
+    contour: &[Point],
+    has_fringe: bool,
+) -> Vec<Point> {
+    let [left, right] = skull.get_face_edges();
+    let (origin, half_width) = (Point::new(left.midpoint(right), 0.0), (right - left) / 2.0);
+    let angles = list_steps(0.2, PI - 0.2, RAY_COUNT);
+    let measure_ray = |angle: f64| {
+        let direction = -Vec2::from_angle(angle);
+        // A superellipse around the eyes, which leaves room for a straight fringe.
+        let nearest = ((direction.x / (0.92 * half_width)).powi(4)
+            + (direction.y / LOWEST_FRINGE_Y).powi(4))
+        .powf(-0.25);
+        let margin = MINIMUM_MARGINS[0] + (MINIMUM_MARGINS[1] - MINIMUM_MARGINS[0]) * angle.sin();
+        let farthest = (cast_ray(contour, origin, direction) - margin)
+            .min(0.98 * half_width / direction.x.abs());
+        let farthest = if has_fringe {
+            farthest.min(nearest + 0.04 * angle.sin())
+        } else {
+            farthest
+        };
+        let is_hair = |distance: &f64| {
+            head.has_class(
+                origin + direction * *distance,
+                &[Class::Hair, Class::Accessory],
+            )
+        };
+        let usual = half_width.min(farthest);
+        let is_known = head.get_class(origin + direction * usual).is_some();
+        list_steps(nearest, farthest.max(nearest), 30)
+            .find(is_hair)
+            .unwrap_or(if is_known { farthest } else { usual })
+    };
+    let mut distances: Vec<f64> = angles.clone().map(measure_ray).collect();
+    if face.photographed_yaw.abs() > HIDDEN_SIDE_YAW {
+        let near_half = distances.clone();
+        for index in 0..RAY_COUNT {
+            if usize::from(2 * index >= RAY_COUNT) != face.get_near_side() {
+                distances[index] = distances[index].min(near_half[RAY_COUNT - 1 - index] + 0.04);
+            }
+        }
+    }
+    let points = angles
+        .zip(smooth_values(&distances))
+        .map(|(angle, distance)| origin - Vec2::from_angle(angle) * distance);
+    let knots: Vec<Point> = [Point::new(left, 0.0)]
+        .into_iter()
+        .chain(points)
+        .chain([Point::new(right, 0.0)])
+        .collect();
+    interpolate_spline(&knots, Topology::Open)
+}
