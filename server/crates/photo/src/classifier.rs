@@ -8,6 +8,8 @@ use crate::photo::{Photo, Window};
 static NETWORK: Network = Network::new(include_bytes!("../models/classifier.onnx"));
 
 const INPUT_SIDE: usize = 160;
+/// From this probability of a person, a crop is never drawn as an animal.
+const POSSIBLE_PERSON_PROBABILITY: f32 = 0.15;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Kind {
@@ -74,6 +76,10 @@ impl Classification {
     pub fn compute_probability(&self, kinds: &[Kind]) -> f32 {
         let probabilities = compute_softmax(&self.kinds);
         kinds.iter().map(|&kind| probabilities[kind as usize]).sum()
+    }
+
+    pub fn may_be_person(&self) -> bool {
+        self.compute_probability(&[Kind::Person]) > POSSIBLE_PERSON_PROBABILITY
     }
 
     /// Returns the probability of each row of `artwork/breeds.txt`.

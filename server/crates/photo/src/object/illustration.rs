@@ -83,6 +83,9 @@ impl Illustration {
         // The object's mask can miss a thin or pale subject, which the whole photo still shows.
         let whole_photo = Classification::new(photo, photo.get_bounds());
         let template = select_template(&object.classification.combine(&whole_photo), object)?;
+        if template.family == Family::Animal && object.classification.may_be_person() {
+            return None;
+        }
         let points = object.list_mask_points();
         let is_steam_locomotive = template.kind == Kind::Train
             && measure_lightness(photo, &points) < STEAM_LOCOMOTIVE_LIGHTNESS;

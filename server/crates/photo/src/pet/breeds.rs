@@ -7,7 +7,7 @@ use crate::artwork::Coat;
 use crate::classifier::select_best;
 
 /// Most cats are short-haired, but the classifier knows few short-haired breeds that look like them.
-const MINIMUM_SMOOTH_CAT_SHARE: f64 = 0.25;
+const MINIMUM_SMOOTH_CAT_SHARE: f64 = 0.36;
 /// A dog whose nose lies farther than this from its eyes, in eye distances, has no flat muzzle.
 const MAXIMUM_FLAT_MUZZLE_REACH: f64 = 0.68;
 /// The factor on the vote of a breed whose muzzle contradicts the measured one.

@@ -22,6 +22,8 @@ const FAINT_HEAD_SCORES: [(usize, f32); 4] = [
 /// A pet that covers this share of the photo may be a close-up of its face.
 const CLOSE_UP_SHARE: f64 = 0.5;
 const MAXIMUM_HEAD_COUNT: usize = 3;
+/// A candidate with less confidence is not worth a second pass.
+const HOPELESS_CONFIDENCE: f32 = 0.06;
 /// The classifier sees a square of this many head sizes.
 const CLASSIFIER_EXTENT: f64 = 1.4;
 /// The head network's weight against the classifier's, in log odds, between cat and dog.
@@ -125,6 +127,9 @@ impl HeadDetection {
     /// Repeats the analysis on the head that this one found, unless it is well framed already
     /// or the new framing is clearly worse.
     fn recenter(self, photo: &Photo) -> Self {
+        if self.compute_confidence() < HOPELESS_CONFIDENCE {
+            return self;
+        }
         let (center, size) = (self.get_center(), self.get_size());
         let circles = self.maps.list_head_circles(0.5).into_iter();
         match circles

@@ -22,8 +22,8 @@ const UPRIGHT_PARTS: [(&str, f64); 3] = [
     ("ears.tall", 0.62),
     ("ears.wide", 0.66),
 ];
-/// An ear whose length differs from its breed's by more than this factor takes another part.
-const LENGTH_TOLERANCE: f64 = 1.4;
+/// An ear outside this range of its breed's length takes another part. Fur and the pose shorten many.
+const LENGTH_RATIO_RANGE: (f64, f64) = (0.58, 1.4);
 const SIZE_RANGE: (f64, f64) = (0.9, 1.12);
 
 /// What the head network sees of the ears.
@@ -70,8 +70,8 @@ impl EarMeasurement {
         let (part, size) = match breed_index.zip(self.length) {
             Some((index, length)) => {
                 let (part, part_length) = parts[match length / parts[index].1 {
-                    ratio if ratio > LENGTH_TOLERANCE => (index + 1).min(parts.len() - 1),
-                    ratio if ratio < 1.0 / LENGTH_TOLERANCE => index.saturating_sub(1),
+                    ratio if ratio > LENGTH_RATIO_RANGE.1 => (index + 1).min(parts.len() - 1),
+                    ratio if ratio < LENGTH_RATIO_RANGE.0 => index.saturating_sub(1),
                     _ => index,
                 }];
                 (part, (length / part_length).sqrt())

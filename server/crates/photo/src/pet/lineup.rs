@@ -3,7 +3,7 @@
 use crayonberry_types::DetailLevel;
 use kurbo::{Affine, Rect};
 
-use super::appearance::{Appearance, Posture};
+use super::appearance::{Appearance, Pose, Posture};
 use super::assembly::assemble_pet;
 
 /// The gap between neighbors.
@@ -13,22 +13,18 @@ const BUST_CROP: f64 = 60.0;
 /// The smallest animal is at least this share of the size of the largest.
 const MINIMUM_RELATIVE_SIZE: f64 = 0.78;
 
-/// Gives the animals, ordered from left to right, poses that fit on one page together.
-pub fn coordinate_poses(appearances: &mut [&mut Appearance]) {
+/// Seats animals that share a page, so that each can be large. They are ordered from left to right.
+pub fn coordinate_poses(appearances: &mut [&mut Appearance], is_beside_people: bool) {
     let count = appearances.len();
-    if count < 2 {
+    let are_all_busts = appearances.iter().all(|animal| animal.is_bust());
+    if !is_beside_people && (count < 2 || are_all_busts) {
         return;
     }
-    let are_all_busts = appearances.iter().all(|animal| animal.is_bust());
     for (index, appearance) in appearances.iter_mut().enumerate() {
-        let pose = &mut appearance.pose;
-        pose.rear_side = if index * 2 + 1 < count { -1.0 } else { 1.0 };
-        pose.posture = match pose.posture {
-            Posture::Bust if are_all_busts => Posture::Bust,
-            Posture::Lying | Posture::LyingFront | Posture::Curled => Posture::LyingFront,
-            Posture::Standing | Posture::StandingFront => Posture::StandingFront,
-            Posture::Sitting if count == 2 => Posture::Sitting,
-            _ => Posture::SittingFront,
+        appearance.pose = Pose {
+            posture: Posture::SittingFront,
+            rear_side: if index * 2 + 1 < count { -1.0 } else { 1.0 },
+            trunk_length: 0.0,
         };
     }
 }

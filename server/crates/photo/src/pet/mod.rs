@@ -44,6 +44,7 @@ pub struct PetDetection {
     pub heads: Vec<HeadDetection>,
     /// What each of them may be.
     pub candidates: &'static [Species],
+    pub is_beside_people: bool,
 }
 
 /// The animals of one photo. The pixels of their window are artwork units.
@@ -69,9 +70,10 @@ pub fn analyze_pets(photo: &Photo, detection: &PetDetection) -> Pets {
         .map(|(head, body)| (head, measure_appearance(photo, head, body, detection)))
         .collect();
     sightings.sort_by(|left, right| left.0.get_center().x.total_cmp(&right.0.get_center().x));
-    coordinate_poses(&mut Vec::from_iter(
-        sightings.iter_mut().map(|(_, appearance)| appearance),
-    ));
+    coordinate_poses(
+        &mut Vec::from_iter(sightings.iter_mut().map(|(_, appearance)| appearance)),
+        detection.is_beside_people,
+    );
 
     let head_size = (detection.heads.iter().map(HeadDetection::get_size)).fold(0.0, f64::max);
     let sizes =

@@ -165,7 +165,7 @@ fn a_head_turns_toward_its_nose() {
 #[test]
 fn a_bust_beside_a_whole_pet_gets_a_body() {
     let [mut first, mut second] = [Posture::Bust, Posture::Sitting].map(build_appearance);
-    coordinate_poses(&mut [&mut first, &mut second]);
+    coordinate_poses(&mut [&mut first, &mut second], false);
     assert!(!first.is_bust());
 }
 
