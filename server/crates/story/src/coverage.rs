@@ -23,7 +23,11 @@ const WRONG_LEAD_PENALTY: i32 = 55;
 const GENERAL_PLOT_PENALTY: i32 = 65;
 const STATED_CAUSE_PENALTY: i32 = 8;
 const MISSING_NOUN_PENALTY: i32 = 60;
+const IDLE_NOUN_PENALTY: i32 = 30;
 const SINGLE_MENTION_PENALTY: i32 = 12;
+
+/// A setting conveys these only when they come before the plot's own clause.
+const JOURNEY_KINDS: [EpisodeKind; 2] = [EpisodeKind::Travel, EpisodeKind::Explore];
 
 /// What a whole plot makes of the prompt's clauses.
 #[derive(Default)]
@@ -87,7 +91,7 @@ pub fn measure_clause_coverage(
             || (!is_main
                 && event.is_some_and(|event| {
                     is_conveyed_by_slots(event, clause, index)
-                        && !(is_later && event.kind == EpisodeKind::Travel)
+                        && !(is_later && JOURNEY_KINDS.contains(&event.kind))
                 }))
             || (!is_main
                 && is_listed(rules.told_by_plots.get(&premise.kind))
@@ -113,7 +117,7 @@ pub fn measure_clause_coverage(
             }
             Some(event)
                 if is_later
-                    && event.kind != EpisodeKind::Travel
+                    && !JOURNEY_KINDS.contains(&event.kind)
                     && rules.get_role(event.kind).is_minor =>
             {
                 (false, OMITTED_MINOR_EVENT_PENALTY)
@@ -170,25 +174,33 @@ fn is_same_need(clause: &Clause, premise: &Premise, index: &PromptIndex) -> bool
 
 /// Returns the penalty for the prompt's characters, things and places that the book lacks or
 /// mentions on one page only.
-pub fn compute_noun_penalty(book: &Book, index: &PromptIndex) -> i32 {
+pub fn compute_noun_penalty(book: &Book, index: &PromptIndex, idle_indexes: &[usize]) -> i32 {
     let texts: Vec<String> = book
         .pages
         .iter()
         .map(|page| page.text.to_lowercase())
         .collect();
-    let get_penalty = |entity: &Entity| {
+    let get_penalty = |(entity_index, entity): (usize, &Entity)| {
         let terms = entity.list_terms();
         let has_entity =
             |text: &&String| terms.iter().any(|term| contains_lowercase_term(text, term));
         match texts.iter().filter(has_entity).count() {
             _ if entity.has_any_property(&["abstract", "home"]) => 0,
             0 => MISSING_NOUN_PENALTY,
+            // The prompt's first thing is what it is about.
+            _ if idle_indexes.first() == Some(&entity_index)
+                && entity_index == index.list_object_indexes().start =>
+            {
+                MISSING_NOUN_PENALTY
+            }
+            _ if idle_indexes.contains(&entity_index) => IDLE_NOUN_PENALTY,
             1 => SINGLE_MENTION_PENALTY,
             _ => 0,
         }
     };
     index.entities[..index.list_setting_indexes().end]
         .iter()
+        .enumerate()
         .map(get_penalty)
         .sum()
 }

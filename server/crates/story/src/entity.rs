@@ -114,7 +114,7 @@ impl Entity {
         entity.kind = Some(member.kind);
         entity.pronouns = member.pronouns.filter(|_| !member.is_plural());
         entity.actor = Some(Actor {
-            figure: member.figure.clone(),
+            figure: select_figure(member),
             outfit: member.outfit.unwrap_or_default(),
             character_id: member.character_id.clone(),
             ..Actor::default()
@@ -280,6 +280,18 @@ pub fn is_portable(noun: &Noun) -> bool {
         _ => false,
     };
     is_small && !noun.is_unique && !noun.is_proper
+}
+
+/// A person of unknown gender gets a hair style that suggests none.
+fn select_figure(member: &CastMember) -> Figure {
+    let mut figure = member.figure.clone();
+    if let Figure::Person { appearance, .. } = &mut figure
+        && member.pronouns.is_none()
+        && !member.is_child
+    {
+        appearance.hair_style = HairStyle::Curly;
+    }
+    figure
 }
 
 /// Returns the person that a pack names in place of an asset id.

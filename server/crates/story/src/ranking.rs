@@ -14,9 +14,11 @@ use crate::{
 // These compare with, or adjust, the scores of `premise`.
 const EVENT_CHAIN_SCORE: i32 = 108;
 /// For one main event and a minor one.
-const SHORT_CHAIN_SCORE: i32 = 82;
-/// For episodes that come from one event or from bare nouns.
-const NOUN_CHAIN_SCORE: i32 = 62;
+const SHORT_CHAIN_SCORE: i32 = 76;
+const SINGLE_EVENT_SCORE: i32 = 52;
+/// For episodes that come from bare nouns.
+const NOUN_CHAIN_SCORE: i32 = 30;
+const GENERAL_EPISODE_PENALTY: i32 = 22;
 /// For each precondition of a plot, which was then written for prompts like this one.
 const SPECIFIC_PLOT_BONUS: i32 = 12;
 const TONE_BONUS: i32 = 6;
@@ -103,8 +105,12 @@ pub fn rank_candidates<'a>(
     ) {
         (2.., _) | (_, 3..) => EVENT_CHAIN_SCORE,
         (_, 2) => SHORT_CHAIN_SCORE,
+        (_, 1) => SINGLE_EVENT_SCORE,
         _ => NOUN_CHAIN_SCORE,
     };
+    let is_general = |episode: &&Episode| content.episode_rules.get_role(episode.kind).is_general;
+    let thread_score = thread_score
+        - GENERAL_EPISODE_PENALTY * storyline.episodes.iter().filter(is_general).count() as i32;
     candidates.extend(content.threads.iter().map(|thread| Candidate {
         source: Source::Thread(thread),
         score: thread_score,

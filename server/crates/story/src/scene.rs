@@ -102,6 +102,8 @@ pub fn add_mentioned_entities(
     entity_indexes.retain(|entity_index| {
         Some(*entity_index) != hidden_index && Some(*entity_index) != bindings.get_index("setting")
     });
+    // The slot holds only a sample of the setting's residents, who have entities of their own.
+    entity_indexes.retain(|entity_index| Some(*entity_index) != bindings.get_index("residents"));
     let scene = &mut page.scene;
     for entity in entity_indexes
         .into_iter()
@@ -139,6 +141,9 @@ pub fn add_mentioned_entities(
                 .chain(held_ids)
                 .chain(&scene.excluded_asset_ids)
                 .any(|id| id == asset_id);
+            let is_actor =
+                |actor: &Actor| matches!(&actor.figure, Figure::Asset { id } if id == asset_id);
+            let is_new = is_new && !scene.actors.iter().any(is_actor);
             let phrases = ["a", "an", "the", "some"]
                 .map(|determiner| format!("{determiner} {}", entity.noun.format_bare()));
             let is_prompt_noun = index.prompt.objects.contains(&entity.noun);

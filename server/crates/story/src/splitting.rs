@@ -34,10 +34,10 @@ pub const OPENERS: [&str; 26] = [
     "Nobody",
     "Her",
 ];
-/// Words that can start a sentence fragment, as picture books do: "She built a robot. Out of boxes."
+/// Words that can start a sentence fragment, as books for toddlers do: "She built a robot. Out of boxes."
 /// An earlier group makes a better fragment.
 const FRAGMENT_OPENERS: [&[&str]; 2] = [
-    &["but", "because", "so", "when", "while", "until"],
+    &["but", "so"],
     &[
         "with", "in", "on", "at", "under", "inside", "behind", "beside", "through", "across",
         "over", "from", "for", "out", "into", "by", "like",

@@ -7,7 +7,7 @@ use rand_chacha::ChaCha8Rng;
 
 use crate::{
     StoryError,
-    composer::Composer,
+    composer::{Composer, Composition},
     content::{Content, PremiseKind, Structure, get_content},
     coverage::compute_noun_penalty,
     exclusions::Exclusions,
@@ -40,6 +40,8 @@ pub struct Draft {
     pub plot_id: String,
     pub structure: Structure,
     pub faults: Vec<Fault>,
+    /// The score that the book loses for the prompt's nouns that it neglects.
+    noun_penalty: i32,
 }
 
 struct Writer<'a> {
@@ -152,7 +154,7 @@ impl<'a> Writer<'a> {
                 let Some(draft) = self.write_draft(candidate, variant + 3 * attempt) else {
                     break;
                 };
-                score_limit = candidate.score - compute_noun_penalty(&draft.book, &self.index);
+                score_limit = candidate.score - draft.noun_penalty;
                 let score = score_limit - draft.faults.iter().map(get_penalty).sum::<i32>();
                 if best
                     .as_ref()
@@ -198,7 +200,11 @@ impl<'a> Writer<'a> {
             recent_passage_ids: self.recent_passage_ids,
             variant,
         };
-        let (book, motif) = composer.compose_book(&ChaCha8Rng::seed_from_u64(rng.random()));
+        let Composition {
+            book,
+            motif,
+            idle_indexes,
+        } = composer.compose_book(&ChaCha8Rng::seed_from_u64(rng.random()));
         let mut faults = list_faults(&book, self.level, &motif, &self.list_pronouns());
         if exclusions.matches_text(&format!(
             "{}. {} {}",
@@ -213,6 +219,7 @@ impl<'a> Writer<'a> {
             faults.push(Fault::SharedWording(shared_ratio));
         }
         Some(Draft {
+            noun_penalty: compute_noun_penalty(&book, index, &idle_indexes),
             book,
             plot_id: plan.id.to_owned(),
             structure: plan.structure,

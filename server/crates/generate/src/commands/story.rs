@@ -39,7 +39,7 @@ pub struct Arguments {
     /// Where to write each book's cover and pages as PNG files.
     #[arg(long)]
     output_directory: Option<PathBuf>,
-    /// The child's pronouns: she, he or they.
+    /// The hero's pronouns: she, he or they.
     #[arg(long)]
     pronouns: Option<Pronouns>,
     /// The child's hair in the pictures, such as bob, curly or hijab. The default suits the pronouns.
@@ -60,6 +60,9 @@ pub struct Arguments {
     /// The child's name, when the hero is a saved character.
     #[arg(long, requires = "hero_kind")]
     child_name: Option<String>,
+    /// The child's pronouns, when the hero is a saved character.
+    #[arg(long, requires = "hero_kind")]
+    child_pronouns: Option<Pronouns>,
 }
 
 pub fn run(arguments: Arguments) -> anyhow::Result<()> {
@@ -107,18 +110,26 @@ fn build_input(arguments: &Arguments) -> anyhow::Result<StoryInput> {
         }
         None => arguments.prompt.clone().unwrap_or_default(),
     };
+    // A saved character has its pronouns only in its note.
+    let note_parts = (arguments.hero_description.clone().into_iter())
+        .chain(arguments.pronouns.map(|pronouns| format!("({pronouns})")));
+    let description = note_parts.collect::<Vec<_>>().join(" ");
+    let child_pronouns = match arguments.hero_kind {
+        Some(_) => arguments.child_pronouns,
+        None => arguments.pronouns,
+    };
     let character = arguments.hero_kind.map(|kind| SavedCharacter {
         id: HERO_CHARACTER_ID.to_owned(),
         name: hero_name.clone(),
         kind,
-        description: arguments.hero_description.clone().unwrap_or_default(),
+        description,
     });
     Ok(StoryInput {
         child_name: arguments.child_name.clone().unwrap_or(hero_name),
         child_age: arguments.age,
-        child_pronouns: arguments.pronouns,
+        child_pronouns,
         child_appearance: Appearance {
-            hair_style: arguments.hair_style.unwrap_or(match arguments.pronouns {
+            hair_style: arguments.hair_style.unwrap_or(match child_pronouns {
                 Some(Pronouns::She) => HairStyle::Pigtails,
                 Some(Pronouns::He) => HairStyle::Short,
                 Some(Pronouns::They) | None => HairStyle::Curly,

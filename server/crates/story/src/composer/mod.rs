@@ -34,9 +34,16 @@ pub struct Composer<'a> {
     pub variant: usize,
 }
 
+pub struct Composition {
+    pub book: Book,
+    /// The text that the first pages must set up and the last must pay off.
+    pub motif: String,
+    /// The prompt's things that the book only names, because its plot has no part for them.
+    pub idle_indexes: Vec<usize>,
+}
+
 impl Composer<'_> {
-    /// Returns the book and the text of its motif.
-    pub fn compose_book(&self, rng: &ChaCha8Rng) -> (Book, String) {
+    pub fn compose_book(&self, rng: &ChaCha8Rng) -> Composition {
         let plan = self.plan;
         let create_realizer = || Realizer::new(&self.content.creatures, rng.clone());
         let mut realizer = create_realizer();
@@ -89,6 +96,7 @@ impl Composer<'_> {
             }
         }
         self.add_missing_exposition(&mut pages, first_page_index, &mut realizer);
+        let idle_indexes = self.add_missing_things(&mut pages, first_page_index, &mut realizer);
         // One page stays free for a passage that overflows. A book that ends in bed has its last page.
         let has_room = pages.len() + 1 < *PAGE_COUNT.end()
             && pages.last().is_some_and(|page| !page.scene.is_night);
@@ -112,7 +120,11 @@ impl Composer<'_> {
             cover: plan.cover.clone(),
             pages: paginate(pages, &get_reading_limits(self.level).page_word_count),
         };
-        (book, motif)
+        Composition {
+            book,
+            motif,
+            idle_indexes,
+        }
     }
 
     fn allows_coda(&self) -> bool {

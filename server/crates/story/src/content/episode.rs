@@ -67,6 +67,7 @@ pub enum EpisodeKind {
     Perform,
     Compete,
     Triumph,
+    Defeat,
     Feast,
     Celebrate,
     Insight,
@@ -130,6 +131,7 @@ impl EpisodeRules {
     pub fn get_role(&self, kind: EpisodeKind) -> &EpisodeRole {
         static DEFAULT_ROLE: EpisodeRole = EpisodeRole {
             stakes: 0,
+            is_general: false,
             is_minor: false,
             task: None,
             topic: None,
@@ -151,6 +153,9 @@ pub struct EpisodeRole {
     /// Leaving the episode out changes a story little.
     #[serde(default)]
     pub is_minor: bool,
+    /// The episode fits any verb, and so says little about this one.
+    #[serde(default)]
+    pub is_general: bool,
     /// The verb phrase for an episode without a usable clause. `GOAL` stands for its goal.
     pub task: Option<String>,
     /// What a title calls an episode that has no goal.

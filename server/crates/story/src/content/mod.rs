@@ -72,6 +72,8 @@ pub struct Introductions {
     pub companion: Vec<Template>,
     pub comforter: Vec<Template>,
     pub setting: Vec<Template>,
+    pub belongings: Vec<Template>,
+    pub sights: Vec<Template>,
 }
 
 /// The values of an episode's `when` slot, by how it follows the previous episode.

@@ -419,9 +419,17 @@ impl<'a> Planner<'a> {
             .clone()
             .find(|cast_index| !party.contains(cast_index));
         if episode.kind == Kind::Give {
+            // A delivery to a place is for someone who lives there.
+            let resident_index = self
+                .get_clause()
+                .and_then(|clause| clause.setting_index)
+                .and(bindings.get_index("first"));
             bindings.bind_optional(
                 "recipient",
-                stranger_index.or(others.next()).or(party.last().copied()),
+                stranger_index
+                    .or(resident_index)
+                    .or(others.next())
+                    .or(party.last().copied()),
             );
         }
         if let Some(theft) = stranger_index
@@ -485,12 +493,16 @@ impl<'a> Planner<'a> {
                     && self.index.entities[*mention].has_any_property(properties)
             })
         };
-        let is_sequel = episode.is_remedy || [Kind::Free, Kind::Aid].contains(&episode.kind);
+        let is_sequel =
+            episode.is_remedy || [Kind::Stuck, Kind::Free, Kind::Aid].contains(&episode.kind);
         progress.target_index = find_thing(&[
             "portable", "vehicle", "thing", "nature", "material", "pastime",
         ])
         .or(progress.target_index.filter(|_| is_sequel));
         bindings.bind_optional("target", progress.target_index);
+        if episode.kind == Kind::Climb {
+            progress.target_index = episode.goal_index.or(progress.target_index);
+        }
         bindings.bind_optional("stuff", find_thing(&["material"]));
         bindings.bind_optional("snack", find_thing(&["food"]));
         let goal_with = |property| {

@@ -103,7 +103,17 @@ impl Planner<'_> {
         }
         let keys = match vehicle.actor {
             Some(_) => vec![MOUNT_PACK_ID.to_owned()],
-            None => vehicle.list_pack_keys(),
+            None => {
+                // Whatever is sailed goes like a boat.
+                let vehicles = &self.content.episode_rules.vehicles;
+                let implied = self
+                    .get_clause()
+                    .and_then(|clause| vehicles.get(&clause.action));
+                let implied_keys = implied.map_or(Vec::new(), |notation| {
+                    Entity::from_notation(notation).list_pack_keys()
+                });
+                [vehicle.list_pack_keys(), implied_keys].concat()
+            }
         };
         let pack = self.content.vehicles.find_or_default(&keys);
         for slot in pack.phrases.keys() {

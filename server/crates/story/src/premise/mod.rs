@@ -197,14 +197,8 @@ fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
         .chain((0..prompt.cast.len()).filter(|cast_index| prompt.cast[*cast_index].is_in_prompt))
         .find(is_candidate)
         .unwrap_or(index.child_index);
-    let is_friend = |cast_index: &usize| {
-        prompt.cast[*cast_index]
-            .relation
-            .as_ref()
-            .is_some_and(|relation| relation.ends_with("friend"))
-    };
     if concern.kind == ConcernKind::Moving
-        && let Some(friend_index) = (1..prompt.cast.len()).find(is_friend)
+        && let Some(friend_index) = concern.cast_index
     {
         return Some(Premise::new(
             PremiseKind::Farewell,

@@ -8,6 +8,8 @@ use crate::{
     prompt_index::{PREPOSITIONS, PromptIndex},
 };
 
+const HABIT_ADVERBS: [&str; 4] = ["always", "often", "usually", "sometimes"];
+
 /// Returns `None` for a standing fact. `is_opening` is true until the prompt's first event.
 pub fn classify_clause(
     clause: &Clause,
@@ -45,7 +47,14 @@ pub fn classify_clause(
                 .get(doer)
                 .is_some_and(|member| member.role.is_some())
         });
-    if is_opening && (is_costume || is_job) {
+    let is_history = clause.verb.base == "use"
+        && index.has_clause_phrase(clause, &["uses to", "use to", "used to"]);
+    let is_habit = clause
+        .adverb
+        .as_deref()
+        .is_some_and(|adverb| HABIT_ADVERBS.contains(&adverb))
+        && clause.link != Some(ClauseLink::But);
+    if is_history || is_habit || (is_opening && (is_costume || is_job)) {
         return None;
     }
     // "Keeps popping the balloons" is a standing trouble, and not one event.
@@ -95,8 +104,6 @@ pub fn classify_clause(
         let is_trouble = clause.is_negated
             || matches!(clause.kind, ClauseKind::Lack | ClauseKind::Fear)
             || clause.link == Some(ClauseLink::But);
-        let is_description =
-            clause.link == Some(ClauseLink::Relative) || clause.kind == ClauseKind::Liking;
         let kind = match subject_kind {
             _ if !is_event && is_opening => return None,
             _ if is_trouble && !(is_event && subject_kind == SubjectKind::Party) => {
@@ -112,7 +119,7 @@ pub fn classify_clause(
             SubjectKind::Thing if is_opening => EpisodeKind::Wonder,
             SubjectKind::Party if is_event && !index.is_activity(clause) => EpisodeKind::Brief,
             SubjectKind::Party if is_event => EpisodeKind::Deed,
-            SubjectKind::Party if is_description => return None,
+            SubjectKind::Party => return None,
             _ => EpisodeKind::News,
         };
         let subject_index = index

@@ -33,7 +33,7 @@ pub fn complete_storyline(
             |episode: &Episode| &index.prompt.clauses[episode.clause_indexes[0]].action;
         let is_answered = storyline.events.iter().any(|event| {
             get_action(event) == get_action(&episode)
-                || [Kind::Triumph, Kind::Courage].contains(&event.kind)
+                || [Kind::Triumph, Kind::Defeat, Kind::Courage].contains(&event.kind)
         });
         if !is_answered {
             episodes.push(match episode.kind {
@@ -140,7 +140,13 @@ fn add_noun_episodes(
                     .1
             }
         };
-        Some(Episode::new(kind, Some(entity_index)))
+        // "Camping" is an occasion without a party.
+        let has_no_customs =
+            kind == Kind::Celebrate && content.occasions.find(&entity.list_pack_keys()).is_none();
+        Some(Episode::new(
+            if has_no_customs { Kind::Explore } else { kind },
+            Some(entity_index),
+        ))
     };
     let unused =
         (0..index.list_setting_indexes().end).filter(|entity_index| !used.contains(entity_index));

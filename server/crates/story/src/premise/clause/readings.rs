@@ -83,7 +83,7 @@ impl Classifier<'_> {
                 (Kind::Journey, destination_index)
             }))
         } else if is_other_in_state(&["lost", "left", "missing"])
-            || (other_subject_index.is_some()
+            || (other_subject_index.is_some_and(|subject_index| subject_index > 0)
                 && self.has_action(&["run away", "go missing", "escape"]))
         {
             Some((Kind::Lost, other_subject_index))
@@ -209,7 +209,15 @@ impl Classifier<'_> {
                 Some((Kind::Explore, None))
             }
             Some(Kind::Ride) => {
-                find_vehicle().map(|vehicle_index| (Kind::Ride, Some(vehicle_index)))
+                // A bathtub that is sailed is a vehicle.
+                let is_ridden = |_: &usize| {
+                    self.has_action(&["sail", "row", "paddle", "drive"])
+                        && self
+                            .get_object()
+                            .is_some_and(|object| object.has_any_property(&["portable", "thing"]))
+                };
+                let vehicle_index = find_vehicle().or(self.object_index.filter(is_ridden));
+                vehicle_index.map(|vehicle_index| (Kind::Ride, Some(vehicle_index)))
             }
             Some(kind @ (Kind::Perform | Kind::Sport)) => {
                 self.subject_index.map(|_| (kind, self.find_skill()))
@@ -255,10 +263,7 @@ impl Classifier<'_> {
             Kind::Collect | Kind::Chase if is_many => Some(Kind::Collect),
             Kind::Chase
                 if !is_character
-                    && !matches!(
-                        object.noun.class,
-                        NounClass::Nature | NounClass::Toy | NounClass::Vehicle
-                    ) =>
+                    && !matches!(object.noun.class, NounClass::Nature | NounClass::Toy) =>
             {
                 None
             }
