@@ -46,6 +46,7 @@ test.afterEach(() => secondContext?.close());
 
 async function openViewer(page) {
   await openApp(page, account, `/creations/${creation.id}`);
+  await getButton(page, 'Color').waitFor();
   await expect(getPicture(page)).toBeVisible();
   return page;
 }

@@ -27,7 +27,10 @@ test('acceptance 3, photo page credit: the viewer shows line art and the balance
   await expect(page.getByRole('radio', { name: 'Medium' })).toBeChecked();
   await pressButton(page, 'Create');
 
-  await expectPixels(page.getByAltText('Coloring page line art'), isBlack);
+  await getButton(page, 'Color').waitFor();
+  const lineArt = page.getByTestId('page-picture').filter({ visible: true });
+  await expect(lineArt).toBeVisible();
+  await expectPixels(lineArt, isBlack);
   await pressButton(page, 'Back');
   await expect(getButton(page, '99 pages · 1 story left')).toBeVisible();
 });

@@ -26,7 +26,7 @@ test('learn screens', async ({ page }) => {
   await captureScreens(page, 'learn-error');
 
   await pressButton(page, 'Create');
-  await expect(page.getByAltText('Coloring page line art')).toBeVisible();
+  await expect(page.getByTestId('page-picture').filter({ visible: true })).toBeVisible();
   await captureScreens(page, 'learn-page');
 
   await pressButton(page, 'Back');
