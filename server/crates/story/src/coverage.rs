@@ -52,6 +52,7 @@ pub fn measure_clause_coverage(
     }
     let is_concern = matches!(premise.kind, PremiseKind::Concern(_));
     if !is_concern
+        && !storyline.events.is_empty()
         && !storyline.party.contains(&premise.subject_index)
         && premise.goal_index != Some(premise.subject_index)
     {
@@ -106,10 +107,11 @@ pub fn measure_clause_coverage(
         if clause.link.is_some_and(ClauseLink::is_dependent) && !is_host_stated {
             continue;
         }
-        let is_need = matches!(
-            clause.kind,
-            ClauseKind::Fear | ClauseKind::Goal | ClauseKind::Lack
-        );
+        let is_need = clause.is_well_formed
+            && matches!(
+                clause.kind,
+                ClauseKind::Fear | ClauseKind::Goal | ClauseKind::Lack
+            );
         let (is_stated, penalty) = match event {
             _ if is_main || is_concern => (true, 0),
             Some(_) if is_listed(rules.causes_of_plots.get(&premise.kind)) => {

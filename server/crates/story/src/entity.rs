@@ -201,9 +201,10 @@ impl Entity {
             "home" => noun.singular == "home",
             "many" => noun.is_plural || noun.is_mass,
             "portable" => !is_character && is_portable(noun),
-            "weather" => self
-                .weather
-                .is_some_and(|weather| weather != Weather::Clear),
+            "weather" => matches!(
+                self.weather,
+                Some(Weather::Rain | Weather::Snow | Weather::Wind)
+            ),
             _ => {
                 (!is_character && property.parse() == Ok(noun.class))
                     || self.pack_properties.iter().any(|other| other == property)

@@ -72,12 +72,11 @@ impl Leveler<'_> {
     pub fn fit_pages(&self, pages: &mut [BookPage]) {
         let limits = get_reading_limits(self.level);
         for page in pages.iter_mut() {
-            page.text = match self.level {
-                DetailLevel::Simple => {
-                    shorten_sentences(&page.text, limits.max_sentence_word_count)
-                }
-                _ => split_long_sentences(&page.text, limits.max_sentence_word_count),
-            };
+            page.text = shorten_sentences(
+                &page.text,
+                limits.max_sentence_word_count,
+                self.level == DetailLevel::Simple,
+            );
         }
         self.apply_until(pages, &RAISING_STEPS, |grade| {
             grade >= limits.grade.start() + GRADE_MARGIN

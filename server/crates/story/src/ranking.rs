@@ -83,8 +83,13 @@ pub fn rank_candidates<'a>(
                 .prompt
                 .tone
                 .is_some_and(|tone| plot.tones.contains(&tone));
+            let is_general = content
+                .episode_rules
+                .suited_to_general_plots
+                .contains_key(&premise.kind);
+            let specific_count = if is_general { 0 } else { plot.requires.len() };
             let bonus =
-                SPECIFIC_PLOT_BONUS * plot.requires.len() as i32 + TONE_BONUS * i32::from(has_tone);
+                SPECIFIC_PLOT_BONUS * specific_count as i32 + TONE_BONUS * i32::from(has_tone);
             candidates.push(Candidate {
                 score: premise.score + bonus
                     - coverage.penalty

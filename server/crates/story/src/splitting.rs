@@ -47,18 +47,18 @@ const DETERMINERS: [&str; 7] = ["a", "an", "the", "his", "her", "their", "some"]
 const MIN_STEM_WORD_COUNT: usize = 4;
 const MIN_FRAGMENT_WORD_COUNT: usize = 3;
 
-/// Splits between clauses where it can, and otherwise before a phrase.
-pub fn shorten_sentences(text: &str, max_word_count: usize) -> String {
+/// Splits between clauses or after a speech tag, and otherwise before a phrase if `allows_fragments`.
+pub fn shorten_sentences(text: &str, max_word_count: usize, allows_fragments: bool) -> String {
     let text = split_long_sentences(text, max_word_count);
     let words: Vec<&str> = text.split_whitespace().collect();
     let sentences = words.split_inclusive(|word| is_sentence_end(word));
     let shortened: Vec<String> = sentences
-        .map(|sentence| split_fragment(sentence, max_word_count))
+        .map(|sentence| split_sentence(sentence, max_word_count, allows_fragments))
         .collect();
     shortened.join(" ")
 }
 
-fn split_fragment(words: &[&str], max_word_count: usize) -> String {
+fn split_sentence(words: &[&str], max_word_count: usize, allows_fragments: bool) -> String {
     let sentence = words.join(" ");
     if count_words(&sentence) <= max_word_count {
         return sentence;
@@ -86,10 +86,10 @@ fn split_fragment(words: &[&str], max_word_count: usize) -> String {
                 .take(2)
                 .any(|word| DETERMINERS.contains(word) || word.ends_with("'s"));
         let is_attached = is_attached || (group != Some(0) && !follows_noun);
-        let rank = if is_after_speech_tag {
+        let rank = if is_after_speech_tag || previous.ends_with([';', ':']) {
             0
         } else {
-            group.filter(|_| !is_attached)? + 1
+            group.filter(|_| allows_fragments && !is_attached)? + 1
         };
         Some((
             !previous.ends_with(','),
@@ -103,12 +103,12 @@ fn split_fragment(words: &[&str], max_word_count: usize) -> String {
     let Some((.., position)) = positions.filter_map(rank_position).min() else {
         return sentence;
     };
-    let stem = split_fragment(&words[..position], max_word_count);
-    let fragment = split_fragment(&words[position..], max_word_count);
+    let stem = split_sentence(&words[..position], max_word_count, allows_fragments);
+    let fragment = split_sentence(&words[position..], max_word_count, allows_fragments);
     let (quote, fragment) = fragment.split_at(usize::from(fragment.starts_with('"')));
     format!(
         "{}. {quote}{}",
-        stem.trim_end_matches(','),
+        stem.trim_end_matches([',', ';', ':']),
         capitalize(fragment)
     )
 }
@@ -161,7 +161,7 @@ mod tests {
     #[test]
     fn long_sentence_without_a_conjunction_ends_in_a_fragment() {
         assert_eq!(
-            shorten_sentences("Mia built a tall robot out of old boxes.", 8),
+            shorten_sentences("Mia built a tall robot out of old boxes.", 8, true),
             "Mia built a tall robot. Out of old boxes."
         );
     }

@@ -2,7 +2,7 @@
 
 use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
 
-use super::Episode;
+use super::{Episode, party::is_bare_help};
 use crate::{
     content::{ClauseRule, EpisodeKind, EpisodeRules, GoalSource, SubjectKind},
     prompt_index::{PREPOSITIONS, PromptIndex},
@@ -54,7 +54,7 @@ pub fn classify_clause(
         .as_deref()
         .is_some_and(|adverb| HABIT_ADVERBS.contains(&adverb))
         && clause.link != Some(ClauseLink::But);
-    if is_history || is_habit || (is_opening && (is_costume || is_job)) {
+    if is_history || is_habit || is_bare_help(clause) || (is_opening && (is_costume || is_job)) {
         return None;
     }
     // "Keeps popping the balloons" is a standing trouble, and not one event.
@@ -105,6 +105,8 @@ pub fn classify_clause(
             || matches!(clause.kind, ClauseKind::Lack | ClauseKind::Fear)
             || clause.link == Some(ClauseLink::But);
         let kind = match subject_kind {
+            // These episodes only have the parent's words to tell.
+            _ if !clause.is_well_formed => return None,
             _ if !is_event && is_opening => return None,
             _ if is_trouble && !(is_event && subject_kind == SubjectKind::Party) => {
                 EpisodeKind::Snag
@@ -116,7 +118,15 @@ pub fn classify_clause(
                 return None;
             }
             SubjectKind::Party if is_event && is_passive(clause) => EpisodeKind::Snag,
-            SubjectKind::Thing if is_opening => EpisodeKind::Wonder,
+            SubjectKind::Thing
+                if is_opening
+                    && index
+                        .find_subject(clause)
+                        .is_some_and(|subject| index.list_object_indexes().contains(&subject)) =>
+            {
+                EpisodeKind::Wonder
+            }
+            SubjectKind::Thing if is_opening => return None,
             SubjectKind::Party if is_event && !index.is_activity(clause) => EpisodeKind::Brief,
             SubjectKind::Party if is_event => EpisodeKind::Deed,
             SubjectKind::Party => return None,

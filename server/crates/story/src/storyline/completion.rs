@@ -197,7 +197,7 @@ fn add_troubles(episodes: &mut Vec<Episode>) {
             {
                 (Kind::Catch, None)
             }
-            Kind::Chase | Kind::Catch | Kind::Confront | Kind::Seek
+            Kind::Chase | Kind::Catch | Kind::Confront | Kind::Seek | Kind::Trail
                 if find_trouble(&[Kind::Theft]).is_some() =>
             {
                 (Kind::Bargain, None)

@@ -39,6 +39,7 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
                     && !index.has_clause_phrase(clause, &["friends", "share", "shares"])
                     && (is_family(&cast_index) || !prompt.cast[cast_index].is_plural()))
                 || (clause.action == "take" && is_family(&cast_index))
+                || (subjects.contains(&cast_index) && is_bare_help(clause))
         });
         if is_companion || cast_index == index.child_index {
             join(cast_index);
@@ -48,6 +49,11 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
         party.push(index.child_index);
     }
     party
+}
+
+/// "And Maren helps" says who comes along, and not what happens.
+pub fn is_bare_help(clause: &Clause) -> bool {
+    clause.action == "help" && clause.complement.is_empty()
 }
 
 /// Tells whether the cast member is among the names after "with".

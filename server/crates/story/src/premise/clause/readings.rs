@@ -268,6 +268,7 @@ impl Classifier<'_> {
                 None
             }
             Kind::Visit if object.get_age_group().is_some() => Some(Kind::Visit),
+            Kind::Collect if !is_character && self.has_action(&["pick"]) => Some(Kind::Seek),
             Kind::Collect | Kind::Meet | Kind::Visit => None,
             Kind::Make
                 if object.noun.class == NounClass::Abstract
