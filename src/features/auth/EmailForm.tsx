@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import LogIn from 'lucide-react-native/icons/log-in';
 import Mail from 'lucide-react-native/icons/mail';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 
 import { describeError } from '@/core/api/errorMessages';
@@ -13,10 +15,12 @@ import { useRequestCode } from './mutations';
 
 const REJECTION_NOTICES = {
   expired: {
+    icon: LogIn,
     title: 'Please sign in again',
     message: 'Everything you colored is safe on this device.',
   },
   deleted: {
+    icon: ShieldCheck,
     title: 'Your account was deleted',
     message: 'We removed its profiles, pages and books from this device too.',
   },

@@ -12,7 +12,8 @@ import { IconButton } from '@/core/ui/IconButton';
 import { StepProgress } from '@/core/ui/StepProgress';
 import { useLayout } from '@/core/ui/theme';
 
-const INSTRUCTIONS = ['Tap one eye', 'Tap the other eye', 'Now tap the nose', 'That’s the face!'];
+/** Each fits one line on the narrowest phone, so that the photo stays still between taps. */
+const INSTRUCTIONS = ['Tap one eye', 'Now the other', 'Now the nose', 'All set!'];
 
 interface PetFaceDialogProps {
   photoUri: string;
