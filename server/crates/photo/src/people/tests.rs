@@ -9,7 +9,8 @@ use kurbo::{Affine, Point};
 use proptest::prelude::*;
 
 use super::analysis::body::Body;
-use super::analysis::hairstyle::{HairTexture, Hairstyle};
+use super::analysis::hair_texture::HairTexture;
+use super::analysis::hairstyle::Hairstyle;
 use super::analysis::hat::{Brim, Hat};
 use super::analysis::outfit::Outfit;
 use super::analysis::portrait::Person;
@@ -67,7 +68,7 @@ fn measure_person(attributes: FaceAttributes, get_class: impl Fn(Point) -> Class
     Person {
         hairstyle: Hairstyle::measure(&head, &face, &skull, &attributes, hat.is_some()),
         outfit: Outfit::recognize(&head, &attributes, false),
-        body: Body::build_upright(None, 0.0, attributes.youth, attributes.infancy),
+        body: Body::build_upright(None, 0.0, 0.0, attributes.youth, attributes.infancy),
         face,
         attributes,
         skull,

@@ -21,7 +21,7 @@ const MINIMUM_LIMB_SUPPORT: f64 = 0.7;
 /// Lengths in face sizes, for an adult and for a young child.
 const SHOULDER_Y: [f64; 2] = [1.03, 0.79];
 const BABY_SHOULDER_LIFT: f64 = 0.12;
-const BABY_WIDTH_SHARE: f64 = 0.82;
+const BABY_WIDTH_SHARE: f64 = 0.95;
 const MINIMUM_HALF_WIDTH: [f64; 2] = [0.54, 0.44];
 const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.66, 0.5];
 const ARM_RADIUS: [f64; 2] = [0.23, 0.185];
@@ -60,9 +60,10 @@ pub struct BodyEvidence<'a> {
 }
 
 impl Body {
-    /// Returns an upright body with hanging arms, under a head that is tilted by `roll`.
+    /// Returns an upright body with hanging arms, under a head that is tilted by `roll` and turned to `chin_x`.
     pub fn build_upright(
         evidence: Option<&BodyEvidence>,
+        chin_x: f64,
         roll: f64,
         youth: f64,
         infancy: f64,
@@ -73,7 +74,7 @@ impl Body {
                 .list_sides()
                 .map(|side| evidence.skeleton.locate(Joint::Shoulder, side))
         });
-        let under_chin = -0.55 * roll.sin();
+        let under_chin = 0.4 * chin_x - 0.55 * roll.sin();
         let (x, tilt, half_width) = shoulders.map_or(
             (under_chin, 0.3 * roll, 0.9 * blend(MAXIMUM_HALF_WIDTH)),
             |[left, right]| {
@@ -238,7 +239,7 @@ mod tests {
     proptest! {
         #[test]
         fn upright_body_has_an_arm_on_each_side_below_the_chin(roll in -0.4..0.4, youth in 0.0..1.0) {
-            let body = Body::build_upright(None, roll, youth, 0.0);
+            let body = Body::build_upright(None, 0.0, roll, youth, 0.0);
             let [left, right] = body.arms.map(|arm| arm.joints[0]);
             prop_assert!(left.x < 0.0 && right.x > 0.0 && left.y.min(right.y) > 0.8);
         }

@@ -2,8 +2,8 @@
 
 use kurbo::{Point, Rect, Vec2};
 
-use super::hairstyle::WORN;
 use super::segmentation::{Segmentation, list_steps};
+use crate::people::models::parts::WORN;
 use crate::raster::{compute_percentile, measure_color_distance};
 
 const CHEST: Rect = Rect::new(-0.65, 0.1, 0.65, 1.0);

@@ -124,7 +124,7 @@ pub fn measure_sides(
         [longer_index, 1 - longer_index].map(|index| sides[index].get_length());
     // Short hair reaches the nape when seen from aside, and a dark collar passes for hair.
     let nape_length = 0.35 + 0.3 * photographed_yaw.abs().min(0.9);
-    let required_length = nape_length + 0.35 * (1.0 - 2.0 * attributes.femininity).max(0.0);
+    let required_length = nape_length + 0.45 * (1.0 - 1.5 * attributes.femininity).max(0.0);
     let is_ear_free =
         (0..2).any(|side| sides[side].get_length() > 0.0 && is_ear_visible(head, skull, side));
     if is_ear_free
@@ -132,8 +132,8 @@ pub fn measure_sides(
     {
         return Default::default();
     }
-    if longest < required_length && shortest < 0.45 {
-        let covers_ears = !is_ear_free && shortest > 0.15;
+    if longest < required_length && shortest < BOB_LENGTH {
+        let covers_ears = !is_ear_free && shortest > 0.15 && attributes.femininity > 0.6;
         sides
             .iter_mut()
             .for_each(|side| side.set_length(if covers_ears { NAPE_Y } else { 0.0 }));
@@ -166,11 +166,12 @@ fn measure_side(head: &Segmentation, skull: &Skull, sign: f64, has_beard: bool) 
         let run = columns
             .split(|width| !is_hair(width))
             .filter_map(|run| Some((*run.first()?, *run.last()?)))
-            .find(|&(inner, outer)| {
+            .filter(|&(inner, outer)| {
                 outer - inner >= MINIMUM_RUN_WIDTH - COLUMN_SPACING
-                    && inner < previous.1 + COLUMN_SPACING
+                    && inner < previous.1 + ROW_SPACING
                     && outer > previous.0 - COLUMN_SPACING
-            });
+            })
+            .reduce(|(inner, _), (_, outer)| (inner, outer));
         match run {
             Some((inner, outer)) => {
                 side.widths.resize(row, outer);

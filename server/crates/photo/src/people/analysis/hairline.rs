@@ -11,6 +11,8 @@ use crate::curve::{Topology, cast_ray, interpolate_spline};
 use crate::people::landmarks::FaceLandmarks;
 use crate::people::models::parts::Class;
 
+/// Hair that ends above this y leaves the forehead free.
+pub const FRINGE_Y: f64 = -0.3;
 const RAY_COUNT: usize = 21;
 /// A fringe ends above this y, so that the eyes stay free.
 const LOWEST_FRINGE_Y: f64 = -0.17;
@@ -73,4 +75,12 @@ pub fn measure_hairline(
         .chain([Point::new(right, 0.0)])
         .collect();
     interpolate_spline(&knots, Topology::Open)
+}
+
+/// Returns the highest point of `curve`.
+pub fn find_peak(curve: &[Point]) -> Point {
+    let points = curve.iter().copied();
+    points
+        .min_by(|left, right| left.y.total_cmp(&right.y))
+        .unwrap_or_default()
 }

@@ -2,15 +2,16 @@
 
 use kurbo::{Point, Rect};
 
-use super::hairstyle::WORN;
 use super::segmentation::{Segmentation, list_grid, list_steps};
 use super::skull::Skull;
 use crate::people::landmarks::FaceLandmarks;
 use crate::people::models::attributes::Headwear;
-use crate::people::models::parts::Class;
+use crate::people::models::parts::{Class, WORN};
 
 /// The evidence for a hat is its share of the top of the head, plus the weighted classifier's probability.
 const MINIMUM_EVIDENCE: f64 = 0.54;
+/// Less than this is a headband, which the classifier also takes for a hat.
+const MINIMUM_COVERAGE: f64 = 0.2;
 const CLASSIFIER_WEIGHT: f64 = 0.75;
 const TALL_HAT_Y: f64 = -0.86;
 /// On a smaller face, in photo pixels, a brim cannot be told from blur.
@@ -58,7 +59,9 @@ impl Hat {
             > head.measure_share(list_grid(crest), &WORN);
         let coverage =
             worn / (worn + hair + 0.5 * skin).max(0.5) * if is_crest_hair { 0.65 } else { 1.0 };
-        if coverage + CLASSIFIER_WEIGHT * headwear.any < MINIMUM_EVIDENCE {
+        if coverage < MINIMUM_COVERAGE
+            || coverage + CLASSIFIER_WEIGHT * headwear.any < MINIMUM_EVIDENCE
+        {
             return None;
         }
         let edge_y =
@@ -84,8 +87,8 @@ impl Hat {
         let has_full_brim = headwear.beanie.max(headwear.cap) < 0.35
             && (0..2).all(|side| {
                 low[side]
-                    > (skull.radii.x + MINIMUM_BRIM_WIDTH)
-                        .max(high[side] + 1.1 * MINIMUM_BRIM_WIDTH)
+                    > (skull.radii.x + 1.5 * MINIMUM_BRIM_WIDTH)
+                        .max(high[side] + MINIMUM_BRIM_WIDTH)
             })
             && face.photographed_yaw.abs() < 0.4
             && face.get_size() > MINIMUM_BRIM_FACE_PIXELS;

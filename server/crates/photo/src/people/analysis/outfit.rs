@@ -5,11 +5,10 @@
 use kurbo::{Affine, Point, Rect};
 
 use super::fabric::{Pattern, recognize_pattern};
-use super::hairstyle::WORN;
 use super::seams::{find_tie, has_open_jacket};
 use super::segmentation::{Segmentation, list_grid, list_steps};
 use crate::people::models::attributes::FaceAttributes;
-use crate::people::models::parts::Class;
+use crate::people::models::parts::{Class, WORN};
 
 const SKIN: [Class; 2] = [Class::Skin, Class::Face];
 const SHOULDER_Y: f64 = 0.55;
@@ -64,7 +63,7 @@ impl Outfit {
         let is_pointed = throat.y > MINIMUM_POINT_DEPTH
             && measure_skin_width(&chest, -0.09) < MAXIMUM_POINT_WIDTH;
         let is_shirt_fabric = matches!(pattern, Pattern::Checks | Pattern::Pinstripes);
-        let is_masculine = attributes.femininity < 0.5;
+        let is_masculine = attributes.femininity < 0.35 && attributes.infancy < 0.5;
         let is_adult = attributes.youth < 0.4;
         let top = if tie.is_some() {
             Top::ShirtAndTie

@@ -9,7 +9,7 @@ use super::outfit::Outfit;
 use super::segmentation::{Segmentation, list_grid};
 use super::skull::Skull;
 use crate::people::faces::find_missed_face;
-use crate::people::landmarks::{EYES, FaceLandmarks};
+use crate::people::landmarks::{CHIN, EYES, FaceLandmarks};
 use crate::people::models::attributes::{FaceAttributes, classify_face};
 use crate::people::models::parts::{Class, PartPrediction, fit_window, predict_parts};
 use crate::people::models::pose::{Skeleton, estimate_pose};
@@ -33,7 +33,7 @@ const PORTRAIT_FACE_SHARE: f64 = 0.115;
 /// In radians. A head that is tilted further, as when lying down, is set upright.
 const MAXIMUM_ROLL: f64 = 0.26;
 const MAXIMUM_LENS_LIGHTNESS_SHARE: f32 = 0.5;
-const FEATURE_CONFIDENCE: f64 = 0.7;
+const FEATURE_CONFIDENCE: f64 = 0.66;
 
 /// One person, ready to draw.
 pub struct Person {
@@ -155,9 +155,12 @@ fn measure_person(
         skeleton,
         segmentation: &segmentation,
     });
-    let roll = (0.8 * face.get_roll()).clamp(-MAXIMUM_ROLL, MAXIMUM_ROLL);
+    // The tilt of a profile is mostly a nod.
+    let roll = (0.8 * face.get_roll() * face.photographed_yaw.cos().powi(2))
+        .clamp(-MAXIMUM_ROLL, MAXIMUM_ROLL);
     let mut body = Body::build_upright(
         evidence.as_ref(),
+        face.points[CHIN].x,
         roll,
         attributes.youth,
         attributes.infancy,

@@ -6,8 +6,8 @@ use std::ops::Range;
 
 use kurbo::Point;
 
-use super::hairstyle::WORN;
 use super::segmentation::{Segmentation, list_steps};
+use crate::people::models::parts::WORN;
 use crate::raster::measure_color_distance;
 
 const SEAM_SAMPLE_COUNT: usize = 12;

@@ -17,7 +17,9 @@ const STRAND_SPACING: f64 = 0.07;
 const EDGE_CLEARANCE: f64 = 0.04;
 const MINIMUM_STRAND_LENGTH: f64 = 0.13;
 /// The most steps to each side of a seed, in long and in short hair.
-const MAXIMUM_STEP_COUNTS: [usize; 2] = [36, 8];
+const MAXIMUM_STEP_COUNTS: [usize; 2] = [36, 11];
+/// The weight of the photographed direction in long hair, and in short hair, where it is noisy.
+const TEXTURE_WEIGHTS: [f64; 2] = [1.0, 0.3];
 /// The weight of running along the nearest edge, for hair that nearly does so already.
 const EDGE_WEIGHT: f64 = 1.6;
 const MAXIMUM_STRAND_COUNT: usize = 24;
@@ -28,6 +30,8 @@ const MAXIMUM_WAVY_COHERENCE: f32 = 0.29;
 const MINIMUM_WAVY_ROUGHNESS: f32 = 2.3;
 const MINIMUM_CURLY_ROUGHNESS: f32 = 1.25;
 const MAXIMUM_CURLY_LIGHTNESS: f32 = 60.0;
+/// On a smaller face, waves cannot be told from noise.
+const MINIMUM_WAVY_FACE_PIXELS: f64 = 70.0;
 /// Coherence needs this many pixels of hair to mean anything.
 const MINIMUM_SAMPLE_COUNT: usize = 200;
 
@@ -43,8 +47,8 @@ pub struct HairFlow {
 }
 
 impl HairFlow {
-    /// The pixels of `head` are aligned with its face coordinates.
-    pub fn measure(head: &Segmentation, parting: Point) -> Self {
+    /// The pixels of `head` are aligned with its face coordinates. `face_pixels` is the face size in the photo.
+    pub fn measure(head: &Segmentation, parting: Point, face_pixels: f64) -> Self {
         let lightness = &head.lab.channels[0];
         let (from_grid, scale) = (head.to_grid.inverse(), head.to_grid.determinant().sqrt());
         let hair = Mask::from_points(lightness.width, lightness.height, |point| {
@@ -71,7 +75,8 @@ impl HairFlow {
         let is_curly = is_dark
             && roughness > MINIMUM_CURLY_ROUGHNESS
             && coherence.is_some_and(|coherence| coherence < MAXIMUM_CURLY_COHERENCE);
-        let is_wavy = roughness > MINIMUM_WAVY_ROUGHNESS
+        let is_wavy = face_pixels > MINIMUM_WAVY_FACE_PIXELS
+            && roughness > MINIMUM_WAVY_ROUGHNESS
             && coherence.is_some_and(|coherence| coherence < MAXIMUM_WAVY_COHERENCE);
         Self {
             is_curly,
@@ -109,7 +114,11 @@ impl HairFlow {
             let [x, y] = edge_normals
                 .each_ref()
                 .map(|plane| f64::from(plane.sample(self.to_grid * point)));
-            self.get_direction(point, Vec2::new(x, y).turn_90())
+            self.get_direction(
+                point,
+                Vec2::new(x, y).turn_90(),
+                TEXTURE_WEIGHTS[usize::from(is_short)],
+            )
         };
         let step_count = MAXIMUM_STEP_COUNTS[usize::from(is_short)];
         let follow =
@@ -126,7 +135,7 @@ impl HairFlow {
     }
 
     /// Returns the unit direction in which the hair grows at `point`. `edge` runs along the nearest edge.
-    fn get_direction(&self, point: Point, edge: Vec2) -> Vec2 {
+    fn get_direction(&self, point: Point, edge: Vec2, texture_weight: f64) -> Vec2 {
         // Hair usually follows the field lines from a source at the parting to a sink below the neck.
         let (from_parting, to_sink) = (point - self.parting, SINK - point);
         let prior = normalize_vector(
@@ -136,7 +145,7 @@ impl HairFlow {
             .orientation
             .each_ref()
             .map(|plane| f64::from(plane.sample(self.to_grid * point)));
-        let doubled = Vec2::new(cosine, sine)
+        let doubled = Vec2::new(cosine, sine) * texture_weight
             + Vec2::from_angle(2.0 * prior.atan2()) * PRIOR_WEIGHT
             + Vec2::from_angle(2.0 * edge.atan2()) * EDGE_WEIGHT * edge.dot(prior).powi(2);
         let direction = Vec2::from_angle(doubled.atan2() / 2.0);

@@ -48,10 +48,7 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
         draw_hand(pen, arm.joints);
     }
     let mut shapes = vec![trunk.clone()];
-    shapes.extend(
-        arms.iter()
-            .flat_map(|arm| [arm.build_root_cap(), arm.build_section(0.0, 1.0)]),
-    );
+    shapes.extend(arms.iter().map(Tube::build_outline));
     pen.fill_silhouette(&shapes);
 
     let seams = [0, 1].map(|side| build_shoulder_seam(pen, &trunk, &arms[side], &body.arms[side]));
@@ -97,7 +94,7 @@ fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Limb, seam: &[Point]) {
         for position in positions.take_while(|&position| position < end) {
             tube.draw_hem(pen, position);
         }
-    } else if pen.select([false, false, true]) {
+    } else if !outfit.has_jacket && pen.select([false, false, true]) {
         tube.draw_hem(pen, SHORT_SLEEVE_POSITION - 0.06);
         tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
     }
@@ -224,7 +221,7 @@ fn draw_legs(pen: &mut Pen, legs: [Limb; 2]) {
     let has_skirt = is_bare && pen.person.has_feminine_features();
     for (leg, sign) in legs.iter().zip([-1.0, 1.0]) {
         let tube = Tube::new(leg.joints, [radius, 0.6 * radius]);
-        pen.fill_silhouette(&[tube.build_root_cap(), tube.build_section(0.0, 1.0)]);
+        pen.fill_silhouette(&[tube.build_outline()]);
         if is_bare && !has_skirt {
             tube.draw_hem(pen, SHORTS_POSITION);
         }

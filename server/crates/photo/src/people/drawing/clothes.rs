@@ -69,7 +69,7 @@ pub fn draw_neck(pen: &mut Pen) {
     let neckline = build_neckline(pen, 0.0);
     let [left, right] =
         [(-1.0, neckline[neckline.len() - 1]), (1.0, neckline[0])].map(|(sign, end)| {
-            let under_jaw = to_chest * Point::new(sign * 0.94 * base.x + 0.1 * pen.face.yaw, 0.35);
+            let under_jaw = to_chest * Point::new(sign * 0.94 * base.x + 0.3 * pen.face.yaw, 0.35);
             let side = QuadBez::new(under_jaw, Point::new(sign * 0.95 * base.x, base.y), end);
             sample_curve(|progress| side.eval(progress))
         });

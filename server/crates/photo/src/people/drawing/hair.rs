@@ -12,7 +12,8 @@ use crate::curve::{
     smooth_curve,
 };
 use crate::people::analysis::hair_shape::{BOB_LENGTH, NAPE_Y};
-use crate::people::analysis::hairstyle::{FRINGE_Y, HairTexture, find_peak};
+use crate::people::analysis::hair_texture::HairTexture;
+use crate::people::analysis::hairline::{FRINGE_Y, find_peak};
 
 const WAVELENGTH: f64 = 0.36;
 const WAVE_AMPLITUDE: f64 = 0.03;
@@ -96,7 +97,7 @@ pub fn build_hairline(pen: &Pen) -> Vec<Point> {
     let hairline = smooth_curve(&hairstyle.hairline, Topology::Open, 0.05);
     match hairstyle.texture {
         HairTexture::Cloth | HairTexture::Bald => hairline,
-        HairTexture::Cropped => shape_tufts(pen, &hairline, 0.11, |point, tangent, progress, _| {
+        HairTexture::Cropped => shape_tufts(pen, &hairline, 0.15, |point, tangent, progress, _| {
             tangent.turn_90()
                 * 0.03
                 * (1.0 - (2.0 * progress - 1.0).abs())

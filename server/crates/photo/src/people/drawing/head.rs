@@ -8,7 +8,8 @@ use super::mouth::Mouth;
 use super::pen::Pen;
 use super::{eyes, facial_hair, glasses, hair, hat, nose};
 use crate::curve::{Topology, build_ellipse, compute_convex_hull, smooth_curve};
-use crate::people::analysis::hairstyle::{HairTexture, find_peak};
+use crate::people::analysis::hair_texture::HairTexture;
+use crate::people::analysis::hairline::find_peak;
 use crate::people::analysis::skull::list_crown_angles;
 
 const EAR_CENTER_Y: f64 = 0.1;
@@ -47,7 +48,8 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     mouth
         .shift_down(if attributes.has_mustache { 0.022 } else { 0.0 })
         .draw(pen, has_lashes);
-    if attributes.has_mustache {
+    // On a small face a mustache inside a beard crowds the mouth.
+    if attributes.has_mustache && (!attributes.has_beard || pen.has_room_for_detail()) {
         facial_hair::draw_mustache(pen, &mouth);
     }
     if attributes.youth > 0.85

@@ -1,11 +1,13 @@
 //! The shapes of arms, legs, hands and shoes. Positions are in body coordinates.
 
+use std::f64::consts::PI;
+
 use kurbo::{Affine, Point, Vec2};
 
-use super::pen::{Pen, join_curves};
+use super::pen::{Pen, join_curves, sample_curve};
 use crate::curve::{
-    Topology, build_ellipse, compute_convex_hull, compute_tangents, interpolate_spline,
-    normalize_vector, resample_curve, smooth_curve, transform_points,
+    Topology, compute_convex_hull, compute_tangents, interpolate_spline, normalize_vector,
+    resample_curve, smooth_curve, transform_points,
 };
 
 const SAMPLE_COUNT: usize = 60;
@@ -89,8 +91,13 @@ impl Tube {
         )
     }
 
-    pub fn build_root_cap(&self) -> Vec<Point> {
-        build_ellipse(self.spine[0], self.radii[0], self.radii[0])
+    /// Returns the clockwise outline of the whole limb, with a round root.
+    pub fn build_outline(&self) -> Vec<Point> {
+        let start_angle = self.normals[0].atan2();
+        let root = sample_curve(|progress| {
+            self.spine[0] + Vec2::from_angle(start_angle + PI * progress) * self.radii[0]
+        });
+        [self.build_section(0.0, 1.0), root].concat()
     }
 
     /// Draws a hem across the limb at `position`.

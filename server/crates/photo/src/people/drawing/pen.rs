@@ -2,7 +2,10 @@
 
 use kurbo::{Affine, Point};
 
-use crate::curve::{Topology, compute_tangents, interpolate_spline, offset_curve};
+use crate::curve::{
+    Topology, compute_tangents, get_neighbor, interpolate_spline, offset_curve, resample_curve,
+    transform_points,
+};
 use crate::people::analysis::portrait::Person;
 use crate::people::landmarks::FaceLandmarks;
 use crate::people::models::attributes::FaceAttributes;
@@ -68,11 +71,18 @@ impl<'a> Pen<'a> {
         )
     }
 
-    fn project(&self, points: &[Point]) -> Vec<Point> {
-        let projected = points.iter().map(|&point| self.to_photo * point);
+    /// Maps a curve to photo pixels, and flattens the part of it below the base.
+    fn project(&self, points: &[Point], topology: Topology) -> Vec<Point> {
+        let points = transform_points(self.to_photo, points);
+        let mut projected = Vec::with_capacity(points.len());
+        for (index, &point) in points.iter().enumerate() {
+            projected.push(Point::new(point.x, point.y.min(self.bottom_y)));
+            let next = get_neighbor(&points, topology, index, 1);
+            if (point.y < self.bottom_y) != (next.y < self.bottom_y) {
+                projected.push(point.lerp(next, (self.bottom_y - point.y) / (next.y - point.y)));
+            }
+        }
         projected
-            .map(|point| Point::new(point.x, point.y.min(self.bottom_y)))
-            .collect()
     }
 
     /// Whether `point` lies above the base of the bust.
@@ -103,10 +113,21 @@ impl<'a> Pen<'a> {
 
     /// Draws the union of clockwise `shapes` in white with the outline width, as part of the silhouette.
     pub fn fill_silhouette(&mut self, shapes: &[Vec<Point>]) {
-        let contours: Vec<Vec<Point>> = shapes.iter().map(|shape| self.project(shape)).collect();
-        self.sketch.fill_silhouette(&contours);
-        if shapes.len() > 1 {
-            shapes.iter().for_each(|shape| self.erase_inside(shape));
+        let project = |shape: &Vec<Point>| self.project(shape, Topology::Closed);
+        let contours: Vec<Vec<Point>> = shapes.iter().map(project).collect();
+        if shapes.len() == 1 {
+            return self.sketch.fill_silhouette(&contours);
+        }
+        // The outer half of a doubled line stays clean when a scene changes the line widths.
+        let insets: Vec<Vec<Point>> = shapes
+            .iter()
+            .map(|shape| self.inset_polygon(shape))
+            .collect();
+        self.sketch.add_silhouette(&contours);
+        for width in [2.0 * self.outline_width, 0.0] {
+            insets
+                .iter()
+                .for_each(|inset| self.fill_white(inset, width));
         }
     }
 
@@ -117,11 +138,12 @@ impl<'a> Pen<'a> {
 
     /// Erases the inside of a clockwise `polygon`, but not an outline along its edge.
     pub fn erase_inside(&mut self, polygon: &[Point]) {
-        let dense = crate::curve::resample_curve(polygon, Topology::Closed, 0.01);
-        self.fill_white(
-            &offset_curve(&dense, Topology::Closed, -self.outline_width / 2.0),
-            0.0,
-        );
+        self.fill_white(&self.inset_polygon(polygon), 0.0);
+    }
+
+    fn inset_polygon(&self, polygon: &[Point]) -> Vec<Point> {
+        let dense = resample_curve(polygon, Topology::Closed, 0.01);
+        offset_curve(&dense, Topology::Closed, -self.outline_width / 2.0)
     }
 
     /// Draws a smooth, open line through `knots`.
@@ -135,7 +157,7 @@ impl<'a> Pen<'a> {
 
     pub fn stroke(&mut self, points: &[Point], topology: Topology, width: f64) {
         self.sketch.stroke(
-            &self.project(points),
+            &self.project(points, topology),
             topology,
             width * self.face_millimeters,
         );
@@ -163,13 +185,16 @@ impl<'a> Pen<'a> {
     }
 
     pub fn fill_black(&mut self, polygon: &[Point]) {
-        self.sketch.fill_black(&self.project(polygon));
+        self.sketch
+            .fill_black(&self.project(polygon, Topology::Closed));
     }
 
     /// Draws a white shape with an outline of `width`, which may be 0.
     pub fn fill_white(&mut self, polygon: &[Point], width: f64) {
-        self.sketch
-            .fill_white(&self.project(polygon), width * self.face_millimeters);
+        self.sketch.fill_white(
+            &self.project(polygon, Topology::Closed),
+            width * self.face_millimeters,
+        );
     }
 }
 

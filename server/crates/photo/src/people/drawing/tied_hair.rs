@@ -3,9 +3,8 @@
 use kurbo::{Point, Vec2};
 
 use super::pen::{Pen, join_curves};
-use super::tufts::add_curls;
 use crate::curve::{Topology, build_ellipse, cast_ray, interpolate_spline};
-use crate::people::analysis::hairstyle::{HairTexture, find_peak};
+use crate::people::analysis::hairline::find_peak;
 use crate::people::analysis::tied_hair::TiedHair;
 
 const HEADBAND_WIDTH: f64 = 0.11;
@@ -71,13 +70,8 @@ fn draw_bun(pen: &mut Pen) {
     const RADIUS: f64 = 0.19;
     let center = find_peak(&pen.person.hairstyle.contour) + (-0.5 * pen.face.yaw, -0.03);
     let outline = build_ellipse(center, 1.15 * RADIUS, RADIUS);
-    let is_curly = pen.person.hairstyle.texture == HairTexture::Curly;
-    pen.fill_silhouette(&[if is_curly {
-        add_curls(pen, &outline, 0.035)
-    } else {
-        outline
-    }]);
-    if !is_curly && pen.has_room_for_outlined_eyes() {
+    pen.fill_silhouette(&[outline]);
+    if pen.has_room_for_outlined_eyes() {
         for sign in [-1.0, 1.0] {
             pen.stroke_spline(
                 &[(0.09, 0.0), (0.09, -0.07), (0.04, -0.13)].map(|(x, y)| center + (sign * x, y)),

@@ -27,6 +27,8 @@ pub enum Class {
     Accessory,
 }
 
+pub const WORN: [Class; 3] = [Class::Accessory, Class::UpperClothes, Class::LowerClothes];
+
 const PERSON_CLASSES: [Class; 6] = [
     Class::Hair,
     Class::Face,
