@@ -20,7 +20,7 @@ const PIGTAIL_OFFSET: f64 = 0.33;
 const PIGTAIL_Y: f64 = -0.3;
 /// Hair that is pulled back looks short from the front. These are the femininities from which it
 /// is taken to be tied: when some of the bunch shows, and when none does.
-const FEMININITY_THRESHOLDS: [f64; 2] = [0.55, 0.7];
+const FEMININITY_THRESHOLDS: [f64; 2] = [0.55, 0.74];
 /// The share of the hair above the forehead that a headband covers.
 const HEADBAND_SHARES: std::ops::Range<f64> = 0.06..0.4;
 
