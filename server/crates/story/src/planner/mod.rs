@@ -3,6 +3,8 @@
 mod casting;
 mod characters;
 mod episode_clauses;
+mod episode_entities;
+mod episode_places;
 mod episodes;
 mod nouns;
 mod packs;

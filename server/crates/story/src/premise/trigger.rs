@@ -64,13 +64,14 @@ fn read_trigger(
         true => index.find_noun_with_phrase(&trigger.phrases),
         false => find_other(&trigger.goal).filter(|goal_index| *goal_index > 0),
     };
-    // The plots for making have the steps of a craft, which a lesson's lack.
-    let is_craft_lesson = trigger.premise == PremiseKind::Lesson
-        && clause_index.is_some_and(|clause_index| {
-            vocabulary.find_premise(&prompt.clauses[clause_index].action) == Some(PremiseKind::Make)
-        });
-    let is_complete = !is_craft_lesson
-        && (is_main_character || trigger.has_task)
+    let is_complete = clause_index.is_none_or(|clause_index| {
+        suits_premise(
+            &prompt.clauses[clause_index],
+            trigger.premise,
+            index,
+            vocabulary,
+        )
+    }) && (is_main_character || trigger.has_task)
         && (goal_index.is_some() || !trigger.requires_goal)
         && (trigger.company.is_empty() || find_other(&trigger.company).is_some());
     is_complete.then_some(Premise {
@@ -80,4 +81,27 @@ fn read_trigger(
         subject_index,
         goal_index,
     })
+}
+
+fn suits_premise(
+    clause: &Clause,
+    kind: PremiseKind,
+    index: &PromptIndex,
+    vocabulary: &Vocabulary,
+) -> bool {
+    match kind {
+        // The plots for making have the steps of a craft, which a lesson's lack.
+        PremiseKind::Lesson => {
+            clause.verb.base == "learn"
+                && vocabulary.find_premise(&clause.action) != Some(PremiseKind::Make)
+        }
+        // "Stops a meteor from hitting the school" is not a day at school.
+        PremiseKind::Accompany => {
+            index.is_implicit(clause)
+                || !index
+                    .find_direct_object(clause)
+                    .is_some_and(|object| index.list_object_indexes().contains(&object))
+        }
+        _ => true,
+    }
 }

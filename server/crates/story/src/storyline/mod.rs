@@ -103,6 +103,11 @@ pub fn build_storyline(index: &PromptIndex, content: &Content) -> Storyline {
             storyline
                 .events
                 .retain(|event| event.kind != EpisodeKind::Make);
+        } else if clause.link == Some(ClauseLink::Relative) && episode.kind == EpisodeKind::Escape {
+            // In "catches the ducks that escaped", the escape comes first.
+            storyline
+                .events
+                .insert(storyline.events.len().saturating_sub(1), episode);
         } else {
             storyline.events.push(episode);
         }
