@@ -23,6 +23,8 @@ const MINIMUM_HEAD_CONFIDENCE: f32 = 0.15;
 const MINIMUM_RELATIVE_SIZE: f64 = 0.38;
 /// A body can pass for a second, larger head, so such a head must be certain.
 const LARGER_HEAD_RATIO: f64 = 1.2;
+/// From this probability, a body counts as a pet's without a head. A horse can come close.
+const CERTAIN_BODY_PROBABILITY: f32 = 0.9;
 
 // Thresholds of `score_head`.
 const MINIMUM_SCORE: f32 = 0.5;
@@ -34,9 +36,9 @@ const UNCONFIRMED_HEAD_CONFIDENCE: f32 = 0.84;
 /// Added to both sides of the odds of a plush toy, so that no single opinion decides.
 const PROBABILITY_FLOOR: f32 = 0.02;
 const SCORE_FLOOR: f32 = 0.1;
-const PLUSH_NETWORK_WEIGHT: f32 = 1.6;
+const PLUSH_NETWORK_WEIGHT: f32 = 1.1;
 /// Both networks saw far more pets than toys in training. In log odds.
-const PLUSH_BIAS: f32 = 0.6;
+const PLUSH_BIAS: f32 = 0.8;
 /// From this mean of both networks' plush scores, a toy needs no visible face.
 const CERTAIN_PLUSH_SCORE: f32 = 0.52;
 
@@ -58,23 +60,18 @@ pub fn detect_main_pets(
     }
     let head = &pets.heads[0];
     let score = score_head(photo, head);
-    let is_contested = faces.iter().any(|face| {
-        face.bounds.contains(head.get_center())
-            && face.bounds.height() > head.get_size() * MINIMUM_RELATIVE_SIZE
-    });
-    let has_likely_face = faces.iter().any(|face| face.score > LIKELY_FACE_SCORE);
-    let is_pet = match (is_contested, has_likely_face) {
-        (false, true) => false,
-        (true, true) => score.min(probability) > CERTAIN_SCORE,
-        (true, false) => score > CERTAIN_SCORE,
-        (false, false) if object.classification.may_be_person() => score > CERTAIN_SCORE,
-        (false, false) => {
-            // A pet that faces away shows no head, and is still better drawn as a pet.
-            let has_pet_body = probability.min(score.max(object.animal_score)) > MINIMUM_SCORE;
-            score > LIKELY_SCORE
-                || has_pet_body
-                || is_plush && is_plush_certain(photo, object, head)
-        }
+    let is_pet = if faces.iter().any(|face| face.score > LIKELY_FACE_SCORE) {
+        score.min(probability) > CERTAIN_SCORE
+    } else if !faces.is_empty() || object.classification.may_be_person() {
+        score > CERTAIN_SCORE
+    } else {
+        // A pet that faces away shows no head, and is still better drawn as a pet.
+        let has_certain_body =
+            probability > CERTAIN_BODY_PROBABILITY && object.animal_score > MINIMUM_SCORE;
+        score > LIKELY_SCORE
+            || score.min(probability) > MINIMUM_SCORE
+            || has_certain_body
+            || is_plush && is_plush_certain(photo, object, head)
     };
     is_pet.then_some(pets)
 }

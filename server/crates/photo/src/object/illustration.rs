@@ -53,12 +53,12 @@ const fn define_template(
 }
 
 const TEMPLATES: [Template; 14] = [
-    define_template(Kind::Horse, "horse", Family::Animal, 0.22),
+    define_template(Kind::Horse, "horse", Family::Animal, 0.2),
     define_template(Kind::Zebra, "zebra", Family::Animal, 0.5),
     define_template(Kind::Elephant, "elephant", Family::Animal, 0.5),
     define_template(Kind::Giraffe, "giraffe", Family::Animal, 0.35),
     define_template(Kind::Sheep, "sheep", Family::Animal, 0.45),
-    define_template(Kind::Cow, "cow", Family::Animal, 0.22),
+    define_template(Kind::Cow, "cow", Family::Animal, 0.38),
     define_template(Kind::Bird, "bird", Family::Animal, 0.45),
     define_template(Kind::Car, "car", Family::Vehicle, 0.4),
     define_template(Kind::Truck, "truck", Family::Vehicle, 0.25),

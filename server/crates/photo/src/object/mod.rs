@@ -1,4 +1,4 @@
-//! Toys, vehicles and other single objects.
+//! Toys, vehicles, large animals and other single objects.
 
 mod chassis;
 mod detect;

@@ -23,7 +23,7 @@ const FACE_RADIUS: f64 = 125.0;
 /// The distance from the eyes to the top of a dog's nose.
 const BRIDGE_LENGTH: f64 = 44.0;
 /// Only dogs with these muzzles are drawn in profile. Other pets turn toward the viewer.
-const PROFILE_MUZZLES: [&str; 3] = ["muzzle.square", "muzzle.pointed", "muzzle.jowled"];
+const PROFILE_MUZZLES: [&str; 2] = ["muzzle.square", "muzzle.pointed"];
 /// The x at which the profile's muzzle starts, and the `muzzle_length` that it has.
 const PROFILE_MUZZLE_START: f64 = -100.0;
 const PROFILE_MUZZLE_LENGTH: f64 = 1.3;
@@ -33,7 +33,12 @@ const PROFILE_EAR_WIDENING: f64 = 1.4;
 pub fn assemble_pet(appearance: &Appearance, level: DetailLevel) -> Figure {
     let mut figure = Figure::new(level, appearance.build.coat, &appearance.tags);
     add_body(&mut figure, appearance);
-    match appearance.gaze.is_profile && PROFILE_MUZZLES.contains(&appearance.build.muzzle) {
+    // A muzzle that points at the hindquarters would cross the back.
+    let Appearance {
+        gaze, pose, build, ..
+    } = *appearance;
+    let is_muzzle_clear = pose.posture == Posture::Bust || gaze.yaw * pose.rear_side < 0.0;
+    match gaze.is_profile && is_muzzle_clear && PROFILE_MUZZLES.contains(&build.muzzle) {
         true => add_profile_head(&mut figure, appearance),
         false => add_head(&mut figure, appearance),
     }

@@ -7,7 +7,9 @@ use crate::artwork::Coat;
 use crate::classifier::select_best;
 
 /// Most cats are short-haired, but the classifier knows few short-haired breeds that look like them.
-const MINIMUM_SMOOTH_CAT_SHARE: f64 = 0.36;
+const MINIMUM_SMOOTH_CAT_SHARE: f64 = 0.4;
+/// Drawing a furry dog smooth loses more likeness than the reverse.
+const MINIMUM_SMOOTH_DOG_SHARE: f64 = 0.62;
 /// A dog whose nose lies farther than this from its eyes, in eye distances, has no flat muzzle.
 const MAXIMUM_FLAT_MUZZLE_REACH: f64 = 0.68;
 /// The factor on the vote of a breed whose muzzle contradicts the measured one.
@@ -90,7 +92,7 @@ pub fn blend_breeds(species: Species, probabilities: &[f32], muzzle_reach: f64) 
     let minimum_smooth_share = if species == Species::Cat {
         MINIMUM_SMOOTH_CAT_SHARE
     } else {
-        0.5
+        MINIMUM_SMOOTH_DOG_SHARE
     };
     let is_smooth = average(|build| f64::from(build.coat == Coat::Smooth)) > minimum_smooth_share;
     let majority: Vec<(&Build, f32)> = (voters.iter().copied())

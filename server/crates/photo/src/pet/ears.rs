@@ -3,6 +3,7 @@
 use super::appearance::{Build, Ears, Species};
 use super::detect::HeadDetection;
 use super::maps::channel;
+use crate::artwork::Coat;
 use crate::raster::label_components;
 
 /// The probability above which a cell belongs to an ear. The network underrates thin parts.
@@ -11,6 +12,8 @@ const EAR_PROBABILITY: f32 = 0.3;
 const AREA_PRIOR: f32 = 3.0;
 /// The weight of the breed's odds of upright ears against the measured odds.
 const BREED_WEIGHT: f64 = 0.7;
+/// The network takes a ruff for hanging ears, so on a shaggy dog it counts only this much.
+const SHAGGY_MEASUREMENT_WEIGHT: f64 = 0.45;
 /// The length that each ear part stands for, in face diameters. Shortest first.
 const HANGING_PARTS: [(&str, f64); 3] = [
     ("ears.folded", 0.42),
@@ -60,8 +63,13 @@ impl EarMeasurement {
 
     pub fn select_ears(self, species: Species, build: &Build) -> Ears {
         let breed_log_odds = (build.upright_ear_share / (1.0 - build.upright_ear_share)).ln();
-        let is_hanging =
-            species == Species::Dog && self.upright_log_odds + breed_log_odds * BREED_WEIGHT < 0.0;
+        let measured_weight = if build.coat == Coat::Shaggy {
+            SHAGGY_MEASUREMENT_WEIGHT
+        } else {
+            1.0
+        };
+        let is_hanging = species == Species::Dog
+            && self.upright_log_odds * measured_weight + breed_log_odds * BREED_WEIGHT < 0.0;
         let (breed_part, parts) = match is_hanging {
             true => (build.hanging_ears, HANGING_PARTS),
             false => (build.upright_ears, UPRIGHT_PARTS),

@@ -15,6 +15,8 @@ const ZONE_RADIUS: f64 = 0.07;
 const MINIMUM_WHITE_LIGHTNESS: f32 = 55.0;
 const BLAZE_CONTRAST: f32 = 17.0;
 const CHEEK_CONTRAST: f32 = 18.0;
+/// The face of a colorpoint cat, such as a Siamese, is this much darker than its body.
+const POINT_CONTRAST: f32 = 18.0;
 const MASK_CONTRAST: f32 = 24.0;
 /// Light from one side also darkens half of a face, so a patch needs the most contrast.
 const PATCH_CONTRAST: f32 = 42.0;
@@ -59,8 +61,8 @@ impl FaceTones {
         }
     }
 
-    /// Returns the tag of the face's most distinct marking.
-    pub fn find_marking(&self, species: Species) -> Option<&'static str> {
+    /// Returns the tag of the face's most distinct marking. `coat_lightness` is that of the body.
+    pub fn find_marking(&self, species: Species, coat_lightness: f32) -> Option<&'static str> {
         let [left, right] = self.temples;
         let (lighter_temple, lips) = (left.max(right), self.lips[0].midpoint(self.lips[1]));
         let is_whiter = |light: f32, dark: f32, contrast: f32| {
@@ -90,6 +92,10 @@ impl FaceTones {
             (
                 "mask",
                 left.midpoint(right) - self.lips[0].max(self.lips[1]) > MASK_CONTRAST,
+            ),
+            (
+                "mask",
+                species == Species::Cat && coat_lightness - self.bridge.max(lips) > POINT_CONTRAST,
             ),
             (
                 "cheeks",

@@ -29,6 +29,8 @@ const PROFILE_MUZZLE_REACH: f64 = 1.0;
 const RELIABLE_HEAD_CONFIDENCE: f32 = 0.45;
 /// The least area of an open mouth, in cells of the head network.
 const MINIMUM_MOUTH_AREA: usize = 6;
+/// A longer muzzle would overlap a collar.
+const MAXIMUM_COLLAR_MUZZLE_LENGTH: f64 = 1.08;
 /// A dog with one of these muzzles has fur where others have brows and a blaze.
 const BEARDED_MUZZLES: [&str; 2] = ["muzzle.bearded", "muzzle.button"];
 
@@ -83,8 +85,10 @@ pub fn measure_appearance(
         species => species,
     };
     let landmarks = Landmarks::from_detection(head);
-    let marking =
-        landmarks.and_then(|landmarks| FaceTones::new(photo, &landmarks).find_marking(species));
+    let coat = CoatTones::new(photo, body);
+    let marking = landmarks.and_then(|landmarks| {
+        FaceTones::new(photo, &landmarks).find_marking(species, coat.median_lightness)
+    });
     let ears = EarMeasurement::new(head);
     let mut tags = Vec::from_iter(marking);
     let (build, ears, pose) = if species == Species::Plush {
@@ -104,12 +108,7 @@ pub fn measure_appearance(
             muzzle_reach,
         );
         let patterns = classification.list_pattern_probabilities();
-        tags.extend(CoatTones::new(photo, body).list_pattern_tags(
-            species,
-            &build,
-            patterns,
-            marking == Some("blaze"),
-        ));
+        tags.extend(coat.list_pattern_tags(species, &build, patterns, marking));
         tags.extend(list_trait_tags(species, &build, head));
         let pose = select_pose(species, classification.list_posture_probabilities(), extent);
         (build, ears.select_ears(species, &build), pose)
@@ -134,13 +133,15 @@ fn list_trait_tags(species: Species, build: &Build, head: &HeadDetection) -> Vec
         .maps
         .get_probability(channel::OPEN_MOUTH)
         .threshold(0.4);
+    let is_mouth_open = is_dog && mouth.measure_area() >= MINIMUM_MOUTH_AREA;
+    let is_neck_clear = !is_mouth_open && build.muzzle_length < MAXIMUM_COLLAR_MUZZLE_LENGTH;
     let tags = [
         ("cat", !is_dog),
-        ("collar", is_dog && build.coat == Coat::Smooth),
         (
-            "open-mouth",
-            is_dog && mouth.measure_area() >= MINIMUM_MOUTH_AREA,
+            "collar",
+            is_dog && build.coat == Coat::Smooth && is_neck_clear,
         ),
+        ("open-mouth", is_mouth_open),
         ("flat-faced", build.muzzle == "muzzle.flat"),
         ("bearded", BEARDED_MUZZLES.contains(&build.muzzle)),
     ];

@@ -8,6 +8,8 @@ use crate::classifier::select_best;
 /// Pets stand less often in family photos than in the training photos, by these factors.
 const STANDING_CAT_PRIOR: f32 = 0.35;
 const STANDING_DOG_PRIOR: f32 = 0.7;
+/// In doubt, a whole pet gives a child more to color.
+const PORTRAIT_PRIOR: f32 = 0.7;
 
 // Lengths are in head sizes, from the center of the head.
 /// A body that reaches no farther than this in any direction is only a neck.
@@ -18,6 +20,8 @@ const FRONTAL_STANDING_REACH: f64 = 1.2;
 const FRONTAL_LYING_REACH: f64 = 1.45;
 /// A lying pet whose body reaches no farther down than this rests its head.
 const RESTING_DROP: f64 = 0.8;
+/// Its back then rises at least this far.
+const RESTING_RISE: f64 = 0.58;
 /// The sideways reach that the artwork has, and the change of it per unit of trunk length.
 const USUAL_REACH: f64 = 2.5;
 const REACH_PER_TRUNK_LENGTH: f64 = 1.3;
@@ -52,10 +56,18 @@ pub fn select_pose(species: Species, probabilities: [f32; 4], body: BodyExtent) 
         true => frontal,
         false => lateral,
     };
-    let is_resting = drop < RESTING_DROP && reach > FRONTAL_SITTING_REACH;
+    let is_resting =
+        drop < RESTING_DROP && reach > FRONTAL_SITTING_REACH && -body.bounds.y0 > RESTING_RISE;
     let has_body = reach.max(drop).max(-body.bounds.y0) > MAXIMUM_NECK_REACH;
     let candidates = [
-        (Posture::Bust, if has_body { portrait } else { 1.0 }),
+        (
+            Posture::Bust,
+            if has_body {
+                portrait * PORTRAIT_PRIOR
+            } else {
+                1.0
+            },
+        ),
         (
             select_view(
                 FRONTAL_SITTING_REACH,

@@ -48,7 +48,7 @@ fn build_appearance(posture: Posture) -> Appearance {
 
 /// The body reaches `reach` head sizes to the right, and `drop` down.
 fn build_body(reach: f64, drop: f64) -> BodyExtent {
-    let bounds = Rect::new(-0.5, -0.5, reach, drop);
+    let bounds = Rect::new(-0.5, -0.7, reach, drop);
     BodyExtent {
         bounds,
         centroid: bounds.center(),
@@ -72,12 +72,14 @@ fn list_two_color_tags(transition_share: f32) -> Vec<&'static str> {
     let tones = CoatTones {
         median_lightness: 70.0,
         median_yellowness: 0.0,
+        contrast: 50.0,
+        is_black_and_tan: false,
         white_area: Some(WhiteArea {
             share: 0.6,
             transition_share,
         }),
     };
-    tones.list_pattern_tags(Species::Dog, &build_average_dog(), PLAIN_PATTERN, false)
+    tones.list_pattern_tags(Species::Dog, &build_average_dog(), PLAIN_PATTERN, None)
 }
 
 #[test]
@@ -137,12 +139,17 @@ fn a_white_stripe_between_the_eyes_is_a_blaze() {
         bridge: 85.0,
         ..EVEN_FACE
     };
-    assert_eq!(tones.find_marking(Species::Dog), Some("blaze"));
+    assert_eq!(tones.find_marking(Species::Dog, 30.0), Some("blaze"));
 }
 
 #[test]
 fn an_even_face_has_no_marking() {
-    assert_eq!(EVEN_FACE.find_marking(Species::Dog), None);
+    assert_eq!(EVEN_FACE.find_marking(Species::Dog, 30.0), None);
+}
+
+#[test]
+fn a_dark_face_on_a_light_cat_is_a_mask() {
+    assert_eq!(EVEN_FACE.find_marking(Species::Cat, 70.0), Some("mask"));
 }
 
 #[test]
