@@ -15,16 +15,20 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
         let member = &prompt.cast[*cast_index];
         member.name.is_some() || member.owner_index.is_some() || member.relation.is_some()
     };
-    let is_hero_acting =
-        list_story_clauses(prompt).any(|clause| clause.list_subject_indexes().contains(&0));
-    let mut party = if is_hero_acting { vec![0] } else { Vec::new() };
+    let is_hero_involved =
+        list_story_clauses(prompt).any(|clause| clause.cast_indexes.contains(&0));
+    let mut party = if is_hero_involved {
+        vec![0]
+    } else {
+        Vec::new()
+    };
     let mut join = |entity_index: usize| {
         if !party.contains(&entity_index) {
             party.push(entity_index);
         }
     };
     for subject_index in &first_subjects {
-        if !is_hero_acting || first_subjects.contains(&0) || is_family(subject_index) {
+        if !is_hero_involved || first_subjects.contains(&0) || is_family(subject_index) {
             join(*subject_index);
         }
     }
