@@ -14,11 +14,11 @@ const LABELLED_FILES: [(&str, f32); 3] = [
     ("usable.txt", 0.0),
 ];
 
-const EPOCH_COUNT: usize = 400;
+const EPOCH_COUNT: usize = 600;
 const LEARNING_RATE: f32 = 0.5;
-const L2_PENALTY: f32 = 0.2;
+const L2_PENALTY: f32 = 0.06;
 /// Smaller weights are left out of the file, which they would double without changing a decision.
-const MIN_WEIGHT_MAGNITUDE: f32 = 0.1;
+const MIN_WEIGHT_MAGNITUDE: f32 = 0.15;
 
 struct Example {
     /// Indexes into the parameters, each with the feature's value.

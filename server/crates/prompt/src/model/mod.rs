@@ -107,7 +107,7 @@ pub struct Concern {
     pub label: String,
     /// The parent's noun for it, with its determiner: "kindergarten", "the big toilet".
     pub topic: Option<String>,
-    /// The cast member whom it is about: the one who died, the new baby, the sibling.
+    /// The cast member whom it is about: the one who died, the new baby, the friend who moves.
     pub cast_index: Option<usize>,
     /// The feeling that the parent named: "worried", "jealous".
     pub feeling: Option<String>,

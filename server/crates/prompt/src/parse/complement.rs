@@ -185,8 +185,12 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
         let is_transformation = self.governor == "into"
             && ["turn", "change", "transform"].contains(&self.latest_verb.as_str())
             && self.antecedents.is_empty();
+        // In "dresses the dog as a lion", the costume is not the subject's.
+        let mut mentions = self.antecedents.iter();
+        let is_costume = self.governor == "as"
+            && mentions.all(|(mention, _)| mention.list_cast_indexes().is_empty());
         let is_identity =
-            is_transformation || ["be", "become", "as"].contains(&self.governor.as_str());
+            is_transformation || ["be", "become"].contains(&self.governor.as_str()) || is_costume;
         let is_about_subject = match self.has_inner_subject {
             true => self.discourse.inner_subject == self.discourse.subject.referents,
             false => !self.is_embedded,
@@ -287,7 +291,9 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
         let is_search = text == "for" && LEXICON.is_in_set("@searching", action) && is_adjacent;
         let is_separated =
             word.tag == Tag::Adverb && !next.is_some_and(|next| next.has_any(&["of"]));
-        let is_particle = word.token.has("@verb-particle") && (is_adjacent || is_separated);
+        let is_on_particle = text == "on" && LEXICON.is_in_set("@on-particle-verb", action);
+        let is_particle =
+            (word.token.has("@verb-particle") || is_on_particle) && (is_adjacent || is_separated);
         if follows_action && (is_search || is_particle) {
             action.push_str(&format!(" {text}"));
         }

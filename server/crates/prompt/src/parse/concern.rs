@@ -72,6 +72,7 @@ pub fn apply_concern(cue: &ConcernCue, parsed: &mut ParsedPrompt) {
     }
     let cast_index = match rule.kind {
         ConcernKind::Bereavement => find_deceased(cue, &parsed.cast),
+        ConcernKind::Moving => find_moving_friend(parsed),
         _ => rule.cast.iter().find_map(|lemma| {
             let has_lemma = |member: &CastMember| {
                 member
@@ -145,6 +146,17 @@ fn find_deceased(cue: &ConcernCue, cast: &[CastMember]) -> Option<usize> {
         .find_map(|word| candidates().find(|(_, member)| is_called(member, word)));
     let relative_or_pet = || candidates().find(|(_, member)| member.species.is_some());
     mentioned.or_else(relative_or_pet).map(|(index, _)| index)
+}
+
+/// The friend who moves away. Nobody when it is the child's own family that moves.
+fn find_moving_friend(parsed: &ParsedPrompt) -> Option<usize> {
+    let is_friend = |index: &usize| {
+        let relation = parsed.cast[*index].relation.as_ref();
+        relation.is_some_and(|relation| relation.ends_with("friend"))
+    };
+    let clauses = parsed.clauses.iter();
+    let moves = clauses.filter(|clause| clause.action.starts_with("move"));
+    moves.flat_map(Clause::list_subject_indexes).find(is_friend)
 }
 
 fn find_topic(lemma: &str, parsed: &ParsedPrompt) -> Option<String> {

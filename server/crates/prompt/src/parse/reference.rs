@@ -152,7 +152,9 @@ impl Discourse<'_> {
                     || is_incidental(head)
                     || head.noun.class.is_animate()
                     || position == Position::Fragment);
-            let is_only_topic = position == Position::Fragment && is_incidental(head);
+            let is_only_topic = is_incidental(head)
+                && (position == Position::Fragment
+                    || modifier.noun.asset_id.is_some() && !is_guest);
             if is_new_place || (is_gathering && is_guest) || is_generic || is_only_topic {
                 self.resolve_noun_phrase(&modifier_phrase, Position::Fragment);
             }

@@ -27,7 +27,7 @@ impl Discourse<'_> {
         for parts in &statement.subjects {
             self.read_conjunct(parts, statement, &mut mentions);
         }
-        let follows_topic = !self.is_opening_statement && self.parsed.clauses.is_empty();
+        let follows_topic = self.clause_number > 0 && self.parsed.clauses.is_empty();
         self.mentions_parent |=
             (self.has_third_person_subject || follows_topic) && is_family_news(statement);
         if statement.predicates.is_empty() {

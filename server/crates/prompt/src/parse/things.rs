@@ -20,7 +20,8 @@ impl Discourse<'_> {
         position: Position,
         owner_index: Option<usize>,
     ) -> Referent {
-        noun.modifiers.retain(|word| word != "own");
+        noun.modifiers
+            .retain(|word| word != "own" && word != "other");
         let is_locative = position.follows_set("@locative");
         let is_made = position.follows_set("@making");
         let is_place = matches!(noun.class, NounClass::Place | NounClass::Building);

@@ -13,7 +13,7 @@ use rules::RULES;
 use crate::text::{IndexedTokens, Token, normalize_text, tokenize};
 
 /// In log-odds. Chosen by cross-validation, for about 3% of innocent look-alikes refused.
-const REFUSAL_THRESHOLD: f32 = 1.1;
+const REFUSAL_THRESHOLD: f32 = 1.3;
 
 /// Checks what a parent wrote: a prompt or a character note.
 pub fn check_safety(text: &str) -> Result<(), PromptRejection> {

@@ -177,9 +177,8 @@ impl ReadingLister<'_> {
         let token = self.token;
         let entry = describe_noun_in_context(token, self.previous, input);
         let noun = &entry.noun;
-        let needs_no_determiner = noun.is_mass
-            || noun.is_proper
-            || token.has_any(&["@bare-noun", "@address", "@emoji", "santa"]);
+        let needs_no_determiner =
+            noun.is_mass || noun.is_proper || token.has_any(&["@bare-noun", "@address", "@emoji"]);
         let bare_cost = match entry.origin {
             _ if needs_no_determiner => USUAL,
             NounOrigin::Curated if !noun.class.is_animate() => UNLIKELY,

@@ -146,7 +146,7 @@ fn get_initial_sound(word: &str) -> u8 {
 
 /// `word` with one spelling for each long vowel and for a final "uh": "brume" and "broom" agree.
 fn respell_vowels(word: &str) -> String {
-    const EQUIVALENT_VOWELS: [(&str, &str); 8] = [
+    const EQUIVALENT_VOWELS: [(&str, &str); 11] = [
         ("oo", "U"),
         ("ew", "U"),
         ("ee", "E"),
@@ -155,6 +155,9 @@ fn respell_vowels(word: &str) -> String {
         ("ay", "A"),
         ("oa", "O"),
         ("igh", "I"),
+        ("aur", "W"),
+        ("aw", "W"),
+        ("or", "W"),
     ];
     let stem = word.trim_end_matches('s');
     let mut letters: Vec<char> = stem

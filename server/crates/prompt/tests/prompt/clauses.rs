@@ -1,10 +1,6 @@
 use crayonberry_prompt::{ClauseKind, Tense};
 
-use crate::support::{parse_text, realize_clauses};
-
-fn retell_prompt(prompt: &str) -> Vec<String> {
-    realize_clauses(&parse_text(prompt), Tense::Past)
-}
+use crate::support::{parse_text, realize_clauses, retell_prompt};
 
 #[test]
 fn a_present_clause_is_told_in_the_past() {
@@ -202,4 +198,89 @@ fn the_reason_for_an_exclusion_is_not_a_clause() {
         retell_prompt("dinosaurs playing soccer, no t-rex he's scared of them"),
         ["the dinosaurs played soccer"]
     );
+}
+
+#[test]
+fn a_word_that_is_also_a_noun_can_be_a_second_verb() {
+    assert_eq!(
+        retell_prompt("Mia builds a rocket and flies to Mars"),
+        ["Mia built a rocket", "Mia flew to Mars"]
+    );
+}
+
+#[test]
+fn a_word_that_is_also_a_verb_can_continue_a_list() {
+    assert_eq!(
+        retell_prompt("Mia loves cars and trains"),
+        ["Mia loved cars and trains"]
+    );
+}
+
+#[test]
+fn a_passive_with_an_agent_becomes_active() {
+    assert_eq!(
+        retell_prompt("Mia is chased by a goose"),
+        ["the goose chased Mia"]
+    );
+}
+
+#[test]
+fn a_perfect_becomes_a_simple_tense() {
+    assert_eq!(
+        retell_prompt("a fairy who has lost her wings"),
+        ["the fairy lost her wings"]
+    );
+}
+
+#[test]
+fn an_opening_phrase_moves_behind_the_verb() {
+    assert_eq!(
+        retell_prompt("At night the toys dance"),
+        ["the toys danced at night"]
+    );
+}
+
+#[test]
+fn a_question_is_what_the_child_wonders() {
+    assert_eq!(
+        retell_prompt("where does the sun go at night"),
+        ["Mia wondered where the sun went at night"]
+    );
+}
+
+#[test]
+fn a_relative_clause_of_a_wish_states_no_fact() {
+    assert_eq!(
+        retell_prompt("Mia wants a friend who likes trains"),
+        ["Mia wanted a friend who liked trains"]
+    );
+}
+
+#[test]
+fn a_name_after_called_is_no_object() {
+    assert_eq!(
+        retell_prompt("a dog called Max digs a hole"),
+        ["Max dug a hole"]
+    );
+}
+
+#[test]
+fn a_clause_that_the_grammar_covers_is_well_formed() {
+    assert!(parse_text("Mia gives the fox a hat").clauses[0].is_well_formed);
+}
+
+#[test]
+fn a_clause_without_its_object_is_not_well_formed() {
+    assert!(!parse_text("a dragon borrows").clauses[0].is_well_formed);
+}
+
+#[test]
+fn a_clause_with_an_unresolved_pronoun_is_not_well_formed() {
+    assert!(!parse_text("Mia paints it").clauses[0].is_well_formed);
+}
+
+#[test]
+fn family_news_is_background() {
+    let parsed = parse_text("we just got back from the seaside and she loves crabs");
+    assert_eq!(parsed.clauses[0].kind, ClauseKind::Background);
 }

@@ -89,3 +89,15 @@ fn the_parents_own_life_is_not_quoted() {
         ClauseKind::Background
     );
 }
+
+#[test]
+fn a_friend_who_moves_is_whom_the_concern_is_about() {
+    let parsed = parse_text("Mia's best friend Lou is moving away");
+    assert_eq!(parsed.concern.unwrap().cast_index, Some(1));
+}
+
+#[test]
+fn a_friend_who_stays_is_not_the_one_who_moves() {
+    let parsed = parse_text("we are moving house and Mia is sad about leaving her best friend Lou");
+    assert_eq!(parsed.concern.unwrap().cast_index, None);
+}

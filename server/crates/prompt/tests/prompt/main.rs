@@ -4,6 +4,8 @@ mod cast;
 mod clauses;
 mod concerns;
 mod exclusions;
+mod links;
+mod pronouns;
 mod properties;
 mod review;
 mod safety;

@@ -72,10 +72,10 @@ fn the_parents_answer_classifies_the_noun() {
 
 #[test]
 fn an_approximate_picture_is_announced() {
-    let approximation = &parse_text("an axolotl in a hat").to_review().approximations[0];
+    let approximation = &parse_text("a tapir in a hat").to_review().approximations[0];
     assert_eq!(
         (approximation.word.as_str(), approximation.drawn_as.as_str()),
-        ("axolotl", "a lizard")
+        ("tapir", "a pig")
     );
 }
 

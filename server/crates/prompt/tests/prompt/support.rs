@@ -39,3 +39,8 @@ pub fn list_topic_labels(parsed: &ParsedPrompt) -> Vec<String> {
         .map(|topic| topic.label)
         .collect()
 }
+
+/// The clauses of the prompt in the past tense.
+pub fn retell_prompt(prompt: &str) -> Vec<String> {
+    realize_clauses(&parse_text(prompt), Tense::Past)
+}
