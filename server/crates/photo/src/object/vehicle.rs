@@ -1,4 +1,4 @@
-//! A car, bus, truck or train: a body with a side and an end, windows, wheels and lights.
+//! A bus or another box-shaped vehicle: a body with a side and an end, windows, wheels and lights.
 
 use crayonberry_types::PhotoOptions;
 use kurbo::{Point, Rect};

@@ -33,12 +33,12 @@ const MINIMUM_TABBY_SCORE: f32 = 0.26;
 const CERTAIN_PATTERN_PROBABILITY: f32 = 0.7;
 
 /// Black fur is darker and grayer than this, and tan fur is lighter and yellower.
-const BLACK_LIGHTNESS: f32 = 30.0;
+const BLACK_LIGHTNESS: f32 = 36.0;
 const BLACK_YELLOWNESS: f32 = 11.0;
 const TAN_LIGHTNESS: f32 = 40.0;
-const TAN_YELLOWNESS: f32 = 19.0;
+const TAN_YELLOWNESS: f32 = 17.0;
 /// A black and tan coat has at least these shares of its two colors.
-const MINIMUM_BLACK_SHARE: f32 = 0.28;
+const MINIMUM_BLACK_SHARE: f32 = 0.25;
 const MINIMUM_TAN_SHARE: f32 = 0.1;
 
 /// The spread of colors in a coat.
