@@ -92,8 +92,15 @@ fn the_parents_own_life_is_not_quoted() {
 
 #[test]
 fn a_friend_who_moves_is_whom_the_concern_is_about() {
-    let parsed = parse_text("Mia's best friend Lou is moving away");
-    assert_eq!(parsed.concern.unwrap().cast_index, Some(1));
+    for prompt in [
+        "her best friend Ada is moving away",
+        "her best friend is moving away",
+        "Mia's best friend Ada is moving to Canada",
+        "Mia is sad because her friend Sam moved away",
+    ] {
+        let concern = parse_text(prompt).concern.unwrap();
+        assert_eq!(concern.cast_index, Some(1), "{prompt}");
+    }
 }
 
 #[test]
