@@ -25,6 +25,7 @@ const FIRST_PERSON_WORDS: [&str; 4] = ["I", "I'll", "I'm", "I've"];
 #[derive(Clone, Copy)]
 enum Step {
     UseRicherWords,
+    UsePlayfulWords,
     UsePlainerWords,
     /// `"Look!" said Mia.` becomes `"Look," said Mia.`
     CalmExclamations,
@@ -41,7 +42,7 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 10] = [
+const RAISING_STEPS: [Step; 11] = [
     Step::UseRicherWords,
     Step::JoinAtConjunctions,
     Step::CalmExclamations,
@@ -52,6 +53,7 @@ const RAISING_STEPS: [Step; 10] = [
     Step::JoinWith(", and"),
     Step::JoinWith(";"),
     Step::JoinWith(";"),
+    Step::UsePlayfulWords,
 ];
 const LOWERING_STEPS: [Step; 5] = [
     Step::UsePlainerWords,
@@ -125,6 +127,10 @@ impl Leveler<'_> {
         };
         match step {
             Step::UseRicherWords => replace_all(&self.vocabulary.richer_words),
+            Step::UsePlayfulWords if self.level == DetailLevel::Medium => {
+                replace_all(&self.vocabulary.playful_words)
+            }
+            Step::UsePlayfulWords => text.to_owned(),
             Step::UsePlainerWords => replace_all(&self.vocabulary.plainer_words),
             Step::CalmExclamations => calm_exclamations(text),
             Step::FrontSpeechTags => front_speech_tags(text),

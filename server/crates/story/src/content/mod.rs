@@ -109,6 +109,8 @@ pub struct Vocabulary {
     pub synonyms: Vec<(String, String)>,
     /// Replacements that raise a book's reading grade.
     pub richer_words: Vec<(String, String)>,
+    /// Replacements that raise it further, in a voice that suits only ages 5 to 7.
+    pub playful_words: Vec<(String, String)>,
     /// Replacements that lower it.
     pub plainer_words: Vec<(String, String)>,
     /// Adjectives that tell the members of a group apart.

@@ -56,18 +56,7 @@ pub fn complete_storyline(
         last.kind == Kind::News && last.goal_index.as_ref().is_some_and(is_stranger)
     });
     episodes.extend(last_news.map(|news| create_remedy(news, Kind::Befriend)));
-    for position in 0..episodes.len() {
-        let goal_index = episodes[position].goal_index;
-        let is_homemade = episodes[..position]
-            .iter()
-            .any(|earlier| earlier.kind == Kind::Make && earlier.goal_index == goal_index);
-        let is_food = goal_index.is_some_and(|goal| index.entities[goal].has_property("food"));
-        let is_machine = goal_index
-            .is_some_and(|goal| index.entities[goal].has_any_property(&["vehicle", "character"]));
-        if episodes[position].kind == Kind::Fix && (is_food || (is_homemade && !is_machine)) {
-            episodes[position].change_kind(Kind::Remake);
-        }
-    }
+    select_repairs(&mut episodes, index);
     // "Looks for the ball and finds it" is one episode.
     episodes.dedup_by(|later, earlier| {
         later.kind == earlier.kind
@@ -281,6 +270,32 @@ fn adjust_lengths(episodes: &mut [Episode], index: &PromptIndex) {
         .find(|episode| has_no_long_episode && episode.kind == Kind::News)
     {
         episode.change_kind(Kind::Wonder);
+    }
+}
+
+/// A machine that goes wrong is fixed. Food, and anything else homemade, is made again.
+fn select_repairs(episodes: &mut [Episode], index: &PromptIndex) {
+    for position in 0..episodes.len() {
+        let Some(goal_index) = episodes[position].goal_index else {
+            continue;
+        };
+        let goal = &index.entities[goal_index];
+        let is_homemade = episodes[..position]
+            .iter()
+            .any(|earlier| earlier.kind == Kind::Make && earlier.goal_index == Some(goal_index));
+        let is_machine = goal.has_any_property(&["vehicle", "character"])
+            || goal.noun.singular.ends_with("machine");
+        match episodes[position].kind {
+            Kind::Recover if is_machine && goal.actor.is_none() => {
+                episodes[position].change_kind(Kind::Fix)
+            }
+            Kind::Fix | Kind::Recover
+                if !is_machine && (is_homemade || goal.has_property("food")) =>
+            {
+                episodes[position].change_kind(Kind::Remake)
+            }
+            _ => {}
+        }
     }
 }
 

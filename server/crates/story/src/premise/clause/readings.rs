@@ -263,7 +263,10 @@ impl Classifier<'_> {
             Kind::Collect | Kind::Chase if is_many => Some(Kind::Collect),
             Kind::Chase
                 if !is_character
-                    && !matches!(object.noun.class, NounClass::Nature | NounClass::Toy) =>
+                    && !matches!(
+                        object.noun.class,
+                        NounClass::Nature | NounClass::Toy | NounClass::Vehicle
+                    ) =>
             {
                 None
             }
