@@ -73,12 +73,17 @@ pub(crate) fn find_extent(sprite: &Sprite, top: f64, bottom: f64) -> (f64, f64) 
         .iter()
         .flat_map(|element| flatten_to_lines(&element.path, 1.0))
         .filter(|line| line.p0.y.max(line.p1.y) >= top && line.p0.y.min(line.p1.y) <= bottom)
-        .map(|line| {
-            if (top..=bottom).contains(&line.p0.y) {
-                line.p0.x
-            } else {
-                line.p1.x
-            }
+        .flat_map(|line| {
+            let slope = (line.p1.x - line.p0.x) / (line.p1.y - line.p0.y);
+            // An end outside the band moves along the line to the band's edge.
+            [line.p0, line.p1].map(|end| {
+                let rise = end.y.max(top).min(bottom) - end.y;
+                if rise == 0.0 {
+                    end.x
+                } else {
+                    end.x + slope * rise
+                }
+            })
         })
         .fold((bounds.x1, bounds.x0), |(left, right), x| {
             (left.min(x), right.max(x))

@@ -70,13 +70,11 @@ pub fn draw_portrait(appearance: Appearance) -> Drawing {
     let sprite = if appearance.uses_wheelchair {
         character
             .draw(Stance::Free)
-            .into_sprite()
             .fit_into(Rect::new(0.0, 0.0, PAGE_WIDTH, PAGE_WIDTH).inset(-40.0))
     } else {
         let hips = Point::new(PAGE_WIDTH / 2.0, PAGE_WIDTH + 10.0);
         character
             .draw(Stance::Inside)
-            .into_sprite()
             .scale(PORTRAIT_SCALE)
             .translate(hips.to_vec2())
     };

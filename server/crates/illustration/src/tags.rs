@@ -102,6 +102,8 @@ pub(crate) struct Tags {
     /// 0 for a creature without legs.
     pub leg_length: Option<f64>,
     pub shoulder_width: Option<f64>,
+    /// Whether an outfit's hat covers the scalp, so that `hair-under-hat` replaces `hair-back`.
+    pub covers_hair: bool,
     pub hat_offset: f64,
     pub eye_offset: f64,
     pub mouth_offset: f64,

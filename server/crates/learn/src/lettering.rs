@@ -7,7 +7,6 @@ use crate::content::GLYPHS;
 
 /// In glyph units.
 const CAP_HEIGHT: f64 = 1000.0;
-const DESCENDER_DEPTH: f64 = 300.0;
 /// Extra space between outlined letters, which are wider than solid ones. In glyph units.
 const OUTLINE_TRACKING: f64 = 70.0;
 /// The widest outline that leaves the counters of small letters open, relative to the cap height.
@@ -29,13 +28,19 @@ pub fn draw_outlined_text(text: &str, area: Rect, line_width: f64) -> [Shape; 2]
     ]
 }
 
-/// Returns the part of `area` that capitals may use so that the descenders of `text` stay inside.
-pub fn exclude_descenders(text: &str, area: Rect) -> Rect {
-    if !text.contains(['g', 'j', 'p', 'q', 'y', 'Q']) {
-        return area;
-    }
-    let cap_height = area.height() * CAP_HEIGHT / (CAP_HEIGHT + DESCENDER_DEPTH);
-    area.with_size((area.width(), cap_height))
+/// Returns the part of `area` that capitals may use so that the ascenders and descenders of `text`
+/// stay inside.
+pub fn get_cap_area(text: &str, area: Rect) -> Rect {
+    let (top, bottom) = text
+        .chars()
+        .filter_map(|character| GLYPHS.get(&character))
+        .map(|glyph| glyph.path.0.bounding_box())
+        .fold((-CAP_HEIGHT, 0.0_f64), |(top, bottom), bounds| {
+            (top.min(bounds.y0), bottom.max(bounds.y1))
+        });
+    let scale = area.height() / (bottom - top);
+    let baseline = area.y1 - scale * bottom;
+    Rect::new(area.x0, baseline - scale * CAP_HEIGHT, area.x1, baseline)
 }
 
 /// Returns the outlines of `text`, and its cap height in page units.
@@ -54,4 +59,24 @@ fn lay_out_text(text: &str, area: Rect, tracking: f64) -> (BezPath, f64) {
             .then_translate(area.center().to_vec2()),
     );
     (path, scale * CAP_HEIGHT)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn ascenders_and_descenders_stay_inside_the_area() {
+        let area = Rect::new(0.0, 0.0, 2000.0, 300.0);
+        for capital in 'A'..='Z' {
+            let text = format!("{capital}{}", capital.to_ascii_lowercase());
+            let bounds = draw_solid_text(&text, get_cap_area(&text, area))
+                .path
+                .bounding_box();
+            assert!(
+                area.inflate(0.0, 0.01).contains_rect(bounds),
+                "{text}: {bounds:?}"
+            );
+        }
+    }
 }

@@ -11,7 +11,7 @@ use crate::handwriting::draw_tracing_row;
 use crate::layout::{
     create_band, fit_centered, fit_into_circle, split_bottom, split_columns, split_left,
 };
-use crate::lettering::exclude_descenders;
+use crate::lettering::get_cap_area;
 use crate::patterns::{BACKDROP_PATTERNS, create_rosette, draw_headline, draw_panel};
 use crate::word_search::draw_word_search;
 use crate::worksheet::Worksheet;
@@ -130,7 +130,7 @@ fn draw_header(
     draw_headline(
         sheet,
         letter_pair,
-        exclude_descenders(letter_pair, letter_area.inflate(-30.0, -24.0)),
+        get_cap_area(letter_pair, letter_area.inflate(-30.0, -24.0)),
     );
 
     for (word, card) in words

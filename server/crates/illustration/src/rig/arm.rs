@@ -48,7 +48,7 @@ impl Biped<'_> {
     }
 
     /// The pose that puts the palm on `target`, or as near to it as the arm can stretch.
-    pub(super) fn aim_arm(&self, side: f64, target: Point, is_in_front: bool) -> ArmPose {
+    pub(super) fn aim_arm(&self, side: f64, target: Point) -> ArmPose {
         let offset = target - self.get_shoulder(side);
         let direction = offset.x.atan2(offset.y).to_degrees();
         // The elbow points down when the arm reaches outward, and outward when it hangs.
@@ -62,8 +62,8 @@ impl Biped<'_> {
         let reach = (length / self.proportions.arm_length).max(MIN_REACH);
         ArmPose {
             angles: [direction + bend, direction - bend],
-            hand: Hand::Closed,
-            is_in_front,
+            hand: Hand::Relaxed,
+            is_in_front: false,
             reach: Some(reach),
         }
     }
@@ -108,20 +108,21 @@ impl Biped<'_> {
         arm.get_end_transform(arm.end_angle, self.proportions.limb_scale, side < 0.0)
     }
 
-    /// Puts a prop in the hand on `side`, beside a head that reaches `head_radius` from the middle.
-    pub(super) fn hold_prop(&mut self, prop: Sprite, side: f64, head_radius: f64) -> Sprite {
+    /// Puts `prop` in the hand on `side`, and extends that arm until the prop is clear of `head`.
+    pub(super) fn hold_prop(&mut self, prop: &Sprite, side: f64, head: Sprite) -> Sprite {
         let arm_index = usize::from(side > 0.0);
-        let arm = self.create_arm(side, self.pose.arms[arm_index]);
-        let hand_transform = self.get_hand_transform(&arm, side);
+        let arm_pose = self.pose.arms[arm_index];
+        let extend_arm = |reach: f64| ArmPose {
+            reach: Some(reach),
+            ..arm_pose
+        };
         // The prop is placed for the leading hand, and mirrored for the trailing one.
         let mirror = Affine::scale_non_uniform(side, 1.0);
-        let held = put_in_hand(prop, mirror * hand_transform * PALM, head_radius);
-        if held.has_handle {
-            self.pose.arms[arm_index].hand = Hand::Closed;
-        }
-        let fingers = held
-            .has_handle
-            .then(|| self.parts.draw_layer("grip").transform(hand_transform));
-        Sprite::stack([held.sprite.transform(mirror), fingers.unwrap_or_default()])
+        let held = put_in_hand(prop, &head.transform(mirror), |reach| {
+            let arm = self.create_arm(side, extend_arm(reach));
+            mirror * self.get_hand_transform(&arm, side) * PALM
+        });
+        self.pose.arms[arm_index] = extend_arm(held.reach);
+        held.sprite.transform(mirror)
     }
 }

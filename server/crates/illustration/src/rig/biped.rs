@@ -3,12 +3,12 @@
 use crayonberry_types::{Actor, AgeGroup, Expression};
 use kurbo::{Affine, Point, Vec2};
 
+use super::Stance;
 use super::arm::SIDES;
 use super::head::draw_head;
 use super::limb::Limb;
 use super::parts::Parts;
 use super::pose::{PoseDefinition, Proportions, get_proportions, resolve_pose};
-use super::{DrawnFigure, Stance};
 use crate::library::RIG_PARTS;
 use crate::sprite::Sprite;
 use crate::tags::{BodyPlan, Coverage};
@@ -17,6 +17,8 @@ use crate::tags::{BodyPlan, Coverage};
 const HIP_X: f64 = 24.0;
 const NECK: Point = Point::new(0.0, -104.0);
 const TAIL_BASE: Vec2 = Vec2::new(-44.0, -8.0);
+/// Clothes are narrower than a furry torso.
+const CLOTHED_TAIL_BASE: Vec2 = Vec2::new(-28.0, -8.0);
 /// The distance from the neck to the center of the head.
 const HEAD_HEIGHT: f64 = 78.0;
 
@@ -25,8 +27,6 @@ const FUR_LEG_RADII: [f64; 2] = [27.0, 21.0];
 const SHORTS_RADII: [f64; 2] = [25.0, 23.0];
 const TROUSERS_RADII: [f64; 2] = [25.0, 20.0];
 const FUR_LEG_LENGTH: f64 = 66.0;
-/// A leg that swings further than this disappears into a one-piece body.
-const MAX_ONE_PIECE_LEG_ANGLE: f64 = 16.0;
 /// A foot stays flat on the ground while its shin is within this many degrees of vertical.
 const MAX_FLAT_FOOT_ANGLE: f64 = 20.0;
 
@@ -43,8 +43,8 @@ pub(super) fn draw_biped(
     actor: &Actor,
     stance: Stance,
     held_prop: Option<Sprite>,
-) -> DrawnFigure {
-    let has_legs = !matches!(stance, Stance::Inside | Stance::Passenger | Stance::Asleep);
+) -> Sprite {
+    let has_legs = stance.shows_legs();
     let has_wheelchair = has_legs
         && !stance.is_mounted()
         && parts
@@ -76,7 +76,7 @@ pub(super) fn draw_biped(
         ..
     } = stance
     {
-        biped.pose.arms[1] = biped.aim_arm(1.0, target, true);
+        biped.pose.arms[1] = biped.aim_arm(1.0, target);
     }
     let is_awake = stance != Stance::Asleep;
     let head = draw_head(
@@ -88,11 +88,8 @@ pub(super) fn draw_biped(
         },
         is_awake,
     );
-    let head_transform = biped.get_head_transform();
-    let head_radius = head.front.bounds().x1 * proportions.head_scale;
-    let held_prop = held_prop
-        .map(|prop| biped.hold_prop(prop, holding_side, head_radius))
-        .unwrap_or_default();
+    let head = head.transform(biped.get_head_transform());
+    let held_prop = held_prop.map(|prop| biped.hold_prop(&prop, holding_side, head.to_sprite()));
     // Under a figure that sits or has no waist, the hem of a cape looks like a pedestal.
     let has_cape = has_legs
         && !has_wheelchair
@@ -100,25 +97,27 @@ pub(super) fn draw_biped(
         && (!stance.is_mounted() || stance == Stance::Balancing)
         && parts.tags().body_plan != BodyPlan::OnePiece;
     let draw_torso_layer = |layer: &str| parts.draw_layer(layer).transform(biped.torso_transform);
+    let tail_base = parts
+        .get_full_outfit()
+        .map_or(TAIL_BASE, |_| CLOTHED_TAIL_BASE);
     let layers = [
         is_awake.then(|| draw_torso_layer("wings")),
-        has_legs.then(|| parts.draw_layer("tail").translate(TAIL_BASE)),
+        has_legs.then(|| parts.draw_layer("tail").translate(tail_base)),
         has_cape.then(|| draw_torso_layer("cape")),
         (has_legs && !has_wheelchair).then(|| draw_torso_layer("back")),
         has_wheelchair.then(|| biped.draw_wheelchair_layer("back")),
-        Some(head.back.transform(head_transform)),
+        Some(head.back),
         has_legs.then(|| biped.draw_legs()),
+        held_prop,
         Some(biped.draw_arms(false)),
         Some(draw_torso_layer("torso")),
         (has_legs && biped.pose.shows_soles()).then(|| biped.draw_soles()),
         has_wheelchair.then(|| biped.draw_wheelchair_layer("front")),
-        Some(head.front.transform(head_transform)),
+        Some(biped.draw_arms(true)),
+        Some(head.front),
     ];
     let lean = Affine::rotate(biped.pose.lean.to_radians());
-    DrawnFigure {
-        body: Sprite::stack(layers.into_iter().flatten()).transform(lean),
-        front_arms: Sprite::stack([biped.draw_arms(true), held_prop]).transform(lean),
-    }
+    Sprite::stack(layers.into_iter().flatten()).transform(lean)
 }
 
 impl Biped<'_> {
@@ -161,23 +160,9 @@ impl Biped<'_> {
         let excess = (length - get_proportions(AgeGroup::Child).leg_length).max(0.0);
         let length = (length - excess * (1.0 - self.pose.long_leg_factor.unwrap_or(1.0)))
             * self.pose.leg_reach.unwrap_or(1.0);
-        let is_mostly_hidden =
-            self.parts.tags().body_plan == BodyPlan::OnePiece && !self.pose.shows_soles();
-        let max_angle = if is_mostly_hidden {
-            MAX_ONE_PIECE_LEG_ANGLE
-        } else {
-            f64::INFINITY
-        };
         let create_leg = |(side, angles): (f64, [f64; 2])| {
             let hip = self.torso_transform * Point::new(side * HIP_X, 0.0);
-            (
-                side,
-                Limb::new(
-                    hip,
-                    angles.map(|angle| angle.clamp(-max_angle, max_angle)),
-                    length,
-                ),
-            )
+            (side, Limb::new(hip, angles, length))
         };
         SIDES
             .into_iter()

@@ -14,13 +14,26 @@ const BROW_LIFT_FOR_GLASSES: f64 = 7.0;
 const CHIN: Point = Point::new(0.0, 96.0);
 const MOUTH_CENTER: Point = Point::new(0.0, 52.0);
 /// An animal's hat shrinks toward this point, so that it sits between the ears.
-const HAT_PIVOT: Point = Point::new(0.0, -110.0);
-const ANIMAL_HAT_SCALE: f64 = 0.56;
+const HAT_PIVOT: Point = Point::new(0.0, -116.0);
+const ANIMAL_HAT_SCALE: f64 = 0.6;
 
 pub(super) struct Head {
     /// The helmet and the hair that hang behind the torso.
     pub back: Sprite,
     pub front: Sprite,
+}
+
+impl Head {
+    pub fn transform(self, affine: Affine) -> Self {
+        Self {
+            back: self.back.transform(affine),
+            front: self.front.transform(affine),
+        }
+    }
+
+    pub fn to_sprite(&self) -> Sprite {
+        Sprite::stack([self.back.clone(), self.front.clone()])
+    }
 }
 
 pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) -> Head {
@@ -72,10 +85,26 @@ pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) ->
     } else {
         1.0
     };
-    let hat = shift(draw_if(has_hat, "hat"), tags.hat_offset)
+    let is_hair_covered =
+        has_hat && parts.has_covering_hat() && parts.has_own_layer("hair-under-hat");
+    let hat_offset = if is_hair_covered {
+        0.0
+    } else {
+        tags.hat_offset
+    };
+    let hat = shift(draw_if(has_hat, "hat"), hat_offset)
         .transform(Affine::scale_about(hat_scale, HAT_PIVOT));
+    let hair_layer = if is_hair_covered {
+        "hair-under-hat"
+    } else if !helmet.elements().is_empty() && parts.has_own_layer("hair-in-helmet") {
+        "hair-in-helmet"
+    } else if !hat.elements().is_empty() && parts.has_own_layer("hair-under-crown") {
+        "hair-under-crown"
+    } else {
+        "hair-back"
+    };
     Head {
-        back: Sprite::stack([helmet, parts.draw_layer("hair-back")]),
+        back: Sprite::stack([helmet, parts.draw_layer(hair_layer)]),
         front: Sprite::stack([
             parts.draw_layer("collar"),
             parts.draw_layer("head-back"),

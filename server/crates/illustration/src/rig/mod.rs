@@ -34,9 +34,9 @@ const STATIC_HIP_FRACTION: f64 = 0.1;
 /// The gap between a figure without hands and the prop that lies beside it, in artwork units.
 const STATIC_PROP_GAP: f64 = 16.0;
 
-/// The question mark above a thinking figure is this far ahead of its hips, in artwork units.
-const QUESTION_MARK_X: f64 = 96.0;
-const QUESTION_MARK_GAP: f64 = 14.0;
+/// The thought bubble above a thinking figure is this far ahead of its hips, in artwork units.
+const THOUGHT_BUBBLE_X: f64 = 96.0;
+const THOUGHT_BUBBLE_GAP: f64 = 14.0;
 
 /// What a layout does with a figure. It overrides parts of the actor's pose.
 #[derive(Debug, Clone, Copy, PartialEq)]
@@ -47,7 +47,7 @@ pub(crate) enum Stance {
     Inside,
     /// Like `Inside`, with the arms kept close.
     Passenger,
-    /// Sitting on something, with the legs forward.
+    /// Sitting on something, with the legs toward the viewer.
     OnTop,
     /// Like `OnTop`, with the arms kept close.
     PassengerOnTop,
@@ -65,6 +65,10 @@ pub(crate) enum Stance {
 }
 
 impl Stance {
+    pub fn shows_legs(self) -> bool {
+        !matches!(self, Self::Inside | Self::Passenger | Self::Asleep)
+    }
+
     /// Whether the whole figure is seen sitting or standing on what it rides.
     pub fn is_mounted(self) -> bool {
         matches!(self, Self::OnTop | Self::PassengerOnTop) || self.is_fitted_to_vehicle()
@@ -74,35 +78,6 @@ impl Stance {
     /// stands upright, at a child's size.
     pub fn is_fitted_to_vehicle(self) -> bool {
         matches!(self, Self::Astride | Self::Balancing)
-    }
-}
-
-/// A figure in two layers, so that something can be put in its arms.
-pub(crate) struct DrawnFigure {
-    pub body: Sprite,
-    pub front_arms: Sprite,
-}
-
-impl DrawnFigure {
-    fn from_body(body: Sprite) -> Self {
-        Self {
-            body,
-            front_arms: Sprite::default(),
-        }
-    }
-
-    pub fn into_sprite(self) -> Sprite {
-        let is_front_facing = self.body.is_front_facing;
-        let mut sprite = Sprite::stack([self.body, self.front_arms]);
-        sprite.is_front_facing = is_front_facing;
-        sprite
-    }
-
-    pub fn scale(self, factor: f64) -> Self {
-        Self {
-            body: self.body.scale(factor),
-            front_arms: self.front_arms.scale(factor),
-        }
     }
 }
 
@@ -170,7 +145,9 @@ impl<'a> Character<'a> {
             },
         };
         let is_cropped_at_bottom = cutout.is_some_and(|cutout| cutout.is_cropped_at_bottom);
-        let can_fly = actor.pose == Pose::Flying && !is_cropped_at_bottom;
+        // A prop cannot spread its wings or move its legs, so it would only seem to hover.
+        let is_prop = cutout.is_none() && matches!(body, Body::Static(_));
+        let can_fly = actor.pose == Pose::Flying && !is_cropped_at_bottom && !is_prop;
         Ok(Self {
             actor,
             habitat: if can_fly && habitat == Habitat::Ground {
@@ -220,6 +197,20 @@ impl<'a> Character<'a> {
         matches!(self.body, Body::Static(_)) && self.actor.character_id.is_none()
     }
 
+    /// Whether the figure shows a jump with its legs. Any other would seem to hover.
+    pub fn can_jump(&self) -> bool {
+        match &self.body {
+            Body::Rig(parts) => {
+                parts.age_group != AgeGroup::Baby
+                    && parts.tags().body_plan != BodyPlan::OnePiece
+                    && !parts
+                        .appearance
+                        .is_some_and(|appearance| appearance.uses_wheelchair)
+            }
+            Body::Static(_) => !self.is_prop() && !self.is_cropped_at_bottom,
+        }
+    }
+
     /// The same character holding an asset, or `None` if it has no free hand.
     pub fn give_prop(&self, asset_id: &str, level: DetailLevel) -> Result<Option<Self>> {
         if self.held_prop.is_some() || !self.is_biped() {
@@ -231,12 +222,10 @@ impl<'a> Character<'a> {
         }))
     }
 
-    pub fn draw(&self, stance: Stance) -> DrawnFigure {
+    pub fn draw(&self, stance: Stance) -> Sprite {
         let parts = match &self.body {
             Body::Rig(parts) => parts,
-            Body::Static(sprite) => {
-                return DrawnFigure::from_body(self.draw_static(sprite.clone(), stance));
-            }
+            Body::Static(sprite) => return self.draw_static(sprite.clone(), stance),
         };
         // A creature is drawn at a child's size and then scaled. What it holds shrinks less.
         let is_fitted = stance.is_fitted_to_vehicle();
@@ -259,15 +248,15 @@ impl<'a> Character<'a> {
         let is_celebrating =
             stance == Stance::Free && matches!(self.actor.pose, Pose::Cheering | Pose::Dancing);
         let mut figure = match parts.tags().body_plan {
-            BodyPlan::Quadruped if !is_fitted && !is_celebrating => DrawnFigure::from_body(
-                quadruped::draw_quadruped(parts, self.actor, stance, held_prop),
-            ),
+            BodyPlan::Quadruped if !is_fitted && !is_celebrating => {
+                quadruped::draw_quadruped(parts, self.actor, stance, held_prop)
+            }
             _ => biped::draw_biped(parts, self.actor, stance, held_prop),
         };
         if stance == Stance::Free && self.actor.pose == Pose::Thinking {
-            let anchor = Point::new(QUESTION_MARK_X, figure.body.bounds().y0 - QUESTION_MARK_GAP);
-            let question_mark = RIG_PARTS["base/question-mark"].draw(parts.level);
-            figure.body = Sprite::stack([figure.body, question_mark.move_to(anchor)]);
+            let anchor = Point::new(THOUGHT_BUBBLE_X, figure.bounds().y0 - THOUGHT_BUBBLE_GAP);
+            let thought_bubble = RIG_PARTS["base/thought-bubble"].draw(parts.level);
+            figure = Sprite::stack([figure, thought_bubble.move_to(anchor)]);
         }
         figure.scale(scale)
     }
@@ -276,6 +265,7 @@ impl<'a> Character<'a> {
         let tilt = match (stance, self.actor.pose) {
             _ if self.is_cropped_at_bottom => 0.0,
             (Stance::Asleep, _) => -10.0,
+            _ if self.is_prop() && self.habitat == Habitat::Ground => 0.0,
             (Stance::Free, Pose::Jumping | Pose::Flying) => -12.0,
             (Stance::Free, Pose::Dancing | Pose::Cheering) => -6.0,
             (Stance::Free, Pose::Running) | (Stance::Hugging { .. }, _) => 5.0,

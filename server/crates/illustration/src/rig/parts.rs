@@ -82,7 +82,7 @@ impl Parts {
     }
 
     /// The outfit, if the figure wears all of it.
-    fn get_full_outfit(&self) -> Option<&'static Artwork> {
+    pub fn get_full_outfit(&self) -> Option<&'static Artwork> {
         self.outfit
             .filter(|_| self.tags().body_plan == BodyPlan::Biped)
     }
@@ -97,6 +97,16 @@ impl Parts {
         }
         let tags = &self.get_full_outfit().unwrap_or(self.identity).tags;
         (tags.sleeves, tags.trousers)
+    }
+
+    /// Whether the outfit's hat covers the scalp.
+    pub fn has_covering_hat(&self) -> bool {
+        self.outfit.is_some_and(|outfit| outfit.tags.covers_hair)
+    }
+
+    /// Whether the file of the hair style or the creature has `layer`.
+    pub fn has_own_layer(&self, layer: &str) -> bool {
+        self.identity.has_layer(layer)
     }
 
     /// Draws `layer` from the first file that has or omits it.

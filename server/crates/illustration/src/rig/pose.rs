@@ -9,6 +9,7 @@ use serde::{Deserialize, Serialize};
 use super::Stance;
 use super::parts::{Parts, get_name};
 use crate::library::load_toml_file;
+use crate::tags::BodyPlan;
 
 static SKELETON: LazyLock<Skeleton> = LazyLock::new(|| load_toml_file("rig/skeleton.toml"));
 
@@ -49,7 +50,7 @@ pub(super) struct ArmPose {
     pub angles: [f64; 2],
     #[serde(default)]
     pub hand: Hand,
-    /// Whether the arm is drawn over the torso and the head.
+    /// Whether the arm is drawn over the torso and a wheelchair.
     #[serde(default)]
     pub is_in_front: bool,
     /// Multiplies the length, for an arm that is foreshortened or stretched.
@@ -99,13 +100,11 @@ pub(super) fn resolve_pose(
     let poses = &SKELETON.poses;
     let seated_pose_name = match stance {
         _ if has_wheelchair => Some("wheeling"),
-        Stance::OnTop
-        | Stance::PassengerOnTop
-        | Stance::Astride
-        | Stance::Inside
-        | Stance::Passenger => Some("riding"),
+        Stance::Astride | Stance::Inside | Stance::Passenger => Some("riding"),
         Stance::Balancing => Some("balancing"),
         Stance::Sitting
+        | Stance::OnTop
+        | Stance::PassengerOnTop
         | Stance::Hugging {
             is_seated: true, ..
         } => Some("sitting"),
@@ -119,7 +118,8 @@ pub(super) fn resolve_pose(
     let mut resolved = match (stance, seated_pose_name) {
         (Stance::Asleep, _) => poses["sleeping"],
         (Stance::Hugging { .. }, _) => poses["hugging"],
-        (Stance::Passenger | Stance::PassengerOnTop, _) => poses["resting"],
+        (Stance::Passenger, _) => poses["resting"],
+        (Stance::PassengerOnTop, _) => poses["sitting"],
         (_, Some(name)) if !has_gesture || stance.is_fitted_to_vehicle() => poses[name],
         (_, Some(_)) if matches!(pose, Pose::Flying | Pose::Dancing) => poses["cheering"],
         _ => poses[&get_name(pose)],
@@ -131,10 +131,23 @@ pub(super) fn resolve_pose(
             ..poses[name]
         };
     }
+    // A one-piece body hides the legs, so a stride would only make the feet overlap.
+    if parts.tags().body_plan == BodyPlan::OnePiece && !resolved.shows_soles() {
+        resolved.legs = poses["standing"].legs;
+        resolved.is_in_profile = false;
+    }
     if let Some(side) = holding_side {
-        let arm = poses["offering"].arms[1];
+        // A table, a vehicle or the frame would hide a prop at the height of the hips.
+        let holding_pose = poses[if stance.shows_legs() {
+            "offering"
+        } else {
+            "offering-raised"
+        }];
+        let arm = holding_pose.arms[1];
         let angles = arm.angles.map(|angle| side * angle);
         resolved.arms[usize::from(side > 0.0)] = ArmPose { angles, ..arm };
+        // The head tilts away from the prop.
+        resolved.head_tilt = side * holding_pose.head_tilt;
     }
     resolved
 }

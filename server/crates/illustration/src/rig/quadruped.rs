@@ -44,14 +44,17 @@ pub(super) fn draw_quadruped(
     } else {
         actor.expression
     };
-    let has_tail = !matches!(stance, Stance::Inside | Stance::Passenger | Stance::Asleep);
+    let has_tail = stance.shows_legs();
     let head = draw_head(parts, expression, stance != Stance::Asleep);
     let [paw_x, paw_y] = body.tags.grip_anchor;
-    let held_prop = held_prop
-        .map(|prop| put_in_hand(prop, Point::new(paw_x, paw_y), head.front.bounds().x1).sprite)
-        .unwrap_or_default();
+    let held_prop = held_prop.map(|prop| {
+        let head =
+            head.to_sprite()
+                .transform(attach(body.tags.head_anchor, 1.0, HEAD_TILT_DEGREES));
+        put_in_hand(&prop, &head, |_| Point::new(paw_x, paw_y)).sprite
+    });
     let figure = assemble(parts, body, head, 1.0, has_tail);
-    Sprite::stack([figure, held_prop]).translate(Vec2::new(0.0, HIP_HEIGHT))
+    Sprite::stack([held_prop.unwrap_or_default(), figure]).translate(Vec2::new(0.0, HIP_HEIGHT))
 }
 
 /// Something that is ridden without a cabin.
@@ -59,6 +62,8 @@ pub(crate) struct Mount {
     pub sprite: Sprite,
     /// Where a rider sits.
     pub seat: Point,
+    /// The x coordinate that riders stay ahead of, so that they do not cover a wing.
+    pub min_rider_x: Option<f64>,
     /// The x coordinate that riders stay behind, so that they do not cover the head.
     pub max_rider_x: f64,
 }
@@ -75,11 +80,21 @@ pub(crate) fn draw_mount(creature: &'static Artwork, level: DetailLevel) -> Moun
     let body = own_body.unwrap_or_else(|| &RIG_PARTS["bodies/mount"]);
     let [seat_x, seat_y] = body.tags.back_anchor;
     let head = draw_head(&parts, Expression::Happy, true);
+    let wing = parts.draw_layer("side-wing");
     Mount {
         seat: Point::new(seat_x, seat_y),
+        min_rider_x: (!wing.elements().is_empty())
+            .then(|| seat_x + MOUNT_HEAD_SCALE * wing.bounds().x1),
         max_rider_x: body.tags.head_anchor[0] + MOUNT_HEAD_SCALE * head.front.bounds().x0,
         sprite: assemble(&parts, body, head, MOUNT_HEAD_SCALE, own_body.is_none()),
     }
+}
+
+/// Maps a part that is drawn about its joint to an anchor of the body.
+fn attach([x, y]: [f64; 2], scale: f64, degrees: f64) -> Affine {
+    Affine::scale(scale)
+        .then_rotate(degrees.to_radians())
+        .then_translate(Vec2::new(x, y))
 }
 
 fn assemble(
@@ -89,12 +104,7 @@ fn assemble(
     scale: f64,
     has_tail: bool,
 ) -> Sprite {
-    let attach = |[x, y]: [f64; 2], degrees: f64| {
-        Affine::scale(scale)
-            .then_rotate(degrees.to_radians())
-            .then_translate(Vec2::new(x, y))
-    };
-    let head_transform = attach(body.tags.head_anchor, HEAD_TILT_DEGREES);
+    let head = head.transform(attach(body.tags.head_anchor, scale, HEAD_TILT_DEGREES));
     let tail = if has_tail {
         parts.draw_layer("tail")
     } else {
@@ -102,13 +112,17 @@ fn assemble(
     };
     let coat = parts.tags().coat.as_deref().unwrap_or("toes");
     Sprite::stack([
-        tail.transform(attach(body.tags.tail_anchor, body.tags.tail_rotation)),
+        tail.transform(attach(
+            body.tags.tail_anchor,
+            scale,
+            body.tags.tail_rotation,
+        )),
         body.draw_layer("torso", parts.level),
         body.draw_layer(coat, parts.level),
         parts
             .draw_layer("side-wing")
-            .transform(attach(body.tags.back_anchor, 0.0)),
-        head.back.transform(head_transform),
-        head.front.transform(head_transform),
+            .transform(attach(body.tags.back_anchor, scale, 0.0)),
+        head.back,
+        head.front,
     ])
 }

@@ -12,7 +12,7 @@ use crate::asset::get_asset_tags;
 use crate::background::Environment;
 use crate::error::{IllustrationError, Result};
 use crate::level::get_parameters;
-use crate::library::SET_PIECES;
+use crate::library::{CREATURES, SET_PIECES};
 use crate::rig::{Character, Stance};
 use crate::sprite::Sprite;
 use crate::stage::{Stage, Viewpoint};
@@ -111,7 +111,7 @@ pub(super) fn create_cast(
 /// Crops the first actor at the hips, and the second too if it is about as tall. Returns nothing
 /// when too much else has to stand on the ground, which a close-up barely shows.
 fn group_close_up(remaining: &mut Remaining, level: DetailLevel) -> Result<Vec<Subject>> {
-    let draw_upper_body = |character: &Character| character.draw(Stance::Inside).into_sprite();
+    let draw_upper_body = |character: &Character| character.draw(Stance::Inside);
     let min_height =
         MIN_CLOSE_UP_HEIGHT_RATIO * draw_upper_body(remaining.characters[0]).bounds().height();
     let mut cropped: Vec<Character> = remaining
@@ -188,7 +188,11 @@ fn group_riders(remaining: &mut Remaining, stage: &mut Stage) -> Result<Option<S
     // Swimmers travel beside the vehicle, and so does anyone for whom there is no seat.
     // On a mount, a held prop takes the room of the second rider.
     let is_holding = remaining.characters[0].actor.held_prop_id.is_some();
-    let seat_count = vehicle.map_or(MOUNT_SEAT_COUNT - usize::from(is_holding), |vehicle| {
+    let mount_seat_count = CREATURES
+        .get(id)
+        .and_then(|creature| creature.tags.seat_count)
+        .unwrap_or(MOUNT_SEAT_COUNT - usize::from(is_holding));
+    let seat_count = vehicle.map_or(mount_seat_count, |vehicle| {
         vehicle.tags.seat_count.unwrap_or(usize::MAX)
     });
     let mut riders = vec![remaining.characters.remove(0)];

@@ -1,9 +1,10 @@
-//! Two actors cheek to cheek, each with an arm behind the other's back.
+//! Two actors cheek to cheek, the taller with a hand on the other's shoulder.
 
 use kurbo::{Affine, Point, Vec2};
 
 use super::seating::get_contact_offset;
 use super::subject::{Kind, Subject};
+use crate::geometry::find_extent;
 use crate::library::SCENERY;
 use crate::rig::{Character, Stance};
 use crate::sprite::Sprite;
@@ -13,10 +14,12 @@ use crate::tags::Habitat;
 /// The hugger sits down for a partner under this fraction of their height.
 const SEATED_HEIGHT_RATIO: f64 = 0.8;
 /// The mask cells that the two heads share.
-const SHARED_CELL_COUNT: u32 = 24;
-/// The heights above the other's hips at which the two hands rest, in artwork units.
-const HUGGER_HAND_HEIGHT: f64 = 66.0;
-const PARTNER_HAND_HEIGHT: f64 = 34.0;
+const SHARED_CELL_COUNT: u32 = 4;
+/// The height of the hugger's hand above the partner's hips, as a fraction of the partner's
+/// height above the hips.
+const HAND_HEIGHT_FRACTION: f64 = 0.17;
+/// How far the hugger's palm reaches past the partner's outline, in artwork units.
+const HAND_OVERLAP: f64 = 22.0;
 
 pub(super) fn draw_hug(first: &Character, second: &Character, stage: &Stage) -> Subject {
     let create_stance = |is_seated: bool, hand_target: Option<Point>| Stance::Hugging {
@@ -25,8 +28,8 @@ pub(super) fn draw_hug(first: &Character, second: &Character, stage: &Stage) -> 
     };
     // A sleeping figure wears no hat, so its top is the top of its head.
     let get_height = |character: &Character| {
-        character.draw(create_stance(false, None)).body.bounds().y1
-            - character.draw(Stance::Asleep).body.bounds().y0
+        character.draw(create_stance(false, None)).bounds().y1
+            - character.draw(Stance::Asleep).bounds().y0
     };
     let is_first_hugger =
         (first.is_biped(), get_height(first)) >= (second.is_biped(), get_height(second));
@@ -39,42 +42,25 @@ pub(super) fn draw_hug(first: &Character, second: &Character, stage: &Stage) -> 
 
     let partner_body = match partner.is_cropped_at_bottom {
         true => Subject::from_character(partner, Stance::Sitting, stage).sprite,
-        false => partner.draw(create_stance(false, None)).body,
+        false => partner.draw(create_stance(false, None)),
     };
-    let partner_body = partner_body.transform(Affine::FLIP_X).add_outline();
-    let hugger_bounds = hugger.draw(create_stance(is_seated, None)).body.bounds();
+    let partner_body = partner_body.transform(Affine::FLIP_X);
+    let hugger_body = hugger.draw(create_stance(is_seated, None));
+    let hugger_bounds = hugger_body.bounds();
     let drop = hugger_bounds.y1 - partner_body.bounds().y1;
-    // Legs may pass behind the partner, so only the hugger's upper body sets the distance.
-    let upper_body = hugger.draw(Stance::Passenger).body;
-    let distance = -get_contact_offset(
-        &upper_body,
-        &partner_body.clone().translate(Vec2::new(0.0, drop)),
-        SHARED_CELL_COUNT,
-    );
-    let partner_hips = Vec2::new(distance, drop);
-    let partner_body = partner_body.translate(partner_hips);
+    let partner_body = partner_body.translate(Vec2::new(0.0, drop));
+    let distance = -get_contact_offset(&hugger_body, &partner_body, SHARED_CELL_COUNT);
+    let partner_body = partner_body.translate(Vec2::new(distance, 0.0));
 
-    let hugger_figure = hugger.draw(create_stance(
-        is_seated,
-        Some(Point::new(distance, drop - HUGGER_HAND_HEIGHT)),
-    ));
-    let partner_figure = partner.draw(create_stance(
-        false,
-        Some(Point::new(distance, -drop - PARTNER_HAND_HEIGHT)),
-    ));
-    let partner_arm = partner_figure
-        .front_arms
-        .transform(Affine::FLIP_X.then_translate(partner_hips));
+    let partner_top = partner.draw(Stance::Asleep).bounds().y0;
+    let hand_y = drop + HAND_HEIGHT_FRACTION * partner_top;
+    let (partner_left, _) = find_extent(&partner_body, hand_y, hand_y + HAND_OVERLAP / 2.0);
+    let hand_target = Point::new(partner_left + HAND_OVERLAP, hand_y);
+    let hugger_body = hugger.draw(create_stance(is_seated, Some(hand_target)));
     let top = hugger_bounds.y0.min(partner_body.bounds().y0);
     let hearts = SCENERY["scenery-hearts"]
         .draw(stage.level)
         .move_to(Point::new(0.6 * distance, top - 6.0));
-    let sprite = Sprite::stack([
-        hearts,
-        hugger_figure.front_arms,
-        partner_arm,
-        hugger_figure.body,
-        partner_body,
-    ]);
+    let sprite = Sprite::stack([hearts, partner_body, hugger_body.add_outline()]);
     Subject::new(sprite, Kind::Actor, Habitat::Ground)
 }

@@ -14,18 +14,20 @@ mod tests;
 use std::collections::HashMap;
 
 use crayonberry_page::{Cutout, Drawing};
-use crayonberry_types::{DetailLevel, Scene};
+use crayonberry_types::{DetailLevel, Layout, Scene};
 use kurbo::Rect;
 
 use crate::error::Result;
 use crate::rig::Character;
-use crate::stage::Stage;
+use crate::stage::{Role, Stage};
 
 pub(crate) use seating::find_vehicle;
 
 pub(crate) const PAGE_WIDTH: f64 = 1000.0;
 /// The distance from the edge of the page to the frame.
 const PAGE_MARGIN: f64 = 16.0;
+/// A close-up whose tallest actor shows less than this, in page units, is drawn as a wide picture.
+const MIN_CLOSE_UP_HEIGHT: f64 = 500.0;
 
 pub(crate) fn get_frame(page_height: f64) -> Rect {
     Rect::new(0.0, 0.0, PAGE_WIDTH, page_height).inset(-PAGE_MARGIN)
@@ -73,5 +75,24 @@ fn stage_scene(
         })
         .collect::<Result<Vec<_>>>()?;
     let cast = groups::create_cast(scene, &characters, &mut stage)?;
-    arrangement::arrange(stage, &cast)
+    let stage = arrangement::arrange(stage, &cast)?;
+    if scene.layout == Layout::CloseUp && has_small_close_up(&stage) {
+        let wide_scene = Scene {
+            layout: Layout::Wide,
+            ..scene.clone()
+        };
+        return stage_scene(&wide_scene, level, cutouts, seed);
+    }
+    Ok(stage)
+}
+
+/// Whether the frame cuts off actors that are all too small to read as a close-up.
+fn has_small_close_up(stage: &Stage) -> bool {
+    stage
+        .items
+        .iter()
+        .filter(|item| item.role == Role::Actor && item.bounds.y1 > stage.frame.y1)
+        .map(|item| stage.frame.y1 - item.bounds.y0)
+        .reduce(f64::max)
+        .is_some_and(|height| height < MIN_CLOSE_UP_HEIGHT)
 }

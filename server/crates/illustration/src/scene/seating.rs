@@ -19,8 +19,8 @@ use crate::tags::{BodyPlan, Seating};
 
 /// The range of a rider's height above the hips, so that a small one can see out.
 const RIDER_HEIGHT_RANGE: (f64, f64) = (215.0, 400.0);
-/// The number of mask cells that neighboring riders may share, so that they just touch.
-const SHARED_CELL_COUNT: u32 = 1;
+/// The gap between a rider and the next, or the head of a mount, in artwork units.
+const RIDER_GAP: f64 = 14.0;
 const STRETCH_RANGE: (f64, f64) = (0.72, 2.0);
 /// The size of an animal or object that is ridden, in artwork units.
 const MOUNT_SIZE: f64 = 660.0;
@@ -72,7 +72,7 @@ fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
             Stance::OnTop if is_crowded => Stance::PassengerOnTop,
             other => other,
         };
-        let mut sprite = rider.draw(rider_stance).into_sprite();
+        let mut sprite = rider.draw(rider_stance);
         if stance == Stance::OnTop && !rider.is_biped() {
             let center_x = sprite.bounds().center().x;
             sprite = sprite.move_to(Point::new(center_x, 2.0 * SEAT_CLEARANCE));
@@ -85,16 +85,10 @@ fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
         let sprite = sprite
             .scale(height.clamp(RIDER_HEIGHT_RANGE.0, RIDER_HEIGHT_RANGE.1) / height)
             .add_outline();
-        // A side view has its face at the front, where any overlap would hide it.
-        let shared_cell_count = if rider.is_prop() {
-            0
-        } else {
-            SHARED_CELL_COUNT
-        };
         let offset = if index == 0 {
             0.0
         } else {
-            get_contact_offset(&sprite, &row, shared_cell_count)
+            get_contact_offset(&sprite, &row, 0) - RIDER_GAP
         };
         row = Sprite::stack([sprite.translate(Vec2::new(offset, 0.0)), row]);
     }
@@ -194,15 +188,24 @@ pub(super) fn seat_on_mount(
             Mount {
                 sprite,
                 seat,
+                min_rider_x: None,
                 max_rider_x: seat.x + reach,
             }
         }
     };
     let row = draw_row(riders, Stance::OnTop);
-    let available_width = mount.max_rider_x - (mount.seat.x - MOUNT_SEAT_RADIUS);
+    let min_rider_x = mount
+        .min_rider_x
+        .unwrap_or(mount.seat.x - MOUNT_SEAT_RADIUS);
+    let max_rider_x = mount.max_rider_x - RIDER_GAP;
+    let available_width = max_rider_x - min_rider_x;
     let scale = (available_width / row.bounds().width()).min(MAX_MOUNTED_SCALE);
     let row = row.scale(scale);
-    let x = mount.seat.x.min(mount.max_rider_x - row.bounds().x1);
+    let x = mount
+        .seat
+        .x
+        .max(min_rider_x - row.bounds().x0)
+        .min(max_rider_x - row.bounds().x1);
     let offset = Vec2::new(x, mount.seat.y - SEAT_CLEARANCE * scale);
     Ok(Sprite::stack([mount.sprite, row.translate(offset)]))
 }

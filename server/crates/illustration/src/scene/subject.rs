@@ -93,7 +93,13 @@ impl Subject {
     }
 
     pub fn from_character(character: &Character, stance: Stance, stage: &Stage) -> Self {
-        let mut sprite = character.draw(stance).into_sprite();
+        // A figure that sits in the air would seem to hover.
+        let stance = if character.habitat == Habitat::Air {
+            Stance::Free
+        } else {
+            stance
+        };
+        let mut sprite = character.draw(stance);
         if character.is_cropped_at_bottom {
             sprite = hide_bottom_edge(sprite, stage);
         }
@@ -103,7 +109,7 @@ impl Subject {
             && character.actor.pose == Pose::Jumping
             && has_ground
             && character.habitat == Habitat::Ground
-            && !character.is_cropped_at_bottom;
+            && character.can_jump();
         if is_jumping {
             let shadow = SCENERY["scenery-jump-shadow"].draw(stage.level);
             let ground = Point::new(0.0, sprite.bounds().y1 + JUMP_HEIGHT);

@@ -20,7 +20,7 @@ use crate::stage::Stage;
 use crate::tags::Habitat;
 
 /// The height and the largest width of the space for one prop on a table, in artwork units.
-const SLOT_HEIGHT_RANGE: (f64, f64) = (84.0, 136.0);
+const SLOT_HEIGHT_RANGE: (f64, f64) = (84.0, 116.0);
 const MAX_SLOT_WIDTH: f64 = 170.0;
 /// The fraction of its slot's width that a prop fills.
 const SLOT_FILL_FRACTION: f64 = 0.88;

@@ -261,3 +261,32 @@ fn all_seating_artwork_has_a_cabin() {
         );
     }
 }
+
+#[test]
+fn a_close_up_never_cuts_off_small_actors() {
+    let mut scene = create_scene("sports-field", 2, &["ladder"]);
+    scene.layout = Layout::CloseUp;
+    for actor in &mut scene.actors {
+        actor.pose = Pose::Cheering;
+    }
+    let frame = get_frame(PAGE_WIDTH);
+    for subject in get_subjects(&scene, DetailLevel::Simple, 1) {
+        let is_cut_off = subject.bounds.y1 > frame.y1;
+        assert!(!is_cut_off || subject.bounds.height() >= MIN_CLOSE_UP_HEIGHT);
+    }
+}
+
+#[test]
+fn a_bird_with_folded_wings_stands_in_every_pose() {
+    let get_bounds = |pose: Pose| {
+        let mut scene = create_scene("meadow", 1, &[]);
+        scene.actors[0].figure = Figure::Asset {
+            id: "parrot".into(),
+        };
+        scene.actors[0].pose = pose;
+        get_subjects(&scene, DetailLevel::Medium, 1)[0].bounds
+    };
+    for &pose in Pose::VARIANTS {
+        assert_eq!(get_bounds(pose), get_bounds(Pose::Standing), "{pose:?}");
+    }
+}

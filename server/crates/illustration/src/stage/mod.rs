@@ -23,6 +23,8 @@ pub(crate) use placement::Request;
 /// How far a ground line is above the lowest point of its subject, and extends on either side.
 const GROUND_LINE_RISE: f64 = 9.0;
 const GROUND_LINE_OVERHANG: f64 = 30.0;
+/// A ground line would seem to pass through a lower subject, such as a crayon. In page units.
+const MIN_GROUND_LINE_SUBJECT_HEIGHT: f64 = 90.0;
 const FRAME_CORNER_RADIUS: f64 = 30.0;
 /// How far beyond the frame scenery is painted over, in page units.
 const FRAME_MATTE_WIDTH: f64 = 2000.0;
@@ -161,7 +163,11 @@ impl Stage {
 
     /// Draws a short line behind the base of the last subject, which shows that it is on the ground.
     pub(crate) fn add_ground_line(&mut self) {
-        let Some(subject) = self.items.last() else {
+        let Some(subject) = self
+            .items
+            .last()
+            .filter(|item| item.bounds.height() >= MIN_GROUND_LINE_SUBJECT_HEIGHT)
+        else {
             return;
         };
         let y = subject.bounds.y1 - GROUND_LINE_RISE;

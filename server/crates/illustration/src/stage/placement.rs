@@ -16,7 +16,7 @@ const FRAME_MARGIN: f64 = 18.0;
 /// The horizon undulates, so only what stands this far below it is certainly on the ground.
 const HORIZON_CLEARANCE: f64 = 64.0;
 /// The fraction of a landmark that actors may hide.
-const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.14;
+const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.05;
 /// A smaller landmark behind a head looks like a hat.
 const MIN_HIDEABLE_LANDMARK_SIZE: f64 = 230.0;
 /// The cost of overlapping completely, as a distance from the target in page units.

@@ -18,6 +18,8 @@ const TITLE: Rect = create_band(16.0, 88.0);
 const PICTURE: Rect = create_band(122.0, 1160.0);
 const INSTRUCTION: Rect = create_band(1184.0, 1214.0);
 const LEGEND: Rect = create_band(1236.0, 1392.0);
+/// The space between an icon of the legend and its count, in page units.
+const LEGEND_ICON_GAP: f64 = 12.0;
 
 /// Sizes are longest sides, in page units.
 struct Parameters {
@@ -146,7 +148,10 @@ fn draw_legend_card(sheet: &mut Worksheet, tally: &Tally, card: Rect) -> Result<
         (upper_area.width().min(200.0), upper_area.height() - 10.0),
     );
     let (icon_area, count_area) = split_left(content, content.width() * 0.64);
-    sheet.add_icon(tally.asset_id, icon_area)?;
+    sheet.add_icon(
+        tally.asset_id,
+        icon_area.inset((0.0, 0.0, -LEGEND_ICON_GAP, 0.0)),
+    )?;
     sheet.add_text(
         &tally.count.to_string(),
         Rect::from_center_size(count_area.center(), (count_area.width() - 10.0, 54.0)),

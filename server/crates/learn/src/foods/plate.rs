@@ -16,16 +16,16 @@ use crate::patterns::{TABLECLOTH_PATTERNS, draw_panel};
 use crate::worksheet::Worksheet;
 
 const TITLE: Rect = create_band(20.0, 108.0);
-const TABLE: Rect = create_band(156.0, 1146.0);
-const PLATE_CENTER: Point = Point::new(500.0, 606.0);
-const PLATE_RADIUS: f64 = 432.0;
+const TABLE: Rect = create_band(150.0, 1050.0);
+const PLATE_CENTER: Point = Point::new(500.0, 600.0);
+const PLATE_RADIUS: f64 = 428.0;
 const WELL_RADIUS: f64 = 394.0;
-/// Cutlery lies below the plate, and points right from the origin.
-const FORK: &str = "M0-16H190C210-16 215-42 250-42H360Q372-32 360-22H280V-10H360Q372 0 360 10H280V22H360Q372 32 360 42H250C215 42 210 16 190 16H0C-26 16-26-16 0-16Z";
+/// Cutlery lies below the tablecloth, and points right from the origin.
+const FORK: &str = "M0-14H190C210-14 215-40 250-40H360Q372-32 360-24H280Q270-16 280-8H360Q372 0 360 8H280Q270 16 280 24H360Q372 32 360 40H250C215 40 210 14 190 14H0C-24 14-24-14 0-14Z";
 const SPOON: &str =
-    "M0-16H200C230-16 235-48 295-48C390-48 390 48 295 48C235 48 230 16 200 16H0C-26 16-26-16 0-16Z";
-const CUTLERY_Y: f64 = 1088.0;
-const CUTLERY_LINE_WIDTH: f64 = 6.5;
+    "M0-14H200C230-14 235-40 295-40C385-40 385 40 295 40C235 40 230 14 200 14H0C-24 14-24-14 0-14Z";
+const CUTLERY_Y: f64 = 1108.0;
+const CUTLERY_LINE_WIDTH: f64 = 5.0;
 const VOWELS: &str = "aeiou";
 const SPELLING_WORD_COUNT: usize = 4;
 
