@@ -22,6 +22,8 @@ const PROP_DEPTH_RANGE: f64 = 110.0;
 const MAX_CROWDING_DEPTH: f64 = 420.0;
 /// The highest horizon of a crowded page, as a fraction of the frame's height from the top.
 const HIGHEST_HORIZON_FRACTION: f64 = 0.45;
+/// The middle of an airborne prop, as a fraction of the frame's height from the top: above the trees.
+const AIRBORNE_PROP_FRACTION: f64 = 0.17;
 /// How far a close-up actor's hips are below the frame.
 const CLOSE_UP_OVERHANG: f64 = 8.0;
 /// How far below the horizon something in the back wall ends, which covers the skirting board.
@@ -94,7 +96,9 @@ impl Depths {
                 top
             }
             Kind::Landmark if is_airborne => self.frame.y0 + BASELINE_MARGIN + height,
-            Kind::Prop if is_airborne => self.frame.y0 + 0.3 * self.frame.height() + height / 2.0,
+            Kind::Prop if is_airborne => {
+                self.frame.y0 + AIRBORNE_PROP_FRACTION * self.frame.height() + height / 2.0
+            }
             _ if is_airborne => {
                 bottom = bottom.max(self.baseline - 2.0 * BASELINE_MARGIN);
                 let centered_y = self.frame.center().y + height / 2.0 - BASELINE_MARGIN / 2.0;

@@ -24,6 +24,8 @@ const EDGE_INSETS: [f64; 4] = [0.42, 0.32, 0.22, 0.12];
 const MAX_USEFUL_CLEARANCE: f64 = 130.0;
 /// The fraction of the smaller bounding box that a landmark and scenery behind it may share.
 const MAX_LANDMARK_BOUNDS_OVERLAP: f64 = 0.12;
+/// The fraction of the bounding box of a prop on the ground that scenery may stand behind.
+const MAX_PROP_BOUNDS_OVERLAP: f64 = 0.12;
 /// The gap between a prop and small decoration, in page units.
 const PROP_MARGIN: f64 = 30.0;
 /// Multiplies the amount of decoration on the ground when props lie there, so that they stand out.
@@ -269,7 +271,10 @@ impl Stage {
                 .bounds
                 .inflate(PROP_MARGIN, PROP_MARGIN)
                 .overlaps(bounds),
-            Role::Prop => item.bounds.y1 < self.horizon() && item.bounds.overlaps(bounds),
+            Role::Prop if item.bounds.y1 < self.horizon() => item.bounds.overlaps(bounds),
+            Role::Prop => {
+                item.bounds.intersect(bounds).area() > MAX_PROP_BOUNDS_OVERLAP * item.bounds.area()
+            }
             Role::Landmark => {
                 item.bounds.intersect(bounds).area()
                     > MAX_LANDMARK_BOUNDS_OVERLAP * bounds.area().min(item.bounds.area())
