@@ -226,7 +226,7 @@ impl Leveler<'_> {
         let (first_word, rest) = next.split_once(' ')?;
         let (punctuation, link) = match joint {
             None if CONJUNCTIONS.contains(&first_word)
-                && count_words(rest) >= MIN_CLAUSE_WORD_COUNT =>
+                && count_words(next) >= MIN_CLAUSE_WORD_COUNT =>
             {
                 (",", first_word.to_lowercase())
             }
