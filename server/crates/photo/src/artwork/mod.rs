@@ -1,4 +1,4 @@
-//! Hand-drawn parts that are deformed to a subject's measurements and assembled into a figure.
+//! Drawn parts that are deformed to a subject's measurements and assembled into a figure.
 //! `artwork/README.md` describes their file format.
 
 mod figure;
