@@ -69,11 +69,18 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
 
 fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Limb, seam: &[Point]) {
     let outfit = pen.person.outfit;
-    draw_arm_section(pen, tube, ARMPIT_POSITION);
+    // The outer edge of a hanging arm is the silhouette already.
+    let signs = if is_raised(arm) {
+        vec![-1.0, 1.0]
+    } else {
+        vec![arm.joints[0].x.signum()]
+    };
+    draw_arm_section(pen, tube, ARMPIT_POSITION, &signs);
     if outfit.top == Top::Sleeveless {
         return pen.stroke(seam, Topology::Open, pen.line_width);
     }
     let is_striped = matches!(outfit.pattern, Pattern::Stripes | Pattern::Checks)
+        && pen.has_room_for_outlined_eyes()
         && !outfit.has_jacket
         && outfit.top != Top::ShirtAndTie;
     if is_striped || pen.select([false, true, true]) {
@@ -135,7 +142,7 @@ pub fn draw_raised_forearms(pen: &mut Pen) {
     for arm in body.arms.iter().filter(|arm| is_raised(arm)) {
         draw_hand(pen, arm.joints);
         let tube = build_arm(body, arm);
-        draw_arm_section(pen, &tube, FOREARM_POSITION);
+        draw_arm_section(pen, &tube, FOREARM_POSITION, &[-1.0, 1.0]);
         if !arm.is_bare {
             tube.draw_hem(pen, 1.0);
         }
@@ -152,10 +159,10 @@ fn build_arm(body: &Body, arm: &Limb) -> Tube {
     Tube::new(arm.joints, [body.arm_radius, 0.62 * body.arm_radius])
 }
 
-/// Draws the arm from `start` to the wrist over whatever is there, with both ends open.
-fn draw_arm_section(pen: &mut Pen, tube: &Tube, start: f64) {
+/// Draws the arm from `start` to the wrist over whatever is there, with its edges on the sides of `signs`.
+fn draw_arm_section(pen: &mut Pen, tube: &Tube, start: f64, signs: &[f64]) {
     pen.erase_inside(&tube.build_section(start, 1.0));
-    for sign in [-1.0, 1.0] {
+    for &sign in signs {
         pen.stroke(
             &tube.build_edge(sign, start, 1.0),
             Topology::Open,

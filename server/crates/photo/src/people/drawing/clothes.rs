@@ -105,7 +105,7 @@ pub fn draw_chest(pen: &mut Pen, trunk: &[Point], bodice: &[Point], bottom_y: f6
     let throat_y = locate_neck_base(pen).y + get_neckline_depth(pen);
     let has_band = matches!(outfit.top, Top::CrewNeck | Top::ScoopNeck | Top::VNeck)
         && COLLAR_WIDTH > 2.6 * pen.line_width;
-    if !outfit.has_jacket && outfit.top != Top::ShirtAndTie {
+    if !outfit.has_jacket && outfit.top != Top::ShirtAndTie && pen.has_room_for_outlined_eyes() {
         let neckline = build_neckline(pen, if has_band { COLLAR_WIDTH } else { 0.0 });
         let is_on_fabric = |point| {
             is_inside_polygon(trunk, point)

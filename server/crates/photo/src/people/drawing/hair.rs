@@ -220,7 +220,7 @@ fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
 
 fn draw_strands(pen: &mut Pen) {
     let hairstyle = &pen.person.hairstyle;
-    let room = (0.017 / pen.fine_width).min(1.0);
+    let room = (0.017 / pen.fine_width).min(1.0).powi(2);
     let count = (pen.select([6.0, 11.0, 24.0]) * room * (1.0 - 0.3 * pen.attributes.infancy))
         .round() as usize;
     for (index, strand) in hairstyle.strands.iter().take(count).enumerate() {
