@@ -78,8 +78,7 @@ impl HairTexture {
     ) -> Self {
         let is_thick = extent.thickness > MINIMUM_CURL_THICKNESS;
         // Short straight hair has little direction either, so short curls need more evidence.
-        let is_certain =
-            extent.length >= NAPE_Y || flow.is_wavy || extent.thickness > MINIMUM_AFRO_THICKNESS;
+        let is_certain = extent.length > BOB_LENGTH || extent.thickness > MINIMUM_AFRO_THICKNESS;
         if extent.is_thin() && is_bald(head, extent, attributes) {
             Self::Bald
         } else if is_thick && flow.is_curly && is_certain {

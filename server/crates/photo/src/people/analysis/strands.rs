@@ -29,7 +29,7 @@ const MAXIMUM_WAVY_COHERENCE: f32 = 0.29;
 /// In CIELAB lightness units.
 const MINIMUM_WAVY_ROUGHNESS: f32 = 2.3;
 const MINIMUM_CURLY_ROUGHNESS: f32 = 1.25;
-const MAXIMUM_CURLY_LIGHTNESS: f32 = 60.0;
+const MAXIMUM_CURLY_LIGHTNESS: f32 = 30.0;
 /// On a smaller face, waves cannot be told from noise.
 const MINIMUM_WAVY_FACE_PIXELS: f64 = 70.0;
 /// Coherence needs this many pixels of hair to mean anything.
