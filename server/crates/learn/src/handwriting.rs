@@ -18,6 +18,10 @@ const MIN_WORD_GAP: f64 = 60.0;
 const MIN_SHRUNK_LINE_HEIGHT: f64 = 95.0;
 const RULE_WIDTH: f64 = 2.0;
 const MIDLINE_DASHES: [f64; 2] = [8.0, 16.0];
+/// The length of midline that is erased on each side of a crossbar.
+const CROSSBAR_CLEARANCE: f64 = 26.0;
+/// A horizontal stroke within this distance of the midline is a crossbar.
+const MAX_CROSSBAR_DISTANCE: f64 = 8.0;
 const MODEL_WIDTH: f64 = 7.5;
 const TRACE_WIDTH: f64 = 4.6;
 const TRACE_DASHES: [f64; 2] = [4.5, 10.0];
@@ -43,7 +47,9 @@ pub fn draw_tracing_row(text: &str, area: Rect) -> Vec<Shape> {
     };
     let top = area.center().y - height * scale / 2.0;
 
-    let mut shapes = draw_rules(Rect::new(area.x0, top, area.x1, top + LINE_HEIGHT * scale));
+    let ruled_area = Rect::new(area.x0, top, area.x1, top + LINE_HEIGHT * scale);
+    let mut rules = draw_rules(ruled_area);
+    let mut shapes = Vec::new();
     let copy_count = ((area.width() / (min_pitch * scale)) as usize).max(1);
     let pitch = area.width() / copy_count as f64;
     for index in 0..copy_count {
@@ -53,11 +59,29 @@ pub fn draw_tracing_row(text: &str, area: Rect) -> Vec<Shape> {
             if index == 0 && copy_count > 1 {
                 shapes.push(Shape::new(path, Fill::None, MODEL_WIDTH));
             } else {
+                rules.extend(mask_midline(&path, ruled_area.center().y));
                 shapes.extend(draw_dashed_character(&path));
             }
         }
     }
-    shapes
+    [rules, shapes].concat()
+}
+
+/// Returns white shapes that erase the midline around each crossbar of `strokes`, whose dashes
+/// would otherwise read as part of the midline.
+fn mask_midline(strokes: &BezPath, midline_y: f64) -> Vec<Shape> {
+    strokes
+        .segments()
+        .map(|segment| segment.bounding_box())
+        .filter(|bounds| {
+            bounds.height() < 1.0 && (bounds.y0 - midline_y).abs() < MAX_CROSSBAR_DISTANCE
+        })
+        .map(|bounds| {
+            let mask = Rect::new(bounds.x0, midline_y, bounds.x1, midline_y)
+                .inflate(CROSSBAR_CLEARANCE, RULE_WIDTH);
+            Shape::new(mask.to_path(0.1), Fill::White, 0.0)
+        })
+        .collect()
 }
 
 /// Returns the pen strokes of each character, side by side from x = 0, and their total width.
@@ -110,4 +134,21 @@ fn draw_dashed_character(strokes: &BezPath) -> Vec<Shape> {
         ));
     }
     shapes
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn the_midline_is_masked_around_a_crossbar() {
+        let crossbar = Line::new((0.0, 50.0), (30.0, 50.0)).to_path(0.1);
+        assert_eq!(mask_midline(&crossbar, 50.0).len(), 1);
+    }
+
+    #[test]
+    fn the_midline_is_not_masked_around_a_stem() {
+        let stem = Line::new((0.0, 0.0), (0.0, 100.0)).to_path(0.1);
+        assert!(mask_midline(&stem, 50.0).is_empty());
+    }
 }

@@ -100,8 +100,15 @@ pub(super) fn draw_biped(
     let tail_base = parts
         .get_full_outfit()
         .map_or(TAIL_BASE, |_| CLOTHED_TAIL_BASE);
+    let wings = draw_torso_layer("wings");
+    let has_wings = is_awake && !wings.elements().is_empty();
+    // A heavier line separates the arms from the wings behind them.
+    let arms = match has_wings {
+        true => biped.draw_arms(false).add_outline(),
+        false => biped.draw_arms(false),
+    };
     let layers = [
-        is_awake.then(|| draw_torso_layer("wings")),
+        has_wings.then_some(wings),
         has_legs.then(|| parts.draw_layer("tail").translate(tail_base)),
         has_cape.then(|| draw_torso_layer("cape")),
         (has_legs && !has_wheelchair).then(|| draw_torso_layer("back")),
@@ -109,7 +116,7 @@ pub(super) fn draw_biped(
         Some(head.back),
         has_legs.then(|| biped.draw_legs()),
         held_prop,
-        Some(biped.draw_arms(false)),
+        Some(arms),
         Some(draw_torso_layer("torso")),
         (has_legs && biped.pose.shows_soles()).then(|| biped.draw_soles()),
         has_wheelchair.then(|| biped.draw_wheelchair_layer("front")),

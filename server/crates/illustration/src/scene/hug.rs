@@ -1,4 +1,4 @@
-//! Two actors cheek to cheek, the taller with a hand on the other's shoulder.
+//! Two actors side by side, the taller with a hand on the other's shoulder.
 
 use kurbo::{Affine, Point, Vec2};
 
@@ -13,8 +13,8 @@ use crate::tags::Habitat;
 
 /// The hugger sits down for a partner under this fraction of their height.
 const SEATED_HEIGHT_RATIO: f64 = 0.8;
-/// The mask cells that the two heads share.
-const SHARED_CELL_COUNT: u32 = 4;
+/// The gap between the two silhouettes, in artwork units, so that their outlines do not merge.
+const HEAD_GAP: f64 = 16.0;
 /// The height of the hugger's hand above the partner's hips, as a fraction of the partner's
 /// height above the hips.
 const HAND_HEIGHT_FRACTION: f64 = 0.17;
@@ -49,7 +49,7 @@ pub(super) fn draw_hug(first: &Character, second: &Character, stage: &Stage) -> 
     let hugger_bounds = hugger_body.bounds();
     let drop = hugger_bounds.y1 - partner_body.bounds().y1;
     let partner_body = partner_body.translate(Vec2::new(0.0, drop));
-    let distance = -get_contact_offset(&hugger_body, &partner_body, SHARED_CELL_COUNT);
+    let distance = HEAD_GAP - get_contact_offset(&hugger_body, &partner_body);
     let partner_body = partner_body.translate(Vec2::new(distance, 0.0));
 
     let partner_top = partner.draw(Stance::Asleep).bounds().y0;

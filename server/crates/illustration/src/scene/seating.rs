@@ -88,7 +88,7 @@ fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
         let offset = if index == 0 {
             0.0
         } else {
-            get_contact_offset(&sprite, &row, 0) - RIDER_GAP
+            get_contact_offset(&sprite, &row) - RIDER_GAP
         };
         row = Sprite::stack([sprite.translate(Vec2::new(offset, 0.0)), row]);
     }
@@ -99,9 +99,9 @@ fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
     row.translate(Vec2::new(-center_x, 0.0))
 }
 
-/// The horizontal move that brings `sprite` up to `leader` from the left, until they share more
-/// than `shared_cell_count` mask cells.
-pub(super) fn get_contact_offset(sprite: &Sprite, leader: &Sprite, shared_cell_count: u32) -> f64 {
+/// The horizontal move that brings `sprite` up to `leader` from the left, until their masks
+/// overlap.
+pub(super) fn get_contact_offset(sprite: &Sprite, leader: &Sprite) -> f64 {
     let (bounds, leader_bounds) = (sprite.bounds(), leader.bounds());
     let top = bounds.y0.min(leader_bounds.y0);
     let mask = Mask::from_sprite(&sprite.clone().translate(Vec2::new(-bounds.x0, -top)));
@@ -109,9 +109,7 @@ pub(super) fn get_contact_offset(sprite: &Sprite, leader: &Sprite, shared_cell_c
         Mask::from_sprite(&leader.clone().translate(Vec2::new(-leader_bounds.x0, -top)));
     let first_column = -(bounds.width() / CELL_SIZE).ceil() as i32;
     let columns = (first_column..0)
-        .find(|&columns| {
-            leader_mask.count_overlap(&mask, CellOffset { columns, rows: 0 }) > shared_cell_count
-        })
+        .find(|&columns| leader_mask.count_overlap(&mask, CellOffset { columns, rows: 0 }) > 0)
         .unwrap_or(first_column / 2);
     leader_bounds.x0 - bounds.x0 + f64::from(columns) * CELL_SIZE
 }

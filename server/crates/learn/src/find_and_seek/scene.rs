@@ -24,7 +24,9 @@ const CANDIDATE_COUNT: usize = 400;
 /// The most isolated of this many free positions is used, which spreads things evenly.
 const COMPARED_CANDIDATE_COUNT: usize = 5;
 /// The part of a target's height that its cover reaches up to.
-const COVERED_HEIGHT_RATIO: f64 = 0.3;
+const COVERED_HEIGHT_RATIO: f64 = 0.15;
+/// The horizontal distance between the centers of a target and its cover, in target widths.
+const COVER_OFFSET_RATIO: f64 = 0.45;
 
 pub struct SearchScene<'a> {
     theme: &'static SearchTheme,
@@ -135,13 +137,18 @@ impl<'a> SearchScene<'a> {
 
     /// Creates scenery that stands in front of the lower part of `target`, toward one side.
     fn create_cover(&self, sheet: &mut Worksheet, target: Rect) -> Result<Sprite> {
-        let width = target.size().max_side() * sheet.random.random_range(1.1..1.35);
+        let width = target.size().max_side() * sheet.random.random_range(0.8..1.0);
         let asset_id = sheet.choose(&self.theme.covers);
         let sprite = sheet.create_sprite(asset_id)?;
         let cover = sheet
             .vary_pose(sprite, 0.0)
             .fit_into(Rect::new(0.0, 0.0, width, width * 0.6));
-        let x = target.center().x + target.width() * sheet.random.random_range(-0.2..0.2);
+        let side = if sheet.random.random_bool(0.5) {
+            1.0
+        } else {
+            -1.0
+        };
+        let x = target.center().x + side * target.width() * COVER_OFFSET_RATIO;
         let top = target.y1 - target.height() * COVERED_HEIGHT_RATIO;
         let bottom = (top + cover.bounds().height()).max(target.y1 + 6.0);
         Ok(cover.move_to(Point::new(x, bottom)))
