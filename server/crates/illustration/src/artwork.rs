@@ -89,18 +89,31 @@ impl Artwork {
 
     /// Draws every layer, in the file's coordinates.
     pub fn draw(&'static self, level: DetailLevel) -> Sprite {
-        self.draw_matching(level, |_| true)
+        self.draw_paths(level, &self.paths)
     }
 
     /// Draws one layer, in the file's coordinates. Paths without a layer tag are in layer `""`.
     pub fn draw_layer(&'static self, layer: &str, level: DetailLevel) -> Sprite {
-        self.draw_matching(level, |tags| tags.layer == layer)
+        self.draw_paths(
+            level,
+            self.paths.iter().filter(|path| path.tags.layer == layer),
+        )
     }
 
-    fn draw_matching(
+    /// Draws each run of consecutive paths in one layer, and pairs it with the name of that layer.
+    pub fn draw_layers(
         &'static self,
         level: DetailLevel,
-        predicate: impl Fn(&PathTags) -> bool,
+    ) -> impl Iterator<Item = (&'static str, Sprite)> {
+        self.paths
+            .chunk_by(|first, second| first.tags.layer == second.tags.layer)
+            .map(move |paths| (paths[0].tags.layer.as_str(), self.draw_paths(level, paths)))
+    }
+
+    fn draw_paths(
+        &self,
+        level: DetailLevel,
+        paths: impl IntoIterator<Item = &'static ArtworkPath>,
     ) -> Sprite {
         let max_line_width = match self.tags.size {
             Some(_) => {
@@ -109,9 +122,9 @@ impl Artwork {
             }
             None => MAX_LINE_WIDTH.max(self.bounds.size().max_side() * MAX_LINE_WIDTH_FRACTION),
         };
-        self.paths
-            .iter()
-            .filter(|path| predicate(&path.tags) && path.is_visible(level))
+        paths
+            .into_iter()
+            .filter(|path| path.is_visible(level))
             .map(|path| path.to_element(level, max_line_width))
             .collect()
     }

@@ -192,6 +192,14 @@ impl<'a> Character<'a> {
         matches!(&self.body, Body::Rig(parts) if parts.tags().body_plan != BodyPlan::Quadruped)
     }
 
+    /// Whether the figure has shoulders below its face, where a hugging arm can rest.
+    pub fn can_hug(&self) -> bool {
+        match &self.body {
+            Body::Rig(parts) => parts.tags().body_plan != BodyPlan::OnePiece,
+            Body::Static(_) => !self.is_prop(),
+        }
+    }
+
     /// Whether the figure is a prop, whose eyes cannot close.
     pub fn is_prop(&self) -> bool {
         matches!(self.body, Body::Static(_)) && self.actor.character_id.is_none()

@@ -241,7 +241,9 @@ fn group_huggers(remaining: &mut Remaining, stage: &Stage) -> Option<Subject> {
     let [first, second, ..] = remaining.characters[..] else {
         return None;
     };
-    if first.is_cropped_at_bottom && !second.is_biped()
+    if !first.can_hug()
+        || !second.can_hug()
+        || first.is_cropped_at_bottom && !second.is_biped()
         || second.is_cropped_at_bottom && !first.is_biped()
     {
         return None;

@@ -290,3 +290,15 @@ fn a_bird_with_folded_wings_stands_in_every_pose() {
         assert_eq!(get_bounds(pose), get_bounds(Pose::Standing), "{pose:?}");
     }
 }
+
+#[test]
+fn a_partner_without_shoulders_stands_beside_the_hugger() {
+    for (id, expected_subject_count) in [("turtle", 2), ("dolphin", 2), ("penguin", 2), ("bear", 1)]
+    {
+        let mut scene = create_scene("meadow", 2, &[]);
+        scene.layout = Layout::Hugging;
+        scene.actors[1].figure = Figure::Asset { id: id.into() };
+        let subjects = get_subjects(&scene, DetailLevel::Medium, 1);
+        assert_eq!(subjects.len(), expected_subject_count, "{id}");
+    }
+}

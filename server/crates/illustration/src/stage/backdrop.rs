@@ -5,11 +5,12 @@ use rand::RngExt;
 use rand::seq::IndexedRandom;
 
 use super::decoration::Obstacles;
-use super::mask::Mask;
+use super::mask::{CellOffset, Mask};
 use super::{Stage, Viewpoint};
 use crate::background::{BackdropAnchor, BackdropRule, Environment, WEATHER};
 use crate::level::is_at_least;
 use crate::library::BACKDROPS;
+use crate::sprite::Sprite;
 
 /// Backdrops are 1400 units wide, so this much panning keeps the frame covered.
 const MAX_PAN: f64 = 180.0;
@@ -17,6 +18,8 @@ const BACKDROP_DEPTH: f64 = -2000.0;
 const OPEN_WATER_ID: &str = "open-water";
 /// The strip of land that stays visible beyond open water, in page units.
 const SHORE_HEIGHT: f64 = 52.0;
+/// A named layer of a backdrop is omitted when subjects hide more than this fraction of it.
+const MAX_HIDDEN_LAYER_FRACTION: f64 = 0.5;
 
 impl Stage {
     pub(super) fn add_backdrops(&mut self, obstacles: &mut Obstacles) {
@@ -72,16 +75,32 @@ impl Stage {
         } else {
             Affine::IDENTITY
         };
-        let sprite = BACKDROPS[id]
-            .draw(self.level)
-            .transform(mirror.then_translate(origin));
-        if rule.is_kept_clear {
-            obstacles
-                .decoration
-                .insert_padded(&Mask::from_sprite(&sprite));
-        } else if self.background.environment != Environment::Indoor {
-            obstacles.terrain.insert_padded(&Mask::from_sprite(&sprite));
+        let transform = mirror.then_translate(origin);
+        let mut obstacle_mask = if rule.is_kept_clear {
+            Some(&mut obstacles.decoration)
+        } else {
+            (self.background.environment != Environment::Indoor).then_some(&mut obstacles.terrain)
+        };
+        let mut visible_layers = Vec::new();
+        for (layer, sprite) in BACKDROPS[id].draw_layers(self.level) {
+            let sprite = sprite.transform(transform);
+            if let Some(obstacle_mask) = &mut obstacle_mask {
+                let mask = Mask::from_sprite(&sprite);
+                if !layer.is_empty() && self.is_mostly_hidden(&mask) {
+                    continue;
+                }
+                obstacle_mask.insert_padded(&mask);
+            }
+            visible_layers.push(sprite);
         }
-        self.add_scenery(sprite, BACKDROP_DEPTH);
+        self.add_scenery(Sprite::stack(visible_layers), BACKDROP_DEPTH);
+    }
+
+    fn is_mostly_hidden(&self, mask: &Mask) -> bool {
+        let hidden_cell_count: u32 = [&self.foreground_mask, &self.landmark_mask]
+            .iter()
+            .map(|subjects| subjects.count_overlap(mask, CellOffset::default()))
+            .sum();
+        f64::from(hidden_cell_count) > MAX_HIDDEN_LAYER_FRACTION * f64::from(mask.count_cells())
     }
 }
