@@ -67,7 +67,8 @@ pub fn build_scene(
                 },
                 expression,
                 held_prop_id,
-                outfit: match (&actor.figure, actor.outfit) {
+                container_id: item.container_subject.as_deref().and_then(find_asset),
+                outfit: match (&actor.figure, item.outfit.unwrap_or(actor.outfit)) {
                     (Figure::Person { .. }, Outfit::Everyday) => place_outfit.unwrap_or_default(),
                     (_, outfit) => outfit,
                 },
@@ -184,6 +185,8 @@ fn add_prop(scene: &mut Scene, item: &SceneItem, asset_id: String, bindings: &Bi
             .count
             .unwrap_or(if is_plural && !item.is_ridden { 2 } else { 1 }),
         placement: item.placement,
+        container_id: (item.container_subject.as_deref())
+            .and_then(|subject| find_asset_id(subject, bindings)),
     };
     if item.count.is_none()
         && !item.is_ridden

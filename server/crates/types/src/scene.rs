@@ -59,6 +59,11 @@ pub struct Actor {
     pub held_prop_id: Option<String>,
     /// The saved character that this actor is. Its cut-out, when one is supplied, replaces `figure`.
     pub character_id: Option<String>,
+    #[serde(default)]
+    pub features: Vec<Feature>,
+    /// The asset that this actor is in or on, such as a bathtub or a tree. Actors that name the
+    /// same one share it, and the others stand beside it.
+    pub container_id: Option<String>,
 }
 
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
@@ -118,6 +123,39 @@ pub enum Outfit {
     Firefighter,
     Dancer,
     Sports,
+    Swimsuit,
+    Police,
+    Builder,
+    Santa,
+    Cowboy,
+}
+
+/// A described trait that is drawn on top of a figure and its outfit.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, VariantArray)]
+#[serde(rename_all = "kebab-case")]
+pub enum Feature {
+    Wings,
+    Cape,
+    Horns,
+    UnicornHorn,
+    Antennae,
+    FloppyEars,
+    OneEye,
+    ThreeEyes,
+    Glasses,
+    EyePatch,
+    Beard,
+    Mustache,
+    Freckles,
+    Spots,
+    Stripes,
+    Bow,
+    BowTie,
+    Scarf,
+    Crown,
+    TopHat,
+    Cap,
+    PartyHat,
 }
 
 #[derive(
@@ -164,6 +202,8 @@ pub struct SceneProp {
     pub asset_id: String,
     pub count: u8,
     pub placement: Placement,
+    /// The asset that this prop is in or on, such as the tree that a kite is stuck in.
+    pub container_id: Option<String>,
 }
 
 #[derive(

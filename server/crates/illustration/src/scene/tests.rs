@@ -66,13 +66,13 @@ prop_compose! {
         held_prop_id in prop::option::weighted(0.2, select(list_asset_ids()).prop_map(String::from)),
         character_id in prop::option::weighted(0.15, select(&CUTOUT_IDS[..]).prop_map(String::from)),
     ) -> Actor {
-        Actor { figure, outfit, pose, expression, held_prop_id, character_id }
+        Actor { figure, outfit, pose, expression, held_prop_id, character_id, ..Actor::default() }
     }
 }
 
 prop_compose! {
     fn generate_prop()(asset_id in select(list_asset_ids()), count in 1..=5u8, is_floating in prop::bool::weighted(0.15)) -> SceneProp {
-        SceneProp { asset_id: asset_id.to_owned(), count, placement: if is_floating { Placement::Floating } else { Placement::Natural } }
+        SceneProp { asset_id: asset_id.to_owned(), count, placement: if is_floating { Placement::Floating } else { Placement::Natural }, container_id: None }
     }
 }
 

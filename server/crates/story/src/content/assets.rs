@@ -21,7 +21,11 @@ pub fn list_artwork_ids() -> Result<ArtworkIds, StoryError> {
         let subjects = scene
             .items
             .iter()
-            .flat_map(|item| item.held_subject.iter().chain([&item.subject]));
+            .flat_map(|item| {
+                (item.held_subject.iter())
+                    .chain(&item.container_subject)
+                    .chain([&item.subject])
+            });
         ids.asset_ids.extend(
             subjects
                 .filter_map(|subject| subject.strip_prefix('@'))

@@ -1,6 +1,6 @@
 //! The notation of a passage's illustration: `"lead pointing curious, pal, high, night"`.
 
-use crayonberry_types::{Expression, Layout, Placement, Pose, Weather};
+use crayonberry_types::{Expression, Layout, Outfit, Placement, Pose, Weather};
 use serde::{
     Deserialize,
     de::value::{Error, StrDeserializer},
@@ -27,6 +27,9 @@ pub struct SceneItem {
     /// The previous actor's expression is the default.
     pub expression: Option<Expression>,
     pub held_subject: Option<String>,
+    /// What the item is in or on.
+    pub container_subject: Option<String>,
+    pub outfit: Option<Outfit>,
     pub count: Option<u8>,
     pub placement: Placement,
     pub is_ridden: bool,
@@ -71,6 +74,10 @@ fn parse_item(entry: &str) -> Result<SceneItem, String> {
             item.count = Some(count);
         } else if let Some(held_subject) = word.strip_prefix("holds=") {
             item.held_subject = Some(held_subject.to_owned());
+        } else if let Some(container_subject) = word.strip_prefix("on=") {
+            item.container_subject = Some(container_subject.to_owned());
+        } else if let Some(outfit) = word.strip_prefix("wears=").and_then(parse_keyword) {
+            item.outfit = Some(outfit);
         } else if let Some(pose_slot) = word.strip_prefix("pose=") {
             item.pose_slot = Some(pose_slot.to_owned());
         } else if word == "ridden" {
