@@ -4,9 +4,9 @@ use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, ConcernKind};
 use crayonberry_types::Book;
 
 use crate::{
-    content::{Content, EpisodeKind, PremiseKind},
+    content::{Content, EpisodeKind, PremiseKind, Topic},
     entity::Entity,
-    premise::{Premise, is_concern_detail},
+    premise::{Premise, is_concern_detail, is_told_by_topic},
     prompt_index::PromptIndex,
     storyline::{Episode, Storyline},
     text::contains_lowercase_term,
@@ -51,7 +51,9 @@ pub fn measure_clause_coverage(
         return coverage;
     }
     let is_concern = matches!(premise.kind, PremiseKind::Concern(_));
+    let topic = premise.get_topic(content);
     if !is_concern
+        && topic.is_none()
         && !storyline.events.is_empty()
         && !storyline.party.contains(&premise.subject_index)
         && premise.goal_index != Some(premise.subject_index)
@@ -83,6 +85,7 @@ pub fn measure_clause_coverage(
             .clause_index
             .is_some_and(|main_index| clause_index > main_index);
         let is_told = clause.kind == ClauseKind::Background
+            || topic.is_some_and(|topic| is_told_by_topic(clause, topic, index))
             || storyline.awakening_index == Some(clause_index)
             || (is_main && !is_cause_of_own_plot(premise.kind, clause))
             || (!is_main
@@ -176,7 +179,16 @@ fn is_same_need(clause: &Clause, premise: &Premise, index: &PromptIndex) -> bool
 
 /// Returns the penalty for the prompt's characters, things and places that the book lacks or
 /// mentions on one page only.
-pub fn compute_noun_penalty(book: &Book, index: &PromptIndex, idle_indexes: &[usize]) -> i32 {
+pub fn compute_noun_penalty(
+    book: &Book,
+    index: &PromptIndex,
+    topic: Option<&Topic>,
+    idle_indexes: &[usize],
+) -> i32 {
+    let covered_terms: Vec<&String> = topic
+        .into_iter()
+        .flat_map(|topic| topic.list_words().chain(&topic.covers))
+        .collect();
     let texts: Vec<String> = book
         .pages
         .iter()
@@ -188,6 +200,7 @@ pub fn compute_noun_penalty(book: &Book, index: &PromptIndex, idle_indexes: &[us
             |text: &&String| terms.iter().any(|term| contains_lowercase_term(text, term));
         match texts.iter().filter(has_entity).count() {
             _ if entity.has_any_property(&["abstract", "home"]) => 0,
+            _ if entity.has_any_term(&covered_terms) => 0,
             0 => MISSING_NOUN_PENALTY,
             // The prompt's first thing is what it is about.
             _ if idle_indexes.first() == Some(&entity_index)

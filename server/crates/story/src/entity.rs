@@ -7,7 +7,7 @@ use crayonberry_types::{
 
 use crate::{
     content::PackTable,
-    text::{capitalize, contains_term, format_title},
+    text::{capitalize, contains_phrase, contains_term, format_title, pad_words},
 };
 
 #[derive(Debug, Clone, Default)]
@@ -167,6 +167,13 @@ impl Entity {
                 self.noun.plural.to_lowercase(),
             ],
         }
+    }
+
+    /// Tells whether one of `terms` is among the words of the entity's noun.
+    pub fn has_any_term(&self, terms: &[impl AsRef<str>]) -> bool {
+        let noun = &self.noun;
+        let words = format!("{} {} {}", noun.format_bare(), noun.singular, noun.lemma);
+        contains_phrase(&pad_words(&words), terms)
     }
 
     /// Tests a property that content can name, as in `[?lead.pet ...]`.

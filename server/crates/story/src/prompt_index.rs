@@ -11,7 +11,9 @@ use crayonberry_types::{AgeGroup, Pronouns, StoryInput};
 use crate::{
     content::{Content, Trigger, Vocabulary},
     entity::Entity,
-    text::{capitalize, contains_phrase, contains_term, list_words, pad_words},
+    text::{
+        capitalize, contains_inflected_term, contains_phrase, contains_term, list_words, pad_words,
+    },
 };
 
 pub const PREPOSITIONS: [&str; 9] = [
@@ -34,6 +36,8 @@ pub struct PromptIndex<'a> {
     vocabulary: &'a Vocabulary,
     /// The words that the parent typed and their corrected nouns, as from `pad_words`.
     padded_words: String,
+    /// As `padded_words` without names, and with the lemmas of the nouns and the clauses' actions.
+    padded_subject_words: String,
 }
 
 impl<'a> PromptIndex<'a> {
@@ -76,6 +80,7 @@ impl<'a> PromptIndex<'a> {
             cue_flags: Vec::new(),
             parent_words: HashSet::new(),
             padded_words: pad_words(&texts.join(" ")),
+            padded_subject_words: String::new(),
             prompt,
             entities,
             child_index,
@@ -89,8 +94,51 @@ impl<'a> PromptIndex<'a> {
             .iter()
             .filter(|(_, terms)| terms.iter().any(has_term));
         index.cue_flags = cues.map(|(flag, _)| flag.as_str()).collect();
+        index.padded_subject_words = index.format_subject_words();
         index.parent_words = index.list_parent_words();
         index
+    }
+
+    fn format_subject_words(&self) -> String {
+        let mut words = self.padded_words.clone();
+        let mentioned = self
+            .list_prompt_indexes()
+            .map(|index| &self.entities[index]);
+        for entity in mentioned.filter(|entity| entity.has_property("named")) {
+            if !entity.has_property("relative") {
+                words = words.replace(&pad_words(&entity.name), " ");
+            }
+        }
+        let nouns = (self.list_prompt_indexes().filter(|index| *index > 0))
+            .map(|index| &self.entities[index].noun)
+            .flat_map(|noun| [&noun.singular, &noun.lemma]);
+        let actions = self.prompt.clauses.iter().map(|clause| &clause.action);
+        let lemmas: Vec<String> = nouns.chain(actions).map(|text| pad_words(text)).collect();
+        words + &lemmas.concat()
+    }
+
+    /// Tells whether the prompt is about `term`, outside its names and exclusions.
+    pub fn has_subject_term(&self, term: &str) -> bool {
+        let mut excluded_terms =
+            (self.prompt.exclusions.iter()).flat_map(|excluded| &excluded.terms);
+        contains_inflected_term(&self.padded_subject_words, term)
+            && !excluded_terms.any(|excluded| term.ends_with(excluded))
+    }
+
+    /// Tells whether the clause has one of `terms`, in its words or as its action.
+    pub fn has_clause_term<'t>(
+        &self,
+        clause: &Clause,
+        terms: impl IntoIterator<Item = &'t String>,
+    ) -> bool {
+        let text = clause.realize(Tense::Present, &mut |index| self.format_mention(index));
+        let words = pad_words(&text) + &pad_words(&clause.action);
+        (terms.into_iter()).any(|term| contains_inflected_term(&words, term))
+    }
+
+    /// Returns the entity indexes of the cast, the objects and the settings.
+    pub fn list_prompt_indexes(&self) -> Range<usize> {
+        0..self.list_setting_indexes().end
     }
 
     fn list_parent_words(&self) -> HashSet<String> {

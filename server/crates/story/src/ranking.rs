@@ -76,7 +76,11 @@ pub fn rank_candidates<'a>(
     for premise in list_premises(index, content) {
         let coverage = measure_clause_coverage(&premise, storyline, index, content);
         let is_suitable = |plot: &&Plot| {
-            plot.premises.contains(&premise.kind) && !plot.requires.iter().any(lacks_cue)
+            let has_premise = match premise.get_topic(content) {
+                Some(topic) => plot.topic.as_ref() == Some(&topic.plots),
+                None => plot.premises.contains(&premise.kind),
+            };
+            has_premise && !plot.requires.iter().any(lacks_cue)
         };
         for plot in content.plots.iter().filter(is_suitable) {
             let has_tone = index

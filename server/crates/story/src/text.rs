@@ -57,6 +57,16 @@ pub fn contains_phrase(padded_words: &str, phrases: &[impl AsRef<str>]) -> bool 
     })
 }
 
+/// As `contains_phrase`, for one term that can also end in "s" or "es".
+pub fn contains_inflected_term(padded_words: &str, term: &str) -> bool {
+    padded_words.contains(term)
+        && padded_words.match_indices(term).any(|(start, _)| {
+            let rest = &padded_words[start + term.len()..];
+            padded_words[..start].ends_with(' ')
+                && [" ", "s ", "es "].iter().any(|end| rest.starts_with(end))
+        })
+}
+
 /// Tells whether a word of `text` starts with `term`, ignoring case.
 pub fn contains_term(text: &str, term: &str) -> bool {
     contains_lowercase_term(&text.to_lowercase(), &term.to_lowercase())

@@ -218,8 +218,12 @@ impl<'a> Writer<'a> {
         if shared_ratio > MAX_SHARED_SEQUENCE_RATIO {
             faults.push(Fault::SharedWording(shared_ratio));
         }
+        let topic = match &candidate.source {
+            Source::Plot { premise, .. } => premise.get_topic(content),
+            Source::Thread(_) => None,
+        };
         Some(Draft {
-            noun_penalty: compute_noun_penalty(&book, index, &idle_indexes),
+            noun_penalty: compute_noun_penalty(&book, index, topic, &idle_indexes),
             book,
             plot_id: plan.id.to_owned(),
             structure: plan.structure,

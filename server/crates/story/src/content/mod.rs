@@ -7,6 +7,7 @@ mod plot;
 mod portrait;
 mod scene_template;
 mod template;
+mod topic;
 
 use std::{
     collections::{BTreeMap, HashMap, HashSet},
@@ -17,7 +18,7 @@ use rust_embed::Embed;
 use serde::{Deserialize, de::DeserializeOwned};
 
 pub use self::{
-    assets::*, episode::*, pack::*, plot::*, portrait::*, scene_template::*, template::*,
+    assets::*, episode::*, pack::*, plot::*, portrait::*, scene_template::*, template::*, topic::*,
 };
 use crate::StoryError;
 
@@ -27,6 +28,7 @@ struct ContentFiles;
 
 pub struct Content {
     pub plots: Vec<Plot>,
+    pub topics: Vec<Topic>,
     pub threads: Vec<Thread>,
     pub episode_rules: EpisodeRules,
     pub portraits: Portraits,
@@ -169,6 +171,7 @@ fn load_content() -> Result<Content, StoryError> {
     portraits.assign_passage_ids();
     Ok(Content {
         plots: load_plots()?,
+        topics: load_topics()?,
         threads: load_threads()?,
         episode_rules: load_file("episodes/rules.toml")?,
         portraits,
@@ -202,6 +205,14 @@ fn load_plots() -> Result<Vec<Plot>, StoryError> {
         }
     }
     Ok(plots.into_values().collect())
+}
+
+fn load_topics() -> Result<Vec<Topic>, StoryError> {
+    let topics: BTreeMap<String, Topic> = load_file("topics.toml")?;
+    Ok(topics
+        .into_iter()
+        .map(|(id, topic)| topic.resolve(id))
+        .collect())
 }
 
 fn load_threads() -> Result<Vec<Thread>, StoryError> {

@@ -75,6 +75,8 @@ pub enum PremiseKind {
     Sport,
     Stuck,
     Tooth,
+    /// One of `topics.toml`.
+    Topic,
     Torn,
     Transform,
     Unwell,
@@ -99,6 +101,8 @@ pub struct Plot {
     pub structure: Structure,
     #[serde(default)]
     pub premises: Vec<PremiseKind>,
+    /// The topic that the plot tells, beside or in place of `premises`.
+    pub topic: Option<String>,
     /// Slots that must be bound.
     #[serde(default)]
     pub requires: Vec<String>,

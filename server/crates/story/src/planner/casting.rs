@@ -5,8 +5,8 @@ use crayonberry_types::AgeGroup;
 
 use crate::{
     bindings::Bindings,
-    content::PremiseKind,
-    premise::{Premise, list_story_clauses},
+    content::{Content, PremiseKind},
+    premise::{Premise, find_company, list_story_clauses},
     prompt_index::PromptIndex,
 };
 
@@ -24,7 +24,12 @@ pub struct Casting {
     pub guests: Vec<usize>,
 }
 
-pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bindings) -> Casting {
+pub fn cast_characters(
+    index: &PromptIndex,
+    content: &Content,
+    premise: &Premise,
+    bindings: &mut Bindings,
+) -> Casting {
     if matches!(premise.kind, PremiseKind::Concern(_)) {
         return cast_concern(index, premise, bindings);
     }
@@ -54,7 +59,14 @@ pub fn cast_characters(index: &PromptIndex, premise: &Premise, bindings: &mut Bi
             party.push(entity_index);
         }
     };
-    if is_with_owner(premise.kind) {
+    let topic = premise.get_topic(content);
+    (topic.and_then(|topic| find_company(topic, premise, index)))
+        .filter(|company_index| *company_index < cast.len())
+        .into_iter()
+        .for_each(&mut join);
+    let has_owner = index.entities[premise.subject_index]
+        .has_any_property(&["pet", "toy", "drawing", "grownup"]);
+    if is_with_owner(premise.kind) || (topic.is_some() && has_owner) {
         let owner_index = cast[premise.subject_index].owner_index;
         join(
             owner_index
@@ -193,7 +205,7 @@ fn cast_concern(index: &PromptIndex, premise: &Premise, bindings: &mut Bindings)
 fn is_personal(kind: PremiseKind) -> bool {
     use PremiseKind::{
         Become, Contest, Dwelling, Fear, Fix, Friendship, Gift, Habit, Learn, Lesson, Liking,
-        Mischief, Mission, Perform, Play, Role, Sleep, Sport, Tooth, Transform,
+        Mischief, Mission, Perform, Play, Role, Sleep, Sport, Tooth, Topic, Transform,
     };
     is_with_owner(kind)
         || matches!(
@@ -203,6 +215,7 @@ fn is_personal(kind: PremiseKind) -> bool {
                 | Gift
                 | Lesson
                 | Tooth
+                | Topic
                 | Transform
                 | Dwelling
                 | Fix

@@ -44,7 +44,7 @@ impl<'a> Planner<'a> {
     /// Returns `None` when the plot's preconditions do not hold.
     pub fn plan_plot(mut self, plot: &'a Plot, backstory: &[usize]) -> Option<Plan<'a>> {
         let mut bindings = self.create_bindings();
-        let casting = cast_characters(self.index, &self.premise, &mut bindings);
+        let casting = cast_characters(self.index, self.content, &self.premise, &mut bindings);
         let packs = self.select_packs(&casting);
         let setting_pack = self.bind_setting(&packs.relevant, &casting.party, &mut bindings);
         for pack in packs.all {
@@ -102,7 +102,10 @@ impl<'a> Planner<'a> {
     }
 
     fn get_role(&self) -> Option<&'a Noun> {
-        if !matches!(self.premise.kind, PremiseKind::Role | PremiseKind::Mystery) {
+        if !matches!(
+            self.premise.kind,
+            PremiseKind::Role | PremiseKind::Mystery | PremiseKind::Topic
+        ) {
             return None;
         }
         let cast = &self.index.prompt.cast;

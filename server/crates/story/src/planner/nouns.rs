@@ -126,7 +126,8 @@ impl Planner<'_> {
     fn bind_goal(&self, bindings: &mut Bindings) {
         let default_index = bindings
             .get_index("loot")
-            .filter(|_| self.premise.kind == PremiseKind::Mystery);
+            .filter(|_| self.premise.kind == PremiseKind::Mystery)
+            .or(bindings.get_index("goal"));
         let Some(goal_index) = self.premise.goal_index.or(default_index) else {
             return;
         };

@@ -15,7 +15,6 @@ const NEUTRAL_VERBS: [&str; 3] = ["make", "build", "create"];
 /// The number of a noun's pack keys that are its own words, before its asset and its class.
 const WORD_KEY_COUNT: usize = 3;
 
-#[derive(Default)]
 pub struct Packs<'a> {
     /// One pack of each table, so that every slot has a value.
     pub all: Vec<&'a Pack>,
@@ -44,7 +43,11 @@ impl<'a> Planner<'a> {
             Kind::Learn | Kind::Lesson | Kind::Perform | Kind::Sport
         );
 
-        let mut packs = Packs::default();
+        let topic_pack = self.premise.get_topic(content).map(|topic| &topic.pack);
+        let mut packs = Packs {
+            all: Vec::from_iter(topic_pack),
+            relevant: Vec::from_iter(topic_pack),
+        };
         let mut add = |table: &'a PackTable, keys: &[String], is_relevant: bool| {
             let pack = table.find_or_default(keys);
             packs.all.push(pack);

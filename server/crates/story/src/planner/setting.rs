@@ -128,6 +128,8 @@ impl<'a> Planner<'a> {
                     .map(|setting| setting.background_id.as_str()),
             );
         }
+        let topic = self.premise.get_topic(self.content);
+        keys.extend(topic.and_then(|topic| topic.home.as_deref()));
         if !self.premise.kind.is_concern() {
             let nouns = prompt
                 .objects

@@ -2,6 +2,7 @@
 
 mod clause;
 mod noun;
+mod topic;
 mod trigger;
 
 use crayonberry_prompt::{
@@ -9,13 +10,15 @@ use crayonberry_prompt::{
     ParsedPrompt, Tone,
 };
 
+pub use self::topic::{find_company, is_told_by_topic};
 use self::{
     clause::classify_clause,
     noun::{classify_noun, list_cast_premises},
+    topic::list_topic_premises,
     trigger::list_trigger_premises,
 };
 use crate::{
-    content::{Content, PremiseKind},
+    content::{Content, PremiseKind, Topic},
     entity::{is_portable, list_pack_keys},
     prompt_index::PromptIndex,
     text::list_words,
@@ -44,6 +47,8 @@ pub struct Premise {
     pub subject_index: usize,
     /// The entity that is sought, made, feared or met.
     pub goal_index: Option<usize>,
+    /// An index into `Content::topics`, when `kind` is `Topic`.
+    pub topic_index: Option<usize>,
 }
 
 impl Premise {
@@ -54,7 +59,12 @@ impl Premise {
             clause_index: None,
             subject_index: 0,
             goal_index,
+            topic_index: None,
         }
+    }
+
+    pub fn get_topic<'a>(&self, content: &'a Content) -> Option<&'a Topic> {
+        content.topics.get(self.topic_index?)
     }
 
     fn with_subject(self, subject_index: usize) -> Self {
@@ -84,6 +94,7 @@ pub fn list_premises(index: &PromptIndex, content: &Content) -> Vec<Premise> {
                 }),
         );
     }
+    premises.extend(list_topic_premises(index, content));
     premises.extend(list_trigger_premises(index, content));
     premises.extend(list_cast_premises(prompt));
     for (entity_index, position) in index.list_object_indexes().zip(0..) {

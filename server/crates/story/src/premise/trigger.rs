@@ -80,6 +80,7 @@ fn read_trigger(
         clause_index,
         subject_index,
         goal_index,
+        topic_index: None,
     })
 }
 
