@@ -5,7 +5,7 @@ use crayonberry_types::DetailLevel;
 use serde::Deserialize;
 use strum::VariantArray;
 
-use super::{SceneTemplate, Template};
+use super::{SceneTemplate, Template, parse_layers};
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Deserialize, VariantArray)]
 #[serde(rename_all = "kebab-case")]
@@ -121,24 +121,53 @@ pub struct Plot {
 
 /// One page at each of the three reading levels.
 #[derive(Debug, Clone, Deserialize)]
-#[serde(deny_unknown_fields)]
+#[serde(try_from = "PassageSource")]
 pub struct Passage {
-    #[serde(skip)]
     pub id: String,
     /// A slot without which the page is left out.
     pub requires: Option<String>,
     pub scene: SceneTemplate,
-    simple: Template,
-    medium: Template,
-    detailed: Template,
+    /// The simple, medium and detailed texts.
+    texts: [Template; 3],
+}
+
+/// A passage has either one layered `text` or a text for each level.
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+struct PassageSource {
+    requires: Option<String>,
+    scene: SceneTemplate,
+    text: Option<String>,
+    simple: Option<Template>,
+    medium: Option<Template>,
+    detailed: Option<Template>,
+}
+
+impl TryFrom<PassageSource> for Passage {
+    type Error = String;
+
+    fn try_from(source: PassageSource) -> Result<Self, String> {
+        let texts = match (source.text, source.simple, source.medium, source.detailed) {
+            (Some(text), None, None, None) => parse_layers(&text)?,
+            (None, Some(simple), Some(medium), Some(detailed)) => [simple, medium, detailed],
+            _ => return Err("expected either `text` or `simple`, `medium` and `detailed`".into()),
+        };
+        Ok(Self {
+            id: String::new(),
+            requires: source.requires,
+            scene: source.scene,
+            texts,
+        })
+    }
 }
 
 impl Passage {
     pub fn get_text(&self, level: DetailLevel) -> &Template {
+        let [simple, medium, detailed] = &self.texts;
         match level {
-            DetailLevel::Simple => &self.simple,
-            DetailLevel::Medium => &self.medium,
-            DetailLevel::Detailed => &self.detailed,
+            DetailLevel::Simple => simple,
+            DetailLevel::Medium => medium,
+            DetailLevel::Detailed => detailed,
         }
     }
 }

@@ -75,6 +75,29 @@ impl TryFrom<String> for Template {
     }
 }
 
+/// Returns the simple, medium and detailed templates of a layered text. Words in `(...)` are left
+/// out of the first, and words in `<...>` out of the first two.
+pub fn parse_layers(source: &str) -> Result<[Template; 3], String> {
+    let mut texts = [String::new(), String::new(), String::new()];
+    // For each open delimiter: the one that closes it, and the first level that has its words.
+    let mut layers: Vec<(char, usize)> = Vec::new();
+    for character in source.chars() {
+        let first_level = layers.last().map_or(0, |(_, level)| *level);
+        match character {
+            '(' => layers.push((')', first_level.max(1))),
+            '<' => layers.push(('>', 2)),
+            ')' | '>' if layers.pop_if(|(closer, _)| *closer == character).is_some() => {}
+            ')' | '>' => return Err(format!("unexpected `{character}` in text: {source}")),
+            _ => (texts[first_level..].iter_mut()).for_each(|text| text.push(character)),
+        }
+    }
+    if let Some((closer, _)) = layers.last() {
+        return Err(format!("missing `{closer}` in text: {source}"));
+    }
+    let [simple, medium, detailed] = texts.map(|text| Template::try_from(text.trim().to_owned()));
+    Ok([simple?, medium?, detailed?])
+}
+
 fn parse_sequence(characters: &mut Peekable<Chars>) -> Result<Template, String> {
     let mut nodes = Vec::new();
     while let Some(character) = characters.next_if(|next| !"|]}".contains(*next)) {
@@ -157,6 +180,19 @@ fn parse_brackets(characters: &mut Peekable<Chars>) -> Result<Node, String> {
 #[cfg(test)]
 mod tests {
     use super::*;
+
+    #[test]
+    fn each_level_adds_a_layer_of_the_text() {
+        let templates = parse_layers("Mia ran( home< for tea>).").unwrap();
+        let texts = templates.map(|template| match &template.nodes[..] {
+            [Node::Text(text)] => text.clone(),
+            nodes => panic!("expected one text node, found {nodes:?}"),
+        });
+        assert_eq!(
+            texts,
+            ["Mia ran.", "Mia ran home.", "Mia ran home for tea."]
+        );
+    }
 
     #[test]
     fn unbalanced_delimiters_are_rejected() {
