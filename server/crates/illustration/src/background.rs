@@ -23,6 +23,12 @@ pub(crate) struct Background {
     pub ground_fraction: f64,
     /// The top and bottom of open water, in page units below the horizon.
     pub water: Option<[f64; 2]>,
+    /// How far below the horizon something that nothing stands on ends, such as a railway.
+    #[serde(default)]
+    pub obstacle_depth: f64,
+    /// How far stalactites or leaves hang from the top of the frame. What flies stays below them.
+    #[serde(default)]
+    pub ceiling_depth: f64,
     #[serde(default)]
     pub backdrops: Vec<BackdropRule>,
     #[serde(default)]
@@ -32,7 +38,6 @@ pub(crate) struct Background {
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
 pub(crate) struct Scenery {
-    pub backdrops: Vec<BackdropRule>,
     pub decorations: Vec<DecorationRule>,
 }
 
@@ -59,7 +64,6 @@ pub(crate) struct BackdropRule {
     pub offset: f64,
     /// The lowest level that shows it.
     pub level: Option<DetailLevel>,
-    pub when: Option<Condition>,
     #[serde(default)]
     pub anchor: BackdropAnchor,
     /// Whether decoration stays off it, as it does off a path.

@@ -99,8 +99,7 @@ mod tests {
     fn every_backdrop_that_a_background_names_exists() {
         let rules = BACKGROUNDS
             .values()
-            .flat_map(|background| &background.backdrops)
-            .chain(&WEATHER.backdrops);
+            .flat_map(|background| &background.backdrops);
         for id in rules.flat_map(|rule| &rule.ids) {
             assert!(BACKDROPS.contains_key(id), "{id}");
         }

@@ -14,6 +14,8 @@ const MIN_LINE_WIDTH: f64 = 2.1;
 /// The width of pattern lines relative to the outline of the patterned shape.
 const PATTERN_WEIGHT: f64 = 0.7;
 const INNER_OUTLINE_WEIGHT: f64 = 1.6;
+/// The widest outline relative to the widest legible line. More would clog a small figure's hands.
+const MAX_OUTLINE_WEIGHT: f64 = 1.7;
 /// A cut-out is drawn to fill a page. Its lines get thinner once it has shrunk by these factors.
 const CUTOUT_DETAIL_SHRINK_TOLERANCE: f64 = 1.8;
 const CUTOUT_OUTLINE_SHRINK_TOLERANCE: f64 = 3.0;
@@ -196,8 +198,9 @@ impl Sprite {
             .map(|element| Shape {
                 path: element.path.clone(),
                 fill: Fill::None,
-                stroke_width: element.get_line_width(strokes.inner) / element.weight
-                    * outline_ratio,
+                stroke_width: (element.get_line_width(strokes.inner) / element.weight
+                    * outline_ratio)
+                    .min(MAX_OUTLINE_WEIGHT * element.max_line_width),
             });
         outlines.chain(self.paint(strokes.inner, level)).collect()
     }

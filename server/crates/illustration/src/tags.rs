@@ -1,5 +1,6 @@
 //! The `data-*` attributes of an artwork file's root element.
 
+use crayonberry_types::Feature;
 use kurbo::Rect;
 use serde::Deserialize;
 
@@ -72,8 +73,12 @@ pub(crate) struct Tags {
     pub size: Option<f64>,
     /// The smallest legible longest side, in page units.
     pub min_size: Option<f64>,
-    /// Whether the asset is set in a wall, as a door is: the back wall of a room, or a garden wall.
-    pub is_in_wall: bool,
+    /// The assets that show the same thing, such as the moon. A scene with one omits this scenery.
+    pub same_as: Vec<String>,
+    /// The scenery that a door or a window is set in outdoors. In a room it is in the back wall.
+    pub wall: Option<String>,
+    /// How far above the ground it is in that wall.
+    pub wall_height: f64,
 
     /// The box that riders are fitted into, from the hips up.
     cabin: Option<[f64; 4]>,
@@ -84,6 +89,8 @@ pub(crate) struct Tags {
     pub seat_count: Option<usize>,
     /// Whether the asset is stretched horizontally to suit the number of riders.
     pub is_stretchable: bool,
+    /// Whether the asset is a body of water, which the background's own water replaces.
+    pub is_water: bool,
     /// The y coordinate of a table top.
     pub surface: Option<f64>,
 
@@ -95,6 +102,10 @@ pub(crate) struct Tags {
     pub scale: Option<f64>,
     /// Layers that the files later in a figure's lookup order must not supply.
     pub omit: Vec<String>,
+    /// The features that a creature has without being given them.
+    pub features: Vec<Feature>,
+    /// Whether an outfit's feet, such as flippers, would cross in a stride.
+    pub has_long_feet: bool,
     pub sleeves: Coverage,
     pub trousers: Coverage,
     pub arm_radii: Option<[f64; 2]>,
@@ -117,8 +128,6 @@ pub(crate) struct Tags {
     /// Clockwise degrees.
     pub tail_rotation: f64,
     pub back_anchor: [f64; 2],
-    /// The raised paw, which holds a prop.
-    pub grip_anchor: [f64; 2],
 }
 
 impl Tags {

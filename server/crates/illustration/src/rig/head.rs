@@ -1,7 +1,7 @@
 //! The head, in coordinates whose origin is its center.
 
-use crayonberry_types::Expression;
-use kurbo::{Affine, Point, Vec2};
+use crayonberry_types::{Expression, Feature};
+use kurbo::{Affine, Point, Shape as _, Vec2};
 
 use super::parts::Parts;
 use crate::sprite::Sprite;
@@ -16,6 +16,10 @@ const MOUTH_CENTER: Point = Point::new(0.0, 52.0);
 /// An animal's hat shrinks toward this point, so that it sits between the ears.
 const HAT_PIVOT: Point = Point::new(0.0, -116.0);
 const ANIMAL_HAT_SCALE: f64 = 0.6;
+/// The middle of the leading eye, which is copied for a face with one eye or three.
+const EYE_CENTER: Vec2 = Vec2::new(40.0, 12.0);
+const SINGLE_EYE_SCALE: f64 = 1.6;
+const THIRD_EYE_CENTER: Vec2 = Vec2::new(0.0, -38.0);
 
 pub(super) struct Head {
     /// The helmet and the hair that hang behind the torso.
@@ -38,9 +42,8 @@ impl Head {
 
 pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) -> Head {
     let tags = parts.tags();
-    let has_glasses = parts
-        .appearance
-        .is_some_and(|appearance| appearance.has_glasses);
+    let has_glasses = parts.has_feature(Feature::Glasses)
+        || (parts.appearance).is_some_and(|appearance| appearance.has_glasses);
     let draw_if = |condition: bool, layer: &str| {
         if condition {
             parts.draw_layer(layer)
@@ -60,18 +63,21 @@ pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) ->
         } else {
             0.0
         };
-    let features = Sprite::stack([
-        draw_if(!has_glasses, "cheeks"),
+    let eyes = Sprite::stack([
         parts.draw_layer("markings"),
         draw_if(has_glasses, "glasses"),
         shift(
             parts.draw_expression_layer(expression, "eyes"),
             tags.eye_offset,
         ),
-        shift(
-            parts.draw_expression_layer(expression, "brows"),
-            brow_offset,
-        ),
+    ]);
+    let brows = shift(
+        parts.draw_expression_layer(expression, "brows"),
+        brow_offset,
+    );
+    let features = Sprite::stack([
+        draw_if(!has_glasses, "cheeks"),
+        arrange_eyes(parts, eyes, brows),
         parts.draw_layer("muzzle"),
         shift(mouth, tags.mouth_offset),
         parts.draw_layer("nose"),
@@ -114,5 +120,24 @@ pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) ->
             parts.draw_layer("head-front"),
             hat,
         ]),
+    }
+}
+
+/// Draws as many eyes as the figure has. `eyes` is a pair, with the markings around them.
+fn arrange_eyes(parts: &Parts, eyes: Sprite, brows: Sprite) -> Sprite {
+    let copy_leading_eye = |center: Vec2, scale: f64| {
+        let eye: Sprite = (eyes.elements().iter())
+            .filter(|element| element.path.bounding_box().x0 >= 0.0)
+            .cloned()
+            .collect();
+        eye.translate(-EYE_CENTER).scale(scale).translate(center)
+    };
+    if parts.has_feature(Feature::OneEye) {
+        copy_leading_eye(Vec2::ZERO, SINGLE_EYE_SCALE)
+    } else if parts.has_feature(Feature::ThreeEyes) {
+        let third_eye = copy_leading_eye(THIRD_EYE_CENTER, 1.0);
+        Sprite::stack([eyes, third_eye])
+    } else {
+        Sprite::stack([eyes, brows])
     }
 }

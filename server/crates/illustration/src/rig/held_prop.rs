@@ -1,11 +1,16 @@
 //! Sizes a prop for a hand or a paw, and puts it there.
 
+use std::collections::{HashMap, HashSet};
+use std::sync::LazyLock;
+
 use crayonberry_types::DetailLevel;
 use kurbo::{Affine, Point, Vec2};
+use serde::Deserialize;
 
 use crate::asset::draw_asset;
 use crate::error::Result;
 use crate::geometry::find_extent;
+use crate::library::load_toml_file;
 use crate::sprite::Sprite;
 
 /// The range of the longest side of a held prop, in artwork units.
@@ -23,6 +28,16 @@ const EDGE_GRIP_OFFSET: f64 = 2.0;
 const HEAD_CLEARANCE: f64 = 16.0;
 /// The number of horizontal bands in which that gap is measured.
 const CLEARANCE_BAND_COUNT: u32 = 5;
+
+/// The schema of `assets/handheld.toml`.
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+pub(crate) struct Handheld {
+    pub ids: HashSet<String>,
+    pub artwork: HashMap<String, String>,
+}
+
+pub(crate) static HANDHELD: LazyLock<Handheld> = LazyLock::new(|| load_toml_file("handheld.toml"));
 
 #[derive(Clone, Copy)]
 struct Grip {
@@ -70,6 +85,9 @@ pub(super) struct HeldProp {
 }
 
 pub(super) fn draw_held_prop(id: &str, level: DetailLevel) -> Result<Sprite> {
+    if let Some(artwork_id) = HANDHELD.artwork.get(id) {
+        return draw_asset(artwork_id, level);
+    }
     let sprite = draw_asset(id, level)?;
     let size = sprite.bounds().size().max_side();
     let sprite = sprite.resize(size.clamp(SIZE_RANGE.0, SIZE_RANGE.1));

@@ -10,9 +10,10 @@ mod limb;
 mod parts;
 mod pose;
 mod quadruped;
+mod tail;
 
 use crayonberry_page::Cutout;
-use crayonberry_types::{Actor, AgeGroup, Appearance, DetailLevel, Figure, Pose};
+use crayonberry_types::{Actor, AgeGroup, Appearance, DetailLevel, Feature, Figure, Outfit, Pose};
 use kurbo::{Affine, Point, Vec2};
 
 use crate::artwork::CHILD_HEIGHT;
@@ -21,6 +22,7 @@ use crate::error::{IllustrationError, Result};
 use crate::library::{CREATURES, RIG_PARTS};
 use crate::sprite::Sprite;
 use crate::tags::{BodyPlan, Habitat};
+pub(crate) use held_prop::HANDHELD;
 use held_prop::draw_held_prop;
 use parts::Parts;
 pub(crate) use quadruped::{Mount, draw_mount};
@@ -69,6 +71,14 @@ impl Stance {
         !matches!(self, Self::Inside | Self::Passenger | Self::Asleep)
     }
 
+    pub fn without_gesture(self) -> Self {
+        match self {
+            Self::Inside => Self::Passenger,
+            Self::OnTop => Self::PassengerOnTop,
+            other => other,
+        }
+    }
+
     /// Whether the whole figure is seen sitting or standing on what it rides.
     pub fn is_mounted(self) -> bool {
         matches!(self, Self::OnTop | Self::PassengerOnTop) || self.is_fitted_to_vehicle()
@@ -86,6 +96,21 @@ enum Body {
     Rig(Parts),
     /// A prop or a cut-out, which can only be tilted.
     Static(Sprite),
+}
+
+impl Body {
+    /// Adds the actor's features, and a cape if nothing else shows how it flies.
+    fn from_parts(parts: Parts, actor: &Actor, id: &str) -> Self {
+        let parts = parts.with_features(&actor.features, id);
+        let needs_cape = actor.pose == Pose::Flying
+            && parts.tags().habitat == Habitat::Ground
+            && !matches!(actor.outfit, Outfit::Spacesuit | Outfit::Diver)
+            && !parts.has_feature(Feature::Wings);
+        Self::Rig(match needs_cape {
+            true => parts.with_features(&[Feature::Cape], id),
+            false => parts,
+        })
+    }
 }
 
 /// An actor with its artwork resolved.
@@ -120,17 +145,20 @@ impl<'a> Character<'a> {
                 },
                 None,
             ) => (
-                Body::Rig(Parts::for_person(
-                    age_group,
-                    appearance,
-                    actor.outfit,
-                    level,
-                )),
+                Body::from_parts(
+                    Parts::for_person(age_group, appearance, actor.outfit, level),
+                    actor,
+                    "person",
+                ),
                 Habitat::Ground,
             ),
             (Figure::Asset { id }, None) => match CREATURES.get(id) {
                 Some(creature) => (
-                    Body::Rig(Parts::for_creature(creature, actor.outfit, level)),
+                    Body::from_parts(
+                        Parts::for_creature(creature, actor.outfit, level),
+                        actor,
+                        id,
+                    ),
                     creature.tags.habitat,
                 ),
                 None => {
@@ -147,7 +175,9 @@ impl<'a> Character<'a> {
         let is_cropped_at_bottom = cutout.is_some_and(|cutout| cutout.is_cropped_at_bottom);
         // A prop cannot spread its wings or move its legs, so it would only seem to hover.
         let is_prop = cutout.is_none() && matches!(body, Body::Static(_));
-        let can_fly = actor.pose == Pose::Flying && !is_cropped_at_bottom && !is_prop;
+        let has_wheelchair = matches!(&body, Body::Rig(parts) if parts.uses_wheelchair());
+        let can_fly =
+            actor.pose == Pose::Flying && !is_cropped_at_bottom && !is_prop && !has_wheelchair;
         Ok(Self {
             actor,
             habitat: if can_fly && habitat == Habitat::Ground {
@@ -211,17 +241,17 @@ impl<'a> Character<'a> {
             Body::Rig(parts) => {
                 parts.age_group != AgeGroup::Baby
                     && parts.tags().body_plan != BodyPlan::OnePiece
-                    && !parts
-                        .appearance
-                        .is_some_and(|appearance| appearance.uses_wheelchair)
+                    && !parts.uses_wheelchair()
+                    && !parts.has_long_feet()
             }
             Body::Static(_) => !self.is_prop() && !self.is_cropped_at_bottom,
         }
     }
 
-    /// The same character holding an asset, or `None` if it has no free hand.
+    /// The same character holding an asset, or `None` if it has no free hand, or wings behind it.
     pub fn give_prop(&self, asset_id: &str, level: DetailLevel) -> Result<Option<Self>> {
-        if self.held_prop.is_some() || !self.is_biped() {
+        let has_wings = matches!(&self.body, Body::Rig(parts) if parts.has_feature(Feature::Wings));
+        if self.held_prop.is_some() || !self.is_biped() || has_wings {
             return Ok(None);
         }
         Ok(Some(Self {
@@ -252,12 +282,17 @@ impl<'a> Character<'a> {
             },
             other => other,
         };
-        // A four-legged creature gets up on its hind legs to cheer or to dance.
-        let is_celebrating =
-            stance == Stance::Free && matches!(self.actor.pose, Pose::Cheering | Pose::Dancing);
+        // A four-legged creature gets up on its hind legs to use its forelegs or a cape.
+        let is_upright = match (stance, self.actor.pose) {
+            (Stance::Asleep | Stance::Hugging { .. }, _) => false,
+            _ if is_fitted || held_prop.is_some() => true,
+            (Stance::Free, Pose::Cheering | Pose::Dancing) => true,
+            (Stance::Free, Pose::Flying) => parts.has_cape(),
+            _ => false,
+        };
         let mut figure = match parts.tags().body_plan {
-            BodyPlan::Quadruped if !is_fitted && !is_celebrating => {
-                quadruped::draw_quadruped(parts, self.actor, stance, held_prop)
+            BodyPlan::Quadruped if !is_upright => {
+                quadruped::draw_quadruped(parts, self.actor, stance)
             }
             _ => biped::draw_biped(parts, self.actor, stance, held_prop),
         };
@@ -265,6 +300,13 @@ impl<'a> Character<'a> {
             let anchor = Point::new(THOUGHT_BUBBLE_X, figure.bounds().y0 - THOUGHT_BUBBLE_GAP);
             let thought_bubble = RIG_PARTS["base/thought-bubble"].draw(parts.level);
             figure = Sprite::stack([figure, thought_bubble.move_to(anchor)]);
+        }
+        let is_flying = self.actor.pose == Pose::Flying && self.habitat == Habitat::Air;
+        if stance == Stance::Free && is_flying && self.actor.outfit != Outfit::Diver {
+            let bounds = figure.bounds();
+            let lines = RIG_PARTS["base/motion-lines"].draw(parts.level);
+            let anchor = Point::new(bounds.x0 - lines.bounds().width() / 2.0, bounds.y1);
+            figure = Sprite::stack([lines.move_to(anchor), figure]);
         }
         figure.scale(scale)
     }

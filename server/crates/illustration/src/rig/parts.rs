@@ -1,6 +1,8 @@
 //! Chooses the artwork files of one figure, and looks layers up in them.
 
-use crayonberry_types::{AgeGroup, Appearance, DetailLevel, Expression, HairStyle, Outfit};
+use crayonberry_types::{
+    AgeGroup, Appearance, DetailLevel, Expression, Feature, HairStyle, Outfit,
+};
 use serde::Serialize;
 
 use crate::artwork::Artwork;
@@ -18,6 +20,8 @@ pub(super) struct Parts {
     outfit: Option<&'static Artwork>,
     /// The files that supply the layers that the outfit lacks, the most specific first.
     fallbacks: Vec<&'static Artwork>,
+    /// The features that the hair style or the creature lacks. A file, if any, adds its layers.
+    features: Vec<(Feature, Option<&'static Artwork>)>,
     pub age_group: AgeGroup,
     /// `None` for a creature.
     pub appearance: Option<Appearance>,
@@ -53,6 +57,7 @@ impl Parts {
             .into_iter()
             .flatten()
             .collect(),
+            features: Vec::new(),
             age_group,
             appearance: Some(appearance),
             level,
@@ -70,10 +75,40 @@ impl Parts {
             outfit: (outfit != Outfit::Everyday)
                 .then(|| &RIG_PARTS[&format!("outfits/{}", get_name(outfit))]),
             fallbacks: vec![creature, &RIG_PARTS[base_id]],
+            features: Vec::new(),
             age_group: AgeGroup::Child,
             appearance: None,
             level,
         }
+    }
+
+    /// Adds `features`. A file such as `features/floppy-ears-bunny` is for the creature with `id`.
+    pub fn with_features(mut self, features: &[Feature], id: &str) -> Self {
+        for &feature in features {
+            if !self.has_feature(feature) {
+                let file_id = format!("features/{}", get_name(feature));
+                let artwork =
+                    (RIG_PARTS.get(&format!("{file_id}-{id}"))).or(RIG_PARTS.get(&file_id));
+                self.features.push((feature, artwork));
+            }
+        }
+        self
+    }
+
+    pub fn has_feature(&self, feature: Feature) -> bool {
+        self.tags().features.contains(&feature)
+            || self.features.iter().any(|&(other, _)| other == feature)
+    }
+
+    fn list_feature_artwork(&self) -> impl Iterator<Item = &'static Artwork> {
+        self.features.iter().filter_map(|&(_, artwork)| artwork)
+    }
+
+    /// The layers of a four-legged body that hold the creature's markings.
+    pub fn list_coats(&self) -> impl Iterator<Item = &'static str> {
+        let feature_coats =
+            (self.list_feature_artwork()).filter_map(|artwork| artwork.tags.coat.as_deref());
+        std::iter::once(self.tags().coat.as_deref().unwrap_or("toes")).chain(feature_coats)
     }
 
     /// The tags of the hair style or the creature.
@@ -99,9 +134,30 @@ impl Parts {
         (tags.sleeves, tags.trousers)
     }
 
-    /// Whether the outfit's hat covers the scalp.
+    pub fn has_cape(&self) -> bool {
+        !self.draw_layer("cape").elements().is_empty()
+    }
+
+    pub fn uses_wheelchair(&self) -> bool {
+        self.appearance
+            .is_some_and(|appearance| appearance.uses_wheelchair)
+    }
+
+    pub fn has_long_feet(&self) -> bool {
+        self.get_full_outfit()
+            .is_some_and(|outfit| outfit.tags.has_long_feet)
+    }
+
+    pub fn is_legless(&self) -> bool {
+        self.tags().leg_length == Some(0.0)
+    }
+
+    /// Whether the hat covers the scalp.
     pub fn has_covering_hat(&self) -> bool {
-        self.outfit.is_some_and(|outfit| outfit.tags.covers_hair)
+        self.list_feature_artwork()
+            .chain(self.outfit)
+            .find(|artwork| artwork.has_layer("hat"))
+            .is_some_and(|artwork| artwork.tags.covers_hair)
     }
 
     /// Whether the file of the hair style or the creature has `layer`.
@@ -109,8 +165,20 @@ impl Parts {
         self.identity.has_layer(layer)
     }
 
-    /// Draws `layer` from the first file that has or omits it.
+    /// Draws `layer` of the figure, unless a feature omits it, and then that of each feature.
     pub fn draw_layer(&self, layer: &str) -> Sprite {
+        let is_replaced =
+            (self.list_feature_artwork()).any(|artwork| artwork.tags.omits_layer(layer));
+        let additions = self
+            .list_feature_artwork()
+            .filter(|_| !self.tags().omits_layer(layer))
+            .map(|artwork| artwork.draw_layer(layer, self.level));
+        let base = (!is_replaced).then(|| self.draw_base_layer(layer));
+        Sprite::stack(base.into_iter().chain(additions))
+    }
+
+    /// Draws `layer` from the first file that has or omits it.
+    fn draw_base_layer(&self, layer: &str) -> Sprite {
         let outfit = if ACCESSORY_LAYERS.contains(&layer) {
             self.outfit.filter(|_| !self.tags().omits_layer(layer))
         } else {

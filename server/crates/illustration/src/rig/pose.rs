@@ -3,7 +3,7 @@
 use std::collections::HashMap;
 use std::sync::LazyLock;
 
-use crayonberry_types::{AgeGroup, Pose};
+use crayonberry_types::{AgeGroup, Feature, Pose};
 use serde::{Deserialize, Serialize};
 
 use super::Stance;
@@ -12,6 +12,11 @@ use crate::library::load_toml_file;
 use crate::tags::BodyPlan;
 
 static SKELETON: LazyLock<Skeleton> = LazyLock::new(|| load_toml_file("rig/skeleton.toml"));
+
+/// A shin that kicks further back than this, in degrees, would cross a tail, a cape or a wing.
+const MAX_TRAILING_SHIN_ANGLE: f64 = 32.0;
+/// The most that a figure with wings or without a neck leans, in degrees. More looks like a fall.
+const MAX_UPRIGHT_LEAN: f64 = 14.0;
 
 #[derive(Deserialize)]
 #[serde(deny_unknown_fields)]
@@ -71,6 +76,9 @@ pub(super) struct PoseDefinition {
     /// Whether both feet point in the facing direction, instead of outward.
     #[serde(default)]
     pub is_in_profile: bool,
+    /// How far ahead of the hips the legs begin.
+    #[serde(default)]
+    pub hip_offset: f64,
     /// Multiplies the length of the legs.
     pub leg_reach: Option<f64>,
     /// Multiplies the length by which legs exceed a child's.
@@ -102,9 +110,8 @@ pub(super) fn resolve_pose(
         _ if has_wheelchair => Some("wheeling"),
         Stance::Astride | Stance::Inside | Stance::Passenger => Some("riding"),
         Stance::Balancing => Some("balancing"),
+        Stance::OnTop | Stance::PassengerOnTop => Some("perching"),
         Stance::Sitting
-        | Stance::OnTop
-        | Stance::PassengerOnTop
         | Stance::Hugging {
             is_seated: true, ..
         } => Some("sitting"),
@@ -119,22 +126,36 @@ pub(super) fn resolve_pose(
         (Stance::Asleep, _) => poses["sleeping"],
         (Stance::Hugging { .. }, _) => poses["hugging"],
         (Stance::Passenger, _) => poses["resting"],
-        (Stance::PassengerOnTop, _) => poses["sitting"],
+        (Stance::PassengerOnTop, _) => poses["perching"],
         (_, Some(name)) if !has_gesture || stance.is_fitted_to_vehicle() => poses[name],
         (_, Some(_)) if matches!(pose, Pose::Flying | Pose::Dancing) => poses["cheering"],
         _ => poses[&get_name(pose)],
     };
     if let Some(name) = seated_pose_name {
+        // A hanging hand would be hidden behind a raised sole.
+        let select_arm = |index: usize| {
+            let (arm, seated_arm) = (resolved.arms[index], poses[name].arms[index]);
+            let is_hanging = arm.angles[1].abs() < seated_arm.angles[1].abs();
+            if is_hanging && poses[name].shows_soles() {
+                seated_arm
+            } else {
+                arm
+            }
+        };
         resolved = PoseDefinition {
-            arms: resolved.arms,
+            arms: [0, 1].map(select_arm),
             head_tilt: resolved.head_tilt,
             ..poses[name]
         };
     }
-    // A one-piece body hides the legs, so a stride would only make the feet overlap.
-    if parts.tags().body_plan == BodyPlan::OnePiece && !resolved.shows_soles() {
-        resolved.legs = poses["standing"].legs;
-        resolved.is_in_profile = false;
+    if has_wheelchair {
+        resolved.arms[0] = poses["wheeling"].arms[0];
+    }
+    if seated_pose_name.is_none() {
+        limit_stride(&mut resolved, parts);
+    }
+    if parts.has_own_layer("wings") && stance.shows_legs() {
+        resolved.arms = poses["winged"].arms;
     }
     if let Some(side) = holding_side {
         // A table, a vehicle or the frame would hide a prop at the height of the hips.
@@ -150,4 +171,20 @@ pub(super) fn resolve_pose(
         resolved.head_tilt = side * holding_pose.head_tilt;
     }
     resolved
+}
+
+/// Keeps the legs of a figure that is on its feet from crossing each other or what is behind them.
+fn limit_stride(pose: &mut PoseDefinition, parts: &Parts) {
+    let is_one_piece = parts.tags().body_plan == BodyPlan::OnePiece;
+    let has_wings = parts.has_feature(Feature::Wings);
+    if is_one_piece || parts.has_long_feet() {
+        pose.legs = SKELETON.poses[if is_one_piece { "standing" } else { "cheering" }].legs;
+        pose.is_in_profile = false;
+    } else if has_wings || parts.has_cape() || parts.has_own_layer("tail") {
+        pose.legs[0][1] = pose.legs[0][1].max(-MAX_TRAILING_SHIN_ANGLE);
+    }
+    if (is_one_piece || has_wings) && pose.lean > MAX_UPRIGHT_LEAN {
+        pose.head_tilt *= MAX_UPRIGHT_LEAN / pose.lean;
+        pose.lean = MAX_UPRIGHT_LEAN;
+    }
 }

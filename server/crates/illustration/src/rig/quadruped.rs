@@ -5,36 +5,25 @@ use kurbo::{Affine, Point, Vec2};
 
 use super::Stance;
 use super::head::{Head, draw_head};
-use super::held_prop::put_in_hand;
 use super::parts::Parts;
+use super::tail::fit_tail;
 use crate::artwork::Artwork;
 use crate::library::RIG_PARTS;
 use crate::sprite::Sprite;
 
 /// The height of the hips of a sitting body. Bodies are drawn with their origin on the ground.
 const HIP_HEIGHT: f64 = 44.0;
+/// How far a tail may hang below its base, which keeps it off the ground and the hind legs.
+const MAX_TAIL_DROP: f64 = 38.0;
 const HEAD_TILT_DEGREES: f64 = 5.0;
 /// A mount has a larger body than other figures, so its head and tail are enlarged to match.
 const MOUNT_HEAD_SCALE: f64 = 1.1;
 
-pub(super) fn draw_quadruped(
-    parts: &Parts,
-    actor: &Actor,
-    stance: Stance,
-    held_prop: Option<Sprite>,
-) -> Sprite {
-    let held_prop =
-        held_prop.filter(|_| !matches!(stance, Stance::Asleep | Stance::Hugging { .. }));
+pub(super) fn draw_quadruped(parts: &Parts, actor: &Actor, stance: Stance) -> Sprite {
     let body_name = match (stance, actor.pose) {
-        _ if held_prop.is_some() => "offering",
-        (
-            Stance::Asleep | Stance::Passenger | Stance::PassengerOnTop | Stance::Hugging { .. },
-            _,
-        ) => "sitting",
-        (_, Pose::Waving | Pose::Pointing | Pose::Cheering | Pose::Reaching | Pose::Dancing) => {
-            "waving"
+        (Stance::Free, Pose::Standing | Pose::Walking | Pose::Pointing | Pose::Reaching) => {
+            "standing"
         }
-        (Stance::Free, Pose::Standing | Pose::Walking) => "standing",
         (Stance::Free, Pose::Running | Pose::Jumping | Pose::Flying) => "running",
         _ => "sitting",
     };
@@ -46,15 +35,7 @@ pub(super) fn draw_quadruped(
     };
     let has_tail = stance.shows_legs();
     let head = draw_head(parts, expression, stance != Stance::Asleep);
-    let [paw_x, paw_y] = body.tags.grip_anchor;
-    let held_prop = held_prop.map(|prop| {
-        let head =
-            head.to_sprite()
-                .transform(attach(body.tags.head_anchor, 1.0, HEAD_TILT_DEGREES));
-        put_in_hand(&prop, &head, |_| Point::new(paw_x, paw_y)).sprite
-    });
-    let figure = assemble(parts, body, head, 1.0, has_tail);
-    Sprite::stack([held_prop.unwrap_or_default(), figure]).translate(Vec2::new(0.0, HIP_HEIGHT))
+    assemble(parts, body, head, 1.0, has_tail).translate(Vec2::new(0.0, HIP_HEIGHT))
 }
 
 /// Something that is ridden without a cabin.
@@ -105,23 +86,33 @@ fn assemble(
     has_tail: bool,
 ) -> Sprite {
     let head = head.transform(attach(body.tags.head_anchor, scale, HEAD_TILT_DEGREES));
+    let wing = parts.draw_layer("side-wing");
+    let has_wing = !wing.elements().is_empty();
     let tail = if has_tail {
-        parts.draw_layer("tail")
+        let rotation = Affine::rotate(body.tags.tail_rotation.to_radians());
+        let tail = parts.draw_layer("tail").transform(rotation);
+        // A wing takes the room above the tail.
+        let top = if has_wing {
+            -MAX_TAIL_DROP
+        } else {
+            f64::NEG_INFINITY
+        };
+        fit_tail(&tail, top..=MAX_TAIL_DROP)
     } else {
         Sprite::default()
     };
-    let coat = parts.tags().coat.as_deref().unwrap_or("toes");
+    // A wing would lie on the spikes.
+    let spikes = (!has_wing).then(|| body.draw_layer("spikes", parts.level));
     Sprite::stack([
-        tail.transform(attach(
-            body.tags.tail_anchor,
-            scale,
-            body.tags.tail_rotation,
-        )),
+        tail.transform(attach(body.tags.tail_anchor, scale, 0.0)),
+        spikes.unwrap_or_default(),
+        wing.transform(attach(body.tags.back_anchor, scale, 0.0)),
         body.draw_layer("torso", parts.level),
-        body.draw_layer(coat, parts.level),
-        parts
-            .draw_layer("side-wing")
-            .transform(attach(body.tags.back_anchor, scale, 0.0)),
+        Sprite::stack(
+            parts
+                .list_coats()
+                .map(|coat| body.draw_layer(coat, parts.level)),
+        ),
         head.back,
         head.front,
     ])

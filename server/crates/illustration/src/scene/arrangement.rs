@@ -19,12 +19,29 @@ const SHRINK_FACTOR: f64 = 0.93;
 const MAX_SHRINK_COUNT: i32 = 36;
 /// Subjects that fit shrink as far as this to make room for the key scenery of the background.
 const MIN_SHRINK_FOR_SCENERY: f64 = 0.69;
+/// The distances of `PropRow::get_depth`, in page units.
+const FRONT_ROW_DEPTH: f64 = 96.0;
+const FRONT_ROW_GAP: f64 = 30.0;
+const MAX_FRONT_ROW_DEPTH: f64 = 220.0;
 
 #[derive(Clone, Copy, PartialEq, Eq)]
 enum PropRow {
     BetweenActors,
-    /// Below the actors' feet, which leaves them the whole width.
+    /// A step ahead of the actors, in the gaps between their legs.
     InFront,
+    /// Below the actors' feet, which leaves them the whole width.
+    Below,
+}
+
+impl PropRow {
+    /// How far the actors step back for props of this height, in page units.
+    fn get_depth(self, prop_height: f64) -> f64 {
+        match self {
+            Self::BetweenActors => 0.0,
+            Self::InFront => FRONT_ROW_DEPTH,
+            Self::Below => (prop_height + FRONT_ROW_GAP).min(MAX_FRONT_ROW_DEPTH),
+        }
+    }
 }
 
 #[derive(Clone, Copy)]
@@ -32,6 +49,8 @@ struct Attempt {
     /// 1 for full size.
     shrink: f64,
     prop_row: PropRow,
+    /// Whether landmarks are placed before the actors, at the side of the frame.
+    is_landmark_first: bool,
     is_mirrored: bool,
 }
 
@@ -46,21 +65,31 @@ struct Slot<'a> {
 
 pub(super) fn arrange(mut stage: Stage, cast: &Cast) -> Result<Stage> {
     let is_mirrored = stage.random.random();
-    let has_ground_props = cast.subjects.iter().any(|subject| {
-        subject.kind == Kind::Prop && matches!(subject.habitat, Habitat::Ground | Habitat::Surface)
-    });
+    let has_ground_props = cast.subjects.iter().any(Subject::is_resting_prop);
     let prop_rows: &[PropRow] = if has_ground_props {
-        &[PropRow::BetweenActors, PropRow::InFront]
+        &[PropRow::BetweenActors, PropRow::InFront, PropRow::Below]
     } else {
         &[PropRow::BetweenActors]
     };
+    let has_landmark = (cast.subjects.iter()).any(|subject| subject.kind == Kind::Landmark);
+    let orders: &[bool] = if has_landmark {
+        &[false, true]
+    } else {
+        &[false]
+    };
+    let variants: Vec<(PropRow, bool)> = (prop_rows.iter())
+        .flat_map(|&prop_row| orders.iter().map(move |&order| (prop_row, order)))
+        .collect();
     let mut arrangements = (0..MAX_SHRINK_COUNT)
         .flat_map(|shrink_count| {
-            prop_rows.iter().map(move |&prop_row| Attempt {
-                shrink: SHRINK_FACTOR.powi(shrink_count),
-                prop_row,
-                is_mirrored,
-            })
+            variants
+                .iter()
+                .map(move |&(prop_row, is_landmark_first)| Attempt {
+                    shrink: SHRINK_FACTOR.powi(shrink_count),
+                    prop_row,
+                    is_landmark_first,
+                    is_mirrored,
+                })
         })
         .filter_map(|attempt| {
             Some((
@@ -88,13 +117,6 @@ pub(super) fn arrange(mut stage: Stage, cast: &Cast) -> Result<Stage> {
 }
 
 fn try_arrangement(mut stage: Stage, cast: &Cast, attempt: Attempt) -> Option<Stage> {
-    let depths = Depths::new(
-        stage.frame,
-        attempt.shrink,
-        attempt.prop_row == PropRow::InFront,
-        cast.floor_covering.is_some(),
-    );
-    depths.raise_horizon(&mut stage);
     let mut slots: Vec<Slot> = cast
         .subjects
         .iter()
@@ -110,13 +132,24 @@ fn try_arrangement(mut stage: Stage, cast: &Cast, attempt: Attempt) -> Option<St
             }
         })
         .collect();
+    let prop_height = (slots.iter())
+        .filter(|slot| slot.subject.is_resting_prop())
+        .map(|slot| slot.size.height)
+        .fold(0.0, f64::max);
+    let depths = Depths::new(
+        stage.frame,
+        attempt.shrink,
+        attempt.prop_row.get_depth(prop_height),
+        cast.floor_covering.is_some(),
+    );
+    depths.raise_horizon(&mut stage);
     assign_targets(&mut slots, stage.frame, attempt);
-    // Actors first, then landmarks, which they may partly hide, then props in the remaining gaps.
+    // Props go last, into the remaining gaps.
     slots.sort_by_key(|slot| {
         (
             !slot.subject.is_required,
             slot.subject.kind == Kind::Prop,
-            slot.subject.kind == Kind::Landmark,
+            (slot.subject.kind == Kind::Landmark) != attempt.is_landmark_first,
         )
     });
 
@@ -200,8 +233,8 @@ fn assign_targets(slots: &mut [Slot], frame: Rect, attempt: Attempt) {
             size.width
                 * match (subject.kind, subject.habitat) {
                     (Kind::Landmark, _) if !right.is_empty() => 0.25,
-                    (Kind::Landmark, _) => 0.75,
-                    (Kind::Prop, _) if prop_row == PropRow::InFront => 0.1,
+                    (Kind::Landmark, _) => 0.85,
+                    (Kind::Prop, _) if prop_row != PropRow::BetweenActors => 0.1,
                     (Kind::Prop, Habitat::Ground) => 1.0,
                     (Kind::Prop, _) => 0.4,
                     _ => 1.0,
@@ -215,7 +248,10 @@ fn assign_targets(slots: &mut [Slot], frame: Rect, attempt: Attempt) {
     let is_alone = matches!(row[..], [index] if slots[index].subject.kind != Kind::Ensemble);
     let mut x = if is_alone { 0.5 * gap } else { gap };
     for (position, (&index, width)) in row.iter().zip(widths).enumerate() {
-        let center_x = x + width * compression / 2.0;
+        let center_x = match slots[index].subject.kind {
+            Kind::Landmark if attempt.is_landmark_first => frame.width(),
+            _ => x + width * compression / 2.0,
+        };
         slots[index].target_x = if is_mirrored {
             frame.x1 - center_x
         } else {

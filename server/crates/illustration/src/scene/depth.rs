@@ -11,8 +11,6 @@ use crate::tags::Habitat;
 const BASELINE_MARGIN: f64 = 62.0;
 /// Props stay above the fringe of grass or pebbles at the bottom of the frame.
 const MIN_PROP_MARGIN: f64 = 38.0;
-/// How far the actors step back to make room for a row of props in front of them.
-const FRONT_ROW_DEPTH: f64 = 96.0;
 /// How far from their line actors may stand on an uncrowded page.
 const ACTOR_DEPTH_RANGE: f64 = 44.0;
 /// How far behind the baseline a small prop may float. On land it is half of this, or a prop
@@ -43,12 +41,11 @@ pub(super) struct Depths {
 }
 
 impl Depths {
-    pub fn new(frame: Rect, shrink: f64, has_front_row: bool, has_floor_covering: bool) -> Self {
+    pub fn new(frame: Rect, shrink: f64, front_row_depth: f64, has_floor_covering: bool) -> Self {
         let baseline = frame.y1 - BASELINE_MARGIN * if has_floor_covering { 1.6 } else { 1.0 };
         let crowding_depth = MAX_CROWDING_DEPTH * (1.0 - shrink);
         // Smaller actors stand further back, so that they stay near the middle of the page.
-        let actor_line =
-            baseline - crowding_depth / 10.0 - if has_front_row { FRONT_ROW_DEPTH } else { 0.0 };
+        let actor_line = baseline - crowding_depth / 10.0 - front_row_depth;
         Self {
             frame,
             baseline,
@@ -102,14 +99,15 @@ impl Depths {
             _ if is_airborne => {
                 bottom = bottom.max(self.baseline - 2.0 * BASELINE_MARGIN);
                 let centered_y = self.frame.center().y + height / 2.0 - BASELINE_MARGIN / 2.0;
-                if stage.viewpoint == Viewpoint::Aerial {
+                if stage.background.environment == Environment::Outdoor {
                     centered_y.min(stage.horizon() - BASELINE_MARGIN)
                 } else {
                     centered_y
                 }
             }
-            Kind::Landmark if subject.is_in_wall => {
-                top = stage.horizon() + WALL_BASE_DEPTH;
+            Kind::Landmark if subject.wall_height.is_some() => {
+                top = stage.horizon() + stage.background.obstacle_depth + WALL_BASE_DEPTH
+                    - subject.wall_height.unwrap_or_default();
                 bottom = top;
                 top
             }

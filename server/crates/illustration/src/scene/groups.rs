@@ -3,22 +3,20 @@
 use crayonberry_types::{DetailLevel, Expression, Layout, Placement, Pose, Scene, SceneProp};
 
 use super::hug::draw_hug;
-use super::seating::{
-    find_sleeping_place, find_vehicle, get_riding_stance, seat_in_set_piece, seat_on_mount,
-};
+use super::riders::{group_occupants, group_riders};
+use super::seating::{find_sleeping_place, seat_in_set_piece};
 use super::subject::{Kind, Subject};
 use super::table::{group_at_table, group_on_side_table};
 use crate::asset::get_asset_tags;
 use crate::background::Environment;
-use crate::error::{IllustrationError, Result};
+use crate::error::Result;
 use crate::level::get_parameters;
-use crate::library::{CREATURES, SET_PIECES};
-use crate::rig::{Character, Stance};
+use crate::library::SET_PIECES;
+use crate::rig::{Character, HANDHELD, Stance};
 use crate::sprite::Sprite;
 use crate::stage::{Stage, Viewpoint};
 use crate::tags::Habitat;
 
-const MOUNT_SEAT_COUNT: usize = 2;
 /// The largest prop that goes on a table or into a hand, in child heights.
 const MAX_SMALL_PROP_SIZE: f64 = 0.6;
 /// A second actor joins a close-up when it is at least this fraction of the first one's height.
@@ -46,6 +44,26 @@ impl<'a> Remaining<'a> {
             .position(|(_, prop)| predicate(&prop.asset_id))?;
         Some(self.props.remove(position).1)
     }
+
+    /// Returns `character` holding the first small prop that satisfies `predicate`, if it has a
+    /// free hand.
+    pub fn give_prop<'b>(
+        &mut self,
+        character: &Character<'b>,
+        predicate: impl Fn(&str) -> bool,
+        level: DetailLevel,
+    ) -> Result<Option<Character<'b>>> {
+        let Some(position) = self.props.iter().position(|(_, prop)| {
+            prop.count <= 1 && predicate(&prop.asset_id) && is_small_ground_prop(prop)
+        }) else {
+            return Ok(None);
+        };
+        let holder = character.give_prop(&self.props[position].1.asset_id, level)?;
+        if holder.is_some() {
+            self.props.remove(position);
+        }
+        Ok(holder)
+    }
 }
 
 pub(super) fn create_cast(
@@ -66,8 +84,11 @@ pub(super) fn create_cast(
     let mut cast = Cast::default();
     let mut stance = Stance::Free;
     let has_table = scene.props.iter().any(|prop| prop.asset_id == "table");
+    if !matches!(scene.layout, Layout::Sleeping | Layout::Riding) {
+        cast.subjects = group_occupants(&mut remaining, stage)?;
+    }
     match scene.layout {
-        _ if characters.is_empty() => {}
+        _ if characters.is_empty() || !cast.subjects.is_empty() => {}
         Layout::Wide => {
             let is_flight = characters.iter().all(|character| {
                 character.actor.pose == Pose::Flying && character.habitat == Habitat::Air
@@ -92,12 +113,12 @@ pub(super) fn create_cast(
                 .map(|prop| SET_PIECES[&prop.asset_id].draw(stage.level));
         }
     }
-    cast.subjects.extend(
-        remaining
-            .characters
-            .iter()
-            .map(|character| Subject::from_character(character, stance, stage)),
-    );
+    for character in std::mem::take(&mut remaining.characters) {
+        let holder = remaining.give_prop(character, |id| HANDHELD.ids.contains(id), stage.level)?;
+        let character = holder.as_ref().unwrap_or(character);
+        cast.subjects
+            .push(Subject::from_character(character, stance, stage));
+    }
     if stage.background.environment == Environment::Indoor {
         cast.subjects
             .extend(group_on_side_table(&mut remaining, stage.level)?);
@@ -160,57 +181,9 @@ fn group_close_up(remaining: &mut Remaining, level: DetailLevel) -> Result<Vec<S
 
 pub(super) fn is_small_ground_prop(prop: &SceneProp) -> bool {
     prop.placement == Placement::Natural
+        && prop.container_id.is_none()
         && get_asset_tags(&prop.asset_id)
             .is_some_and(|tags| tags.habitat == Habitat::Ground && tags.size <= MAX_SMALL_PROP_SIZE)
-}
-
-fn group_riders(remaining: &mut Remaining, stage: &mut Stage) -> Result<Option<Subject>> {
-    let Some(prop) = remaining.take_prop(|_| true) else {
-        return Ok(None);
-    };
-    let id = &prop.asset_id;
-    let tags = get_asset_tags(id).ok_or_else(|| IllustrationError::UnknownAsset(id.clone()))?;
-    let vehicle = find_vehicle(id);
-    let habitat = match prop.placement {
-        Placement::Floating => Habitat::Air,
-        Placement::Natural => vehicle.map_or(tags.habitat, |vehicle| vehicle.tags.habitat),
-    };
-    if matches!(
-        stage.background.environment,
-        Environment::Outdoor | Environment::Sheltered
-    ) {
-        stage.viewpoint = match habitat {
-            Habitat::Ground => Viewpoint::Ground,
-            Habitat::Air => Viewpoint::Aerial,
-            Habitat::Water | Habitat::Surface => Viewpoint::Afloat,
-        };
-    }
-    // Swimmers travel beside the vehicle, and so does anyone for whom there is no seat.
-    // On a mount, a held prop takes the room of the second rider.
-    let is_holding = remaining.characters[0].actor.held_prop_id.is_some();
-    let mount_seat_count = CREATURES
-        .get(id)
-        .and_then(|creature| creature.tags.seat_count)
-        .unwrap_or(MOUNT_SEAT_COUNT - usize::from(is_holding));
-    let seat_count = vehicle.map_or(mount_seat_count, |vehicle| {
-        vehicle.tags.seat_count.unwrap_or(usize::MAX)
-    });
-    let mut riders = vec![remaining.characters.remove(0)];
-    let passengers = remaining.characters.extract_if(.., |character| {
-        character.habitat != Habitat::Water || character.is_biped()
-    });
-    riders.extend(passengers.take(seat_count - 1));
-
-    let sprite = match vehicle {
-        Some(vehicle) => {
-            let stance = get_riding_stance(vehicle.tags.seating);
-            seat_in_set_piece(vehicle, &riders, stance, stage.level)
-        }
-        None => seat_on_mount(id, &riders, stage.level)?,
-    };
-    Ok(Some(
-        Subject::new(sprite, Kind::Ensemble, habitat).adapt_to(stage),
-    ))
 }
 
 /// Puts the first actor to bed, with as many other sleepy ones as there is room for.
@@ -234,7 +207,7 @@ fn group_sleepers(remaining: &mut Remaining, stage: &mut Stage) -> Option<Subjec
     });
     sleepers.extend(others.take(sleeping_place.tags.seat_count.unwrap_or(usize::MAX) - 1));
     let sprite = seat_in_set_piece(sleeping_place, &sleepers, Stance::Asleep, stage.level);
-    Some(Subject::new(sprite, Kind::Bed, Habitat::Ground))
+    Some(Subject::new(sprite, Kind::Bed, Habitat::Ground).adapt_to(stage))
 }
 
 fn group_huggers(remaining: &mut Remaining, stage: &Stage) -> Option<Subject> {

@@ -14,10 +14,10 @@ use crate::tags::Habitat;
 /// The hugger sits down for a partner under this fraction of their height.
 const SEATED_HEIGHT_RATIO: f64 = 0.8;
 /// The gap between the two silhouettes, in artwork units, so that their outlines do not merge.
-const HEAD_GAP: f64 = 16.0;
+const HEAD_GAP: f64 = 24.0;
 /// The height of the hugger's hand above the partner's hips, as a fraction of the partner's
 /// height above the hips.
-const HAND_HEIGHT_FRACTION: f64 = 0.17;
+const HAND_HEIGHT_FRACTION: f64 = 0.14;
 /// How far the hugger's palm reaches past the partner's outline, in artwork units.
 const HAND_OVERLAP: f64 = 22.0;
 
@@ -62,5 +62,5 @@ pub(super) fn draw_hug(first: &Character, second: &Character, stage: &Stage) -> 
         .draw(stage.level)
         .move_to(Point::new(0.6 * distance, top - 6.0));
     let sprite = Sprite::stack([hearts, partner_body, hugger_body.add_outline()]);
-    Subject::new(sprite, Kind::Actor, Habitat::Ground)
+    Subject::new(sprite, Kind::Actor, Habitat::Ground).adapt_to(stage)
 }

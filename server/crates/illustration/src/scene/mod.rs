@@ -4,6 +4,7 @@ mod arrangement;
 mod depth;
 mod groups;
 mod hug;
+mod riders;
 mod seating;
 mod sizing;
 mod subject;

@@ -20,7 +20,11 @@ use crate::tags::{BodyPlan, Seating};
 /// The range of a rider's height above the hips, so that a small one can see out.
 const RIDER_HEIGHT_RANGE: (f64, f64) = (215.0, 400.0);
 /// The gap between a rider and the next, or the head of a mount, in artwork units.
-const RIDER_GAP: f64 = 14.0;
+const RIDER_GAP: f64 = 22.0;
+/// In a narrower cabin an outstretched arm would cross a rope or a pillar, or shrink its rider.
+const MIN_GESTURE_CABIN_WIDTH: f64 = 330.0;
+/// The longest side of a prop that is in or on another, in artwork units.
+const CONTAINED_PROP_SIZE: f64 = 210.0;
 const STRETCH_RANGE: (f64, f64) = (0.72, 2.0);
 /// The size of an animal or object that is ridden, in artwork units.
 const MOUNT_SIZE: f64 = 660.0;
@@ -62,18 +66,18 @@ pub(super) fn find_sleeping_place(asset_id: &str) -> Option<&'static Artwork> {
 
 /// Draws `riders` side by side about x = 0, the first one leading. Their hips are on y = 0, or
 /// their feet if they balance.
-fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
+pub(super) fn draw_row(riders: &[&Character], stance: Stance) -> Sprite {
     let mut row = Sprite::default();
     for (index, rider) in riders.iter().enumerate() {
         // Only the leader has room to gesture.
         let is_crowded = index > 0 || riders.len() > 2;
-        let rider_stance = match stance {
-            Stance::Inside if is_crowded => Stance::Passenger,
-            Stance::OnTop if is_crowded => Stance::PassengerOnTop,
-            other => other,
+        let rider_stance = if is_crowded {
+            stance.without_gesture()
+        } else {
+            stance
         };
         let mut sprite = rider.draw(rider_stance);
-        if stance == Stance::OnTop && !rider.is_biped() {
+        if matches!(stance, Stance::OnTop | Stance::PassengerOnTop) && !rider.is_biped() {
             let center_x = sprite.bounds().center().x;
             sprite = sprite.move_to(Point::new(center_x, 2.0 * SEAT_CLEARANCE));
         }
@@ -130,7 +134,46 @@ pub(super) fn seat_in_set_piece(
     stance: Stance,
     level: DetailLevel,
 ) -> Sprite {
-    let row = draw_row(riders, stance);
+    let cabin = set_piece.tags.cabin().unwrap_or(set_piece.bounds);
+    let stance = match cabin.width() < MIN_GESTURE_CABIN_WIDTH {
+        true => stance.without_gesture(),
+        false => stance,
+    };
+    let is_anchored = stance.is_fitted_to_vehicle() && riders.len() == 1;
+    fit_into_cabin(set_piece, draw_row(riders, stance), is_anchored, level)
+}
+
+/// Puts a prop in or on an asset: in its cabin if it has one, and otherwise on top.
+pub(super) fn put_in_container(
+    container_id: &str,
+    prop: Sprite,
+    level: DetailLevel,
+) -> Result<Sprite> {
+    let prop = prop.resize(CONTAINED_PROP_SIZE).add_outline();
+    let Some(container) = find_vehicle(container_id) else {
+        let container = draw_asset(container_id, level)?;
+        let prop = prop.move_to(find_seat(&container));
+        return Ok(Sprite::stack([container, prop]));
+    };
+    let base_y = match container.tags.seating {
+        Seating::Inside => SEAT_CLEARANCE,
+        _ => SEAT_CLEARANCE - container.tags.sink,
+    };
+    Ok(fit_into_cabin(
+        container,
+        prop.move_to(Point::new(0.0, base_y)),
+        false,
+        level,
+    ))
+}
+
+/// `row` is centered on x = 0, with the hips on y = 0. An anchored row may be wider than the cabin.
+fn fit_into_cabin(
+    set_piece: &'static Artwork,
+    row: Sprite,
+    is_anchored: bool,
+    level: DetailLevel,
+) -> Sprite {
     let row_bounds = row.bounds();
     let cabin = set_piece.tags.cabin().unwrap_or(set_piece.bounds);
     let height_scale = (cabin.height() / -row_bounds.y0).min(1.0);
@@ -139,7 +182,6 @@ pub(super) fn seat_in_set_piece(
             .clamp(STRETCH_RANGE.0, STRETCH_RANGE.1),
         false => 1.0,
     };
-    let is_anchored = stance.is_fitted_to_vehicle() && riders.len() == 1;
     let max_width = if is_anchored {
         f64::INFINITY
     } else {

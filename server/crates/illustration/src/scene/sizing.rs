@@ -92,10 +92,10 @@ pub(super) fn get_scales(stage: &Stage, subjects: &[Subject], shrink: f64) -> Ve
                         * shrink.powf(landmark_exponent)
                 }
                 Kind::Prop => {
-                    let min_scale = subject.min_size / get_length(subject) * shrink.powf(0.6);
+                    let min_scale = subject.min_size / get_length(subject) * shrink.powf(0.5);
                     (actor_scale * crowding * distance_scale * shrink)
                         .max(min_scale)
-                        .min(get_max_scale(subject) * shrink)
+                        .min(get_max_scale(subject) * shrink.powf(0.8))
                 }
             }
         })

@@ -3,6 +3,7 @@
 use crayonberry_types::{Placement, Pose, SceneProp};
 use kurbo::{Affine, Point, Rect, Vec2};
 
+use super::seating::put_in_container;
 use crate::artwork::CHILD_HEIGHT;
 use crate::asset::{draw_asset, get_asset_tags};
 use crate::background::Environment;
@@ -36,6 +37,8 @@ const SUBMERGED_FRACTION: f64 = 0.16;
 const MAX_BOWL_ANIMAL_SIZE: f64 = 190.0;
 /// The distance from the feet of a jumping actor to its shadow, in artwork units.
 const JUMP_HEIGHT: f64 = 44.0;
+/// An upright figure in space would seem to stand on nothing.
+const WEIGHTLESS_TILT_DEGREES: f64 = 12.0;
 /// The width of the support sprites that goes under a subject of the same width.
 const SUPPORT_WIDTH: f64 = 200.0;
 
@@ -71,8 +74,8 @@ pub(super) struct Subject {
     /// How many of one prop stand side by side in the sprite.
     pub cluster_size: u8,
     pub has_ground_line: bool,
-    /// Whether it stands on the horizon, in the back wall of a room.
-    pub is_in_wall: bool,
+    /// How far above the floor it is in the back wall of a room, in page units.
+    pub wall_height: Option<f64>,
     /// An optional subject is left out when there is no room for it.
     pub is_required: bool,
 }
@@ -87,7 +90,7 @@ impl Subject {
             copy_count: 1,
             cluster_size: 1,
             has_ground_line: kind != Kind::CloseUpActor,
-            is_in_wall: false,
+            wall_height: None,
             is_required: true,
         }
     }
@@ -102,6 +105,9 @@ impl Subject {
         let mut sprite = character.draw(stance);
         if character.is_cropped_at_bottom {
             sprite = hide_bottom_edge(sprite, stage);
+        }
+        if stage.background.environment == Environment::Space && !character.is_cropped_at_bottom {
+            sprite = sprite.rotate(WEIGHTLESS_TILT_DEGREES);
         }
         let has_ground = stage.background.environment != Environment::Space
             && stage.viewpoint != Viewpoint::Afloat;
@@ -122,9 +128,17 @@ impl Subject {
         .adapt_to(stage)
     }
 
+    pub fn is_resting_prop(&self) -> bool {
+        self.kind == Kind::Prop && matches!(self.habitat, Habitat::Ground | Habitat::Surface)
+    }
+
     /// `index` is the position of `prop` in the scene's list.
     pub fn from_prop(prop: &SceneProp, index: usize, stage: &Stage) -> Result<Self> {
         let id = &prop.asset_id;
+        if let Some(container_id) = &prop.container_id {
+            let sprite = put_in_container(container_id, draw_asset(id, stage.level)?, stage.level)?;
+            return Ok(Self::new(sprite, Kind::Landmark, Habitat::Ground).adapt_to(stage));
+        }
         let tags = get_asset_tags(id).ok_or_else(|| IllustrationError::UnknownAsset(id.clone()))?;
         let copy_count = prop.count.clamp(1, MAX_COPY_COUNT);
         let is_landmark = tags.size >= MIN_LANDMARK_SIZE && !CREATURES.contains_key(id);
@@ -134,16 +148,18 @@ impl Subject {
             1.0
         };
         let is_floating = prop.placement == Placement::Floating;
-        let needs_wall = find_static_asset(id).is_some_and(|artwork| artwork.tags.is_in_wall);
-        let is_in_wall = needs_wall && stage.background.environment == Environment::Indoor;
+        let wall = find_static_asset(id)
+            .and_then(|artwork| Some((artwork.tags.wall.as_ref()?, artwork.tags.wall_height)));
+        let is_indoors = stage.background.environment == Environment::Indoor;
         let mut sprite = draw_asset(id, stage.level)?;
-        if needs_wall && !is_in_wall {
-            let wall = SCENERY["scenery-garden-wall"].draw(stage.level);
-            sprite = Sprite::stack([wall, sprite.move_to(Point::ZERO)]);
+        if let Some((wall_id, height)) = wall.filter(|_| !is_indoors) {
+            let opening = sprite.move_to(Point::new(0.0, -height));
+            sprite = Sprite::stack([draw_asset(wall_id, stage.level)?, opening]);
         }
+        let wall_height = wall.filter(|_| is_indoors).map(|(_, height)| height);
         let subject = Self {
             sprite,
-            kind: if is_landmark {
+            kind: if is_landmark || wall.is_some() {
                 Kind::Landmark
             } else {
                 Kind::Prop
@@ -158,8 +174,8 @@ impl Subject {
                 * focus_scale,
             copy_count,
             cluster_size: 1,
-            has_ground_line: !is_in_wall,
-            is_in_wall,
+            has_ground_line: wall_height.is_none(),
+            wall_height,
             is_required: index < REQUIRED_PROP_COUNT,
         };
         let is_resting = subject.kind == Kind::Prop
@@ -200,7 +216,10 @@ impl Subject {
     /// Gives the subject what it needs to be on this stage: water for a swimmer, land for the rest.
     pub fn adapt_to(mut self, stage: &Stage) -> Self {
         let environment = stage.background.environment;
-        if matches!(environment, Environment::Underwater | Environment::Space) {
+        let needs_asteroid = environment == Environment::Space
+            && self.habitat == Habitat::Ground
+            && matches!(self.kind, Kind::Landmark | Kind::Bed);
+        if matches!(environment, Environment::Underwater | Environment::Space) && !needs_asteroid {
             // A boat under water is a wreck on the sea floor.
             if self.habitat == Habitat::Surface && self.kind != Kind::Ensemble {
                 self.habitat = Habitat::Ground;
@@ -210,6 +229,7 @@ impl Subject {
         let is_small = self.sprite.bounds().size().max_side() <= MAX_BOWL_ANIMAL_SIZE;
         let (support_id, habitat) = match self.habitat {
             Habitat::Air => return self,
+            _ if needs_asteroid => ("scenery-asteroid", Habitat::Ground),
             Habitat::Ground if stage.viewpoint == Viewpoint::Afloat => {
                 ("scenery-island", Habitat::Surface)
             }

@@ -13,7 +13,7 @@ use super::subject::{Kind, Subject, lay_flat};
 use crate::asset::draw_asset;
 use crate::error::Result;
 use crate::level::get_parameters;
-use crate::library::{SCENERY, SET_PIECES, load_toml_file};
+use crate::library::{SCENERY, load_toml_file};
 use crate::rig::Stance;
 use crate::sprite::Sprite;
 use crate::stage::Stage;
@@ -46,7 +46,7 @@ pub(super) static TABLEWARE: LazyLock<Tableware> =
 pub(super) fn group_at_table(remaining: &mut Remaining, stage: &mut Stage) -> Result<Subject> {
     remaining.take_prop(|id| id == "table");
     stage.subject_ids.push("table".to_owned());
-    let table = &SET_PIECES["table"];
+    let table = &SCENERY["scenery-dining-table"];
     let characters = std::mem::take(&mut remaining.characters);
     let seated = seat_in_set_piece(table, &characters, Stance::Inside, stage.level);
 
@@ -65,7 +65,9 @@ pub(super) fn group_on_side_table(
     level: DetailLevel,
 ) -> Result<Option<Subject>> {
     let asset_ids = take_tableware(remaining, MAX_SIDE_TABLEWARE_COUNT, |prop| {
-        prop.placement == Placement::Natural && TABLEWARE.ids.contains(&prop.asset_id)
+        prop.placement == Placement::Natural
+            && prop.container_id.is_none()
+            && TABLEWARE.ids.contains(&prop.asset_id)
     });
     if asset_ids.is_empty() {
         return Ok(None);

@@ -13,8 +13,9 @@ use super::seating::SEATING_ARTWORK;
 use super::table::TABLEWARE;
 use super::*;
 use crate::library::{CREATURES, find_static_asset};
+use crate::rig::HANDHELD;
 use crate::sprite::Sprite;
-use crate::stage::{Item, Role};
+use crate::stage::{Item, Role, Viewpoint};
 use crate::{list_asset_ids, list_background_ids};
 
 const CUTOUT_IDS: [&str; 2] = ["whole", "cropped"];
@@ -153,7 +154,7 @@ proptest! {
     }
 
     #[test]
-    fn only_landmarks_are_partly_covered(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
+    fn no_subject_covers_another(scene in generate_scene(), level in select(DetailLevel::VARIANTS), seed: u64) {
         let subjects = get_subjects(&scene, level, seed);
         let silhouettes: Vec<_> = subjects.iter().map(|subject| render_silhouette(&subject.sprite)).collect();
         for (index, subject) in subjects.iter().enumerate() {
@@ -161,8 +162,7 @@ proptest! {
                 .filter(|&other| other != index && subjects[other].bounds.y1 >= subject.bounds.y1)
                 .map(|other| get_covered_fraction(&silhouettes[index], &silhouettes[other]))
                 .sum();
-            let max_fraction = if subject.role == Role::Landmark { 0.3 } else { 0.0 };
-            prop_assert!(covered_fraction <= max_fraction, "{covered_fraction} of subject {index} is covered");
+            prop_assert!(covered_fraction == 0.0, "{covered_fraction} of subject {index} is covered");
         }
     }
 
@@ -171,6 +171,8 @@ proptest! {
         scene.layout = Layout::Wide;
         // In a room, all tableware is one subject.
         scene.props.retain(|prop| !TABLEWARE.ids.contains(&prop.asset_id));
+        // A handheld prop is part of an actor.
+        scene.props.retain(|prop| !HANDHELD.ids.contains(&prop.asset_id));
         scene.props.iter_mut().for_each(|prop| prop.count = 1);
         prop_assert_eq!(get_subjects(&scene, level, seed).len(), scene.actors.len() + scene.props.len());
     }
@@ -242,8 +244,11 @@ fn two_actors_leave_room_for_the_key_scenery() {
 }
 
 #[test]
-fn all_tableware_exists() {
-    for id in &TABLEWARE.ids {
+fn all_tableware_and_handheld_props_exist() {
+    for id in (TABLEWARE.ids.iter())
+        .chain(&HANDHELD.ids)
+        .chain(HANDHELD.artwork.values())
+    {
         assert!(find_static_asset(id).is_some(), "{id}");
     }
 }
@@ -301,4 +306,44 @@ fn a_partner_without_shoulders_stands_beside_the_hugger() {
         let subjects = get_subjects(&scene, DetailLevel::Medium, 1);
         assert_eq!(subjects.len(), expected_subject_count, "{id}");
     }
+}
+
+#[test]
+fn an_actor_with_a_free_hand_holds_a_map() {
+    let scene = create_scene("meadow", 1, &["world-map"]);
+    assert_eq!(get_subjects(&scene, DetailLevel::Medium, 1).len(), 1);
+}
+
+#[test]
+fn only_the_actors_that_name_a_container_are_in_it() {
+    let mut scene = create_scene("bathroom", 3, &["bathtub"]);
+    for actor in &mut scene.actors[1..] {
+        actor.container_id = Some("bathtub".into());
+    }
+    // The bathtub with two actors, and the first actor.
+    assert_eq!(get_subjects(&scene, DetailLevel::Medium, 1).len(), 2);
+}
+
+#[test]
+fn a_prop_and_its_container_are_one_landmark() {
+    let mut scene = create_scene("park", 0, &["kite"]);
+    scene.props[0].container_id = Some("big-tree".into());
+    let subjects = get_subjects(&scene, DetailLevel::Medium, 1);
+    let roles: Vec<Role> = subjects.iter().map(|subject| subject.role).collect();
+    assert_eq!(roles, [Role::Landmark]);
+}
+
+#[test]
+fn a_wheelchair_stays_on_the_ground() {
+    let mut scene = create_scene("town", 1, &[]);
+    scene.actors[0].pose = Pose::Flying;
+    scene.actors[0].figure = Figure::Person {
+        age_group: AgeGroup::Child,
+        appearance: Appearance {
+            uses_wheelchair: true,
+            ..Appearance::default()
+        },
+    };
+    let stage = stage_scene(&scene, DetailLevel::Medium, &HashMap::new(), 1).unwrap();
+    assert_eq!(stage.viewpoint, Viewpoint::Ground);
 }

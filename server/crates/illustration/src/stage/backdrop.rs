@@ -1,13 +1,13 @@
 //! Adds the panoramas of a background: hills, ground, water, walls and floors.
 
-use kurbo::{Affine, Vec2};
+use kurbo::{Affine, Rect, Vec2};
 use rand::RngExt;
 use rand::seq::IndexedRandom;
 
 use super::decoration::Obstacles;
 use super::mask::{CellOffset, Mask};
 use super::{Stage, Viewpoint};
-use crate::background::{BackdropAnchor, BackdropRule, Environment, WEATHER};
+use crate::background::{BackdropAnchor, BackdropRule, Environment};
 use crate::level::is_at_least;
 use crate::library::BACKDROPS;
 use crate::sprite::Sprite;
@@ -20,16 +20,12 @@ const OPEN_WATER_ID: &str = "open-water";
 const SHORE_HEIGHT: f64 = 52.0;
 /// A named layer of a backdrop is omitted when subjects hide more than this fraction of it.
 const MAX_HIDDEN_LAYER_FRACTION: f64 = 0.5;
+/// The height of the area around the top of a named layer that subjects must leave free, in page units.
+const TIP_SIZE: f64 = 130.0;
 
 impl Stage {
     pub(super) fn add_backdrops(&mut self, obstacles: &mut Obstacles) {
-        let is_outdoor = self.background.environment == Environment::Outdoor;
-        for rule in WEATHER
-            .backdrops
-            .iter()
-            .filter(|_| is_outdoor)
-            .chain(&self.background.backdrops)
-        {
+        for rule in &self.background.backdrops {
             self.add_backdrop(rule, obstacles);
         }
         if self.viewpoint == Viewpoint::Afloat {
@@ -52,11 +48,9 @@ impl Stage {
     }
 
     fn add_backdrop(&mut self, rule: &BackdropRule, obstacles: &mut Obstacles) {
-        if !self.is_met(rule.when)
-            || rule
-                .level
-                .is_some_and(|minimum| !is_at_least(self.level, minimum))
-        {
+        // A fence or a skyline behind something in flight would seem to carry it.
+        let is_aerial = self.viewpoint == Viewpoint::Aerial;
+        if (rule.level).is_some_and(|minimum| is_aerial || !is_at_least(self.level, minimum)) {
             return;
         }
         let Some(id) = rule.ids.choose(&mut self.random) else {
@@ -86,7 +80,9 @@ impl Stage {
             let sprite = sprite.transform(transform);
             if let Some(obstacle_mask) = &mut obstacle_mask {
                 let mask = Mask::from_sprite(&sprite);
-                if !layer.is_empty() && self.is_mostly_hidden(&mask) {
+                if !layer.is_empty()
+                    && (self.is_mostly_hidden(&mask) || self.is_tip_at_a_subject(sprite.bounds()))
+                {
                     continue;
                 }
                 obstacle_mask.insert_padded(&mask);
@@ -94,6 +90,15 @@ impl Stage {
             visible_layers.push(sprite);
         }
         self.add_scenery(Sprite::stack(visible_layers), BACKDROP_DEPTH);
+    }
+
+    /// Whether the top of a peak or a tree would poke out from behind a subject, like a hat.
+    fn is_tip_at_a_subject(&self, bounds: Rect) -> bool {
+        let tip = Rect::from_center_size(
+            (bounds.center().x, bounds.y0 + TIP_SIZE / 3.0),
+            (TIP_SIZE / 2.0, TIP_SIZE),
+        );
+        self.background.environment == Environment::Outdoor && self.foreground_mask.intersects(tip)
     }
 
     fn is_mostly_hidden(&self, mask: &Mask) -> bool {

@@ -16,10 +16,12 @@ use crate::tags::Facing;
 
 const SKY_DEPTH: f64 = -1000.0;
 /// The size of each attempt to place one decoration, relative to its full size.
-const ATTEMPT_SCALES: [f64; 6] = [1.0, 1.0, 0.88, 0.78, 0.69, 0.6];
+const ATTEMPT_SCALES: [f64; 6] = [1.0, 1.0, 0.9, 0.82, 0.75, 0.68];
+/// The lines of smaller decoration on the ground run together. In page units.
+const MIN_GROUND_DECORATION_SIZE: f64 = 58.0;
 const CANDIDATE_COUNT: usize = 48;
 /// How far the middle of an `Edge` decoration is inside the frame, as fractions of its width.
-const EDGE_INSETS: [f64; 4] = [0.42, 0.32, 0.22, 0.12];
+const EDGE_INSETS: [f64; 3] = [0.44, 0.36, 0.28];
 /// Clearance beyond this, in page units, makes a position no better.
 const MAX_USEFUL_CLEARANCE: f64 = 130.0;
 /// The fraction of the smaller bounding box that a landmark and scenery behind it may share.
@@ -95,22 +97,26 @@ impl Stage {
         obstacles
     }
 
-    pub(super) fn is_met(&self, condition: Option<Condition>) -> bool {
+    fn is_met(&self, condition: Option<Condition>) -> bool {
         condition.is_none_or(|condition| condition.is_met(self.is_night, self.weather))
     }
 
     fn is_allowed(&self, asset_id: &str) -> bool {
         let noun = asset_id.rsplit('-').next();
         let name = asset_id.trim_start_matches("scenery-");
+        let same_ids = find_static_asset(asset_id).map_or(&[][..], |artwork| &artwork.tags.same_as);
         !self
             .excluded_ids
             .iter()
             .any(|id| id.rsplit('-').next() == noun)
-            && !self.subject_ids.iter().any(|id| id == name)
+            && !self
+                .subject_ids
+                .iter()
+                .any(|id| id.trim_start_matches("scenery-") == name || same_ids.contains(id))
     }
 
     fn scatter(&mut self, rule: &DecorationRule, obstacles: &mut Obstacles) {
-        if self.is_submerged(rule.zone) || !self.is_met(rule.when) {
+        if self.is_out_of_view(rule.zone) || !self.is_met(rule.when) {
             return;
         }
         let mut ids: Vec<&String> = rule.ids.iter().filter(|id| self.is_allowed(id)).collect();
@@ -166,6 +172,9 @@ impl Stage {
         if rule.zone == Zone::Ground {
             sprite = sprite.scale(self.get_perspective_scale(y));
             y_range = y..=y;
+            if sprite.bounds().size().max_side() < MIN_GROUND_DECORATION_SIZE {
+                return false;
+            }
         }
         let facing = if self.random.random() {
             Facing::Left

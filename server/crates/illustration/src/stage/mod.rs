@@ -23,8 +23,8 @@ pub(crate) use placement::Request;
 /// How far a ground line is above the lowest point of its subject, and extends on either side.
 const GROUND_LINE_RISE: f64 = 9.0;
 const GROUND_LINE_OVERHANG: f64 = 30.0;
-/// A ground line would seem to pass through a lower subject, such as a crayon. In page units.
-const MIN_GROUND_LINE_SUBJECT_HEIGHT: f64 = 90.0;
+/// The most that it rises, as a fraction of the subject's height. It would seem to pierce a crayon.
+const MAX_GROUND_LINE_RISE_FRACTION: f64 = 0.05;
 const FRAME_CORNER_RADIUS: f64 = 30.0;
 /// How far beyond the frame scenery is painted over, in page units.
 const FRAME_MATTE_WIDTH: f64 = 2000.0;
@@ -48,7 +48,7 @@ pub(crate) enum Role {
     Actor,
     /// A small prop. Nothing covers it.
     Prop,
-    /// A large prop behind the actors, which may cover a little of it.
+    /// A large prop behind the actors.
     Landmark,
     Scenery,
 }
@@ -150,7 +150,12 @@ impl Stage {
             &mut self.foreground_mask
         };
         // The outlines of two subjects take up one cell of the gap between them.
-        mask.insert_padded(&Mask::from_sprite(&sprite).pad());
+        let silhouette = Mask::from_sprite(&sprite).pad();
+        // An actor's outline is the heaviest.
+        mask.insert_padded(&match role {
+            Role::Actor => silhouette.pad(),
+            _ => silhouette,
+        });
         let bounds = sprite.bounds();
         self.items.push(Item {
             sprite,
@@ -163,15 +168,12 @@ impl Stage {
 
     /// Draws a short line behind the base of the last subject, which shows that it is on the ground.
     pub(crate) fn add_ground_line(&mut self) {
-        let Some(subject) = self
-            .items
-            .last()
-            .filter(|item| item.bounds.height() >= MIN_GROUND_LINE_SUBJECT_HEIGHT)
-        else {
+        let Some(subject) = self.items.last() else {
             return;
         };
-        let y = subject.bounds.y1 - GROUND_LINE_RISE;
-        let (left, right) = find_extent(&subject.sprite, y - GROUND_LINE_RISE, subject.bounds.y1);
+        let bounds = subject.bounds;
+        let y = bounds.y1 - GROUND_LINE_RISE.min(MAX_GROUND_LINE_RISE_FRACTION * bounds.height());
+        let (left, right) = find_extent(&subject.sprite, y - GROUND_LINE_RISE, bounds.y1);
         let path = Line::new(
             (left - GROUND_LINE_OVERHANG, y),
             (right + GROUND_LINE_OVERHANG, y),

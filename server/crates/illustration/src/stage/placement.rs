@@ -12,15 +12,9 @@ use crate::sprite::Sprite;
 use crate::tags::Habitat;
 
 /// The gap between a subject and the frame.
-const FRAME_MARGIN: f64 = 18.0;
+const FRAME_MARGIN: f64 = 24.0;
 /// The horizon undulates, so only what stands this far below it is certainly on the ground.
 const HORIZON_CLEARANCE: f64 = 64.0;
-/// The fraction of a landmark that actors may hide.
-const MAX_HIDDEN_LANDMARK_FRACTION: f64 = 0.05;
-/// A smaller landmark behind a head looks like a hat.
-const MIN_HIDEABLE_LANDMARK_SIZE: f64 = 230.0;
-/// The cost of overlapping completely, as a distance from the target in page units.
-const OVERLAP_COST: f64 = 1200.0;
 /// Vertical distance from the target costs more, because it reads as a change of depth.
 const VERTICAL_COST_FACTOR: f64 = 2.2;
 /// The area around the bottom middle of a landmark or of scenery that no subject may cover.
@@ -28,6 +22,8 @@ const BASE_WIDTH_FRACTION: f64 = 0.4;
 const BASE_HEIGHT: f64 = 60.0;
 /// The least vertical gap between two props on the ground.
 const STACKING_GAP: f64 = 44.0;
+/// The most room under a vehicle, in page units.
+const MAX_WHEEL_GAP: f64 = 90.0;
 const RANDOM_TARGET_COUNT: usize = 24;
 
 /// Where a subject may stand. Positions are those of the middle of its bottom edge.
@@ -84,13 +80,10 @@ impl Stage {
                     VERTICAL_COST_FACTOR * (bounds.y1 - request.target.y),
                 )
                 .length();
-                let best_cost = best.map_or(f64::INFINITY, |(cost, _)| cost);
-                if distance < best_cost
-                    && let Some(overlap) =
-                        self.get_permitted_overlap(&footprint, offset, request.role)
-                    && distance + overlap * OVERLAP_COST < best_cost
+                if best.is_none_or(|(best_distance, _)| distance < best_distance)
+                    && self.is_free(&footprint, offset, request.role)
                 {
-                    best = Some((distance + overlap * OVERLAP_COST, offset));
+                    best = Some((distance, offset));
                 }
             }
         }
@@ -98,54 +91,52 @@ impl Stage {
         Some(self.add_subject(footprint.into_sprite(offset), request.role))
     }
 
-    /// The fraction of a subject at `offset` that overlaps others, or `None` if that is not allowed.
-    fn get_permitted_overlap(
-        &self,
-        footprint: &Footprint,
-        offset: CellOffset,
-        role: Role,
-    ) -> Option<f64> {
+    /// Whether a subject at `offset` touches no other, and seems to stand on none.
+    fn is_free(&self, footprint: &Footprint, offset: CellOffset, role: Role) -> bool {
         let bounds = footprint.get_bounds_at(offset);
-        let get_neighbors = |role: Role| {
-            self.items
-                .iter()
-                .filter(move |item| item.role == role && item.bounds.overlaps(bounds))
+        let is_well_placed = match role {
+            Role::Landmark => {
+                // One landmark right above another would seem to stand on it.
+                let surroundings = bounds.inflate(0.0, HORIZON_CLEARANCE);
+                let is_stacked = (self.items.iter())
+                    .any(|item| item.role == Role::Landmark && item.bounds.overlaps(surroundings));
+                !is_stacked && self.is_base_visible(bounds)
+            }
+            Role::Prop => !self.is_stacked_on_a_prop(bounds) && !self.is_under_an_actor(bounds),
+            Role::Actor => !self.is_stacked_on_a_head(bounds),
+            Role::Scenery => true,
         };
-        let foreground_overlap = footprint.get_covered_fraction(&self.foreground_mask, offset);
-        if role == Role::Landmark {
-            let is_behind = get_neighbors(Role::Actor)
-                .all(|item| item.bounds.y1 > bounds.y1 + HORIZON_CLEARANCE / 2.0);
-            let is_large = bounds.size().max_side() >= MIN_HIDEABLE_LANDMARK_SIZE;
-            let max_overlap = if is_behind && is_large {
-                MAX_HIDDEN_LANDMARK_FRACTION
-            } else {
-                0.0
-            };
-            // One landmark right above another would seem to stand on it.
-            let surroundings = bounds.inflate(0.0, HORIZON_CLEARANCE);
-            let is_alone = !self
-                .items
-                .iter()
-                .any(|item| item.role == Role::Landmark && item.bounds.overlaps(surroundings));
-            let is_allowed =
-                is_alone && foreground_overlap <= max_overlap && self.is_base_visible(bounds);
-            return is_allowed.then_some(foreground_overlap);
-        }
-        if foreground_overlap > 0.0 || role == Role::Prop && self.is_stacked_on_a_prop(bounds) {
-            return None;
-        }
-        if get_neighbors(Role::Landmark).next().is_none() {
-            return Some(0.0);
-        }
-        let landmark_overlap = footprint.get_covered_fraction(&self.landmark_mask, offset);
-        let is_in_front = get_neighbors(Role::Landmark)
-            .all(|item| bounds.y1 > item.bounds.y1 + HORIZON_CLEARANCE);
-        let max_overlap = if is_in_front {
-            MAX_HIDDEN_LANDMARK_FRACTION
-        } else {
-            0.0
+        is_well_placed
+            && [&self.foreground_mask, &self.landmark_mask]
+                .into_iter()
+                .all(|mask| footprint.get_covered_fraction(mask, offset) == 0.0)
+    }
+
+    /// Whether an actor at `bounds` would seem to sit on a head, or to carry an actor or a landmark.
+    fn is_stacked_on_a_head(&self, bounds: Rect) -> bool {
+        let is_on_head = |upper: Rect, actor: Rect| {
+            (upper.y1 - actor.y0).abs() < STACKING_GAP
+                && (upper.x0..upper.x1).contains(&actor.center().x)
         };
-        (landmark_overlap <= max_overlap).then_some(landmark_overlap / 2.0)
+        self.items.iter().any(|item| match item.role {
+            Role::Actor => is_on_head(item.bounds, bounds) || is_on_head(bounds, item.bounds),
+            Role::Landmark => is_on_head(item.bounds, bounds),
+            Role::Prop | Role::Scenery => false,
+        })
+    }
+
+    /// Whether a prop on the ground at `bounds` would be between wheels, or under a held prop.
+    fn is_under_an_actor(&self, bounds: Rect) -> bool {
+        let top = Point::new(bounds.center().x, bounds.y0);
+        let headroom = Rect::from_center_size(top, (bounds.width() / 2.0, STACKING_GAP));
+        bounds.y1 > self.horizon()
+            && self.items.iter().any(|item| {
+                item.role == Role::Actor
+                    && item.bounds.contains(top)
+                    && (bounds.center().y < item.bounds.y1
+                        && top.y > item.bounds.y1 - MAX_WHEEL_GAP
+                        || self.foreground_mask.intersects(headroom))
+            })
     }
 
     /// Whether a prop on the ground at `bounds` would seem to balance on another, or to carry it.
@@ -180,13 +171,13 @@ impl Stage {
 
     /// The y coordinates at which the bottom edge of a subject of this height can be.
     pub(crate) fn get_y_range(&self, habitat: Habitat, height: f64) -> RangeInclusive<f64> {
-        let top = self.frame.y0 + FRAME_MARGIN + height;
+        let top = self.frame.y0 + FRAME_MARGIN + self.background.ceiling_depth + height;
         let bottom = self.frame.y1 - FRAME_MARGIN;
-        let water_bottom = self
-            .background
-            .water
-            .map_or(0.0, |[_, bottom]| bottom.max(0.0));
-        let ground = (self.horizon() + water_bottom + HORIZON_CLEARANCE).min(bottom)..=bottom;
+        let obstacle_depth = (self.background.water)
+            .map_or(self.background.obstacle_depth, |[_, bottom]| {
+                bottom.max(0.0)
+            });
+        let ground = (self.horizon() + obstacle_depth + HORIZON_CLEARANCE).min(bottom)..=bottom;
         match (self.background.environment, habitat) {
             (Environment::Space, _) => top..=bottom,
             (_, Habitat::Ground) => ground,

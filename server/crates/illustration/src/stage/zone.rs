@@ -9,7 +9,7 @@ use crate::tags::Habitat;
 
 /// The gap between decoration and the frame.
 pub(super) const FRAME_MARGIN: f64 = 18.0;
-const AERIAL_SCENERY_SCALE: f64 = 0.55;
+const AERIAL_SCENERY_SCALE: f64 = 0.62;
 /// The height of the band at the top of the frame in which the sun or the moon may be.
 const ZENITH_HEIGHT: f64 = 70.0;
 /// The height of the band of distant water in which decoration floats.
@@ -27,14 +27,11 @@ pub(super) struct ZoneLimits {
 impl Stage {
     pub(super) fn get_zone_limits(&self, rule: &DecorationRule) -> ZoneLimits {
         let (max_hidden, max_shared, max_cropped) = match rule.zone {
-            Zone::Skyline if self.background.environment == Environment::Indoor => (0.2, 0.0, 0.0),
-            Zone::Skyline => (0.15, 0.02, 0.14),
-            Zone::Edge => (0.14, 0.02, 0.45),
+            Zone::Skyline if self.background.environment == Environment::Indoor => (0.08, 0.0, 0.0),
+            Zone::Skyline => (0.06, 0.02, 0.0),
+            Zone::Edge => (0.08, 0.02, 0.3),
             Zone::Corner => (0.0, 0.0, 1.0),
-            Zone::Ceiling | Zone::Foreground => (0.0, 0.0, 0.2),
-            Zone::Zenith | Zone::Sky | Zone::Water | Zone::Ground | Zone::Anywhere => {
-                (0.0, 0.0, 0.0)
-            }
+            _ => (0.0, 0.0, 0.0),
         };
         ZoneLimits {
             // Scenery that touches something in flight seems to be attached to it.
@@ -47,26 +44,19 @@ impl Stage {
         }
     }
 
-    /// Whether open water has replaced the zone.
-    pub(super) fn is_submerged(&self, zone: Zone) -> bool {
-        self.viewpoint == Viewpoint::Afloat
-            && match zone {
-                Zone::Ground | Zone::Edge | Zone::Corner | Zone::Foreground => true,
-                Zone::Skyline => self.get_shoreline() < self.horizon(),
-                _ => false,
-            }
+    /// Whether open water has replaced the zone, or it is too near to be seen from the air.
+    pub(super) fn is_out_of_view(&self, zone: Zone) -> bool {
+        match (self.viewpoint, zone) {
+            (Viewpoint::Ground, _) => false,
+            (_, Zone::Edge | Zone::Corner | Zone::Foreground)
+            | (Viewpoint::Afloat, Zone::Ground) => true,
+            (Viewpoint::Afloat, Zone::Skyline) => self.get_shoreline() < self.horizon(),
+            _ => false,
+        }
     }
 
     pub(super) fn get_zone_scale(&self, zone: Zone) -> f64 {
-        let is_on_land = matches!(
-            zone,
-            Zone::Skyline
-                | Zone::Edge
-                | Zone::Ground
-                | Zone::Corner
-                | Zone::Foreground
-                | Zone::Water
-        );
+        let is_on_land = matches!(zone, Zone::Skyline | Zone::Ground | Zone::Water);
         match zone {
             _ if is_on_land && self.viewpoint == Viewpoint::Aerial => AERIAL_SCENERY_SCALE,
             // Scenery on the horizon grows with the height of the sky, which is 600 units on most pages.

@@ -3,7 +3,7 @@
 use crayonberry_illustration::{draw_figure, draw_portrait};
 use crayonberry_page::Shape;
 use crayonberry_types::{
-    Actor, AgeGroup, Appearance, DetailLevel, Expression, Figure, HairStyle, Outfit, Pose,
+    Actor, AgeGroup, Appearance, DetailLevel, Expression, Feature, Figure, HairStyle, Outfit, Pose,
 };
 use kurbo::Shape as _;
 use strum::VariantArray;
@@ -138,8 +138,9 @@ fn a_four_legged_creature_holds_a_prop_off_the_ground() {
     let shapes = draw_shapes(dog);
     let get_bottom = |shape: &Shape| shape.path.bounding_box().y1;
     let ground_y = shapes.iter().map(get_bottom).fold(f64::MIN, f64::max);
-    // The prop is painted last.
-    assert!(get_bottom(shapes.last().unwrap()) < ground_y - 40.0);
+    // The prop is furthest ahead.
+    let get_right = |shape: &&Shape| shape.path.bounding_box().x1 as i32;
+    assert!(get_bottom(shapes.iter().max_by_key(get_right).unwrap()) < ground_y - 40.0);
 }
 
 #[test]
@@ -154,5 +155,29 @@ fn a_unicorn_wears_no_hat_over_its_horn() {
     assert_eq!(
         draw_shapes(create_unicorn(Outfit::Pirate)),
         draw_shapes(create_unicorn(Outfit::Everyday))
+    );
+}
+
+fn create_creature_with(id: &str, features: &[Feature]) -> Actor {
+    Actor {
+        figure: Figure::Asset { id: id.into() },
+        features: features.to_vec(),
+        ..Actor::default()
+    }
+}
+
+#[test]
+fn every_feature_looks_different() {
+    let feature_lists = Feature::VARIANTS.chunks(1);
+    assert_all_different(
+        feature_lists.map(|features| draw_shapes(create_creature_with("bear", features))),
+    );
+}
+
+#[test]
+fn a_dragon_gets_no_second_pair_of_wings() {
+    assert_eq!(
+        draw_shapes(create_creature_with("dragon", &[Feature::Wings])),
+        draw_shapes(create_creature_with("dragon", &[]))
     );
 }
