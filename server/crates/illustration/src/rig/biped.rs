@@ -24,6 +24,8 @@ const CLOTHED_TAIL_BASE: Vec2 = Vec2::new(-28.0, -8.0);
 const MAX_TAIL_RISE: f64 = 44.0;
 const MAX_TAIL_DROP: f64 = 84.0;
 const MAX_SEATED_TAIL_DROP: f64 = 54.0;
+/// A tail that rises this far, as a squirrel's does, is wider than an arm and stays upright.
+const MIN_BUSHY_TAIL_RISE: f64 = 160.0;
 /// A shorter tail would only show as a speck behind the hand.
 const MIN_TAIL_LENGTH: f64 = 70.0;
 /// The distance from the neck to the center of the head.
@@ -100,6 +102,7 @@ pub(super) fn draw_biped(
     let has_cape = has_legs
         && !has_wheelchair
         && !biped.pose.shows_soles()
+        && !parts.has_own_layer("wings")
         && (!stance.is_mounted() || stance == Stance::Balancing)
         && parts.tags().body_plan != BodyPlan::OnePiece;
     let draw_torso_layer = |layer: &str| parts.draw_layer(layer).transform(biped.torso_transform);
@@ -163,6 +166,9 @@ impl Biped<'_> {
             return Some(tail.translate(TAIL_BASE));
         }
         let base = (self.parts.get_full_outfit()).map_or(TAIL_BASE, |_| CLOTHED_TAIL_BASE);
+        if tail.bounds().y0 < -MIN_BUSHY_TAIL_RISE {
+            return Some(tail.translate(base));
+        }
         let max_drop = if self.pose.shows_soles() {
             MAX_SEATED_TAIL_DROP
         } else {

@@ -106,6 +106,12 @@ pub(super) fn resolve_pose(
     has_wheelchair: bool,
 ) -> PoseDefinition {
     let poses = &SKELETON.poses;
+    // Spread arms and legs would cross a tail.
+    let ground_pose_name = if parts.has_own_layer("tail") {
+        "perching"
+    } else {
+        "sitting"
+    };
     let seated_pose_name = match stance {
         _ if has_wheelchair => Some("wheeling"),
         Stance::Astride | Stance::Inside | Stance::Passenger => Some("riding"),
@@ -114,7 +120,8 @@ pub(super) fn resolve_pose(
         Stance::Sitting
         | Stance::Hugging {
             is_seated: true, ..
-        } => Some("sitting"),
+        } => Some(ground_pose_name),
+        Stance::Free if pose == Pose::Sitting => Some(ground_pose_name),
         _ if parts.age_group == AgeGroup::Baby && pose != Pose::Flying => Some("sitting"),
         _ => None,
     };
@@ -181,6 +188,10 @@ fn limit_stride(pose: &mut PoseDefinition, parts: &Parts) {
         pose.legs = SKELETON.poses[if is_one_piece { "standing" } else { "cheering" }].legs;
         pose.is_in_profile = false;
     } else if has_wings || parts.has_cape() || parts.has_own_layer("tail") {
+        // A hand that swings back would lie on them too.
+        if pose.arms[0].hand == Hand::Closed {
+            pose.arms[0] = SKELETON.poses["standing"].arms[0];
+        }
         pose.legs[0][1] = pose.legs[0][1].max(-MAX_TRAILING_SHIN_ANGLE);
     }
     if (is_one_piece || has_wings) && pose.lean > MAX_UPRIGHT_LEAN {

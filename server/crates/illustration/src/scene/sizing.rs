@@ -64,6 +64,10 @@ pub(super) fn get_scales(stage: &Stage, subjects: &[Subject], shrink: f64) -> Ve
         .map(|subject| subject.copy_count)
         .sum();
     let landmark_exponent = if landmark_count == 1 { 0.45 } else { 0.85 };
+    // Actors beside a vehicle or a bed shrink no faster than it does.
+    let has_ensemble =
+        (subjects.iter()).any(|subject| matches!(subject.kind, Kind::Ensemble | Kind::Bed));
+    let actor_exponent = if has_ensemble { 0.45 } else { 0.8 };
     let has_water_surface = !matches!(
         stage.background.environment,
         Environment::Underwater | Environment::Space
@@ -80,7 +84,7 @@ pub(super) fn get_scales(stage: &Stage, subjects: &[Subject], shrink: f64) -> Ve
             let distance_scale = if is_distant { DISTANCE_SCALE } else { 1.0 };
             let crowding = f64::from(subject.copy_count * subject.cluster_size).powf(-0.25);
             match subject.kind {
-                Kind::Actor => actor_scale * distance_scale * shrink.powf(0.8),
+                Kind::Actor => actor_scale * distance_scale * shrink.powf(actor_exponent),
                 Kind::CloseUpActor => {
                     get_shared_scale(Kind::CloseUpActor, CLOSE_UP_SCALE) * shrink.powf(0.8)
                 }
