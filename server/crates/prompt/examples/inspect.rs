@@ -1,19 +1,12 @@
 //! Prints how prompts are understood: the argument, or else each line of standard input.
 //!
-//! The child is Mia. A prompt that starts with a saved character's id and a colon, such as
-//! `biscuit: goes to the moon`, has that character as its hero.
+//! The child is Mia. `Leo:he | PROMPT` names another child, and `pet:Rex:a big dog | PROMPT` makes a
+//! saved character the hero.
 
 use std::io::stdin;
 
 use crayonberry_prompt::{Clause, ParsedPrompt, Tense, parse_prompt};
 use crayonberry_types::{CharacterKind, Pronouns, SavedCharacter, StoryInput};
-
-const CHARACTERS: [(&str, &str, CharacterKind, &str); 4] = [
-    ("biscuit", "Biscuit", CharacterKind::Pet, "a scruffy dog"),
-    ("flop", "Flop", CharacterKind::Toy, "a stuffed bunny"),
-    ("zog", "Zog", CharacterKind::Drawing, "a purple monster"),
-    ("joe", "Grandpa Joe", CharacterKind::Person, "grandfather"),
-];
 
 fn main() {
     match std::env::args().nth(1) {
@@ -23,25 +16,31 @@ fn main() {
 }
 
 fn create_input(line: &str) -> StoryInput {
-    let hero = CHARACTERS.iter().find_map(|(id, name, kind, description)| {
-        let prompt = line.strip_prefix(id)?.strip_prefix(": ")?;
-        let character = SavedCharacter {
-            id: id.to_string(),
-            name: name.to_string(),
-            kind: *kind,
-            description: description.to_string(),
-        };
-        Some((character, prompt))
-    });
-    StoryInput {
+    let (hero, prompt) = line.split_once(" | ").unwrap_or(("", line));
+    let mut input = StoryInput {
         child_name: "Mia".to_owned(),
         child_age: 5,
-        child_pronouns: hero.as_ref().map(|_| Pronouns::She),
-        hero_character_id: hero.as_ref().map(|(character, _)| character.id.clone()),
-        prompt: hero.as_ref().map_or(line, |(_, prompt)| prompt).to_owned(),
-        characters: Vec::from_iter(hero.map(|(character, _)| character)),
+        child_pronouns: Some(Pronouns::She),
+        prompt: prompt.to_owned(),
         ..StoryInput::default()
+    };
+    match hero.split(':').collect::<Vec<_>>()[..] {
+        [name, pronouns] => {
+            input.child_name = name.to_owned();
+            input.child_pronouns = pronouns.parse().ok();
+        }
+        [kind, name, description] => {
+            input.hero_character_id = Some(name.to_owned());
+            input.characters.push(SavedCharacter {
+                id: name.to_owned(),
+                name: name.to_owned(),
+                kind: kind.parse().unwrap_or(CharacterKind::Pet),
+                description: description.to_owned(),
+            });
+        }
+        _ => {}
     }
+    input
 }
 
 fn print_parse(line: String) {
@@ -54,7 +53,7 @@ fn print_parse(line: String) {
     let topics = review
         .topics
         .iter()
-        .map(|topic| format!("{} ({:.2})", topic.label, topic.kind.to_string()));
+        .map(|topic| format!("{} ({:.3})", topic.label, topic.kind.to_string()));
     let clauses = parsed.clauses.iter();
     let sections = [
         ("topics", topics.collect()),

@@ -128,6 +128,7 @@ impl Conjugator {
         let vowel_count = letters.iter().filter(|letter| is_vowel(**letter)).count();
         let is_stressed = vowel_count == 1 || self.verbs.doubling.iter().any(|verb| verb == base);
         match letters[..] {
+            [.., 'i', 'c'] => format!("{base}k"),
             [.., vowel, last] if is_stressed && is_vowel(vowel) && !"aeiouwxy".contains(last) => {
                 format!("{base}{last}")
             }
@@ -151,7 +152,9 @@ pub fn pluralize_noun(singular: &str) -> String {
 /// What `word` could be with a regular ending removed.
 pub fn list_stems(word: &str) -> Vec<String> {
     const MIN_STEM_LENGTH: usize = 2;
-    const ENDINGS: [(&str, &str); 9] = [
+    const ENDINGS: [(&str, &str); 11] = [
+        ("icked", "ic"),
+        ("icking", "ic"),
         ("s", ""),
         ("es", ""),
         ("ies", "y"),

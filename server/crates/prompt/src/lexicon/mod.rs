@@ -293,6 +293,7 @@ impl Lexicon {
             || self.dictionary.find_noun(word).is_some()
             || self.find_verb(word).is_some()
             || self.is_in_set("@informal", word)
+            || self.is_in_set("@calendar", word)
             || self.is_in_set("@nationality", word)
             || (word.contains('-') && word.split('-').all(|part| self.is_known(part)))
     }

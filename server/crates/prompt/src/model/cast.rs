@@ -1,4 +1,4 @@
-use crayonberry_types::{Figure, Outfit, Pronouns};
+use crayonberry_types::{Feature, Figure, Outfit, Pronouns};
 use serde::Serialize;
 
 use super::Noun;
@@ -40,6 +40,8 @@ pub struct CastMember {
     pub character_id: Option<String>,
     pub figure: Figure,
     pub outfit: Option<Outfit>,
+    /// From its note or the prompt: "a unicorn with wings".
+    pub features: Vec<Feature>,
 }
 
 impl CastMember {

@@ -25,6 +25,9 @@ pub struct ParsedPrompt {
     pub objects: Vec<Noun>,
     pub clauses: Vec<Clause>,
     pub concern: Option<Concern>,
+    /// The worry of a character of the story: "a crocodile who won't brush his teeth". Its
+    /// `cast_index` is that character.
+    pub fictional_concern: Option<Concern>,
     pub exclusions: Vec<Exclusion>,
     pub tone: Option<Tone>,
     /// Adjectives that describe no particular noun, such as a favorite color.
@@ -38,6 +41,15 @@ pub struct ParsedPrompt {
 }
 
 impl ParsedPrompt {
+    /// The parent asked for "nothing babyish", in these or other words.
+    pub fn is_mature(&self) -> bool {
+        let mut terms = self
+            .exclusions
+            .iter()
+            .flat_map(|exclusion| &exclusion.terms);
+        terms.any(|term| term == "babyish")
+    }
+
     pub fn get_status(&self) -> PromptStatus {
         match self.rejection {
             None => PromptStatus::Accepted,

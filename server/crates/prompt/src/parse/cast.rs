@@ -166,7 +166,9 @@ fn promote_species_modifier(phrase: &NounPhrase) -> NounPhrase {
 pub fn create_noun(phrase: &NounPhrase, head: &NounEntry) -> Noun {
     let modifiers = phrase.modifiers.iter().map(|word| match &word.tag {
         Tag::Noun(entry) => entry.noun.get_head().to_owned(),
-        _ if word.token.has("@nationality") => capitalize_word(&word.token.word),
+        _ if word.token.has_any(&["@nationality", "@calendar"]) => {
+            capitalize_word(&word.token.word)
+        }
         _ => word.token.word.clone(),
     });
     let count = phrase.count.as_deref().and_then(parse_count);

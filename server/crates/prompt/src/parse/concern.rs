@@ -4,8 +4,9 @@ use std::sync::LazyLock;
 
 use serde::Deserialize;
 
+use super::concern_subject::{find_worried_character, is_real_concern};
 use crate::{
-    CastKind, CastMember, Clause, ClauseKind, Concern, ConcernKind, ParsedPrompt, Tense, data,
+    CastMember, Clause, ClauseKind, Concern, ConcernKind, Exclusion, ParsedPrompt, Tense, data,
     text::{Pattern, Token},
 };
 
@@ -14,62 +15,107 @@ static RULES: LazyLock<ConcernRules> = LazyLock::new(|| data::read_toml("concern
 #[derive(Deserialize)]
 #[serde(deny_unknown_fields)]
 struct ConcernRules {
+    /// Wording that shows that something is hard or new.
+    worries: Vec<Pattern>,
     /// In order of precedence.
     concerns: Vec<ConcernRule>,
 }
 
 #[derive(Deserialize)]
 #[serde(deny_unknown_fields)]
-struct ConcernRule {
-    kind: ConcernKind,
+pub struct ConcernRule {
+    pub kind: ConcernKind,
     label: String,
+    #[serde(default)]
+    pub subject: ConcernSubject,
     patterns: Vec<Pattern>,
+    /// These count only in a prompt that has one of the `worries`.
+    #[serde(default)]
+    worried_patterns: Vec<Pattern>,
+    /// Any of these rules the concern out.
+    #[serde(default)]
+    unless: Vec<Pattern>,
     /// Lemmas that can be the concern's topic, best first.
     #[serde(default)]
     topics: Vec<String>,
     /// Lemmas of the cast member whom the concern is about, best first.
     #[serde(default)]
-    cast: Vec<String>,
+    pub cast: Vec<String>,
+}
+
+/// Who can be the subject of the clause that names a concern.
+#[derive(Default, Clone, Copy, PartialEq, Deserialize)]
+#[serde(rename_all = "kebab-case")]
+pub enum ConcernSubject {
+    /// "Granny is in hospital" is no concern of this kind.
+    #[default]
+    Child,
+    /// A child or a parent.
+    Household,
+    Person,
+    Anyone,
 }
 
 /// A concern that the wording suggests. Whether it is a real child's depends on the cast.
 pub struct ConcernCue {
-    rule: &'static ConcernRule,
+    pub rule: &'static ConcernRule,
     feeling: Option<String>,
-    /// The words of the cue's sentence up to its end, in lower case.
+    /// The prompt says that something is hard or new for someone.
+    pub has_worry: bool,
+    /// The content words of the match, in lower case.
+    pub words: Vec<String>,
+    /// The words of the prompt up to the end of the match, in lower case.
     preceding_words: Vec<String>,
 }
 
-pub fn find_concern_cue(tokens: &[Token]) -> Option<ConcernCue> {
-    RULES.concerns.iter().find_map(|rule| {
-        let span = rule
-            .patterns
+/// In order of precedence. A remark about something that is excluded is no cue.
+pub fn list_concern_cues(tokens: &[Token], exclusions: &[Exclusion]) -> Vec<ConcernCue> {
+    let is_excluded = |token: &Token| exclusions.iter().any(|own| token.has(&own.word));
+    let remarks = tokens.split_inclusive(Token::is_boundary);
+    let tokens: Vec<Token> = remarks
+        .filter(|remark| !remark.iter().any(is_excluded))
+        .flatten()
+        .cloned()
+        .collect();
+    let rules = RULES.concerns.iter();
+    rules.filter_map(|rule| find_cue(rule, &tokens)).collect()
+}
+
+fn find_cue(rule: &'static ConcernRule, tokens: &[Token]) -> Option<ConcernCue> {
+    let find_match = |patterns: &[Pattern]| {
+        let mut patterns = patterns.iter();
+        patterns.find_map(|pattern| pattern.find_from(tokens, 0))
+    };
+    let has_worry = find_match(&RULES.worries).is_some();
+    let span = find_match(&rule.patterns)
+        .or_else(|| find_match(&rule.worried_patterns).filter(|_| has_worry))
+        .filter(|_| find_match(&rule.unless).is_none())?;
+    let get_word = |token: &Token| token.word.clone();
+    let content = tokens[span.clone()].iter();
+    Some(ConcernCue {
+        rule,
+        feeling: tokens
             .iter()
-            .find_map(|pattern| pattern.find_from(tokens, 0))?;
-        let feeling = tokens.iter().find(|token| token.has("@feeling"));
-        Some(ConcernCue {
-            rule,
-            feeling: feeling.map(|token| token.word.clone()),
-            preceding_words: tokens[..span.end]
-                .iter()
-                .map(|token| token.word.clone())
-                .collect(),
-        })
+            .find(|token| token.has("@feeling"))
+            .map(get_word),
+        has_worry,
+        words: content
+            .filter(|token| !token.has("@function"))
+            .map(get_word)
+            .collect(),
+        preceding_words: tokens[..span.end].iter().map(get_word).collect(),
     })
 }
 
-pub fn apply_concern(cue: &ConcernCue, parsed: &mut ParsedPrompt) {
+pub fn apply_concern(cues: &[ConcernCue], parsed: &mut ParsedPrompt) {
+    let Some(cue) = cues.iter().find(|cue| is_real_concern(cue, parsed)) else {
+        parsed.fictional_concern = cues.iter().find_map(|cue| {
+            let subject_index = find_worried_character(cue, parsed)?;
+            Some(create_concern(cue, Some(subject_index), parsed))
+        });
+        return;
+    };
     let rule = cue.rule;
-    if rule.kind != ConcernKind::Bereavement && is_about_fictional_character(parsed) {
-        return;
-    }
-    let has_fear_clause = parsed
-        .clauses
-        .iter()
-        .any(|clause| clause.kind == ClauseKind::Fear);
-    if rule.kind == ConcernKind::Fear && !has_fear_clause {
-        return;
-    }
     let cast_index = match rule.kind {
         ConcernKind::Bereavement => find_deceased(cue, &parsed.cast),
         ConcernKind::Moving => find_moving_friend(parsed),
@@ -88,41 +134,23 @@ pub fn apply_concern(cue: &ConcernCue, parsed: &mut ParsedPrompt) {
                 .map(|index| index + 1)
         }),
     };
-    let topic = rule
-        .topics
-        .iter()
-        .find_map(|lemma| find_topic(lemma, parsed));
     for clause in &mut parsed.clauses {
         if rule.kind == ConcernKind::Bereavement || is_unfit_to_quote(clause) {
             clause.kind = ClauseKind::Background;
         }
     }
-    parsed.concern = Some(Concern {
-        kind: rule.kind,
-        label: rule.label.clone(),
-        topic,
-        cast_index,
-        feeling: cue.feeling.clone(),
-    });
+    parsed.concern = Some(create_concern(cue, cast_index, parsed));
 }
 
-/// "A ghost who is scared of the dark" is a plot. "Ines is scared of the dark" is a concern.
-fn is_about_fictional_character(parsed: &ParsedPrompt) -> bool {
-    let first_subject = parsed
-        .clauses
-        .iter()
-        .find(|clause| clause.kind == ClauseKind::Fear)
-        .or(parsed.clauses.first())
-        .and_then(|clause| clause.list_subject_indexes().first().copied());
-    let only_character = || parsed.cast.iter().position(|member| member.is_in_prompt);
-    first_subject.or_else(only_character).is_some_and(|index| {
-        let member = &parsed.cast[index];
-        let is_storybook_person =
-            member.name.is_none() && member.outfit.is_some() && !parsed.clauses.is_empty();
-        let is_saved = member.character_id.is_some();
-        let is_feared = first_subject.is_none() && member.is_plural();
-        (member.kind != CastKind::Person || is_storybook_person) && !is_saved && !is_feared
-    })
+fn create_concern(cue: &ConcernCue, cast_index: Option<usize>, parsed: &ParsedPrompt) -> Concern {
+    let mut topics = cue.rule.topics.iter();
+    Concern {
+        kind: cue.rule.kind,
+        label: cue.rule.label.clone(),
+        topic: topics.find_map(|lemma| find_topic(lemma, parsed)),
+        cast_index,
+        feeling: cue.feeling.clone(),
+    }
 }
 
 /// The cast member who is mentioned last before the cue, other than the child.

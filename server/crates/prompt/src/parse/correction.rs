@@ -1,14 +1,19 @@
 //! Corrects spelling in context, so that a lower-case name is not taken for a typo.
 
 use crayonberry_types::StoryInput;
+use strsim::osa_distance;
 
 use super::directives;
 use crate::{
     lexicon::LEXICON,
-    text::{Token, capitalize_word, spelling},
+    text::{
+        Token, capitalize_word,
+        spelling::{self, ExpectedWord},
+    },
 };
 
-/// Short words are too close to too many names to be corrected where a name can stand.
+/// Short words are too close to too many names to be corrected where a name can stand. A word for
+/// a relative needs one letter more: "Zadie" is not "Zaide".
 const MIN_LENGTH_IN_NAME_POSITION: usize = 5;
 /// A shorter word starts too many typos by chance.
 const MIN_COMPOUND_START_LENGTH: usize = 5;
@@ -22,6 +27,7 @@ pub fn correct_spelling(tokens: Vec<Token>, input: &StoryInput) -> Vec<Token> {
     for (index, token) in tokens.iter().enumerate() {
         let replacement = split_possessive(&tokens, index)
             .or_else(|| correct_word(&tokens, index))
+            .or_else(|| correct_real_word(&tokens, index))
             .filter(|_| !is_defined(token));
         corrected_tokens.extend(replacement.unwrap_or_else(|| vec![token.clone()]));
     }
@@ -43,13 +49,32 @@ fn split_possessive(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
         && token.has("@plural")
         && follows_determiner
         && !is_recipient
-        && tokens
-            .get(index + 1)
-            .is_some_and(|next| next.has("@noun") && !next.has("@bare-noun"));
+        && tokens.get(index + 1).is_some_and(|next| {
+            // "a dragons" cannot be a plural.
+            (next.has("@noun") && !next.has("@bare-noun"))
+                || tokens[index - 1].has_any(&["a", "an"])
+        });
     let can_own = is_name || is_owning_noun || owner.has_any(&["@address", "@indefinite-pronoun"]);
     let is_counted = index > 0 && tokens[index - 1].has("@number");
+    // "goes to her nanas" means the house.
+    let governor = tokens[..index]
+        .iter()
+        .rfind(|word| !word.has("@possessive"));
+    let is_destination =
+        owner.has("@address") && governor.is_some_and(|word| word.has_any(&["to", "at"]));
+    if is_destination
+        && tokens
+            .get(index + 1)
+            .is_none_or(|next| next.has("@function") || next.is_boundary())
+    {
+        return Some(vec![owner, Token::new("'s"), Token::new("house")]);
+    }
     let next = tokens.get(index + 1)?;
-    let precedes_noun = next.has_any(&["@noun", "@adjective"]) && (is_name || !next.has("@verb"));
+    let precedes_noun = next.has_any(&["@noun", "@adjective"])
+        && (is_name
+            || !next.has("@verb")
+            || next.has("@adjective")
+            || (next.has("@noun") && !next.has("@plural") && !follows_determiner));
     (can_own && precedes_noun && !is_counted).then(|| vec![owner, Token::new("'s")])
 }
 
@@ -69,29 +94,84 @@ fn correct_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
     if token.is_capitalized() && !is_sentence_start && !is_described {
         return None;
     }
-    let ends_phrase = tokens
-        .get(index + 1)
-        .is_none_or(|next| !next.has_any(&["@noun", "@unknown"]));
-    let find_correction = match is_described && ends_phrase {
-        true => spelling::find_noun_correction,
-        false => spelling::find_correction,
-    };
+    let expected = find_expected_word(tokens, index);
     let correction = LEXICON
         .find_irregular_form(&token.word)
-        .or_else(|| find_correction(&token.word).map(String::from));
-    let Some(correction) = correction else {
-        let (first, second) = spelling::split_joined_words(&token.word)?;
-        let is_split_safe = !is_name_position(tokens, index) && !is_described;
-        return is_split_safe.then(|| vec![Token::new(first), Token::new(second)]);
+        .or_else(|| correct_inflected_word(&token.word, expected));
+    let split = spelling::split_joined_words(&token.word)
+        .filter(|_| !is_name_position(tokens, index) && !is_described);
+    // "tellme" is two words, although it is also close to one.
+    let is_split_likelier = |(first, second): &(&str, &str)| {
+        let is_distant =
+            |word: &String| osa_distance(word, &token.word) > 1 || word == first || word == second;
+        correction.as_ref().is_none_or(is_distant)
     };
+    if let Some((first, second)) = split.filter(is_split_likelier) {
+        return Some(vec![Token::new(first), Token::new(second)]);
+    }
+    let correction = correction?;
     let corrected_token = match token.is_capitalized() {
         true => Token::new(&capitalize_word(&correction)),
         false => Token::new(&correction),
     };
     let is_plausible_character = corrected_token.has_any(&["@animate", "@plural", "@function"])
-        && token.word.len() >= MIN_LENGTH_IN_NAME_POSITION;
+        && token.word.len()
+            >= MIN_LENGTH_IN_NAME_POSITION + usize::from(corrected_token.has("@address"));
     let may_be_name = is_name_position(tokens, index) || (token.is_capitalized() && !is_described);
     (!may_be_name || is_plausible_character).then(|| vec![corrected_token])
+}
+
+/// An uncommon word where it makes no sense: "Mia climes", "her shoos", "the wolfs".
+fn correct_real_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
+    let token = &tokens[index];
+    if token.has_any(&[
+        "@unknown",
+        "@name",
+        "@given-name",
+        "@capitalized",
+        "@informal",
+    ]) || LEXICON.is_curated(&token.word)
+    {
+        return None;
+    }
+    let parts = LEXICON.get_parts_of_speech(&token.word);
+    let expected = find_expected_word(tokens, index);
+    let homophone = || spelling::find_homophone(&token.word, expected).map(String::from);
+    let correction = match expected {
+        ExpectedWord::Verb if token.word.ends_with('s') => homophone(),
+        ExpectedWord::Noun if token.word.ends_with('s') => {
+            let is_misplaced = !parts.is_noun && !parts.is_adjective;
+            let singular = LEXICON.nouns.find(token.word.strip_suffix('s')?);
+            let plural = singular.map(|entry| entry.noun.plural.clone());
+            plural.or_else(|| homophone().filter(|_| is_misplaced))
+        }
+        _ => None,
+    }?;
+    Some(vec![Token::new(&correction)])
+}
+
+/// Corrects the word, or else the singular of a plural: "leefs" is "leaves".
+fn correct_inflected_word(word: &str, expected: ExpectedWord) -> Option<String> {
+    let correct_plural = || {
+        let singular = spelling::find_correction(word.strip_suffix('s')?, ExpectedWord::Noun)?;
+        Some(LEXICON.nouns.find(singular)?.noun.plural.clone())
+    };
+    let correction = spelling::find_correction(word, expected).map(String::from);
+    correction.or_else(correct_plural)
+}
+
+fn find_expected_word(tokens: &[Token], index: usize) -> ExpectedWord {
+    let follows = |labels: &[&str]| index > 0 && tokens[index - 1].has_any(labels);
+    let next = tokens.get(index + 1);
+    let ends_phrase = next.is_none_or(|next| !next.has_any(&["@noun", "@unknown"]));
+    if follows(&["@article", "@adjective", "@possessive", "@number", "'s"]) && ends_phrase {
+        ExpectedWord::Noun
+    } else if follows(&["who", "@name", "@pronoun", "@modal", "@animate"]) && !follows(&["@plural"])
+    {
+        ExpectedWord::Verb
+    } else {
+        ExpectedWord::Any
+    }
 }
 
 /// A long word and a character: "grumblebug".

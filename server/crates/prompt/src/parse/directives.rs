@@ -22,6 +22,9 @@ struct RewriteRules {
     franchises: Vec<Rewrite>,
     /// An article of a replacement, where the parent's phrase already has a determiner.
     doubled_article: Pattern,
+    /// "end with".
+    closing_cues: Vec<Pattern>,
+    /// Matched directly after a cue.
     closing_words: Vec<Pattern>,
     tones: Vec<ToneRule>,
     /// Requests that a book cannot honor. They are removed and reported.
@@ -57,14 +60,22 @@ pub fn replace_franchises(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
     }
 }
 
-pub fn extract_directives(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
-    for pattern in &RULES.closing_words {
-        if let Some(span) = pattern.find_from(tokens, 0) {
-            parsed.closing_words = Some(join_tokens(&tokens[span.clone()]));
-            let clause_start = tokens[..span.start].iter().rposition(Token::is_boundary);
-            tokens.drain(clause_start.map_or(0, |index| index + 1)..span.end);
-        }
+pub fn extract_closing_words(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
+    let Some(cue) = RULES
+        .closing_cues
+        .iter()
+        .find_map(|cue| cue.find_from(tokens, 0))
+    else {
+        return;
+    };
+    let mut patterns = RULES.closing_words.iter();
+    if let Some(span) = patterns.find_map(|pattern| pattern.match_at(tokens, cue.end)) {
+        parsed.closing_words = Some(join_tokens(&tokens[span.clone()]));
+        tokens.splice(cue.start..span.end, [Token::new(".")]);
     }
+}
+
+pub fn extract_directives(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
     for rule in &RULES.tones {
         for pattern in &rule.patterns {
             if !replace_matches(tokens, pattern, "").is_empty() {
@@ -72,11 +83,11 @@ pub fn extract_directives(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
             }
         }
     }
-    if parsed
-        .closing_words
-        .as_ref()
-        .is_some_and(|words| words.contains("night"))
-    {
+    if parsed.closing_words.as_ref().is_some_and(|words| {
+        ["night", "dream", "sleep"]
+            .iter()
+            .any(|word| words.contains(word))
+    }) {
         parsed.tone = Some(Tone::Bedtime);
     }
     for pattern in &RULES.unsupported {
@@ -87,6 +98,9 @@ pub fn extract_directives(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
     for pattern in &RULES.chatter {
         replace_matches(tokens, pattern, "");
     }
+}
+
+pub fn simplify_constructions(tokens: &mut Vec<Token>) {
     for (pattern, replacement) in &RULES.constructions {
         replace_matches(tokens, pattern, replacement);
     }
@@ -99,9 +113,8 @@ fn replace_matches(tokens: &mut Vec<Token>, pattern: &Pattern, replacement: &str
     while let Some(span) = pattern.find_from(tokens, search_index) {
         replaced_phrases.push(join_tokens(&tokens[span.clone()]));
         let new_tokens: Vec<Token> = replacement.split_whitespace().map(Token::new).collect();
-        // An empty span and replacement only detect; the search must still advance.
-        let is_detection = span.is_empty() && new_tokens.is_empty();
-        search_index = span.start + new_tokens.len() + usize::from(is_detection);
+        // An empty span consumes no token, so the same match would be found again.
+        search_index = span.start + new_tokens.len() + usize::from(span.is_empty());
         tokens.splice(span, new_tokens);
     }
     replaced_phrases

@@ -188,7 +188,9 @@ impl<'a> Discourse<'a> {
     }
 
     pub fn finish(mut self) -> Result<ParsedPrompt, PromptRejection> {
-        if !self.has_topic && self.parsed.concern.is_none() {
+        // "a bedtime story, no monsters" is specific enough.
+        let is_specific = self.parsed.tone.is_some() && !self.parsed.exclusions.is_empty();
+        if !self.has_topic && !is_specific && self.parsed.concern.is_none() {
             return Err(PromptRejection::NothingUsable);
         }
         if let Some(main_index) = self.main_setting_index {

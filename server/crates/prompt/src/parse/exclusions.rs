@@ -1,12 +1,16 @@
 //! Finds what the parent rules out ("no monsters"), as opposed to a plot fact ("has no friends").
 
-use std::{collections::BTreeSet, sync::LazyLock};
+use std::sync::LazyLock;
 
 use serde::Deserialize;
 
+use super::{
+    asides::{measure_remark, names_subject_matter},
+    excluded_terms::create_exclusion,
+};
 use crate::{
-    Exclusion, ParsedPrompt, conjugate_verb, data,
-    lexicon::{LEXICON, NounEntry},
+    ParsedPrompt, data,
+    lexicon::LEXICON,
     text::{Pattern, Token},
 };
 
@@ -19,8 +23,6 @@ const MAX_ITEM_LENGTH: usize = 4;
 struct ExclusionRules {
     /// The captured words introduce a list of excluded things.
     cues: Vec<Pattern>,
-    /// Terms that are excluded together, beyond the synonyms of the lexicon.
-    related_terms: Vec<Vec<String>>,
 }
 
 /// Removes each exclusion from `tokens`, and records it.
@@ -44,12 +46,35 @@ pub fn extract_exclusions(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
                         .iter()
                         .map(|word| create_exclusion(word, &remaining_tokens)),
                 );
-                tokens.splice(cue.start..end_index, [Token::new(".")]);
+                let reason_length = measure_reason(&tokens[end_index..]);
+                tokens.splice(cue.start..end_index + reason_length, [Token::new(".")]);
             }
         }
         index += 1;
     }
     parsed.exclusions.dedup();
+}
+
+/// The number of tokens of the reason that follows an exclusion: "he passed recently".
+fn measure_reason(tokens: &[Token]) -> usize {
+    let is_lead_in =
+        |token: &&Token| token.has_any(&[",", ".", "(", "please", "because", "as", "since"]);
+    let start = tokens.iter().take_while(is_lead_in).count();
+    let remark = &tokens[start..start + measure_remark(&tokens[start..])];
+    let is_reason = match remark {
+        [subject, rest @ ..] if subject.has_any(&["@pronoun", "@name"]) => {
+            let is_explanation = tokens[..start]
+                .iter()
+                .any(|token| token.has_any(&["because", "as", "since"]));
+            is_explanation
+                || !names_subject_matter(rest)
+                    && remark
+                        .iter()
+                        .any(|token| token.has_any(&["@reason-word", "we", "i"]))
+        }
+        _ => false,
+    };
+    if is_reason { start + remark.len() } else { 0 }
 }
 
 /// Reads "ghosts, witches or anything scary". Returns the items and the index after the last.
@@ -157,51 +182,4 @@ fn select_words(
     modifiers
         .chain((!is_described_only).then_some(head))
         .collect()
-}
-
-/// A related term that the rest of the prompt asks for stays: "a ghost, but nothing scary".
-fn create_exclusion(word: &str, remaining_tokens: &[Token]) -> Exclusion {
-    let noun = LEXICON.describe_noun(word).noun;
-    let mut terms = BTreeSet::from([word.to_owned()]);
-    let verb = LEXICON
-        .find_verb(word)
-        .filter(|_| LEXICON.nouns.find(word).is_none());
-    if let Some(reading) = &verb {
-        let forms = conjugate_verb(&reading.base);
-        terms.extend([forms.base, forms.third_person, forms.past, forms.gerund]);
-    }
-    terms.extend([noun.singular.to_lowercase(), noun.lemma.to_lowercase()]);
-    let related_lists = RULES
-        .related_terms
-        .iter()
-        .filter(|list| terms.contains(&list[0]));
-    let related_terms: Vec<String> = related_lists
-        .flatten()
-        .filter(|term| !remaining_tokens.iter().any(|token| token.has(term)))
-        .cloned()
-        .collect();
-    terms.extend(related_terms);
-
-    let is_excluded = |entry: &&NounEntry| {
-        let lemmas = [Some(&entry.noun.lemma), entry.hypernym.as_ref()];
-        lemmas
-            .into_iter()
-            .flatten()
-            .any(|lemma| terms.contains(&lemma.to_lowercase()))
-    };
-    let entries: Vec<&NounEntry> = LEXICON.nouns.list_entries().filter(is_excluded).collect();
-    let exact_pictures = entries.iter().filter(|entry| entry.noun.drawn_as.is_none());
-    let asset_ids: BTreeSet<String> = exact_pictures
-        .filter_map(|entry| entry.noun.asset_id.clone())
-        .collect();
-    terms.extend(
-        entries
-            .iter()
-            .map(|entry| entry.noun.get_head().to_lowercase()),
-    );
-    Exclusion {
-        word: word.to_owned(),
-        terms: terms.into_iter().collect(),
-        asset_ids: asset_ids.into_iter().collect(),
-    }
 }

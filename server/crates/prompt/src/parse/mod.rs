@@ -1,18 +1,24 @@
 //! The parser. `parse_usable_prompt` lists its stages.
 
+mod activities;
 mod antecedents;
+mod asides;
 mod cast;
 mod classification;
 mod complement;
 mod concern;
+mod concern_subject;
 mod correction;
 mod description;
 mod directives;
 mod discourse;
+mod excluded_terms;
 mod exclusions;
+mod features;
 mod identity;
 mod names;
 mod profile;
+mod profile_names;
 mod pronouns;
 mod quotation;
 mod reference;
@@ -41,21 +47,25 @@ pub fn parse_prompt(input: &StoryInput) -> ParsedPrompt {
 
 fn parse_usable_prompt(input: &StoryInput) -> Result<ParsedPrompt, PromptRejection> {
     check_safety(&input.prompt)?;
-    let tokens = names::mark_profile_names(tokenize(&input.prompt), input);
+    let tokens = profile_names::mark_profile_names(tokenize(&input.prompt), input);
     check_language(&tokens)?;
     let mut tokens = correction::correct_spelling(tokens, input);
 
     let mut discourse = Discourse::new(input);
+    names::mark_introduced_names(&mut tokens);
     directives::replace_franchises(&mut tokens, &mut discourse.parsed);
+    directives::extract_closing_words(&mut tokens, &mut discourse.parsed);
     exclusions::extract_exclusions(&mut tokens, &mut discourse.parsed);
-    let concern_cue = concern::find_concern_cue(&tokens);
+    let concern_cues = concern::list_concern_cues(&tokens, &discourse.parsed.exclusions);
     directives::extract_directives(&mut tokens, &mut discourse.parsed);
-    discourse.has_concern_cue = concern_cue.is_some();
+    asides::remove_asides(&mut tokens, &mut discourse.parsed);
+    directives::simplify_constructions(&mut tokens);
+    discourse.has_concern_cue = !concern_cues.is_empty();
 
     let statements = parse_statements(&names::mark_names(tokens), input);
     discourse.read_statements(&statements);
-    if let Some(cue) = concern_cue {
-        concern::apply_concern(&cue, &mut discourse.parsed);
-    }
+    concern::apply_concern(&concern_cues, &mut discourse.parsed);
+    discourse.add_implied_activity();
+    features::add_prompt_features(&mut discourse.parsed);
     discourse.finish()
 }

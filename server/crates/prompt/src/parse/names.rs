@@ -1,46 +1,30 @@
 //! Turns personal names into name tokens.
 
-use crayonberry_types::StoryInput;
-
 use crate::{
     lexicon::{LEXICON, VerbForm},
-    text::{Token, capitalize_word, spelling, tokenize},
+    text::{Token, capitalize_word, spelling},
 };
 
 const MAX_NAME_LENGTH: usize = 3;
 
-/// Marks the names of the child and the saved characters, before any other rule sees them.
-pub fn mark_profile_names(mut tokens: Vec<Token>, input: &StoryInput) -> Vec<Token> {
-    let saved_names = input.characters.iter().map(|character| &character.name);
-    let mut names: Vec<&String> = saved_names.chain([&input.child_name]).collect();
-    names.sort_by_key(|name| std::cmp::Reverse(name.len()));
-    for name in names {
-        let name_words: Vec<String> = tokenize(name).into_iter().map(|token| token.word).collect();
-        let mut index = 0;
-        while let Some(span) = tokens.get(index..index + name_words.len().max(1)) {
-            let is_name = span.iter().map(|token| &token.word).eq(&name_words);
-            if is_name && !is_common_word_use(&tokens, index, name_words.len()) {
-                tokens.splice(index..index + name_words.len(), [Token::new_name(name)]);
-            } else if span[0].has("@unknown") && span[0].word == format!("{}s", name.to_lowercase())
-            {
-                tokens.splice(index..=index, [Token::new_name(name), Token::new("'s")]);
-            }
-            index += 1;
+/// "Grandpa Olaf" and "our cat Simba" are no trademarks.
+pub fn mark_introduced_names(tokens: &mut [Token]) {
+    for index in 1..tokens.len() {
+        let (previous, token) = (&tokens[index - 1], &tokens[index]);
+        let is_introduced =
+            previous.has_any(&["@relative", "@naming", "@offspring", "@abbreviation"])
+                || (previous.has("@animal") && !previous.has("@plural"));
+        let has_age = matches!(&tokens[index + 1..], [mark, age, ..] if mark.has_any(&["(", "is"]) && age.has("@number"));
+        if (is_introduced || has_age)
+            && token.has_any(&["@franchise", "elsa"])
+            && !token.has("@brand")
+        {
+            tokens[index] = Token::new_name(&format_name_word(token));
         }
     }
-    tokens
 }
 
-/// "a biscuit" is food even if the dog is called Biscuit, and "will" is a verb even for Will.
-fn is_common_word_use(tokens: &[Token], index: usize, length: usize) -> bool {
-    let token = &tokens[index];
-    let previous = index.checked_sub(1).map(|index| &tokens[index]);
-    let follows_article = previous.is_some_and(|previous| previous.has("@article"));
-    let is_grammatical = token.has("@function") && previous.is_some() && length == 1;
-    !token.is_capitalized() && (follows_article || is_grammatical)
-}
-
-/// Marks every other name, from capitals, titles and position.
+/// Marks every name outside the profile, from capitals, titles and position.
 pub fn mark_names(tokens: Vec<Token>) -> Vec<Token> {
     let content_words: Vec<&Token> = tokens
         .iter()
@@ -144,7 +128,9 @@ impl NameContext<'_> {
     }
 
     fn can_follow_title(&self, title: &Token, next: &Token) -> bool {
-        let is_name_like = next.has_any(&["@unknown", "@given-name"]) || self.has_capital(next);
+        let is_name_like = next.has_any(&["@unknown", "@given-name"])
+            || self.has_capital(next)
+            || (next.has("@name") && !next.text.contains(' ') && title.has("@relative"));
         next.has("@word") && !next.has("@function") && (is_name_like || title.has("@abbreviation"))
     }
 
@@ -269,6 +255,8 @@ impl NameContext<'_> {
             && !is_coordinated_with_noun
             && !token.has_any(&[
                 "@verb",
+                "@generic-noun",
+                "@abstract",
                 "@vehicle",
                 "@occasion",
                 "@building",

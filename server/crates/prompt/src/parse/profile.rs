@@ -7,6 +7,7 @@ use crayonberry_types::{
 use super::{
     cast::create_noun,
     description::{apply_species, create_person_figure, find_gender},
+    features::list_features,
 };
 use crate::{
     CastKind, CastMember, NounClass,
@@ -53,6 +54,7 @@ pub fn create_saved_character(character: &SavedCharacter, input: &StoryInput) ->
             .find_map(find_pronouns)
             .or(title_pronouns),
         figure,
+        features: list_features(&description),
         ..CastMember::default()
     };
     let mut phrases = list_species_phrases(&description, character.kind, input);

@@ -152,7 +152,7 @@ impl Discourse<'_> {
         vec![Referent::Cast(index)]
     }
 
-    /// "we": the child, with whoever the child has just been acting with.
+    /// "we": the child, with whoever the child has just been acting with, or with the hero.
     fn list_family(&mut self) -> Vec<Referent> {
         let child = Referent::Cast(self.add_child());
         let is_character = |referent: &&Referent| matches!(referent, Referent::Cast(_));
@@ -164,7 +164,7 @@ impl Discourse<'_> {
             .copied()
             .collect();
         if !self.previous_clause_referents.contains(&child) {
-            group.clear();
+            group.retain(|referent| *referent == Referent::Cast(0) && !self.has_concern_cue);
         }
         if !group.contains(&child) {
             group.push(child);

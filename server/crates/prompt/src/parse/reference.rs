@@ -34,8 +34,17 @@ impl Discourse<'_> {
             return self.create_mention(vec![Referent::Cast(index)]);
         };
         let is_liked = position.follows_set("@liking");
+        // "loves 🚂" and "is horse mad" mean trains and horses.
         head.noun.is_plural |= is_liked
-            && phrase.is_emoji
+            && (phrase.is_emoji
+                || (head.noun.asset_id.is_some()
+                    && position.get_governor() == Some("love")
+                    && matches!(
+                        head.noun.class,
+                        NounClass::Animal | NounClass::Creature | NounClass::Vehicle
+                    )))
+            && phrase.owner.is_none()
+            && phrase.name.is_none()
             && phrase.determiner.is_none()
             && !head.noun.is_mass
             && !head.noun.is_unique;
@@ -58,9 +67,15 @@ impl Discourse<'_> {
         let segments = self.format_phrase(phrase, &noun, owner.as_ref(), position);
         let is_bare_plural =
             noun.is_plural && owner.is_none() && phrase.determiner.as_deref() != Some("the");
+        // "Chaos!" cannot be found, carried or drawn.
+        let is_stray_idea = position == Position::Fragment && is_bare && is_unlisted_idea(&head);
+        if is_stray_idea && !LEXICON.is_in_set("@generic-noun", &noun.singular) {
+            self.parsed.unused_phrases.push(noun.get_head().to_owned());
+        }
         let is_generic = (phrase.determiner.as_deref() == Some("no") && noun.class.is_animate())
             || LEXICON.is_in_set("@generic-noun", &noun.singular)
             || (self.is_in_clause && is_incidental(&head))
+            || is_stray_idea
             || (is_bare_plural
                 && noun.lemma == "friend"
                 && noun.modifiers.is_empty()
@@ -191,9 +206,11 @@ fn is_quoted(phrase: &NounPhrase, is_bare_plural: bool, position: Position) -> b
 
 /// A noun that only makes sense inside its clause: "size" in "the size of an ant".
 fn is_incidental(head: &NounEntry) -> bool {
-    let is_unlisted_idea =
-        head.origin == NounOrigin::Dictionary && head.noun.class == NounClass::Abstract;
-    is_unlisted_idea || LEXICON.is_in_set("@incidental-noun", &head.noun.singular)
+    is_unlisted_idea(head) || LEXICON.is_in_set("@incidental-noun", &head.noun.singular)
+}
+
+fn is_unlisted_idea(head: &NounEntry) -> bool {
+    head.origin == NounOrigin::Dictionary && head.noun.class == NounClass::Abstract
 }
 
 fn is_character(phrase: &NounPhrase, head: &NounEntry, position: Position) -> bool {

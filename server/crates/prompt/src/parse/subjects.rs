@@ -134,7 +134,8 @@ impl Discourse<'_> {
             let opens_story = self.is_opening_statement
                 && phrase.owner.is_none()
                 && (phrase.is_indefinite() || !self.has_concern_cue);
-            head.origin == NounOrigin::Unknown || (opens_story && !is_scenery)
+            (head.origin == NounOrigin::Unknown && phrase.owner.is_none())
+                || (opens_story && !is_scenery)
         });
         Position::Subject {
             is_actor: is_personified || is_actor,
@@ -200,7 +201,10 @@ impl Discourse<'_> {
                 && !self.is_excluded_word(&token.word)
             {
                 self.has_topic |= LEXICON.is_in_set("@color", &token.word);
-                self.add_descriptor(&token.word);
+                match token.has("@adjective") {
+                    true => self.add_descriptor(&token.word),
+                    false => self.parsed.unused_phrases.push(token.word.clone()),
+                }
             }
         }
     }

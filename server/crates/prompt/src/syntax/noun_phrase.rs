@@ -70,7 +70,7 @@ impl NounPhrase {
             Tag::Literal
                 if word
                     .token
-                    .has_any(&["@degree", "@interrogative", "which", "many"]) =>
+                    .has_any(&["@degree", "@interrogative", "which", "many", "of"]) =>
             {
                 append_word(&mut self.determiner, text)
             }

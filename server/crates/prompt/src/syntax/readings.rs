@@ -16,6 +16,7 @@ const LIKELY: u32 = 1;
 const POSSIBLE: u32 = 2;
 const UNLIKELY: u32 = 3;
 const RARE: u32 = 6;
+const IMPLAUSIBLE: u32 = 12;
 
 /// The terminal symbols of the grammar.
 #[derive(Debug, Clone, Copy, PartialEq, EnumString)]
@@ -95,6 +96,8 @@ impl ReadingLister<'_> {
             });
         } else if token.has("@function") || token.has("@number") {
             self.add_function_readings(input);
+        } else if token.has("@calendar") && !token.has("@verb") {
+            self.add_reading(Category::Adjective, LIKELY, Tag::Adjective);
         } else if token.has("@emoji") {
             self.add_noun_readings(USUAL, input);
         } else if token.has("@word") {
@@ -244,6 +247,18 @@ impl ReadingLister<'_> {
         let precedes_event = self
             .next
             .is_some_and(|next| next.has("@event-noun") && !next.has("@plural"));
+        let is_other_part = token.has_any(&["@noun", "@generic-noun", "@adjective", "@verb"]);
+        let has_complement = self.next.is_some_and(|next| {
+            next.has_any(&[
+                "@determiner",
+                "@possessive",
+                "@object-pronoun",
+                "@name",
+                "@preposition",
+            ])
+        }) || self
+            .previous
+            .is_some_and(|previous| previous.has_any(&["to", "@modal", "not", "who", "@pronoun"]));
         for verb in LEXICON.list_verb_readings(&token.word) {
             let is_present = matches!(verb.form, VerbForm::Base | VerbForm::ThirdPerson);
             let cost = match LEXICON.is_in_set("@verb", &verb.base) {
@@ -251,7 +266,8 @@ impl ReadingLister<'_> {
                 true if token.has("@adjective") => LIKELY,
                 true if token.has("@noun") && verb.form == VerbForm::Gerund => LIKELY,
                 true => USUAL,
-                false if token.has_any(&["@noun", "@generic-noun", "@adjective", "@verb"]) => RARE,
+                false if is_other_part && is_present && !has_complement => IMPLAUSIBLE,
+                false if is_other_part => RARE,
                 false if is_present && self.parts.is_noun => POSSIBLE,
                 false => LIKELY,
             };

@@ -109,11 +109,17 @@ impl SentenceBuilder {
         statement.link = self.link.take();
         let is_clause = !statement.subjects.is_empty() && !statement.predicates.is_empty();
         if std::mem::take(&mut self.is_run_on)
-            && !is_clause
             && let Some(previous) = self.statements.last_mut()
-            && let Some(predicate) = previous.predicates.last_mut()
         {
-            predicate.is_doubtful = true;
+            // Two statements without a word between them may be one that no rule covers.
+            let mut is_doubtful = !previous.skipped_words.is_empty();
+            if let Some(predicate) = previous.predicates.last_mut() {
+                is_doubtful |= predicate.is_doubtful || !is_clause;
+                predicate.is_doubtful |= !is_clause;
+            }
+            if let Some(predicate) = statement.predicates.first_mut() {
+                predicate.is_doubtful |= is_doubtful;
+            }
         }
         self.statements.push(statement);
     }

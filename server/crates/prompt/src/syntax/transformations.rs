@@ -38,7 +38,15 @@ fn find_purpose(parts: &[Part]) -> Option<usize> {
         && marker.tag == Tag::Literal
         && purpose_parts[1].get_word()?.has_verb_form(VerbForm::Base);
     let is_purposeful = verb.is_verb() && verb.has_any(&["@purposeful"]);
-    let has_other_agent = main_parts.iter().any(|part| part.has_any(&["for"]));
+    // In "flies Mia to see the whales", the purpose is the passenger's.
+    let has_passenger = verb.has_any(&["fly", "drive", "row", "sail", "walk", "train"])
+        && rest[0]
+            .get_phrase()
+            .is_some_and(|phrase| phrase.is_animate());
+    let has_other_agent = has_passenger
+        || main_parts
+            .iter()
+            .any(|part| part.has_any(&["for", "not", "never"]));
     (is_infinitive
         && is_purposeful
         && !has_other_agent

@@ -23,7 +23,7 @@ pub fn replace_emoji(text: &str) -> String {
         let Some(noun) = find_pictured_noun(emoji) else {
             continue;
         };
-        if !seen_nouns.contains(&noun) && !lower_case_text.contains(&noun) {
+        if !seen_nouns.contains(&noun) && !is_named_in(&noun, &lower_case_text) {
             let separator = if follows_emoji { "," } else { "" };
             let joined_noun = noun.replace(' ', "-");
             output.push_str(&format!("{separator} {EMOJI_MARKER}{joined_noun} "));
@@ -32,6 +32,22 @@ pub fn replace_emoji(text: &str) -> String {
         }
     }
     output
+}
+
+/// Whether `text` has the noun, one of its words, or a noun with the same picture.
+fn is_named_in(noun: &str, text: &str) -> bool {
+    let find_noun = |word: &str| LEXICON.nouns.find(word).map(|entry| &entry.noun);
+    let pictured = find_noun(noun);
+    let is_synonym = |word: &str| {
+        find_noun(word)
+            .zip(pictured)
+            .is_some_and(|(own, pictured)| {
+                own.lemma == pictured.lemma
+                    || (own.asset_id.is_some() && own.asset_id == pictured.asset_id)
+            })
+    };
+    let mut words = text.split(|character: char| !character.is_alphabetic());
+    text.contains(noun) || words.any(|word| is_synonym(word) || noun.ends_with(&format!(" {word}")))
 }
 
 fn find_pictured_noun(emoji: &Emoji) -> Option<String> {

@@ -19,8 +19,10 @@ pub fn check_language(tokens: &[Token]) -> Result<(), PromptRejection> {
     let foreign_count = count_words(&|token| token.has("@foreign"));
     let english_count = count_words(&|token| token.has("@function") && token.word.len() > 2);
     let curated_count = count_words(&|token| token.has_any(&["@noun", "@verb", "@adjective"]));
-    let is_uncorrectable =
-        |token: &Token| is_unknown(token) && spelling::find_correction(&token.word).is_none();
+    let is_uncorrectable = |token: &Token| {
+        is_unknown(token)
+            && spelling::find_correction(&token.word, spelling::ExpectedWord::Any).is_none()
+    };
     let gibberish_count =
         count_words(&|token| is_unknown(token) && !spelling::is_pronounceable(&token.word));
 

@@ -3,6 +3,7 @@
 mod emoji;
 pub mod language;
 mod pattern;
+mod pronunciation;
 pub mod spelling;
 mod token;
 

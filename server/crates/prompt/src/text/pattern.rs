@@ -7,7 +7,7 @@
 //! | `cat\|guinea_pig` | any alternative; `_` joins the words of a phrase |
 //! | `x?`, `x*`, `x+` | `x` at most once, any number of times, at least once |
 //! | `~3`, `...` | up to 3 tokens of one sentence, any tokens |
-//! | `^`, `$` | the start and the end of the text, or a position next to `.` or `,` |
+//! | `^`, `$` | the start and the end of the text, or a position next to `.`, `,` or a bracket |
 //! | `>x`, `<x` | a position that `x` follows, or precedes |
 //! | `!x`, `<!x` | a position that `x` does not follow, or does not precede |
 //! | `[`, `]` | the bounds of the part that a rule acts on; the whole match by default |

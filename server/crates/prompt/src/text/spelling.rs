@@ -3,72 +3,100 @@
 
 use strsim::osa_distance;
 
-use super::is_vowel;
+use super::{
+    Token, is_vowel,
+    pronunciation::{Pronunciation, get_initial_sound},
+};
 use crate::lexicon::LEXICON;
 
+const KEYBOARD_ROWS: [&str; 3] = ["qwertyuiop", "asdfghjkl", "zxcvbnm"];
 const MIN_CORRECTED_LENGTH: usize = 4;
 /// From this length, one wrong letter is more likely a slip than an invented word.
-const MIN_SUBSTITUTION_LENGTH: usize = 6;
-/// From this length, a word is recognizable with one consonant misheard: "cattapiller".
-const MIN_APPROXIMATE_SOUND_LENGTH: usize = 10;
-/// Two spellings of one vowel differ by this many edits at most: "brume" and "broom".
-const MAX_RESPELLING_DISTANCE: usize = 3;
-/// Letters that only one of two words has. The limit spares most edit-distance computations.
+const MIN_SUBSTITUTION_LENGTH: usize = 7;
+/// From this length, so is a letter from the next key.
+const MIN_STRAY_KEY_LENGTH: usize = 5;
+/// Two spellings of one sound differ by this many edits at most: "skwirl" and "squirrel".
+const MAX_RESPELLING_DISTANCE: usize = 4;
+const MAX_LENGTH_DIFFERENCE: usize = 3;
+/// Letters that only one of two words has.
 const MAX_DIFFERENT_LETTER_COUNT: u32 = 4;
 
+/// The part of speech that the preceding words call for.
+#[derive(Clone, Copy, PartialEq)]
+pub enum ExpectedWord {
+    Any,
+    /// "a rase" is a race, and not a raise.
+    Noun,
+    /// "who wonts" is "wants".
+    Verb,
+}
+
 /// The curated word that the unknown lower-case `word` most likely stands for.
-pub fn find_correction(word: &str) -> Option<&'static str> {
-    find_ranked_correction(word, false)
-}
-
-/// Like `find_correction`, where a noun is expected: "a rase" is a race, and not a raise.
-pub fn find_noun_correction(word: &str) -> Option<&'static str> {
-    find_ranked_correction(word, true)
-}
-
-fn find_ranked_correction(word: &str, prefers_noun: bool) -> Option<&'static str> {
+pub fn find_correction(word: &str, expected: ExpectedWord) -> Option<&'static str> {
     if word.len() < MIN_CORRECTED_LENGTH || !word.chars().all(|c| c.is_ascii_lowercase()) {
         return None;
     }
-    let respelled_word = respell_vowels(word);
-    let sound = encode_sound(word);
-    let letter_set = get_letter_set(word);
-    let score_candidate = |candidate: &'static String| {
+    let typed = Pronunciation::new(word);
+    let letter_set = get_letter_set(&typed.spelling);
+    let rank_candidate = |candidate: &'static String| {
         let distance = osa_distance(word, candidate);
-        let max_sound_distance = match word.len() {
-            ..=4 => 1,
-            5..=7 => 2,
-            _ => 3,
-        };
-        let max_sound_error_count = usize::from(word.len() >= MIN_APPROXIMATE_SOUND_LENGTH);
-        let is_same_sound = (distance <= max_sound_distance
-            && osa_distance(&encode_sound(candidate), &sound) <= max_sound_error_count)
-            || (distance <= MAX_RESPELLING_DISTANCE && respell_vowels(candidate) == respelled_word);
+        if distance > MAX_RESPELLING_DISTANCE {
+            return None;
+        }
+        let own = Pronunciation::new(candidate);
+        let is_homophone = own.spelling == typed.spelling;
+        let is_same_sound = is_homophone
+            || (typed.resembles(&own, distance)
+                && (get_letter_set(&own.spelling) ^ letter_set).count_ones()
+                    <= MAX_DIFFERENT_LETTER_COUNT);
         let is_slip = distance == 1 && is_typing_slip(word, candidate);
+        let is_doubling = is_same_but_for_doubling(word, candidate);
+        if !(is_same_sound || is_slip || is_doubling) {
+            return None;
+        }
         let is_noun = LEXICON.nouns.find(candidate).is_some();
-        let is_doubling = collapse_repeats(candidate) == collapse_repeats(word);
+        let is_unexpected = match expected {
+            ExpectedWord::Any => false,
+            ExpectedWord::Noun => !is_noun && !LEXICON.is_in_set("@adjective", candidate),
+            ExpectedWord::Verb => !Token::new(candidate).has_any(&["@verb", "@function"]),
+        };
+        if is_unexpected && distance > 1 && !is_homophone {
+            return None;
+        }
         let rank = (
             !is_doubling,
+            is_unexpected,
+            !(is_homophone || (distance == 1 && is_transposition(word, candidate))),
+            !is_homophone,
+            distance > 1,
+            !is_transposition(word, candidate),
             !is_same_sound,
             distance,
-            prefers_noun && !is_noun,
             // A letter is left out more often than it is replaced or added.
             candidate.len() <= word.len(),
             !is_noun,
         );
-        (is_same_sound || is_slip || is_doubling).then_some((rank, candidate.as_str()))
+        Some((rank, candidate.as_str()))
     };
-    LEXICON
-        .spelling_targets
-        .iter()
-        .filter(|candidate| candidate.len().abs_diff(word.len()) <= 2)
+    let candidates = LEXICON.spelling_targets.iter();
+    candidates
+        .filter(|candidate| candidate.len().abs_diff(word.len()) <= MAX_LENGTH_DIFFERENCE)
         .filter(|candidate| get_initial_sound(candidate) == get_initial_sound(word))
-        .filter(|candidate| {
-            (get_letter_set(candidate) ^ letter_set).count_ones() <= MAX_DIFFERENT_LETTER_COUNT
-        })
-        .filter_map(score_candidate)
+        .filter_map(rank_candidate)
         .min()
         .map(|(_, candidate)| candidate)
+}
+
+/// The curated word that sounds exactly like the real word `word`: "steals" for "steels".
+pub fn find_homophone(word: &str, expected: ExpectedWord) -> Option<&'static str> {
+    let correction = find_correction(word, expected)?;
+    let has_expected_part = match expected {
+        ExpectedWord::Verb => Token::new(correction).has("@verb"),
+        _ => LEXICON.nouns.find(correction).is_some(),
+    };
+    (has_expected_part
+        && Pronunciation::new(correction).spelling == Pronunciation::new(word).spelling)
+        .then_some(correction)
 }
 
 /// Splits "storyabout" into "story" and "about". One part must be a function word, because two
@@ -86,7 +114,6 @@ pub fn split_joined_words(word: &str) -> Option<(&str, &str)> {
 
 /// Whether `word` looks like a word at all, and not like a run of keys.
 pub fn is_pronounceable(word: &str) -> bool {
-    const KEYBOARD_ROWS: [&str; 3] = ["qwertyuiop", "asdfghjkl", "zxcvbnm"];
     let letters: Vec<char> = super::remove_accents(word).chars().collect();
     let is_consonant =
         |letter: &char| letter.is_alphabetic() && !is_vowel(*letter) && *letter != 'y';
@@ -107,14 +134,56 @@ pub fn is_pronounceable(word: &str) -> bool {
 
 /// For two words one edit apart: whether that edit is a common slip.
 fn is_typing_slip(word: &str, candidate: &str) -> bool {
+    let is_omission = candidate.len() > word.len();
+    is_omission
+        || is_transposition(word, candidate)
+        || word.len().min(candidate.len()) >= MIN_SUBSTITUTION_LENGTH
+        || (word.len() >= MIN_STRAY_KEY_LENGTH && is_stray_key(word, candidate))
+}
+
+/// The wrong or extra letter of `word` is beside the intended one on the keyboard.
+fn is_stray_key(word: &str, candidate: &str) -> bool {
+    let common_length = word
+        .bytes()
+        .zip(candidate.bytes())
+        .take_while(|(a, b)| a == b)
+        .count();
+    let stray = word.as_bytes()[common_length];
+    let first_index = common_length.saturating_sub(word.len() - candidate.len());
+    let mut intended = candidate.bytes().take(common_length + 1).skip(first_index);
+    intended.any(|letter| {
+        let mut pairs = KEYBOARD_ROWS
+            .iter()
+            .flat_map(|row| row.as_bytes().windows(2));
+        !is_vowel(letter.into())
+            && pairs.any(|pair| pair == [letter, stray] || pair == [stray, letter])
+    })
+}
+
+/// "socer" and "soccer". A doubled vowel is another sound: "weel" is not "well".
+fn is_same_but_for_doubling(word: &str, candidate: &str) -> bool {
+    let list_consonant_runs = |text: &str| {
+        let mut letters: Vec<char> = text.chars().collect();
+        letters.dedup_by(|next, previous| next == previous && !is_vowel(*next));
+        letters
+    };
+    let is_stretched = word
+        .as_bytes()
+        .windows(3)
+        .any(|run| run[0] == run[1] && run[1] == run[2]);
+    match is_stretched {
+        true => collapse_repeats(word) == collapse_repeats(candidate),
+        false => list_consonant_runs(word) == list_consonant_runs(candidate),
+    }
+}
+
+fn is_transposition(word: &str, candidate: &str) -> bool {
     let sort_letters = |text: &str| {
         let mut letters: Vec<char> = text.chars().collect();
         letters.sort_unstable();
         letters
     };
-    let is_omission = candidate.len() > word.len();
-    let is_transposition = sort_letters(word) == sort_letters(candidate);
-    is_omission || is_transposition || word.len() >= MIN_SUBSTITUTION_LENGTH
+    sort_letters(word) == sort_letters(candidate)
 }
 
 /// The letters of `word`, with each run of one letter reduced to a single letter.
@@ -131,107 +200,26 @@ fn get_letter_set(word: &str) -> u32 {
         .fold(0, |set, letter| set | 1 << (letter - b'a'))
 }
 
-fn get_initial_sound(word: &str) -> u8 {
-    match word.as_bytes() {
-        [b'p', b'h', ..] => b'f',
-        [b'k', b'n', ..] => b'n',
-        [b'w', b'r', ..] => b'r',
-        [b'c', b'e' | b'i' | b'y', ..] => b's',
-        [b'c' | b'q', ..] => b'k',
-        [b'j', ..] => b'g',
-        [first, ..] => *first,
-        [] => 0,
-    }
-}
-
-/// `word` with one spelling for each long vowel and for a final "uh": "brume" and "broom" agree.
-fn respell_vowels(word: &str) -> String {
-    const EQUIVALENT_VOWELS: [(&str, &str); 11] = [
-        ("oo", "U"),
-        ("ew", "U"),
-        ("ee", "E"),
-        ("ea", "E"),
-        ("ai", "A"),
-        ("ay", "A"),
-        ("oa", "O"),
-        ("igh", "I"),
-        ("aur", "W"),
-        ("aw", "W"),
-        ("or", "W"),
-    ];
-    let stem = word.trim_end_matches('s');
-    let mut letters: Vec<char> = stem
-        .strip_suffix("er")
-        .map_or(stem.to_owned(), |start| format!("{start}a"))
-        .chars()
-        .collect();
-    // A silent final "e" lengthens the vowel before it.
-    if let [.., before, vowel, consonant, 'e'] = &mut letters[..]
-        && !is_vowel(*before)
-        && is_vowel(*vowel)
-        && !is_vowel(*consonant)
-    {
-        vowel.make_ascii_uppercase();
-        letters.pop();
-    }
-    let respelled_stem = EQUIVALENT_VOWELS
-        .iter()
-        .fold(String::from_iter(letters), |text, (from, to)| {
-            text.replace(from, to)
-        });
-    respelled_stem + &word[stem.len()..]
-}
-
-/// The consonant skeleton of a word, in which spellings of one sound are equal.
-fn encode_sound(word: &str) -> String {
-    const EQUIVALENT_SPELLINGS: [(&str, &str); 19] = [
-        ("ph", "f"),
-        ("ght", "t"),
-        ("gh", "g"),
-        ("kn", "n"),
-        ("wr", "r"),
-        ("wh", "w"),
-        ("tch", "ch"),
-        ("stle", "sle"),
-        ("tion", "shn"),
-        ("ture", "cher"),
-        ("dg", "g"),
-        ("ce", "se"),
-        ("ci", "si"),
-        ("cy", "sy"),
-        ("qu", "kw"),
-        ("c", "k"),
-        ("x", "ks"),
-        ("z", "s"),
-        ("j", "g"),
-    ];
-    let respelled = EQUIVALENT_SPELLINGS
-        .iter()
-        .fold(word.to_owned(), |text, (from, to)| text.replace(from, to));
-    let mut letters = collapse_repeats(&respelled);
-    letters.retain(|letter| !is_vowel(*letter) && *letter != 'y');
-    // An audible final vowel is part of the sound: "Milo" is not "mile".
-    let final_vowel = word.ends_with(['a', 'i', 'o', 'u', 'y']) || word.ends_with("ie");
-    letters
-        .into_iter()
-        .chain(final_vowel.then_some('a'))
-        .collect()
-}
-
 #[cfg(test)]
 mod tests {
     use super::*;
 
     #[test]
     fn a_phonetic_spelling_is_corrected() {
-        assert_eq!(find_correction("dinasour"), Some("dinosaur"));
-        assert_eq!(find_correction("elefant"), Some("elephant"));
+        assert_eq!(
+            find_correction("dinasour", ExpectedWord::Any),
+            Some("dinosaur")
+        );
+        assert_eq!(
+            find_correction("elefant", ExpectedWord::Any),
+            Some("elephant")
+        );
     }
 
     #[test]
     fn an_invented_word_is_not_corrected() {
-        assert_eq!(find_correction("snorgle"), None);
-        assert_eq!(find_correction("wuzzle"), None);
+        assert_eq!(find_correction("snorgle", ExpectedWord::Any), None);
+        assert_eq!(find_correction("wuzzle", ExpectedWord::Any), None);
     }
 
     #[test]

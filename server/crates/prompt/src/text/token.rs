@@ -12,6 +12,12 @@ static TOKEN_REGEX: LazyLock<Regex> = LazyLock::new(|| {
         .expect("the token pattern is valid")
 });
 
+/// A number that is joined to its unit: "4yo", "5-year-old", "5am".
+static QUANTITY_REGEX: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"(?i-u)^([0-9]+)-?(yo|yrs?|am|pm|(?:year|yr)-old)$")
+        .expect("the quantity pattern is valid")
+});
+
 #[derive(Debug, Clone, PartialEq)]
 pub struct Token {
     /// As the parent typed it.
@@ -60,7 +66,7 @@ impl Token {
     }
 
     pub fn is_boundary(&self) -> bool {
-        matches!(self.word.as_str(), "." | ",")
+        matches!(self.word.as_str(), "." | "," | "(" | ")")
     }
 }
 
@@ -93,8 +99,10 @@ pub fn tokenize(text: &str) -> Vec<Token> {
             word => tokens.extend(split_word(word)),
         }
     }
-    // "trains trains TRAINS" says "trains" once.
-    tokens.dedup_by(|next, previous| next.word == previous.word && next.has("@noun"));
+    // "trains trains TRAINS" says "trains" once, but "night night" is a phrase.
+    tokens.dedup_by(|next, previous| {
+        next.word == previous.word && next.has("@noun") && !next.has("night")
+    });
     tokens
 }
 
@@ -106,6 +114,14 @@ fn split_word(word: &str) -> Vec<Token> {
     }
     if let Some(expansion) = LEXICON.get_expansion(&word.to_lowercase()) {
         return expansion.split(' ').map(Token::new).collect();
+    }
+    if let Some(captures) = QUANTITY_REGEX.captures(word) {
+        let unit_words = captures[2].split('-');
+        return [&captures[1]]
+            .into_iter()
+            .chain(unit_words)
+            .map(Token::new)
+            .collect();
     }
     match word.strip_suffix("'s").or(word.strip_suffix("'S")) {
         Some(stem) => vec![Token::new(stem), Token::new("'s")],

@@ -1,0 +1,95 @@
+//! Removes what the parent says to the app and not about the story: "bit of a twist at the end".
+//!
+//! A remark is a sentence, a bracket or the words between commas. It is an aside if it has a cue of
+//! `data/asides.toml` and names no character or thing, or if it has only grammatical words.
+
+use std::sync::LazyLock;
+
+use serde::Deserialize;
+
+use crate::{
+    NounClass, ParsedPrompt, data,
+    lexicon::LEXICON,
+    text::{Pattern, Token, join_tokens},
+};
+
+static RULES: LazyLock<AsideRules> = LazyLock::new(|| data::read_toml("asides.toml"));
+
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+struct AsideRules {
+    instructions: Vec<Pattern>,
+    cues: Vec<Pattern>,
+    chatter: Vec<Pattern>,
+}
+
+pub fn remove_asides(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
+    for pattern in &RULES.instructions {
+        while let Some(span) = pattern.find_from(tokens, 0) {
+            let end = span.end + measure_remark(&tokens[span.end..]);
+            let instruction: Vec<Token> = tokens.drain(span.start..end).collect();
+            parsed.unused_phrases.push(join_tokens(&instruction));
+        }
+    }
+    let mut index = 0;
+    while index < tokens.len() {
+        let end = index + measure_remark(&tokens[index..]);
+        let remark = &tokens[index..end];
+        let has_match = |patterns: &[Pattern]| {
+            let mut patterns = patterns.iter();
+            !names_subject_matter(remark)
+                && patterns.any(|pattern| pattern.find_from(remark, 0).is_some())
+        };
+        let is_request = has_match(&RULES.cues);
+        if is_request {
+            parsed.unused_phrases.push(join_tokens(remark));
+        }
+        if is_request || has_match(&RULES.chatter) || is_empty_statement(remark) {
+            tokens.drain(index..end);
+            index += 1;
+        } else {
+            index = end + 1;
+        }
+    }
+}
+
+/// The number of tokens before the next full stop, comma or bracket.
+pub fn measure_remark(tokens: &[Token]) -> usize {
+    tokens
+        .iter()
+        .take_while(|token| !token.is_boundary())
+        .count()
+}
+
+/// Whether the remark has a name, or a noun that can be drawn.
+pub fn names_subject_matter(remark: &[Token]) -> bool {
+    remark.iter().enumerate().any(|(index, token)| {
+        let is_name =
+            token.has_any(&["@name", "@given-name"]) || (index > 0 && token.has("@capitalized"));
+        let is_drawable = LEXICON.nouns.find(&token.word).is_some_and(|entry| {
+            entry.noun.class != NounClass::Abstract
+                && !token.has_any(&["@offspring", "@function", "@time-noun"])
+        });
+        is_name || is_drawable
+    })
+}
+
+/// "we do not do him": a pronoun with nothing but grammatical words and light verbs.
+fn is_empty_statement(remark: &[Token]) -> bool {
+    let is_empty = |token: &Token| {
+        token.has_any(&[
+            "@function",
+            "@vague-adjective",
+            "@generic-noun",
+            "do",
+            "know",
+            "say",
+            "love",
+            "like",
+            "think",
+        ])
+    };
+    remark.first().is_some_and(|first| first.has("@pronoun"))
+        && remark.len() > 2
+        && remark.iter().all(is_empty)
+}
