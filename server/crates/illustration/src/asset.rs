@@ -84,7 +84,7 @@ pub fn draw_asset(id: &str, level: DetailLevel) -> Result<Sprite> {
 
 /// Draws an actor facing right, at the scale at which a child is 400 units tall.
 pub fn draw_figure(actor: &Actor, level: DetailLevel) -> Result<Sprite> {
-    Ok(Character::new(actor, None, level)?.draw(Stance::Free))
+    Ok(Character::new(actor, None, level)?.draw_with_thought(Stance::Free, level))
 }
 
 pub(crate) fn draw_static_asset(artwork: &'static Artwork, level: DetailLevel) -> Sprite {

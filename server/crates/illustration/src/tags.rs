@@ -112,6 +112,8 @@ pub(crate) struct Tags {
     pub leg_radii: Option<[f64; 2]>,
     /// 0 for a creature without legs.
     pub leg_length: Option<f64>,
+    /// How far the head is above where a child's is. The `collar` layer draws the neck.
+    pub neck_length: f64,
     pub shoulder_width: Option<f64>,
     /// Whether an outfit's hat covers the scalp, so that `hair-under-hat` replaces `hair-back`.
     pub covers_hair: bool,

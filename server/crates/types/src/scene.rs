@@ -216,4 +216,6 @@ pub enum Placement {
     Natural,
     /// In the air, whatever the asset's tag.
     Floating,
+    /// In the thought bubble of the first actor, who is looking for it or wishes for it.
+    Imagined,
 }

@@ -150,7 +150,7 @@ impl Biped<'_> {
         } else {
             self.pose.head_tilt
         };
-        Affine::translate((0.0, -HEAD_HEIGHT))
+        Affine::translate((0.0, -HEAD_HEIGHT - self.parts.tags().neck_length))
             .then_scale(self.proportions.head_scale)
             .then_rotate(tilt.to_radians())
             .then_translate((self.torso_transform * NECK).to_vec2())

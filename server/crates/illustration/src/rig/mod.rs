@@ -4,6 +4,7 @@
 
 mod arm;
 mod biped;
+mod face;
 mod head;
 mod held_prop;
 mod limb;
@@ -16,12 +17,13 @@ use crayonberry_page::Cutout;
 use crayonberry_types::{Actor, AgeGroup, Appearance, DetailLevel, Feature, Figure, Outfit, Pose};
 use kurbo::{Affine, Point, Vec2};
 
-use crate::artwork::CHILD_HEIGHT;
+use crate::artwork::{Artwork, CHILD_HEIGHT};
 use crate::asset::{draw_asset, get_asset_tags};
 use crate::error::{IllustrationError, Result};
 use crate::library::{CREATURES, RIG_PARTS};
 use crate::sprite::Sprite;
 use crate::tags::{BodyPlan, Habitat};
+use face::{add_face, has_face};
 pub(crate) use held_prop::HANDHELD;
 use held_prop::draw_held_prop;
 use parts::Parts;
@@ -36,8 +38,8 @@ const STATIC_HIP_FRACTION: f64 = 0.1;
 /// The gap between a figure without hands and the prop that lies beside it, in artwork units.
 const STATIC_PROP_GAP: f64 = 16.0;
 
-/// The thought bubble above a thinking figure is this far ahead of its hips, in artwork units.
-const THOUGHT_BUBBLE_X: f64 = 96.0;
+/// The thought bubble above a thinking figure begins this far ahead of its hips, in artwork units.
+const THOUGHT_BUBBLE_X: f64 = 36.0;
 const THOUGHT_BUBBLE_GAP: f64 = 14.0;
 
 /// What a layout does with a figure. It overrides parts of the actor's pose.
@@ -113,6 +115,13 @@ impl Body {
     }
 }
 
+/// Finds a creature, or the rig's version of an animal whose prop cannot pose.
+fn find_rig_artwork(id: &str) -> Option<&'static Artwork> {
+    CREATURES
+        .get(id)
+        .or_else(|| RIG_PARTS.get(&format!("actors/{id}")))
+}
+
 /// An actor with its artwork resolved.
 #[derive(Clone)]
 pub(crate) struct Character<'a> {
@@ -122,6 +131,8 @@ pub(crate) struct Character<'a> {
     pub is_cropped_at_bottom: bool,
     body: Body,
     held_prop: Option<Sprite>,
+    /// What the thought bubble shows.
+    imagined_prop: Option<Sprite>,
 }
 
 impl<'a> Character<'a> {
@@ -152,7 +163,7 @@ impl<'a> Character<'a> {
                 ),
                 Habitat::Ground,
             ),
-            (Figure::Asset { id }, None) => match CREATURES.get(id) {
+            (Figure::Asset { id }, None) => match find_rig_artwork(id) {
                 Some(creature) => (
                     Body::from_parts(
                         Parts::for_creature(creature, actor.outfit, level),
@@ -165,10 +176,11 @@ impl<'a> Character<'a> {
                     let tags = get_asset_tags(id)
                         .ok_or_else(|| IllustrationError::UnknownAsset(id.clone()))?;
                     let size = (tags.size * CHILD_HEIGHT).max(MIN_ACTOR_SIZE);
-                    (
-                        Body::Static(draw_asset(id, level)?.resize(size)),
-                        tags.habitat,
-                    )
+                    let mut sprite = draw_asset(id, level)?;
+                    if !has_face(id, &sprite) {
+                        sprite = add_face(sprite, actor.expression, level);
+                    }
+                    (Body::Static(sprite.resize(size)), tags.habitat)
                 }
             },
         };
@@ -192,6 +204,7 @@ impl<'a> Character<'a> {
                 .as_deref()
                 .map(|id| draw_held_prop(id, level))
                 .transpose()?,
+            imagined_prop: None,
         })
     }
 
@@ -214,6 +227,7 @@ impl<'a> Character<'a> {
             is_cropped_at_bottom: false,
             body,
             held_prop: None,
+            imagined_prop: None,
         }
     }
 
@@ -260,6 +274,30 @@ impl<'a> Character<'a> {
         }))
     }
 
+    /// Shows `prop` in a thought bubble, as long as the character stands or sits on the ground.
+    pub fn imagine(&mut self, prop: Sprite) {
+        self.imagined_prop = Some(prop);
+    }
+
+    /// Draws the figure with its thought bubble, if it has one.
+    pub fn draw_with_thought(&self, stance: Stance, level: DetailLevel) -> Sprite {
+        let figure = self.draw(stance);
+        let bubble = match &self.imagined_prop {
+            Some(prop) => {
+                let bubble = &RIG_PARTS["base/imagination-bubble"];
+                let interior = bubble.tags.cabin().unwrap_or(bubble.bounds);
+                Sprite::stack([bubble.draw(level), prop.clone().fit_into(interior)])
+            }
+            None if self.actor.pose == Pose::Thinking && !self.is_prop() => {
+                RIG_PARTS["base/thought-bubble"].draw(level)
+            }
+            None => return figure,
+        };
+        let x = THOUGHT_BUBBLE_X + bubble.bounds().width() / 2.0;
+        let anchor = Point::new(x, figure.bounds().y0 - THOUGHT_BUBBLE_GAP);
+        Sprite::stack([figure, bubble.move_to(anchor)])
+    }
+
     pub fn draw(&self, stance: Stance) -> Sprite {
         let parts = match &self.body {
             Body::Rig(parts) => parts,
@@ -296,11 +334,6 @@ impl<'a> Character<'a> {
             }
             _ => biped::draw_biped(parts, self.actor, stance, held_prop),
         };
-        if stance == Stance::Free && self.actor.pose == Pose::Thinking {
-            let anchor = Point::new(THOUGHT_BUBBLE_X, figure.bounds().y0 - THOUGHT_BUBBLE_GAP);
-            let thought_bubble = RIG_PARTS["base/thought-bubble"].draw(parts.level);
-            figure = Sprite::stack([figure, thought_bubble.move_to(anchor)]);
-        }
         let is_flying = self.actor.pose == Pose::Flying && self.habitat == Habitat::Air;
         if stance == Stance::Free && is_flying && self.actor.outfit != Outfit::Diver {
             let bounds = figure.bounds();

@@ -77,6 +77,7 @@ pub(super) fn create_cast(
         props: scene
             .props
             .iter()
+            .filter(|prop| prop.placement != Placement::Imagined)
             .enumerate()
             .take(max_prop_entries)
             .collect(),

@@ -3,7 +3,7 @@
 use kurbo::{Affine, Point, Vec2};
 
 use super::seating::get_contact_offset;
-use super::subject::{Kind, Subject};
+use super::subject::{Kind, Subject, hide_bottom_edge};
 use crate::geometry::find_extent;
 use crate::library::SCENERY;
 use crate::rig::{Character, Stance};
@@ -41,7 +41,7 @@ pub(super) fn draw_hug(first: &Character, second: &Character, stage: &Stage) -> 
     let is_seated = get_height(partner) < SEATED_HEIGHT_RATIO * get_height(hugger);
 
     let partner_body = match partner.is_cropped_at_bottom {
-        true => Subject::from_character(partner, Stance::Sitting, stage).sprite,
+        true => hide_bottom_edge(partner.draw(Stance::Sitting), stage),
         false => partner.draw(create_stance(false, None)),
     };
     let partner_body = partner_body.transform(Affine::FLIP_X);

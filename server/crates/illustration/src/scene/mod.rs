@@ -15,9 +15,10 @@ mod tests;
 use std::collections::HashMap;
 
 use crayonberry_page::{Cutout, Drawing};
-use crayonberry_types::{DetailLevel, Layout, Scene};
+use crayonberry_types::{DetailLevel, Layout, Placement, Scene};
 use kurbo::Rect;
 
+use crate::asset::draw_asset;
 use crate::error::Result;
 use crate::rig::Character;
 use crate::stage::{Role, Stage};
@@ -64,7 +65,7 @@ fn stage_scene(
         .subject_ids
         .extend(scene.props.iter().map(|prop| prop.asset_id.clone()));
 
-    let characters = scene
+    let mut characters = scene
         .actors
         .iter()
         .map(|actor| {
@@ -75,6 +76,10 @@ fn stage_scene(
             )
         })
         .collect::<Result<Vec<_>>>()?;
+    let imagined_prop = (scene.props.iter()).find(|prop| prop.placement == Placement::Imagined);
+    if let Some((character, prop)) = characters.first_mut().zip(imagined_prop) {
+        character.imagine(draw_asset(&prop.asset_id, level)?);
+    }
     let cast = groups::create_cast(scene, &characters, &mut stage)?;
     let stage = arrangement::arrange(stage, &cast)?;
     if scene.layout == Layout::CloseUp && has_small_close_up(&stage) {

@@ -107,7 +107,7 @@ fn seat_riders(
     };
     let habitat = match placement {
         Placement::Floating => Habitat::Air,
-        Placement::Natural => habitat,
+        Placement::Natural | Placement::Imagined => habitat,
     };
     Ok(Subject::new(sprite, Kind::Ensemble, habitat))
 }

@@ -88,6 +88,13 @@ pub(super) fn get_scales(stage: &Stage, subjects: &[Subject], shrink: f64) -> Ve
                 Kind::CloseUpActor => {
                     get_shared_scale(Kind::CloseUpActor, CLOSE_UP_SCALE) * shrink.powf(0.8)
                 }
+                // Swimmers are behind whoever stands on the shore.
+                Kind::Ensemble
+                    if subject.habitat == Habitat::Surface
+                        && stage.viewpoint == Viewpoint::Ground =>
+                {
+                    ensemble_scale * distance_scale * shrink.powf(0.55)
+                }
                 Kind::Ensemble | Kind::Bed => ensemble_scale * shrink.powf(0.55),
                 Kind::Landmark => {
                     (LANDMARK_SCALE * actor_scale).min(get_max_scale(subject))

@@ -102,7 +102,7 @@ impl Subject {
         } else {
             stance
         };
-        let mut sprite = character.draw(stance);
+        let mut sprite = character.draw_with_thought(stance, stage.level);
         if character.is_cropped_at_bottom {
             sprite = hide_bottom_edge(sprite, stage);
         }
@@ -312,7 +312,7 @@ fn put_in_bowl(sprite: Sprite, stage: &Stage) -> Sprite {
 }
 
 /// Puts a cut-out that ends in a straight edge behind a shrub, or indoors in a basket.
-fn hide_bottom_edge(sprite: Sprite, stage: &Stage) -> Sprite {
+pub(super) fn hide_bottom_edge(sprite: Sprite, stage: &Stage) -> Sprite {
     let cover_id = match stage.background.environment {
         Environment::Outdoor => "scenery-hedge",
         Environment::Indoor => "scenery-pet-basket",

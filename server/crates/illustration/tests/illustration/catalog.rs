@@ -14,7 +14,7 @@ const BACKGROUND_IDS: &str = "meadow forest enchanted-forest jungle savanna dese
 pub const CREATURE_IDS: &str = "bear panda bunny cat dog fox wolf lion tiger mouse monkey pig elephant koala frog \
     penguin owl dragon dinosaur unicorn robot monster alien ghost fairy mermaid horse donkey zebra cow ox bison goat \
     ewe ram deer llama leopard poodle hamster guinea-pig rat chipmunk raccoon red-panda skunk badger sloth otter \
-    beaver hippopotamus rhinoceros gorilla orangutan kangaroo";
+    beaver hippopotamus rhinoceros gorilla orangutan kangaroo mole meerkat platypus capybara yeti troll";
 
 const VEHICLE_IDS: &str = "pirate-ship sailboat rowboat submarine rocket-ship hot-air-balloon airplane car bus \
     train fire-engine tractor digger magic-carpet sled bicycle kick-scooter skateboard garbage-truck";
