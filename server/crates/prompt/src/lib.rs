@@ -28,6 +28,11 @@ pub fn conjugate_verb(base: &str) -> VerbForms {
     LEXICON.conjugator.conjugate(base)
 }
 
+/// The curated noun that `phrase` is a form of, ignoring case.
+pub fn find_noun(phrase: &str) -> Option<&'static Noun> {
+    LEXICON.nouns.find(phrase).map(|entry| &entry.noun)
+}
+
 /// Every rig creature, set piece and prop that the lexicon or a theme refers to.
 pub fn list_asset_ids() -> BTreeSet<&'static str> {
     let entries = LEXICON.nouns.list_entries();
