@@ -19,6 +19,8 @@ const SHRINK_FACTOR: f64 = 0.93;
 const MAX_SHRINK_COUNT: i32 = 36;
 /// Subjects that fit shrink as far as this to make room for the key scenery of the background.
 const MIN_SHRINK_FOR_SCENERY: f64 = 0.69;
+/// Larger actors above a row of props would reach the top of the frame.
+const MAX_SHRINK_ABOVE_PROPS: f64 = 0.87;
 /// The distances of `PropRow::get_depth`, in page units.
 const FRONT_ROW_DEPTH: f64 = 96.0;
 const FRONT_ROW_GAP: f64 = 30.0;
@@ -90,6 +92,9 @@ pub(super) fn arrange(mut stage: Stage, cast: &Cast) -> Result<Stage> {
                     is_landmark_first,
                     is_mirrored,
                 })
+        })
+        .filter(|attempt| {
+            attempt.prop_row != PropRow::Below || attempt.shrink <= MAX_SHRINK_ABOVE_PROPS
         })
         .filter_map(|attempt| {
             Some((

@@ -1,6 +1,6 @@
 //! Decides who is in or on a vehicle, an animal or another container.
 
-use crayonberry_types::Placement;
+use crayonberry_types::{Placement, Pose};
 
 use super::groups::Remaining;
 use super::seating::{draw_row, find_vehicle, get_riding_stance, seat_in_set_piece, seat_on_mount};
@@ -25,10 +25,14 @@ pub(super) fn group_riders(
     };
     let leader = remaining.characters.remove(0);
     let seat_count = get_seat_count(&prop.asset_id, leader);
-    // Swimmers travel beside the vehicle.
-    let passengers = remaining.characters.extract_if(.., |character| {
-        character.habitat != Habitat::Water || character.is_biped()
-    });
+    // Swimmers and ghosts travel beside the vehicle.
+    let passengers = remaining
+        .characters
+        .extract_if(.., |character| match character.habitat {
+            Habitat::Water => character.is_biped(),
+            Habitat::Air => !character.is_biped() || character.actor.pose == Pose::Flying,
+            Habitat::Ground | Habitat::Surface => true,
+        });
     let passengers: Vec<&Character> = passengers.take(seat_count - 1).collect();
     // A small prop would be lost on an island, or on the ground far below.
     let is_off_ground =

@@ -37,6 +37,8 @@ const SUBMERGED_FRACTION: f64 = 0.16;
 const MAX_BOWL_ANIMAL_SIZE: f64 = 190.0;
 /// The distance from the feet of a jumping actor to its shadow, in artwork units.
 const JUMP_HEIGHT: f64 = 44.0;
+/// The gap between a mermaid and the end of her tail, in artwork units.
+const TAIL_FIN_GAP: f64 = 14.0;
 /// An upright figure in space would seem to stand on nothing.
 const WEIGHTLESS_TILT_DEGREES: f64 = 12.0;
 /// The width of the support sprites that goes under a subject of the same width.
@@ -120,6 +122,14 @@ impl Subject {
             let shadow = SCENERY["scenery-jump-shadow"].draw(stage.level);
             let ground = Point::new(0.0, sprite.bounds().y1 + JUMP_HEIGHT);
             sprite = Sprite::stack([shadow.move_to(ground), sprite]);
+        }
+        // With her whole tail above the waves, a mermaid would seem to stand on them.
+        let is_above_water = stage.background.environment == Environment::Outdoor;
+        if is_above_water && character.habitat == Habitat::Water && character.is_biped() {
+            let fin = SCENERY["scenery-tail-fin"].draw(stage.level);
+            let body = character.draw(Stance::Inside);
+            let offset = body.bounds().x0 - fin.bounds().x1 - TAIL_FIN_GAP;
+            sprite = Sprite::stack([fin.translate(Vec2::new(offset, 0.0)), body]);
         }
         Self {
             has_ground_line: !is_jumping,
