@@ -12,9 +12,9 @@ use crate::{
 };
 
 /// The scene composer guarantees room for this many actors.
-const MAX_ACTOR_COUNT: usize = 4;
+pub const MAX_ACTOR_COUNT: usize = 4;
 /// More props than this crowd a picture.
-const MAX_PROP_COUNT: usize = 3;
+pub const MAX_PROP_COUNT: usize = 3;
 
 pub fn build_scene(
     template: &SceneTemplate,

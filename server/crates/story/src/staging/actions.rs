@@ -1,0 +1,225 @@
+//! Shows what the narration says that the actors do, and what they are in.
+
+use crayonberry_types::{
+    Actor, AgeGroup, Expression, Figure, Layout, Outfit, Placement, Pose, Scene,
+};
+
+use super::{
+    cast::Cast,
+    places::move_scene,
+    sentence::{Mention, Sentence},
+    things::{add_prop, is_drawn, is_present},
+};
+use crate::content::{StagingCue, StagingRules};
+
+const SINGULAR_PRONOUNS: [&str; 2] = ["he", "she"];
+const PLURAL_PRONOUNS: [&str; 3] = ["they", "everyone", "everybody"];
+
+/// What a phrase is said of.
+enum Subject {
+    /// Indexes of the scene's actors.
+    Actors(Vec<usize>),
+    /// An index of its props.
+    Prop(usize),
+    Unknown,
+}
+
+pub fn apply_actions(scene: &mut Scene, sentences: &[Sentence], cast: &Cast, rules: &StagingRules) {
+    for sentence in sentences.iter().filter(|sentence| !sentence.is_speech) {
+        let mentions = sentence.list_mentions(rules);
+        for mention in &mentions {
+            let subject = find_subject(scene, sentence, &mentions, mention.start, cast);
+            apply_container(scene, sentence, mention, &subject, rules);
+        }
+        for cue in &rules.cues {
+            let index = (cue.phrases.iter()).find_map(|phrase| sentence.find(phrase));
+            if let Some(index) = index.filter(|&index| sentence.is_narrated_at(index))
+                && (cue.backgrounds.is_empty() || cue.backgrounds.contains(&scene.background_id))
+            {
+                // An adjective is said of the noun after it: "a grumpy badger".
+                let described_index = (sentence.words.get(index + 1))
+                    .filter(|_| cue.expression.is_some())
+                    .and_then(|word| cast.find_actor(scene, word));
+                let subject = match described_index {
+                    Some(actor_index) => Subject::Actors(vec![actor_index]),
+                    None => find_subject(scene, sentence, &mentions, index, cast),
+                };
+                apply_cue(scene, cue, &subject, rules);
+            }
+        }
+    }
+}
+
+/// The actor or thing that is named last before the word at `end`, with any joined to it by "and".
+fn find_subject(
+    scene: &Scene,
+    sentence: &Sentence,
+    mentions: &[Mention],
+    end: usize,
+    cast: &Cast,
+) -> Subject {
+    let words = &sentence.words;
+    for (index, word) in words[..end].iter().enumerate().rev() {
+        let is_possessive = words.get(index + 1).is_some_and(|next| next == "s");
+        if let Some(actor_index) = cast.find_actor(scene, word).filter(|_| !is_possessive) {
+            let partner_index = (words[..index].iter().rposition(|word| word == "and"))
+                .filter(|position| index - position <= 2)
+                .and_then(|position| cast.find_actor(scene, sentence.get_word_before(position)?));
+            return Subject::Actors(partner_index.into_iter().chain([actor_index]).collect());
+        }
+        if PLURAL_PRONOUNS.contains(&word.as_str()) {
+            return Subject::Actors((0..scene.actors.len()).collect());
+        }
+        if SINGULAR_PRONOUNS.contains(&word.as_str()) && !scene.actors.is_empty() {
+            return Subject::Actors(vec![0]);
+        }
+        if let Some(mention) = mentions.iter().find(|mention| mention.start == index) {
+            let is_mentioned = |id: &String| mention.noun.asset_id.as_ref() == Some(id);
+            return (scene.props.iter())
+                .position(|prop| is_mentioned(&prop.asset_id) && is_present(prop))
+                .map_or(Subject::Unknown, Subject::Prop);
+        }
+        // "looked in the box" puts nobody in it.
+        if word == "it" || word.starts_with("look") || word.starts_with("pee") {
+            break;
+        }
+    }
+    Subject::Unknown
+}
+
+fn apply_container(
+    scene: &mut Scene,
+    sentence: &Sentence,
+    mention: &Mention,
+    subject: &Subject,
+    rules: &StagingRules,
+) {
+    let (Some(asset_id), Some(link)) = (
+        &mention.noun.asset_id,
+        sentence.get_word_before(mention.start),
+    ) else {
+        return;
+    };
+    let Some(rule) = (rules.containers.iter())
+        .find(|rule| rule.links.contains(link) && rule.assets.contains(asset_id))
+    else {
+        return;
+    };
+    if put_in_container(scene, subject, rule.id.as_ref().unwrap_or(asset_id)) {
+        scene.props.retain(|prop| prop.asset_id != *asset_id);
+        if let Some(background_id) = &rule.background {
+            move_scene(scene, background_id, &rules.places);
+        }
+    }
+}
+
+/// Returns whether it did. A scene that groups its actors already is left as it is.
+fn put_in_container(scene: &mut Scene, subject: &Subject, container_id: &String) -> bool {
+    let is_grouped = !matches!(scene.layout, Layout::Wide | Layout::CloseUp)
+        || scene
+            .actors
+            .iter()
+            .any(|actor| actor.container_id.is_some())
+        || scene.props.iter().any(|prop| prop.container_id.is_some());
+    if is_grouped || scene.excluded_asset_ids.contains(container_id) {
+        return false;
+    }
+    match subject {
+        Subject::Actors(indexes) => {
+            for &index in indexes {
+                scene.actors[index].container_id = Some(container_id.clone());
+            }
+        }
+        Subject::Prop(index) if scene.props[*index].asset_id != *container_id => {
+            scene.props[*index].container_id = Some(container_id.clone());
+        }
+        _ => return false,
+    }
+    scene.layout = Layout::Wide;
+    true
+}
+
+fn apply_cue(scene: &mut Scene, cue: &StagingCue, subject: &Subject, rules: &StagingRules) {
+    scene.is_night |= cue.is_night;
+    scene.weather = cue.weather.unwrap_or(scene.weather);
+    let Subject::Actors(indexes) = subject else {
+        return;
+    };
+    let is_contained =
+        (cue.container.as_ref()).is_some_and(|id| put_in_container(scene, subject, id));
+    if let Some(background_id) = cue.background.as_ref().filter(|_| is_contained) {
+        move_scene(scene, background_id, &rules.places);
+    }
+    if let Some(asset_id) = &cue.prop {
+        add_prop(scene, asset_id, 1, Placement::Natural);
+    }
+    if let Some((asset_id, &index)) = cue.held.as_ref().zip(indexes.first()) {
+        give_prop(scene, index, asset_id);
+    }
+    for &index in indexes {
+        let actor = &mut scene.actors[index];
+        if let Some(outfit) = cue.outfit.filter(|_| is_contained) {
+            dress_person(actor, outfit);
+        }
+        if actor.pose == Pose::Standing {
+            actor.pose = cue.pose.unwrap_or(actor.pose);
+        }
+        if actor.expression == Expression::Happy {
+            actor.expression = cue.expression.unwrap_or(actor.expression);
+        }
+    }
+}
+
+fn give_prop(scene: &mut Scene, actor_index: usize, asset_id: &String) {
+    let actor = &scene.actors[actor_index];
+    if actor.held_prop_id.is_some()
+        || scene.layout == Layout::Riding
+        || scene.excluded_asset_ids.contains(asset_id)
+    {
+        return;
+    }
+    scene.props.retain(|prop| prop.asset_id != *asset_id);
+    if !is_drawn(scene, asset_id) {
+        scene.actors[actor_index].held_prop_id = Some(asset_id.clone());
+    }
+}
+
+/// Puts people in a bath or a pool into swimsuits, and people asleep in a room into pajamas.
+pub fn dress_occupants(scene: &mut Scene, rules: &StagingRules) {
+    let vehicle_id = (scene.props.first())
+        .filter(|_| scene.layout == Layout::Riding)
+        .map(|prop| &prop.asset_id);
+    let is_bedtime =
+        scene.layout == Layout::Sleeping && rules.places.rooms.contains(&scene.background_id);
+    for (index, actor) in scene.actors.iter_mut().enumerate() {
+        let outfit = (actor.container_id.as_ref().or(vehicle_id)).and_then(|id| {
+            rules
+                .containers
+                .iter()
+                .find(|rule| rule.assets.contains(id))?
+                .outfit
+        });
+        let is_asleep = is_bedtime && (index == 0 || actor.expression == Expression::Sleepy);
+        let is_child = matches!(
+            actor.figure,
+            Figure::Person {
+                age_group: AgeGroup::Child,
+                ..
+            }
+        );
+        let place_outfit = (rules.places.outfits.get(&scene.background_id).copied())
+            .filter(|_| is_child && actor.outfit == Outfit::Everyday);
+        if let Some(outfit) = outfit
+            .or(is_asleep.then_some(Outfit::Pajamas))
+            .or(place_outfit)
+        {
+            dress_person(actor, outfit);
+        }
+    }
+}
+
+fn dress_person(actor: &mut Actor, outfit: Outfit) {
+    if matches!(actor.figure, Figure::Person { .. }) {
+        actor.outfit = outfit;
+    }
+}

@@ -1,0 +1,60 @@
+//! Changes the background to where the text is.
+
+use crayonberry_types::{Layout, Scene};
+
+use super::{sentence::Sentence, things::is_present};
+use crate::content::PlaceRules;
+
+/// Moves the picture to the last place that the narration goes to, unless it names this one too.
+pub fn follow_narration(scene: &mut Scene, sentences: &[Sentence], rules: &PlaceRules) {
+    let mut background_ids = Vec::new();
+    for sentence in sentences {
+        for (background_id, nouns) in &rules.backgrounds {
+            let is_destination = |noun: &String| {
+                sentence.find(&format!("the {noun}")).is_some_and(|index| {
+                    sentence.is_narrated_at(index)
+                        && (sentence.get_word_before(index))
+                            .is_some_and(|word| rules.links.contains(word))
+                })
+            };
+            if nouns.iter().any(is_destination) {
+                background_ids.push(background_id);
+            }
+        }
+    }
+    if let Some(background_id) = background_ids.last()
+        && !background_ids.contains(&&scene.background_id)
+        && scene.layout != Layout::Sleeping
+    {
+        move_scene(scene, background_id, rules);
+    }
+}
+
+pub fn move_scene(scene: &mut Scene, background_id: &str, rules: &PlaceRules) {
+    if rules.movable.contains(&scene.background_id) {
+        background_id.clone_into(&mut scene.background_id);
+    }
+}
+
+/// Takes a room's picture outdoors if it is about a car or a tree, and drops a minor one.
+pub fn move_outdoor_assets(scene: &mut Scene, rules: &PlaceRules) {
+    if !rules.rooms.contains(&scene.background_id) {
+        return;
+    }
+    let containers = scene
+        .actors
+        .iter()
+        .filter_map(|actor| actor.container_id.as_ref());
+    let first_prop = (scene.props.first())
+        .filter(|prop| is_present(prop) && scene.layout != Layout::Sleeping)
+        .map(|prop| prop.container_id.as_ref().unwrap_or(&prop.asset_id));
+    if containers
+        .chain(first_prop)
+        .any(|id| rules.outdoor_assets.contains(id))
+    {
+        scene.background_id.clone_from(&rules.outdoors);
+    } else {
+        (scene.props)
+            .retain(|prop| !is_present(prop) || !rules.outdoor_assets.contains(&prop.asset_id));
+    }
+}

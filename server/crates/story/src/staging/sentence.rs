@@ -1,0 +1,120 @@
+//! A page's text as sentences of lower-case words, with the nouns in them.
+
+use crayonberry_prompt::{Noun, find_noun};
+
+use crate::{content::StagingRules, text::list_words};
+
+/// The most words between a determiner and the end of its noun: "a big red fire truck".
+const MAX_NOUN_PHRASE_LENGTH: usize = 4;
+/// The most words of one noun: "ice cream truck".
+const MAX_NOUN_LENGTH: usize = 3;
+
+pub struct Sentence {
+    pub words: Vec<String>,
+    pub is_speech: bool,
+    /// The number of words before the first phrase that makes the rest unreal or absent.
+    real_length: usize,
+    /// Whether the sentence says that something is lost or wished for.
+    pub has_absence: bool,
+    /// Whether it says that something is found.
+    pub has_discovery: bool,
+}
+
+/// A noun of the lexicon after a determiner.
+pub struct Mention {
+    pub noun: &'static Noun,
+    /// The index of the determiner.
+    pub start: usize,
+}
+
+/// Separates speech from narration, and splits both at the end of each sentence and before "but".
+pub fn parse_sentences(text: &str, rules: &StagingRules) -> Vec<Sentence> {
+    (text.split(['"', '“', '”']).enumerate())
+        .flat_map(|(index, part)| {
+            (part.split(['.', '!', '?', ';']))
+                .flat_map(|sentence| sentence.split(", but "))
+                .map(move |clause| Sentence::new(clause, index % 2 == 1, rules))
+        })
+        .filter(|sentence| !sentence.words.is_empty())
+        .collect()
+}
+
+impl Sentence {
+    fn new(text: &str, is_speech: bool, rules: &StagingRules) -> Self {
+        let words = list_words(text);
+        let find_first = |phrases: &[String]| {
+            (phrases.iter())
+                .filter_map(|phrase| find_phrase(&words, phrase))
+                .min()
+        };
+        let unreal_start = find_first(&rules.unreal_phrases);
+        let absent_start = find_first(&rules.absent_phrases);
+        let has_discovery = find_first(&rules.present_phrases)
+            .is_some_and(|start| unreal_start.is_none_or(|unreal_start| start < unreal_start));
+        let absent_start = absent_start.filter(|_| !has_discovery);
+        Self {
+            real_length: (unreal_start.into_iter().chain(absent_start).min())
+                .unwrap_or(words.len()),
+            has_absence: absent_start.is_some(),
+            has_discovery,
+            is_speech,
+            words,
+        }
+    }
+
+    /// The index at which `phrase` begins.
+    pub fn find(&self, phrase: &str) -> Option<usize> {
+        find_phrase(&self.words, phrase)
+    }
+
+    /// Whether the narrator says that the word at `index` is so now.
+    pub fn is_narrated_at(&self, index: usize) -> bool {
+        !self.is_speech && index < self.real_length
+    }
+
+    pub fn get_word_before(&self, index: usize) -> Option<&String> {
+        self.words.get(index.checked_sub(1)?)
+    }
+
+    /// Lists the narrated nouns. Of "the garden gate", that is the gate.
+    pub fn list_mentions(&self, rules: &StagingRules) -> Vec<Mention> {
+        (0..self.words.len())
+            .filter(|&start| {
+                self.is_narrated_at(start) && rules.determiners.contains(&self.words[start])
+            })
+            .filter_map(|start| {
+                Some(Mention {
+                    noun: self.find_head_noun(start + 1, rules)?,
+                    start,
+                })
+            })
+            .collect()
+    }
+
+    fn find_head_noun(&self, start: usize, rules: &StagingRules) -> Option<&'static Noun> {
+        let words = &self.words[start..];
+        let length = (words.iter().take(MAX_NOUN_PHRASE_LENGTH))
+            .take_while(|word| {
+                !rules.determiners.contains(*word) && !rules.phrase_ends.contains(*word)
+            })
+            .count();
+        let find_ending_at = |end: usize| {
+            (end.saturating_sub(MAX_NOUN_LENGTH)..end)
+                .find_map(|start| find_noun(&words[start..end].join(" ")))
+        };
+        (1..=length)
+            .map(find_ending_at)
+            .skip_while(Option::is_none)
+            .map_while(|noun| noun)
+            .last()
+    }
+}
+
+fn find_phrase(words: &[String], phrase: &str) -> Option<usize> {
+    (0..words.len()).find(|&start| {
+        let mut rest = words[start..].iter();
+        phrase
+            .split(' ')
+            .all(|expected| rest.next().is_some_and(|word| word == expected))
+    })
+}

@@ -1,0 +1,205 @@
+//! Decides which props a picture has.
+
+use crayonberry_prompt::{Noun, NounClass, ParsedPrompt};
+use crayonberry_types::{Figure, Layout, Placement, Scene, SceneProp};
+
+use super::{cast::Cast, sentence::Sentence};
+use crate::{content::StagingRules, scene::MAX_PROP_COUNT, text::list_words};
+
+/// A noun later than this many narrated sentences is usually an aside.
+const LEADING_SENTENCE_COUNT: usize = 2;
+/// A picture with this many props or held things gets no more that are not the prompt's.
+const SUFFICIENT_PROP_COUNT: usize = 2;
+
+/// The things and landmarks of the prompt, followed through the pages of a book.
+pub struct PromptThings<'a> {
+    things: Vec<Thing<'a>>,
+}
+
+struct Thing<'a> {
+    noun: &'a Noun,
+    asset_id: &'a str,
+    /// Whether an earlier page said that it is lost or wished for, and none that it is found.
+    is_absent: bool,
+}
+
+impl<'a> PromptThings<'a> {
+    pub fn new(prompt: &'a ParsedPrompt) -> Self {
+        let nouns =
+            (prompt.objects.iter()).chain(prompt.settings.iter().map(|setting| &setting.noun));
+        let things = nouns
+            .filter(|noun| {
+                noun.weather.is_none()
+                    && !matches!(
+                        noun.class,
+                        NounClass::Abstract | NounClass::BodyPart | NounClass::Occasion
+                    )
+            })
+            .filter_map(|noun| {
+                Some(Thing {
+                    noun,
+                    asset_id: noun.asset_id.as_ref()?,
+                    is_absent: false,
+                })
+            })
+            .collect();
+        Self { things }
+    }
+
+    /// Draws each thing that the text names: in the scene if it is there, or else in a thought bubble.
+    pub fn add_to_scene(&mut self, scene: &mut Scene, sentences: &[Sentence]) {
+        for thing in self.things.iter_mut().rev() {
+            let placement = thing.read_page(sentences);
+            if is_drawn(scene, thing.asset_id) {
+                thing.is_absent = false;
+            } else if let Some(placement) = placement {
+                add_prop(scene, thing.asset_id, get_count(thing.noun), placement);
+            }
+            if placement == Some(Placement::Natural) {
+                move_to_front(scene, thing.asset_id);
+            }
+        }
+    }
+}
+
+impl Thing<'_> {
+    /// Updates `is_absent`, and returns how to draw the thing if the page names it.
+    fn read_page(&mut self, sentences: &[Sentence]) -> Option<Placement> {
+        let terms = [&self.noun.singular, &self.noun.plural].map(|term| list_words(term).join(" "));
+        let (mut is_named, mut is_there) = (false, false);
+        for sentence in sentences {
+            let index = terms.iter().find_map(|term| sentence.find(term));
+            is_named |= index.is_some();
+            if is_named && sentence.has_discovery {
+                (self.is_absent, is_there) = (false, true);
+            }
+            if let Some(index) = index {
+                self.is_absent |= sentence.has_absence;
+                is_there |= sentence.is_narrated_at(index);
+            }
+        }
+        is_named.then_some(match is_there && !self.is_absent {
+            true => Placement::Natural,
+            false => Placement::Imagined,
+        })
+    }
+}
+
+fn get_count(noun: &Noun) -> u8 {
+    let is_pair = noun.singular == noun.plural;
+    if noun.is_plural && !is_pair { 2 } else { 1 }
+}
+
+/// Adds the first things that the narration names, to a picture that has few.
+pub fn add_narrated_things(
+    scene: &mut Scene,
+    sentences: &[Sentence],
+    cast: &Cast,
+    rules: &StagingRules,
+) {
+    let mentions = (sentences.iter())
+        .filter(|sentence| !sentence.is_speech)
+        .take(LEADING_SENTENCE_COUNT)
+        .filter(|sentence| !sentence.has_absence)
+        .flat_map(|sentence| sentence.list_mentions(rules));
+    for noun in mentions.map(|mention| mention.noun) {
+        let held_count = scene
+            .actors
+            .iter()
+            .filter(|actor| actor.held_prop_id.is_some())
+            .count();
+        if let Some(asset_id) = &noun.asset_id
+            && scene.props.len() + held_count < SUFFICIENT_PROP_COUNT
+            && is_drawable(noun)
+            && !rules.vague_nouns.contains(&noun.singular)
+            && !cast.has_name(&noun.singular)
+        {
+            add_prop(scene, asset_id, get_count(noun), Placement::Natural);
+        }
+    }
+}
+
+fn is_drawable(noun: &Noun) -> bool {
+    use NounClass::{Animal, Clothing, Food, Instrument, Plant, Thing, Toy, Vehicle};
+    matches!(
+        noun.class,
+        Animal | Clothing | Food | Instrument | Plant | Thing | Toy | Vehicle
+    ) && noun.drawn_as.is_none()
+        && noun
+            .asset_id
+            .as_ref()
+            .is_some_and(|id| is_named_by(id, &list_words(&noun.lemma)))
+}
+
+/// Whether a word of `asset_id` is among `words`, as for a "kite" and unlike for a "mop" drawn as a broom.
+fn is_named_by(asset_id: &str, words: &[String]) -> bool {
+    let get_stem = |word: &'_ str| word.trim_end_matches('s').to_owned();
+    (asset_id.split('-').map(get_stem))
+        .any(|part| part.len() > 2 && words.iter().any(|word| get_stem(word) == part))
+}
+
+pub fn is_present(prop: &SceneProp) -> bool {
+    prop.placement != Placement::Imagined
+}
+
+pub fn is_drawn(scene: &Scene, asset_id: &str) -> bool {
+    let is_asset = |id: &Option<String>| id.as_deref() == Some(asset_id);
+    (scene.props.iter()).any(|prop| prop.asset_id == asset_id || is_asset(&prop.container_id))
+        || scene.actors.iter().any(|actor| {
+            is_asset(&actor.held_prop_id)
+                || is_asset(&actor.container_id)
+                || matches!(&actor.figure, Figure::Asset { id } if id == asset_id)
+        })
+}
+
+/// Adds a prop, unless the picture has it or the parent has excluded it.
+pub fn add_prop(scene: &mut Scene, asset_id: &str, count: u8, placement: Placement) {
+    if !is_drawn(scene, asset_id) && !scene.excluded_asset_ids.iter().any(|id| id == asset_id) {
+        scene.props.push(SceneProp {
+            asset_id: asset_id.to_owned(),
+            count,
+            placement,
+            container_id: None,
+        });
+    }
+}
+
+/// The number of leading props whose position has a meaning: a riding scene's first is its vehicle.
+fn count_fixed_props(scene: &Scene) -> usize {
+    usize::from(scene.layout == Layout::Riding).min(scene.props.len())
+}
+
+/// The first prop is drawn largest.
+fn move_to_front(scene: &mut Scene, asset_id: &str) {
+    let fixed_count = count_fixed_props(scene);
+    scene.props[fixed_count..].sort_by_key(|prop| prop.asset_id != asset_id);
+}
+
+/// Drops what the background or a hand shows already, and the surplus props, first those that `text` omits.
+pub fn select_props(scene: &mut Scene, text: &str, rules: &StagingRules) {
+    let mut props = scene.props.split_off(count_fixed_props(scene));
+    if let Some(implied_ids) = rules.implied_assets.get(&scene.background_id) {
+        props.retain(|prop| !implied_ids.contains(&prop.asset_id));
+    }
+    let held_ids: Vec<&String> = scene
+        .actors
+        .iter()
+        .flat_map(|actor| &actor.held_prop_id)
+        .collect();
+    props.retain(|prop| prop.count > 1 || !held_ids.contains(&&prop.asset_id));
+    // "cake" and "birthday-cake" are one thing.
+    props.dedup_by(|later, earlier| {
+        later.asset_id != earlier.asset_id
+            && later.asset_id.rsplit('-').next() == earlier.asset_id.rsplit('-').next()
+    });
+    let words = list_words(text);
+    if let Some((_, others)) = props.split_first_mut() {
+        others.sort_by_key(|prop| !is_named_by(&prop.asset_id, &words));
+    }
+    scene.props.append(&mut props);
+    scene.props.truncate(MAX_PROP_COUNT);
+    // Only a figure that stands or sits by itself has a thought bubble.
+    if scene.layout == Layout::CloseUp && !scene.props.iter().all(is_present) {
+        scene.layout = Layout::Wide;
+    }
+}
