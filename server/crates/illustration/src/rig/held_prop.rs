@@ -34,6 +34,7 @@ const CLEARANCE_BAND_COUNT: u32 = 5;
 #[serde(deny_unknown_fields)]
 pub(crate) struct Handheld {
     pub ids: HashSet<String>,
+    pub inverted: HashSet<String>,
     pub artwork: HashMap<String, String>,
 }
 
@@ -88,7 +89,12 @@ pub(super) fn draw_held_prop(id: &str, level: DetailLevel) -> Result<Sprite> {
     if let Some(artwork_id) = HANDHELD.artwork.get(id) {
         return draw_asset(artwork_id, level);
     }
-    let sprite = draw_asset(id, level)?;
+    let degrees = if HANDHELD.inverted.contains(id) {
+        180.0
+    } else {
+        0.0
+    };
+    let sprite = draw_asset(id, level)?.rotate(degrees);
     let size = sprite.bounds().size().max_side();
     let sprite = sprite.resize(size.clamp(SIZE_RANGE.0, SIZE_RANGE.1));
     let width_scale = (MAX_WIDTH / sprite.bounds().width()).min(1.0);

@@ -16,6 +16,8 @@ use crate::tags::{Facing, Habitat};
 
 /// Subjects that do not fit are shrunk by this factor.
 const SHRINK_FACTOR: f64 = 0.93;
+/// Later steps apply the factor twice, which bounds the time that a crowded page takes.
+const FINE_SHRINK_COUNT: i32 = 5;
 const MAX_SHRINK_COUNT: i32 = 36;
 /// Subjects that fit shrink as far as this to make room for the key scenery of the background.
 const MIN_SHRINK_FOR_SCENERY: f64 = 0.69;
@@ -82,7 +84,8 @@ pub(super) fn arrange(mut stage: Stage, cast: &Cast) -> Result<Stage> {
     let variants: Vec<(PropRow, bool)> = (prop_rows.iter())
         .flat_map(|&prop_row| orders.iter().map(move |&order| (prop_row, order)))
         .collect();
-    let mut arrangements = (0..MAX_SHRINK_COUNT)
+    let mut arrangements = (0..FINE_SHRINK_COUNT)
+        .chain((FINE_SHRINK_COUNT..MAX_SHRINK_COUNT).step_by(2))
         .flat_map(|shrink_count| {
             variants
                 .iter()

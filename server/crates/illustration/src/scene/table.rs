@@ -31,6 +31,9 @@ const MAX_TABLEWARE_COUNT: usize = 6;
 const MAX_SIDE_TABLEWARE_COUNT: usize = 3;
 /// The width of a slot on a side table, which is stretched to suit, in artwork units.
 const SIDE_TABLE_SLOT_WIDTH: f64 = 144.0;
+/// A side table is lowered and then enlarged, so that what is on it is larger than on a dining table.
+const SIDE_TABLE_HEIGHT_SCALE: f64 = 0.72;
+const SIDE_TABLE_SCALE: f64 = 1.3;
 
 /// The schema of `assets/tableware.toml`.
 #[derive(Deserialize)]
@@ -76,8 +79,8 @@ pub(super) fn group_on_side_table(
     remaining.take_prop(|id| id == "table");
     let table = &SCENERY["scenery-side-table"];
     let width = asset_ids.len() as f64 * SIDE_TABLE_SLOT_WIDTH / USABLE_WIDTH_FRACTION;
-    let stretch = Affine::scale_non_uniform(width / table.bounds.width(), 1.0);
-    let surface_y = table.tags.surface.unwrap_or_default();
+    let stretch = Affine::scale_non_uniform(width / table.bounds.width(), SIDE_TABLE_HEIGHT_SCALE);
+    let surface_y = SIDE_TABLE_HEIGHT_SCALE * table.tags.surface.unwrap_or_default();
     let sprite = lay_table(
         table.draw(level).transform(stretch),
         surface_y,
@@ -85,8 +88,10 @@ pub(super) fn group_on_side_table(
         level,
     )?;
     Ok(Some(Subject {
-        // The table keeps the scale of the actors, however many props are on it.
-        min_size: sprite.bounds().size().max_side() * get_parameters(level).actor_scale,
+        // The table keeps its scale, however many props are on it.
+        min_size: sprite.bounds().size().max_side()
+            * get_parameters(level).actor_scale
+            * SIDE_TABLE_SCALE,
         cluster_size: asset_ids.len() as u8,
         ..Subject::new(sprite, Kind::Prop, Habitat::Ground)
     }))

@@ -222,11 +222,8 @@ impl Stage {
         } else {
             footprint.get_bounds_at(offset).y1
         };
-        let sprite = footprint.into_sprite(offset);
-        obstacles
-            .decoration
-            .insert_padded(&Mask::from_sprite(&sprite).pad());
-        self.add_scenery(sprite, depth);
+        (obstacles.decoration).insert_padded(&footprint.get_mask_at(offset).pad());
+        self.add_scenery(footprint.into_sprite(offset), depth);
         true
     }
 

@@ -28,6 +28,11 @@ impl CellOffset {
         }
     }
 
+    fn shift_columns(self, bits: u128) -> u128 {
+        bits.unbounded_shl(self.columns.max(0) as u32)
+            .unbounded_shr((-self.columns).max(0) as u32)
+    }
+
     pub fn to_vector(self) -> Vec2 {
         Vec2::new(f64::from(self.columns), f64::from(self.rows)) * CELL_SIZE
     }
@@ -127,22 +132,20 @@ impl Mask {
         self.rows.iter().map(|bits| bits.count_ones()).sum()
     }
 
+    pub fn union(&self, other: &Mask) -> Self {
+        let mut union = self.clone();
+        for (row, &bits) in (0..).zip(&other.rows) {
+            union.set_bits(row, bits);
+        }
+        union
+    }
+
     /// Counts the cells shared with `other` when `other` is moved by `offset`.
     pub fn count_overlap(&self, other: &Mask, offset: CellOffset) -> u32 {
         let rows = self.rows.iter().skip(offset.rows.max(0) as usize);
         let other_rows = other.rows.iter().skip((-offset.rows).max(0) as usize);
-        let (left_shift, right_shift) = (
-            offset.columns.max(0) as u32,
-            (-offset.columns).max(0) as u32,
-        );
         rows.zip(other_rows)
-            .map(|(bits, other_bits)| {
-                (bits
-                    & other_bits
-                        .unbounded_shl(left_shift)
-                        .unbounded_shr(right_shift))
-                .count_ones()
-            })
+            .map(|(bits, other_bits)| (bits & offset.shift_columns(*other_bits)).count_ones())
             .sum()
     }
 }
@@ -208,6 +211,32 @@ impl Footprint {
     /// The fraction of the silhouette that `mask` covers when the sprite is at `offset`.
     pub fn get_covered_fraction(&self, mask: &Mask, offset: CellOffset) -> f64 {
         f64::from(mask.count_overlap(&self.mask, offset)) / self.cell_count
+    }
+
+    /// Finds a row of the silhouette that `mask` covers a cell of when the sprite is at `offset`.
+    /// The search begins at `first_row`, since neighboring offsets mostly collide in the same row.
+    pub fn find_covered_row(
+        &self,
+        mask: &Mask,
+        offset: CellOffset,
+        first_row: usize,
+    ) -> Option<usize> {
+        (first_row..self.mask.rows.len())
+            .chain(0..first_row)
+            .find(|&row| {
+                let bits = offset.shift_columns(self.mask.rows[row]);
+                (row.checked_add_signed(offset.rows as isize))
+                    .and_then(|mask_row| mask.rows.get(mask_row))
+                    .is_some_and(|mask_bits| mask_bits & bits != 0)
+            })
+    }
+
+    pub fn get_mask_at(&self, offset: CellOffset) -> Mask {
+        let mut mask = Mask::default();
+        for (row, &bits) in (offset.rows..).zip(&self.mask.rows) {
+            mask.set_bits(row, offset.shift_columns(bits));
+        }
+        mask
     }
 
     pub fn into_sprite(self, offset: CellOffset) -> Sprite {

@@ -144,13 +144,18 @@ impl Stage {
     }
 
     pub(crate) fn add_subject(&mut self, sprite: Sprite, role: Role) -> Rect {
+        let silhouette = Mask::from_sprite(&sprite);
+        self.add_with_silhouette(sprite, &silhouette, role)
+    }
+
+    fn add_with_silhouette(&mut self, sprite: Sprite, silhouette: &Mask, role: Role) -> Rect {
         let mask = if role == Role::Landmark {
             &mut self.landmark_mask
         } else {
             &mut self.foreground_mask
         };
         // The outlines of two subjects take up one cell of the gap between them.
-        let silhouette = Mask::from_sprite(&sprite).pad();
+        let silhouette = silhouette.pad();
         // An actor's outline is the heaviest.
         mask.insert_padded(&match role {
             Role::Actor => silhouette.pad(),

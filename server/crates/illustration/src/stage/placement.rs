@@ -70,46 +70,46 @@ impl Stage {
         );
         let first_row = first.rows.max((allowed_area.y0 / CELL_SIZE).ceil() as i32);
 
+        let subjects = self.foreground_mask.union(&self.landmark_mask);
+        let mut covered_row = 0;
         let mut best: Option<(f64, CellOffset)> = None;
         for rows in first_row..=last.rows {
             for columns in first.columns..=last.columns {
                 let offset = CellOffset { columns, rows };
                 let bounds = footprint.get_bounds_at(offset);
-                let distance = Vec2::new(
+                let squared_distance = Vec2::new(
                     bounds.center().x - request.target.x,
                     VERTICAL_COST_FACTOR * (bounds.y1 - request.target.y),
                 )
-                .length();
-                if best.is_none_or(|(best_distance, _)| distance < best_distance)
-                    && self.is_free(&footprint, offset, request.role)
-                {
-                    best = Some((distance, offset));
+                .length_squared();
+                if best.is_some_and(|(best_distance, _)| squared_distance >= best_distance) {
+                    continue;
+                }
+                match footprint.find_covered_row(&subjects, offset, covered_row) {
+                    Some(row) => covered_row = row,
+                    None if self.seems_stacked_with_a_subject(bounds, request.role) => {}
+                    None => best = Some((squared_distance, offset)),
                 }
             }
         }
         let (_, offset) = best?;
-        Some(self.add_subject(footprint.into_sprite(offset), request.role))
+        let silhouette = footprint.get_mask_at(offset);
+        Some(self.add_with_silhouette(footprint.into_sprite(offset), &silhouette, request.role))
     }
 
-    /// Whether a subject at `offset` touches no other, and seems to stand on none.
-    fn is_free(&self, footprint: &Footprint, offset: CellOffset, role: Role) -> bool {
-        let bounds = footprint.get_bounds_at(offset);
-        let is_well_placed = match role {
+    /// Whether a subject at `bounds` would seem to stand on another, or to carry it.
+    fn seems_stacked_with_a_subject(&self, bounds: Rect, role: Role) -> bool {
+        match role {
             Role::Landmark => {
-                // One landmark right above another would seem to stand on it.
                 let surroundings = bounds.inflate(0.0, HORIZON_CLEARANCE);
-                let is_stacked = (self.items.iter())
+                let has_neighbor = (self.items.iter())
                     .any(|item| item.role == Role::Landmark && item.bounds.overlaps(surroundings));
-                !is_stacked && self.is_base_visible(bounds)
+                has_neighbor || !self.is_base_visible(bounds)
             }
-            Role::Prop => !self.is_stacked_on_a_prop(bounds) && !self.is_under_an_actor(bounds),
-            Role::Actor => !self.is_stacked_on_a_head(bounds),
-            Role::Scenery => true,
-        };
-        is_well_placed
-            && [&self.foreground_mask, &self.landmark_mask]
-                .into_iter()
-                .all(|mask| footprint.get_covered_fraction(mask, offset) == 0.0)
+            Role::Prop => self.is_stacked_on_a_prop(bounds) || self.is_under_an_actor(bounds),
+            Role::Actor => self.is_stacked_on_a_head(bounds),
+            Role::Scenery => false,
+        }
     }
 
     /// Whether an actor at `bounds` would seem to sit on a head, or to carry an actor or a landmark.

@@ -31,6 +31,8 @@ pub struct PlaceRules {
     pub outdoors: String,
     pub outdoor_assets: Vec<String>,
     pub outfits: BTreeMap<String, Outfit>,
+    /// Background ids by asset id.
+    pub furniture: BTreeMap<String, String>,
     /// Nouns by background id.
     pub backgrounds: BTreeMap<String, Vec<String>>,
 }
@@ -58,12 +60,14 @@ pub struct StagingCue {
     pub held: Option<String>,
     /// Replaces only a standing pose.
     pub pose: Option<Pose>,
-    /// Replaces only a happy expression.
+    /// Replaces only a happy expression, unless the phrase is an adjective before the actor.
     pub expression: Option<Expression>,
     pub prop: Option<String>,
     pub background: Option<String>,
     pub weather: Option<Weather>,
     pub is_night: bool,
+    /// Lifts the prop that the phrase is said of.
+    pub is_floating: bool,
 }
 
 impl StagingRules {
@@ -72,6 +76,7 @@ impl StagingRules {
         let cues = self.cues.iter();
         (self.implied_assets.values().flatten())
             .chain(&self.places.outdoor_assets)
+            .chain(self.places.furniture.keys())
             .chain(containers.flat_map(|rule| rule.assets.iter().chain(&rule.id)))
             .chain(cues.flat_map(|cue| cue.container.iter().chain(&cue.held).chain(&cue.prop)))
     }

@@ -37,14 +37,14 @@ pub fn apply_actions(scene: &mut Scene, sentences: &[Sentence], cast: &Cast, rul
                 && (cue.backgrounds.is_empty() || cue.backgrounds.contains(&scene.background_id))
             {
                 // An adjective is said of the noun after it: "a grumpy badger".
-                let described_index = (sentence.words.get(index + 1))
-                    .filter(|_| cue.expression.is_some())
-                    .and_then(|word| cast.find_actor(scene, word));
-                let subject = match described_index {
-                    Some(actor_index) => Subject::Actors(vec![actor_index]),
-                    None => find_subject(scene, sentence, &mentions, index, cast),
-                };
-                apply_cue(scene, cue, &subject, rules);
+                let described_index =
+                    (sentence.words.get(index + 1)).and_then(|word| cast.find_actor(scene, word));
+                if let Some((actor_index, expression)) = described_index.zip(cue.expression) {
+                    scene.actors[actor_index].expression = expression;
+                } else {
+                    let subject = find_subject(scene, sentence, &mentions, index, cast);
+                    apply_cue(scene, cue, &subject, rules);
+                }
             }
         }
     }
@@ -142,6 +142,11 @@ fn put_in_container(scene: &mut Scene, subject: &Subject, container_id: &String)
 fn apply_cue(scene: &mut Scene, cue: &StagingCue, subject: &Subject, rules: &StagingRules) {
     scene.is_night |= cue.is_night;
     scene.weather = cue.weather.unwrap_or(scene.weather);
+    if let Subject::Prop(index) = *subject
+        && cue.is_floating
+    {
+        scene.props[index].placement = Placement::Floating;
+    }
     let Subject::Actors(indexes) = subject else {
         return;
     };

@@ -38,6 +38,7 @@ pub fn stage_book(book: &mut Book, prompt: &ParsedPrompt, rules: &StagingRules) 
 }
 
 fn finish_scene(scene: &mut Scene, text: &str, rules: &StagingRules) {
+    places::move_furniture(scene, &rules.places);
     places::move_outdoor_assets(scene, &rules.places);
     actions::dress_occupants(scene, rules);
     things::select_props(scene, text, rules);

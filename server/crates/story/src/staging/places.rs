@@ -58,3 +58,13 @@ pub fn move_outdoor_assets(scene: &mut Scene, rules: &PlaceRules) {
             .retain(|prop| !is_present(prop) || !rules.outdoor_assets.contains(&prop.asset_id));
     }
 }
+
+/// Takes an outdoor picture indoors if it is about a bed or an oven.
+pub fn move_furniture(scene: &mut Scene, rules: &PlaceRules) {
+    let room_id = (scene.props.first())
+        .filter(|prop| is_present(prop) && scene.layout == Layout::Wide)
+        .and_then(|prop| rules.furniture.get(&prop.asset_id));
+    if let Some(room_id) = room_id.filter(|_| !rules.rooms.contains(&scene.background_id)) {
+        move_scene(scene, room_id, rules);
+    }
+}

@@ -134,3 +134,9 @@ fn an_adjective_sets_the_expression_of_its_noun() {
         Expression::Angry
     );
 }
+
+#[test]
+fn a_thing_that_floats_is_in_the_air() {
+    let scene = stage_page("The cake floated away.");
+    assert_eq!(scene.props[0].placement, Placement::Floating);
+}
