@@ -57,16 +57,8 @@ fn main() -> Result<(), Box<dyn Error>> {
         };
         for (draft, position) in drafts.iter().zip(0..) {
             let book = &draft.book;
-            let mut kinds: Vec<&str> = book
-                .pages
-                .iter()
-                .filter_map(|page| {
-                    page.passage_id
-                        .strip_prefix(&draft.plot_id)?
-                        .split(['/', '-'])
-                        .nth(1)
-                })
-                .filter(|kind| kind.parse::<u8>().is_err())
+            let mut kinds: Vec<&str> = (book.pages.iter())
+                .filter_map(|page| page.passage_id.strip_prefix("script/")?.split('/').next())
                 .collect();
             kinds.dedup();
             println!(

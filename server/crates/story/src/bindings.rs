@@ -136,6 +136,12 @@ impl Bindings {
         self.slots.outfit = slots.outfit.or(self.slots.outfit);
     }
 
+    /// Adds those of `slots` that have no value yet.
+    pub fn add_missing_slots(&mut self, slots: &Slots) {
+        let own_slots = std::mem::replace(&mut self.slots, slots.clone());
+        self.add_slots(&own_slots);
+    }
+
     pub fn with_slots(&self, slots: &Slots) -> Self {
         let mut bindings = self.clone();
         bindings.add_slots(slots);

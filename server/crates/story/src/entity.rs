@@ -117,6 +117,7 @@ impl Entity {
             figure: select_figure(member),
             outfit: member.outfit.unwrap_or_default(),
             character_id: member.character_id.clone(),
+            features: member.features.clone(),
             ..Actor::default()
         });
         entity
@@ -139,6 +140,14 @@ impl Entity {
             reference: name.to_owned(),
             name: name.to_owned(),
             ..self.clone()
+        }
+    }
+
+    /// A child who is called by `name` from the first mention.
+    pub fn create_friend(name: &str) -> Self {
+        Self {
+            introduction: name.to_owned(),
+            ..Self::from_notation("a friend@person-child").with_name(name)
         }
     }
 
@@ -174,6 +183,12 @@ impl Entity {
         let noun = &self.noun;
         let words = format!("{} {} {}", noun.format_bare(), noun.singular, noun.lemma);
         contains_phrase(&pad_words(&words), terms)
+    }
+
+    /// Tells whether the entity has one of `properties` and one of `terms`. An empty list holds.
+    pub fn matches(&self, properties: &[String], terms: &[String]) -> bool {
+        (properties.is_empty() || self.has_any_property(properties))
+            && (terms.is_empty() || self.has_any_term(terms))
     }
 
     /// Tests a property that content can name, as in `[?lead.pet ...]`.

@@ -1,13 +1,14 @@
 //! Plot planner and text realizer.
 //!
 //! `premise` and `storyline` read a prompt as one idea and as a chain of events, `ranking` orders the
-//! plots and threads that could tell it, `planner` binds their slots, `composer` writes the pages,
+//! plots and scripts that could tell it, `planner` binds their slots, `composer` writes the pages,
 //! `validator` checks them, and `writer` keeps the best three books.
 
 mod bindings;
 mod composer;
 mod content;
 mod coverage;
+mod eligibility;
 mod entity;
 mod exclusions;
 mod leveling;
@@ -25,6 +26,7 @@ mod realizer;
 mod scene;
 mod speech;
 mod splitting;
+mod staging;
 mod storyline;
 mod text;
 mod validator;
@@ -61,5 +63,9 @@ pub fn write_books(
     seed: u64,
 ) -> Result<[Book; 3], StoryError> {
     let drafts = write_drafts(input, prompt, recent_passage_ids, seed)?;
-    Ok(drafts.map(|draft| draft.book))
+    let rules = &content::get_content()?.staging;
+    Ok(drafts.map(|mut draft| {
+        staging::stage_book(&mut draft.book, prompt, rules);
+        draft.book
+    }))
 }

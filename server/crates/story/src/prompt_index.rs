@@ -6,7 +6,7 @@ use crayonberry_prompt::{
     Clause, ClauseKind, ClauseLink, Noun, NounClass, ParsedPrompt, Segment, Tense, conjugate_verb,
     create_child,
 };
-use crayonberry_types::{AgeGroup, Pronouns, StoryInput};
+use crayonberry_types::{AgeGroup, DetailLevel, Pronouns, StoryInput};
 
 use crate::{
     content::{Content, Trigger, Vocabulary},
@@ -20,12 +20,16 @@ pub const PREPOSITIONS: [&str; 9] = [
     "with", "in", "on", "at", "to", "from", "into", "under", "for",
 ];
 
+/// Stands for a name, so that a dog called Biscuit does not match "biscuit".
+const NAME_PLACEHOLDER: &str = "name";
+
 pub struct PromptIndex<'a> {
     pub prompt: &'a ParsedPrompt,
     /// The cast, then the objects, then the settings, then the creatures that a cast member wants
     /// to be, then the child if the cast omits the child.
     pub entities: Vec<Entity>,
     pub child_index: usize,
+    pub level: DetailLevel,
     /// The description of a saved character who is the hero.
     pub hero_note: &'a str,
     /// The lower-case words that the prompt and the hero's note can put into a book, without
@@ -84,6 +88,7 @@ impl<'a> PromptIndex<'a> {
             prompt,
             entities,
             child_index,
+            level: DetailLevel::from_age(input.child_age),
             vocabulary: &content.vocabulary,
         };
         let has_term = |term: &String| {
@@ -131,9 +136,19 @@ impl<'a> PromptIndex<'a> {
         clause: &Clause,
         terms: impl IntoIterator<Item = &'t String>,
     ) -> bool {
-        let text = clause.realize(Tense::Present, &mut |index| self.format_mention(index));
-        let words = pad_words(&text) + &pad_words(&clause.action);
+        let words = self.format_clause_words(clause);
         (terms.into_iter()).any(|term| contains_inflected_term(&words, term))
+    }
+
+    /// Returns the clause in the present tense, without names, and its action, as from `pad_words`.
+    pub fn format_clause_words(&self, clause: &Clause) -> String {
+        let text = clause.realize(Tense::Present, &mut |index| match self.entities[index]
+            .has_property("named")
+        {
+            true => NAME_PLACEHOLDER.to_owned(),
+            false => self.format_mention(index),
+        });
+        pad_words(&text) + &pad_words(&clause.action)
     }
 
     /// Returns the entity indexes of the cast, the objects and the settings.

@@ -1,29 +1,29 @@
-//! Ranks the plots and the threads that could tell a prompt.
+//! Ranks the plots and the tellings that are about a prompt.
 
 use rand::RngExt;
 use rand_chacha::ChaCha8Rng;
 
 use crate::{
-    content::{Content, Plot, Structure, Thread},
-    coverage::measure_clause_coverage,
+    content::{Content, Passage, Plot, Structure, Telling},
+    eligibility::PlotCheck,
     premise::{Premise, list_premises},
     prompt_index::PromptIndex,
-    storyline::{Episode, Storyline},
+    storyline::Storyline,
 };
 
 // These compare with, or adjust, the scores of `premise`.
-const EVENT_CHAIN_SCORE: i32 = 108;
-/// For one main event and a minor one.
-const SHORT_CHAIN_SCORE: i32 = 76;
-const SINGLE_EVENT_SCORE: i32 = 52;
-/// For episodes that come from bare nouns.
-const NOUN_CHAIN_SCORE: i32 = 30;
-const GENERAL_EPISODE_PENALTY: i32 = 22;
+const EVENT_SCRIPT_SCORE: i32 = 88;
+/// For a main episode that comes from a bare noun.
+const NOUN_SCRIPT_SCORE: i32 = 64;
+/// For a main episode whose script fits any verb.
+const GENERAL_SCRIPT_SCORE: i32 = 70;
+/// A premise that scores this much less than the best one is about something else.
+const MAX_PREMISE_SCORE_GAP: i32 = 25;
 /// For each precondition of a plot, which was then written for prompts like this one.
 const SPECIFIC_PLOT_BONUS: i32 = 12;
 const TONE_BONUS: i32 = 6;
 const MAX_RANDOM_BONUS: i32 = 8;
-/// The penalty of a recently read plot grows from the first value to the second, newest.
+/// The penalty of a recently read story grows from the first value to the second, newest.
 const REUSE_PENALTY: (i32, i32) = (75, 110);
 
 /// Fifteen books of twelve pages.
@@ -36,7 +36,8 @@ pub enum Source<'a> {
         /// Indexes of the clauses that the plot does not tell, and that the first page states.
         backstory: Vec<usize>,
     },
-    Thread(&'a Thread),
+    /// A telling of the storyline's main episode.
+    Telling(&'a Telling, Structure),
 }
 
 pub struct Candidate<'a> {
@@ -49,14 +50,21 @@ impl Candidate<'_> {
     pub fn get_id(&self) -> &str {
         match self.source {
             Source::Plot { plot, .. } => &plot.id,
-            Source::Thread(thread) => &thread.id,
+            Source::Telling(telling, _) => telling.get_id(),
         }
     }
 
     pub fn get_structure(&self) -> Structure {
         match self.source {
             Source::Plot { plot, .. } => plot.structure,
-            Source::Thread(thread) => thread.structure,
+            Source::Telling(_, structure) => structure,
+        }
+    }
+
+    fn get_first_passage(&self) -> Option<&Passage> {
+        match self.source {
+            Source::Plot { plot, .. } => plot.pages.iter().find(|page| page.requires.is_none()),
+            Source::Telling(telling, _) => Some(&telling.start),
         }
     }
 }
@@ -64,77 +72,91 @@ impl Candidate<'_> {
 /// Returns the best candidate first.
 pub fn rank_candidates<'a>(
     index: &PromptIndex,
-    storyline: &Storyline,
+    storyline: &Storyline<'a>,
     content: &'a Content,
     recent_passage_ids: &[String],
     rng: &mut ChaCha8Rng,
 ) -> Vec<Candidate<'a>> {
-    let mut candidates = Vec::new();
-    let lacks_cue = |slot: &String| {
-        content.cues.contains_key(slot) && !index.cue_flags.contains(&slot.as_str())
-    };
-    for premise in list_premises(index, content) {
-        let coverage = measure_clause_coverage(&premise, storyline, index, content);
-        let is_suitable = |plot: &&Plot| {
-            let has_premise = match premise.get_topic(content) {
-                Some(topic) => plot.topic.as_ref() == Some(&topic.plots),
-                None => plot.premises.contains(&premise.kind),
-            };
-            has_premise && !plot.requires.iter().any(lacks_cue)
-        };
-        for plot in content.plots.iter().filter(is_suitable) {
-            let has_tone = index
-                .prompt
-                .tone
-                .is_some_and(|tone| plot.tones.contains(&tone));
-            let is_general = content
-                .episode_rules
-                .suited_to_general_plots
-                .contains_key(&premise.kind);
-            let specific_count = if is_general { 0 } else { plot.requires.len() };
-            let bonus =
-                SPECIFIC_PLOT_BONUS * specific_count as i32 + TONE_BONUS * i32::from(has_tone);
-            candidates.push(Candidate {
-                score: premise.score + bonus
-                    - coverage.penalty
-                    - compute_reuse_penalty(plot, recent_passage_ids),
-                source: Source::Plot {
-                    plot,
-                    premise,
-                    backstory: coverage.backstory.clone(),
-                },
-            });
-        }
-    }
-    let is_major = |event: &&Episode| !content.episode_rules.get_role(event.kind).is_minor;
-    let thread_score = match (
-        storyline.events.iter().filter(is_major).count()
-            + usize::from(storyline.awakening_index.is_some()),
-        storyline.events.len(),
-    ) {
-        (2.., _) | (_, 3..) => EVENT_CHAIN_SCORE,
-        (_, 2) => SHORT_CHAIN_SCORE,
-        (_, 1) => SINGLE_EVENT_SCORE,
-        _ => NOUN_CHAIN_SCORE,
-    };
-    let is_general = |episode: &&Episode| content.episode_rules.get_role(episode.kind).is_general;
-    let thread_score = thread_score
-        - GENERAL_EPISODE_PENALTY * storyline.episodes.iter().filter(is_general).count() as i32;
-    candidates.extend(content.threads.iter().map(|thread| Candidate {
-        source: Source::Thread(thread),
-        score: thread_score,
-    }));
+    let mut candidates = list_plot_candidates(index, storyline, content);
+    candidates.extend(list_telling_candidates(storyline));
     for candidate in &mut candidates {
-        candidate.score += rng.random_range(0..=MAX_RANDOM_BONUS);
+        candidate.score += rng.random_range(0..=MAX_RANDOM_BONUS)
+            - compute_reuse_penalty(candidate, recent_passage_ids);
     }
     candidates.sort_by_key(|candidate| -candidate.score);
     candidates
 }
 
-fn compute_reuse_penalty(plot: &Plot, recent_passage_ids: &[String]) -> i32 {
-    let is_in_plot = |id: &String| plot.pages.iter().any(|passage| passage.id == *id);
+fn list_plot_candidates<'a>(
+    index: &PromptIndex,
+    storyline: &Storyline,
+    content: &'a Content,
+) -> Vec<Candidate<'a>> {
+    let lacks_cue = |slot: &String| {
+        content.cues.contains_key(slot) && !index.cue_flags.contains(&slot.as_str())
+    };
+    let mut premises = list_premises(index, content);
+    premises.sort_by_key(|premise| -premise.score);
+    let mut candidates = Vec::new();
+    let mut best_score = None;
+    for premise in premises {
+        if best_score.is_some_and(|best: i32| best - premise.score > MAX_PREMISE_SCORE_GAP) {
+            break;
+        }
+        let check = PlotCheck {
+            premise: &premise,
+            storyline,
+            index,
+            content,
+        };
+        let has_premise = |plot: &&Plot| match premise.get_topic(content) {
+            Some(topic) => plot.topic.as_ref() == Some(&topic.plots),
+            None => plot.premises.contains(&premise.kind),
+        };
+        let plots = content.plots.iter().filter(has_premise);
+        for plot in plots.filter(|plot| !plot.requires.iter().any(lacks_cue)) {
+            let Some(backstory) = check.list_backstory(plot) else {
+                continue;
+            };
+            best_score.get_or_insert(premise.score);
+            let has_tone = (index.prompt.tone).is_some_and(|tone| plot.tones.contains(&tone));
+            candidates.push(Candidate {
+                score: premise.score
+                    + SPECIFIC_PLOT_BONUS * plot.requires.len() as i32
+                    + TONE_BONUS * i32::from(has_tone),
+                source: Source::Plot {
+                    plot,
+                    premise,
+                    backstory,
+                },
+            });
+        }
+    }
+    candidates
+}
+
+fn list_telling_candidates<'a>(storyline: &Storyline<'a>) -> impl Iterator<Item = Candidate<'a>> {
+    let episode = storyline.get_main_episode();
+    let score = if episode.clause_indexes.is_empty() {
+        NOUN_SCRIPT_SCORE
+    } else if episode.script.is_general {
+        GENERAL_SCRIPT_SCORE
+    } else {
+        EVENT_SCRIPT_SCORE
+    };
+    episode.script.tellings.iter().filter_map(move |telling| {
+        Some(Candidate {
+            source: Source::Telling(telling, telling.outline.as_ref()?.structure),
+            score,
+        })
+    })
+}
+
+fn compute_reuse_penalty(candidate: &Candidate, recent_passage_ids: &[String]) -> i32 {
     let (oldest_penalty, newest_penalty) = REUSE_PENALTY;
-    let distance = recent_passage_ids.iter().rev().position(is_in_plot);
+    let distance = candidate
+        .get_first_passage()
+        .and_then(|passage| (recent_passage_ids.iter().rev()).position(|id| *id == passage.id));
     distance.map_or(0, |distance| {
         newest_penalty
             - (newest_penalty - oldest_penalty) * distance as i32 / RECENT_PASSAGE_COUNT as i32

@@ -36,7 +36,7 @@ const MAX_SHARED_SEQUENCE_RATIO: f64 = 0.05;
 #[derive(Debug, Clone)]
 pub struct Draft {
     pub book: Book,
-    /// The id of the plot, or of the thread for a book of episodes.
+    /// The id of the plot, or of the main telling of a book of episodes.
     pub plot_id: String,
     pub structure: Structure,
     pub faults: Vec<Fault>,
@@ -47,7 +47,7 @@ pub struct Draft {
 struct Writer<'a> {
     content: &'a Content,
     index: PromptIndex<'a>,
-    storyline: Storyline,
+    storyline: Storyline<'a>,
     exclusions: Exclusions,
     level: DetailLevel,
     recent_passage_ids: &'a [String],
@@ -137,7 +137,7 @@ impl<'a> Writer<'a> {
 
     fn write_best_draft(
         &mut self,
-        candidates: &[Candidate],
+        candidates: &[Candidate<'a>],
         variant: usize,
     ) -> Result<Draft, StoryError> {
         let mut best: Option<(i32, Draft)> = None;
@@ -169,7 +169,7 @@ impl<'a> Writer<'a> {
     }
 
     /// Returns `None` when the candidate's preconditions do not hold.
-    fn write_draft(&mut self, candidate: &Candidate, variant: usize) -> Option<Draft> {
+    fn write_draft(&mut self, candidate: &Candidate<'a>, variant: usize) -> Option<Draft> {
         let (index, content, exclusions) = (&self.index, self.content, &self.exclusions);
         let mut rng = ChaCha8Rng::seed_from_u64(self.rng.random());
         let create_planner = |premise| Planner {
@@ -187,8 +187,16 @@ impl<'a> Writer<'a> {
                 premise,
                 backstory,
             } => create_planner(*premise).plan_plot(plot, backstory),
-            Source::Thread(thread) => create_planner(Premise::new(PremiseKind::Explore, 0, None))
-                .plan_episodes(thread, &self.storyline, self.recent_passage_ids),
+            Source::Telling(telling, _) => {
+                let chosen_pages = self.chosen_books.iter().flat_map(|book| &book.pages);
+                let chosen_ids: Vec<String> =
+                    chosen_pages.map(|page| page.passage_id.clone()).collect();
+                create_planner(Premise::new(PremiseKind::Explore, 0, None)).plan_episodes(
+                    &self.storyline,
+                    telling,
+                    [&chosen_ids, self.recent_passage_ids],
+                )
+            }
         }?;
         let composer = Composer {
             index,
@@ -220,7 +228,7 @@ impl<'a> Writer<'a> {
         }
         let topic = match &candidate.source {
             Source::Plot { premise, .. } => premise.get_topic(content),
-            Source::Thread(_) => None,
+            Source::Telling(..) => None,
         };
         Some(Draft {
             noun_penalty: compute_noun_penalty(&book, index, topic, &idle_indexes),

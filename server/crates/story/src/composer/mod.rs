@@ -1,6 +1,7 @@
 //! Writes one book from a plan.
 
 mod exposition;
+mod padding;
 
 use crayonberry_types::{Book, BookPage, DetailLevel};
 use rand_chacha::ChaCha8Rng;
@@ -18,13 +19,13 @@ use crate::{
     realizer::Realizer,
     scene::{add_mentioned_entities, build_scene},
     storyline::Storyline,
-    text::format_title,
+    text::{capitalize, format_title},
     variation::vary_wording,
 };
 
 pub struct Composer<'a> {
     pub index: &'a PromptIndex<'a>,
-    pub storyline: &'a Storyline,
+    pub storyline: &'a Storyline<'a>,
     pub content: &'a Content,
     pub exclusions: &'a Exclusions,
     pub plan: &'a Plan<'a>,
@@ -48,16 +49,15 @@ impl Composer<'_> {
         let create_realizer = || Realizer::new(&self.content.creatures, rng.clone());
         let mut realizer = create_realizer();
         let mut wording_rng = rng.clone();
-        let mut finish_page = |mut page: BookPage, bindings: &Bindings| {
+        let mut finish_page = |page: &mut BookPage, bindings: &Bindings| {
             let hidden_index = bindings.get_index("goal");
-            add_mentioned_entities(&mut page, bindings, self.index, hidden_index);
+            add_mentioned_entities(page, bindings, self.index, hidden_index);
             page.text = vary_wording(
                 &page.text,
                 bindings,
                 &self.content.vocabulary,
                 &mut wording_rng,
             );
-            page
         };
         let portrait = select_portrait(
             self.index,
@@ -87,12 +87,22 @@ impl Composer<'_> {
         let first_page_index = pages.len();
         for section in &plan.sections {
             let bindings = plan.bindings.with_slots(&section.slots);
+            let section_start = pages.len();
             for passage in &section.passages {
                 let page = match pages.len() == first_page_index {
                     true => self.realize_first_page(passage, &bindings, &mut realizer),
                     false => self.realize_passage(passage, &bindings, &mut realizer),
                 };
-                pages.push(finish_page(page, &bindings));
+                pages.push(page);
+            }
+            if let Some(page) = pages.last_mut().filter(|_| !section.postscript.is_empty()) {
+                let postscript = realizer.introduce_characters(&section.postscript, &bindings);
+                page.text = format!("{} {postscript}", page.text);
+            }
+            for (page_index, passage) in (section_start..).zip(&section.passages) {
+                let page = &mut pages[page_index];
+                self.pad_page(page, page_index, passage, &bindings, &mut realizer);
+                finish_page(page, &bindings);
             }
         }
         self.add_missing_exposition(&mut pages, first_page_index, &mut realizer);
@@ -113,10 +123,11 @@ impl Composer<'_> {
         }
         self.add_closing_words(&mut pages);
         self.create_leveler().fit_pages(&mut pages);
-        let motif = realizer.realize(plan.motif, &plan.bindings);
+        let outline_bindings = plan.bindings.with_slots(&plan.outline_slots);
+        let motif = realizer.realize(plan.motif, &outline_bindings);
         let book = Book {
-            title: format_title(&realizer.realize(plan.title, &plan.bindings)),
-            summary: create_realizer().realize(plan.summary, &plan.bindings),
+            title: format_title(&realizer.realize(plan.title, &outline_bindings)),
+            summary: self.realize_summary(&outline_bindings, create_realizer()),
             cover: plan.cover.clone(),
             pages: paginate(pages, &get_reading_limits(self.level).page_word_count),
         };
@@ -127,11 +138,21 @@ impl Composer<'_> {
         }
     }
 
+    fn realize_summary(&self, bindings: &Bindings, mut realizer: Realizer) -> String {
+        let synopsis = realizer.introduce_characters(&self.plan.synopsis, bindings);
+        let summary = realizer.realize(self.plan.summary, bindings);
+        match synopsis.is_empty() {
+            true => summary,
+            false => format!("{}. {summary}", capitalize(&synopsis)),
+        }
+    }
+
+    /// A telling has an ending of its own.
     fn allows_coda(&self) -> bool {
         let premises_without_coda = &self.content.portraits.premises_without_coda;
         self.plan
             .premise_kind
-            .is_none_or(|kind| !kind.is_concern() && !premises_without_coda.contains(&kind))
+            .is_some_and(|kind| !kind.is_concern() && !premises_without_coda.contains(&kind))
     }
 
     fn create_leveler(&self) -> Leveler<'_> {

@@ -2,7 +2,7 @@
 
 use std::collections::BTreeSet;
 
-use super::{Content, SceneTemplate, get_content};
+use super::{Content, SceneTemplate, Script, get_content};
 use crate::{StoryError, entity::Entity};
 
 /// The phrase slots whose values are background ids.
@@ -18,14 +18,11 @@ pub fn list_artwork_ids() -> Result<ArtworkIds, StoryError> {
     let content = get_content()?;
     let mut ids = ArtworkIds::default();
     for scene in list_scenes(content) {
-        let subjects = scene
-            .items
-            .iter()
-            .flat_map(|item| {
-                (item.held_subject.iter())
-                    .chain(&item.container_subject)
-                    .chain([&item.subject])
-            });
+        let subjects = scene.items.iter().flat_map(|item| {
+            (item.held_subject.iter())
+                .chain(&item.container_subject)
+                .chain([&item.subject])
+        });
         ids.asset_ids.extend(
             subjects
                 .filter_map(|subject| subject.strip_prefix('@'))
@@ -38,6 +35,8 @@ pub fn list_artwork_ids() -> Result<ArtworkIds, StoryError> {
                 .filter(|id| !BACKGROUND_SLOTS.contains(&id.as_str())),
         );
     }
+    (ids.asset_ids).extend(content.staging.list_asset_ids().cloned());
+    (ids.background_ids).extend(content.staging.list_background_ids().cloned());
     let tables = [
         &content.settings,
         &content.creatures,
@@ -52,7 +51,11 @@ pub fn list_artwork_ids() -> Result<ArtworkIds, StoryError> {
         &content.chores,
         &content.contests,
     ];
-    for pack in tables.iter().flat_map(|table| table.packs.values()) {
+    let cases = content.scripts.values().flat_map(|script| &script.cases);
+    let packs = (tables.iter().flat_map(|table| table.packs.values()))
+        .chain(content.topics.iter().map(|topic| &topic.pack))
+        .chain(cases.map(|case| &case.pack));
+    for pack in packs {
         let notations = pack
             .nouns
             .values()
@@ -70,15 +73,9 @@ pub fn list_artwork_ids() -> Result<ArtworkIds, StoryError> {
 
 fn list_scenes(content: &Content) -> impl Iterator<Item = &SceneTemplate> {
     let plot_passages = content.plots.iter().flat_map(|plot| &plot.pages);
-    let thread_passages = content.threads.iter().flat_map(|thread| {
-        let variants = thread.episodes.values().flatten();
-        variants
-            .flat_map(|variant| &variant.pages)
-            .chain(&thread.openings)
-            .chain(&thread.closings)
-    });
+    let script_passages = content.scripts.values().flat_map(Script::list_passages);
     let passages = plot_passages
-        .chain(thread_passages)
+        .chain(script_passages)
         .chain(content.portraits.list_passages());
     passages
         .map(|passage| &passage.scene)
@@ -92,7 +89,7 @@ mod tests {
     use strum::VariantArray;
 
     use super::*;
-    use crate::{Structure, content::EpisodeKind};
+    use crate::Structure;
 
     #[test]
     fn every_plot_structure_has_a_plot() {
@@ -106,15 +103,12 @@ mod tests {
     }
 
     #[test]
-    fn every_thread_tells_every_kind_of_episode() {
-        for thread in &get_content().unwrap().threads {
-            for kind in EpisodeKind::VARIANTS {
-                assert!(
-                    thread.episodes.contains_key(kind),
-                    "{} lacks {kind}",
-                    thread.id
-                );
-            }
+    fn every_script_has_three_tellings_that_differ_in_structure() {
+        let scripts = get_content().unwrap().scripts.values();
+        for script in scripts.filter(|script| !script.is_minor()) {
+            let outlines = script.tellings.iter().flat_map(|telling| &telling.outline);
+            let structures: HashSet<_> = outlines.map(|outline| outline.structure).collect();
+            assert!(structures.len() >= 3, "{}", script.id);
         }
     }
 

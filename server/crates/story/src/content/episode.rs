@@ -1,171 +1,216 @@
-//! Episodes, the threads that join them into a book, and the rules that select them.
+//! The scripts that tell a prompt's events, and the rules that select them.
 
 use std::collections::{BTreeMap, HashMap};
 
 use serde::Deserialize;
-use strum::{Display, VariantArray};
 
-use super::{Passage, PremiseKind, Structure, Template};
+use super::{Pack, Passage, PremiseKind, Structure, Template};
 
-/// What happens in one event of a prompt. Episodes for a prompt's bare nouns follow this order.
-#[derive(
-    Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash, Deserialize, Display, VariantArray,
-)]
+/// Stands for the episode's goal in `Script::task`.
+pub const GOAL_PLACEHOLDER: &str = "GOAL";
+
+/// How an episode fits among the others of a book.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Deserialize)]
 #[serde(rename_all = "kebab-case")]
-#[strum(serialize_all = "kebab-case")]
-pub enum EpisodeKind {
-    Travel,
-    Portal,
-    Explore,
-    Meet,
-    Ride,
-    Discover,
-    Make,
-    Fishing,
-    Play,
-    Deed,
-    Climb,
-    Sneak,
-    Trail,
-    Conceal,
-    Learn,
-    Help,
-    Chase,
-    Alive,
-    Wonder,
-    Lose,
-    Seek,
-    Escape,
-    Catch,
-    Rescue,
-    Escort,
-    Stuck,
-    Free,
-    Stray,
-    Homing,
-    Separate,
-    Reunite,
-    Break,
-    Fix,
-    Remake,
-    Mess,
-    Clean,
-    Storm,
-    Shelter,
-    Fright,
-    Courage,
-    Steal,
-    Amends,
-    Theft,
-    Bargain,
-    Snag,
-    Recover,
-    Confront,
-    Aid,
-    Befriend,
-    Give,
-    Perform,
-    Compete,
-    Triumph,
-    Defeat,
-    Feast,
-    Celebrate,
-    Insight,
-    Return,
-    Rest,
-    /// One page that shows the place of a short story.
-    Arrive,
-    /// One page on which the party tells a short story to someone else.
-    Recount,
-    /// One page that leads up to an occasion, which a trouble then interrupts.
-    Prepare,
-    /// One page on which a stranger or a thing does something.
-    News,
-    /// One page that replaces a longer episode of the party's when the book is full.
-    Brief,
+pub enum ScriptRole {
+    /// It is finished before the next episode starts: baking a cake.
+    Task,
+    /// A trouble can interrupt it, and its first page can stand alone: a picnic.
+    Occasion,
+    /// It needs a solution, which is its own or a later episode's.
+    Trouble,
+    /// It has one page.
+    Minor,
 }
 
-/// A motif and a way of solving problems, with its own telling of every kind of episode.
+/// One kind of event, with several tellings. Lists of script ids describe the next episode.
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
-pub struct Thread {
+pub struct Script {
     #[serde(skip)]
     pub id: String,
-    pub structure: Structure,
-    pub motif: Template,
-    pub title: Template,
-    pub summary: Template,
-    /// Noun slots, as in a pack.
+    pub role: ScriptRole,
+    /// The episode with the highest is told in full.
     #[serde(default)]
-    pub nouns: BTreeMap<String, String>,
-    pub openings: Vec<Passage>,
-    pub closings: Vec<Passage>,
-    pub episodes: HashMap<EpisodeKind, Vec<EpisodeVariant>>,
+    pub stakes: u8,
+    /// The verb phrase for an episode without a usable clause.
+    pub task: String,
+    /// The premise whose packs the episode uses.
+    pub premise: Option<PremiseKind>,
+    /// The premises whose plots tell such an event.
+    #[serde(default)]
+    pub plots: Vec<PremiseKind>,
+    /// The premises whose plots can follow from such an event, once a sentence has stated it.
+    #[serde(default)]
+    pub precedes_plots: Vec<PremiseKind>,
+    /// The id of the setting pack to use when the prompt names no place.
+    pub setting: Option<String>,
+    /// The episodes that become a sentence after the first page, if they need one.
+    #[serde(default)]
+    pub continued_by: Vec<String>,
+    /// The episodes that become a sentence after the result, if they need one.
+    #[serde(default)]
+    pub concluded_by: Vec<String>,
+    /// The episodes that replace a trouble's own solution.
+    #[serde(default)]
+    pub resolved_by: Vec<String>,
+    /// The script fits any verb, and so only the parent's clause says what happens.
+    #[serde(default)]
+    pub is_general: bool,
+    /// A plot conveys the event just by having its place or its vehicle.
+    #[serde(default)]
+    pub is_scenic: bool,
+    /// The event is a lasting fact, which is only stated when other events follow it.
+    #[serde(default)]
+    pub is_standing: bool,
+    /// When it comes from a bare noun, the episode follows the others: a meal, a party.
+    #[serde(default)]
+    pub is_finale: bool,
+    /// The goal is the place where the episode ends.
+    #[serde(default)]
+    pub is_journey: bool,
+    /// The goal is a character, even when the prompt has it as a thing or not at all.
+    #[serde(default)]
+    pub has_character_goal: bool,
+    /// The goal joins the party afterward.
+    #[serde(default)]
+    pub makes_friend: bool,
+    /// The values of the script's own slots. The first case that matches comes before the later ones.
+    #[serde(default)]
+    pub cases: Vec<ScriptCase>,
+    pub tellings: Vec<Telling>,
+}
+
+#[derive(Debug, Deserialize)]
+#[serde(from = "CaseSource")]
+pub struct ScriptCase {
+    /// The episode's clause or goal must have one of these. An empty list always matches.
+    pub words: Vec<String>,
+    pub pack: Pack,
+}
+
+#[derive(Default, Deserialize)]
+#[serde(default, deny_unknown_fields)]
+struct CaseSource {
+    words: Vec<String>,
+    phrases: BTreeMap<String, String>,
+    nouns: BTreeMap<String, String>,
+}
+
+impl From<CaseSource> for ScriptCase {
+    fn from(source: CaseSource) -> Self {
+        let mut pack = Pack::from_nouns(source.nouns);
+        pack.phrases = source.phrases;
+        Self {
+            words: source.words,
+            pack,
+        }
+    }
+}
+
+/// A story of one event. Only the book's main episode has its `setup`, `complication` and `ending`.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Telling {
+    /// Absent for a minor script.
+    pub outline: Option<Outline>,
+    /// The first page of the book, which is true before any of its events.
+    pub setup: Option<Passage>,
+    pub start: Passage,
+    /// In a trouble, the first of these is a failed attempt that can stand alone.
+    #[serde(default)]
+    pub complication: Vec<Passage>,
+    #[serde(default)]
+    pub result: Vec<Passage>,
+    /// The last page of the book, which can follow later events.
+    pub ending: Option<Passage>,
 }
 
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
-pub struct EpisodeVariant {
-    pub pages: Vec<Passage>,
+pub struct Outline {
+    pub structure: Structure,
+    /// Words that the setup and the ending share.
+    pub motif: Template,
+    pub title: Template,
+    /// The sentence of the summary that follows the prompt's own events.
+    pub teaser: Template,
+}
+
+impl Telling {
+    /// Returns the common prefix of the ids of its passages.
+    pub fn get_id(&self) -> &str {
+        let id = &self.start.id;
+        id.rsplit_once('/').map_or(id, |(prefix, _)| prefix)
+    }
+}
+
+impl Script {
+    pub fn is_trouble(&self) -> bool {
+        self.role == ScriptRole::Trouble
+    }
+
+    pub fn is_minor(&self) -> bool {
+        self.role == ScriptRole::Minor
+    }
+
+    pub fn list_passages(&self) -> impl Iterator<Item = &Passage> {
+        self.tellings.iter().flat_map(|telling| {
+            (telling.setup.iter().chain([&telling.start]))
+                .chain(&telling.complication)
+                .chain(&telling.result)
+                .chain(&telling.ending)
+        })
+    }
+
+    pub fn assign_ids(&mut self, id: &str) {
+        id.clone_into(&mut self.id);
+        for (telling, telling_number) in self.tellings.iter_mut().zip(1..) {
+            let passages = (telling.setup.iter_mut().chain([&mut telling.start]))
+                .chain(&mut telling.complication)
+                .chain(&mut telling.result)
+                .chain(&mut telling.ending);
+            for (passage, page_number) in passages.zip(1..) {
+                passage.id = format!("script/{id}-{telling_number}/{page_number}");
+            }
+        }
+    }
 }
 
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
 pub struct EpisodeRules {
-    /// The first rule that matches a clause decides its episode.
+    /// The first rule that matches a clause decides its script.
     pub clauses: Vec<ClauseRule>,
-    /// The episode for a noun that no clause uses, by the first of its properties that is listed.
-    pub nouns: Vec<(String, EpisodeKind)>,
-    pub kinds: HashMap<EpisodeKind, EpisodeRole>,
-    /// The kinds of episode that the whole plots of a premise tell anyway.
-    pub told_by_plots: HashMap<PremiseKind, Vec<EpisodeKind>>,
-    /// For the premises whose plots fit any verb: the kinds of episode that they tell well.
-    pub suited_to_general_plots: HashMap<PremiseKind, Vec<EpisodeKind>>,
-    /// The kinds of episode that one sentence can tell, as the cause of a whole plot.
-    pub causes_of_plots: HashMap<PremiseKind, Vec<EpisodeKind>>,
-    /// The vehicle that each verb implies or that reaches each background, when the prompt has none.
+    /// The first rule that matches a noun that no clause uses decides its script.
+    pub nouns: Vec<NounRule>,
+    pub defaults: DefaultScripts,
+    /// The vehicle that each verb implies, when the prompt has none.
     pub vehicles: HashMap<String, String>,
 }
 
-impl EpisodeRules {
-    pub fn get_role(&self, kind: EpisodeKind) -> &EpisodeRole {
-        static DEFAULT_ROLE: EpisodeRole = EpisodeRole {
-            stakes: 0,
-            is_general: false,
-            is_minor: false,
-            task: None,
-            topic: None,
-            premise: None,
-            remedy: None,
-            resolved_by: Vec::new(),
-        };
-        self.kinds.get(&kind).unwrap_or(&DEFAULT_ROLE)
-    }
-}
-
-/// What a kind of episode does in a book.
+/// The ids of the scripts that the engine adds by itself.
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
-pub struct EpisodeRole {
-    /// The episode with the highest gives the cover, and those with the lowest are shortened first.
-    #[serde(default)]
-    pub stakes: u8,
-    /// Leaving the episode out changes a story little.
-    #[serde(default)]
-    pub is_minor: bool,
-    /// The episode fits any verb, and so says little about this one.
-    #[serde(default)]
-    pub is_general: bool,
-    /// The verb phrase for an episode without a usable clause. `GOAL` stands for its goal.
-    pub task: Option<String>,
-    /// What a title calls an episode that has no goal.
-    pub topic: Option<String>,
-    /// The premise whose packs the episode uses.
-    pub premise: Option<PremiseKind>,
-    /// For a trouble: the episode that is added unless one of `resolved_by` follows.
-    pub remedy: Option<EpisodeKind>,
-    #[serde(default)]
-    pub resolved_by: Vec<EpisodeKind>,
+pub struct DefaultScripts {
+    /// For a prompt without any event or thing.
+    pub empty: String,
+    /// For a calm or a bedtime tone.
+    pub calm: String,
+    /// The one page that replaces an episode when the book is full.
+    pub shortened: String,
+    /// Each minor script with the one that replaces it when a prompt has only minor events.
+    pub promotions: HashMap<String, String>,
+}
+
+impl EpisodeRules {
+    pub fn list_script_ids(&self) -> impl Iterator<Item = &String> {
+        let defaults = &self.defaults;
+        (self.clauses.iter().map(|rule| &rule.script))
+            .chain(self.nouns.iter().map(|rule| &rule.script))
+            .chain([&defaults.empty, &defaults.calm, &defaults.shortened])
+            .chain(defaults.promotions.values())
+    }
 }
 
 #[derive(Debug, Clone, Copy, Default, PartialEq, Eq, Deserialize)]
@@ -175,6 +220,26 @@ pub enum SubjectKind {
     Party,
     Stranger,
     Thing,
+    Any,
+}
+
+/// The clauses that a rule reads.
+#[derive(Debug, Clone, Copy, Default, PartialEq, Eq, Deserialize)]
+#[serde(rename_all = "kebab-case")]
+pub enum Mood {
+    /// An event or a goal that is not negated.
+    #[default]
+    Event,
+    Any,
+    Fear,
+    Liking,
+    Goal,
+    /// A lack or a negated clause.
+    Denial,
+    /// A clause that follows "but".
+    Contrast,
+    /// "Keeps sneezing", "cannot stop sneezing".
+    Repetition,
 }
 
 #[derive(Debug, Clone, Copy, Default, PartialEq, Eq, Deserialize)]
@@ -191,27 +256,40 @@ pub enum GoalSource {
 }
 
 /// An empty list matches every clause.
-#[derive(Debug, Deserialize)]
-#[serde(deny_unknown_fields)]
+#[derive(Debug, Default, Deserialize)]
+#[serde(default, deny_unknown_fields)]
 pub struct ClauseRule {
-    pub episode: EpisodeKind,
-    #[serde(default)]
+    pub script: String,
     pub subject: SubjectKind,
+    pub mood: Mood,
+    /// The rule does not read a clause that comes before the prompt's first event.
+    pub is_sequel: bool,
     /// Verbs, with or without their particle.
-    #[serde(default)]
     pub verbs: Vec<String>,
-    /// Phrases, of which the clause must have one.
-    #[serde(default)]
+    /// Terms, of which the clause must have one.
     pub words: Vec<String>,
+    /// Terms, of which the clause must have none.
+    pub without: Vec<String>,
+    /// Terms, of which the prompt must have one.
+    pub prompt_words: Vec<String>,
     /// Properties, of which the subject must have one.
-    #[serde(default)]
     pub doer: Vec<String>,
     /// Properties, of which the goal must have one.
-    #[serde(default)]
     pub goal: Vec<String>,
-    #[serde(default)]
+    /// Terms, of which the goal must have one.
+    pub goal_words: Vec<String>,
     pub goal_source: GoalSource,
-    /// The rule also reads a state, a lack or a negated clause: "is stuck", "cannot find".
-    #[serde(default)]
-    pub reads_states: bool,
+    /// The rule also matches a clause that has no such goal.
+    pub is_goal_optional: bool,
+}
+
+/// An empty list matches every noun.
+#[derive(Debug, Default, Deserialize)]
+#[serde(default, deny_unknown_fields)]
+pub struct NounRule {
+    pub script: String,
+    /// Properties, of which the noun must have one.
+    pub goal: Vec<String>,
+    /// Terms, of which the noun must have one.
+    pub goal_words: Vec<String>,
 }

@@ -6,6 +6,7 @@ mod pack;
 mod plot;
 mod portrait;
 mod scene_template;
+mod staging;
 mod template;
 mod topic;
 
@@ -14,13 +15,17 @@ use std::{
     sync::LazyLock,
 };
 
+use crayonberry_types::Expression;
 use rust_embed::Embed;
 use serde::{Deserialize, de::DeserializeOwned};
 
 pub use self::{
-    assets::*, episode::*, pack::*, plot::*, portrait::*, scene_template::*, template::*, topic::*,
+    assets::*, episode::*, pack::*, plot::*, portrait::*, scene_template::*, staging::*,
+    template::*, topic::*,
 };
 use crate::StoryError;
+
+const RULES_PATH: &str = "episodes/rules.toml";
 
 #[derive(Embed)]
 #[folder = "content"]
@@ -29,11 +34,12 @@ struct ContentFiles;
 pub struct Content {
     pub plots: Vec<Plot>,
     pub topics: Vec<Topic>,
-    pub threads: Vec<Thread>,
+    pub scripts: BTreeMap<String, Script>,
     pub episode_rules: EpisodeRules,
     pub portraits: Portraits,
     pub connectives: Connectives,
     pub vocabulary: Vocabulary,
+    pub staging: StagingRules,
     pub settings: PackTable,
     pub creatures: PackTable,
     pub crafts: PackTable,
@@ -56,10 +62,25 @@ pub struct Content {
 pub struct Connectives {
     /// The verb phrase of an episode that has neither a usable clause nor a task of its kind.
     pub fallback_task: String,
-    /// What a title calls a book of episodes that has no noun to name.
-    pub fallback_topic: String,
+    /// Names for a child who is the pal of an older reader.
+    pub friend_names: Vec<String>,
+    /// The people whom an older reader's lead meets, in the notation of a pack's nouns.
+    pub neighbors: Vec<String>,
     pub introductions: Introductions,
     pub links: Links,
+    pub padding: HashMap<Expression, Padding>,
+}
+
+/// The words that lengthen a short page, for one mood.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Padding {
+    /// For the simplest level.
+    pub exclamations: Vec<String>,
+    /// Phrases that follow a speech tag.
+    pub manners: Vec<String>,
+    /// Sentences about the slot `actor`.
+    pub reactions: Vec<LeveledText>,
 }
 
 /// Single sentences for a first page. Each book of a run takes a different one.
@@ -78,7 +99,7 @@ pub struct Introductions {
     pub sights: Vec<Template>,
 }
 
-/// The values of an episode's `when` slot, by how it follows the previous episode.
+/// The words that lead into an episode, by how it follows the previous one.
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
 pub struct Links {
@@ -87,6 +108,12 @@ pub struct Links {
     pub next: Vec<String>,
     pub trouble: Vec<String>,
     pub result: Vec<String>,
+    /// For the episode that solves the previous one's trouble.
+    pub remedy: Vec<String>,
+    /// For the episode that a wish or a purpose has announced.
+    pub due: String,
+    /// The words between a subject and the task that it starts: "decided to".
+    pub intents: Vec<String>,
 }
 
 #[derive(Debug, Deserialize)]
@@ -169,14 +196,16 @@ pub fn get_content() -> Result<&'static Content, StoryError> {
 fn load_content() -> Result<Content, StoryError> {
     let mut portraits: Portraits = load_file("portraits.toml")?;
     portraits.assign_passage_ids();
+    let episode_rules = load_file(RULES_PATH)?;
     Ok(Content {
         plots: load_plots()?,
         topics: load_topics()?,
-        threads: load_threads()?,
-        episode_rules: load_file("episodes/rules.toml")?,
+        scripts: load_scripts(&episode_rules)?,
+        episode_rules,
         portraits,
         connectives: load_file("connectives.toml")?,
         vocabulary: load_file("vocabulary.toml")?,
+        staging: load_file("staging.toml")?,
         settings: load_file("packs/settings.toml")?,
         creatures: load_file("packs/creatures.toml")?,
         crafts: load_file("packs/crafts.toml")?,
@@ -215,27 +244,27 @@ fn load_topics() -> Result<Vec<Topic>, StoryError> {
         .collect())
 }
 
-fn load_threads() -> Result<Vec<Thread>, StoryError> {
-    const DIRECTORY: &str = "episodes/threads/";
-    let load_thread = |path: String| {
-        let mut thread: Thread = load_file(&path)?;
-        thread.id = path
-            .trim_start_matches(DIRECTORY)
-            .trim_end_matches(".toml")
-            .to_owned();
-        assign_passage_ids(&mut thread.openings, &format!("{}/opening", thread.id));
-        assign_passage_ids(&mut thread.closings, &format!("{}/closing", thread.id));
-        for (kind, variants) in &mut thread.episodes {
-            for (variant, number) in variants.iter_mut().zip(1..) {
-                assign_passage_ids(
-                    &mut variant.pages,
-                    &format!("{}/{kind}-{number}", thread.id),
-                );
-            }
-        }
-        Ok(thread)
-    };
-    list_files(DIRECTORY).into_iter().map(load_thread).collect()
+fn load_scripts(rules: &EpisodeRules) -> Result<BTreeMap<String, Script>, StoryError> {
+    const DIRECTORY: &str = "episodes/scripts/";
+    let mut scripts = BTreeMap::new();
+    for path in list_files(DIRECTORY) {
+        let mut script: Script = load_file(&path)?;
+        script.assign_ids(path.trim_start_matches(DIRECTORY).trim_end_matches(".toml"));
+        scripts.insert(script.id.clone(), script);
+    }
+    let related_ids = scripts.values().flat_map(|script: &Script| {
+        (script.continued_by.iter().chain(&script.concluded_by)).chain(&script.resolved_by)
+    });
+    let unknown_id = (rules.list_script_ids().chain(related_ids))
+        .find(|id| !scripts.contains_key(*id))
+        .cloned();
+    match unknown_id {
+        Some(id) => Err(create_error(
+            RULES_PATH,
+            format!("no script has the id `{id}`"),
+        )),
+        None => Ok(scripts),
+    }
 }
 
 fn assign_passage_ids(passages: &mut [Passage], prefix: &str) {

@@ -5,7 +5,7 @@ use crayonberry_types::DetailLevel;
 use serde::Deserialize;
 use strum::VariantArray;
 
-use super::{SceneTemplate, Template, parse_layers};
+use super::{LeveledText, SceneTemplate, Template};
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Deserialize, VariantArray)]
 #[serde(rename_all = "kebab-case")]
@@ -127,8 +127,7 @@ pub struct Passage {
     /// A slot without which the page is left out.
     pub requires: Option<String>,
     pub scene: SceneTemplate,
-    /// The simple, medium and detailed texts.
-    texts: [Template; 3],
+    text: LeveledText,
 }
 
 /// A passage has either one layered `text` or a text for each level.
@@ -137,7 +136,7 @@ pub struct Passage {
 struct PassageSource {
     requires: Option<String>,
     scene: SceneTemplate,
-    text: Option<String>,
+    text: Option<LeveledText>,
     simple: Option<Template>,
     medium: Option<Template>,
     detailed: Option<Template>,
@@ -147,27 +146,24 @@ impl TryFrom<PassageSource> for Passage {
     type Error = String;
 
     fn try_from(source: PassageSource) -> Result<Self, String> {
-        let texts = match (source.text, source.simple, source.medium, source.detailed) {
-            (Some(text), None, None, None) => parse_layers(&text)?,
-            (None, Some(simple), Some(medium), Some(detailed)) => [simple, medium, detailed],
+        let text = match (source.text, source.simple, source.medium, source.detailed) {
+            (Some(text), None, None, None) => text,
+            (None, Some(simple), Some(medium), Some(detailed)) => {
+                LeveledText([simple, medium, detailed])
+            }
             _ => return Err("expected either `text` or `simple`, `medium` and `detailed`".into()),
         };
         Ok(Self {
             id: String::new(),
             requires: source.requires,
             scene: source.scene,
-            texts,
+            text,
         })
     }
 }
 
 impl Passage {
     pub fn get_text(&self, level: DetailLevel) -> &Template {
-        let [simple, medium, detailed] = &self.texts;
-        match level {
-            DetailLevel::Simple => simple,
-            DetailLevel::Medium => medium,
-            DetailLevel::Detailed => detailed,
-        }
+        self.text.get(level)
     }
 }

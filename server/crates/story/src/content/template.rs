@@ -2,6 +2,7 @@
 
 use std::{iter::Peekable, str::Chars};
 
+use crayonberry_types::DetailLevel;
 use serde::Deserialize;
 
 #[derive(Debug, Clone, Default, Deserialize)]
@@ -75,9 +76,32 @@ impl TryFrom<String> for Template {
     }
 }
 
-/// Returns the simple, medium and detailed templates of a layered text. Words in `(...)` are left
-/// out of the first, and words in `<...>` out of the first two.
-pub fn parse_layers(source: &str) -> Result<[Template; 3], String> {
+/// The simple, medium and detailed versions of a text. In a layered source, words in `(...)` are
+/// left out of the first, and words in `<...>` out of the first two.
+#[derive(Debug, Clone, Deserialize)]
+#[serde(try_from = "String")]
+pub struct LeveledText(pub [Template; 3]);
+
+impl LeveledText {
+    pub fn get(&self, level: DetailLevel) -> &Template {
+        let [simple, medium, detailed] = &self.0;
+        match level {
+            DetailLevel::Simple => simple,
+            DetailLevel::Medium => medium,
+            DetailLevel::Detailed => detailed,
+        }
+    }
+}
+
+impl TryFrom<String> for LeveledText {
+    type Error = String;
+
+    fn try_from(source: String) -> Result<Self, String> {
+        parse_layers(&source).map(Self)
+    }
+}
+
+fn parse_layers(source: &str) -> Result<[Template; 3], String> {
     let mut texts = [String::new(), String::new(), String::new()];
     // For each open delimiter: the one that closes it, and the first level that has its words.
     let mut layers: Vec<(char, usize)> = Vec::new();

@@ -29,11 +29,15 @@ pub struct Topic {
     pub goal_words: Vec<String>,
     /// The actions of the clauses that the plots tell, beside those that contain one of `words`.
     pub verbs: Vec<String>,
+    /// The plots tell only the events with one of `verbs`, whatever other words a clause has.
+    pub is_verb_required: bool,
     /// The nouns, beside `words`, that the plots tell in other words.
     pub covers: Vec<String>,
     /// The id of the setting pack to use when the prompt names no place.
     pub home: Option<String>,
     pub outfit: Option<Outfit>,
+    /// Without a companion in the prompt, the pal is a child and not a talking animal.
+    pub has_human_pal: bool,
     pub score: i32,
     pub phrases: BTreeMap<String, String>,
     pub nouns: BTreeMap<String, String>,
@@ -53,9 +57,11 @@ impl Default for Topic {
             goal: Vec::new(),
             goal_words: Vec::new(),
             verbs: Vec::new(),
+            is_verb_required: false,
             covers: Vec::new(),
             home: None,
             outfit: None,
+            has_human_pal: false,
             score: DEFAULT_SCORE,
             phrases: BTreeMap::new(),
             nouns: BTreeMap::new(),

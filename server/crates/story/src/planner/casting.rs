@@ -17,6 +17,7 @@ const PROFESSIONAL_TITLES: [&str; 8] =
     ["Doctor", "Dr", "Miss", "Mr", "Mrs", "Ms", "Nurse", "Coach"];
 
 /// Entity indexes of the characters.
+#[derive(Default)]
 pub struct Casting {
     /// The lead first, then the pal when the prompt supplies one.
     pub party: Vec<usize>,

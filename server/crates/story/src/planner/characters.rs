@@ -1,8 +1,8 @@
 //! Completes the cast with the setting's residents, and binds the character slots.
 
 use crayonberry_prompt::Noun;
-use crayonberry_types::{AgeGroup, Outfit};
-use rand::seq::{IndexedRandom, SliceRandom};
+use crayonberry_types::{AgeGroup, DetailLevel, Outfit};
+use rand::seq::{IndexedRandom, IteratorRandom, SliceRandom};
 
 use super::{Planner, casting::Casting};
 use crate::{
@@ -35,6 +35,8 @@ impl Planner<'_> {
         if !can_talk(party.get(1), bindings) {
             let pal_index = if self.premise.kind.is_concern() {
                 bindings.get_index("toy")
+            } else if self.needs_human_pal() {
+                self.add_friend(bindings)
             } else if self.premise.kind == PremiseKind::Sleep && !extras.is_empty() {
                 Some(extras.remove(0))
             } else {
@@ -81,6 +83,47 @@ impl Planner<'_> {
             .collect()
     }
 
+    /// Returns people to meet in place of the residents, when the story is about an older child's
+    /// everyday world.
+    pub(super) fn add_neighbors(
+        &mut self,
+        setting_pack: &Pack,
+        bindings: &mut Bindings,
+    ) -> Vec<usize> {
+        // A place that needs a special outfit, such as the moon, has no passers-by.
+        if !self.is_realistic() || setting_pack.outfit.is_some() {
+            return Vec::new();
+        }
+        let neighbors = self.content.connectives.neighbors.iter();
+        let allowed: Vec<&String> =
+            (neighbors.filter(|notation| !self.exclusions.matches_text(notation))).collect();
+        allowed
+            .sample(&mut self.rng, GUEST_SLOTS.len())
+            .map(|notation| bindings.add_entity(Entity::from_notation(notation)))
+            .collect()
+    }
+
+    /// Tells whether the reader is old enough to find a talking animal babyish, and asked for none.
+    fn is_realistic(&self) -> bool {
+        let cast = &self.index.entities[..self.index.prompt.cast.len()];
+        let is_talker =
+            |member: &Entity| member.has_property("creature") && !member.has_property("pet");
+        self.index.level == DetailLevel::Detailed && !cast.iter().any(is_talker)
+    }
+
+    fn needs_human_pal(&self) -> bool {
+        let topic = self.premise.get_topic(self.content);
+        topic.is_some_and(|topic| topic.has_human_pal)
+            || (self.is_realistic() && self.premise.kind != PremiseKind::Meet)
+    }
+
+    fn add_friend(&mut self, bindings: &mut Bindings) -> Option<usize> {
+        let is_unused = |name: &&String| bindings.entities.iter().all(|other| other.name != **name);
+        let names = self.content.connectives.friend_names.iter();
+        let name = names.filter(is_unused).choose(&mut self.rng)?;
+        Some(bindings.add_entity(Entity::create_friend(name)))
+    }
+
     fn rename_companions(&mut self, party: &[usize], bindings: &mut Bindings) {
         if matches!(self.premise.kind, PremiseKind::Alive | PremiseKind::Meet) {
             return;
@@ -103,9 +146,8 @@ impl Planner<'_> {
             let member = self.index.prompt.cast.get(*index);
             let entity = &mut bindings.entities[*index];
             // A resident, or one of a group whose other members also appear, needs a name.
-            let needs_name = member.map_or(*index != self.index.child_index, |member| {
-                member.is_plural()
-            });
+            let needs_name =
+                member.map_or(!entity.has_property("named"), |member| member.is_plural());
             if self.premise.kind == PremiseKind::Role && member.and_then(get_job).is_some() {
                 // The lead is the story's pirate, so the prompt's is "the old pirate".
                 *entity = entity.create_group_member("old");
@@ -210,6 +252,14 @@ pub fn bind_party(party: &[usize], bindings: &mut Bindings) {
         1
     };
     bindings.bind_optional("buddy", party.get(buddy_position).copied());
+    // `elder` is the grown-up of the party, or else the pal, and `junior` is the other of the two.
+    let is_grownup = |member: &usize| bindings.entities[*member].has_property("grownup");
+    let elder_position = party.iter().position(is_grownup).unwrap_or(1);
+    bindings.bind_optional("elder", party.get(elder_position).copied());
+    bindings.bind_optional(
+        "junior",
+        party.get(usize::from(elder_position == 0)).copied(),
+    );
     let references: Vec<String> = party
         .iter()
         .map(|member| bindings.entities[*member].reference.clone())

@@ -1,6 +1,7 @@
 //! Binds the parent's words for an episode, or plain ones when the parse is not certain.
 
-use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, Tense};
+use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
+use crayonberry_types::DetailLevel;
 
 use super::{
     Planner,
@@ -10,149 +11,185 @@ use super::{
     },
 };
 use crate::{
-    bindings::Bindings,
-    content::EpisodeKind as Kind,
-    premise::list_story_clauses,
+    bindings::{Bindings, PARTY_SLOTS},
+    content::{GOAL_PLACEHOLDER, PremiseKind},
+    readability::get_reading_limits,
     storyline::{Episode, Storyline},
-    text::{capitalize, format_list},
+    text::{capitalize, count_words},
 };
 
-/// The most clauses, or nouns, that a summary lists.
-const SYNOPSIS_CLAUSE_COUNT: usize = 4;
-const GOAL_PLACEHOLDER: &str = "GOAL";
+/// Verbs after which a clause states a lasting fact, which takes no "one day".
+const LASTING_VERBS: [&str; 8] = [
+    "want", "wish", "dream", "hope", "need", "have", "keep", "stop",
+];
 
-impl Planner<'_> {
-    /// Binds `task` and `statement`, and `location` and `fear` when the clause has them.
+impl<'a> Planner<'a> {
+    /// Binds `task`, `statement`, `location`, `when`, and two ways to open the episode: `event`
+    /// ("one day, Mia found a key") and `intent` ("one day, Mia decided to find a key").
     pub(super) fn bind_episode_clauses(
         &self,
-        episode: &Episode,
-        party: &[usize],
+        storyline: &Storyline,
+        position: usize,
+        names_place: bool,
         bindings: &mut Bindings,
     ) {
-        let index = self.index;
+        let (index, episode) = (self.index, &storyline.episodes[position]);
         let clauses: Vec<&Clause> = (episode.clause_indexes.iter())
             .map(|clause_index| &index.prompt.clauses[*clause_index])
             .take_while(|clause| clause.is_well_formed)
             .collect();
-        let lead_index = bindings.get_index("lead");
-        let is_by_lead = |clause: &&&Clause| {
-            clause
-                .list_subject_indexes()
-                .iter()
-                .any(|subject| Some(*subject) == lead_index)
-        };
-        let task = match clauses.first().filter(is_by_lead) {
-            Some(clause) => strip_suffixes(
-                index.format_narrated_task(clause),
-                &list_company_suffixes(index, party, bindings),
-            ),
+        let clause = clauses.first().copied();
+        let own_clause = clause.filter(|clause| {
+            let lead_index = bindings.get_index("lead").unwrap_or_default();
+            clause.list_subject_indexes().contains(&lead_index)
+        });
+        let task = match own_clause {
+            Some(clause) => {
+                let party = PARTY_SLOTS.map(|slot| bindings.get_index(slot));
+                let party: Vec<usize> = party.into_iter().flatten().collect();
+                let company = list_company_suffixes(index, &party, bindings);
+                strip_suffixes(index.format_narrated_task(clause), &company)
+            }
             None => self.format_plain_task(episode, bindings),
         };
-        // An episode fulfills a wish, and does not restate it.
-        let is_wish = clauses
-            .first()
-            .filter(is_by_lead)
-            .is_some_and(|clause| clause.kind == ClauseKind::Goal);
-        let statement = match clauses.is_empty() || is_wish {
-            false => index.format_sentences(&clauses),
-            true => {
-                let subject = bindings
-                    .get_entity("lead")
-                    .map_or("they", |lead| &lead.reference);
-                format!("{subject} {}", conjugate_phrase(&task, |forms| forms.past))
+        let is_alone = own_clause.is_some_and(|clause| {
+            !clause.is_subject_plural && index.format_narrated_task(clause) == task
+        });
+        let subject = match bindings.get_entity("lead") {
+            Some(lead) if is_alone => lead.reference.clone(),
+            _ => "they".to_owned(),
+        };
+        let is_purpose = clause.is_some_and(|clause| clause.link == Some(ClauseLink::Because));
+        let is_due = episode.is_deferred || is_purpose;
+        let statement = match clause {
+            Some(_) if !is_due => index.format_sentences(&clauses),
+            _ => format!("{subject} {}", conjugate_phrase(&task, |forms| forms.past)),
+        };
+        let location = clause.and_then(|clause| find_location(&index.format_complement(clause)));
+        let is_placed = location.is_some() || clause.is_some_and(|c| c.setting_index.is_some());
+        let in_place = (bindings.get_phrase("in_place")).filter(|_| names_place && !is_placed);
+        let link = self.format_link(storyline, position, in_place);
+        let is_lasting = !is_due && clause.is_some_and(is_lasting_fact);
+        let is_contrast = clause.is_some_and(|clause| clause.link == Some(ClauseLink::But));
+        let event = match is_lasting {
+            true if is_contrast => format!("but {statement}"),
+            true => statement.clone(),
+            false => self.join_link(&link, &statement),
+        };
+        let links = &self.content.connectives.links;
+        let intent = match clause {
+            Some(_) if is_lasting || own_clause.is_none() => event.clone(),
+            _ if is_due => self.join_link(&links.due, &format!("it was time to {task}")),
+            _ => {
+                let verb = self.select_variant(&links.intents, position);
+                let intent = self.join_link(&link, &format!("{subject} {verb} {task}"));
+                match self.is_too_long(&intent) {
+                    true => format!("time to {task}"),
+                    false => intent,
+                }
             }
         };
-        if let Some(clause) = clauses.first() {
+        if let Some(location) = location {
+            bindings.bind_phrase("location", location);
+        }
+        if clause.is_some() {
             bindings.bind_flag("is_quoted");
-            let complement = index.format_complement(clause);
-            if let Some(location) = find_location(&complement) {
-                bindings.bind_phrase("location", location);
-            }
         }
-        if clauses.is_empty() || clauses.first().filter(is_by_lead).is_some() {
-            bindings.bind_flag("is_by_lead");
+        for (slot, phrase) in [
+            ("statement", statement),
+            ("event", event),
+            ("intent", intent),
+            ("when", link),
+        ] {
+            bindings.bind_phrase(slot, phrase);
         }
-        bindings.bind_phrase("statement", statement);
         bind_task(&task, bindings);
     }
 
-    fn format_plain_task(&self, episode: &Episode, bindings: &Bindings) -> String {
-        // An episode that was shortened keeps the task of its own kind.
-        let role = self.content.episode_rules.get_role(episode.full_kind);
-        let goal = bindings.get_entity("goal");
-        let skill_task = format_skill_task(bindings)
-            .filter(|_| [Kind::Play, Kind::Perform, Kind::Learn].contains(&episode.full_kind));
-        let goal_words = goal.map(|goal| match episode.is_remedy || goal.actor.is_some() {
-            true => goal.reference.as_str(),
-            false => goal.introduction.as_str(),
-        });
-        let goal_words = match episode.full_kind {
-            Kind::Travel | Kind::Portal if episode.kind != Kind::Prepare => {
-                bindings.get_phrase("place")
-            }
-            _ => goal_words,
-        };
-        let task = role
-            .task
-            .as_deref()
-            .filter(|task| goal_words.is_some() || !task.contains(GOAL_PLACEHOLDER));
-        skill_task
-            .or(task.map(|task| task.replace(GOAL_PLACEHOLDER, goal_words.unwrap_or_default())))
-            .unwrap_or_else(|| self.content.connectives.fallback_task.clone())
+    /// Returns the clauses as sentences that follow a page's own.
+    pub(super) fn format_postscript(&self, clause_indexes: &[usize]) -> String {
+        let clauses = &self.index.prompt.clauses;
+        let clauses: Vec<&Clause> = clause_indexes.iter().map(|i| &clauses[*i]).collect();
+        let text = self.index.format_sentences(&clauses);
+        match clauses.first().map(|clause| clause.link) {
+            None => String::new(),
+            Some(Some(ClauseLink::But)) => format!("But {text}."),
+            Some(Some(ClauseLink::So)) => format!("So {text}."),
+            Some(_) if is_lasting_fact(clauses[0]) => format!("{}.", capitalize(&text)),
+            Some(_) => format!("Then {text}."),
+        }
     }
 
-    /// "Biscuit chases a squirrel and gets lost", or "Mia has a day with a crab and a kite".
-    pub(super) fn format_synopsis(&self, storyline: &Storyline, bindings: &Bindings) -> String {
-        let index = self.index;
-        let clauses = list_story_clauses(index.prompt).filter(|clause| clause.is_well_formed);
-        let mut synopsis = String::new();
-        let mut previous: Option<&Clause> = None;
-        for (position, clause) in clauses.take(SYNOPSIS_CLAUSE_COUNT).enumerate() {
-            let (subject, predicate) = index.format_parts(clause, Tense::Present);
-            let conjunction = clause
-                .link
-                .and_then(ClauseLink::get_conjunction)
-                .unwrap_or("and");
-            let is_dependent = clause
-                .link
-                .is_some_and(|link| link.is_dependent() || link == ClauseLink::Because);
-            let is_same_subject =
-                previous.is_some_and(|previous| previous.subject == clause.subject);
-            synopsis = match position % 2 {
-                _ if position == 0 => format!("{subject} {predicate}"),
-                _ if is_same_subject
-                    && clause.link == Some(ClauseLink::Because)
-                    && clause.verb.base == "want" =>
-                {
-                    format!("{synopsis} to {}", index.format_narrated_task(clause))
-                }
-                _ if is_dependent => format!("{synopsis} {conjunction} {subject} {predicate}"),
-                1 if is_same_subject => format!("{synopsis} {conjunction} {predicate}"),
-                1 => format!("{synopsis}, {conjunction} {subject} {predicate}"),
-                _ => format!(
-                    "{synopsis}. {} {subject} {predicate}",
-                    capitalize(
-                        conjunction
-                            .strip_prefix("and")
-                            .map_or(conjunction, |_| "then")
-                    )
-                ),
-            };
-            previous = Some(clause);
+    /// Returns the words that lead into an episode, which a subject follows.
+    fn format_link(
+        &self,
+        storyline: &Storyline,
+        position: usize,
+        in_place: Option<&str>,
+    ) -> String {
+        let (links, episode) = (
+            &self.content.connectives.links,
+            &storyline.episodes[position],
+        );
+        let clause_link = self.get_clause().and_then(|clause| clause.link);
+        let alternatives = match clause_link {
+            _ if position == 0 && self.is_night() => &links.first_at_night,
+            _ if position == 0 => &links.first,
+            Some(ClauseLink::So) => &links.result,
+            _ if storyline.episodes[position - 1].is_resolved_later => &links.remedy,
+            _ if episode.script.is_trouble() => &links.trouble,
+            _ => &links.next,
+        };
+        let link = self.select_variant(alternatives, position);
+        match in_place.filter(|_| self.index.level != DetailLevel::Simple) {
+            Some(in_place) if position == 0 => {
+                format!("{} {in_place},", link.trim_end_matches(','))
+            }
+            Some(in_place) => format!("{}, {in_place},", link.trim_end_matches(',')),
+            None => link.to_owned(),
         }
-        if !synopsis.is_empty() {
-            return synopsis;
-        }
-        let goal_indexes = storyline
-            .episodes
-            .iter()
-            .filter(|episode| !episode.is_remedy)
-            .filter_map(|episode| episode.goal_index);
-        let goals: Vec<String> = goal_indexes
-            .take(SYNOPSIS_CLAUSE_COUNT)
-            .map(|goal_index| bindings.entities[goal_index].introduction.clone())
-            .collect();
-        let party = bindings.get_phrase("party").unwrap_or_default();
-        format!("{party} have an adventure with {}", format_list(&goals))
     }
+
+    /// Leaves out the link when the sentence would be too long with it, or says "night" itself.
+    fn join_link(&self, link: &str, statement: &str) -> String {
+        let sentence = format!("{link} {statement}");
+        match self.is_too_long(&sentence) || (link.contains("night") && statement.contains("night"))
+        {
+            true => statement.to_owned(),
+            false => sentence,
+        }
+    }
+
+    fn is_too_long(&self, sentence: &str) -> bool {
+        count_words(sentence) > get_reading_limits(self.index.level).max_sentence_word_count
+    }
+
+    fn select_variant(&self, alternatives: &'a [String], position: usize) -> &'a str {
+        &alternatives[(self.variant + position) % alternatives.len()]
+    }
+
+    fn format_plain_task(&self, episode: &Episode, bindings: &Bindings) -> String {
+        let script = episode.script;
+        let is_skill = matches!(
+            script.premise,
+            Some(PremiseKind::Sport | PremiseKind::Perform | PremiseKind::Learn)
+        );
+        let goal_words = match bindings.get_entity("goal") {
+            _ if script.is_journey => bindings.get_phrase("place"),
+            Some(goal) if goal.actor.is_some() => Some(goal.reference.as_str()),
+            goal => goal.map(|goal| goal.introduction.as_str()),
+        };
+        (format_skill_task(bindings).filter(|_| is_skill))
+            .or_else(|| Some(script.task.replace(GOAL_PLACEHOLDER, goal_words?)))
+            .or_else(|| (!script.task.contains(GOAL_PLACEHOLDER)).then(|| script.task.clone()))
+            .unwrap_or_else(|| self.content.connectives.fallback_task.clone())
+    }
+}
+
+fn is_lasting_fact(clause: &Clause) -> bool {
+    let is_possession = clause.verb.base == "have" && clause.kind == ClauseKind::Event;
+    !matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal)
+        || clause.is_negated
+        || clause.is_ability
+        || (LASTING_VERBS.contains(&clause.verb.base.as_str()) && !is_possession)
 }

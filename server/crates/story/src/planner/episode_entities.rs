@@ -1,190 +1,115 @@
 //! Gives the characters and things of an episode their slots.
 
-use crayonberry_types::Weather;
-
 use super::{Planner, characters::bind_party, episodes::Progress};
-use crate::{
-    bindings::Bindings,
-    content::EpisodeKind as Kind,
-    entity::Entity,
-    storyline::{Episode, Storyline},
-};
-
-const DEFAULT_WEATHER: &str = "the rain@cloud-with-rain";
+use crate::{bindings::Bindings, content::PremiseKind, entity::Entity, storyline::Episode};
 
 impl Planner<'_> {
+    /// Binds the party with the doer as its lead, `other` to a character whom the clause names,
+    /// and `stranger` to that one or to a resident.
     pub(super) fn bind_episode_cast(
         &self,
         episode: &Episode,
-        storyline: &Storyline,
         progress: &mut Progress,
         bindings: &mut Bindings,
     ) {
-        let mut party = progress.party.clone();
-        if let Some(position) = party
-            .iter()
-            .position(|member| Some(*member) == episode.doer_index)
-        {
-            party[..=position].rotate_right(1);
+        let script = episode.script;
+        if script.has_character_goal {
+            let goal_index = (bindings.get_index("goal"))
+                .or(progress.stranger_index)
+                .or(bindings.get_index("third"));
+            if let Some(goal_index) = goal_index {
+                bindings.entities[goal_index] = bindings.entities[goal_index]
+                    .clone()
+                    .into_character()
+                    .with_pack_properties(&self.content.creatures);
+                bindings.bind_index("goal", goal_index);
+            }
         }
-        if episode.kind == Kind::Separate {
-            progress.guide_index = storyline.guide_index.or(bindings.get_index("critter"));
-            progress.party.clone_from(&party);
-        }
-        bindings.bind_optional("guide", progress.guide_index);
-        match (episode.kind, progress.guide_index) {
-            (Kind::Reunite, _) => progress.guide_index = None,
-            (Kind::Separate, _) | (_, None) => {}
-            (_, Some(guide_index)) => party = vec![progress.party[0], guide_index],
-        }
-        let is_other = |cast_index: &usize| {
-            Some(*cast_index) != episode.goal_index && Some(cast_index) != party.first()
-        };
-        let mut others = self
-            .get_clause()
-            .into_iter()
-            .flat_map(|clause| clause.cast_indexes.iter().copied())
-            .filter(is_other);
-        let stranger_index = others
-            .clone()
-            .find(|cast_index| !party.contains(cast_index));
-        if episode.kind == Kind::Give {
-            // A delivery to a place is for someone who lives there.
-            let resident_index = self
-                .get_clause()
-                .and_then(|clause| clause.setting_index)
-                .and(bindings.get_index("first"));
-            bindings.bind_optional(
-                "recipient",
-                stranger_index
-                    .or(resident_index)
-                    .or(others.next())
-                    .or(party.last().copied()),
-            );
-        }
-        if let Some(theft) = stranger_index
-            .or(bindings.get_index("critter"))
-            .zip(episode.goal_index)
-            .filter(|_| episode.kind == Kind::Theft)
-        {
-            progress.theft = Some(theft);
-        }
-        if let Some((thief_index, loot_index)) = progress.theft {
-            bindings.bind_index("culprit", thief_index);
-            bindings.bind_index("loot", loot_index);
-        }
-        let culprit_index = progress
-            .stranger_index
-            .filter(|_| episode.kind == Kind::Remake);
-        bindings.bind_optional("other", stranger_index.or(culprit_index));
-        let goal_character = episode
-            .goal_index
-            .filter(|goal| bindings.entities[*goal].has_property("character"));
-        let earlier_index = progress
-            .stranger_index
-            .filter(|_| episode.kind != Kind::Break);
-        progress.stranger_index = goal_character.or(stranger_index).or(earlier_index);
-        party.retain(|member| {
-            Some(*member) != episode.goal_index || progress.party[..2].contains(member)
-        });
+        let goal_index = bindings.get_index("goal");
+        let mut party = move_to_front(&progress.party, episode.doer_index);
+        party.retain(|member| Some(*member) != goal_index || progress.party[..2].contains(member));
         bind_party(&party, bindings);
-        let makes_friend = [
-            Kind::Meet,
-            Kind::Befriend,
-            Kind::Alive,
-            Kind::Rescue,
-            Kind::Help,
-        ]
-        .contains(&episode.kind);
-        if let Some(friend_index) = episode
-            .goal_index
-            .filter(|goal| makes_friend && !progress.party.contains(goal))
+        let mut others = (self.get_clause().into_iter())
+            .flat_map(|clause| clause.cast_indexes.iter().copied())
+            .filter(|cast_index| Some(*cast_index) != goal_index && *cast_index != party[0]);
+        let other_index = (others.clone().find(|other| !party.contains(other))).or(episode
+            .stranger_index
+            .filter(|other| !party.contains(other)));
+        bindings.bind_optional("other", other_index);
+        let stranger_index = other_index.or(bindings.get_index("first"));
+        bindings.bind_optional("stranger", stranger_index);
+        bindings.bind_optional(
+            "recipient",
+            other_index.or(others.next_back()).or(stranger_index),
+        );
+        let goal_character = goal_index.filter(|goal| bindings.entities[*goal].actor.is_some());
+        progress.stranger_index = goal_character.or(other_index).or(progress.stranger_index);
+        if let Some(friend_index) =
+            goal_character.filter(|goal| script.makes_friend && !progress.party.contains(goal))
         {
-            bindings.entities[friend_index] =
-                bindings.entities[friend_index].clone().into_character();
             progress.party.insert(2, friend_index);
         }
     }
 
+    /// Binds the clause's things other than the goal, and `earlier_thing` to the previous goal.
     pub(super) fn bind_episode_things(
         &self,
         episode: &Episode,
         progress: &mut Progress,
         bindings: &mut Bindings,
     ) {
-        let mentions: Vec<usize> = self
-            .get_clause()
-            .into_iter()
-            .flat_map(|clause| self.index.list_mentions(clause))
+        let index = self.index;
+        let mentions: Vec<usize> = (self.get_clause().into_iter())
+            .flat_map(|clause| index.list_mentions(clause))
             .collect();
-        let find_thing = |properties: &[&str]| {
-            mentions.iter().copied().find(|mention| {
-                Some(*mention) != episode.goal_index
-                    && self.index.entities[*mention].has_any_property(properties)
+        let find_thing = |indexes: &[usize], properties: &[&str]| {
+            indexes.iter().copied().find(|entity_index| {
+                Some(*entity_index) != episode.goal_index
+                    && index.entities[*entity_index].has_any_property(properties)
             })
         };
-        let is_sequel =
-            episode.is_remedy || [Kind::Stuck, Kind::Free, Kind::Aid].contains(&episode.kind);
-        progress.target_index = find_thing(&[
-            "portable", "vehicle", "thing", "nature", "material", "pastime",
-        ])
-        .or(progress.target_index.filter(|_| is_sequel));
-        bindings.bind_optional("target", progress.target_index);
-        if episode.kind == Kind::Climb {
-            progress.target_index = episode.goal_index.or(progress.target_index);
-        }
-        bindings.bind_optional("stuff", find_thing(&["material"]));
-        bindings.bind_optional("snack", find_thing(&["food"]));
+        let target_properties = ["portable", "vehicle", "thing", "nature", "material"];
+        bindings.bind_optional("target", find_thing(&mentions, &target_properties));
+        bindings.bind_optional("stuff", find_thing(&mentions, &["material"]));
+        let object_indexes: Vec<usize> = index.list_object_indexes().collect();
+        bindings.bind_optional("snack", find_thing(&mentions, &["food"]));
+        bindings.bind_optional("weather", find_thing(&mentions, &["weather"]));
+        bindings.bind_optional("extra", find_thing(&object_indexes, &["portable"]));
+        bindings.bind_optional("earlier_thing", progress.thing_index);
         let goal_with = |property| {
-            episode.goal_index.filter(|goal| {
-                self.index
-                    .entities
-                    .get(*goal)
-                    .is_some_and(|entity| entity.has_property(property))
-            })
+            (episode.goal_index).filter(|goal| index.entities[*goal].has_property(property))
         };
-        bindings.bind_optional("weather", find_thing(&["weather"]).or(goal_with("weather")));
-        if [Kind::Storm, Kind::Shelter].contains(&episode.kind) && !bindings.is_bound("weather") {
-            let mut objects = self
-                .index
-                .list_object_indexes()
-                .map(|index| &self.index.entities[index]);
-            let rain = Entity {
-                weather: Some(Weather::Rain),
-                ..Entity::from_notation(DEFAULT_WEATHER)
-            };
-            bindings.bind_entity(
-                "weather",
-                objects
-                    .find(|entity| entity.has_property("weather"))
-                    .cloned()
-                    .unwrap_or(rain),
-            );
-        }
-        let mount_index = episode.goal_index.filter(|_| episode.kind == Kind::Ride);
-        progress.vehicle_index = (mount_index
-            .or(goal_with("vehicle"))
-            .or(find_thing(&["vehicle"])))
-        .or(progress.vehicle_index)
-        .or(self.find_vehicle().filter(|_| {
-            episode.kind == Kind::Travel
-                && (episode.clause_indexes.is_empty() || progress.previous_kind.is_some())
-        }));
+        bindings.bind_optional("weather", goal_with("weather"));
+        progress.thing_index = goal_with("concrete").or(progress.thing_index);
+        let is_ridden = episode.script.premise == Some(PremiseKind::Ride);
         let vehicles = &self.content.episode_rules.vehicles;
-        let by_verb = self
-            .get_clause()
-            .and_then(|clause| vehicles.get(&clause.action));
-        let is_swimming = self.find_habitat_pack(&progress.party).is_some();
-        let by_place = bindings
-            .get_phrase("background")
-            .and_then(|background| vehicles.get(background));
-        let needed_vehicle =
-            by_verb.or(by_place.filter(|_| episode.kind == Kind::Travel && !is_swimming));
-        if let Some(notation) = needed_vehicle.filter(|_| progress.vehicle_index.is_none()) {
-            progress.vehicle_index = Some(bindings.add_entity(Entity::from_notation(notation)));
-        }
+        let implied_vehicle = (self.get_clause()).and_then(|clause| vehicles.get(&clause.action));
+        progress.vehicle_index = (episode.goal_index.filter(|_| is_ridden))
+            .or(goal_with("vehicle"))
+            .or(find_thing(&mentions, &["vehicle"]))
+            .or(progress.vehicle_index)
+            .or(find_thing(&object_indexes, &["vehicle"]).filter(|_| episode.script.is_journey))
+            .or_else(|| Some(bindings.add_entity(Entity::from_notation(implied_vehicle?))));
+        bindings.bind_optional("vehicle", progress.vehicle_index);
+    }
+
+    /// Binds the pack of the prompt's vehicle, or of the one that the script supplies.
+    pub(super) fn bind_episode_vehicle(&self, progress: &mut Progress, bindings: &mut Bindings) {
+        progress.vehicle_index = bindings.get_index("vehicle");
         if let Some(vehicle_index) = progress.vehicle_index {
             self.bind_vehicle(vehicle_index, bindings);
         }
     }
+}
+
+/// Returns `party` with `member_index` first, if it is a member.
+pub(super) fn move_to_front(party: &[usize], member_index: Option<usize>) -> Vec<usize> {
+    let mut party = party.to_vec();
+    if let Some(position) = party
+        .iter()
+        .position(|member| Some(*member) == member_index)
+    {
+        party[..=position].rotate_right(1);
+    }
+    party
 }

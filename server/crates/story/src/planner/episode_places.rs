@@ -4,167 +4,143 @@ use super::{
     Planner,
     casting::Casting,
     characters::{bind_guests, bind_party},
+    episode_entities::move_to_front,
     episodes::Progress,
 };
 use crate::{
     bindings::{Bindings, Slots},
-    content::{EpisodeKind as Kind, Pack, PremiseKind},
+    content::{Pack, PremiseKind},
     premise::Premise,
     storyline::{Episode, Storyline},
 };
 
-/// The setting of the first page when the story starts by leaving home.
+/// The setting of the first pages when the story leaves home later.
 const HOME_SETTING_ID: &str = "garden";
-const FISHING_SETTING_ID: &str = "pond";
 
-impl Planner<'_> {
+impl<'a> Planner<'a> {
     /// Binds the party, and returns the place where the story opens.
     pub(super) fn start_progress(
         &mut self,
         storyline: &Storyline,
-        first_episode: &Episode,
         bindings: &mut Bindings,
     ) -> Progress {
         let book_slots = bindings.take_slots();
-        let is_goal = |entity_index: &usize| {
-            storyline
-                .episodes
-                .iter()
-                .any(|episode| episode.goal_index == Some(*entity_index))
+        let (episodes, main_episode) = (&storyline.episodes, storyline.get_main_episode());
+        let first_journey = episodes.iter().find(|episode| episode.script.is_journey);
+        // A place is where the story opens, unless the party goes there or a later clause has it.
+        let is_opening_place = |entity_index: &usize| {
+            let is_later_place = |episode: &Episode| {
+                episode.script.is_journey
+                    && (episode.goal_index == Some(*entity_index)
+                        || self.find_clause_setting(episode) == Some(*entity_index))
+            };
+            !self.index.entities[*entity_index].has_property("home")
+                && !episodes.iter().any(is_later_place)
+                && (episodes[0].script.setting.is_none()
+                    || self.find_clause_setting(&episodes[0]) == Some(*entity_index)
+                    || !(episodes.iter())
+                        .any(|episode| self.find_clause_setting(episode) == Some(*entity_index)))
         };
-        let is_destination = |entity_index: &usize| {
-            let trails = storyline
-                .episodes
-                .iter()
-                .filter(|episode| episode.kind == Kind::Trail);
-            let mut clauses = trails
-                .flat_map(|trail| &trail.clause_indexes)
-                .map(|clause_index| &self.index.prompt.clauses[*clause_index]);
-            is_goal(entity_index)
-                || clauses.any(|clause| {
-                    self.index
-                        .list_mentions(clause)
-                        .any(|mention| mention == *entity_index)
-                })
-        };
-        let starts_by_leaving = first_episode.full_kind == Kind::Travel;
-        let setting_index = (self.index.list_setting_indexes()).find(|entity_index| {
-            !starts_by_leaving
-                && !is_destination(entity_index)
-                && !self.index.entities[*entity_index].has_property("home")
-        });
-        self.premise = self.create_premise(first_episode);
-        let casting = Casting {
-            party: storyline.party.clone(),
-            guests: Vec::new(),
-        };
-        let guests = (1..self.index.prompt.cast.len()).collect();
+        let setting_index = self.index.list_setting_indexes().find(is_opening_place);
+        self.premise = self.create_premise(&episodes[0]);
         let everyone = Casting {
             party: storyline.party.clone(),
-            guests,
+            guests: (1..self.index.prompt.cast.len()).collect(),
         };
-        let has_later_journey = storyline
-            .episodes
-            .iter()
-            .any(|episode| episode.kind == Kind::Travel);
         let habitat_pack = self.find_habitat_pack(&storyline.party);
+        let settings = &self.content.settings;
         let setting_pack = match setting_index {
             Some(entity_index) => {
                 self.bind_location(entity_index, habitat_pack.is_some(), bindings)
             }
-            None if storyline
-                .episodes
-                .iter()
-                .any(|episode| episode.kind == Kind::Fishing) =>
-            {
-                self.content.settings.find_or_default(&[FISHING_SETTING_ID])
-            }
-            None if has_later_journey => {
-                habitat_pack.unwrap_or(self.content.settings.find_or_default(&[HOME_SETTING_ID]))
-            }
             None => habitat_pack
+                .or(first_journey
+                    .filter(|_| {
+                        episodes[0].script.is_journey || episodes[0].script.setting.is_none()
+                    })
+                    .and_then(|_| settings.find(&[HOME_SETTING_ID])))
+                .or(self.find_script_setting(&episodes[0]))
+                .or(self.find_script_setting(main_episode))
                 .unwrap_or_else(|| self.infer_setting(&self.select_packs(&everyone).relevant)),
         };
         self.bind_setting_pack(setting_pack, bindings);
         self.premise = Premise::new(PremiseKind::Explore, 0, None);
+        let casting = Casting {
+            guests: Vec::new(),
+            ..everyone
+        };
         let party = self.bind_characters(casting, setting_pack, bindings);
+        bind_guests(self.add_neighbors(setting_pack, bindings), bindings);
+        // The first page is about whoever acts in the main episode.
+        let opening_party = move_to_front(&party, main_episode.doer_index);
+        bind_party(&opening_party, bindings);
         let place = bindings.take_slots();
         bindings.add_slots(&book_slots);
-        bind_party(&party, bindings);
+        bind_party(&opening_party, bindings);
         Progress {
             place,
             setting_index,
             party,
-            guide_index: None,
             vehicle_index: None,
-            theft: None,
             stranger_index: None,
-            target_index: None,
-            previous_kind: None,
+            thing_index: None,
         }
     }
 
-    /// Changes the place when the episode travels, or when its clause names another.
+    /// Changes the place when the episode travels, when its clause names another, or when its
+    /// script needs another and the prompt has none. Returns whether it did.
     pub(super) fn move_to_place(
         &mut self,
         episode: &Episode,
         progress: &mut Progress,
         bindings: &mut Bindings,
-    ) {
-        // Shrinking changes what a place is like.
-        let action_pack = self
-            .get_clause()
-            .and_then(|clause| self.content.settings.find(&[&clause.action]));
-        if let Some(setting_pack) = action_pack.filter(|_| episode.kind == Kind::Wonder) {
-            progress.place = self.bind_new_place(setting_pack, bindings);
-            return;
-        }
-        // Whoever goes to see dinosaurs arrives where dinosaurs live.
-        let host = self.get_goal().filter(|_| {
-            episode.kind == Kind::Meet
-                && self.index.prompt.settings.is_empty()
-                && self
-                    .get_clause()
-                    .is_some_and(|clause| clause.verb.base != clause.action)
-        });
-        let home_id = host.and_then(|host| {
-            self.content
-                .creatures
-                .find(&host.list_pack_keys())?
-                .home
-                .as_ref()
-        });
-        if let Some(setting_pack) = home_id.and_then(|id| self.content.settings.find(&[id])) {
-            progress.place = self.bind_new_place(setting_pack, bindings);
-            return;
-        }
-        if episode.kind == Kind::Prepare {
-            return;
-        }
-        let is_journey = [Kind::Travel, Kind::Portal].contains(&episode.full_kind);
-        let clause_setting = (self.get_clause().and_then(|clause| clause.setting_index))
-            .map(|position| self.index.list_setting_indexes().start + position)
-            .filter(|entity_index| {
-                Some(*entity_index) != episode.goal_index && episode.kind != Kind::Escape
-            });
-        let destination = episode.goal_index.filter(|_| is_journey).or(clause_setting);
-        let Some(entity_index) = destination.filter(|entity_index| {
-            Some(*entity_index) != progress.setting_index
-                && !self.index.entities[*entity_index].has_property("home")
-        }) else {
-            return;
-        };
+    ) -> bool {
         let has_sea_creature = self.find_habitat_pack(&progress.party).is_some();
-        let setting_pack = self.bind_location(entity_index, has_sea_creature, bindings);
+        let is_place = |entity_index: &usize| {
+            !self.index.entities[*entity_index].has_any_property(&["home", "character", "portable"])
+        };
+        let goal_index = episode.goal_index;
+        let destination = (goal_index.filter(|_| episode.script.is_journey))
+            .filter(is_place)
+            .or(self
+                .find_clause_setting(episode)
+                .filter(|place| Some(*place) != goal_index))
+            .filter(is_place);
+        let setting_pack = match destination {
+            Some(entity_index) if Some(entity_index) == progress.setting_index => return false,
+            Some(entity_index) => self.bind_location(entity_index, has_sea_creature, bindings),
+            None => {
+                let is_free = progress.setting_index.is_none() && !has_sea_creature;
+                let is_elsewhere = |pack: &&Pack| {
+                    pack.phrases.get("background").map(String::as_str)
+                        != progress.place.get_phrase("background")
+                };
+                match self.find_script_setting(episode).filter(is_elsewhere) {
+                    Some(pack) if episode.script.is_journey => pack,
+                    Some(pack) if is_free && !episode.script.is_trouble() => pack,
+                    _ => return false,
+                }
+            }
+        };
         progress.place = self.bind_new_place(setting_pack, bindings);
-        progress.setting_index = Some(entity_index);
-        bindings.bind_flag("has_moved");
+        progress.setting_index = destination;
+        true
+    }
+
+    fn find_clause_setting(&self, episode: &Episode) -> Option<usize> {
+        let position = episode.get_clause(self.index)?.setting_index?;
+        Some(self.index.list_setting_indexes().start + position)
+    }
+
+    fn find_script_setting(&self, episode: &Episode) -> Option<&'a Pack> {
+        let setting_id = episode.script.setting.as_ref()?;
+        self.content.settings.find(&[setting_id])
     }
 
     fn bind_new_place(&mut self, setting_pack: &Pack, bindings: &mut Bindings) -> Slots {
         self.bind_setting_pack(setting_pack, bindings);
-        let residents = self.add_residents(setting_pack, bindings);
-        bind_guests(residents, bindings);
+        bind_guests(self.add_residents(setting_pack, bindings), bindings);
+        bind_guests(self.add_neighbors(setting_pack, bindings), bindings);
         bindings.take_slots()
     }
 }

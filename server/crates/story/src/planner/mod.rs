@@ -10,6 +10,7 @@ mod nouns;
 mod packs;
 mod selection;
 mod setting;
+mod synopsis;
 mod task;
 
 use crayonberry_prompt::{Clause, Noun, NounClass};
@@ -63,21 +64,20 @@ impl<'a> Planner<'a> {
             return None;
         }
         let is_present = |passage: &&Passage| passage.requires.as_ref().is_none_or(is_bound);
-        let section = Section {
-            passages: plot.pages.iter().filter(is_present).collect(),
-            slots: Slots::default(),
-        };
+        let passages = plot.pages.iter().filter(is_present).collect();
         Some(Plan {
             id: &plot.id,
             structure: plot.structure,
             premise_kind: Some(self.premise.kind),
             title: &plot.title,
+            synopsis: String::new(),
             summary: &plot.summary,
             motif: &plot.motif,
+            outline_slots: Slots::default(),
             cover: build_scene(&plot.cover, &bindings, &self.exclusions.asset_ids),
             backstory: backstory.to_vec(),
             bindings,
-            sections: vec![section],
+            sections: vec![Section::new(passages, Slots::default())],
         })
     }
 

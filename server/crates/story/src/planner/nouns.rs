@@ -29,7 +29,12 @@ impl Planner<'_> {
         let is_snack =
             |noun: &Noun| noun.class == NounClass::Food && (noun.is_plural || noun.is_mass);
         let is_stuff = |noun: &Noun| noun.class == NounClass::Material;
-        let is_place = |noun: &Noun| matches!(noun.class, NounClass::Place | NounClass::Building);
+        let is_place = |noun: &Noun| match noun.class {
+            NounClass::Place | NounClass::Building => true,
+            // One can ride to a rainbow.
+            NounClass::Nature => self.premise.kind == PremiseKind::Ride && !noun.is_mass,
+            _ => false,
+        };
         let is_weather = |noun: &Noun| {
             noun.weather
                 .is_some_and(|weather| weather != Weather::Clear)

@@ -1,157 +1,129 @@
-//! Selects a thread's pages for a storyline, and fits their number to a book.
-
-use std::ops::RangeInclusive;
+//! Selects the pages of a storyline's episodes, and fits their number to a book.
 
 use crate::{
-    content::{EpisodeKind as Kind, EpisodeRules, EpisodeVariant, Passage, Thread},
-    prompt_index::PromptIndex,
+    content::{Passage, Script, ScriptRole, Telling},
     storyline::{Episode, Storyline},
 };
 
-/// The pages between a book's opening and its closing.
-const EPISODE_PAGE_COUNT: RangeInclusive<usize> = 6..=9;
-/// The episodes that lengthen a short storyline, in the order in which they are added.
-const PADDING_KINDS: [Kind; 6] = [
-    Kind::Arrive,
-    Kind::Prepare,
-    Kind::Recount,
-    Kind::Return,
-    Kind::Explore,
-    Kind::Feast,
-];
-const HOMECOMING_KINDS: [Kind; 4] = [Kind::Homing, Kind::Reunite, Kind::Return, Kind::Rest];
-/// The episodes that a party decides on, and so can get ready for.
-const VOLUNTARY_KINDS: [Kind; 9] = [
-    Kind::Travel,
-    Kind::Ride,
-    Kind::Make,
-    Kind::Fishing,
-    Kind::Play,
-    Kind::Give,
-    Kind::Perform,
-    Kind::Compete,
-    Kind::Celebrate,
-];
+/// One page stays free for a passage that overflows.
+const MAX_PAGE_COUNT: usize = 11;
 
-pub struct SelectedEpisode<'a> {
-    pub episode: Episode,
-    pub pages: &'a [Passage],
+/// How much of its telling an episode gets.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+enum Extent {
+    /// One page of another script states the event.
+    Statement,
+    Start,
+    /// The start and a failed attempt, for a trouble that the next episode solves.
+    Open,
+    /// The start and the result.
+    Short,
+    Full,
 }
 
-/// Returns `None` when the storyline has no episode.
-pub fn select_episodes<'a>(
-    index: &PromptIndex,
-    rules: &EpisodeRules,
-    thread: &'a Thread,
-    storyline: &Storyline,
-    recent_passage_ids: &[String],
-    variant: usize,
-) -> Option<Vec<SelectedEpisode<'a>>> {
-    let list_variants = |kind: Kind| thread.episodes.get(&kind).map_or(&[][..], Vec::as_slice);
-    let count_pages = |episodes: &[Episode]| -> usize {
-        let variants = episodes
-            .iter()
-            .filter_map(|episode| list_variants(episode.kind).first());
-        variants.map(|variant| variant.pages.len()).sum()
-    };
-    let mut episodes = storyline.episodes.clone();
-    episodes.first()?;
-    for position in 0..episodes.len() {
-        let kind = episodes[position].kind;
-        let earlier_count = episodes[..position]
-            .iter()
-            .filter(|other| other.kind == kind)
-            .count();
-        if earlier_count >= list_variants(kind).len() {
-            episodes[position].kind = get_short_kind(&episodes[position]);
-        }
-    }
-    while count_pages(&episodes) > *EPISODE_PAGE_COUNT.end() {
-        let is_shortenable = |position: &usize| {
-            let episode = &episodes[*position];
-            !episode.is_remedy
-                && count_pages(std::slice::from_ref(episode)) > 1
-                && ![Kind::Separate, Kind::Reunite, Kind::Free].contains(&episode.kind)
+/// Consecutive pages of one episode.
+pub struct Segment<'a> {
+    /// The position of the episode in the storyline.
+    pub position: usize,
+    pub pages: Vec<&'a Passage>,
+    /// Indexes of the clauses that are printed after the last of `pages`.
+    pub postscript: Vec<usize>,
+}
+
+pub struct Selector<'a, 's> {
+    pub storyline: &'s Storyline<'a>,
+    pub main_telling: &'a Telling,
+    /// The script of `Extent::Statement`.
+    pub shortened_script: &'a Script,
+    /// The pages of the run's other books, and then those that the child has read.
+    pub avoided_ids: [&'s [String]; 2],
+    pub variant: usize,
+}
+
+impl<'a> Selector<'a, '_> {
+    /// Returns the pages between the main telling's setup and its ending. `other_page_count` is the
+    /// number of the book's remaining pages.
+    pub fn select_segments(&self, other_page_count: usize) -> Vec<Segment<'a>> {
+        let episodes = &self.storyline.episodes;
+        let get_extent = |(position, episode): (usize, &Episode)| match episode.is_resolved_later {
+            true => Extent::Open,
+            false if position == self.storyline.main_position => Extent::Full,
+            false => Extent::Short,
         };
-        let get_stakes = |position: &usize| rules.get_role(episodes[*position].kind).stakes;
-        match (0..episodes.len())
-            .filter(is_shortenable)
-            .min_by_key(get_stakes)
-        {
-            Some(position) => episodes[position].kind = get_short_kind(&episodes[position]),
-            None => {
-                let position = (0..episodes.len()).min_by_key(get_stakes)?;
-                episodes.remove(position);
+        let mut extents: Vec<Extent> = episodes.iter().enumerate().map(get_extent).collect();
+        let mut positions: Vec<usize> = (0..episodes.len()).collect();
+        positions.sort_by_key(|position| episodes[*position].script.stakes);
+        for position in positions {
+            let segments = self.list_segments(&extents);
+            let page_count: usize = segments.iter().map(|segment| segment.pages.len()).sum();
+            if page_count + other_page_count <= MAX_PAGE_COUNT {
+                return segments;
+            }
+            extents[position] = match (extents[position], episodes[position].script.role) {
+                (Extent::Short, ScriptRole::Task) => Extent::Statement,
+                (Extent::Short, ScriptRole::Occasion) | (Extent::Open, _) => Extent::Start,
+                (extent, _) => extent,
+            };
+        }
+        self.list_segments(&extents)
+    }
+
+    fn list_segments(&self, extents: &[Extent]) -> Vec<Segment<'a>> {
+        let episodes = &self.storyline.episodes;
+        let mut segments: Vec<Segment> = Vec::new();
+        // The result of an occasion that a trouble has interrupted.
+        let mut postponed = None;
+        for (position, (episode, extent)) in episodes.iter().zip(extents).enumerate() {
+            let telling = match extent {
+                Extent::Full => self.main_telling,
+                Extent::Statement => self.select_telling(self.shortened_script, &segments),
+                _ => self.select_telling(episode.script, &segments),
+            };
+            let rest: Vec<&Passage> = match extent {
+                Extent::Statement | Extent::Start => Vec::new(),
+                Extent::Open => telling.complication.iter().take(1).collect(),
+                Extent::Short => telling.result.iter().collect(),
+                Extent::Full => telling.complication.iter().chain(&telling.result).collect(),
+            };
+            let mut start = Segment {
+                position,
+                pages: vec![&telling.start],
+                postscript: episode.continuation.clone(),
+            };
+            if rest.is_empty() {
+                start.postscript.extend(&episode.conclusion);
+            }
+            segments.push(start);
+            let rest = (!rest.is_empty()).then(|| Segment {
+                position,
+                pages: rest,
+                postscript: episode.conclusion.clone(),
+            });
+            let next_trouble = (episodes.get(position + 1)).filter(|next| next.script.is_trouble());
+            match next_trouble {
+                // When another episode solves the trouble, the plan has changed.
+                Some(trouble)
+                    if episode.script.role == ScriptRole::Occasion && *extent == Extent::Short =>
+                {
+                    postponed = rest.filter(|_| !trouble.is_resolved_later);
+                }
+                _ => segments.extend(rest.into_iter().chain(postponed.take())),
             }
         }
+        segments
     }
-    // A saved hero has a page of introduction and, unless it is a child, a coda.
-    let portrait_page_count = usize::from(index.child_index != 0)
-        * (1 + usize::from(!index.entities[0].has_any_property(&["child", "baby"])));
-    let min_page_count = EPISODE_PAGE_COUNT.start() - portrait_page_count;
-    for kind in PADDING_KINDS {
-        if count_pages(&episodes) < min_page_count {
-            add_padding(&mut episodes, kind);
-        }
-    }
-    let mut selected: Vec<SelectedEpisode> = Vec::new();
-    for episode in episodes {
-        let variants = list_variants(episode.kind);
-        let rank = |candidate: &&EpisodeVariant| {
-            let id = &candidate.pages[0].id;
+
+    fn select_telling(&self, script: &'a Script, segments: &[Segment]) -> &'a Telling {
+        let rank = |telling: &&Telling| {
+            let id = &telling.start.id;
+            let mut pages = segments.iter().flat_map(|segment| &segment.pages);
             (
-                selected.iter().any(|other| other.pages[0].id == *id),
-                recent_passage_ids.contains(id),
+                *id == self.main_telling.start.id || pages.any(|page| page.id == *id),
+                self.avoided_ids.map(|ids| ids.contains(id)),
             )
         };
-        let pages = &variants
-            .iter()
-            .cycle()
-            .skip(variant)
-            .take(variants.len())
-            .min_by_key(rank)?
-            .pages;
-        selected.push(SelectedEpisode { episode, pages });
-    }
-    Some(selected)
-}
-
-/// Adds an episode of `kind` where it belongs, unless the storyline has no use for one.
-fn add_padding(episodes: &mut Vec<Episode>, kind: Kind) {
-    let find_position = |kinds: &[Kind]| {
-        episodes
-            .iter()
-            .position(|episode| kinds.contains(&episode.kind))
-    };
-    let journey_position = find_position(&[Kind::Travel, Kind::Portal, Kind::Trail]);
-    let ending_position = find_position(&[Kind::Return, Kind::Rest]).unwrap_or(episodes.len());
-    let position = match kind {
-        _ if find_position(&[kind]).is_some() => None,
-        Kind::Arrive => {
-            (journey_position.is_none() && find_position(&[Kind::Explore]).is_none()).then_some(0)
-        }
-        Kind::Prepare => find_position(&VOLUNTARY_KINDS).filter(|position| *position == 0),
-        Kind::Return => find_position(&HOMECOMING_KINDS)
-            .is_none()
-            .then_some(ending_position),
-        Kind::Explore => journey_position.map(|position| position + 1),
-        _ => Some(ending_position),
-    };
-    if let Some(position) = position {
-        let episode = match kind {
-            Kind::Prepare => Episode {
-                kind,
-                ..episodes[position].clone()
-            },
-            _ => Episode::new(kind, None),
-        };
-        episodes.insert(position, episode);
-    }
-}
-
-fn get_short_kind(episode: &Episode) -> Kind {
-    match episode.doer_index {
-        None if !episode.clause_indexes.is_empty() => Kind::News,
-        _ => Kind::Brief,
+        let tellings = &script.tellings;
+        let rotation = (tellings.iter().cycle().skip(self.variant)).take(tellings.len());
+        rotation.min_by_key(rank).unwrap_or(self.main_telling)
     }
 }

@@ -131,10 +131,14 @@ impl<'a> Planner<'a> {
         let topic = self.premise.get_topic(self.content);
         keys.extend(topic.and_then(|topic| topic.home.as_deref()));
         if !self.premise.kind.is_concern() {
+            // A bathtub that is sailed is not in the bathroom.
+            let vehicle = self
+                .find_vehicle()
+                .map(|index| &self.index.entities[index].noun);
             let nouns = prompt
                 .objects
                 .iter()
-                .filter(|noun| noun.class != NounClass::Building);
+                .filter(|noun| noun.class != NounClass::Building && Some(*noun) != vehicle);
             // "A school choir" is at school.
             keys.extend(nouns.flat_map(|noun| {
                 noun.modifiers

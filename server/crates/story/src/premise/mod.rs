@@ -26,6 +26,7 @@ use crate::{
 
 // A plot's rank starts from the score of its premise.
 const CONCERN_SCORE: i32 = 1000;
+const FICTIONAL_CONCERN_SCORE: i32 = 140;
 const URGENT_CLAUSE_SCORE: i32 = 115;
 const CLAUSE_SCORE: i32 = 105;
 const GENERAL_CLAUSE_SCORE: i32 = 92;
@@ -194,7 +195,16 @@ pub fn get_job(member: &CastMember) -> Option<&Noun> {
 
 fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
     let prompt = index.prompt;
-    let concern = prompt.concern.as_ref()?;
+    let Some(concern) = &prompt.concern else {
+        // A creature's own worry has the same plots, with the child as its pal.
+        let concern = prompt.fictional_concern.as_ref()?;
+        let premise = Premise::new(
+            PremiseKind::Concern(concern.kind),
+            FICTIONAL_CONCERN_SCORE,
+            None,
+        );
+        return Some(premise.with_subject(concern.cast_index?));
+    };
     let is_candidate = |cast_index: &usize| {
         let is_saved_hero = *cast_index == 0
             && prompt.cast[0].kind != CastKind::Person

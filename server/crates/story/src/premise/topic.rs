@@ -24,7 +24,11 @@ pub fn list_topic_premises(index: &PromptIndex, content: &Content) -> Vec<Premis
 
 /// Tells whether the plots of `topic` tell `clause`.
 pub fn is_told_by_topic(clause: &Clause, topic: &Topic, index: &PromptIndex) -> bool {
-    topic.verbs.contains(&clause.action) || has_topic_word(clause, topic, index)
+    let has_verb = topic.verbs.contains(&clause.action);
+    match topic.is_verb_required {
+        true => has_verb && !matches!(clause.kind, ClauseKind::Fear | ClauseKind::Lack),
+        false => has_verb || has_topic_word(clause, topic, index),
+    }
 }
 
 /// Returns the entity that `topic.company` asks for, other than the premise's subject and goal.

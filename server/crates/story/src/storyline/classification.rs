@@ -1,178 +1,155 @@
 //! Applies the clause rules of `episodes/rules.toml`.
 
-use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
+use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, Tense};
 
-use super::{Episode, party::is_bare_help};
+use super::Episode;
 use crate::{
-    content::{ClauseRule, EpisodeKind, EpisodeRules, GoalSource, SubjectKind},
+    content::{ClauseRule, Content, GoalSource, Mood, SubjectKind},
     prompt_index::{PREPOSITIONS, PromptIndex},
+    text::contains_inflected_term,
 };
 
-const HABIT_ADVERBS: [&str; 4] = ["always", "often", "usually", "sometimes"];
+struct Classifier<'a> {
+    clause: &'a Clause,
+    index: &'a PromptIndex<'a>,
+    party: &'a [usize],
+    subject_kind: SubjectKind,
+    subject_index: Option<usize>,
+    object_index: Option<usize>,
+    /// The clause in the present tense and its action, as from `pad_words`.
+    padded_words: String,
+}
 
-/// Returns `None` for a standing fact. `is_opening` is true until the prompt's first event.
-pub fn classify_clause(
+/// Returns `None` for a standing fact. `is_sequel` is true after the prompt's first event.
+pub fn classify_clause<'c>(
     clause: &Clause,
     index: &PromptIndex,
     party: &[usize],
-    rules: &EpisodeRules,
-    is_opening: bool,
-) -> Option<Episode> {
-    let subject_indexes = clause.list_subject_indexes();
-    let doer_index = party
-        .iter()
-        .copied()
-        .find(|member| subject_indexes.contains(member));
-    let subject_kind = match doer_index {
-        Some(_) => SubjectKind::Party,
-        None if subject_indexes.is_empty() => SubjectKind::Thing,
-        None => SubjectKind::Stranger,
-    };
-    let create_episode = |kind, goal_index| Episode {
-        doer_index,
-        ..Episode::new(kind, goal_index)
-    };
-    if clause.kind == ClauseKind::Fear && subject_kind == SubjectKind::Party {
-        let feared_index = index
-            .list_mentions(clause)
-            .find(|mention| !party.contains(mention));
-        return Some(create_episode(EpisodeKind::Fright, feared_index));
-    }
+    content: &'c Content,
+    is_sequel: bool,
+) -> Option<Episode<'c>> {
     let is_costume = clause.link == Some(ClauseLink::Relative) && clause.action == "wear";
-    let is_job = clause.action == "become"
-        && doer_index.is_some_and(|doer| {
-            index
-                .prompt
-                .cast
-                .get(doer)
-                .is_some_and(|member| member.role.is_some())
-        });
     let is_history = clause.verb.base == "use"
         && index.has_clause_phrase(clause, &["uses to", "use to", "used to"]);
-    let is_habit = clause
-        .adverb
-        .as_deref()
-        .is_some_and(|adverb| HABIT_ADVERBS.contains(&adverb))
-        && clause.link != Some(ClauseLink::But);
-    if is_history || is_habit || is_bare_help(clause) || (is_opening && (is_costume || is_job)) {
+    if is_history || (is_costume && !is_sequel) {
         return None;
     }
-    // "Keeps popping the balloons" is a standing trouble, and not one event.
-    if clause.verb.base == "keep" && clause.link == Some(ClauseLink::But) {
-        return Some(create_episode(EpisodeKind::Snag, None));
-    }
-    let is_event =
-        matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal) && !clause.is_negated;
-    let apply_rule = |rule: &ClauseRule| {
-        let subject_index = doer_index.or(index.find_subject(clause));
-        let is_match = rule.subject == subject_kind
-            && (is_event || rule.reads_states)
-            && (rule.verbs.is_empty()
-                || rule.verbs.iter().any(|verb| {
-                    has_verb(clause, verb)
-                        || (is_passive(clause)
-                            && !rule.words.is_empty()
-                            && clause.verb.base == *verb)
-                }))
-            && (rule.words.is_empty() || index.has_clause_phrase(clause, &rule.words))
-            && (rule.doer.is_empty()
-                || subject_index
-                    .is_some_and(|subject| index.entities[subject].has_any_property(&rule.doer)));
-        if !is_match {
-            return None;
-        }
-        if rule.goal.is_empty() {
-            return Some(create_episode(rule.episode, None));
-        }
-        let goal_index = find_goal(clause, rule, index, party)?;
-        Some(match rule.goal_source {
-            GoalSource::PartyMember => Episode {
-                doer_index: Some(goal_index),
-                ..Episode::new(rule.episode, None)
-            },
-            _ => create_episode(rule.episode, Some(goal_index)),
-        })
+    let subject_indexes = clause.list_subject_indexes();
+    let doer_index = (party.iter().copied()).find(|member| subject_indexes.contains(member));
+    let classifier = Classifier {
+        clause,
+        index,
+        party,
+        subject_kind: match doer_index {
+            Some(_) => SubjectKind::Party,
+            None if subject_indexes.is_empty() => SubjectKind::Thing,
+            None => SubjectKind::Stranger,
+        },
+        subject_index: doer_index.or(index.find_subject(clause)),
+        object_index: index.find_direct_object(clause),
+        padded_words: index.format_clause_words(clause),
     };
-    rules.clauses.iter().find_map(apply_rule).or_else(|| {
-        if clause.kind == ClauseKind::Lack
-            && clause.is_ability
-            && is_opening
-            && doer_index.is_some()
-        {
-            return Some(create_episode(EpisodeKind::Learn, None));
-        }
-        let is_trouble = clause.is_negated
-            || matches!(clause.kind, ClauseKind::Lack | ClauseKind::Fear)
-            || clause.link == Some(ClauseLink::But);
-        let kind = match subject_kind {
-            // These episodes only have the parent's words to tell.
-            _ if !clause.is_well_formed => return None,
-            _ if !is_event && is_opening => return None,
-            _ if is_trouble && !(is_event && subject_kind == SubjectKind::Party) => {
-                EpisodeKind::Snag
-            }
-            SubjectKind::Party if clause.kind == ClauseKind::Goal && clause.action == "be" => {
-                EpisodeKind::Learn
-            }
-            SubjectKind::Party if clause.kind == ClauseKind::Goal && !index.is_activity(clause) => {
+    let rules = content.episode_rules.clauses.iter();
+    rules
+        .filter(|rule| (is_sequel || !rule.is_sequel) && classifier.matches_rule(rule))
+        .find_map(|rule| {
+            let script = content.scripts.get(&rule.script)?;
+            let needs_goal = !rule.goal.is_empty() || !rule.goal_words.is_empty();
+            let goal_index = classifier.find_goal(rule).filter(|_| needs_goal);
+            // A general script only has the parent's words to tell.
+            if (needs_goal && goal_index.is_none() && !rule.is_goal_optional)
+                || (script.is_general && !clause.is_well_formed)
+            {
                 return None;
             }
-            SubjectKind::Party if is_event && is_passive(clause) => EpisodeKind::Snag,
-            SubjectKind::Thing
-                if is_opening
-                    && index
-                        .find_subject(clause)
-                        .is_some_and(|subject| index.list_object_indexes().contains(&subject)) =>
-            {
-                EpisodeKind::Wonder
-            }
-            SubjectKind::Thing if is_opening => return None,
-            SubjectKind::Party if is_event && !index.is_activity(clause) => EpisodeKind::Brief,
-            SubjectKind::Party if is_event => EpisodeKind::Deed,
-            SubjectKind::Party => return None,
-            _ => EpisodeKind::News,
+            Some(match rule.goal_source {
+                GoalSource::PartyMember => Episode {
+                    doer_index: goal_index,
+                    ..Episode::new(script, None)
+                },
+                _ => Episode {
+                    doer_index,
+                    ..Episode::new(script, goal_index)
+                },
+            })
+        })
+}
+
+impl Classifier<'_> {
+    fn matches_rule(&self, rule: &ClauseRule) -> bool {
+        let (clause, index) = (self.clause, self.index);
+        let has_term = |term: &String| contains_inflected_term(&self.padded_words, term);
+        let has_verb = |verb: &String| {
+            has_action(clause, verb) || (!rule.words.is_empty() && clause.verb.base == *verb)
         };
-        let subject_index = index
-            .find_subject(clause)
-            .filter(|subject| !party.contains(subject));
-        Some(create_episode(kind, subject_index))
-    })
+        let is_doer = |subject: usize| index.entities[subject].has_any_property(&rule.doer);
+        [SubjectKind::Any, self.subject_kind].contains(&rule.subject)
+            && self.has_mood(rule.mood)
+            && (rule.verbs.is_empty() || rule.verbs.iter().any(has_verb))
+            && (rule.words.is_empty() || rule.words.iter().any(has_term))
+            && !rule.without.iter().any(has_term)
+            && (rule.doer.is_empty() || self.subject_index.is_some_and(is_doer))
+            && (rule.prompt_words.is_empty()
+                || (rule.prompt_words.iter()).any(|term| index.has_subject_term(term)))
+    }
+
+    fn has_mood(&self, mood: Mood) -> bool {
+        let clause = self.clause;
+        match mood {
+            Mood::Event => {
+                matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal)
+                    && !clause.is_negated
+                    && !is_passive(clause)
+            }
+            Mood::Any => true,
+            Mood::Fear => clause.kind == ClauseKind::Fear,
+            Mood::Liking => clause.kind == ClauseKind::Liking && !clause.is_negated,
+            Mood::Goal => clause.kind == ClauseKind::Goal && !clause.is_negated,
+            Mood::Denial => clause.is_negated || clause.kind == ClauseKind::Lack,
+            Mood::Contrast => clause.link == Some(ClauseLink::But),
+            Mood::Repetition => match clause.verb.base.as_str() {
+                "keep" => clause.action != "keep",
+                "stop" => clause.is_negated,
+                _ => clause.adverb.as_deref() == Some("always"),
+            },
+        }
+    }
+
+    fn find_goal(&self, rule: &ClauseRule) -> Option<usize> {
+        let (clause, index, party) = (self.clause, self.index, self.party);
+        let objects = self.object_index.into_iter();
+        let mentions = objects.clone().chain(index.list_mentions(clause));
+        let is_outside =
+            |mention: &usize| !party.contains(mention) && Some(*mention) != self.subject_index;
+        let candidates: Vec<usize> = match rule.goal_source {
+            GoalSource::Subject => self.subject_index.into_iter().collect(),
+            GoalSource::PartyMember => objects.filter(|object| party.contains(object)).collect(),
+            // In "draws Zog a hat", the first object is the one who receives.
+            GoalSource::Object
+                if objects.clone().any(|object| party.contains(&object))
+                    && !index.has_clause_phrase(clause, &PREPOSITIONS) =>
+            {
+                mentions.filter(is_outside).collect()
+            }
+            GoalSource::Object => objects.filter(is_outside).collect(),
+            GoalSource::Mention => mentions.filter(is_outside).collect(),
+        };
+        candidates
+            .into_iter()
+            .find(|candidate| index.entities[*candidate].matches(&rule.goal, &rule.goal_words))
+    }
 }
 
 /// "blow" matches the action "blow away", and "blow away" matches only that.
-fn has_verb(clause: &Clause, verb: &str) -> bool {
+fn has_action(clause: &Clause, verb: &str) -> bool {
     let rest = clause.action.strip_prefix(verb);
     rest.is_some_and(|rest| rest.is_empty() || rest.starts_with(' '))
 }
 
-/// "Gets trapped" has the action "trap", which the subject does not do.
+/// "Gets trapped" has the action "trap", which the subject does not do. "Gets to ride" is active.
 fn is_passive(clause: &Clause) -> bool {
-    ["get", "be"].contains(&clause.verb.base.as_str()) && clause.action != clause.verb.base
-}
-
-fn find_goal(
-    clause: &Clause,
-    rule: &ClauseRule,
-    index: &PromptIndex,
-    party: &[usize],
-) -> Option<usize> {
-    let subject_index = index.find_subject(clause);
-    let objects = index.find_direct_object(clause).into_iter();
-    let mentions = objects.clone().chain(index.list_mentions(clause));
-    let is_outside = |mention: &usize| !party.contains(mention) && Some(*mention) != subject_index;
-    let mut candidates: Vec<usize> = match rule.goal_source {
-        GoalSource::Subject => subject_index.into_iter().collect(),
-        GoalSource::PartyMember => objects.filter(|object| party.contains(object)).collect(),
-        // In "draws Zog a hat", the first object is the one who receives.
-        GoalSource::Object
-            if objects.clone().any(|object| party.contains(&object))
-                && !index.has_clause_phrase(clause, &PREPOSITIONS) =>
-        {
-            mentions.filter(is_outside).collect()
-        }
-        GoalSource::Object => objects.filter(is_outside).collect(),
-        GoalSource::Mention => mentions.filter(is_outside).collect(),
-    };
-    candidates.retain(|candidate| index.entities[*candidate].has_any_property(&rule.goal));
-    candidates.first().copied()
+    let predicate = clause.realize_predicate(Tense::Past, &mut |_| String::new());
+    ["get", "be"].contains(&clause.verb.base.as_str())
+        && !has_action(clause, &clause.verb.base)
+        && predicate.split(' ').nth(1) != Some("to")
 }

@@ -6,123 +6,120 @@ mod party;
 
 use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
 
-use self::{classification::classify_clause, completion::complete_storyline, party::select_party};
+use self::{
+    classification::classify_clause,
+    completion::complete_storyline,
+    party::{is_bare_help, select_party},
+};
 use crate::{
-    content::{Content, EpisodeKind},
+    content::{Content, Script},
     prompt_index::PromptIndex,
 };
 
-/// Verbs that state a wish, which the story can only fulfill later.
-const WISH_VERBS: [&str; 4] = ["want", "wish", "dream", "hope"];
+const AWAKENING_SCRIPT_ID: &str = "alive";
 
 #[derive(Debug, Clone)]
-pub struct Episode {
-    pub kind: EpisodeKind,
-    /// The kind that the episode had before it was shortened to one page.
-    pub full_kind: EpisodeKind,
+pub struct Episode<'a> {
+    pub script: &'a Script,
     /// The clause that the episode tells, then the clauses that depend on it.
     pub clause_indexes: Vec<usize>,
-    /// The member of the party who acts, when it is not the lead.
+    /// The member of the party who acts.
     pub doer_index: Option<usize>,
     pub goal_index: Option<usize>,
-    /// The episode resolves an earlier one, whose goal the reader already knows.
-    pub is_remedy: bool,
+    /// A character from a later clause that the episode tells too.
+    pub stranger_index: Option<usize>,
+    /// Later clauses that are printed after the episode's first page.
+    pub continuation: Vec<usize>,
+    /// Later clauses that are printed after its result.
+    pub conclusion: Vec<usize>,
+    /// The next episode solves this one's trouble.
+    pub is_resolved_later: bool,
+    /// The first page has stated the episode as a wish.
+    pub is_deferred: bool,
 }
 
-impl Episode {
-    pub fn new(kind: EpisodeKind, goal_index: Option<usize>) -> Self {
+impl<'a> Episode<'a> {
+    pub fn new(script: &'a Script, goal_index: Option<usize>) -> Self {
         Self {
-            kind,
-            full_kind: kind,
+            script,
             clause_indexes: Vec::new(),
             doer_index: None,
             goal_index,
-            is_remedy: false,
+            stranger_index: None,
+            continuation: Vec::new(),
+            conclusion: Vec::new(),
+            is_resolved_later: false,
+            is_deferred: false,
         }
     }
 
-    fn change_kind(&mut self, kind: EpisodeKind) {
-        (self.kind, self.full_kind) = (kind, kind);
+    pub fn get_clause<'p>(&self, index: &PromptIndex<'p>) -> Option<&'p Clause> {
+        Some(&index.prompt.clauses[*self.clause_indexes.first()?])
+    }
+
+    /// Tells whether the episode can be the one that a book tells in full.
+    pub fn can_be_main(&self) -> bool {
+        !self.script.is_minor() && !self.is_resolved_later
     }
 }
 
 #[derive(Debug, Default)]
-pub struct Storyline {
+pub struct Storyline<'a> {
     /// Entity indexes, the lead first.
     pub party: Vec<usize>,
     /// Indexes of the clauses that the first page states.
     pub backstory: Vec<usize>,
     /// Each event of the prompt, as it was read.
-    pub events: Vec<Episode>,
-    /// The events, with episodes for the prompt's other nouns and a remedy for each trouble.
-    pub episodes: Vec<Episode>,
+    pub events: Vec<Episode<'a>>,
+    /// The events, joined where one script tells several, and episodes for the prompt's other nouns.
+    pub episodes: Vec<Episode<'a>>,
+    /// The position in `episodes` of the one that a book tells in full.
+    pub main_position: usize,
     /// The clause in which the hero, a toy or a drawing, comes alive.
     pub awakening_index: Option<usize>,
-    /// The stranger who helps a lost lead home.
-    pub guide_index: Option<usize>,
 }
 
-pub fn build_storyline(index: &PromptIndex, content: &Content) -> Storyline {
-    let rules = &content.episode_rules;
+impl<'a> Storyline<'a> {
+    pub fn get_main_episode(&self) -> &Episode<'a> {
+        &self.episodes[self.main_position]
+    }
+}
+
+pub fn build_storyline<'a>(index: &PromptIndex, content: &'a Content) -> Storyline<'a> {
     let mut storyline = Storyline {
         party: select_party(index),
         ..Storyline::default()
     };
-    let clauses = &index.prompt.clauses;
-    // Wishes and fears of the backstory, which the last episode answers.
-    let mut deferred = Vec::new();
-    for (clause_index, clause) in clauses.iter().enumerate() {
-        if clause.kind == ClauseKind::Background {
+    for (clause_index, clause) in index.prompt.clauses.iter().enumerate() {
+        if clause.kind == ClauseKind::Background || is_bare_help(clause, &storyline.party) {
             continue;
         }
         if clause.link.is_some_and(ClauseLink::is_dependent) || is_reason(clause) {
-            let host = storyline
-                .events
-                .last_mut()
-                .map(|event| &mut event.clause_indexes);
+            let host = (storyline.events.last_mut()).map(|event| &mut event.clause_indexes);
             host.unwrap_or(&mut storyline.backstory).push(clause_index);
             continue;
         }
-        let is_opening = storyline.events.is_empty();
-        let episode = classify_clause(clause, index, &storyline.party, rules, is_opening);
-        let Some(episode) = episode.map(|episode| Episode {
-            clause_indexes: vec![clause_index],
-            ..episode
-        }) else {
-            storyline.backstory.push(clause_index);
-            continue;
-        };
-        let has_sequel = clauses[clause_index + 1..]
-            .iter()
-            .any(|later| later.kind == ClauseKind::Event || later.link == Some(ClauseLink::But));
-        if is_opening && has_sequel && is_standing_need(clause) {
-            storyline.backstory.push(clause_index);
-            deferred.push(episode);
-        } else if episode.kind == EpisodeKind::Alive && episode.goal_index == Some(0) {
-            storyline.awakening_index = Some(clause_index);
-            storyline
-                .events
-                .retain(|event| event.kind != EpisodeKind::Make);
-        } else if clause.link == Some(ClauseLink::Relative) && episode.kind == EpisodeKind::Escape {
-            // In "catches the ducks that escaped", the escape comes first.
-            storyline
-                .events
-                .insert(storyline.events.len().saturating_sub(1), episode);
-        } else {
-            storyline.events.push(episode);
+        let is_sequel = !storyline.events.is_empty();
+        match classify_clause(clause, index, &storyline.party, content, is_sequel) {
+            None => storyline.backstory.push(clause_index),
+            Some(event)
+                if event.script.id == AWAKENING_SCRIPT_ID && event.goal_index == Some(0) =>
+            {
+                storyline.awakening_index = Some(clause_index);
+                // The hero's own page says who made the hero.
+                storyline.events.clear();
+            }
+            Some(event) => storyline.events.push(Episode {
+                clause_indexes: vec![clause_index],
+                ..event
+            }),
         }
     }
-    complete_storyline(&mut storyline, deferred, index, content);
+    complete_storyline(&mut storyline, index, content);
     storyline
 }
 
 /// A purpose ("goes to the moon to find cheese") is also linked by "because", but is an event to come.
 fn is_reason(clause: &Clause) -> bool {
     clause.link == Some(ClauseLink::Because) && clause.kind != ClauseKind::Goal
-}
-
-fn is_standing_need(clause: &Clause) -> bool {
-    clause.kind == ClauseKind::Fear
-        || (clause.kind == ClauseKind::Lack && clause.is_ability)
-        || WISH_VERBS.contains(&clause.verb.base.as_str())
 }

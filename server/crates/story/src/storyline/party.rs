@@ -1,13 +1,18 @@
 //! Decides who goes through a storyline together. Everyone else is a stranger whom they meet.
 
-use crayonberry_prompt::{Clause, Segment};
+use crayonberry_prompt::{Clause, ClauseKind, Segment};
 
 use crate::{premise::list_story_clauses, prompt_index::PromptIndex};
 
 /// Returns entity indexes, the lead first.
 pub fn select_party(index: &PromptIndex) -> Vec<usize> {
     let prompt = index.prompt;
-    let first_subjects = list_story_clauses(prompt)
+    // What the child likes does not make the child the lead of someone else's story.
+    let has_event = list_story_clauses(prompt).any(|clause| clause.kind != ClauseKind::Liking);
+    let list_clauses = || {
+        list_story_clauses(prompt).filter(|clause| !has_event || clause.kind != ClauseKind::Liking)
+    };
+    let first_subjects = list_clauses()
         .map(Clause::list_subject_indexes)
         .find(|subjects| !subjects.is_empty())
         .unwrap_or_default();
@@ -15,8 +20,7 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
         let member = &prompt.cast[*cast_index];
         member.name.is_some() || member.owner_index.is_some() || member.relation.is_some()
     };
-    let is_hero_involved =
-        list_story_clauses(prompt).any(|clause| clause.cast_indexes.contains(&0));
+    let is_hero_involved = list_clauses().any(|clause| clause.cast_indexes.contains(&0));
     let mut party = if is_hero_involved {
         vec![0]
     } else {
@@ -34,17 +38,21 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
     }
     join(0);
     for cast_index in 1..prompt.cast.len() {
-        let first_clause =
-            list_story_clauses(prompt).find(|clause| clause.cast_indexes.contains(&cast_index));
-        let is_companion = first_clause.map_or(is_family(&cast_index), |clause| {
-            let subjects = clause.list_subject_indexes();
-            (subjects.contains(&cast_index) && subjects.contains(&0))
-                || (follows_with(clause, cast_index)
-                    && !index.has_clause_phrase(clause, &["friends", "share", "shares"])
-                    && (is_family(&cast_index) || !prompt.cast[cast_index].is_plural()))
-                || (clause.action == "take" && is_family(&cast_index))
-                || (subjects.contains(&cast_index) && is_bare_help(clause))
-        });
+        let first_clause = list_clauses().find(|clause| clause.cast_indexes.contains(&cast_index));
+        // With no event to meet a creature in, the first one is the pal.
+        let is_only_friend = cast_index == 1 && first_subjects.is_empty();
+        let is_companion =
+            first_clause.map_or(is_family(&cast_index) || is_only_friend, |clause| {
+                let subjects = clause.list_subject_indexes();
+                (subjects.contains(&cast_index) && subjects.contains(&0))
+                    || (follows_with(clause, cast_index)
+                        && !index.has_clause_phrase(clause, &["friends", "share", "shares"])
+                        && (is_family(&cast_index) || !prompt.cast[cast_index].is_plural()))
+                    || (clause.action == "take" && is_family(&cast_index))
+                    || (subjects.contains(&cast_index)
+                        && clause.action == "help"
+                        && clause.complement.is_empty())
+            });
         if is_companion || cast_index == index.child_index {
             join(cast_index);
         }
@@ -55,9 +63,11 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
     party
 }
 
-/// "And Maren helps" says who comes along, and not what happens.
-pub fn is_bare_help(clause: &Clause) -> bool {
-    clause.action == "help" && clause.complement.is_empty()
+/// "And Maren helps her" says who comes along, and not what happens.
+pub fn is_bare_help(clause: &Clause, party: &[usize]) -> bool {
+    let is_member =
+        |segment: &Segment| matches!(segment, Segment::Cast(index) if party.contains(index));
+    clause.action == "help" && (clause.subject.iter().chain(&clause.complement)).all(is_member)
 }
 
 /// Tells whether the cast member is among the names after "with".

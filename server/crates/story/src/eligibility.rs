@@ -1,0 +1,161 @@
+//! Decides whether a plot is about a prompt: it must tell every event that matters.
+
+use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, ConcernKind};
+
+use crate::{
+    content::{Content, Plot, PremiseKind},
+    premise::{Premise, is_concern_detail, is_told_by_topic},
+    prompt_index::PromptIndex,
+    storyline::{Episode, Storyline},
+};
+
+/// What a plot makes of one event.
+enum Treatment {
+    Told,
+    /// The first page states it, and the plot is about what follows from it.
+    Caused,
+    /// The plot has the event's place or vehicle, or the event changes the story little.
+    Implied,
+    /// The first page states it, as what came before the plot.
+    Stated,
+    Omitted,
+}
+
+pub struct PlotCheck<'a> {
+    pub premise: &'a Premise,
+    pub storyline: &'a Storyline<'a>,
+    pub index: &'a PromptIndex<'a>,
+    pub content: &'a Content,
+}
+
+impl PlotCheck<'_> {
+    /// Returns the indexes of the clauses that the first page must state, or `None` when the plot
+    /// is about something other than the prompt.
+    pub fn list_backstory(&self, plot: &Plot) -> Option<Vec<usize>> {
+        let (premise, storyline) = (self.premise, self.storyline);
+        let clauses = &self.index.prompt.clauses;
+        match premise.kind {
+            PremiseKind::Farewell | PremiseKind::Concern(ConcernKind::Bereavement) => {
+                return Some(Vec::new());
+            }
+            PremiseKind::Concern(_) => {
+                let is_detail = |clause_index: &usize| {
+                    is_concern_detail(&clauses[*clause_index], premise, self.index)
+                };
+                return Some((0..clauses.len()).filter(is_detail).collect());
+            }
+            _ => {}
+        }
+        let is_event = |clause_index: &usize| {
+            (storyline.events.iter()).any(|event| event.clause_indexes.contains(clause_index))
+        };
+        let mut backstory = storyline.backstory.clone();
+        backstory.retain(|clause_index| {
+            !is_event(clause_index)
+                && premise.clause_index != Some(*clause_index)
+                && !self.is_named_by_plot(&clauses[*clause_index], plot)
+        });
+        let mut is_about_event = storyline.events.is_empty();
+        for event in &storyline.events {
+            match self.assess_event(event, plot) {
+                Treatment::Told => is_about_event = true,
+                Treatment::Caused => {
+                    is_about_event = true;
+                    backstory.extend(&event.clause_indexes);
+                }
+                Treatment::Implied => {}
+                Treatment::Stated => backstory.extend(&event.clause_indexes),
+                Treatment::Omitted => return None,
+            }
+        }
+        backstory.sort_unstable();
+        // "When it rains" means nothing without the clause that it qualifies.
+        let is_independent = |clause_index: &usize| {
+            !clauses[*clause_index]
+                .link
+                .is_some_and(ClauseLink::is_dependent)
+                || (clause_index.checked_sub(1)).is_some_and(|host| backstory.contains(&host))
+        };
+        let backstory = backstory.iter().copied().filter(is_independent).collect();
+        (is_about_event && self.has_right_lead()).then_some(backstory)
+    }
+
+    /// A plot must not be about a character whom the prompt's own lead only comes across.
+    fn has_right_lead(&self) -> bool {
+        let premise = self.premise;
+        self.storyline.events.is_empty()
+            || premise.topic_index.is_some()
+            || self.storyline.party.contains(&premise.subject_index)
+            || premise.goal_index == Some(premise.subject_index)
+    }
+
+    fn assess_event(&self, event: &Episode, plot: &Plot) -> Treatment {
+        let (premise, script) = (self.premise, event.script);
+        let Some((clause_index, clause)) = event
+            .clause_indexes
+            .first()
+            .zip(event.get_clause(self.index))
+        else {
+            return Treatment::Implied;
+        };
+        let is_own_clause = premise.clause_index == Some(*clause_index);
+        let is_earlier = premise.clause_index.is_none_or(|own| *clause_index < own);
+        let has_same_goal = is_own_clause
+            || event.goal_index.is_none()
+            || premise.goal_index.is_none()
+            || event.goal_index == premise.goal_index;
+        if is_own_clause && is_cause_of_own_plot(premise.kind, clause) {
+            return match script.plots.contains(&premise.kind) {
+                true => Treatment::Caused,
+                false => Treatment::Omitted,
+            };
+        }
+        if (script.plots.contains(&premise.kind) && has_same_goal)
+            || (is_own_clause
+                && script.is_general
+                && !script.is_trouble()
+                && !is_general(premise.kind))
+            || self.is_named_by_plot(clause, plot)
+        {
+            Treatment::Told
+        } else if is_earlier && script.precedes_plots.contains(&premise.kind) {
+            Treatment::Stated
+        } else if script.is_scenic && (is_earlier || script.is_minor()) {
+            Treatment::Implied
+        } else {
+            Treatment::Omitted
+        }
+    }
+
+    /// Tells whether the clause has a word of the plot's topic or of one of its required cues.
+    fn is_named_by_plot(&self, clause: &Clause, plot: &Plot) -> bool {
+        let (index, content) = (self.index, self.content);
+        let cues = plot
+            .requires
+            .iter()
+            .filter_map(|slot| content.cues.get(slot));
+        let is_cued = || index.has_clause_term(clause, cues.flatten());
+        clause.kind == ClauseKind::Background
+            || match self.premise.get_topic(content) {
+                Some(topic) => is_told_by_topic(clause, topic, index),
+                None => !plot.requires.is_empty() && is_cued(),
+            }
+    }
+}
+
+/// Tells whether the plots of `kind` fit any verb.
+fn is_general(kind: PremiseKind) -> bool {
+    use PremiseKind::{Accompany, Explore, Habit, Mission, Outing, Play};
+    matches!(kind, Accompany | Explore | Habit | Mission | Outing | Play)
+}
+
+/// Tells whether the plots of `kind` follow from `clause` without telling it.
+fn is_cause_of_own_plot(kind: PremiseKind, clause: &Clause) -> bool {
+    match kind {
+        PremiseKind::Explore => true,
+        PremiseKind::Seek => clause.action == "lose",
+        PremiseKind::Chase => clause.list_subject_indexes().is_empty(),
+        PremiseKind::Perform => clause.action == "join",
+        _ => false,
+    }
+}
