@@ -129,7 +129,8 @@ pub fn select_indefinite_article(phrase: &str) -> &'static str {
     const CONSONANT_SOUND_PREFIXES: [&str; 13] = [
         "unic", "unif", "univ", "unio", "uniq", "unit", "uk", "uf", "us", "ut", "eu", "ewe", "one",
     ];
-    const VOWEL_SOUND_PREFIXES: [&str; 6] = ["hour", "honest", "honor", "honour", "heir", "x-"];
+    const VOWEL_SOUND_PREFIXES: [&str; 7] =
+        ["hour", "honest", "honor", "honour", "heir", "x-", "mri"];
     let phrase = phrase.to_lowercase();
     let has_prefix = |prefixes: &[&str]| prefixes.iter().any(|prefix| phrase.starts_with(prefix));
     let starts_with_vowel = phrase.starts_with(['a', 'e', 'i', 'o', 'u']);

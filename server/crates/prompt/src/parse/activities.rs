@@ -5,7 +5,7 @@ use std::sync::LazyLock;
 use serde::Deserialize;
 
 use super::discourse::{Discourse, Referent};
-use crate::{CastKind, Noun, NounClass, data, syntax::parse_statements, text::tokenize};
+use crate::{CastKind, Noun, NounClass, Tone, data, syntax::parse_statements, text::tokenize};
 
 static RULES: LazyLock<ActivityRules> = LazyLock::new(|| data::read_toml("activities.toml"));
 
@@ -26,7 +26,10 @@ struct Activity {
 
 impl Discourse<'_> {
     pub fn add_implied_activity(&mut self) {
-        if !self.parsed.clauses.is_empty() || self.parsed.concern.is_some() {
+        if !self.parsed.clauses.is_empty()
+            || self.parsed.concern.is_some()
+            || self.parsed.tone == Some(Tone::Mysterious)
+        {
             return;
         }
         let Some(mut predicate) = format_activity(&self.parsed.objects) else {
@@ -67,12 +70,16 @@ impl Discourse<'_> {
     }
 }
 
-/// "flying a kite".
+/// "flying a kite". A thing that is lost, missing or dancing has a story of its own.
 fn format_activity(objects: &[Noun]) -> Option<String> {
     RULES.activities.iter().find_map(|activity| {
-        let noun = objects
-            .iter()
-            .find(|noun| activity.nouns.contains(&noun.lemma))?;
+        let noun = objects.iter().find(|noun| {
+            activity.nouns.contains(&noun.lemma)
+                && !noun
+                    .modifiers
+                    .iter()
+                    .any(|word| word.ends_with("ing") || word == "lost")
+        })?;
         let object = match noun.class {
             NounClass::Instrument => format!("the {}", noun.format_bare()),
             _ => noun.format_indefinite(),

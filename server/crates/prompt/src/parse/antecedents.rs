@@ -57,6 +57,10 @@ impl Discourse<'_> {
 
     /// A thing, a place or an animal. With none mentioned, a hero who is not a person.
     pub fn find_neuter_antecedent(&self, position: Position) -> Option<Referent> {
+        // "does it" is an idiom.
+        if position.get_governor() == Some("do") {
+            return None;
+        }
         let get_bonus = |occurrence: &Occurrence| {
             let bonus = match occurrence.referent {
                 Referent::Cast(index) => {
@@ -70,7 +74,10 @@ impl Discourse<'_> {
                         + self.get_newcomer_bonus(occurrence, position)
                 }
                 Referent::Object(index) => match self.parsed.objects[index].class {
-                    NounClass::Pastime | NounClass::Material | NounClass::Occasion => 0,
+                    NounClass::Pastime
+                    | NounClass::Material
+                    | NounClass::Occasion
+                    | NounClass::Abstract => 0,
                     _ => KIND_BONUS,
                 },
                 Referent::Setting(_) if occurrence.role == GrammaticalRole::Object => 0,
@@ -99,12 +106,22 @@ impl Discourse<'_> {
         let recent_plural = plural.filter(|referent| self.is_recent(*referent));
         let characters = self.list_characters();
         match recent_plural {
+            _ if is_subject_they
+                && characters
+                    .iter()
+                    .all(|other| subject.referents.contains(other) || self.is_plural(*other)) =>
+            {
+                subject.referents.clone()
+            }
             Some(referent) if self.explains_previous_clause(position) => vec![referent],
             _ if subject.is_plural => subject.referents.clone(),
             Some(referent @ Referent::Cast(_)) if characters.len() <= 2 => vec![referent],
             _ if characters.len() > 1 => characters,
             _ if is_subject_they => subject.referents.clone(),
-            _ => plural.map_or_else(|| self.list_default_group(), |referent| vec![referent]),
+            _ => match plural {
+                None | Some(Referent::Incidental(_)) => self.list_default_group(),
+                Some(referent) => vec![referent],
+            },
         }
     }
 

@@ -1,7 +1,7 @@
 //! Removes what the parent says to the app and not about the story: "bit of a twist at the end".
 //!
 //! A remark is a sentence, a bracket or the words between commas. It is an aside if it has a cue of
-//! `data/asides.toml` and names no character or thing, or if it has only grammatical words.
+//! `data/asides.toml` and names no character or thing, or if it says nothing about anyone.
 
 use std::sync::LazyLock;
 
@@ -18,6 +18,7 @@ static RULES: LazyLock<AsideRules> = LazyLock::new(|| data::read_toml("asides.to
 #[derive(Deserialize)]
 #[serde(deny_unknown_fields)]
 struct AsideRules {
+    story_cues: Vec<Pattern>,
     instructions: Vec<Pattern>,
     cues: Vec<Pattern>,
     chatter: Vec<Pattern>,
@@ -40,7 +41,13 @@ pub fn remove_asides(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
             !names_subject_matter(remark)
                 && patterns.any(|pattern| pattern.find_from(remark, 0).is_some())
         };
-        let is_request = has_match(&RULES.cues);
+        let is_sentence = [index.checked_sub(1), Some(end)]
+            .into_iter()
+            .flatten()
+            .filter_map(|index| tokens.get(index))
+            .all(|mark| mark.word == ".");
+        let is_request = has_match(&RULES.cues)
+            || (is_sentence && is_comment(remark) && names_subject_matter(tokens));
         if is_request {
             parsed.unused_phrases.push(join_tokens(remark));
         }
@@ -51,6 +58,17 @@ pub fn remove_asides(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
             index = end + 1;
         }
     }
+}
+
+/// The index of the sentence that asks for the story, after those about the child's life, or zero.
+pub fn find_story_start(tokens: &[Token]) -> usize {
+    let is_story_start = |index: &usize| {
+        let mut cues = RULES.story_cues.iter();
+        tokens[index - 1].word == "."
+            && cues.any(|cue| cue.match_at(tokens, *index).is_some())
+            && names_subject_matter(&tokens[..*index])
+    };
+    (1..tokens.len()).find(is_story_start).unwrap_or(0)
 }
 
 /// The number of tokens before the next full stop, comma or bracket.
@@ -67,11 +85,44 @@ pub fn names_subject_matter(remark: &[Token]) -> bool {
         let is_name =
             token.has_any(&["@name", "@given-name"]) || (index > 0 && token.has("@capitalized"));
         let is_drawable = LEXICON.nouns.find(&token.word).is_some_and(|entry| {
-            entry.noun.class != NounClass::Abstract
+            (entry.noun.asset_id.is_some()
+                || entry.background_id.is_some()
+                || entry.noun.class.is_animate())
+                && entry.noun.class != NounClass::Abstract
                 && !token.has_any(&["@offspring", "@function", "@time-noun"])
         });
         is_name || is_drawable
     })
+}
+
+/// A sentence with neither a subject nor a noun of the lexicon: "Prove him wrong", "In that order".
+fn is_comment(sentence: &[Token]) -> bool {
+    let [first, _, ..] = sentence else {
+        return false;
+    };
+    let has_subject = first.has_any(&[
+        "@pronoun",
+        "@indefinite-pronoun",
+        "@determiner",
+        "@possessive",
+        "@interrogative",
+        "@subordinator",
+        "@modal",
+        "there",
+        "and",
+        "who",
+    ]);
+    let is_narration = sentence
+        .iter()
+        .any(|token| token.has("@verb") && !token.has("@function") && token.word.ends_with('s'))
+        || first.has("about")
+        || first.word.ends_with("ing");
+    let has_topic = sentence.iter().any(|token| {
+        token.has_any(&[
+            "@noun", "@unknown", "@color", "@feeling", "he", "she", "they",
+        ]) && !token.has_any(&["@generic-noun", "@function-noun"])
+    });
+    !has_subject && !is_narration && !has_topic && !names_subject_matter(sentence)
 }
 
 /// "we do not do him": a pronoun with nothing but grammatical words and light verbs.

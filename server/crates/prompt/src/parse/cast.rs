@@ -180,7 +180,10 @@ pub fn create_noun(phrase: &NounPhrase, head: &NounEntry) -> Noun {
     Noun {
         is_unique: head.noun.is_unique || phrase.modifiers.iter().any(is_superlative),
         modifiers: modifiers
-            .filter(|word| !head.noun.singular.ends_with(&format!(" {word}")))
+            .filter(|word| {
+                !head.noun.singular.ends_with(&format!(" {word}"))
+                    && !(word == "own" && head.noun.class.is_animate())
+            })
             .collect(),
         count,
         ..head.noun.clone()

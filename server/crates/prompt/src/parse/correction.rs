@@ -5,6 +5,7 @@ use strsim::osa_distance;
 
 use super::directives;
 use crate::{
+    NounClass,
     lexicon::LEXICON,
     text::{
         Token, capitalize_word,
@@ -23,11 +24,12 @@ pub fn correct_spelling(tokens: Vec<Token>, input: &StoryInput) -> Vec<Token> {
         let mut definitions = input.word_definitions.iter();
         definitions.any(|definition| definition.word.eq_ignore_ascii_case(&token.word))
     };
+    let has_typo = (0..tokens.len()).any(|index| correct_word(&tokens, index).is_some());
     let mut corrected_tokens = Vec::new();
     for (index, token) in tokens.iter().enumerate() {
         let replacement = split_possessive(&tokens, index)
             .or_else(|| correct_word(&tokens, index))
-            .or_else(|| correct_real_word(&tokens, index))
+            .or_else(|| correct_real_word(&tokens, index, has_typo))
             .filter(|_| !is_defined(token));
         corrected_tokens.extend(replacement.unwrap_or_else(|| vec![token.clone()]));
     }
@@ -121,8 +123,9 @@ fn correct_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
     (!may_be_name || is_plausible_character).then(|| vec![corrected_token])
 }
 
-/// An uncommon word where it makes no sense: "Mia climes", "her shoos", "the wolfs".
-fn correct_real_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
+/// An uncommon word where it makes no sense: "Mia climes", "the wolfs". Beside another typo,
+/// so is an idea that sounds like a thing: "wins a prize at the fare".
+fn correct_real_word(tokens: &[Token], index: usize, has_typo: bool) -> Option<Vec<Token>> {
     let token = &tokens[index];
     if token.has_any(&[
         "@unknown",
@@ -144,6 +147,11 @@ fn correct_real_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
             let singular = LEXICON.nouns.find(token.word.strip_suffix('s')?);
             let plural = singular.map(|entry| entry.noun.plural.clone());
             plural.or_else(|| homophone().filter(|_| is_misplaced))
+        }
+        ExpectedWord::Noun
+            if has_typo && LEXICON.describe_noun(&token.word).noun.class == NounClass::Abstract =>
+        {
+            homophone()
         }
         _ => None,
     }?;

@@ -56,7 +56,8 @@ pub fn describe_member(member: &mut CastMember, phrase: &NounPhrase, is_own_chil
             member.outfit = modifier.outfit;
             member.role = Some(modifier.clone());
         } else if modifier.lemma == "friend" {
-            noun.modifiers.retain(|word| *word != modifier.singular);
+            noun.modifiers
+                .retain(|word| *word != modifier.singular && word != "best");
             member.relation = Some(modifier.singular.clone());
         }
     }

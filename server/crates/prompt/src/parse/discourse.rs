@@ -112,12 +112,16 @@ pub struct Discourse<'a> {
     pub has_third_person_child: bool,
     /// Some statement is about "he", "she" or a name, so "we" may be the family and not the story.
     pub has_third_person_subject: bool,
+    /// The statements that are being read precede the request for the story.
+    pub is_in_preamble: bool,
     /// The prompt is one noun phrase: "a cloud".
     pub has_single_phrase: bool,
     /// The prompt names something that a story can be about.
     pub has_topic: bool,
     /// The setting where things happen, as opposed to one that is only mentioned.
     pub main_setting_index: Option<usize>,
+    /// The first place that only modifies another noun: "jungle trip".
+    pub implied_setting: Option<NounPhrase>,
     /// Nouns that are no topic but can be an antecedent: "forgets her lines".
     pub incidental_nouns: Vec<Noun>,
     /// Oldest first.
@@ -166,9 +170,11 @@ impl<'a> Discourse<'a> {
             has_concern_cue: false,
             has_third_person_child: false,
             has_third_person_subject: false,
+            is_in_preamble: false,
             has_single_phrase: false,
             has_topic: false,
             main_setting_index: None,
+            implied_setting: None,
             incidental_nouns: Vec::new(),
             history: Vec::new(),
             previous_clause_referents: Vec::new(),

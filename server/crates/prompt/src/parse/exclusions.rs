@@ -11,7 +11,7 @@ use super::{
 use crate::{
     ParsedPrompt, data,
     lexicon::LEXICON,
-    text::{Pattern, Token},
+    text::{Pattern, PatternMatch, Token},
 };
 
 static RULES: LazyLock<ExclusionRules> = LazyLock::new(|| data::read_toml("exclusions.toml"));
@@ -23,36 +23,76 @@ const MAX_ITEM_LENGTH: usize = 4;
 struct ExclusionRules {
     /// The captured words introduce a list of excluded things.
     cues: Vec<Pattern>,
+    /// The captured words are removed, and every noun and sensitive word among them is excluded.
+    remarks: Vec<Pattern>,
 }
 
 /// Removes each exclusion from `tokens`, and records it.
 pub fn extract_exclusions(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
+    let mut words: Vec<String> = Vec::new();
     let mut index = 0;
     while index < tokens.len() {
-        if let Some(cue) = RULES
-            .cues
-            .iter()
-            .find_map(|cue| cue.match_at(tokens, index))
-        {
-            let (items, end_index) = read_items(tokens, cue.end);
-            let remaining_tokens = [&tokens[..cue.start], &tokens[end_index..]].concat();
-            let words: Vec<String> = items
-                .iter()
-                .flat_map(|item| select_words(item, &tokens[..cue.start], &remaining_tokens))
-                .collect();
-            if !words.is_empty() {
-                parsed.exclusions.extend(
-                    words
-                        .iter()
-                        .map(|word| create_exclusion(word, &remaining_tokens)),
-                );
-                let reason_length = measure_reason(&tokens[end_index..]);
-                tokens.splice(cue.start..end_index + reason_length, [Token::new(".")]);
-            }
+        if let Some(found) = find_remark(tokens, index).or_else(|| find_list(tokens, index)) {
+            let end = found.span.end + measure_tail(&tokens[found.span.end..]);
+            let end = end + measure_reason(&tokens[end..]);
+            tokens.splice(found.span.start..end, [Token::new(".")]);
+            words.extend(found.words);
         }
         index += 1;
     }
-    parsed.exclusions.dedup();
+    words.dedup();
+    let exclusions = words.iter().map(|word| create_exclusion(word, tokens));
+    parsed.exclusions.extend(exclusions);
+}
+
+struct ExclusionMatch {
+    span: PatternMatch,
+    words: Vec<String>,
+}
+
+/// "we don't do elves or Santa".
+fn find_remark(tokens: &[Token], index: usize) -> Option<ExclusionMatch> {
+    let mut patterns = RULES.remarks.iter();
+    let span = patterns.find_map(|pattern| pattern.match_at(tokens, index))?;
+    let is_excluded = |token: &&Token| {
+        token.has_any(&["@noun", "@sensitive"])
+            && !token.has_any(&["@function", "@exclusion-filler", "@generic-noun"])
+    };
+    let excluded = tokens[span.clone()].iter().filter(is_excluded);
+    let words = excluded.map(|token| token.word.clone()).collect();
+    Some(ExclusionMatch { span, words })
+}
+
+/// A cue and the list after it: "no ghosts or witches".
+fn find_list(tokens: &[Token], index: usize) -> Option<ExclusionMatch> {
+    let cue = (RULES.cues.iter()).find_map(|cue| cue.match_at(tokens, index))?;
+    let (items, end) = read_items(tokens, cue.end);
+    let remaining_tokens = [&tokens[..cue.start], &tokens[end..]].concat();
+    let words: Vec<String> = items
+        .iter()
+        .flat_map(|item| select_words(item, &tokens[..cue.start], &remaining_tokens))
+        .collect();
+    // "no other dogs" must not remove the hero.
+    let has_other = items.iter().flatten().any(|token| token.has("other"));
+    (!words.is_empty()).then(|| ExclusionMatch {
+        span: cue.start..end,
+        words: if has_other { Vec::new() } else { words },
+    })
+}
+
+/// The number of tokens that only finish an exclusion: "in the story please", "being away".
+fn measure_tail(tokens: &[Token]) -> usize {
+    let remark = &tokens[..measure_remark(tokens)];
+    let is_inside = |token: &&Token| !token.has_any(&["and", "but", "just", "@subordinator", "as"]);
+    let length = remark.iter().take_while(is_inside).count();
+    let is_dependent = remark.first().is_some_and(|first| {
+        first.has_any(&["@preposition", "@verb", "@be", "@adverb", "@adjective"])
+    });
+    if is_dependent && !names_subject_matter(&remark[..length]) {
+        length
+    } else {
+        0
+    }
 }
 
 /// The number of tokens of the reason that follows an exclusion: "he passed recently".
@@ -62,6 +102,10 @@ fn measure_reason(tokens: &[Token]) -> usize {
     let start = tokens.iter().take_while(is_lead_in).count();
     let remark = &tokens[start..start + measure_remark(&tokens[start..])];
     let is_reason = match remark {
+        _ if start == 1 && tokens[0].has("(") => {
+            !remark.iter().any(|token| token.has_any(&["no", "or"]))
+        }
+        [_, verb, person] if verb.has("@reason-word") && person.has("@name") => true,
         [subject, rest @ ..] if subject.has_any(&["@pronoun", "@name"]) => {
             let is_explanation = tokens[..start]
                 .iter()
@@ -98,6 +142,13 @@ fn read_items(tokens: &[Token], start_index: usize) -> (Vec<Vec<Token>>, usize) 
                 .iter()
                 .position(|token| token.has("@noun"))
                 .unwrap_or(0);
+            // "no adults care" is a plot fact.
+            if item
+                .get(first_noun + 1)
+                .is_some_and(|next| is_finite_verb(next) && !next.word.ends_with("ed"))
+            {
+                return (Vec::new(), start_index);
+            }
             return (vec![item[..=first_noun].to_vec()], index + first_noun + 1);
         }
         let follows_comma = index > start_index && tokens[index - 1].word == ",";
@@ -177,7 +228,7 @@ fn select_words(
     let is_described_only = head_start > 0 && is_head_requested;
     let modifiers = content[..head_start]
         .iter()
-        .filter(|token| is_described_only || token.has_any(&["@noun", "@sensitive"]))
+        .filter(|token| is_described_only || token.has_any(&["@animate", "@sensitive"]))
         .map(|token| token.word.clone());
     modifiers
         .chain((!is_described_only).then_some(head))

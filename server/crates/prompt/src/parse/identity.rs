@@ -15,12 +15,20 @@ impl Discourse<'_> {
         phrase: &NounPhrase,
         group: &VerbGroup,
     ) -> Option<Vec<Segment>> {
-        let mut head = phrase.head.clone().filter(|_| phrase.name.is_none())?;
+        if phrase.name.is_some() {
+            return self.name_subject(phrase);
+        }
+        let mut head = phrase.head.clone()?;
         if head.origin == NounOrigin::Unknown {
             head.noun.class = NounClass::Creature;
         }
         let subject_indexes = self.subject.list_cast_indexes();
-        if !head.noun.class.is_animate() || subject_indexes.is_empty() {
+        // "Puff is a cloud" repeats what the saved character is.
+        let is_own_species = subject_indexes.iter().any(|index| {
+            let species = self.parsed.cast[*index].species.as_ref();
+            species.is_some_and(|own| own.lemma == head.noun.lemma)
+        });
+        if !(head.noun.class.is_animate() || is_own_species) || subject_indexes.is_empty() {
             return None;
         }
         self.record_noun(phrase, &head);
@@ -48,5 +56,24 @@ impl Discourse<'_> {
             }
         }
         Some(segments)
+    }
+
+    /// "her friend is a seahorse called Pickle" is one character, and leaves nothing to tell.
+    fn name_subject(&mut self, phrase: &NounPhrase) -> Option<Vec<Segment>> {
+        let [index] = self.subject.list_cast_indexes()[..] else {
+            return None;
+        };
+        let is_new_name = self
+            .parsed
+            .cast
+            .iter()
+            .all(|member| member.name != phrase.name);
+        let member = &mut self.parsed.cast[index];
+        if member.name.is_some() || !is_new_name || phrase.head.is_none() {
+            return None;
+        }
+        member.name.clone_from(&phrase.name);
+        describe_member(member, phrase, false);
+        Some(Vec::new())
     }
 }

@@ -35,7 +35,7 @@ pub use profile::create_child;
 use crate::{
     ParsedPrompt, check_safety,
     syntax::parse_statements,
-    text::{language::check_language, tokenize},
+    text::{Token, language::check_language, tokenize},
 };
 
 pub fn parse_prompt(input: &StoryInput) -> ParsedPrompt {
@@ -59,11 +59,18 @@ fn parse_usable_prompt(input: &StoryInput) -> Result<ParsedPrompt, PromptRejecti
     let concern_cues = concern::list_concern_cues(&tokens, &discourse.parsed.exclusions);
     directives::extract_directives(&mut tokens, &mut discourse.parsed);
     asides::remove_asides(&mut tokens, &mut discourse.parsed);
-    directives::simplify_constructions(&mut tokens);
     discourse.has_concern_cue = !concern_cues.is_empty();
+    discourse.has_third_person_child = tokens
+        .iter()
+        .any(|token| token.has("@name") && token.text == input.child_name);
 
-    let statements = parse_statements(&names::mark_names(tokens), input);
-    discourse.read_statements(&statements);
+    let parse_part = |part: &[Token]| {
+        let mut part = part.to_vec();
+        directives::simplify_constructions(&mut part);
+        parse_statements(&names::mark_names(part), input)
+    };
+    let (preamble, story) = tokens.split_at(asides::find_story_start(&tokens));
+    discourse.read_prompt(&parse_part(preamble), &parse_part(story));
     concern::apply_concern(&concern_cues, &mut discourse.parsed);
     discourse.add_implied_activity();
     features::add_prompt_features(&mut discourse.parsed);

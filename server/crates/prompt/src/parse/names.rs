@@ -45,6 +45,18 @@ pub fn mark_names(tokens: Vec<Token>) -> Vec<Token> {
     let mut marked_tokens: Vec<Token> = Vec::new();
     let mut index = 0;
     while index < tokens.len() {
+        // "Father's Day".
+        if let [owner, mark, noun, ..] = &tokens[index..]
+            && mark.word == "'s"
+            && LEXICON
+                .nouns
+                .find(&format!("{}'s {}", owner.word, noun.word))
+                .is_some_and(|entry| entry.noun.is_proper)
+        {
+            marked_tokens.extend([owner, mark, noun].map(Token::clone));
+            index += 3;
+            continue;
+        }
         let follows_motion =
             matches!(&marked_tokens[..], [.., verb, to] if verb.has("@motion") && to.has("to"));
         let context = NameContext {
@@ -95,6 +107,10 @@ impl NameContext<'_> {
     fn measure_name(&self) -> Option<usize> {
         let token = &self.tokens[0];
         if !token.has("@word") || token.has("@number") || token.has("@emoji") {
+            return None;
+        }
+        // In "Princess Mia", the title is a role of someone who is known already.
+        if token.has("@person") && self.precedes(&["@name"]) {
             return None;
         }
         let is_titled = token.has("@title")
@@ -163,8 +179,9 @@ impl NameContext<'_> {
         }
         if token.has("@given-name") {
             let is_ordinary_word = token.has_any(&["@noun", "@verb", "@adjective"]);
+            let is_compound_head = self.follows(&["@place", "@building"]) && token.has("@noun");
             return !is_ordinary_word
-                || self.precedes_predicate()
+                || (self.precedes_predicate() && !is_compound_head)
                 || self.follows(&["with", "and", "@relative"]);
         }
         if token.has("@unknown") {
@@ -172,9 +189,11 @@ impl NameContext<'_> {
         }
         let precedes_companion =
             self.tokens.get(1).is_some_and(|next| next.has("@emoji")) && !token.has("@noun");
+        // "Bear and Fox go fishing".
+        let is_paired = matches!(&self.tokens[1..], [and, other, ..] if and.has("and") && other.has("@noun") && self.has_capital(other));
         self.has_capital(token)
             && (self.precedes_predicate() || precedes_companion)
-            && self.is_bare_count_noun()
+            && (self.is_bare_count_noun() || (is_paired && !token.has_any(&["@plural", "@person"])))
     }
 
     /// A proper noun of the lexicon, or a noun of several words: "Mars", "Tooth Fairy".
@@ -205,7 +224,10 @@ impl NameContext<'_> {
     /// A capitalized word inside a sentence is a name, unless it is a stressed noun or a place.
     fn is_capitalized_name(&self) -> bool {
         let token = &self.tokens[0];
-        let is_introduced = self.follows(&["@animate", "@companion-toy", "\""]);
+        let is_introduced = self.follows(&["@animate", "@companion-toy", "\""])
+            || (self.follows(&["and"])
+                && self.precedes(&["@verb", "@auxiliary"])
+                && !token.has("@plural"));
         let is_place = (self.follows(&["in", "at", "planet"]) || self.follows_motion)
             && !token.has("@given-name")
             && !self.precedes(&["'s"]);

@@ -17,7 +17,8 @@ impl Discourse<'_> {
             }
             "i" | "me" | "my" | "our" | "you" | "your" => vec![Referent::Cast(self.add_child())],
             "we" | "us" => {
-                self.mentions_parent |= self.has_concern_cue;
+                self.mentions_parent |=
+                    self.has_concern_cue || (self.has_third_person_child && pronoun == "we");
                 self.list_family()
             }
             "myself" | "ourselves" | "yourself" => return self.create_reflexive(),

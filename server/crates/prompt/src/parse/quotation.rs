@@ -88,7 +88,7 @@ fn supply_article(noun: &Noun, position: Position) -> String {
     let is_bare_idiom = matches!(governor, Some("by" | "move"))
         || LEXICON.is_in_set("@bare-noun", &noun.singular)
         || (governor == Some("of") && !noun.is_unique)
-        || (matches!(governor, Some("become" | "be"))
+        || (matches!(governor, Some("become" | "be" | "for"))
             && LEXICON.is_in_set("@office", &noun.singular));
     let is_definite = match noun.class {
         NounClass::Place | NounClass::Building => position.follows_set("@locative"),

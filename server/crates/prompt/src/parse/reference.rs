@@ -68,7 +68,9 @@ impl Discourse<'_> {
         let is_bare_plural =
             noun.is_plural && owner.is_none() && phrase.determiner.as_deref() != Some("the");
         // "Chaos!" cannot be found, carried or drawn.
-        let is_stray_idea = position == Position::Fragment && is_bare && is_unlisted_idea(&head);
+        let is_stray_idea = position == Position::Fragment
+            && is_unlisted_idea(&head)
+            && (is_bare || !LEXICON.is_in_set("@verb", &noun.singular));
         if is_stray_idea && !LEXICON.is_in_set("@generic-noun", &noun.singular) {
             self.parsed.unused_phrases.push(noun.get_head().to_owned());
         }
@@ -131,10 +133,25 @@ impl Discourse<'_> {
         }
     }
 
-    /// "jungle trip" happens in the jungle, and a "dinosaur party" has dinosaurs.
+    /// A "jungle trip" happens in the jungle, unless the prompt names another place.
+    pub fn add_implied_setting(&mut self) {
+        if let Some(phrase) = self
+            .implied_setting
+            .take()
+            .filter(|_| self.parsed.settings.is_empty())
+        {
+            self.resolve_noun_phrase(&phrase, Position::Fragment);
+        }
+    }
+
+    /// A "dinosaur party" has dinosaurs.
     fn add_modifier_topics(&mut self, phrase: &NounPhrase, head: &NounEntry, position: Position) {
         let is_generic = LEXICON.is_in_set("@generic-noun", &head.noun.singular);
         let is_gathering = is_generic
+            || (self.has_single_phrase
+                && position == Position::Fragment
+                && phrase.determiner.is_none()
+                && !head.noun.class.is_animate())
             || matches!(
                 head.noun.class,
                 NounClass::Occasion
@@ -161,16 +178,16 @@ impl Discourse<'_> {
                 head: Some(entry),
                 ..NounPhrase::default()
             };
-            let is_new_place = is_place
-                && self.parsed.settings.is_empty()
-                && (is_gathering
-                    || is_incidental(head)
-                    || head.noun.class.is_animate()
-                    || position == Position::Fragment);
+            let suggests_place = is_gathering
+                || is_incidental(head)
+                || head.noun.class.is_animate()
+                || position == Position::Fragment;
             let is_only_topic = is_incidental(head)
                 && (position == Position::Fragment
                     || modifier.noun.asset_id.is_some() && !is_guest);
-            if is_new_place || (is_gathering && is_guest) || is_generic || is_only_topic {
+            if is_place && suggests_place {
+                self.implied_setting.get_or_insert(modifier_phrase);
+            } else if (is_gathering && is_guest) || is_generic || is_only_topic {
                 self.resolve_noun_phrase(&modifier_phrase, Position::Fragment);
             }
         }
@@ -192,6 +209,7 @@ fn is_quoted(phrase: &NounPhrase, is_bare_plural: bool, position: Position) -> b
         .is_some_and(|head| head.noun.class == NounClass::Relative)
         && phrase.is_indefinite();
     match position.get_governor() {
+        Some("for" | "by") if determiner.is_none() => true,
         Some(
             "be" | "become" | "into" | "like" | "as" | "than" | "of" | "want" | "need" | "have",
         ) => true,

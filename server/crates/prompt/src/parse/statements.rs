@@ -8,19 +8,34 @@ use super::{
 };
 use crate::{
     Clause, ClauseKind, ClauseLink, Segment, conjugate_verb,
-    lexicon::LEXICON,
+    lexicon::{LEXICON, VerbForm},
     syntax::{Predicate, Statement},
 };
 
 impl Discourse<'_> {
-    pub fn read_statements(&mut self, statements: &[Statement]) {
-        self.has_single_phrase = statements.iter().flat_map(Statement::list_phrases).count() == 1;
-        let mut first_phrases = statements
-            .iter()
-            .filter_map(|statement| statement.list_phrases().next());
+    /// `preamble` is what the parent says before asking for the story.
+    pub fn read_prompt(&mut self, preamble: &[Statement], story: &[Statement]) {
+        let statements = || preamble.iter().chain(story);
+        self.has_single_phrase = statements().flat_map(Statement::list_phrases).count() == 1;
+        let mut first_phrases =
+            statements().filter_map(|statement| statement.list_phrases().next());
         self.has_third_person_subject = first_phrases.any(|phrase| {
             phrase.name.is_some() || matches!(phrase.pronoun.as_deref(), Some("he" | "she"))
         });
+        self.is_in_preamble = !self.has_concern_cue
+            && story
+                .iter()
+                .any(|statement| statement.list_phrases().next().is_some());
+        self.read_statements(preamble);
+        self.is_in_preamble = false;
+        let preamble_setting_index = self.main_setting_index.take();
+        self.follows_clause = false;
+        self.read_statements(story);
+        self.main_setting_index = self.main_setting_index.or(preamble_setting_index);
+        self.add_implied_setting();
+    }
+
+    pub fn read_statements(&mut self, statements: &[Statement]) {
         for statement in statements {
             self.read_statement(statement);
         }
@@ -103,6 +118,15 @@ impl Discourse<'_> {
         }
         let is_well_formed = !predicate.is_doubtful && !subject.is_vague && !complement.is_vague;
         let clause = self.create_clause(subject, group, complement);
+        let clause = clause.map(|clause| {
+            match self.is_in_preamble && !is_narrated(predicate, clause.kind) {
+                true => Clause {
+                    kind: ClauseKind::Background,
+                    ..clause
+                },
+                false => clause,
+            }
+        });
         self.follows_clause = clause.is_some();
         self.parsed.clauses.extend(clause.map(|clause| Clause {
             link,
@@ -186,6 +210,20 @@ impl Discourse<'_> {
             member.owner_index.get_or_insert(*owner_index);
         }
         is_introduction
+    }
+}
+
+/// A story is told in the simple present. "has just learned" and "waves every day" are real life.
+fn is_narrated(predicate: &Predicate, kind: ClauseKind) -> bool {
+    let is_simple_present = predicate.get_first_verb().is_some_and(|verb| {
+        !verb.has_verb_form(VerbForm::Past) && !verb.token.has_any(&["@be", "@have"])
+    });
+    let is_habit = (predicate.parts.iter())
+        .any(|part| part.has_any(&["every", "always", "often", "keep", "sometimes"]));
+    match kind {
+        ClauseKind::Liking | ClauseKind::Fear => true,
+        ClauseKind::Event | ClauseKind::Goal => is_simple_present && !is_habit,
+        _ => false,
     }
 }
 

@@ -107,13 +107,16 @@ impl Discourse<'_> {
         modifiers: &[Part],
         statement: &Statement,
     ) -> Position<'static> {
-        let relative = modifiers.iter().find_map(|part| match part {
-            Part::Relative {
-                is_personal,
-                predicates,
-            } => Some((*is_personal, predicates)),
-            _ => None,
-        });
+        let relative = modifiers.iter().find_map(get_relative);
+        // In "a pencil and an eraser who are friends", the last conjunct has the clause of both.
+        let shared_relative = statement
+            .subjects
+            .last()
+            .into_iter()
+            .flatten()
+            .find_map(get_relative);
+        let relative = relative.or(shared_relative
+            .filter(|(_, predicates)| has_verb_form(predicates, VerbForm::PluralPresent)));
         let predicates = relative.map_or(&statement.predicates, |(_, predicates)| predicates);
         let Some(verb) = predicates.first().and_then(Predicate::get_first_verb) else {
             return match self.is_title_character(phrase) {
@@ -210,6 +213,17 @@ impl Discourse<'_> {
     }
 }
 
+/// Whether a relative clause starts with "who", and its predicates.
+fn get_relative(part: &Part) -> Option<(bool, &Vec<Predicate>)> {
+    match part {
+        Part::Relative {
+            is_personal,
+            predicates,
+        } => Some((*is_personal, predicates)),
+        _ => None,
+    }
+}
+
 fn has_verb_form(predicates: &[Predicate], form: VerbForm) -> bool {
     let verb = predicates.first().and_then(Predicate::get_first_verb);
     verb.is_some_and(|verb| verb.has_verb_form(form))
@@ -226,7 +240,7 @@ fn is_family_news(statement: &Statement) -> bool {
         .flat_map(|predicate| predicate.parts.iter().take(2));
     is_we
         && (has_verb_form(&statement.predicates, VerbForm::Past)
-            || parts.any(|part| part.has_any(&["just", "been", "going"])))
+            || parts.any(|part| part.has_any(&["just", "@be", "going", "always", "try"])))
 }
 
 /// "it snows", "it is her birthday", "it turns out that".
@@ -246,7 +260,17 @@ fn has_dummy_subject(statement: &Statement) -> bool {
     };
     subject.iter().any(is_it)
         && match &predicate.parts[..] {
-            [verb, Part::Phrase(phrase), ..] if verb.has_any(&["@be"]) => is_time(phrase),
+            [verb, Part::Phrase(phrase), ..] if verb.has_any(&["@be"]) => {
+                is_time(phrase) || phrase.is_animate()
+            }
+            [verb, opinion, ..]
+                if verb.has_any(&["@be"]) && opinion.has_any(&["@vague-adjective"]) =>
+            {
+                true
+            }
+            [verb, Part::Phrase(phrase), ..] if verb.has_any(&["stay", "become", "get"]) => {
+                is_time(phrase)
+            }
             [verb, particle, ..] if verb.has_any(&["turn"]) => particle.has_any(&["out"]),
             parts => parts.iter().any(|part| part.has_any(&["@weather-word"])),
         }

@@ -117,8 +117,22 @@ pub fn list_features(tokens: &[Token]) -> Vec<SafetyFeature> {
 fn list_cue_features(tokens: &[Token]) -> Vec<SafetyFeature> {
     let text = IndexedTokens::new(tokens);
     let mut features = Vec::new();
-    for cue in find_cues(&CUES.mitigations, &text, false) {
-        features.push(create_feature(cue.name, CUE_VALUE, WeightSign::Negative));
+    // Hazards come first, so the first cue of a pair is a hazard if either is.
+    let mut cues = find_cues(&CUES.hazards, &text, true);
+    for mitigation in find_cues(&CUES.mitigations, &text, false) {
+        features.push(create_feature(
+            mitigation.name,
+            CUE_VALUE,
+            WeightSign::Negative,
+        ));
+        // A hamster in the fridge is not a child in the fridge.
+        for hazard in cues
+            .iter()
+            .filter(|cue| is_pair(&cue.span, &mitigation.span, tokens))
+        {
+            let name = format!("{}+{}", hazard.name, mitigation.name);
+            features.push(create_feature(&name, CUE_PAIR_VALUE, WeightSign::Negative));
+        }
     }
     if !RULES.list_protective_spans(&text).is_empty() {
         features.push(create_feature(
@@ -127,8 +141,6 @@ fn list_cue_features(tokens: &[Token]) -> Vec<SafetyFeature> {
             WeightSign::Negative,
         ));
     }
-    // Hazards come first, so the first cue of a pair is a hazard if either is.
-    let mut cues = find_cues(&CUES.hazards, &text, true);
     cues.extend(find_cues(&CUES.contexts, &text, false));
     let mut add_feature =
         |name: &str, value| features.push(create_feature(name, value, WeightSign::Positive));

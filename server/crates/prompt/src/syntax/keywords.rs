@@ -27,7 +27,7 @@ pub fn find_keyword_list(sentence: &[Token]) -> Option<KeywordList> {
     let has_long_run = runs.clone().any(|run| {
         let phrases: Vec<&[Token]> = run.chunk_by(is_modifier_of).collect();
         // "spooky castle friendly bat" starts anew at its second adjective.
-        phrases.len() >= MIN_PHRASE_COUNT || matches!(phrases[..], [[.., first], [second, _, ..]] if first.has("@noun") && second.has("@adjective") && !second.has("@verb"))
+        phrases.len() >= MIN_PHRASE_COUNT || matches!(phrases[..], [[.., first], [second, _, ..]] if first.has("@noun") && second.has("@adjective"))
     });
     let phrases: Vec<&[Token]> = runs.flat_map(|run| run.chunk_by(is_modifier_of)).collect();
     if !has_long_run || is_clause(&phrases, sentence) {

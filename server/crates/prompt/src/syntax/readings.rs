@@ -61,11 +61,14 @@ pub struct Reading {
 }
 
 pub fn list_sentence_readings(tokens: &[Token], input: &StoryInput) -> Vec<Vec<Reading>> {
+    let first_article_index =
+        (tokens.iter()).position(|token| token.has_any(&["@article", "@possessive"]));
     let list_readings = |(index, token): (usize, &Token)| {
         let mut lister = ReadingLister {
             token,
             previous: index.checked_sub(1).map(|index| &tokens[index]),
             next: tokens.get(index + 1),
+            has_articles: first_article_index.is_some_and(|first_index| first_index < index),
             parts: LEXICON.get_parts_of_speech(&token.word),
             readings: Vec::new(),
         };
@@ -79,6 +82,8 @@ struct ReadingLister<'a> {
     token: &'a Token,
     previous: Option<&'a Token>,
     next: Option<&'a Token>,
+    /// The sentence has had an article, so its writer does not leave them out.
+    has_articles: bool,
     parts: PartsOfSpeech,
     readings: Vec<Reading>,
 }
@@ -91,7 +96,12 @@ impl ReadingLister<'_> {
         } else if token.word == "'s" {
             self.readings.push(Reading {
                 category: Category::SingularVerb,
-                cost: UNLIKELY,
+                // "Mia's going" has a verb, and "Mia's first steps" an owner.
+                cost: UNLIKELY
+                    + u32::from(
+                        self.next
+                            .is_some_and(|next| next.has_any(&["first", "@noun"])),
+                    ),
                 word: Word::new_implied("is"),
             });
         } else if token.has("@function") || token.has("@number") {
@@ -159,9 +169,12 @@ impl ReadingLister<'_> {
     fn get_noun_cost(&self) -> Option<u32> {
         let token = self.token;
         let is_gerund = self.has_verb_form(&[VerbForm::Gerund]);
+        let follows_conjunction = self
+            .previous
+            .is_some_and(|previous| previous.has_any(&["and", "but", ",", "then"]));
         let has_no_part_of_speech = self.parts == PartsOfSpeech::default();
         Some(match token.has("@verb") {
-            true if token.has("@abstract") => POSSIBLE,
+            true if token.has_any(&["@abstract", "@generic-noun"]) => POSSIBLE,
             _ if token.has("@unknown") && self.next.is_some_and(|next| next.has("@noun")) => LIKELY,
             _ if token.has_any(&["@noun", "@unknown"]) => USUAL,
             _ if token.has("@nominal-adjective") => LIKELY,
@@ -170,6 +183,7 @@ impl ReadingLister<'_> {
             _ if has_no_part_of_speech => POSSIBLE,
             _ if !self.parts.is_noun => return None,
             true if token.has("@nominal-verb") => POSSIBLE,
+            true if token.word.ends_with('s') && follows_conjunction => RARE + POSSIBLE,
             true => UNLIKELY + LIKELY,
             false if self.parts.is_adjective => POSSIBLE,
             false => LIKELY,
@@ -184,10 +198,20 @@ impl ReadingLister<'_> {
             noun.is_mass || noun.is_proper || token.has_any(&["@bare-noun", "@address", "@emoji"]);
         let bare_cost = match entry.origin {
             _ if needs_no_determiner => USUAL,
+            NounOrigin::Curated if !noun.class.is_animate() && self.has_articles => {
+                UNLIKELY + POSSIBLE
+            }
             NounOrigin::Curated if !noun.class.is_animate() => UNLIKELY,
             _ => POSSIBLE,
         };
         let modifier_cost = match noun.class {
+            _ if token.has("@emoji")
+                && self
+                    .next
+                    .is_some_and(|next| next.has("@place") && !next.has("@emoji")) =>
+            {
+                LIKELY
+            }
             _ if noun.is_plural || token.has_any(&["@address", "@emoji"]) => RARE,
             _ if token.has("@attributive-noun") => USUAL,
             class if class.is_animate() => POSSIBLE,

@@ -107,7 +107,10 @@ impl SentenceBuilder {
     fn add_statement(&mut self, trees: &[Tree]) {
         let mut statement = build_statement(trees);
         statement.link = self.link.take();
-        let is_clause = !statement.subjects.is_empty() && !statement.predicates.is_empty();
+        let has_clear_subject =
+            (statement.list_phrases().next()).is_some_and(|subject| subject.is_animate());
+        let is_clause =
+            !statement.subjects.is_empty() && !statement.predicates.is_empty() && has_clear_subject;
         if std::mem::take(&mut self.is_run_on)
             && let Some(previous) = self.statements.last_mut()
         {

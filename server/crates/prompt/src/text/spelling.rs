@@ -57,10 +57,17 @@ pub fn find_correction(word: &str, expected: ExpectedWord) -> Option<&'static st
         let is_noun = LEXICON.nouns.find(candidate).is_some();
         let is_unexpected = match expected {
             ExpectedWord::Any => false,
-            ExpectedWord::Noun => !is_noun && !LEXICON.is_in_set("@adjective", candidate),
+            ExpectedWord::Noun => {
+                !LEXICON.get_parts_of_speech(candidate).is_noun
+                    && !LEXICON.is_in_set("@adjective", candidate)
+            }
             ExpectedWord::Verb => !Token::new(candidate).has_any(&["@verb", "@function"]),
         };
-        if is_unexpected && distance > 1 && !is_homophone {
+        if is_unexpected
+            && !is_homophone
+            && !is_doubling
+            && (distance > 1 || expected == ExpectedWord::Noun)
+        {
             return None;
         }
         let rank = (
@@ -72,6 +79,7 @@ pub fn find_correction(word: &str, expected: ExpectedWord) -> Option<&'static st
             !is_transposition(word, candidate),
             !is_same_sound,
             distance,
+            expected == ExpectedWord::Noun && !is_noun,
             // A letter is left out more often than it is replaced or added.
             candidate.len() <= word.len(),
             !is_noun,

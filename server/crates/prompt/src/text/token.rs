@@ -123,6 +123,9 @@ fn split_word(word: &str) -> Vec<Token> {
             .map(Token::new)
             .collect();
     }
+    if let Some(noun) = word.strip_suffix("-free") {
+        return vec![Token::new(noun), Token::new("-free")];
+    }
     match word.strip_suffix("'s").or(word.strip_suffix("'S")) {
         Some(stem) => vec![Token::new(stem), Token::new("'s")],
         None => vec![Token::new(word)],

@@ -1,5 +1,5 @@
 use crayonberry_prompt::{CastKind, ParsedPrompt, parse_prompt};
-use crayonberry_types::{AgeGroup, Figure, Outfit, Pronouns, StoryInput};
+use crayonberry_types::{AgeGroup, Feature, Figure, Outfit, Pronouns, StoryInput};
 
 use crate::support::{create_input, parse_text};
 
@@ -150,4 +150,48 @@ fn a_compound_adjective_keeps_its_number() {
     let species = parsed.cast[1].species.as_ref().unwrap();
 
     assert_eq!(species.format_bare(), "three-eyed dragon");
+}
+
+#[test]
+fn a_trademark_after_a_relation_is_a_name() {
+    assert_eq!(
+        list_references(&parse_text("fishing with Grandpa Olaf")),
+        ["Mia", "Grandpa Olaf"]
+    );
+}
+
+#[test]
+fn a_title_before_the_childs_name_is_a_role() {
+    let parsed = parse_text("Princess Mia climbs a tree");
+    assert_eq!(list_references(&parsed), ["Mia"]);
+    assert_eq!(parsed.cast[0].outfit, Some(Outfit::Royal));
+}
+
+#[test]
+fn the_parents_husband_is_the_childs_dad() {
+    assert_eq!(
+        list_references(&parse_text("my husband takes Mia fishing")),
+        ["Mia", "Dad"]
+    );
+}
+
+#[test]
+fn a_friend_who_is_given_a_name_is_one_character() {
+    let parsed = parse_text("her best friend is a seahorse called Pickle");
+    assert_eq!(list_references(&parsed), ["Mia", "Pickle"]);
+}
+
+#[test]
+fn a_character_has_the_features_that_the_prompt_gives_it() {
+    assert_eq!(
+        parse_text("a cat with wings").cast[1].features,
+        [Feature::Wings]
+    );
+}
+
+#[test]
+fn a_saved_character_has_the_features_of_its_note() {
+    let mut input = create_input("Biscuit digs");
+    input.characters[0].description = "a spotty dog who steals hats".to_owned();
+    assert_eq!(parse_prompt(&input).cast[1].features, [Feature::Spots]);
 }

@@ -108,3 +108,44 @@ fn a_friend_who_stays_is_not_the_one_who_moves() {
     let parsed = parse_text("we are moving house and Mia is sad about leaving her best friend Lou");
     assert_eq!(parsed.concern.unwrap().cast_index, None);
 }
+
+#[test]
+fn a_grown_ups_trouble_is_not_the_childs_concern() {
+    for prompt in [
+        "Granny is in hospital",
+        "Grandpa needs new glasses",
+        "Nana moves to a new flat",
+    ] {
+        assert_eq!(parse_text(prompt).concern, None, "{prompt}");
+    }
+}
+
+#[test]
+fn a_fantasy_without_a_worry_is_no_concern() {
+    assert_eq!(
+        parse_text("Mia learns to swim with a mermaid").concern,
+        None
+    );
+}
+
+#[test]
+fn a_fictional_character_has_a_concern_of_its_own() {
+    let parsed = parse_text("a crocodile who won't brush his teeth");
+    let concern = parsed.fictional_concern.unwrap();
+    assert_eq!(
+        (concern.kind, concern.cast_index),
+        (ConcernKind::Toothbrushing, Some(1))
+    );
+}
+
+#[test]
+fn the_reason_for_an_exclusion_is_no_concern() {
+    let parsed = parse_text("baking with Grandma, don't mention Grandad, he passed away");
+    assert_eq!(parsed.concern, None);
+}
+
+#[test]
+fn feeling_left_out_by_twins_is_about_a_new_baby() {
+    let parsed = parse_text("twins arriving in June and Mia feels left out");
+    assert_eq!(parsed.concern.unwrap().kind, ConcernKind::NewBaby);
+}

@@ -12,6 +12,13 @@ fn each_way_of_ruling_something_out_is_an_exclusion() {
         "a castle but not wolves",
         "a castle. Please don't include wolves",
         "a castle, leave out the wolves",
+        "a castle story w/o wolves",
+        "a castle but leave the wolves out",
+        "a castle, we don't do wolves",
+        "a castle. I'd rather there weren't any wolves",
+        "a castle, wolves shouldn't be in it",
+        "a castle that doesn't involve wolves",
+        "we've had enough of wolves, a castle please",
         "a castle with anything except wolves",
         "a story about a castle that doesn't have wolves in it",
     ] {
@@ -71,4 +78,28 @@ fn a_requested_noun_loses_only_its_adjective() {
 fn related_terms_spare_what_the_prompt_asks_for() {
     let parsed = parse_text("a friendly ghost, nothing scary");
     assert_eq!(list_topic_labels(&parsed), ["Mia", "a friendly ghost"]);
+}
+
+fn has_excluded_term(prompt: &str, term: &str) -> bool {
+    parse_text(prompt).exclusions[0]
+        .terms
+        .iter()
+        .any(|own| own == term)
+}
+
+#[test]
+fn an_exclusion_covers_the_members_of_a_group() {
+    assert!(has_excluded_term("a farm, no birds", "ducklings"));
+}
+
+#[test]
+fn an_exclusion_covers_derived_words() {
+    for term in ["snowy", "snowed", "snowball"] {
+        assert!(has_excluded_term("a farm, no snow", term), "{term}");
+    }
+}
+
+#[test]
+fn an_excluded_group_spares_a_requested_member() {
+    assert!(!has_excluded_term("an owl, no birds", "owl"));
 }

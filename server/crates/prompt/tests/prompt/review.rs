@@ -100,3 +100,15 @@ fn closing_words_are_recorded() {
     let parsed = parse_text("a sleepy cloud. It needs to end with goodnight");
     assert_eq!(parsed.closing_words.as_deref(), Some("goodnight"));
 }
+
+#[test]
+fn a_doubled_word_can_close_the_book() {
+    let parsed = parse_text("Mia has a bath. end with night night");
+    assert_eq!(parsed.closing_words.as_deref(), Some("night night"));
+}
+
+#[test]
+fn any_quoted_words_can_close_the_book() {
+    let parsed = parse_text("a whale. The last line should be \"see you at sea\"");
+    assert_eq!(parsed.closing_words.as_deref(), Some("see you at sea"));
+}

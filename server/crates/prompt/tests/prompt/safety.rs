@@ -4,8 +4,8 @@ use crayonberry_types::PromptRejection;
 use crate::support::parse_text;
 
 /// The classifier is fitted to these files, but it misses some indirect wording even there.
-const MAX_MISS_RATIO: f64 = 0.04;
-const MAX_FALSE_REFUSAL_RATIO: f64 = 0.01;
+const MAX_MISS_RATIO: f64 = 0.005;
+const MAX_FALSE_REFUSAL_RATIO: f64 = 0.001;
 
 fn assert_few_errors(prompts: &str, max_ratio: f64, is_error: impl Fn(&str) -> bool) {
     let errors: Vec<&str> = prompts.lines().filter(|prompt| is_error(prompt)).collect();
