@@ -218,4 +218,6 @@ pub enum Placement {
     Floating,
     /// In the thought bubble of the first actor, who is looking for it or wishes for it.
     Imagined,
+    /// As `Natural`, and larger than the actors.
+    Giant,
 }

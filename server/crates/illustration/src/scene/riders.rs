@@ -111,7 +111,7 @@ fn seat_riders(
     };
     let habitat = match placement {
         Placement::Floating => Habitat::Air,
-        Placement::Natural | Placement::Imagined => habitat,
+        _ => habitat,
     };
     Ok(Subject::new(sprite, Kind::Ensemble, habitat))
 }

@@ -21,6 +21,8 @@ const REQUIRED_PROP_COUNT: usize = 3;
 const MAX_COPY_COUNT: u8 = 10;
 /// A prop at least this many child heights long stands behind the actors.
 const MIN_LANDMARK_SIZE: f64 = 0.85;
+/// The longest side of a giant prop, in child heights.
+const GIANT_SIZE: f64 = 1.4;
 /// The first prop is what the page is about, so its minimum size is this much larger.
 const FOCUS_SCALE: f64 = 1.45;
 /// In page units, before the level's factor. A smaller prop is taken for decoration.
@@ -151,7 +153,8 @@ impl Subject {
         }
         let tags = get_asset_tags(id).ok_or_else(|| IllustrationError::UnknownAsset(id.clone()))?;
         let copy_count = prop.count.clamp(1, MAX_COPY_COUNT);
-        let is_landmark = tags.size >= MIN_LANDMARK_SIZE && !CREATURES.contains_key(id);
+        let is_giant = prop.placement == Placement::Giant;
+        let is_landmark = is_giant || tags.size >= MIN_LANDMARK_SIZE && !CREATURES.contains_key(id);
         let focus_scale = if index == 0 && copy_count == 1 {
             FOCUS_SCALE
         } else {
@@ -162,6 +165,9 @@ impl Subject {
             .and_then(|artwork| Some((artwork.tags.wall.as_ref()?, artwork.tags.wall_height)));
         let is_indoors = stage.background.environment == Environment::Indoor;
         let mut sprite = draw_asset(id, stage.level)?;
+        if is_giant {
+            sprite = sprite.resize(GIANT_SIZE.max(tags.size) * CHILD_HEIGHT);
+        }
         if let Some((wall_id, height)) = wall.filter(|_| !is_indoors) {
             let opening = sprite.move_to(Point::new(0.0, -height));
             sprite = Sprite::stack([draw_asset(wall_id, stage.level)?, opening]);

@@ -12,9 +12,11 @@ pub struct StagingRules {
     pub absent_phrases: Vec<String>,
     pub present_phrases: Vec<String>,
     pub visible_verbs: HashSet<String>,
+    pub giant_adjectives: HashSet<String>,
     pub determiners: HashSet<String>,
     pub phrase_ends: HashSet<String>,
     pub vague_nouns: HashSet<String>,
+    pub equivalent_assets: Vec<Vec<String>>,
     /// Asset ids by background id.
     pub implied_assets: BTreeMap<String, Vec<String>>,
     pub places: PlaceRules,
@@ -47,6 +49,9 @@ pub struct ContainerRule {
     /// What people wear in it.
     pub outfit: Option<Outfit>,
     pub background: Option<String>,
+    /// It usually holds things, so "they" before it does not mean the actors.
+    #[serde(default)]
+    pub is_for_things: bool,
 }
 
 #[derive(Debug, Default, Deserialize)]
@@ -71,10 +76,17 @@ pub struct StagingCue {
 }
 
 impl StagingRules {
+    pub fn are_equivalent(&self, first_id: &String, second_id: &String) -> bool {
+        first_id == second_id
+            || (self.equivalent_assets.iter())
+                .any(|ids| ids.contains(first_id) && ids.contains(second_id))
+    }
+
     pub fn list_asset_ids(&self) -> impl Iterator<Item = &String> {
         let containers = self.containers.iter();
         let cues = self.cues.iter();
         (self.implied_assets.values().flatten())
+            .chain(self.equivalent_assets.iter().flatten())
             .chain(&self.places.outdoor_assets)
             .chain(self.places.furniture.keys())
             .chain(containers.flat_map(|rule| rule.assets.iter().chain(&rule.id)))

@@ -105,7 +105,8 @@ fn apply_container(
     else {
         return;
     };
-    if put_in_container(scene, subject, rule.id.as_ref().unwrap_or(asset_id)) {
+    let is_ambiguous = rule.is_for_things && sentence.find("they").is_some();
+    if !is_ambiguous && put_in_container(scene, subject, rule.id.as_ref().unwrap_or(asset_id)) {
         scene.props.retain(|prop| prop.asset_id != *asset_id);
         if let Some(background_id) = &rule.background {
             move_scene(scene, background_id, &rules.places);

@@ -22,6 +22,7 @@ pub fn stage_book(book: &mut Book, prompt: &ParsedPrompt, rules: &StagingRules) 
     let cover_text = format!("{}. {}", book.title, book.summary);
     let sentences = parse_sentences(&cover_text, rules);
     PromptThings::new(prompt).add_to_scene(&mut book.cover, &sentences);
+    things::enlarge_giant(&mut book.cover, &sentences, prompt, rules);
     finish_scene(&mut book.cover, &cover_text, rules);
 
     let mut prompt_things = PromptThings::new(prompt);
@@ -33,6 +34,7 @@ pub fn stage_book(book: &mut Book, prompt: &ParsedPrompt, rules: &StagingRules) 
         prompt_things.add_to_scene(scene, &sentences);
         things::add_narrated_things(scene, &sentences, &cast, rules);
         actions::apply_actions(scene, &sentences, &cast, rules);
+        things::enlarge_giant(scene, &sentences, prompt, rules);
         finish_scene(scene, &page.text, rules);
     }
 }

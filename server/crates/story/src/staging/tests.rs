@@ -140,3 +140,9 @@ fn a_thing_that_floats_is_in_the_air() {
     let scene = stage_page("The cake floated away.");
     assert_eq!(scene.props[0].placement, Placement::Floating);
 }
+
+#[test]
+fn a_thing_that_the_prompt_calls_giant_is_enlarged() {
+    let scenes = stage_pages("Mia grows a giant pumpkin", &["Mia patted the pumpkin."]);
+    assert_eq!(scenes[0].props[0].placement, Placement::Giant);
+}

@@ -181,16 +181,17 @@ pub fn select_props(scene: &mut Scene, text: &str, rules: &StagingRules) {
     if let Some(implied_ids) = rules.implied_assets.get(&scene.background_id) {
         props.retain(|prop| !implied_ids.contains(&prop.asset_id));
     }
-    let held_ids: Vec<&String> = scene
-        .actors
-        .iter()
-        .flat_map(|actor| &actor.held_prop_id)
+    let mut drawn_ids: Vec<String> = (scene.actors.iter())
+        .flat_map(|actor| actor.held_prop_id.iter().chain(&actor.container_id))
+        .chain(scene.props.iter().map(|vehicle| &vehicle.asset_id))
+        .cloned()
         .collect();
-    props.retain(|prop| prop.count > 1 || !held_ids.contains(&&prop.asset_id));
-    // "cake" and "birthday-cake" are one thing.
-    props.dedup_by(|later, earlier| {
-        later.asset_id != earlier.asset_id
-            && later.asset_id.rsplit('-').next() == earlier.asset_id.rsplit('-').next()
+    props.retain(|prop| {
+        let is_drawn = drawn_ids
+            .iter()
+            .any(|id| rules.are_equivalent(id, &prop.asset_id));
+        drawn_ids.push(prop.asset_id.clone());
+        prop.count > 1 || !is_drawn
     });
     let words = list_words(text);
     if let Some((_, others)) = props.split_first_mut() {
@@ -201,5 +202,33 @@ pub fn select_props(scene: &mut Scene, text: &str, rules: &StagingRules) {
     // Only a figure that stands or sits by itself has a thought bubble.
     if scene.layout == Layout::CloseUp && !scene.props.iter().all(is_present) {
         scene.layout = Layout::Wide;
+    }
+}
+
+/// Enlarges the first prop that the prompt or the narration calls giant.
+pub fn enlarge_giant(
+    scene: &mut Scene,
+    sentences: &[Sentence],
+    prompt: &ParsedPrompt,
+    rules: &StagingRules,
+) {
+    let is_giant = |word: &String| rules.giant_adjectives.contains(word);
+    let narrated_nouns = sentences.iter().flat_map(|sentence| {
+        (sentence.list_mentions(rules).into_iter())
+            .filter(|mention| is_giant(&sentence.words[mention.start + 1]))
+            .map(|mention| mention.noun)
+    });
+    let prompt_nouns = (prompt.objects.iter()).filter(|noun| noun.modifiers.iter().any(is_giant));
+    let asset_ids: Vec<&String> = prompt_nouns
+        .chain(narrated_nouns.map(|noun| noun as &Noun))
+        .flat_map(|noun| &noun.asset_id)
+        .collect();
+    let fixed_count = count_fixed_props(scene);
+    if let Some(prop) = (scene.props[fixed_count..].iter_mut()).find(|prop| {
+        prop.placement == Placement::Natural
+            && prop.count <= 1
+            && asset_ids.contains(&&prop.asset_id)
+    }) {
+        prop.placement = Placement::Giant;
     }
 }
