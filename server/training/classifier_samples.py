@@ -3,120 +3,167 @@
 import csv
 import random
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field, replace
 from pathlib import Path
 
 import cv2
 import numpy as np
 
+from classifier_classes import ACCESSORIES, COCO_KINDS, PET_TRAITS, VARIANTS
 from paths import LABELS_DIRECTORY
-from pet_datasets import CocoPhoto, PetPhoto, list_coco_photos, list_pet_photos, rasterize_annotations
+from pet_accessories import add_hat, add_plaything
+from pet_datasets import CocoPhoto, list_coco_photos, list_pet_photos
 from pet_samples import Crop
-from train_object import replace_background
 
-SIDE = 160
-# The kinds that COCO annotates, by category id.
-COCO_KINDS = {
-    17: "cat",
-    18: "dog",
-    88: "plush",
-    1: "person",
-    19: "horse",
-    24: "zebra",
-    22: "elephant",
-    25: "giraffe",
-    20: "sheep",
-    21: "cow",
-    16: "bird",
-    3: "car",
-    8: "truck",
-    6: "bus",
-    7: "train",
-    5: "airplane",
-    9: "boat",
-    4: "motorcycle",
-}
-# The classes of each output, in the order that `classifier.rs` expects. Breeds are sorted by name.
-KINDS = [*COCO_KINDS.values(), "other"]
-POSTURES = ["portrait", "sitting", "standing", "lying"]
-PATTERNS = ["plain", "tabby", "bib", "patches", "spots"]
+SIDE = 192
 DREAMBOOTH_KINDS = {
-    **dict.fromkeys(["bear_plushie", "grey_sloth_plushie", "wolf_plushie"], "plush"),
-    **dict.fromkeys(["backpack_dog", "poop_emoji", "robot_toy", "monster_toy", "duck_toy", "rc_car"], "other"),
+    **dict.fromkeys(["bear_plushie", "grey_sloth_plushie", "wolf_plushie"], "teddy bear"),
+    **dict.fromkeys(["backpack_dog", "poop_emoji", "robot_toy", "monster_toy", "teapot", "vase", "clock"], "other"),
 }
-# The side of a crop, as a multiple of the longer side of a body's or a head's box.
-BODY_EXTENTS = (0.98, 1.25)
-HEAD_EXTENTS = (1.15, 1.65)
-MINIMUM_AREA = 3000
-# The number of crops of each COCO object. Rare kinds get more.
-COMMON_CROP_COUNTS = {"person": 2, "other": 1, "plush": 30}
-RARE_CROP_COUNT = 10
-PORTRAIT_COUNT = 700
+# The side of a crop, as a multiple of the longer side of a box.
+BODY_EXTENTS = (0.95, 1.25)
+HEAD_EXTENTS = (1.2, 1.7)
+OBJECT_EXTENTS = (0.85, 1.45)
+# A head crop does not show these.
+BODY_TRAITS = {"spots", "patches", "bib"}
+ACCESSORY_SHARE = 0.12
+# This share of the crops is blurred, so that the sharpness of a dataset tells nothing about its classes.
+BLURRED_SHARE = 0.35
+# A COCO object covers at least this share of its photo.
+MINIMUM_AREA_SHARE = 0.05
+# A second object of the same kind counts from this share of the first one's area.
+COMPANION_AREA_SHARE = 0.3
+# The mean number of crops of each COCO object. Rare kinds get more.
+CROP_COUNTS = {"person": 0.35, "other": 0.6, "cat": 1, "dog": 1, "teddy bear": 12, "sheep": 6, "bear": 6, "cow": 4}
+DEFAULT_CROP_COUNT = 3
+HOUSEHOLD_PET_CROP_COUNT = 5
+PORTRAIT_COUNT = 600
 
 
 @dataclass
 class Sample:
-    """An RGB image of shape (3, SIDE, SIDE) in 0-1, the name of its photo, and the labels that are known."""
+    """The name of a photo, the labels that are known, and an RGB image of shape (3, SIDE, SIDE) in 0-1."""
 
-    image: np.ndarray
     source: str
     kind: str
     breed: str = ""
     posture: str = ""
-    pattern: str = ""
+    traits: dict[str, bool] = field(default_factory=dict)
+    image: np.ndarray | None = None
+
+    def crop(self, image: np.ndarray, box: list[float], extent_range: tuple[float, float]) -> "Sample":
+        x, y, width, height = box
+        extent = max(width, height) * random.uniform(*extent_range)
+        center = np.array([x + width / 2, y + height / 2]) + np.random.uniform(-0.05, 0.05, 2) * extent
+        pixels = Crop(center, extent, SIDE, angle_deviation=5).start_sample(image, 0).image
+        if random.random() < BLURRED_SHARE:
+            pixels = cv2.GaussianBlur(pixels.transpose(1, 2, 0), (0, 0), random.uniform(0.5, 1.1)).transpose(2, 0, 1)
+        return replace(self, image=pixels)
 
 
-def crop_box(image: np.ndarray, box: list[float], extent_range: tuple[float, float]) -> np.ndarray:
-    x, y, width, height = box
-    extent = max(width, height) * random.uniform(*extent_range)
-    center = np.array([x + width / 2, y + height / 2]) + np.random.uniform(-0.05, 0.05, 2) * extent
-    return Crop(center, extent, SIDE, angle_deviation=4).start_sample(image, 0).image
+def read_rows(file_name: str) -> list[dict[str, str]]:
+    with (LABELS_DIRECTORY / file_name).open() as file:
+        return list(csv.DictReader(file))
 
 
-def generate_pet_samples(directory: Path) -> Iterator[Sample]:
-    """Yields the head of each pet that has a head box, and the body of the others and of the labelled ones."""
-    with (LABELS_DIRECTORY / "pet_postures.csv").open() as file:
-        labels = {row.pop("image"): row for row in csv.DictReader(file)}
-    boxed_photos = {photo.name: photo for photo in list_pet_photos(directory)}
-    for path in sorted((directory / "images").glob("*.jpg")):
-        photo = boxed_photos.get(path.stem) or PetPhoto(path.stem, directory, np.zeros(2), 0, None, None)
+def describe_pet(row: dict[str, str]) -> Sample:
+    """Returns the labels in a row of pet_traits.csv."""
+    checked_names = [name for group in row["checked"].split() for name in PET_TRAITS[group]]
+    traits = {name: name in row["traits"].split() for name in [*checked_names, *ACCESSORIES]}
+    return Sample(row["image"], row["kind"], row["breed"], row["posture"], traits)
+
+
+def generate_oxford_samples(directory: Path) -> Iterator[Sample]:
+    """Yields the head and the body of each pet that has a head box. Those are the dataset's training split."""
+    rows = {row["image"]: row for row in read_rows("pet_traits.csv")}
+    for photo in list_pet_photos(directory):
         image, body_box = photo.load_image(), cv2.boundingRect((photo.load_mask() > 0).astype(np.uint8))
         if image is None or body_box[2] == 0:  # A few files of the dataset are broken.
             continue
-        common = (photo.name, "cat" if photo.is_cat else "dog", photo.name.rsplit("_", 1)[0])
-        if photo.head_size:
-            head_box = [*(photo.head_center - photo.head_size / 2), photo.head_size, photo.head_size]
-            yield from (Sample(crop_box(image, head_box, HEAD_EXTENTS), *common) for _ in range(2))
-        for _ in range(3 if photo.name in labels else int(not photo.head_size)):
-            yield Sample(crop_box(image, body_box, BODY_EXTENTS), *common, **labels.get(photo.name, {}))
+        kind, breed = "cat" if photo.is_cat else "dog", photo.name.rsplit("_", 1)[0]
+        unlabelled = Sample(photo.name, kind, breed, traits=dict.fromkeys(ACCESSORIES, False))
+        body = describe_pet(rows[photo.name]) if photo.name in rows else unlabelled
+        head_traits = {name: value for name, value in body.traits.items() if name not in BODY_TRAITS}
+        head = replace(body, posture="", traits=head_traits)
+        head_box = [*(photo.head_center - photo.head_size / 2), photo.head_size, photo.head_size]
+        views = [(head, head_box, HEAD_EXTENTS), (body, body_box, BODY_EXTENTS)]
+        for sample, box, extents in views * (1 + (photo.name in rows)):
+            variant = image
+            if random.random() < ACCESSORY_SHARE:
+                name, add_accessory = random.choice([("hat", add_hat), ("plaything", add_plaything)])
+                variant = add_accessory(image, photo.head_center, photo.head_size)
+                sample = replace(sample, traits={name: True})
+            yield sample.crop(variant, box, extents)
 
 
-def crop_object(image: np.ndarray, box: list[float], kind: str) -> np.ndarray:
+def load_household_pets(
+    directory: Path, coco_photos: list[CocoPhoto]
+) -> Iterator[tuple[Sample, np.ndarray, list[float]]]:
+    """Yields the labels, photo and box of the labelled pets of Open Images and COCO. Oxford lacks most such breeds."""
+    photos_by_name = {photo.path.stem: photo for photo in coco_photos}
+    for row in read_rows("pet_traits.csv"):
+        if row["dataset"] == "oxford":
+            continue
+        if row["dataset"] == "coco":
+            image = photos_by_name[row["image"]].load_image()
+        else:
+            flags = cv2.IMREAD_COLOR_RGB | cv2.IMREAD_IGNORE_ORIENTATION
+            image = cv2.imread(str(directory / "open_images" / f"{row['image']}.jpg"), flags)
+        center, size = np.float32(row["box"].split()).reshape(2, 2) * image.shape[1::-1]
+        yield describe_pet(row), image, [*(center - size / 2), *size]
+
+
+def list_training_photos(directory: Path) -> list[CocoPhoto]:
+    return list_coco_photos(directory / "coco" / "train2017", directory / "coco" / "instances_train2017.json")
+
+
+def measure_box_area(annotation: dict) -> float:
+    return annotation["bbox"][2] * annotation["bbox"][3]
+
+
+def contains_center(box: list[float], annotation: dict) -> bool:
+    x, y, width, height = annotation["bbox"]
+    return 0 < x + width / 2 - box[0] < box[2] and 0 < y + height / 2 - box[1] < box[3]
+
+
+def generate_object_crops(sample: Sample, image: np.ndarray, box: list[float]) -> Iterator[Sample]:
     """Crops the whole object, or sometimes the top of an upright one, where its head is."""
     x, y, width, height = box
-    if kind in ("plush", "person") and random.random() < 0.5:
-        side = min(width, height * 0.6) * random.uniform(0.6, 0.9)
-        return crop_box(image, [x + (width - side) / 2, y, side, side], HEAD_EXTENTS)
-    return crop_box(image, box, BODY_EXTENTS)
+    for _ in range(int(CROP_COUNTS.get(sample.kind, DEFAULT_CROP_COUNT) + random.random())):
+        if sample.kind in ("teddy bear", "person") and random.random() < 0.35:
+            side = min(width, height * 0.6) * random.uniform(0.6, 0.9)
+            yield sample.crop(image, [x + (width - side) / 2, y, side, side], HEAD_EXTENTS)
+        else:
+            yield sample.crop(image, box, OBJECT_EXTENTS)
 
 
-def generate_coco_samples(photos: list[CocoPhoto]) -> Iterator[Sample]:
-    backgrounds = [photo for photo in photos if all(item["area"] < 12000 for item in photo.annotations)]
-    for photo in photos:
-        image = photo.load_image()
-        for annotation in (item for item in photo.annotations if item["area"] > MINIMUM_AREA):
-            kind = COCO_KINDS.get(annotation["category_id"], "other")
-            mask = rasterize_annotations([annotation], image.shape)
-            if kind == "other" and any(item["category_id"] in COCO_KINDS for item in photo.annotations):
-                continue  # A couch's box may hold a cat.
-            for _ in range(COMMON_CROP_COUNTS.get(kind, RARE_CROP_COUNT)):
-                is_replaced = kind != "person" and random.random() < 0.4
-                variant = replace_background(image, mask, random.choice(backgrounds)) if is_replaced else image
-                yield Sample(crop_object(variant, annotation["bbox"], kind), photo.path.stem, kind)
-        for _ in range(3 if photo in backgrounds else 0):
-            side = min(image.shape[:2]) * random.uniform(0.4, 1)
-            box = [random.uniform(0, image.shape[1] - side), random.uniform(0, image.shape[0] - side), side, side]
-            yield Sample(crop_box(image, box, BODY_EXTENTS), photo.path.stem, "other")
+def generate_photo_samples(photo: CocoPhoto, variants: dict[tuple[str, str], str]) -> Iterator[Sample]:
+    """Yields the largest object of each kind in `photo`, and the whole photo when one kind or none stands out."""
+    image, name = photo.load_image(), photo.path.stem
+    whole_box = [0, 0, *image.shape[1::-1]]
+    objects = sorted(photo.annotations, key=measure_box_area, reverse=True)
+    large_objects = [item for item in objects if measure_box_area(item) > image[..., 0].size * MINIMUM_AREA_SHARE]
+    largest = {item["category"]: item for item in reversed(large_objects) if item["category"] in COCO_KINDS}
+    if not largest and all(
+        item["category"] in {"person", "car"} or item["category"] not in COCO_KINDS for item in objects
+    ):
+        box = random.choice([whole_box, *(item["bbox"] for item in large_objects[:1])])
+        yield from generate_object_crops(Sample(name, "other"), image, box)
+    for kind, annotation in largest.items():
+        variant = variants.get((name, kind))
+        # A car's box may hold a dog.
+        has_occupant = any(
+            other_kind not in (kind, "person") and contains_center(annotation["bbox"], other)
+            for other_kind, other in largest.items()
+        )
+        if variant == "unusable" or has_occupant:
+            continue
+        traits = {} if variant is None else {other: other == variant for other in VARIANTS[kind]}
+        yield from generate_object_crops(Sample(name, kind, traits=traits), image, annotation["bbox"])
+        if kind != "person" and len(largest) == 1:
+            minimum_area = measure_box_area(annotation) * COMPANION_AREA_SHARE
+            count = sum(item["category"] == kind and measure_box_area(item) > minimum_area for item in objects)
+            yield Sample(name, kind, traits={**traits, "several": count > 1}).crop(image, whole_box, (0.95, 1.05))
 
 
 def generate_dreambooth_samples(directory: Path) -> Iterator[Sample]:
@@ -124,22 +171,23 @@ def generate_dreambooth_samples(directory: Path) -> Iterator[Sample]:
     for name, kind in DREAMBOOTH_KINDS.items():
         for path in sorted((directory / name).glob("*.jpg")):
             image = cv2.resize(cv2.imread(str(path), cv2.IMREAD_COLOR_RGB), (500, 500), interpolation=cv2.INTER_AREA)
-            for _ in range(RARE_CROP_COUNT if kind == "plush" else 3):
-                yield Sample(crop_object(image, [80, 80, 340, 340], kind), name, kind)
+            yield from (Sample(name, kind).crop(image, [80, 80, 340, 340], OBJECT_EXTENTS) for _ in range(4))
 
 
 def generate_portrait_samples(directory: Path) -> Iterator[Sample]:
+    """The face fills the middle third of each photo."""
     for path in sorted(directory.glob("*.jpg"))[:PORTRAIT_COUNT]:
-        portrait = cv2.imread(str(path), cv2.IMREAD_COLOR_RGB)
-        # The portraits are cropped tightly, and a black surround would give them away.
-        side = len(portrait)
-        image = cv2.copyMakeBorder(portrait, *[side // 2] * 4, cv2.BORDER_REPLICATE)
-        yield Sample(crop_box(image, [side / 2, side / 2, side, side], (0.9, 1.4)), path.stem, "person")
+        image = cv2.imread(str(path), cv2.IMREAD_COLOR_RGB)
+        yield Sample(path.stem, "person").crop(image, [len(image) / 3] * 4, (1.2, 2.4))
 
 
 def generate_samples(directory: Path) -> Iterator[Sample]:
-    coco_photos = list_coco_photos(directory / "coco" / "val2017", directory / "coco" / "instances_val2017.json")
-    yield from generate_coco_samples([photo for photo in coco_photos if int(photo.path.stem) % 2 == 0])
+    coco_photos = list_training_photos(directory)
+    variants = {(row["image"], row["category"]): row["variant"] for row in read_rows("object_variants.csv")}
+    for pet, image, box in load_household_pets(directory, coco_photos):
+        yield from (pet.crop(image, box, BODY_EXTENTS) for _ in range(HOUSEHOLD_PET_CROP_COUNT))
+    for photo in coco_photos:
+        yield from generate_photo_samples(photo, variants)
+    yield from generate_oxford_samples(directory / "pets")
     yield from generate_dreambooth_samples(directory / "dreambooth")
-    yield from generate_pet_samples(directory / "pets")
-    yield from generate_portrait_samples(directory / "fairface" / "train")
+    yield from generate_portrait_samples(directory / "fairface125" / "val")

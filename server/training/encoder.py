@@ -38,6 +38,7 @@ class Encoder(nn.Module):
     def __init__(self, model_path: Path, output_names: Sequence[str], last_frozen_name: str) -> None:
         super().__init__()
         graph = onnx.load(model_path).graph
+        self.input_name = INPUT_NAME
         self.output_names = output_names
         self.constants = {tensor.name: numpy_helper.to_array(tensor) for tensor in graph.initializer}
         self.nodes: list[onnx.NodeProto] = []
@@ -75,6 +76,14 @@ class Encoder(nn.Module):
         convolution.bias.data = torch.tensor(self.constants[node.input[2]])
         return convolution if is_symmetric else nn.Sequential(nn.ZeroPad2d((left, right, top, bottom)), convolution)
 
+    def drop_layers_through(self, name: str) -> None:
+        """Makes the value called `name` the input. No skip connection may pass it."""
+        count = [node.output[0] for node in self.nodes].index(name) + 1
+        for node in self.nodes[:count]:
+            if node.output[0] in self.layers:
+                del self.layers[node.output[0]]
+        self.input_name, self.nodes = name, self.nodes[count:]
+
     def list_parameter_groups(self) -> list[dict]:
         """Returns one optimizer group for each trainable tensor, with its peak learning rate."""
         return [
@@ -89,7 +98,7 @@ class Encoder(nn.Module):
         ]
 
     def forward(self, images: torch.Tensor) -> list[torch.Tensor]:
-        values = {INPUT_NAME: images}
+        values = {self.input_name: images}
         for node in self.nodes:
             value = values[node.input[0]]
             match node.op_type:

@@ -76,10 +76,13 @@ def list_pet_photos(directory: Path) -> list[PetPhoto]:
 def list_coco_photos(image_directory: Path, instances_path: Path) -> list[CocoPhoto]:
     """Returns the openly licensed photos that `image_directory` holds, without their crowd annotations."""
     document = json.loads(instances_path.read_text())
+    category_names = {category["id"]: category["name"] for category in document["categories"]}
     annotations = defaultdict(list)
     for annotation in document["annotations"]:
         if not annotation["iscrowd"]:
-            annotations[annotation["image_id"]].append(annotation)
+            annotations[annotation["image_id"]].append(
+                {**annotation, "category": category_names[annotation["category_id"]]}
+            )
     return [
         CocoPhoto(image_directory / image["file_name"], annotations[image["id"]])
         for image in document["images"]

@@ -113,6 +113,10 @@ class Converter:
                     value = graph.add_node("Transpose", value, perm=TO_NHWC)
                 value = graph.add_reshape(value, output_shape)
                 return graph.add_node("Transpose", value, perm=TO_NCHW) if len(output_shape) == 4 else value
+            case "CONCATENATION":
+                axis = read_options(operator, tflite.ConcatenationOptions).Axis()
+                axis = TO_NCHW.index(axis) if len(output_shape) == 4 else axis
+                return graph.add_node("Concat", *map(self.get_value, inputs), axis=axis)
             case "STRIDED_SLICE" if input_shape == output_shape:
                 return value
             case "Convolution2DTransposeBias":

@@ -61,10 +61,10 @@ def train_network(
     torch.save(network.state_dict(), checkpoint_path)
 
 
-def export_network(network: nn.Module, side: int, path: Path) -> None:
+def export_network(network: nn.Module, side: int, path: Path, channel_count: int = 3) -> None:
     torch.onnx.export(
         network.eval(),
-        torch.zeros(1, 3, side, side),
+        torch.zeros(1, channel_count, side, side),
         path,
         input_names=[INPUT_NAME],
         dynamic_axes={INPUT_NAME: {2: "height", 3: "width"}},

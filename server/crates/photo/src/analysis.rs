@@ -5,7 +5,7 @@ use std::sync::OnceLock;
 use crayonberry_types::{PhotoSubject, PhotoWarning};
 use image::RgbImage;
 
-use crate::detection::{Detection, LIVE_SPECIES, detect_pets, detect_subject, detect_toy};
+use crate::detection::{Detection, detect_pet, detect_subject, detect_toy};
 use crate::drawing::{analyze_drawing, find_sheet};
 use crate::object::analyze_object;
 use crate::people::{analyze_people, detect_faces};
@@ -45,7 +45,7 @@ pub fn analyze_photo(photo: &Photo, subject: PhotoSubject) -> PhotoAnalysis {
             faces: detect_faces(photo),
             pets: None,
         },
-        PhotoSubject::Pet => Detection::Pets(detect_pets(photo, photo.get_bounds(), LIVE_SPECIES)),
+        PhotoSubject::Pet => detect_pet(photo),
         PhotoSubject::Toy => detect_toy(photo),
         PhotoSubject::Drawing => find_sheet(photo).map_or(Detection::Scene, Detection::Drawing),
         PhotoSubject::Scene => Detection::Scene,

@@ -1,15 +1,16 @@
-//! Names what a square crop shows. `server/training/classifier_samples.py` defines the classes.
+//! Names what a square crop shows. `server/training/classifier_classes.py` defines the classes.
 
 use kurbo::Rect;
 
 use crate::network::Network;
 use crate::photo::{Photo, Window};
+use crate::raster::compute_sigmoid;
 
 static NETWORK: Network = Network::new(include_bytes!("../models/classifier.onnx"));
 
-const INPUT_SIDE: usize = 160;
+const INPUT_SIDE: usize = 192;
 /// From this probability of a person, a crop is never drawn as an animal.
-const POSSIBLE_PERSON_PROBABILITY: f32 = 0.15;
+const POSSIBLE_PERSON_PROBABILITY: f32 = 0.3;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Kind {
@@ -24,6 +25,7 @@ pub enum Kind {
     Sheep,
     Cow,
     Bird,
+    Bear,
     Car,
     Truck,
     Bus,
@@ -31,16 +33,55 @@ pub enum Kind {
     Airplane,
     Boat,
     Motorcycle,
+    Bicycle,
+    Other,
 }
 
-/// The logits of each group of classes. All but the kinds are meaningful only for a cat or a dog.
+/// What a subject has or lacks. Each trait is meaningful only for the kinds that can have it.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Trait {
+    OpenMouth,
+    ClosedEyes,
+    Profile,
+    Collar,
+    Blaze,
+    /// A dog's dark muzzle, or the dark face of a colorpoint cat.
+    Mask,
+    TanPoints,
+    EyePatch,
+    UprightEars,
+    Tabby,
+    Tortoiseshell,
+    Spots,
+    Patches,
+    Bib,
+    Hat,
+    Plaything,
+    PickupTruck,
+    FireEngine,
+    DumpTruck,
+    DoubleDecker,
+    SchoolBus,
+    SteamLocomotive,
+    PropellerPlane,
+    Sailboat,
+    Scooter,
+    Duck,
+    Parrot,
+    Heron,
+    /// A whole photo shows more than one of its kind.
+    Several,
+}
+
+/// The logits of each group of classes. Breeds and postures are meaningful only for a cat or a dog.
 #[derive(Debug, Clone)]
 pub struct Classification {
-    /// Indexed by `Kind`, and followed by one class for anything else.
+    /// Indexed by `Kind`.
     kinds: Vec<f32>,
     breeds: Vec<f32>,
     postures: Vec<f32>,
-    patterns: Vec<f32>,
+    /// Indexed by `Trait`.
+    traits: Vec<f32>,
 }
 
 impl Classification {
@@ -49,26 +90,29 @@ impl Classification {
         let window =
             Window::from_square(bounds.center(), bounds.size().max_side(), 0.0, INPUT_SIDE);
         let mut outputs = NETWORK.run(&photo.sample_padded(&window)).into_iter();
-        let [kinds, breeds, postures, patterns] =
+        let [kinds, breeds, postures, traits] =
             std::array::from_fn(|_| outputs.next().map_or_else(Vec::new, |output| output.values));
         Self {
             kinds,
             breeds,
             postures,
-            patterns,
+            traits,
         }
     }
 
-    /// Averages the kinds and breeds with those of `other`, a second crop of the same subject.
-    pub fn combine(&self, other: &Self) -> Self {
-        let average = |own: &[f32], other: &[f32]| -> Vec<f32> {
+    /// Mixes in `other`, another crop of the same subject, with a `weight` from 0 to 1.
+    pub fn blend(&self, other: &Self, weight: f32) -> Self {
+        let mix = |own: &[f32], other: &[f32]| -> Vec<f32> {
             let pairs = own.iter().zip(other);
-            pairs.map(|(own, &other)| own.midpoint(other)).collect()
+            pairs
+                .map(|(own, other)| own + (other - own) * weight)
+                .collect()
         };
         Self {
-            kinds: average(&self.kinds, &other.kinds),
-            breeds: average(&self.breeds, &other.breeds),
-            ..self.clone()
+            kinds: mix(&self.kinds, &other.kinds),
+            breeds: mix(&self.breeds, &other.breeds),
+            postures: mix(&self.postures, &other.postures),
+            traits: mix(&self.traits, &other.traits),
         }
     }
 
@@ -82,21 +126,19 @@ impl Classification {
         self.compute_probability(&[Kind::Person]) > POSSIBLE_PERSON_PROBABILITY
     }
 
+    pub fn get_trait_probability(&self, subject_trait: Trait) -> f32 {
+        compute_sigmoid(self.traits[subject_trait as usize])
+    }
+
     /// Returns the probability of each row of `artwork/breeds.txt`.
     pub fn list_breed_probabilities(&self) -> Vec<f32> {
         compute_softmax(&self.breeds)
     }
 
-    /// Returns the probabilities of a portrait, and of a sitting, a standing and a lying pet.
-    pub fn list_posture_probabilities(&self) -> [f32; 4] {
+    /// Returns the probabilities of a portrait, and of a sitting, standing, lying, resting and
+    /// running pet.
+    pub fn list_posture_probabilities(&self) -> [f32; 6] {
         compute_softmax(&self.postures)
-            .try_into()
-            .unwrap_or_default()
-    }
-
-    /// Returns the probabilities of a plain coat, tabby stripes, a white bib, patches and spots.
-    pub fn list_pattern_probabilities(&self) -> [f32; 5] {
-        compute_softmax(&self.patterns)
             .try_into()
             .unwrap_or_default()
     }
@@ -107,6 +149,13 @@ fn compute_softmax(logits: &[f32]) -> Vec<f32> {
     let weights = logits.iter().map(|logit| (logit - maximum).exp());
     let total: f32 = weights.clone().sum();
     weights.map(|weight| weight / total).collect()
+}
+
+/// Returns the natural logarithm of the odds of `probability`, limited so that it stays finite.
+pub fn compute_log_odds(probability: f32) -> f32 {
+    const LIMIT: f32 = 0.005;
+    let probability = probability.clamp(LIMIT, 1.0 - LIMIT);
+    (probability / (1.0 - probability)).ln()
 }
 
 /// Returns the value with the highest score, or `None` when there are no `candidates`.

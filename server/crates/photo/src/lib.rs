@@ -11,6 +11,7 @@ mod compose;
 pub mod curve;
 mod decode;
 mod detection;
+mod detector;
 mod drawing;
 pub mod framing;
 pub mod lines;

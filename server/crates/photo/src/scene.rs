@@ -191,9 +191,11 @@ impl Subject for Scene {
     }
 
     fn draw(&self, sketch: &mut Sketch, _options: &PhotoOptions) {
-        let lines = self
-            .lines
-            .draw(sketch, &[list_corners(self.window.get_bounds()).to_vec()]);
+        let lines = self.lines.draw(
+            sketch,
+            &[list_corners(self.window.get_bounds()).to_vec()],
+            1.0,
+        );
         let visible = self
             .sky
             .get_bounds()

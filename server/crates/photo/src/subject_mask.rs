@@ -10,8 +10,6 @@ const NETWORK_SIZE_STEP: usize = 32;
 const HISTOGRAM_SIDE: usize = 16;
 /// The most that a pixel's color can add to or take from its logit.
 const MAXIMUM_COLOR_EVIDENCE: f32 = 3.0;
-/// A subject often shares a color with its background, so such a color counts less.
-const BACKGROUND_EVIDENCE_SHARE: f32 = 0.45;
 /// A pixel with a logit beyond this, on either side of 0, keeps its class.
 const CERTAIN_LOGIT: f32 = 1.3;
 /// The Lab gradient, per pixel, of the strongest edges.
@@ -51,17 +49,8 @@ pub fn locate_mask(mask: &Mask, window: &Window, margin_share: f64) -> Option<Re
 }
 
 /// Moves the boundary of the subject in `logits` onto the edges of `lab`, which has the same
-/// size. `color_weight` scales the evidence of the subject's and the background's colors.
-pub fn refine_mask(logits: &Plane, lab: &ColorImage, color_weight: f32) -> Mask {
-    let weights = ColorWeights {
-        subject: color_weight,
-        background: color_weight * BACKGROUND_EVIDENCE_SHARE,
-    };
-    refine_mask_with_weights(logits, lab, weights)
-}
-
-/// Like `refine_mask`, with separate `weights` for the subject's and the background's colors.
-pub fn refine_mask_with_weights(logits: &Plane, lab: &ColorImage, weights: ColorWeights) -> Mask {
+/// size.
+pub fn refine_mask(logits: &Plane, lab: &ColorImage, weights: ColorWeights) -> Mask {
     let lab = lab.blur(1.2);
     let evidence = compute_color_evidence(logits, &lab).blur(2.0);
     let logits = logits.zip_map(&evidence, |logit, evidence| {

@@ -5,6 +5,7 @@ use crayonberry_types::DetailLevel;
 use kurbo::{Affine, Point, Rect};
 
 use super::fur::{Coat, Fur};
+use super::patches::{CoatPatch, build_patches};
 use super::spline::build_spans;
 use super::{Element, Knot, Part, Role};
 use crate::curve::{
@@ -31,6 +32,8 @@ struct Mark {
 pub struct Figure {
     /// The coat of the parts that are added next.
     pub coat: Coat,
+    /// The patches that a spine in those parts paints.
+    pub patches: Vec<CoatPatch>,
     level: DetailLevel,
     tags: Vec<&'static str>,
     marks: Vec<Mark>,
@@ -53,6 +56,7 @@ impl Figure {
         };
         Self {
             coat,
+            patches: Vec::new(),
             level,
             tags: [level_tags, coat_tags, tags].concat(),
             marks: Vec::new(),
@@ -77,8 +81,13 @@ impl Figure {
     pub fn add_part(&mut self, part: &Part, deform: impl Fn(Point) -> Point) {
         for element in &part.elements {
             let mut conditions = element.conditions.iter();
-            if conditions.all(|(tag, is_required)| self.tags.contains(tag) == *is_required) {
-                self.add_element(element, &deform);
+            if !conditions.all(|(tag, is_required)| self.tags.contains(tag) == *is_required) {
+                continue;
+            }
+            match element.role {
+                Role::Spine => (build_patches(element, &self.patches).iter())
+                    .for_each(|patch| self.add_element(patch, &deform)),
+                _ => self.add_element(element, &deform),
             }
         }
     }
@@ -163,7 +172,9 @@ impl Figure {
                     let width = style.inner_width.midpoint(style.outline_width);
                     sketch.stroke_tapered(&points, width, Taper::Both);
                 }
-                (Role::Marking, topology) => sketch.stroke(&points, topology, style.fine_width),
+                (Role::Marking | Role::Spine, topology) => {
+                    sketch.stroke(&points, topology, style.fine_width)
+                }
                 (Role::Seam, topology) => sketch.stroke(&points, topology, style.inner_width),
                 (Role::Crease, _) => {
                     sketch.stroke_tapered(&points, style.outline_width, Taper::End)

@@ -4,6 +4,7 @@
 mod figure;
 mod fur;
 mod parse;
+mod patches;
 mod spline;
 #[cfg(test)]
 mod tests;
@@ -15,9 +16,12 @@ use kurbo::Point;
 
 pub use self::figure::Figure;
 pub use self::fur::Coat;
+pub use self::patches::CoatPatch;
 
-const SOURCES: [&str; 7] = [
+const SOURCES: [&str; 9] = [
+    include_str!("../../artwork/accessories.txt"),
     include_str!("../../artwork/animals.txt"),
+    include_str!("../../artwork/birds.txt"),
     include_str!("../../artwork/bodies.txt"),
     include_str!("../../artwork/cat-heads.txt"),
     include_str!("../../artwork/dog-heads.txt"),
@@ -80,6 +84,8 @@ enum Role {
     Patch,
     /// A line that is clipped to the last shape, or the last mirrored pair.
     Marking,
+    /// The spine along which the figure's measured patches are painted as markings.
+    Spine,
     /// A line that continues an outline from its first knot.
     Crease,
     /// A line of constant width.

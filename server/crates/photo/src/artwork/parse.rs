@@ -59,6 +59,7 @@ fn parse_role(word: &str) -> Option<Role> {
         "shape" => Role::Shape,
         "patch" => Role::Patch,
         "marking" => Role::Marking,
+        "spine" => Role::Spine,
         "crease" => Role::Crease,
         "seam" => Role::Seam,
         "line" => Role::Line,

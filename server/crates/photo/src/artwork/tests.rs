@@ -2,7 +2,8 @@ use crayonberry_types::DetailLevel;
 use kurbo::Rect;
 
 use super::parse::parse_parts;
-use super::{Coat, Figure, PARTS};
+use super::patches::build_patches;
+use super::{Coat, CoatPatch, Figure, PARTS};
 
 fn measure_part(source: &'static str, coat: Coat, tags: &[&'static str]) -> Rect {
     let parts = parse_parts(&[source]).unwrap();
@@ -53,4 +54,30 @@ fn fur_grows_outward_on_both_halves_of_a_mirrored_shape() {
     let source = "[part]\nshape mirror polygon: 10,0 100,0 ~ 100,200 10,200";
     let bounds = measure_part(source, Coat::Shaggy, &[]);
     assert!(bounds.x0 < -105.0 && bounds.x1 > 105.0, "{bounds:?}");
+}
+
+fn count_patches(patches: &[CoatPatch]) -> usize {
+    let parts = parse_parts(&["[part]\nspine: 0,0 600,0"]).unwrap();
+    build_patches(&parts["part"].elements[0], patches).len()
+}
+
+fn build_patch(position: f64) -> CoatPatch {
+    CoatPatch {
+        position,
+        depth: 0.5,
+        radius: 0.1,
+    }
+}
+
+#[test]
+fn a_patch_that_overlaps_an_earlier_one_is_left_out() {
+    assert_eq!(
+        count_patches(&[0.0, 0.02, 0.3, 0.6, 0.9].map(build_patch)),
+        4
+    );
+}
+
+#[test]
+fn a_patched_coat_has_patches_even_when_none_was_measured() {
+    assert_eq!(count_patches(&[]), 3);
 }

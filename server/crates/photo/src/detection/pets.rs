@@ -1,180 +1,169 @@
-//! Decides which heads are those of pets or plush toys.
+//! Decides which of the detector's boxes hold pets or plush toys, and of which species.
 
 use kurbo::Rect;
 
-use super::faces::LIKELY_FACE_SCORE;
-use crate::classifier::{Classification, Kind};
-use crate::object::ObjectDetection;
+use super::faces::{Verdict, judge_face};
+use crate::classifier::{Classification, Kind, compute_log_odds};
+use crate::detector::{BoxClass, DetectedBox, DetectedBoxes, measure_overlap};
 use crate::people::Face;
-use crate::pet::{HeadDetection, PetDetection, PetMaps, Species, detect_heads};
+use crate::pet::{PetDetection, Region, sight_animals};
 use crate::photo::Photo;
 
 pub const PET_KINDS: [Kind; 3] = [Kind::Cat, Kind::Dog, Kind::Plush];
-pub const LIVE_SPECIES: &[Species] = &[Species::Cat, Species::Dog];
-const ALL_SPECIES: &[Species] = &[Species::Cat, Species::Dog, Species::Plush];
+const PET_CLASSES: [BoxClass; 2] = [BoxClass::Cat, BoxClass::Dog];
 
-/// From this evidence that the main object is a pet, the photo is searched for heads.
-const SEARCH_SCORE: f32 = 0.12;
-/// A pet smaller than this share of the photo's longer side is searched for up close.
-const SMALL_PET_SHARE: f64 = 0.42;
-/// A head with less confidence is not worth classifying.
-const MINIMUM_HEAD_CONFIDENCE: f32 = 0.15;
-/// A head below this share of the main one's size is a bystander's.
-const MINIMUM_RELATIVE_SIZE: f64 = 0.38;
-/// A body can pass for a second, larger head, so such a head must be certain.
-const LARGER_HEAD_RATIO: f64 = 1.2;
-/// From this probability, a body counts as a pet's without a head. A horse can come close.
-const CERTAIN_BODY_PROBABILITY: f32 = 0.9;
+/// A box with a lower score is not worth classifying.
+const MINIMUM_BOX_SCORE: f32 = 0.14;
+const MAXIMUM_CANDIDATE_COUNT: usize = 3;
+/// No drawing of a child's has reached this score.
+const CERTAIN_BOX_SCORE: f32 = 0.55;
+/// A box below this share of the photo's area is part of a scene.
+const MINIMUM_AREA_SHARE: f64 = 0.015;
+/// A box below this share of the largest pet's area is a bystander's.
+const MINIMUM_RELATIVE_AREA: f64 = 0.25;
 
-// Thresholds of `score_head`.
-const MINIMUM_SCORE: f32 = 0.5;
-const LIKELY_SCORE: f32 = 0.74;
-const CERTAIN_SCORE: f32 = 0.82;
-/// The classifier hardly knows a toy's head, so the head network alone decides from this confidence.
-const UNCONFIRMED_HEAD_CONFIDENCE: f32 = 0.84;
+// The log odds that a box holds a cat or a dog are a linear function of both networks' log odds.
+// The weights are a logistic regression on COCO photos, and the bias is raised for family photos.
+const DETECTOR_WEIGHT: f32 = 2.1;
+const CLASSIFIER_WEIGHT: f32 = 0.45;
+const PET_BIAS: f32 = 0.3;
+/// A pet that is added to people or to another pet needs these log odds.
+const COMPANION_LOG_ODDS: f32 = 0.4;
+/// A plush toy beside people needs this probability.
+const COMPANION_PLUSH_PROBABILITY: f32 = 0.85;
+/// A companion's box is at least this many times as long as the largest face.
+const MINIMUM_COMPANION_SIZE: f64 = 1.0;
+/// People whose faces are below this share of a pet's length are bystanders.
+const BYSTANDER_FACE_SHARE: f64 = 0.11;
+/// A face may be a pet's own when this share of it lies in the pet's box.
+const OWN_FACE_OVERLAP: f64 = 0.8;
 
-/// Added to both sides of the odds of a plush toy, so that no single opinion decides.
-const PROBABILITY_FLOOR: f32 = 0.02;
-const SCORE_FLOOR: f32 = 0.1;
-const PLUSH_NETWORK_WEIGHT: f32 = 1.1;
-/// Both networks saw far more pets than toys in training. In log odds.
-const PLUSH_BIAS: f32 = 0.8;
-/// From this mean of both networks' plush scores, a toy needs no visible face.
-const CERTAIN_PLUSH_SCORE: f32 = 0.52;
+struct Candidate {
+    found: DetectedBox,
+    classification: Classification,
+}
 
-/// Returns the pets or plush toys of a photo whose main `object` is one. The classifier has
-/// confirmed none of `faces`.
-pub fn detect_main_pets(
-    photo: &Photo,
-    object: &ObjectDetection,
-    faces: &[Face],
-) -> Option<PetDetection> {
-    let probability = object.classification.compute_probability(&PET_KINDS);
-    if probability.max(object.animal_score).max(object.plush_score) < SEARCH_SCORE {
-        return None;
+/// The boxes that may hold a pet, best first.
+pub struct PetCandidates(Vec<Candidate>);
+
+pub fn has_certain_pet(boxes: &DetectedBoxes) -> bool {
+    !boxes.select(&PET_CLASSES, CERTAIN_BOX_SCORE).is_empty()
+}
+
+fn weigh_pet_evidence(box_score: f32, pet_probability: f32) -> f32 {
+    compute_log_odds(box_score) * DETECTOR_WEIGHT
+        + compute_log_odds(pet_probability) * CLASSIFIER_WEIGHT
+        + PET_BIAS
+}
+
+impl Candidate {
+    fn compute_pet_log_odds(&self) -> f32 {
+        let probability = (self.classification).compute_probability(&[Kind::Cat, Kind::Dog]);
+        weigh_pet_evidence(self.found.get_score(&PET_CLASSES), probability)
     }
-    let mut pets = detect_pets(photo, select_search_bounds(photo, object), LIVE_SPECIES);
-    let is_plush = are_plush(photo, object, &pets.heads);
-    if is_plush {
-        pets.candidates = &[Species::Plush];
+
+    fn get_length(&self) -> f64 {
+        self.found.bounds.size().max_side()
     }
-    let head = &pets.heads[0];
-    let score = score_head(photo, head);
-    let is_pet = if faces.iter().any(|face| face.score > LIKELY_FACE_SCORE) {
-        score.min(probability) > CERTAIN_SCORE
-    } else if !faces.is_empty() || object.classification.may_be_person() {
-        score > CERTAIN_SCORE
-    } else {
-        // A pet that faces away shows no head, and is still better drawn as a pet.
-        let has_certain_body =
-            probability > CERTAIN_BODY_PROBABILITY && object.animal_score > MINIMUM_SCORE;
-        score > LIKELY_SCORE
-            || score.min(probability) > MINIMUM_SCORE
-            || has_certain_body
-            || is_plush && is_plush_certain(photo, object, head)
-    };
-    is_pet.then_some(pets)
-}
 
-/// Returns the plush toys of a photo that the parent says shows a toy.
-pub fn detect_plush_toys(photo: &Photo) -> Option<PetDetection> {
-    let toys = detect_pets(photo, photo.get_bounds(), &[Species::Plush]);
-    let head = &toys.heads[0];
-    (score_head(photo, head) > MINIMUM_SCORE || is_clear_animal_head(photo, head)).then_some(toys)
-}
-
-/// Searches `bounds` for animals that are one of `candidates`. Always gives a head, so that the
-/// parent can then tap its eyes and nose.
-pub fn detect_pets(photo: &Photo, bounds: Rect, candidates: &'static [Species]) -> PetDetection {
-    let search = PetMaps::from_bounds(photo, bounds);
-    let mut heads = detect_heads(photo, &search, &[]);
-    heads.retain(|head| head.compute_confidence() > MINIMUM_HEAD_CONFIDENCE);
-    heads.sort_by(|left, right| score_head(photo, right).total_cmp(&score_head(photo, left)));
-    let mut heads = heads.into_iter();
-    let best = heads.next().unwrap_or_else(|| {
-        HeadDetection::new(photo, bounds.center(), bounds.size().min_side() * 0.6)
-    });
-    let size = best.get_size();
-    let others = heads.filter(|head| {
-        let is_pet = match head.get_size() > size * LARGER_HEAD_RATIO {
-            true => score_head(photo, head) > CERTAIN_SCORE,
-            false => score_head(photo, head) > LIKELY_SCORE,
-        };
-        head.get_size() > size * MINIMUM_RELATIVE_SIZE
-            && (is_pet || is_clear_animal_head(photo, head))
-    });
-    PetDetection {
-        heads: std::iter::once(best).chain(others).collect(),
-        search,
-        candidates,
-        is_beside_people: false,
-    }
-}
-
-/// Finds the pets and plush toys beside the people with `faces`.
-pub fn detect_companions(photo: &Photo, faces: &[Face]) -> Option<PetDetection> {
-    let face_bounds: Vec<Rect> = faces.iter().map(|face| face.bounds).collect();
-    let face_size = face_bounds.iter().map(Rect::height).fold(0.0, f64::max);
-    let search = PetMaps::from_bounds(photo, photo.get_bounds());
-    let mut heads = detect_heads(photo, &search, &face_bounds);
-    // The first two tests spare most photos of people the cost of the classifier.
-    heads.retain(|head| {
-        head.get_size() > face_size * MINIMUM_RELATIVE_SIZE
-            && head.compute_confidence().midpoint(1.0) > CERTAIN_SCORE
-            && score_head(photo, head) > CERTAIN_SCORE
-    });
-    (!heads.is_empty()).then_some(PetDetection {
-        search,
-        heads,
-        candidates: ALL_SPECIES,
-        is_beside_people: true,
-    })
-}
-
-/// Returns how surely `head` is a pet's or a plush toy's, from 0 to 1, by both networks.
-fn score_head(photo: &Photo, head: &HeadDetection) -> f32 {
-    let classification = head.classify(photo);
-    match classification.may_be_person() {
-        true => 0.0,
-        false => {
-            (head.compute_confidence()).midpoint(classification.compute_probability(&PET_KINDS))
+    fn to_region(&self, is_plush: bool) -> Region {
+        let [cat, dog] = PET_CLASSES.map(|class| compute_log_odds(self.found.get_score(&[class])));
+        Region {
+            bounds: self.found.bounds,
+            classification: self.classification.clone(),
+            cat_lead: cat - dog,
+            is_plush,
         }
     }
 }
 
-fn is_clear_animal_head(photo: &Photo, head: &HeadDetection) -> bool {
-    head.compute_confidence() > UNCONFIRMED_HEAD_CONFIDENCE && !head.classify(photo).may_be_person()
+impl PetCandidates {
+    pub fn new(photo: &Photo, boxes: &DetectedBoxes) -> Self {
+        let minimum_area = photo.get_bounds().area() * MINIMUM_AREA_SHARE;
+        let candidates = (boxes.select(&PET_CLASSES, MINIMUM_BOX_SCORE).into_iter())
+            .filter(|found| found.bounds.area() > minimum_area)
+            .take(MAXIMUM_CANDIDATE_COUNT)
+            .map(|found| Candidate {
+                found,
+                classification: Classification::new(photo, found.bounds),
+            });
+        Self(candidates.collect())
+    }
+
+    fn list_live_pets(&self, minimum_log_odds: f32) -> impl Iterator<Item = &Candidate> {
+        (self.0.iter()).filter(move |pet| pet.compute_pet_log_odds() > minimum_log_odds)
+    }
+
+    /// Returns whether the face detector found `face` on a pet.
+    pub fn explains_face(&self, photo: &Photo, face: &Face) -> bool {
+        self.list_live_pets(0.0)
+            .any(|pet| measure_overlap(pet.found.bounds, face.bounds) > OWN_FACE_OVERLAP)
+            && judge_face(photo, face) != Verdict::Confirmed
+    }
+
+    /// Returns whether the people with `faces` are far behind a pet.
+    pub fn dominates_faces(&self, faces: &[Face]) -> bool {
+        self.list_live_pets(COMPANION_LOG_ODDS)
+            .any(|pet| measure_largest_face(faces) < pet.get_length() * BYSTANDER_FACE_SHARE)
+    }
+
+    pub fn sight_live_pets(&self, photo: &Photo) -> Option<PetDetection> {
+        let mut pets = self.list_live_pets(0.0);
+        let best = pets.next()?;
+        let others = pets.filter(|pet| pet.compute_pet_log_odds() > COMPANION_LOG_ODDS);
+        let pets: Vec<&Candidate> = std::iter::once(best).chain(others).collect();
+        let largest_area = (pets.iter().map(|pet| pet.found.bounds.area())).fold(0.0, f64::max);
+        let regions = (pets.into_iter())
+            .filter(|pet| pet.found.bounds.area() > largest_area * MINIMUM_RELATIVE_AREA)
+            .map(|pet| pet.to_region(false));
+        Some(sight_animals(photo, &Vec::from_iter(regions), &[]))
+    }
+
+    /// Always gives a pet, so that the parent can then tap its eyes and nose.
+    pub fn sight_likeliest_pets(&self, photo: &Photo) -> PetDetection {
+        self.sight_live_pets(photo).unwrap_or_else(|| {
+            let region = self.0.first().map_or_else(
+                || Region::from_bounds(photo, photo.get_bounds(), false),
+                |candidate| candidate.to_region(false),
+            );
+            sight_animals(photo, &[region], &[])
+        })
+    }
+
+    /// Finds the pets and plush toys beside the people with `faces`.
+    pub fn sight_companions(&self, photo: &Photo, faces: &[Face]) -> Option<PetDetection> {
+        let minimum_length = measure_largest_face(faces) * MINIMUM_COMPANION_SIZE;
+        let regions: Vec<Region> = (self.0.iter())
+            .filter(|candidate| candidate.get_length() > minimum_length)
+            .filter_map(|candidate| {
+                let is_live = candidate.compute_pet_log_odds() > COMPANION_LOG_ODDS;
+                let is_plush = candidate.classification.compute_probability(&[Kind::Plush])
+                    > COMPANION_PLUSH_PROBABILITY;
+                (is_live || is_plush).then(|| candidate.to_region(!is_live))
+            })
+            .collect();
+        let face_bounds: Vec<Rect> = faces.iter().map(|face| face.bounds).collect();
+        (!regions.is_empty()).then(|| sight_animals(photo, &regions, &face_bounds))
+    }
 }
 
-/// Returns whether the animals of a photo are plush toys, by the object network and by the
-/// classifier's view of `object` and of `heads`.
-fn are_plush(photo: &Photo, object: &ObjectDetection, heads: &[HeadDetection]) -> bool {
-    let compute_log_odds = |classification: &Classification| {
-        let [plush, live] = [&[Kind::Plush][..], &[Kind::Cat, Kind::Dog]]
-            .map(|kinds| classification.compute_probability(kinds) + PROBABILITY_FLOOR);
-        (plush / live).ln()
-    };
-    let head_terms = heads
-        .iter()
-        .map(|head| compute_log_odds(head.classify(photo)));
-    let head_log_odds = head_terms.sum::<f32>() / heads.len() as f32;
-    let classifier_log_odds = compute_log_odds(&object.classification).midpoint(head_log_odds);
-    let network_odds = (object.plush_score + SCORE_FLOOR) / (object.animal_score + SCORE_FLOOR);
-    classifier_log_odds + network_odds.ln() * PLUSH_NETWORK_WEIGHT + PLUSH_BIAS > 0.0
+fn measure_largest_face(faces: &[Face]) -> f64 {
+    let heights = faces.iter().map(|face| face.bounds.height());
+    heights.fold(0.0, f64::max)
 }
 
-fn is_plush_certain(photo: &Photo, object: &ObjectDetection, head: &HeadDetection) -> bool {
-    let probability = object.classification.compute_probability(&[Kind::Plush]);
-    probability.midpoint(object.plush_score) > CERTAIN_PLUSH_SCORE
-        || is_clear_animal_head(photo, head) && object.plush_score > object.animal_score
-}
+#[cfg(test)]
+mod tests {
+    use super::*;
 
-fn select_search_bounds(photo: &Photo, object: &ObjectDetection) -> Rect {
-    let (bounds, side) = (photo.get_bounds(), object.bounds.size().max_side());
-    let is_small_pet = side < bounds.size().max_side() * SMALL_PET_SHARE
-        && object.classification.compute_probability(&PET_KINDS) > MINIMUM_SCORE;
-    match is_small_pet {
-        true => object.bounds.inset(side * 0.3).intersect(bounds),
-        false => bounds,
+    #[test]
+    fn a_strong_box_is_a_pet_even_when_the_classifier_doubts_it() {
+        assert!(weigh_pet_evidence(0.7, 0.2) > 0.0);
+    }
+
+    #[test]
+    fn a_weak_box_is_a_pet_only_when_the_classifier_is_sure() {
+        assert!(weigh_pet_evidence(0.35, 0.6) < 0.0);
+        assert!(weigh_pet_evidence(0.35, 0.97) > 0.0);
     }
 }

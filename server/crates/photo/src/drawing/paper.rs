@@ -18,6 +18,9 @@ const MINIMUM_INK: f32 = 0.075;
 const GROUPING_DISTANCE: f32 = 0.035;
 /// Half the width of a thick marker, in pixels of the search window.
 const MAXIMUM_PEN_RADIUS: f32 = 6.5;
+/// An area is probed for paper with this many pixels a side, and shows it from this share.
+const PROBE_SIDE: usize = 24;
+const MINIMUM_BARE_SHARE: f32 = 0.15;
 
 /// The marks on a sheet of paper.
 pub struct Sheet {
@@ -28,6 +31,7 @@ pub struct Sheet {
     /// Whether it shows little but paper and light, flat colors, which a toy on a white table may too.
     pub is_colored_drawing: bool,
     window: Window,
+    paper: Mask,
     paper_color: ColorImage,
     /// 1 near the drawing, and 0 on the table and on stray marks.
     drawing_area: Plane,
@@ -110,6 +114,7 @@ fn measure_sheet(photo: &Photo, minimum_paper_share: f32) -> Option<Sheet> {
         is_line_drawing,
         is_colored_drawing,
         window,
+        paper,
         paper_color,
         drawing_area,
     })
@@ -175,6 +180,13 @@ pub fn threshold_ink(ink: &Plane) -> Mask {
 }
 
 impl Sheet {
+    /// Returns whether bare paper shows in `bounds`, as it does in a drawn face and not in a real one.
+    pub fn shows_paper(&self, bounds: Rect) -> bool {
+        let window = Window::from_bounds(bounds, PROBE_SIDE);
+        let coverage = window.project(&self.paper.to_plane(), &self.window, 0.0);
+        coverage.compute_mean() > MINIMUM_BARE_SHARE
+    }
+
     /// Returns the ink of the drawing in `window`, from 0 (paper) to 1 (black).
     pub fn sample_ink(&self, photo: &Photo, window: &Window) -> Plane {
         let paper_color = self

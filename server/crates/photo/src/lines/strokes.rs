@@ -22,6 +22,11 @@ const BACKGROUND_LENGTH_PENALTY: f32 = 5.0;
 const STRAIGHT_TOLERANCE: f64 = 0.7;
 /// Scales the evidence that a ridge needs, by its number of ends that meet a line.
 const EVIDENCE_FACTORS: [f64; 3] = [1.6, 1.0, 0.5];
+/// The most millimeters of line on a page at each level.
+const TOTAL_LENGTHS: [f64; 3] = [2000.0, 3000.0, 5500.0];
+/// The least millimeters of a stroke at each level, when neither or only one end meets a line.
+const LOOSE_LENGTHS: [f64; 3] = [55.0, 42.0, 24.0];
+const HALF_LOOSE_LENGTHS: [f64; 3] = [24.0, 18.0, 10.0];
 /// Distances from lines are exact up to this many pixels.
 const DISTANCE_RADIUS: f64 = 16.0;
 /// The two sides of an edge are sampled this many pixels from it.
@@ -76,18 +81,21 @@ impl StrokeFinder {
     }
 
     /// Draws and returns the lines for the sketch's level. They end on the closed `outlines`.
-    pub fn draw(&self, sketch: &mut Sketch, outlines: &[Vec<Point>]) -> Vec<Vec<Point>> {
+    /// `density` scales their total length, and is 1 for a whole scene.
+    pub fn draw(
+        &self,
+        sketch: &mut Sketch,
+        outlines: &[Vec<Point>],
+        density: f64,
+    ) -> Vec<Vec<Point>> {
         let outlines: Vec<Vec<Point>> = outlines
             .iter()
             .map(|outline| resample_curve(outline, Topology::Closed, 1.0))
             .collect();
-        let strokes = self.select_strokes(sketch, &outlines);
+        let strokes = self.select_strokes(sketch, &outlines, density);
         let gap = sketch.to_pixels(sketch.style.select([11.0, 9.0, 7.5]));
         let mut strokes = join_strokes(strokes, &outlines, gap);
-        let minimum_length = sketch.to_pixels(sketch.style.select([30.0, 22.0, 12.0]));
-        strokes.retain(|stroke| {
-            stroke.is_attached.contains(&true) || measure_length(&stroke.points) > minimum_length
-        });
+        strokes.retain(|stroke| !is_fragment(sketch, stroke));
         for JoinedStroke {
             points,
             is_attached: [start, end],
@@ -104,14 +112,19 @@ impl StrokeFinder {
         strokes.into_iter().map(|stroke| stroke.points).collect()
     }
 
-    fn select_strokes(&self, sketch: &Sketch, outlines: &[Vec<Point>]) -> Vec<Vec<Point>> {
+    fn select_strokes(
+        &self,
+        sketch: &Sketch,
+        outlines: &[Vec<Point>],
+        density: f64,
+    ) -> Vec<Vec<Point>> {
         let style = sketch.style;
         let clearance = sketch
             .to_pixels(style.select([3.2, 2.3, 1.6]))
             .min(DISTANCE_RADIUS / 2.0);
         let minimum_quality = style.select([0.21, 0.18, 0.09]);
         let minimum_evidence = style.select([8.0, 3.8, 1.3]);
-        let mut remaining_length = sketch.to_pixels(style.select([2300.0, 3600.0, 6500.0]));
+        let mut remaining_length = sketch.to_pixels(style.select(TOTAL_LENGTHS) * density);
         let mut line_distance = self.saliency.map(|_| DISTANCE_RADIUS as f32);
         outlines
             .iter()
@@ -195,6 +208,23 @@ impl StrokeFinder {
             + 0.25 * (color_step / 25.0).min(1.0)
             - 0.25 * clutter
             - raggedness.min(0.2) * (1.0 + 2.5 * background_share)
+    }
+}
+
+/// Returns whether `stroke` is a short loose line, or a small loop that is not round like an eye.
+fn is_fragment(sketch: &Sketch, stroke: &JoinedStroke) -> bool {
+    let (style, points) = (sketch.style, &stroke.points);
+    let length = sketch.to_millimeters(measure_length(points));
+    if get_topology(points) == Topology::Closed {
+        let area = sketch
+            .to_millimeters(measure_signed_area(points).abs().sqrt())
+            .powi(2);
+        return area < style.minimum_region_area && match_ellipse(points).is_none();
+    }
+    match stroke.is_attached {
+        [true, true] => false,
+        [false, false] => length < style.select(LOOSE_LENGTHS),
+        _ => length < style.select(HALF_LOOSE_LENGTHS),
     }
 }
 

@@ -40,7 +40,7 @@ fn find_strokes(lab: &ColorImage, saliency: f32) -> Vec<Vec<Point>> {
         LineStyle::from_level(DetailLevel::Medium),
         Affine::scale(1.5),
     );
-    finder.draw(&mut sketch, &[])
+    finder.draw(&mut sketch, &[], 1.0)
 }
 
 #[test]

@@ -3,29 +3,29 @@
 use crayonberry_types::{DetailLevel, PhotoOptions};
 use kurbo::{Affine, Point};
 
-use super::ObjectDetection;
 use crate::artwork::{Coat, Figure, get_part};
-use crate::classifier::{Classification, Kind, select_best};
-use crate::curve::{compute_bounds, compute_centroid, transform_points};
+use crate::classifier::{Classification, Kind, Trait, select_best};
+use crate::curve::{compute_bounds, compute_centroid};
 use crate::framing::{CroppedSides, Framing};
-use crate::photo::{Photo, Window};
+use crate::photo::Window;
 use crate::sketch::Sketch;
 use crate::subject::Subject;
 
 /// This share of a mask's height, from its top, tells which end is the taller one.
 const TOP_SHARE: f64 = 0.25;
-const LIGHTNESS_WINDOW_SIDE: usize = 96;
-/// A train that is darker than this, in Lab lightness, is a steam locomotive.
-const STEAM_LOCOMOTIVE_LIGHTNESS: f32 = 30.0;
-/// From this probability, the classifier needs no support from the object network.
-const CERTAIN_PROBABILITY: f32 = 0.65;
-/// From this animal or vehicle score, the object network supports the classifier.
-const SUPPORTING_SCORE: f32 = 0.6;
+const VARIANT_PROBABILITY: f32 = 0.5;
+/// The second animal of a herd has this relative size, and stands this many artwork units away.
+const COMPANION_SCALE: f64 = 0.68;
+const COMPANION_GAP: f64 = 10.0;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 enum Family {
+    /// An animal that lives in herds.
+    Grazer,
     Animal,
-    Vehicle,
+    /// A vehicle whose front looks taller than its rear, if only by perspective.
+    TallFronted,
+    LowFronted,
 }
 
 /// The artwork of one kind of object. It faces left.
@@ -34,102 +34,118 @@ struct Template {
     kind: Kind,
     part: &'static str,
     family: Family,
-    /// The classifier overrates some kinds and underrates others, so each has its own threshold.
-    minimum_probability: f32,
+    /// The parts that replace `part` when the object has their trait.
+    variants: &'static [(Trait, &'static str)],
 }
 
-const fn define_template(
-    kind: Kind,
-    part: &'static str,
-    family: Family,
-    minimum_probability: f32,
-) -> Template {
+const fn define_template(kind: Kind, part: &'static str, family: Family) -> Template {
     Template {
         kind,
         part,
         family,
-        minimum_probability,
+        variants: &[],
     }
 }
 
-const TEMPLATES: [Template; 14] = [
-    define_template(Kind::Horse, "horse", Family::Animal, 0.2),
-    define_template(Kind::Zebra, "zebra", Family::Animal, 0.5),
-    define_template(Kind::Elephant, "elephant", Family::Animal, 0.5),
-    define_template(Kind::Giraffe, "giraffe", Family::Animal, 0.35),
-    define_template(Kind::Sheep, "sheep", Family::Animal, 0.45),
-    define_template(Kind::Cow, "cow", Family::Animal, 0.38),
-    define_template(Kind::Bird, "bird", Family::Animal, 0.45),
-    define_template(Kind::Car, "car", Family::Vehicle, 0.4),
-    define_template(Kind::Truck, "truck", Family::Vehicle, 0.25),
-    define_template(Kind::Bus, "bus", Family::Vehicle, 0.35),
-    define_template(Kind::Train, "train", Family::Vehicle, 0.42),
-    define_template(Kind::Airplane, "airplane", Family::Vehicle, 0.5),
-    define_template(Kind::Boat, "boat", Family::Vehicle, 0.5),
-    define_template(Kind::Motorcycle, "motorcycle", Family::Vehicle, 0.55),
+impl Template {
+    const fn with_variants(self, variants: &'static [(Trait, &'static str)]) -> Self {
+        Self { variants, ..self }
+    }
+}
+
+const TEMPLATES: [Template; 16] = [
+    define_template(Kind::Horse, "horse", Family::Grazer),
+    define_template(Kind::Zebra, "zebra", Family::Grazer),
+    define_template(Kind::Elephant, "elephant", Family::Grazer),
+    define_template(Kind::Giraffe, "giraffe", Family::Grazer),
+    define_template(Kind::Sheep, "sheep", Family::Grazer),
+    define_template(Kind::Cow, "cow", Family::Grazer),
+    define_template(Kind::Bear, "bear", Family::Animal),
+    define_template(Kind::Bird, "bird", Family::Animal).with_variants(&[
+        (Trait::Duck, "duck"),
+        (Trait::Parrot, "parrot"),
+        (Trait::Heron, "heron"),
+    ]),
+    define_template(Kind::Car, "car", Family::LowFronted),
+    define_template(Kind::Truck, "truck", Family::LowFronted).with_variants(&[
+        (Trait::PickupTruck, "pickup-truck"),
+        (Trait::FireEngine, "fire-engine"),
+        (Trait::DumpTruck, "dump-truck"),
+    ]),
+    define_template(Kind::Bus, "bus", Family::TallFronted).with_variants(&[
+        (Trait::DoubleDecker, "double-decker"),
+        (Trait::SchoolBus, "school-bus"),
+    ]),
+    define_template(Kind::Train, "train", Family::TallFronted)
+        .with_variants(&[(Trait::SteamLocomotive, "steam-locomotive")]),
+    define_template(Kind::Airplane, "airplane", Family::LowFronted)
+        .with_variants(&[(Trait::PropellerPlane, "propeller-plane")]),
+    define_template(Kind::Boat, "boat", Family::LowFronted)
+        .with_variants(&[(Trait::Sailboat, "sailboat")]),
+    define_template(Kind::Motorcycle, "motorcycle", Family::TallFronted)
+        .with_variants(&[(Trait::Scooter, "scooter")]),
+    define_template(Kind::Bicycle, "bicycle", Family::TallFronted),
 ];
+
+/// Returns the kinds that have artwork.
+pub fn list_template_kinds() -> impl Iterator<Item = Kind> {
+    TEMPLATES.into_iter().map(|template| template.kind)
+}
 
 /// The pixels of its window are artwork units.
 pub struct Illustration {
-    pub kind: Kind,
     part: &'static str,
+    /// The fur marks of the artwork are a mane, or else wool and clouds.
+    coat: Coat,
     /// Mirrors the artwork when the object faces right.
     orientation: Affine,
+    has_companion: bool,
 }
 
 impl Illustration {
-    /// Returns `None` unless `object` is likely of a kind that has artwork.
-    pub fn new(photo: &Photo, object: &ObjectDetection) -> Option<Self> {
-        // The object's mask can miss a thin or pale subject, which the whole photo still shows.
-        let whole_photo = Classification::new(photo, photo.get_bounds());
-        let template = select_template(&object.classification.combine(&whole_photo), object)?;
-        if template.family == Family::Animal && object.classification.may_be_person() {
-            return None;
-        }
-        let points = object.list_mask_points();
-        let is_steam_locomotive = template.kind == Kind::Train
-            && measure_lightness(photo, &points) < STEAM_LOCOMOTIVE_LIGHTNESS;
-        // An animal's head is its taller end. Perspective does the same for the front of a train.
-        let is_front_taller = template.family == Family::Animal
-            || matches!(template.kind, Kind::Bus | Kind::Train | Kind::Motorcycle);
+    /// Returns `None` when `kind` has no artwork. `mask_points` are the object's pixels.
+    pub fn new(
+        kind: Kind,
+        classification: &Classification,
+        mask_points: &[Point],
+        are_several: bool,
+    ) -> Option<Self> {
+        let template = (TEMPLATES.into_iter()).find(|template| template.kind == kind)?;
+        let variants = (template.variants.iter())
+            .map(|&(variant, part)| (part, classification.get_trait_probability(variant)))
+            .filter(|&(_, probability)| probability > VARIANT_PROBABILITY);
+        let is_front_taller = template.family != Family::LowFronted;
         Some(Self {
-            kind: template.kind,
-            part: if is_steam_locomotive {
-                "steam-locomotive"
-            } else {
-                template.part
+            part: select_best(variants).unwrap_or(template.part),
+            coat: match kind {
+                Kind::Horse | Kind::Bear => Coat::Shaggy,
+                _ => Coat::Curly,
             },
-            orientation: match is_left_end_taller(&points) == is_front_taller {
+            orientation: match is_left_end_taller(mask_points) == is_front_taller {
                 true => Affine::IDENTITY,
                 false => Affine::FLIP_X,
             },
+            has_companion: are_several && template.family == Family::Grazer,
         })
     }
 
+    /// Returns the placement of each figure. A companion faces the first animal.
+    fn list_placements(&self) -> Vec<Affine> {
+        let bounds = self.assemble_figure(DetailLevel::Detailed).compute_bounds();
+        let companion = Affine::translate((-bounds.x0, -bounds.y1))
+            .then_scale_non_uniform(-COMPANION_SCALE, COMPANION_SCALE)
+            .then_translate((bounds.x0 - COMPANION_GAP, bounds.y1).into());
+        std::iter::once(Affine::IDENTITY)
+            .chain(self.has_companion.then_some(companion))
+            .map(|placement| self.orientation * placement)
+            .collect()
+    }
+
     fn assemble_figure(&self, level: DetailLevel) -> Figure {
-        // The fur marks of the artwork are a horse's mane, or else wool and clouds.
-        let coat = if self.kind == Kind::Horse {
-            Coat::Shaggy
-        } else {
-            Coat::Curly
-        };
-        let mut figure = Figure::new(level, coat, &[]);
-        figure.add_part(get_part(self.part), |point| self.orientation * point);
+        let mut figure = Figure::new(level, self.coat, &[]);
+        figure.add_part(get_part(self.part), |point| point);
         figure
     }
-}
-
-fn select_template(classification: &Classification, object: &ObjectDetection) -> Option<Template> {
-    select_best(TEMPLATES.into_iter().filter_map(|template| {
-        let probability = classification.compute_probability(&[template.kind]);
-        let support = match template.family {
-            Family::Animal => object.animal_score,
-            Family::Vehicle => object.vehicle_score,
-        };
-        let is_likely = probability > CERTAIN_PROBABILITY
-            || support > SUPPORTING_SCORE && probability > template.minimum_probability;
-        is_likely.then_some((template, probability / template.minimum_probability))
-    }))
 }
 
 fn is_left_end_taller(points: &[Point]) -> bool {
@@ -139,13 +155,6 @@ fn is_left_end_taller(points: &[Point]) -> bool {
     compute_centroid(&top).x < bounds.center().x
 }
 
-/// Returns the mean Lab lightness at `points`, which are in photo pixels.
-fn measure_lightness(photo: &Photo, points: &[Point]) -> f32 {
-    let window = Window::from_bounds(photo.get_bounds(), LIGHTNESS_WINDOW_SIDE);
-    let [lightness, ..] = photo.sample(&window).to_lab().channels;
-    lightness.sample_mean(&transform_points(window.to_photo.inverse(), points))
-}
-
 impl Subject for Illustration {
     fn get_window(&self) -> Window {
         let size = self.get_framing().bounds.size();
@@ -153,15 +162,20 @@ impl Subject for Illustration {
     }
 
     fn get_framing(&self) -> Framing {
+        let bounds = self.assemble_figure(DetailLevel::Detailed).compute_bounds();
+        let placed_bounds = (self.list_placements().into_iter())
+            .map(|placement| placement.transform_rect_bbox(bounds));
         Framing {
-            bounds: self.assemble_figure(DetailLevel::Detailed).compute_bounds(),
+            bounds: (placed_bounds.reduce(|bounds, next| bounds.union(next))).unwrap_or(bounds),
             cropped_sides: CroppedSides::default(),
         }
     }
 
     fn draw(&self, sketch: &mut Sketch, _options: &PhotoOptions) {
-        self.assemble_figure(sketch.style.level)
-            .draw(sketch, Affine::IDENTITY);
+        let figure = self.assemble_figure(sketch.style.level);
+        for placement in self.list_placements() {
+            figure.draw(sketch, placement);
+        }
     }
 }
 
@@ -170,9 +184,12 @@ mod tests {
     use super::*;
 
     #[test]
-    fn every_template_has_artwork() {
+    fn every_template_and_variant_has_artwork() {
         for template in TEMPLATES {
-            assert!(!get_part(template.part).is_empty(), "{template:?}");
+            let variant_parts = template.variants.iter().map(|&(_, part)| part);
+            for part in variant_parts.chain([template.part]) {
+                assert!(!get_part(part).is_empty(), "part {part}");
+            }
         }
     }
 
@@ -180,5 +197,18 @@ mod tests {
     fn a_raised_head_marks_the_taller_end() {
         let points = [(0.0, 0.0), (10.0, 50.0), (100.0, 50.0), (100.0, 100.0)].map(Point::from);
         assert!(is_left_end_taller(&points));
+    }
+
+    #[test]
+    fn a_companion_stands_beside_the_first_animal_on_the_same_ground() {
+        let herd = Illustration {
+            part: "zebra",
+            coat: Coat::Curly,
+            orientation: Affine::IDENTITY,
+            has_companion: true,
+        };
+        let first = herd.assemble_figure(DetailLevel::Detailed).compute_bounds();
+        let second = herd.list_placements()[1].transform_rect_bbox(first);
+        assert!(second.x1 < first.x0 && (second.y1 - first.y1).abs() < 1e-6);
     }
 }

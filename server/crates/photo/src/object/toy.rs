@@ -17,7 +17,9 @@ use crate::subject::Subject;
 /// In pixels.
 const TEXTURE_SIGMA: f32 = 1.8;
 /// The sigmas, in millimeters, that remove the silhouette's noise and then round it between corners.
-const OUTLINE_SIGMAS: [f64; 2] = [1.8, 3.0];
+const OUTLINE_SIGMAS: [f64; 2] = [2.4, 3.6];
+/// A toy gets this share of the lines of a scene. Weaker ones follow its prints and shadows.
+const LINE_DENSITY: f64 = 0.42;
 /// In pixels.
 const MAXIMUM_PUPIL_AREA: f64 = 1300.0;
 /// A pupil's Lab color is at most this far from black.
@@ -89,7 +91,7 @@ impl Subject for Toy {
         sketch.fill_silhouette(&outlines);
         let bounds = self.framing.bounds;
         let lowest_eye_y = bounds.y0 + bounds.height() * EYE_ZONE_SHARE;
-        for stroke in self.strokes.draw(sketch, &outlines) {
+        for stroke in self.strokes.draw(sketch, &outlines, LINE_DENSITY) {
             if stroke[0].y < lowest_eye_y
                 && let Some(frame) = match_pupil(&self.lab, &stroke)
             {

@@ -1,6 +1,6 @@
 //! Everything that decides how one pet is drawn.
 
-use crate::artwork::Coat;
+use crate::artwork::{Coat, CoatPatch};
 
 /// Part names are those of the artwork files.
 #[derive(Debug, Clone)]
@@ -10,8 +10,9 @@ pub struct Appearance {
     pub ears: Ears,
     pub gaze: Gaze,
     pub pose: Pose,
-    /// The artwork tags of the coat's markings and of an open mouth.
+    /// The artwork tags of the coat's markings, of the expression, and of what the pet wears.
     pub tags: Vec<&'static str>,
+    pub patches: Vec<CoatPatch>,
 }
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -36,7 +37,6 @@ pub struct Build {
     pub muzzle_length: f64,
     /// The share of such pets whose ears stand up.
     pub upright_ear_share: f64,
-    pub tabby_share: f64,
 }
 
 #[derive(Debug, Clone, Copy)]
@@ -77,12 +77,22 @@ pub enum Posture {
     Lying,
     LyingFront,
     Curled,
+    Running,
 }
 
 impl Appearance {
     /// Returns whether only the head and shoulders are drawn.
     pub fn is_bust(&self) -> bool {
         self.pose.posture == Posture::Bust
+    }
+
+    /// Returns the part that holds the collar and the ruff.
+    pub fn get_neck_part_name(&self) -> &'static str {
+        match (self.species, self.pose.posture) {
+            (Species::Plush, _) | (_, Posture::Curled) => "neck.hidden",
+            (_, Posture::Bust | Posture::SittingFront | Posture::StandingFront) => "neck.front",
+            _ => "neck.side",
+        }
     }
 
     pub fn get_body_part_name(&self) -> &'static str {
@@ -97,6 +107,13 @@ impl Appearance {
             (_, Posture::LyingFront) => "body.lying-front",
             (_, Posture::Lying) => "body.lying",
             (_, Posture::Curled) => "body.curled",
+            (_, Posture::Running) => "body.running",
         }
     }
+}
+
+/// Returns the tags that are marked as present.
+pub fn select_tags(tags: impl IntoIterator<Item = (&'static str, bool)>) -> Vec<&'static str> {
+    let present_tags = tags.into_iter().filter(|&(_, is_present)| is_present);
+    present_tags.map(|(tag, _)| tag).collect()
 }

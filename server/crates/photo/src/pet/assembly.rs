@@ -3,27 +3,41 @@
 use crayonberry_types::DetailLevel;
 use kurbo::{Affine, Point};
 
-use super::appearance::{Appearance, Posture, Species};
+use super::appearance::{Appearance, Posture, Species, select_tags};
 use crate::artwork::{Figure, get_part};
 
 /// The head tilts about this point, and the body is scaled about it.
 const NECK: Point = Point::new(0.0, 70.0);
 /// The base of the right ear.
 const EAR_ROOT: Point = Point::new(72.0, -70.0);
+/// The y of a dog's chin.
+const CHIN_HEIGHT: f64 = 138.0;
 /// A cat's chin is higher than a dog's, so its body moves up by this much.
 const CAT_BODY_LIFT: f64 = 26.0;
 /// The change of the trunk's length at a `trunk_length` of 1, as a share of the stretch band.
 const TRUNK_STRETCH_SHARE: f64 = 0.36;
 /// The sideways shifts at a yaw of 1: of the eyes, and further of a dog's and of a cat's nose.
-const FACE_SHIFT: f64 = 24.0;
+const FACE_SHIFT: f64 = 28.0;
 const DOG_MUZZLE_SHIFT: f64 = 30.0;
 const CAT_MUZZLE_SHIFT: f64 = 6.0;
+/// At a yaw of 1, the near ear moves this far inward, and the far one narrows by this share.
+const NEAR_EAR_SHIFT: f64 = 12.0;
+const FAR_EAR_NARROWING: f64 = 0.08;
+/// A cat that sits facing the viewer has a body of this relative size, so that its face is large.
+const SEATED_CAT_SCALE: f64 = 0.86;
 const HIDDEN_EAR_YAW: f64 = 0.3;
 const FACE_RADIUS: f64 = 125.0;
 /// The distance from the eyes to the top of a dog's nose.
 const BRIDGE_LENGTH: f64 = 44.0;
-/// Only dogs with these muzzles are drawn in profile. Other pets turn toward the viewer.
-const PROFILE_MUZZLES: [&str; 2] = ["muzzle.square", "muzzle.pointed"];
+/// The muzzles that are drawn in profile, with a factor on their length. Others turn to the viewer.
+const PROFILE_MUZZLES: [(&str, f64); 6] = [
+    ("muzzle.square", 1.0),
+    ("muzzle.pointed", 1.0),
+    ("muzzle.bearded", 0.95),
+    ("muzzle.jowled", 0.75),
+    ("muzzle.small", 0.75),
+    ("muzzle.cat", PROFILE_MUZZLE_LENGTH),
+];
 /// The x at which the profile's muzzle starts, and the `muzzle_length` that it has.
 const PROFILE_MUZZLE_START: f64 = -100.0;
 const PROFILE_MUZZLE_LENGTH: f64 = 1.3;
@@ -31,18 +45,37 @@ const PROFILE_MUZZLE_LENGTH: f64 = 1.3;
 const PROFILE_EAR_WIDENING: f64 = 1.4;
 
 pub fn assemble_pet(appearance: &Appearance, level: DetailLevel) -> Figure {
-    let mut figure = Figure::new(level, appearance.build.coat, &appearance.tags);
+    let mut tags = appearance.tags.clone();
+    if level == DetailLevel::Detailed {
+        tags.extend(list_decoration_tags(appearance));
+    }
+    let mut figure = Figure::new(level, appearance.build.coat, &tags);
+    figure.patches.clone_from(&appearance.patches);
     add_body(&mut figure, appearance);
-    // A muzzle that points at the hindquarters would cross the back.
-    let Appearance {
-        gaze, pose, build, ..
-    } = *appearance;
-    let is_muzzle_clear = pose.posture == Posture::Bust || gaze.yaw * pose.rear_side < 0.0;
-    match gaze.is_profile && is_muzzle_clear && PROFILE_MUZZLES.contains(&build.muzzle) {
-        true => add_profile_head(&mut figure, appearance),
-        false => add_head(&mut figure, appearance),
+    let profile_muzzle = (PROFILE_MUZZLES.into_iter())
+        .find(|&(muzzle, _)| muzzle == appearance.build.muzzle)
+        .filter(|_| appearance.gaze.is_profile && appearance.pose.posture != Posture::Curled);
+    match profile_muzzle {
+        Some((_, length_factor)) => add_profile_head(&mut figure, appearance, length_factor),
+        None => add_head(&mut figure, appearance),
     }
     figure
+}
+
+/// Returns the tags of the accessories that give the detailed level more to color.
+fn list_decoration_tags(appearance: &Appearance) -> Vec<&'static str> {
+    let has_tag = |tag| appearance.tags.contains(&tag);
+    let is_neck_bare = !has_tag("collar") && !has_tag("ruff");
+    let has_bandana = is_neck_bare
+        && appearance.species == Species::Dog
+        && appearance.get_neck_part_name() == "neck.front"
+        && !has_tag("bib");
+    select_tags([
+        ("toy", true),
+        ("bandana", has_bandana),
+        ("collar", is_neck_bare && !has_bandana),
+        ("bow", !has_tag("shirt")),
+    ])
 }
 
 fn add_body(figure: &mut Figure, appearance: &Appearance) {
@@ -53,8 +86,9 @@ fn add_body(figure: &mut Figure, appearance: &Appearance) {
         (Species::Cat, Posture::Curled) => CAT_BODY_LIFT / 2.0,
         (Species::Cat, _) => CAT_BODY_LIFT,
     };
-    let size = match pose.posture {
-        Posture::Bust | Posture::Curled => 1.0,
+    let size = match (appearance.species, pose.posture) {
+        (_, Posture::Bust | Posture::Curled) => 1.0,
+        (Species::Cat, Posture::SittingFront) => build.body_size * SEATED_CAT_SCALE,
         _ => build.body_size,
     };
     let placement = Affine::translate((NECK.x, NECK.y - lift))
@@ -80,6 +114,14 @@ fn add_body(figure: &mut Figure, appearance: &Appearance) {
         figure.add_part(get_part(build.tail), |point| tail_placement * point);
     }
     figure.add_part(body, |point| placement * stretch(point));
+    // A collar lies below the chin, however small the body and however long the muzzle is.
+    let chin_drop = BRIDGE_LENGTH * (build.muzzle_length - 1.0).max(0.0) * 0.6 - lift;
+    let neck_placement = Affine::translate((0.0, -CHIN_HEIGHT))
+        .then_scale_non_uniform(size * build.girth * pose.rear_side, size)
+        .then_translate((0.0, CHIN_HEIGHT + chin_drop).into());
+    figure.add_part(get_part(appearance.get_neck_part_name()), |point| {
+        neck_placement * point
+    });
     if let Some([floor, _]) = body.find_guide("plaything") {
         let position = (placement * stretch(floor)).to_vec2();
         figure.add_part(get_part("plaything"), |point| point + position);
@@ -112,11 +154,16 @@ fn add_head(figure: &mut Figure, appearance: &Appearance) {
         let jaw_shift = (FACE_SHIFT * gaze.yaw + muzzle_shift) * 0.6;
         tilt * (point + (jaw_shift * jaw_share, muzzle_drop * jaw_share))
     };
+    let turn_ear = |farness: f64| match farness > 0.0 {
+        true => Affine::scale_non_uniform(1.0 - FAR_EAR_NARROWING * farness, 1.0),
+        false => Affine::translate((NEAR_EAR_SHIFT * farness, 0.0)),
+    };
     // The far ear of a turned head hangs behind the skull.
     let add_ears = |figure: &mut Figure, is_in_front: bool| {
         for side in [-1.0, 1.0] {
             let placement = tilt
                 * Affine::scale_non_uniform(side, 1.0)
+                * turn_ear(side * gaze.yaw)
                 * Affine::scale_about(ears.size, EAR_ROOT);
             if is_in_front == (ears.is_hanging && side * gaze.yaw < HIDDEN_EAR_YAW) {
                 figure.add_part(get_part(ears.part), |point| placement * point);
@@ -130,10 +177,15 @@ fn add_head(figure: &mut Figure, appearance: &Appearance) {
     add_ears(figure, true);
     figure.add_part(get_part(build.muzzle), deform_face);
     figure.add_part(get_part(eyes), |point| tilt * turn_face(point));
+    figure.add_part(get_part("hat"), |point| tilt * point);
 }
 
-fn add_profile_head(figure: &mut Figure, appearance: &Appearance) {
-    let (profile, ears) = (get_part("dog-profile"), appearance.ears);
+fn add_profile_head(figure: &mut Figure, appearance: &Appearance, muzzle_length_factor: f64) {
+    let ears = appearance.ears;
+    let profile = get_part(match appearance.species {
+        Species::Cat => "cat-profile",
+        Species::Dog | Species::Plush => "dog-profile",
+    });
     let orientation = Affine::scale_non_uniform(-appearance.gaze.yaw.signum(), 1.0);
     let ear_widening = if ears.is_hanging {
         PROFILE_EAR_WIDENING
@@ -148,7 +200,8 @@ fn add_profile_head(figure: &mut Figure, appearance: &Appearance) {
             * Affine::translate(-EAR_ROOT.to_vec2());
         figure.add_part(get_part(ears.part), |point| placement * point);
     };
-    let extension = appearance.build.muzzle_length / PROFILE_MUZZLE_LENGTH - 1.0;
+    let extension =
+        appearance.build.muzzle_length * muzzle_length_factor / PROFILE_MUZZLE_LENGTH - 1.0;
     if !ears.is_hanging {
         add_ear(figure, "far-ear");
         add_ear(figure, "upright-ear");
@@ -159,6 +212,7 @@ fn add_profile_head(figure: &mut Figure, appearance: &Appearance) {
     if ears.is_hanging {
         add_ear(figure, "near-ear");
     }
+    figure.add_part(get_part("hat"), |point| orientation * point);
 }
 
 /// Rises smoothly from 0 at `start` to 1 at `end`.

@@ -6,10 +6,10 @@ use super::appearance::{Build, Species};
 use crate::artwork::Coat;
 use crate::classifier::select_best;
 
-/// Most cats are short-haired, but the classifier knows few short-haired breeds that look like them.
-const MINIMUM_SMOOTH_CAT_SHARE: f64 = 0.4;
+/// The classifier takes many two-colored cats for ragdolls, whose coat is long.
+const MINIMUM_SMOOTH_CAT_SHARE: f64 = 0.38;
 /// Drawing a furry dog smooth loses more likeness than the reverse.
-const MINIMUM_SMOOTH_DOG_SHARE: f64 = 0.62;
+const MINIMUM_SMOOTH_DOG_SHARE: f64 = 0.55;
 /// A dog whose nose lies farther than this from its eyes, in eye distances, has no flat muzzle.
 const MAXIMUM_FLAT_MUZZLE_REACH: f64 = 0.68;
 /// The factor on the vote of a breed whose muzzle contradicts the measured one.
@@ -20,7 +20,7 @@ static BREEDS: LazyLock<Vec<Breed>> = LazyLock::new(|| {
     let lines = include_str!("../../artwork/breeds.txt").lines();
     lines
         .filter(|line| !line.starts_with('#'))
-        .map(|line| parse_breed(line).expect("each line of breeds.txt has 14 valid columns"))
+        .map(|line| parse_breed(line).expect("each line of breeds.txt has 13 valid columns"))
         .collect()
 });
 
@@ -60,7 +60,6 @@ fn parse_breed(line: &'static str) -> Option<Breed> {
             leg_length: columns.next()?.parse().ok()?,
             muzzle_length: columns.next()?.parse().ok()?,
             upright_ear_share: columns.next()?.parse().ok()?,
-            tabby_share: columns.next()?.parse().ok()?,
         },
     })
 }
@@ -110,7 +109,6 @@ pub fn blend_breeds(species: Species, probabilities: &[f32], muzzle_reach: f64) 
         leg_length: average(|build| build.leg_length),
         muzzle_length: average(|build| build.muzzle_length),
         upright_ear_share: average(|build| build.upright_ear_share),
-        tabby_share: average(|build| build.tabby_share),
     }
 }
 

@@ -1,68 +1,56 @@
-//! Names the pattern of a coat by its artwork tags. Colors are those of CIELAB.
+//! Measures the colors of a coat, and where its patches lie. Colors are those of CIELAB.
 
 use kurbo::Point;
 
-use super::appearance::{Build, Species};
+use super::detect::HeadDetection;
+use crate::artwork::CoatPatch;
 use crate::curve::{compute_bounds, transform_points};
 use crate::photo::{Photo, Window};
-use crate::raster::{Mask, compute_percentile};
+use crate::raster::{Mask, Plane, compute_percentile};
 
 const WINDOW_SIDE: usize = 96;
 /// The mask is rough, so colors count only this many window pixels inside it.
 const EDGE_MARGIN: f32 = 3.0;
 /// Chroma lowers a color's whiteness by this much per unit, so that ginger differs from white.
 const CHROMA_PENALTY: f32 = 0.8;
-/// Two colors differ by at least this much whiteness, and the lighter has at least this much.
-const MINIMUM_CONTRAST: f32 = 32.0;
-const MINIMUM_WHITENESS: f32 = 40.0;
-/// With less than this share of the coat between them, two colors are patches and not shading.
-const SHARP_TRANSITION_SHARE: f32 = 0.2;
-/// From this probability of a bib or patches, the classifier confirms a softer transition.
-const TWO_COLOR_PROBABILITY: f32 = 0.45;
-/// Nearly all ginger cats are tabbies. Their coat is at least this yellow, and adds to the score.
-const GINGER_YELLOWNESS: f32 = 24.0;
-const GINGER_TABBY_SCORE: f32 = 0.15;
-/// A two-colored coat with more white than this has patches, and one with less has a bib.
-const PATCHED_WHITE_SHARE: f32 = 0.42;
-/// A coat that is darker than this shows no stripes.
-const MINIMUM_TABBY_LIGHTNESS: f32 = 24.0;
-/// Stripes spread the whiteness of a coat at least this much, except on a ginger cat.
-const MINIMUM_TABBY_CONTRAST: f32 = 23.0;
-const MINIMUM_TABBY_SCORE: f32 = 0.26;
-/// From this probability, the classifier alone decides on spots or a bib.
-const CERTAIN_PATTERN_PROBABILITY: f32 = 0.7;
+/// Nearly all ginger cats are tabbies. Their coat is at least this yellow, red and light.
+const GINGER_YELLOWNESS: f32 = 20.0;
+const GINGER_REDNESS: f32 = 6.0;
+const GINGER_LIGHTNESS: f32 = 32.0;
+/// The trunk starts this many head sizes from the center of the head.
+const TRUNK_DISTANCE: f64 = 0.6;
+/// In window pixels.
+const PATCH_SIGMA: f32 = 1.6;
+const MINIMUM_PATCH_RADIUS: f32 = 1.9;
+const PATCH_CANDIDATE_COUNT: usize = 10;
 
 /// Black fur is darker and grayer than this, and tan fur is lighter and yellower.
-const BLACK_LIGHTNESS: f32 = 36.0;
-const BLACK_YELLOWNESS: f32 = 11.0;
-const TAN_LIGHTNESS: f32 = 40.0;
+const BLACK_LIGHTNESS: f32 = 30.0;
+const BLACK_YELLOWNESS: f32 = 14.0;
+const TAN_LIGHTNESS: f32 = 36.0;
 const TAN_YELLOWNESS: f32 = 17.0;
 /// A black and tan coat has at least these shares of its two colors.
 const MINIMUM_BLACK_SHARE: f32 = 0.25;
 const MINIMUM_TAN_SHARE: f32 = 0.1;
 
-/// The spread of colors in a coat.
-#[derive(Debug, Clone, Copy)]
+/// The colors of a coat that point to a pattern.
+#[derive(Debug, Default, Clone, Copy)]
 pub struct CoatTones {
-    pub median_lightness: f32,
-    pub median_yellowness: f32,
-    /// The difference in whiteness between the lighter and the darker part of the coat.
-    pub contrast: f32,
-    /// Whether it is that of a tortoiseshell cat, or of a dog with tan points.
+    pub is_ginger: bool,
+    /// Whether they are those of a tortoiseshell cat, or of a dog with tan points.
     pub is_black_and_tan: bool,
-    /// Set when the coat has a white and a darker color.
-    pub white_area: Option<WhiteArea>,
 }
 
-/// Shares of a coat's area.
-#[derive(Debug, Clone, Copy)]
-pub struct WhiteArea {
-    pub share: f32,
-    /// The share that is neither clearly white nor clearly darker.
-    pub transition_share: f32,
+/// A coat as the photo shows it.
+pub struct CoatColors {
+    pub tones: CoatTones,
+    window: Window,
+    mask: Mask,
+    /// Whether each pixel belongs to the darker of the coat's two colors.
+    is_dark: Mask,
 }
 
-impl CoatTones {
+impl CoatColors {
     /// `body` holds the photo positions of the animal's pixels.
     pub fn new(photo: &Photo, body: &[Point]) -> Self {
         let bounds = compute_bounds(body);
@@ -88,76 +76,51 @@ impl CoatTones {
             measure_share(|lightness, b| lightness < BLACK_LIGHTNESS && b < BLACK_YELLOWNESS);
         let tan_share =
             measure_share(|lightness, b| lightness > TAN_LIGHTNESS && b > TAN_YELLOWNESS);
-        let samples = whiteness.select(&mask);
-        let means = find_cluster_means(&samples);
-        Self {
-            contrast: means[1] - means[0],
+        let means = find_cluster_means(&whiteness.select(&mask));
+        let tones = CoatTones {
             is_black_and_tan: black_share > MINIMUM_BLACK_SHARE && tan_share > MINIMUM_TAN_SHARE,
-            median_lightness: compute_percentile(lightness.select(&mask), 0.5),
-            median_yellowness: compute_percentile(b.select(&mask), 0.5),
-            white_area: measure_white_area(&samples, means),
+            is_ginger: compute_percentile(b.select(&mask), 0.5) > GINGER_YELLOWNESS
+                && compute_percentile(a.select(&mask), 0.5) > GINGER_REDNESS
+                && compute_percentile(lightness.select(&mask), 0.5) > GINGER_LIGHTNESS,
+        };
+        Self {
+            tones,
+            window,
+            mask,
+            is_dark: whiteness.threshold(means[0].midpoint(means[1])).invert(),
         }
     }
 
-    /// `probabilities` are the classifier's. `face_marking` is the tag of the face's marking.
-    pub fn list_pattern_tags(
-        self,
-        species: Species,
-        build: &Build,
-        probabilities: [f32; 5],
-        face_marking: Option<&str>,
-    ) -> Vec<&'static str> {
-        let [_, tabby, bib, patches, spots] = probabilities;
-        // A dark face on a light coat is no patch.
-        let white_area = self
-            .white_area
-            .filter(|_| face_marking != Some("mask"))
-            .filter(|area| {
-                area.transition_share < SHARP_TRANSITION_SHARE
-                    || bib + patches > TWO_COLOR_PROBABILITY
-            });
-        let is_patched = white_area.is_some_and(|area| area.share > PATCHED_WHITE_SHARE);
-        let (is_cat, is_ginger) = (
-            species == Species::Cat,
-            self.median_yellowness > GINGER_YELLOWNESS,
-        );
-        let tabby_score = (tabby + spots).midpoint(build.tabby_share as f32)
-            + GINGER_TABBY_SCORE * f32::from(is_ginger);
-        let is_pointed = is_cat && face_marking == Some("mask");
-        let is_tabby = is_cat
-            && !is_patched
-            && !is_pointed
-            && self.median_lightness > MINIMUM_TABBY_LIGHTNESS
-            && (self.contrast > MINIMUM_TABBY_CONTRAST || is_ginger)
-            && tabby_score > MINIMUM_TABBY_SCORE;
-        let is_spotted = spots > CERTAIN_PATTERN_PROBABILITY;
-        let is_tortoiseshell = is_cat && self.is_black_and_tan && !is_tabby && !is_pointed;
-        let has_tan_points = !is_cat && self.is_black_and_tan && !is_patched;
-        // A pet with a white blaze nearly always has a white chest too.
-        let has_bib = !is_patched
-            && (face_marking == Some("blaze")
-                || white_area.is_some()
-                || bib > CERTAIN_PATTERN_PROBABILITY
-                || has_tan_points);
-        let tags = [
-            ("tabby", is_tabby),
-            ("stripes", is_tabby && !is_spotted),
-            ("spots", is_spotted),
-            ("patches", (is_patched || is_tortoiseshell) && !is_spotted),
-            (
-                "right-patch",
-                is_cat && (is_patched || is_tortoiseshell) && face_marking.is_none(),
-            ),
-            ("tan-points", has_tan_points && face_marking.is_none()),
-            ("bib", has_bib && !is_spotted),
-            ("socks", has_bib && !is_tabby || is_pointed),
-            (
-                "tail-tip",
-                has_bib && !has_tan_points || is_patched || is_pointed,
-            ),
-        ];
-        let present_tags = tags.into_iter().filter(|&(_, is_present)| is_present);
-        present_tags.map(|(tag, _)| tag).collect()
+    /// Returns the dark patches of the trunk behind `head`, or the light ones when they
+    /// `are_light`. The largest is first.
+    pub fn locate_patches(&self, head: &HeadDetection, are_light: bool) -> Vec<CoatPatch> {
+        let head_center = self.window.to_photo.inverse() * head.get_center();
+        let start = head.get_size() * TRUNK_DISTANCE / self.window.get_scale();
+        let trunk = Mask::from_points(self.mask.width, self.mask.height, |point| {
+            self.mask.get_nearest(point) && point.distance(head_center) > start
+        });
+        let points = trunk.list_points();
+        let end = (points.iter().map(|point| point.distance(head_center))).fold(0.0, f64::max);
+        let trunk_size = (points.len() as f64).sqrt();
+        let coverage: Plane = self.is_dark.map(|is_dark| f32::from(is_dark != are_light));
+        let patches = (coverage.blur_within(&trunk, PATCH_SIGMA).threshold(0.5)).intersect(&trunk);
+        let radii = patches.invert().compute_distance();
+        let peaks = radii
+            .find_peaks(PATCH_CANDIDATE_COUNT, trunk_size * 0.2)
+            .into_iter();
+        peaks
+            .filter(|&(_, radius)| radius > MINIMUM_PATCH_RADIUS)
+            .map(|(center, radius)| {
+                let column =
+                    (points.iter().copied()).filter(|point| (point.x - center.x).abs() < 1.0);
+                let column = compute_bounds(&Vec::from_iter(column));
+                CoatPatch {
+                    position: (center.distance(head_center) - start) / (end - start),
+                    depth: (center.y - column.y0) / column.height().max(1.0),
+                    radius: f64::from(radius + EDGE_MARGIN / 2.0) / trunk_size,
+                }
+            })
+            .collect()
     }
 }
 
@@ -174,17 +137,4 @@ fn find_cluster_means(samples: &[f32]) -> [f32; 2] {
         });
     }
     means
-}
-
-/// Returns `None` unless the two cluster means of the whiteness `samples` are distinct colors.
-fn measure_white_area(samples: &[f32], [colored, white]: [f32; 2]) -> Option<WhiteArea> {
-    let measure_share_above = |position: f32| {
-        let limit = colored + (white - colored) * position;
-        samples.iter().filter(|&&sample| sample > limit).count() as f32 / samples.len() as f32
-    };
-    let transition_share = measure_share_above(0.25) - measure_share_above(0.75);
-    (white - colored > MINIMUM_CONTRAST && white > MINIMUM_WHITENESS).then(|| WhiteArea {
-        share: measure_share_above(0.5),
-        transition_share,
-    })
 }

@@ -4,9 +4,8 @@ use std::cell::OnceCell;
 
 use kurbo::{Point, Rect};
 
-use super::appearance::Species;
 use super::maps::{Peak, PetMaps, STRIDE, channel};
-use crate::classifier::{Classification, Kind, select_best};
+use crate::classifier::Classification;
 use crate::photo::{Photo, Window};
 
 const HEAD_SIDE: usize = 128;
@@ -25,9 +24,7 @@ const MAXIMUM_HEAD_COUNT: usize = 3;
 /// A candidate with less confidence is not worth a second pass.
 const HOPELESS_CONFIDENCE: f32 = 0.06;
 /// The classifier sees a square of this many head sizes.
-const CLASSIFIER_EXTENT: f64 = 1.4;
-/// The head network's weight against the classifier's, in log odds, between cat and dog.
-const CAT_LEAD_WEIGHT: f32 = 1.0;
+const CLASSIFIER_EXTENT: f64 = 1.5;
 
 /// A possible pet head.
 pub struct HeadDetection {
@@ -35,7 +32,7 @@ pub struct HeadDetection {
     /// The mean head probability near the center of the window.
     pub head_score: f32,
     /// How much likelier a cat is than a dog, from -1 to 1.
-    cat_lead: f32,
+    pub cat_lead: f32,
     pub nose: Peak,
     /// The two best candidates, best first.
     pub eyes: Vec<Peak>,
@@ -98,26 +95,6 @@ impl HeadDetection {
         (self.classification).get_or_init(|| Classification::new(photo, bounds))
     }
 
-    /// Returns the likeliest of `candidates`, by `classification` and by the head network.
-    pub fn select_species(
-        &self,
-        classification: &Classification,
-        candidates: &[Species],
-    ) -> Species {
-        let scores = candidates.iter().map(|&species| {
-            let (kind, lead) = match species {
-                Species::Cat => (Kind::Cat, self.cat_lead),
-                Species::Dog => (Kind::Dog, -self.cat_lead.max(0.0)),
-                Species::Plush => (Kind::Plush, 0.0),
-            };
-            (
-                species,
-                classification.compute_probability(&[kind]).ln() + lead * CAT_LEAD_WEIGHT,
-            )
-        });
-        select_best(scores).unwrap_or(Species::Dog)
-    }
-
     /// Combines the head, nose and eye scores into one from 0 to 1.
     pub fn compute_confidence(&self) -> f32 {
         let eye_score = self.eyes.first().map_or(0.0, |eye| eye.score);
@@ -168,10 +145,7 @@ pub fn detect_heads(photo: &Photo, search: &PetMaps, human_faces: &[Rect]) -> Ve
         pet_area.sqrt() * 0.5 * STRIDE * search.window.get_scale(),
         |&(_, size)| size,
     );
-    for (channel, minimum_score) in FAINT_HEAD_SCORES
-        .into_iter()
-        .filter(|_| pet_area > 0.0 && human_faces.is_empty())
-    {
+    for (channel, minimum_score) in FAINT_HEAD_SCORES.into_iter().filter(|_| pet_area > 0.0) {
         for peak in search.find_peaks(channel, 3, 6.0) {
             if peak.score > minimum_score
                 && circles
@@ -198,7 +172,7 @@ pub fn detect_heads(photo: &Photo, search: &PetMaps, human_faces: &[Rect]) -> Ve
     let is_human = |center: Point| {
         human_faces
             .iter()
-            .any(|face| face.center().distance(center) < face.height() * 1.1)
+            .any(|face| face.center().distance(center) < face.height() * 0.7)
     };
     let circles = circles
         .into_iter()

@@ -10,8 +10,9 @@ use crate::raster::label_components;
 const EAR_PROBABILITY: f32 = 0.3;
 /// Added to both ear areas, in output cells, so that the breed decides when neither shows.
 const AREA_PRIOR: f32 = 3.0;
-/// The weight of the breed's odds of upright ears against the measured odds.
-const BREED_WEIGHT: f64 = 0.7;
+/// The weights of the breed's and the classifier's odds of upright ears against the measured odds.
+const BREED_WEIGHT: f64 = 0.5;
+const CLASSIFIER_WEIGHT: f64 = 1.0;
 /// The network takes a ruff for hanging ears, so on a shaggy dog it counts only this much.
 const SHAGGY_MEASUREMENT_WEIGHT: f64 = 0.45;
 /// The length that each ear part stands for, in face diameters. Shortest first.
@@ -61,7 +62,8 @@ impl EarMeasurement {
         }
     }
 
-    pub fn select_ears(self, species: Species, build: &Build) -> Ears {
+    /// `classifier_log_odds` are those of upright ears.
+    pub fn select_ears(self, species: Species, build: &Build, classifier_log_odds: f64) -> Ears {
         let breed_log_odds = (build.upright_ear_share / (1.0 - build.upright_ear_share)).ln();
         let measured_weight = if build.coat == Coat::Shaggy {
             SHAGGY_MEASUREMENT_WEIGHT
@@ -69,7 +71,10 @@ impl EarMeasurement {
             1.0
         };
         let is_hanging = species == Species::Dog
-            && self.upright_log_odds * measured_weight + breed_log_odds * BREED_WEIGHT < 0.0;
+            && self.upright_log_odds * measured_weight
+                + breed_log_odds * BREED_WEIGHT
+                + classifier_log_odds * CLASSIFIER_WEIGHT
+                < 0.0;
         let (breed_part, parts) = match is_hanging {
             true => (build.hanging_ears, HANGING_PARTS),
             false => (build.upright_ears, UPRIGHT_PARTS),

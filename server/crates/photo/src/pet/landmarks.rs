@@ -17,7 +17,9 @@ const DOG_NOSE_OFFSET: f64 = 0.6;
 const CAT_NOSE_OFFSET: f64 = 0.3;
 /// The same offset from the center of a head in profile, in head sizes.
 const PROFILE_NOSE_OFFSET: f64 = 0.3;
-const MINIMUM_PROFILE_YAW: f64 = 0.8;
+/// A head with a smaller yaw is not in profile, whatever the classifier says.
+const MINIMUM_PROFILE_YAW: f64 = 0.6;
+const PROFILE_PROBABILITY: f32 = 0.35;
 /// A nose that lies this many eye distances to one side hides the far eye.
 const PROFILE_EYE_OFFSET: f64 = 1.2;
 
@@ -72,17 +74,28 @@ impl Landmarks {
     }
 }
 
-/// Returns the gaze of a head that shows fewer than two eyes.
-pub fn measure_profile_gaze(detection: &HeadDetection) -> Gaze {
+/// `profile_probability` is the classifier's.
+pub fn measure_gaze(detection: &HeadDetection, species: Species, profile_probability: f32) -> Gaze {
+    let gaze = Landmarks::from_detection(detection).map_or_else(
+        || Gaze {
+            yaw: measure_nose_yaw(detection),
+            ..Gaze::default()
+        },
+        |landmarks| landmarks.measure_gaze(species),
+    );
+    Gaze {
+        is_profile: gaze.yaw.abs() > MINIMUM_PROFILE_YAW
+            && profile_probability > PROFILE_PROBABILITY,
+        ..gaze
+    }
+}
+
+/// Returns the yaw of a head that shows fewer than two eyes.
+fn measure_nose_yaw(detection: &HeadDetection) -> f64 {
     let offset = (detection.nose.position.x - detection.get_center().x) / detection.get_size();
-    let yaw = match detection.nose.score > MINIMUM_NOSE_SCORE {
+    match detection.nose.score > MINIMUM_NOSE_SCORE {
         true => (offset / PROFILE_NOSE_OFFSET).clamp(-1.0, 1.0),
         false => 0.0,
-    };
-    Gaze {
-        roll: 0.0,
-        yaw,
-        is_profile: yaw.abs() > MINIMUM_PROFILE_YAW,
     }
 }
 

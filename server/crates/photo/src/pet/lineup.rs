@@ -9,7 +9,7 @@ use super::assembly::assemble_pet;
 /// The gap between neighbors.
 const GAP: f64 = 14.0;
 /// The frame cuts a bust this far above the line that closes it.
-const BUST_CROP: f64 = 60.0;
+const BUST_CROP: f64 = 70.0;
 /// The smallest animal is at least this share of the size of the largest.
 const MINIMUM_RELATIVE_SIZE: f64 = 0.78;
 

@@ -26,7 +26,7 @@ pub mod channel {
 
 /// Input pixels per output cell.
 pub const STRIDE: f64 = 4.0;
-const SEARCH_SIDE: usize = 256;
+const SEARCH_SIDE: usize = 224;
 /// The smallest head, as a radius in output cells.
 const MINIMUM_HEAD_RADIUS: f32 = 1.9;
 

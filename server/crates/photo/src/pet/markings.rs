@@ -1,8 +1,7 @@
-//! Names the markings of a face by their artwork tags. Lightness is that of CIELAB.
+//! Measures the light and dark zones of a face. Lightness is that of CIELAB.
 
-use kurbo::{Affine, Point};
+use kurbo::Affine;
 
-use super::appearance::Species;
 use super::landmarks::Landmarks;
 use crate::curve::{build_ellipse, transform_points};
 use crate::photo::{Photo, Window};
@@ -13,18 +12,24 @@ const FACE_EXTENT: f64 = 3.2;
 /// Each zone is a ring of this radius, in eye distances.
 const ZONE_RADIUS: f64 = 0.07;
 const MINIMUM_WHITE_LIGHTNESS: f32 = 55.0;
-const BLAZE_CONTRAST: f32 = 17.0;
 const CHEEK_CONTRAST: f32 = 18.0;
-/// The face of a colorpoint cat, such as a Siamese, is this much darker than its body.
-const POINT_CONTRAST: f32 = 18.0;
-const MASK_CONTRAST: f32 = 24.0;
+const MARKING_CONTRAST: f32 = 24.0;
 /// Light from one side also darkens half of a face, so a patch needs the most contrast.
-const PATCH_CONTRAST: f32 = 42.0;
+const PATCH_CONTRAST: f32 = 32.0;
+
+/// A side of the picture.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Side {
+    Left,
+    Right,
+}
 
 /// The lightness of the zones of a face. Pairs are left and right in the picture.
 #[derive(Debug, Clone, Copy)]
 pub struct FaceTones {
     pub forehead: f32,
+    /// Beside the middle of the forehead.
+    pub brows: [f32; 2],
     /// Between the eyes.
     pub bridge: f32,
     /// Above and outside each eye.
@@ -32,8 +37,6 @@ pub struct FaceTones {
     /// Outside each eye.
     pub eye_corners: [f32; 2],
     pub cheeks: [f32; 2],
-    /// Beside the nose.
-    pub lips: [f32; 2],
 }
 
 impl FaceTones {
@@ -50,59 +53,56 @@ impl FaceTones {
             let ring = build_ellipse((x, y), ZONE_RADIUS, ZONE_RADIUS);
             lightness.sample_mean(&transform_points(to_face.inverse(), &ring))
         };
-        let Point { x, y } = landmarks.nose;
+        let x = landmarks.nose.x;
         Self {
             forehead: measure_zone(0.0, -0.55),
+            brows: [-0.24, 0.24].map(|side| measure_zone(side, -0.3)),
             bridge: measure_zone(x * 0.3, 0.0),
             temples: [-0.56, 0.56].map(|side| measure_zone(side, -0.3)),
             eye_corners: [-0.72, 0.72].map(|side| measure_zone(side, 0.1)),
             cheeks: [-0.62, 0.62].map(|side| measure_zone(side + x * 0.2, 0.5)),
-            lips: [-0.3, 0.3].map(|side| measure_zone(side + x * 0.9, y + 0.2)),
         }
     }
 
-    /// Returns the tag of the face's most distinct marking. `coat_lightness` is that of the body.
-    pub fn find_marking(&self, species: Species, coat_lightness: f32) -> Option<&'static str> {
+    pub fn has_wide_blaze(&self) -> bool {
         let [left, right] = self.temples;
-        let (lighter_temple, lips) = (left.max(right), self.lips[0].midpoint(self.lips[1]));
-        let is_whiter = |light: f32, dark: f32, contrast: f32| {
-            light > MINIMUM_WHITE_LIGHTNESS && light - dark > contrast
-        };
-        let has_blaze = match species {
-            Species::Cat => is_whiter(self.bridge.midpoint(lips), lighter_temple, MASK_CONTRAST),
-            _ => is_whiter(self.bridge, lighter_temple, BLAZE_CONTRAST),
-        };
-        let cheeks = self.cheeks[0].min(self.cheeks[1]);
-        let eye_corners = self.eye_corners[0].max(self.eye_corners[1]);
-        let candidates = [
-            (
-                "eye-rings",
-                species == Species::Plush
-                    && is_whiter(self.forehead.min(self.bridge), eye_corners, MASK_CONTRAST),
-            ),
-            ("blaze", has_blaze),
-            (
-                "left-patch",
-                is_whiter(right.min(self.bridge), left, PATCH_CONTRAST),
-            ),
-            (
-                "right-patch",
-                is_whiter(left.min(self.bridge), right, PATCH_CONTRAST),
-            ),
-            (
-                "mask",
-                left.midpoint(right) - self.lips[0].max(self.lips[1]) > MASK_CONTRAST,
-            ),
-            (
-                "mask",
-                species == Species::Cat && coat_lightness - self.bridge.max(lips) > POINT_CONTRAST,
-            ),
-            (
-                "cheeks",
-                species == Species::Dog && is_whiter(cheeks, self.forehead, CHEEK_CONTRAST),
-            ),
-        ];
-        let marking = candidates.into_iter().find(|&(_, is_present)| is_present);
-        marking.map(|(tag, _)| tag)
+        let brows = self.brows[0].midpoint(self.brows[1]);
+        is_whiter(
+            brows.min(self.forehead),
+            left.midpoint(right),
+            MARKING_CONTRAST,
+        )
     }
+
+    pub fn has_white_cheeks(&self) -> bool {
+        is_whiter(
+            self.cheeks[0].min(self.cheeks[1]),
+            self.forehead,
+            CHEEK_CONTRAST,
+        )
+    }
+
+    pub fn has_eye_rings(&self) -> bool {
+        let eye_corners = self.eye_corners[0].max(self.eye_corners[1]);
+        is_whiter(
+            self.forehead.min(self.bridge),
+            eye_corners,
+            MARKING_CONTRAST,
+        )
+    }
+
+    /// Returns the side of the eye that lies in a dark patch, when only one does.
+    pub fn find_patched_side(&self) -> Option<Side> {
+        let [left, right] = self.temples;
+        let side = if left < right {
+            Side::Left
+        } else {
+            Side::Right
+        };
+        is_whiter(left.max(right), left.min(right), PATCH_CONTRAST).then_some(side)
+    }
+}
+
+fn is_whiter(light: f32, dark: f32, contrast: f32) -> bool {
+    light > MINIMUM_WHITE_LIGHTNESS && light - dark > contrast
 }

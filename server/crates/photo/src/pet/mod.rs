@@ -4,6 +4,7 @@ mod appearance;
 mod assembly;
 mod breeds;
 mod coat;
+mod coat_network;
 mod detect;
 mod ears;
 mod landmarks;
@@ -11,22 +12,24 @@ mod lineup;
 mod maps;
 mod markings;
 mod measure;
+mod pattern;
 mod plush;
 mod posture;
+mod sighting;
 #[cfg(test)]
 mod tests;
 
 use crayonberry_types::{PetFacePoints, PhotoOptions, PhotoPoint};
 use kurbo::{Affine, Point, Rect, Size};
 
-use self::appearance::Appearance;
-pub use self::appearance::Species;
+use self::appearance::{Appearance, Species};
 use self::assembly::assemble_pet;
-pub use self::detect::{HeadDetection, detect_heads};
+use self::detect::HeadDetection;
 use self::landmarks::Landmarks;
 use self::lineup::{arrange_animals, coordinate_poses};
-pub use self::maps::PetMaps;
-use self::measure::{locate_bodies, measure_appearance};
+use self::measure::measure_appearance;
+use self::sighting::Sighting;
+pub use self::sighting::{Region, sight_animals};
 use crate::artwork::Figure;
 use crate::curve::find_nearest_index;
 use crate::framing::{CroppedSides, Framing};
@@ -37,14 +40,10 @@ use crate::subject::Subject;
 /// The size of a head, in artwork units.
 const HEAD_SIZE: f64 = 250.0;
 
-/// The heads in a photo, and the search that found them.
 pub struct PetDetection {
-    pub search: PetMaps,
     /// Best first. There is at least one.
-    pub heads: Vec<HeadDetection>,
-    /// What each of them may be.
-    pub candidates: &'static [Species],
-    pub is_beside_people: bool,
+    sightings: Vec<Sighting>,
+    is_beside_people: bool,
 }
 
 /// The animals of one photo. The pixels of their window are artwork units.
@@ -65,9 +64,8 @@ struct Animal {
 }
 
 pub fn analyze_pets(photo: &Photo, detection: &PetDetection) -> Pets {
-    let bodies = locate_bodies(&detection.search, &detection.heads);
-    let mut sightings: Vec<(&HeadDetection, Appearance)> = (detection.heads.iter().zip(&bodies))
-        .map(|(head, body)| (head, measure_appearance(photo, head, body, detection)))
+    let mut sightings: Vec<(&HeadDetection, Appearance)> = (detection.sightings.iter())
+        .map(|sighting| (&sighting.head, measure_appearance(photo, sighting)))
         .collect();
     sightings.sort_by(|left, right| left.0.get_center().x.total_cmp(&right.0.get_center().x));
     coordinate_poses(
@@ -75,7 +73,7 @@ pub fn analyze_pets(photo: &Photo, detection: &PetDetection) -> Pets {
         detection.is_beside_people,
     );
 
-    let head_size = (detection.heads.iter().map(HeadDetection::get_size)).fold(0.0, f64::max);
+    let head_size = (sightings.iter().map(|(head, _)| head.get_size())).fold(0.0, f64::max);
     let sizes =
         (sightings.iter()).map(|(head, appearance)| (appearance, head.get_size() / head_size));
     let (placements, animal_bounds): (Vec<Affine>, Vec<Rect>) =
@@ -86,7 +84,7 @@ pub fn analyze_pets(photo: &Photo, detection: &PetDetection) -> Pets {
     .unwrap_or_default();
     let to_photo = Affine::translate(-bounds.center().to_vec2())
         .then_scale(head_size / HEAD_SIZE)
-        .then_translate(detection.heads[0].get_center().to_vec2());
+        .then_translate(detection.sightings[0].head.get_center().to_vec2());
     Pets {
         window: Window {
             to_photo,

@@ -5,11 +5,12 @@ use kurbo::{Point, Rect};
 use super::appearance::{Pose, Posture, Species};
 use crate::classifier::select_best;
 
-/// Pets stand less often in family photos than in the training photos, by these factors.
-const STANDING_CAT_PRIOR: f32 = 0.35;
-const STANDING_DOG_PRIOR: f32 = 0.7;
 /// In doubt, a whole pet gives a child more to color.
-const PORTRAIT_PRIOR: f32 = 0.7;
+const PORTRAIT_PRIOR: f32 = 0.6;
+/// A mask that shows only a head and a neck adds this much to the probability of a portrait.
+const NECK_EVIDENCE: f32 = 0.35;
+/// The classifier has seen few pets rest or run, and underrates both by this factor.
+const RARE_POSTURE_FACTOR: f32 = 1.6;
 
 // Lengths are in head sizes, from the center of the head.
 /// A body that reaches no farther than this in any direction is only a neck.
@@ -18,10 +19,6 @@ const MAXIMUM_NECK_REACH: f64 = 0.85;
 const FRONTAL_SITTING_REACH: f64 = 0.95;
 const FRONTAL_STANDING_REACH: f64 = 1.2;
 const FRONTAL_LYING_REACH: f64 = 1.45;
-/// A lying pet whose body reaches no farther down than this rests its head.
-const RESTING_DROP: f64 = 0.8;
-/// Its back then rises at least this far.
-const RESTING_RISE: f64 = 0.58;
 /// The sideways reach that the artwork has, and the change of it per unit of trunk length.
 const USUAL_REACH: f64 = 2.5;
 const REACH_PER_TRUNK_LENGTH: f64 = 1.3;
@@ -47,26 +44,31 @@ impl BodyExtent {
 }
 
 /// `probabilities` are those of the classifier.
-pub fn select_pose(species: Species, probabilities: [f32; 4], body: BodyExtent) -> Pose {
-    let [portrait, sitting, standing, lying] = probabilities;
-    let rear_side = body.centroid.x.signum();
+pub fn select_pose(species: Species, probabilities: [f32; 6], body: BodyExtent) -> Pose {
+    let [portrait, sitting, standing, lying, resting, running] = probabilities;
     let reach = body.get_reach();
-    let drop = body.bounds.y1;
     let select_view = |frontal_reach, frontal, lateral| match reach < frontal_reach {
         true => frontal,
         false => lateral,
     };
-    let is_resting =
-        drop < RESTING_DROP && reach > FRONTAL_SITTING_REACH && -body.bounds.y0 > RESTING_RISE;
-    let has_body = reach.max(drop).max(-body.bounds.y0) > MAXIMUM_NECK_REACH;
+    let standing_posture = match running * RARE_POSTURE_FACTOR > standing {
+        true => Posture::Running,
+        false => Posture::Standing,
+    };
+    let lying_posture = match resting * RARE_POSTURE_FACTOR > lying {
+        true => Posture::Curled,
+        false => select_view(FRONTAL_LYING_REACH, Posture::LyingFront, Posture::Lying),
+    };
+    let has_body = reach.max(body.bounds.y1).max(-body.bounds.y0) > MAXIMUM_NECK_REACH;
+    // A cat's shoulders alone are a bare mound, so a cat's portrait gets a small body.
+    let portrait_posture = match species {
+        Species::Cat => Posture::SittingFront,
+        Species::Dog | Species::Plush => Posture::Bust,
+    };
     let candidates = [
         (
-            Posture::Bust,
-            if has_body {
-                portrait * PORTRAIT_PRIOR
-            } else {
-                1.0
-            },
+            portrait_posture,
+            portrait * PORTRAIT_PRIOR + f32::from(!has_body) * NECK_EVIDENCE,
         ),
         (
             select_view(
@@ -80,29 +82,18 @@ pub fn select_pose(species: Species, probabilities: [f32; 4], body: BodyExtent) 
             select_view(
                 FRONTAL_STANDING_REACH,
                 Posture::StandingFront,
-                Posture::Standing,
+                standing_posture,
             ),
-            standing
-                * if species == Species::Cat {
-                    STANDING_CAT_PRIOR
-                } else {
-                    STANDING_DOG_PRIOR
-                },
+            standing + running,
         ),
-        (
-            match is_resting {
-                true => Posture::Curled,
-                false => select_view(FRONTAL_LYING_REACH, Posture::LyingFront, Posture::Lying),
-            },
-            lying,
-        ),
+        (lying_posture, lying + resting),
     ];
-    let posture = select_best(candidates).unwrap_or(Posture::Bust);
+    let posture = select_best(candidates).unwrap_or(portrait_posture);
     Pose {
         posture,
-        rear_side,
+        rear_side: body.centroid.x.signum(),
         trunk_length: match posture {
-            Posture::Standing | Posture::Lying => {
+            Posture::Standing | Posture::Lying | Posture::Running => {
                 ((reach - USUAL_REACH) / REACH_PER_TRUNK_LENGTH).clamp(-1.0, MAXIMUM_TRUNK_LENGTH)
             }
             _ => 0.0,

@@ -3,23 +3,25 @@ use kurbo::{Point, Rect};
 
 use super::appearance::{Appearance, Build, Gaze, Pose, Posture, Species};
 use super::breeds::{blend_breeds, list_breeds};
-use super::coat::{CoatTones, WhiteArea};
+use super::coat::CoatTones;
+use super::coat_network::ColorTraits;
 use super::ears::EarMeasurement;
 use super::landmarks::Landmarks;
 use super::lineup::{arrange_animals, coordinate_poses};
-use super::markings::FaceTones;
+use super::markings::{FaceTones, Side};
+use super::pattern::list_pattern_tags;
 use super::posture::{BodyExtent, select_pose};
 use crate::artwork::get_part;
+use crate::classifier::Trait;
 
-const LYING: [f32; 4] = [0.0, 0.0, 0.0, 1.0];
-const PLAIN_PATTERN: [f32; 5] = [1.0, 0.0, 0.0, 0.0, 0.0];
+const PORTRAIT: [f32; 6] = [1.0, 0.0, 0.0, 0.0, 0.0, 0.0];
 const EVEN_FACE: FaceTones = FaceTones {
     forehead: 30.0,
     bridge: 30.0,
     temples: [30.0; 2],
     eye_corners: [30.0; 2],
     cheeks: [30.0; 2],
-    lips: [30.0; 2],
+    brows: [30.0; 2],
 };
 
 fn build_average_dog() -> Build {
@@ -35,7 +37,7 @@ fn build_appearance(posture: Posture) -> Appearance {
     Appearance {
         species: Species::Dog,
         build,
-        ears: measurement.select_ears(Species::Dog, &build),
+        ears: measurement.select_ears(Species::Dog, &build, 0.0),
         gaze: Gaze::default(),
         pose: Pose {
             posture,
@@ -43,6 +45,7 @@ fn build_appearance(posture: Posture) -> Appearance {
             trunk_length: 0.0,
         },
         tags: Vec::new(),
+        patches: Vec::new(),
     }
 }
 
@@ -68,18 +71,13 @@ fn blend_flat_faced_dog(muzzle_reach: f64) -> Build {
     blend_breeds(Species::Dog, &probabilities, muzzle_reach)
 }
 
-fn list_two_color_tags(transition_share: f32) -> Vec<&'static str> {
-    let tones = CoatTones {
-        median_lightness: 70.0,
-        median_yellowness: 0.0,
-        contrast: 50.0,
-        is_black_and_tan: false,
-        white_area: Some(WhiteArea {
-            share: 0.6,
-            transition_share,
-        }),
-    };
-    tones.list_pattern_tags(Species::Dog, &build_average_dog(), PLAIN_PATTERN, None)
+fn list_tags(species: Species, traits: &[(Trait, f32)], coat: CoatTones) -> Vec<&'static str> {
+    list_pattern_tags(
+        species,
+        &ColorTraits(traits.to_vec()),
+        coat,
+        Some(EVEN_FACE),
+    )
 }
 
 #[test]
@@ -115,51 +113,74 @@ fn measured_upright_ears_overrule_the_breed() {
     };
     assert!(
         !measurement
-            .select_ears(Species::Dog, &build_average_dog())
+            .select_ears(Species::Dog, &build_average_dog(), 0.0)
             .is_hanging
     );
 }
 
 #[test]
-fn a_lying_pet_with_its_head_near_the_floor_is_curled() {
-    let postures =
-        [0.6, 1.5].map(|drop| select_pose(Species::Cat, LYING, build_body(2.5, drop)).posture);
+fn a_pet_that_rests_its_head_is_curled() {
+    let postures = [
+        [0.0, 0.0, 0.0, 0.5, 0.5, 0.0],
+        [0.0, 0.0, 0.0, 0.9, 0.1, 0.0],
+    ]
+    .map(|probabilities| select_pose(Species::Cat, probabilities, build_body(2.5, 1.0)).posture);
     assert_eq!(postures, [Posture::Curled, Posture::Lying]);
 }
 
 #[test]
-fn a_head_without_a_body_is_a_bust() {
-    let pose = select_pose(Species::Dog, [0.1, 0.1, 0.1, 0.7], build_body(0.6, 0.7));
+fn a_dog_whose_body_does_not_show_is_a_bust() {
+    let probabilities = [0.3, 0.1, 0.1, 0.4, 0.1, 0.0];
+    let pose = select_pose(Species::Dog, probabilities, build_body(0.6, 0.7));
     assert_eq!(pose.posture, Posture::Bust);
 }
 
 #[test]
-fn a_white_stripe_between_the_eyes_is_a_blaze() {
+fn the_portrait_of_a_cat_gets_a_body() {
+    let pose = select_pose(Species::Cat, PORTRAIT, build_body(0.6, 0.7));
+    assert_eq!(pose.posture, Posture::SittingFront);
+}
+
+#[test]
+fn a_patch_lies_on_the_darker_side_of_a_face() {
     let tones = FaceTones {
-        bridge: 85.0,
+        temples: [20.0, 85.0],
         ..EVEN_FACE
     };
-    assert_eq!(tones.find_marking(Species::Dog, 30.0), Some("blaze"));
+    assert_eq!(tones.find_patched_side(), Some(Side::Left));
 }
 
 #[test]
-fn an_even_face_has_no_marking() {
-    assert_eq!(EVEN_FACE.find_marking(Species::Dog, 30.0), None);
+fn a_plain_coat_has_no_tags() {
+    assert!(list_tags(Species::Dog, &[], CoatTones::default()).is_empty());
 }
 
 #[test]
-fn a_dark_face_on_a_light_cat_is_a_mask() {
-    assert_eq!(EVEN_FACE.find_marking(Species::Cat, 70.0), Some("mask"));
+fn a_ginger_cat_needs_only_faint_stripes_to_be_a_tabby() {
+    let has_stripes = [false, true].map(|is_ginger| {
+        let coat = CoatTones {
+            is_ginger,
+            ..CoatTones::default()
+        };
+        list_tags(Species::Cat, &[(Trait::Tabby, 0.2)], coat).contains(&"stripes")
+    });
+    assert_eq!(has_stripes, [false, true]);
 }
 
 #[test]
-fn two_sharply_divided_colors_are_patches() {
-    assert!(list_two_color_tags(0.05).contains(&"patches"));
+fn patches_replace_the_stripes_on_the_body_of_a_tabby() {
+    let traits = [(Trait::Tabby, 0.9), (Trait::Patches, 0.9)];
+    let tags = list_tags(Species::Cat, &traits, CoatTones::default());
+    assert!(
+        tags.contains(&"patches") && !tags.contains(&"stripes"),
+        "{tags:?}"
+    );
 }
 
 #[test]
-fn shading_is_no_pattern() {
-    assert!(list_two_color_tags(0.4).is_empty());
+fn a_blaze_comes_with_a_white_chest() {
+    let tags = list_tags(Species::Dog, &[(Trait::Blaze, 0.9)], CoatTones::default());
+    assert!(tags.contains(&"bib"));
 }
 
 #[test]
