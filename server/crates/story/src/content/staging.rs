@@ -2,7 +2,7 @@
 
 use std::collections::{BTreeMap, HashSet};
 
-use crayonberry_types::{Expression, Outfit, Pose, Weather};
+use crayonberry_types::{Expression, Feature, Outfit, Pose, Weather};
 use serde::Deserialize;
 
 #[derive(Debug, Deserialize)]
@@ -16,6 +16,12 @@ pub struct StagingRules {
     pub determiners: HashSet<String>,
     pub phrase_ends: HashSet<String>,
     pub vague_nouns: HashSet<String>,
+    pub imagined_assets: Vec<String>,
+    pub seats: Vec<String>,
+    pub baby_seats: Vec<String>,
+    pub wearing_phrases: Vec<String>,
+    /// Features by asset id.
+    pub worn_assets: BTreeMap<String, Feature>,
     pub equivalent_assets: Vec<Vec<String>>,
     /// Asset ids by background id.
     pub implied_assets: BTreeMap<String, Vec<String>>,
@@ -32,6 +38,9 @@ pub struct PlaceRules {
     pub links: Vec<String>,
     pub outdoors: String,
     pub outdoor_assets: Vec<String>,
+    pub distant_assets: Vec<String>,
+    /// Background ids by asset id.
+    pub habitats: BTreeMap<String, String>,
     pub outfits: BTreeMap<String, Outfit>,
     /// Background ids by asset id.
     pub furniture: BTreeMap<String, String>,
@@ -87,7 +96,13 @@ impl StagingRules {
         let cues = self.cues.iter();
         (self.implied_assets.values().flatten())
             .chain(self.equivalent_assets.iter().flatten())
+            .chain(&self.imagined_assets)
+            .chain(&self.seats)
+            .chain(&self.baby_seats)
+            .chain(self.worn_assets.keys())
             .chain(&self.places.outdoor_assets)
+            .chain(&self.places.distant_assets)
+            .chain(self.places.habitats.keys())
             .chain(self.places.furniture.keys())
             .chain(containers.flat_map(|rule| rule.assets.iter().chain(&rule.id)))
             .chain(cues.flat_map(|cue| cue.container.iter().chain(&cue.held).chain(&cue.prop)))
@@ -96,6 +111,7 @@ impl StagingRules {
     pub fn list_background_ids(&self) -> impl Iterator<Item = &String> {
         (self.implied_assets.keys())
             .chain(self.places.backgrounds.keys())
+            .chain(self.places.habitats.values())
             .chain([&self.places.outdoors])
             .chain(self.containers.iter().flat_map(|rule| &rule.background))
             .chain(self.cues.iter().flat_map(|cue| &cue.background))

@@ -15,6 +15,9 @@ use crate::content::{StagingCue, StagingRules};
 const SINGULAR_PRONOUNS: [&str; 2] = ["he", "she"];
 const PLURAL_PRONOUNS: [&str; 3] = ["they", "everyone", "everybody"];
 
+/// An actor named in this many first words of a sentence is the one that a later "she" means.
+const SUBJECT_WORD_COUNT: usize = 3;
+
 /// What a phrase is said of.
 enum Subject {
     /// Indexes of the scene's actors.
@@ -25,10 +28,18 @@ enum Subject {
 }
 
 pub fn apply_actions(scene: &mut Scene, sentences: &[Sentence], cast: &Cast, rules: &StagingRules) {
+    let mut pronoun_actor_index = 0;
     for sentence in sentences.iter().filter(|sentence| !sentence.is_speech) {
         let mentions = sentence.list_mentions(rules);
+        pronoun_actor_index = (sentence.words.iter().take(SUBJECT_WORD_COUNT))
+            .find_map(|word| cast.find_actor(scene, word))
+            .unwrap_or(pronoun_actor_index);
+        let get_subject = |scene: &Scene, end| {
+            find_subject(scene, sentence, &mentions, end, cast, pronoun_actor_index)
+        };
         for mention in &mentions {
-            let subject = find_subject(scene, sentence, &mentions, mention.start, cast);
+            let subject = get_subject(scene, mention.start);
+            apply_clothing(scene, sentence, mention, &subject, rules);
             apply_container(scene, sentence, mention, &subject, rules);
         }
         for cue in &rules.cues {
@@ -42,7 +53,7 @@ pub fn apply_actions(scene: &mut Scene, sentences: &[Sentence], cast: &Cast, rul
                 if let Some((actor_index, expression)) = described_index.zip(cue.expression) {
                     scene.actors[actor_index].expression = expression;
                 } else {
-                    let subject = find_subject(scene, sentence, &mentions, index, cast);
+                    let subject = get_subject(scene, index);
                     apply_cue(scene, cue, &subject, rules);
                 }
             }
@@ -57,6 +68,7 @@ fn find_subject(
     mentions: &[Mention],
     end: usize,
     cast: &Cast,
+    pronoun_actor_index: usize,
 ) -> Subject {
     let words = &sentence.words;
     for (index, word) in words[..end].iter().enumerate().rev() {
@@ -71,7 +83,7 @@ fn find_subject(
             return Subject::Actors((0..scene.actors.len()).collect());
         }
         if SINGULAR_PRONOUNS.contains(&word.as_str()) && !scene.actors.is_empty() {
-            return Subject::Actors(vec![0]);
+            return Subject::Actors(vec![pronoun_actor_index]);
         }
         if let Some(mention) = mentions.iter().find(|mention| mention.start == index) {
             let is_mentioned = |id: &String| mention.noun.asset_id.as_ref() == Some(id);
@@ -85,6 +97,33 @@ fn find_subject(
         }
     }
     Subject::Unknown
+}
+
+fn apply_clothing(
+    scene: &mut Scene,
+    sentence: &Sentence,
+    mention: &Mention,
+    subject: &Subject,
+    rules: &StagingRules,
+) {
+    let is_worn = (rules.wearing_phrases.iter())
+        .any(|phrase| sentence.has_phrase_before(mention.start, phrase));
+    if let (Subject::Actors(indexes), Some(asset_id)) = (subject, &mention.noun.asset_id)
+        && let Some(&feature) = rules.worn_assets.get(asset_id).filter(|_| is_worn)
+    {
+        scene
+            .props
+            .retain(|prop| !rules.are_equivalent(&prop.asset_id, asset_id));
+        for &index in indexes {
+            let actor = &mut scene.actors[index];
+            actor
+                .held_prop_id
+                .take_if(|id| rules.are_equivalent(id, asset_id));
+            if !actor.features.contains(&feature) {
+                actor.features.push(feature);
+            }
+        }
+    }
 }
 
 fn apply_container(
@@ -190,6 +229,28 @@ fn give_prop(scene: &mut Scene, actor_index: usize, asset_id: &String) {
     }
 }
 
+/// Puts sitting actors on the picture's seat, and a baby in its crib.
+pub fn seat_actors(scene: &mut Scene, rules: &StagingRules) {
+    let props = scene.props.iter().filter(|prop| is_present(prop));
+    let asset_ids: Vec<String> = props.map(|prop| prop.asset_id.clone()).collect();
+    for asset_id in asset_ids {
+        let is_seated = |actor: &Actor| {
+            (rules.seats.contains(&asset_id) && actor.pose == Pose::Sitting)
+                || (rules.baby_seats.contains(&asset_id) && has_age_group(actor, AgeGroup::Baby))
+        };
+        let indexes: Vec<usize> = (0..scene.actors.len())
+            .filter(|&index| is_seated(&scene.actors[index]))
+            .collect();
+        if !indexes.is_empty() {
+            put_in_container(scene, &Subject::Actors(indexes), &asset_id);
+        }
+    }
+}
+
+fn has_age_group(actor: &Actor, expected: AgeGroup) -> bool {
+    matches!(actor.figure, Figure::Person { age_group, .. } if age_group == expected)
+}
+
 /// Puts people in a bath or a pool into swimsuits, and people asleep in a room into pajamas.
 pub fn dress_occupants(scene: &mut Scene, rules: &StagingRules) {
     let vehicle_id = (scene.props.first())
@@ -206,13 +267,7 @@ pub fn dress_occupants(scene: &mut Scene, rules: &StagingRules) {
                 .outfit
         });
         let is_asleep = is_bedtime && (index == 0 || actor.expression == Expression::Sleepy);
-        let is_child = matches!(
-            actor.figure,
-            Figure::Person {
-                age_group: AgeGroup::Child,
-                ..
-            }
-        );
+        let is_child = has_age_group(actor, AgeGroup::Child);
         let place_outfit = (rules.places.outfits.get(&scene.background_id).copied())
             .filter(|_| is_child && actor.outfit == Outfit::Everyday);
         if let Some(outfit) = outfit

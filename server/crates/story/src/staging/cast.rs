@@ -1,10 +1,13 @@
 //! Finds the actors that a sentence is about.
 
 use crayonberry_prompt::{ParsedPrompt, find_noun};
-use crayonberry_types::{Actor, Book, Figure, Layout, Pose, Scene};
+use crayonberry_types::{Actor, Book, Figure, Layout, Placement, Pose, Scene};
 
-use super::sentence::Sentence;
+use super::{sentence::Sentence, things::add_prop};
 use crate::{content::StagingRules, entity::Entity, scene::MAX_ACTOR_COUNT, text::list_words};
+
+/// More riders than this would be too small.
+const MAX_RIDER_COUNT: usize = 2;
 
 /// The prompt's characters that the book draws on at least one page.
 pub struct Cast {
@@ -72,6 +75,19 @@ impl Cast {
         scene.actors.iter().position(|actor| actor.figure == figure)
     }
 
+    /// Draws a lost toy or pet in a thought bubble.
+    pub fn add_absent_characters(&self, scene: &mut Scene, sentences: &[Sentence]) {
+        for member in &self.members {
+            let is_absent =
+                |sentence: &Sentence| sentence.has_absence && sentence.find(&member.word).is_some();
+            if let Figure::Asset { id } = &member.actor.figure
+                && sentences.iter().any(is_absent)
+            {
+                add_prop(scene, id, 1, Placement::Imagined);
+            }
+        }
+    }
+
     /// Adds the characters who speak or act in the narration and are not in the picture.
     pub fn add_active_characters(
         &self,
@@ -79,6 +95,10 @@ impl Cast {
         sentences: &[Sentence],
         rules: &StagingRules,
     ) {
+        let max_actor_count = match scene.layout {
+            Layout::Riding => MAX_RIDER_COUNT,
+            _ => MAX_ACTOR_COUNT,
+        };
         for member in &self.members {
             let is_active = |sentence: &Sentence| {
                 sentence.find(&member.word).is_some_and(|index| {
@@ -90,7 +110,7 @@ impl Cast {
                 })
             };
             let is_drawn = scene.actors.iter().any(|actor| member.is_drawn_as(actor));
-            let has_room = scene.actors.len() < MAX_ACTOR_COUNT && scene.layout != Layout::Riding;
+            let has_room = scene.actors.len() < max_actor_count;
             if !is_drawn && has_room && sentences.iter().any(is_active) {
                 scene.actors.push(Actor {
                     pose: Pose::Standing,

@@ -21,7 +21,7 @@ pub fn stage_book(book: &mut Book, prompt: &ParsedPrompt, rules: &StagingRules) 
     let cast = Cast::new(prompt, book);
     let cover_text = format!("{}. {}", book.title, book.summary);
     let sentences = parse_sentences(&cover_text, rules);
-    PromptThings::new(prompt).add_to_scene(&mut book.cover, &sentences);
+    PromptThings::new(prompt).add_to_cover(&mut book.cover, &sentences);
     things::enlarge_giant(&mut book.cover, &sentences, prompt, rules);
     finish_scene(&mut book.cover, &cover_text, rules);
 
@@ -31,6 +31,7 @@ pub fn stage_book(book: &mut Book, prompt: &ParsedPrompt, rules: &StagingRules) 
         let scene = &mut page.scene;
         places::follow_narration(scene, &sentences, &rules.places);
         cast.add_active_characters(scene, &sentences, rules);
+        cast.add_absent_characters(scene, &sentences);
         prompt_things.add_to_scene(scene, &sentences);
         things::add_narrated_things(scene, &sentences, &cast, rules);
         actions::apply_actions(scene, &sentences, &cast, rules);
@@ -42,6 +43,8 @@ pub fn stage_book(book: &mut Book, prompt: &ParsedPrompt, rules: &StagingRules) 
 fn finish_scene(scene: &mut Scene, text: &str, rules: &StagingRules) {
     places::move_furniture(scene, &rules.places);
     places::move_outdoor_assets(scene, &rules.places);
+    places::move_to_habitat(scene, &rules.places);
+    actions::seat_actors(scene, rules);
     actions::dress_occupants(scene, rules);
     things::select_props(scene, text, rules);
 }

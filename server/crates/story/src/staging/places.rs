@@ -1,6 +1,6 @@
 //! Changes the background to where the text is.
 
-use crayonberry_types::{Layout, Scene};
+use crayonberry_types::{Figure, Layout, Placement, Scene};
 
 use super::{sentence::Sentence, things::is_present};
 use crate::content::PlaceRules;
@@ -41,6 +41,11 @@ pub fn move_outdoor_assets(scene: &mut Scene, rules: &PlaceRules) {
     if !rules.rooms.contains(&scene.background_id) {
         return;
     }
+    for prop in &mut scene.props {
+        if rules.distant_assets.contains(&prop.asset_id) {
+            prop.placement = Placement::Imagined;
+        }
+    }
     let containers = scene
         .actors
         .iter()
@@ -56,6 +61,17 @@ pub fn move_outdoor_assets(scene: &mut Scene, rules: &PlaceRules) {
     } else {
         (scene.props)
             .retain(|prop| !is_present(prop) || !rules.outdoor_assets.contains(&prop.asset_id));
+    }
+}
+
+/// Keeps a snowman out of a summer garden.
+pub fn move_to_habitat(scene: &mut Scene, rules: &PlaceRules) {
+    let habitat_id = scene.actors.iter().find_map(|actor| match &actor.figure {
+        Figure::Asset { id } => rules.habitats.get(id),
+        Figure::Person { .. } => None,
+    });
+    if let Some(habitat_id) = habitat_id.filter(|_| !rules.rooms.contains(&scene.background_id)) {
+        move_scene(scene, habitat_id, rules);
     }
 }
 

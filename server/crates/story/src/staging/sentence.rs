@@ -72,6 +72,11 @@ impl Sentence {
         !self.is_speech && index < self.real_length
     }
 
+    pub fn has_phrase_before(&self, index: usize, phrase: &str) -> bool {
+        let start = index.saturating_sub(phrase.split(' ').count());
+        find_phrase(&self.words[start..index], phrase).is_some()
+    }
+
     pub fn get_word_before(&self, index: usize) -> Option<&String> {
         self.words.get(index.checked_sub(1)?)
     }

@@ -1,6 +1,6 @@
 use crayonberry_prompt::parse_prompt;
 use crayonberry_types::{
-    Actor, Book, BookPage, Expression, Outfit, Placement, Scene, SceneProp, StoryInput,
+    Actor, Book, BookPage, Expression, Feature, Outfit, Placement, Scene, SceneProp, StoryInput,
 };
 
 use super::stage_book;
@@ -145,4 +145,36 @@ fn a_thing_that_floats_is_in_the_air() {
 fn a_thing_that_the_prompt_calls_giant_is_enlarged() {
     let scenes = stage_pages("Mia grows a giant pumpkin", &["Mia patted the pumpkin."]);
     assert_eq!(scenes[0].props[0].placement, Placement::Giant);
+}
+
+#[test]
+fn a_pronoun_means_the_last_subject() {
+    let scene = stage_page("The badger hurried on. He rolled into a bush.");
+    assert_eq!(list_containers(&scene), [None, Some("bush")]);
+}
+
+#[test]
+fn a_crown_that_is_put_on_is_worn() {
+    let scene = stage_page("Mia put on a crown.");
+    assert_eq!(scene.actors[0].features, [Feature::Crown]);
+    assert!(scene.props.is_empty());
+}
+
+#[test]
+fn a_thing_stays_in_the_picture_when_only_speech_names_it() {
+    let texts = ["Mia picked up the drum.", "“What a loud drum!”"];
+    let scenes = stage_pages("Mia plays a drum", &texts);
+    assert_eq!(scenes[1].props[0].placement, Placement::Natural);
+}
+
+#[test]
+fn a_sitting_actor_is_on_the_seat_of_the_picture() {
+    let scenes = stage_pages("Mia gets a swing", &["There was the swing. Mia sat down."]);
+    assert_eq!(list_containers(&scenes[0]), [Some("swing")]);
+}
+
+#[test]
+fn an_island_is_imagined_in_a_room() {
+    let scenes = stage_pages("Mia sails to an island", &["There was an island."]);
+    assert_eq!(scenes[0].props[0].placement, Placement::Imagined);
 }

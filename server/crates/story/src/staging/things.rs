@@ -21,6 +21,8 @@ struct Thing<'a> {
     asset_id: &'a str,
     /// Whether an earlier page said that it is lost or wished for, and none that it is found.
     is_absent: bool,
+    /// The background of the last picture that had the thing.
+    background_id: Option<String>,
 }
 
 impl<'a> PromptThings<'a> {
@@ -40,16 +42,32 @@ impl<'a> PromptThings<'a> {
                     noun,
                     asset_id: noun.asset_id.as_ref()?,
                     is_absent: false,
+                    background_id: None,
                 })
             })
             .collect();
         Self { things }
     }
 
+    /// The cover shows the prompt's first thing, whether or not the title and the summary name it.
+    pub fn add_to_cover(&mut self, cover: &mut Scene, sentences: &[Sentence]) {
+        self.add_to_scene(cover, sentences);
+        if let Some(thing) = self.things.first().filter(|thing| is_drawable(thing.noun)) {
+            (cover.props).retain(|prop| is_present(prop) || prop.asset_id != thing.asset_id);
+            add_prop(
+                cover,
+                thing.asset_id,
+                get_count(thing.noun),
+                Placement::Natural,
+            );
+            move_to_front(cover, thing.asset_id);
+        }
+    }
+
     /// Draws each thing that the text names: in the scene if it is there, or else in a thought bubble.
     pub fn add_to_scene(&mut self, scene: &mut Scene, sentences: &[Sentence]) {
         for thing in self.things.iter_mut().rev() {
-            let placement = thing.read_page(sentences);
+            let placement = thing.read_page(sentences, &scene.background_id);
             if is_drawn(scene, thing.asset_id) {
                 thing.is_absent = false;
             } else if let Some(placement) = placement {
@@ -57,6 +75,7 @@ impl<'a> PromptThings<'a> {
             }
             if placement == Some(Placement::Natural) {
                 move_to_front(scene, thing.asset_id);
+                thing.background_id = Some(scene.background_id.clone());
             }
         }
     }
@@ -64,9 +83,10 @@ impl<'a> PromptThings<'a> {
 
 impl Thing<'_> {
     /// Updates `is_absent`, and returns how to draw the thing if the page names it.
-    fn read_page(&mut self, sentences: &[Sentence]) -> Option<Placement> {
+    fn read_page(&mut self, sentences: &[Sentence], background_id: &str) -> Option<Placement> {
         let terms = [&self.noun.singular, &self.noun.plural].map(|term| list_words(term).join(" "));
-        let (mut is_named, mut is_there) = (false, false);
+        let mut is_named = false;
+        let mut is_there = self.background_id.as_deref() == Some(background_id);
         for sentence in sentences {
             let index = terms.iter().find_map(|term| sentence.find(term));
             is_named |= index.is_some();
@@ -187,12 +207,19 @@ pub fn select_props(scene: &mut Scene, text: &str, rules: &StagingRules) {
         .cloned()
         .collect();
     props.retain(|prop| {
-        let is_drawn = drawn_ids
-            .iter()
-            .any(|id| rules.are_equivalent(id, &prop.asset_id));
+        // Several of a thing can lie beside the one that is held.
+        let is_drawn = drawn_ids.iter().any(|id| match *id == prop.asset_id {
+            true => prop.count <= 1,
+            false => rules.are_equivalent(id, &prop.asset_id),
+        });
         drawn_ids.push(prop.asset_id.clone());
-        prop.count > 1 || !is_drawn
+        !is_drawn
     });
+    for prop in &mut props {
+        if rules.imagined_assets.contains(&prop.asset_id) && prop.placement == Placement::Natural {
+            prop.placement = Placement::Imagined;
+        }
+    }
     let words = list_words(text);
     if let Some((_, others)) = props.split_first_mut() {
         others.sort_by_key(|prop| !is_named_by(&prop.asset_id, &words));
