@@ -148,7 +148,8 @@ pub fn add_mentioned_entities(
             let phrases = ["a", "an", "the", "some"]
                 .map(|determiner| format!("{determiner} {}", entity.noun.format_bare()));
             let is_prompt_noun = index.prompt.objects.contains(&entity.noun);
-            let is_named = contains_phrase(&narration, &phrases)
+            let is_named = (contains_phrase(&narration, &phrases)
+                && !is_compound_modifier(&narration, &entity.noun.singular))
                 || (is_prompt_noun && contains_phrase(&narration, &entity.list_terms()));
             if is_new && is_named && scene.props.len() < MAX_PROP_COUNT {
                 scene.props.push(SceneProp {
@@ -159,6 +160,13 @@ pub fn add_mentioned_entities(
             }
         }
     }
+}
+
+/// Whether `word` begins a longer noun of `narration`, as "fire" does in "fire engine".
+fn is_compound_modifier(narration: &str, word: &str) -> bool {
+    let words: Vec<&str> = narration.split_whitespace().collect();
+    (words.windows(2))
+        .any(|pair| pair[0] == word && crayonberry_prompt::find_noun(&pair.join(" ")).is_some())
 }
 
 /// The rest of the party appears wherever the lead and the pal are together.

@@ -57,11 +57,16 @@ pub(super) fn group_occupants(
     while let Some((first, id)) = (remaining.characters.iter())
         .find_map(|&character| Some((character, character.actor.container_id.as_ref()?)))
     {
+        let seat_count = get_seat_count(id, first);
+        // Each actor has a chair or a bicycle, but a picture has only one bus.
+        if seat_count > 1 && stage.subject_ids.contains(id) {
+            break;
+        }
         let occupants: Vec<&Character> = (remaining.characters)
             .extract_if(.., |character| {
                 character.actor.container_id.as_ref() == Some(id)
             })
-            .take(get_seat_count(id, first))
+            .take(seat_count)
             .collect();
         remaining.take_prop(|other| other == id);
         stage.subject_ids.push(id.clone());

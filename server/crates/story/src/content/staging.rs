@@ -19,6 +19,7 @@ pub struct StagingRules {
     pub imagined_assets: Vec<String>,
     pub seats: Vec<String>,
     pub baby_seats: Vec<String>,
+    pub exit_words: HashSet<String>,
     pub wearing_phrases: Vec<String>,
     /// Features by asset id.
     pub worn_assets: BTreeMap<String, Feature>,

@@ -18,6 +18,9 @@ const PLURAL_PRONOUNS: [&str; 3] = ["they", "everyone", "everybody"];
 /// An actor named in this many first words of a sentence is the one that a later "she" means.
 const SUBJECT_WORD_COUNT: usize = 3;
 
+/// The most words that name an actor: "Bean the dog".
+const MAX_NAME_LENGTH: usize = 3;
+
 /// What a phrase is said of.
 enum Subject {
     /// Indexes of the scene's actors.
@@ -75,7 +78,7 @@ fn find_subject(
         let is_possessive = words.get(index + 1).is_some_and(|next| next == "s");
         if let Some(actor_index) = cast.find_actor(scene, word).filter(|_| !is_possessive) {
             let partner_index = (words[..index].iter().rposition(|word| word == "and"))
-                .filter(|position| index - position <= 2)
+                .filter(|position| index - position <= MAX_NAME_LENGTH)
                 .and_then(|position| cast.find_actor(scene, sentence.get_word_before(position)?));
             return Subject::Actors(partner_index.into_iter().chain([actor_index]).collect());
         }
@@ -229,6 +232,51 @@ fn give_prop(scene: &mut Scene, actor_index: usize, asset_id: &String) {
     }
 }
 
+/// Leaves a kitten in the mud, or a child in the bath, for as long as the pictures have it.
+pub fn keep_occupants(
+    scene: &mut Scene,
+    previous_actors: &[Actor],
+    sentences: &[Sentence],
+    rules: &StagingRules,
+) {
+    let has_exit = (sentences.iter().filter(|sentence| !sentence.is_speech))
+        .flat_map(|sentence| &sentence.words)
+        .any(|word| rules.exit_words.contains(word));
+    let Some(container_id) = (previous_actors.iter())
+        .find_map(|actor| actor.container_id.as_ref())
+        .filter(|id| {
+            !has_exit
+                && scene
+                    .props
+                    .iter()
+                    .any(|prop| prop.asset_id == **id && is_present(prop))
+        })
+    else {
+        return;
+    };
+    let is_staying = |actor: &Actor| {
+        !matches!(actor.pose, Pose::Walking | Pose::Running | Pose::Jumping)
+            && previous_actors.iter().any(|previous| {
+                previous.figure == actor.figure
+                    && previous.container_id.as_ref() == Some(container_id)
+            })
+    };
+    put_actors_in_container(scene, is_staying, container_id);
+}
+
+fn put_actors_in_container(
+    scene: &mut Scene,
+    is_occupant: impl Fn(&Actor) -> bool,
+    container_id: &String,
+) {
+    let indexes: Vec<usize> = (0..scene.actors.len())
+        .filter(|&index| is_occupant(&scene.actors[index]))
+        .collect();
+    if !indexes.is_empty() {
+        put_in_container(scene, &Subject::Actors(indexes), container_id);
+    }
+}
+
 /// Puts sitting actors on the picture's seat, and a baby in its crib.
 pub fn seat_actors(scene: &mut Scene, rules: &StagingRules) {
     let props = scene.props.iter().filter(|prop| is_present(prop));
@@ -238,12 +286,7 @@ pub fn seat_actors(scene: &mut Scene, rules: &StagingRules) {
             (rules.seats.contains(&asset_id) && actor.pose == Pose::Sitting)
                 || (rules.baby_seats.contains(&asset_id) && has_age_group(actor, AgeGroup::Baby))
         };
-        let indexes: Vec<usize> = (0..scene.actors.len())
-            .filter(|&index| is_seated(&scene.actors[index]))
-            .collect();
-        if !indexes.is_empty() {
-            put_in_container(scene, &Subject::Actors(indexes), &asset_id);
-        }
+        put_actors_in_container(scene, is_seated, &asset_id);
     }
 }
 

@@ -26,6 +26,7 @@ pub fn stage_book(book: &mut Book, prompt: &ParsedPrompt, rules: &StagingRules) 
     finish_scene(&mut book.cover, &cover_text, rules);
 
     let mut prompt_things = PromptThings::new(prompt);
+    let mut previous_actors = Vec::new();
     for page in &mut book.pages {
         let sentences = parse_sentences(&page.text, rules);
         let scene = &mut page.scene;
@@ -35,8 +36,10 @@ pub fn stage_book(book: &mut Book, prompt: &ParsedPrompt, rules: &StagingRules) 
         prompt_things.add_to_scene(scene, &sentences);
         things::add_narrated_things(scene, &sentences, &cast, rules);
         actions::apply_actions(scene, &sentences, &cast, rules);
+        actions::keep_occupants(scene, &previous_actors, &sentences, rules);
         things::enlarge_giant(scene, &sentences, prompt, rules);
         finish_scene(scene, &page.text, rules);
+        previous_actors.clone_from(&scene.actors);
     }
 }
 

@@ -8,6 +8,8 @@ use crate::{content::StagingRules, text::list_words};
 const MAX_NOUN_PHRASE_LENGTH: usize = 4;
 /// The most words of one noun: "ice cream truck".
 const MAX_NOUN_LENGTH: usize = 3;
+/// A denial this many words after the start of a discovery cancels it: "there was no".
+const MAX_DENIAL_DISTANCE: usize = 2;
 
 pub struct Sentence {
     pub words: Vec<String>,
@@ -49,8 +51,9 @@ impl Sentence {
         };
         let unreal_start = find_first(&rules.unreal_phrases);
         let absent_start = find_first(&rules.absent_phrases);
-        let has_discovery = find_first(&rules.present_phrases)
-            .is_some_and(|start| unreal_start.is_none_or(|unreal_start| start < unreal_start));
+        let has_discovery = find_first(&rules.present_phrases).is_some_and(|start| {
+            unreal_start.is_none_or(|unreal_start| start + MAX_DENIAL_DISTANCE < unreal_start)
+        });
         let absent_start = absent_start.filter(|_| !has_discovery);
         Self {
             real_length: (unreal_start.into_iter().chain(absent_start).min())

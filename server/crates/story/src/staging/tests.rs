@@ -178,3 +178,24 @@ fn an_island_is_imagined_in_a_room() {
     let scenes = stage_pages("Mia sails to an island", &["There was an island."]);
     assert_eq!(scenes[0].props[0].placement, Placement::Imagined);
 }
+
+#[test]
+fn an_actor_stays_in_a_container_until_the_text_says_out() {
+    let texts = [
+        "Mia climbed into the hammock.",
+        "The hammock rocked gently.",
+        "Then the hammock tipped Mia out.",
+    ];
+    let scenes = stage_pages("Mia gets a hammock", &texts);
+    let containers: Vec<_> = scenes.iter().flat_map(list_containers).collect();
+    assert_eq!(containers, [Some("hammock"), Some("hammock"), None]);
+}
+
+#[test]
+fn a_denied_discovery_leaves_the_thing_imagined() {
+    let scenes = stage_pages(
+        "Mia looks for a crown",
+        &["There was no sign of the crown."],
+    );
+    assert_eq!(scenes[0].props[0].placement, Placement::Imagined);
+}
