@@ -7,6 +7,7 @@ use crate::{
     premise::{Premise, is_concern_detail, is_told_by_topic},
     prompt_index::PromptIndex,
     storyline::{Episode, Storyline},
+    text::{contains_inflected_term, pad_words},
 };
 
 /// What a plot makes of one event.
@@ -53,7 +54,7 @@ impl PlotCheck<'_> {
         backstory.retain(|clause_index| {
             !is_event(clause_index)
                 && premise.clause_index != Some(*clause_index)
-                && !self.is_named_by_plot(&clauses[*clause_index], plot)
+                && !self.is_named_by_plot(&clauses[*clause_index], plot, true)
         });
         let mut is_about_event = storyline.events.is_empty();
         for event in &storyline.events {
@@ -104,18 +105,21 @@ impl PlotCheck<'_> {
             || event.goal_index.is_none()
             || premise.goal_index.is_none()
             || event.goal_index == premise.goal_index;
+        // A plot that serves several premises is written for its first.
+        let is_listed = script.plots.contains(&premise.kind)
+            && (plot.premises.first()).is_none_or(|kind| script.plots.contains(kind));
         if is_own_clause && is_cause_of_own_plot(premise.kind, clause) {
-            return match script.plots.contains(&premise.kind) {
+            return match is_listed {
                 true => Treatment::Caused,
                 false => Treatment::Omitted,
             };
         }
-        if (script.plots.contains(&premise.kind) && has_same_goal)
+        if (is_listed && has_same_goal)
             || (is_own_clause
                 && script.is_general
                 && !script.is_trouble()
                 && !is_general(premise.kind))
-            || self.is_named_by_plot(clause, plot)
+            || self.is_named_by_plot(clause, plot, script.is_general || script.is_scenic)
         {
             Treatment::Told
         } else if is_earlier && script.precedes_plots.contains(&premise.kind) {
@@ -127,14 +131,22 @@ impl PlotCheck<'_> {
         }
     }
 
-    /// Tells whether the clause has a word of the plot's topic or of one of its required cues.
-    fn is_named_by_plot(&self, clause: &Clause, plot: &Plot) -> bool {
+    /// Tells whether the clause has a word of the plot's topic or of one of its required cues. A cue
+    /// counts only in the clause's action, unless `counts_any_word`.
+    fn is_named_by_plot(&self, clause: &Clause, plot: &Plot, counts_any_word: bool) -> bool {
         let (index, content) = (self.index, self.content);
         let cues = plot
             .requires
             .iter()
             .filter_map(|slot| content.cues.get(slot));
-        let is_cued = || index.has_clause_term(clause, cues.flatten());
+        let is_cued = || {
+            let words = match counts_any_word {
+                true => index.format_clause_words(clause),
+                false => pad_words(&format!("{0} {0}s", clause.action)),
+            };
+            cues.flatten()
+                .any(|term| contains_inflected_term(&words, term))
+        };
         clause.kind == ClauseKind::Background
             || match self.premise.get_topic(content) {
                 Some(topic) => is_told_by_topic(clause, topic, index),

@@ -7,24 +7,29 @@ use crayonberry_types::{BookPage, DetailLevel};
 
 use crate::{
     content::Vocabulary,
-    readability::{compute_reading_grade, get_reading_limits, list_sentence_lengths},
-    speech::{calm_exclamations, front_speech_tags},
+    readability::{TextCounts, get_reading_limits, list_sentence_lengths},
+    speech::{calm_exclamations, front_speech_tags, join_sounds},
     splitting::{OPENERS, shorten_sentences, split_long_sentences},
     text::{count_words, split_sentences},
 };
 
 /// Syllable counters disagree a little, so the grade is kept this far inside its range.
-const GRADE_MARGIN: f64 = 0.2;
+const GRADE_MARGIN: f64 = 0.1;
 /// A joined sentence stays this many words below the level's maximum.
 const JOIN_MARGIN: usize = 1;
 const MIN_CLAUSE_WORD_COUNT: usize = 3;
 
 const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
+const INTERJECTIONS: [&str; 12] = [
+    "Oh", "Oops", "Whoops", "Phew", "Whew", "Yes", "No", "Look", "Aha", "Uh-oh", "Oh, no",
+    "Oh, dear",
+];
 const FIRST_PERSON_WORDS: [&str; 4] = ["I", "I'll", "I'm", "I've"];
 
 #[derive(Clone, Copy)]
 enum Step {
     UseRicherWords,
+    UseLongerWords,
     UsePlayfulWords,
     UsePlainerWords,
     /// `"Look!" said Mia.` becomes `"Look," said Mia.`
@@ -33,6 +38,8 @@ enum Step {
     FrontSpeechTags,
     /// "Oops! They fell." becomes "Oops, they fell."
     JoinInterjections,
+    /// "They tried a stick. Snap!" becomes "They tried a stick: snap!"
+    JoinSounds,
     /// Joins every sentence that starts with a conjunction to the previous one.
     JoinAtConjunctions,
     /// Joins one pair of statements on each page.
@@ -42,18 +49,19 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 11] = [
+const RAISING_STEPS: [Step; 12] = [
     Step::UseRicherWords,
     Step::JoinAtConjunctions,
     Step::CalmExclamations,
+    Step::UseLongerWords,
     Step::FrontSpeechTags,
     Step::JoinInterjections,
     Step::JoinWith(", and"),
-    Step::JoinWith(";"),
+    Step::JoinSounds,
+    Step::UsePlayfulWords,
     Step::JoinWith(", and"),
     Step::JoinWith(";"),
     Step::JoinWith(";"),
-    Step::UsePlayfulWords,
 ];
 const LOWERING_STEPS: [Step; 5] = [
     Step::UsePlainerWords,
@@ -66,6 +74,8 @@ const LOWERING_STEPS: [Step; 5] = [
 pub struct Leveler<'a> {
     pub level: DetailLevel,
     pub vocabulary: &'a Vocabulary,
+    /// Replacements that raise the grade further than the vocabulary's richer words.
+    pub longer_words: &'a [(String, String)],
     /// Characters' names, which keep their capital in the middle of a sentence.
     pub names: Vec<&'a str>,
 }
@@ -95,17 +105,20 @@ impl Leveler<'_> {
         is_in_range: impl Fn(f64) -> bool,
     ) {
         let limits = get_reading_limits(self.level);
+        let mut counts: Vec<TextCounts> = (pages.iter())
+            .map(|page| TextCounts::new(&page.text))
+            .collect();
         for step in steps {
-            let texts: Vec<&str> = pages.iter().map(|page| page.text.as_str()).collect();
-            if is_in_range(compute_reading_grade(&texts.join(" "))) {
-                return;
-            }
             // The first page has the prompt's own sentences, which are unrelated to their neighbors.
-            for page in pages
-                .iter_mut()
-                .skip(usize::from(matches!(step, Step::JoinWith(_))))
-            {
+            let skipped_count = usize::from(matches!(step, Step::JoinWith(_)));
+            for (page_index, page) in pages.iter_mut().enumerate().skip(skipped_count) {
+                if is_in_range(TextCounts::sum(&counts).compute_grade()) {
+                    return;
+                }
                 let text = self.apply_step(*step, &page.text);
+                if text == page.text {
+                    continue;
+                }
                 let get_longest =
                     |text: &str| list_sentence_lengths(text).into_iter().max().unwrap_or(0);
                 let is_too_long = get_longest(&text)
@@ -113,6 +126,7 @@ impl Leveler<'_> {
                 let is_too_short = count_words(&text)
                     < count_words(&page.text).min(*limits.page_word_count.start());
                 if !is_too_long && !is_too_short {
+                    counts[page_index] = TextCounts::new(&text);
                     page.text = text;
                 }
             }
@@ -127,6 +141,7 @@ impl Leveler<'_> {
         };
         match step {
             Step::UseRicherWords => replace_all(&self.vocabulary.richer_words),
+            Step::UseLongerWords => replace_all(self.longer_words),
             Step::UsePlayfulWords if self.level == DetailLevel::Medium => {
                 replace_all(&self.vocabulary.playful_words)
             }
@@ -135,6 +150,7 @@ impl Leveler<'_> {
             Step::CalmExclamations => calm_exclamations(text),
             Step::FrontSpeechTags => front_speech_tags(text),
             Step::JoinInterjections => self.join_interjections(text),
+            Step::JoinSounds => join_sounds(text, &self.names),
             Step::JoinAtConjunctions => self.join_sentences(text, None, usize::MAX),
             // Semicolons are for the oldest readers.
             Step::JoinWith(";") if self.level != DetailLevel::Detailed => {
@@ -149,9 +165,7 @@ impl Leveler<'_> {
         let mut sentences: Vec<String> = Vec::new();
         for sentence in split_sentences(text) {
             let is_interjection = |previous: &&mut String| {
-                previous.strip_suffix('!').is_some_and(|word| {
-                    word.chars().all(char::is_alphabetic) && !self.names.contains(&word)
-                })
+                (previous.strip_suffix('!')).is_some_and(|word| INTERJECTIONS.contains(&word))
             };
             let continuation = sentence
                 .split_once(' ')
@@ -209,7 +223,8 @@ impl Leveler<'_> {
         let (quote, next) = next
             .strip_prefix('"')
             .map_or(("", next), |rest| ("\"", rest));
-        let is_same_speech = clause.contains(",\" ") && !next.contains("\" ");
+        let is_same_speech =
+            clause.contains(",\" ") && !next.contains("\" ") && !next.ends_with("!\"");
         let is_joinable = if quote.is_empty() {
             !has_speech_tag
         } else {
@@ -248,7 +263,7 @@ impl Leveler<'_> {
         } else {
             format!(", {} ", link.split(' ').next()?)
         };
-        (!clause.contains(&repeated) && !rest.contains(&repeated))
+        (!clause.contains(&repeated) && !rest.contains(&repeated) && !clause.starts_with("And "))
             .then(|| format!("{clause}{punctuation} {quote}{link} {rest}"))
     }
 
@@ -269,6 +284,7 @@ mod tests {
         let leveler = Leveler {
             level: DetailLevel::Medium,
             vocabulary: &get_content().unwrap().vocabulary,
+            longer_words: &[],
             names: vec!["Bo"],
         };
         leveler.apply_step(step, text)

@@ -20,6 +20,7 @@ mod planner;
 mod portrait;
 mod premise;
 mod prompt_index;
+mod pronouns;
 mod ranking;
 mod readability;
 mod realizer;

@@ -7,7 +7,7 @@ pub fn normalize_prompt(prompt: &ParsedPrompt) -> ParsedPrompt {
     let event_count = prompt
         .clauses
         .iter()
-        .filter(|clause| clause.kind == ClauseKind::Event)
+        .filter(|clause| !matches!(clause.kind, ClauseKind::Liking | ClauseKind::Background))
         .count();
     let is_known = |cast_index: &usize| prompt.cast[*cast_index].name.is_some();
     for clause in &mut prompt.clauses {
@@ -45,6 +45,9 @@ fn convert_help_to_goal(clause: &Clause) -> Option<Clause> {
         kind: ClauseKind::Goal,
         subject: vec![Segment::Cast(*helped_index)],
         is_subject_plural: false,
+        cast_indexes: (clause.cast_indexes.iter().copied())
+            .filter(|cast_index| !clause.list_subject_indexes().contains(cast_index))
+            .collect(),
         verb: conjugate_verb(if clause.verb.base == "teach" {
             "learn"
         } else {

@@ -4,7 +4,7 @@ use rand::RngExt;
 use rand_chacha::ChaCha8Rng;
 
 use crate::{
-    content::{Content, Passage, Plot, Structure, Telling},
+    content::{Content, Passage, Plot, PremiseKind, Structure, Telling},
     eligibility::PlotCheck,
     premise::{Premise, list_premises},
     prompt_index::PromptIndex,
@@ -12,11 +12,12 @@ use crate::{
 };
 
 // These compare with, or adjust, the scores of `premise`.
-const EVENT_SCRIPT_SCORE: i32 = 88;
+const EVENT_SCRIPT_SCORE: i32 = 98;
 /// For a main episode that comes from a bare noun.
-const NOUN_SCRIPT_SCORE: i32 = 64;
+const NOUN_SCRIPT_SCORE: i32 = 72;
 /// For a main episode whose script fits any verb.
 const GENERAL_SCRIPT_SCORE: i32 = 70;
+const RESERVE_SCORE: i32 = -2000;
 /// A premise that scores this much less than the best one is about something else.
 const MAX_PREMISE_SCORE_GAP: i32 = 25;
 /// For each precondition of a plot, which was then written for prompts like this one.
@@ -79,6 +80,7 @@ pub fn rank_candidates<'a>(
 ) -> Vec<Candidate<'a>> {
     let mut candidates = list_plot_candidates(index, storyline, content);
     candidates.extend(list_telling_candidates(storyline));
+    candidates.extend(list_reserve_candidates(content));
     for candidate in &mut candidates {
         candidate.score += rng.random_range(0..=MAX_RANDOM_BONUS)
             - compute_reuse_penalty(candidate, recent_passage_ids);
@@ -150,6 +152,26 @@ fn list_telling_candidates<'a>(storyline: &Storyline<'a>) -> impl Iterator<Item 
             score,
         })
     })
+}
+
+/// These plots need nothing of the prompt, so that a run still has three books when the safety
+/// check rejects the better ones.
+fn list_reserve_candidates(content: &Content) -> impl Iterator<Item = Candidate<'_>> {
+    let premise = Premise::new(PremiseKind::Explore, RESERVE_SCORE, None);
+    let is_reserve =
+        move |plot: &&Plot| plot.premises == [premise.kind] && plot.requires.is_empty();
+    content
+        .plots
+        .iter()
+        .filter(is_reserve)
+        .map(move |plot| Candidate {
+            source: Source::Plot {
+                plot,
+                premise,
+                backstory: Vec::new(),
+            },
+            score: premise.score,
+        })
 }
 
 fn compute_reuse_penalty(candidate: &Candidate, recent_passage_ids: &[String]) -> i32 {

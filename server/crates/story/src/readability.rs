@@ -34,12 +34,42 @@ pub fn list_sentence_lengths(text: &str) -> Vec<usize> {
         .collect()
 }
 
-/// Returns the Flesch-Kincaid grade level (Kincaid et al., 1975).
+/// What the reading grade of a text depends on.
+#[derive(Clone, Copy, Default)]
+pub struct TextCounts {
+    word_count: usize,
+    sentence_count: usize,
+    syllable_count: usize,
+}
+
+impl TextCounts {
+    pub fn new(text: &str) -> Self {
+        Self {
+            word_count: count_words(text),
+            sentence_count: list_sentence_lengths(text).len(),
+            syllable_count: text.split_whitespace().map(count_syllables).sum(),
+        }
+    }
+
+    pub fn sum(counts: &[Self]) -> Self {
+        counts.iter().fold(Self::default(), |total, next| Self {
+            word_count: total.word_count + next.word_count,
+            sentence_count: total.sentence_count + next.sentence_count,
+            syllable_count: total.syllable_count + next.syllable_count,
+        })
+    }
+
+    /// Returns the Flesch-Kincaid grade level (Kincaid et al., 1975).
+    pub fn compute_grade(self) -> f64 {
+        let word_count = self.word_count.max(1) as f64;
+        0.39 * word_count / self.sentence_count.max(1) as f64
+            + 11.8 * self.syllable_count as f64 / word_count
+            - 15.59
+    }
+}
+
 pub fn compute_reading_grade(text: &str) -> f64 {
-    let word_count = count_words(text).max(1) as f64;
-    let sentence_count = list_sentence_lengths(text).len().max(1) as f64;
-    let syllable_count: usize = text.split_whitespace().map(count_syllables).sum();
-    0.39 * word_count / sentence_count + 11.8 * syllable_count as f64 / word_count - 15.59
+    TextCounts::new(text).compute_grade()
 }
 
 /// Counts vowel groups, less a silent final "e", "es" or "ed".

@@ -43,6 +43,34 @@ const FRAGMENT_OPENERS: [&[&str]; 2] = [
         "over", "from", "for", "out", "into", "by", "like",
     ],
 ];
+/// The words between two clauses, each with the words that start the second as a sentence.
+const CLAUSE_JOINTS: [(&str, &str); 6] = [
+    (", but ", "But "),
+    (", so ", "So "),
+    (", and ", "And "),
+    (", although ", "But "),
+    (", because ", "After all, "),
+    (", since ", "After all, "),
+];
+/// Words beside `OPENERS` that start a clause after a conjunction.
+const CLAUSE_STARTERS: [&str; 16] = [
+    "if",
+    "when",
+    "by",
+    "after",
+    "before",
+    "for",
+    "neither",
+    "each",
+    "every",
+    "his",
+    "their",
+    "its",
+    "people",
+    "somewhere",
+    "whenever",
+    "as",
+];
 const DETERMINERS: [&str; 7] = ["a", "an", "the", "his", "her", "their", "some"];
 const MIN_STEM_WORD_COUNT: usize = 4;
 const MIN_FRAGMENT_WORD_COUNT: usize = 3;
@@ -114,44 +142,48 @@ fn split_sentence(words: &[&str], max_word_count: usize, allows_fragments: bool)
 }
 
 pub fn split_long_sentences(text: &str, max_word_count: usize) -> String {
-    let split = |sentence: String| {
-        if list_sentence_lengths(&sentence)
-            .into_iter()
-            .all(|length| length <= max_word_count)
-        {
-            return sentence;
-        }
-        let breaks = [", but ", ", so ", ", and "]
-            .into_iter()
-            .flat_map(|joint| sentence.match_indices(joint));
-        // ", and ran" continues a predicate, and would become a fragment.
-        let starts_clause = |(index, joint): &(usize, &str)| {
-            let word = sentence[index + joint.len()..]
+    let sentences: Vec<String> = split_sentences(text)
+        .iter()
+        .map(|sentence| split_between_clauses(sentence, max_word_count))
+        .collect();
+    sentences.join(" ")
+}
+
+fn split_between_clauses(sentence: &str, max_word_count: usize) -> String {
+    let lengths = list_sentence_lengths(sentence);
+    if lengths.into_iter().all(|length| length <= max_word_count) {
+        return sentence.to_owned();
+    }
+    let breaks = CLAUSE_JOINTS.iter().flat_map(|(joint, opener)| {
+        let starts = sentence.match_indices(joint).map(|(start, _)| start);
+        starts.map(move |start| (start, &sentence[start + joint.len()..], *opener))
+    });
+    // ", and ran" continues a predicate, and would become a fragment.
+    let starts_clause = |(_, rest, opener): &(usize, &str, &str)| {
+        let word = rest.split([' ', ',']).next().unwrap_or_default();
+        let is_adverb = ["then", "now", "soon"].contains(&word)
+            && rest
                 .split(' ')
-                .next()
-                .unwrap_or_default();
-            *joint == ", so "
-                || word.starts_with(char::is_uppercase)
-                || OPENERS.contains(&capitalize(word).as_str())
-        };
-        match breaks
-            .filter(starts_clause)
-            .map(|(index, _)| index)
-            .min_by_key(|index| index.abs_diff(sentence.len() / 2))
-        {
-            Some(index) => format!(
-                "{}. {}",
-                &sentence[..index],
-                capitalize(&sentence[index + ", ".len()..])
-            ),
-            None => sentence,
-        }
+                .nth(1)
+                .is_some_and(|next| next.ends_with("ed"));
+        word.starts_with(char::is_uppercase)
+            || (OPENERS.contains(&capitalize(word).as_str()) && !is_adverb)
+            || CLAUSE_STARTERS.contains(&word)
+            || *opener == "So "
     };
-    split_sentences(text)
-        .into_iter()
-        .map(split)
-        .collect::<Vec<_>>()
-        .join(" ")
+    let middle = sentence.len() / 2;
+    let best_break =
+        (breaks.filter(starts_clause)).min_by_key(|(start, ..)| start.abs_diff(middle));
+    let Some((start, rest, opener)) = best_break else {
+        return sentence.to_owned();
+    };
+    // "So that they fell" cannot stand alone, but "So they fell" can.
+    let rest = (rest.strip_prefix("that ").filter(|_| opener == "So ")).unwrap_or(rest);
+    format!(
+        "{} {}",
+        split_between_clauses(&format!("{}.", &sentence[..start]), max_word_count),
+        split_between_clauses(&capitalize(&format!("{opener}{rest}")), max_word_count)
+    )
 }
 
 #[cfg(test)]

@@ -99,6 +99,25 @@ pub fn format_title(text: &str) -> String {
     words.join(" ")
 }
 
+/// For the regular nouns of the packs.
+pub fn pluralize(words: &str) -> String {
+    let stem_before_y = words
+        .strip_suffix('y')
+        .filter(|stem| !stem.ends_with(['a', 'e', 'o']));
+    if let Some(stem) = stem_before_y {
+        format!("{stem}ies")
+    } else if let Some(stem) = words.strip_suffix("af") {
+        format!("{stem}aves")
+    } else if ["s", "x", "ch", "sh"]
+        .iter()
+        .any(|suffix| words.ends_with(suffix))
+    {
+        format!("{words}es")
+    } else {
+        format!("{words}s")
+    }
+}
+
 /// "a, b and c".
 pub fn format_list(items: &[String]) -> String {
     match items {

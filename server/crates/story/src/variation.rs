@@ -3,12 +3,7 @@
 use rand::RngExt;
 use rand_chacha::ChaCha8Rng;
 
-use crate::{
-    bindings::Bindings,
-    content::Vocabulary,
-    entity::Entity,
-    text::{capitalize, split_sentences},
-};
+use crate::{bindings::Bindings, content::Vocabulary, pronouns::substitute_pronouns};
 
 const SPEAKER_SLOTS: [&str; 9] = [
     "first",
@@ -23,8 +18,6 @@ const SPEAKER_SLOTS: [&str; 9] = [
 ];
 const SPEECH_VERBS: [&str; 2] = ["said", "asked"];
 const SENTENCE_BOUNDARY: &str = ". ";
-/// Words that can stand before the subject of a sentence.
-const CONNECTIVES: [&str; 5] = ["", "So ", "Then ", "But ", "Now "];
 const INVERSION_PROBABILITY: f64 = 0.4;
 
 pub fn vary_wording(
@@ -33,13 +26,7 @@ pub fn vary_wording(
     vocabulary: &Vocabulary,
     rng: &mut ChaCha8Rng,
 ) -> String {
-    let mut text = text.to_owned();
-    for character in SPEAKER_SLOTS
-        .iter()
-        .filter_map(|slot| bindings.get_entity(slot))
-    {
-        text = substitute_pronouns(&text, character);
-    }
+    let mut text = substitute_pronouns(text, bindings);
     for speaker in SPEAKER_SLOTS
         .iter()
         .filter_map(|slot| bindings.get_entity(slot))
@@ -63,43 +50,4 @@ pub fn vary_wording(
         }
     }
     text.split_off(SENTENCE_BOUNDARY.len())
-}
-
-/// "Mia sat. Mia thought." becomes "Mia sat. She thought.", in narration only.
-fn substitute_pronouns(text: &str, character: &Entity) -> String {
-    let is_unnamed_creature =
-        character.name != character.reference && character.get_age_group().is_none();
-    let pronoun = match character.format("he") {
-        Some(pronoun) if pronoun != character.reference => pronoun,
-        _ if is_unnamed_creature => "it".to_owned(),
-        _ => return text.to_owned(),
-    };
-    let subjects =
-        CONNECTIVES.map(|connective| capitalize(&format!("{connective}{} ", character.reference)));
-    let speech_tag = format!("said {}.", character.reference);
-    let (mut quote_count, mut is_topic) = (0, false);
-    let substitute = |sentence: String| {
-        let split_subject = |(connective, subject): (&'static str, &String)| {
-            Some((connective, sentence.strip_prefix(subject)?))
-        };
-        let is_narrated = |(_, predicate): &(&str, &str)| {
-            quote_count % 2 == 0 && !predicate.starts_with("and ") && !predicate.starts_with("the ")
-        };
-        let parts = CONNECTIVES
-            .into_iter()
-            .zip(&subjects)
-            .find_map(split_subject)
-            .filter(is_narrated);
-        let result = parts.filter(|_| is_topic).map(|(connective, predicate)| {
-            capitalize(&format!("{connective}{pronoun} {predicate}"))
-        });
-        is_topic = parts.is_some() || sentence.ends_with(&speech_tag);
-        quote_count += sentence.matches('"').count();
-        result.unwrap_or(sentence)
-    };
-    split_sentences(text)
-        .into_iter()
-        .map(substitute)
-        .collect::<Vec<_>>()
-        .join(" ")
 }

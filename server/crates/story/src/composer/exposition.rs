@@ -45,11 +45,15 @@ impl Composer<'_> {
         }
         sentences.push(self.realize_backstory(bindings, realizer));
         let is_pal_met = matches!(premise_kind, Some(PremiseKind::Alive | PremiseKind::Meet));
-        if is_stranger("pal", realizer)
-            && text.has_slot("pal")
-            && !text.has_slot("party")
-            && !is_pal_met
-        {
+        // The first page of a telling does not say who the pal is.
+        let is_invented = |pal_index: usize| pal_index >= self.index.entities.len();
+        let is_pal_new = match premise_kind {
+            Some(_) => is_stranger("pal", realizer) && text.has_slot("pal"),
+            None => {
+                is_stranger("pal", realizer) || bindings.get_index("pal").is_some_and(is_invented)
+            }
+        };
+        if is_pal_new && !text.has_slot("party") && !is_pal_met {
             sentences.push(realizer.realize(self.select_variant(&introductions.pal), bindings));
         }
         let party = (realizer.clone())

@@ -62,7 +62,7 @@ fn add_manner(text: &str, name: &str, manner: &str) -> String {
     }
 }
 
-/// Puts `sentence` at the first break in the narration that nothing refers across, or else last.
+/// Puts `sentence` at the last break in the narration that nothing refers across, or else last.
 fn insert_sentence(text: &str, sentence: &str, name: &str) -> String {
     let mut sentences = split_sentences(text);
     let is_break = |position: &usize| {
@@ -72,10 +72,12 @@ fn insert_sentence(text: &str, sentence: &str, name: &str) -> String {
         let next = &sentences[*position];
         let first_word = next.split(' ').next().unwrap_or_default();
         quote_count.is_multiple_of(2)
-            && !sentences[position - 1].ends_with('?')
+            && !sentences[position - 1].ends_with(['?', '"'])
             && (INDEPENDENT_OPENERS.contains(&first_word) || next.starts_with(name))
     };
-    let position = (2..sentences.len()).find(is_break);
+    let position = (2..sentences.len())
+        .rfind(is_break)
+        .or(Some(1).filter(|_| sentences.len() > 1).filter(is_break));
     sentences.insert(position.unwrap_or(sentences.len()), sentence.to_owned());
     sentences.join(" ")
 }

@@ -66,6 +66,8 @@ pub struct Script {
     /// When it comes from a bare noun, the episode follows the others: a meal, a party.
     #[serde(default)]
     pub is_finale: bool,
+    #[serde(default)]
+    pub is_nocturnal: bool,
     /// The goal is the place where the episode ends.
     #[serde(default)]
     pub is_journey: bool,
@@ -130,6 +132,12 @@ pub struct Telling {
 #[serde(deny_unknown_fields)]
 pub struct Outline {
     pub structure: Structure,
+    /// Slots that must be bound.
+    #[serde(default)]
+    pub requires: Vec<String>,
+    /// Slots that must not be bound.
+    #[serde(default)]
+    pub forbids: Vec<String>,
     /// Words that the setup and the ending share.
     pub motif: Template,
     pub title: Template,

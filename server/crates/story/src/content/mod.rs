@@ -66,6 +66,8 @@ pub struct Connectives {
     pub friend_names: Vec<String>,
     /// The people whom an older reader's lead meets, in the notation of a pack's nouns.
     pub neighbors: Vec<String>,
+    /// Replacements that raise a book's reading grade when the vocabulary's are not enough.
+    pub longer_words: Vec<(String, String)>,
     pub introductions: Introductions,
     pub links: Links,
     pub padding: HashMap<Expression, Padding>,

@@ -1,6 +1,6 @@
 //! Completes the cast with the setting's residents, and binds the character slots.
 
-use crayonberry_prompt::Noun;
+use crayonberry_prompt::{CastKind, Noun};
 use crayonberry_types::{AgeGroup, DetailLevel, Outfit};
 use rand::seq::{IndexedRandom, IteratorRandom, SliceRandom};
 
@@ -106,8 +106,12 @@ impl Planner<'_> {
     /// Tells whether the reader is old enough to find a talking animal babyish, and asked for none.
     fn is_realistic(&self) -> bool {
         let cast = &self.index.entities[..self.index.prompt.cast.len()];
-        let is_talker =
-            |member: &Entity| member.has_property("creature") && !member.has_property("pet");
+        let is_talker = |member: &Entity| {
+            matches!(
+                member.kind,
+                Some(CastKind::Animal | CastKind::Creature | CastKind::Toy | CastKind::Drawing)
+            ) && !member.has_property("pet")
+        };
         self.index.level == DetailLevel::Detailed && !cast.iter().any(is_talker)
     }
 

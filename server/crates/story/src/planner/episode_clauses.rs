@@ -67,8 +67,7 @@ impl<'a> Planner<'a> {
         };
         let location = clause.and_then(|clause| find_location(&index.format_complement(clause)));
         let is_placed = location.is_some() || clause.is_some_and(|c| c.setting_index.is_some());
-        let in_place = (bindings.get_phrase("in_place")).filter(|_| names_place && !is_placed);
-        let link = self.format_link(storyline, position, in_place);
+        let link = self.format_link(storyline, position, names_place && !is_placed, bindings);
         let is_lasting = !is_due && clause.is_some_and(is_lasting_fact);
         let is_contrast = clause.is_some_and(|clause| clause.link == Some(ClauseLink::But));
         let event = match is_lasting {
@@ -106,17 +105,27 @@ impl<'a> Planner<'a> {
         bind_task(&task, bindings);
     }
 
+    pub(super) fn format_clauses(&self, clause_indexes: &[usize]) -> String {
+        let clauses: Vec<&Clause> = (clause_indexes.iter())
+            .map(|clause_index| &self.index.prompt.clauses[*clause_index])
+            .collect();
+        self.index.format_sentences(&clauses)
+    }
+
     /// Returns the clauses as sentences that follow a page's own.
     pub(super) fn format_postscript(&self, clause_indexes: &[usize]) -> String {
-        let clauses = &self.index.prompt.clauses;
-        let clauses: Vec<&Clause> = clause_indexes.iter().map(|i| &clauses[*i]).collect();
-        let text = self.index.format_sentences(&clauses);
-        match clauses.first().map(|clause| clause.link) {
-            None => String::new(),
-            Some(Some(ClauseLink::But)) => format!("But {text}."),
-            Some(Some(ClauseLink::So)) => format!("So {text}."),
-            Some(_) if is_lasting_fact(clauses[0]) => format!("{}.", capitalize(&text)),
-            Some(_) => format!("Then {text}."),
+        let Some(first_index) = clause_indexes.first() else {
+            return String::new();
+        };
+        let (first, text) = (
+            &self.index.prompt.clauses[*first_index],
+            self.format_clauses(clause_indexes),
+        );
+        match first.link {
+            Some(ClauseLink::But) => format!("But {text}."),
+            Some(ClauseLink::So) => format!("So {text}."),
+            _ if is_lasting_fact(first) => format!("{}.", capitalize(&text)),
+            _ => format!("Then {text}."),
         }
     }
 
@@ -125,7 +134,8 @@ impl<'a> Planner<'a> {
         &self,
         storyline: &Storyline,
         position: usize,
-        in_place: Option<&str>,
+        names_place: bool,
+        bindings: &Bindings,
     ) -> String {
         let (links, episode) = (
             &self.content.connectives.links,
@@ -133,7 +143,7 @@ impl<'a> Planner<'a> {
         );
         let clause_link = self.get_clause().and_then(|clause| clause.link);
         let alternatives = match clause_link {
-            _ if position == 0 && self.is_night() => &links.first_at_night,
+            _ if position == 0 && bindings.is_bound("is_night") => &links.first_at_night,
             _ if position == 0 => &links.first,
             Some(ClauseLink::So) => &links.result,
             _ if storyline.episodes[position - 1].is_resolved_later => &links.remedy,
@@ -141,7 +151,8 @@ impl<'a> Planner<'a> {
             _ => &links.next,
         };
         let link = self.select_variant(alternatives, position);
-        match in_place.filter(|_| self.index.level != DetailLevel::Simple) {
+        let names_place = names_place && self.index.level != DetailLevel::Simple;
+        match bindings.get_phrase("in_place").filter(|_| names_place) {
             Some(in_place) if position == 0 => {
                 format!("{} {in_place},", link.trim_end_matches(','))
             }

@@ -1,6 +1,6 @@
 //! Gives the characters and things of an episode their slots.
 
-use super::{Planner, characters::bind_party, episodes::Progress};
+use super::{Planner, characters::bind_party, episodes::Progress, nouns::create_singular};
 use crate::{bindings::Bindings, content::PremiseKind, entity::Entity, storyline::Episode};
 
 impl Planner<'_> {
@@ -29,6 +29,9 @@ impl Planner<'_> {
         let mut party = move_to_front(&progress.party, episode.doer_index);
         party.retain(|member| Some(*member) != goal_index || progress.party[..2].contains(member));
         bind_party(&party, bindings);
+        if let Some(role) = self.get_role() {
+            bindings.bind_entity("role", create_singular(role));
+        }
         let mut others = (self.get_clause().into_iter())
             .flat_map(|clause| clause.cast_indexes.iter().copied())
             .filter(|cast_index| Some(*cast_index) != goal_index && *cast_index != party[0]);

@@ -30,7 +30,7 @@ impl<'a> Planner<'a> {
         // A place is where the story opens, unless the party goes there or a later clause has it.
         let is_opening_place = |entity_index: &usize| {
             let is_later_place = |episode: &Episode| {
-                episode.script.is_journey
+                (episode.script.is_journey || self.is_on_the_way(episode))
                     && (episode.goal_index == Some(*entity_index)
                         || self.find_clause_setting(episode) == Some(*entity_index))
             };
@@ -60,7 +60,9 @@ impl<'a> Planner<'a> {
                     })
                     .and_then(|_| settings.find(&[HOME_SETTING_ID])))
                 .or(self.find_script_setting(&episodes[0]))
-                .or(self.find_script_setting(main_episode))
+                .or(self
+                    .find_script_setting(main_episode)
+                    .filter(|_| main_episode.script.is_trouble()))
                 .unwrap_or_else(|| self.infer_setting(&self.select_packs(&everyone).relevant)),
         };
         self.bind_setting_pack(setting_pack, bindings);
@@ -107,6 +109,7 @@ impl<'a> Planner<'a> {
                 .filter(|place| Some(*place) != goal_index))
             .filter(is_place);
         let setting_pack = match destination {
+            Some(_) if self.is_on_the_way(episode) => return false,
             Some(entity_index) if Some(entity_index) == progress.setting_index => return false,
             Some(entity_index) => self.bind_location(entity_index, has_sea_creature, bindings),
             None => {
@@ -125,6 +128,13 @@ impl<'a> Planner<'a> {
         progress.place = self.bind_new_place(setting_pack, bindings);
         progress.setting_index = destination;
         true
+    }
+
+    /// A ride to the shops does not happen in them.
+    fn is_on_the_way(&self, episode: &Episode) -> bool {
+        episode.script.premise == Some(PremiseKind::Ride)
+            && (episode.get_clause(self.index))
+                .is_some_and(|clause| self.index.has_clause_phrase(clause, &["to"]))
     }
 
     fn find_clause_setting(&self, episode: &Episode) -> Option<usize> {

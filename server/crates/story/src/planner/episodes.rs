@@ -7,7 +7,7 @@ use super::{
 };
 use crate::{
     bindings::{Bindings, Slots},
-    content::{Outline, PremiseKind, Telling},
+    content::{Outline, Passage, PremiseKind, Telling},
     plan::{Plan, Section},
     premise::Premise,
     scene::build_scene,
@@ -41,7 +41,7 @@ pub(super) struct Progress {
 }
 
 impl<'a> Planner<'a> {
-    /// `telling` is of the storyline's main episode. `avoided_ids` is as in `Selector`.
+    /// Returns `None` when the preconditions of `telling` do not hold. It is of the storyline's main episode. `avoided_ids` is as in `Selector`.
     pub fn plan_episodes(
         mut self,
         storyline: &Storyline<'a>,
@@ -50,6 +50,8 @@ impl<'a> Planner<'a> {
     ) -> Option<Plan<'a>> {
         let Outline {
             structure,
+            requires,
+            forbids,
             motif,
             title,
             teaser,
@@ -75,10 +77,19 @@ impl<'a> Planner<'a> {
         bindings.add_slots(&book_slots);
         let main_slots = &episode_slots[storyline.main_position];
         let main_bindings = bindings.with_slots(main_slots);
+        let is_bound = |slot: &String| main_bindings.is_bound(slot);
+        if !requires.iter().all(is_bound) || forbids.iter().any(is_bound) {
+            return None;
+        }
+        let level = self.index.level;
+        let tells_conclusion = |page: &&Passage| page.get_text(level).has_slot("conclusion");
         let create_section = |segment: &Segment<'a>| Section {
             passages: segment.pages.clone(),
             slots: episode_slots[segment.position].clone(),
-            postscript: self.format_postscript(&segment.postscript),
+            postscript: match segment.pages.iter().any(tells_conclusion) {
+                true => String::new(),
+                false => self.format_postscript(&segment.postscript),
+            },
         };
         let mut sections: Vec<Section> = segments.iter().map(create_section).collect();
         let setup = Section::new(telling.setup.iter().collect(), setup_slots);
@@ -123,10 +134,6 @@ impl<'a> Planner<'a> {
         }
     }
 
-    pub(super) fn is_night(&self) -> bool {
-        self.index.has_phrase(&NIGHT_PHRASES)
-    }
-
     /// Binds the slots of the episode at `position`. `bindings` must have none.
     fn bind_episode(
         &mut self,
@@ -148,17 +155,25 @@ impl<'a> Planner<'a> {
         }
         self.bind_episode_cast(episode, progress, bindings);
         self.bind_episode_vehicle(progress, bindings);
-        let names_place = (position == 0 || has_moved) && !is_destination;
-        self.bind_episode_clauses(storyline, position, names_place, bindings);
         for (flag, is_set) in [
-            ("is_night", self.is_night()),
-            ("has_conclusion", !episode.conclusion.is_empty()),
+            (
+                "is_night",
+                episode.script.is_nocturnal || self.index.has_phrase(&NIGHT_PHRASES),
+            ),
             ("has_sequel", position + 1 < storyline.episodes.len()),
         ] {
             if is_set {
                 bindings.bind_flag(flag);
             }
         }
+        if !episode.conclusion.is_empty() {
+            bindings.bind_phrase("conclusion", self.format_clauses(&episode.conclusion));
+        }
+        // A script's own place goes without saying.
+        let is_place_new = position == 0 && episode.script.setting.is_none();
+        let is_prompt_place = progress.setting_index.is_some() && (position == 0 || has_moved);
+        let names_place = (is_place_new || is_prompt_place) && !is_destination;
+        self.bind_episode_clauses(storyline, position, names_place, bindings);
     }
 
     fn bind_script_cases(&self, episode: &Episode, bindings: &mut Bindings) {

@@ -205,7 +205,7 @@ impl Planner<'_> {
     }
 }
 
-fn create_singular(noun: &Noun) -> Entity {
+pub(super) fn create_singular(noun: &Noun) -> Entity {
     Entity::from_noun(&Noun {
         is_plural: false,
         ..noun.clone()

@@ -45,10 +45,22 @@ impl<'a> Selector<'a, '_> {
     /// number of the book's remaining pages.
     pub fn select_segments(&self, other_page_count: usize) -> Vec<Segment<'a>> {
         let episodes = &self.storyline.episodes;
-        let get_extent = |(position, episode): (usize, &Episode)| match episode.is_resolved_later {
-            true => Extent::Open,
-            false if position == self.storyline.main_position => Extent::Full,
-            false => Extent::Short,
+        let main_script = self.storyline.get_main_episode().script;
+        let get_extent = |(position, episode): (usize, &Episode)| {
+            let script = episode.script;
+            if position == self.storyline.main_position {
+                Extent::Full
+            } else if episode.is_resolved_later && !script.is_general {
+                Extent::Open
+            } else if episode.is_resolved_later || script.is_journey {
+                Extent::Start
+            } else if script.role == ScriptRole::Task
+                && (script.is_general || script.id == main_script.id)
+            {
+                Extent::Statement
+            } else {
+                Extent::Short
+            }
         };
         let mut extents: Vec<Extent> = episodes.iter().enumerate().map(get_extent).collect();
         let mut positions: Vec<usize> = (0..episodes.len()).collect();

@@ -4,8 +4,11 @@ use crayonberry_prompt::{Clause, ClauseLink, Tense};
 
 use super::Planner;
 use crate::{
-    bindings::Bindings, premise::list_story_clauses, prompt_index::PromptIndex,
-    storyline::Storyline, text::capitalize,
+    bindings::Bindings,
+    premise::list_story_clauses,
+    prompt_index::PromptIndex,
+    storyline::{Storyline, is_bare_help},
+    text::capitalize,
 };
 
 /// The most clauses that a summary lists.
@@ -18,7 +21,8 @@ impl Planner<'_> {
         storyline: &Storyline,
         main_bindings: &Bindings,
     ) -> String {
-        let clauses = list_story_clauses(self.index.prompt).filter(|clause| clause.is_well_formed);
+        let clauses = list_story_clauses(self.index.prompt)
+            .filter(|clause| clause.is_well_formed && !is_bare_help(clause, &storyline.party));
         let synopsis = join_clauses(clauses.take(MAX_CLAUSE_COUNT), self.index);
         if !synopsis.is_empty() && !storyline.events.is_empty() {
             return synopsis;

@@ -6,11 +6,8 @@ mod party;
 
 use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
 
-use self::{
-    classification::classify_clause,
-    completion::complete_storyline,
-    party::{is_bare_help, select_party},
-};
+pub use self::party::is_bare_help;
+use self::{classification::classify_clause, completion::complete_storyline, party::select_party};
 use crate::{
     content::{Content, Script},
     prompt_index::PromptIndex,

@@ -253,12 +253,11 @@ fn each_event_of_a_prompt_has_pages_of_its_own() {
 }
 
 #[test]
-fn trouble_that_the_prompt_leaves_open_gets_a_remedy() {
-    for book in write(&create_input("Mia makes a kite but it blows away", 6, 0), 1) {
+fn trouble_that_the_prompt_leaves_open_is_the_main_episode() {
+    for book in write(&create_input("Mia makes a hat but it blows away", 6, 0), 1) {
+        let last_page = &book.pages[book.pages.len() - 1];
         assert!(
-            book.pages
-                .iter()
-                .any(|page| page.passage_id.contains("/catch-")),
+            last_page.passage_id.contains("/blow-away-"),
             "{}",
             book.title
         );
@@ -308,6 +307,55 @@ fn picture_shows_a_thing_that_only_the_prompt_puts_on_its_page() {
                 .any(|prop| prop.asset_id == "teapot"),
             "{}",
             page.text
+        );
+    }
+}
+
+#[test]
+fn plot_that_omits_an_event_is_not_offered() {
+    let input = create_input("Mia picks plums and bakes a pie", 6, 0);
+    for draft in write_drafts(&input, &parse_prompt(&input), &[], 1).unwrap() {
+        assert!(
+            draft.plot_id.starts_with("script/cook-"),
+            "{}",
+            draft.plot_id
+        );
+    }
+}
+
+#[test]
+fn later_event_replaces_the_solution_of_a_trouble() {
+    for book in write(
+        &create_input("Mia's wagon breaks and a goat fixes it", 6, 0),
+        1,
+    ) {
+        let last_page = &book.pages[book.pages.len() - 1];
+        assert!(last_page.passage_id.contains("/aid-"), "{}", book.title);
+    }
+}
+
+#[test]
+fn calm_story_ends_asleep() {
+    for book in write(&create_input("a calm story where Mia picks plums", 3, 0), 1) {
+        assert!(
+            book.pages[book.pages.len() - 1].scene.is_night,
+            "{}",
+            book.title
+        );
+    }
+}
+
+#[test]
+fn older_child_without_a_companion_gets_a_human_pal() {
+    for book in write(
+        &create_input("Mia loses a glove and mends a clock", 11, 0),
+        1,
+    ) {
+        let mut actors = book.pages[0].scene.actors.iter();
+        assert!(
+            actors.all(|actor| matches!(actor.figure, Figure::Person { .. })),
+            "{}",
+            book.title
         );
     }
 }

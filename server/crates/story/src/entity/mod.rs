@@ -1,13 +1,18 @@
 //! Characters and things, with every form in which a passage can mention them.
 
+mod forms;
+mod properties;
+
 use crayonberry_prompt::{CastKind, CastMember, Noun, NounClass, select_indefinite_article};
 use crayonberry_types::{
     Actor, AgeGroup, Appearance, Figure, HairStyle, Outfit, Pronouns, Weather,
 };
 
+use self::forms::format_named_introduction;
+pub use self::properties::is_portable;
 use crate::{
     content::PackTable,
-    text::{capitalize, contains_phrase, contains_term, format_title, pad_words},
+    text::{format_title, pluralize},
 };
 
 #[derive(Debug, Clone, Default)]
@@ -25,6 +30,8 @@ pub struct Entity {
     pub weather: Option<Weather>,
     /// What the prompt or the profile says that a character is.
     pub kind: Option<CastKind>,
+    /// The job that a character has or wants.
+    pub role: Option<Noun>,
     /// The properties of a live creature's pack, such as `flies`.
     pub pack_properties: Vec<String>,
 }
@@ -112,6 +119,7 @@ impl Entity {
             entity = Self::from_notation("a friend");
         }
         entity.kind = Some(member.kind);
+        entity.role.clone_from(&member.role);
         entity.pronouns = member.pronouns.filter(|_| !member.is_plural());
         entity.actor = Some(Actor {
             figure: select_figure(member),
@@ -178,67 +186,6 @@ impl Entity {
         }
     }
 
-    /// Tells whether one of `terms` is among the words of the entity's noun.
-    pub fn has_any_term(&self, terms: &[impl AsRef<str>]) -> bool {
-        let noun = &self.noun;
-        let words = format!("{} {} {}", noun.format_bare(), noun.singular, noun.lemma);
-        contains_phrase(&pad_words(&words), terms)
-    }
-
-    /// Tells whether the entity has one of `properties` and one of `terms`. An empty list holds.
-    pub fn matches(&self, properties: &[String], terms: &[String]) -> bool {
-        (properties.is_empty() || self.has_any_property(properties))
-            && (terms.is_empty() || self.has_any_term(terms))
-    }
-
-    /// Tests a property that content can name, as in `[?lead.pet ...]`.
-    pub fn has_property(&self, property: &str) -> bool {
-        let (noun, age_group) = (&self.noun, self.get_age_group());
-        let is_character = self.actor.is_some();
-        let is_named = is_character && self.name == self.reference;
-        let is_person = age_group.is_some() || self.kind == Some(CastKind::Person);
-        match property {
-            "character" => is_character,
-            "object" => !is_character,
-            "named" => is_named,
-            "person" => is_person,
-            "creature" => is_character && !is_person,
-            "baby" => age_group == Some(AgeGroup::Baby),
-            "child" => age_group == Some(AgeGroup::Child),
-            "grownup" => matches!(age_group, Some(AgeGroup::Adult | AgeGroup::Senior)),
-            "pet" => {
-                self.kind == Some(CastKind::Animal)
-                    && (is_named || self.introduction.contains('\''))
-            }
-            "toy" if is_character => self.kind == Some(CastKind::Toy),
-            "drawing" => self.kind == Some(CastKind::Drawing),
-            "concrete" => {
-                !is_character
-                    && !matches!(
-                        noun.class,
-                        NounClass::Abstract | NounClass::Occasion | NounClass::Pastime
-                    )
-            }
-            "relative" => noun.class == NounClass::Relative,
-            "home" => noun.singular == "home",
-            "many" => noun.is_plural || noun.is_mass,
-            "portable" => !is_character && is_portable(noun),
-            "weather" => matches!(
-                self.weather,
-                Some(Weather::Rain | Weather::Snow | Weather::Wind)
-            ),
-            _ => {
-                (!is_character && property.parse() == Ok(noun.class))
-                    || self.pack_properties.iter().any(|other| other == property)
-            }
-        }
-    }
-
-    pub fn has_any_property(&self, properties: &[impl AsRef<str>]) -> bool {
-        let mut properties = properties.iter();
-        properties.any(|property| self.has_property(property.as_ref()))
-    }
-
     /// Returns the creature pack that replaces the species' pack for habits such as `joy`.
     pub fn get_nature_key(&self) -> Option<&'static str> {
         ["toy", "drawing"]
@@ -253,56 +200,6 @@ impl Entity {
             None => list_pack_keys(&self.noun),
         }
     }
-
-    pub fn format(&self, form: &str) -> Option<String> {
-        let noun = &self.noun;
-        let possessive = format!("{}'s", self.reference);
-        // Singular "they" would need its own verb forms, so such a character is called by name.
-        let select_pronoun = |she: &str, he: &str, fallback: &str| match self.pronouns {
-            Some(Pronouns::She) => she.to_owned(),
-            Some(Pronouns::He) => he.to_owned(),
-            Some(Pronouns::They) | None => fallback.to_owned(),
-        };
-        let select_number = |singular: &str, plural: &str| {
-            String::from(if noun.is_plural { plural } else { singular })
-        };
-        Some(match form {
-            "a" => self.introduction.clone(),
-            "the" => self.reference.clone(),
-            "name" => self.name.clone(),
-            "bare" => noun.get_head().to_owned(),
-            "full" => noun.format_bare(),
-            "one" => noun.singular.clone(),
-            "many" if noun.is_mass || noun.is_proper => noun.singular.clone(),
-            "many" => noun.plural.clone(),
-            "s" => possessive,
-            "he" => select_pronoun("she", "he", &self.reference),
-            "him" => select_pronoun("her", "him", &self.reference),
-            "his" if self.name != self.reference && self.get_age_group().is_none() => {
-                select_pronoun("her", "his", "its")
-            }
-            "his" => select_pronoun("her", "his", &possessive),
-            "they" if self.actor.is_some() && self.name == self.reference => {
-                return self.format("he");
-            }
-            "them" if self.actor.is_some() && self.name == self.reference => {
-                return self.format("him");
-            }
-            "they" => select_number("it", "they"),
-            "them" => select_number("it", "them"),
-            _ => return None,
-        })
-    }
-}
-
-pub fn is_portable(noun: &Noun) -> bool {
-    use NounClass::{Clothing, Food, Instrument, Material, Nature, Plant, Thing, Toy};
-    let is_small = match noun.class {
-        Clothing | Food | Instrument | Plant | Thing | Toy => true,
-        Material | Nature => !noun.is_mass && noun.weather.is_none(),
-        _ => false,
-    };
-    is_small && !noun.is_unique && !noun.is_proper
 }
 
 /// A person of unknown gender gets a hair style that suggests none.
@@ -350,69 +247,6 @@ pub fn list_pack_keys(noun: &Noun) -> Vec<String> {
     keys.extend(noun.asset_id.clone());
     keys.push(format!("class:{:?}", noun.class));
     keys
-}
-
-/// "Biscuit the dog", "his little sister Pia", "Nana".
-fn format_named_introduction(
-    name: &str,
-    member: &CastMember,
-    owner: Option<&CastMember>,
-) -> String {
-    let species = member
-        .species
-        .as_ref()
-        .filter(|species| !contains_term(name, &species.singular));
-    if member.kind != CastKind::Person {
-        return species.map_or(name.to_owned(), |species| {
-            format!("{name} the {}", species.format_bare())
-        });
-    }
-    let is_child = matches!(
-        member.figure,
-        Figure::Person {
-            age_group: AgeGroup::Child | AgeGroup::Baby,
-            ..
-        }
-    );
-    let relation = member
-        .relation
-        .as_ref()
-        .filter(|relation| is_child && !member.is_child && !contains_term(name, relation));
-    match (relation, owner.and_then(|owner| owner.pronouns)) {
-        (Some(relation), Some(Pronouns::She)) => format!("her {relation} {name}"),
-        (Some(relation), Some(Pronouns::He)) => format!("his {relation} {name}"),
-        (Some(relation), _) if !relation.ends_with("friend") => {
-            format!("{} {name}", capitalize_cousin(relation))
-        }
-        _ => name.to_owned(),
-    }
-}
-
-/// "Cousin" is a title before a name; "little sister" is not.
-fn capitalize_cousin(relation: &str) -> String {
-    if relation == "cousin" {
-        capitalize(relation)
-    } else {
-        relation.to_owned()
-    }
-}
-
-fn pluralize(words: &str) -> String {
-    let stem_before_y = words
-        .strip_suffix('y')
-        .filter(|stem| !stem.ends_with(['a', 'e', 'o']));
-    if let Some(stem) = stem_before_y {
-        format!("{stem}ies")
-    } else if let Some(stem) = words.strip_suffix("af") {
-        format!("{stem}aves")
-    } else if ["s", "x", "ch", "sh"]
-        .iter()
-        .any(|suffix| words.ends_with(suffix))
-    {
-        format!("{words}es")
-    } else {
-        format!("{words}s")
-    }
 }
 
 #[cfg(test)]
