@@ -54,12 +54,13 @@ pub(super) fn group_occupants(
     stage: &mut Stage,
 ) -> Result<Vec<Subject>> {
     let mut subjects = Vec::new();
+    let mut drawn_ids = Vec::new();
     while let Some((first, id)) = (remaining.characters.iter())
         .find_map(|&character| Some((character, character.actor.container_id.as_ref()?)))
     {
         let seat_count = get_seat_count(id, first);
         // Each actor has a chair or a bicycle, but a picture has only one bus.
-        if seat_count > 1 && stage.subject_ids.contains(id) {
+        if seat_count > 1 && drawn_ids.contains(&id) {
             break;
         }
         let occupants: Vec<&Character> = (remaining.characters)
@@ -69,6 +70,7 @@ pub(super) fn group_occupants(
             .take(seat_count)
             .collect();
         remaining.take_prop(|other| other == id);
+        drawn_ids.push(id);
         stage.subject_ids.push(id.clone());
         subjects.push(seat_riders(id, Placement::Natural, &occupants, stage)?);
     }
