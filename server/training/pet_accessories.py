@@ -39,7 +39,7 @@ def rotate_points(points: np.ndarray, angle: float) -> np.ndarray:
 
 def add_hat(image: np.ndarray, head_center: np.ndarray, head_size: float) -> np.ndarray:
     outline = np.array(random.choice(HAT_OUTLINES)) * np.random.uniform(0.8, 1.15, 2) * [random.choice([-1, 1]), 1]
-    outline = rotate_points(outline + [0, random.uniform(-0.32, -0.18)], random.gauss(0, 0.2))
+    outline = rotate_points(outline + np.array([0, random.uniform(-0.32, -0.18)]), random.gauss(0, 0.2))
     return paint_polygon(image, head_center + outline * head_size, select_color(20, 50), random.uniform(0, 0.3))
 
 

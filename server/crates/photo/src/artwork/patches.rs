@@ -10,13 +10,15 @@ use super::{Element, FurZone, Knot, Role};
 const TRUNK_DEPTH: f64 = 175.0;
 /// The square root of the trunk's area.
 const TRUNK_SIZE: f64 = 330.0;
-const RADIUS_RANGE: (f64, f64) = (30.0, 84.0);
+const RADIUS_RANGE: (f64, f64) = (38.0, 80.0);
 /// The least gap between two patches.
 const GAP: f64 = 22.0;
 /// A patch this many radii or less below the spine becomes a saddle, which leaves no sliver above it.
 const SADDLE_DEPTH: f64 = 1.35;
 /// Such a patch has its center this many radii below the spine.
 const SADDLE_CENTER_DEPTH: f64 = 0.4;
+/// So does a patch behind this position, where a lower one would cross the line of the haunch.
+const HAUNCH_POSITION: f64 = 0.35;
 const MAXIMUM_PATCH_COUNT: usize = 5;
 /// The relative radius at each knot of an outline. Each patch starts at another index.
 const KNOT_RADII: [f64; 7] = [1.15, 0.8, 1.05, 1.1, 0.76, 1.12, 0.92];
@@ -60,7 +62,9 @@ pub(super) fn build_patches(spine: &Element, patches: &[CoatPatch]) -> Vec<Eleme
     for (index, patch) in patches.iter().chain(&DEFAULT_PATCHES).enumerate() {
         let radius = (patch.radius * TRUNK_SIZE).clamp(RADIUS_RANGE.0, RADIUS_RANGE.1);
         let depth = match patch.depth.min(1.0) * TRUNK_DEPTH {
-            depth if depth < radius * SADDLE_DEPTH => radius * SADDLE_CENTER_DEPTH,
+            depth if depth < radius * SADDLE_DEPTH || patch.position > HAUNCH_POSITION => {
+                radius * SADDLE_CENTER_DEPTH
+            }
             depth => depth.min(TRUNK_DEPTH - radius),
         };
         let center = start.lerp(end, patch.position.clamp(0.0, 1.0)) + downward * depth;

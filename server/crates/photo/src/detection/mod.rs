@@ -6,6 +6,8 @@ mod faces;
 mod objects;
 mod pets;
 
+use std::cell::OnceCell;
+
 use self::faces::{LIKELY_FACE_SCORE, Verdict, judge_faces};
 use self::objects::MainObject;
 use self::pets::{PetCandidates, has_certain_pet};
@@ -68,10 +70,14 @@ pub fn detect_subject(photo: &Photo) -> Detection {
             faces,
         };
     }
-    if let Some(pets) = pets.sight_live_pets(photo) {
+    let object = OnceCell::new();
+    let find_object = || MainObject::new(photo, &boxes);
+    if (pets.has_indisputable_pet() || !object.get_or_init(find_object).is_likely_plush_toy())
+        && let Some(pets) = pets.sight_live_pets(photo)
+    {
         return Detection::Pets(pets);
     }
-    let object = MainObject::new(photo, &boxes);
+    let object = object.into_inner().unwrap_or_else(find_object);
     match object.may_be_person() || !faces.is_empty() && !object.is_certain() {
         true => Detection::People { faces, pets: None },
         false => object.into_detection(photo),

@@ -23,15 +23,21 @@ const MINIMUM_BOX_SCORE: f32 = 0.12;
 const MINIMUM_AREA_SHARE: f64 = 0.06;
 /// The detector has found no cat or dog, which scales the classifier's probability of one.
 const UNDETECTED_PET_FACTOR: f32 = 0.6;
-/// An object is traced unless one kind with artwork has the first probability, and all such kinds
-/// together have the second.
-const MINIMUM_KIND_PROBABILITY: f32 = 0.24;
-const MINIMUM_KNOWN_PROBABILITY: f32 = 0.7;
+/// Families photograph these kinds less often than the horses and teddy bears that they resemble.
+const RARE_KIND_FACTOR: f32 = 0.7;
+/// An object is traced unless the kinds with artwork have this probability together.
+const MINIMUM_KNOWN_PROBABILITY: f32 = 0.62;
+/// One of them must also have this probability, or the lower one when a box has the score.
+const MINIMUM_KIND_PROBABILITY: f32 = 0.38;
+const BOXED_KIND_PROBABILITY: f32 = 0.13;
+const CLEAR_BOX_SCORE: f32 = 0.25;
 /// A box of a person with this score halves the probability that a photo needs to be searched for one.
 const PERSON_BOX_SCORE: f32 = 0.45;
 const PERSON_PROBABILITY: f32 = 0.44;
 /// From this probability of one kind, an object outweighs a doubtful face.
 const CERTAIN_PROBABILITY: f32 = 0.6;
+/// From this probability, a plush toy outweighs a doubtful pet.
+const LIKELY_PLUSH_PROBABILITY: f32 = 0.36;
 /// A toy that the parent names is a plush one from this probability of any furry kind.
 const FURRY_TOY_PROBABILITY: f32 = 0.4;
 const SEVERAL_PROBABILITY: f32 = 0.6;
@@ -44,6 +50,7 @@ pub struct MainObject {
     /// The mean of up to four crops: the photo, its middle, the object network's and the detector's.
     classification: Classification,
     are_several: bool,
+    has_object_box: bool,
     has_person_box: bool,
 }
 
@@ -73,6 +80,7 @@ impl MainObject {
             bounds: (masked_bounds.or(detected_bounds)).unwrap_or(photo.get_bounds()),
             classification,
             are_several,
+            has_object_box: find_large_box(&OBJECT_CLASSES, CLEAR_BOX_SCORE).is_some(),
             has_person_box: find_large_box(&[BoxClass::Person], PERSON_BOX_SCORE).is_some(),
         }
     }
@@ -85,6 +93,7 @@ impl MainObject {
     fn compute_probability(&self, kind: Kind) -> f32 {
         let factor = match kind {
             Kind::Cat | Kind::Dog => UNDETECTED_PET_FACTOR,
+            Kind::Cow | Kind::Sheep | Kind::Bear => RARE_KIND_FACTOR,
             _ => 1.0,
         };
         self.classification.compute_probability(&[kind]) * factor
@@ -95,8 +104,19 @@ impl MainObject {
         let unknown = (self.classification).compute_probability(&[Kind::Person, Kind::Other]);
         let kinds = PET_KINDS.into_iter().chain(list_template_kinds());
         select_best(kinds.map(|kind| (kind, self.compute_probability(kind))))
-            .filter(|&kind| self.compute_probability(kind) > MINIMUM_KIND_PROBABILITY)
+            .filter(|&kind| {
+                let minimum_probability = match self.has_object_box {
+                    true => BOXED_KIND_PROBABILITY,
+                    false => MINIMUM_KIND_PROBABILITY,
+                };
+                self.compute_probability(kind) > minimum_probability
+            })
             .filter(|_| 1.0 - unknown > MINIMUM_KNOWN_PROBABILITY)
+    }
+
+    pub fn is_likely_plush_toy(&self) -> bool {
+        self.select_kind() == Some(Kind::Plush)
+            && self.compute_probability(Kind::Plush) > LIKELY_PLUSH_PROBABILITY
     }
 
     pub fn is_certain(&self) -> bool {
@@ -127,7 +147,9 @@ impl MainObject {
 
     fn sight(&self, photo: &Photo, is_plush: bool) -> Detection {
         let region = Region::from_bounds(photo, self.bounds, is_plush);
-        Detection::Pets(sight_animals(photo, &[region], &[]))
+        let mut animals = sight_animals(photo, &[region], &[]);
+        animals.is_heap = is_plush && self.are_several;
+        Detection::Pets(animals)
     }
 
     fn illustrate(&self, kind: Kind) -> Detection {

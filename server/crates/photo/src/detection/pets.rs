@@ -17,6 +17,8 @@ const MINIMUM_BOX_SCORE: f32 = 0.14;
 const MAXIMUM_CANDIDATE_COUNT: usize = 3;
 /// No drawing of a child's has reached this score.
 const CERTAIN_BOX_SCORE: f32 = 0.55;
+/// No plush toy has reached this score.
+const INDISPUTABLE_BOX_SCORE: f32 = 0.7;
 /// A box below this share of the photo's area is part of a scene.
 const MINIMUM_AREA_SHARE: f64 = 0.015;
 /// A box below this share of the largest pet's area is a bystander's.
@@ -105,6 +107,11 @@ impl PetCandidates {
     pub fn dominates_faces(&self, faces: &[Face]) -> bool {
         self.list_live_pets(COMPANION_LOG_ODDS)
             .any(|pet| measure_largest_face(faces) < pet.get_length() * BYSTANDER_FACE_SHARE)
+    }
+
+    /// Returns whether the detector is sure of a pet. It takes some teddy bears for dogs.
+    pub fn has_indisputable_pet(&self) -> bool {
+        (self.0.iter()).any(|pet| pet.found.get_score(&PET_CLASSES) > INDISPUTABLE_BOX_SCORE)
     }
 
     pub fn sight_live_pets(&self, photo: &Photo) -> Option<PetDetection> {

@@ -263,3 +263,28 @@ fn fit_stroke(ridge: &[Point], sigma: f64, straight_tolerance: f64) -> Vec<Point
     }
     resample_curve(&curve, Topology::Open, 1.0)
 }
+
+#[cfg(test)]
+mod tests {
+    use crayonberry_types::DetailLevel;
+    use kurbo::Affine;
+
+    use super::*;
+    use crate::style::LineStyle;
+
+    #[test]
+    fn a_short_line_is_a_fragment_unless_it_meets_another() {
+        let sketch = Sketch::new(LineStyle::from_level(DetailLevel::Medium), Affine::IDENTITY);
+        let verdicts = [[false, false], [true, false]].map(|is_attached| {
+            let points = vec![Point::ZERO, Point::new(sketch.to_pixels(25.0), 0.0)];
+            is_fragment(
+                &sketch,
+                &JoinedStroke {
+                    points,
+                    is_attached,
+                },
+            )
+        });
+        assert_eq!(verdicts, [true, false]);
+    }
+}

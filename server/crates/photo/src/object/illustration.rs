@@ -14,13 +14,14 @@ use crate::subject::Subject;
 /// This share of a mask's height, from its top, tells which end is the taller one.
 const TOP_SHARE: f64 = 0.25;
 const VARIANT_PROBABILITY: f32 = 0.5;
-/// The second animal of a herd has this relative size, and stands this many artwork units away.
-const COMPANION_SCALE: f64 = 0.68;
-const COMPANION_GAP: f64 = 10.0;
+/// The second animal of a herd has this relative size, and stands under the head of the first.
+const COMPANION_SCALE: f64 = 0.62;
+/// The share of the first animal's length that the two overlap.
+const COMPANION_OVERLAP: f64 = 0.24;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 enum Family {
-    /// An animal that lives in herds.
+    /// An animal that is drawn with a second one when the photo shows a herd.
     Grazer,
     Animal,
     /// A vehicle whose front looks taller than its rear, if only by perspective.
@@ -57,7 +58,7 @@ const TEMPLATES: [Template; 16] = [
     define_template(Kind::Horse, "horse", Family::Grazer),
     define_template(Kind::Zebra, "zebra", Family::Grazer),
     define_template(Kind::Elephant, "elephant", Family::Grazer),
-    define_template(Kind::Giraffe, "giraffe", Family::Grazer),
+    define_template(Kind::Giraffe, "giraffe", Family::Animal),
     define_template(Kind::Sheep, "sheep", Family::Grazer),
     define_template(Kind::Cow, "cow", Family::Grazer),
     define_template(Kind::Bear, "bear", Family::Animal),
@@ -129,20 +130,27 @@ impl Illustration {
         })
     }
 
-    /// Returns the placement of each figure. A companion faces the first animal.
-    fn list_placements(&self) -> Vec<Affine> {
+    /// Returns the level and the placement of each figure, from back to front.
+    fn list_figures(&self, level: DetailLevel) -> Vec<(DetailLevel, Affine)> {
         let bounds = self.assemble_figure(DetailLevel::Detailed).compute_bounds();
-        let companion = Affine::translate((-bounds.x0, -bounds.y1))
-            .then_scale_non_uniform(-COMPANION_SCALE, COMPANION_SCALE)
-            .then_translate((bounds.x0 - COMPANION_GAP, bounds.y1).into());
-        std::iter::once(Affine::IDENTITY)
-            .chain(self.has_companion.then_some(companion))
-            .map(|placement| self.orientation * placement)
+        let placement = Affine::translate((-bounds.x1, -bounds.y1))
+            .then_scale(COMPANION_SCALE)
+            .then_translate((bounds.x0 + bounds.width() * COMPANION_OVERLAP, bounds.y1).into());
+        let companion_level = match level {
+            DetailLevel::Detailed => DetailLevel::Medium,
+            DetailLevel::Medium | DetailLevel::Simple => DetailLevel::Simple,
+        };
+        let companion =
+            (self.has_companion).then_some((companion_level, self.orientation * placement));
+        companion
+            .into_iter()
+            .chain([(level, self.orientation)])
             .collect()
     }
 
     fn assemble_figure(&self, level: DetailLevel) -> Figure {
-        let mut figure = Figure::new(level, self.coat, &[]);
+        let tags = Vec::from_iter(self.has_companion.then_some("herd"));
+        let mut figure = Figure::new(level, self.coat, &tags);
         figure.add_part(get_part(self.part), |point| point);
         figure
     }
@@ -163,8 +171,8 @@ impl Subject for Illustration {
 
     fn get_framing(&self) -> Framing {
         let bounds = self.assemble_figure(DetailLevel::Detailed).compute_bounds();
-        let placed_bounds = (self.list_placements().into_iter())
-            .map(|placement| placement.transform_rect_bbox(bounds));
+        let placed_bounds = (self.list_figures(DetailLevel::Detailed).into_iter())
+            .map(|(_, placement)| placement.transform_rect_bbox(bounds));
         Framing {
             bounds: (placed_bounds.reduce(|bounds, next| bounds.union(next))).unwrap_or(bounds),
             cropped_sides: CroppedSides::default(),
@@ -172,9 +180,8 @@ impl Subject for Illustration {
     }
 
     fn draw(&self, sketch: &mut Sketch, _options: &PhotoOptions) {
-        let figure = self.assemble_figure(sketch.style.level);
-        for placement in self.list_placements() {
-            figure.draw(sketch, placement);
+        for (level, placement) in self.list_figures(sketch.style.level) {
+            self.assemble_figure(level).draw(sketch, placement);
         }
     }
 }
@@ -200,7 +207,7 @@ mod tests {
     }
 
     #[test]
-    fn a_companion_stands_beside_the_first_animal_on_the_same_ground() {
+    fn a_companion_stands_before_the_first_animal_on_the_same_ground() {
         let herd = Illustration {
             part: "zebra",
             coat: Coat::Curly,
@@ -208,7 +215,9 @@ mod tests {
             has_companion: true,
         };
         let first = herd.assemble_figure(DetailLevel::Detailed).compute_bounds();
-        let second = herd.list_placements()[1].transform_rect_bbox(first);
-        assert!(second.x1 < first.x0 && (second.y1 - first.y1).abs() < 1e-6);
+        let second = herd.list_figures(DetailLevel::Medium)[0]
+            .1
+            .transform_rect_bbox(first);
+        assert!(second.x0 < first.x0 && (second.y1 - first.y1).abs() < 1e-6);
     }
 }

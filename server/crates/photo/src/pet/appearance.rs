@@ -86,6 +86,18 @@ impl Appearance {
         self.pose.posture == Posture::Bust
     }
 
+    /// Returns a plain animal of the same build that tilts its head the other way.
+    pub fn build_companion(&self) -> Self {
+        Self {
+            gaze: Gaze {
+                roll: -self.gaze.roll,
+                ..Gaze::default()
+            },
+            tags: Vec::new(),
+            ..self.clone()
+        }
+    }
+
     /// Returns the part that holds the collar and the ruff.
     pub fn get_neck_part_name(&self) -> &'static str {
         match (self.species, self.pose.posture) {

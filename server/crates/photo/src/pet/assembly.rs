@@ -71,7 +71,7 @@ fn list_decoration_tags(appearance: &Appearance) -> Vec<&'static str> {
         && appearance.get_neck_part_name() == "neck.front"
         && !has_tag("bib");
     select_tags([
-        ("toy", true),
+        ("toy", !has_tag("disc")),
         ("bandana", has_bandana),
         ("collar", is_neck_bare && !has_bandana),
         ("bow", !has_tag("shirt")),

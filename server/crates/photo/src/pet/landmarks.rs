@@ -19,7 +19,9 @@ const CAT_NOSE_OFFSET: f64 = 0.3;
 const PROFILE_NOSE_OFFSET: f64 = 0.3;
 /// A head with a smaller yaw is not in profile, whatever the classifier says.
 const MINIMUM_PROFILE_YAW: f64 = 0.6;
-const PROFILE_PROBABILITY: f32 = 0.35;
+/// A cat looks friendlier from the front, so its profile needs more certainty.
+const DOG_PROFILE_PROBABILITY: f32 = 0.4;
+const CAT_PROFILE_PROBABILITY: f32 = 0.7;
 /// A nose that lies this many eye distances to one side hides the far eye.
 const PROFILE_EYE_OFFSET: f64 = 1.2;
 
@@ -83,9 +85,13 @@ pub fn measure_gaze(detection: &HeadDetection, species: Species, profile_probabi
         },
         |landmarks| landmarks.measure_gaze(species),
     );
+    let minimum_probability = match species {
+        Species::Cat => CAT_PROFILE_PROBABILITY,
+        Species::Dog | Species::Plush => DOG_PROFILE_PROBABILITY,
+    };
     Gaze {
         is_profile: gaze.yaw.abs() > MINIMUM_PROFILE_YAW
-            && profile_probability > PROFILE_PROBABILITY,
+            && profile_probability > minimum_probability,
         ..gaze
     }
 }

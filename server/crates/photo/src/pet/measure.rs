@@ -11,6 +11,7 @@ use super::landmarks::{Landmarks, measure_gaze};
 use super::maps::channel;
 use super::markings::FaceTones;
 use super::pattern::list_pattern_tags;
+use super::plaything::find_plaything;
 use super::plush::{fit_plush_body, list_outfit_tags, select_plush_ears};
 use super::posture::{BodyExtent, select_pose};
 use super::sighting::Sighting;
@@ -29,7 +30,7 @@ const COLLAR_PROBABILITY: f32 = 0.4;
 const CLOSED_EYES_PROBABILITY: f32 = 0.45;
 /// An invented hat needs explaining, and a missed one does not.
 const HAT_PROBABILITY: f32 = 0.4;
-const PLAYTHING_PROBABILITY: f32 = 0.5;
+const PLAYTHING_PROBABILITY: f32 = 0.8;
 /// A dog with one of these muzzles has fur where others have brows and a blaze.
 const BEARDED_MUZZLES: [&str; 2] = ["muzzle.bearded", "muzzle.button"];
 
@@ -51,7 +52,7 @@ fn measure_plush_toy(photo: &Photo, sighting: &Sighting, extent: BodyExtent) -> 
     let has_eye_rings =
         landmarks.is_some_and(|landmarks| FaceTones::new(photo, &landmarks).has_eye_rings());
     let (build, pose) = fit_plush_body(extent);
-    let mut tags = list_outfit_tags(photo, sighting);
+    let mut tags = list_outfit_tags(photo, &sighting.head);
     tags.extend(has_eye_rings.then_some("eye-rings"));
     Appearance {
         species: Species::Plush,
@@ -75,15 +76,30 @@ fn measure_pet(photo: &Photo, sighting: &Sighting, extent: BodyExtent) -> Appear
     let face = landmarks.map(|landmarks| FaceTones::new(photo, &landmarks));
     let traits = ColorTraits::new(photo, sighting, landmarks);
     let mut tags = list_pattern_tags(species, &traits, coat.tones, face);
-    let postures = sighting.body_view.list_posture_probabilities();
-    let pose = select_pose(species, postures, extent);
+    let plaything = (species == Species::Dog)
+        .then(|| name_plaything(photo, sighting))
+        .flatten();
+    let gaze = measure_gaze(head, species, view.get_trait_probability(Trait::Profile));
+    let mut pose = select_pose(
+        species,
+        sighting.body_view.list_posture_probabilities(),
+        extent,
+    );
+    // A plaything needs a floor to lie on, and a head in profile needs a body seen from the side.
+    if pose.posture == Posture::Bust && (gaze.is_profile || plaything.is_some())
+        || pose.posture == Posture::SittingFront && gaze.is_profile
+    {
+        pose.posture = Posture::Sitting;
+        pose.rear_side = -gaze.yaw.signum();
+    }
+    tags.extend(plaything);
     tags.extend(list_trait_tags(sighting, &traits, &build, pose.posture));
     let upright_log_odds = compute_log_odds(view.get_trait_probability(Trait::UprightEars));
     Appearance {
         species,
         build,
         ears: EarMeasurement::new(head).select_ears(species, &build, upright_log_odds.into()),
-        gaze: measure_gaze(head, species, view.get_trait_probability(Trait::Profile)),
+        gaze,
         pose,
         patches: match tags.contains(&"patches") {
             true => coat.locate_patches(head, tags.contains(&"tortoiseshell")),
@@ -91,6 +107,11 @@ fn measure_pet(photo: &Photo, sighting: &Sighting, extent: BodyExtent) -> Appear
         },
         tags,
     }
+}
+
+fn name_plaything(photo: &Photo, sighting: &Sighting) -> Option<&'static str> {
+    let probability = (sighting.combined_view).get_trait_probability(Trait::Plaything);
+    find_plaything(photo, &sighting.head).or((probability > PLAYTHING_PROBABILITY).then_some("toy"))
 }
 
 /// Returns the artwork tags that do not describe markings.
@@ -126,10 +147,6 @@ fn list_trait_tags(
             traits.get_probability(Trait::ClosedEyes) > CLOSED_EYES_PROBABILITY,
         ),
         ("hat", has_trait(Trait::Hat, HAT_PROBABILITY)),
-        (
-            "toy",
-            is_dog && has_trait(Trait::Plaything, PLAYTHING_PROBABILITY),
-        ),
         ("flat-faced", build.muzzle == "muzzle.flat"),
         ("bearded", BEARDED_MUZZLES.contains(&build.muzzle)),
     ];

@@ -3,11 +3,10 @@
 use kurbo::Rect;
 
 use super::appearance::{Build, Ears, Pose, Posture, select_tags};
+use super::detect::HeadDetection;
 use super::ears::EarMeasurement;
 use super::posture::BodyExtent;
-use super::sighting::Sighting;
 use crate::artwork::Coat;
-use crate::classifier::Trait;
 use crate::photo::{Photo, Window};
 use crate::raster::{ColorImage, compute_percentile};
 
@@ -18,7 +17,7 @@ const RABBIT_EAR_LENGTH: f64 = 0.95;
 const USUAL_DROP: f64 = 1.7;
 const BODY_SIZE_RANGE: (f64, f64) = (0.86, 1.08);
 /// A toy stands when its body reaches this many times farther down than sideways.
-const STANDING_DROP_RATIO: f64 = 1.9;
+const STANDING_DROP_RATIO: f64 = 2.2;
 
 // Zones of a toy, in head sizes from the center of its head.
 const FUR_ZONE: Rect = Rect::new(-0.36, -0.25, 0.36, 0.15);
@@ -31,7 +30,6 @@ const LIGHTNESS_WEIGHT: f32 = 0.45;
 /// The shares of their zones that a shirt and a bow cover.
 const SHIRT_SHARE: f32 = 0.55;
 const BOW_SHARE: f32 = 0.22;
-const HAT_PROBABILITY: f32 = 0.5;
 
 const PLUSH_BUILD: Build = Build {
     skull: "skull.plush",
@@ -84,8 +82,7 @@ pub fn select_plush_ears(measurement: EarMeasurement, has_eye_rings: bool) -> Ea
 }
 
 /// Returns the artwork tags of what a toy wears.
-pub fn list_outfit_tags(photo: &Photo, sighting: &Sighting) -> Vec<&'static str> {
-    let head = &sighting.head;
+pub fn list_outfit_tags(photo: &Photo, head: &HeadDetection) -> Vec<&'static str> {
     let [fur, neck, chest] = [FUR_ZONE, NECK_ZONE, CHEST_ZONE].map(|zone| {
         let bounds = zone.scale_from_origin(head.get_size()) + head.get_center().to_vec2();
         photo
@@ -101,10 +98,6 @@ pub fn list_outfit_tags(photo: &Photo, sighting: &Sighting) -> Vec<&'static str>
         (
             "bow",
             !has_shirt && measure_cloth_share(&neck, fur_color) > BOW_SHARE,
-        ),
-        (
-            "hat",
-            sighting.combined_view.get_trait_probability(Trait::Hat) > HAT_PROBABILITY,
         ),
     ])
 }

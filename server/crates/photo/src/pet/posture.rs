@@ -11,10 +11,16 @@ const PORTRAIT_PRIOR: f32 = 0.6;
 const NECK_EVIDENCE: f32 = 0.35;
 /// The classifier has seen few pets rest or run, and underrates both by this factor.
 const RARE_POSTURE_FACTOR: f32 = 1.6;
+/// The factor on a posture that the shape of the mask contradicts.
+const CONTRADICTED_FACTOR: f32 = 0.3;
+/// The width of a body over its height.
+const MAXIMUM_SITTING_ASPECT_RATIO: f64 = 1.45;
+const MINIMUM_LYING_ASPECT_RATIO: f64 = 0.8;
 
 // Lengths are in head sizes, from the center of the head.
 /// A body that reaches no farther than this in any direction is only a neck.
 const MAXIMUM_NECK_REACH: f64 = 0.85;
+const MAXIMUM_PORTRAIT_REACH: f64 = 1.6;
 /// A pet whose body reaches no farther sideways than this faces the camera.
 const FRONTAL_SITTING_REACH: f64 = 0.95;
 const FRONTAL_STANDING_REACH: f64 = 1.2;
@@ -47,6 +53,15 @@ impl BodyExtent {
 pub fn select_pose(species: Species, probabilities: [f32; 6], body: BodyExtent) -> Pose {
     let [portrait, sitting, standing, lying, resting, running] = probabilities;
     let reach = body.get_reach();
+    let weigh = |probability: f32, is_contradicted: bool| match is_contradicted {
+        true => probability * CONTRADICTED_FACTOR,
+        false => probability,
+    };
+    let aspect_ratio = body.bounds.width() / body.bounds.height();
+    let portrait = weigh(portrait, reach.max(body.bounds.y1) > MAXIMUM_PORTRAIT_REACH);
+    let sitting = weigh(sitting, aspect_ratio > MAXIMUM_SITTING_ASPECT_RATIO);
+    let [lying, resting] = [lying, resting]
+        .map(|probability| weigh(probability, aspect_ratio < MINIMUM_LYING_ASPECT_RATIO));
     let select_view = |frontal_reach, frontal, lateral| match reach < frontal_reach {
         true => frontal,
         false => lateral,

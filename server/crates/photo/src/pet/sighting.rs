@@ -20,7 +20,7 @@ const BODY_MARGIN_SHARE: f64 = 0.04;
 const MINIMUM_HEAD_CONFIDENCE: f32 = 0.12;
 /// A further head in one region needs this score, and a size in this range of the first one's.
 const SECOND_PET_SCORE: f32 = 0.84;
-const SECOND_TOY_SCORE: f32 = 0.66;
+const SECOND_TOY_SCORE: f32 = 0.56;
 const SECOND_HEAD_SIZES: std::ops::Range<f64> = 0.5..1.5;
 /// Two regions show one animal when their heads are closer than this many head sizes.
 const SAME_HEAD_DISTANCE: f64 = 0.7;
@@ -93,6 +93,7 @@ pub fn sight_animals(photo: &Photo, regions: &[Region], human_faces: &[Rect]) ->
     PetDetection {
         sightings,
         is_beside_people: !human_faces.is_empty(),
+        is_heap: false,
     }
 }
 

@@ -136,6 +136,13 @@ fn a_dog_whose_body_does_not_show_is_a_bust() {
 }
 
 #[test]
+fn a_tall_and_narrow_pet_sits_even_when_the_classifier_leans_to_lying() {
+    let probabilities = [0.0, 0.35, 0.0, 0.65, 0.0, 0.0];
+    let pose = select_pose(Species::Dog, probabilities, build_body(0.9, 2.5));
+    assert_eq!(pose.posture, Posture::SittingFront);
+}
+
+#[test]
 fn the_portrait_of_a_cat_gets_a_body() {
     let pose = select_pose(Species::Cat, PORTRAIT, build_body(0.6, 0.7));
     assert_eq!(pose.posture, Posture::SittingFront);

@@ -157,3 +157,20 @@ fn a_bare_wall_has_a_warning() {
         [PhotoWarning::Empty]
     );
 }
+
+#[test]
+fn a_cat_before_a_plain_wall_is_not_taken_for_a_drawing() {
+    let cat = load_cat_photo();
+    let (width, height) = cat.as_image().dimensions();
+    let mut image = RgbImage::from_pixel(width * 3 / 2, height * 3 / 2, Rgb([225, 222, 215]));
+    imageops::overlay(
+        &mut image,
+        cat.as_image(),
+        (width / 4).into(),
+        (height / 4).into(),
+    );
+    assert_eq!(
+        analyze_photo(&Photo::new(image), PhotoSubject::Auto).subject,
+        PhotoSubject::Pet
+    );
+}
