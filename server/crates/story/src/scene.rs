@@ -147,10 +147,8 @@ pub fn add_mentioned_entities(
             let is_new = is_new && !scene.actors.iter().any(is_actor);
             let phrases = ["a", "an", "the", "some"]
                 .map(|determiner| format!("{determiner} {}", entity.noun.format_bare()));
-            let is_prompt_noun = index.prompt.objects.contains(&entity.noun);
-            let is_named = (contains_phrase(&narration, &phrases)
-                && !is_compound_modifier(&narration, &entity.noun.singular))
-                || (is_prompt_noun && contains_phrase(&narration, &entity.list_terms()));
+            let is_named = contains_phrase(&narration, &phrases)
+                && !is_compound_modifier(&narration, &entity.noun.singular);
             if is_new && is_named && scene.props.len() < MAX_PROP_COUNT {
                 scene.props.push(SceneProp {
                     asset_id: asset_id.clone(),

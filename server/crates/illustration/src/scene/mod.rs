@@ -15,7 +15,7 @@ mod tests;
 use std::collections::HashMap;
 
 use crayonberry_page::{Cutout, Drawing};
-use crayonberry_types::{DetailLevel, Layout, Placement, Scene};
+use crayonberry_types::{DetailLevel, Figure, Layout, Placement, Scene};
 use kurbo::Rect;
 
 use crate::asset::draw_asset;
@@ -64,6 +64,11 @@ fn stage_scene(
     stage
         .subject_ids
         .extend(scene.props.iter().map(|prop| prop.asset_id.clone()));
+    for actor in &scene.actors {
+        if let Figure::Asset { id } = &actor.figure {
+            stage.subject_ids.push(id.clone());
+        }
+    }
 
     let mut characters = scene
         .actors

@@ -81,6 +81,8 @@ pub struct StagingCue {
     pub background: Option<String>,
     pub weather: Option<Weather>,
     pub is_night: bool,
+    /// Puts the actors in the first prop that is a container.
+    pub is_boarding: bool,
     /// Lifts the prop that the phrase is said of.
     pub is_floating: bool,
 }

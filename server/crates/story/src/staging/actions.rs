@@ -193,8 +193,11 @@ fn apply_cue(scene: &mut Scene, cue: &StagingCue, subject: &Subject, rules: &Sta
     let Subject::Actors(indexes) = subject else {
         return;
     };
-    let is_contained =
-        (cue.container.as_ref()).is_some_and(|id| put_in_container(scene, subject, id));
+    let container_id = match cue.is_boarding {
+        true => find_container_prop(scene, rules),
+        false => cue.container.clone(),
+    };
+    let is_contained = container_id.is_some_and(|id| put_in_container(scene, subject, &id));
     if let Some(background_id) = cue.background.as_ref().filter(|_| is_contained) {
         move_scene(scene, background_id, &rules.places);
     }
@@ -216,6 +219,13 @@ fn apply_cue(scene: &mut Scene, cue: &StagingCue, subject: &Subject, rules: &Sta
             actor.expression = cue.expression.unwrap_or(actor.expression);
         }
     }
+}
+
+fn find_container_prop(scene: &Scene, rules: &StagingRules) -> Option<String> {
+    let is_container = |id| (rules.containers.iter()).any(|rule| rule.assets.contains(id));
+    (scene.props.iter())
+        .find(|prop| is_present(prop) && is_container(&prop.asset_id))
+        .map(|prop| prop.asset_id.clone())
 }
 
 fn give_prop(scene: &mut Scene, actor_index: usize, asset_id: &String) {

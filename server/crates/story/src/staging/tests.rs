@@ -199,3 +199,12 @@ fn a_denied_discovery_leaves_the_thing_imagined() {
     );
     assert_eq!(scenes[0].props[0].placement, Placement::Imagined);
 }
+
+#[test]
+fn climbing_aboard_puts_the_actor_on_the_vehicle_of_the_picture() {
+    let scenes = stage_pages(
+        "Mia builds a raft",
+        &["The raft was done. Mia climbed aboard."],
+    );
+    assert_eq!(list_containers(&scenes[0]), [Some("raft")]);
+}
