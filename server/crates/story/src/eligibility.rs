@@ -10,6 +10,8 @@ use crate::{
     text::{contains_inflected_term, pad_words},
 };
 
+const NAUGHTINESS_CUE: &str = "about_naughtiness";
+
 /// What a plot makes of one event.
 enum Treatment {
     Told,
@@ -46,6 +48,15 @@ impl PlotCheck<'_> {
                 return Some((0..clauses.len()).filter(is_detail).collect());
             }
             _ => {}
+        }
+        let own_clause = premise
+            .clause_index
+            .map(|clause_index| &clauses[clause_index]);
+        // The plots for naughtiness put it right, and do not cheer for it.
+        let cheers_for_task =
+            repeats_task(premise.kind) && !plot.requires.iter().any(|slot| slot == NAUGHTINESS_CUE);
+        if cheers_for_task && own_clause.is_some_and(|clause| !self.index.is_harmless(clause)) {
+            return None;
         }
         let is_event = |clause_index: &usize| {
             (storyline.events.iter()).any(|event| event.clause_indexes.contains(clause_index))
@@ -124,7 +135,7 @@ impl PlotCheck<'_> {
             Treatment::Told
         } else if is_earlier && script.precedes_plots.contains(&premise.kind) {
             Treatment::Stated
-        } else if script.is_scenic && (is_earlier || script.is_minor()) {
+        } else if script.is_optional || (script.is_scenic && (is_earlier || script.is_minor())) {
             Treatment::Implied
         } else {
             Treatment::Omitted
@@ -159,6 +170,15 @@ impl PlotCheck<'_> {
 fn is_general(kind: PremiseKind) -> bool {
     use PremiseKind::{Accompany, Explore, Habit, Mission, Outing, Play};
     matches!(kind, Accompany | Explore | Habit | Mission | Outing | Play)
+}
+
+/// Tells whether the plots of `kind` repeat the parent's verb phrase as something to be proud of.
+fn repeats_task(kind: PremiseKind) -> bool {
+    use PremiseKind::{Childhood, Habit, HomeAlone, Learn, Lesson, Mission, Outing, Play};
+    matches!(
+        kind,
+        Childhood | Habit | HomeAlone | Learn | Lesson | Mission | Outing | Play
+    )
 }
 
 /// Tells whether the plots of `kind` follow from `clause` without telling it.

@@ -6,9 +6,9 @@
 use crayonberry_types::{BookPage, DetailLevel};
 
 use crate::{
-    content::Vocabulary,
+    content::{Connectives, Vocabulary},
     readability::{TextCounts, get_reading_limits, list_sentence_lengths},
-    speech::{calm_exclamations, front_speech_tags, join_sounds},
+    speech::{add_adverb, calm_exclamations, front_speech_tags, join_sounds},
     splitting::{OPENERS, shorten_sentences, split_long_sentences},
     text::{count_words, split_sentences},
 };
@@ -40,6 +40,8 @@ enum Step {
     JoinInterjections,
     /// "They tried a stick. Snap!" becomes "They tried a stick: snap!"
     JoinSounds,
+    /// `said Mia.` becomes `said Mia cheerfully.`, in the mood of the picture.
+    AddAdverb,
     /// Joins every sentence that starts with a conjunction to the previous one.
     JoinAtConjunctions,
     /// Joins one pair of statements on each page.
@@ -49,7 +51,7 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 12] = [
+const RAISING_STEPS: [Step; 13] = [
     Step::UseRicherWords,
     Step::JoinAtConjunctions,
     Step::CalmExclamations,
@@ -58,6 +60,7 @@ const RAISING_STEPS: [Step; 12] = [
     Step::JoinInterjections,
     Step::JoinWith(", and"),
     Step::JoinSounds,
+    Step::AddAdverb,
     Step::UsePlayfulWords,
     Step::JoinWith(", and"),
     Step::JoinWith(";"),
@@ -74,8 +77,7 @@ const LOWERING_STEPS: [Step; 5] = [
 pub struct Leveler<'a> {
     pub level: DetailLevel,
     pub vocabulary: &'a Vocabulary,
-    /// Replacements that raise the grade further than the vocabulary's richer words.
-    pub longer_words: &'a [(String, String)],
+    pub connectives: &'a Connectives,
     /// Characters' names, which keep their capital in the middle of a sentence.
     pub names: Vec<&'a str>,
 }
@@ -115,7 +117,7 @@ impl Leveler<'_> {
                 if is_in_range(TextCounts::sum(&counts).compute_grade()) {
                     return;
                 }
-                let text = self.apply_step(*step, &page.text);
+                let text = self.apply_step(*step, page);
                 if text == page.text {
                     continue;
                 }
@@ -133,7 +135,8 @@ impl Leveler<'_> {
         }
     }
 
-    fn apply_step(&self, step: Step, text: &str) -> String {
+    fn apply_step(&self, step: Step, page: &BookPage) -> String {
+        let text = page.text.as_str();
         let replace_all = |pairs: &[(String, String)]| {
             pairs
                 .iter()
@@ -141,7 +144,7 @@ impl Leveler<'_> {
         };
         match step {
             Step::UseRicherWords => replace_all(&self.vocabulary.richer_words),
-            Step::UseLongerWords => replace_all(self.longer_words),
+            Step::UseLongerWords => replace_all(&self.connectives.longer_words),
             Step::UsePlayfulWords if self.level == DetailLevel::Medium => {
                 replace_all(&self.vocabulary.playful_words)
             }
@@ -150,6 +153,13 @@ impl Leveler<'_> {
             Step::CalmExclamations => calm_exclamations(text),
             Step::FrontSpeechTags => front_speech_tags(text),
             Step::JoinInterjections => self.join_interjections(text),
+            Step::AddAdverb => {
+                let mood = page.scene.actors.first().map(|actor| actor.expression);
+                match mood.and_then(|mood| self.connectives.padding.get(&mood)) {
+                    Some(padding) => add_adverb(text, &self.names, &padding.adverb),
+                    None => text.to_owned(),
+                }
+            }
             Step::JoinSounds => join_sounds(text, &self.names),
             Step::JoinAtConjunctions => self.join_sentences(text, None, usize::MAX),
             // Semicolons are for the oldest readers.
@@ -284,10 +294,14 @@ mod tests {
         let leveler = Leveler {
             level: DetailLevel::Medium,
             vocabulary: &get_content().unwrap().vocabulary,
-            longer_words: &[],
+            connectives: &get_content().unwrap().connectives,
             names: vec!["Bo"],
         };
-        leveler.apply_step(step, text)
+        let page = BookPage {
+            text: text.to_owned(),
+            ..BookPage::default()
+        };
+        leveler.apply_step(step, &page)
     }
 
     #[test]

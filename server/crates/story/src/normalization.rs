@@ -4,6 +4,9 @@ use crayonberry_prompt::{Clause, ClauseKind, ParsedPrompt, Segment, conjugate_ve
 
 pub fn normalize_prompt(prompt: &ParsedPrompt) -> ParsedPrompt {
     let mut prompt = prompt.clone();
+    prompt
+        .clauses
+        .retain(|clause| !is_light_verb_on_someone(clause));
     let event_count = prompt
         .clauses
         .iter()
@@ -19,6 +22,20 @@ pub fn normalize_prompt(prompt: &ParsedPrompt) -> ParsedPrompt {
         }
     }
     prompt
+}
+
+/// "Does Ella" and "takes Hana" come from a misreading, and must never be printed.
+fn is_light_verb_on_someone(clause: &Clause) -> bool {
+    let is_someone = |segment: &Segment| match segment {
+        Segment::Text(text) => ["and", ",", "too"].contains(&text.as_str()),
+        _ => matches!(segment, Segment::Cast(_)),
+    };
+    let is_done =
+        clause.action == "do" && matches!(clause.complement.first(), Some(Segment::Cast(_)));
+    is_done
+        || (["do", "take", "get"].contains(&clause.action.as_str())
+            && clause.kind == ClauseKind::Event
+            && clause.complement.iter().all(is_someone))
 }
 
 /// "Mia helps the dragon learn to fly" becomes "the dragon wants to learn to fly", because every

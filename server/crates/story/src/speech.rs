@@ -45,6 +45,21 @@ pub fn front_speech_tags(text: &str) -> String {
     parts.join("\"")
 }
 
+/// Adds `adverb` to a speech tag of the first of `names` that `text` mentions.
+pub fn add_adverb(text: &str, names: &[&str], adverb: &str) -> String {
+    let first_mention = names
+        .iter()
+        .filter_map(|name| Some((text.find(name)?, name)))
+        .min();
+    let tags = first_mention.into_iter().flat_map(|(_, name)| {
+        ["said", "asked"].map(|verb| [format!("\" {verb} {name}."), format!("\" {name} {verb}.")])
+    });
+    match tags.flatten().find(|tag| text.contains(tag)) {
+        Some(tag) => text.replacen(&tag, &format!("{} {adverb}.", tag.trim_end_matches('.')), 1),
+        None => text.to_owned(),
+    }
+}
+
 /// Joins each exclamation of single words, such as "Splish, splash!", to the narration before it.
 pub fn join_sounds(text: &str, names: &[&str]) -> String {
     let mut sentences: Vec<String> = Vec::new();

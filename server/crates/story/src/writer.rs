@@ -249,7 +249,9 @@ impl<'a> Writer<'a> {
                     .iter()
                     .any(|word| self.index.parent_words.contains(word))
             });
-            sentences.is_empty() || check_book_safety(&sentences.join(" ")).is_ok()
+            let is_safe = |text: &String| check_book_safety(text).is_ok();
+            // Words of two authored sentences can look like one unsafe phrase.
+            sentences.is_empty() || is_safe(&sentences.join(" ")) || sentences.iter().all(is_safe)
         })
     }
 

@@ -115,6 +115,7 @@ impl Composer<'_> {
             let is_family = bindings.entities[*cast_index].has_any_property(&["named", "relative"]);
             *cast_index == 0
                 || (is_concern && is_family)
+                || self.plan.premise_kind.is_none()
                 || PARTY_SLOTS
                     .iter()
                     .any(|slot| bindings.get_index(slot) == Some(*cast_index))

@@ -161,7 +161,7 @@ impl Composer<'_> {
         Leveler {
             level: self.level,
             vocabulary: &self.content.vocabulary,
-            longer_words: &self.content.connectives.longer_words,
+            connectives: &self.content.connectives,
             names: characters
                 .filter_map(|entity| entity.name.split(' ').next())
                 .collect(),

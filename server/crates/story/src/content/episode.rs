@@ -1,6 +1,6 @@
 //! The scripts that tell a prompt's events, and the rules that select them.
 
-use std::collections::{BTreeMap, HashMap};
+use std::collections::{BTreeMap, HashMap, HashSet};
 
 use serde::Deserialize;
 
@@ -57,15 +57,18 @@ pub struct Script {
     /// The script fits any verb, and so only the parent's clause says what happens.
     #[serde(default)]
     pub is_general: bool,
+    /// The script cheers for the event, and so takes only a clause that `is_harmless` accepts.
+    #[serde(default)]
+    pub needs_harmless_verb: bool,
+    /// The episode is left out unless its clause brings in a new character or thing.
+    #[serde(default)]
+    pub is_optional: bool,
     /// A plot conveys the event just by having its place or its vehicle.
     #[serde(default)]
     pub is_scenic: bool,
     /// The event is a lasting fact, which is only stated when other events follow it.
     #[serde(default)]
     pub is_standing: bool,
-    /// When it comes from a bare noun, the episode follows the others: a meal, a party.
-    #[serde(default)]
-    pub is_finale: bool,
     #[serde(default)]
     pub is_nocturnal: bool,
     /// The goal is the place where the episode ends.
@@ -188,6 +191,8 @@ impl Script {
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
 pub struct EpisodeRules {
+    /// The only verbs that a story without knowledge of them may practice, repeat or cheer for.
+    pub harmless_verbs: HashSet<String>,
     /// The first rule that matches a clause decides its script.
     pub clauses: Vec<ClauseRule>,
     /// The first rule that matches a noun that no clause uses decides its script.

@@ -81,6 +81,8 @@ pub struct Padding {
     pub exclamations: Vec<String>,
     /// Phrases that follow a speech tag.
     pub manners: Vec<String>,
+    /// A long word that follows a speech tag, to raise a book's reading grade.
+    pub adverb: String,
     /// Sentences about the slot `actor`.
     pub reactions: Vec<LeveledText>,
 }

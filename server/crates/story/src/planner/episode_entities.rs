@@ -1,6 +1,11 @@
 //! Gives the characters and things of an episode their slots.
 
-use super::{Planner, characters::bind_party, episodes::Progress, nouns::create_singular};
+use super::{
+    Planner,
+    characters::{bind_guests, bind_party},
+    episodes::Progress,
+    nouns::create_singular,
+};
 use crate::{bindings::Bindings, content::PremiseKind, entity::Entity, storyline::Episode};
 
 impl Planner<'_> {
@@ -13,6 +18,7 @@ impl Planner<'_> {
         bindings: &mut Bindings,
     ) {
         let script = episode.script;
+        bind_guests(progress.guest_indexes.iter().copied(), bindings);
         if script.has_character_goal {
             let goal_index = (bindings.get_index("goal"))
                 .or(progress.stranger_index)

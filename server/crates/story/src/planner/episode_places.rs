@@ -79,10 +79,22 @@ impl<'a> Planner<'a> {
         let place = bindings.take_slots();
         bindings.add_slots(&book_slots);
         bind_party(&opening_party, bindings);
+        let has_no_part = |cast_index: &usize| {
+            let has_part = |episode: &Episode| {
+                episode.goal_index == Some(*cast_index)
+                    || (episode.get_clause(self.index))
+                        .is_some_and(|clause| clause.cast_indexes.contains(cast_index))
+            };
+            !party.contains(cast_index) && !episodes.iter().any(has_part)
+        };
+        let guest_indexes = (1..self.index.prompt.cast.len())
+            .filter(has_no_part)
+            .collect();
         Progress {
             place,
             setting_index,
             party,
+            guest_indexes,
             vehicle_index: None,
             stranger_index: None,
             thing_index: None,

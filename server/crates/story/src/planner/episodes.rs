@@ -33,6 +33,8 @@ pub(super) struct Progress {
     pub setting_index: Option<usize>,
     /// The lead, the pal, and then everyone else who is with them.
     pub party: Vec<usize>,
+    /// The prompt's characters who have no part of their own, and whom the party meets.
+    pub guest_indexes: Vec<usize>,
     pub vehicle_index: Option<usize>,
     /// The last character whom the party came across.
     pub stranger_index: Option<usize>,

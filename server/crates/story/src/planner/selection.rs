@@ -46,13 +46,19 @@ impl<'a> Selector<'a, '_> {
     pub fn select_segments(&self, other_page_count: usize) -> Vec<Segment<'a>> {
         let episodes = &self.storyline.episodes;
         let main_script = self.storyline.get_main_episode().script;
+        let is_interrupted = |position: usize| {
+            (episodes.get(position + 1)).is_some_and(|next| next.script.is_trouble())
+        };
         let get_extent = |(position, episode): (usize, &Episode)| {
             let script = episode.script;
             if position == self.storyline.main_position {
                 Extent::Full
             } else if episode.is_resolved_later && !script.is_general {
                 Extent::Open
-            } else if episode.is_resolved_later || script.is_journey {
+            } else if episode.is_resolved_later
+                || script.is_journey
+                || (script.role == ScriptRole::Occasion && !is_interrupted(position))
+            {
                 Extent::Start
             } else if script.role == ScriptRole::Task
                 && (script.is_general || script.id == main_script.id)

@@ -48,7 +48,7 @@ impl PromptIndex<'_> {
         let action_words = list_words(&clause.action);
         let verb_end = words
             .iter()
-            .position(|word| action_words.contains(word))
+            .position(|word| action_words.first() == Some(word))
             .map_or(0, |position| position + 1);
         let is_boundary =
             |word: &&String| PREPOSITIONS.contains(&word.as_str()) && !action_words.contains(word);
@@ -89,6 +89,17 @@ impl PromptIndex<'_> {
             .first()
             .is_some_and(|index| *index == 0 || self.entities[*index].get_age_group().is_some());
         is_plain && is_subject_person && self.vocabulary.implicit_verbs.contains(&clause.action)
+    }
+
+    /// Tells whether a story that knows nothing of the clause's verb may repeat it and cheer for it.
+    /// The verb must be a listed one, and must not be done to a person or a named character.
+    pub fn is_harmless(&self, clause: &Clause) -> bool {
+        let verb = clause.action.split(' ').next().unwrap_or_default();
+        let is_someone = |entity_index: usize| {
+            self.entities[entity_index].has_any_property(&["person", "named", "body-part"])
+        };
+        self.harmless_verbs.contains(verb)
+            && !self.find_direct_object(clause).is_some_and(is_someone)
     }
 
     pub fn is_activity(&self, clause: &Clause) -> bool {

@@ -31,6 +31,7 @@ pub struct PromptIndex<'a> {
     /// The flags of `cues.toml` whose words the prompt has.
     pub cue_flags: Vec<&'a str>,
     vocabulary: &'a Vocabulary,
+    harmless_verbs: &'a HashSet<String>,
     /// The words that the parent typed and their corrected nouns, as from `pad_words`.
     padded_words: String,
     /// As `padded_words` without names, and with the lemmas of the nouns and the clauses' actions.
@@ -83,6 +84,7 @@ impl<'a> PromptIndex<'a> {
             child_index,
             level: DetailLevel::from_age(input.child_age),
             vocabulary: &content.vocabulary,
+            harmless_verbs: &content.episode_rules.harmless_verbs,
         };
         let has_term = |term: &String| index.has_term_in(&index.padded_words, term);
         let cues = content

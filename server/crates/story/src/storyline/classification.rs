@@ -59,6 +59,7 @@ pub fn classify_clause<'c>(
             // A general script only has the parent's words to tell.
             if (needs_goal && goal_index.is_none() && !rule.is_goal_optional)
                 || (script.is_general && !clause.is_well_formed)
+                || (script.needs_harmless_verb && !index.is_harmless(clause))
             {
                 return None;
             }

@@ -11,7 +11,7 @@ use crate::{
 /// Verbs that state a wish, which the story can only fulfill later.
 const WISH_VERBS: [&str; 4] = ["want", "wish", "dream", "hope"];
 /// An event of the prompt is the main episode before a noun with up to this much more at stake.
-const CLAUSE_STAKES_BONUS: u8 = 3;
+const CLAUSE_STAKES_BONUS: u8 = 5;
 
 /// Leaves at least one episode that can be the main one.
 pub fn complete_storyline<'a>(
@@ -20,6 +20,7 @@ pub fn complete_storyline<'a>(
     content: &'a Content,
 ) {
     storyline.episodes = join_events(&storyline.events, index);
+    remove_optional_episodes(&mut storyline.episodes, index);
     move_opening_to_backstory(storyline, index);
     add_noun_episodes(storyline, index, content);
     mark_resolved_troubles(&mut storyline.episodes, index);
@@ -32,7 +33,9 @@ pub fn complete_storyline<'a>(
             .any(|other| other.script.id == defaults.calm)
     {
         // The thing that a calm story is only "about" goes to sleep too.
-        let sleeper = episodes.pop_if(|last| last.clause_indexes.is_empty());
+        let sleeper = episodes
+            .iter()
+            .find(|episode| episode.clause_indexes.is_empty());
         let sleeper_index = sleeper.and_then(|episode| episode.goal_index);
         episodes.push(Episode::new(
             &content.scripts[&defaults.calm],
@@ -54,6 +57,45 @@ pub fn complete_storyline<'a>(
         .filter(|position| episodes[*position].can_be_main())
         .max_by_key(rank)
         .unwrap_or_default();
+    remove_noun_episodes(storyline);
+}
+
+/// Removes each small event that brings in nothing new, when the story has a larger one.
+fn remove_optional_episodes(episodes: &mut Vec<Episode>, index: &PromptIndex) {
+    let list_mentions = |episode: &Episode| -> Vec<usize> {
+        let clause = episode.get_clause(index).into_iter();
+        clause
+            .flat_map(|clause| index.list_mentions(clause))
+            .collect()
+    };
+    let known_indexes: Vec<usize> = (episodes.iter().filter(|episode| episode.can_be_main()))
+        .flat_map(list_mentions)
+        .collect();
+    let is_new = |mention: &usize| {
+        !known_indexes.contains(mention) && !index.entities[*mention].has_property("named")
+    };
+    episodes.retain(|episode| {
+        !episode.script.is_optional
+            || known_indexes.is_empty()
+            || list_mentions(episode).iter().any(is_new)
+    });
+}
+
+/// A bare noun gets an episode only as the main one, since a second story would be glued on.
+fn remove_noun_episodes(storyline: &mut Storyline) {
+    let main_position = storyline.main_position;
+    let is_kept = |position: usize, episode: &Episode| {
+        position == main_position || !episode.clause_indexes.is_empty() || episode.script.is_journey
+    };
+    let episodes = std::mem::take(&mut storyline.episodes);
+    for (position, episode) in episodes.into_iter().enumerate() {
+        if position == main_position {
+            storyline.main_position = storyline.episodes.len();
+        }
+        if is_kept(position, &episode) {
+            storyline.episodes.push(episode);
+        }
+    }
 }
 
 /// Folds each event into the previous episode when that one's script tells it.
@@ -96,7 +138,12 @@ fn absorb_event(host: &mut Episode, event: &Episode, index: &PromptIndex) -> boo
         !known_indexes.contains(&mention)
             && !index.entities[mention].has_any_property(&["character", "home"])
     });
-    if clause.is_well_formed && (has_new_thing || event.script.is_general) {
+    let is_needed = has_new_thing
+        || host
+            .stranger_index
+            .is_some_and(|stranger| Some(stranger) == goal && event.script.is_general)
+        || (event.script.is_general && !event.script.is_optional);
+    if clause.is_well_formed && is_needed {
         match is_continuation {
             true => host.continuation.extend(&event.clause_indexes),
             false => host.conclusion.extend(&event.clause_indexes),
@@ -166,14 +213,7 @@ fn add_noun_episodes<'a>(storyline: &mut Storyline<'a>, index: &PromptIndex, con
     additions.retain(|addition| {
         !(storyline.episodes.iter_mut()).any(|host| absorb_event(host, addition, index))
     });
-    // A meal or a party is what the events lead up to.
-    let starts_with_trouble =
-        (storyline.episodes.first()).is_some_and(|first| first.script.is_trouble());
-    let (finales, openers): (Vec<Episode>, Vec<Episode>) = additions
-        .into_iter()
-        .partition(|episode| episode.script.is_finale && !starts_with_trouble);
-    storyline.episodes.splice(0..0, openers);
-    storyline.episodes.extend(finales);
+    storyline.episodes.splice(0..0, additions);
 }
 
 fn mark_resolved_troubles(episodes: &mut [Episode], index: &PromptIndex) {
@@ -185,8 +225,9 @@ fn mark_resolved_troubles(episodes: &mut [Episode], index: &PromptIndex) {
                 && !next.script.is_trouble()
                 && !next.script.is_general
         });
-        episodes[position - 1].is_resolved_later =
-            trouble.is_trouble() && (is_answer || trouble.resolved_by.contains(&next.script.id));
+        episodes[position - 1].is_resolved_later = !next.clause_indexes.is_empty()
+            && trouble.is_trouble()
+            && (is_answer || trouble.resolved_by.contains(&next.script.id));
     }
 }
 

@@ -13,6 +13,9 @@ use crate::{
     prompt_index::PromptIndex,
 };
 
+const DESCRIPTIVE_VERBS: [&str; 8] = [
+    "be", "have", "love", "like", "enjoy", "live", "hate", "feel",
+];
 const AWAKENING_SCRIPT_ID: &str = "alive";
 
 #[derive(Debug, Clone)]
@@ -93,12 +96,20 @@ pub fn build_storyline<'a>(index: &PromptIndex, content: &'a Content) -> Storyli
         }
         if clause.link.is_some_and(ClauseLink::is_dependent) || is_reason(clause) {
             let host = (storyline.events.last_mut()).map(|event| &mut event.clause_indexes);
-            host.unwrap_or(&mut storyline.backstory).push(clause_index);
+            let host = host.unwrap_or(&mut storyline.backstory);
+            // The clause that it qualifies may have been left out.
+            if host.last().is_some_and(|last| last + 1 == clause_index) {
+                host.push(clause_index);
+            }
             continue;
         }
         let is_sequel = !storyline.events.is_empty();
         match classify_clause(clause, index, &storyline.party, content, is_sequel) {
-            None => storyline.backstory.push(clause_index),
+            None if is_description(clause, index) && !is_sequel => {
+                storyline.backstory.push(clause_index)
+            }
+            // An event that no script tells would be a stray sentence. Its nouns are still used.
+            None => {}
             Some(event)
                 if event.script.id == AWAKENING_SCRIPT_ID && event.goal_index == Some(0) =>
             {
@@ -114,6 +125,18 @@ pub fn build_storyline<'a>(index: &PromptIndex, content: &'a Content) -> Storyli
     }
     complete_storyline(&mut storyline, index, content);
     storyline
+}
+
+/// Tells whether a first page can state the clause as what a character is like.
+fn is_description(clause: &Clause, index: &PromptIndex) -> bool {
+    let is_history = clause.verb.base == "use";
+    let is_fact = !matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal)
+        && DESCRIPTIVE_VERBS.contains(&clause.action.as_str());
+    is_fact
+        || (index.is_harmless(clause)
+            && (is_history
+                || clause.kind != ClauseKind::Event
+                || clause.link == Some(ClauseLink::Relative)))
 }
 
 /// A purpose ("goes to the moon to find cheese") is also linked by "because", but is an event to come.

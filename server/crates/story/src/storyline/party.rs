@@ -48,6 +48,9 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
                     || (follows_with(clause, cast_index)
                         && !index.has_clause_phrase(clause, &["friends", "share", "shares"])
                         && (is_family(&cast_index) || !prompt.cast[cast_index].is_plural()))
+                    || (subjects.contains(&cast_index)
+                        && is_family(&cast_index)
+                        && index.entities[cast_index].has_property("person"))
                     || (clause.action == "take" && is_family(&cast_index))
                     || (subjects.contains(&cast_index)
                         && clause.action == "help"

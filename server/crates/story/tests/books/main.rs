@@ -359,3 +359,34 @@ fn older_child_without_a_companion_gets_a_human_pal() {
         );
     }
 }
+
+#[test]
+fn light_verb_is_never_done_to_a_person() {
+    for prompt in [
+        "Biscuit hates thunder and so does Mia",
+        "Biscuit does Mia at the park",
+    ] {
+        for book in write(&create_input(prompt, 6, PET_HERO), 1) {
+            let text =
+                format!("{} {} {}", book.title, book.summary, join_pages(&book)).to_lowercase();
+            for phrase in [
+                "biscuit did mia",
+                "biscuit does mia",
+                "to do mia",
+                "doing mia",
+            ] {
+                assert!(!text.contains(phrase), "{text}");
+            }
+        }
+    }
+}
+
+#[test]
+fn verb_outside_the_harmless_list_is_not_practiced_or_cheered() {
+    for text in write_texts("Mia pinches at the playground", 6, 0) {
+        assert!(
+            !text.contains("pinching") && !text.contains("to pinch"),
+            "{text}"
+        );
+    }
+}

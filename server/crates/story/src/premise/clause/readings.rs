@@ -297,7 +297,9 @@ impl Classifier<'_> {
         if self.has_action(&["play"]) && noun.class == NounClass::Building {
             return Some((Kind::Business, self.object_index));
         }
-        let is_collectible = is_portable(noun) || noun.class == NounClass::Material;
+        // An elevator is a thing too, but cannot be put in a bag.
+        let is_collectible = (is_portable(noun) && noun.class != NounClass::Thing)
+            || noun.class == NounClass::Material;
         let is_meal = self.has_action(&["eat"]) && noun.class == NounClass::Food;
         ((self.clause.kind == ClauseKind::Liking || is_meal) && is_collectible)
             .then_some((Kind::Liking, self.object_index))
