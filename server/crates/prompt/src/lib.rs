@@ -7,6 +7,7 @@ mod data;
 mod lexicon;
 mod model;
 mod parse;
+mod regression;
 mod review;
 mod safety;
 mod syntax;
@@ -17,10 +18,9 @@ use std::collections::BTreeSet;
 
 use lexicon::LEXICON;
 pub use model::*;
-pub use parse::{create_child, parse_prompt};
-pub use safety::{
-    SafetyFeature, WeightSign, check_book_safety, check_safety, list_safety_features,
-};
+pub use parse::{create_child, list_concern_features, parse_prompt};
+pub use regression::{ClassifierFeature, WeightSign};
+pub use safety::{check_book_safety, check_safety, list_safety_features};
 pub use themes::list_themes;
 
 /// All forms of the verb with this base form.

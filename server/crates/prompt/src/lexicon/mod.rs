@@ -234,6 +234,14 @@ impl Lexicon {
         Vec::from_iter(others.into_iter().find(is_dictionary_verb))
     }
 
+    /// The base form of a verb, or else the singular of a noun.
+    pub fn find_stem(&self, word: &str) -> String {
+        match self.find_verb(word) {
+            Some(verb) => verb.base,
+            None => self.describe_noun(word).noun.singular.to_lowercase(),
+        }
+    }
+
     /// What `word` can be, counting its inflections.
     pub fn get_parts_of_speech(&self, word: &str) -> PartsOfSpeech {
         let listed = self.dictionary.get(word);

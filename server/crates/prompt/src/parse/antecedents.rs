@@ -78,7 +78,8 @@ impl Discourse<'_> {
                     | NounClass::Material
                     | NounClass::Occasion
                     | NounClass::Abstract => 0,
-                    _ => KIND_BONUS,
+                    // The sun is scenery more often than a thing that is handled.
+                    _ => KIND_BONUS - i32::from(self.parsed.objects[index].is_unique),
                 },
                 Referent::Setting(_) if occurrence.role == GrammaticalRole::Object => 0,
                 Referent::Incidental(_) if occurrence.role != GrammaticalRole::Other => 0,

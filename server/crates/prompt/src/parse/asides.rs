@@ -41,11 +41,8 @@ pub fn remove_asides(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
             !names_subject_matter(remark)
                 && patterns.any(|pattern| pattern.find_from(remark, 0).is_some())
         };
-        let is_sentence = [index.checked_sub(1), Some(end)]
-            .into_iter()
-            .flatten()
-            .filter_map(|index| tokens.get(index))
-            .all(|mark| mark.word == ".");
+        let bounds = [tokens[..index].last(), tokens.get(end)];
+        let is_sentence = bounds.iter().flatten().all(|mark| mark.word == ".");
         let is_request = has_match(&RULES.cues)
             || (is_sentence && is_comment(remark) && names_subject_matter(tokens));
         if is_request {
@@ -100,18 +97,15 @@ fn is_comment(sentence: &[Token]) -> bool {
     let [first, _, ..] = sentence else {
         return false;
     };
-    let has_subject = first.has_any(&[
-        "@pronoun",
-        "@indefinite-pronoun",
-        "@determiner",
-        "@possessive",
-        "@interrogative",
-        "@subordinator",
-        "@modal",
-        "there",
-        "and",
-        "who",
-    ]);
+    let has_subject = first.has("@function")
+        && !first.has_any(&[
+            "@preposition",
+            "@auxiliary",
+            "not",
+            "always",
+            "just",
+            "please",
+        ]);
     let is_narration = sentence
         .iter()
         .any(|token| token.has("@verb") && !token.has("@function") && token.word.ends_with('s'))
@@ -120,7 +114,7 @@ fn is_comment(sentence: &[Token]) -> bool {
     let has_topic = sentence.iter().any(|token| {
         token.has_any(&[
             "@noun", "@unknown", "@color", "@feeling", "he", "she", "they",
-        ]) && !token.has_any(&["@generic-noun", "@function-noun"])
+        ]) && !token.has_any(&["@generic-noun", "@function-noun", "@incidental-noun"])
     });
     !has_subject && !is_narration && !has_topic && !names_subject_matter(sentence)
 }
@@ -132,12 +126,7 @@ fn is_empty_statement(remark: &[Token]) -> bool {
             "@function",
             "@vague-adjective",
             "@generic-noun",
-            "do",
-            "know",
-            "say",
-            "love",
-            "like",
-            "think",
+            "@opinion-verb",
         ])
     };
     remark.first().is_some_and(|first| first.has("@pronoun"))

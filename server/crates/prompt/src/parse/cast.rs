@@ -82,9 +82,14 @@ impl Discourse<'_> {
             if *name == self.input.child_name {
                 return Some(self.add_child());
             }
-            let mut saved_members = self.saved_members.iter();
-            let saved_index =
-                saved_members.position(|member| member.name.as_ref().is_some_and(is_named))?;
+            // "Grandpa Joe" is the saved person Joe, or the saved Grandpa.
+            let is_meant = |member: &CastMember| {
+                member.name.as_ref().is_some_and(|own_name| {
+                    let is_part = name.split(' ').any(|word| word == own_name);
+                    is_named(own_name) || (is_part && member.kind == CastKind::Person)
+                })
+            };
+            let saved_index = self.saved_members.iter().position(is_meant)?;
             return Some(self.add_saved_member(saved_index));
         }
         let noun = create_noun(phrase, phrase.head.as_ref()?);
@@ -154,7 +159,7 @@ fn promote_species_modifier(phrase: &NounPhrase) -> NounPhrase {
         std::mem::swap(&mut **species, head);
         modifier.token = Token::new(&species.noun.singular);
         // A "frog prince" is a frog that keeps both words.
-        if species.noun.class == NounClass::Person {
+        if species.noun.class != NounClass::Toy && species.noun.lemma != "friend" {
             let animal = head.noun.singular.clone();
             head.noun.singular = format!("{animal} {}", species.noun.singular);
             head.noun.plural = format!("{animal} {}", species.noun.plural);
@@ -180,10 +185,8 @@ pub fn create_noun(phrase: &NounPhrase, head: &NounEntry) -> Noun {
     Noun {
         is_unique: head.noun.is_unique || phrase.modifiers.iter().any(is_superlative),
         modifiers: modifiers
-            .filter(|word| {
-                !head.noun.singular.ends_with(&format!(" {word}"))
-                    && !(word == "own" && head.noun.class.is_animate())
-            })
+            .filter(|word| !head.noun.singular.ends_with(&format!(" {word}")))
+            .filter(|word| word != "own" || !head.noun.class.is_animate())
             .collect(),
         count,
         ..head.noun.clone()

@@ -5,7 +5,7 @@ use super::{
     verb_group::VerbGroup,
 };
 use crate::{
-    Segment, conjugate_verb,
+    CastKind, Segment, conjugate_verb,
     lexicon::{LEXICON, VerbForm, VerbReading},
     syntax::{NounPhrase, Part, Predicate, Tag, Word},
 };
@@ -23,6 +23,8 @@ pub struct Complement<'a> {
     pub agent: Option<Mention>,
     pub relative_clauses: Vec<RelativeClause<'a>>,
     pub has_excluded_word: bool,
+    /// An adult would read it as innuendo, so no book may print it.
+    pub has_double_meaning: bool,
     /// It gives the subject a trait or a role.
     pub has_trait: bool,
     /// It has a verb or an adjective of its own: "learns to say sorry".
@@ -107,7 +109,11 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
 
     fn read_part(&mut self, parts: &'parts [Part], index: usize) {
         match &parts[index] {
-            Part::Phrase(phrase) => self.read_phrase(phrase),
+            Part::Phrase(phrase) => {
+                self.read_phrase(phrase);
+                self.complement.has_double_meaning |=
+                    self.has_double_meaning(phrase, &parts[index + 1..]);
+            }
             Part::Word(word) => self.read_word(word, &parts[..index], parts.get(index + 1)),
             Part::Relative {
                 is_personal,
@@ -117,6 +123,44 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
                 self.complement
                     .relative_clauses
                     .push((antecedent, predicates));
+            }
+        }
+    }
+
+    /// Whether `phrase`, which has just been read, makes "did Mia", "took Mia" or "slept with Dad".
+    fn has_double_meaning(&self, phrase: &NounPhrase, following: &[Part]) -> bool {
+        let (verb, governor) = (self.latest_verb.as_str(), self.governor.as_str());
+        let mention = self.antecedents.last().map(|(mention, _)| mention);
+        let cast_indexes = mention.map(Mention::list_cast_indexes).unwrap_or_default();
+        let cast = &self.discourse.parsed.cast;
+        let is_person = (cast_indexes.iter())
+            .any(|index| cast[*index].kind == CastKind::Person && cast[*index].name.is_some());
+        let is_reflexive = phrase
+            .pronoun
+            .as_ref()
+            .is_some_and(|word| word.ends_with("self"));
+        let ends_clause = following
+            .iter()
+            .all(|part| part.get_phrase().is_some() || part.has_any(&["and", ",", "too", "again"]));
+        let has_second_object = following
+            .first()
+            .is_some_and(|part| part.get_phrase().is_some())
+            || following
+                .last()
+                .and_then(Part::get_phrase)
+                .is_some_and(|last| !last.is_animate());
+        match (verb, governor) {
+            ("do", "do") => !cast_indexes.is_empty() && !has_second_object,
+            ("sleep", "with") | ("ride", "ride") => is_person,
+            ("play", "with") | ("touch", "touch") if is_reflexive => true,
+            // "has a brother called Tom" only introduces him.
+            ("have", "have") if phrase.head.is_some() => false,
+            _ => {
+                is_person
+                    && verb == governor
+                    && ends_clause
+                    && !has_second_object
+                    && LEXICON.is_in_set("@double-meaning", verb)
             }
         }
     }

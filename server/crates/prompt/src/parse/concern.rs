@@ -1,16 +1,26 @@
-//! Recognizes real-life concerns by the patterns of `data/concerns.toml`.
+//! Recognizes real-life concerns by the patterns of `data/concerns.toml` and by a classifier.
 
 use std::sync::LazyLock;
 
 use serde::Deserialize;
 
-use super::concern_subject::{find_worried_character, is_real_concern};
+use super::{
+    concern_classifier::classify_concern,
+    concern_subject::{find_worried_character, is_real_concern},
+};
 use crate::{
     CastMember, Clause, ClauseKind, Concern, ConcernKind, Exclusion, ParsedPrompt, Tense, data,
-    text::{Pattern, Token},
+    text::{Pattern, PatternMatch, Token},
 };
 
 static RULES: LazyLock<ConcernRules> = LazyLock::new(|| data::read_toml("concerns.toml"));
+
+/// In log-odds: from this score, the classifier's concern counts without a pattern.
+const MIN_CLASSIFIER_SCORE: f32 = -0.3;
+/// The same, in a prompt that has a complaint or a feeling.
+const MIN_COMPLAINT_SCORE: f32 = -1.6;
+/// From this score, it also outranks the patterns of other concerns.
+const MIN_OVERRIDING_SCORE: f32 = 1.0;
 
 #[derive(Deserialize)]
 #[serde(deny_unknown_fields)]
@@ -29,9 +39,6 @@ pub struct ConcernRule {
     #[serde(default)]
     pub subject: ConcernSubject,
     patterns: Vec<Pattern>,
-    /// These count only in a prompt that has one of the `worries`.
-    #[serde(default)]
-    worried_patterns: Vec<Pattern>,
     /// Any of these rules the concern out.
     #[serde(default)]
     unless: Vec<Pattern>,
@@ -62,6 +69,8 @@ pub struct ConcernCue {
     feeling: Option<String>,
     /// The prompt says that something is hard or new for someone.
     pub has_worry: bool,
+    /// A pattern matched, and not only the classifier.
+    pub is_direct: bool,
     /// The content words of the match, in lower case.
     pub words: Vec<String>,
     /// The words of the prompt up to the end of the match, in lower case.
@@ -77,34 +86,62 @@ pub fn list_concern_cues(tokens: &[Token], exclusions: &[Exclusion]) -> Vec<Conc
         .flatten()
         .cloned()
         .collect();
-    let rules = RULES.concerns.iter();
-    rules.filter_map(|rule| find_cue(rule, &tokens)).collect()
+    let has_complaint = tokens
+        .iter()
+        .any(|token| token.has_any(&["@complaint", "@feeling"]));
+    let min_score = if has_complaint {
+        MIN_COMPLAINT_SCORE
+    } else {
+        MIN_CLASSIFIER_SCORE
+    };
+    let likeliest = classify_concern(&tokens).filter(|(_, score)| *score > min_score);
+    let is_likeliest = |kind| likeliest.is_some_and(|(own, _)| own == kind);
+    let find_cue = |rule: &'static ConcernRule| {
+        let span = find_match(&rule.patterns, &tokens);
+        let is_cued = span.is_some() || is_likeliest(rule.kind);
+        (is_cued && find_match(&rule.unless, &tokens).is_none())
+            .then(|| create_cue(rule, span, &tokens))
+    };
+    let mut cues: Vec<ConcernCue> = RULES.concerns.iter().filter_map(find_cue).collect();
+    let is_certain = likeliest.is_some_and(|(_, score)| score > MIN_OVERRIDING_SCORE);
+    cues.sort_by_key(|cue| {
+        let kind = cue.rule.kind;
+        let is_preferred = kind == ConcernKind::Bereavement
+            || (is_likeliest(kind) && (is_certain || cue.is_direct));
+        (!is_preferred, kind == ConcernKind::Fear, !cue.is_direct)
+    });
+    cues
 }
 
-fn find_cue(rule: &'static ConcernRule, tokens: &[Token]) -> Option<ConcernCue> {
-    let find_match = |patterns: &[Pattern]| {
-        let mut patterns = patterns.iter();
-        patterns.find_map(|pattern| pattern.find_from(tokens, 0))
-    };
-    let has_worry = find_match(&RULES.worries).is_some();
-    let span = find_match(&rule.patterns)
-        .or_else(|| find_match(&rule.worried_patterns).filter(|_| has_worry))
-        .filter(|_| find_match(&rule.unless).is_none())?;
+fn find_match(patterns: &[Pattern], tokens: &[Token]) -> Option<PatternMatch> {
+    patterns
+        .iter()
+        .find_map(|pattern| pattern.find_from(tokens, 0))
+}
+
+/// Without the `span` of a pattern, the whole prompt is the cue.
+fn create_cue(
+    rule: &'static ConcernRule,
+    span: Option<PatternMatch>,
+    tokens: &[Token],
+) -> ConcernCue {
+    let is_direct = span.is_some();
+    let span = span.unwrap_or(0..tokens.len());
     let get_word = |token: &Token| token.word.clone();
-    let content = tokens[span.clone()].iter();
-    Some(ConcernCue {
+    let content = tokens[span.clone()]
+        .iter()
+        .filter(|token| !token.has("@function"));
+    ConcernCue {
         rule,
         feeling: tokens
             .iter()
             .find(|token| token.has("@feeling"))
             .map(get_word),
-        has_worry,
-        words: content
-            .filter(|token| !token.has("@function"))
-            .map(get_word)
-            .collect(),
+        has_worry: find_match(&RULES.worries, tokens).is_some(),
+        is_direct,
+        words: content.map(get_word).collect(),
         preceding_words: tokens[..span.end].iter().map(get_word).collect(),
-    })
+    }
 }
 
 pub fn apply_concern(cues: &[ConcernCue], parsed: &mut ParsedPrompt) {

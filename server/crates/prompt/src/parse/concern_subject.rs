@@ -10,7 +10,7 @@ use crate::{CastKind, CastMember, Clause, ClauseKind, ConcernKind, ParsedPrompt,
 pub fn is_real_concern(cue: &ConcernCue, parsed: &ParsedPrompt) -> bool {
     let rule = cue.rule;
     if rule.subject == ConcernSubject::Anyone {
-        return true;
+        return cue.is_direct || !parsed.cast.iter().any(is_fictional);
     }
     let clause = find_cue_clause(cue, parsed);
     if rule.kind == ConcernKind::Fear && clause.is_none_or(|clause| clause.kind != ClauseKind::Fear)
@@ -19,6 +19,9 @@ pub fn is_real_concern(cue: &ConcernCue, parsed: &ParsedPrompt) -> bool {
     }
     let is_fantasy = |member: &CastMember| is_fictional(member) && !is_expected(member, cue);
     let has_fantasy = parsed.cast.iter().any(is_fantasy);
+    if has_fantasy && !cue.is_direct {
+        return false;
+    }
     let Some(subject) = find_subject(clause, cue, parsed) else {
         return cue.has_worry || !has_fantasy;
     };
@@ -33,7 +36,7 @@ pub fn is_real_concern(cue: &ConcernCue, parsed: &ParsedPrompt) -> bool {
                     && has_lemma(subject, &["mother", "father", "parent"]))
         }
         CastKind::Person => cue.has_worry || !has_fantasy,
-        _ => cue.has_worry,
+        _ => cue.has_worry && cue.is_direct,
     }
 }
 
@@ -42,7 +45,7 @@ pub fn find_worried_character(cue: &ConcernCue, parsed: &ParsedPrompt) -> Option
     let index = *find_cue_clause(cue, parsed)?
         .list_subject_indexes()
         .first()?;
-    (cue.has_worry && is_fictional(&parsed.cast[index])).then_some(index)
+    (cue.has_worry && cue.is_direct && is_fictional(&parsed.cast[index])).then_some(index)
 }
 
 /// The clause that has most of the cue's words.

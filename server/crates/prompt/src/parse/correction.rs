@@ -3,7 +3,7 @@
 use crayonberry_types::StoryInput;
 use strsim::osa_distance;
 
-use super::directives;
+use super::{directives, possessives::split_possessive};
 use crate::{
     NounClass,
     lexicon::LEXICON,
@@ -19,65 +19,41 @@ const MIN_LENGTH_IN_NAME_POSITION: usize = 5;
 /// A shorter word starts too many typos by chance.
 const MIN_COMPOUND_START_LENGTH: usize = 5;
 
-pub fn correct_spelling(tokens: Vec<Token>, input: &StoryInput) -> Vec<Token> {
-    let is_defined = |token: &Token| {
-        let mut definitions = input.word_definitions.iter();
-        definitions.any(|definition| definition.word.eq_ignore_ascii_case(&token.word))
-    };
-    let has_typo = (0..tokens.len()).any(|index| correct_word(&tokens, index).is_some());
-    let mut corrected_tokens = Vec::new();
-    for (index, token) in tokens.iter().enumerate() {
-        let replacement = split_possessive(&tokens, index)
-            .or_else(|| correct_word(&tokens, index))
-            .or_else(|| correct_real_word(&tokens, index, has_typo))
-            .filter(|_| !is_defined(token));
-        corrected_tokens.extend(replacement.unwrap_or_else(|| vec![token.clone()]));
-    }
-    directives::correct_homophones(&mut corrected_tokens);
-    corrected_tokens
+pub fn correct_spelling(tokens: &mut Vec<Token>, input: &StoryInput) {
+    // Possessives are split twice: "everyones" is no typo, and "dads sliper" has one.
+    apply_correction(tokens, input, split_possessive);
+    let has_typo = apply_correction(tokens, input, correct_word);
+    apply_correction(tokens, input, |tokens, index| {
+        correct_real_word(tokens, index, has_typo)
+    });
+    apply_correction(tokens, input, split_possessive);
+    directives::correct_homophones(tokens);
 }
 
-/// Restores the apostrophe of "dads house" and "leos teddy".
-fn split_possessive(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
-    let token = &tokens[index];
-    let owner = Token::new(token.text.strip_suffix(['s', 'S'])?);
-    let is_name = owner.has("@given-name") && !token.has_any(&["@given-name", "@noun"]);
-    let follows_determiner = index > 0 && tokens[index - 1].has_any(&["@article", "@possessive"]);
-    // In "gives the dogs bones" the dogs own nothing.
-    let is_recipient = index > 1
-        && tokens[index - 2].has("@ditransitive")
-        && !tokens[index - 2].has_any(&["find", "get", "paint"]);
-    let is_owning_noun = owner.has("@animate")
-        && token.has("@plural")
-        && follows_determiner
-        && !is_recipient
-        && tokens.get(index + 1).is_some_and(|next| {
-            // "a dragons" cannot be a plural.
-            (next.has("@noun") && !next.has("@bare-noun"))
-                || tokens[index - 1].has_any(&["a", "an"])
-        });
-    let can_own = is_name || is_owning_noun || owner.has_any(&["@address", "@indefinite-pronoun"]);
-    let is_counted = index > 0 && tokens[index - 1].has("@number");
-    // "goes to her nanas" means the house.
-    let governor = tokens[..index]
-        .iter()
-        .rfind(|word| !word.has("@possessive"));
-    let is_destination =
-        owner.has("@address") && governor.is_some_and(|word| word.has_any(&["to", "at"]));
-    if is_destination
-        && tokens
-            .get(index + 1)
-            .is_none_or(|next| next.has("@function") || next.is_boundary())
-    {
-        return Some(vec![owner, Token::new("'s"), Token::new("house")]);
+/// Corrects from left to right, so that each word has a corrected context. Returns whether any
+/// token was replaced. A word that the parent has defined never is.
+fn apply_correction(
+    tokens: &mut Vec<Token>,
+    input: &StoryInput,
+    correct: impl Fn(&[Token], usize) -> Option<Vec<Token>>,
+) -> bool {
+    let mut is_changed = false;
+    let mut index = 0;
+    while let Some(token) = tokens.get(index) {
+        let mut definitions = input.word_definitions.iter();
+        let is_defined =
+            definitions.any(|definition| definition.word.eq_ignore_ascii_case(&token.word));
+        match correct(tokens, index).filter(|_| !is_defined) {
+            Some(replacement) => {
+                let length = replacement.len();
+                tokens.splice(index..=index, replacement);
+                is_changed = true;
+                index += length;
+            }
+            None => index += 1,
+        }
     }
-    let next = tokens.get(index + 1)?;
-    let precedes_noun = next.has_any(&["@noun", "@adjective"])
-        && (is_name
-            || !next.has("@verb")
-            || next.has("@adjective")
-            || (next.has("@noun") && !next.has("@plural") && !follows_determiner));
-    (can_own && precedes_noun && !is_counted).then(|| vec![owner, Token::new("'s")])
+    is_changed
 }
 
 fn correct_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
@@ -126,6 +102,9 @@ fn correct_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
 /// An uncommon word where it makes no sense: "Mia climes", "the wolfs". Beside another typo,
 /// so is an idea that sounds like a thing: "wins a prize at the fare".
 fn correct_real_word(tokens: &[Token], index: usize, has_typo: bool) -> Option<Vec<Token>> {
+    if let Some(verb) = correct_relative_verb(tokens, index) {
+        return Some(vec![Token::new(verb)]);
+    }
     let token = &tokens[index];
     if token.has_any(&[
         "@unknown",
@@ -158,6 +137,22 @@ fn correct_real_word(tokens: &[Token], index: usize, has_typo: bool) -> Option<V
     Some(vec![Token::new(&correction)])
 }
 
+/// A noun where only a verb can stand: "a bear who hats mornings".
+fn correct_relative_verb(tokens: &[Token], index: usize) -> Option<&'static str> {
+    let [.., antecedent, pronoun, token] = &tokens[..=index] else {
+        return None;
+    };
+    let is_misplaced = antecedent.has("@animate")
+        && pronoun.has_any(&["who", "that"])
+        && token.word.ends_with('s')
+        && !token.has_any(&["@verb", "@function", "@name", "@animate", "@capitalized"])
+        && (token.has("@noun") || LEXICON.find_verb(&token.word).is_none());
+    let verb =
+        is_misplaced.then(|| spelling::find_correction(&token.word, ExpectedWord::Verb))??;
+    (Token::new(verb).has("@verb") && verb.ends_with('s') && osa_distance(verb, &token.word) == 1)
+        .then_some(verb)
+}
+
 /// Corrects the word, or else the singular of a plural: "leefs" is "leaves".
 fn correct_inflected_word(word: &str, expected: ExpectedWord) -> Option<String> {
     let correct_plural = || {
@@ -165,13 +160,19 @@ fn correct_inflected_word(word: &str, expected: ExpectedWord) -> Option<String> 
         Some(LEXICON.nouns.find(singular)?.noun.plural.clone())
     };
     let correction = spelling::find_correction(word, expected).map(String::from);
-    correction.or_else(correct_plural)
+    // After "a baby", the word can be a noun too.
+    let correct_any_word = || {
+        spelling::find_correction(word, ExpectedWord::Any)
+            .filter(|_| expected == ExpectedWord::Verb)
+            .map(String::from)
+    };
+    correction.or_else(correct_plural).or_else(correct_any_word)
 }
 
 fn find_expected_word(tokens: &[Token], index: usize) -> ExpectedWord {
     let follows = |labels: &[&str]| index > 0 && tokens[index - 1].has_any(labels);
     let next = tokens.get(index + 1);
-    let ends_phrase = next.is_none_or(|next| !next.has_any(&["@noun", "@unknown"]));
+    let ends_phrase = next.is_none_or(|next| !next.has_any(&["@noun", "@unknown", "@adjective"]));
     if follows(&["@article", "@adjective", "@possessive", "@number", "'s"]) && ends_phrase {
         ExpectedWord::Noun
     } else if follows(&["who", "@name", "@pronoun", "@modal", "@animate"]) && !follows(&["@plural"])
@@ -211,7 +212,21 @@ fn is_name_position(tokens: &[Token], index: usize) -> bool {
         Some(previous) if previous.has("@relative") => {
             !previous.has("@plural") && precedes_predicate
         }
-        Some(previous) if previous.has_any(&["@article", "@adjective", "@noun", "@verb"]) => false,
+        Some(previous)
+            if previous.has_any(&[
+                "@article",
+                "@adjective",
+                "@noun",
+                "@verb",
+                "@name",
+                "@possessive",
+                "'s",
+                "@pronoun",
+                "who",
+            ]) =>
+        {
+            false
+        }
         _ => precedes_predicate,
     }
 }

@@ -84,7 +84,7 @@ pub fn extract_directives(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
         }
     }
     if parsed.closing_words.as_ref().is_some_and(|words| {
-        ["night", "dream", "sleep"]
+        ["night", "dream", "sleep", "bed"]
             .iter()
             .any(|word| words.contains(word))
     }) {

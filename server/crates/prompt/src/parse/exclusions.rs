@@ -67,6 +67,14 @@ fn find_remark(tokens: &[Token], index: usize) -> Option<ExclusionMatch> {
 fn find_list(tokens: &[Token], index: usize) -> Option<ExclusionMatch> {
     let cue = (RULES.cues.iter()).find_map(|cue| cue.match_at(tokens, index))?;
     let (items, end) = read_items(tokens, cue.end);
+    // In "don't say it will hurt", "it" is the subject of a clause.
+    if tokens
+        .get(end)
+        .is_some_and(|next| next.has_any(&["@auxiliary", "@modal"]))
+        && tokens[end - 1].has("@pronoun")
+    {
+        return None;
+    }
     let remaining_tokens = [&tokens[..cue.start], &tokens[end..]].concat();
     let words: Vec<String> = items
         .iter()

@@ -2,7 +2,8 @@
 
 use std::{collections::HashMap, sync::LazyLock};
 
-use crayonberry_types::Feature;
+use crayonberry_types::{Feature, HairStyle};
+use serde::Deserialize;
 use strum::VariantArray;
 
 use crate::{
@@ -10,8 +11,14 @@ use crate::{
     text::{Pattern, Token, tokenize},
 };
 
-static PATTERNS: LazyLock<HashMap<Feature, Pattern>> =
-    LazyLock::new(|| data::read_toml("features.toml"));
+static RULES: LazyLock<FeatureRules> = LazyLock::new(|| data::read_toml("features.toml"));
+
+#[derive(Deserialize)]
+#[serde(deny_unknown_fields)]
+struct FeatureRules {
+    features: HashMap<Feature, Pattern>,
+    hair_styles: HashMap<HairStyle, Pattern>,
+}
 
 /// What follows one of these is not part of a description: "a cat who steals hats", "no wings".
 const DESCRIPTION_ENDS: [&str; 8] = [
@@ -26,7 +33,7 @@ pub fn list_features(description: &[Token]) -> Vec<Feature> {
         .cloned()
         .collect();
     let is_described = |feature: &Feature| {
-        let pattern = PATTERNS.get(feature);
+        let pattern = RULES.features.get(feature);
         pattern.is_some_and(|pattern| pattern.find_from(&tokens, 0).is_some())
     };
     Feature::VARIANTS
@@ -34,6 +41,14 @@ pub fn list_features(description: &[Token]) -> Vec<Feature> {
         .copied()
         .filter(is_described)
         .collect()
+}
+
+/// The style whose words end first: "long curly hair" is curly.
+pub fn find_hair_style(description: &[Token]) -> Option<HairStyle> {
+    let styles = RULES.hair_styles.iter();
+    let matches = styles
+        .filter_map(|(style, pattern)| Some((pattern.find_from(description, 0)?.end, *style)));
+    matches.min_by_key(|(end, _)| *end).map(|(_, style)| style)
 }
 
 /// Gives each unsaved character the features of its noun phrase, and those that it has or wears.

@@ -7,6 +7,7 @@ mod cast;
 mod classification;
 mod complement;
 mod concern;
+mod concern_classifier;
 mod concern_subject;
 mod correction;
 mod description;
@@ -17,6 +18,7 @@ mod exclusions;
 mod features;
 mod identity;
 mod names;
+mod possessives;
 mod profile;
 mod profile_names;
 mod pronouns;
@@ -28,6 +30,7 @@ mod subjects;
 mod things;
 mod verb_group;
 
+pub use concern_classifier::list_concern_features;
 use crayonberry_types::{PromptRejection, StoryInput};
 use discourse::Discourse;
 pub use profile::create_child;
@@ -47,9 +50,9 @@ pub fn parse_prompt(input: &StoryInput) -> ParsedPrompt {
 
 fn parse_usable_prompt(input: &StoryInput) -> Result<ParsedPrompt, PromptRejection> {
     check_safety(&input.prompt)?;
-    let tokens = profile_names::mark_profile_names(tokenize(&input.prompt), input);
+    let mut tokens = profile_names::mark_profile_names(tokenize(&input.prompt), input);
     check_language(&tokens)?;
-    let mut tokens = correction::correct_spelling(tokens, input);
+    correction::correct_spelling(&mut tokens, input);
 
     let mut discourse = Discourse::new(input);
     names::mark_introduced_names(&mut tokens);

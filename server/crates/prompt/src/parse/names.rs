@@ -45,6 +45,24 @@ pub fn mark_names(tokens: Vec<Token>) -> Vec<Token> {
     let mut marked_tokens: Vec<Token> = Vec::new();
     let mut index = 0;
     while index < tokens.len() {
+        // "granpa joe" has become "grandpa" and the saved "Grandpa Joe".
+        let has_own_title = |name: &Token| {
+            name.has("@name")
+                && name
+                    .word
+                    .split_once(' ')
+                    .is_some_and(|(title, _)| LEXICON.is_in_set("@title", title))
+        };
+        if tokens[index].has_any(&["@address", "@title"])
+            && !tokens[index].has("@person")
+            && tokens.get(index + 1).is_some_and(has_own_title)
+            && !marked_tokens
+                .last()
+                .is_some_and(|previous| previous.has("@possessive"))
+        {
+            index += 1;
+            continue;
+        }
         // "Father's Day".
         if let [owner, mark, noun, ..] = &tokens[index..]
             && mark.word == "'s"
@@ -114,6 +132,10 @@ impl NameContext<'_> {
             return None;
         }
         let is_titled = token.has("@title")
+            && !self
+                .tokens
+                .get(1)
+                .is_some_and(|next| next.text.contains(' '))
             && !self.follows(&["@article"])
             && self
                 .tokens
@@ -129,7 +151,11 @@ impl NameContext<'_> {
             .take_while(|next| {
                 self.has_capital(next) && !next.has_any(&["@function", "@name", "@address"])
             })
-            .take_while(|next| !next.has("@given-name") || !token.has("@name"))
+            .take_while(|next| {
+                !next.has("@given-name")
+                    || !token.has("@name")
+                    || LEXICON.is_in_set("@address", &token.word)
+            })
             .count();
         Some(first_length + surname_count)
     }
@@ -146,8 +172,11 @@ impl NameContext<'_> {
     fn can_follow_title(&self, title: &Token, next: &Token) -> bool {
         let is_name_like = next.has_any(&["@unknown", "@given-name"])
             || self.has_capital(next)
-            || (next.has("@name") && !next.text.contains(' ') && title.has("@relative"));
-        next.has("@word") && !next.has("@function") && (is_name_like || title.has("@abbreviation"))
+            || (next.has("@name") && title.has("@relative"));
+        next.has("@word")
+            && (!next.has("@function")
+                || (next.has("@indefinite-pronoun") && self.has_capital(next)))
+            && (is_name_like || title.has("@abbreviation"))
     }
 
     fn is_name(&self) -> bool {
@@ -255,7 +284,15 @@ impl NameContext<'_> {
         let is_plural = token.word.ends_with('s') && !self.has_capital(token);
         let is_classified =
             LEXICON.describe_noun(&token.word).noun.class.is_animate() && !self.has_capital(token);
+        // "a draught excluder" is one noun phrase.
+        let ends_compound = !is_introduced
+            && !self.has_capital(token)
+            && self.previous.is_some_and(|previous| {
+                !previous.has_any(&["@function", "@verb"])
+                    && LEXICON.get_parts_of_speech(&previous.word).is_noun
+            });
         spelling::is_pronounceable(&token.word)
+            && !ends_compound
             && !is_classified
             && (self.precedes_predicate()
                 || (self.previous.is_none() && self.precedes(&["."]) && self.tokens.len() > 2)

@@ -7,7 +7,7 @@ use crayonberry_types::{
 use super::{
     cast::create_noun,
     description::{apply_species, create_person_figure, find_gender},
-    features::list_features,
+    features::{find_hair_style, list_features},
 };
 use crate::{
     CastKind, CastMember, NounClass,
@@ -73,6 +73,9 @@ pub fn create_saved_character(character: &SavedCharacter, input: &StoryInput) ->
         member.relation = (noun.class == NounClass::Relative).then(|| noun.format_bare());
         apply_species(&mut member, head, noun);
     }
+    if let Figure::Person { appearance, .. } = &mut member.figure {
+        appearance.hair_style = find_hair_style(&description).unwrap_or(appearance.hair_style);
+    }
     member.kind = kind;
     member
 }
@@ -112,7 +115,7 @@ fn list_species_phrases(
             phrase.modifiers.pop();
         }
         phrase.modifiers.retain(|word| {
-            matches!(word.tag, Tag::Adjective | Tag::Noun(_))
+            (matches!(word.tag, Tag::Adjective | Tag::Noun(_)) || word.token.has("and"))
                 && !word.token.has_any(&["favorite", "favourite"])
         });
     }

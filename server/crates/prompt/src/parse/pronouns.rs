@@ -2,7 +2,7 @@
 
 use crayonberry_types::Pronouns;
 
-use super::discourse::{Discourse, Mention, Position, Referent};
+use super::discourse::{Discourse, GrammaticalRole, Mention, Position, Referent};
 use crate::{CastKind, Segment, lexicon::LEXICON, syntax::NounPhrase};
 
 /// How a book refers to the parent who wrote "me".
@@ -61,11 +61,22 @@ impl Discourse<'_> {
             Referent::Setting(index) => Some(&self.parsed.settings[index].noun),
             Referent::Incidental(index) => self.incidental_nouns.get(index),
         };
-        let noun = self
+        // A subject or an object is likelier than the noun after a preposition.
+        let occurrences = self
             .history
             .iter()
-            .rev()
-            .find_map(|occurrence| get_noun(occurrence.referent));
+            .filter(|occurrence| get_noun(occurrence.referent).is_some());
+        let noun = occurrences
+            .max_by_key(|occurrence| {
+                (
+                    occurrence.clause_number,
+                    matches!(
+                        occurrence.role,
+                        GrammaticalRole::Subject | GrammaticalRole::Object
+                    ),
+                )
+            })
+            .and_then(|occurrence| get_noun(occurrence.referent));
         let Some(head) = noun.map(|noun| LEXICON.describe_noun(&noun.singular)) else {
             return Mention {
                 is_vague: true,

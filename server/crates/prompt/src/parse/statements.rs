@@ -64,6 +64,9 @@ impl Discourse<'_> {
         let link = link.filter(|_| self.follows_clause);
         self.link = link;
         let subject = self.read_subjects(statement);
+        if statement.is_echo {
+            return self.join_latest_subject(subject);
+        }
         // After the subject's own relative clause, the link no longer joins neighbors.
         let link = link.filter(|_| self.parsed.clauses.len() == clause_count);
         self.read_predicates(&subject, &statement.predicates, link);
@@ -73,6 +76,25 @@ impl Discourse<'_> {
             self.main_subject = subject;
         }
         self.follows_clause &= self.parsed.clauses.len() > clause_count;
+    }
+
+    /// "Biscuit hides and so does Mia" is told as "Biscuit and Mia hide".
+    fn join_latest_subject(&mut self, addition: Mention) {
+        let is_main = |clause: &&mut Clause| !clause.link.is_some_and(ClauseLink::is_dependent);
+        let clause = self.parsed.clauses.iter_mut().rfind(is_main);
+        let (Some(clause), [index]) = (clause, &addition.list_cast_indexes()[..]) else {
+            return;
+        };
+        let subject_indexes = clause.list_subject_indexes();
+        if subject_indexes.is_empty() || clause.cast_indexes.contains(index) {
+            return;
+        }
+        clause.subject.push(Segment::Text("and".to_owned()));
+        clause.subject.push(Segment::Cast(*index));
+        clause.is_subject_plural = true;
+        clause
+            .cast_indexes
+            .insert(subject_indexes.len().min(clause.cast_indexes.len()), *index);
     }
 
     pub fn read_relative_clauses(&mut self, relative_clauses: Vec<RelativeClause>) {
@@ -147,7 +169,10 @@ impl Discourse<'_> {
         let has_excluded_part = complement.has_excluded_word
             || subject.segments.is_empty()
             || self.is_excluded_word(&group.base);
-        if has_excluded_part || self.record_ownership(&subject, &group, &complement) {
+        if has_excluded_part
+            || complement.has_double_meaning
+            || self.record_ownership(&subject, &group, &complement)
+        {
             return None;
         }
         let is_light_verb = LEXICON.is_in_set("@light-verb", &complement.action_verb);

@@ -28,11 +28,10 @@ impl Discourse<'_> {
         // "on the moon" and "on a pirate ship" are settings, although neither noun is only a place.
         let is_setting = (is_place && !is_made) || (is_locative && head.background_id.is_some());
         if !is_setting {
-            let existing = self
-                .parsed
-                .objects
-                .iter()
-                .position(|own| own.singular == noun.singular);
+            let existing = self.parsed.objects.iter().position(|own| {
+                own.singular == noun.singular
+                    && (own.is_plural == noun.is_plural || !phrase.is_indefinite())
+            });
             let index = existing.unwrap_or_else(|| {
                 self.parsed.objects.push(noun);
                 self.parsed.objects.len() - 1

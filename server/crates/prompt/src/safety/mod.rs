@@ -6,11 +6,13 @@ mod obfuscation;
 mod personal_data;
 mod rules;
 
-pub use classifier::{SafetyFeature, WeightSign};
 use crayonberry_types::PromptRejection;
 use rules::RULES;
 
-use crate::text::{IndexedTokens, Token, normalize_text, tokenize};
+use crate::{
+    regression::ClassifierFeature,
+    text::{IndexedTokens, Token, normalize_text, tokenize},
+};
 
 /// In log-odds. Chosen by cross-validation, for about 3% of innocent look-alikes refused.
 const REFUSAL_THRESHOLD: f32 = 1.3;
@@ -33,8 +35,8 @@ pub fn check_book_safety(text: &str) -> Result<(), PromptRejection> {
     })
 }
 
-/// The classifier's input for a prompt, which the `train_safety` example fits the weights to.
-pub fn list_safety_features(text: &str) -> Vec<SafetyFeature> {
+/// The classifier's input for a prompt, which the `train` example fits the weights to.
+pub fn list_safety_features(text: &str) -> Vec<ClassifierFeature> {
     let tokens = restore_tokens(&normalize_text(text));
     classifier::list_features(&RULES.mask_innocent_phrases(&tokens))
 }

@@ -24,13 +24,9 @@ pub fn find_keyword_list(sentence: &[Token]) -> Option<KeywordList> {
         return None;
     }
     let runs = sentence.split(|token| token.has_any(&[",", "and"]));
-    let has_long_run = runs.clone().any(|run| {
-        let phrases: Vec<&[Token]> = run.chunk_by(is_modifier_of).collect();
-        // "spooky castle friendly bat" starts anew at its second adjective.
-        phrases.len() >= MIN_PHRASE_COUNT || matches!(phrases[..], [[.., first], [second, _, ..]] if first.has("@noun") && second.has("@adjective"))
-    });
+    let has_list = runs.clone().any(is_list);
     let phrases: Vec<&[Token]> = runs.flat_map(|run| run.chunk_by(is_modifier_of)).collect();
-    if !has_long_run || is_clause(&phrases, sentence) {
+    if !has_list || is_clause(&phrases, sentence) {
         return None;
     }
     let verb_index = phrases.iter().position(|phrase| is_only_verb(phrase));
@@ -44,6 +40,29 @@ pub fn find_keyword_list(sentence: &[Token]) -> Option<KeywordList> {
     })
 }
 
+/// Whether words with no comma between them are several phrases, and not one compound noun.
+fn is_list(words: &[Token]) -> bool {
+    let phrases: Vec<&[Token]> = words.chunk_by(is_modifier_of).collect();
+    match phrases[..] {
+        // "spooky castle friendly bat".
+        [[.., head], [modifier, _, ..]] => head.has("@noun") && modifier.has("@adjective"),
+        // "muddy pig bath".
+        [[_, .., head], [thing]] => {
+            let is_thing = thing.has_any(&[
+                "@thing",
+                "@food",
+                "@toy",
+                "@vehicle",
+                "@occasion",
+                "@place",
+                "@building",
+            ]);
+            head.has_any(&["@animal", "@creature"]) && is_thing && !thing.has("@verb")
+        }
+        _ => phrases.len() >= MIN_PHRASE_COUNT,
+    }
+}
+
 fn is_modifier_of(word: &Token, next: &Token) -> bool {
     let is_adjective = word.has_any(&["@adjective", "@number"])
         || (!word.has_any(&["@noun", "@verb", "@name"])
@@ -52,8 +71,7 @@ fn is_modifier_of(word: &Token, next: &Token) -> bool {
         word.has("@attributive-noun") && word.has_any(&["@animate", "toy"]) && next.has("@animate");
     let is_compound = next.has("@event-noun")
         && !next.has("@clothing")
-        && !word.has("@food")
-        && !word.has_any(&["@name", "@address", "@plural"]);
+        && !word.has_any(&["@food", "@name", "@address", "@plural"]);
     let is_named = word.has_any(&["@relative", "baby"]) && next.has("@name");
     ((is_adjective || is_role || is_compound) && !next.has("@emoji") && !word.has("@emoji"))
         || is_named

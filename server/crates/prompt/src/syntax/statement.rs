@@ -13,6 +13,8 @@ pub struct Statement {
     pub subjects: Vec<Vec<Part>>,
     /// Empty for a fragment.
     pub predicates: Vec<Predicate>,
+    /// The previous clause is true of `subjects` too: "and so does Mia".
+    pub is_echo: bool,
     /// Content words that fit no rule of the grammar.
     pub skipped_words: Vec<String>,
 }
@@ -158,6 +160,7 @@ impl StatementBuilder {
                     condition.link = condition.predicates[0].link.take();
                     self.statement.condition = Some(Box::new(condition));
                 }
+                "Echo" => self.statement.is_echo = true,
                 "Opening" => self.opening.extend(list_parts(children)),
                 "Conjunct" => self.statement.subjects.push(list_parts(children)),
                 "NamedGroup" => {

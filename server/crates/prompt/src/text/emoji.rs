@@ -5,6 +5,8 @@ use crate::lexicon::LEXICON;
 
 /// A private-use character that precedes the noun of an emoji, so that its token records its origin.
 pub const EMOJI_MARKER: char = '\u{E000}';
+/// Some keyboards append this to an emoji that needs none.
+const VARIATION_SELECTOR: char = '\u{FE0F}';
 
 /// Replaces each emoji with the noun that it pictures. Decorative emoji, and those that repeat a
 /// word of the text, are removed.
@@ -14,7 +16,9 @@ pub fn replace_emoji(text: &str) -> String {
     let mut seen_nouns: Vec<String> = Vec::new();
     let mut follows_emoji = false;
     for grapheme in text.graphemes(true) {
-        let Some(emoji) = emojis::get(grapheme) else {
+        let Some(emoji) = emojis::get(grapheme)
+            .or_else(|| emojis::get(grapheme.trim_end_matches(VARIATION_SELECTOR)))
+        else {
             follows_emoji &= grapheme.trim().is_empty();
             output.push_str(grapheme);
             continue;
@@ -47,7 +51,12 @@ fn is_named_in(noun: &str, text: &str) -> bool {
             })
     };
     let mut words = text.split(|character: char| !character.is_alphabetic());
-    text.contains(noun) || words.any(|word| is_synonym(word) || noun.ends_with(&format!(" {word}")))
+    (noun.contains(' ') && text.contains(noun))
+        || words.any(|word| {
+            is_synonym(word)
+                || word.strip_suffix("ing") == Some(noun)
+                || noun.ends_with(&format!(" {word}"))
+        })
 }
 
 fn find_pictured_noun(emoji: &Emoji) -> Option<String> {

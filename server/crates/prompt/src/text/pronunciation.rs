@@ -96,16 +96,19 @@ impl Pronunciation {
             5..=7 => 2,
             _ => 3,
         };
-        let sound_distance = osa_distance(&self.spelling, &other.spelling);
-        let max_consonant_distance = usize::from(self.letter_count >= MIN_APPROXIMATE_SOUND_LENGTH);
-        let is_close = letter_distance <= max_distance
-            || (sound_distance < max_distance && self.letter_count >= MIN_RESPELLED_LENGTH);
         // In a short word, another first vowel makes another word: "wibble" is not "wobble".
         let has_same_stress = self.letter_count >= MIN_UNSTRESSED_START_LENGTH
             || self.find_first_vowel() == other.find_first_vowel();
-        is_close
-            && has_same_stress
-            && osa_distance(&self.skeleton, &other.skeleton) <= max_consonant_distance
+        let is_respelling = || {
+            self.letter_count >= MIN_RESPELLED_LENGTH
+                && osa_distance(&self.spelling, &other.spelling) < max_distance
+        };
+        let has_same_consonants = self.skeleton == other.skeleton
+            || (self.letter_count >= MIN_APPROXIMATE_SOUND_LENGTH
+                && osa_distance(&self.skeleton, &other.skeleton) == 1);
+        has_same_stress
+            && has_same_consonants
+            && (letter_distance <= max_distance || is_respelling())
     }
 
     fn find_first_vowel(&self) -> Option<char> {

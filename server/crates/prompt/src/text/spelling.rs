@@ -1,6 +1,8 @@
 //! Spelling correction. It only ever corrects toward the curated lexicon, and is cautious enough to
 //! leave invented words ("snorgle") alone.
 
+use std::{collections::HashMap, sync::LazyLock};
+
 use strsim::osa_distance;
 
 use super::{
@@ -10,7 +12,8 @@ use super::{
 use crate::lexicon::LEXICON;
 
 const KEYBOARD_ROWS: [&str; 3] = ["qwertyuiop", "asdfghjkl", "zxcvbnm"];
-const MIN_CORRECTED_LENGTH: usize = 4;
+/// A word of this length is only corrected by a silent letter: "cak", "ful".
+const MIN_CORRECTED_LENGTH: usize = 3;
 /// From this length, one wrong letter is more likely a slip than an invented word.
 const MIN_SUBSTITUTION_LENGTH: usize = 7;
 /// From this length, so is a letter from the next key.
@@ -19,7 +22,20 @@ const MIN_STRAY_KEY_LENGTH: usize = 5;
 const MAX_RESPELLING_DISTANCE: usize = 4;
 const MAX_LENGTH_DIFFERENCE: usize = 3;
 /// Letters that only one of two words has.
-const MAX_DIFFERENT_LETTER_COUNT: u32 = 4;
+const MAX_DIFFERENT_LETTER_COUNT: u32 = 2;
+/// The same for their pronunciations, in which the vowels may differ.
+const MAX_DIFFERENT_SOUND_COUNT: u32 = 3;
+
+static TARGETS_BY_INITIAL_SOUND: LazyLock<HashMap<u8, Vec<Spelling>>> = LazyLock::new(|| {
+    let mut targets: HashMap<u8, Vec<Spelling>> = HashMap::new();
+    for word in &LEXICON.spelling_targets {
+        targets
+            .entry(get_initial_sound(word))
+            .or_default()
+            .push(Spelling::new(word));
+    }
+    targets
+});
 
 /// The part of speech that the preceding words call for.
 #[derive(Clone, Copy, PartialEq)]
@@ -31,68 +47,95 @@ pub enum ExpectedWord {
     Verb,
 }
 
+/// A word with what the comparison of spellings needs.
+struct Spelling<'a> {
+    word: &'a str,
+    pronunciation: Pronunciation,
+    letter_set: u32,
+    sound_set: u32,
+}
+
+impl<'a> Spelling<'a> {
+    fn new(word: &'a str) -> Self {
+        let pronunciation = Pronunciation::new(word);
+        Self {
+            word,
+            letter_set: get_letter_set(word),
+            sound_set: get_letter_set(&pronunciation.spelling),
+            pronunciation,
+        }
+    }
+
+    /// A cheap test that spares most edit-distance computations.
+    fn may_resemble(&self, other: &Self) -> bool {
+        self.word.len().abs_diff(other.word.len()) <= MAX_LENGTH_DIFFERENCE
+            && ((self.letter_set ^ other.letter_set).count_ones() <= MAX_DIFFERENT_LETTER_COUNT
+                || (self.sound_set ^ other.sound_set).count_ones() <= MAX_DIFFERENT_SOUND_COUNT)
+    }
+}
+
 /// The curated word that the unknown lower-case `word` most likely stands for.
 pub fn find_correction(word: &str, expected: ExpectedWord) -> Option<&'static str> {
     if word.len() < MIN_CORRECTED_LENGTH || !word.chars().all(|c| c.is_ascii_lowercase()) {
         return None;
     }
-    let typed = Pronunciation::new(word);
-    let letter_set = get_letter_set(&typed.spelling);
-    let rank_candidate = |candidate: &'static String| {
-        let distance = osa_distance(word, candidate);
-        if distance > MAX_RESPELLING_DISTANCE {
-            return None;
-        }
-        let own = Pronunciation::new(candidate);
-        let is_homophone = own.spelling == typed.spelling;
-        let is_same_sound = is_homophone
-            || (typed.resembles(&own, distance)
-                && (get_letter_set(&own.spelling) ^ letter_set).count_ones()
-                    <= MAX_DIFFERENT_LETTER_COUNT);
-        let is_slip = distance == 1 && is_typing_slip(word, candidate);
-        let is_doubling = is_same_but_for_doubling(word, candidate);
-        if !(is_same_sound || is_slip || is_doubling) {
-            return None;
-        }
-        let is_noun = LEXICON.nouns.find(candidate).is_some();
-        let is_unexpected = match expected {
-            ExpectedWord::Any => false,
-            ExpectedWord::Noun => {
-                !LEXICON.get_parts_of_speech(candidate).is_noun
-                    && !LEXICON.is_in_set("@adjective", candidate)
-            }
-            ExpectedWord::Verb => !Token::new(candidate).has_any(&["@verb", "@function"]),
-        };
-        if is_unexpected
-            && !is_homophone
-            && !is_doubling
-            && (distance > 1 || expected == ExpectedWord::Noun)
-        {
-            return None;
-        }
-        let rank = (
-            !is_doubling,
-            is_unexpected,
-            !(is_homophone || (distance == 1 && is_transposition(word, candidate))),
-            !is_homophone,
-            distance > 1,
-            !is_transposition(word, candidate),
-            !is_same_sound,
-            distance,
-            expected == ExpectedWord::Noun && !is_noun,
-            // A letter is left out more often than it is replaced or added.
-            candidate.len() <= word.len(),
-            !is_noun,
-        );
-        Some((rank, candidate.as_str()))
-    };
-    let candidates = LEXICON.spelling_targets.iter();
+    let typed = Spelling::new(word);
+    let targets = TARGETS_BY_INITIAL_SOUND.get(&get_initial_sound(word))?;
+    let candidates = targets.iter().filter(|target| typed.may_resemble(target));
     candidates
-        .filter(|candidate| candidate.len().abs_diff(word.len()) <= MAX_LENGTH_DIFFERENCE)
-        .filter(|candidate| get_initial_sound(candidate) == get_initial_sound(word))
-        .filter_map(rank_candidate)
+        .filter_map(|target| Some((rank_correction(&typed, target, expected)?, target.word)))
         .min()
-        .map(|(_, candidate)| candidate)
+        .map(|(_, correction)| correction)
+}
+
+/// Lower is likelier. Nothing if `typed` is no misspelling of `target`.
+fn rank_correction(
+    typed: &Spelling,
+    target: &Spelling,
+    expected: ExpectedWord,
+) -> Option<impl Ord + use<>> {
+    let (word, candidate) = (typed.word, target.word);
+    let distance = osa_distance(word, candidate);
+    if !(1..=MAX_RESPELLING_DISTANCE).contains(&distance) {
+        return None;
+    }
+    let is_doubling = is_same_but_for_doubling(word, candidate);
+    let is_homophone = typed.pronunciation.spelling == target.pronunciation.spelling;
+    let is_same_sound = is_homophone
+        || typed
+            .pronunciation
+            .resembles(&target.pronunciation, distance);
+    let is_misspelling = match word.len() {
+        MIN_CORRECTED_LENGTH => is_doubling || candidate.strip_suffix('e') == Some(word),
+        _ => is_doubling || is_same_sound || (distance == 1 && is_typing_slip(word, candidate)),
+    };
+    if !is_misspelling {
+        return None;
+    }
+    let is_noun = LEXICON.nouns.find(candidate).is_some();
+    let is_adjective = LEXICON.is_in_set("@adjective", candidate);
+    let is_unexpected = match expected {
+        ExpectedWord::Any => false,
+        ExpectedWord::Noun => !is_adjective && !LEXICON.get_parts_of_speech(candidate).is_noun,
+        ExpectedWord::Verb => !Token::new(candidate).has_any(&["@verb", "@function"]),
+    };
+    let is_obvious =
+        is_homophone || is_doubling || (distance == 1 && expected != ExpectedWord::Noun);
+    let is_swap = is_transposition(word, candidate);
+    (!is_unexpected || is_obvious).then_some((
+        !is_doubling,
+        is_unexpected,
+        expected == ExpectedWord::Noun && !is_noun && !is_adjective,
+        !(is_homophone || (distance == 1 && is_swap)),
+        !is_homophone,
+        distance > 1,
+        !is_swap,
+        !is_same_sound,
+        distance,
+        // A letter is left out more often than it is replaced or added.
+        candidate.len() <= word.len(),
+        !is_noun,
+    ))
 }
 
 /// The curated word that sounds exactly like the real word `word`: "steals" for "steels".
@@ -116,7 +159,9 @@ pub fn split_joined_words(word: &str) -> Option<(&str, &str)> {
         .filter_map(|index| word.split_at_checked(index))
         .find(|(first, second)| {
             (is_joinable(first) && (is_curated(second) || is_joinable(second)))
-                || (is_curated(first) && is_joinable(second) && second.len() > 2)
+                || (is_curated(first)
+                    && is_joinable(second)
+                    && (second.len() > 2 || *second == "me"))
         })
 }
 

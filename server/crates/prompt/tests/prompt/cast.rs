@@ -1,5 +1,8 @@
 use crayonberry_prompt::{CastKind, ParsedPrompt, parse_prompt};
-use crayonberry_types::{AgeGroup, Feature, Figure, Outfit, Pronouns, StoryInput};
+use crayonberry_types::{
+    AgeGroup, CharacterKind, Feature, Figure, HairStyle, Outfit, Pronouns, SavedCharacter,
+    StoryInput,
+};
 
 use crate::support::{create_input, parse_text};
 
@@ -194,4 +197,38 @@ fn a_saved_character_has_the_features_of_its_note() {
     let mut input = create_input("Biscuit digs");
     input.characters[0].description = "a spotty dog who steals hats".to_owned();
     assert_eq!(parse_prompt(&input).cast[1].features, [Feature::Spots]);
+}
+
+fn parse_with_saved_person(name: &str, prompt: &str) -> ParsedPrompt {
+    let person = SavedCharacter {
+        id: "person".to_owned(),
+        name: name.to_owned(),
+        kind: CharacterKind::Person,
+        description: "her grandpa, with curly hair".to_owned(),
+    };
+    parse_prompt(&StoryInput {
+        characters: vec![person],
+        ..create_input(prompt)
+    })
+}
+
+#[test]
+fn a_saved_person_is_one_character_under_any_title() {
+    for (name, subject) in [
+        ("Grandpa Joe", "granpa joe"),
+        ("Grandpa Joe", "Grandad Joe"),
+        ("Joe", "Grandpa Joe"),
+        ("Grandpa", "Grandpa Joe"),
+    ] {
+        let parsed = parse_with_saved_person(name, &format!("{subject} bakes a cake"));
+        assert_eq!(list_references(&parsed), ["Mia", name], "{subject}");
+    }
+}
+
+#[test]
+fn a_saved_person_has_the_hair_of_the_note() {
+    let figure = &parse_with_saved_person("Joe", "Joe bakes a cake").cast[1].figure;
+    assert!(
+        matches!(figure, Figure::Person { appearance, .. } if appearance.hair_style == HairStyle::Curly)
+    );
 }

@@ -284,3 +284,45 @@ fn family_news_is_background() {
     let parsed = parse_text("we just got back from the seaside and she loves crabs");
     assert_eq!(parsed.clauses[0].kind, ClauseKind::Background);
 }
+
+#[test]
+fn an_emoji_with_a_needless_variation_selector_is_its_noun() {
+    assert_eq!(retell_prompt("Mia flies a 🪁\u{FE0F}"), ["Mia flew a kite"]);
+}
+
+#[test]
+fn an_echo_joins_the_previous_subject() {
+    for echo in ["and so does Mia", "and Mia does too", "and Mia too"] {
+        assert_eq!(
+            retell_prompt(&format!("Biscuit jumps in a puddle {echo}")),
+            ["Biscuit and Mia jumped in a puddle"],
+            "{echo}"
+        );
+    }
+}
+
+#[test]
+fn a_clause_with_a_double_meaning_is_dropped() {
+    for prompt in [
+        "the cat does Mia",
+        "the cat wants to do Mia",
+        "the pirate takes Mia",
+        "Mia sleeps with Daddy",
+    ] {
+        assert!(retell_prompt(prompt).is_empty(), "{prompt}");
+    }
+}
+
+#[test]
+fn taking_two_people_camping_is_one_clause() {
+    assert_eq!(
+        retell_prompt("Nana takes Mia and her brother Kenji camping"),
+        ["Nana took Mia and Kenji camping"]
+    );
+}
+
+#[test]
+fn hiding_when_there_is_thunder_is_a_fear() {
+    let parsed = parse_text("Biscuit hides under the bed when there's thunder");
+    assert_eq!(parsed.clauses[1].kind, ClauseKind::Fear);
+}

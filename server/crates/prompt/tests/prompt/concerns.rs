@@ -149,3 +149,9 @@ fn feeling_left_out_by_twins_is_about_a_new_baby() {
     let parsed = parse_text("twins arriving in June and Mia feels left out");
     assert_eq!(parsed.concern.unwrap().kind, ConcernKind::NewBaby);
 }
+
+#[test]
+fn a_concern_is_recognized_without_its_usual_words() {
+    let parsed = parse_text("Mia whispers and hangs back whenever other children come over");
+    assert_eq!(parsed.concern.unwrap().kind, ConcernKind::Shyness);
+}
