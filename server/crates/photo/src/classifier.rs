@@ -56,6 +56,10 @@ pub enum Trait {
     Patches,
     Bib,
     Hat,
+    #[expect(
+        dead_code,
+        reason = "this output takes tongues for balls, but holds its index"
+    )]
     Plaything,
     PickupTruck,
     FireEngine,

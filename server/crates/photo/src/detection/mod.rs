@@ -10,7 +10,7 @@ use std::cell::OnceCell;
 
 use self::faces::{LIKELY_FACE_SCORE, Verdict, judge_faces};
 use self::objects::MainObject;
-use self::pets::{PetCandidates, has_certain_pet};
+use self::pets::{PetCandidates, has_photographed_pet};
 use crate::detector::DetectedBoxes;
 use crate::drawing::{Sheet, detect_sheet};
 use crate::object::{Illustration, ObjectDetection};
@@ -43,7 +43,7 @@ pub fn detect_subject(photo: &Photo) -> Detection {
     let sheet = detect_sheet(photo).filter(|sheet| {
         let is_real =
             |face: &Face| face.score > CERTAIN_FACE_SCORE && !sheet.shows_paper(face.bounds);
-        !has_certain_pet(&boxes) && !faces.iter().any(is_real)
+        !has_photographed_pet(&boxes) && !faces.iter().any(is_real)
     });
     let sheet = match sheet {
         Some(sheet) if sheet.is_line_drawing => return Detection::Drawing(sheet),
@@ -72,7 +72,10 @@ pub fn detect_subject(photo: &Photo) -> Detection {
     }
     let object = OnceCell::new();
     let find_object = || MainObject::new(photo, &boxes);
-    if (pets.has_indisputable_pet() || !object.get_or_init(find_object).is_likely_plush_toy())
+    let is_overruled = |object: &MainObject| {
+        object.is_likely_plush_toy() || !pets.has_clear_pet() && object.may_be_person()
+    };
+    if (pets.has_indisputable_pet() || !is_overruled(object.get_or_init(find_object)))
         && let Some(pets) = pets.sight_live_pets(photo)
     {
         return Detection::Pets(pets);

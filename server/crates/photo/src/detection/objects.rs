@@ -27,16 +27,19 @@ const UNDETECTED_PET_FACTOR: f32 = 0.6;
 const RARE_KIND_FACTOR: f32 = 0.7;
 /// An object is traced unless the kinds with artwork have this probability together.
 const MINIMUM_KNOWN_PROBABILITY: f32 = 0.62;
-/// One of them must also have this probability, or the lower one when a box has the score.
-const MINIMUM_KIND_PROBABILITY: f32 = 0.38;
+/// One of them must also have this probability when a box has `CLEAR_BOX_SCORE`.
 const BOXED_KIND_PROBABILITY: f32 = 0.13;
 const CLEAR_BOX_SCORE: f32 = 0.25;
+/// Without such a box it needs these, in all crops together and in the whole photo alone. A
+/// tower or a rock can look like an animal up close.
+const UNBOXED_KIND_PROBABILITY: f32 = 0.5;
+const UNBOXED_PHOTO_PROBABILITY: f32 = 0.32;
 /// A box of a person with this score halves the probability that a photo needs to be searched for one.
 const PERSON_BOX_SCORE: f32 = 0.45;
 const PERSON_PROBABILITY: f32 = 0.44;
 /// From this probability of one kind, an object outweighs a doubtful face.
 const CERTAIN_PROBABILITY: f32 = 0.6;
-/// From this probability, a plush toy outweighs a doubtful pet.
+/// From this probability, a plush toy needs no box, and outweighs a doubtful pet.
 const LIKELY_PLUSH_PROBABILITY: f32 = 0.36;
 /// A toy that the parent names is a plush one from this probability of any furry kind.
 const FURRY_TOY_PROBABILITY: f32 = 0.4;
@@ -49,7 +52,8 @@ pub struct MainObject {
     bounds: Rect,
     /// The mean of up to four crops: the photo, its middle, the object network's and the detector's.
     classification: Classification,
-    are_several: bool,
+    /// The whole photo alone.
+    photo_view: Classification,
     has_object_box: bool,
     has_person_box: bool,
 }
@@ -67,9 +71,8 @@ impl MainObject {
         let side = photo.get_bounds().size().min_side();
         let middle = Rect::from_center_size(photo.get_bounds().center(), (side, side));
         let masked_bounds = (detection.as_ref()).map(ObjectDetection::get_tight_bounds);
-        let mut classification = Classification::new(photo, photo.get_bounds());
-        let are_several =
-            classification.get_trait_probability(Trait::Several) > SEVERAL_PROBABILITY;
+        let photo_view = Classification::new(photo, photo.get_bounds());
+        let mut classification = photo_view.clone();
         let crops = [Some(middle), masked_bounds, detected_bounds];
         for (index, bounds) in crops.into_iter().flatten().enumerate() {
             let weight = 1.0 / (index + 2) as f32;
@@ -79,7 +82,7 @@ impl MainObject {
             detection,
             bounds: (masked_bounds.or(detected_bounds)).unwrap_or(photo.get_bounds()),
             classification,
-            are_several,
+            photo_view,
             has_object_box: find_large_box(&OBJECT_CLASSES, CLEAR_BOX_SCORE).is_some(),
             has_person_box: find_large_box(&[BoxClass::Person], PERSON_BOX_SCORE).is_some(),
         }
@@ -104,14 +107,24 @@ impl MainObject {
         let unknown = (self.classification).compute_probability(&[Kind::Person, Kind::Other]);
         let kinds = PET_KINDS.into_iter().chain(list_template_kinds());
         select_best(kinds.map(|kind| (kind, self.compute_probability(kind))))
-            .filter(|&kind| {
-                let minimum_probability = match self.has_object_box {
-                    true => BOXED_KIND_PROBABILITY,
-                    false => MINIMUM_KIND_PROBABILITY,
-                };
-                self.compute_probability(kind) > minimum_probability
-            })
+            .filter(|&kind| self.is_believable(kind))
             .filter(|_| 1.0 - unknown > MINIMUM_KNOWN_PROBABILITY)
+    }
+
+    fn is_believable(&self, kind: Kind) -> bool {
+        let probability = self.compute_probability(kind);
+        match (self.has_object_box, kind) {
+            (true, _) => probability > BOXED_KIND_PROBABILITY,
+            (false, Kind::Plush) => probability > LIKELY_PLUSH_PROBABILITY,
+            (false, _) => {
+                probability > UNBOXED_KIND_PROBABILITY
+                    && self.photo_view.compute_probability(&[kind]) > UNBOXED_PHOTO_PROBABILITY
+            }
+        }
+    }
+
+    fn are_several(&self) -> bool {
+        self.photo_view.get_trait_probability(Trait::Several) > SEVERAL_PROBABILITY
     }
 
     pub fn is_likely_plush_toy(&self) -> bool {
@@ -148,14 +161,14 @@ impl MainObject {
     fn sight(&self, photo: &Photo, is_plush: bool) -> Detection {
         let region = Region::from_bounds(photo, self.bounds, is_plush);
         let mut animals = sight_animals(photo, &[region], &[]);
-        animals.is_heap = is_plush && self.are_several;
+        animals.is_heap = is_plush && self.are_several();
         Detection::Pets(animals)
     }
 
     fn illustrate(&self, kind: Kind) -> Detection {
         let points =
             (self.detection.as_ref()).map_or(Vec::new(), ObjectDetection::list_mask_points);
-        Illustration::new(kind, &self.classification, &points, self.are_several)
+        Illustration::new(kind, &self.classification, &points, self.are_several())
             .map_or(Detection::Scene, Detection::Illustration)
     }
 }

@@ -15,9 +15,9 @@ const PET_CLASSES: [BoxClass; 2] = [BoxClass::Cat, BoxClass::Dog];
 /// A box with a lower score is not worth classifying.
 const MINIMUM_BOX_SCORE: f32 = 0.14;
 const MAXIMUM_CANDIDATE_COUNT: usize = 3;
-/// No drawing of a child's has reached this score.
-const CERTAIN_BOX_SCORE: f32 = 0.55;
-/// No plush toy has reached this score.
+/// Children's drawings stay below this score.
+const PHOTOGRAPHED_PET_SCORE: f32 = 0.55;
+/// Plush toys stay below this score.
 const INDISPUTABLE_BOX_SCORE: f32 = 0.7;
 /// A box below this share of the photo's area is part of a scene.
 const MINIMUM_AREA_SHARE: f64 = 0.015;
@@ -29,10 +29,11 @@ const MINIMUM_RELATIVE_AREA: f64 = 0.25;
 const DETECTOR_WEIGHT: f32 = 2.1;
 const CLASSIFIER_WEIGHT: f32 = 0.45;
 const PET_BIAS: f32 = 0.3;
-/// A pet that is added to people or to another pet needs these log odds.
-const COMPANION_LOG_ODDS: f32 = 0.4;
-/// A plush toy beside people needs this probability.
+/// A pet needs these log odds to join people or another pet, or to overrule a sign of a person.
+const CLEAR_LOG_ODDS: f32 = 1.0;
+/// A plush toy beside people needs this probability and this score. Bright clothes come close.
 const COMPANION_PLUSH_PROBABILITY: f32 = 0.85;
+const COMPANION_PLUSH_SCORE: f32 = 0.22;
 /// A companion's box is at least this many times as long as the largest face.
 const MINIMUM_COMPANION_SIZE: f64 = 1.0;
 /// People whose faces are below this share of a pet's length are bystanders.
@@ -48,8 +49,10 @@ struct Candidate {
 /// The boxes that may hold a pet, best first.
 pub struct PetCandidates(Vec<Candidate>);
 
-pub fn has_certain_pet(boxes: &DetectedBoxes) -> bool {
-    !boxes.select(&PET_CLASSES, CERTAIN_BOX_SCORE).is_empty()
+pub fn has_photographed_pet(boxes: &DetectedBoxes) -> bool {
+    !boxes
+        .select(&PET_CLASSES, PHOTOGRAPHED_PET_SCORE)
+        .is_empty()
 }
 
 fn weigh_pet_evidence(box_score: f32, pet_probability: f32) -> f32 {
@@ -98,15 +101,19 @@ impl PetCandidates {
 
     /// Returns whether the face detector found `face` on a pet.
     pub fn explains_face(&self, photo: &Photo, face: &Face) -> bool {
-        self.list_live_pets(0.0)
+        self.list_live_pets(CLEAR_LOG_ODDS)
             .any(|pet| measure_overlap(pet.found.bounds, face.bounds) > OWN_FACE_OVERLAP)
             && judge_face(photo, face) != Verdict::Confirmed
     }
 
     /// Returns whether the people with `faces` are far behind a pet.
     pub fn dominates_faces(&self, faces: &[Face]) -> bool {
-        self.list_live_pets(COMPANION_LOG_ODDS)
+        self.list_live_pets(CLEAR_LOG_ODDS)
             .any(|pet| measure_largest_face(faces) < pet.get_length() * BYSTANDER_FACE_SHARE)
+    }
+
+    pub fn has_clear_pet(&self) -> bool {
+        self.list_live_pets(CLEAR_LOG_ODDS).next().is_some()
     }
 
     /// Returns whether the detector is sure of a pet. It takes some teddy bears for dogs.
@@ -117,7 +124,7 @@ impl PetCandidates {
     pub fn sight_live_pets(&self, photo: &Photo) -> Option<PetDetection> {
         let mut pets = self.list_live_pets(0.0);
         let best = pets.next()?;
-        let others = pets.filter(|pet| pet.compute_pet_log_odds() > COMPANION_LOG_ODDS);
+        let others = pets.filter(|pet| pet.compute_pet_log_odds() > CLEAR_LOG_ODDS);
         let pets: Vec<&Candidate> = std::iter::once(best).chain(others).collect();
         let largest_area = (pets.iter().map(|pet| pet.found.bounds.area())).fold(0.0, f64::max);
         let regions = (pets.into_iter())
@@ -143,9 +150,10 @@ impl PetCandidates {
         let regions: Vec<Region> = (self.0.iter())
             .filter(|candidate| candidate.get_length() > minimum_length)
             .filter_map(|candidate| {
-                let is_live = candidate.compute_pet_log_odds() > COMPANION_LOG_ODDS;
+                let is_live = candidate.compute_pet_log_odds() > CLEAR_LOG_ODDS;
                 let is_plush = candidate.classification.compute_probability(&[Kind::Plush])
-                    > COMPANION_PLUSH_PROBABILITY;
+                    > COMPANION_PLUSH_PROBABILITY
+                    && candidate.found.get_score(&PET_CLASSES) > COMPANION_PLUSH_SCORE;
                 (is_live || is_plush).then(|| candidate.to_region(!is_live))
             })
             .collect();

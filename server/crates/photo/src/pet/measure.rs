@@ -30,7 +30,6 @@ const COLLAR_PROBABILITY: f32 = 0.4;
 const CLOSED_EYES_PROBABILITY: f32 = 0.45;
 /// An invented hat needs explaining, and a missed one does not.
 const HAT_PROBABILITY: f32 = 0.4;
-const PLAYTHING_PROBABILITY: f32 = 0.8;
 /// A dog with one of these muzzles has fur where others have brows and a blaze.
 const BEARDED_MUZZLES: [&str; 2] = ["muzzle.bearded", "muzzle.button"];
 
@@ -77,7 +76,7 @@ fn measure_pet(photo: &Photo, sighting: &Sighting, extent: BodyExtent) -> Appear
     let traits = ColorTraits::new(photo, sighting, landmarks);
     let mut tags = list_pattern_tags(species, &traits, coat.tones, face);
     let plaything = (species == Species::Dog)
-        .then(|| name_plaything(photo, sighting))
+        .then(|| find_plaything(photo, head))
         .flatten();
     let gaze = measure_gaze(head, species, view.get_trait_probability(Trait::Profile));
     let mut pose = select_pose(
@@ -107,11 +106,6 @@ fn measure_pet(photo: &Photo, sighting: &Sighting, extent: BodyExtent) -> Appear
         },
         tags,
     }
-}
-
-fn name_plaything(photo: &Photo, sighting: &Sighting) -> Option<&'static str> {
-    let probability = (sighting.combined_view).get_trait_probability(Trait::Plaything);
-    find_plaything(photo, &sighting.head).or((probability > PLAYTHING_PROBABILITY).then_some("toy"))
 }
 
 /// Returns the artwork tags that do not describe markings.

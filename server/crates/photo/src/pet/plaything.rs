@@ -15,7 +15,7 @@ const MINIMUM_LIGHTNESS: f32 = 42.0;
 const MINIMUM_CHROMA: f32 = 36.0;
 /// The hues, in degrees, of a tongue, of red fur and of grass, each with the chroma that it reaches.
 const NATURAL_COLORS: [(Range<f32>, f32); 3] = [
-    (-20.0..32.0, 50.0),
+    (-35.0..32.0, 56.0),
     (52.0..85.0, 66.0),
     (112.0..145.0, 66.0),
 ];
