@@ -122,7 +122,7 @@ impl Entity {
         entity.role.clone_from(&member.role);
         entity.pronouns = member.pronouns.filter(|_| !member.is_plural());
         entity.actor = Some(Actor {
-            figure: select_figure(member),
+            figure: select_figure(member, cast),
             outfit: member.outfit.unwrap_or_default(),
             character_id: member.character_id.clone(),
             features: member.features.clone(),
@@ -202,14 +202,18 @@ impl Entity {
     }
 }
 
-/// A person of unknown gender gets a hair style that suggests none.
-fn select_figure(member: &CastMember) -> Figure {
+const NEUTRAL_HAIR_STYLES: [HairStyle; 3] = [HairStyle::Short, HairStyle::Curly, HairStyle::Bob];
+
+/// A person of unknown gender gets a hair style that suggests none. It depends on the member's
+/// index in `cast`, so that siblings look different.
+fn select_figure(member: &CastMember, cast: &[CastMember]) -> Figure {
     let mut figure = member.figure.clone();
     if let Figure::Person { appearance, .. } = &mut figure
         && member.pronouns.is_none()
         && !member.is_child
     {
-        appearance.hair_style = HairStyle::Curly;
+        let cast_index = cast.iter().position(|other| other == member).unwrap_or(0);
+        appearance.hair_style = NEUTRAL_HAIR_STYLES[cast_index % NEUTRAL_HAIR_STYLES.len()];
     }
     figure
 }

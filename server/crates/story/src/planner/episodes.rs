@@ -70,14 +70,18 @@ impl<'a> Planner<'a> {
         let mut bindings = self.create_bindings();
         let mut progress = self.start_progress(storyline, &mut bindings);
         let book_slots = bindings.take_slots();
-        let setup_slots = progress.place.clone();
+        let first_place = progress.place.clone();
         let mut episode_slots = Vec::new();
         for position in 0..storyline.episodes.len() {
             self.bind_episode(storyline, position, &mut progress, &mut bindings);
             episode_slots.push(bindings.take_slots());
         }
-        bindings.add_slots(&book_slots);
         let main_slots = &episode_slots[storyline.main_position];
+        // The setup happens in the first place, and can name the things of the main episode.
+        bindings.add_slots(&first_place);
+        bindings.add_missing_slots(main_slots);
+        let setup_slots = bindings.take_slots();
+        bindings.add_slots(&book_slots);
         let main_bindings = bindings.with_slots(main_slots);
         let is_bound = |slot: &String| main_bindings.is_bound(slot);
         if !requires.iter().all(is_bound) || forbids.iter().any(is_bound) {

@@ -20,7 +20,12 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
         let member = &prompt.cast[*cast_index];
         member.name.is_some() || member.owner_index.is_some() || member.relation.is_some()
     };
-    let is_hero_involved = list_clauses().any(|clause| clause.cast_indexes.contains(&0));
+    // "Mia's wagon breaks" happens to Mia.
+    let is_about_hero_thing = |clause: &Clause| {
+        clause.list_subject_indexes().is_empty() && clause.subject.contains(&Segment::Possessive(0))
+    };
+    let is_hero_involved = list_clauses()
+        .any(|clause| clause.cast_indexes.contains(&0) || is_about_hero_thing(clause));
     let mut party = if is_hero_involved {
         vec![0]
     } else {
