@@ -1,7 +1,7 @@
 //! Prints how prompts are understood: the argument, or else each line of standard input.
 //!
-//! The child is Mia. `Leo:he | PROMPT` names another child, and `pet:Rex:a big dog | PROMPT` makes a
-//! saved character the hero.
+//! The child is Mia. `Leo:he | PROMPT` names another child, and `pet:Rex:a big dog | PROMPT`
+//! makes a saved character the hero.
 
 use std::io::stdin;
 

@@ -41,15 +41,6 @@ pub struct ParsedPrompt {
 }
 
 impl ParsedPrompt {
-    /// The parent asked for "nothing babyish", in these or other words.
-    pub fn is_mature(&self) -> bool {
-        let mut terms = self
-            .exclusions
-            .iter()
-            .flat_map(|exclusion| &exclusion.terms);
-        terms.any(|term| term == "babyish")
-    }
-
     pub fn get_status(&self) -> PromptStatus {
         match self.rejection {
             None => PromptStatus::Accepted,

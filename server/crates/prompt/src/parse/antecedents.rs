@@ -81,7 +81,9 @@ impl Discourse<'_> {
                     // The sun is scenery more often than a thing that is handled.
                     _ => KIND_BONUS - i32::from(self.parsed.objects[index].is_unique),
                 },
-                Referent::Setting(_) if occurrence.role == GrammaticalRole::Object => 0,
+                Referent::Setting(_) if occurrence.role == GrammaticalRole::Object => {
+                    1 - KIND_BONUS
+                }
                 Referent::Incidental(_) if occurrence.role != GrammaticalRole::Other => 0,
                 Referent::Setting(_) | Referent::Incidental(_) => -KIND_BONUS,
             };

@@ -1,4 +1,4 @@
-//! Recognizes a concern in wording that no pattern has: "she runs off when she sees the toothbrush".
+//! Recognizes a concern in wording that no pattern has: "she hides from the toothbrush".
 //! There is one logistic regression for each concern, over word stems and word sets.
 
 use std::sync::LazyLock;

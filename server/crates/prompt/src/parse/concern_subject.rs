@@ -1,8 +1,9 @@
 //! Tells a child's real concern from a plot with the same words.
 
-use crayonberry_types::{AgeGroup, Figure};
-
-use super::concern::{ConcernCue, ConcernSubject};
+use super::{
+    concern::{ConcernCue, ConcernSubject},
+    description::is_grown_up,
+};
 use crate::{CastKind, CastMember, Clause, ClauseKind, ConcernKind, ParsedPrompt, Tense};
 
 /// "Ines is scared of the dark" is a concern. "A ghost who is scared of the dark", "Granny gets new
@@ -28,12 +29,14 @@ pub fn is_real_concern(cue: &ConcernCue, parsed: &ParsedPrompt) -> bool {
     match subject.kind {
         _ if is_fictional(subject) => false,
         CastKind::Person if is_grown_up(subject) => {
+            // "Dad takes Mia to the dentist for the first time".
             let mut participants = clause.iter().flat_map(|clause| &clause.cast_indexes);
-            participants.any(|index| parsed.cast[*index].is_child) && cue.has_worry
-                || is_expected(subject, cue)
-                || rule.subject == ConcernSubject::Person
-                || (rule.subject == ConcernSubject::Household
-                    && has_lemma(subject, &["mother", "father", "parent"]))
+            let is_with_child = participants.any(|index| parsed.cast[*index].is_child);
+            let is_allowed = match rule.subject {
+                ConcernSubject::Household => has_lemma(subject, &["mother", "father", "parent"]),
+                other => other == ConcernSubject::Person,
+            };
+            is_allowed || is_expected(subject, cue) || (is_with_child && cue.has_worry)
         }
         CastKind::Person => cue.has_worry || !has_fantasy,
         _ => cue.has_worry && cue.is_direct,
@@ -105,14 +108,4 @@ fn is_expected(member: &CastMember, cue: &ConcernCue) -> bool {
 fn has_lemma(member: &CastMember, lemmas: &[impl AsRef<str>]) -> bool {
     let species = member.species.as_ref();
     species.is_some_and(|noun| lemmas.iter().any(|lemma| lemma.as_ref() == noun.lemma))
-}
-
-fn is_grown_up(member: &CastMember) -> bool {
-    matches!(
-        member.figure,
-        Figure::Person {
-            age_group: AgeGroup::Adult | AgeGroup::Senior,
-            ..
-        }
-    )
 }

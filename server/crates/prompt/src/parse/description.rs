@@ -154,3 +154,13 @@ pub fn create_person_figure(age_group: AgeGroup, pronouns: Option<Pronouns>) -> 
         appearance,
     }
 }
+
+pub fn is_grown_up(member: &CastMember) -> bool {
+    matches!(
+        member.figure,
+        Figure::Person {
+            age_group: AgeGroup::Adult | AgeGroup::Senior,
+            ..
+        }
+    )
+}

@@ -36,24 +36,14 @@ pub fn create_exclusion(word: &str, remaining_tokens: &[Token]) -> Exclusion {
         let names = [Some(&entry.noun.lemma), entry.hypernym.as_ref()];
         let is_kind =
             (names.into_iter().flatten()).any(|name| terms.contains(&name.to_lowercase()));
-        let is_animal = noun.lemma == "animal" && entry.noun.class == NounClass::Animal;
+        let is_animal = noun.lemma == "animal"
+            && entry.noun.class == NounClass::Animal
+            && !LEXICON.is_in_set("@verb", &entry.noun.singular);
         let singular = entry.noun.singular.to_lowercase();
         own_terms.contains(&singular) || ((is_kind || is_animal) && !is_requested(&singular))
     };
     let entries: Vec<&NounEntry> = LEXICON.nouns.list_entries().filter(is_member).collect();
-    // Without its look-alikes, "no wasps" could still show a bee. Their own word asks for them.
-    let pictures = entries
-        .iter()
-        .filter_map(|entry| entry.noun.asset_id.clone());
-    let is_requested_picture = |asset_id: &String| {
-        let mut nouns = remaining_tokens
-            .iter()
-            .filter_map(|token| LEXICON.nouns.find(&token.word));
-        nouns.any(|entry| {
-            entry.noun.asset_id.as_ref() == Some(asset_id) && !terms.contains(&entry.noun.singular)
-        })
-    };
-    let asset_ids: BTreeSet<String> = pictures.filter(|id| !is_requested_picture(id)).collect();
+    let asset_ids = list_pictures(&entries, remaining_tokens);
 
     let derived_terms: Vec<String> = (terms.iter().flat_map(|term| list_verb_forms(term)))
         .chain(list_derived_words(&noun.singular.to_lowercase()))
@@ -68,8 +58,26 @@ pub fn create_exclusion(word: &str, remaining_tokens: &[Token]) -> Exclusion {
     Exclusion {
         word: word.to_owned(),
         terms: terms.into_iter().collect(),
-        asset_ids: asset_ids.into_iter().collect(),
+        asset_ids,
     }
+}
+
+/// The assets that draw `entries`, except those that a requested noun needs too.
+fn list_pictures(entries: &[&NounEntry], remaining_tokens: &[Token]) -> Vec<String> {
+    let requested_ids: BTreeSet<&String> = remaining_tokens
+        .iter()
+        .filter_map(|token| LEXICON.nouns.find(&token.word))
+        .filter(|requested| !entries.contains(requested))
+        .filter_map(|requested| requested.noun.asset_id.as_ref())
+        .collect();
+    let excluded_ids: BTreeSet<&String> = entries
+        .iter()
+        .filter_map(|entry| entry.noun.asset_id.as_ref())
+        .collect();
+    excluded_ids
+        .difference(&requested_ids)
+        .map(|id| (*id).clone())
+        .collect()
 }
 
 /// "rained" for "rain", but not "bore" for "bear".

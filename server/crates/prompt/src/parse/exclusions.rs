@@ -2,6 +2,7 @@
 
 use std::sync::LazyLock;
 
+use crayonberry_types::Figure;
 use serde::Deserialize;
 
 use super::{
@@ -41,8 +42,17 @@ pub fn extract_exclusions(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
         index += 1;
     }
     words.dedup();
-    let exclusions = words.iter().map(|word| create_exclusion(word, tokens));
-    parsed.exclusions.extend(exclusions);
+    // The hero is asked for, whatever its species.
+    let hero = &parsed.cast[0];
+    let species = hero.species.iter().map(|noun| Token::new(&noun.singular));
+    let requested_tokens: Vec<Token> = tokens.iter().cloned().chain(species).collect();
+    for word in words {
+        let mut exclusion = create_exclusion(&word, &requested_tokens);
+        if let Figure::Asset { id } = &hero.figure {
+            exclusion.asset_ids.retain(|own| own != id);
+        }
+        parsed.exclusions.push(exclusion);
+    }
 }
 
 struct ExclusionMatch {
@@ -109,20 +119,14 @@ fn measure_reason(tokens: &[Token]) -> usize {
         |token: &&Token| token.has_any(&[",", ".", "(", "please", "because", "as", "since"]);
     let start = tokens.iter().take_while(is_lead_in).count();
     let remark = &tokens[start..start + measure_remark(&tokens[start..])];
+    let has_any = |words: &[Token], labels: &[&str]| words.iter().any(|word| word.has_any(labels));
     let is_reason = match remark {
-        _ if start == 1 && tokens[0].has("(") => {
-            !remark.iter().any(|token| token.has_any(&["no", "or"]))
-        }
+        _ if start == 1 && tokens[0].has("(") => !has_any(remark, &["no", "or"]),
+        // "it upsets Mia".
         [_, verb, person] if verb.has("@reason-word") && person.has("@name") => true,
         [subject, rest @ ..] if subject.has_any(&["@pronoun", "@name"]) => {
-            let is_explanation = tokens[..start]
-                .iter()
-                .any(|token| token.has_any(&["because", "as", "since"]));
-            is_explanation
-                || !names_subject_matter(rest)
-                    && remark
-                        .iter()
-                        .any(|token| token.has_any(&["@reason-word", "we", "i"]))
+            has_any(&tokens[..start], &["because", "as", "since"])
+                || (!names_subject_matter(rest) && has_any(remark, &["@reason-word", "we", "i"]))
         }
         _ => false,
     };

@@ -2,7 +2,7 @@
 
 use crate::{
     lexicon::{LEXICON, VerbForm},
-    text::{Token, capitalize_word, spelling},
+    text::{Token, capitalize_word, join_tokens, spelling},
 };
 
 const MAX_NAME_LENGTH: usize = 3;
@@ -14,7 +14,10 @@ pub fn mark_introduced_names(tokens: &mut [Token]) {
         let is_introduced =
             previous.has_any(&["@relative", "@naming", "@offspring", "@abbreviation"])
                 || (previous.has("@animal") && !previous.has("@plural"));
-        let has_age = matches!(&tokens[index + 1..], [mark, age, ..] if mark.has_any(&["(", "is"]) && age.has("@number"));
+        let has_age = match &tokens[index + 1..] {
+            [mark, age, ..] => mark.has_any(&["(", "is"]) && age.has("@number"),
+            _ => false,
+        };
         if (is_introduced || has_age)
             && token.has_any(&["@franchise", "elsa"])
             && !token.has("@brand")
@@ -45,34 +48,13 @@ pub fn mark_names(tokens: Vec<Token>) -> Vec<Token> {
     let mut marked_tokens: Vec<Token> = Vec::new();
     let mut index = 0;
     while index < tokens.len() {
-        // "granpa joe" has become "grandpa" and the saved "Grandpa Joe".
-        let has_own_title = |name: &Token| {
-            name.has("@name")
-                && name
-                    .word
-                    .split_once(' ')
-                    .is_some_and(|(title, _)| LEXICON.is_in_set("@title", title))
-        };
-        if tokens[index].has_any(&["@address", "@title"])
-            && !tokens[index].has("@person")
-            && tokens.get(index + 1).is_some_and(has_own_title)
-            && !marked_tokens
-                .last()
-                .is_some_and(|previous| previous.has("@possessive"))
-        {
+        if is_repeated_title(&tokens, index) {
             index += 1;
             continue;
         }
-        // "Father's Day".
-        if let [owner, mark, noun, ..] = &tokens[index..]
-            && mark.word == "'s"
-            && LEXICON
-                .nouns
-                .find(&format!("{}'s {}", owner.word, noun.word))
-                .is_some_and(|entry| entry.noun.is_proper)
-        {
-            marked_tokens.extend([owner, mark, noun].map(Token::clone));
-            index += 3;
+        if let Some(words) = find_possessive_holiday(&tokens[index..]) {
+            marked_tokens.extend_from_slice(words);
+            index += words.len();
             continue;
         }
         let follows_motion =
@@ -100,6 +82,28 @@ pub fn mark_names(tokens: Vec<Token>) -> Vec<Token> {
     }
     marked_tokens.retain(|token| token.word != "\"");
     marked_tokens
+}
+
+/// "granpa joe" has become "grandpa" and the saved "Grandpa Joe".
+fn is_repeated_title(tokens: &[Token], index: usize) -> bool {
+    let [title, name, ..] = &tokens[index..] else {
+        return false;
+    };
+    let own_title = name.word.split_once(' ').map(|(first_word, _)| first_word);
+    title.has_any(&["@address", "@title"])
+        && !title.has("@person")
+        && name.has("@name")
+        && own_title.is_some_and(|word| LEXICON.is_in_set("@title", word))
+        && !tokens[..index]
+            .last()
+            .is_some_and(|previous| previous.has("@possessive"))
+}
+
+/// The tokens of "Father's Day", if `tokens` starts with such a noun.
+fn find_possessive_holiday(tokens: &[Token]) -> Option<&[Token]> {
+    let words = tokens.get(..3).filter(|words| words[1].word == "'s")?;
+    let entry = LEXICON.nouns.find(&join_tokens(words))?;
+    entry.noun.is_proper.then_some(words)
 }
 
 fn format_name_word(token: &Token) -> String {
@@ -219,7 +223,11 @@ impl NameContext<'_> {
         let precedes_companion =
             self.tokens.get(1).is_some_and(|next| next.has("@emoji")) && !token.has("@noun");
         // "Bear and Fox go fishing".
-        let is_paired = matches!(&self.tokens[1..], [and, other, ..] if and.has("and") && other.has("@noun") && self.has_capital(other));
+        let is_paired = self.precedes(&["and"])
+            && self
+                .tokens
+                .get(2)
+                .is_some_and(|other| other.has("@noun") && self.has_capital(other));
         self.has_capital(token)
             && (self.precedes_predicate() || precedes_companion)
             && (self.is_bare_count_noun() || (is_paired && !token.has_any(&["@plural", "@person"])))

@@ -16,7 +16,10 @@ pub fn split_possessive(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
     let follows_determiner = follows(&["@article", "@possessive"]);
     let is_name = owner.has("@given-name") && !token.has_any(&["@given-name", "@noun"]);
     // In "gives the dogs bones" the dogs own nothing.
-    let is_recipient = matches!(preceding, [.., verb, _] if verb.has("@ditransitive") && !verb.has_any(&["find", "get", "paint"]));
+    let is_recipient = preceding
+        .iter()
+        .nth_back(1)
+        .is_some_and(|verb| verb.has("@ditransitive") && !verb.has_any(&["find", "get", "paint"]));
     // "a dragons" cannot be a plural.
     let needs_owner = follows(&["a", "an"]) || (next.has("@noun") && !next.has("@bare-noun"));
     let is_owning_noun = owner.has("@animate")

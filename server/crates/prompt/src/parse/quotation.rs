@@ -85,7 +85,7 @@ impl Discourse<'_> {
 /// The noun of a phrase without a determiner: "goes to the zoo", "finds a map", "travels by bus".
 fn supply_article(noun: &Noun, position: Position) -> String {
     let governor = position.get_governor();
-    let is_bare_idiom = matches!(governor, Some("by" | "move"))
+    let is_bare_idiom = matches!(governor, Some("by" | "move" | "change"))
         || LEXICON.is_in_set("@bare-noun", &noun.singular)
         || (governor == Some("of") && !noun.is_unique)
         || (matches!(governor, Some("become" | "be" | "for"))

@@ -1,7 +1,10 @@
 //! Decides whether a noun phrase is a character, a thing, or only words.
 
+use crayonberry_types::{AgeGroup, Pronouns};
+
 use super::{
     cast::create_noun,
+    description::is_grown_up,
     discourse::{Discourse, Mention, Position, Referent},
 };
 use crate::{
@@ -21,7 +24,10 @@ impl Discourse<'_> {
         let owner = phrase
             .owner
             .as_ref()
-            .map(|owner| self.resolve_phrase(owner, Position::Owner));
+            .map(|owner| match self.find_young_owner(phrase) {
+                Some(index) => self.create_mention(vec![Referent::Cast(index)]),
+                None => self.resolve_phrase(owner, Position::Owner),
+            });
         let owner_index = owner.as_ref().and_then(|owner| match owner.referents[..] {
             [Referent::Cast(index), ..] => Some(index),
             _ => None,
@@ -109,6 +115,26 @@ impl Discourse<'_> {
             is_plural,
             ..Mention::default()
         }
+    }
+
+    /// In "Nana takes Mia and her brother", the brother is the child's and not the grown-up's.
+    fn find_young_owner(&self, phrase: &NounPhrase) -> Option<usize> {
+        let pronouns = match phrase.get_owner_pronoun()? {
+            "his" => Pronouns::He,
+            "her" => Pronouns::She,
+            _ => return None,
+        };
+        let cast = &self.parsed.cast;
+        let (&Referent::Cast(index), [subject_index]) = (
+            self.clause_referents.last()?,
+            &self.subject.list_cast_indexes()[..],
+        ) else {
+            return None;
+        };
+        let is_young_relative = phrase.head.as_ref()?.age_group == Some(AgeGroup::Child);
+        let agrees = cast[index].pronouns.is_none_or(|own| own == pronouns);
+        (is_young_relative && cast[index].is_child && agrees && is_grown_up(&cast[*subject_index]))
+            .then_some(index)
     }
 
     /// Notes whether the noun can carry a story, and whether to ask the parent about it.

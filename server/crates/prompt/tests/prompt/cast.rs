@@ -232,3 +232,9 @@ fn a_saved_person_has_the_hair_of_the_note() {
         matches!(figure, Figure::Person { appearance, .. } if appearance.hair_style == HairStyle::Curly)
     );
 }
+
+#[test]
+fn a_brother_beside_the_child_is_not_the_grown_ups() {
+    let parsed = parse_text("Nana takes Mia and her brother to the zoo");
+    assert_eq!(list_references(&parsed)[2], "Mia's brother");
+}

@@ -1,4 +1,7 @@
-use crate::support::{list_topic_labels, parse_text};
+use crayonberry_prompt::parse_prompt;
+use crayonberry_types::StoryInput;
+
+use crate::support::{create_input, list_topic_labels, parse_text};
 
 fn list_exclusions(prompt: &str) -> Vec<String> {
     parse_text(prompt).to_review().exclusions
@@ -102,4 +105,13 @@ fn an_exclusion_covers_derived_words() {
 #[test]
 fn an_excluded_group_spares_a_requested_member() {
     assert!(!has_excluded_term("an owl, no birds", "owl"));
+}
+
+#[test]
+fn an_exclusion_never_removes_the_heros_picture() {
+    let parsed = parse_prompt(&StoryInput {
+        hero_character_id: Some("biscuit".to_owned()),
+        ..create_input("Biscuit goes to town, no animals")
+    });
+    assert!(!parsed.exclusions[0].asset_ids.contains(&"dog".to_owned()));
 }
