@@ -16,7 +16,7 @@ const GAP: f64 = 22.0;
 /// A patch this many radii or less below the spine becomes a saddle, which leaves no sliver above it.
 const SADDLE_DEPTH: f64 = 1.35;
 /// Such a patch has its center this many radii below the spine.
-const SADDLE_CENTER_DEPTH: f64 = 0.4;
+const SADDLE_CENTER_DEPTH: f64 = 0.25;
 /// So does a patch behind this position, where a lower one would cross the line of the haunch.
 const HAUNCH_POSITION: f64 = 0.35;
 const MAXIMUM_PATCH_COUNT: usize = 5;
