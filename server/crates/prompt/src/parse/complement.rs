@@ -239,8 +239,19 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
             true => self.discourse.inner_subject == self.discourse.subject.referents,
             false => !self.is_embedded,
         };
-        if !is_identity || !is_about_subject {
+        if !is_identity {
             return false;
+        }
+        if !is_about_subject {
+            let segments = self
+                .discourse
+                .quote_role(phrase)
+                .filter(|_| self.governor == "be");
+            let is_role = segments.is_some();
+            self.complement
+                .segments
+                .extend(segments.into_iter().flatten());
+            return is_role;
         }
         let Some(segments) = self.discourse.describe_subject(phrase, self.group) else {
             return false;

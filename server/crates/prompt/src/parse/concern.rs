@@ -16,7 +16,7 @@ use crate::{
 static RULES: LazyLock<ConcernRules> = LazyLock::new(|| data::read_toml("concerns.toml"));
 
 /// In log-odds: from this score, the classifier's concern counts without a pattern.
-const MIN_CLASSIFIER_SCORE: f32 = -0.3;
+const MIN_CLASSIFIER_SCORE: f32 = 0.7;
 /// The same, in a prompt that has a complaint or a feeling.
 const MIN_COMPLAINT_SCORE: f32 = -1.6;
 /// From this score, it also outranks the patterns of other concerns.

@@ -58,6 +58,24 @@ impl Discourse<'_> {
         Some(segments)
     }
 
+    /// The words for "the king" in "everyone thinks he is the king", who is no further character.
+    pub fn quote_role(&self, phrase: &NounPhrase) -> Option<Vec<Segment>> {
+        let head = phrase
+            .head
+            .as_ref()
+            .filter(|head| head.noun.class == NounClass::Person)?;
+        let is_role =
+            phrase.name.is_none() && phrase.owner.is_none() && !self.inner_subject.is_empty();
+        is_role.then(|| {
+            self.format_phrase(
+                phrase,
+                &create_noun(phrase, head),
+                None,
+                Position::After("be"),
+            )
+        })
+    }
+
     /// "her friend is a seahorse called Pickle" is one character, and leaves nothing to tell.
     fn name_subject(&mut self, phrase: &NounPhrase) -> Option<Vec<Segment>> {
         let [index] = self.subject.list_cast_indexes()[..] else {

@@ -27,6 +27,8 @@ impl Discourse<'_> {
         for parts in &statement.subjects {
             self.read_conjunct(parts, statement, &mut mentions);
         }
+        // "me and Mia make a kite" is the story, although the parent is in it.
+        self.mentions_parent &= mentions.len() == 1 || self.has_concern_cue;
         let follows_topic = self.clause_number > 0 && self.parsed.clauses.is_empty();
         self.mentions_parent |=
             (self.has_third_person_subject || follows_topic) && is_family_news(statement);

@@ -268,11 +268,15 @@ fn has_real_antecedent(preceding_parts: &[Part]) -> bool {
 
 /// In "cousins Milo, Juno and Tam", each name is a cousin.
 fn list_group_members(tree: &Tree) -> Vec<Part> {
-    let (names, description): (Vec<&Word>, Vec<&Word>) = tree
-        .list_words()
-        .into_iter()
-        .partition(|word| word.tag == Tag::Name);
-    let mut member = NounPhrase::from_words(&description);
+    // A name before the noun is its owner: "Mia's aunts Flo and Dot".
+    let words = tree.list_words();
+    let name_count = words
+        .iter()
+        .rev()
+        .take_while(|word| word.tag == Tag::Name)
+        .count();
+    let (description, names) = words.split_at(words.len() - name_count);
+    let mut member = NounPhrase::from_words(description);
     member.count = None;
     if let Some(head) = &mut member.head {
         head.noun.is_plural = false;
@@ -283,7 +287,7 @@ fn list_group_members(tree: &Tree) -> Vec<Part> {
             ..member.clone()
         }))
     };
-    names.into_iter().map(create_member).collect()
+    names.iter().copied().map(create_member).collect()
 }
 
 /// "Milo, Juno and Tam".

@@ -172,7 +172,7 @@ fn respell_word(word: &str) -> String {
 fn respell_ending(word: &str) -> String {
     const EQUIVALENT_ENDINGS: [(&[&str], &str); 4] = [
         (&["oise", "ous", "us", "is", "ise"], "us"),
-        (&["er", "or", "ar", "our"], "a"),
+        (&["er", "or", "ar", "our", "aur"], "a"),
         (&["le", "el", "ul", "al", "il", "ol"], "l"),
         (&["ie", "ey", "ee", "i"], "y"),
     ];

@@ -238,3 +238,15 @@ fn a_brother_beside_the_child_is_not_the_grown_ups() {
     let parsed = parse_text("Nana takes Mia and her brother to the zoo");
     assert_eq!(list_references(&parsed)[2], "Mia's brother");
 }
+
+#[test]
+fn the_owner_of_a_named_group_is_not_one_of_it() {
+    let parsed = parse_text("Mia's aunties Flo and Dot bake a cake");
+    assert_eq!(parsed.clauses[0].list_subject_indexes(), [1, 2]);
+}
+
+#[test]
+fn what_someone_is_thought_to_be_is_no_character() {
+    let parsed = parse_text("everybody thinks the frog is the king");
+    assert_eq!(list_references(&parsed), ["Mia", "the frog"]);
+}
