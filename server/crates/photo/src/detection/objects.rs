@@ -23,7 +23,7 @@ const MINIMUM_BOX_SCORE: f32 = 0.12;
 const MINIMUM_AREA_SHARE: f64 = 0.06;
 /// The detector has found no cat or dog, which scales the classifier's probability of one.
 const UNDETECTED_PET_FACTOR: f32 = 0.6;
-/// Families photograph these kinds less often than the horses and teddy bears that they resemble.
+/// Families photograph these kinds less often than the horses, dogs and toys that pass for them.
 const RARE_KIND_FACTOR: f32 = 0.7;
 /// An object is traced unless the kinds with artwork have this probability together.
 const MINIMUM_KNOWN_PROBABILITY: f32 = 0.62;
@@ -96,7 +96,7 @@ impl MainObject {
     fn compute_probability(&self, kind: Kind) -> f32 {
         let factor = match kind {
             Kind::Cat | Kind::Dog => UNDETECTED_PET_FACTOR,
-            Kind::Cow | Kind::Sheep | Kind::Bear => RARE_KIND_FACTOR,
+            Kind::Cow | Kind::Sheep | Kind::Bear | Kind::Giraffe => RARE_KIND_FACTOR,
             _ => 1.0,
         };
         self.classification.compute_probability(&[kind]) * factor

@@ -25,7 +25,7 @@ const MINIMUM_PATCH_RADIUS: f32 = 1.9;
 const PATCH_CANDIDATE_COUNT: usize = 10;
 
 /// Black fur is darker and grayer than this, and tan fur is lighter and yellower.
-const BLACK_LIGHTNESS: f32 = 30.0;
+const BLACK_LIGHTNESS: f32 = 36.0;
 const BLACK_YELLOWNESS: f32 = 14.0;
 const TAN_LIGHTNESS: f32 = 36.0;
 const TAN_YELLOWNESS: f32 = 17.0;

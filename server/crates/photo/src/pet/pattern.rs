@@ -37,7 +37,9 @@ pub fn list_pattern_tags(
         && !is_pointed
         && !is_tortoiseshell
         && (is_likely(Trait::Tabby) || is_supported(Trait::Tabby, coat.is_ginger));
-    let is_spotted = !is_tortoiseshell && is_possible(Trait::Spots);
+    // Splashes and dappled light pass for spots, which few dogs have.
+    let is_spotted =
+        !is_tortoiseshell && (is_likely(Trait::Spots) || is_tabby && is_possible(Trait::Spots));
     let is_patched = !is_spotted && !is_pointed && (is_tortoiseshell || is_likely(Trait::Patches));
     let has_tan_points = !is_cat
         && !has_mask

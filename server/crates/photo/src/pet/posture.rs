@@ -14,7 +14,7 @@ const RARE_POSTURE_FACTOR: f32 = 1.6;
 /// The factor on a posture that the shape of the mask contradicts.
 const CONTRADICTED_FACTOR: f32 = 0.3;
 /// The width of a body over its height.
-const MAXIMUM_SITTING_ASPECT_RATIO: f64 = 1.45;
+const MAXIMUM_SITTING_ASPECT_RATIO: f64 = 1.75;
 const MINIMUM_LYING_ASPECT_RATIO: f64 = 0.8;
 
 // Lengths are in head sizes, from the center of the head.
