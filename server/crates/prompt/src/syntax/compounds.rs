@@ -36,7 +36,8 @@ fn join_adjective(span: &[Token]) -> Option<Token> {
 
 fn join_noun(span: &[Token], next: Option<&Token>) -> Option<Token> {
     let is_joinable = |token: &Token| token.has_any(&["@word", "'s"]) && !token.has("@name");
-    if !span.iter().all(is_joinable) {
+    // A final "'s" makes an owner, and not a plural: "the lighthouse keeper's cat".
+    if !span.iter().all(is_joinable) || span.last()?.word == "'s" {
         return None;
     }
     let words: Vec<&str> = span.iter().map(|token| token.word.as_str()).collect();

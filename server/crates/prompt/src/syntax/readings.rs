@@ -178,6 +178,7 @@ impl ReadingLister<'_> {
             _ if token.has("@unknown") && self.next.is_some_and(|next| next.has("@noun")) => LIKELY,
             _ if token.has_any(&["@noun", "@unknown"]) => USUAL,
             _ if token.has("@nominal-adjective") => LIKELY,
+            _ if is_comparative(&token.word) => return None,
             _ if token.has("@adjective") => self.parts.is_noun.then_some(RARE)?,
             _ if is_gerund => UNLIKELY,
             _ if has_no_part_of_speech => POSSIBLE,
@@ -243,7 +244,10 @@ impl ReadingLister<'_> {
             && ["y", "ish", "ier", "iest"]
                 .iter()
                 .any(|ending| token.word.ends_with(ending));
-        if token.has_any(&["@adjective", "@nationality"]) || is_compound_adjective(token) {
+        if token.has_any(&["@adjective", "@nationality"])
+            || is_compound_adjective(token)
+            || (is_comparative(&token.word) && !token.has("@noun"))
+        {
             Some(USUAL)
         } else if token.has("@noun") {
             None
@@ -301,6 +305,22 @@ impl ReadingLister<'_> {
             }
         }
     }
+}
+
+/// "longer", "larger", "hotter", "sillier", "longest".
+fn is_comparative(word: &str) -> bool {
+    let Some(start) = word.strip_suffix("er").or(word.strip_suffix("est")) else {
+        return false;
+    };
+    let mut letters = start.chars();
+    let shortened = match letters.next_back() {
+        Some('i') => format!("{}y", letters.as_str()),
+        Some(last) if letters.as_str().ends_with(last) => letters.as_str().to_owned(),
+        _ => format!("{start}e"),
+    };
+    [start, &shortened]
+        .iter()
+        .any(|stem| LEXICON.is_in_set("@adjective", stem))
 }
 
 /// The categories of a verb form, each with the form that it then has.

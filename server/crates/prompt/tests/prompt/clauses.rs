@@ -326,3 +326,21 @@ fn hiding_when_there_is_thunder_is_a_fear() {
     let parsed = parse_text("Biscuit hides under the bed when there's thunder");
     assert_eq!(parsed.clauses[1].kind, ClauseKind::Fear);
 }
+
+#[test]
+fn a_comparative_is_no_character() {
+    assert_eq!(
+        parse_text("Mia knits a scarf that gets longer and longer")
+            .cast
+            .len(),
+        1
+    );
+}
+
+#[test]
+fn a_compound_noun_can_be_an_owner() {
+    assert_eq!(
+        retell_prompt("Mia finds the lighthouse keeper's hat"),
+        ["Mia found the lighthouse keeper's hat"]
+    );
+}
