@@ -20,9 +20,8 @@ const JOIN_MARGIN: usize = 1;
 const MIN_CLAUSE_WORD_COUNT: usize = 3;
 
 const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
-const INTERJECTIONS: [&str; 12] = [
-    "Oh", "Oops", "Whoops", "Phew", "Whew", "Yes", "No", "Look", "Aha", "Uh-oh", "Oh, no",
-    "Oh, dear",
+const INTERJECTIONS: [&str; 10] = [
+    "Oh", "Oops", "Whoops", "Phew", "Whew", "Look", "Aha", "Uh-oh", "Oh, no", "Oh, dear",
 ];
 const FIRST_PERSON_WORDS: [&str; 4] = ["I", "I'll", "I'm", "I've"];
 
@@ -51,7 +50,7 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 13] = [
+const RAISING_STEPS: [Step; 15] = [
     Step::UseRicherWords,
     Step::JoinAtConjunctions,
     Step::CalmExclamations,
@@ -64,6 +63,8 @@ const RAISING_STEPS: [Step; 13] = [
     Step::UsePlayfulWords,
     Step::JoinWith(", and"),
     Step::JoinWith(";"),
+    Step::JoinWith(";"),
+    Step::JoinWith(", and"),
     Step::JoinWith(";"),
 ];
 const LOWERING_STEPS: [Step; 5] = [

@@ -74,6 +74,11 @@ pub fn bind_portrait(
         .as_ref()
         .map(|species| species.format_bare())
         .or(hero.relation.clone())
+        // "Grandma Rose, her grandma" would say it twice.
+        .filter(|species| {
+            hero.kind != CastKind::Person
+                || !index.entities[0].name.to_lowercase().contains(species)
+        })
     {
         bindings.bind_phrase("hero_species", species);
     }

@@ -36,12 +36,13 @@ pub const OPENERS: [&str; 26] = [
 ];
 /// Words that can start a sentence fragment, as books for toddlers do: "She built a robot. Out of boxes."
 /// An earlier group makes a better fragment.
-const FRAGMENT_OPENERS: [&[&str]; 2] = [
+const FRAGMENT_OPENERS: [&[&str]; 3] = [
     &["but", "so"],
     &[
         "with", "in", "on", "at", "under", "inside", "behind", "beside", "through", "across",
         "over", "from", "for", "out", "into", "by", "like",
     ],
+    &["and", "to", "after", "about", "because", "who", "where"],
 ];
 /// The words between two clauses, each with the words that start the second as a sentence.
 const CLAUSE_JOINTS: [(&str, &str); 6] = [

@@ -160,11 +160,11 @@ impl Composer<'_> {
             (&self.plan.bindings, &self.content.connectives.introductions);
         let is_missing = |entity_index: &usize| {
             let entity = &bindings.entities[*entity_index];
+            // "The cake" mentions a birthday cake.
             let is_mentioned = |page: &BookPage| {
-                entity
-                    .list_terms()
-                    .iter()
-                    .any(|term| contains_term(&page.text, term))
+                (entity.list_terms().iter())
+                    .filter_map(|term| term.split(' ').next_back())
+                    .any(|head_noun| contains_term(&page.text, head_noun))
             };
             entity.has_property("concrete")
                 && !entity.has_any_property(&["body-part", "weather"])

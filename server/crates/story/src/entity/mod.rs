@@ -15,6 +15,8 @@ use crate::{
     text::{format_title, pluralize},
 };
 
+const NEUTRAL_HAIR_STYLES: [HairStyle; 3] = [HairStyle::Short, HairStyle::Curly, HairStyle::Bob];
+
 #[derive(Debug, Clone, Default)]
 pub struct Entity {
     /// The first mention: "a clumsy giraffe", "Biscuit the dog".
@@ -201,8 +203,6 @@ impl Entity {
         }
     }
 }
-
-const NEUTRAL_HAIR_STYLES: [HairStyle; 3] = [HairStyle::Short, HairStyle::Curly, HairStyle::Bob];
 
 /// A person of unknown gender gets a hair style that suggests none. It depends on the member's
 /// index in `cast`, so that siblings look different.

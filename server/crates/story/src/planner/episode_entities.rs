@@ -1,5 +1,7 @@
 //! Gives the characters and things of an episode their slots.
 
+use crayonberry_prompt::Clause;
+
 use super::{
     Planner,
     characters::{bind_guests, bind_party},
@@ -47,10 +49,10 @@ impl Planner<'_> {
         bindings.bind_optional("other", other_index);
         let stranger_index = other_index.or(bindings.get_index("first"));
         bindings.bind_optional("stranger", stranger_index);
-        bindings.bind_optional(
-            "recipient",
-            other_index.or(others.next_back()).or(stranger_index),
-        );
+        // Whoever does the giving is not its recipient.
+        let giver_indexes = (self.get_clause()).map_or(Vec::new(), Clause::list_subject_indexes);
+        let member_index = others.rfind(|other| !giver_indexes.contains(other));
+        bindings.bind_optional("recipient", other_index.or(member_index).or(stranger_index));
         let goal_character = goal_index.filter(|goal| bindings.entities[*goal].actor.is_some());
         progress.stranger_index = goal_character.or(other_index).or(progress.stranger_index);
         if let Some(friend_index) =
