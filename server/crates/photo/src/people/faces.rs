@@ -12,10 +12,15 @@ use crate::Photo;
 const MINIMUM_PRESENCE: f32 = 0.7;
 const CERTAIN_PRESENCE: f32 = 0.97;
 const CONFIDENT_DETECTOR_SCORE: f32 = 0.8;
+/// Beside a certain face, a profile needs only this score.
+const COMPANION_DETECTOR_SCORE: f32 = 0.6;
 /// A face smaller than this share of the largest one is a bystander's.
 const MINIMUM_RELATIVE_FACE_SIZE: f64 = 0.55;
+const MINIMUM_RELATIVE_BOX_SIZE: f64 = 0.48;
 const MAXIMUM_PERSON_COUNT: usize = 12;
-const MAXIMUM_PRINT_SCORE: f32 = 0.75;
+const MAXIMUM_PRINT_SCORE: f32 = 0.6;
+/// The tilts, in radians, at which a patch of skin is tried as a face.
+const SEARCH_ROLLS: [f64; 5] = [0.0, 0.6, -0.6, 1.3, -1.3];
 const SKIN_SEARCH_SIDE: f64 = 224.0;
 /// The disk that holds a face's skin, in face coordinates.
 const FACE_CENTER: Point = Point::new(0.0, 0.12);
@@ -33,21 +38,33 @@ pub fn detect_faces(photo: &Photo) -> Vec<Face> {
     let boxes = detect_face_boxes(photo)
         .into_iter()
         .take(MAXIMUM_PERSON_COUNT);
-    boxes.filter_map(|face| fit_face(photo, &face)).collect()
+    let candidates: Vec<(Face, bool)> = boxes.filter_map(|face| fit_face(photo, &face)).collect();
+    let has_certain_face = candidates.iter().any(|&(_, is_certain)| is_certain);
+    candidates
+        .into_iter()
+        .filter(|(face, is_certain)| {
+            *is_certain || (has_certain_face && face.score > COMPANION_DETECTOR_SCORE)
+        })
+        .map(|(face, _)| face)
+        .collect()
 }
 
-fn fit_face(photo: &Photo, face: &FaceBox) -> Option<Face> {
-    let (landmarks, presence) = fit_landmarks(photo, face);
-    let is_face = presence > MINIMUM_PRESENCE || face.score > CONFIDENT_DETECTOR_SCORE;
-    let is_in_photo = photo
-        .get_bounds()
-        .contains(landmarks.to_photo * landmarks.photographed_eyes);
-    let bounds = Rect::from_center_size(face.center, (face.size, face.size));
-    (is_face && is_in_photo).then_some(Face {
-        bounds,
-        score: face.score,
+/// Returns the face in `face_box`, and whether it is certainly one.
+fn fit_face(photo: &Photo, face_box: &FaceBox) -> Option<(Face, bool)> {
+    let (landmarks, presence) = fit_landmarks(photo, face_box);
+    let is_certain = presence > MINIMUM_PRESENCE || face_box.score > CONFIDENT_DETECTOR_SCORE;
+    let face = Face {
+        bounds: Rect::from_center_size(face_box.center, (face_box.size, face_box.size)),
+        score: face_box.score,
         landmarks,
-    })
+    };
+    has_eyes_in_photo(photo, &face.landmarks).then_some((face, is_certain))
+}
+
+fn has_eyes_in_photo(photo: &Photo, face: &FaceLandmarks) -> bool {
+    photo
+        .get_bounds()
+        .contains(face.to_photo * face.photographed_eyes)
 }
 
 /// Returns the faces to draw, largest first: without prints on shirts and without bystanders.
@@ -58,8 +75,14 @@ pub fn select_faces(photo: &Photo, faces: &[Face]) -> Vec<FaceLandmarks> {
             .into_iter()
             .collect();
     }
+    // The mesh of a false face can be much larger than its box, so both are compared.
+    let largest_height = faces
+        .iter()
+        .map(|face| face.bounds.height())
+        .fold(0.0, f64::max);
     let mut selected: Vec<FaceLandmarks> = faces
         .iter()
+        .filter(|face| face.bounds.height() > MINIMUM_RELATIVE_BOX_SIZE * largest_height)
         .filter(|face| !faces.iter().any(|wearer| is_printed_on(face, wearer)))
         .map(|face| face.landmarks.clone())
         .collect();
@@ -82,6 +105,9 @@ pub fn find_missed_face(
     prediction: &PartPrediction,
     known: &[FaceLandmarks],
 ) -> Option<FaceLandmarks> {
+    if known.len() >= MAXIMUM_PERSON_COUNT {
+        return None;
+    }
     let is_known = |point: Point| {
         known
             .iter()
@@ -91,17 +117,12 @@ pub fn find_missed_face(
     let (center, size) = prediction
         .find_face(is_known)
         .filter(|&(_, size)| size > minimum_size)?;
-    let rolls: &[f64] = if known.is_empty() {
-        &[0.0, 0.6, -0.6, 1.4, -1.4]
-    } else {
-        &[0.0, 0.5, -0.5]
-    };
     let minimum_presence = if known.is_empty() {
         MINIMUM_PRESENCE
     } else {
         CERTAIN_PRESENCE
     };
-    rolls
+    SEARCH_ROLLS
         .iter()
         .map(|&roll| {
             fit_landmarks(
@@ -115,6 +136,7 @@ pub fn find_missed_face(
             )
         })
         .filter_map(|(face, presence)| (presence > minimum_presence).then_some(face))
+        .filter(|face| has_eyes_in_photo(photo, face))
         .find(|face| face.get_size() > minimum_size && !is_known(face.to_photo * FACE_CENTER))
 }
 

@@ -2,9 +2,9 @@
 
 use kurbo::{Point, Rect, Vec2};
 
-use super::analysis::hat::Brim;
 use super::analysis::portrait::Person;
-use crate::curve::{compute_bounds, list_corners, normalize_vector, transform_points};
+use super::models::head_classifier::{Haircut, Headwear};
+use crate::curve::{build_ellipse, compute_bounds, normalize_vector, transform_points};
 use crate::framing::{CroppedSides, Framing};
 
 /// The half axes of the ellipse around a head that holds no other head's center.
@@ -15,6 +15,8 @@ const MAXIMUM_HEAD_SPACING: f64 = 1.35;
 /// A head keeps this share of its height above the group's mean, up to the maximum.
 const HEAD_RISE_SHARE: f64 = 0.7;
 const MAXIMUM_HEAD_RISE: f64 = 0.5;
+/// A pair stays more level, which leaves larger faces on the page.
+const MAXIMUM_PAIR_RISE: f64 = 0.25;
 /// The range of the distance from the lowest head's center to the bottom of the picture.
 const MINIMUM_BUST_LENGTH: f64 = 1.7;
 const MAXIMUM_BUST_LENGTH: f64 = 2.3;
@@ -53,9 +55,14 @@ pub fn arrange_group(people: &mut [Person]) {
 
 /// Moves heads, given from left to right, until they are close but do not overlap. The first is at x = 0.
 fn space_heads(photographed: &[Vec2]) -> Vec<Vec2> {
+    let maximum_rise = if photographed.len() == 2 {
+        MAXIMUM_PAIR_RISE
+    } else {
+        MAXIMUM_HEAD_RISE
+    };
     let mut spaced: Vec<Vec2> = Vec::new();
     for (index, head) in photographed.iter().enumerate() {
-        let y = (HEAD_RISE_SHARE * head.y).clamp(-MAXIMUM_HEAD_RISE, MAXIMUM_HEAD_RISE);
+        let y = (HEAD_RISE_SHARE * head.y).clamp(-maximum_rise, maximum_rise);
         let beside_previous = spaced.last().map_or(0.0, |previous| {
             let gap = head.x - photographed[index - 1].x;
             previous.x + gap.clamp(MINIMUM_HEAD_SPACING, MAXIMUM_HEAD_SPACING)
@@ -148,22 +155,22 @@ pub fn frame_people(people: &[Person]) -> Framing {
 
 /// Returns points around the head and the limbs, in photo pixels.
 fn list_extremes(person: &Person) -> Vec<Point> {
-    let mut head = person.hairstyle.contour.clone();
-    if person.hairstyle.tied_hair.is_some() {
-        head.extend(list_corners(compute_bounds(&head).inflate(0.2, 0.12)));
-    }
-    if let Some(hat) = person.hat {
-        let half_width = if let Brim::Full(half_width) = hat.brim {
-            half_width
-        } else {
-            0.7
-        };
-        head.extend([
-            Point::new(0.0, hat.top_y - 0.12),
-            Point::new(-half_width, hat.edge_y),
-            Point::new(half_width, hat.edge_y),
-        ]);
-    }
+    let hair = compute_bounds(&person.hairstyle.contour);
+    let tied_hair = match person.attributes.haircut {
+        Haircut::Ponytail | Haircut::Pigtails => hair.inflate(0.34, 0.14),
+        Haircut::Bun => hair.inflate(0.0, 0.24),
+        Haircut::Shaggy | Haircut::Braids => hair.inflate(0.12, 0.0),
+        _ => hair,
+    };
+    let headwear = match person.attributes.headwear {
+        Headwear::Brimmed => hair.inflate(0.36, 0.2),
+        Headwear::Beanie => hair.inflate(0.08, 0.38),
+        Headwear::Cap | Headwear::Helmet | Headwear::Hood => hair.inflate(0.2, 0.22),
+        Headwear::Headscarf => hair.inflate(0.12, 0.1),
+        Headwear::None | Headwear::Headband => hair,
+    };
+    let bounds = tied_hair.union(headwear);
+    let head = build_ellipse(bounds.center(), bounds.width() / 2.0, bounds.height() / 2.0);
     let limbs = person
         .body
         .arms

@@ -21,7 +21,7 @@ pub use self::faces::{Face, detect_faces};
 use crate::{Photo, framing::Framing, photo::Window, sketch::Sketch, subject::Subject};
 
 pub struct People {
-    /// Largest face first.
+    /// From left to right.
     people: Vec<Person>,
     window: Window,
     framing: Framing,

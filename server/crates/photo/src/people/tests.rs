@@ -1,5 +1,6 @@
 //! Measures and draws synthetic people, from a segmentation that each test describes.
 
+use std::collections::HashSet;
 use std::sync::LazyLock;
 
 use crayonberry_page::Shape;
@@ -8,20 +9,18 @@ use image::{Rgb, RgbImage};
 use kurbo::{Affine, Point};
 use proptest::prelude::*;
 
+use super::analysis::attributes::Attributes;
 use super::analysis::body::Body;
-use super::analysis::hair_texture::HairTexture;
 use super::analysis::hairstyle::Hairstyle;
-use super::analysis::hat::{Brim, Hat};
 use super::analysis::outfit::Outfit;
 use super::analysis::portrait::Person;
 use super::analysis::segmentation::Segmentation;
 use super::analysis::skull::Skull;
-use super::analysis::tied_hair::TiedHair;
 use super::drawing::draw_people;
 use super::landmarks::FaceLandmarks;
 use super::layout::{arrange_group, frame_people};
-use super::models::attributes::FaceAttributes;
 use super::models::detector::FaceBox;
+use super::models::head_classifier::{Eyewear, FacialHair, HAIRCUTS, HEADWEAR, Haircut, Headwear};
 use super::models::mesh::fit_landmarks;
 use super::models::parts::Class;
 use super::{analyze_people, detect_faces};
@@ -49,10 +48,10 @@ fn build_blank_photo() -> Photo {
     Photo::new(RgbImage::from_pixel(256, 256, Rgb([128; 3])))
 }
 
-/// Measures a face that is surrounded by the classes of `get_class`, in face coordinates.
-fn measure_person(attributes: FaceAttributes, get_class: impl Fn(Point) -> Class) -> Person {
+/// Returns a face that is surrounded by the classes of `get_class`, in face coordinates.
+fn segment_head(get_class: impl Fn(Point) -> Class) -> Segmentation {
     let is_face = |point: Point| (point.x / 0.42).hypot((point.y - 0.15) / 0.5) < 1.0;
-    let head = Segmentation::from_fn(
+    Segmentation::from_fn(
         |point| {
             Some(if is_face(point) {
                 Class::Face
@@ -61,34 +60,46 @@ fn measure_person(attributes: FaceAttributes, get_class: impl Fn(Point) -> Class
             })
         },
         |_| 50.0,
-    );
-    let face = AVERAGE_FACE.soften_proportions(attributes.youth, attributes.infancy);
-    let skull = Skull::from_landmarks(&face, attributes.youth);
-    let hat = Hat::find(&head, &face, &skull, &attributes.headwear);
-    Person {
-        hairstyle: Hairstyle::measure(&head, &face, &skull, &attributes, hat.is_some()),
-        outfit: Outfit::recognize(&head, &attributes, false),
-        body: Body::build_upright(None, 0.0, 0.0, attributes.youth, attributes.infancy),
-        face,
-        attributes,
-        skull,
-        hat,
-        roll: 0.0,
-        center: Point::ZERO,
-        size: 100.0,
-        typical_size: 100.0,
-        has_sunglasses: false,
-    }
+    )
 }
 
-fn measure_person_with_hair(attributes: FaceAttributes, length: f64) -> Person {
-    measure_person(attributes, |point| {
+/// Returns a head whose hair ends at the y of `length`.
+fn segment_hair(length: f64) -> Segmentation {
+    segment_head(|point| {
         if point.x.abs() < 0.6 && (-0.7..length).contains(&point.y) {
             Class::Hair
         } else {
             Class::Background
         }
     })
+}
+
+fn measure_person_with_hair(attributes: Attributes, length: f64) -> Person {
+    let head = segment_hair(length);
+    let face = AVERAGE_FACE.soften_proportions(attributes.youth, attributes.infancy);
+    let skull = Skull::from_landmarks(&face, attributes.youth);
+    Person {
+        hairstyle: Hairstyle::measure(&head, &face, &skull, &attributes),
+        outfit: Outfit::recognize(&head, &attributes),
+        body: Body::build_upright(None, 0.0, 0.0, attributes.youth, attributes.infancy),
+        face,
+        attributes,
+        skull,
+        roll: 0.0,
+        center: Point::ZERO,
+        size: 100.0,
+        typical_size: 100.0,
+    }
+}
+
+fn measure_haircut(haircut: Haircut, length: f64) -> Person {
+    measure_person_with_hair(
+        Attributes {
+            haircut,
+            ..Attributes::default()
+        },
+        length,
+    )
 }
 
 fn draw_shapes(people: &[Person], level: DetailLevel, has_glasses: bool) -> Vec<Shape> {
@@ -109,105 +120,31 @@ fn blank_photo_has_no_people() {
 }
 
 #[test]
-fn hair_below_the_jaw_is_long() {
-    let hairstyle = measure_person_with_hair(FaceAttributes::default(), 1.2).hairstyle;
-    assert!(hairstyle.get_length() > 1.0);
+fn long_haircut_ends_where_the_photographed_hair_ends() {
+    assert!((measure_haircut(Haircut::Long, 1.3).hairstyle.length - 1.3).abs() < 0.1);
 }
 
 #[test]
-fn hair_above_the_ears_is_short() {
-    assert!(
-        measure_person_with_hair(FaceAttributes::default(), 0.0)
-            .hairstyle
-            .is_short()
-    );
+fn short_haircut_ignores_hair_beside_the_neck() {
+    assert!(measure_haircut(Haircut::Short, 1.3).hairstyle.is_short());
 }
 
 #[test]
-fn skin_on_the_crown_is_a_bald_head() {
-    let person = measure_person(FaceAttributes::default(), |point| {
-        if point.to_vec2().hypot() < 0.58 {
-            Class::Face
-        } else {
-            Class::Background
-        }
+fn every_haircut_is_drawn_differently() {
+    let drawings = HAIRCUTS.map(|haircut| {
+        let shapes = draw_shapes(&[measure_haircut(haircut, 0.7)], DetailLevel::Medium, false);
+        format!("{shapes:?}")
     });
-    assert_eq!(person.hairstyle.texture, HairTexture::Bald);
-}
-
-fn measure_girl_with_flat_hair(femininity: f64, is_extra_hair: impl Fn(Point) -> bool) -> Person {
-    let attributes = FaceAttributes {
-        femininity,
-        youth: 1.0,
-        ..FaceAttributes::default()
-    };
-    measure_person(attributes, |point| {
-        let is_on_crown = point.y < 0.0 && (point.x / 0.54).hypot((point.y + 0.06) / 0.66) < 1.0;
-        if is_on_crown || is_extra_hair(point) {
-            Class::Hair
-        } else {
-            Class::Background
-        }
-    })
-}
-
-#[test]
-fn uncertain_femininity_adds_no_ponytail() {
-    assert_eq!(
-        measure_girl_with_flat_hair(0.7, |_| false)
-            .hairstyle
-            .tied_hair,
-        None
-    );
-}
-
-#[test]
-fn bunches_beside_the_crown_are_pigtails() {
-    let person = measure_girl_with_flat_hair(0.7, |point| {
-        (point.x.abs() - 0.62).hypot(point.y + 0.5) < 0.16
-    });
-    assert_eq!(person.hairstyle.tied_hair, Some(TiedHair::Pigtails));
-}
-
-#[test]
-fn long_hair_outweighs_an_uncertain_face() {
-    let attributes = FaceAttributes {
-        femininity: 0.4,
-        ..FaceAttributes::default()
-    };
-    let hairstyle = measure_person_with_hair(attributes, 1.2).hairstyle;
-    assert!(hairstyle.update_femininity(&attributes, false) > 0.8);
-}
-
-#[test]
-fn hat_that_is_wider_at_its_base_has_a_full_brim() {
-    let is_hat = |point: Point| {
-        (-0.85..-0.25).contains(&point.y)
-            && point.x.abs() < if point.y > -0.42 { 0.85 } else { 0.45 }
-    };
-    let person = measure_person(FaceAttributes::default(), |point| {
-        if is_hat(point) {
-            Class::Accessory
-        } else {
-            Class::Background
-        }
-    });
-    assert!(matches!(
-        person.hat,
-        Some(Hat {
-            brim: Brim::Full(_),
-            ..
-        })
-    ));
+    assert_eq!(HashSet::from(drawings).len(), HAIRCUTS.len());
 }
 
 #[test]
 fn glasses_option_draws_the_same_as_detected_glasses() {
-    let [plain, bespectacled] = [false, true].map(|has_glasses| {
+    let [plain, bespectacled] = [Eyewear::None, Eyewear::Glasses].map(|eyewear| {
         [measure_person_with_hair(
-            FaceAttributes {
-                has_glasses,
-                ..FaceAttributes::default()
+            Attributes {
+                eyewear,
+                ..Attributes::default()
             },
             0.0,
         )]
@@ -224,7 +161,7 @@ fn glasses_option_draws_the_same_as_detected_glasses() {
 
 #[test]
 fn each_level_draws_more_than_the_one_before() {
-    let people = [measure_person_with_hair(FaceAttributes::default(), 1.2)];
+    let people = [measure_haircut(Haircut::Long, 1.2)];
     let [simple, medium, detailed] = [
         DetailLevel::Simple,
         DetailLevel::Medium,
@@ -236,7 +173,7 @@ fn each_level_draws_more_than_the_one_before() {
 
 #[test]
 fn bust_ends_at_the_bottom_of_its_frame() {
-    let people = [measure_person_with_hair(FaceAttributes::default(), 0.0)];
+    let people = [measure_person_with_hair(Attributes::default(), 0.0)];
     let bottom_y = PAGE_SCALE * frame_people(&people).bounds.y1;
     let shapes = draw_shapes(&people, DetailLevel::Medium, false);
     assert!(
@@ -246,12 +183,42 @@ fn bust_ends_at_the_bottom_of_its_frame() {
     );
 }
 
+#[test]
+fn every_haircut_and_headwear_is_inside_the_frame() {
+    const TOLERANCE: f64 = 5.0;
+    let bare = HAIRCUTS.map(|haircut| (haircut, Headwear::None));
+    let covered = HEADWEAR.map(|headwear| (Haircut::Pigtails, headwear));
+    let short = HEADWEAR.map(|headwear| (Haircut::Short, headwear));
+    for (haircut, headwear) in bare.into_iter().chain(covered).chain(short) {
+        let attributes = Attributes {
+            haircut,
+            headwear,
+            youth: 1.0,
+            ..Attributes::default()
+        };
+        let people = [measure_person_with_hair(attributes, 1.0)];
+        let frame = frame_people(&people)
+            .bounds
+            .inset(TOLERANCE)
+            .scale_from_origin(PAGE_SCALE);
+        let shapes = draw_shapes(&people, DetailLevel::Medium, false);
+        let outside = shapes
+            .iter()
+            .map(|shape| shape.path.control_box())
+            .find(|&bounds| !frame.contains_rect(bounds));
+        assert_eq!(
+            outside, None,
+            "{haircut:?} with {headwear:?} leaves the frame {frame:?}"
+        );
+    }
+}
+
 proptest! {
-    #![proptest_config(ProptestConfig { cases: 12, rng_seed: proptest::test_runner::RngSeed::Fixed(1), ..ProptestConfig::default() })]
+    #![proptest_config(ProptestConfig { cases: 24, rng_seed: proptest::test_runner::RngSeed::Fixed(1), ..ProptestConfig::default() })]
 
     #[test]
-    fn no_stroke_is_thinner_than_the_level_allows(youth in 0.0..1.0, femininity in 0.0..1.0, has_beard: bool, has_glasses: bool, length in 0.0..1.5) {
-        let attributes = FaceAttributes { has_glasses, has_beard, has_mustache: has_beard, femininity, youth, ..FaceAttributes::default() };
+    fn no_stroke_is_thinner_than_the_level_allows(youth in 0.0..1.0, femininity in 0.0..1.0, haircut in prop::sample::select(&HAIRCUTS), headwear in prop::sample::select(&HEADWEAR), length in 0.0..1.5) {
+        let attributes = Attributes { haircut, headwear, eyewear: Eyewear::Glasses, facial_hair: FacialHair::Beard, femininity, youth, ..Attributes::default() };
         let minimum_width = LineStyle::from_level(DetailLevel::Medium).minimum_width * crayonberry_page::UNITS_PER_MILLIMETER;
         let shapes = draw_shapes(&[measure_person_with_hair(attributes, length)], DetailLevel::Medium, false);
         prop_assert!(shapes.iter().all(|shape| shape.stroke_width == 0.0 || shape.stroke_width > 0.999 * minimum_width));
@@ -261,7 +228,7 @@ proptest! {
     fn every_head_of_a_group_is_inside_the_frame(centers in prop::collection::vec((0.0..1500.0, 0.0..1000.0), 2..7)) {
         let mut people: Vec<Person> = centers
             .into_iter()
-            .map(|center| Person { center: center.into(), ..measure_person_with_hair(FaceAttributes::default(), 0.0) })
+            .map(|center| Person { center: center.into(), ..measure_person_with_hair(Attributes::default(), 0.0) })
             .collect();
         arrange_group(&mut people);
         let bounds = frame_people(&people).bounds;

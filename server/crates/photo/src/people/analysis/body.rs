@@ -2,6 +2,8 @@
 //!
 //! Body coordinates start at the center of the head, have the photo's axes, and the face size as unit.
 
+use std::f64::consts::FRAC_PI_2;
+
 use kurbo::{Affine, Point, Vec2};
 
 use super::segmentation::{Segmentation, list_steps};
@@ -15,6 +17,16 @@ const MAXIMUM_LEAN: f64 = 0.1;
 const MAXIMUM_SHOULDER_TILT: f64 = 0.13;
 /// A hand closer than this to the center of the head would cover the face.
 const FACE_CLEARANCE: f64 = 1.0;
+/// A posed arm stays this far outside its shoulder.
+const TRUNK_CLEARANCE: f64 = 0.12;
+const HAND_LENGTH: f64 = 0.5;
+/// An elbow that bends further would fold the forearm onto the upper arm.
+const MINIMUM_ELBOW_COSINE: f64 = -0.45;
+/// The least vertical component of the direction of a spine, and of a thigh, of someone on their feet.
+const MINIMUM_SPINE_UPRIGHTNESS: f64 = 0.94;
+const MINIMUM_LEG_UPRIGHTNESS: f64 = 0.75;
+/// In radians.
+const ARM_SWING: f64 = 0.25;
 /// A limb is trusted when this share of it lies on the person.
 const MINIMUM_LIMB_SUPPORT: f64 = 0.7;
 
@@ -25,7 +37,7 @@ const BABY_WIDTH_SHARE: f64 = 0.95;
 const MINIMUM_HALF_WIDTH: [f64; 2] = [0.54, 0.44];
 const MAXIMUM_HALF_WIDTH: [f64; 2] = [0.66, 0.5];
 const ARM_RADIUS: [f64; 2] = [0.23, 0.185];
-const ARM_BONE: [f64; 2] = [1.05, 0.72];
+const ARM_BONE: [f64; 2] = [0.95, 0.62];
 const LEG_BONE: [f64; 2] = [1.15, 0.72];
 const TRUNK_LENGTH: [f64; 2] = [1.9, 1.3];
 
@@ -121,24 +133,26 @@ impl Body {
         }
     }
 
-    /// Moves each arm into its photographed pose, unless the hand would cover the face.
+    /// Moves each arm into its photographed pose if that holds it clear of the face and the trunk.
     pub fn pose_arms(&mut self, evidence: &BodyEvidence) {
         let bone_length = self.blend_by_age(ARM_BONE);
-        for (arm, side) in self.arms.iter_mut().zip(evidence.list_sides()) {
-            let posed = evidence.fit_limb(
-                [Joint::Shoulder, Joint::Elbow, Joint::Wrist],
-                side,
-                arm.joints[0],
-                bone_length,
-            );
+        let sides = evidence.list_sides();
+        for ((arm, side), sign) in self.arms.iter_mut().zip(sides).zip([-1.0, 1.0]) {
+            let joints = [Joint::Shoulder, Joint::Elbow, Joint::Wrist];
+            let posed = evidence.fit_limb(joints, side, arm.joints[0], bone_length);
             let is_clear = |&[shoulder, elbow, wrist]: &[Point; 3]| {
-                let fingertip = wrist + normalize_vector(wrist - elbow) * 0.55;
-                let is_folded =
-                    normalize_vector(elbow - shoulder).dot(normalize_vector(wrist - elbow)) < -0.8;
-                !is_folded
-                    && [wrist, fingertip]
-                        .iter()
-                        .all(|point| point.to_vec2().hypot() > FACE_CLEARANCE)
+                let (upper_arm, forearm) = (
+                    normalize_vector(elbow - shoulder),
+                    normalize_vector(wrist - elbow),
+                );
+                let is_outside = |point: Point| {
+                    sign * (point.x - shoulder.x) > TRUNK_CLEARANCE
+                        && point.to_vec2().hypot() > FACE_CLEARANCE
+                };
+                upper_arm.dot(forearm) > MINIMUM_ELBOW_COSINE
+                    && [elbow, wrist, wrist + forearm * HAND_LENGTH]
+                        .into_iter()
+                        .all(is_outside)
             };
             arm.joints = posed.filter(is_clear).unwrap_or(arm.joints);
         }
@@ -165,11 +179,30 @@ impl Body {
             )?;
             let is_bare =
                 evidence.measure_share([Joint::Knee, Joint::Ankle], side, &[Class::Skin]) > 0.4;
-            (joints[1].y > hip.y + 0.3 && joints[2].y > joints[1].y)
+            let is_upright =
+                |bone: &[Point]| normalize_vector(bone[1] - bone[0]).y > MINIMUM_LEG_UPRIGHTNESS;
+            // Each leg stays on its side of the hips, so that the two never cross.
+            let joints = joints.map(|joint| {
+                Point::new(hip.x + sign * (sign * (joint.x - hip.x)).max(0.0), joint.y)
+            });
+            joints
+                .windows(2)
+                .all(is_upright)
                 .then_some(Limb { joints, is_bare })
         });
-        if let Some((left, right)) = left.zip(right).filter(|_| spine.y > 0.8) {
+        if let Some((left, right)) = left
+            .zip(right)
+            .filter(|_| spine.y > MINIMUM_SPINE_UPRIGHTNESS)
+        {
             (self.pelvis, self.legs) = (pelvis, Some([left, right]));
+            // Hanging hands swing out from the hips.
+            for (arm, sign) in self.arms.iter_mut().zip([-1.0, 1.0]) {
+                let swing = Affine::rotate_about(
+                    -sign * ARM_SWING + spine.atan2() - FRAC_PI_2,
+                    arm.joints[0],
+                );
+                arm.joints = arm.joints.map(|joint| swing * joint);
+            }
         }
     }
 

@@ -14,46 +14,46 @@ use crate::people::models::parts::Class;
 /// Hair that ends above this y leaves the forehead free.
 pub const FRINGE_Y: f64 = -0.3;
 const RAY_COUNT: usize = 21;
-/// A fringe ends above this y, so that the eyes stay free.
-const LOWEST_FRINGE_Y: f64 = -0.17;
 /// The hair covers at least this much of the head's edge, at the temples and on top.
 const MINIMUM_MARGINS: [f64; 2] = [0.085, 0.135];
 
-/// Returns the hairline from left to right. `contour` is the hair's outer edge. With
-/// `has_fringe` it lies low on the forehead, where it shows under a hat.
+/// Returns the hairline from left to right. `contour` is the hair's outer edge, and `heights` are
+/// the least and the greatest height of the forehead above the eyes.
 pub fn measure_hairline(
     head: &Segmentation,
     face: &FaceLandmarks,
     skull: &Skull,
     contour: &[Point],
-    has_fringe: bool,
+    heights: [f64; 2],
 ) -> Vec<Point> {
     let [left, right] = skull.get_face_edges();
     let (origin, half_width) = (Point::new(left.midpoint(right), 0.0), (right - left) / 2.0);
     let angles = list_steps(0.2, PI - 0.2, RAY_COUNT);
     let measure_ray = |angle: f64| {
         let direction = -Vec2::from_angle(angle);
-        // A superellipse around the eyes, which leaves room for a straight fringe.
-        let nearest = ((direction.x / (0.92 * half_width)).powi(4)
-            + (direction.y / LOWEST_FRINGE_Y).powi(4))
-        .powf(-0.25);
-        let margin = MINIMUM_MARGINS[0] + (MINIMUM_MARGINS[1] - MINIMUM_MARGINS[0]) * angle.sin();
-        let farthest = (cast_ray(contour, origin, direction) - margin)
-            .min(0.98 * half_width / direction.x.abs());
-        let farthest = if has_fringe {
-            farthest.min(nearest + 0.04 * angle.sin())
-        } else {
-            farthest
+        // Superellipses around the eyes, of which the lower leaves room for a straight fringe.
+        let measure_radius = |width: f64, height: f64, exponent: f64| {
+            let terms = [direction.x / width, direction.y / height];
+            let sum: f64 = terms.iter().map(|term| term.abs().powf(exponent)).sum();
+            sum.powf(-exponent.recip())
         };
+        let nearest = measure_radius(0.92 * half_width, heights[0], 3.5);
+        let margin = MINIMUM_MARGINS[0] + (MINIMUM_MARGINS[1] - MINIMUM_MARGINS[0]) * angle.sin();
+        let farthest = (cast_ray(contour, origin, direction) - margin).min(measure_radius(
+            0.98 * half_width,
+            heights[1],
+            3.0,
+        ));
+        let nearest = nearest.min(farthest);
         let is_hair = |distance: &f64| {
             head.has_class(
                 origin + direction * *distance,
                 &[Class::Hair, Class::Accessory],
             )
         };
-        let usual = half_width.min(farthest);
+        let usual = nearest.midpoint(farthest);
         let is_known = head.get_class(origin + direction * usual).is_some();
-        list_steps(nearest, farthest.max(nearest), 30)
+        list_steps(nearest, farthest, 30)
             .find(is_hair)
             .unwrap_or(if is_known { farthest } else { usual })
     };

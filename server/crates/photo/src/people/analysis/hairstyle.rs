@@ -1,41 +1,35 @@
-//! The shape, texture and strands of the hair, in face coordinates.
+//! The shape and strands of the hair, in face coordinates. The haircut sets limits, and the photo
+//! gives the length, volume, hairline and direction within them.
 
-use kurbo::{Point, Rect};
+use std::ops::RangeInclusive;
 
-use super::hair_shape::{
-    BOB_LENGTH, HairSide, NAPE_Y, build_contour, compute_median, is_ear_visible,
-    list_flat_thicknesses, measure_sides, measure_thicknesses,
-};
-use super::hair_texture::{HairExtent, HairTexture};
-use super::hairline::{FRINGE_Y, find_peak, measure_hairline};
-use super::segmentation::{Segmentation, list_grid};
+use kurbo::Point;
+
+use super::attributes::Attributes;
+use super::hair_shape::{BOB_LENGTH, HangingHair, NAPE_Y, build_contour, measure_thicknesses};
+use super::hairline::{find_peak, measure_hairline};
+use super::segmentation::Segmentation;
 use super::skull::Skull;
 use super::strands::HairFlow;
-use super::tied_hair::{TiedHair, has_headband};
 use crate::people::landmarks::FaceLandmarks;
-use crate::people::models::attributes::FaceAttributes;
-use crate::people::models::parts::WORN;
+use crate::people::models::head_classifier::{HairTexture, Haircut, Headwear};
 
-/// Under a hat, shorter hair than this is more likely its shadow or its ear flaps.
-const MINIMUM_LENGTH_UNDER_HAT: f64 = 0.62;
-const CROPPED_THICKNESS: f64 = 0.06;
-const SCARF_LENGTH: f64 = 0.95;
-/// The sum of the segmentation's and the classifier's evidence that a headscarf needs.
-const SCARF_EVIDENCE: f64 = 0.75;
+/// The greatest distance of the parting from the middle of the head.
+const MAXIMUM_PARTING_OFFSET: f64 = 0.22;
+/// Longer hair than this falls in front of the shoulders.
+pub const SHOULDER_LENGTH: f64 = 0.9;
+/// The probabilities of a fringe below and above which the classifier overrules the segmentation.
+const FRINGE_PROBABILITIES: [f64; 2] = [0.25, 0.6];
 
-/// Pairs list the viewer's left first.
 pub struct Hairstyle {
-    pub texture: HairTexture,
     /// The outer edge, from the left end over the crown to the right end.
     pub contour: Vec<Point>,
     /// The edge of the forehead, from left to right.
     pub hairline: Vec<Point>,
-    pub sides: [HairSide; 2],
-    pub is_ear_covered: [bool; 2],
+    /// The y at which loose hair ends, or 0 when none hangs beside the face.
+    pub length: f64,
     /// The point that the hair falls away from.
     pub parting: Point,
-    pub tied_hair: Option<TiedHair>,
-    pub has_headband: bool,
     /// Lines along the hair, most prominent first.
     pub strands: Vec<Vec<Point>>,
 }
@@ -46,136 +40,61 @@ impl Hairstyle {
         head: &Segmentation,
         face: &FaceLandmarks,
         skull: &Skull,
-        attributes: &FaceAttributes,
-        has_hat: bool,
+        attributes: &Attributes,
     ) -> Self {
-        let has_scarf = is_wrapped(head, attributes);
-        let mut sides = measure_sides(head, skull, face.photographed_yaw, attributes);
-        if has_scarf {
-            sides = [(); 2].map(|_| HairSide::from_size(SCARF_LENGTH, skull.radii.x + 0.12));
-        } else if has_hat && get_longest(&sides) < MINIMUM_LENGTH_UNDER_HAT {
-            sides = Default::default();
-        }
-        let is_short = get_longest(&sides) < NAPE_Y;
-        let thicknesses = match (has_scarf, has_hat) {
-            (true, _) => list_flat_thicknesses(0.12),
-            (_, true) => list_flat_thicknesses(0.04),
-            _ => measure_thicknesses(head, skull, !is_short, face.photographed_yaw),
+        let measured = HangingHair::measure(head);
+        let lengths = get_length_range(attributes);
+        let hanging_hair = HangingHair {
+            length: measured.length.clamp(*lengths.start(), *lengths.end()),
+            ..measured
         };
-        let mut contour = build_contour(skull, &thicknesses, &sides);
-        let mut hairline = measure_hairline(
+        let thicknesses = measure_thicknesses(
+            head,
+            skull,
+            &get_thickness_range(attributes),
+            face.photographed_yaw,
+        );
+        let contour = build_contour(skull, &thicknesses, hanging_hair);
+        let hairline = measure_hairline(
             head,
             face,
             skull,
             &contour,
-            has_hat && !has_scarf && attributes.youth.max(attributes.femininity) > 0.5,
+            get_forehead_heights(attributes),
         );
-        let (peak, top_y) = (find_peak(&hairline), find_peak(&contour).y);
-        let parting = Point::new(
-            peak.x.clamp(skull.center.x - 0.25, skull.center.x + 0.25),
-            top_y + 0.1,
-        );
-        let flow = HairFlow::measure(head, parting, face.get_size());
-        let extent = HairExtent {
-            contour: &contour,
-            hairline: &hairline,
-            length: get_longest(&sides),
-            thickness: compute_median(thicknesses.into_iter()).unwrap_or(0.0),
-        };
-        let is_uncovered = !has_hat && !has_scarf;
-        let tied_hair = is_uncovered
-            .then(|| TiedHair::find(head, skull, &extent, attributes))
-            .flatten();
-        let texture = if has_scarf {
-            HairTexture::Cloth
-        } else if has_hat || tied_hair.is_some() {
-            HairTexture::Straight
-        } else {
-            HairTexture::classify(head, &extent, &flow, attributes)
-        };
-        if texture == HairTexture::Cropped {
-            contour = build_contour(
-                skull,
-                &list_flat_thicknesses(extent.thickness.min(CROPPED_THICKNESS)),
-                &sides,
-            );
-            hairline = measure_hairline(head, face, skull, &contour, false);
-        }
-        // Beside long hair, only the ear of a turned head shows for certain.
-        let is_ear_covered = [0, 1].map(|side| {
-            let is_turned_forward = side == face.get_near_side() && face.yaw.abs() > 0.15;
-            let is_visible = is_turned_forward && !has_scarf && is_ear_visible(head, skull, side);
-            sides[side].get_length() >= NAPE_Y && !is_visible
-        });
+        let parting_offset = (find_peak(&hairline).x - skull.center.x)
+            .clamp(-MAXIMUM_PARTING_OFFSET, MAXIMUM_PARTING_OFFSET);
         let mut hairstyle = Self {
-            texture,
+            parting: Point::new(skull.center.x + parting_offset, find_peak(&contour).y + 0.1),
             contour,
             hairline,
-            sides,
-            is_ear_covered,
-            parting,
-            tied_hair,
-            has_headband: is_uncovered
-                && attributes.femininity > 0.5
-                && attributes.youth > 0.3
-                && has_headband(head, skull, peak.y, top_y),
+            length: hanging_hair.length,
             strands: Vec::new(),
         };
-        hairstyle.strands = flow.trace_strands(
+        hairstyle.strands = HairFlow::measure(head, hairstyle.parting).trace_strands(
             &hairstyle.build_outline(skull),
             &[&hairstyle.hairline[..], &skull.jaw].concat(),
-            is_short && tied_hair.is_none(),
+            hairstyle.length < BOB_LENGTH && !attributes.is_hair_tied(),
         );
         hairstyle
     }
 
-    /// Returns the femininity in `attributes` after weighing it with the evidence of the hair.
-    pub fn update_femininity(&self, attributes: &FaceAttributes, has_hat: bool) -> f64 {
-        let log_odds = match self.get_length() {
-            _ if self.tied_hair.is_some() || self.has_headband => 2.0,
-            length if length > 0.7 => 2.5,
-            length if length > BOB_LENGTH => 1.2,
-            length if length > NAPE_Y => -0.3,
-            _ if has_hat => -0.5,
-            // Many women wear their hair pulled back.
-            _ if find_peak(&self.hairline).y < FRINGE_Y => -0.7 * attributes.youth,
-            _ => -0.9,
-        };
-        let probability = attributes.femininity.clamp(0.02, 0.98);
-        let face_weight = 1.0 - 0.4 * attributes.youth;
-        let odds = (probability / (1.0 - probability)).powf(face_weight) * f64::exp(log_odds);
-        odds / (1.0 + odds)
-    }
-
-    /// Returns the y at which the longer side ends.
-    pub fn get_length(&self) -> f64 {
-        get_longest(&self.sides)
-    }
-
+    /// Whether the hair leaves the ears free.
     pub fn is_short(&self) -> bool {
-        self.get_length() < NAPE_Y
+        self.length < NAPE_Y
     }
 
-    /// Returns the outer end of the hair on `side` (0 or 1).
+    /// Returns the outer end of the hair on `side`: 0 for the viewer's left, or 1.
     pub fn get_outer_end(&self, side: usize) -> Point {
         self.contour[side * (self.contour.len() - 1)]
     }
 
     /// Returns the point where the ends of the hair on `side` meet the neck or the chest.
     pub fn locate_inner_end(&self, skull: &Skull, side: usize) -> Point {
-        let length = self.sides[side].get_length();
         let sign = if side == 0 { -1.0 } else { 1.0 };
-        let outer_width = (self.get_outer_end(side).x - skull.center.x).abs();
-        let width = if length < BOB_LENGTH {
-            0.3
-        } else if length < 0.9 {
-            0.12
-        } else {
-            self.sides[side]
-                .inner_width
-                .clamp(0.27, (outer_width - 0.2).max(0.27))
-        };
-        Point::new(skull.center.x + sign * width, length.max(NAPE_Y))
+        let is_behind_neck = (BOB_LENGTH..SHOULDER_LENGTH).contains(&self.length);
+        let width = if is_behind_neck { 0.12 } else { 0.3 };
+        Point::new(skull.center.x + sign * width, self.length.max(NAPE_Y))
     }
 
     /// Returns the plain outline of all the hair, including the part behind the face.
@@ -191,22 +110,50 @@ impl Hairstyle {
     }
 }
 
-fn get_longest(sides: &[HairSide; 2]) -> f64 {
-    sides[0].get_length().max(sides[1].get_length())
+/// Returns the range of the y at which loose hair ends.
+fn get_length_range(attributes: &Attributes) -> RangeInclusive<f64> {
+    // A child's chin and shoulders are higher.
+    let lift = 0.14 * attributes.youth;
+    match attributes.haircut {
+        _ if attributes.is_wrapped() => 0.0..=0.0,
+        Haircut::Shaggy if attributes.texture == HairTexture::Curly => NAPE_Y..=0.36,
+        Haircut::Bob => 0.65 - lift..=0.8 - lift,
+        Haircut::Long => 1.1 - lift..=1.45 - lift,
+        Haircut::Locs => 0.7 - lift..=1.3 - lift,
+        _ => 0.0..=0.0,
+    }
 }
 
-/// Whether cloth runs over the head and down both sides of the face to the jaw.
-fn is_wrapped(head: &Segmentation, attributes: &FaceAttributes) -> bool {
-    let areas = [-1.0, 1.0].into_iter().flat_map(|sign| {
-        [
-            Rect::new(sign * 0.1, -0.6, sign * 0.3, -0.45),
-            Rect::new(sign * 0.48, -0.1, sign * 0.56, 0.15),
-            Rect::new(sign * 0.44, 0.25, sign * 0.54, 0.55),
-        ]
-    });
-    let worn_share = head.measure_share(areas.flat_map(list_grid), &WORN);
-    // A winter hat above a raised collar encloses the face too.
-    let headwear = attributes.headwear;
-    worn_share + headwear.headscarf > SCARF_EVIDENCE
-        && headwear.headscarf > attributes.youth * headwear.beanie.max(0.15)
+/// Returns the range of the hair's typical distance from the skull.
+fn get_thickness_range(attributes: &Attributes) -> RangeInclusive<f64> {
+    let is_curly = attributes.texture == HairTexture::Curly;
+    match attributes.haircut {
+        _ if attributes.is_crown_covered() => 0.05..=0.05,
+        Haircut::Bald => 0.02..=0.04,
+        Haircut::Buzzed => 0.05..=0.07,
+        _ if attributes.is_hair_tied() => 0.07..=0.1,
+        Haircut::Short if is_curly => 0.09..=0.2,
+        Haircut::Short => 0.08..=0.15,
+        Haircut::Shaggy if is_curly => 0.14..=0.3,
+        Haircut::Shaggy => 0.12..=0.17,
+        _ if is_curly => 0.12..=0.2,
+        _ => 0.09..=0.15,
+    }
+}
+
+/// Returns the least and the greatest height of the forehead above the eyes.
+fn get_forehead_heights(attributes: &Attributes) -> [f64; 2] {
+    let [unlikely, likely] = FRINGE_PROBABILITIES;
+    let may_recede = attributes.youth < 0.3 && attributes.femininity < 0.5;
+    let greatest_height = if may_recede { 0.5 } else { 0.43 };
+    match attributes.haircut {
+        _ if attributes.headwear == Headwear::Headscarf => [0.3, 0.34],
+        Haircut::Bald | Haircut::Buzzed => [0.33, greatest_height - 0.05],
+        _ if attributes.fringe > likely && attributes.is_crown_covered() => [0.17, 0.2],
+        Haircut::Shaggy if attributes.texture != HairTexture::Curly => [0.18, 0.27],
+        Haircut::Short if attributes.fringe > likely => [0.2, 0.29],
+        _ if attributes.fringe > likely => [0.18, 0.23],
+        _ if attributes.fringe < unlikely => [0.27, greatest_height],
+        _ => [0.2, greatest_height],
+    }
 }

@@ -2,21 +2,24 @@
 
 use kurbo::{Affine, Point, Rect, Vec2};
 
+use super::attributes::Attributes;
 use super::body::{Body, BodyEvidence};
 use super::hairstyle::Hairstyle;
-use super::hat::Hat;
 use super::outfit::Outfit;
 use super::segmentation::{Segmentation, list_grid};
 use super::skull::Skull;
 use crate::people::faces::find_missed_face;
-use crate::people::landmarks::{CHIN, EYES, FaceLandmarks};
-use crate::people::models::attributes::{FaceAttributes, classify_face};
+use crate::people::landmarks::{CHIN, FaceLandmarks};
+use crate::people::models::face_classifier::classify_face;
+use crate::people::models::head_classifier::classify_head;
 use crate::people::models::parts::{Class, PartPrediction, fit_window, predict_parts};
 use crate::people::models::pose::{Skeleton, estimate_pose};
 use crate::{Photo, photo::Window};
 
 /// The area that the network sees of one head, in face coordinates.
 const HEAD_AREA: Rect = Rect::new(-1.25, -1.25, 1.25, 1.75);
+const CROWN_AREA: Rect = Rect::new(-0.45, -0.65, 0.45, -0.25);
+const MINIMUM_CROWN_HAIR_SHARE: f64 = 0.25;
 /// The sides of the network's input and of the grid of classes: for a portrait, and in a large group.
 const HEAD_INPUT_SIDES: [f64; 2] = [192.0, 128.0];
 const HEAD_GRID_SIDES: [usize; 2] = [256, 144];
@@ -28,21 +31,18 @@ const BODY_INPUT_SIDE: f64 = 288.0;
 const BODY_GRID_SIDE: usize = 320;
 /// The pose model is the slowest, and figures in a larger group stand side by side anyway.
 const MAXIMUM_POSED_COUNT: usize = 2;
-/// A face above this share of the photo's longer side has the detail for a portrait.
-const PORTRAIT_FACE_SHARE: f64 = 0.115;
+/// A photo that ends closer below the face than this, in face sizes, cuts off a toddler's feet.
+const MINIMUM_STANDING_HEIGHT: f64 = 4.6;
 /// In radians. A head that is tilted further, as when lying down, is set upright.
 const MAXIMUM_ROLL: f64 = 0.26;
-const MAXIMUM_LENS_LIGHTNESS_SHARE: f32 = 0.5;
 const FEATURE_CONFIDENCE: f64 = 0.66;
 
 /// One person, ready to draw.
 pub struct Person {
     pub face: FaceLandmarks,
-    pub attributes: FaceAttributes,
-    pub has_sunglasses: bool,
+    pub attributes: Attributes,
     pub skull: Skull,
     pub hairstyle: Hairstyle,
-    pub hat: Option<Hat>,
     pub outfit: Outfit,
     pub body: Body,
     /// The tilt of the drawn head, in radians.
@@ -57,12 +57,12 @@ pub struct Person {
 impl Person {
     /// Whether to draw lashes and lips. In doubt, a face has neither these nor masculine features.
     pub fn has_feminine_features(&self) -> bool {
-        !self.attributes.has_mustache && self.attributes.femininity > FEATURE_CONFIDENCE
+        !self.attributes.has_mustache() && self.attributes.femininity > FEATURE_CONFIDENCE
     }
 
     /// Whether to draw heavy brows and a thick neck.
     pub fn has_masculine_features(&self) -> bool {
-        self.attributes.has_mustache || 1.0 - self.attributes.femininity > FEATURE_CONFIDENCE
+        self.attributes.has_mustache() || 1.0 - self.attributes.femininity > FEATURE_CONFIDENCE
     }
 
     /// Returns the transform from body coordinates to the picture.
@@ -99,22 +99,25 @@ pub fn measure_people(photo: &Photo, faces: &[FaceLandmarks]) -> Vec<Person> {
             BODY_INPUT_SIDE.min(48.0 * area.size().max_side() / faces[0].get_size()),
         ),
     );
-    let mut faces = faces.to_vec();
-    faces.extend(find_missed_face(photo, &prediction, &faces));
-    let faces = &faces[..];
     let bodies = Segmentation::new(
         photo,
         &Window::from_bounds(area, BODY_GRID_SIDE),
         &[&prediction],
     );
+    // A hand or a plate can pass for a face, but has no hair above it.
+    let missed_face = find_missed_face(photo, &prediction, faces).filter(|face| {
+        let head = bodies.view_from(face.to_photo);
+        head.measure_share(list_grid(CROWN_AREA), &[Class::Hair]) > MINIMUM_CROWN_HAIR_SHARE
+    });
+    let faces: Vec<FaceLandmarks> = faces.iter().cloned().chain(missed_face).collect();
     faces
         .iter()
-        .filter_map(|face| measure_person(photo, face, faces, &prediction, &bodies))
+        .filter_map(|face| measure_person(photo, face, &faces, &prediction, &bodies))
         .collect()
 }
 
 fn shows_whole_body(photo: &Photo, faces: &[FaceLandmarks]) -> bool {
-    matches!(faces, [face] if face.get_size() < PORTRAIT_FACE_SHARE * photo.get_bounds().size().max_side())
+    matches!(faces, [face] if photo.get_bounds().y1 - face.get_center().y > MINIMUM_STANDING_HEIGHT * face.get_size())
 }
 
 fn measure_person(
@@ -129,18 +132,22 @@ fn measure_person(
         .iter()
         .filter(|other| other.get_center() != center)
         .collect();
-    let head = segment_head(photo, face, &others, body_prediction);
+    let head_predictions = predict_head(photo, face, others.len());
+    let predictions: Vec<&PartPrediction> =
+        head_predictions.iter().chain([body_prediction]).collect();
+    let head = segment_head(photo, face, &others, &predictions);
     let features = Rect::from_center_size(face.photographed_eyes + (0.0, 0.15), (0.35, 0.4));
     if head.measure_share(list_grid(features), &[Class::Face, Class::Skin]) < 0.3 {
         return None;
     }
-    let mut attributes = classify_face(photo, face);
+    let attributes = Attributes::select(
+        &classify_head(photo, face, &predictions),
+        &classify_face(photo, face),
+    );
     let face = &face.soften_proportions(attributes.youth, attributes.infancy);
     let skull = Skull::from_landmarks(face, attributes.youth);
     let aligned_head = head.warp(|point| face.measure_displacement(point));
-    let hat = Hat::find(&aligned_head, face, &skull, &attributes.headwear);
-    let hairstyle = Hairstyle::measure(&aligned_head, face, &skull, &attributes, hat.is_some());
-    attributes.femininity = hairstyle.update_femininity(&attributes, hat.is_some());
+    let hairstyle = Hairstyle::measure(&aligned_head, face, &skull, &attributes);
 
     let to_photo = Affine::translate(center.to_vec2()) * Affine::scale(size);
     let is_upright = face.get_roll().abs() < 2.5 * MAXIMUM_ROLL;
@@ -181,15 +188,12 @@ fn measure_person(
     let outfit = Outfit::recognize(
         &head.view_from(Affine::translate(chin.to_vec2()) * upright),
         &attributes,
-        body.arms.iter().any(|arm| arm.is_bare),
     );
     Some(Person {
         face: face.clone(),
-        has_sunglasses: attributes.has_glasses && has_dark_lenses(&head, face),
         attributes,
         skull,
         hairstyle,
-        hat,
         outfit,
         body,
         roll,
@@ -199,21 +203,27 @@ fn measure_person(
     })
 }
 
-/// Whether both eyes and the skin just below them are much darker than the cheeks.
-fn has_dark_lenses(head: &Segmentation, face: &FaceLandmarks) -> bool {
-    EYES.iter().all(|eye| {
-        let measure_lightness = |top: f64, bottom: f64| {
-            let center = face.photographed_points[eye.iris];
-            let area = Rect::new(
-                center.x - 0.06,
-                center.y + top,
-                center.x + 0.06,
-                center.y + bottom,
-            );
-            head.measure_color(&list_grid(area).collect::<Vec<_>>())[0]
-        };
-        measure_lightness(0.0, 0.08) < MAXIMUM_LENS_LIGHTNESS_SHARE * measure_lightness(0.2, 0.26)
-    })
+/// Returns `window`, which is in the face coordinates of `face`, as a window of the photo.
+fn transform_window(face: &FaceLandmarks, window: Window) -> Window {
+    Window {
+        to_photo: face.to_photo * window.to_photo,
+        ..window
+    }
+}
+
+/// Runs the parts network on the head of `face`, which has `other_count` people beside it.
+fn predict_head(photo: &Photo, face: &FaceLandmarks, other_count: usize) -> Vec<PartPrediction> {
+    let side = HEAD_INPUT_SIDES[usize::from(other_count >= MAXIMUM_SMALL_GROUP_SIZE)];
+    let input = transform_window(face, fit_window(HEAD_AREA, side));
+    let windows = if other_count < MAXIMUM_POSED_COUNT {
+        vec![input, input.mirror()]
+    } else {
+        vec![input]
+    };
+    windows
+        .into_iter()
+        .map(|window| predict_parts(photo, window))
+        .collect()
 }
 
 /// Returns the classes around `face`, in its face coordinates, without the heads of the `others`.
@@ -221,31 +231,11 @@ fn segment_head(
     photo: &Photo,
     face: &FaceLandmarks,
     others: &[&FaceLandmarks],
-    body_prediction: &PartPrediction,
+    predictions: &[&PartPrediction],
 ) -> Segmentation {
-    let place = |window: Window| Window {
-        to_photo: face.to_photo * window.to_photo,
-        ..window
-    };
-    let size_index = usize::from(others.len() >= MAXIMUM_SMALL_GROUP_SIZE);
-    let input = place(fit_window(HEAD_AREA, HEAD_INPUT_SIDES[size_index]));
-    let windows = if others.len() < MAXIMUM_POSED_COUNT {
-        vec![input, input.mirror()]
-    } else {
-        vec![input]
-    };
-    let predictions: Vec<PartPrediction> = windows
-        .into_iter()
-        .map(|window| predict_parts(photo, window))
-        .collect();
-    let all_predictions: Vec<&PartPrediction> =
-        predictions.iter().chain([body_prediction]).collect();
-    let mut head = Segmentation::new(
-        photo,
-        &place(Window::from_bounds(HEAD_AREA, HEAD_GRID_SIDES[size_index])),
-        &all_predictions,
-    )
-    .view_from(face.to_photo);
+    let side = HEAD_GRID_SIDES[usize::from(others.len() >= MAXIMUM_SMALL_GROUP_SIZE)];
+    let window = transform_window(face, Window::from_bounds(HEAD_AREA, side));
+    let mut head = Segmentation::new(photo, &window, predictions).view_from(face.to_photo);
 
     // Hair hangs down, so a point belongs to the head that it is more nearly under.
     let measure_distance = |owner: &FaceLandmarks, point: Point| {

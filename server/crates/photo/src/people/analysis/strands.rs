@@ -5,7 +5,7 @@ use kurbo::{Affine, Point, Vec2};
 use super::segmentation::{Segmentation, list_steps};
 use crate::curve::{Topology, measure_length, normalize_vector, smooth_curve, transform_points};
 use crate::people::models::parts::Class;
-use crate::raster::{Mask, Plane, compute_percentile};
+use crate::raster::{Mask, Plane};
 
 const ORIENTATION_SIGMA: f64 = 0.08;
 /// The weight of the way hair usually falls, against a photographed direction of coherence 1.
@@ -23,23 +23,8 @@ const TEXTURE_WEIGHTS: [f64; 2] = [1.0, 0.3];
 /// The weight of running along the nearest edge, for hair that nearly does so already.
 const EDGE_WEIGHT: f64 = 1.6;
 const MAXIMUM_STRAND_COUNT: usize = 24;
-/// Coherence is how much neighboring strands agree in direction, from 0 to 1.
-const MAXIMUM_CURLY_COHERENCE: f32 = 0.2;
-const MAXIMUM_WAVY_COHERENCE: f32 = 0.29;
-/// In CIELAB lightness units.
-const MINIMUM_WAVY_ROUGHNESS: f32 = 2.3;
-const MINIMUM_CURLY_ROUGHNESS: f32 = 1.25;
-const MAXIMUM_CURLY_LIGHTNESS: f32 = 30.0;
-/// On a smaller face, waves cannot be told from noise.
-const MINIMUM_WAVY_FACE_PIXELS: f64 = 70.0;
-/// Coherence needs this many pixels of hair to mean anything.
-const MINIMUM_SAMPLE_COUNT: usize = 200;
 
 pub struct HairFlow {
-    /// Whether the hair has tight curls.
-    pub is_curly: bool,
-    /// Whether it has loose ones, if it is also thick.
-    pub is_wavy: bool,
     /// The cosine and sine of twice the photographed direction, scaled by its coherence.
     orientation: [Plane; 2],
     to_grid: Affine,
@@ -47,8 +32,8 @@ pub struct HairFlow {
 }
 
 impl HairFlow {
-    /// The pixels of `head` are aligned with its face coordinates. `face_pixels` is the face size in the photo.
-    pub fn measure(head: &Segmentation, parting: Point, face_pixels: f64) -> Self {
+    /// The pixels of `head` are aligned with its face coordinates.
+    pub fn measure(head: &Segmentation, parting: Point) -> Self {
         let lightness = &head.lab.channels[0];
         let (from_grid, scale) = (head.to_grid.inverse(), head.to_grid.determinant().sqrt());
         let hair = Mask::from_points(lightness.width, lightness.height, |point| {
@@ -57,30 +42,7 @@ impl HairFlow {
         let interior = hair.erode((0.035 * scale) as f32);
         let orientation =
             measure_orientation(lightness, &interior, (ORIENTATION_SIGMA * scale) as f32);
-        let coherences = orientation[0]
-            .zip_map(&orientation[1], f32::hypot)
-            .select(&interior);
-        let coherence = (coherences.len() > MINIMUM_SAMPLE_COUNT)
-            .then(|| coherences.iter().sum::<f32>() / coherences.len() as f32);
-        let [fine, coarse] = [0.008, 0.03].map(|sigma| lightness.blur((sigma * scale) as f32));
-        let roughness = compute_percentile(
-            fine.zip_map(&coarse, |fine, coarse| (fine - coarse).abs())
-                .select(&hair.erode((0.05 * scale) as f32)),
-            0.6,
-        );
-        // Smooth dark hair has no direction either, but it lacks the contrast of curls. In light hair,
-        // highlights pass for curls.
-        let is_dark =
-            compute_percentile(lightness.select(&interior), 0.5) < MAXIMUM_CURLY_LIGHTNESS;
-        let is_curly = is_dark
-            && roughness > MINIMUM_CURLY_ROUGHNESS
-            && coherence.is_some_and(|coherence| coherence < MAXIMUM_CURLY_COHERENCE);
-        let is_wavy = face_pixels > MINIMUM_WAVY_FACE_PIXELS
-            && roughness > MINIMUM_WAVY_ROUGHNESS
-            && coherence.is_some_and(|coherence| coherence < MAXIMUM_WAVY_COHERENCE);
         Self {
-            is_curly,
-            is_wavy,
             orientation,
             to_grid: head.to_grid,
             parting,

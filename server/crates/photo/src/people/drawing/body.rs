@@ -19,6 +19,8 @@ const ARMPIT_POSITION: f64 = 0.11;
 const SHORT_SLEEVE_POSITION: f64 = 0.23;
 const FOREARM_POSITION: f64 = 0.56;
 const SHORTS_POSITION: f64 = 0.4;
+/// A hand needs this much room between its wrist and the bottom of a bust.
+const HAND_CLEARANCE: f64 = 0.7;
 
 /// Draws the body down to `bottom_y`.
 pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
@@ -39,14 +41,15 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
         None => {}
     }
     let trunk = build_trunk(pen, bottom_y);
-    let arms = body.arms.map(|arm| build_arm(body, &arm));
-    for arm in body
-        .arms
-        .iter()
-        .filter(|arm| !is_raised(arm) && arm.joints[2].y < bottom_y)
-    {
-        draw_hand(pen, arm.joints);
-    }
+    let arms = body.arms.map(|mut arm| {
+        // The frame would cut through the hand, so the sleeve runs into the frame instead.
+        if body.legs.is_none() && arm.joints[2].y > bottom_y - HAND_CLEARANCE {
+            arm.joints[2].y = arm.joints[2].y.max(bottom_y + 0.1);
+        } else if !is_raised(&arm) {
+            draw_hand(pen, arm.joints);
+        }
+        build_arm(body, &arm)
+    });
     let mut shapes = vec![trunk.clone()];
     shapes.extend(arms.iter().map(Tube::build_outline));
     pen.fill_silhouette(&shapes);
@@ -62,7 +65,7 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
     for ((tube, arm), seam) in arms.iter().zip(&body.arms).zip(&seams) {
         draw_sleeve(pen, tube, arm, seam);
     }
-    if pen.person.outfit.top == Top::Hooded {
+    if pen.person.outfit.top == Top::Hooded && !pen.attributes.is_wrapped() {
         draw_hood(&mut pen.transform(body.from_chest));
     }
 }
@@ -86,7 +89,7 @@ fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Limb, seam: &[Point]) {
     if is_striped || pen.select([false, true, true]) {
         pen.stroke(seam, Topology::Open, pen.fine_width);
     }
-    let is_short = arm.is_bare && !outfit.has_jacket;
+    let is_short = arm.is_bare && !outfit.has_jacket && outfit.top != Top::Hooded;
     if is_short {
         tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
     }
@@ -136,7 +139,7 @@ fn build_bodice(seams: &[Vec<Point>; 2]) -> Vec<Point> {
     join_curves(&left, &right)
 }
 
-/// Draws the forearms that are in front of the chest or the hair.
+/// Draws the forearms that are in front of the upper arm or the hair.
 pub fn draw_raised_forearms(pen: &mut Pen) {
     let body = &pen.person.body;
     for arm in body.arms.iter().filter(|arm| is_raised(arm)) {
@@ -151,8 +154,8 @@ pub fn draw_raised_forearms(pen: &mut Pen) {
 
 /// Whether the hand is anywhere but hanging beside the trunk.
 fn is_raised(arm: &Limb) -> bool {
-    let [shoulder, elbow, wrist] = arm.joints;
-    normalize_vector(wrist - elbow).y < 0.9 || wrist.x.abs() < shoulder.x.abs()
+    let [_, elbow, wrist] = arm.joints;
+    normalize_vector(wrist - elbow).y < 0.8
 }
 
 fn build_arm(body: &Body, arm: &Limb) -> Tube {

@@ -209,25 +209,8 @@ fn draw_tie(pen: &mut Pen, throat_y: f64, hem_y: f64) {
 
 fn draw_jacket(pen: &mut Pen, hem_y: f64) {
     let base = locate_neck_base(pen) + (COLLAR_WIDTH + 0.02, 0.04);
-    let top = pen.person.outfit.top;
-    let is_suit = matches!(top, Top::ShirtAndTie | Top::Collared) && pen.attributes.youth < 0.6;
     for sign in [-1.0, 1.0] {
-        if is_suit {
-            draw_lapel(pen, base, hem_y, sign);
-        } else {
-            let shoulder = base
-                + if is_wide(top) {
-                    (0.08, 0.04)
-                } else {
-                    (0.0, 0.0)
-                };
-            let front = [
-                shoulder,
-                Point::new(shoulder.x - 0.07, 0.3),
-                Point::new(0.2, hem_y),
-            ];
-            pen.stroke_spline(&mirror_points(&front, sign), pen.line_width);
-        }
+        draw_lapel(pen, base, hem_y, sign);
     }
 }
 

@@ -7,6 +7,7 @@ use kurbo::Point;
 use super::eyes::locate_eye;
 use super::pen::Pen;
 use crate::curve::{Topology, interpolate_spline};
+use crate::people::models::head_classifier::Eyewear;
 
 // Lengths are in face sizes.
 const LENS_HALF_HEIGHT: f64 = 0.112;
@@ -27,7 +28,7 @@ pub fn draw_glasses(pen: &mut Pen) {
         let half_width = (0.43 * eye_distance * (1.0 + 0.25 * turn)).max(0.09);
         let center = eye + (0.008 * outward + 0.025 * face.yaw.sin(), 0.002);
         let lens = build_lens(center, half_width);
-        if pen.person.has_sunglasses {
+        if pen.attributes.eyewear == Eyewear::Sunglasses {
             pen.fill_black(&lens);
             let glint = [(-0.6, 0.3), (-0.15, -0.6), (0.15, -0.6), (-0.3, 0.3)];
             pen.fill_white(

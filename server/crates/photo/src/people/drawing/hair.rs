@@ -2,51 +2,82 @@
 
 use std::f64::consts::TAU;
 
-use kurbo::{Point, Vec2};
+use kurbo::{Affine, Point, Vec2};
 
-use super::pen::{Pen, sample_curve};
+use super::pen::{Pen, join_curves, sample_curve};
 use super::tied_hair::{draw_headband, draw_tied_hair};
-use super::tufts::{LOCK_WIDTH, add_curls, add_locks, shape_tufts};
-use crate::curve::{
-    Topology, compute_convex_hull, compute_tangents, interpolate_spline, normalize_vector,
-    smooth_curve,
-};
-use crate::people::analysis::hair_shape::{BOB_LENGTH, NAPE_Y};
-use crate::people::analysis::hair_texture::HairTexture;
-use crate::people::analysis::hairline::{FRINGE_Y, find_peak};
+use super::tufts::{LOCK_WIDTH, add_curls, shape_from_parting, shape_tufts};
+use super::wrap::{draw_headscarf, draw_hood};
+use crate::curve::{Topology, interpolate_spline, offset_curve, smooth_curve};
+use crate::people::analysis::hair_shape::BOB_LENGTH;
+use crate::people::analysis::hairstyle::SHOULDER_LENGTH;
+use crate::people::models::head_classifier::{HairTexture, Haircut, Headwear};
 
-const WAVELENGTH: f64 = 0.36;
-const WAVE_AMPLITUDE: f64 = 0.03;
+const WAVELENGTH: f64 = 0.4;
+const WAVE_AMPLITUDE: f64 = 0.032;
+const LOC_WIDTH: f64 = 0.1;
+/// A strand of curly hair has one curl for this many of its points.
+const CURL_STEP_COUNT: usize = 22;
 
 pub fn draw_hair(pen: &mut Pen) {
-    let hairstyle = &pen.person.hairstyle;
-    if hairstyle.texture == HairTexture::Bald {
-        return;
-    }
-    if let Some(tied_hair) = hairstyle.tied_hair {
-        draw_tied_hair(pen, tied_hair);
-    }
-    let contour = if is_tousled(pen) {
-        add_crown_locks(pen)
-    } else {
-        hairstyle.contour.clone()
-    };
-    let [left, right] = [0, 1].map(|side| build_ends(pen, side));
-    let mut outline: Vec<Point> = left.into_iter().rev().chain(contour).chain(right).collect();
-    match hairstyle.texture {
-        HairTexture::Curly => {
-            outline = add_curls(pen, &smooth_curve(&outline, Topology::Open, 0.06), 0.045)
-        }
-        HairTexture::Wavy => outline = add_waves(&outline),
-        HairTexture::Cloth => {
-            outline = smooth_curve(&compute_convex_hull(&outline), Topology::Closed, 0.1)
-        }
+    let attributes = pen.attributes;
+    match attributes.headwear {
+        Headwear::Headscarf => return draw_headscarf(pen),
+        Headwear::Hood => return draw_hood(pen),
+        _ if attributes.haircut == Haircut::Bald => return,
         _ => {}
     }
-    pen.fill_silhouette(&[outline]);
-    draw_strands(pen);
-    if hairstyle.has_headband {
+    draw_tied_hair(pen);
+    if attributes.haircut == Haircut::Shaggy && pen.person.hairstyle.is_short() {
+        draw_nape_locks(pen);
+    }
+    pen.fill_silhouette(&[apply_gravity(pen, &build_outline(pen))]);
+    match attributes.haircut {
+        Haircut::Buzzed => draw_stubble(pen),
+        Haircut::Locs => draw_locs(pen),
+        _ => draw_strands(pen),
+    }
+    if attributes.headwear == Headwear::Headband {
         draw_headband(pen);
+    }
+}
+
+/// Bends the part of `curve` below the ears, so that it hangs straight down from a tilted head.
+fn apply_gravity(pen: &Pen, curve: &[Point]) -> Vec<Point> {
+    let bend = |point: &Point| {
+        let drop = (point.y - 0.1).max(0.0);
+        *point + (pen.person.roll * drop * drop / (drop + 0.2), 0.0)
+    };
+    curve.iter().map(bend).collect()
+}
+
+/// Returns the texture that shows on the head. Hair that is pulled back or clipped lies smooth.
+fn get_visible_texture(pen: &Pen) -> HairTexture {
+    let attributes = pen.attributes;
+    let is_short = pen.person.hairstyle.length < BOB_LENGTH;
+    match attributes.texture {
+        _ if attributes.is_hair_tied() => HairTexture::Straight,
+        _ if attributes.haircut == Haircut::Buzzed => HairTexture::Straight,
+        _ if attributes.haircut == Haircut::Locs => HairTexture::Wavy,
+        HairTexture::Wavy if is_short => HairTexture::Straight,
+        texture => texture,
+    }
+}
+
+fn build_outline(pen: &Pen) -> Vec<Point> {
+    let contour = if is_tousled(pen) {
+        add_crown_locks(pen)
+    } else if pen.attributes.haircut == Haircut::Buzzed {
+        add_bristles(pen)
+    } else {
+        pen.person.hairstyle.contour.clone()
+    };
+    let [left, right] = [0, 1].map(|side| build_ends(pen, side));
+    let outline: Vec<Point> = left.into_iter().rev().chain(contour).chain(right).collect();
+    match get_visible_texture(pen) {
+        HairTexture::Straight => outline,
+        HairTexture::Wavy => add_waves(&outline),
+        HairTexture::Curly => add_curls(pen, &smooth_curve(&outline, Topology::Open, 0.06), 0.045),
     }
 }
 
@@ -66,103 +97,60 @@ fn add_waves(curve: &[Point]) -> Vec<Point> {
 /// Returns the edge from the outer end of the hair on `side`, along its tips, to behind the chin.
 fn build_ends(pen: &Pen, side: usize) -> Vec<Point> {
     let hairstyle = &pen.person.hairstyle;
-    if hairstyle.sides[side].get_length() < NAPE_Y {
+    if hairstyle.is_short() {
         return Vec::new();
     }
     let outer_end = hairstyle.get_outer_end(side);
     let inner_end = hairstyle.locate_inner_end(&pen.person.skull, side);
-    let middle =
-        outer_end.lerp(inner_end, 0.45) + (0.0, 0.11 * (outer_end.y / BOB_LENGTH).min(1.0).powi(2));
-    let tips = interpolate_spline(
-        &[outer_end, middle, inner_end + (0.0, 0.04)],
+    let locate = |share: f64, drop: f64| outer_end.lerp(inner_end, share) + (0.0, drop);
+    let rounded = interpolate_spline(
+        &[
+            outer_end,
+            locate(0.2, 0.09),
+            locate(0.55, 0.12),
+            locate(1.0, 0.05),
+        ],
         Topology::Open,
     );
-    let mut edge = if matches!(hairstyle.texture, HairTexture::Straight | HairTexture::Wavy) {
-        let outward = 0.35 * (outer_end.x - inner_end.x).signum();
-        add_locks(pen, &tips, |_| Vec2::new(outward, -1.2))
-    } else {
-        tips
+    let mut edge = match pen.attributes.haircut {
+        _ if get_visible_texture(pen) == HairTexture::Curly => rounded,
+        Haircut::Locs => vec![outer_end, inner_end],
+        _ if hairstyle.length < SHOULDER_LENGTH => rounded,
+        // Two pointed locks curve in over the chest.
+        _ => {
+            let [outer_tip, notch, inner_tip] =
+                [locate(0.3, 0.17), locate(0.36, 0.02), locate(0.85, 0.22)];
+            let knots = [
+                outer_end,
+                outer_tip,
+                outer_tip,
+                notch,
+                notch,
+                locate(0.55, 0.13),
+                inner_tip,
+                inner_tip,
+                locate(0.92, 0.05),
+            ];
+            interpolate_spline(&knots, Topology::Open)
+        }
     };
-    let beside_neck = Point::new(0.9 * inner_end.x, inner_end.y.midpoint(0.5));
+    let start = edge.last().copied().unwrap_or(inner_end);
+    let beside_neck = Point::new(0.75 * inner_end.x, inner_end.y.midpoint(0.5));
     edge.extend(interpolate_spline(
-        &[inner_end, beside_neck, Point::new(0.5 * inner_end.x, 0.3)],
+        &[start, beside_neck, Point::new(0.2 * inner_end.x, 0.45)],
         Topology::Open,
     ));
     edge
 }
 
-/// Returns the edge of the forehead from left to right, with the locks of a fringe or with curls.
-pub fn build_hairline(pen: &Pen) -> Vec<Point> {
-    let hairstyle = &pen.person.hairstyle;
-    let hairline = smooth_curve(&hairstyle.hairline, Topology::Open, 0.05);
-    match hairstyle.texture {
-        HairTexture::Cloth | HairTexture::Bald => hairline,
-        HairTexture::Cropped => shape_tufts(pen, &hairline, 0.15, |point, tangent, progress, _| {
-            tangent.turn_90()
-                * 0.03
-                * (1.0 - (2.0 * progress - 1.0).abs())
-                * (-5.0 * point.y - 0.8).clamp(0.0, 1.0)
-        }),
-        HairTexture::Curly => add_curls(pen, &hairline, -0.03),
-        HairTexture::Straight | HairTexture::Wavy if find_peak(&hairline).y < FRINGE_Y - 0.04 => {
-            part_hairline(pen, hairline)
-        }
-        HairTexture::Straight | HairTexture::Wavy => {
-            let tangents = compute_tangents(&hairline, Topology::Open);
-            // Locks end where low hair falls across the edge, and not where it sweeps along it.
-            let is_fringe = |index: usize| {
-                hairline[index].y > FRINGE_Y
-                    && normalize_vector(hairline[index] - hairstyle.parting)
-                        .cross(tangents[index])
-                        .abs()
-                        > 0.7
-            };
-            let indices: Vec<usize> = (0..hairline.len()).collect();
-            let runs = indices.chunk_by(|&left, &right| is_fringe(left) == is_fringe(right));
-            runs.flat_map(|run| {
-                let points = &hairline[run[0]..=run[run.len() - 1]];
-                if is_fringe(run[0]) {
-                    add_locks(pen, points, |point| {
-                        normalize_vector(hairstyle.parting - point)
-                    })
-                } else {
-                    points.to_vec()
-                }
-            })
-            .collect()
-        }
-    }
-}
-
 /// Whether the hair is short and loose, so that locks break up its outline.
 fn is_tousled(pen: &Pen) -> bool {
-    let hairstyle = &pen.person.hairstyle;
-    hairstyle.texture == HairTexture::Straight
-        && hairstyle.get_length() < BOB_LENGTH
-        && hairstyle.tied_hair.is_none()
-        && pen.attributes.infancy < 0.7
-        && pen.person.hat.is_none()
-        && pen.attributes.femininity < 0.45
-}
-
-/// Splits `edge` under the parting, and applies `shape` to each half as it runs away from there.
-fn shape_from_parting(
-    pen: &Pen,
-    edge: &[Point],
-    shape: impl Fn(&[Point], f64) -> Vec<Point>,
-) -> Vec<Point> {
-    let parting_x = pen.person.hairstyle.parting.x;
-    let (left, right) = edge.split_at(
-        edge.iter()
-            .position(|point| point.x > parting_x)
-            .unwrap_or(0),
-    );
-    let left: Vec<Point> = left.iter().rev().copied().collect();
-    shape(&left, -1.0)
-        .into_iter()
-        .rev()
-        .chain(shape(right, 1.0))
-        .collect()
+    let attributes = pen.attributes;
+    matches!(attributes.haircut, Haircut::Short | Haircut::Shaggy)
+        && attributes.texture != HairTexture::Curly
+        && !attributes.is_crown_covered()
+        && attributes.infancy < 0.7
+        && (attributes.femininity < 0.5 || attributes.texture == HairTexture::Wavy)
 }
 
 fn add_crown_locks(pen: &Pen) -> Vec<Point> {
@@ -185,85 +173,134 @@ fn add_crown_locks(pen: &Pen) -> Vec<Point> {
     })
 }
 
-/// Shapes a hairline that leaves the forehead free: swept locks on short hair, and two smooth
-/// sweeps that meet at the parting on long hair.
-fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
-    let parting_x = pen.person.hairstyle.parting.x;
-    if !pen.person.hairstyle.is_short() || pen.person.hairstyle.tied_hair.is_some() {
-        let lift = |point: Point| {
-            0.06 * (-(point.x - parting_x).abs() / 0.09).exp()
-                - 0.025 * (-4.0 * point.y).clamp(0.0, 1.0)
-        };
-        return hairline
-            .into_iter()
-            .map(|point| point - (0.0, lift(point)))
-            .collect();
-    }
-    shape_from_parting(pen, &hairline, |half, sign| {
-        shape_tufts(
-            pen,
-            half,
-            1.2 * LOCK_WIDTH,
-            |point, tangent, progress, _| {
-                let drop = if progress < 0.93 {
-                    progress * (2.0 - progress)
-                } else {
-                    0.0
-                };
-                (tangent * 0.035 + tangent.turn_90() * sign * 0.045)
-                    * drop
-                    * (-6.0 * point.y - 0.9).clamp(0.0, 1.0)
-            },
-        )
-    })
+/// Returns the contour of clipped hair, with a low zigzag along its top.
+fn add_bristles(pen: &Pen) -> Vec<Point> {
+    let contour = &pen.person.hairstyle.contour;
+    shape_tufts(
+        pen,
+        contour,
+        0.6 * LOCK_WIDTH,
+        |point, tangent, progress, _| {
+            let height = 0.022 * (-5.0 * point.y - 1.3).clamp(0.0, 1.0);
+            -tangent.turn_90() * height * (1.0 - (2.0 * progress - 1.0).abs())
+        },
+    )
 }
 
 fn draw_strands(pen: &mut Pen) {
-    let hairstyle = &pen.person.hairstyle;
     let room = (0.017 / pen.fine_width).min(1.0).powi(2);
     let count = (pen.select([6.0, 11.0, 24.0]) * room * (1.0 - 0.3 * pen.attributes.infancy))
         .round() as usize;
-    for (index, strand) in hairstyle.strands.iter().take(count).enumerate() {
-        match hairstyle.texture {
-            HairTexture::Curly => {
-                let (center, start_angle) = (strand[strand.len() / 2], 2.4 * index as f64);
-                let curl = sample_curve(|progress| {
-                    center
-                        + Vec2::from_angle(start_angle + 3.8 * progress) * (0.04 - 0.01 * progress)
-                });
-                pen.stroke(&curl, Topology::Open, pen.fine_width);
-            }
+    for (index, strand) in pen.person.hairstyle.strands.iter().take(count).enumerate() {
+        let strand = &apply_gravity(pen, strand);
+        match get_visible_texture(pen) {
             HairTexture::Straight => {
                 pen.stroke_swelling(strand, pen.fine_width.midpoint(pen.line_width), 0.5)
             }
             HairTexture::Wavy => pen.stroke(&add_waves(strand), Topology::Open, pen.fine_width),
-            HairTexture::Cropped => pen.stroke(
-                &strand[..2 * strand.len() / 3],
-                Topology::Open,
-                pen.fine_width,
-            ),
-            HairTexture::Bald | HairTexture::Cloth => {}
+            HairTexture::Curly => {
+                for (row, run) in strand.chunks(CURL_STEP_COUNT).enumerate() {
+                    if row == 0 || 2 * run.len() > CURL_STEP_COUNT {
+                        draw_curl(pen, run[run.len() / 2], 2.4 * (index + row) as f64);
+                    }
+                }
+            }
         }
     }
 }
 
-/// Draws a few wisps from the `top` of the bare head of a baby.
-pub fn draw_baby_curl(pen: &mut Pen, top: Point) {
-    if pen.person.attributes.youth < 0.5 {
+pub fn draw_curl(pen: &mut Pen, center: Point, start_angle: f64) {
+    let curl = sample_curve(|progress| {
+        center + Vec2::from_angle(start_angle + 3.8 * progress) * (0.04 - 0.01 * progress)
+    });
+    pen.stroke(&curl, Topology::Open, pen.fine_width);
+}
+
+/// Draws the locks of a shaggy cut that stick out behind and below each ear.
+fn draw_nape_locks(pen: &mut Pen) {
+    const LOCKS: [(f64, f64); 12] = [
+        (-0.2, -0.2),
+        (0.06, -0.25),
+        (0.12, -0.02),
+        (0.18, 0.14),
+        (0.18, 0.14),
+        (0.1, 0.16),
+        (0.1, 0.16),
+        (0.11, 0.33),
+        (0.11, 0.33),
+        (0.0, 0.31),
+        (-0.04, 0.42),
+        (-0.2, 0.35),
+    ];
+    for (edge_x, sign) in pen
+        .person
+        .skull
+        .get_face_edges()
+        .into_iter()
+        .zip([-1.0, 1.0])
+    {
+        let to_face = Affine::scale_non_uniform(sign, 1.0).then_translate(Vec2::new(edge_x, 0.0));
+        pen.fill_transformed(to_face, &interpolate_spline(&LOCKS, Topology::Closed));
+    }
+}
+
+/// Draws a row of short dashes along the top of the head.
+fn draw_stubble(pen: &mut Pen) {
+    if !pen.has_room_for_detail() {
         return;
     }
-    for (x, length) in [
-        (-0.24, 0.17),
-        (-0.12, 0.2),
-        (0.0, 0.24),
-        (0.12, 0.2),
-        (0.24, 0.17),
-    ] {
-        let knots = [
-            (0.55 * x + 0.03, 0.3 * x * x),
-            (x - 0.01, 0.5 * length),
-            (1.2 * x + 0.01, length),
+    let skull = &pen.person.skull;
+    for angle in [0.85, 1.13, 1.42, 1.72, 2.01, 2.29] {
+        let dash = [
+            skull.locate(angle, -0.005),
+            skull.locate(angle - 0.02 * angle.cos(), -0.05),
         ];
-        pen.stroke_spline(&knots.map(|offset| top + offset), pen.line_width);
+        pen.stroke(&dash, Topology::Open, pen.fine_width);
+    }
+}
+
+/// Draws locs side by side, from the parting down over the ends of the hair.
+fn draw_locs(pen: &mut Pen) {
+    let hairstyle = &pen.person.hairstyle;
+    let width = LOC_WIDTH.max(4.0 * pen.line_width);
+    let (left, right) = hairstyle.contour.split_at(hairstyle.contour.len() / 2);
+    let left: Vec<Point> = left.iter().rev().copied().collect();
+    for (half, inward) in [(&left[..], 1.0), (right, -1.0)] {
+        for (row, extra_length) in [(0.0, 0.06), (1.0, 0.17), (2.0, 0.1), (3.0, 0.2)] {
+            let mut spine = offset_curve(half, Topology::Open, inward * (row + 0.4) * width);
+            spine.push(spine[spine.len() - 1] + (0.0, extra_length));
+            let spine = add_waves(&smooth_curve(
+                &apply_gravity(pen, &spine),
+                Topology::Open,
+                0.06,
+            ));
+            let [outer, inner] =
+                [-0.5, 0.5].map(|share| offset_curve(&spine, Topology::Open, share * width));
+            pen.fill_part(&smooth_curve(
+                &join_curves(&outer, &inner),
+                Topology::Closed,
+                0.035,
+            ));
+        }
+    }
+}
+
+/// Draws a curl and two wisps from the `top` of the bare head of a baby.
+pub fn draw_baby_curl(pen: &mut Pen, top: Point) {
+    let strokes: [&[(f64, f64)]; 3] = [
+        &[
+            (0.03, 0.0),
+            (-0.06, 0.08),
+            (-0.05, 0.19),
+            (0.04, 0.21),
+            (0.06, 0.14),
+            (0.01, 0.12),
+        ],
+        &[(-0.04, 0.0), (-0.15, 0.06), (-0.2, 0.16)],
+        &[(0.07, 0.005), (0.16, 0.07), (0.19, 0.16)],
+    ];
+    for knots in strokes {
+        let knots: Vec<Point> = knots.iter().map(|&offset| top + offset).collect();
+        pen.stroke_spline(&knots, pen.line_width);
     }
 }

@@ -6,12 +6,13 @@ use kurbo::Point;
 
 use super::mouth::Mouth;
 use super::pen::Pen;
-use super::{eyes, facial_hair, glasses, hair, hat, nose};
+use super::{eyes, facial_hair, glasses, hair, hairline, hat, nose};
 use crate::curve::{Topology, build_ellipse, compute_convex_hull, smooth_curve};
-use crate::people::analysis::hair_texture::HairTexture;
-use crate::people::analysis::hairline::find_peak;
 use crate::people::analysis::skull::list_crown_angles;
+use crate::people::models::head_classifier::Haircut;
 
+/// A bare head rises this far above the skull.
+const SCALP_HEIGHT: f64 = 0.03;
 const EAR_CENTER_Y: f64 = 0.1;
 /// The far ear disappears behind a face that is turned further than this, in radians.
 const HIDDEN_EAR_YAW: f64 = 0.24;
@@ -22,34 +23,38 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     for side in 0..2 {
         draw_ear(pen, side);
     }
-    let outline = if person.hairstyle.texture == HairTexture::Bald {
-        let thickness = (skull.center.y - skull.radii.y - find_peak(&person.hairstyle.contour).y)
-            .clamp(0.0, 0.1);
+    let outline = if attributes.haircut == Haircut::Bald && !attributes.is_wrapped() {
         let crown = list_crown_angles(24)
-            .map(|angle| skull.locate(angle, thickness * angle.sin().abs().sqrt()));
+            .map(|angle| skull.locate(angle, SCALP_HEIGHT * angle.sin().abs().sqrt()));
         let points: Vec<Point> = crown.chain(skull.jaw.iter().copied()).collect();
         let outline = smooth_curve(&compute_convex_hull(&points), Topology::Closed, 0.05);
         pen.fill_silhouette(std::slice::from_ref(&outline));
-        hair::draw_baby_curl(pen, skull.locate(FRAC_PI_2, thickness));
+        if attributes.youth > 0.5 && !attributes.is_crown_covered() {
+            hair::draw_baby_curl(pen, skull.locate(FRAC_PI_2, SCALP_HEIGHT));
+        }
         outline
     } else {
-        let outline = [hair::build_hairline(pen), skull.jaw.clone()].concat();
+        let outline = [hairline::build_hairline(pen), skull.jaw.clone()].concat();
         pen.fill_part(&outline);
         pen.stroke_swelling(&skull.jaw, pen.outline_width, 0.5);
         outline
     };
 
     let mouth = Mouth::from_landmarks(pen.face, attributes.youth);
-    if attributes.has_beard {
+    if attributes.has_beard() {
         facial_hair::draw_beard(pen, &mouth);
     }
     let has_lashes = person.has_feminine_features();
     // A mustache would hide the upper lip, and with it the smile.
     mouth
-        .shift_down(if attributes.has_mustache { 0.022 } else { 0.0 })
+        .shift_down(if attributes.has_mustache() {
+            0.022
+        } else {
+            0.0
+        })
         .draw(pen, has_lashes);
     // On a small face a mustache inside a beard crowds the mouth.
-    if attributes.has_mustache && (!attributes.has_beard || pen.has_room_for_detail()) {
+    if attributes.has_mustache() && (!attributes.has_beard() || pen.has_room_for_detail()) {
         facial_hair::draw_mustache(pen, &mouth);
     }
     if attributes.youth > 0.85
@@ -59,17 +64,12 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     {
         draw_cheeks(pen, &mouth);
     }
-    if attributes.seniority > 0.5 && !attributes.has_mustache && pen.has_room_for_detail() {
+    if attributes.seniority > 0.5 && !attributes.has_mustache() && pen.has_room_for_detail() {
         draw_smile_lines(pen, &mouth);
     }
     nose::draw_nose(pen, has_glasses);
     eyes::draw_eyes(pen, &outline, has_lashes, has_glasses);
-    if let Some(hat) = person
-        .hat
-        .filter(|_| person.hairstyle.texture != HairTexture::Cloth)
-    {
-        hat::draw_hat(pen, &hat);
-    }
+    hat::draw_hat(pen);
     if has_glasses {
         glasses::draw_glasses(pen);
     }
@@ -108,7 +108,7 @@ fn draw_smile_lines(pen: &mut Pen, mouth: &Mouth) {
 
 fn draw_ear(pen: &mut Pen, side: usize) {
     let outward = if side == 0 { -1.0 } else { 1.0 };
-    let is_covered = pen.person.hairstyle.is_ear_covered[side];
+    let is_covered = !pen.person.hairstyle.is_short() || pen.attributes.is_wrapped();
     if is_covered || pen.face.yaw * outward > HIDDEN_EAR_YAW {
         return;
     }

@@ -118,7 +118,7 @@ impl Tube {
 }
 
 pub fn draw_hand(pen: &mut Pen, [_, elbow, wrist]: [Point; 3]) {
-    let along = normalize_vector(wrist - elbow) * pen.blend_by_age(0.72, 0.58);
+    let along = normalize_vector(wrist - elbow) * pen.blend_by_age(0.6, 0.48);
     // The thumb points toward the head.
     let across = along.turn_90() * -along.cross(wrist.to_vec2()).signum();
     let to_body = Affine::new([across.x, across.y, along.x, along.y, wrist.x, wrist.y]);
@@ -139,7 +139,7 @@ pub fn draw_hand(pen: &mut Pen, [_, elbow, wrist]: [Point; 3]) {
 
 /// Draws a shoe at `ankle`, with its toe on the side of `sign`.
 pub fn draw_shoe(pen: &mut Pen, ankle: Point, sign: f64) {
-    let length = pen.blend_by_age(0.85, 0.7);
+    let length = pen.blend_by_age(0.72, 0.58);
     let to_body =
         Affine::translate(ankle.to_vec2()) * Affine::scale_non_uniform(sign * length, length);
     pen.fill_silhouette(&[compute_convex_hull(&transform_points(

@@ -6,6 +6,7 @@ mod eyes;
 mod facial_hair;
 mod glasses;
 mod hair;
+mod hairline;
 mod hat;
 mod head;
 mod limbs;
@@ -15,9 +16,11 @@ mod patterns;
 mod pen;
 mod tied_hair;
 mod tufts;
+mod wrap;
 
 use self::pen::Pen;
 use super::analysis::portrait::Person;
+use super::models::head_classifier::Eyewear;
 use crate::sketch::Sketch;
 
 /// Draws `people` down to `bottom_y`, in photo pixels. `has_glasses` adds glasses to the largest face.
@@ -34,15 +37,14 @@ pub fn draw_people(sketch: &mut Sketch, people: &[Person], bottom_y: f64, has_gl
             (bottom_y - person.center.y) / person.size,
         );
         hair::draw_hair(&mut Pen::new(sketch, person, to_face, bottom_y));
-        clothes::draw_neck(&mut Pen::new(
-            sketch,
-            person,
-            to_body * person.body.from_chest,
-            bottom_y,
-        ));
+        if !person.attributes.is_wrapped() {
+            let to_chest = to_body * person.body.from_chest;
+            clothes::draw_neck(&mut Pen::new(sketch, person, to_chest, bottom_y));
+        }
         head::draw_head(
             &mut Pen::new(sketch, person, to_face, bottom_y),
-            person.attributes.has_glasses || (has_glasses && person.size == largest_size),
+            person.attributes.eyewear != Eyewear::None
+                || (has_glasses && person.size == largest_size),
         );
         body::draw_raised_forearms(&mut Pen::new(sketch, person, to_body, bottom_y));
     }

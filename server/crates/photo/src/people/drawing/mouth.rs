@@ -123,7 +123,7 @@ impl Mouth {
                 ),
                 pen.fine_width,
             );
-        } else if pen.has_room_for_outlined_eyes() && is_adult && !pen.attributes.has_beard {
+        } else if pen.has_room_for_outlined_eyes() && is_adult && !pen.attributes.has_beard() {
             let lip = self.center + (0.0, opening + 0.85 * self.lower_lip_height);
             let half_width = 0.15 * self.get_width();
             let knots = [lip + (-half_width, -0.008), lip, lip + (half_width, -0.008)];
@@ -138,7 +138,7 @@ impl Mouth {
             self.draw_interior(pen, opening);
         }
         pen.stroke_swelling(&upper_edge, pen.line_width * 1.15, 0.5);
-        if pen.has_room_for_detail() && !has_lips && !pen.attributes.has_mustache {
+        if pen.has_room_for_detail() && !has_lips && !pen.attributes.has_mustache() {
             for (corner, outward) in self.corners.into_iter().zip([-1.0, 1.0]) {
                 let knots = [(-0.012, -0.014), (0.004, -0.004), (0.013, 0.012)]
                     .map(|(x, y)| corner + Vec2::new(x * outward, y));

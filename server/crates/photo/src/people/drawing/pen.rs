@@ -6,9 +6,9 @@ use crate::curve::{
     Topology, compute_tangents, get_neighbor, interpolate_spline, offset_curve, resample_curve,
     transform_points,
 };
+use crate::people::analysis::attributes::Attributes;
 use crate::people::analysis::portrait::Person;
 use crate::people::landmarks::FaceLandmarks;
-use crate::people::models::attributes::FaceAttributes;
 use crate::sketch::Sketch;
 
 /// A face needs to be this many line widths tall for eyes with whites, and for lips and ear folds.
@@ -21,7 +21,7 @@ const MAXIMUM_LINE_SHARE: f64 = 0.026;
 pub struct Pen<'a> {
     pub person: &'a Person,
     pub face: &'a FaceLandmarks,
-    pub attributes: FaceAttributes,
+    pub attributes: Attributes,
     pub outline_width: f64,
     /// The width of the main features, and of the lines between parts.
     pub line_width: f64,
@@ -129,6 +129,15 @@ impl<'a> Pen<'a> {
                 .iter()
                 .for_each(|inset| self.fill_white(inset, width));
         }
+    }
+
+    /// Adds a clockwise `outline` to the silhouette after `transform`, which may mirror it.
+    pub fn fill_transformed(&mut self, transform: Affine, outline: &[Point]) {
+        let mut outline = transform_points(transform, outline);
+        if transform.determinant() < 0.0 {
+            outline.reverse();
+        }
+        self.fill_silhouette(&[outline]);
     }
 
     /// Draws a white shape with an inner line around it.

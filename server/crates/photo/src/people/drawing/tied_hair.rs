@@ -1,19 +1,56 @@
-//! Ponytails and buns behind the rest of the hair, and a headband on it. Positions are in face coordinates.
+//! Tails, buns and braids behind the rest of the hair, and a headband on it. Positions are in face coordinates.
 
-use kurbo::{Point, Vec2};
+use std::f64::consts::{FRAC_PI_2, PI};
 
+use kurbo::{Affine, Point, Vec2};
+
+use super::hair::draw_curl;
 use super::pen::{Pen, join_curves};
-use crate::curve::{Topology, build_ellipse, cast_ray, interpolate_spline};
+use super::tufts::add_curls;
+use crate::curve::{Topology, build_ellipse, cast_ray, interpolate_spline, transform_points};
 use crate::people::analysis::hairline::find_peak;
-use crate::people::analysis::tied_hair::TiedHair;
+use crate::people::models::head_classifier::{HairTexture, Haircut};
 
 const HEADBAND_WIDTH: f64 = 0.11;
+/// The angle above the ear at which a tail is tied: on a bare head, and under a hat.
+const TAIL_ANGLES: [f64; 2] = [0.62, -0.25];
+/// A tail that leaves the head to the right, from its tie at the origin.
+const TAIL: [(f64, f64); 11] = [
+    (-0.04, -0.02),
+    (0.1, -0.13),
+    (0.28, -0.04),
+    (0.35, 0.25),
+    (0.32, 0.55),
+    (0.36, 0.8),
+    (0.36, 0.8),
+    (0.17, 0.72),
+    (0.05, 0.45),
+    (0.03, 0.2),
+    (-0.04, 0.08),
+];
+const PUFF_RADIUS: f64 = 0.2;
+const BRAID_RADIUS: f64 = 0.105;
+const BRAID_LENGTH: f64 = 0.75;
 
-pub fn draw_tied_hair(pen: &mut Pen, tied_hair: TiedHair) {
-    match tied_hair {
-        TiedHair::Bun => draw_bun(pen),
-        TiedHair::Ponytail => draw_tail(pen, pen.face.get_near_side(), 1.0),
-        TiedHair::Pigtails => (0..2).for_each(|side| draw_tail(pen, side, 0.72)),
+pub fn draw_tied_hair(pen: &mut Pen) {
+    let attributes = pen.attributes;
+    let is_curly = attributes.texture == HairTexture::Curly;
+    let is_uncovered = !attributes.is_crown_covered();
+    let near_side = pen.face.get_near_side();
+    match attributes.haircut {
+        Haircut::Bun | Haircut::Ponytail if is_curly && is_uncovered => draw_puff(pen, FRAC_PI_2),
+        Haircut::Pigtails if is_curly && is_uncovered => {
+            draw_puff(pen, 0.8);
+            draw_puff(pen, PI - 0.8);
+        }
+        Haircut::Bun if is_uncovered => draw_bun(pen),
+        Haircut::Bun | Haircut::Ponytail => draw_tail(pen, near_side, 1.0),
+        Haircut::Pigtails => {
+            let length = 0.72 - 0.25 * attributes.infancy;
+            (0..2).for_each(|side| draw_tail(pen, side, length));
+        }
+        Haircut::Braids => (0..2).for_each(|side| draw_braid(pen, side)),
+        _ => {}
     }
 }
 
@@ -36,47 +73,83 @@ pub fn draw_headband(pen: &mut Pen) {
     pen.fill_part(&join_curves(&upper, &lower));
 }
 
-/// Draws a ponytail on `side` (0 or 1), at the share `length` of its full length.
-fn draw_tail(pen: &mut Pen, side: usize, length: f64) {
-    const TAIL: [(f64, f64); 9] = [
-        (-0.1, 0.0),
-        (0.08, -0.1),
-        (0.27, 0.04),
-        (0.33, 0.36),
-        (0.31, 0.66),
-        (0.22, 0.86),
-        (0.22, 0.86),
-        (0.08, 0.66),
-        (-0.05, 0.3),
-    ];
-    let (sign, angle) = [(-1.0, 0.65), (1.0, std::f64::consts::PI - 0.65)][side];
+/// Returns the point of the hair's contour at `angle`: 0 on the left, pi on the right.
+fn locate_root(pen: &Pen, angle: f64) -> Point {
     let (center, direction) = (pen.person.skull.center, -Vec2::from_angle(angle));
-    let root = center + direction * cast_ray(&pen.person.hairstyle.contour, center, direction);
-    let locate = |(x, y): (f64, f64)| root + (sign * x * length.sqrt(), y * length);
-    let mut outline = interpolate_spline(&TAIL.map(locate), Topology::Closed);
-    if sign < 0.0 {
-        outline.reverse();
-    }
-    pen.fill_silhouette(&[outline]);
+    center + direction * cast_ray(&pen.person.hairstyle.contour, center, direction)
+}
+
+/// Draws a tail and its tie on `side` (0 or 1), at the share `length` of its full length.
+fn draw_tail(pen: &mut Pen, side: usize, length: f64) {
+    let angle = TAIL_ANGLES[usize::from(pen.attributes.is_crown_covered())];
+    let (sign, angle) = [(-1.0, angle), (1.0, PI - angle)][side];
+    let root = locate_root(pen, angle);
+    let to_face =
+        Affine::scale_non_uniform(sign * length.sqrt(), length).then_translate(root.to_vec2());
+    pen.fill_transformed(to_face, &interpolate_spline(&TAIL, Topology::Closed));
     if pen.has_room_for_outlined_eyes() {
-        pen.stroke_spline(
-            &[(0.12, 0.02), (0.23, 0.26), (0.23, 0.6)].map(locate),
-            pen.fine_width,
-        );
+        let strand =
+            [(0.17, 0.02), (0.22, 0.28), (0.21, 0.58)].map(|knot| to_face * Point::from(knot));
+        pen.stroke_spline(&strand, pen.fine_width);
+        let to_tie = Affine::rotate(angle).then_translate(root.to_vec2());
+        pen.fill_part(&transform_points(
+            to_tie,
+            &build_ellipse(Point::ZERO, 0.085, 0.11),
+        ));
     }
 }
 
 fn draw_bun(pen: &mut Pen) {
     const RADIUS: f64 = 0.19;
-    let center = find_peak(&pen.person.hairstyle.contour) + (-0.5 * pen.face.yaw, -0.03);
-    let outline = build_ellipse(center, 1.15 * RADIUS, RADIUS);
-    pen.fill_silhouette(&[outline]);
+    let center = locate_root(pen, FRAC_PI_2) + (-0.4 * pen.face.yaw, -0.05);
+    pen.fill_silhouette(&[build_ellipse(center, 1.2 * RADIUS, RADIUS)]);
     if pen.has_room_for_outlined_eyes() {
         for sign in [-1.0, 1.0] {
             pen.stroke_spline(
-                &[(0.09, 0.0), (0.09, -0.07), (0.04, -0.13)].map(|(x, y)| center + (sign * x, y)),
+                &[(0.1, 0.03), (0.1, -0.05), (0.04, -0.12)].map(|(x, y)| center + (sign * x, y)),
                 pen.fine_width,
             );
         }
+    }
+}
+
+/// Draws a ball of curls at `angle` on the head.
+fn draw_puff(pen: &mut Pen, angle: f64) {
+    let outward = -Vec2::from_angle(angle);
+    let center = locate_root(pen, angle) + outward * 0.35 * PUFF_RADIUS;
+    let mut circle = build_ellipse(center, PUFF_RADIUS, PUFF_RADIUS);
+    circle.push(circle[0]);
+    pen.fill_silhouette(&[add_curls(pen, &circle, 0.035)]);
+    if pen.has_room_for_detail() {
+        draw_curl(pen, center + outward * 0.3 * PUFF_RADIUS, angle);
+    }
+}
+
+/// Draws a plait from behind the ear on `side` (0 or 1) down over the chest.
+fn draw_braid(pen: &mut Pen, side: usize) {
+    const TUFT: [(f64, f64); 7] = [
+        (0.0, 0.0),
+        (0.09, 0.12),
+        (0.07, 0.25),
+        (0.0, 0.33),
+        (0.0, 0.33),
+        (-0.09, 0.2),
+        (-0.07, 0.08),
+    ];
+    let sign = if side == 0 { -1.0 } else { 1.0 };
+    let top = Point::new(pen.person.skull.get_face_edges()[side] + sign * 0.02, 0.27);
+    let end = top + (sign * 0.04 + pen.person.roll * BRAID_LENGTH, BRAID_LENGTH);
+    let tuft = interpolate_spline(&TUFT, Topology::Closed);
+    pen.fill_transformed(Affine::translate(end.to_vec2()), &tuft);
+    let count: u32 = if pen.has_room_for_detail() { 5 } else { 3 };
+    let half_length = 0.72 * BRAID_LENGTH / f64::from(count);
+    for index in (0..count).rev() {
+        let center = top.lerp(end, (f64::from(index) + 0.4) / f64::from(count));
+        let tilt = if index % 2 == 0 { 0.45 } else { -0.45 };
+        let to_face = Affine::rotate(sign * tilt).then_translate(center.to_vec2());
+        pen.fill_transformed(
+            to_face,
+            &build_ellipse(Point::ZERO, BRAID_RADIUS, half_length.max(0.13)),
+        );
     }
 }

@@ -73,3 +73,23 @@ pub fn add_curls(pen: &Pen, edge: &[Point], height: f64) -> Vec<Point> {
         -tangent.turn_90() * height * share * (PI * progress).sin()
     })
 }
+
+/// Splits `edge` under the parting, and applies `shape` to each half as it runs away from there.
+pub fn shape_from_parting(
+    pen: &Pen,
+    edge: &[Point],
+    shape: impl Fn(&[Point], f64) -> Vec<Point>,
+) -> Vec<Point> {
+    let parting_x = pen.person.hairstyle.parting.x;
+    let (left, right) = edge.split_at(
+        edge.iter()
+            .position(|point| point.x > parting_x)
+            .unwrap_or(0),
+    );
+    let left: Vec<Point> = left.iter().rev().copied().collect();
+    shape(&left, -1.0)
+        .into_iter()
+        .rev()
+        .chain(shape(right, 1.0))
+        .collect()
+}

@@ -1,7 +1,9 @@
 //! The neural networks that describe people, each behind a typed function.
 
-pub mod attributes;
 pub mod detector;
+pub mod distribution;
+pub mod face_classifier;
+pub mod head_classifier;
 pub mod mesh;
 pub mod parts;
 pub mod pose;

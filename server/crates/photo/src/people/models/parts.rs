@@ -29,7 +29,7 @@ pub enum Class {
 
 pub const WORN: [Class; 3] = [Class::Accessory, Class::UpperClothes, Class::LowerClothes];
 
-const PERSON_CLASSES: [Class; 6] = [
+pub const PERSON_CLASSES: [Class; 6] = [
     Class::Hair,
     Class::Face,
     Class::Skin,

@@ -1,0 +1,231 @@
+//! Decides how a person looks, from the scores of the head and face classifiers.
+
+use super::calibration;
+use crate::people::models::distribution::Distribution;
+use crate::people::models::face_classifier::FaceScores;
+use crate::people::models::head_classifier::{
+    AgeGroup, Eyewear, FacialHair, Forehead, Garment, Gender, HairTexture, Haircut, HeadScores,
+    Headwear,
+};
+
+const CLIPPED_HAIRCUTS: [Haircut; 4] = [
+    Haircut::Bald,
+    Haircut::Buzzed,
+    Haircut::Short,
+    Haircut::Shaggy,
+];
+const HANGING_HAIRCUTS: [Haircut; 4] =
+    [Haircut::Bob, Haircut::Long, Haircut::Braids, Haircut::Locs];
+const TIED_HAIRCUTS: [Haircut; 3] = [Haircut::Ponytail, Haircut::Bun, Haircut::Pigtails];
+const UNCOVERED: [Headwear; 2] = [Headwear::None, Headwear::Headband];
+const COVERINGS: [Headwear; 6] = [
+    Headwear::Cap,
+    Headwear::Beanie,
+    Headwear::Brimmed,
+    Headwear::Helmet,
+    Headwear::Headscarf,
+    Headwear::Hood,
+];
+/// The probabilities of being a child, and a baby, that map to 0 and 1.
+const YOUTH_PROBABILITIES: [f64; 2] = [0.15, 0.7];
+const INFANCY_PROBABILITIES: [f64; 2] = [0.15, 0.55];
+/// A teenager counts as this share of a child.
+const TEEN_YOUTH: f64 = 0.42;
+const MAXIMUM_ADULT_YOUTH: f64 = 0.3;
+/// Between these femininities, the classified one of a bob and a shaggy cut stands.
+const BOB_FEMININITIES: [f64; 2] = [0.4, 0.75];
+const BABY_INFANCY: f64 = 0.7;
+
+#[derive(Debug, Default, Clone, Copy)]
+pub struct Attributes {
+    pub haircut: Haircut,
+    pub texture: HairTexture,
+    pub headwear: Headwear,
+    pub eyewear: Eyewear,
+    pub facial_hair: FacialHair,
+    pub garment: Garment,
+    /// The probability that hair falls over the forehead.
+    pub fringe: f64,
+    /// The probability that the person looks feminine.
+    pub femininity: f64,
+    /// From 0 for an adult to 1 for a young child.
+    pub youth: f64,
+    /// From 0 at three years or older to 1 for a baby.
+    pub infancy: f64,
+    /// The probability of being over 50.
+    pub seniority: f64,
+}
+
+impl Attributes {
+    pub fn select(head: &HeadScores, face: &FaceScores) -> Self {
+        use AgeGroup::{Baby, Child, Senior, Teen};
+        let get_age_odds = |groups: &[AgeGroup]| head.age.compute_log_odds(groups);
+        let under_3 = calibration::UNDER_3.combine(get_age_odds(&[Baby]), face.under_3);
+        let under_10 = calibration::UNDER_10.combine(get_age_odds(&[Baby, Child]), face.under_10);
+        let under_20 =
+            calibration::UNDER_20.combine(get_age_odds(&[Baby, Child, Teen]), face.under_20);
+        let youth = rescale_value(
+            under_10 + TEEN_YOUTH * (under_20 - under_10),
+            YOUTH_PROBABILITIES,
+        );
+        let femininity = calibration::FEMININE.combine(
+            head.gender.compute_log_odds(&[Gender::Feminine]),
+            face.feminine,
+        );
+        let is_man = youth < MAXIMUM_ADULT_YOUTH && femininity < 0.5;
+        let headwear = head.headwear.add_biases(&calibration::HEADWEAR_BIASES);
+        let infancy = rescale_value(under_3, INFANCY_PROBABILITIES);
+        let haircut = select_haircut(&head.haircut.add_biases(&calibration::HAIRCUT_BIASES));
+        Self {
+            haircut: adapt_haircut(haircut, youth, infancy, femininity),
+            texture: head
+                .texture
+                .add_biases(&calibration::TEXTURE_BIASES)
+                .select_most_probable(),
+            headwear: headwear.select_by_group(&[&UNCOVERED, &COVERINGS]),
+            eyewear: select_eyewear(&head.eyewear, face),
+            facial_hair: if is_man {
+                select_facial_hair(&head.facial_hair, face)
+            } else {
+                FacialHair::None
+            },
+            garment: head
+                .garment
+                .add_biases(&calibration::GARMENT_BIASES)
+                .select_most_probable(),
+            fringe: head.forehead.sum_probabilities(&[Forehead::Fringe]),
+            femininity,
+            youth,
+            infancy,
+            seniority: calibration::OVER_50.combine(get_age_odds(&[Senior]), -face.under_50),
+        }
+    }
+
+    pub fn has_beard(&self) -> bool {
+        self.facial_hair == FacialHair::Beard
+    }
+
+    /// A beard includes a mustache.
+    pub fn has_mustache(&self) -> bool {
+        self.facial_hair != FacialHair::None
+    }
+
+    /// Whether a hat, a scarf or a hood hides the top of the head.
+    pub fn is_crown_covered(&self) -> bool {
+        COVERINGS.contains(&self.headwear)
+    }
+
+    /// Whether cloth runs over the head and down both sides of the face.
+    pub fn is_wrapped(&self) -> bool {
+        matches!(self.headwear, Headwear::Headscarf | Headwear::Hood)
+    }
+
+    /// Whether the hair is pulled back from the face.
+    pub fn is_hair_tied(&self) -> bool {
+        self.haircut == Haircut::Braids || TIED_HAIRCUTS.contains(&self.haircut)
+    }
+}
+
+fn select_haircut(scores: &Distribution<Haircut>) -> Haircut {
+    // Clipped against grown hair decides whether a child is taken for a boy or a girl.
+    if scores.sum_probabilities(&CLIPPED_HAIRCUTS) > 0.5 {
+        scores.select_by_group(&[&CLIPPED_HAIRCUTS])
+    } else {
+        scores.select_by_group(&[&HANGING_HAIRCUTS, &TIED_HAIRCUTS])
+    }
+}
+
+/// Returns the one of two similar haircuts that suits the person.
+fn adapt_haircut(haircut: Haircut, youth: f64, infancy: f64, femininity: f64) -> Haircut {
+    match haircut {
+        // A baby's down looks clipped, and a child's fair, clipped hair looks bald.
+        Haircut::Buzzed if infancy > BABY_INFANCY => Haircut::Bald,
+        Haircut::Bald if infancy < BABY_INFANCY && youth > 0.0 => Haircut::Buzzed,
+        // A bob is drawn neat and round, and a shaggy cut tousled.
+        Haircut::Shaggy if femininity > BOB_FEMININITIES[1] => Haircut::Bob,
+        Haircut::Bob if femininity < BOB_FEMININITIES[0] => Haircut::Shaggy,
+        haircut => haircut,
+    }
+}
+
+fn select_eyewear(scores: &Distribution<Eyewear>, face: &FaceScores) -> Eyewear {
+    let kinds = [Eyewear::Glasses, Eyewear::Sunglasses];
+    if calibration::EYEWEAR.combine(scores.compute_log_odds(&kinds), face.glasses) > 0.5 {
+        scores
+            .add_biases(&calibration::EYEWEAR_BIASES)
+            .select_by_group(&[&kinds])
+    } else {
+        Eyewear::None
+    }
+}
+
+fn select_facial_hair(scores: &Distribution<FacialHair>, face: &FaceScores) -> FacialHair {
+    let [beard, any] = [
+        &[FacialHair::Beard][..],
+        &[FacialHair::Beard, FacialHair::Mustache],
+    ]
+    .map(|classes| scores.compute_log_odds(classes));
+    if calibration::BEARD.combine(beard, face.beard) > 0.5 {
+        FacialHair::Beard
+    } else if calibration::MUSTACHE.combine(any, face.mustache) > 0.5 {
+        FacialHair::Mustache
+    } else {
+        FacialHair::None
+    }
+}
+
+/// Maps `low` to 0 and `high` to 1, and clamps the result to that range.
+fn rescale_value(value: f64, [low, high]: [f64; 2]) -> f64 {
+    ((value - low) / (high - low)).clamp(0.0, 1.0)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::people::models::head_classifier::HAIRCUTS;
+
+    fn build_undecided_scores() -> HeadScores {
+        HeadScores::from_logits(&vec![vec![0.0; HAIRCUTS.len()]; 9])
+    }
+
+    fn select_bearded_adult(gender: Gender) -> Attributes {
+        let head = HeadScores {
+            gender: Distribution::from_weights([(gender, 1.0)]),
+            age: Distribution::from_weights([(AgeGroup::Adult, 1.0)]),
+            facial_hair: Distribution::from_weights([(FacialHair::Beard, 1.0)]),
+            ..build_undecided_scores()
+        };
+        Attributes::select(&head, &FaceScores::default())
+    }
+
+    #[test]
+    fn only_a_masculine_face_gets_a_beard() {
+        let genders = [Gender::Masculine, Gender::Feminine];
+        assert_eq!(
+            genders.map(|gender| select_bearded_adult(gender).has_beard()),
+            [true, false]
+        );
+    }
+
+    #[test]
+    fn hanging_and_tied_hair_together_outweigh_short_hair() {
+        let scores = Distribution::from_weights([
+            (Haircut::Short, 0.4),
+            (Haircut::Long, 0.35),
+            (Haircut::Ponytail, 0.25),
+        ]);
+        assert_eq!(select_haircut(&scores), Haircut::Long);
+    }
+
+    #[test]
+    fn face_classifier_decides_when_the_head_classifier_is_undecided() {
+        let has_glasses = [-5.0, 5.0].map(|glasses| {
+            let face = FaceScores {
+                glasses,
+                ..FaceScores::default()
+            };
+            Attributes::select(&build_undecided_scores(), &face).eyewear != Eyewear::None
+        });
+        assert_eq!(has_glasses, [false, true]);
+    }
+}

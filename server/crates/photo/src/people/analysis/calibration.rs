@@ -1,0 +1,65 @@
+//! Weighs the head and face classifiers against each other, and corrects their priors.
+//!
+//! Both learned from photos of mostly adults, with rare classes drawn more often. These values suit
+//! family photos; `server/training/README.md` says how they were chosen.
+
+use crate::people::models::head_classifier::{Eyewear, Garment, HairTexture, Haircut, Headwear};
+use crate::raster::compute_sigmoid;
+
+pub const FEMININE: Weights = Weights::new(0.75, 0.15, -0.7);
+pub const UNDER_3: Weights = Weights::new(0.5, 0.55, 0.85);
+pub const UNDER_10: Weights = Weights::new(0.45, 0.7, 2.0);
+pub const UNDER_20: Weights = Weights::new(0.55, 0.8, 2.05);
+pub const OVER_50: Weights = Weights::new(0.65, 1.0, 0.55);
+pub const EYEWEAR: Weights = Weights::new(0.6, 0.6, 0.4);
+pub const BEARD: Weights = Weights::new(0.5, 0.5, -0.2);
+/// A lone mustache is rare, so it needs more evidence.
+pub const MUSTACHE: Weights = Weights::new(0.5, 0.5, -1.0);
+
+pub const HAIRCUT_BIASES: [(Haircut, f64); 9] = [
+    (Haircut::Buzzed, -0.2),
+    (Haircut::Short, 0.7),
+    (Haircut::Shaggy, 0.5),
+    (Haircut::Bob, 0.4),
+    (Haircut::Long, 0.2),
+    (Haircut::Ponytail, -0.6),
+    (Haircut::Bun, -0.5),
+    (Haircut::Pigtails, 0.7),
+    (Haircut::Locs, -1.5),
+];
+pub const TEXTURE_BIASES: [(HairTexture, f64); 1] = [(HairTexture::Wavy, 0.3)];
+pub const HEADWEAR_BIASES: [(Headwear, f64); 7] = [
+    (Headwear::Headband, -0.3),
+    (Headwear::Cap, -0.5),
+    (Headwear::Beanie, -0.4),
+    (Headwear::Brimmed, -0.2),
+    (Headwear::Helmet, -0.5),
+    (Headwear::Headscarf, -0.9),
+    (Headwear::Hood, 0.5),
+];
+pub const EYEWEAR_BIASES: [(Eyewear, f64); 1] = [(Eyewear::Sunglasses, 0.7)];
+pub const GARMENT_BIASES: [(Garment, f64); 4] = [
+    (Garment::Plain, 0.4),
+    (Garment::Suit, -0.5),
+    (Garment::Jacket, 0.4),
+    (Garment::Sleeveless, -0.4),
+];
+
+/// A logistic regression on the two classifiers' log odds of one attribute.
+pub struct Weights {
+    head: f64,
+    face: f64,
+    bias: f64,
+}
+
+impl Weights {
+    const fn new(head: f64, face: f64, bias: f64) -> Self {
+        Self { head, face, bias }
+    }
+
+    /// Returns the probability of the attribute.
+    pub fn combine(&self, head_log_odds: f64, face_log_odds: f64) -> f64 {
+        let log_odds = self.head * head_log_odds + self.face * face_log_odds + self.bias;
+        compute_sigmoid(log_odds as f32).into()
+    }
+}

@@ -1,0 +1,83 @@
+//! The edge between the forehead and the hair, with its fringe, parting or curls. Positions are in face coordinates.
+
+use kurbo::Point;
+
+use super::pen::Pen;
+use super::tufts::{LOCK_WIDTH, add_curls, add_locks, shape_from_parting, shape_tufts};
+use crate::curve::{Topology, compute_tangents, normalize_vector, smooth_curve};
+use crate::people::analysis::hairline::{FRINGE_Y, find_peak};
+use crate::people::models::head_classifier::{HairTexture, Haircut, Headwear};
+
+/// Returns the edge of the forehead from left to right.
+pub fn build_hairline(pen: &Pen) -> Vec<Point> {
+    let attributes = pen.attributes;
+    let hairline = smooth_curve(&pen.person.hairstyle.hairline, Topology::Open, 0.05);
+    let is_forehead_free = find_peak(&hairline).y < FRINGE_Y - 0.03;
+    let is_curly = attributes.texture == HairTexture::Curly;
+    match attributes.haircut {
+        _ if attributes.headwear == Headwear::Headscarf => hairline,
+        Haircut::Bald | Haircut::Buzzed => hairline,
+        _ if is_curly && !attributes.is_hair_tied() => add_curls(pen, &hairline, -0.03),
+        _ if is_forehead_free => part_hairline(pen, hairline),
+        _ => add_fringe(pen, &hairline),
+    }
+}
+
+fn add_fringe(pen: &Pen, hairline: &[Point]) -> Vec<Point> {
+    let hairstyle = &pen.person.hairstyle;
+    let tangents = compute_tangents(hairline, Topology::Open);
+    // Locks end where low hair falls across the edge, and not where it sweeps along it.
+    let is_fringe = |index: usize| {
+        hairline[index].y > FRINGE_Y
+            && normalize_vector(hairline[index] - hairstyle.parting)
+                .cross(tangents[index])
+                .abs()
+                > 0.7
+    };
+    let indices: Vec<usize> = (0..hairline.len()).collect();
+    let runs = indices.chunk_by(|&left, &right| is_fringe(left) == is_fringe(right));
+    runs.flat_map(|run| {
+        let points = &hairline[run[0]..=run[run.len() - 1]];
+        if is_fringe(run[0]) {
+            add_locks(pen, points, |point| {
+                normalize_vector(hairstyle.parting - point)
+            })
+        } else {
+            points.to_vec()
+        }
+    })
+    .collect()
+}
+
+/// Shapes a hairline that leaves the forehead free: swept locks on short hair, and two smooth
+/// sweeps that meet at the parting on long hair.
+fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
+    let parting_x = pen.person.hairstyle.parting.x;
+    if pen.attributes.haircut != Haircut::Short {
+        let lift = |point: Point| {
+            0.06 * (-(point.x - parting_x).abs() / 0.09).exp()
+                - 0.025 * (-4.0 * point.y).clamp(0.0, 1.0)
+        };
+        return hairline
+            .into_iter()
+            .map(|point| point - (0.0, lift(point)))
+            .collect();
+    }
+    shape_from_parting(pen, &hairline, |half, sign| {
+        shape_tufts(
+            pen,
+            half,
+            1.2 * LOCK_WIDTH,
+            |point, tangent, progress, _| {
+                let drop = if progress < 0.93 {
+                    progress * (2.0 - progress)
+                } else {
+                    0.0
+                };
+                (tangent * 0.035 + tangent.turn_90() * sign * 0.045)
+                    * drop
+                    * (-6.0 * point.y - 0.9).clamp(0.0, 1.0)
+            },
+        )
+    })
+}
