@@ -25,8 +25,11 @@ const MINIMUM_ELBOW_COSINE: f64 = -0.45;
 /// The least vertical component of the direction of a spine, and of a thigh, of someone on their feet.
 const MINIMUM_SPINE_UPRIGHTNESS: f64 = 0.94;
 const MINIMUM_LEG_UPRIGHTNESS: f64 = 0.75;
+/// An arm whose direction has a greater vertical component only hangs.
+const MAXIMUM_GESTURE_UPRIGHTNESS: f64 = 0.6;
 /// In radians.
 const ARM_SWING: f64 = 0.25;
+const MINIMUM_BARE_LEG_SHARE: f64 = 0.2;
 /// A limb is trusted when this share of it lies on the person.
 const MINIMUM_LIMB_SUPPORT: f64 = 0.7;
 
@@ -133,8 +136,21 @@ impl Body {
         }
     }
 
+    /// Returns the whole figure in its photographed pose, if that has a gesture. Someone who only
+    /// stands is more recognizable as a bust.
+    pub fn pose_figure(&self, evidence: &BodyEvidence) -> Option<Self> {
+        let mut figure = self.clone();
+        figure.pose_legs(evidence);
+        figure.legs?;
+        figure.pose_arms(evidence);
+        let is_gesture = |arm: &Limb| {
+            normalize_vector(arm.joints[2] - arm.joints[0]).y < MAXIMUM_GESTURE_UPRIGHTNESS
+        };
+        figure.arms.iter().any(is_gesture).then_some(figure)
+    }
+
     /// Moves each arm into its photographed pose if that holds it clear of the face and the trunk.
-    pub fn pose_arms(&mut self, evidence: &BodyEvidence) {
+    fn pose_arms(&mut self, evidence: &BodyEvidence) {
         let bone_length = self.blend_by_age(ARM_BONE);
         let sides = evidence.list_sides();
         for ((arm, side), sign) in self.arms.iter_mut().zip(sides).zip([-1.0, 1.0]) {
@@ -159,7 +175,7 @@ impl Body {
     }
 
     /// Adds the legs in their photographed pose, if both are certain and the person is on their feet.
-    pub fn pose_legs(&mut self, evidence: &BodyEvidence) {
+    fn pose_legs(&mut self, evidence: &BodyEvidence) {
         let sides = evidence.list_sides();
         let [shoulders, hips] = [Joint::Shoulder, Joint::Hip].map(|joint| {
             evidence
@@ -177,8 +193,12 @@ impl Body {
                 hip,
                 self.blend_by_age(LEG_BONE),
             )?;
-            let is_bare =
-                evidence.measure_share([Joint::Knee, Joint::Ankle], side, &[Class::Skin]) > 0.4;
+            // Boots and long socks leave only the knee bare.
+            let is_bare = [[Joint::Knee, Joint::Ankle], [Joint::Hip, Joint::Knee]]
+                .into_iter()
+                .any(|bone| {
+                    evidence.measure_share(bone, side, &[Class::Skin]) > MINIMUM_BARE_LEG_SHARE
+                });
             let is_upright =
                 |bone: &[Point]| normalize_vector(bone[1] - bone[0]).y > MINIMUM_LEG_UPRIGHTNESS;
             // Each leg stays on its side of the hips, so that the two never cross.

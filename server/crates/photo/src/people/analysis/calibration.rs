@@ -22,7 +22,7 @@ pub const HAIRCUT_BIASES: [(Haircut, f64); 9] = [
     (Haircut::Shaggy, 0.5),
     (Haircut::Bob, 0.4),
     (Haircut::Long, 0.2),
-    (Haircut::Ponytail, -0.6),
+    (Haircut::Ponytail, -0.3),
     (Haircut::Bun, -0.5),
     (Haircut::Pigtails, 0.7),
     (Haircut::Locs, -1.5),

@@ -16,7 +16,7 @@ const MAXIMUM_THICKNESS: f64 = 0.45;
 /// The thickness of hair whose crown lies outside the photo.
 const USUAL_THICKNESS: f64 = 0.1;
 /// How far one ray may differ from the median thickness.
-const THICKNESS_TOLERANCE: f64 = 0.05;
+const THICKNESS_TOLERANCE: f64 = 0.03;
 /// The share of a ray's thickness that comes from the opposite ray.
 const MIRROR_SHARE: f64 = 0.3;
 const ROW_SPACING: f64 = 0.08;

@@ -56,9 +56,12 @@ impl Outfit {
             Garment::Collar | Garment::Suit => Top::Collared,
             Garment::Jacket => Top::Hooded,
         };
-        // Without a collar, vertical lines are more often folds, straps or an open front.
         let pattern = match recognize_pattern(&chest) {
+            // Without a collar, vertical lines are more often folds, straps or an open front.
             Pattern::Pinstripes if top != Top::Collared => Pattern::Plain,
+            // A busy shirt is mostly plaid, and a print is drawn as flowers.
+            Pattern::Print if top == Top::Collared => Pattern::Checks,
+            Pattern::Print if attributes.femininity < 0.5 => Pattern::Picture,
             pattern => pattern,
         };
         Self {

@@ -141,7 +141,12 @@ fn measure_person(
         return None;
     }
     let attributes = Attributes::select(
-        &classify_head(photo, face, &predictions),
+        &classify_head(
+            photo,
+            face,
+            &predictions,
+            others.len() < MAXIMUM_SMALL_GROUP_SIZE,
+        ),
         &classify_face(photo, face),
     );
     let face = &face.soften_proportions(attributes.youth, attributes.infancy);
@@ -165,19 +170,17 @@ fn measure_person(
     // The tilt of a profile is mostly a nod.
     let roll = (0.8 * face.get_roll() * face.photographed_yaw.cos().powi(2))
         .clamp(-MAXIMUM_ROLL, MAXIMUM_ROLL);
-    let mut body = Body::build_upright(
+    let bust = Body::build_upright(
         evidence.as_ref(),
         face.points[CHIN].x,
         roll,
         attributes.youth,
         attributes.infancy,
     );
-    if let Some(evidence) = evidence.filter(|_| is_whole_body) {
-        body.pose_legs(&evidence);
-        if body.legs.is_some() {
-            body.pose_arms(&evidence);
-        }
-    }
+    let body = evidence
+        .filter(|_| is_whole_body)
+        .and_then(|evidence| bust.pose_figure(&evidence))
+        .unwrap_or(bust);
 
     let chin = face.photographed_chin + Vec2::new(-0.15 * face.photographed_yaw.sin(), 0.0);
     let upright = Affine::rotate(if is_upright {

@@ -13,6 +13,7 @@ use crate::people::models::head_classifier::Haircut;
 
 /// A bare head rises this far above the skull.
 const SCALP_HEIGHT: f64 = 0.03;
+const SMILE_LINE_SENIORITY: f64 = 0.3;
 const EAR_CENTER_Y: f64 = 0.1;
 /// The far ear disappears behind a face that is turned further than this, in radians.
 const HIDDEN_EAR_YAW: f64 = 0.24;
@@ -41,6 +42,12 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     };
 
     let mouth = Mouth::from_landmarks(pen.face, attributes.youth);
+    // Teeth between a mustache and a beard would print as a tangle of lines.
+    let mouth = if attributes.has_mustache() {
+        mouth.close_lips()
+    } else {
+        mouth
+    };
     if attributes.has_beard() {
         facial_hair::draw_beard(pen, &mouth);
     }
@@ -64,7 +71,10 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     {
         draw_cheeks(pen, &mouth);
     }
-    if attributes.seniority > 0.5 && !attributes.has_mustache() && pen.has_room_for_detail() {
+    if attributes.seniority > SMILE_LINE_SENIORITY
+        && !attributes.has_mustache()
+        && pen.has_room_for_detail()
+    {
         draw_smile_lines(pen, &mouth);
     }
     nose::draw_nose(pen, has_glasses);

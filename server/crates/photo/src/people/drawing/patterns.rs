@@ -5,7 +5,7 @@ use std::f64::consts::TAU;
 use kurbo::{Point, Vec2};
 
 use super::pen::Pen;
-use crate::curve::{Topology, build_ellipse, interpolate_spline, split_runs};
+use crate::curve::{Topology, interpolate_spline, split_runs};
 use crate::people::analysis::fabric::Pattern;
 use crate::people::analysis::outfit::Top;
 
@@ -67,7 +67,7 @@ pub fn draw_pattern(
         Pattern::Print if pen.select([false, true, true]) => {
             let radius = pen
                 .select([0.1, 0.075, 0.055_f64])
-                .max(3.6 * pen.line_width);
+                .max(4.0 * pen.line_width);
             let rows = (0..)
                 .map(|row| (row, top_y + radius * (1.7 + 2.0 * f64::from(row))))
                 .take_while(|&(_, y)| y < bottom_y - 2.2 * radius);
@@ -76,7 +76,7 @@ pub fn draw_pattern(
                     .filter(|column| (column + row) % 2 == 0)
                     .map(|column| 2.0 * radius * f64::from(column));
                 for x in columns.filter(|x| x.abs() < half_width - 0.6 * radius) {
-                    pen.fill_white(&build_motif(pen, Point::new(x, y), radius), pen.fine_width);
+                    pen.fill_white(&build_flower(Point::new(x, y), radius), pen.fine_width);
                 }
             }
         }
@@ -90,11 +90,7 @@ pub fn get_stripe_spacing(pen: &Pen) -> f64 {
     pen.select([0.26, 0.17, 0.12_f64]).max(6.0 * pen.line_width)
 }
 
-/// Returns a flower, or a dot where petals would not print or not suit.
-fn build_motif(pen: &Pen, center: Point, radius: f64) -> Vec<Point> {
-    if !pen.person.has_feminine_features() || radius < 4.0 * pen.fine_width {
-        return build_ellipse(center, 0.75 * radius, 0.75 * radius);
-    }
+fn build_flower(center: Point, radius: f64) -> Vec<Point> {
     let angles = (0..60).map(|step| TAU * f64::from(step) / 60.0);
     angles
         .map(|angle| {

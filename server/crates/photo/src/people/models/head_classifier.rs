@@ -189,12 +189,13 @@ impl HeadScores {
     }
 }
 
-/// Classifies the head of `face`, as the mean of its crop and the crop's mirror image.
-/// `predictions` cover the head.
+/// Classifies the head of `face`, which `predictions` cover. With `uses_mirror`, the logits are the
+/// mean over its crop and the crop's mirror image, which is steadier and takes twice as long.
 pub fn classify_head(
     photo: &Photo,
     face: &FaceLandmarks,
     predictions: &[&PartPrediction],
+    uses_mirror: bool,
 ) -> HeadScores {
     let window = Window {
         to_photo: face.to_photo
@@ -204,16 +205,17 @@ pub fn classify_head(
         width: INPUT_SIDE,
         height: INPUT_SIDE,
     };
-    let [direct, mirrored] = [window, window.mirror()]
-        .map(|window| CLASSIFIER.run_planes(&build_input(photo, &window, predictions)));
-    let logits: Vec<Vec<f32>> = direct
-        .iter()
-        .zip(&mirrored)
-        .map(|(direct, mirrored)| {
-            let pairs = direct.values.iter().zip(&mirrored.values);
-            pairs.map(|(left, &right)| left.midpoint(right)).collect()
-        })
-        .collect();
+    let compute_logits = |window: Window| -> Vec<Vec<f32>> {
+        let outputs = CLASSIFIER.run_planes(&build_input(photo, &window, predictions));
+        outputs.into_iter().map(|output| output.values).collect()
+    };
+    let mut logits = compute_logits(window);
+    if uses_mirror {
+        let mirrored = compute_logits(window.mirror());
+        for (logit, other) in logits.iter_mut().flatten().zip(mirrored.concat()) {
+            *logit = logit.midpoint(other);
+        }
+    }
     HeadScores::from_logits(&logits)
 }
 
