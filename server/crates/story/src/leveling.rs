@@ -139,9 +139,14 @@ impl Leveler<'_> {
     fn apply_step(&self, step: Step, page: &BookPage) -> String {
         let text = page.text.as_str();
         let replace_all = |pairs: &[(String, String)]| {
-            pairs
-                .iter()
-                .fold(text.to_owned(), |text, (from, to)| text.replace(from, to))
+            let mut text = text.to_owned();
+            for (from, to) in pairs {
+                // `contains` is much faster than `replace`, and most pairs do not match.
+                if text.contains(from.as_str()) {
+                    text = text.replace(from, to);
+                }
+            }
+            text
         };
         match step {
             Step::UseRicherWords => replace_all(&self.vocabulary.richer_words),

@@ -72,7 +72,7 @@ const CLAUSE_STARTERS: [&str; 16] = [
     "whenever",
     "as",
 ];
-const DETERMINERS: [&str; 7] = ["a", "an", "the", "his", "her", "their", "some"];
+const DETERMINERS: [&str; 8] = ["a", "an", "the", "his", "her", "its", "their", "some"];
 const MIN_STEM_WORD_COUNT: usize = 4;
 const MIN_FRAGMENT_WORD_COUNT: usize = 3;
 
@@ -114,7 +114,8 @@ fn split_sentence(words: &[&str], max_word_count: usize, allows_fragments: bool)
                 .rev()
                 .take(2)
                 .any(|word| DETERMINERS.contains(word) || word.ends_with("'s"));
-        let is_attached = is_attached || (group != Some(0) && !follows_noun);
+        let is_purpose = previous == "off" && word == "to";
+        let is_attached = is_attached || (group != Some(0) && !follows_noun && !is_purpose);
         let rank = if is_after_speech_tag || previous.ends_with([';', ':']) {
             0
         } else {

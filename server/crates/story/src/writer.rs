@@ -28,6 +28,8 @@ const UNUSABLE_PENALTY: i32 = 5000;
 
 /// A book with a fault is written again with other random choices, up to this many times in all.
 const ATTEMPT_COUNT: usize = 3;
+/// The search for one book ends after this many drafts, once one of them is usable.
+const MAX_DRAFT_COUNT: usize = 9;
 /// A multiple of every usual number of alternatives, so that each is equally likely to be first.
 const VARIANT_COUNT: usize = 60;
 const MAX_SHARED_SEQUENCE_RATIO: f64 = 0.05;
@@ -141,7 +143,13 @@ impl<'a> Writer<'a> {
         variant: usize,
     ) -> Result<Draft, StoryError> {
         let mut best: Option<(i32, Draft)> = None;
+        let mut draft_count = 0;
         for candidate in candidates {
+            let has_usable_draft =
+                (best.as_ref()).is_some_and(|(_, draft)| !draft.faults.iter().any(is_unusable));
+            if draft_count >= MAX_DRAFT_COUNT && has_usable_draft {
+                break;
+            }
             let mut score_limit = candidate.score;
             for attempt in 0..ATTEMPT_COUNT {
                 if best
@@ -154,6 +162,7 @@ impl<'a> Writer<'a> {
                 let Some(draft) = self.write_draft(candidate, variant + 3 * attempt) else {
                     break;
                 };
+                draft_count += 1;
                 score_limit = candidate.score - draft.noun_penalty;
                 let score = score_limit - draft.faults.iter().map(get_penalty).sum::<i32>();
                 if best
@@ -284,9 +293,13 @@ impl<'a> Writer<'a> {
     }
 }
 
+fn is_unusable(fault: &Fault) -> bool {
+    matches!(fault, Fault::UnfilledSlot(_))
+}
+
 fn get_penalty(fault: &Fault) -> i32 {
-    match fault {
-        Fault::UnfilledSlot(_) => UNUSABLE_PENALTY,
-        _ => FAULT_PENALTY,
+    match is_unusable(fault) {
+        true => UNUSABLE_PENALTY,
+        false => FAULT_PENALTY,
     }
 }
