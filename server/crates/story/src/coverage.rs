@@ -5,21 +5,14 @@ use crayonberry_types::Book;
 use crate::{content::Topic, prompt_index::PromptIndex, text::contains_lowercase_term};
 
 // These are subtracted from the scores of `ranking`.
-const MISSING_NOUN_PENALTY: i32 = 60;
-/// For a noun that only an added sentence names.
-const IDLE_NOUN_PENALTY: i32 = 40;
+const MISSING_NOUN_PENALTY: i32 = 50;
 const SINGLE_MENTION_PENALTY: i32 = 12;
 /// For the prompt's first thing, when the story forgets it.
 const FORGOTTEN_NOUN_PENALTY: i32 = 30;
 
 /// Returns the penalty for the prompt's characters, things and places that the book lacks or barely
 /// mentions. The plots of `topic` tell some nouns in other words.
-pub fn compute_noun_penalty(
-    book: &Book,
-    index: &PromptIndex,
-    topic: Option<&Topic>,
-    idle_indexes: &[usize],
-) -> i32 {
+pub fn compute_noun_penalty(book: &Book, index: &PromptIndex, topic: Option<&Topic>) -> i32 {
     let covered_terms: Vec<&String> = topic
         .into_iter()
         .flat_map(|topic| topic.list_words().chain(&topic.covers))
@@ -43,7 +36,6 @@ pub fn compute_noun_penalty(
         key_penalty
             + match texts.iter().filter(has_entity).count() {
                 0 => MISSING_NOUN_PENALTY,
-                _ if idle_indexes.contains(&entity_index) => IDLE_NOUN_PENALTY,
                 1 => SINGLE_MENTION_PENALTY,
                 _ => 0,
             }

@@ -133,6 +133,13 @@ impl PlotCheck<'_> {
                 false => Treatment::Omitted,
             };
         }
+        // The search that follows a loss does not tell how the thing was first found.
+        let precedes_loss = is_earlier
+            && (premise.clause_index)
+                .is_some_and(|own| self.index.prompt.clauses[own].action == "lose");
+        if is_listed && has_same_goal && precedes_loss {
+            return Treatment::Stated;
+        }
         if (is_listed && has_same_goal)
             || (is_own_clause
                 && script.is_general

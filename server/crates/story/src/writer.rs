@@ -217,11 +217,8 @@ impl<'a> Writer<'a> {
             recent_passage_ids: self.recent_passage_ids,
             variant,
         };
-        let Composition {
-            book,
-            motif,
-            idle_indexes,
-        } = composer.compose_book(&ChaCha8Rng::seed_from_u64(rng.random()));
+        let Composition { book, motif } =
+            composer.compose_book(&ChaCha8Rng::seed_from_u64(rng.random()));
         let mut faults = list_faults(&book, self.level, &motif, &self.list_pronouns());
         if exclusions.matches_text(&format!(
             "{}. {} {}",
@@ -240,7 +237,7 @@ impl<'a> Writer<'a> {
             Source::Telling(..) => None,
         };
         Some(Draft {
-            noun_penalty: compute_noun_penalty(&book, index, topic, &idle_indexes),
+            noun_penalty: compute_noun_penalty(&book, index, topic),
             book,
             plot_id: plan.id.to_owned(),
             structure: plan.structure,

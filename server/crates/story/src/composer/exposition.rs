@@ -8,7 +8,6 @@ use crate::{
     bindings::{Bindings, PARTY_SLOTS},
     content::{Passage, PremiseKind, Template},
     realizer::Realizer,
-    scene::add_mentioned_entities,
     text::{capitalize, contains_term, count_words, format_list},
 };
 
@@ -147,64 +146,6 @@ impl Composer<'_> {
         ) {
             page.text = format!("{sentence} {}", page.text);
         }
-    }
-
-    /// Puts the prompt's things that no page mentions on the first page, and returns their indexes.
-    pub(super) fn add_missing_things(
-        &self,
-        pages: &mut [BookPage],
-        first_page_index: usize,
-        realizer: &mut Realizer,
-    ) -> Vec<usize> {
-        let (bindings, introductions) =
-            (&self.plan.bindings, &self.content.connectives.introductions);
-        let is_missing = |entity_index: &usize| {
-            let entity = &bindings.entities[*entity_index];
-            // "The cake" mentions a birthday cake.
-            let is_mentioned = |page: &BookPage| {
-                (entity.list_terms().iter())
-                    .filter_map(|term| term.split(' ').next_back())
-                    .any(|head_noun| contains_term(&page.text, head_noun))
-            };
-            entity.has_property("concrete")
-                && !entity.has_any_property(&["body-part", "weather"])
-                && !pages.iter().any(is_mentioned)
-        };
-        let is_concern = self.plan.premise_kind.is_some_and(PremiseKind::is_concern);
-        let missing_indexes: Vec<usize> = self
-            .index
-            .list_object_indexes()
-            .filter(|entity_index| !is_concern && is_missing(entity_index))
-            .collect();
-        let (belongings, sights): (Vec<usize>, Vec<usize>) =
-            missing_indexes.iter().partition(|entity_index| {
-                bindings.entities[**entity_index].has_any_property(&[
-                    "food",
-                    "toy",
-                    "clothing",
-                    "instrument",
-                ])
-            });
-        for (templates, entity_indexes) in [
-            (&introductions.belongings, belongings),
-            (&introductions.sights, sights),
-        ] {
-            let things: Vec<String> = entity_indexes
-                .iter()
-                .map(|entity_index| bindings.entities[*entity_index].introduction.clone())
-                .collect();
-            if !things.is_empty() {
-                let mut bindings = bindings.clone();
-                bindings.bind_phrase("things", format_list(&things));
-                let page = &mut pages[first_page_index];
-                append_sentences(
-                    page,
-                    [realizer.realize(self.select_variant(templates), &bindings)],
-                );
-                add_mentioned_entities(page, &bindings, self.index, bindings.get_index("goal"));
-            }
-        }
-        missing_indexes
     }
 
     /// "The shark was nice." for each member of the party with a trait or a job that `text` lacks.

@@ -39,8 +39,6 @@ pub struct Composition {
     pub book: Book,
     /// The text that the first pages must set up and the last must pay off.
     pub motif: String,
-    /// The prompt's things that the book only names, because its plot has no part for them.
-    pub idle_indexes: Vec<usize>,
 }
 
 impl Composer<'_> {
@@ -106,7 +104,6 @@ impl Composer<'_> {
             }
         }
         self.add_missing_exposition(&mut pages, first_page_index, &mut realizer);
-        let idle_indexes = self.add_missing_things(&mut pages, first_page_index, &mut realizer);
         // One page stays free for a passage that overflows. A book that ends in bed has its last page.
         let has_room = pages.len() + 1 < *PAGE_COUNT.end()
             && pages.last().is_some_and(|page| !page.scene.is_night);
@@ -131,11 +128,7 @@ impl Composer<'_> {
             cover: plan.cover.clone(),
             pages: paginate(pages, &get_reading_limits(self.level).page_word_count),
         };
-        Composition {
-            book,
-            motif,
-            idle_indexes,
-        }
+        Composition { book, motif }
     }
 
     fn realize_summary(&self, bindings: &Bindings, mut realizer: Realizer) -> String {

@@ -99,8 +99,6 @@ pub struct Introductions {
     pub companion: Vec<Template>,
     pub comforter: Vec<Template>,
     pub setting: Vec<Template>,
-    pub belongings: Vec<Template>,
-    pub sights: Vec<Template>,
 }
 
 /// The words that lead into an episode, by how it follows the previous one.
