@@ -18,6 +18,8 @@ const OBJECT_CLASSES: [BoxClass; 5] = [
     BoxClass::Vehicle,
     BoxClass::Car,
 ];
+/// In a whole photo, these kinds pass for one another.
+const LAND_VEHICLES: [Kind; 4] = [Kind::Car, Kind::Truck, Kind::Bus, Kind::Train];
 const MINIMUM_BOX_SCORE: f32 = 0.12;
 /// A box below this share of the photo's area is part of a scene.
 const MINIMUM_AREA_SHARE: f64 = 0.06;
@@ -117,8 +119,13 @@ impl MainObject {
             (true, _) => probability > BOXED_KIND_PROBABILITY,
             (false, Kind::Plush) => probability > LIKELY_PLUSH_PROBABILITY,
             (false, _) => {
+                let similar_kinds = match LAND_VEHICLES.contains(&kind) {
+                    true => &LAND_VEHICLES[..],
+                    false => &[kind],
+                };
                 probability > UNBOXED_KIND_PROBABILITY
-                    && self.photo_view.compute_probability(&[kind]) > UNBOXED_PHOTO_PROBABILITY
+                    && self.photo_view.compute_probability(similar_kinds)
+                        > UNBOXED_PHOTO_PROBABILITY
             }
         }
     }

@@ -34,6 +34,8 @@ const TEEN_YOUTH: f64 = 0.42;
 const MAXIMUM_ADULT_YOUTH: f64 = 0.3;
 /// Between these femininities, the classified one of a bob and a shaggy cut stands.
 const BOB_FEMININITIES: [f64; 2] = [0.4, 0.75];
+/// Few children wear glasses, and the parent can switch missed ones on, but false ones not off.
+const CHILD_EYEWEAR_MARGIN: f64 = 0.25;
 const BABY_INFANCY: f64 = 0.7;
 
 #[derive(Debug, Default, Clone, Copy)]
@@ -83,7 +85,7 @@ impl Attributes {
                 .add_biases(&calibration::TEXTURE_BIASES)
                 .select_most_probable(),
             headwear: headwear.select_by_group(&[&UNCOVERED, &COVERINGS]),
-            eyewear: select_eyewear(&head.eyewear, face),
+            eyewear: select_eyewear(&head.eyewear, face, youth),
             facial_hair: if is_man {
                 select_facial_hair(&head.facial_hair, face)
             } else {
@@ -99,6 +101,10 @@ impl Attributes {
             infancy,
             seniority: calibration::OVER_50.combine(get_age_odds(&[Senior]), -face.under_50),
         }
+    }
+
+    pub fn is_baby(&self) -> bool {
+        self.infancy > BABY_INFANCY
     }
 
     pub fn has_beard(&self) -> bool {
@@ -148,9 +154,10 @@ fn adapt_haircut(haircut: Haircut, youth: f64, infancy: f64, femininity: f64) ->
     }
 }
 
-fn select_eyewear(scores: &Distribution<Eyewear>, face: &FaceScores) -> Eyewear {
+fn select_eyewear(scores: &Distribution<Eyewear>, face: &FaceScores, youth: f64) -> Eyewear {
+    let threshold = 0.5 + CHILD_EYEWEAR_MARGIN * youth;
     let kinds = [Eyewear::Glasses, Eyewear::Sunglasses];
-    if calibration::EYEWEAR.combine(scores.compute_log_odds(&kinds), face.glasses) > 0.5 {
+    if calibration::EYEWEAR.combine(scores.compute_log_odds(&kinds), face.glasses) > threshold {
         scores
             .add_biases(&calibration::EYEWEAR_BIASES)
             .select_by_group(&[&kinds])

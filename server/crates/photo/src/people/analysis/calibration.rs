@@ -24,12 +24,12 @@ pub const HAIRCUT_BIASES: [(Haircut, f64); 9] = [
     (Haircut::Long, 0.2),
     (Haircut::Ponytail, -0.3),
     (Haircut::Bun, -0.5),
-    (Haircut::Pigtails, 0.7),
+    (Haircut::Pigtails, 0.3),
     (Haircut::Locs, -1.5),
 ];
 pub const TEXTURE_BIASES: [(HairTexture, f64); 1] = [(HairTexture::Wavy, 0.3)];
 pub const HEADWEAR_BIASES: [(Headwear, f64); 7] = [
-    (Headwear::Headband, -0.3),
+    (Headwear::Headband, -0.8),
     (Headwear::Cap, -0.5),
     (Headwear::Beanie, -0.4),
     (Headwear::Brimmed, -0.2),

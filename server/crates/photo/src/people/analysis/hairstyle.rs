@@ -132,6 +132,7 @@ fn get_thickness_range(attributes: &Attributes) -> RangeInclusive<f64> {
         Haircut::Bald => 0.02..=0.04,
         Haircut::Buzzed => 0.05..=0.07,
         _ if attributes.is_hair_tied() => 0.07..=0.1,
+        Haircut::Short if attributes.is_baby() && !is_curly => 0.05..=0.08,
         Haircut::Short if is_curly => 0.09..=0.2,
         Haircut::Short => 0.08..=0.15,
         Haircut::Shaggy if is_curly => 0.14..=0.3,
@@ -151,6 +152,9 @@ fn get_forehead_heights(attributes: &Attributes) -> [f64; 2] {
         Haircut::Bald | Haircut::Buzzed => [0.33, greatest_height - 0.05],
         _ if attributes.fringe > likely && attributes.is_crown_covered() => [0.17, 0.2],
         Haircut::Shaggy if attributes.texture != HairTexture::Curly => [0.18, 0.27],
+        Haircut::Short if attributes.is_baby() && attributes.fringe < likely => {
+            [0.34, greatest_height]
+        }
         Haircut::Short if attributes.fringe > likely => [0.2, 0.29],
         _ if attributes.fringe > likely => [0.18, 0.23],
         _ if attributes.fringe < unlikely => [0.27, greatest_height],

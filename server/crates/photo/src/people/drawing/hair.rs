@@ -10,6 +10,7 @@ use super::tufts::{LOCK_WIDTH, add_curls, shape_from_parting, shape_tufts};
 use super::wrap::{draw_headscarf, draw_hood};
 use crate::curve::{Topology, interpolate_spline, offset_curve, smooth_curve};
 use crate::people::analysis::hair_shape::BOB_LENGTH;
+use crate::people::analysis::hairline::FRINGE_Y;
 use crate::people::analysis::hairstyle::SHOULDER_LENGTH;
 use crate::people::models::head_classifier::{HairTexture, Haircut, Headwear};
 
@@ -149,7 +150,7 @@ fn is_tousled(pen: &Pen) -> bool {
     matches!(attributes.haircut, Haircut::Short | Haircut::Shaggy)
         && attributes.texture != HairTexture::Curly
         && !attributes.is_crown_covered()
-        && attributes.infancy < 0.7
+        && !attributes.is_baby()
         && (attributes.femininity < 0.5 || attributes.texture == HairTexture::Wavy)
 }
 
@@ -181,7 +182,7 @@ fn add_bristles(pen: &Pen) -> Vec<Point> {
         contour,
         0.6 * LOCK_WIDTH,
         |point, tangent, progress, _| {
-            let height = 0.022 * (-5.0 * point.y - 1.3).clamp(0.0, 1.0);
+            let height = 0.014 * (-5.0 * point.y - 1.3).clamp(0.0, 1.0);
             -tangent.turn_90() * height * (1.0 - (2.0 * progress - 1.0).abs())
         },
     )
@@ -192,6 +193,10 @@ fn draw_strands(pen: &mut Pen) {
     let count = (pen.select([6.0, 11.0, 24.0]) * room * (1.0 - 0.3 * pen.attributes.infancy))
         .round() as usize;
     for (index, strand) in pen.person.hairstyle.strands.iter().take(count).enumerate() {
+        // Strands on the crown would be confused with the edges of a headband.
+        if pen.attributes.headwear == Headwear::Headband && strand[strand.len() / 2].y < FRINGE_Y {
+            continue;
+        }
         let strand = &apply_gravity(pen, strand);
         match get_visible_texture(pen) {
             HairTexture::Straight => {

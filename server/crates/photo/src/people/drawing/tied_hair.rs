@@ -54,7 +54,7 @@ pub fn draw_tied_hair(pen: &mut Pen) {
     }
 }
 
-/// Draws a band across the hair, a little behind the hairline.
+/// Draws a band across the hair, a little behind the hairline, with a bow for a child.
 pub fn draw_headband(pen: &mut Pen) {
     let hairstyle = &pen.person.hairstyle;
     let crown: Vec<Point> = hairstyle
@@ -71,6 +71,27 @@ pub fn draw_headband(pen: &mut Pen) {
         crown.iter().map(lower_point).collect::<Vec<Point>>()
     });
     pen.fill_part(&join_curves(&upper, &lower));
+    if pen.attributes.youth > 0.5 && pen.has_room_for_outlined_eyes() {
+        let index = [7, 3][pen.face.get_near_side()] * upper.len() / 10;
+        draw_bow(pen, upper[index].midpoint(lower[index]));
+    }
+}
+
+fn draw_bow(pen: &mut Pen, center: Point) {
+    const LOOP: [(f64, f64); 6] = [
+        (0.0, 0.0),
+        (0.0, 0.0),
+        (0.15, -0.11),
+        (0.21, -0.04),
+        (0.21, 0.04),
+        (0.15, 0.11),
+    ];
+    let to_face = Affine::rotate(1.2 * center.x).then_translate(center.to_vec2());
+    for sign in [-1.0, 1.0] {
+        let outline = interpolate_spline(&LOOP, Topology::Closed);
+        pen.fill_transformed(to_face * Affine::scale_non_uniform(sign, 1.0), &outline);
+    }
+    pen.fill_part(&build_ellipse(center, 0.05, 0.05));
 }
 
 /// Returns the point of the hair's contour at `angle`: 0 on the left, pi on the right.
