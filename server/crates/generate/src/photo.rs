@@ -18,7 +18,7 @@ pub fn generate_photo_page(
     let (has_scene, background_id) = match &options.background {
         PhotoBackground::Drawn { id } => (true, Some(id.as_str())),
         PhotoBackground::Auto => (
-            analysis.is_free_standing() && seed % BORDER_SEED_INTERVAL != 1,
+            analysis.suits_scene() && seed % BORDER_SEED_INTERVAL != 1,
             None,
         ),
         PhotoBackground::None | PhotoBackground::Original => (false, None),

@@ -15,6 +15,8 @@ use crate::subject::Subject;
 
 /// A cut-out is drawn to fit a square of this many page units, about its size in a scene.
 const CUTOUT_SIZE: f64 = 820.0;
+/// The width of the widest row of busts that a scene takes by default, as a multiple of its height.
+const MAXIMUM_BUST_ASPECT_RATIO: f64 = 1.3;
 /// The range of a pet's height, as shares of the height of the people beside it.
 const COMPANION_HEIGHTS: (f64, f64) = (0.5, 0.68);
 /// The distance from the people's edge to the pet's center, as a share of the pet's width.
@@ -85,12 +87,18 @@ pub fn draw_cutout(
 }
 
 impl PhotoAnalysis {
-    /// Returns whether the subject looks complete in a drawn scene: only its bottom may be cropped.
-    pub fn is_free_standing(&self) -> bool {
+    /// Returns whether the subject suits a drawn scene: only its bottom may be cropped, and a row of
+    /// busts must not be so wide that the scene's upright page would shrink the faces.
+    pub fn suits_scene(&self) -> bool {
+        let framing = frame_layers(self);
         let CroppedSides {
-            left, top, right, ..
-        } = frame_layers(self).cropped_sides;
-        !(left || top || right)
+            left,
+            top,
+            right,
+            bottom,
+        } = framing.cropped_sides;
+        let is_wide = framing.bounds.width() > MAXIMUM_BUST_ASPECT_RATIO * framing.bounds.height();
+        !(left || top || right || bottom && is_wide)
     }
 }
 

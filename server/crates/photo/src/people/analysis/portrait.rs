@@ -22,7 +22,7 @@ const CROWN_AREA: Rect = Rect::new(-0.45, -0.65, 0.45, -0.25);
 const MINIMUM_CROWN_HAIR_SHARE: f64 = 0.25;
 /// The sides of the network's input and of the grid of classes: for a portrait, and in a large group.
 const HEAD_INPUT_SIDES: [f64; 2] = [192.0, 128.0];
-const HEAD_GRID_SIDES: [usize; 2] = [256, 144];
+const HEAD_GRID_SIDES: [usize; 2] = [256, 112];
 const MAXIMUM_SMALL_GROUP_SIZE: usize = 4;
 /// The area around a face where its arms, or its whole body, can be, in face sizes.
 const BUST_AREA: Rect = Rect::new(-2.8, -1.3, 2.8, 4.5);
@@ -140,14 +140,10 @@ fn measure_person(
     if head.measure_share(list_grid(features), &[Class::Face, Class::Skin]) < 0.3 {
         return None;
     }
+    let uses_mirror = others.len() < MAXIMUM_SMALL_GROUP_SIZE;
     let attributes = Attributes::select(
-        &classify_head(
-            photo,
-            face,
-            &predictions,
-            others.len() < MAXIMUM_SMALL_GROUP_SIZE,
-        ),
-        &classify_face(photo, face),
+        &classify_head(photo, face, &predictions, uses_mirror),
+        &classify_face(photo, face, uses_mirror),
     );
     let face = &face.soften_proportions(attributes.youth, attributes.infancy);
     let skull = Skull::from_landmarks(face, attributes.youth);

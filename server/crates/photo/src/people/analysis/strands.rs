@@ -85,8 +85,8 @@ impl HairFlow {
         let step_count = MAXIMUM_STEP_COUNTS[usize::from(is_short)];
         let follow =
             |seed, step| follow_direction(seed, step, step_count, get_direction, is_inside);
-        let seeds = list_steps(-1.0, 1.5, 36)
-            .flat_map(|y| list_steps(-1.0, 1.0, 40).map(move |x| Point::new(x, y)));
+        let seeds = list_steps(-1.0, 1.5, 26)
+            .flat_map(|y| list_steps(-1.0, 1.0, 30).map(move |x| Point::new(x, y)));
         let candidates = seeds.filter(|&seed| is_inside(seed)).map(|seed| {
             let mut strand = follow(seed, -STRAND_STEP);
             strand.reverse();

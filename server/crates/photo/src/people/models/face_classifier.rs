@@ -32,8 +32,8 @@ pub struct FaceScores {
     pub under_50: f64,
 }
 
-/// Classifies the face of `landmarks`.
-pub fn classify_face(photo: &Photo, landmarks: &FaceLandmarks) -> FaceScores {
+/// Classifies the face of `landmarks`. With `uses_mirror`, its mirror image counts as well.
+pub fn classify_face(photo: &Photo, landmarks: &FaceLandmarks, uses_mirror: bool) -> FaceScores {
     let window = Window {
         to_photo: landmarks.to_photo
             * align_crop(landmarks)
@@ -41,13 +41,16 @@ pub fn classify_face(photo: &Photo, landmarks: &FaceLandmarks) -> FaceScores {
         width: INPUT_SIDE,
         height: INPUT_SIDE,
     };
-    let [direct, mirrored] = [window, window.mirror()]
-        .map(|window| CLASSIFIER.run(&lift_exposure(&photo.sample(&window))));
-    let logits: [f64; 13] = std::array::from_fn(|index| {
-        direct[0].values[index]
-            .midpoint(mirrored[0].values[index])
-            .into()
-    });
+    let compute_logits = |window: Window| {
+        let outputs = CLASSIFIER.run(&lift_exposure(&photo.sample(&window)));
+        std::array::from_fn(|index| f64::from(outputs[0].values[index]))
+    };
+    let mut logits: [f64; 13] = compute_logits(window);
+    if uses_mirror {
+        for (logit, other) in logits.iter_mut().zip(compute_logits(window.mirror())) {
+            *logit = logit.midpoint(other);
+        }
+    }
     // The logits of headwear and cropped hair are skipped, since the crop cuts those off.
     let [
         glasses,
