@@ -158,7 +158,7 @@ def report_errors(samples: list[Sample], logits: torch.Tensor) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
-    parser.add_argument("--cpu-seconds", type=float, default=6000)
+    parser.add_argument("--cpu-seconds", type=float, default=7200)
     arguments = parser.parse_args()
     configure_training()
     directory = arguments.data_directory

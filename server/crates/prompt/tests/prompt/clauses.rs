@@ -302,6 +302,14 @@ fn an_echo_joins_the_previous_subject() {
 }
 
 #[test]
+fn taking_someone_to_bed_is_told_as_putting_them_to_bed() {
+    assert_eq!(
+        retell_prompt("Daddy takes Mia to bed"),
+        ["Daddy put Mia to bed"]
+    );
+}
+
+#[test]
 fn a_clause_with_a_double_meaning_is_dropped() {
     for prompt in [
         "the cat does Mia",

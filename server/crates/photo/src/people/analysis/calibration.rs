@@ -6,8 +6,8 @@
 use crate::people::models::head_classifier::{Eyewear, Garment, HairTexture, Haircut, Headwear};
 use crate::raster::compute_sigmoid;
 
-pub const FEMININE: Weights = Weights::new(0.75, 0.15, -0.7);
-pub const UNDER_3: Weights = Weights::new(0.5, 0.55, 0.85);
+pub const FEMININE: Weights = Weights::new(0.75, 0.15, -0.75);
+pub const UNDER_3: Weights = Weights::new(0.4, 0.6, 0.85);
 pub const UNDER_10: Weights = Weights::new(0.45, 0.7, 2.0);
 pub const UNDER_20: Weights = Weights::new(0.55, 0.8, 2.05);
 pub const OVER_50: Weights = Weights::new(0.65, 1.0, 0.55);
@@ -16,28 +16,27 @@ pub const BEARD: Weights = Weights::new(0.5, 0.5, -0.2);
 /// A lone mustache is rare, so it needs more evidence.
 pub const MUSTACHE: Weights = Weights::new(0.5, 0.5, -1.0);
 
-pub const HAIRCUT_BIASES: [(Haircut, f64); 9] = [
+pub const HAIRCUT_BIASES: [(Haircut, f64); 8] = [
     (Haircut::Buzzed, -0.2),
-    (Haircut::Short, 0.7),
-    (Haircut::Shaggy, 0.5),
-    (Haircut::Bob, 0.4),
+    (Haircut::Short, 0.8),
+    (Haircut::Shaggy, 0.2),
     (Haircut::Long, 0.2),
-    (Haircut::Ponytail, -0.3),
+    (Haircut::Ponytail, -0.5),
     (Haircut::Bun, -0.5),
-    (Haircut::Pigtails, 0.3),
+    (Haircut::Pigtails, 0.5),
     (Haircut::Locs, -1.5),
 ];
 pub const TEXTURE_BIASES: [(HairTexture, f64); 1] = [(HairTexture::Wavy, 0.3)];
 pub const HEADWEAR_BIASES: [(Headwear, f64); 7] = [
     (Headwear::Headband, -0.8),
-    (Headwear::Cap, -0.5),
-    (Headwear::Beanie, -0.4),
-    (Headwear::Brimmed, -0.2),
+    (Headwear::Cap, -0.7),
+    (Headwear::Beanie, -0.5),
+    (Headwear::Brimmed, -0.4),
     (Headwear::Helmet, -0.5),
     (Headwear::Headscarf, -0.9),
-    (Headwear::Hood, 0.5),
+    (Headwear::Hood, 0.2),
 ];
-pub const EYEWEAR_BIASES: [(Eyewear, f64); 1] = [(Eyewear::Sunglasses, 0.7)];
+pub const EYEWEAR_BIASES: [(Eyewear, f64); 1] = [(Eyewear::Sunglasses, 0.2)];
 pub const GARMENT_BIASES: [(Garment, f64); 4] = [
     (Garment::Plain, 0.4),
     (Garment::Suit, -0.5),
