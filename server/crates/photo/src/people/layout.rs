@@ -50,6 +50,7 @@ pub fn arrange_group(people: &mut [Person]) {
         person.center = middle + (offset - Vec2::new(width / 2.0, 0.0)) * size;
         person.size = person.size.midpoint(size).clamp(0.85 * size, 1.1 * size);
         person.typical_size = size;
+        person.ponytail_side = usize::from(offset.x > width / 2.0);
     }
 }
 

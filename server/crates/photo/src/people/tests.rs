@@ -85,6 +85,7 @@ fn measure_person_with_hair(attributes: Attributes, length: f64) -> Person {
         face,
         attributes,
         skull,
+        ponytail_side: 0,
         roll: 0.0,
         center: Point::ZERO,
         size: 100.0,
@@ -211,6 +212,16 @@ fn every_haircut_and_headwear_is_inside_the_frame() {
             "{haircut:?} with {headwear:?} leaves the frame {frame:?}"
         );
     }
+}
+
+#[test]
+fn ponytails_of_a_pair_hang_on_the_outer_sides() {
+    let mut people = [0.0, 150.0].map(|x| Person {
+        center: Point::new(x, 0.0),
+        ..measure_haircut(Haircut::Ponytail, 0.0)
+    });
+    arrange_group(&mut people);
+    assert_eq!(people.map(|person| person.ponytail_side), [0, 1]);
 }
 
 proptest! {

@@ -70,16 +70,16 @@ impl Attributes {
             under_10 + TEEN_YOUTH * (under_20 - under_10),
             YOUTH_PROBABILITIES,
         );
-        let femininity = calibration::FEMININE.combine(
-            head.gender.compute_log_odds(&[Gender::Feminine]),
-            face.feminine,
-        );
+        let feminine_odds = head.gender.compute_log_odds(&[Gender::Feminine]);
+        let [as_adult, as_child] = [calibration::FEMININE_ADULT, calibration::FEMININE_CHILD]
+            .map(|weights| weights.combine(feminine_odds, face.feminine));
+        let femininity = as_adult + youth * (as_child - as_adult);
         let is_man = youth < MAXIMUM_ADULT_YOUTH && femininity < 0.5;
         let headwear = head.headwear.add_biases(&calibration::HEADWEAR_BIASES);
         let infancy = rescale_value(under_3, INFANCY_PROBABILITIES);
         let haircut = select_haircut(&head.haircut.add_biases(&calibration::HAIRCUT_BIASES));
-        Self {
-            haircut: adapt_haircut(haircut, youth, infancy, femininity),
+        let classified = Self {
+            haircut,
             texture: head
                 .texture
                 .add_biases(&calibration::TEXTURE_BIASES)
@@ -100,6 +100,24 @@ impl Attributes {
             youth,
             infancy,
             seniority: calibration::OVER_50.combine(get_age_odds(&[Senior]), -face.under_50),
+        };
+        Self {
+            haircut: classified.adapt_haircut(),
+            ..classified
+        }
+    }
+
+    /// Returns the one of two similar haircuts that suits the person.
+    fn adapt_haircut(&self) -> Haircut {
+        let is_girl = self.youth > MAXIMUM_ADULT_YOUTH && self.femininity > BOB_FEMININITIES[1];
+        match self.haircut {
+            // A baby's down looks clipped, and a child's fair, clipped hair looks bald.
+            Haircut::Buzzed if self.is_baby() => Haircut::Bald,
+            Haircut::Bald if !self.is_baby() && self.youth > 0.0 => Haircut::Buzzed,
+            // A bob is drawn neat and round, and a shaggy cut tousled.
+            Haircut::Shaggy if is_girl && self.texture != HairTexture::Curly => Haircut::Bob,
+            Haircut::Bob if self.femininity < BOB_FEMININITIES[0] => Haircut::Shaggy,
+            haircut => haircut,
         }
     }
 
@@ -138,19 +156,6 @@ fn select_haircut(scores: &Distribution<Haircut>) -> Haircut {
         scores.select_by_group(&[&CLIPPED_HAIRCUTS])
     } else {
         scores.select_by_group(&[&HANGING_HAIRCUTS, &TIED_HAIRCUTS])
-    }
-}
-
-/// Returns the one of two similar haircuts that suits the person.
-fn adapt_haircut(haircut: Haircut, youth: f64, infancy: f64, femininity: f64) -> Haircut {
-    match haircut {
-        // A baby's down looks clipped, and a child's fair, clipped hair looks bald.
-        Haircut::Buzzed if infancy > BABY_INFANCY => Haircut::Bald,
-        Haircut::Bald if infancy < BABY_INFANCY && youth > 0.0 => Haircut::Buzzed,
-        // A bob is drawn neat and round, and a shaggy cut tousled.
-        Haircut::Shaggy if femininity > BOB_FEMININITIES[1] => Haircut::Bob,
-        Haircut::Bob if femininity < BOB_FEMININITIES[0] => Haircut::Shaggy,
-        haircut => haircut,
     }
 }
 

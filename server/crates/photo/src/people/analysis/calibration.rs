@@ -6,7 +6,9 @@
 use crate::people::models::head_classifier::{Eyewear, Garment, HairTexture, Haircut, Headwear};
 use crate::raster::compute_sigmoid;
 
-pub const FEMININE: Weights = Weights::new(0.75, 0.15, -0.75);
+pub const FEMININE_ADULT: Weights = Weights::new(0.5, 0.45, -0.25);
+/// The face alone says little about a child.
+pub const FEMININE_CHILD: Weights = Weights::new(0.8, 0.0, -0.85);
 pub const UNDER_3: Weights = Weights::new(0.4, 0.6, 0.85);
 pub const UNDER_10: Weights = Weights::new(0.45, 0.7, 2.0);
 pub const UNDER_20: Weights = Weights::new(0.55, 0.8, 2.05);
@@ -34,7 +36,7 @@ pub const HEADWEAR_BIASES: [(Headwear, f64); 7] = [
     (Headwear::Brimmed, -0.4),
     (Headwear::Helmet, -0.5),
     (Headwear::Headscarf, -0.9),
-    (Headwear::Hood, 0.2),
+    (Headwear::Hood, -0.5),
 ];
 pub const EYEWEAR_BIASES: [(Eyewear, f64); 1] = [(Eyewear::Sunglasses, 0.2)];
 pub const GARMENT_BIASES: [(Garment, f64); 4] = [

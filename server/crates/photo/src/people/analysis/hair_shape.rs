@@ -15,6 +15,7 @@ const CROWN_RAY_COUNT: usize = 19;
 const MAXIMUM_THICKNESS: f64 = 0.45;
 /// The thickness of hair whose crown lies outside the photo.
 const USUAL_THICKNESS: f64 = 0.1;
+const TEMPLE_THICKNESS: f64 = 0.075;
 /// How far one ray may differ from the median thickness.
 const THICKNESS_TOLERANCE: f64 = 0.03;
 /// The share of a ray's thickness that comes from the opposite ray.
@@ -173,7 +174,7 @@ pub fn build_contour(skull: &Skull, thicknesses: &[f64], hanging_hair: HangingHa
             // Short hair thins out toward the ears.
             let is_short = hanging_hair.length < NAPE_Y;
             let limit = if is_short {
-                0.055 + 0.3 * angle.sin().abs().powf(1.5)
+                TEMPLE_THICKNESS + (thickness - TEMPLE_THICKNESS) * angle.sin().abs().sqrt()
             } else {
                 thickness
             };

@@ -114,9 +114,10 @@ impl Hairstyle {
 fn get_length_range(attributes: &Attributes) -> RangeInclusive<f64> {
     // A child's chin and shoulders are higher.
     let lift = 0.14 * attributes.youth;
+    let is_round = attributes.texture == HairTexture::Curly || attributes.femininity >= 0.5;
     match attributes.haircut {
         _ if attributes.is_wrapped() => 0.0..=0.0,
-        Haircut::Shaggy if attributes.texture == HairTexture::Curly => NAPE_Y..=0.36,
+        Haircut::Shaggy if is_round => NAPE_Y..=0.36,
         Haircut::Bob => 0.65 - lift..=0.8 - lift,
         Haircut::Long => 1.1 - lift..=1.45 - lift,
         Haircut::Locs => 0.7 - lift..=1.3 - lift,
@@ -132,9 +133,9 @@ fn get_thickness_range(attributes: &Attributes) -> RangeInclusive<f64> {
         Haircut::Bald => 0.02..=0.04,
         Haircut::Buzzed => 0.05..=0.07,
         _ if attributes.is_hair_tied() => 0.07..=0.1,
-        Haircut::Short if attributes.is_baby() && !is_curly => 0.05..=0.08,
+        Haircut::Short if attributes.is_baby() && !is_curly => 0.07..=0.12,
         Haircut::Short if is_curly => 0.09..=0.2,
-        Haircut::Short => 0.08..=0.15,
+        Haircut::Short => 0.1..=0.15,
         Haircut::Shaggy if is_curly => 0.14..=0.3,
         Haircut::Shaggy => 0.12..=0.17,
         _ if is_curly => 0.12..=0.2,

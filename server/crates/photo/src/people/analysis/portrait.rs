@@ -45,6 +45,8 @@ pub struct Person {
     pub hairstyle: Hairstyle,
     pub outfit: Outfit,
     pub body: Body,
+    /// The side on which a ponytail hangs: 0 for the viewer's left, or 1.
+    pub ponytail_side: usize,
     /// The tilt of the drawn head, in radians.
     pub roll: f64,
     /// The center of the head and the face size in the picture, in photo pixels.
@@ -195,6 +197,7 @@ fn measure_person(
         hairstyle,
         outfit,
         body,
+        ponytail_side: face.get_near_side(),
         roll,
         center,
         size,

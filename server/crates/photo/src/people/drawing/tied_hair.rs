@@ -36,7 +36,6 @@ pub fn draw_tied_hair(pen: &mut Pen) {
     let attributes = pen.attributes;
     let is_curly = attributes.texture == HairTexture::Curly;
     let is_uncovered = !attributes.is_crown_covered();
-    let near_side = pen.face.get_near_side();
     match attributes.haircut {
         Haircut::Bun | Haircut::Ponytail if is_curly && is_uncovered => draw_puff(pen, FRAC_PI_2),
         Haircut::Pigtails if is_curly && is_uncovered => {
@@ -44,7 +43,7 @@ pub fn draw_tied_hair(pen: &mut Pen) {
             draw_puff(pen, PI - 0.8);
         }
         Haircut::Bun if is_uncovered => draw_bun(pen),
-        Haircut::Bun | Haircut::Ponytail => draw_tail(pen, near_side, 1.0),
+        Haircut::Bun | Haircut::Ponytail => draw_tail(pen, pen.person.ponytail_side, 1.0),
         Haircut::Pigtails => {
             let length = 0.72 - 0.25 * attributes.infancy;
             (0..2).for_each(|side| draw_tail(pen, side, length));
