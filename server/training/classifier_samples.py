@@ -1,6 +1,5 @@
 """Crops the labelled samples that classifier.onnx learns from."""
 
-import csv
 import random
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
@@ -10,6 +9,7 @@ import cv2
 import numpy as np
 
 from classifier_classes import ACCESSORIES, COCO_KINDS, PET_TRAITS, VARIANTS
+from loading import read_rows
 from paths import LABELS_DIRECTORY
 from pet_accessories import add_hat, add_plaything
 from pet_datasets import CocoPhoto, list_coco_photos, list_pet_photos
@@ -61,11 +61,6 @@ class Sample:
         return replace(self, image=pixels)
 
 
-def read_rows(file_name: str) -> list[dict[str, str]]:
-    with (LABELS_DIRECTORY / file_name).open() as file:
-        return list(csv.DictReader(file))
-
-
 def describe_pet(row: dict[str, str]) -> Sample:
     """Returns the labels in a row of pet_traits.csv."""
     checked_names = [name for group in row["checked"].split() for name in PET_TRAITS[group]]
@@ -75,7 +70,7 @@ def describe_pet(row: dict[str, str]) -> Sample:
 
 def generate_oxford_samples(directory: Path) -> Iterator[Sample]:
     """Yields the head and the body of each pet that has a head box. Those are the dataset's training split."""
-    rows = {row["image"]: row for row in read_rows("pet_traits.csv")}
+    rows = {row["image"]: row for row in read_rows(LABELS_DIRECTORY / "pet_traits.csv")}
     for photo in list_pet_photos(directory):
         image, body_box = photo.load_image(), cv2.boundingRect((photo.load_mask() > 0).astype(np.uint8))
         if image is None or body_box[2] == 0:  # A few files of the dataset are broken.
@@ -101,7 +96,7 @@ def load_household_pets(
 ) -> Iterator[tuple[Sample, np.ndarray, list[float]]]:
     """Yields the labels, photo and box of the labelled pets of Open Images and COCO. Oxford lacks most such breeds."""
     photos_by_name = {photo.path.stem: photo for photo in coco_photos}
-    for row in read_rows("pet_traits.csv"):
+    for row in read_rows(LABELS_DIRECTORY / "pet_traits.csv"):
         if row["dataset"] == "oxford":
             continue
         if row["dataset"] == "coco":
@@ -183,7 +178,9 @@ def generate_portrait_samples(directory: Path) -> Iterator[Sample]:
 
 def generate_samples(directory: Path) -> Iterator[Sample]:
     coco_photos = list_training_photos(directory)
-    variants = {(row["image"], row["category"]): row["variant"] for row in read_rows("object_variants.csv")}
+    variants = {
+        (row["image"], row["category"]): row["variant"] for row in read_rows(LABELS_DIRECTORY / "object_variants.csv")
+    }
     for pet, image, box in load_household_pets(directory, coco_photos):
         yield from (pet.crop(image, box, BODY_EXTENTS) for _ in range(HOUSEHOLD_PET_CROP_COUNT))
     for photo in coco_photos:

@@ -7,9 +7,10 @@ import cv2
 import numpy as np
 import onnxruntime
 
-from classifier_samples import Sample, describe_pet, list_training_photos, load_household_pets, read_rows
+from classifier_samples import Sample, describe_pet, list_training_photos, load_household_pets
+from loading import load_session, read_rows
 from onnx_builder import INPUT_NAME
-from paths import MODELS_DIRECTORY
+from paths import LABELS_DIRECTORY
 from pet_datasets import list_pet_photos
 from pet_network import CAT_HEAD, DOG_HEAD, EYE, MASK, NOSE, STRIDE
 
@@ -24,12 +25,6 @@ HEAD_SEARCH_EXTENT = 1.7
 MINIMUM_EYE_LOGIT = -2
 # The range of the distance between two eyes, as a share of the head's size.
 EYE_DISTANCES = (0.15, 0.6)
-
-
-def load_session(file_name: str) -> onnxruntime.InferenceSession:
-    options = onnxruntime.SessionOptions()
-    options.intra_op_num_threads = 1
-    return onnxruntime.InferenceSession(MODELS_DIRECTORY / file_name, options)
 
 
 def sample_square(image: np.ndarray, center: np.ndarray, extent: float, side: int, angle: float = 0) -> np.ndarray:
@@ -92,7 +87,7 @@ def generate_coat_samples(directory: Path) -> Iterator[tuple[Sample, np.ndarray]
     sessions = [load_session("pet.onnx"), load_session("pet_face.onnx")]
     for pet, image, box in load_household_pets(directory, list_training_photos(directory)):
         yield pet, build_planes(sessions, image, box)
-    rows = {row["image"]: row for row in read_rows("pet_traits.csv") if row["checked"]}
+    rows = {row["image"]: row for row in read_rows(LABELS_DIRECTORY / "pet_traits.csv") if row["checked"]}
     for photo in (photo for photo in list_pet_photos(directory / "pets") if photo.name in rows):
         image, box = photo.load_image(), cv2.boundingRect((photo.load_mask() > 0).astype(np.uint8))
         if image is not None and box[2] > 0:

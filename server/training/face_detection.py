@@ -4,10 +4,9 @@ from dataclasses import dataclass
 
 import cv2
 import numpy as np
-import onnxruntime
 
+from loading import load_session
 from onnx_builder import INPUT_NAME
-from paths import MODELS_DIRECTORY
 
 INPUT_SIDE = 192
 ANCHORS = np.stack(np.meshgrid(np.arange(48), np.arange(48)), axis=-1).reshape(-1, 2) * 4 + 2.0
@@ -24,9 +23,7 @@ class FaceBox:
 
 class FaceDetector:
     def __init__(self) -> None:
-        options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = 1
-        self.session = onnxruntime.InferenceSession(MODELS_DIRECTORY / "face_detection.onnx", options)
+        self.session = load_session("face_detection.onnx")
 
     def detect_faces(self, image: np.ndarray) -> list[FaceBox]:
         """Returns the faces of an RGB image, most confident first."""

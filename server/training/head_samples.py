@@ -1,18 +1,17 @@
 """The FairFace photos that the attribute network learns from: whole heads, and faces alone."""
 
-import csv
 import random
 from dataclasses import dataclass
 from pathlib import Path
 
 import cv2
 import numpy as np
-import onnxruntime
 
+from loading import load_session, read_rows
 from onnx_builder import INPUT_NAME
 from part_augmentation import vary_exposure
 from part_labels import CLASS_COUNT, read_rgb
-from paths import LABELS_DIRECTORY, MODELS_DIRECTORY
+from paths import LABELS_DIRECTORY
 
 # The network's outputs, in order. `people/models/head_classifier.rs` reads them by position.
 CLASS_NAMES = {
@@ -46,11 +45,6 @@ class Sample:
         return [not label or name in label.split("|") for name in CLASS_NAMES[attribute]]
 
 
-def read_rows(path: Path) -> list[dict[str, str]]:
-    with path.open() as file:
-        return list(csv.DictReader(file))
-
-
 def load_samples(fairface_labels_path: Path, our_labels: dict[str, dict[str, str]]) -> list[Sample]:
     """Returns the photos of a FairFace split with their own age and gender, and `our_labels` for their file."""
     samples = []
@@ -78,7 +72,7 @@ def load_crop(sample: Sample, side: int) -> np.ndarray:
 
 def predict_part_maps(crops: list[np.ndarray]) -> np.ndarray:
     """Returns, for each of `crops`, the probability of each part besides the background, with the parts last."""
-    session = onnxruntime.InferenceSession(MODELS_DIRECTORY / "person_parts.onnx")
+    session = load_session("person_parts.onnx")
     maps = []
     for crop in crops:
         logits = session.run(None, {INPUT_NAME: np.float32(crop).transpose(2, 0, 1)[None] / 255})[0]

@@ -1,4 +1,5 @@
 mod app;
+pub mod app_store;
 pub mod certificate_chain;
 mod database_proxy;
 mod parent;

@@ -2,10 +2,12 @@
 
 use super::{
     discourse::{Discourse, Mention, Position, Referent},
+    double_meaning::VerbObject,
+    tense::{create_tensed_modal, create_tensed_verb},
     verb_group::VerbGroup,
 };
 use crate::{
-    CastKind, Segment, conjugate_verb,
+    Segment,
     lexicon::{LEXICON, VerbForm, VerbReading},
     syntax::{NounPhrase, Part, Predicate, Tag, Word},
 };
@@ -111,8 +113,15 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
         match &parts[index] {
             Part::Phrase(phrase) => {
                 self.read_phrase(phrase);
+                let object = VerbObject {
+                    verb: &self.latest_verb,
+                    governor: &self.governor,
+                    phrase,
+                    mention: self.antecedents.last().map(|(mention, _)| mention),
+                    following: &parts[index + 1..],
+                };
                 self.complement.has_double_meaning |=
-                    self.has_double_meaning(phrase, &parts[index + 1..]);
+                    object.has_double_meaning(&self.discourse.parsed.cast);
             }
             Part::Word(word) => self.read_word(word, &parts[..index], parts.get(index + 1)),
             Part::Relative {
@@ -123,44 +132,6 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
                 self.complement
                     .relative_clauses
                     .push((antecedent, predicates));
-            }
-        }
-    }
-
-    /// Whether `phrase`, which has just been read, makes "did Mia", "took Mia" or "slept with Dad".
-    fn has_double_meaning(&self, phrase: &NounPhrase, following: &[Part]) -> bool {
-        let (verb, governor) = (self.latest_verb.as_str(), self.governor.as_str());
-        let mention = self.antecedents.last().map(|(mention, _)| mention);
-        let cast_indexes = mention.map(Mention::list_cast_indexes).unwrap_or_default();
-        let cast = &self.discourse.parsed.cast;
-        let is_person = (cast_indexes.iter())
-            .any(|index| cast[*index].kind == CastKind::Person && cast[*index].name.is_some());
-        let is_reflexive = phrase
-            .pronoun
-            .as_ref()
-            .is_some_and(|word| word.ends_with("self"));
-        let ends_clause = following
-            .iter()
-            .all(|part| part.get_phrase().is_some() || part.has_any(&["and", ",", "too", "again"]));
-        let has_second_object = following
-            .first()
-            .is_some_and(|part| part.get_phrase().is_some())
-            || following
-                .last()
-                .and_then(Part::get_phrase)
-                .is_some_and(|last| !last.is_animate());
-        match (verb, governor) {
-            ("do", "do") => !cast_indexes.is_empty() && !has_second_object,
-            ("sleep", "with") | ("ride", "ride") => is_person,
-            ("play", "with") | ("touch", "touch") if is_reflexive => true,
-            // "has a brother called Tom" only introduces him.
-            ("have", "have") if phrase.head.is_some() => false,
-            _ => {
-                is_person
-                    && verb == governor
-                    && ends_clause
-                    && !has_second_object
-                    && LEXICON.is_in_set("@double-meaning", verb)
             }
         }
     }
@@ -376,29 +347,5 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
                 self.discourse.parsed.cast[index].traits.push(text.clone());
             }
         }
-    }
-}
-
-fn create_tensed_verb(verb: &VerbReading, text: &str, is_singular: bool) -> Segment {
-    let forms = conjugate_verb(&verb.base);
-    let (present, past) = match (text, verb.form) {
-        ("are", _) if !is_singular => (text.to_owned(), "were".to_owned()),
-        (_, VerbForm::ThirdPerson) => (text.to_owned(), forms.past),
-        _ if is_singular => (forms.third_person, forms.past),
-        _ => (text.to_owned(), forms.past),
-    };
-    Segment::Tensed { present, past }
-}
-
-fn create_tensed_modal(modal: &str) -> Segment {
-    let past = match modal {
-        "can" => "could",
-        "will" => "would",
-        "may" => "might",
-        other => other,
-    };
-    Segment::Tensed {
-        present: modal.to_owned(),
-        past: past.to_owned(),
     }
 }

@@ -13,6 +13,7 @@ mod correction;
 mod description;
 mod directives;
 mod discourse;
+mod double_meaning;
 mod excluded_terms;
 mod exclusions;
 mod features;
@@ -27,6 +28,7 @@ mod reference;
 mod saved_characters;
 mod statements;
 mod subjects;
+mod tense;
 mod things;
 mod verb_group;
 

@@ -7,7 +7,7 @@ use kurbo::{Affine, Point, Vec2};
 use super::pen::{Pen, join_curves, sample_curve};
 use super::tied_hair::{draw_headband, draw_tied_hair};
 use super::tufts::{LOCK_WIDTH, add_curls, shape_from_parting, shape_tufts};
-use super::wrap::{draw_headscarf, draw_hood};
+use super::wrap::{draw_headscarf, draw_raised_hood};
 use crate::curve::{Topology, interpolate_spline, offset_curve, smooth_curve};
 use crate::people::analysis::hair_shape::BOB_LENGTH;
 use crate::people::analysis::hairline::FRINGE_Y;
@@ -24,7 +24,7 @@ pub fn draw_hair(pen: &mut Pen) {
     let attributes = pen.attributes;
     match attributes.headwear {
         Headwear::Headscarf => return draw_headscarf(pen),
-        Headwear::Hood => return draw_hood(pen),
+        Headwear::Hood => return draw_raised_hood(pen),
         _ if attributes.haircut == Haircut::Bald => return,
         _ => {}
     }

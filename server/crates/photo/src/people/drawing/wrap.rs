@@ -41,7 +41,7 @@ pub fn draw_headscarf(pen: &mut Pen) {
     }
 }
 
-pub fn draw_hood(pen: &mut Pen) {
+pub fn draw_raised_hood(pen: &mut Pen) {
     let (skull, chin_y) = (&pen.person.skull, pen.face.points[CHIN].y);
     let half = [
         (0.0, -0.8),

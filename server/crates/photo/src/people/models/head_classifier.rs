@@ -4,8 +4,8 @@
 
 use kurbo::Affine;
 
+use super::crop::{build_crop_window, compute_mean_logits};
 use super::distribution::Distribution;
-use super::face_classifier::align_crop;
 use super::parts::{PERSON_CLASSES, PartMaps, PartPrediction};
 use crate::people::landmarks::FaceLandmarks;
 use crate::{Photo, network::Network, photo::Window, raster::Plane};
@@ -189,33 +189,17 @@ impl HeadScores {
     }
 }
 
-/// Classifies the head of `face`, which `predictions` cover. With `uses_mirror`, the logits are the
-/// mean over its crop and the crop's mirror image, which is steadier and takes twice as long.
+/// Classifies the head of `face`, which `predictions` cover. With `uses_mirror`, its mirror image counts as well.
 pub fn classify_head(
     photo: &Photo,
     face: &FaceLandmarks,
     predictions: &[&PartPrediction],
     uses_mirror: bool,
 ) -> HeadScores {
-    let window = Window {
-        to_photo: face.to_photo
-            * align_crop(face)
-            * Affine::scale_about(CROP_FACTOR, (0.5, 0.5))
-            * Affine::scale(1.0 / INPUT_SIDE as f64),
-        width: INPUT_SIDE,
-        height: INPUT_SIDE,
-    };
-    let compute_logits = |window: Window| -> Vec<Vec<f32>> {
-        let outputs = CLASSIFIER.run_planes(&build_input(photo, &window, predictions));
-        outputs.into_iter().map(|output| output.values).collect()
-    };
-    let mut logits = compute_logits(window);
-    if uses_mirror {
-        let mirrored = compute_logits(window.mirror());
-        for (logit, other) in logits.iter_mut().flatten().zip(mirrored.concat()) {
-            *logit = logit.midpoint(other);
-        }
-    }
+    let window = build_crop_window(face, CROP_FACTOR, INPUT_SIDE);
+    let logits = compute_mean_logits(window, uses_mirror, |window| {
+        CLASSIFIER.run_planes(&build_input(photo, window, predictions))
+    });
     HeadScores::from_logits(&logits)
 }
 

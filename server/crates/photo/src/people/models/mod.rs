@@ -1,5 +1,6 @@
 //! The neural networks that describe people, each behind a typed function.
 
+mod crop;
 pub mod detector;
 pub mod distribution;
 pub mod face_classifier;
