@@ -4,7 +4,7 @@ use std::collections::{BTreeSet, HashMap};
 
 use crayonberry_types::Outfit;
 
-use crate::entity::Entity;
+use crate::{content::Template, entity::Entity};
 
 pub const PARTY_SLOTS: [&str; 4] = ["lead", "pal", "follower", "second_follower"];
 
@@ -13,6 +13,8 @@ pub enum Value {
     /// An index into `Bindings::entities`.
     Entity(usize),
     Phrase(String),
+    /// Authored words with slots of their own.
+    Template(Template),
     /// Hides the value of the slots that these are added to.
     Unbound,
 }
@@ -75,6 +77,10 @@ impl Bindings {
         self.slots
             .values
             .insert(slot.to_owned(), Value::Phrase(phrase.into()));
+    }
+
+    pub fn bind_template(&mut self, slot: &str, template: Template) {
+        (self.slots.values).insert(slot.to_owned(), Value::Template(template));
     }
 
     /// Binds a slot that templates only test.

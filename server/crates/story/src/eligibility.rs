@@ -38,7 +38,9 @@ impl PlotCheck<'_> {
         let (premise, storyline) = (self.premise, self.storyline);
         let clauses = &self.index.prompt.clauses;
         match premise.kind {
-            PremiseKind::Farewell | PremiseKind::Concern(ConcernKind::Bereavement) => {
+            PremiseKind::Farewell
+            | PremiseKind::Situation
+            | PremiseKind::Concern(ConcernKind::Bereavement) => {
                 return Some(Vec::new());
             }
             PremiseKind::Concern(_) => {

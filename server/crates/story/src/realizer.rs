@@ -148,7 +148,10 @@ impl<'a> Realizer<'a> {
             Value::Phrase(phrase) if form.is_none() => {
                 return Some(self.introduce_characters(phrase, bindings));
             }
-            Value::Phrase(_) | Value::Unbound => return None,
+            Value::Template(template) if form.is_none() => {
+                return Some(self.realize_nodes(template, bindings));
+            }
+            Value::Phrase(_) | Value::Template(_) | Value::Unbound => return None,
             Value::Entity(index) => *index,
         };
         let entity = &bindings.entities[index];

@@ -6,6 +6,7 @@ mod pack;
 mod plot;
 mod portrait;
 mod scene_template;
+mod situation;
 mod staging;
 mod template;
 mod topic;
@@ -242,6 +243,7 @@ fn load_topics() -> Result<Vec<Topic>, StoryError> {
     let topics: BTreeMap<String, Topic> = load_file("topics.toml")?;
     Ok(topics
         .into_iter()
+        .chain(situation::load_situations()?)
         .map(|(id, topic)| topic.resolve(id))
         .collect())
 }

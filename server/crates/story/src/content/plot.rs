@@ -71,6 +71,8 @@ pub enum PremiseKind {
     Ride,
     Role,
     Seek,
+    /// One of `situations/`: a concern that a topic defines.
+    Situation,
     Sleep,
     Sport,
     Stuck,
@@ -89,7 +91,7 @@ pub enum PremiseKind {
 
 impl PremiseKind {
     pub fn is_concern(self) -> bool {
-        matches!(self, Self::Concern(_))
+        matches!(self, Self::Concern(_) | Self::Situation)
     }
 }
 

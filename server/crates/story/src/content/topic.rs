@@ -5,7 +5,7 @@ use std::collections::BTreeMap;
 use crayonberry_types::Outfit;
 use serde::Deserialize;
 
-use super::Pack;
+use super::{LeveledText, Pack};
 
 /// Above every clause premise and below every concern.
 const DEFAULT_SCORE: i32 = 150;
@@ -41,6 +41,11 @@ pub struct Topic {
     pub score: i32,
     pub phrases: BTreeMap<String, String>,
     pub nouns: BTreeMap<String, String>,
+    /// The topic is a real-life concern, from `situations/`.
+    #[serde(skip)]
+    pub is_situation: bool,
+    /// Leveled words for the plots to include, by slot.
+    pub lines: BTreeMap<String, LeveledText>,
     /// `home`, `outfit`, `phrases` and `nouns`, as a pack.
     #[serde(skip)]
     pub pack: Pack,
@@ -65,6 +70,8 @@ impl Default for Topic {
             score: DEFAULT_SCORE,
             phrases: BTreeMap::new(),
             nouns: BTreeMap::new(),
+            is_situation: false,
+            lines: BTreeMap::new(),
             pack: Pack::default(),
         }
     }

@@ -31,7 +31,7 @@ pub fn cast_characters(
     premise: &Premise,
     bindings: &mut Bindings,
 ) -> Casting {
-    if matches!(premise.kind, PremiseKind::Concern(_)) {
+    if premise.kind.is_concern() {
         return cast_concern(index, premise, bindings);
     }
     let cast = &index.prompt.cast;

@@ -2,6 +2,7 @@
 
 mod casting;
 mod characters;
+mod concern;
 mod episode_clauses;
 mod episode_entities;
 mod episode_places;
@@ -55,6 +56,7 @@ impl<'a> Planner<'a> {
         self.bind_prompt_nouns(&mut bindings);
         let party = self.bind_characters(casting, setting_pack, &mut bindings);
         bind_clauses(self.index, &self.premise, &party, &mut bindings);
+        self.bind_particulars(&mut bindings);
         dress_lead(
             packs.relevant.iter().find_map(|pack| pack.outfit),
             &mut bindings,

@@ -1,21 +1,15 @@
 //! Binds the phrases that come from the prompt's clauses.
 
 use crayonberry_prompt::{
-    Clause, ClauseKind, ClauseLink, ConcernKind, NounClass, Segment, VerbForms, conjugate_verb,
+    Clause, ClauseKind, ClauseLink, NounClass, Segment, VerbForms, conjugate_verb,
 };
 
 use crate::{
-    bindings::Bindings,
-    content::PremiseKind,
-    premise::{Premise, is_concern_detail},
-    prompt_index::PromptIndex,
+    bindings::Bindings, content::PremiseKind, premise::Premise, prompt_index::PromptIndex,
 };
 
 const LOCATION_PREPOSITIONS: [&str; 10] = [
     "in", "on", "at", "up", "down", "under", "inside", "behind", "outside", "between",
-];
-const MOURNING_WORDS: [&str; 9] = [
-    "dies", "die", "passes", "misses", "miss", "asking", "asks", "cries", "crying",
 ];
 /// Verbs that take a skill as their object without saying how it is practiced.
 const VAGUE_VERBS: [&str; 10] = [
@@ -28,8 +22,8 @@ pub fn bind_clauses(
     party: &[usize],
     bindings: &mut Bindings,
 ) {
-    if matches!(premise.kind, PremiseKind::Concern(_)) {
-        return bind_concern_clauses(index, premise, bindings);
+    if premise.kind.is_concern() {
+        return;
     }
     // Leaving the page is the plot itself, and not a task within it.
     let clause = premise
@@ -121,38 +115,6 @@ pub fn bind_clauses(
     };
     if let Some(task) = task {
         bind_task(&task, bindings);
-    }
-}
-
-/// Binds `detail` to the parent's sentences about the worry, or `pastime` to what the lead used to
-/// do with someone who has died.
-fn bind_concern_clauses(index: &PromptIndex, premise: &Premise, bindings: &mut Bindings) {
-    let mut clauses = index
-        .prompt
-        .clauses
-        .iter()
-        .filter(|clause| clause.is_well_formed);
-    if premise.kind == PremiseKind::Concern(ConcernKind::Bereavement) {
-        let is_pastime = |clause: &&Clause| {
-            clause.kind != ClauseKind::Background
-                && !clause.is_negated
-                && index.is_activity(clause)
-                && !index.has_clause_phrase(clause, &MOURNING_WORDS)
-        };
-        if let Some(clause) = clauses.find(is_pastime) {
-            let company: Vec<String> = (0..index.prompt.cast.len())
-                .map(|cast_index| format!(" with {}", index.format_mention(cast_index)))
-                .chain([" together".to_owned()])
-                .collect();
-            let task = strip_suffixes(index.format_task(clause, None), &company);
-            bindings.bind_phrase("pastime", conjugate_phrase(&task, |forms| forms.past));
-        }
-        return;
-    }
-    let quoted = clauses.filter(|clause| is_concern_detail(clause, premise, index));
-    let detail = index.format_sentences(&quoted.collect::<Vec<_>>());
-    if !detail.is_empty() {
-        bindings.bind_phrase("detail", detail);
     }
 }
 

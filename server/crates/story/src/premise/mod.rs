@@ -1,18 +1,22 @@
 //! Decides what a prompt is about, and so which plots can tell it.
 
 mod clause;
+mod concern;
 mod noun;
 mod topic;
 mod trigger;
 
 use crayonberry_prompt::{
-    CastKind, CastMember, Clause, ClauseKind, ClauseLink, ConcernKind, Noun, NounClass,
-    ParsedPrompt, Tone,
+    CastKind, CastMember, Clause, ClauseKind, ClauseLink, Noun, NounClass, ParsedPrompt, Tone,
 };
 
-pub use self::topic::{find_company, is_told_by_topic};
+pub use self::{
+    concern::is_concern_detail,
+    topic::{find_company, is_told_by_topic},
+};
 use self::{
     clause::classify_clause,
+    concern::list_concern_premises,
     noun::{classify_noun, list_cast_premises},
     topic::list_topic_premises,
     trigger::list_trigger_premises,
@@ -21,12 +25,9 @@ use crate::{
     content::{Content, PremiseKind, Topic},
     entity::{is_portable, list_pack_keys},
     prompt_index::PromptIndex,
-    text::list_words,
 };
 
 // A plot's rank starts from the score of its premise.
-const CONCERN_SCORE: i32 = 1000;
-const FICTIONAL_CONCERN_SCORE: i32 = 140;
 const URGENT_CLAUSE_SCORE: i32 = 115;
 const CLAUSE_SCORE: i32 = 105;
 const GENERAL_CLAUSE_SCORE: i32 = 92;
@@ -79,7 +80,7 @@ impl Premise {
 pub fn list_premises(index: &PromptIndex, content: &Content) -> Vec<Premise> {
     let prompt = index.prompt;
     let mut premises = vec![Premise::new(PremiseKind::Explore, FALLBACK_SCORE, None)];
-    premises.extend(find_concern_premise(index));
+    premises.extend(list_concern_premises(index, content));
     for (clause_index, clause) in prompt.clauses.iter().enumerate() {
         if clause.link.is_some_and(ClauseLink::is_dependent) {
             continue;
@@ -161,91 +162,12 @@ pub fn list_story_clauses(prompt: &ParsedPrompt) -> impl Iterator<Item = &Clause
         .filter(|clause| clause.kind != ClauseKind::Background)
 }
 
-/// Tells whether a clause says more about a concern than its plots do.
-pub fn is_concern_detail(clause: &Clause, premise: &Premise, index: &PromptIndex) -> bool {
-    let topic = index
-        .prompt
-        .concern
-        .as_ref()
-        .and_then(|concern| concern.topic.as_deref());
-    let is_new = |mention: usize| {
-        let entity = &index.entities[mention];
-        !entity.has_any_property(&["person", "named", "home", "place", "building"])
-            && !topic.is_some_and(|topic| topic.contains(&entity.noun.singular))
-    };
-    let is_feeling = clause.is_negated
-        || matches!(
-            clause.kind,
-            ClauseKind::Fear | ClauseKind::Lack | ClauseKind::Liking
-        );
-    // A concern without a subject is the child's, although the parser gives it to the hero.
-    let is_misattributed = premise.subject_index != 0 && clause.list_subject_indexes() == [0];
-    clause.kind != ClauseKind::Background
-        && !is_misattributed
-        && (is_feeling || index.list_mentions(clause).any(is_new))
-}
-
 /// Returns the job of an unnamed character such as "a pirate", which the hero can share.
 pub fn get_job(member: &CastMember) -> Option<&Noun> {
     let is_unnamed_person = member.name.is_none() && member.kind == CastKind::Person;
     member.species.as_ref().filter(|noun| {
         is_unnamed_person && noun.class == NounClass::Person && noun.outfit.is_some()
     })
-}
-
-fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
-    let prompt = index.prompt;
-    let Some(concern) = &prompt.concern else {
-        // A creature's own worry has the same plots, with the child as its pal.
-        let concern = prompt.fictional_concern.as_ref()?;
-        let premise = Premise::new(
-            PremiseKind::Concern(concern.kind),
-            FICTIONAL_CONCERN_SCORE,
-            None,
-        );
-        return Some(premise.with_subject(concern.cast_index?));
-    };
-    let is_candidate = |cast_index: &usize| {
-        let is_saved_hero = *cast_index == 0
-            && prompt.cast[0].kind != CastKind::Person
-            && index.has_phrase(&[list_words(&index.entities[0].name).join(" ")])
-            && concern.kind != ConcernKind::Bereavement;
-        Some(*cast_index) != concern.cast_index
-            && ((index.is_young_person(*cast_index) && prompt.cast[*cast_index].name.is_some())
-                || is_saved_hero)
-    };
-    let subject_index = (prompt.clauses.iter().flat_map(Clause::list_subject_indexes))
-        .chain((0..prompt.cast.len()).filter(|cast_index| prompt.cast[*cast_index].is_in_prompt))
-        .find(is_candidate)
-        .unwrap_or(index.child_index);
-    if concern.kind == ConcernKind::Moving
-        && let Some(friend_index) = concern.cast_index
-    {
-        return Some(Premise::new(
-            PremiseKind::Farewell,
-            CONCERN_SCORE,
-            Some(friend_index),
-        ));
-    }
-    if concern.kind == ConcernKind::Fear {
-        // The clause that names the fear gives the same premise, with its object as the goal.
-        return None;
-    }
-    let is_peer = |cast_index: &usize| {
-        concern.kind != ConcernKind::Bereavement
-            && *cast_index != subject_index
-            && *cast_index != index.child_index
-            && index.is_young_person(*cast_index)
-    };
-    let peer_index = concern.cast_index.or((1..prompt.cast.len()).find(is_peer));
-    Some(
-        Premise::new(
-            PremiseKind::Concern(concern.kind),
-            CONCERN_SCORE,
-            peer_index,
-        )
-        .with_subject(subject_index),
-    )
 }
 
 fn get_role_kind(role: &Noun) -> PremiseKind {
