@@ -4,7 +4,7 @@ use std::collections::{BTreeMap, HashMap, HashSet};
 
 use serde::Deserialize;
 
-use super::{Pack, Passage, PremiseKind, Structure, Template};
+use super::{LeveledText, Pack, Passage, PremiseKind, Structure, Template};
 
 /// Stands for the episode's goal in `Script::task`.
 pub const GOAL_PLACEHOLDER: &str = "GOAL";
@@ -57,6 +57,9 @@ pub struct Script {
     /// The script fits any verb, and so only the parent's clause says what happens.
     #[serde(default)]
     pub is_general: bool,
+    /// Episodes with lower stakes get no pages. Its first page states their clauses.
+    #[serde(default)]
+    pub is_frame: bool,
     /// The script cheers for the event, and so takes only a clause that `is_harmless` accepts.
     #[serde(default)]
     pub needs_harmless_verb: bool,
@@ -89,8 +92,10 @@ pub struct Script {
 #[derive(Debug, Deserialize)]
 #[serde(from = "CaseSource")]
 pub struct ScriptCase {
-    /// The episode's clause or goal must have one of these. An empty list always matches.
+    /// The episode's clause or goal, or a frame's prompt, must have one of these. An empty list always matches.
     pub words: Vec<String>,
+    /// Leveled text with slots of its own, by slot.
+    pub lines: BTreeMap<String, LeveledText>,
     pub pack: Pack,
 }
 
@@ -98,6 +103,7 @@ pub struct ScriptCase {
 #[serde(default, deny_unknown_fields)]
 struct CaseSource {
     words: Vec<String>,
+    lines: BTreeMap<String, LeveledText>,
     phrases: BTreeMap<String, String>,
     nouns: BTreeMap<String, String>,
 }
@@ -108,6 +114,7 @@ impl From<CaseSource> for ScriptCase {
         pack.phrases = source.phrases;
         Self {
             words: source.words,
+            lines: source.lines,
             pack,
         }
     }
@@ -214,6 +221,13 @@ pub struct DefaultScripts {
     pub shortened: String,
     /// Each minor script with the one that replaces it when a prompt has only minor events.
     pub promotions: HashMap<String, String>,
+}
+
+/// The rules that select frames. They come before those of `EpisodeRules`.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct FrameRules {
+    pub clauses: Vec<ClauseRule>,
 }
 
 impl EpisodeRules {

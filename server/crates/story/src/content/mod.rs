@@ -199,7 +199,9 @@ pub fn get_content() -> Result<&'static Content, StoryError> {
 fn load_content() -> Result<Content, StoryError> {
     let mut portraits: Portraits = load_file("portraits.toml")?;
     portraits.assign_passage_ids();
-    let episode_rules = load_file(RULES_PATH)?;
+    let mut episode_rules: EpisodeRules = load_file(RULES_PATH)?;
+    let frame_rules: FrameRules = load_file("episodes/frames.toml")?;
+    episode_rules.clauses.splice(0..0, frame_rules.clauses);
     Ok(Content {
         plots: load_plots()?,
         topics: load_topics()?,

@@ -132,7 +132,7 @@ pub struct Passage {
     text: LeveledText,
 }
 
-/// A passage has either one layered `text` or a text for each level.
+/// A passage has a text for each level, or one layered `text`, whose first level `simple` can replace.
 #[derive(Deserialize)]
 #[serde(deny_unknown_fields)]
 struct PassageSource {
@@ -150,7 +150,8 @@ impl TryFrom<PassageSource> for Passage {
     fn try_from(source: PassageSource) -> Result<Self, String> {
         let text = match (source.text, source.simple, source.medium, source.detailed) {
             (Some(text), None, None, None) => text,
-            (None, Some(simple), Some(medium), Some(detailed)) => {
+            (Some(LeveledText([_, medium, detailed])), Some(simple), None, None)
+            | (None, Some(simple), Some(medium), Some(detailed)) => {
                 LeveledText([simple, medium, detailed])
             }
             _ => return Err("expected either `text` or `simple`, `medium` and `detailed`".into()),

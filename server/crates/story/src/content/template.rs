@@ -77,7 +77,7 @@ impl TryFrom<String> for Template {
 }
 
 /// The simple, medium and detailed versions of a text. In a layered source, words in `(...)` are
-/// left out of the first, and words in `<...>` out of the first two.
+/// left out of the first, words in `<...>` out of the first two, and words in `~...~` out of the last.
 #[derive(Debug, Clone, Deserialize)]
 #[serde(try_from = "String")]
 pub struct LeveledText(pub [Template; 3]);
@@ -105,6 +105,7 @@ fn parse_layers(source: &str) -> Result<[Template; 3], String> {
     let mut texts = [String::new(), String::new(), String::new()];
     // For each open delimiter: the one that closes it, and the first level that has its words.
     let mut layers: Vec<(char, usize)> = Vec::new();
+    let mut level_count = texts.len();
     for character in source.chars() {
         let first_level = layers.last().map_or(0, |(_, level)| *level);
         match character {
@@ -112,11 +113,16 @@ fn parse_layers(source: &str) -> Result<[Template; 3], String> {
             '<' => layers.push(('>', 2)),
             ')' | '>' if layers.pop_if(|(closer, _)| *closer == character).is_some() => {}
             ')' | '>' => return Err(format!("unexpected `{character}` in text: {source}")),
-            _ => (texts[first_level..].iter_mut()).for_each(|text| text.push(character)),
+            '~' if level_count < texts.len() => level_count += 1,
+            '~' => level_count -= 1,
+            _ => (texts[first_level..level_count].iter_mut()).for_each(|text| text.push(character)),
         }
     }
     if let Some((closer, _)) = layers.last() {
         return Err(format!("missing `{closer}` in text: {source}"));
+    }
+    if level_count < texts.len() {
+        return Err(format!("missing `~` in text: {source}"));
     }
     let [simple, medium, detailed] = texts.map(|text| Template::try_from(text.trim().to_owned()));
     Ok([simple?, medium?, detailed?])
@@ -216,6 +222,13 @@ mod tests {
             texts,
             ["Mia ran.", "Mia ran home.", "Mia ran home for tea."]
         );
+    }
+
+    #[test]
+    fn text_between_tildes_is_left_out_of_the_detailed_level() {
+        let [_, medium, detailed] = parse_layers("Mia ran.~ Zoom!~").unwrap();
+        assert!(matches!(&medium.nodes[..], [Node::Text(text)] if text == "Mia ran. Zoom!"));
+        assert!(matches!(&detailed.nodes[..], [Node::Text(text)] if text == "Mia ran."));
     }
 
     #[test]

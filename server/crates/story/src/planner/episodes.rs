@@ -180,6 +180,7 @@ impl<'a> Planner<'a> {
         let is_prompt_place = progress.setting_index.is_some() && (position == 0 || has_moved);
         let names_place = (is_place_new || is_prompt_place) && !is_destination;
         self.bind_episode_clauses(storyline, position, names_place, bindings);
+        self.bind_clause_parts(episode, bindings);
     }
 
     fn bind_script_cases(&self, episode: &Episode, bindings: &mut Bindings) {
@@ -189,9 +190,17 @@ impl<'a> Planner<'a> {
             .chain(self.get_goal().map(|goal| pad_words(&goal.introduction)))
             .collect();
         for case in &episode.script.cases {
-            let has_term = |term: &String| contains_inflected_term(&words, term);
+            let has_term = |term: &String| {
+                contains_inflected_term(&words, term)
+                    || (episode.script.is_frame && self.index.has_subject_term(term))
+            };
             if case.words.is_empty() || case.words.iter().any(has_term) {
                 self.bind_pack(&case.pack, bindings);
+                for (slot, line) in &case.lines {
+                    if !bindings.is_bound(slot) {
+                        bindings.bind_template(slot, line.get(self.index.level).clone());
+                    }
+                }
             }
         }
     }

@@ -2,6 +2,7 @@
 
 mod casting;
 mod characters;
+mod clause_parts;
 mod concern;
 mod episode_clauses;
 mod episode_entities;

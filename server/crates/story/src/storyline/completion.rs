@@ -2,7 +2,7 @@
 
 use crayonberry_prompt::{ClauseKind, ClauseLink, Tone};
 
-use super::{Episode, Storyline};
+use super::{Episode, Storyline, frame::fold_into_frame};
 use crate::{
     content::{Content, GOAL_PLACEHOLDER},
     prompt_index::PromptIndex,
@@ -19,7 +19,10 @@ pub fn complete_storyline<'a>(
     index: &PromptIndex,
     content: &'a Content,
 ) {
-    storyline.episodes = join_events(&storyline.events, index);
+    storyline.episodes = fold_into_frame(&storyline.events, index).map_or_else(
+        || join_events(&storyline.events, index),
+        |frame| vec![frame],
+    );
     remove_optional_episodes(&mut storyline.episodes, index);
     move_opening_to_backstory(storyline, index);
     add_noun_episodes(storyline, index, content);
@@ -49,6 +52,7 @@ pub fn complete_storyline<'a>(
         let episode = &episodes[*position];
         let bonus = CLAUSE_STAKES_BONUS * u8::from(!episode.clause_indexes.is_empty());
         (
+            episode.script.is_frame,
             is_calm && episode.script.id == defaults.calm,
             episode.script.stakes + bonus,
         )

@@ -2,6 +2,7 @@
 
 mod classification;
 mod completion;
+mod frame;
 mod party;
 
 use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
@@ -28,6 +29,8 @@ pub struct Episode<'a> {
     pub goal_index: Option<usize>,
     /// A character from a later clause that the episode tells too.
     pub stranger_index: Option<usize>,
+    /// Earlier clauses that are printed before the episode's own.
+    pub preamble: Vec<usize>,
     /// Later clauses that are printed after the episode's first page.
     pub continuation: Vec<usize>,
     /// Later clauses that are printed after its result.
@@ -46,6 +49,7 @@ impl<'a> Episode<'a> {
             doer_index: None,
             goal_index,
             stranger_index: None,
+            preamble: Vec::new(),
             continuation: Vec::new(),
             conclusion: Vec::new(),
             is_resolved_later: false,
