@@ -21,7 +21,7 @@ use crate::{NounClass, data};
 pub static LEXICON: LazyLock<Lexicon> = LazyLock::new(Lexicon::load);
 
 /// Labels that are computed for a token, and not listed in a data file.
-const COMPUTED_SETS: [&str; 11] = [
+const COMPUTED_SETS: [&str; 12] = [
     "@word",
     "@name",
     "@emoji",
@@ -33,6 +33,7 @@ const COMPUTED_SETS: [&str; 11] = [
     "@function",
     "@unknown",
     "@manner-adverb",
+    "@gerund",
 ];
 
 /// A file of `data/words`. Each set is a list of words separated by white space.
@@ -175,8 +176,8 @@ impl Lexicon {
 
         let noun = self.nouns.find(word).map(|entry| &entry.noun);
         let is_word = word.starts_with(char::is_alphanumeric);
-        let suffix = word
-            .trim_start_matches(|character: char| character.is_ascii_digit() || character == ',');
+        let suffix =
+            word.trim_start_matches(|character| matches!(character, '0'..='9' | ',' | ':'));
         let is_number = is_word && suffix != word && ["", "st", "nd", "rd", "th"].contains(&suffix);
         let computed_labels = [
             ("@word", is_word),
@@ -185,6 +186,10 @@ impl Lexicon {
             (
                 "@manner-adverb",
                 word.ends_with("ly") && self.dictionary.get(word).is_adverb,
+            ),
+            (
+                "@gerund",
+                word.ends_with("ing") && self.describe_gerund(word).is_some(),
             ),
             ("@noun", noun.is_some()),
             ("@plural", noun.is_some_and(|noun| noun.is_plural)),

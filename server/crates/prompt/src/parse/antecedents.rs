@@ -177,7 +177,8 @@ impl Discourse<'_> {
             referents.into_iter().filter(is_other).collect::<Vec<_>>()
         });
         let [objects, characters] = candidates;
-        if objects.len() > 1 {
+        // "bakes 🍪 but the dog eats them" has a singular noun for several things.
+        if objects.len() > 1 || matches!(objects[..], [Referent::Object(_)]) {
             objects
         } else {
             characters
@@ -200,8 +201,11 @@ impl Discourse<'_> {
             let is_parallel = occurrence.role == GrammaticalRole::Object
                 && (position.get_governor().is_some()
                     || position == Position::EmbeddedSubject("where"));
-            let is_own_subject =
-                self.is_in_clause && self.subject.referents.contains(&occurrence.referent);
+            let actors = match position == Position::Owner && !self.inner_subject.is_empty() {
+                true => &self.inner_subject,
+                false => &self.subject.referents,
+            };
+            let is_own_subject = self.is_in_clause && actors.contains(&occurrence.referent);
             let score = salience
                 + OWN_SUBJECT_BONUS
                     * i32::from(

@@ -19,6 +19,7 @@ static RULES: LazyLock<AsideRules> = LazyLock::new(|| data::read_toml("asides.to
 #[serde(deny_unknown_fields)]
 struct AsideRules {
     story_cues: Vec<Pattern>,
+    background_cues: Vec<Pattern>,
     instructions: Vec<Pattern>,
     cues: Vec<Pattern>,
     chatter: Vec<Pattern>,
@@ -61,11 +62,27 @@ pub fn remove_asides(tokens: &mut Vec<Token>, parsed: &mut ParsedPrompt) {
 pub fn find_story_start(tokens: &[Token]) -> usize {
     let is_story_start = |index: &usize| {
         let mut cues = RULES.story_cues.iter();
-        tokens[index - 1].word == "."
+        let is_suggestion = tokens[*index].has_any(&["maybe", "perhaps", "could"])
+            && tokens[index - 1].has_any(&[",", "so"]);
+        (tokens[index - 1].word == "." || is_suggestion)
             && cues.any(|cue| cue.match_at(tokens, *index).is_some())
-            && names_subject_matter(&tokens[..*index])
+            && (is_suggestion || names_subject_matter(&tokens[..*index]))
+            && (!is_suggestion || has_background_cue(&tokens[..*index]))
     };
-    (1..tokens.len()).find(is_story_start).unwrap_or(0)
+    let find_second_sentence = || {
+        let end = tokens.iter().position(|token| token.word == ".")?;
+        (has_background_cue(&tokens[..end]) && names_subject_matter(&tokens[end..]))
+            .then_some(end + 1)
+    };
+    (1..tokens.len())
+        .find(is_story_start)
+        .or_else(find_second_sentence)
+        .unwrap_or(0)
+}
+
+fn has_background_cue(tokens: &[Token]) -> bool {
+    let mut cues = RULES.background_cues.iter();
+    cues.any(|cue| cue.find_from(tokens, 0).is_some())
 }
 
 /// The number of tokens before the next full stop, comma or bracket.

@@ -187,7 +187,10 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
     fn resolve_phrase(&mut self, phrase: &NounPhrase, position: Position) -> Mention {
         let mention = self.discourse.resolve_phrase(phrase, position);
         self.complement.has_excluded_word |= mention.segments.is_empty();
-        self.complement.is_vague |= mention.is_vague;
+        // "fixes something" leaves the thing to the story.
+        let is_unspecified = phrase.pronoun.as_deref() == Some("something")
+            && LEXICON.is_in_set("@producing", &self.governor);
+        self.complement.is_vague |= mention.is_vague || is_unspecified;
         let is_material = self.governor == "of" && phrase.determiner.is_none();
         let is_known = phrase.determiner.as_deref() == Some("the") || phrase.owner.is_some();
         self.antecedents

@@ -3,7 +3,10 @@
 use crayonberry_types::StoryInput;
 use strsim::osa_distance;
 
-use super::{directives, possessives::split_possessive};
+use super::{
+    directives,
+    possessives::{join_apostrophe_plurals, split_possessive},
+};
 use crate::{
     NounClass,
     lexicon::LEXICON,
@@ -27,6 +30,7 @@ pub fn correct_spelling(tokens: &mut Vec<Token>, input: &StoryInput) {
         correct_real_word(tokens, index, has_typo)
     });
     apply_correction(tokens, input, split_possessive);
+    join_apostrophe_plurals(tokens);
     directives::correct_homophones(tokens);
 }
 
@@ -175,7 +179,14 @@ fn find_expected_word(tokens: &[Token], index: usize) -> ExpectedWord {
     let ends_phrase = next.is_none_or(|next| !next.has_any(&["@noun", "@unknown", "@adjective"]));
     if follows(&["@article", "@adjective", "@possessive", "@number", "'s"]) && ends_phrase {
         ExpectedWord::Noun
-    } else if follows(&["who", "@name", "@pronoun", "@modal", "@animate"]) && !follows(&["@plural"])
+    } else if follows(&[
+        "who",
+        "@name",
+        "@pronoun",
+        "@indefinite-pronoun",
+        "@modal",
+        "@animate",
+    ]) && !follows(&["@plural"])
     {
         ExpectedWord::Verb
     } else {

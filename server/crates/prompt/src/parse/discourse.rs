@@ -41,7 +41,7 @@ impl Mention {
 
     /// "nobody", "no dragon".
     pub fn is_negative(&self) -> bool {
-        matches!(self.segments.first(), Some(Segment::Text(text)) if text == "nobody" || text.starts_with("no "))
+        matches!(self.segments.first(), Some(Segment::Text(text)) if ["nobody", "none"].contains(&text.as_str()) || text.starts_with("no "))
     }
 
     pub fn list_cast_indexes(&self) -> Vec<usize> {

@@ -1,6 +1,31 @@
-//! Restores the apostrophe that a parent left out: "dads house", "leos teddy".
+//! Restores the apostrophe of "dads house", and removes that of "all the banana's".
 
-use crate::text::Token;
+use crate::{lexicon::LEXICON, text::Token};
+
+/// Joins each "'s" that makes a plural to its noun.
+pub fn join_apostrophe_plurals(tokens: &mut Vec<Token>) {
+    for index in (1..tokens.len()).rev() {
+        if let Some(plural) = find_apostrophe_plural(tokens, index) {
+            tokens.splice(index - 1..=index, [Token::new(plural)]);
+        }
+    }
+}
+
+fn find_apostrophe_plural(tokens: &[Token], index: usize) -> Option<&'static str> {
+    let [preceding @ .., noun, mark] = &tokens[..=index] else {
+        return None;
+    };
+    let follows = |labels: &[&str]| preceding.last().is_some_and(|word| word.has_any(labels));
+    let ends_phrase = (tokens.get(index + 1))
+        .is_none_or(|next| next.is_boundary() || next.has_any(&["and", "with", "for", "from"]));
+    // "goes to the baker's" names a shop, and "swaps it with a dog's" leaves out a noun.
+    let is_plural = mark.word == "'s"
+        && ends_phrase
+        && !noun.has_any(&["@name", "@person", "@relative", "@address"])
+        && !follows(&["a", "an"]);
+    let entry = LEXICON.nouns.find(&noun.word).filter(|_| is_plural)?;
+    Some(&entry.noun.plural)
+}
 
 /// The owner and its "'s", if the token at `index` is a possessive.
 pub fn split_possessive(tokens: &[Token], index: usize) -> Option<Vec<Token>> {

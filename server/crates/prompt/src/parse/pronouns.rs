@@ -78,9 +78,15 @@ impl Discourse<'_> {
             })
             .and_then(|occurrence| get_noun(occurrence.referent));
         let Some(head) = noun.map(|noun| LEXICON.describe_noun(&noun.singular)) else {
+            // "the only blue one" needs no noun.
+            let modifiers = phrase.modifiers.iter().map(|word| word.token.word.as_str());
+            let words: Vec<&str> = (phrase.determiner.as_deref().into_iter())
+                .chain(modifiers)
+                .chain(["one"])
+                .collect();
             return Mention {
-                is_vague: true,
-                ..Mention::from_text("one", false)
+                is_vague: phrase.modifiers.is_empty() || phrase.owner.is_some(),
+                ..Mention::from_text(&words.join(" "), false)
             };
         };
         let phrase = NounPhrase {

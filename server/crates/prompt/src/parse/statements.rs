@@ -30,9 +30,19 @@ impl Discourse<'_> {
         self.is_in_preamble = false;
         let preamble_setting_index = self.main_setting_index.take();
         self.follows_clause = false;
+        if !preamble.is_empty() {
+            self.focus_on_child();
+        }
         self.read_statements(story);
         self.main_setting_index = self.main_setting_index.or(preamble_setting_index);
         self.add_implied_setting();
+    }
+
+    /// In "Nan taught her to knit. Maybe she knits a scarf", the story is about the child.
+    fn focus_on_child(&mut self) {
+        if self.parsed.cast[0].is_child && self.parsed.cast[0].is_in_prompt {
+            self.start_clause(&self.create_mention(vec![Referent::Cast(0)]));
+        }
     }
 
     pub fn read_statements(&mut self, statements: &[Statement]) {

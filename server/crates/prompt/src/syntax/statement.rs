@@ -192,8 +192,15 @@ fn has_doubt(tree: &Tree) -> bool {
     match tree {
         Tree::Node("Doubt", _) => true,
         Tree::Node(_, children) => children.iter().any(has_doubt),
-        Tree::Leaf(_) => false,
+        Tree::Leaf(word) => is_improbable_verb(word),
     }
+}
+
+/// A verb of the dictionary that is a curated adjective: "full" in "full of clocks".
+fn is_improbable_verb(word: &Word) -> bool {
+    word.get_verb().is_some()
+        && word.token.has("@adjective")
+        && !word.token.has_any(&["@verb", "@function"])
 }
 
 fn read_link(tree: &Tree) -> Option<ClauseLink> {

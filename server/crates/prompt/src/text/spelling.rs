@@ -106,7 +106,11 @@ fn rank_correction(
             .pronunciation
             .resembles(&target.pronunciation, distance);
     let is_misspelling = match word.len() {
-        MIN_CORRECTED_LENGTH => is_doubling || candidate.strip_suffix('e') == Some(word),
+        MIN_CORRECTED_LENGTH => {
+            is_doubling
+                || candidate.strip_suffix('e') == Some(word)
+                || (is_homophone && distance == 1)
+        }
         _ => is_doubling || is_same_sound || (distance == 1 && is_typing_slip(word, candidate)),
     };
     if !is_misspelling {

@@ -8,8 +8,10 @@ use crate::lexicon::LEXICON;
 
 /// A word with its inner apostrophes and hyphens, a number, or one punctuation mark.
 static TOKEN_REGEX: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r#"\u{E000}?[\p{L}\p{N}]+(?:['-][\p{L}\p{N}]+|,[0-9]{3})*|[.!?;:\n,/&+()"|=>-]"#)
-        .expect("the token pattern is valid")
+    Regex::new(
+        r#"\u{E000}?[\p{L}\p{N}]+(?:['-][\p{L}\p{N}]+|,[0-9]{3}|:[0-9]{2})*|[.!?;:\n,/&+()"|=>-]"#,
+    )
+    .expect("the token pattern is valid")
 });
 
 /// A number that is joined to its unit: "4yo", "5-year-old", "5am".
