@@ -3,8 +3,8 @@
 use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, ConcernKind};
 
 use crate::{
-    content::{Content, Plot, PremiseKind},
-    premise::{Premise, is_concern_detail, is_told_by_topic},
+    content::{Content, Plot, PremiseKind, Script, Topic},
+    premise::{Premise, is_concern_detail},
     prompt_index::PromptIndex,
     storyline::{Episode, Storyline},
     text::{contains_inflected_term, pad_words},
@@ -75,8 +75,11 @@ impl PlotCheck<'_> {
         backstory.retain(|clause_index| {
             !is_event(clause_index)
                 && premise.clause_index != Some(*clause_index)
-                && !self.is_named_by_plot(&clauses[*clause_index], plot, true)
+                && !self.is_named_by_plot(&clauses[*clause_index], None, plot)
         });
+        if (storyline.omissions.iter()).any(|clause_index| self.is_neglected(*clause_index, plot)) {
+            return None;
+        }
         let mut is_about_event = storyline.events.is_empty();
         for event in &storyline.events {
             match self.assess_event(event, plot) {
@@ -123,11 +126,13 @@ impl PlotCheck<'_> {
         let is_own_clause = premise.clause_index == Some(*clause_index);
         let is_earlier = premise.clause_index.is_none_or(|own| *clause_index < own);
         let has_same_goal = is_own_clause
-            || event.goal_index.is_none()
-            || premise.goal_index.is_none()
-            || event.goal_index == premise.goal_index;
+            || match premise.goal_index {
+                Some(_) => event.goal_index == premise.goal_index,
+                None => premise.clause_index.is_none() || script.is_scenic,
+            };
         // A plot that serves several premises is written for its first.
-        let is_listed = script.plots.contains(&premise.kind)
+        let is_listed = !event.is_script_only
+            && script.plots.contains(&premise.kind)
             && (plot.premises.first()).is_none_or(|kind| script.plots.contains(kind));
         if is_own_clause && is_cause_of_own_plot(premise.kind, clause) {
             return match is_listed {
@@ -146,8 +151,8 @@ impl PlotCheck<'_> {
             || (is_own_clause
                 && script.is_general
                 && !script.is_trouble()
-                && !is_general(premise.kind))
-            || self.is_named_by_plot(clause, plot, script.is_general || script.is_scenic)
+                && is_scriptless(premise.kind))
+            || self.is_named_by_plot(clause, Some(script), plot)
         {
             Treatment::Told
         } else if is_earlier && script.precedes_plots.contains(&premise.kind) {
@@ -159,34 +164,90 @@ impl PlotCheck<'_> {
         }
     }
 
-    /// Tells whether the clause has a word of the plot's topic or of one of its required cues. A cue
-    /// counts only in the clause's action, unless `counts_any_word`.
-    fn is_named_by_plot(&self, clause: &Clause, plot: &Plot, counts_any_word: bool) -> bool {
+    /// Tells whether a topic's plot ignores a clause that no script tells either.
+    fn is_neglected(&self, clause_index: usize, plot: &Plot) -> bool {
+        let clause = &self.index.prompt.clauses[clause_index];
+        self.storyline.events.is_empty()
+            && clause.is_well_formed
+            && self.premise.clause_index != Some(clause_index)
+            && self.premise.topic_index.is_some()
+            && !self.is_named_by_plot(clause, None, plot)
+    }
+
+    /// Tells whether the plot's topic or one of its required cues tells the clause, which `script`
+    /// tells otherwise.
+    fn is_named_by_plot(&self, clause: &Clause, script: Option<&Script>, plot: &Plot) -> bool {
         let (index, content) = (self.index, self.content);
-        let cues = plot
-            .requires
-            .iter()
-            .filter_map(|slot| content.cues.get(slot));
-        let is_cued = || {
-            let words = match counts_any_word {
-                true => index.format_clause_words(clause),
-                false => pad_words(&format!("{0} {0}s", clause.action)),
-            };
-            cues.flatten()
-                .any(|term| contains_inflected_term(&words, term))
+        if let Some(topic) = self.premise.get_topic(content) {
+            return is_told_by_topic(clause, script, topic, index);
+        }
+        let words = match script.is_none_or(|script| script.is_general || script.is_scenic) {
+            true => index.format_clause_words(clause),
+            false => pad_words(&format!("{0} {0}s", clause.action)),
         };
-        clause.kind == ClauseKind::Background
-            || match self.premise.get_topic(content) {
-                Some(topic) => is_told_by_topic(clause, topic, index),
-                None => !plot.requires.is_empty() && is_cued(),
-            }
+        let cues = (plot.requires.iter()).filter_map(|slot| content.cues.get(slot));
+        cues.flatten()
+            .any(|term| contains_inflected_term(&words, term))
     }
 }
 
-/// Tells whether the plots of `kind` fit any verb.
-fn is_general(kind: PremiseKind) -> bool {
-    use PremiseKind::{Accompany, Explore, Habit, Mission, Outing, Play};
-    matches!(kind, Accompany | Explore | Habit | Mission | Outing | Play)
+/// A topic does not tell a clause just by sharing a noun with it: plots about flying a kite are not
+/// about a kite in a tree.
+fn is_told_by_topic(
+    clause: &Clause,
+    script: Option<&Script>,
+    topic: &Topic,
+    index: &PromptIndex,
+) -> bool {
+    let has_topic_word = index.has_clause_term(clause, topic.list_words());
+    let has_verb = topic.verbs.contains(&clause.action)
+        && !(topic.is_verb_required && matches!(clause.kind, ClauseKind::Fear | ClauseKind::Lack));
+    let names_event = !topic.is_verb_required && index.has_event_term(clause, topic.list_words());
+    match script {
+        Some(script) if script.is_frame && !script.is_general => {
+            names_event
+                && (topic.words.len() > 1 || topic.list_words().any(|word| *word == clause.action))
+        }
+        Some(script) if script.is_trouble() => {
+            names_event || (has_verb && !topic.is_verb_required && index.is_activity(clause))
+        }
+        Some(script) if !script.is_scenic && !script.is_optional => {
+            has_verb || names_event || is_object_named(clause, topic, index)
+        }
+        _ => has_verb || (has_topic_word && !topic.is_verb_required),
+    }
+}
+
+/// "Goes fishing" and "has a snowball fight" are what their objects are.
+fn is_object_named(clause: &Clause, topic: &Topic, index: &PromptIndex) -> bool {
+    let terms: Vec<&String> = topic.list_words().collect();
+    let is_named = |object: usize| index.entities[object].has_any_term(&terms);
+    !topic.is_verb_required
+        && index.is_implicit(clause)
+        && index.find_direct_object(clause).is_some_and(is_named)
+}
+
+/// Tells whether the plots of `kind` tell events that have no script of their own.
+fn is_scriptless(kind: PremiseKind) -> bool {
+    use PremiseKind::*;
+    matches!(
+        kind,
+        Bath | Become
+            | Care
+            | Checkup
+            | Childhood
+            | Dwelling
+            | Gift
+            | HomeAlone
+            | Laundry
+            | Lesson
+            | OffThePage
+            | Sleep
+            | Tooth
+            | Torn
+            | Transform
+            | Wake
+    )
 }
 
 /// Tells whether the plots of `kind` repeat the parent's verb phrase as something to be proud of.

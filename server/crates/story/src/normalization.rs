@@ -1,6 +1,11 @@
 //! Rewrites clauses into the shapes that plots can use.
 
-use crayonberry_prompt::{Clause, ClauseKind, ParsedPrompt, Segment, conjugate_verb};
+use crayonberry_prompt::{CastKind, Clause, ClauseKind, ParsedPrompt, Segment, conjugate_verb};
+
+/// What only the one who is helped does.
+const PERSONAL_VERBS: [&str; 9] = [
+    "be", "become", "fall", "feel", "learn", "overcome", "remember", "sleep", "stop",
+];
 
 pub fn normalize_prompt(prompt: &ParsedPrompt) -> ParsedPrompt {
     let mut prompt = prompt.clone();
@@ -13,11 +18,20 @@ pub fn normalize_prompt(prompt: &ParsedPrompt) -> ParsedPrompt {
         .filter(|clause| !matches!(clause.kind, ClauseKind::Liking | ClauseKind::Background))
         .count();
     let is_known = |cast_index: &usize| prompt.cast[*cast_index].name.is_some();
+    let is_family = |cast_index: &usize| {
+        let member = &prompt.cast[*cast_index];
+        member.is_child
+            || *cast_index == 0
+            || (member.kind == CastKind::Person
+                && (member.name.is_some() || member.relation.is_some()))
+    };
     for clause in &mut prompt.clauses {
         let is_whole_story = event_count == 1 && clause.list_subject_indexes().iter().any(is_known);
         let goal =
             convert_help_to_goal(clause).filter(|_| is_whole_story || clause.verb.base == "teach");
-        if let Some(converted) = goal.or_else(|| convert_outing(clause)) {
+        let joint_event =
+            convert_help_to_joint_event(clause, is_family).filter(|_| event_count == 1);
+        if let Some(converted) = joint_event.or(goal).or_else(|| convert_outing(clause)) {
             *clause = converted;
         }
     }
@@ -76,6 +90,35 @@ fn convert_help_to_goal(clause: &Clause) -> Option<Clause> {
             clause.action.clone()
         },
         complement: [&[Segment::Text(format!("to {infinitive}"))], rest].concat(),
+        ..clause.clone()
+    })
+}
+
+/// "A swan helps Mia dance" becomes "Mia and the swan dance", and "Mia helps Dad wash the car"
+/// becomes "Mia and Dad wash the car".
+fn convert_help_to_joint_event(
+    clause: &Clause,
+    is_family: impl Fn(&usize) -> bool,
+) -> Option<Clause> {
+    let complement = merge_texts(&clause.complement);
+    let [Segment::Cast(helped_index), Segment::Text(text), rest @ ..] = complement.as_slice()
+    else {
+        return None;
+    };
+    let verb = clause.action.split(' ').next()?;
+    let remainder = text.trim_start_matches("to ").strip_prefix(verb)?.trim();
+    let is_joint = clause.verb.base == "help"
+        && !PERSONAL_VERBS.contains(&verb)
+        && !clause.is_negated
+        && is_family(helped_index)
+        && !clause.list_subject_indexes().is_empty();
+    let mut subjects = [clause.subject.clone(), vec![Segment::Cast(*helped_index)]];
+    subjects.rotate_left(usize::from(*helped_index == 0));
+    is_joint.then(|| Clause {
+        subject: subjects.join(&Segment::Text("and".to_owned())),
+        is_subject_plural: true,
+        verb: conjugate_verb(verb),
+        complement: [&[Segment::Text(remainder.to_owned())], rest].concat(),
         ..clause.clone()
     })
 }

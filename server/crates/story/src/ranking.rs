@@ -12,6 +12,8 @@ use crate::{
 };
 
 // These compare with, or adjust, the scores of `premise`.
+/// For a frame, which tells the one clause that sets the prompt apart. Only a topic scores more.
+const FRAME_SCORE: i32 = 138;
 const EVENT_SCRIPT_SCORE: i32 = 98;
 /// For a main episode that comes from a bare noun.
 const NOUN_SCRIPT_SCORE: i32 = 72;
@@ -143,6 +145,8 @@ fn list_telling_candidates<'a>(storyline: &Storyline<'a>) -> impl Iterator<Item 
         NOUN_SCRIPT_SCORE
     } else if episode.script.is_general {
         GENERAL_SCRIPT_SCORE
+    } else if episode.script.is_frame {
+        FRAME_SCORE
     } else {
         EVENT_SCRIPT_SCORE
     };

@@ -1,6 +1,6 @@
 //! The curated nouns of `data/nouns`.
 
-use std::collections::HashMap;
+use std::collections::{BTreeMap, HashMap};
 
 use crayonberry_types::{AgeGroup, Outfit, Weather, WordCategory};
 use serde::Deserialize;
@@ -25,6 +25,9 @@ struct NounFile {
     /// Irregular plurals, by singular.
     #[serde(default)]
     plurals: HashMap<String, String>,
+    /// The lemmas of the groups that have each property.
+    #[serde(default)]
+    properties: BTreeMap<String, Vec<String>>,
 }
 
 /// Nouns that share a picture.
@@ -246,6 +249,10 @@ fn create_entry(word: &String, group: &NounGroup, file: &NounFile) -> NounEntry 
     if let Some(plural) = file.plurals.get(word).or(noun.is_plural.then_some(word)) {
         noun.plural = plural.clone();
     }
+    noun.properties = (file.properties.iter())
+        .filter(|(_, lemmas)| lemmas.contains(lemma))
+        .map(|(property, _)| property.clone())
+        .collect();
     noun.asset_id = group.asset.clone();
     noun.outfit = group.outfit;
     noun.weather = group.weather;

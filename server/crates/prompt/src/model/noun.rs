@@ -77,6 +77,8 @@ pub struct Noun {
     pub is_unique: bool,
     pub count: Option<u32>,
     pub class: NounClass,
+    /// Finer distinctions than `class`: "large", "machine", "aircraft".
+    pub properties: Vec<String>,
     /// The rig creature, set piece or prop that draws it.
     pub asset_id: Option<String>,
     /// What the asset shows, when that is only similar to the noun: "a lizard".
@@ -86,6 +88,10 @@ pub struct Noun {
 }
 
 impl Noun {
+    pub fn has_property(&self, property: &str) -> bool {
+        self.properties.iter().any(|own| own == property)
+    }
+
     /// The head in the parent's number: "crown", "socks".
     pub fn get_head(&self) -> &str {
         if self.is_plural {

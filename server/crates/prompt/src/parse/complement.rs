@@ -288,8 +288,11 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
             .iter()
             .any(|set| LEXICON.is_in_set(set, &self.complement.action_verb));
         // In "makes a hat covered in stars" and "learns to sing and dance", the action is the first.
-        let is_secondary = previous.is_some_and(|part| part.has_any(&["and", "or", ","]))
-            || (follows_phrase.is_some() && verb.form != VerbForm::Base);
+        let is_secondary = previous.is_some_and(|part| {
+            part.has_any(&[
+                "and", "or", ",", "without", "by", "while", "before", "after",
+            ])
+        }) || (follows_phrase.is_some() && verb.form != VerbForm::Base);
         if is_leading && !self.is_embedded && !is_secondary {
             self.set_action(&verb.base);
         }

@@ -2,6 +2,7 @@
 
 mod assets;
 mod episode;
+mod episode_rules;
 mod pack;
 mod plot;
 mod portrait;
@@ -21,8 +22,8 @@ use rust_embed::Embed;
 use serde::{Deserialize, de::DeserializeOwned};
 
 pub use self::{
-    assets::*, episode::*, pack::*, plot::*, portrait::*, scene_template::*, staging::*,
-    template::*, topic::*,
+    assets::*, episode::*, episode_rules::*, pack::*, plot::*, portrait::*, scene_template::*,
+    staging::*, template::*, topic::*,
 };
 use crate::StoryError;
 
@@ -202,6 +203,12 @@ fn load_content() -> Result<Content, StoryError> {
     let mut episode_rules: EpisodeRules = load_file(RULES_PATH)?;
     let frame_rules: FrameRules = load_file("episodes/frames.toml")?;
     episode_rules.clauses.splice(0..0, frame_rules.clauses);
+    episode_rules
+        .expand_sets()
+        .map_err(|message| StoryError::InvalidContent {
+            path: RULES_PATH.to_owned(),
+            message,
+        })?;
     Ok(Content {
         plots: load_plots()?,
         topics: load_topics()?,

@@ -59,6 +59,7 @@ impl Entity {
             ),
             _ => {
                 (!is_character && property.parse() == Ok(noun.class))
+                    || noun.has_property(property)
                     || self.pack_properties.iter().any(|other| other == property)
             }
         }
@@ -77,5 +78,5 @@ pub fn is_portable(noun: &Noun) -> bool {
         Material | Nature => !noun.is_mass && noun.weather.is_none(),
         _ => false,
     };
-    is_small && !noun.is_unique && !noun.is_proper
+    is_small && !noun.is_unique && !noun.is_proper && !noun.has_property("large")
 }

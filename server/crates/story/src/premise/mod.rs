@@ -10,10 +10,6 @@ use crayonberry_prompt::{
     CastKind, CastMember, Clause, ClauseKind, ClauseLink, Noun, NounClass, ParsedPrompt, Tone,
 };
 
-pub use self::{
-    concern::is_concern_detail,
-    topic::{find_company, is_told_by_topic},
-};
 use self::{
     clause::classify_clause,
     concern::list_concern_premises,
@@ -21,6 +17,7 @@ use self::{
     topic::list_topic_premises,
     trigger::list_trigger_premises,
 };
+pub use self::{concern::is_concern_detail, topic::find_company};
 use crate::{
     content::{Content, PremiseKind, Topic},
     entity::{is_portable, list_pack_keys},

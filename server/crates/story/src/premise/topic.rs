@@ -23,15 +23,6 @@ pub fn list_topic_premises(index: &PromptIndex, content: &Content) -> Vec<Premis
         .collect()
 }
 
-/// Tells whether the plots of `topic` tell `clause`.
-pub fn is_told_by_topic(clause: &Clause, topic: &Topic, index: &PromptIndex) -> bool {
-    let has_verb = topic.verbs.contains(&clause.action);
-    match topic.is_verb_required {
-        true => has_verb && !matches!(clause.kind, ClauseKind::Fear | ClauseKind::Lack),
-        false => has_verb || has_topic_word(clause, topic, index),
-    }
-}
-
 /// Returns the entity that `topic.company` asks for, other than the premise's subject and goal.
 pub fn find_company(topic: &Topic, premise: &Premise, index: &PromptIndex) -> Option<usize> {
     index.list_prompt_indexes().find(|entity_index| {

@@ -9,6 +9,15 @@ pub const PREPOSITIONS: [&str; 9] = [
     "with", "in", "on", "at", "to", "from", "into", "under", "for",
 ];
 
+/// These also follow a verb whose direct object they take: "climbs up a tree".
+const PATH_PREPOSITIONS: [&str; 19] = [
+    "about", "across", "after", "against", "along", "around", "as", "behind", "by", "down",
+    "inside", "like", "of", "off", "onto", "over", "past", "through", "up",
+];
+const DETERMINERS: [&str; 10] = [
+    "a", "an", "the", "some", "all", "his", "her", "its", "their", "every",
+];
+
 impl PromptIndex<'_> {
     /// Returns the entity indexes of a clause's objects, cast and setting, in that order.
     pub fn list_mentions(&self, clause: &Clause) -> impl Iterator<Item = usize> + Clone {
@@ -78,6 +87,37 @@ impl PromptIndex<'_> {
             .filter_map(find_position)
             .min()
             .map(|(_, entity_index)| entity_index)
+    }
+
+    /// Tells whether a noun phrase follows the clause's action, even one that is no entity.
+    pub fn has_direct_object(&self, clause: &Clause) -> bool {
+        let words = list_words(&self.format_complement(clause));
+        let action_words = list_words(&clause.action);
+        let start = (words.iter().rposition(|word| action_words.contains(word)))
+            .map_or(0, |position| position + 1);
+        let is_unmarked = |object: usize| self.find_preposition(clause, object).is_none();
+        (words.get(start)).is_some_and(|word| DETERMINERS.contains(&word.as_str()))
+            || self.find_direct_object(clause).is_some_and(is_unmarked)
+    }
+
+    /// Returns the last preposition before the entity in the complement: "from" for the girl in
+    /// "finds a message from a girl". The particle of the action is none.
+    pub fn find_preposition(&self, clause: &Clause, entity_index: usize) -> Option<String> {
+        let entity = &self.entities[entity_index];
+        let heads = [&entity.name, &entity.noun.singular, &entity.noun.plural]
+            .map(|head| list_words(head).pop());
+        let mut words = list_words(&self.format_complement(clause));
+        let action_words = list_words(&clause.action);
+        words.truncate(
+            (words.iter()).position(|word| heads.iter().flatten().any(|head| head == word))?,
+        );
+        let is_preposition = |word: &String| {
+            let mut prepositions = PREPOSITIONS.iter().chain(&PATH_PREPOSITIONS);
+            prepositions.any(|other| other == word) && !action_words.contains(word)
+        };
+        (words.into_iter().rev())
+            .take_while(|word| action_words.first() != Some(word))
+            .find(is_preposition)
     }
 
     /// Tells whether a plot conveys the clause just by having its nouns: "goes to the zoo".

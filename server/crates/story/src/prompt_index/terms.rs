@@ -55,6 +55,28 @@ impl PromptIndex<'_> {
         (terms.into_iter()).any(|term| contains_inflected_term(&words, term))
     }
 
+    /// As `has_clause_term`, for a term that names what happens, and not a character, thing or place.
+    pub fn has_event_term<'t>(
+        &self,
+        clause: &Clause,
+        terms: impl IntoIterator<Item = &'t String>,
+    ) -> bool {
+        let is_participant = |term: &String| {
+            let mut entities = self
+                .list_mentions(clause)
+                .map(|mention| &self.entities[mention]);
+            entities.any(|entity| {
+                entity.has_any_property(&["character", "concrete"])
+                    && contains_inflected_term(
+                        &pad_words(&format!("{} {}", entity.noun.get_head(), entity.noun.lemma)),
+                        term,
+                    )
+            })
+        };
+        let is_event_term = |term: &&String| **term == clause.action || !is_participant(term);
+        self.has_clause_term(clause, terms.into_iter().filter(is_event_term))
+    }
+
     /// Returns the clause in the present tense, without names, and its action, as from `pad_words`.
     pub fn format_clause_words(&self, clause: &Clause) -> String {
         let text = clause.realize(Tense::Present, &mut |index| match self.entities[index]

@@ -16,6 +16,8 @@ struct Classifier<'a> {
     subject_kind: SubjectKind,
     subject_index: Option<usize>,
     object_index: Option<usize>,
+    has_object: bool,
+    is_idiom: bool,
     /// The clause in the present tense and its action, as from `pad_words`.
     padded_words: String,
 }
@@ -36,6 +38,7 @@ pub fn classify_clause<'c>(
     }
     let subject_indexes = clause.list_subject_indexes();
     let doer_index = (party.iter().copied()).find(|member| subject_indexes.contains(member));
+    let object_index = index.find_direct_object(clause);
     let classifier = Classifier {
         clause,
         index,
@@ -46,7 +49,9 @@ pub fn classify_clause<'c>(
             None => SubjectKind::Stranger,
         },
         subject_index: doer_index.or(index.find_subject(clause)),
-        object_index: index.find_direct_object(clause),
+        object_index,
+        has_object: index.has_direct_object(clause),
+        is_idiom: content.episode_rules.idioms.contains(&clause.action),
         padded_words: index.format_clause_words(clause),
     };
     let rules = content.episode_rules.clauses.iter();
@@ -54,7 +59,7 @@ pub fn classify_clause<'c>(
         .filter(|rule| (is_sequel || !rule.is_sequel) && classifier.matches_rule(rule))
         .find_map(|rule| {
             let script = content.scripts.get(&rule.script)?;
-            let needs_goal = !rule.goal.is_empty() || !rule.goal_words.is_empty();
+            let needs_goal = rule.has_goal();
             let goal_index = classifier.find_goal(rule).filter(|_| needs_goal);
             // A general script only has the parent's words to tell.
             if (needs_goal && goal_index.is_none() && !rule.is_goal_optional)
@@ -63,15 +68,14 @@ pub fn classify_clause<'c>(
             {
                 return None;
             }
-            Some(match rule.goal_source {
-                GoalSource::PartyMember => Episode {
-                    doer_index: goal_index,
-                    ..Episode::new(script, None)
-                },
-                _ => Episode {
-                    doer_index,
-                    ..Episode::new(script, goal_index)
-                },
+            let (doer_index, goal_index) = match rule.goal_source {
+                GoalSource::PartyMember => (goal_index, None),
+                _ => (doer_index, goal_index),
+            };
+            Some(Episode {
+                doer_index,
+                is_script_only: rule.is_script_only,
+                ..Episode::new(script, goal_index)
             })
         })
 }
@@ -81,15 +85,25 @@ impl Classifier<'_> {
         let (clause, index) = (self.clause, self.index);
         let has_term = |term: &String| contains_inflected_term(&self.padded_words, term);
         let has_verb = |verb: &String| {
-            has_action(clause, verb) || (!rule.words.is_empty() && clause.verb.base == *verb)
+            let has_own_action = match self.is_idiom {
+                true => clause.action == *verb,
+                false => has_action(clause, verb),
+            };
+            has_own_action
+                || (!rule.words.is_empty() && clause.verb.base == *verb && !self.is_idiom)
         };
-        let is_doer = |subject: usize| index.entities[subject].has_any_property(&rule.doer);
+        let is_doer =
+            |subject: usize| index.entities[subject].matches(&rule.doer, &rule.doer_words);
         [SubjectKind::Any, self.subject_kind].contains(&rule.subject)
             && self.has_mood(rule.mood)
             && (rule.verbs.is_empty() || rule.verbs.iter().any(has_verb))
             && (rule.words.is_empty() || rule.words.iter().any(has_term))
             && !rule.without.iter().any(has_term)
-            && (rule.doer.is_empty() || self.subject_index.is_some_and(is_doer))
+            && ((rule.doer.is_empty() && rule.doer_words.is_empty())
+                || self.subject_index.is_some_and(is_doer))
+            && rule
+                .has_object
+                .is_none_or(|expected| expected == self.has_object)
             && (rule.prompt_words.is_empty()
                 || (rule.prompt_words.iter()).any(|term| index.has_subject_term(term)))
     }
@@ -135,9 +149,24 @@ impl Classifier<'_> {
             GoalSource::Object => objects.filter(is_outside).collect(),
             GoalSource::Mention => mentions.filter(is_outside).collect(),
         };
-        candidates
-            .into_iter()
-            .find(|candidate| index.entities[*candidate].matches(&rule.goal, &rule.goal_words))
+        (candidates.into_iter()).find(|candidate| self.is_suitable_goal(*candidate, rule))
+    }
+
+    fn is_suitable_goal(&self, entity_index: usize, rule: &ClauseRule) -> bool {
+        let entity = &self.index.entities[entity_index];
+        let is_head = |head: &String| {
+            [&entity.noun.singular, &entity.noun.lemma]
+                .iter()
+                .any(|word| word.eq_ignore_ascii_case(head))
+        };
+        let follows_preposition = || {
+            (self.index.find_preposition(self.clause, entity_index))
+                .is_some_and(|preposition| rule.prepositions.contains(&preposition))
+        };
+        entity.matches(&rule.goal, &rule.goal_words)
+            && !entity.has_any_property(&rule.goal_without)
+            && (rule.goal_heads.is_empty() || rule.goal_heads.iter().any(is_head))
+            && (rule.prepositions.is_empty() || follows_preposition())
     }
 }
 

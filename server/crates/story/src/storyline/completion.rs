@@ -174,7 +174,11 @@ fn move_opening_to_backstory(storyline: &mut Storyline, index: &PromptIndex) {
     storyline.backstory.extend(&first.clause_indexes);
     storyline.backstory.append(&mut first.continuation);
     let is_answered = |later: &Episode| later.script.id == first.script.id;
-    if is_wish && !first.script.is_general && !storyline.episodes.iter().any(is_answered) {
+    if is_wish
+        && !first.script.is_general
+        && !first.script.is_standing
+        && !storyline.episodes.iter().any(is_answered)
+    {
         storyline.episodes.push(Episode {
             is_deferred: true,
             ..first

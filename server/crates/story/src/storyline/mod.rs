@@ -8,7 +8,11 @@ mod party;
 use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
 
 pub use self::party::is_bare_help;
-use self::{classification::classify_clause, completion::complete_storyline, party::select_party};
+use self::{
+    classification::classify_clause,
+    completion::complete_storyline,
+    party::{find_stranger_lead, is_introduction, remove_patients, select_party},
+};
 use crate::{
     content::{Content, Script},
     prompt_index::PromptIndex,
@@ -39,6 +43,8 @@ pub struct Episode<'a> {
     pub is_resolved_later: bool,
     /// The first page has stated the episode as a wish.
     pub is_deferred: bool,
+    /// None of the script's `plots` tells the episode.
+    pub is_script_only: bool,
 }
 
 impl<'a> Episode<'a> {
@@ -54,6 +60,7 @@ impl<'a> Episode<'a> {
             conclusion: Vec::new(),
             is_resolved_later: false,
             is_deferred: false,
+            is_script_only: false,
         }
     }
 
@@ -73,6 +80,8 @@ pub struct Storyline<'a> {
     pub party: Vec<usize>,
     /// Indexes of the clauses that the first page states.
     pub backstory: Vec<usize>,
+    /// Indexes of the clauses that no script tells and no page states.
+    pub omissions: Vec<usize>,
     /// Each event of the prompt, as it was read.
     pub events: Vec<Episode<'a>>,
     /// The events, joined where one script tells several, and episodes for the prompt's other nouns.
@@ -90,8 +99,19 @@ impl<'a> Storyline<'a> {
 }
 
 pub fn build_storyline<'a>(index: &PromptIndex, content: &'a Content) -> Storyline<'a> {
+    let party = select_party(index);
+    let mut storyline = read_clauses(party.clone(), index, content);
+    if let Some(lead_index) = find_stranger_lead(&storyline, index, content) {
+        storyline = read_clauses([vec![lead_index], party].concat(), index, content);
+    }
+    remove_patients(&mut storyline, index);
+    complete_storyline(&mut storyline, index, content);
+    storyline
+}
+
+fn read_clauses<'a>(party: Vec<usize>, index: &PromptIndex, content: &'a Content) -> Storyline<'a> {
     let mut storyline = Storyline {
-        party: select_party(index),
+        party,
         ..Storyline::default()
     };
     for (clause_index, clause) in index.prompt.clauses.iter().enumerate() {
@@ -102,18 +122,24 @@ pub fn build_storyline<'a>(index: &PromptIndex, content: &'a Content) -> Storyli
             let host = (storyline.events.last_mut()).map(|event| &mut event.clause_indexes);
             let host = host.unwrap_or(&mut storyline.backstory);
             // The clause that it qualifies may have been left out.
-            if host.last().is_some_and(|last| last + 1 == clause_index) {
-                host.push(clause_index);
+            match host.last().is_some_and(|last| last + 1 == clause_index) {
+                true => host.push(clause_index),
+                false => storyline.omissions.push(clause_index),
             }
             continue;
         }
         let is_sequel = !storyline.events.is_empty();
         match classify_clause(clause, index, &storyline.party, content, is_sequel) {
-            None if is_description(clause, index) && !is_sequel => {
+            None if is_description(clause, index)
+                && (!is_sequel || is_about_party(clause, &storyline.party)) =>
+            {
                 storyline.backstory.push(clause_index)
             }
             // An event that no script tells would be a stray sentence. Its nouns are still used.
-            None => {}
+            None => storyline.omissions.push(clause_index),
+            Some(_) if is_introduction(clause, &storyline.party, index) => {
+                storyline.backstory.push(clause_index)
+            }
             Some(event)
                 if event.script.id == AWAKENING_SCRIPT_ID && event.goal_index == Some(0) =>
             {
@@ -127,8 +153,23 @@ pub fn build_storyline<'a>(index: &PromptIndex, content: &'a Content) -> Storyli
             }),
         }
     }
-    complete_storyline(&mut storyline, index, content);
     storyline
+}
+
+/// A first page can state a lasting fact about the party, wherever the prompt has it.
+fn is_about_party(clause: &Clause, party: &[usize]) -> bool {
+    let subject_indexes = clause.list_subject_indexes();
+    matches!(clause.kind, ClauseKind::State | ClauseKind::Liking)
+        && DESCRIPTIVE_VERBS.contains(&clause.action.as_str())
+        && matches!(
+            clause.link,
+            None | Some(ClauseLink::And | ClauseLink::Relative)
+        )
+        && clause.object_indexes.is_empty()
+        && !subject_indexes.is_empty()
+        && subject_indexes
+            .iter()
+            .all(|subject| party.contains(subject))
 }
 
 /// Tells whether a first page can state the clause as what a character is like.

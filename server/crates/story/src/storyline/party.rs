@@ -2,7 +2,11 @@
 
 use crayonberry_prompt::{Clause, ClauseKind, Segment};
 
-use crate::{premise::list_story_clauses, prompt_index::PromptIndex};
+use super::{Storyline, classification::classify_clause};
+use crate::{content::Content, premise::list_story_clauses, prompt_index::PromptIndex};
+
+/// Verbs whose object is new to the story, and to whom nothing has happened yet.
+const MEETING_VERBS: [&str; 7] = ["meet", "find", "see", "discover", "spot", "help", "visit"];
 
 /// Returns entity indexes, the lead first.
 pub fn select_party(index: &PromptIndex) -> Vec<usize> {
@@ -69,6 +73,60 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
         party.push(index.child_index);
     }
     party
+}
+
+/// Returns the character in "meets a giant who has lost his glasses", whose own event has a script
+/// only as an event of the party. The story is then that character's, and the hero helps.
+pub fn find_stranger_lead(
+    storyline: &Storyline,
+    index: &PromptIndex,
+    content: &Content,
+) -> Option<usize> {
+    let has_specific_event = |clause_index: usize| {
+        let mut events = storyline.events.iter();
+        events.any(|event| event.clause_indexes[0] == clause_index && !event.script.is_general)
+    };
+    let clauses = &index.prompt.clauses;
+    (1..clauses.len()).find_map(|clause_index| {
+        let clause = &clauses[clause_index];
+        let [stranger_index] = clause.list_subject_indexes()[..] else {
+            return None;
+        };
+        if storyline.party.contains(&stranger_index)
+            || has_specific_event(clause_index)
+            || find_met_character(&clauses[clause_index - 1], index) != Some(stranger_index)
+        {
+            return None;
+        }
+        let script = classify_clause(clause, index, &[stranger_index], content, false)?.script;
+        (!script.is_general && !script.is_minor() && !script.is_scenic).then_some(stranger_index)
+    })
+}
+
+/// Tells whether the clause only says how the hero came to know the party's lead.
+pub fn is_introduction(clause: &Clause, party: &[usize], index: &PromptIndex) -> bool {
+    party[0] != 0 && find_met_character(clause, index) == Some(party[0])
+}
+
+fn find_met_character(clause: &Clause, index: &PromptIndex) -> Option<usize> {
+    let is_character = |object: &usize| index.entities[*object].has_property("character");
+    (index.find_direct_object(clause).filter(is_character))
+        .filter(|_| MEETING_VERBS.contains(&clause.action.as_str()))
+}
+
+/// In "a duckling cannot find her mother", the duckling is whom the party helps, and not its lead.
+pub fn remove_patients(storyline: &mut Storyline, index: &PromptIndex) {
+    for event in &mut storyline.events {
+        let is_patient = |goal: &usize| {
+            event.script.has_character_goal
+                && event.doer_index == Some(*goal)
+                && ![0, index.child_index].contains(goal)
+        };
+        if let Some(patient_index) = event.goal_index.filter(is_patient) {
+            storyline.party.retain(|member| *member != patient_index);
+            event.doer_index = None;
+        }
+    }
 }
 
 /// "And Maren helps her" says who comes along, and not what happens.
