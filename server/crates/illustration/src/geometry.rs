@@ -1,8 +1,12 @@
 //! Polygon helpers.
 
-use kurbo::{BezPath, Line, PathEl, Point};
+use crayonberry_page::Fill;
+use kurbo::{BezPath, Circle, Line, ParamCurveNearest as _, PathEl, Point, Shape as _};
 
 use crate::sprite::Sprite;
+
+/// The rows and columns of points that are tried as the center of an inscribed circle.
+const GRID_SIZE: u32 = 16;
 
 /// Approximates `path` by line segments, within `tolerance`.
 pub(crate) fn flatten_to_lines(path: &BezPath, tolerance: f64) -> Vec<Line> {
@@ -88,4 +92,33 @@ pub(crate) fn find_extent(sprite: &Sprite, top: f64, bottom: f64) -> (f64, f64) 
         .fold((bounds.x1, bounds.x0), |(left, right), x| {
             (left.min(x), right.max(x))
         })
+}
+
+/// The largest circle inside the largest outlined shape of `sprite`.
+pub(crate) fn find_body_circle(sprite: &Sprite) -> Option<Circle> {
+    let body = (sprite.elements().iter())
+        .filter(|element| element.fill == Fill::White && element.weight > 0.0)
+        .max_by_key(|element| element.path.area().abs() as u64)?;
+    find_inscribed_circle(&body.path)
+}
+
+/// Approximates the largest circle inside `path`.
+fn find_inscribed_circle(path: &BezPath) -> Option<Circle> {
+    let (bounds, edges) = (path.bounding_box(), flatten_to_polygons(path, 1.0));
+    let get_fraction = |index: u32| (f64::from(index) + 0.5) / f64::from(GRID_SIZE);
+    (0..GRID_SIZE.pow(2))
+        .map(|index| {
+            Point::new(
+                bounds.x0 + get_fraction(index % GRID_SIZE) * bounds.width(),
+                bounds.y0 + get_fraction(index / GRID_SIZE) * bounds.height(),
+            )
+        })
+        .filter(|&center| contains_point(&edges, center))
+        .map(|center| {
+            let distances = edges
+                .iter()
+                .map(|edge| edge.nearest(center, 1.0).distance_sq);
+            Circle::new(center, distances.fold(f64::INFINITY, f64::min).sqrt())
+        })
+        .max_by(|first, second| first.radius.total_cmp(&second.radius))
 }

@@ -106,6 +106,8 @@ pub(crate) struct Tags {
     pub features: Vec<Feature>,
     /// Whether an outfit's feet, such as flippers, would cross in a stride.
     pub has_long_feet: bool,
+    /// Whether an outfit's torso ends in a skirt, which lies over the lap in a wheelchair.
+    pub has_skirt: bool,
     pub sleeves: Coverage,
     pub trousers: Coverage,
     pub arm_radii: Option<[f64; 2]>,

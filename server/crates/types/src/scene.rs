@@ -1,7 +1,7 @@
 use serde::{Deserialize, Serialize};
 use strum::VariantArray;
 
-use crate::Appearance;
+use crate::{Appearance, Pronouns};
 
 /// What one illustration shows. The story planner writes it and the scene composer draws it.
 #[derive(Debug, Default, Clone, PartialEq, Serialize, Deserialize)]
@@ -64,6 +64,34 @@ pub struct Actor {
     /// The asset that this actor is in or on, such as a bathtub or a tree. Actors that name the
     /// same one share it, and the others stand beside it.
     pub container_id: Option<String>,
+    #[serde(default)]
+    pub stature: Stature,
+    /// Only the story generator reads it, so it is not stored.
+    #[serde(skip)]
+    pub identity: Identity,
+}
+
+/// Who an actor is in the text of its book.
+#[derive(Debug, Default, Clone, PartialEq)]
+pub struct Identity {
+    /// The same on every page: "Mia", "the shy dinosaur".
+    pub name: String,
+    /// What it is, and its job: "big brother", "toy whale", "dog mail carrier".
+    pub description: String,
+    pub pronouns: Option<Pronouns>,
+}
+
+/// An actor's size relative to others of its kind.
+#[derive(
+    Debug, Default, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, VariantArray,
+)]
+#[serde(rename_all = "kebab-case")]
+pub enum Stature {
+    #[default]
+    Normal,
+    /// A young animal, or a toy.
+    Small,
+    Giant,
 }
 
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
@@ -94,6 +122,8 @@ pub enum AgeGroup {
     Baby,
     #[default]
     Child,
+    /// From about nine years.
+    Preteen,
     Adult,
     Senior,
 }
@@ -128,6 +158,11 @@ pub enum Outfit {
     Builder,
     Santa,
     Cowboy,
+    Sweater,
+    Suit,
+    MailCarrier,
+    Scientist,
+    Clown,
 }
 
 /// A described trait that is drawn on top of a figure and its outfit.
@@ -156,6 +191,21 @@ pub enum Feature {
     TopHat,
     Cap,
     PartyHat,
+    SailorHat,
+    SunHat,
+    WoollyHat,
+    BikeHelmet,
+    Apron,
+    Necktie,
+    Necklace,
+    HearingAid,
+    Headphones,
+    Sling,
+    BarberCape,
+    Patches,
+    Mud,
+    Wheels,
+    ShaggyFur,
 }
 
 #[derive(
@@ -220,4 +270,8 @@ pub enum Placement {
     Imagined,
     /// As `Natural`, and larger than the actors.
     Giant,
+    /// A toy or a model of the asset, on the ground.
+    Miniature,
+    /// As `Natural`, and tilted and cracked.
+    Broken,
 }

@@ -135,6 +135,7 @@ pub(super) fn draw_biped(
         Some(arms),
         Some(draw_torso_layer("torso")),
         (has_legs && biped.pose.shows_soles()).then(|| biped.draw_soles()),
+        (has_wheelchair && parts.has_skirt()).then(|| biped.draw_wheelchair_layer("lap")),
         has_wheelchair.then(|| biped.draw_wheelchair_layer("front")),
         Some(biped.draw_arms(true)),
         Some(head.front),

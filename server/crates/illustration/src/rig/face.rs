@@ -2,11 +2,11 @@
 
 use crayonberry_page::Fill;
 use crayonberry_types::{DetailLevel, Expression};
-use kurbo::{Affine, BezPath, Circle, Ellipse, ParamCurveNearest as _, Point, Shape as _};
+use kurbo::{Affine, Ellipse, Point, Shape as _};
 
 use super::parts::get_name;
 use crate::asset::is_rideable;
-use crate::geometry::{contains_point, flatten_to_polygons};
+use crate::geometry::find_body_circle;
 use crate::library::{RIG_PARTS, SET_PIECES};
 use crate::sprite::{Element, Sprite};
 
@@ -17,15 +17,10 @@ const FACE_RADII: (f64, f64) = (80.0, 66.0);
 const FACE_SIZE_FRACTION: f64 = 0.92;
 const MAX_PLAIN_ELEMENT_COUNT: usize = 6;
 const FACE_LINE_WEIGHT: f64 = 0.9;
-/// The rows and columns of points that are tried as the middle of the face.
-const GRID_SIZE: u32 = 16;
 
 /// Draws `expression` on the largest shape of `sprite`.
 pub(super) fn add_face(sprite: Sprite, expression: Expression, level: DetailLevel) -> Sprite {
-    let body = (sprite.elements().iter())
-        .filter(|element| element.fill == Fill::White && element.weight > 0.0)
-        .max_by_key(|element| element.path.area().abs() as u64);
-    let Some(circle) = body.and_then(|body| find_inscribed_circle(&body.path)) else {
+    let Some(circle) = find_body_circle(&sprite) else {
         return sprite;
     };
     // A line around the face closes the regions, such as windows, that it partly covers.
@@ -48,27 +43,6 @@ pub(super) fn add_face(sprite: Sprite, expression: Expression, level: DetailLeve
         .then_scale(FACE_SIZE_FRACTION * circle.radius / FACE_RADII.0)
         .then_translate(circle.center.to_vec2());
     Sprite::stack([sprite, face.transform(transform)])
-}
-
-/// Approximates the largest circle inside `path`.
-fn find_inscribed_circle(path: &BezPath) -> Option<Circle> {
-    let (bounds, edges) = (path.bounding_box(), flatten_to_polygons(path, 1.0));
-    let get_fraction = |index: u32| (f64::from(index) + 0.5) / f64::from(GRID_SIZE);
-    (0..GRID_SIZE.pow(2))
-        .map(|index| {
-            Point::new(
-                bounds.x0 + get_fraction(index % GRID_SIZE) * bounds.width(),
-                bounds.y0 + get_fraction(index / GRID_SIZE) * bounds.height(),
-            )
-        })
-        .filter(|&center| contains_point(&edges, center))
-        .map(|center| {
-            let distances = edges
-                .iter()
-                .map(|edge| edge.nearest(center, 1.0).distance_sq);
-            Circle::new(center, distances.fold(f64::INFINITY, f64::min).sqrt())
-        })
-        .max_by(|first, second| first.radius.total_cmp(&second.radius))
 }
 
 /// Solid ink is taken for eyes, except on a vehicle, where it is the hub of a wheel.

@@ -77,6 +77,7 @@ pub(super) fn draw_head(parts: &Parts, expression: Expression, has_hat: bool) ->
     );
     let features = Sprite::stack([
         draw_if(!has_glasses, "cheeks"),
+        parts.draw_layer("beard"),
         arrange_eyes(parts, eyes, brows),
         parts.draw_layer("muzzle"),
         shift(mouth, tags.mouth_offset),

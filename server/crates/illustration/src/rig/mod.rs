@@ -4,6 +4,7 @@
 
 mod arm;
 mod biped;
+mod eyes;
 mod face;
 mod head;
 mod held_prop;
@@ -15,7 +16,9 @@ mod stance;
 mod tail;
 
 use crayonberry_page::Cutout;
-use crayonberry_types::{Actor, AgeGroup, Appearance, DetailLevel, Feature, Figure, Outfit, Pose};
+use crayonberry_types::{
+    Actor, AgeGroup, Appearance, DetailLevel, Feature, Figure, Outfit, Pose, Stature,
+};
 use kurbo::{Affine, Point, Vec2};
 
 use crate::artwork::{Artwork, CHILD_HEIGHT};
@@ -24,6 +27,7 @@ use crate::error::{IllustrationError, Result};
 use crate::library::{CREATURES, RIG_PARTS};
 use crate::sprite::Sprite;
 use crate::tags::{BodyPlan, Habitat};
+use eyes::add_expression;
 use face::{add_face, has_face};
 pub(crate) use held_prop::HANDHELD;
 use held_prop::draw_held_prop;
@@ -33,6 +37,13 @@ pub(crate) use stance::Stance;
 
 /// The longest side of the smallest actor, such as a snail, in artwork units.
 const MIN_ACTOR_SIZE: f64 = 170.0;
+/// Multiply the size of an actor whose stature is `Small` or `Giant`.
+const SMALL_SCALE: f64 = 0.66;
+const GIANT_SCALE: f64 = 1.5;
+/// A small creature on the rig keeps this fraction of a child's size, so that its face is legible.
+const MIN_RIG_SCALE: f64 = 0.56;
+/// The longest side of the largest small actor without a rig, such as a toy whale, in artwork units.
+const MAX_SMALL_ACTOR_SIZE: f64 = 220.0;
 /// The longest side of the cut-out of a pet, toy or drawing, in artwork units.
 const CUTOUT_SIZE: f64 = 320.0;
 /// The height of the hips of a figure without a rig, as a fraction of its height.
@@ -71,6 +82,26 @@ fn find_rig_artwork(id: &str) -> Option<&'static Artwork> {
     CREATURES
         .get(id)
         .or_else(|| RIG_PARTS.get(&format!("actors/{id}")))
+}
+
+/// The longest side of an actor without a rig whose asset has `asset_size`, in artwork units.
+fn get_static_size(asset_size: f64, stature: Stature) -> f64 {
+    let size = match stature {
+        Stature::Normal => asset_size,
+        Stature::Small => (SMALL_SCALE * asset_size).min(MAX_SMALL_ACTOR_SIZE),
+        Stature::Giant => GIANT_SCALE * asset_size.max(CHILD_HEIGHT),
+    };
+    size.max(MIN_ACTOR_SIZE)
+}
+
+/// The size of a figure on the rig, relative to a child.
+fn get_rig_scale(parts: &Parts, stature: Stature) -> f64 {
+    let scale = parts.tags().scale.unwrap_or(1.0);
+    match stature {
+        Stature::Normal => scale,
+        Stature::Small => (SMALL_SCALE * scale).max(MIN_RIG_SCALE).min(scale),
+        Stature::Giant => GIANT_SCALE * scale.max(1.0),
+    }
 }
 
 /// An actor with its artwork resolved.
@@ -126,11 +157,12 @@ impl<'a> Character<'a> {
                 None => {
                     let tags = get_asset_tags(id)
                         .ok_or_else(|| IllustrationError::UnknownAsset(id.clone()))?;
-                    let size = (tags.size * CHILD_HEIGHT).max(MIN_ACTOR_SIZE);
-                    let mut sprite = draw_asset(id, level)?;
-                    if !has_face(id, &sprite) {
-                        sprite = add_face(sprite, actor.expression, level);
-                    }
+                    let sprite = draw_asset(id, level)?;
+                    let sprite = match has_face(id, &sprite) {
+                        true => add_expression(sprite, actor.expression, level),
+                        false => add_face(sprite, actor.expression, level),
+                    };
+                    let size = get_static_size(tags.size * CHILD_HEIGHT, actor.stature);
                     (Body::Static(sprite.resize(size)), tags.habitat)
                 }
             },
@@ -256,7 +288,10 @@ impl<'a> Character<'a> {
         };
         // A creature is drawn at a child's size and then scaled. What it holds shrinks less.
         let is_fitted = stance.is_fitted_to_vehicle();
-        let scale = parts.tags().scale.filter(|_| !is_fitted).unwrap_or(1.0);
+        let scale = match is_fitted {
+            true => 1.0,
+            false => get_rig_scale(parts, self.actor.stature),
+        };
         let held_prop = self
             .held_prop
             .clone()

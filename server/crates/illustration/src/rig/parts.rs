@@ -148,6 +148,11 @@ impl Parts {
             .is_some_and(|outfit| outfit.tags.has_long_feet)
     }
 
+    pub fn has_skirt(&self) -> bool {
+        self.get_full_outfit()
+            .is_some_and(|outfit| outfit.tags.has_skirt)
+    }
+
     pub fn is_legless(&self) -> bool {
         self.tags().leg_length == Some(0.0)
     }

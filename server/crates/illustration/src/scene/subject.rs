@@ -8,8 +8,9 @@ use crate::artwork::CHILD_HEIGHT;
 use crate::asset::{draw_asset, get_asset_tags};
 use crate::background::Environment;
 use crate::error::{IllustrationError, Result};
+use crate::geometry::find_body_circle;
 use crate::level::get_parameters;
-use crate::library::{CREATURES, SCENERY, find_static_asset};
+use crate::library::{CREATURES, RIG_PARTS, SCENERY, find_static_asset};
 use crate::rig::{Character, Stance};
 use crate::sprite::Sprite;
 use crate::stage::{Stage, Viewpoint};
@@ -23,6 +24,11 @@ const MAX_COPY_COUNT: u8 = 10;
 const MIN_LANDMARK_SIZE: f64 = 0.85;
 /// The longest side of a giant prop, in child heights.
 const GIANT_SIZE: f64 = 1.4;
+/// The longest side of the largest miniature prop, in child heights.
+const MINIATURE_SIZE: f64 = 0.42;
+const BROKEN_TILT_DEGREES: f64 = 9.0;
+/// The length of a crack, as a multiple of the radius of the shape that it is on.
+const CRACK_LENGTH_FACTOR: f64 = 2.0;
 /// The first prop is what the page is about, so its minimum size is this much larger.
 const FOCUS_SCALE: f64 = 1.45;
 /// In page units, before the level's factor. A smaller prop is taken for decoration.
@@ -154,20 +160,24 @@ impl Subject {
         let tags = get_asset_tags(id).ok_or_else(|| IllustrationError::UnknownAsset(id.clone()))?;
         let copy_count = prop.count.clamp(1, MAX_COPY_COUNT);
         let is_giant = prop.placement == Placement::Giant;
-        let is_landmark = is_giant || tags.size >= MIN_LANDMARK_SIZE && !CREATURES.contains_key(id);
+        let is_miniature = prop.placement == Placement::Miniature;
+        let is_landmark = is_giant
+            || !is_miniature && tags.size >= MIN_LANDMARK_SIZE && !CREATURES.contains_key(id);
         let focus_scale = if index == 0 && copy_count == 1 {
             FOCUS_SCALE
         } else {
             1.0
         };
-        let is_floating = prop.placement == Placement::Floating;
         let wall = find_static_asset(id)
             .and_then(|artwork| Some((artwork.tags.wall.as_ref()?, artwork.tags.wall_height)));
         let is_indoors = stage.background.environment == Environment::Indoor;
-        let mut sprite = draw_asset(id, stage.level)?;
-        if is_giant {
-            sprite = sprite.resize(GIANT_SIZE.max(tags.size) * CHILD_HEIGHT);
-        }
+        let sprite = draw_asset(id, stage.level)?;
+        let mut sprite = match prop.placement {
+            Placement::Giant => sprite.resize(GIANT_SIZE.max(tags.size) * CHILD_HEIGHT),
+            Placement::Miniature => sprite.resize(MINIATURE_SIZE.min(tags.size) * CHILD_HEIGHT),
+            Placement::Broken => add_crack(sprite, stage).rotate(BROKEN_TILT_DEGREES),
+            Placement::Natural | Placement::Floating | Placement::Imagined => sprite,
+        };
         if let Some((wall_id, height)) = wall.filter(|_| !is_indoors) {
             let opening = sprite.move_to(Point::new(0.0, -height));
             sprite = Sprite::stack([draw_asset(wall_id, stage.level)?, opening]);
@@ -180,10 +190,10 @@ impl Subject {
             } else {
                 Kind::Prop
             },
-            habitat: if is_floating {
-                Habitat::Air
-            } else {
-                tags.habitat
+            habitat: match prop.placement {
+                Placement::Floating => Habitat::Air,
+                Placement::Miniature => Habitat::Ground,
+                _ => tags.habitat,
             },
             min_size: tags.min_size.max(MIN_PROP_SIZE)
                 * get_parameters(stage.level).prop_scale
@@ -281,6 +291,15 @@ impl Subject {
             ..self
         }
     }
+}
+
+fn add_crack(sprite: Sprite, stage: &Stage) -> Sprite {
+    let Some(circle) = find_body_circle(&sprite) else {
+        return sprite;
+    };
+    let crack = RIG_PARTS["base/crack"].draw(stage.level);
+    let crack = crack.resize(CRACK_LENGTH_FACTOR * circle.radius);
+    Sprite::stack([sprite, crack.translate(circle.center.to_vec2())])
 }
 
 /// Turns something long that is drawn on a diagonal, such as a crayon, so that it lies flat.

@@ -1,7 +1,7 @@
 use crayonberry_page::{Fill, Shape};
 use crayonberry_types::{
     Actor, AgeGroup, Appearance, Expression, Figure, HairStyle, Layout, Outfit, Placement, Pose,
-    SceneProp, Weather,
+    SceneProp, Stature, Weather,
 };
 use kurbo::{Ellipse, Shape as _};
 use proptest::prelude::*;
@@ -65,9 +65,10 @@ prop_compose! {
         pose in select(Pose::VARIANTS),
         expression in select(Expression::VARIANTS),
         held_prop_id in prop::option::weighted(0.2, select(list_asset_ids()).prop_map(String::from)),
+        stature in select(Stature::VARIANTS),
         character_id in prop::option::weighted(0.15, select(&CUTOUT_IDS[..]).prop_map(String::from)),
     ) -> Actor {
-        Actor { figure, outfit, pose, expression, held_prop_id, character_id, ..Actor::default() }
+        Actor { figure, outfit, pose, expression, held_prop_id, character_id, stature, ..Actor::default() }
     }
 }
 

@@ -34,8 +34,9 @@ const PROP_MARGIN: f64 = 30.0;
 const GROUND_DENSITY_WITH_PROPS: f64 = 0.6;
 /// The height of the band around a base or a top in which two things seem to touch.
 const STACKING_RANGE: f64 = 44.0;
-/// Narrower scenery cannot be recognized when it is partly hidden, in page units.
+/// Narrower or lower scenery cannot be recognized when it is partly hidden, in page units.
 const MIN_HIDEABLE_WIDTH: f64 = 190.0;
+const MIN_HIDEABLE_HEIGHT: f64 = 240.0;
 /// A rule with at least this `max-hidden` is for a building or furniture, which still reads as
 /// standing on the ground when a body hides the middle of its base.
 const MIN_BUILDING_HIDDEN_FRACTION: f64 = 0.3;
@@ -252,8 +253,14 @@ impl Stage {
         let is_small_furniture = self.background.environment == Environment::Indoor
             && rule.zone == Zone::Skyline
             && limits.max_hidden < MIN_BUILDING_HIDDEN_FRACTION;
-        let needs_margin =
-            is_small_furniture || limits.max_hidden == 0.0 || bounds.width() < MIN_HIDEABLE_WIDTH;
+        // So does a rock that touches a rabbit's ears.
+        let is_low_scenery = rule.zone == Zone::Skyline
+            && limits.max_hidden < MIN_BUILDING_HIDDEN_FRACTION
+            && bounds.height() < MIN_HIDEABLE_HEIGHT;
+        let needs_margin = is_small_furniture
+            || is_low_scenery
+            || limits.max_hidden == 0.0
+            || bounds.width() < MIN_HIDEABLE_WIDTH;
         let is_free = cropped <= limits.max_cropped
             && hidden <= limits.max_hidden
             && shared <= limits.max_shared

@@ -9,7 +9,8 @@ use strum::VariantArray;
 const BACKGROUND_IDS: &str = "meadow forest enchanted-forest jungle savanna desert beach ocean underwater pond \
     mountains snow volcano cave sky space moon farm garden park playground town castle castle-hall campsite \
     candy-land construction-site stage sports-field bedroom kitchen living-room bathroom classroom shop clinic \
-    library museum aquarium workshop zoo fair airport train-station ice-rink swimming-pool";
+    library museum aquarium workshop zoo fair airport train-station ice-rink swimming-pool nursery salon cafe \
+    hall attic harbor";
 
 pub const CREATURE_IDS: &str = "bear panda bunny cat dog fox wolf lion tiger mouse monkey pig elephant koala frog \
     penguin owl dragon dinosaur unicorn robot monster alien ghost fairy mermaid horse donkey zebra cow ox bison goat \

@@ -4,6 +4,7 @@ use crayonberry_illustration::{draw_figure, draw_portrait};
 use crayonberry_page::Shape;
 use crayonberry_types::{
     Actor, AgeGroup, Appearance, DetailLevel, Expression, Feature, Figure, HairStyle, Outfit, Pose,
+    Stature,
 };
 use kurbo::Shape as _;
 use strum::VariantArray;
@@ -98,6 +99,7 @@ fn height_grows_from_baby_to_adult() {
     let heights = [
         AgeGroup::Baby,
         AgeGroup::Child,
+        AgeGroup::Preteen,
         AgeGroup::Senior,
         AgeGroup::Adult,
     ]
@@ -180,4 +182,41 @@ fn a_dragon_gets_no_second_pair_of_wings() {
         draw_shapes(create_creature_with("dragon", &[Feature::Wings])),
         draw_shapes(create_creature_with("dragon", &[]))
     );
+}
+
+#[test]
+fn a_beard_shows_at_every_grown_up_age() {
+    for age_group in [AgeGroup::Adult, AgeGroup::Senior] {
+        let bearded = Actor {
+            features: vec![Feature::Beard],
+            ..create_person(age_group)
+        };
+        assert!(draw_shapes(bearded).len() > draw_shapes(create_person(age_group)).len());
+    }
+}
+
+#[test]
+fn an_animal_without_a_rig_shows_its_expression() {
+    let expressions = [Expression::Happy, Expression::Sad, Expression::Sleepy];
+    assert_all_different(expressions.into_iter().map(|expression| {
+        draw_shapes(Actor {
+            expression,
+            ..create_creature_with("duck", &[])
+        })
+    }));
+}
+
+#[test]
+fn height_grows_with_stature() {
+    for id in ["bear", "walrus"] {
+        let heights = [Stature::Small, Stature::Normal, Stature::Giant].map(|stature| {
+            let actor = Actor {
+                stature,
+                ..create_creature_with(id, &[])
+            };
+            let figure = draw_figure(&actor, DetailLevel::Medium).unwrap();
+            figure.bounds().height()
+        });
+        assert!(heights.is_sorted_by(|lower, higher| lower < higher), "{id}");
+    }
 }
