@@ -27,6 +27,39 @@ pub struct Slots {
 }
 
 impl Slots {
+    pub fn get_index(&self, slot: &str) -> Option<usize> {
+        match self.values.get(slot)? {
+            Value::Entity(index) => Some(*index),
+            _ => None,
+        }
+    }
+
+    /// Returns these slots, with `other`'s values in place of their own.
+    pub fn with_slots(&self, other: &Self) -> Self {
+        let mut slots = self.clone();
+        slots.extend(other);
+        slots
+    }
+
+    /// Gives the slots of the entity at `old_index` to the one at `new_index`.
+    pub fn replace_entity(&mut self, old_index: usize, new_index: usize, entities: &[Entity]) {
+        for (slot, value) in &mut self.values {
+            match value {
+                Value::Entity(index) if *index == old_index => *index = new_index,
+                Value::Phrase(names) if slot == "party" => {
+                    let [old, new] = [old_index, new_index].map(|index| &entities[index].reference);
+                    *names = names.replace(old, new);
+                }
+                _ => {}
+            }
+        }
+    }
+
+    fn extend(&mut self, other: &Self) {
+        self.values.extend(other.values.clone());
+        self.outfit = other.outfit.or(self.outfit);
+    }
+
     pub fn get_phrase(&self, slot: &str) -> Option<&str> {
         match self.values.get(slot)? {
             Value::Phrase(phrase) => Some(phrase),
@@ -106,10 +139,7 @@ impl Bindings {
     }
 
     pub fn get_index(&self, slot: &str) -> Option<usize> {
-        match self.get(slot)? {
-            Value::Entity(index) => Some(*index),
-            _ => None,
-        }
+        self.slots.get_index(slot)
     }
 
     pub fn get_entity(&self, slot: &str) -> Option<&Entity> {
@@ -138,8 +168,11 @@ impl Bindings {
     }
 
     pub fn add_slots(&mut self, slots: &Slots) {
-        self.slots.values.extend(slots.values.clone());
-        self.slots.outfit = slots.outfit.or(self.slots.outfit);
+        self.slots.extend(slots);
+    }
+
+    pub fn replace_entity(&mut self, old_index: usize, new_index: usize) {
+        (self.slots).replace_entity(old_index, new_index, &self.entities);
     }
 
     /// Adds those of `slots` that have no value yet.

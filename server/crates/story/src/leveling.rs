@@ -10,7 +10,7 @@ use crate::{
     readability::{TextCounts, get_reading_limits, list_sentence_lengths},
     speech::{add_adverb, calm_exclamations, front_speech_tags, join_sounds},
     splitting::{OPENERS, shorten_sentences, split_long_sentences},
-    text::{count_words, split_sentences},
+    text::{count_words, replace_phrases, split_sentences},
 };
 
 /// Syllable counters disagree a little, so the grade is kept this far inside its range.
@@ -138,16 +138,7 @@ impl Leveler<'_> {
 
     fn apply_step(&self, step: Step, page: &BookPage) -> String {
         let text = page.text.as_str();
-        let replace_all = |pairs: &[(String, String)]| {
-            let mut text = text.to_owned();
-            for (from, to) in pairs {
-                // `contains` is much faster than `replace`, and most pairs do not match.
-                if text.contains(from.as_str()) {
-                    text = text.replace(from, to);
-                }
-            }
-            text
-        };
+        let replace_all = |pairs| replace_phrases(text, pairs);
         match step {
             Step::UseRicherWords => replace_all(&self.vocabulary.richer_words),
             Step::UseLongerWords => replace_all(&self.connectives.longer_words),

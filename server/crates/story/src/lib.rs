@@ -21,6 +21,7 @@ mod portrait;
 mod premise;
 mod prompt_index;
 mod pronouns;
+mod purpose;
 mod ranking;
 mod readability;
 mod realizer;

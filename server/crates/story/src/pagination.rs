@@ -49,10 +49,14 @@ pub fn paginate(passages: Vec<BookPage>, word_count: &RangeInclusive<usize>) -> 
             .iter()
             .map(|sentence| sentence.text.as_str())
             .collect();
-        let middle_sentence = &page_sentences[page_sentences.len() / 2];
+        // The page has the picture of the passage that supplies most of its words.
+        let main_passage_index = page_sentences
+            .chunk_by(|one, next| one.passage_index == next.passage_index)
+            .max_by_key(|part| count_total_words(part))
+            .map_or(0, |part| part[0].passage_index);
         BookPage {
             text: texts.join(" "),
-            ..passages[middle_sentence.passage_index].clone()
+            ..passages[main_passage_index].clone()
         }
     };
     division.page_ends.into_iter().map(create_page).collect()
@@ -118,7 +122,7 @@ fn find_cheapest_division(
 
 fn compute_page_cost(sentences: &[Sentence], word_count: &RangeInclusive<usize>) -> usize {
     let (first, last) = (&sentences[0], &sentences[sentences.len() - 1]);
-    let total: usize = sentences.iter().map(|sentence| sentence.word_count).sum();
+    let total = count_total_words(sentences);
     let excess = total.abs_diff(total.clamp(*word_count.start(), *word_count.end()));
     // Among equally valid breaks, this term selects the one that gives the most even pages.
     let unevenness = 100
@@ -130,6 +134,10 @@ fn compute_page_cost(sentences: &[Sentence], word_count: &RangeInclusive<usize>)
         + (last.passage_index - first.passage_index) * COST_OF_JOINING_PASSAGES
         + last.break_cost
         + unevenness
+}
+
+fn count_total_words(sentences: &[Sentence]) -> usize {
+    sentences.iter().map(|sentence| sentence.word_count).sum()
 }
 
 #[cfg(test)]

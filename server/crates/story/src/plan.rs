@@ -1,9 +1,9 @@
 //! A book's passages and the values of their slots, before any text is written.
 
-use crayonberry_types::Scene;
+use crayonberry_types::{Actor, Scene};
 
 use crate::{
-    bindings::{Bindings, Slots},
+    bindings::{Bindings, PARTY_SLOTS, Slots},
     content::{Passage, PremiseKind, Structure, Template},
 };
 
@@ -28,12 +28,71 @@ pub struct Plan<'a> {
     pub sections: Vec<Section<'a>>,
 }
 
+impl<'a> Plan<'a> {
+    /// Returns the entity index of a slot of the main story.
+    pub fn get_index(&self, slot: &str) -> Option<usize> {
+        (self.outline_slots.get_index(slot)).or(self.bindings.get_index(slot))
+    }
+
+    /// Returns the entity indexes of the party on the first page, the lead first.
+    pub fn list_party(&self) -> Vec<usize> {
+        let slots = PARTY_SLOTS.iter();
+        Vec::from_iter(slots.filter_map(|slot| self.bindings.get_index(slot)))
+    }
+
+    /// Gives every part of the entity at `old_index` to the one at `new_index`.
+    pub fn replace_entity(&mut self, old_index: usize, new_index: usize) {
+        let entities = &self.bindings.entities;
+        let section_slots = self.sections.iter_mut().map(|section| &mut section.slots);
+        for slots in section_slots.chain([&mut self.outline_slots]) {
+            slots.replace_entity(old_index, new_index, entities);
+        }
+        for actor in &mut self.cover.actors {
+            if let (Some(old), Some(new)) = (&entities[old_index].actor, &entities[new_index].actor)
+                && actor.figure == old.figure
+            {
+                *actor = Actor {
+                    pose: actor.pose,
+                    expression: actor.expression,
+                    ..new.clone()
+                };
+            }
+        }
+        self.bindings.replace_entity(old_index, new_index);
+    }
+
+    /// Puts each section before the passage at its position. Those with one position keep their order.
+    pub fn insert_sections(&mut self, mut insertions: Vec<(usize, Section<'a>)>) {
+        insertions.sort_by_key(|(position, _)| *position);
+        let mut insertions = insertions.into_iter().peekable();
+        let mut start = 0;
+        for mut section in std::mem::take(&mut self.sections) {
+            let end = start + section.passages.len();
+            while let Some((position, inserted)) = insertions.next_if(|(next, _)| *next < end) {
+                if position > start {
+                    let passages = section.passages.drain(..position - start).collect();
+                    (self.sections).push(Section::new(passages, section.slots.clone()));
+                    start = position;
+                }
+                self.sections.push(inserted);
+            }
+            self.sections.push(section);
+            start = end;
+        }
+        (self.sections).extend(insertions.map(|(_, section)| section));
+    }
+}
+
 /// Consecutive passages, with the slots that they add to the book's.
 pub struct Section<'a> {
     pub passages: Vec<&'a Passage>,
     pub slots: Slots,
     /// Sentences of the parent's that follow the last passage.
     pub postscript: String,
+    /// The passage is a thread's, and not the main story's.
+    pub is_thread: bool,
+    /// A sentence that follows the book's summary.
+    pub teaser: Option<&'a Template>,
 }
 
 impl<'a> Section<'a> {
@@ -42,6 +101,15 @@ impl<'a> Section<'a> {
             passages,
             slots,
             postscript: String::new(),
+            is_thread: false,
+            teaser: None,
+        }
+    }
+
+    pub fn for_thread(passage: &'a Passage, slots: Slots) -> Self {
+        Self {
+            is_thread: true,
+            ..Self::new(vec![passage], slots)
         }
     }
 }

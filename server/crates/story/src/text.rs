@@ -78,6 +78,18 @@ pub fn contains_lowercase_term(text: &str, term: &str) -> bool {
         .any(|(index, _)| !text[..index].ends_with(char::is_alphanumeric))
 }
 
+/// Applies each pair of a phrase and its replacement, in order.
+pub fn replace_phrases(text: &str, pairs: &[(String, String)]) -> String {
+    let mut text = text.to_owned();
+    for (phrase, replacement) in pairs {
+        // `contains` is much faster than `replace`, and most pairs do not match.
+        if text.contains(phrase.as_str()) {
+            text = text.replace(phrase, replacement);
+        }
+    }
+    text
+}
+
 pub fn capitalize(text: &str) -> String {
     let mut characters = text.chars();
     let initial = characters.next().into_iter().flat_map(char::to_uppercase);

@@ -1,9 +1,10 @@
 //! Checks a finished book. The writer prefers books without faults, and the tests require them.
 
 use crayonberry_prompt::select_indefinite_article;
-use crayonberry_types::{Book, DetailLevel};
+use crayonberry_types::{Book, BookPage, DetailLevel};
 
 use crate::{
+    content::THREAD_ID_PREFIX,
     pagination::PAGE_COUNT,
     readability::{compute_reading_grade, get_reading_limits, list_sentence_lengths},
     text::{contains_term, count_words, is_sentence_end, list_words},
@@ -78,10 +79,14 @@ pub fn list_faults(book: &Book, level: DetailLevel, motif: &str, pronouns: &[&st
     }
     let text = join_pages(book);
     let grade = compute_reading_grade(&text);
-    let has_motif = |pages: &mut dyn Iterator<Item = &crayonberry_types::BookPage>| {
-        pages
-            .take(MOTIF_PAGE_COUNT)
-            .any(|page| contains_term(&page.text, motif))
+    let has_motif = |pages: &mut dyn Iterator<Item = &BookPage>| {
+        // The pages of threads do not count toward the distance from an end of the book.
+        let mut story_page_count = 0;
+        let is_near = |page: &&BookPage| {
+            story_page_count += usize::from(!page.passage_id.starts_with(THREAD_ID_PREFIX));
+            story_page_count <= MOTIF_PAGE_COUNT
+        };
+        (pages.take_while(is_near)).any(|page| contains_term(&page.text, motif))
     };
     let checks = [
         (

@@ -16,6 +16,7 @@ use crate::{
     planner::Planner,
     premise::Premise,
     prompt_index::PromptIndex,
+    purpose::{Purpose, Separation, separate_purpose},
     ranking::{Candidate, RECENT_PASSAGE_COUNT, Source, rank_candidates},
     storyline::{Storyline, build_storyline},
     text::{apply_typography, list_words, split_sentences},
@@ -51,6 +52,7 @@ struct Writer<'a> {
     index: PromptIndex<'a>,
     storyline: Storyline<'a>,
     exclusions: Exclusions,
+    purpose: Option<&'a Purpose>,
     level: DetailLevel,
     recent_passage_ids: &'a [String],
     seed: u64,
@@ -66,8 +68,8 @@ pub fn write_drafts(
     recent_passage_ids: &[String],
     seed: u64,
 ) -> Result<[Draft; 3], StoryError> {
-    let prompt = normalize_prompt(prompt);
-    let mut writer = Writer::new(input, &prompt, recent_passage_ids, seed)?;
+    let separation = prepare_prompt(input, prompt)?;
+    let mut writer = Writer::new(&separation, recent_passage_ids, seed)?;
     let mut candidates = writer.rank_candidates();
     let first_variant = writer.rng.random_range(0..VARIANT_COUNT);
     let mut write_next = |position: usize| loop {
@@ -90,8 +92,8 @@ pub fn write_all_drafts(
     prompt: &ParsedPrompt,
     seed: u64,
 ) -> Result<Vec<Draft>, StoryError> {
-    let prompt = normalize_prompt(prompt);
-    let mut writer = Writer::new(input, &prompt, &[], seed)?;
+    let separation = prepare_prompt(input, prompt)?;
+    let mut writer = Writer::new(&separation, &[], seed)?;
     let variant = writer.rng.random_range(0..VARIANT_COUNT);
     let candidates = writer.rank_candidates();
     Ok(candidates
@@ -100,23 +102,39 @@ pub fn write_all_drafts(
         .collect())
 }
 
+fn prepare_prompt(input: &StoryInput, prompt: &ParsedPrompt) -> Result<Separation, StoryError> {
+    if prompt.rejection.is_some() || prompt.cast.is_empty() {
+        return Err(StoryError::PromptNotAccepted);
+    }
+    Ok(separate_purpose(
+        input,
+        normalize_prompt(prompt),
+        get_content()?,
+    ))
+}
+
 impl<'a> Writer<'a> {
     fn new(
-        input: &'a StoryInput,
-        prompt: &'a ParsedPrompt,
+        separation: &'a Separation,
         recent_passage_ids: &'a [String],
         seed: u64,
     ) -> Result<Self, StoryError> {
-        if prompt.rejection.is_some() || prompt.cast.is_empty() {
-            return Err(StoryError::PromptNotAccepted);
-        }
+        let Separation {
+            input,
+            prompt,
+            purpose,
+        } = separation;
         let content = get_content()?;
-        let index = PromptIndex::new(input, prompt, content);
+        let mut index = PromptIndex::new(input, prompt, content);
+        let cut_words = (purpose.iter()).flat_map(|purpose| list_words(&purpose.padded_words));
+        let function_words = &content.vocabulary.function_words;
+        (index.parent_words).extend(cut_words.filter(|word| !function_words.contains(word)));
         Ok(Self {
             content,
             storyline: build_storyline(&index, content),
             index,
             exclusions: Exclusions::new(prompt),
+            purpose: purpose.as_ref(),
             level: DetailLevel::from_age(input.child_age),
             recent_passage_ids: &recent_passage_ids[recent_passage_ids
                 .len()
@@ -181,32 +199,32 @@ impl<'a> Writer<'a> {
     fn write_draft(&mut self, candidate: &Candidate<'a>, variant: usize) -> Option<Draft> {
         let (index, content, exclusions) = (&self.index, self.content, &self.exclusions);
         let mut rng = ChaCha8Rng::seed_from_u64(self.rng.random());
-        let create_planner = |premise| Planner {
+        let premise = match &candidate.source {
+            Source::Plot { premise, .. } => *premise,
+            Source::Telling(..) => Premise::new(PremiseKind::Explore, 0, None),
+        };
+        let create_planner = || Planner {
             index,
             content,
             exclusions,
+            purpose: self.purpose,
             premise,
             variant,
             seed: self.seed,
             rng: rng.clone(),
         };
+        let chosen_pages = self.chosen_books.iter().flat_map(|book| &book.pages);
+        let chosen_ids: Vec<String> = chosen_pages.map(|page| page.passage_id.clone()).collect();
+        let avoided_ids = [&chosen_ids, self.recent_passage_ids];
         let plan = match &candidate.source {
             Source::Plot {
-                plot,
-                premise,
-                backstory,
-            } => create_planner(*premise).plan_plot(plot, backstory),
+                plot, backstory, ..
+            } => create_planner().plan_plot(plot, backstory),
             Source::Telling(telling, _) => {
-                let chosen_pages = self.chosen_books.iter().flat_map(|book| &book.pages);
-                let chosen_ids: Vec<String> =
-                    chosen_pages.map(|page| page.passage_id.clone()).collect();
-                create_planner(Premise::new(PremiseKind::Explore, 0, None)).plan_episodes(
-                    &self.storyline,
-                    telling,
-                    [&chosen_ids, self.recent_passage_ids],
-                )
+                create_planner().plan_episodes(&self.storyline, telling, avoided_ids)
             }
         }?;
+        let plan = create_planner().add_threads(plan, &self.storyline, avoided_ids);
         let composer = Composer {
             index,
             storyline: &self.storyline,
@@ -232,12 +250,8 @@ impl<'a> Writer<'a> {
         if shared_ratio > MAX_SHARED_SEQUENCE_RATIO {
             faults.push(Fault::SharedWording(shared_ratio));
         }
-        let topic = match &candidate.source {
-            Source::Plot { premise, .. } => premise.get_topic(content),
-            Source::Telling(..) => None,
-        };
         Some(Draft {
-            noun_penalty: compute_noun_penalty(&book, index, topic),
+            noun_penalty: compute_noun_penalty(&book, index, premise.get_topic(content)),
             book,
             plot_id: plan.id.to_owned(),
             structure: plan.structure,
@@ -267,11 +281,9 @@ impl<'a> Writer<'a> {
             Pronouns::He => &["he", "him", "his", "himself"],
             Pronouns::They => &[],
         };
-        let pronouns = self
-            .index
-            .entities
-            .iter()
-            .filter_map(|entity| entity.pronouns);
+        let recipient = self.purpose.and_then(|purpose| purpose.recipient.as_ref());
+        let pronouns =
+            (self.index.entities.iter().chain(recipient)).filter_map(|entity| entity.pronouns);
         pronouns.flat_map(list_forms).copied().collect()
     }
 

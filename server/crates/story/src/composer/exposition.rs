@@ -1,20 +1,97 @@
 //! The sentences that tell who is in a book, and what was true before its plot starts.
 
-use crayonberry_prompt::{Clause, Noun};
+use crayonberry_prompt::Clause;
 use crayonberry_types::{BookPage, DetailLevel};
 
 use super::Composer;
 use crate::{
-    bindings::{Bindings, PARTY_SLOTS},
-    content::{Passage, PremiseKind, Template},
+    bindings::Bindings,
+    content::{Passage, PremiseKind},
+    plan::Section,
     realizer::Realizer,
-    text::{capitalize, contains_term, count_words, format_list},
+    text::{capitalize, count_words},
 };
 
 /// At the simplest level, a longer list of names gets a sentence of its own.
 const MAX_SIMPLE_PARTY_WORD_COUNT: usize = 4;
 
 impl Composer<'_> {
+    /// Returns the sentences that say who the lead and the pal are, when the story does not.
+    pub(super) fn list_introductions(&self, realizer: &mut Realizer) -> Vec<String> {
+        let (plan, introductions) = (self.plan, &self.content.connectives.introductions);
+        let mut story_sections = plan.sections.iter().filter(|section| !section.is_thread);
+        let Some(section) = story_sections.next() else {
+            return Vec::new();
+        };
+        let bindings = &plan.bindings.with_slots(&section.slots);
+        let has_slot = |slot: &str| {
+            let first_passage = section.passages.first();
+            first_passage.is_some_and(|passage| passage.get_text(self.level).has_slot(slot))
+        };
+        let mut sentences = Vec::new();
+        let is_lead_presented =
+            plan.premise_kind == Some(PremiseKind::Habit) && !plan.sections[0].is_thread;
+        if is_stranger("lead", bindings, realizer) && !is_lead_presented {
+            sentences.push(realizer.realize(self.select_variant(&introductions.lead), bindings));
+        }
+        let Some(pal_index) = bindings.get_index("pal") else {
+            return sentences;
+        };
+        let is_concern = plan.premise_kind.is_some_and(PremiseKind::is_concern);
+        if is_concern && bindings.get_index("toy") == Some(pal_index) {
+            sentences.push(realizer.realize(self.select_variant(&introductions.toy), bindings));
+        }
+        let is_pal_new = match plan.premise_kind {
+            Some(PremiseKind::Alive | PremiseKind::Meet) => false,
+            Some(_) => is_stranger("pal", bindings, realizer) && has_slot("pal"),
+            // The first page of a telling does not say who the pal is, but its first event may.
+            None => {
+                let is_in_first_event = story_sections.next().is_some_and(|next| {
+                    self.names_in_event(next, &bindings.entities[pal_index].reference)
+                });
+                let is_invented = pal_index >= self.index.entities.len();
+                !realizer.is_introduced(pal_index)
+                    && match has_slot("pal") {
+                        true => is_invented || is_stranger("pal", bindings, realizer),
+                        false => is_invented || !is_in_first_event,
+                    }
+            }
+        };
+        if is_pal_new && !has_slot("party") {
+            sentences.push(realizer.realize(self.select_variant(&introductions.pal), bindings));
+        }
+        sentences
+    }
+
+    /// Tells whether the clause that opens the section has `name`.
+    fn names_in_event(&self, section: &Section, name: &str) -> bool {
+        let text = section.passages.first().map(|one| one.get_text(self.level));
+        ["event", "intent", "statement"].into_iter().any(|slot| {
+            text.is_some_and(|text| text.has_slot(slot))
+                && (section.slots.get_phrase(slot)).is_some_and(|phrase| phrase.contains(name))
+        })
+    }
+
+    /// Returns a sentence that introduces the member of the party whom a thread's passage describes.
+    pub(super) fn introduce_focus(
+        &self,
+        passage: &Passage,
+        bindings: &Bindings,
+        realizer: &mut Realizer,
+    ) -> Option<String> {
+        let focus_index = bindings.get_index("focus")?;
+        let focus = &bindings.entities[focus_index];
+        let is_new = self.plan.list_party()[1..].contains(&focus_index)
+            && !realizer.is_introduced(focus_index)
+            && focus.introduction != focus.reference
+            && !passage.get_text(self.level).has_slot("lead");
+        let mut bindings = is_new.then(|| bindings.clone())?;
+        bindings.bind_index("pal", focus_index);
+        let template = self.select_variant(&self.content.connectives.introductions.pal);
+        Some(realizer.realize(template, &bindings))
+    }
+
+    /// Returns the main story's first page, after the clauses that were true before it.
     pub(super) fn realize_first_page(
         &self,
         passage: &Passage,
@@ -22,39 +99,8 @@ impl Composer<'_> {
         realizer: &mut Realizer,
     ) -> BookPage {
         let introductions = &self.content.connectives.introductions;
-        let premise_kind = self.plan.premise_kind;
         let text = passage.get_text(self.level);
-        let is_stranger = |slot: &str, realizer: &Realizer| {
-            bindings.get_index(slot).is_some_and(|entity_index| {
-                let entity = &bindings.entities[entity_index];
-                !realizer.is_introduced(entity_index)
-                    && entity.introduction.starts_with(char::is_lowercase)
-                    && !entity.has_any_property(&["named", "baby"])
-            })
-        };
-        let mut sentences = Vec::new();
-        if is_stranger("lead", realizer) && premise_kind != Some(PremiseKind::Habit) {
-            sentences.push(realizer.realize(self.select_variant(&introductions.lead), bindings));
-        }
-        let toy_index = bindings
-            .get_index("pal")
-            .filter(|pal_index| Some(*pal_index) == bindings.get_index("toy"));
-        if toy_index.is_some() && premise_kind.is_some_and(PremiseKind::is_concern) {
-            sentences.push(realizer.realize(self.select_variant(&introductions.toy), bindings));
-        }
-        sentences.push(self.realize_backstory(bindings, realizer));
-        let is_pal_met = matches!(premise_kind, Some(PremiseKind::Alive | PremiseKind::Meet));
-        // The first page of a telling does not say who the pal is.
-        let is_invented = |pal_index: usize| pal_index >= self.index.entities.len();
-        let is_pal_new = match premise_kind {
-            Some(_) => is_stranger("pal", realizer) && text.has_slot("pal"),
-            None => {
-                is_stranger("pal", realizer) || bindings.get_index("pal").is_some_and(is_invented)
-            }
-        };
-        if is_pal_new && !text.has_slot("party") && !is_pal_met {
-            sentences.push(realizer.realize(self.select_variant(&introductions.pal), bindings));
-        }
+        let mut sentences = vec![self.realize_backstory(bindings, realizer)];
         let party = (realizer.clone())
             .introduce_characters(bindings.get_phrase("party").unwrap_or_default(), bindings);
         let mut bindings = bindings.clone();
@@ -91,95 +137,12 @@ impl Composer<'_> {
         format!("{}.", capitalize(&text))
     }
 
-    /// Adds the companions, traits and place that no page mentions.
-    pub(super) fn add_missing_exposition(
-        &self,
-        pages: &mut [BookPage],
-        first_page_index: usize,
-        realizer: &mut Realizer,
-    ) {
-        let (bindings, introductions) =
-            (&self.plan.bindings, &self.content.connectives.introductions);
-        let text = pages
-            .iter()
-            .map(|page| page.text.as_str())
-            .collect::<Vec<_>>()
-            .join(" ");
-        let is_missing = |entity_index: &usize| {
-            let terms = bindings.entities[*entity_index].list_terms();
-            !terms.iter().any(|term| contains_term(&text, term))
-        };
-        let is_concern = self.plan.premise_kind.is_some_and(PremiseKind::is_concern);
-        let is_companion = |cast_index: &usize| {
-            let is_family = bindings.entities[*cast_index].has_any_property(&["named", "relative"]);
-            *cast_index == 0
-                || (is_concern && is_family)
-                || self.plan.premise_kind.is_none()
-                || PARTY_SLOTS
-                    .iter()
-                    .any(|slot| bindings.get_index(slot) == Some(*cast_index))
-        };
-        let companions: Vec<String> = (0..self.index.prompt.cast.len())
-            .filter(|cast_index| is_companion(cast_index) && is_missing(cast_index))
-            .map(|cast_index| bindings.entities[cast_index].introduction.clone())
-            .collect();
-        let mut realize = |templates: &[Template], is_needed: bool| {
-            let mut bindings = is_needed.then(|| bindings.clone())?;
-            bindings.bind_phrase("companions", format_list(&companions));
-            Some(realizer.realize(self.select_variant(templates), &bindings))
-        };
-        if is_concern {
-            let sentence = realize(&introductions.comforter, !companions.is_empty());
-            return append_sentences(&mut pages[pages.len() - 2], sentence);
-        }
-        let page = &mut pages[first_page_index];
-        append_sentences(
-            page,
-            realize(&introductions.companion, !companions.is_empty()),
-        );
-        append_sentences(page, self.list_descriptions(&text));
-        if let Some(sentence) = realize(
-            &introductions.setting,
-            bindings
-                .get_index("setting")
-                .is_some_and(|setting| is_missing(&setting)),
-        ) {
-            page.text = format!("{sentence} {}", page.text);
-        }
-    }
-
-    /// "The shark was nice." for each member of the party with a trait or a job that `text` lacks.
-    fn list_descriptions(&self, text: &str) -> Vec<String> {
-        let bindings = &self.plan.bindings;
-        let describe = |entity_index: usize| {
-            let member = self.index.prompt.cast.get(entity_index)?;
-            let role = member
-                .role
-                .iter()
-                .filter(|role| !contains_term(text, &role.singular));
-            let traits = member
-                .traits
-                .iter()
-                .filter(|word| !contains_term(text, word));
-            let words: Vec<String> = traits
-                .cloned()
-                .chain(role.map(Noun::format_indefinite))
-                .collect();
-            let subject = capitalize(&bindings.entities[entity_index].reference);
-            (!words.is_empty()).then(|| format!("{subject} was {}.", format_list(&words)))
-        };
-        PARTY_SLOTS
-            .iter()
-            .filter_map(|slot| describe(bindings.get_index(slot)?))
-            .collect()
-    }
-
     pub(super) fn add_closing_words(&self, pages: &mut [BookPage]) {
         if let Some((page, words)) = pages
             .last_mut()
             .zip(self.index.prompt.closing_words.as_ref())
         {
-            append_sentences(page, [format!("{}.", capitalize(words))]);
+            page.text = format!("{} {}.", page.text, capitalize(words));
         }
     }
 
@@ -188,8 +151,12 @@ impl Composer<'_> {
     }
 }
 
-fn append_sentences(page: &mut BookPage, sentences: impl IntoIterator<Item = String>) {
-    for sentence in sentences {
-        page.text = format!("{} {sentence}", page.text);
-    }
+/// Tells whether the slot has a character without a name whom the reader has not met.
+fn is_stranger(slot: &str, bindings: &Bindings, realizer: &Realizer) -> bool {
+    bindings.get_index(slot).is_some_and(|entity_index| {
+        let entity = &bindings.entities[entity_index];
+        !realizer.is_introduced(entity_index)
+            && entity.introduction.starts_with(char::is_lowercase)
+            && !entity.has_any_property(&["named", "baby"])
+    })
 }

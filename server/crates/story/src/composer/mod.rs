@@ -19,7 +19,7 @@ use crate::{
     realizer::Realizer,
     scene::{add_mentioned_entities, build_scene},
     storyline::Storyline,
-    text::{capitalize, format_title},
+    text::{capitalize, format_title, replace_phrases},
     variation::vary_wording,
 };
 
@@ -83,14 +83,25 @@ impl Composer<'_> {
             pages.push(page);
         }
         let first_page_index = pages.len();
+        let mut has_story_started = false;
         for section in &plan.sections {
             let bindings = plan.bindings.with_slots(&section.slots);
             let section_start = pages.len();
             for passage in &section.passages {
-                let page = match pages.len() == first_page_index {
-                    true => self.realize_first_page(passage, &bindings, &mut realizer),
-                    false => self.realize_passage(passage, &bindings, &mut realizer),
+                let mut sentences = Vec::new();
+                if pages.len() == first_page_index {
+                    sentences.extend(self.list_introductions(&mut realizer));
+                }
+                let mut page = if section.is_thread {
+                    sentences.extend(self.introduce_focus(passage, &bindings, &mut realizer));
+                    self.realize_passage(passage, &bindings, &mut realizer)
+                } else if std::mem::replace(&mut has_story_started, true) {
+                    self.realize_passage(passage, &bindings, &mut realizer)
+                } else {
+                    self.realize_first_page(passage, &bindings, &mut realizer)
                 };
+                sentences.push(page.text);
+                page.text = sentences.join(" ");
                 pages.push(page);
             }
             if let Some(page) = pages.last_mut().filter(|_| !section.postscript.is_empty()) {
@@ -99,11 +110,13 @@ impl Composer<'_> {
             }
             for (page_index, passage) in (section_start..).zip(&section.passages) {
                 let page = &mut pages[page_index];
-                self.pad_page(page, page_index, passage, &bindings, &mut realizer);
+                if !section.is_thread {
+                    self.pad_page(page, page_index, passage, &bindings, &mut realizer);
+                    page.text = self.adapt_words(&page.text, passage, &bindings);
+                }
                 finish_page(page, &bindings);
             }
         }
-        self.add_missing_exposition(&mut pages, first_page_index, &mut realizer);
         // One page stays free for a passage that overflows. A book that ends in bed has its last page.
         let has_room = pages.len() + 1 < *PAGE_COUNT.end()
             && pages.last().is_some_and(|page| !page.scene.is_night);
@@ -133,11 +146,30 @@ impl Composer<'_> {
 
     fn realize_summary(&self, bindings: &Bindings, mut realizer: Realizer) -> String {
         let synopsis = realizer.introduce_characters(&self.plan.synopsis, bindings);
-        let summary = realizer.realize(self.plan.summary, bindings);
+        let mut summary = realizer.realize(self.plan.summary, bindings);
+        let mut sections = self.plan.sections.iter().rev();
+        if let Some((teaser, slots)) = sections.find_map(|one| Some((one.teaser?, &one.slots))) {
+            let teaser = realizer.realize(teaser, &bindings.with_slots(slots));
+            summary = format!("{summary} {teaser}");
+        }
         match synopsis.is_empty() {
             true => summary,
             false => format!("{}. {summary}", capitalize(&synopsis)),
         }
+    }
+
+    /// A passage is written for a party of two, by day.
+    fn adapt_words(&self, text: &str, passage: &Passage, bindings: &Bindings) -> String {
+        let connectives = &self.content.connectives;
+        let is_drawn = |slot: &str| passage.scene.items.iter().any(|item| item.subject == slot);
+        let mut text = text.to_owned();
+        if bindings.is_bound("follower") && is_drawn("lead") && is_drawn("pal") {
+            text = replace_phrases(&text, &connectives.group_words);
+        }
+        if bindings.is_bound("moves_to_night") {
+            text = replace_phrases(&text, &connectives.night_words);
+        }
+        text
     }
 
     /// A telling has an ending of its own.

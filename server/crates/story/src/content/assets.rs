@@ -76,7 +76,8 @@ fn list_scenes(content: &Content) -> impl Iterator<Item = &SceneTemplate> {
     let script_passages = content.scripts.values().flat_map(Script::list_passages);
     let passages = plot_passages
         .chain(script_passages)
-        .chain(content.portraits.list_passages());
+        .chain(content.portraits.list_passages())
+        .chain(content.threads.list_passages());
     passages
         .map(|passage| &passage.scene)
         .chain(content.plots.iter().map(|plot| &plot.cover))

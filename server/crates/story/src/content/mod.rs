@@ -10,6 +10,7 @@ mod scene_template;
 mod situation;
 mod staging;
 mod template;
+mod thread;
 mod topic;
 
 use std::{
@@ -23,7 +24,7 @@ use serde::{Deserialize, de::DeserializeOwned};
 
 pub use self::{
     assets::*, episode::*, episode_rules::*, pack::*, plot::*, portrait::*, scene_template::*,
-    staging::*, template::*, topic::*,
+    staging::*, template::*, thread::*, topic::*,
 };
 use crate::StoryError;
 
@@ -39,6 +40,7 @@ pub struct Content {
     pub scripts: BTreeMap<String, Script>,
     pub episode_rules: EpisodeRules,
     pub portraits: Portraits,
+    pub threads: Threads,
     pub connectives: Connectives,
     pub vocabulary: Vocabulary,
     pub staging: StagingRules,
@@ -70,6 +72,10 @@ pub struct Connectives {
     pub neighbors: Vec<String>,
     /// Replacements that raise a book's reading grade when the vocabulary's are not enough.
     pub longer_words: Vec<(String, String)>,
+    /// Replacements for a party of more than two.
+    pub group_words: Vec<(String, String)>,
+    /// Replacements for a story that a thread moves to the night.
+    pub night_words: Vec<(String, String)>,
     pub introductions: Introductions,
     pub links: Links,
     pub padding: HashMap<Expression, Padding>,
@@ -98,9 +104,6 @@ pub struct Introductions {
     /// For the toy that a concern's plot adds as the pal.
     pub toy: Vec<Template>,
     pub party: Vec<Template>,
-    pub companion: Vec<Template>,
-    pub comforter: Vec<Template>,
-    pub setting: Vec<Template>,
 }
 
 /// The words that lead into an episode, by how it follows the previous one.
@@ -215,6 +218,7 @@ fn load_content() -> Result<Content, StoryError> {
         scripts: load_scripts(&episode_rules)?,
         episode_rules,
         portraits,
+        threads: Threads::load()?,
         connectives: load_file("connectives.toml")?,
         vocabulary: load_file("vocabulary.toml")?,
         staging: load_file("staging.toml")?,

@@ -161,6 +161,16 @@ impl Entity {
         }
     }
 
+    /// "A grumpy old goat" becomes "an old goat".
+    pub fn remove_modifier(&mut self, modifier: &str) {
+        let (indefinite, bare) = (self.noun.format_indefinite(), self.noun.format_bare());
+        self.noun.modifiers.retain(|other| other != modifier);
+        self.introduction = match self.introduction == indefinite {
+            true => self.noun.format_indefinite(),
+            false => self.introduction.replace(&bare, &self.noun.format_bare()),
+        };
+    }
+
     pub fn get_age_group(&self) -> Option<AgeGroup> {
         match self.actor.as_ref()?.figure {
             Figure::Person { age_group, .. } => Some(age_group),

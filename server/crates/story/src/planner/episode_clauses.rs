@@ -81,11 +81,12 @@ impl<'a> Planner<'a> {
             _ if is_due => self.join_link(&links.due, &format!("it was time to {task}")),
             _ => {
                 let verb = self.select_variant(&links.intents, position);
-                let intent = self.join_link(&link, &format!("{subject} {verb} {task}"));
-                match self.is_too_long(&intent) {
-                    true => format!("time to {task}"),
-                    false => intent,
-                }
+                // The first event says who "they" are.
+                let party = (bindings.get_phrase("party")).filter(|_| position == 0 && !is_alone);
+                (party.into_iter().chain([subject.as_str()]))
+                    .map(|subject| self.join_link(&link, &format!("{subject} {verb} {task}")))
+                    .find(|intent| !self.is_too_long(intent))
+                    .unwrap_or_else(|| format!("time to {task}"))
             }
         };
         if let Some(location) = location {

@@ -65,8 +65,10 @@ impl<'a> Planner<'a> {
             avoided_ids,
             variant: self.variant,
         };
-        // The setup, the ending, and the portrait of a saved hero.
-        let segments = selector.select_segments(2 + usize::from(self.index.child_index != 0));
+        // The setup, the ending, the portrait of a saved hero, and the pay-off of a purpose.
+        let optional_pages = [self.index.child_index != 0, self.purpose.is_some()];
+        let segments =
+            selector.select_segments(2 + optional_pages.map(usize::from).iter().sum::<usize>());
         let mut bindings = self.create_bindings();
         let mut progress = self.start_progress(storyline, &mut bindings);
         let book_slots = bindings.take_slots();
@@ -90,12 +92,14 @@ impl<'a> Planner<'a> {
         let level = self.index.level;
         let tells_conclusion = |page: &&Passage| page.get_text(level).has_slot("conclusion");
         let create_section = |segment: &Segment<'a>| Section {
-            passages: segment.pages.clone(),
-            slots: episode_slots[segment.position].clone(),
             postscript: match segment.pages.iter().any(tells_conclusion) {
                 true => String::new(),
                 false => self.format_postscript(&segment.postscript),
             },
+            ..Section::new(
+                segment.pages.clone(),
+                episode_slots[segment.position].clone(),
+            )
         };
         let mut sections: Vec<Section> = segments.iter().map(create_section).collect();
         let setup = Section::new(telling.setup.iter().collect(), setup_slots);

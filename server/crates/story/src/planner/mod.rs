@@ -14,6 +14,7 @@ mod selection;
 mod setting;
 mod synopsis;
 mod task;
+mod threads;
 
 use crayonberry_prompt::{Clause, Noun, NounClass};
 use rand_chacha::ChaCha8Rng;
@@ -27,6 +28,7 @@ use crate::{
     plan::{Plan, Section},
     premise::{Premise, get_job},
     prompt_index::PromptIndex,
+    purpose::Purpose,
     scene::build_scene,
 };
 
@@ -34,6 +36,8 @@ pub struct Planner<'a> {
     pub index: &'a PromptIndex<'a>,
     pub content: &'a Content,
     pub exclusions: &'a Exclusions,
+    /// What was cut from the prompt, for a thread to tell.
+    pub purpose: Option<&'a Purpose>,
     /// In a book of episodes, this describes the episode that is being planned.
     pub premise: Premise,
     /// Selects among a pack slot's alternatives. It differs between the books of a run.

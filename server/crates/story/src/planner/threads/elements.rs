@@ -1,0 +1,338 @@
+//! Lists the elements of a prompt that the main story neglects.
+
+use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, NounClass, conjugate_verb};
+
+use super::usage::Usage;
+use crate::{
+    content::{PremiseKind, Thread, ThreadKind},
+    plan::Plan,
+    planner::Planner,
+    storyline::Storyline,
+    text::{contains_inflected_term, pad_words},
+};
+
+/// An element that fewer pages mention is only named, and has no part.
+const MIN_PAGE_COUNT: usize = 2;
+
+#[derive(Debug, Clone)]
+pub struct Element {
+    pub kind: ThreadKind,
+    /// The entity index of the slot `focus`.
+    pub focus_index: Option<usize>,
+    /// The clause that the thread tells.
+    pub clause_index: Option<usize>,
+    /// The words that select a thread, as from `pad_words`.
+    pub padded_words: String,
+}
+
+impl Element {
+    fn new(kind: ThreadKind, focus_index: Option<usize>, words: &str) -> Self {
+        Self {
+            kind,
+            focus_index,
+            clause_index: None,
+            padded_words: pad_words(words),
+        }
+    }
+
+    pub fn has_any_term(&self, terms: &[String]) -> bool {
+        (terms.iter()).any(|term| contains_inflected_term(&self.padded_words, term))
+    }
+}
+
+pub struct ElementFinder<'a, 'p> {
+    pub planner: &'p Planner<'a>,
+    pub storyline: &'p Storyline<'a>,
+    pub plan: &'p Plan<'a>,
+    pub usage: &'p Usage<'a>,
+}
+
+impl ElementFinder<'_, '_> {
+    /// Returns the most important first.
+    pub fn list_elements(&self) -> Vec<Element> {
+        let index = self.planner.index;
+        let cast_indexes = 0..index.prompt.cast.len();
+        if self.plan.premise_kind.is_some_and(is_personal_matter) {
+            return Vec::from_iter(cast_indexes.filter_map(|member| self.find_comforter(member)));
+        }
+        let mut elements = Vec::from_iter(self.find_purpose());
+        elements.extend(self.find_sequel());
+        let clause_indexes = 0..index.prompt.clauses.len();
+        elements.extend(clause_indexes.clone().find_map(|i| self.find_habit(i)));
+        elements.extend(clause_indexes.clone().find_map(|i| self.find_interest(i)));
+        elements.extend(self.list_tones());
+        elements.extend(cast_indexes.clone().filter_map(|i| self.find_trait(i)));
+        elements.extend(cast_indexes.filter_map(|i| self.find_job(i)));
+        let has_thread = |entity_index: &usize| {
+            elements.iter().any(|element| {
+                element.focus_index == Some(*entity_index)
+                    || (element.clause_index).is_some_and(|clause_index| {
+                        let mut mentions = index.list_mentions(&index.prompt.clauses[clause_index]);
+                        mentions.any(|mention| mention == *entity_index)
+                    })
+            })
+        };
+        let nouns: Vec<Element> = (index.list_prompt_indexes())
+            .filter(|entity_index| !has_thread(entity_index))
+            .filter_map(|entity_index| self.find_noun(entity_index))
+            .collect();
+        elements.extend(nouns);
+        let is_missing = |word: &&String| self.usage.count_pages(&[word]) == 0;
+        let descriptors = index.prompt.descriptors.iter().filter(is_missing);
+        elements.extend(descriptors.map(|word| Element::new(ThreadKind::Color, None, word)));
+        elements.sort_by_key(|element| element.kind);
+        elements
+    }
+
+    fn find_purpose(&self) -> Option<Element> {
+        let purpose = self.planner.purpose?;
+        let kind = match purpose.recipient {
+            Some(_) => ThreadKind::Recipient,
+            None => ThreadKind::Occasion,
+        };
+        Some(Element::new(kind, None, &purpose.padded_words))
+    }
+
+    /// Returns the last of the prompt's later events that is pleasant and that no page tells.
+    fn find_sequel(&self) -> Option<Element> {
+        let (index, content) = (self.planner.index, self.planner.content);
+        let is_sequel = |(clause_index, clause): &(usize, &Clause)| {
+            let verb = clause.action.split(' ').next().unwrap_or_default();
+            let is_trouble = (self.storyline.events.iter()).any(|event| {
+                event.script.is_trouble() && event.clause_indexes.contains(clause_index)
+            });
+            let mut earlier = index.prompt.clauses[..*clause_index].iter();
+            matches!(clause.link, None | Some(ClauseLink::And | ClauseLink::Then))
+                && (clause.kind == ClauseKind::Event || clause.link == Some(ClauseLink::Then))
+                && earlier.any(|other| matches!(other.kind, ClauseKind::Event | ClauseKind::Goal))
+                && (index.is_harmless(clause) || content.threads.rules.sequel_verbs.contains(verb))
+                && !is_trouble
+                && self.has_party_subject(clause)
+                && self.is_untold(*clause_index)
+        };
+        let (clause_index, clause) = index.prompt.clauses.iter().enumerate().rfind(is_sequel)?;
+        let is_outside_party = |mention: &usize| !self.plan.list_party().contains(mention);
+        Some(Element {
+            kind: ThreadKind::Sequel,
+            focus_index: index.list_mentions(clause).find(is_outside_party),
+            clause_index: Some(clause_index),
+            padded_words: index.format_clause_words(clause),
+        })
+    }
+
+    fn find_habit(&self, clause_index: usize) -> Option<Element> {
+        let index = self.planner.index;
+        let clause = &index.prompt.clauses[clause_index];
+        let is_habit = clause.link == Some(ClauseLink::Relative)
+            && clause.kind == ClauseKind::Event
+            && index.is_activity(clause)
+            && (index.is_harmless(clause)
+                || (self.planner.content.threads.rules.preparing_verbs).contains(&clause.action))
+            && self.is_untold(clause_index);
+        Some(Element {
+            kind: ThreadKind::Habit,
+            focus_index: Some(*clause.list_subject_indexes().first().filter(|_| is_habit)?),
+            clause_index: Some(clause_index),
+            padded_words: index.format_clause_words(clause),
+        })
+    }
+
+    fn find_interest(&self, clause_index: usize) -> Option<Element> {
+        let index = self.planner.index;
+        let clause = &index.prompt.clauses[clause_index];
+        if clause.kind != ClauseKind::Liking
+            || clause.is_negated
+            || !clause.is_well_formed
+            || !self.has_party_subject(clause)
+            || self.planner.premise.clause_index == Some(clause_index)
+                && self.list_things(clause).count() < 2
+        {
+            return None;
+        }
+        let is_neglected = |entity_index: &usize| {
+            let terms = index.entities[*entity_index].list_terms();
+            self.usage.count_pages(&terms) < MIN_PAGE_COUNT
+        };
+        let focus_index = self.list_things(clause).find(is_neglected);
+        let words = match focus_index {
+            Some(entity_index) => self.format_noun_words(entity_index),
+            None if self.list_things(clause).count() == 0 && self.is_untold(clause_index) => {
+                format!("{} {}", index.format_complement(clause), clause.action)
+            }
+            None => return None,
+        };
+        Some(Element {
+            clause_index: Some(clause_index),
+            ..Element::new(ThreadKind::Interest, focus_index, &words)
+        })
+    }
+
+    fn list_tones(&self) -> impl Iterator<Item = Element> {
+        let (index, content) = (self.planner.index, self.planner.content);
+        let is_neglected = move |thread: &&Thread| {
+            let is_asked = index.has_phrase(&thread.words)
+                || (index.prompt.tone).is_some_and(|tone| thread.tones.contains(&tone));
+            is_asked && self.usage.count_pages(&thread.told_words) < MIN_PAGE_COUNT
+        };
+        let threads = content.threads.get_table(ThreadKind::Tone).threads.iter();
+        (threads.filter(is_neglected))
+            .filter_map(|thread| Some(Element::new(ThreadKind::Tone, None, thread.words.first()?)))
+    }
+
+    fn find_trait(&self, cast_index: usize) -> Option<Element> {
+        let (index, content) = (self.planner.index, self.planner.content);
+        let member = &index.prompt.cast[cast_index];
+        // A saved hero's species comes from its note, which has a page of its own.
+        let nouns = (member.species.iter().chain(&member.role))
+            .filter(|_| member.character_id.is_none() && !member.is_plural());
+        let modifiers = nouns.flat_map(|noun| &noun.modifiers);
+        let threads = &content.threads.get_table(ThreadKind::Trait).threads;
+        let is_neglected = |word: &&String| {
+            let has_thread = threads.iter().any(|thread| thread.words.contains(word));
+            let page_count = self.usage.count_pages(&[word]);
+            let is_subject = self.planner.is_covered_by_topic(word);
+            match has_thread {
+                true => page_count < MIN_PAGE_COUNT && !(is_subject && page_count > 0),
+                false => page_count == 0 && member.traits.contains(word),
+            }
+        };
+        let word = member.traits.iter().chain(modifiers).find(is_neglected)?;
+        let is_story_of_trait = self.plan.premise_kind == Some(PremiseKind::Topic)
+            && self.planner.is_covered_by_topic(word);
+        (!is_story_of_trait && self.planner.is_wanted_entity(cast_index))
+            .then(|| Element::new(ThreadKind::Trait, Some(cast_index), word))
+    }
+
+    fn find_job(&self, cast_index: usize) -> Option<Element> {
+        let member = &self.planner.index.prompt.cast[cast_index];
+        let role = (member.role.as_ref()).filter(|role| role.class == NounClass::Person)?;
+        let is_neglected = member.species.is_some() || member.name.is_some();
+        let is_told = self.plan.premise_kind == Some(PremiseKind::Role)
+            || self.planner.is_covered_by_topic(&role.singular);
+        let page_count = self.usage.count_pages(&[role.singular.to_lowercase()]);
+        (is_neglected && page_count < if is_told { 1 } else { MIN_PAGE_COUNT })
+            .then(|| Element::new(ThreadKind::Job, Some(cast_index), &role.singular))
+    }
+
+    fn find_comforter(&self, cast_index: usize) -> Option<Element> {
+        let entity = &self.plan.bindings.entities[cast_index];
+        let is_missing = entity.has_any_property(&["named", "relative"])
+            && self.usage.count_mentions(entity) == 0
+            && self.plan.bindings.get_index("goal") != Some(cast_index);
+        is_missing.then(|| Element::new(ThreadKind::Comforter, Some(cast_index), ""))
+    }
+
+    /// Returns the element of a character, a thing or a place.
+    fn find_noun(&self, entity_index: usize) -> Option<Element> {
+        let (index, entity) = (
+            self.planner.index,
+            &self.plan.bindings.entities[entity_index],
+        );
+        let is_member = self.plan.list_party().contains(&entity_index);
+        let kind = match entity.noun.class {
+            _ if is_member => ThreadKind::Companion,
+            _ if entity.actor.is_some() => ThreadKind::Visitor,
+            _ if self.plan.get_index("setting") == Some(entity_index) => ThreadKind::Setting,
+            _ if index.list_setting_indexes().contains(&entity_index) => ThreadKind::Destination,
+            NounClass::Place | NounClass::Building => ThreadKind::Destination,
+            NounClass::Vehicle => ThreadKind::Vehicle,
+            _ => ThreadKind::Thing,
+        };
+        // What a clause only mentions in passing needs no more than the clause.
+        let is_in_passing = !matches!(kind, ThreadKind::Companion | ThreadKind::Vehicle)
+            && self.planner.list_clauses_of(entity_index).next().is_some();
+        let needs_one_mention = is_in_passing || kind == ThreadKind::Setting;
+        let min_count = if needs_one_mention { 1 } else { MIN_PAGE_COUNT };
+        let words = self.format_noun_words(entity_index);
+        let is_neglected = self.usage.count_mentions(entity) < min_count
+            && !entity.has_property("home")
+            && self.plan.get_index("lead") != Some(entity_index)
+            && (is_member || self.planner.is_wanted_entity(entity_index));
+        is_neglected.then(|| Element::new(kind, Some(entity_index), &words))
+    }
+
+    /// Tells whether the pages lack the clause's things, or its verb when it has none.
+    fn is_untold(&self, clause_index: usize) -> bool {
+        let index = self.planner.index;
+        let clause = &index.prompt.clauses[clause_index];
+        let is_missing = |entity_index: usize| {
+            self.usage
+                .count_pages(&index.entities[entity_index].list_terms())
+                == 0
+        };
+        let forms = conjugate_verb(clause.action.split(' ').next().unwrap_or_default());
+        let has_verb = self
+            .usage
+            .count_pages(&[forms.base, forms.past, forms.gerund])
+            > 0;
+        let is_missing = match self.list_things(clause).next() {
+            Some(entity_index) => is_missing(entity_index),
+            None => !has_verb,
+        };
+        is_missing
+            && clause.is_well_formed
+            && !clause.is_negated
+            && self.planner.premise.clause_index != Some(clause_index)
+    }
+
+    /// Returns the entity indexes of everything that the clause mentions beside the party.
+    fn list_things(&self, clause: &Clause) -> impl Iterator<Item = usize> {
+        let mut excluded = self.plan.list_party();
+        // The groups that a child loves supply members of the party.
+        excluded.retain(|member| {
+            let member = self.planner.index.prompt.cast.get(*member);
+            member.is_none_or(|member| !member.is_plural())
+        });
+        excluded.extend(clause.list_subject_indexes());
+        (self.planner.index.list_mentions(clause)).filter(move |index| !excluded.contains(index))
+    }
+
+    fn has_party_subject(&self, clause: &Clause) -> bool {
+        let party = self.plan.list_party();
+        (clause.list_subject_indexes().iter()).any(|subject| party.contains(subject))
+    }
+
+    fn format_noun_words(&self, entity_index: usize) -> String {
+        let noun = &self.planner.index.entities[entity_index].noun;
+        format!("{} {}", noun.singular, noun.lemma)
+    }
+}
+
+/// A cheerful subplot would jar in the story of a worry or a parting.
+fn is_personal_matter(kind: PremiseKind) -> bool {
+    kind.is_concern() || kind == PremiseKind::Farewell
+}
+
+impl Planner<'_> {
+    /// Tells whether the book may bring in the entity. It may not when the prompt fears or lacks
+    /// it, when it is dangerous, or when the plot's topic tells it in other words.
+    pub(super) fn is_wanted_entity(&self, entity_index: usize) -> bool {
+        let entity = &self.index.entities[entity_index];
+        let is_unwanted = |clause: &Clause| {
+            !clause.list_subject_indexes().contains(&entity_index)
+                && (clause.is_negated
+                    || clause.verb.base == "hate"
+                    || matches!(
+                        clause.kind,
+                        ClauseKind::Fear | ClauseKind::Lack | ClauseKind::Background
+                    ))
+        };
+        let is_covered = entity.actor.is_none() && self.is_covered_by_topic(&entity.noun.singular);
+        !is_covered
+            && !self.list_clauses_of(entity_index).any(is_unwanted)
+            && !entity.has_any_term(&self.content.threads.rules.unsuitable_words)
+    }
+
+    fn is_covered_by_topic(&self, word: &str) -> bool {
+        let topic = self.premise.get_topic(self.content).into_iter();
+        let words = pad_words(word);
+        (topic.flat_map(|topic| topic.list_words()))
+            .any(|term| contains_inflected_term(&words, term))
+    }
+
+    fn list_clauses_of(&self, entity_index: usize) -> impl Iterator<Item = &Clause> {
+        (self.index.prompt.clauses.iter()).filter(move |clause| {
+            (self.index.list_mentions(clause)).any(|mention| mention == entity_index)
+        })
+    }
+}
