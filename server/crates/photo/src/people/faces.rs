@@ -4,19 +4,27 @@ use kurbo::{Point, Rect};
 
 use super::landmarks::FaceLandmarks;
 use super::models::detector::{FaceBox, detect_face_boxes};
-use super::models::mesh::fit_landmarks;
+use super::models::mesh::{fit_landmarks, place_average_face};
 use super::models::parts::{PartPrediction, fit_window, predict_parts};
 use crate::Photo;
+use crate::classifier::{Classification, Kind};
 
 /// The mesh rejects pets and toys, but also some profiles, which a confident detector overrules.
 const MINIMUM_PRESENCE: f32 = 0.7;
-const CERTAIN_PRESENCE: f32 = 0.97;
 const CONFIDENT_DETECTOR_SCORE: f32 = 0.8;
 /// Beside a certain face, a profile needs only this score.
 const COMPANION_DETECTOR_SCORE: f32 = 0.6;
+/// Below this score, the classifier must confirm every face but the best.
+const UNCHECKED_DETECTOR_SCORE: f32 = 0.68;
 /// A face smaller than this share of the largest one is a bystander's.
-const MINIMUM_RELATIVE_FACE_SIZE: f64 = 0.55;
-const MINIMUM_RELATIVE_BOX_SIZE: f64 = 0.48;
+const MINIMUM_RELATIVE_SIZE: f64 = 0.52;
+/// A smaller face within this many sizes of one like it belongs to the group, as a held child's does.
+const MAXIMUM_HELD_DISTANCE: f64 = 2.0;
+/// In face sizes. Nearer skin without a mesh is a known face's own neck or hand.
+const MINIMUM_HIDDEN_FACE_DISTANCE: f64 = 1.4;
+const HEAD_CROP_FACTOR: f64 = 1.9;
+const MINIMUM_PERSON_PROBABILITY: f32 = 0.5;
+const MAXIMUM_MESH_TO_BOX_RATIO: f64 = 1.15;
 const MAXIMUM_PERSON_COUNT: usize = 12;
 const MAXIMUM_PRINT_SCORE: f32 = 0.6;
 /// The tilts, in radians, at which a patch of skin is tried as a face.
@@ -31,6 +39,15 @@ pub struct Face {
     pub bounds: Rect,
     pub score: f32,
     landmarks: FaceLandmarks,
+}
+
+impl Face {
+    /// The mesh of a false face can be much larger than its box, so both count.
+    fn get_size(&self) -> f64 {
+        self.landmarks
+            .get_size()
+            .min(MAXIMUM_MESH_TO_BOX_RATIO * self.bounds.height())
+    }
 }
 
 /// Returns the human faces in `photo`.
@@ -75,31 +92,35 @@ pub fn select_faces(photo: &Photo, faces: &[Face]) -> Vec<FaceLandmarks> {
             .into_iter()
             .collect();
     }
-    // The mesh of a false face can be much larger than its box, so both are compared.
-    let largest_height = faces
+    let best_score = faces.iter().map(|face| face.score).fold(0.0, f32::max);
+    let mut candidates: Vec<&Face> = faces
         .iter()
-        .map(|face| face.bounds.height())
-        .fold(0.0, f64::max);
-    let mut selected: Vec<FaceLandmarks> = faces
-        .iter()
-        .filter(|face| face.bounds.height() > MINIMUM_RELATIVE_BOX_SIZE * largest_height)
         .filter(|face| !faces.iter().any(|wearer| is_printed_on(face, wearer)))
-        .map(|face| face.landmarks.clone())
+        .filter(|face| {
+            face.score >= best_score.min(UNCHECKED_DETECTOR_SCORE)
+                || shows_person(photo, face.bounds.center(), face.bounds.height())
+        })
         .collect();
-    selected.sort_by(|left, right| right.get_size().total_cmp(&left.get_size()));
-    let minimum_size = get_minimum_size(&selected);
-    selected.retain(|face| face.get_size() >= minimum_size);
-    selected
-}
-
-fn get_minimum_size(faces: &[FaceLandmarks]) -> f64 {
-    faces.first().map_or(0.0, |largest| {
-        largest.get_size() * MINIMUM_RELATIVE_FACE_SIZE
-    })
+    candidates.sort_by(|left, right| right.get_size().total_cmp(&left.get_size()));
+    let mut selected: Vec<&Face> = Vec::new();
+    for face in candidates {
+        let is_as_large = |other: &Face| face.get_size() > MINIMUM_RELATIVE_SIZE * other.get_size();
+        let is_held_by = |other: &&Face| {
+            let distance = face.bounds.center().distance(other.bounds.center());
+            is_as_large(other) && distance < MAXIMUM_HELD_DISTANCE * other.get_size()
+        };
+        let is_confident = face.score > CONFIDENT_DETECTOR_SCORE;
+        let is_in_group = selected.first().is_none_or(|largest| is_as_large(largest))
+            || is_confident && selected.iter().any(is_held_by);
+        if is_in_group {
+            selected.push(face);
+        }
+    }
+    selected.iter().map(|face| face.landmarks.clone()).collect()
 }
 
 /// Looks in the face skin of `prediction` for a face that is not among the `known` ones. The
-/// detector misses faces that are small, in profile, lying down or cheek to cheek.
+/// detector misses faces that are small, in profile, lying down, cheek to cheek or half hidden.
 pub fn find_missed_face(
     photo: &Photo,
     prediction: &PartPrediction,
@@ -113,31 +134,41 @@ pub fn find_missed_face(
             .iter()
             .any(|face| point.distance(face.to_photo * FACE_CENTER) < FACE_RADIUS * face.get_size())
     };
-    let minimum_size = get_minimum_size(known);
+    let minimum_size = known
+        .first()
+        .map_or(0.0, |largest| MINIMUM_RELATIVE_SIZE * largest.get_size());
     let (center, size) = prediction
         .find_face(is_known)
         .filter(|&(_, size)| size > minimum_size)?;
-    let minimum_presence = if known.is_empty() {
-        MINIMUM_PRESENCE
-    } else {
-        CERTAIN_PRESENCE
+    let build_box = |roll: f64| FaceBox {
+        center,
+        size,
+        roll,
+        score: 0.0,
     };
+    let is_person = shows_person(photo, center, size);
+    if !known.is_empty() && !is_person {
+        return None;
+    }
+    let is_apart = |face: &FaceLandmarks| {
+        center.distance(face.get_center()) > MINIMUM_HIDDEN_FACE_DISTANCE * face.get_size()
+    };
+    let place_hidden_face =
+        || (is_person && known.iter().all(is_apart)).then(|| place_average_face(&build_box(0.0)));
     SEARCH_ROLLS
         .iter()
-        .map(|&roll| {
-            fit_landmarks(
-                photo,
-                &FaceBox {
-                    center,
-                    size,
-                    roll,
-                    score: 0.0,
-                },
-            )
-        })
-        .filter_map(|(face, presence)| (presence > minimum_presence).then_some(face))
-        .filter(|face| has_eyes_in_photo(photo, face))
+        .map(|&roll| fit_landmarks(photo, &build_box(roll)))
+        .filter_map(|(face, presence)| (presence > MINIMUM_PRESENCE).then_some(face))
         .find(|face| face.get_size() > minimum_size && !is_known(face.to_photo * FACE_CENTER))
+        .or_else(place_hidden_face)
+        .filter(|face| has_eyes_in_photo(photo, face))
+}
+
+/// Whether the classifier sees a person in the face of `size` at `center`, and not a hand or a plate.
+fn shows_person(photo: &Photo, center: Point, size: f64) -> bool {
+    let side = HEAD_CROP_FACTOR * size;
+    let classification = Classification::new(photo, Rect::from_center_size(center, (side, side)));
+    classification.compute_probability(&[Kind::Person]) > MINIMUM_PERSON_PROBABILITY
 }
 
 /// A doubtful face on the chest of a clearer one is printed on that person's shirt.

@@ -20,6 +20,8 @@ const MAXIMUM_PAIR_RISE: f64 = 0.25;
 /// The range of the distance from the lowest head's center to the bottom of the picture.
 const MINIMUM_BUST_LENGTH: f64 = 1.7;
 const MAXIMUM_BUST_LENGTH: f64 = 2.3;
+/// A baby's head is drawn wide, which beside others would make it look older.
+const BABY_SHRINKAGE: f64 = 0.08;
 const PAGE_ASPECT_RATIO: f64 = 1.4;
 /// A group with more people stands in two rows, so that the faces stay large.
 const MAXIMUM_ROW_LENGTH: usize = 6;
@@ -48,7 +50,8 @@ pub fn arrange_group(people: &mut [Person]) {
     let width = offsets.last().map_or(0.0, |offset| offset.x);
     for (person, offset) in people.iter_mut().zip(offsets) {
         person.center = middle + (offset - Vec2::new(width / 2.0, 0.0)) * size;
-        person.size = person.size.midpoint(size).clamp(0.85 * size, 1.1 * size);
+        person.size = person.size.midpoint(size).clamp(0.85 * size, 1.1 * size)
+            * (1.0 - BABY_SHRINKAGE * person.attributes.infancy);
         person.typical_size = size;
         person.ponytail_side = usize::from(offset.x > width / 2.0);
     }
@@ -98,7 +101,7 @@ fn stack_heads(photographed: &[Vec2]) -> Vec<Vec2> {
     stacked
 }
 
-/// Returns the framing in photo pixels: the whole of a standing figure, and otherwise a bust.
+/// Returns the framing of the busts, in photo pixels.
 pub fn frame_people(people: &[Person]) -> Framing {
     let enclose = |maximum_y: f64| {
         compute_bounds(
@@ -109,12 +112,6 @@ pub fn frame_people(people: &[Person]) -> Framing {
                 .collect::<Vec<_>>(),
         )
     };
-    if people.iter().all(|person| person.body.legs.is_some()) {
-        return Framing {
-            bounds: enclose(f64::INFINITY),
-            cropped_sides: CroppedSides::default(),
-        };
-    }
     let find_bottom = |length: f64| {
         people
             .iter()
@@ -124,7 +121,7 @@ pub fn frame_people(people: &[Person]) -> Framing {
     let minimum_bottom = find_bottom(MINIMUM_BUST_LENGTH);
     let bounds = enclose(find_bottom(MINIMUM_BUST_LENGTH + 0.3));
     let is_landscape =
-        bounds.width() > if people.len() > 1 { 0.75 } else { 1.1 } * (minimum_bottom - bounds.y0);
+        bounds.width() > if people.len() > 1 { 0.75 } else { 1.5 } * (minimum_bottom - bounds.y0);
     // A nearly square group gets larger faces on a landscape page, so it is widened into one.
     let padding = if is_landscape {
         (1.22 * (minimum_bottom - bounds.y0) - bounds.width()).max(0.0) / 2.0
@@ -154,31 +151,28 @@ pub fn frame_people(people: &[Person]) -> Framing {
     }
 }
 
-/// Returns points around the head and the limbs, in photo pixels.
+/// Returns points around the head and the arms, in photo pixels.
 fn list_extremes(person: &Person) -> Vec<Point> {
     let hair = compute_bounds(&person.hairstyle.contour);
     let tied_hair = match person.attributes.haircut {
         Haircut::Ponytail | Haircut::Pigtails => hair.inflate(0.34, 0.14),
         Haircut::Bun => hair.inflate(0.0, 0.24),
-        Haircut::Shaggy | Haircut::Braids => hair.inflate(0.12, 0.0),
+        Haircut::Shaggy | Haircut::Braids => hair.inflate(0.08, 0.0),
         _ => hair,
     };
     let headwear = match person.attributes.headwear {
         Headwear::Brimmed => hair.inflate(0.36, 0.2),
-        Headwear::Beanie => hair.inflate(0.08, 0.38),
-        Headwear::Cap | Headwear::Helmet | Headwear::Hood => hair.inflate(0.2, 0.22),
+        Headwear::Beanie => hair.inflate(0.08, 0.22),
+        Headwear::Cap | Headwear::Helmet | Headwear::Hood | Headwear::Bucket => {
+            hair.inflate(0.2, 0.22)
+        }
         Headwear::Headscarf => hair.inflate(0.12, 0.1),
         Headwear::None | Headwear::Headband => hair,
     };
     let bounds = tied_hair.union(headwear);
     let head = build_ellipse(bounds.center(), bounds.width() / 2.0, bounds.height() / 2.0);
-    let limbs = person
-        .body
-        .arms
-        .iter()
-        .chain(person.body.legs.iter().flatten());
-    let joints = limbs.flat_map(|limb| {
-        let [root, middle, end] = limb.joints;
+    let joints = person.body.arms.iter().flat_map(|arm| {
+        let [root, middle, end] = arm.joints;
         [
             root,
             root.midpoint(middle),

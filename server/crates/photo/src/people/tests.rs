@@ -1,7 +1,6 @@
 //! Measures and draws synthetic people, from a segmentation that each test describes.
 
 use std::collections::HashSet;
-use std::sync::LazyLock;
 
 use crayonberry_page::Shape;
 use crayonberry_types::DetailLevel;
@@ -11,38 +10,23 @@ use proptest::prelude::*;
 
 use super::analysis::attributes::Attributes;
 use super::analysis::body::Body;
+use super::analysis::fabric::Pattern;
 use super::analysis::hairstyle::Hairstyle;
 use super::analysis::outfit::Outfit;
 use super::analysis::portrait::Person;
 use super::analysis::segmentation::Segmentation;
 use super::analysis::skull::Skull;
 use super::drawing::draw_people;
-use super::landmarks::FaceLandmarks;
 use super::layout::{arrange_group, frame_people};
 use super::models::detector::FaceBox;
 use super::models::head_classifier::{Eyewear, FacialHair, HAIRCUTS, HEADWEAR, Haircut, Headwear};
-use super::models::mesh::fit_landmarks;
+use super::models::mesh::place_average_face;
 use super::models::parts::Class;
 use super::{analyze_people, detect_faces};
 use crate::{Photo, sketch::Sketch, style::LineStyle};
 
 /// Page units per photo pixel.
 const PAGE_SCALE: f64 = 4.0;
-
-/// The mesh model returns an average face for a blank photo.
-static AVERAGE_FACE: LazyLock<FaceLandmarks> = LazyLock::new(|| {
-    let face_box = FaceBox {
-        center: Point::new(128.0, 128.0),
-        size: 128.0,
-        roll: 0.0,
-        score: 1.0,
-    };
-    FaceLandmarks {
-        photographed_yaw: 0.0,
-        photographed_eyes: Point::ZERO,
-        ..fit_landmarks(&build_blank_photo(), &face_box).0
-    }
-});
 
 fn build_blank_photo() -> Photo {
     Photo::new(RgbImage::from_pixel(256, 256, Rgb([128; 3])))
@@ -76,12 +60,19 @@ fn segment_hair(length: f64) -> Segmentation {
 
 fn measure_person_with_hair(attributes: Attributes, length: f64) -> Person {
     let head = segment_hair(length);
-    let face = AVERAGE_FACE.soften_proportions(attributes.youth, attributes.infancy);
+    let face_box = FaceBox {
+        center: Point::ZERO,
+        size: 100.0,
+        roll: 0.0,
+        score: 1.0,
+    };
+    let face =
+        place_average_face(&face_box).soften_proportions(attributes.youth, attributes.infancy);
     let skull = Skull::from_landmarks(&face, attributes.youth);
     Person {
         hairstyle: Hairstyle::measure(&head, &face, &skull, &attributes),
-        outfit: Outfit::recognize(&head, &attributes),
-        body: Body::build_upright(None, 0.0, 0.0, attributes.youth, attributes.infancy),
+        outfit: Outfit::recognize(&head, Pattern::Plain, &attributes),
+        body: Body::measure(&head, None, 0.0, 0.0, &attributes),
         face,
         attributes,
         skull,
@@ -101,6 +92,10 @@ fn measure_haircut(haircut: Haircut, length: f64) -> Person {
         },
         length,
     )
+}
+
+fn list_haircuts() -> impl Iterator<Item = Haircut> {
+    HAIRCUTS.into_iter().chain([Haircut::Sleek, Haircut::Crew])
 }
 
 fn draw_shapes(people: &[Person], level: DetailLevel, has_glasses: bool) -> Vec<Shape> {
@@ -132,11 +127,14 @@ fn short_haircut_ignores_hair_beside_the_neck() {
 
 #[test]
 fn every_haircut_is_drawn_differently() {
-    let drawings = HAIRCUTS.map(|haircut| {
+    let drawings = list_haircuts().map(|haircut| {
         let shapes = draw_shapes(&[measure_haircut(haircut, 0.7)], DetailLevel::Medium, false);
         format!("{shapes:?}")
     });
-    assert_eq!(HashSet::from(drawings).len(), HAIRCUTS.len());
+    assert_eq!(
+        drawings.collect::<HashSet<_>>().len(),
+        list_haircuts().count()
+    );
 }
 
 #[test]
@@ -187,10 +185,10 @@ fn bust_ends_at_the_bottom_of_its_frame() {
 #[test]
 fn every_haircut_and_headwear_is_inside_the_frame() {
     const TOLERANCE: f64 = 5.0;
-    let bare = HAIRCUTS.map(|haircut| (haircut, Headwear::None));
-    let covered = HEADWEAR.map(|headwear| (Haircut::Pigtails, headwear));
-    let short = HEADWEAR.map(|headwear| (Haircut::Short, headwear));
-    for (haircut, headwear) in bare.into_iter().chain(covered).chain(short) {
+    let bare = list_haircuts().map(|haircut| (haircut, Headwear::None));
+    let covered = (HEADWEAR.into_iter().chain([Headwear::Bucket]))
+        .flat_map(|headwear| [(Haircut::Pigtails, headwear), (Haircut::Short, headwear)]);
+    for (haircut, headwear) in bare.chain(covered) {
         let attributes = Attributes {
             haircut,
             headwear,

@@ -43,7 +43,7 @@ impl Hairstyle {
         attributes: &Attributes,
     ) -> Self {
         let measured = HangingHair::measure(head);
-        let lengths = get_length_range(attributes);
+        let lengths = get_length_range(attributes, measured.length);
         let hanging_hair = HangingHair {
             length: measured.length.clamp(*lengths.start(), *lengths.end()),
             ..measured
@@ -110,14 +110,13 @@ impl Hairstyle {
     }
 }
 
-/// Returns the range of the y at which loose hair ends.
-fn get_length_range(attributes: &Attributes) -> RangeInclusive<f64> {
+/// Returns the range of the y at which loose hair ends. The photo shows it ending at `measured`.
+fn get_length_range(attributes: &Attributes, measured: f64) -> RangeInclusive<f64> {
     // A child's chin and shoulders are higher.
     let lift = 0.14 * attributes.youth;
-    let is_round = attributes.texture == HairTexture::Curly || attributes.femininity >= 0.5;
     match attributes.haircut {
         _ if attributes.is_wrapped() => 0.0..=0.0,
-        Haircut::Shaggy if is_round => NAPE_Y..=0.36,
+        Haircut::Shaggy if attributes.femininity >= 0.5 || measured > NAPE_Y => NAPE_Y..=0.36,
         Haircut::Bob => 0.65 - lift..=0.8 - lift,
         Haircut::Long => 1.1 - lift..=1.45 - lift,
         Haircut::Locs => 0.7 - lift..=1.3 - lift,
@@ -131,13 +130,14 @@ fn get_thickness_range(attributes: &Attributes) -> RangeInclusive<f64> {
     match attributes.haircut {
         _ if attributes.is_crown_covered() => 0.05..=0.05,
         Haircut::Bald => 0.02..=0.04,
-        Haircut::Buzzed => 0.05..=0.07,
+        Haircut::Buzzed => 0.04..=0.06,
+        Haircut::Crew => 0.04..=0.06,
         _ if attributes.is_hair_tied() => 0.07..=0.1,
-        Haircut::Short if attributes.is_baby() && !is_curly => 0.07..=0.12,
-        Haircut::Short if is_curly => 0.09..=0.2,
-        Haircut::Short => 0.1..=0.15,
-        Haircut::Shaggy if is_curly => 0.14..=0.3,
-        Haircut::Shaggy => 0.12..=0.17,
+        Haircut::Short if attributes.is_baby() && !is_curly => 0.05..=0.09,
+        Haircut::Short if is_curly => 0.07..=0.18,
+        Haircut::Short => 0.06..=0.13,
+        Haircut::Shaggy if is_curly => 0.12..=0.36,
+        Haircut::Shaggy => 0.1..=0.15,
         _ if is_curly => 0.12..=0.2,
         _ => 0.09..=0.15,
     }
@@ -147,18 +147,26 @@ fn get_thickness_range(attributes: &Attributes) -> RangeInclusive<f64> {
 fn get_forehead_heights(attributes: &Attributes) -> [f64; 2] {
     let [unlikely, likely] = FRINGE_PROBABILITIES;
     let may_recede = attributes.youth < 0.3 && attributes.femininity < 0.5;
-    let greatest_height = if may_recede { 0.5 } else { 0.43 };
+    let greatest_height = if may_recede {
+        0.5
+    } else {
+        0.43 + 0.08 * attributes.youth
+    };
     match attributes.haircut {
         _ if attributes.headwear == Headwear::Headscarf => [0.3, 0.34],
-        Haircut::Bald | Haircut::Buzzed => [0.33, greatest_height - 0.05],
+        Haircut::Bald | Haircut::Buzzed | Haircut::Crew => [0.36, greatest_height - 0.02],
         _ if attributes.fringe > likely && attributes.is_crown_covered() => [0.17, 0.2],
-        Haircut::Shaggy if attributes.texture != HairTexture::Curly => [0.18, 0.27],
-        Haircut::Short if attributes.is_baby() && attributes.fringe < likely => {
-            [0.34, greatest_height]
+        Haircut::Shaggy
+            if attributes.texture != HairTexture::Curly && attributes.fringe > unlikely =>
+        {
+            [0.18, 0.29]
         }
-        Haircut::Short if attributes.fringe > likely => [0.2, 0.29],
+        Haircut::Short if attributes.is_baby() && attributes.fringe < likely => {
+            [0.4, greatest_height]
+        }
+        Haircut::Short if attributes.fringe > likely => [0.2, 0.32],
         _ if attributes.fringe > likely => [0.18, 0.23],
-        _ if attributes.fringe < unlikely => [0.27, greatest_height],
+        _ if attributes.fringe < unlikely => [0.33, greatest_height],
         _ => [0.2, greatest_height],
     }
 }

@@ -2,14 +2,14 @@
 //!
 //! Positions are in face sizes from the chin, with y down the breastbone.
 
-use kurbo::{Affine, Point};
+use kurbo::{Affine, Point, Rect};
 
 use super::attributes::Attributes;
-use super::fabric::{Pattern, recognize_pattern};
-use super::segmentation::{Segmentation, list_steps};
+use super::fabric::Pattern;
+use super::segmentation::{Segmentation, list_grid, list_steps};
 use super::tie::has_tie;
 use crate::people::models::head_classifier::Garment;
-use crate::people::models::parts::Class;
+use crate::people::models::parts::{Class, WORN};
 
 const SKIN: [Class; 2] = [Class::Skin, Class::Face];
 const MAXIMUM_SKIN_DEPTH: f64 = 0.75;
@@ -20,6 +20,9 @@ const MAXIMUM_POINT_WIDTH: f64 = 0.21;
 /// A suit whose opening reaches further below the chin is worn without a tie.
 const MAXIMUM_TIE_DEPTH: f64 = 0.3;
 const MAXIMUM_TIE_YOUTH: f64 = 0.5;
+/// A hood that lies on the shoulders fills this area to the right of the jaw, or its mirror image.
+const HOOD_AREA: Rect = Rect::new(0.4, -0.45, 0.65, -0.2);
+const MINIMUM_HOOD_SHARE: f64 = 0.7;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Top {
@@ -30,6 +33,8 @@ pub enum Top {
     /// A shirt or a polo shirt with an open collar.
     Collared,
     ShirtAndTie,
+    /// A jacket with a standing collar.
+    Zipped,
     /// A coat or a sweatshirt with its hood down.
     Hooded,
 }
@@ -44,7 +49,7 @@ pub struct Outfit {
 
 impl Outfit {
     /// `below_chin` has its origin at the chin, and y down the breastbone.
-    pub fn recognize(below_chin: &Segmentation, attributes: &Attributes) -> Self {
+    pub fn recognize(below_chin: &Segmentation, pattern: Pattern, attributes: &Attributes) -> Self {
         let throat = find_throat(below_chin);
         let chest = below_chin.view_from(Affine::translate(throat.to_vec2()));
         let is_man = attributes.femininity < 0.5 && attributes.youth < MAXIMUM_TIE_YOUTH;
@@ -54,9 +59,10 @@ impl Outfit {
             Garment::Collar if is_man && has_tie(&chest) => Top::ShirtAndTie,
             Garment::Suit if is_man && throat.y < MAXIMUM_TIE_DEPTH => Top::ShirtAndTie,
             Garment::Collar | Garment::Suit => Top::Collared,
-            Garment::Jacket => Top::Hooded,
+            Garment::Jacket if has_hood(below_chin) => Top::Hooded,
+            Garment::Jacket => Top::Zipped,
         };
-        let pattern = match recognize_pattern(&chest) {
+        let pattern = match pattern {
             // Without a collar, vertical lines are more often folds, straps or an open front.
             Pattern::Pinstripes if top != Top::Collared => Pattern::Plain,
             // A busy shirt is mostly plaid, and a print is drawn as flowers.
@@ -70,6 +76,13 @@ impl Outfit {
             pattern,
         }
     }
+}
+
+fn has_hood(below_chin: &Segmentation) -> bool {
+    [-1.0, 1.0].into_iter().any(|sign| {
+        let points = list_grid(HOOD_AREA).map(|point| Point::new(sign * point.x, point.y));
+        below_chin.measure_share(points, &WORN) > MINIMUM_HOOD_SHARE
+    })
 }
 
 /// Returns the neckline of a plain top, whose opening reaches `depth` below the chin.
@@ -131,6 +144,7 @@ mod tests {
         };
         Outfit::recognize(
             &Segmentation::from_fn(get_class, get_lightness),
+            Pattern::Plain,
             &attributes,
         )
     }

@@ -3,7 +3,8 @@
 use kurbo::{Affine, Point, Rect, Vec2};
 
 use super::attributes::Attributes;
-use super::body::{Body, BodyEvidence};
+use super::body::Body;
+use super::fabric::recognize_pattern;
 use super::hairstyle::Hairstyle;
 use super::outfit::Outfit;
 use super::segmentation::{Segmentation, list_grid};
@@ -13,7 +14,7 @@ use crate::people::landmarks::{CHIN, FaceLandmarks};
 use crate::people::models::face_classifier::classify_face;
 use crate::people::models::head_classifier::classify_head;
 use crate::people::models::parts::{Class, PartPrediction, fit_window, predict_parts};
-use crate::people::models::pose::{Skeleton, estimate_pose};
+use crate::people::models::pose::estimate_pose;
 use crate::{Photo, photo::Window};
 
 /// The area that the network sees of one head, in face coordinates.
@@ -24,15 +25,12 @@ const MINIMUM_CROWN_HAIR_SHARE: f64 = 0.25;
 const HEAD_INPUT_SIDES: [f64; 2] = [192.0, 128.0];
 const HEAD_GRID_SIDES: [usize; 2] = [256, 112];
 const MAXIMUM_SMALL_GROUP_SIZE: usize = 4;
-/// The area around a face where its arms, or its whole body, can be, in face sizes.
-const BUST_AREA: Rect = Rect::new(-2.8, -1.3, 2.8, 4.5);
-const WHOLE_BODY_AREA: Rect = Rect::new(-4.5, -1.3, 4.5, 12.5);
+/// The area around a face where its arms and its neighbors can be, in face sizes.
+const BUST_AREA: Rect = Rect::new(-3.2, -1.6, 3.2, 4.0);
 const BODY_INPUT_SIDE: f64 = 288.0;
 const BODY_GRID_SIDE: usize = 320;
-/// The pose model is the slowest, and figures in a larger group stand side by side anyway.
-const MAXIMUM_POSED_COUNT: usize = 2;
-/// A photo that ends closer below the face than this, in face sizes, cuts off a toddler's feet.
-const MINIMUM_STANDING_HEIGHT: f64 = 4.6;
+/// The parts network also sees the mirror image of each head in a group of up to this size.
+const MAXIMUM_MIRRORED_COUNT: usize = 2;
 /// In radians. A head that is tilted further, as when lying down, is set upright.
 const MAXIMUM_ROLL: f64 = 0.26;
 const FEATURE_CONFIDENCE: f64 = 0.66;
@@ -81,14 +79,9 @@ impl Person {
 /// Measures the people of `faces`, in the same order. A face without face skin, such as one on a
 /// toy or printed on a shirt, is left out.
 pub fn measure_people(photo: &Photo, faces: &[FaceLandmarks]) -> Vec<Person> {
-    let body_area = if shows_whole_body(photo, faces) {
-        WHOLE_BODY_AREA
-    } else {
-        BUST_AREA
-    };
     let areas = faces.iter().map(|face| {
         (Affine::translate(face.get_center().to_vec2()) * Affine::scale(face.get_size()))
-            .transform_rect_bbox(body_area)
+            .transform_rect_bbox(BUST_AREA)
     });
     let area = areas
         .reduce(|left, right| left.union(right))
@@ -116,10 +109,6 @@ pub fn measure_people(photo: &Photo, faces: &[FaceLandmarks]) -> Vec<Person> {
         .iter()
         .filter_map(|face| measure_person(photo, face, &faces, &prediction, &bodies))
         .collect()
-}
-
-fn shows_whole_body(photo: &Photo, faces: &[FaceLandmarks]) -> bool {
-    matches!(faces, [face] if photo.get_bounds().y1 - face.get_center().y > MINIMUM_STANDING_HEIGHT * face.get_size())
 }
 
 fn measure_person(
@@ -154,31 +143,21 @@ fn measure_person(
 
     let to_photo = Affine::translate(center.to_vec2()) * Affine::scale(size);
     let is_upright = face.get_roll().abs() < 2.5 * MAXIMUM_ROLL;
-    let is_whole_body = shows_whole_body(photo, faces);
-    let skeleton = (is_upright && faces.len() <= MAXIMUM_POSED_COUNT)
-        .then(|| estimate_pose(photo, face, attributes.youth, is_whole_body, &others))
-        .flatten();
-    let skeleton: Option<Skeleton> =
-        skeleton.map(|skeleton| skeleton.apply_transform(to_photo.inverse()));
-    let segmentation = bodies.view_from(to_photo);
-    let evidence = skeleton.as_ref().map(|skeleton| BodyEvidence {
-        skeleton,
-        segmentation: &segmentation,
-    });
+    // The pose model is slow, and the people of a group stand side by side anyway.
+    let skeleton = (is_upright && others.is_empty())
+        .then(|| estimate_pose(photo, face, attributes.youth))
+        .flatten()
+        .map(|skeleton| skeleton.apply_transform(to_photo.inverse()));
     // The tilt of a profile is mostly a nod.
     let roll = (0.8 * face.get_roll() * face.photographed_yaw.cos().powi(2))
         .clamp(-MAXIMUM_ROLL, MAXIMUM_ROLL);
-    let bust = Body::build_upright(
-        evidence.as_ref(),
+    let body = Body::measure(
+        &bodies.view_from(to_photo),
+        skeleton.as_ref(),
         face.points[CHIN].x,
         roll,
-        attributes.youth,
-        attributes.infancy,
+        &attributes,
     );
-    let body = evidence
-        .filter(|_| is_whole_body)
-        .and_then(|evidence| bust.pose_figure(&evidence))
-        .unwrap_or(bust);
 
     let chin = face.photographed_chin + Vec2::new(-0.15 * face.photographed_yaw.sin(), 0.0);
     let upright = Affine::rotate(if is_upright {
@@ -186,10 +165,9 @@ fn measure_person(
     } else {
         0.0
     });
-    let outfit = Outfit::recognize(
-        &head.view_from(Affine::translate(chin.to_vec2()) * upright),
-        &attributes,
-    );
+    let to_chin = Affine::translate(chin.to_vec2()) * upright;
+    let pattern = recognize_pattern(photo, face.to_photo * to_chin, bodies);
+    let outfit = Outfit::recognize(&head.view_from(to_chin), pattern, &attributes);
     Some(Person {
         face: face.clone(),
         attributes,
@@ -217,7 +195,7 @@ fn transform_window(face: &FaceLandmarks, window: Window) -> Window {
 fn predict_head(photo: &Photo, face: &FaceLandmarks, other_count: usize) -> Vec<PartPrediction> {
     let side = HEAD_INPUT_SIDES[usize::from(other_count >= MAXIMUM_SMALL_GROUP_SIZE)];
     let input = transform_window(face, fit_window(HEAD_AREA, side));
-    let windows = if other_count < MAXIMUM_POSED_COUNT {
+    let windows = if other_count < MAXIMUM_MIRRORED_COUNT {
         vec![input, input.mirror()]
     } else {
         vec![input]

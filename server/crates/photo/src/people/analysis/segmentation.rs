@@ -121,10 +121,6 @@ impl Segmentation {
             .is_some_and(|class| classes.contains(&class))
     }
 
-    pub fn get_color(&self, point: Point) -> [f32; 3] {
-        self.lab.sample(self.to_grid * point)
-    }
-
     /// Returns the mean CIELAB color at `points`.
     pub fn measure_color(&self, points: &[Point]) -> [f32; 3] {
         self.lab

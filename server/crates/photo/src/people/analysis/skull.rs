@@ -44,8 +44,8 @@ impl Skull {
         Self {
             center: Point::new(left.midpoint(right) - back_bulge, -0.06),
             radii: Vec2::new(
-                (right - left) / 2.0 + back_bulge.abs() + 0.005,
-                0.5 + 0.06 * youth,
+                (right - left) / 2.0 + back_bulge.abs() + 0.005 + 0.015 * youth,
+                0.51 + 0.11 * youth,
             ),
             jaw: outline,
         }

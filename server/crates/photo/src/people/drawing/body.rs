@@ -1,52 +1,49 @@
-//! The trunk with its arms and legs. Positions are in body coordinates.
+//! The trunk with its arms. Positions are in body coordinates.
 
 use kurbo::{Affine, ParamCurve, Point, QuadBez};
 
 use super::clothes::{draw_chest, draw_hood, locate_neck_base};
-use super::limbs::{Tube, draw_hand, draw_shoe};
+use super::limbs::{Tube, draw_hand};
 use super::patterns::get_stripe_spacing;
 use super::pen::{Pen, join_curves, sample_curve};
 use crate::curve::{
     Topology, find_nearest_index, interpolate_spline, measure_length, normalize_vector,
     transform_points,
 };
-use crate::people::analysis::body::{Body, Limb, SHOULDER_DROP};
+use crate::people::analysis::body::{Arm, Body, SHOULDER_DROP};
 use crate::people::analysis::fabric::Pattern;
 use crate::people::analysis::outfit::Top;
 
-// Positions along a limb, from 0 at its root to 1.
+// Positions along an arm, from 0 at the shoulder to 1.
 const ARMPIT_POSITION: f64 = 0.11;
 const SHORT_SLEEVE_POSITION: f64 = 0.23;
 const FOREARM_POSITION: f64 = 0.56;
-const SHORTS_POSITION: f64 = 0.4;
 /// A hand needs this much room between its wrist and the bottom of a bust.
 const HAND_CLEARANCE: f64 = 0.7;
 
 /// Draws the body down to `bottom_y`.
 pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
     let body = &pen.person.body;
-    match body.legs {
-        Some(legs) => draw_legs(pen, legs),
-        // The trousers of a tall person show beside a small one.
-        None if body.pelvis.y < bottom_y => {
-            let half_width = body.half_width;
-            let corners = [
-                (-half_width, -0.2),
-                (half_width, -0.2),
-                (half_width, bottom_y),
-                (-half_width, bottom_y),
-            ];
-            pen.fill_silhouette(&[corners.map(|offset| body.pelvis + offset).to_vec()]);
-        }
-        None => {}
+    // The trousers of a tall person show beside a small one.
+    if body.pelvis.y < bottom_y {
+        let half_width = body.half_width;
+        let corners = [
+            (-half_width, -0.2),
+            (half_width, -0.2),
+            (half_width, bottom_y),
+            (-half_width, bottom_y),
+        ];
+        pen.fill_silhouette(&[corners.map(|offset| body.pelvis + offset).to_vec()]);
     }
     let trunk = build_trunk(pen, bottom_y);
     let arms = body.arms.map(|mut arm| {
-        // The frame would cut through the hand, so the sleeve runs into the frame instead.
-        if body.legs.is_none() && arm.joints[2].y > bottom_y - HAND_CLEARANCE {
-            arm.joints[2].y = arm.joints[2].y.max(bottom_y + 0.1);
-        } else if !is_raised(&arm) {
-            draw_hand(pen, arm.joints);
+        match arm.is_waving {
+            true => {}
+            // The frame would cut through the hand, so the sleeve runs into the frame instead.
+            false if arm.joints[2].y > bottom_y - HAND_CLEARANCE => {
+                arm.joints[2].y = arm.joints[2].y.max(bottom_y + 0.1);
+            }
+            false => draw_hand(pen, arm.joints),
         }
         build_arm(body, &arm)
     });
@@ -70,10 +67,10 @@ pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
     }
 }
 
-fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Limb, seam: &[Point]) {
+fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Arm, seam: &[Point]) {
     let outfit = pen.person.outfit;
     // The outer edge of a hanging arm is the silhouette already.
-    let signs = if is_raised(arm) {
+    let signs = if arm.is_waving {
         vec![-1.0, 1.0]
     } else {
         vec![arm.joints[0].x.signum()]
@@ -89,7 +86,7 @@ fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Limb, seam: &[Point]) {
     if is_striped || pen.select([false, true, true]) {
         pen.stroke(seam, Topology::Open, pen.fine_width);
     }
-    let is_short = arm.is_bare && !outfit.has_jacket && outfit.top != Top::Hooded;
+    let is_short = has_bare_forearms(pen);
     if is_short {
         tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
     }
@@ -98,7 +95,7 @@ fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Limb, seam: &[Point]) {
         let end = if is_short {
             SHORT_SLEEVE_POSITION - 0.5 * step
         } else {
-            0.95
+            if arm.is_waving { 0.4 } else { 0.95 }
         };
         let positions = (0..).map(|row| ARMPIT_POSITION + step * f64::from(row));
         for position in positions.take_while(|&position| position < end) {
@@ -111,7 +108,7 @@ fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Limb, seam: &[Point]) {
 }
 
 /// Continues the inner edge of the arm up to the shoulder, or to the strap of a sleeveless top.
-fn build_shoulder_seam(pen: &Pen, trunk: &[Point], tube: &Tube, arm: &Limb) -> Vec<Point> {
+fn build_shoulder_seam(pen: &Pen, trunk: &[Point], tube: &Tube, arm: &Arm) -> Vec<Point> {
     let (body, [shoulder, ..]) = (&pen.person.body, arm.joints);
     let sign = shoulder.x.signum();
     let edge = tube.build_edge(sign, ARMPIT_POSITION, 0.3);
@@ -142,23 +139,26 @@ fn build_bodice(seams: &[Vec<Point>; 2]) -> Vec<Point> {
 /// Draws the forearms that are in front of the upper arm or the hair.
 pub fn draw_raised_forearms(pen: &mut Pen) {
     let body = &pen.person.body;
-    for arm in body.arms.iter().filter(|arm| is_raised(arm)) {
+    for arm in body.arms.iter().filter(|arm| arm.is_waving) {
         draw_hand(pen, arm.joints);
         let tube = build_arm(body, arm);
         draw_arm_section(pen, &tube, FOREARM_POSITION, &[-1.0, 1.0]);
-        if !arm.is_bare {
+        if !has_bare_forearms(pen) {
             tube.draw_hem(pen, 1.0);
         }
     }
 }
 
-/// Whether the hand is anywhere but hanging beside the trunk.
-fn is_raised(arm: &Limb) -> bool {
-    let [_, elbow, wrist] = arm.joints;
-    normalize_vector(wrist - elbow).y < 0.8
+fn has_bare_forearms(pen: &Pen) -> bool {
+    let outfit = pen.person.outfit;
+    match outfit.top {
+        Top::Sleeveless => true,
+        Top::Zipped | Top::Hooded | Top::ShirtAndTie => false,
+        _ => pen.person.body.has_short_sleeves && !outfit.has_jacket,
+    }
 }
 
-fn build_arm(body: &Body, arm: &Limb) -> Tube {
+fn build_arm(body: &Body, arm: &Arm) -> Tube {
     Tube::new(arm.joints, [body.arm_radius, 0.62 * body.arm_radius])
 }
 
@@ -179,7 +179,7 @@ fn build_trunk(pen: &Pen, bottom_y: f64) -> Vec<Point> {
     let body = &pen.person.body;
     let neck = locate_neck_base(pen);
     // A hem just above the frame would leave a sliver, so the top runs into the frame instead.
-    let is_hem_hidden = body.legs.is_none() && body.pelvis.y > bottom_y - 0.45;
+    let is_hem_hidden = body.pelvis.y > bottom_y - 0.45;
     let pelvis = Point::new(
         body.pelvis.x,
         if is_hem_hidden {
@@ -190,7 +190,7 @@ fn build_trunk(pen: &Pen, bottom_y: f64) -> Vec<Point> {
     );
     let across = -normalize_vector(body.pelvis - body.from_chest * Point::ZERO).turn_90()
         * body.half_width
-        * if body.legs.is_some() { 1.0 } else { 1.12 };
+        * 1.12;
     let [left, right] = [-1.0, 1.0].map(|sign| {
         let locate = |x: f64, y: f64| body.from_chest * Point::new(sign * x, y);
         let shoulder_top = SHOULDER_DROP - body.arm_radius;
@@ -222,49 +222,4 @@ fn build_trunk(pen: &Pen, bottom_y: f64) -> Vec<Point> {
         .chain(left.into_iter().rev())
         .collect();
     interpolate_spline(&knots, Topology::Closed)
-}
-
-fn draw_legs(pen: &mut Pen, legs: [Limb; 2]) {
-    let body = &pen.person.body;
-    let radius = 0.5 * body.half_width;
-    let is_bare = legs.iter().any(|leg| leg.is_bare);
-    let has_skirt = is_bare && pen.person.has_feminine_features();
-    for (leg, sign) in legs.iter().zip([-1.0, 1.0]) {
-        let tube = Tube::new(leg.joints, [radius, 0.6 * radius]);
-        pen.fill_silhouette(&[tube.build_outline()]);
-        if is_bare && !has_skirt {
-            tube.draw_hem(pen, SHORTS_POSITION);
-        }
-        draw_shoe(
-            pen,
-            leg.joints[2],
-            if pen.face.yaw.abs() > 0.3 {
-                pen.face.yaw.signum()
-            } else {
-                sign
-            },
-        );
-    }
-    if has_skirt {
-        let [left, right] = legs.map(|leg| leg.joints[0].lerp(leg.joints[1], 0.85));
-        let (hem_y, flare) = (left.y.max(right.y), 1.7 * radius);
-        let [left, right] = [
-            Point::new(left.x.min(right.x) - flare, hem_y),
-            Point::new(left.x.max(right.x) + flare, hem_y),
-        ];
-        let [waist_left, waist_right] =
-            [-0.95, 0.95].map(|sign| body.pelvis + (sign * body.half_width, -0.1));
-        let knots = [
-            waist_left,
-            waist_left,
-            waist_right,
-            waist_right,
-            right,
-            right,
-            left.midpoint(right) + (0.0, 0.1),
-            left,
-            left,
-        ];
-        pen.fill_silhouette(&[interpolate_spline(&knots, Topology::Closed)]);
-    }
 }

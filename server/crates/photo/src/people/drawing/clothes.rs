@@ -26,7 +26,9 @@ pub fn locate_neck_base(pen: &Pen) -> Point {
 fn get_neckline_depth(pen: &Pen) -> f64 {
     match pen.person.outfit.top {
         Top::CrewNeck if pen.person.has_feminine_features() => pen.blend_by_age(0.25, 0.17),
-        Top::CrewNeck | Top::ShirtAndTie | Top::Hooded => pen.blend_by_age(0.18, 0.16),
+        Top::CrewNeck | Top::ShirtAndTie | Top::Zipped | Top::Hooded => {
+            pen.blend_by_age(0.18, 0.16)
+        }
         Top::Collared => 0.27,
         Top::ScoopNeck | Top::Sleeveless => pen.blend_by_age(0.42, 0.28),
         Top::VNeck => pen.blend_by_age(0.48, 0.32),
@@ -37,7 +39,7 @@ fn get_neckline_depth(pen: &Pen) -> f64 {
 fn build_neckline(pen: &Pen, margin: f64) -> Vec<Point> {
     let (base, depth) = (locate_neck_base(pen), get_neckline_depth(pen));
     let top = pen.person.outfit.top;
-    let is_pointed = matches!(top, Top::VNeck | Top::Collared | Top::Hooded);
+    let is_pointed = matches!(top, Top::VNeck | Top::Collared | Top::Zipped | Top::Hooded);
     let half_width = base.x + margin + if is_wide(top) { 0.08 } else { 0.0 };
     let top_y = base.y + 0.45 * (half_width - base.x) - 0.25 * margin;
     let depth = base.y + depth + if is_pointed { 1.4 } else { 1.0 } * margin - top_y;
@@ -75,6 +77,9 @@ pub fn draw_neck(pen: &mut Pen) {
         });
     let left: Vec<Point> = left.into_iter().rev().collect();
     pen.fill_part(&[right, neckline, left].concat());
+    if top == Top::Zipped {
+        draw_standing_collar(pen);
+    }
     if matches!(top, Top::Collared | Top::ShirtAndTie) {
         let throat_y = base.y + get_neckline_depth(pen) - 0.01;
         let tip_y = if top == Top::Collared {
@@ -122,6 +127,7 @@ pub fn draw_chest(pen: &mut Pen, trunk: &[Point], bodice: &[Point], bottom_y: f6
     match outfit.top {
         Top::ShirtAndTie => draw_tie(pen, throat_y, hem_y),
         Top::Collared => draw_placket(pen, throat_y, hem_y),
+        Top::Zipped => draw_zipper(pen, throat_y, hem_y),
         Top::Hooded => draw_opening(pen, throat_y, hem_y),
         _ if has_band => {
             let band = build_neckline(pen, COLLAR_WIDTH);
@@ -141,6 +147,44 @@ pub fn draw_chest(pen: &mut Pen, trunk: &[Point], bodice: &[Point], bottom_y: f6
 fn draw_opening(pen: &mut Pen, throat_y: f64, hem_y: f64) {
     let ends = [throat_y, hem_y].map(|y| Point::new(0.0, y));
     pen.stroke(&ends, Topology::Open, pen.line_width);
+}
+
+fn draw_zipper(pen: &mut Pen, throat_y: f64, hem_y: f64) {
+    draw_opening(pen, throat_y, hem_y);
+    if pen.has_room_for_detail() {
+        pen.fill_white(
+            &build_ellipse((0.0, throat_y + 0.24), 0.04, 0.07),
+            pen.fine_width,
+        );
+    }
+}
+
+fn draw_standing_collar(pen: &mut Pen) {
+    let base = locate_neck_base(pen);
+    let throat_y = base.y + get_neckline_depth(pen);
+    let [top, bottom] = [(0.0, throat_y), (0.0, throat_y + 0.13)];
+    let [outer_top, outer_bottom] = [
+        (base.x + 0.05, base.y - 0.09),
+        (base.x + 0.14, base.y + 0.07),
+    ];
+    let knots = [
+        top,
+        top,
+        (0.65 * base.x, throat_y - 0.08),
+        outer_top,
+        outer_top,
+        outer_bottom,
+        outer_bottom,
+        (0.9 * base.x, throat_y + 0.05),
+        bottom,
+        bottom,
+    ];
+    for sign in [-1.0, 1.0] {
+        pen.fill_part(&mirror_points(
+            &interpolate_spline(&knots, Topology::Closed),
+            sign,
+        ));
+    }
 }
 
 fn draw_placket(pen: &mut Pen, throat_y: f64, hem_y: f64) {

@@ -2,6 +2,7 @@
 
 use kurbo::{Point, Vec2};
 
+use super::mouth::Mouth;
 use super::pen::{Pen, join_curves, sample_curve};
 use crate::curve::{
     Topology, build_ellipse, interpolate_spline, is_inside_polygon, smooth_curve, split_runs,
@@ -10,6 +11,9 @@ use crate::people::landmarks::{EYES, EyeIndices, FaceLandmarks};
 
 /// The share of an eye's height that lies above the line through its corners.
 const UPPER_SHARE: f64 = 0.66;
+/// In face sizes. Narrower eyes above a wider mouth are shut with laughter.
+const LAUGHING_EYE_OPENING: f64 = 0.024;
+const LAUGHING_MOUTH_OPENING: f64 = 0.075;
 
 /// An eye in face coordinates.
 struct Eye {
@@ -70,8 +74,8 @@ pub fn locate_eye(face: &FaceLandmarks, side: usize) -> Point {
     face.points[EYES[side].upper_lid[0]].midpoint(face.points[EYES[side].upper_lid[8]])
 }
 
-pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_glasses: bool) {
-    let face = pen.face;
+pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], mouth: &Mouth, has_glasses: bool) {
+    let (face, has_lashes) = (pen.face, pen.person.has_feminine_features());
 
     // Both eyes share one opening and one gaze, because any difference reads as a squint.
     let average = |measure: &dyn Fn(usize) -> f64| measure(0).midpoint(measure(1));
@@ -82,6 +86,7 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
         (face.points[EYES[side].iris].x - locate_eye(face, side).x)
             / measure_width(face, &EYES[side]).max(0.05)
     });
+    let is_laughing = opening < LAUGHING_EYE_OPENING && mouth.opening > LAUGHING_MOUTH_OPENING;
     let height = (0.04 + 0.9 * opening).clamp(0.075, 0.11)
         * pen.blend_by_age(
             if has_lashes { 1.1 } else { 1.0 },
@@ -91,11 +96,7 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
     for (side, indices) in EYES.iter().enumerate() {
         let outward = if side == 0 { -1.0 } else { 1.0 };
         let [outer, inner] = [0, 8].map(|index| face.points[indices.upper_lid[index]]);
-        let width_factor = if side == face.get_near_side() || face.yaw.abs() < 0.3 {
-            pen.blend_by_age(1.14, 1.2)
-        } else {
-            1.05
-        };
+        let width_factor = pen.blend_by_age(1.14, 1.2);
         let eye = Eye {
             center: locate_eye(face, side) + (0.0, 0.1 * height),
             half_width: (measure_width(face, indices) * width_factor / 2.0)
@@ -105,7 +106,9 @@ pub fn draw_eyes(pen: &mut Pen, face_outline: &[Point], has_lashes: bool, has_gl
             tilt: ((outer.y - inner.y) * 0.4).clamp(-0.01, 0.006) * outward,
             outward,
         };
-        if pen.has_room_for_outlined_eyes() {
+        if is_laughing && !has_glasses {
+            draw_laughing_eye(pen, &eye, has_lashes);
+        } else if pen.has_room_for_outlined_eyes() {
             draw_outlined_eye(pen, &eye, gaze, has_lashes);
         } else {
             draw_solid_eye(pen, &eye);
@@ -156,14 +159,26 @@ fn draw_outlined_eye(pen: &mut Pen, eye: &Eye, gaze: f64, has_lashes: bool) {
     let lid_width = pen.line_width.max(if has_lashes { 0.021 } else { 0.016 });
     pen.stroke_swelling(&upper_lid, lid_width, 0.5 + 0.15 * eye.outward);
     if has_lashes {
-        for (position, direction) in [
-            (0.97, Vec2::new(0.95, -0.35)),
-            (0.75, Vec2::new(0.75, -0.7)),
-        ] {
-            let root = eye.locate_upper_lid(position * eye.outward);
-            let tip = root + Vec2::new(direction.x * eye.outward, direction.y) * 0.028;
-            pen.stroke(&[root, tip], Topology::Open, pen.fine_width);
-        }
+        draw_lashes(pen, eye);
+    }
+}
+
+fn draw_laughing_eye(pen: &mut Pen, eye: &Eye, has_lashes: bool) {
+    let lid = sample_lid(|position| eye.locate_upper_lid(0.94 * position));
+    pen.stroke_swelling(&lid, 1.6 * pen.line_width, 0.5);
+    if has_lashes && pen.has_room_for_outlined_eyes() {
+        draw_lashes(pen, eye);
+    }
+}
+
+fn draw_lashes(pen: &mut Pen, eye: &Eye) {
+    for (position, direction) in [
+        (0.94, Vec2::new(0.95, -0.35)),
+        (0.72, Vec2::new(0.75, -0.7)),
+    ] {
+        let root = eye.locate_upper_lid(position * eye.outward);
+        let tip = root + Vec2::new(direction.x * eye.outward, direction.y) * 0.034;
+        pen.stroke(&[root, tip], Topology::Open, pen.fine_width);
     }
 }
 

@@ -2,7 +2,7 @@
 
 use std::f64::consts::TAU;
 
-use kurbo::{Affine, Point, Vec2};
+use kurbo::{Point, Vec2};
 
 use super::pen::{Pen, join_curves, sample_curve};
 use super::tied_hair::{draw_headband, draw_tied_hair};
@@ -29,14 +29,13 @@ pub fn draw_hair(pen: &mut Pen) {
         _ => {}
     }
     draw_tied_hair(pen);
-    if attributes.haircut == Haircut::Shaggy && pen.person.hairstyle.is_short() {
-        draw_nape_locks(pen);
-    }
     pen.fill_silhouette(&[apply_gravity(pen, &build_outline(pen))]);
     match attributes.haircut {
         Haircut::Buzzed => draw_stubble(pen),
+        Haircut::Crew => draw_strands(pen, 0.4),
+        Haircut::Short => draw_strands(pen, 0.7),
         Haircut::Locs => draw_locs(pen),
-        _ => draw_strands(pen),
+        _ => draw_strands(pen, 1.0),
     }
     if attributes.headwear == Headwear::Headband {
         draw_headband(pen);
@@ -116,6 +115,22 @@ fn build_ends(pen: &Pen, side: usize) -> Vec<Point> {
     let mut edge = match pen.attributes.haircut {
         _ if get_visible_texture(pen) == HairTexture::Curly => rounded,
         Haircut::Locs => vec![outer_end, inner_end],
+        // Two locks flick outward below the ear.
+        Haircut::Shaggy if pen.attributes.femininity < 0.5 => {
+            let [outer_tip, notch, inner_tip] =
+                [locate(-0.18, 0.06), locate(0.22, 0.02), locate(0.2, 0.17)];
+            let knots = [
+                outer_end,
+                outer_tip,
+                outer_tip,
+                notch,
+                notch,
+                inner_tip,
+                inner_tip,
+                locate(1.0, 0.1),
+            ];
+            interpolate_spline(&knots, Topology::Open)
+        }
         _ if hairstyle.length < SHOULDER_LENGTH => rounded,
         // Two pointed locks curve in over the chest.
         _ => {
@@ -147,8 +162,10 @@ fn build_ends(pen: &Pen, side: usize) -> Vec<Point> {
 /// Whether the hair is short and loose, so that locks break up its outline.
 fn is_tousled(pen: &Pen) -> bool {
     let attributes = pen.attributes;
-    matches!(attributes.haircut, Haircut::Short | Haircut::Shaggy)
-        && attributes.texture != HairTexture::Curly
+    matches!(
+        attributes.haircut,
+        Haircut::Crew | Haircut::Short | Haircut::Shaggy
+    ) && attributes.texture != HairTexture::Curly
         && !attributes.is_crown_covered()
         && !attributes.is_baby()
         && (attributes.femininity < 0.5 || attributes.texture == HairTexture::Wavy)
@@ -182,14 +199,15 @@ fn add_bristles(pen: &Pen) -> Vec<Point> {
         contour,
         0.6 * LOCK_WIDTH,
         |point, tangent, progress, _| {
-            let height = 0.014 * (-5.0 * point.y - 1.3).clamp(0.0, 1.0);
+            let height = 0.01 * (-5.0 * point.y - 1.3).clamp(0.0, 1.0);
             -tangent.turn_90() * height * (1.0 - (2.0 * progress - 1.0).abs())
         },
     )
 }
 
-fn draw_strands(pen: &mut Pen) {
-    let room = (0.017 / pen.fine_width).min(1.0).powi(2);
+/// Draws `share` of the level's usual number of strands.
+fn draw_strands(pen: &mut Pen, share: f64) {
+    let room = share * (0.017 / pen.fine_width).min(1.0).powi(2);
     let count = (pen.select([6.0, 11.0, 24.0]) * room * (1.0 - 0.3 * pen.attributes.infancy))
         .round() as usize;
     for (index, strand) in pen.person.hairstyle.strands.iter().take(count).enumerate() {
@@ -219,34 +237,6 @@ pub fn draw_curl(pen: &mut Pen, center: Point, start_angle: f64) {
         center + Vec2::from_angle(start_angle + 3.8 * progress) * (0.04 - 0.01 * progress)
     });
     pen.stroke(&curl, Topology::Open, pen.fine_width);
-}
-
-/// Draws the locks of a shaggy cut that stick out behind and below each ear.
-fn draw_nape_locks(pen: &mut Pen) {
-    const LOCKS: [(f64, f64); 12] = [
-        (-0.2, -0.2),
-        (0.06, -0.25),
-        (0.12, -0.02),
-        (0.18, 0.14),
-        (0.18, 0.14),
-        (0.1, 0.16),
-        (0.1, 0.16),
-        (0.11, 0.33),
-        (0.11, 0.33),
-        (0.0, 0.31),
-        (-0.04, 0.42),
-        (-0.2, 0.35),
-    ];
-    for (edge_x, sign) in pen
-        .person
-        .skull
-        .get_face_edges()
-        .into_iter()
-        .zip([-1.0, 1.0])
-    {
-        let to_face = Affine::scale_non_uniform(sign, 1.0).then_translate(Vec2::new(edge_x, 0.0));
-        pen.fill_transformed(to_face, &interpolate_spline(&LOCKS, Topology::Closed));
-    }
 }
 
 /// Draws a row of short dashes along the top of the head.
@@ -290,21 +280,24 @@ fn draw_locs(pen: &mut Pen) {
     }
 }
 
-/// Draws a curl and two wisps from the `top` of the bare head of a baby.
+/// Draws a curl and some wisps from the `top` of the bare head of a baby.
 pub fn draw_baby_curl(pen: &mut Pen, top: Point) {
-    let strokes: [&[(f64, f64)]; 3] = [
+    let strokes: [&[(f64, f64)]; 5] = [
         &[
             (0.03, 0.0),
-            (-0.06, 0.08),
-            (-0.05, 0.19),
-            (0.04, 0.21),
-            (0.06, 0.14),
-            (0.01, 0.12),
+            (-0.06, 0.1),
+            (-0.05, 0.24),
+            (0.05, 0.27),
+            (0.08, 0.18),
+            (0.02, 0.15),
         ],
-        &[(-0.04, 0.0), (-0.15, 0.06), (-0.2, 0.16)],
-        &[(0.07, 0.005), (0.16, 0.07), (0.19, 0.16)],
+        &[(-0.05, 0.0), (-0.16, 0.09), (-0.2, 0.23)],
+        &[(0.08, 0.005), (0.18, 0.1), (0.21, 0.23)],
+        &[(-0.13, 0.02), (-0.27, 0.13), (-0.33, 0.29)],
+        &[(0.15, 0.025), (0.29, 0.14), (0.34, 0.3)],
     ];
-    for knots in strokes {
+    let count = if pen.has_room_for_detail() { 5 } else { 3 };
+    for knots in &strokes[..count] {
         let knots: Vec<Point> = knots.iter().map(|&offset| top + offset).collect();
         pen.stroke_spline(&knots, pen.line_width);
     }

@@ -8,11 +8,14 @@ use crate::curve::{Topology, compute_tangents, normalize_vector, smooth_curve};
 use crate::people::analysis::hairline::{FRINGE_Y, find_peak};
 use crate::people::models::head_classifier::{HairTexture, Haircut, Headwear};
 
+/// Hair that ends this far above `FRINGE_Y` still has the locks of a fringe.
+const FRINGE_TOLERANCE: f64 = 0.03;
+
 /// Returns the edge of the forehead from left to right.
 pub fn build_hairline(pen: &Pen) -> Vec<Point> {
     let attributes = pen.attributes;
     let hairline = smooth_curve(&pen.person.hairstyle.hairline, Topology::Open, 0.05);
-    let is_forehead_free = find_peak(&hairline).y < FRINGE_Y - 0.03;
+    let is_forehead_free = find_peak(&hairline).y < FRINGE_Y - FRINGE_TOLERANCE;
     let is_curly = attributes.texture == HairTexture::Curly;
     match attributes.haircut {
         _ if attributes.headwear == Headwear::Headscarf => hairline,
@@ -28,7 +31,7 @@ fn add_fringe(pen: &Pen, hairline: &[Point]) -> Vec<Point> {
     let tangents = compute_tangents(hairline, Topology::Open);
     // Locks end where low hair falls across the edge, and not where it sweeps along it.
     let is_fringe = |index: usize| {
-        hairline[index].y > FRINGE_Y
+        hairline[index].y > FRINGE_Y - FRINGE_TOLERANCE
             && normalize_vector(hairline[index] - hairstyle.parting)
                 .cross(tangents[index])
                 .abs()
@@ -53,7 +56,7 @@ fn add_fringe(pen: &Pen, hairline: &[Point]) -> Vec<Point> {
 /// sweeps that meet at the parting on long hair.
 fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
     let parting_x = pen.person.hairstyle.parting.x;
-    if pen.attributes.haircut != Haircut::Short {
+    if !matches!(pen.attributes.haircut, Haircut::Short | Haircut::Crew) {
         let lift = |point: Point| {
             0.06 * (-(point.x - parting_x).abs() / 0.09).exp()
                 - 0.025 * (-4.0 * point.y).clamp(0.0, 1.0)
@@ -63,6 +66,11 @@ fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
             .map(|point| point - (0.0, lift(point)))
             .collect();
     }
+    let lock_length = if pen.attributes.haircut == Haircut::Crew {
+        0.022
+    } else {
+        0.045
+    };
     shape_from_parting(pen, &hairline, |half, sign| {
         shape_tufts(
             pen,
@@ -74,7 +82,7 @@ fn part_hairline(pen: &Pen, hairline: Vec<Point>) -> Vec<Point> {
                 } else {
                     0.0
                 };
-                (tangent * 0.035 + tangent.turn_90() * sign * 0.045)
+                (tangent * 0.035 + tangent.turn_90() * sign * lock_length)
                     * drop
                     * (-6.0 * point.y - 0.9).clamp(0.0, 1.0)
             },

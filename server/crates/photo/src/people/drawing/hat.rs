@@ -12,6 +12,8 @@ use crate::people::models::head_classifier::Headwear;
 const EDGE_Y: f64 = -0.31;
 /// A hat stands this far off the skull.
 const CLEARANCE: f64 = 0.06;
+/// The height of the skull that the knots fit.
+const HAT_SKULL_HEIGHT: f64 = 0.57;
 
 pub fn draw_hat(pen: &mut Pen) {
     match pen.attributes.headwear {
@@ -19,6 +21,7 @@ pub fn draw_hat(pen: &mut Pen) {
         Headwear::Beanie => draw_beanie(pen),
         Headwear::Brimmed => draw_brimmed_hat(pen),
         Headwear::Helmet => draw_helmet(pen),
+        Headwear::Bucket => draw_bucket_hat(pen),
         Headwear::None | Headwear::Headband | Headwear::Headscarf | Headwear::Hood => {}
     }
 }
@@ -27,7 +30,7 @@ pub fn draw_hat(pen: &mut Pen) {
 fn get_hat_transform(pen: &Pen) -> Affine {
     let skull = &pen.person.skull;
     Affine::translate((skull.center.x, EDGE_Y))
-        * Affine::scale_non_uniform(skull.radii.x + CLEARANCE, 1.0)
+        * Affine::scale_non_uniform(skull.radii.x + CLEARANCE, skull.radii.y / HAT_SKULL_HEIGHT)
 }
 
 fn fill_knots(pen: &mut Pen, knots: &[(f64, f64)]) {
@@ -65,9 +68,9 @@ fn fill_dome(pen: &mut Pen, width: f64, height: f64, side_y: f64) {
 
 fn draw_cap(pen: &mut Pen) {
     const HEIGHT: f64 = 0.46;
-    let button = get_hat_transform(pen) * Point::new(0.0, -HEIGHT - 0.01);
+    let button = get_hat_transform(pen) * Point::new(0.0, -HEIGHT);
     if pen.has_room_for_outlined_eyes() {
-        pen.fill_silhouette(&[build_ellipse(button, 0.07, 0.055)]);
+        pen.fill_silhouette(&[build_ellipse(button, 0.075, 0.04)]);
     }
     fill_dome(pen, 1.0, HEIGHT, 0.16);
     let turn = 0.85 * pen.face.yaw.sin();
@@ -101,11 +104,6 @@ fn draw_cap(pen: &mut Pen) {
 
 fn draw_beanie(pen: &mut Pen) {
     const HEIGHT: f64 = 0.5;
-    const POMPOM_RADIUS: f64 = 0.11;
-    if pen.attributes.youth > 0.5 {
-        let center = get_hat_transform(pen) * Point::new(0.0, -HEIGHT - 0.6 * POMPOM_RADIUS);
-        pen.fill_silhouette(&[build_ellipse(center, POMPOM_RADIUS, POMPOM_RADIUS)]);
-    }
     fill_dome(pen, 1.0, HEIGHT, 0.05);
     fill_knots(
         pen,
@@ -124,6 +122,16 @@ fn draw_beanie(pen: &mut Pen) {
             (0.0, 0.02),
         ],
     );
+    if pen.has_room_for_detail() {
+        for x in [-0.7, -0.35, 0.0, 0.35, 0.7] {
+            let sag = 0.16 * x * x;
+            stroke_knots(
+                pen,
+                &[(x, sag - 0.135), (1.02 * x, sag - 0.04)],
+                pen.fine_width,
+            );
+        }
+    }
 }
 
 fn draw_brimmed_hat(pen: &mut Pen) {
@@ -163,6 +171,27 @@ fn draw_brimmed_hat(pen: &mut Pen) {
         pen,
         &[(-0.9, -0.2), (0.0, -0.23), (0.9, -0.2)],
         pen.line_width,
+    );
+}
+
+fn draw_bucket_hat(pen: &mut Pen) {
+    fill_dome(pen, 1.0, 0.48, 0.08);
+    fill_knots(
+        pen,
+        &[
+            (-1.28, 0.22),
+            (-1.28, 0.22),
+            (-0.98, -0.03),
+            (-0.98, -0.03),
+            (0.0, -0.17),
+            (0.98, -0.03),
+            (0.98, -0.03),
+            (1.28, 0.22),
+            (1.28, 0.22),
+            (0.7, 0.08),
+            (0.0, 0.02),
+            (-0.7, 0.08),
+        ],
     );
 }
 

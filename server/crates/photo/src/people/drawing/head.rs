@@ -14,9 +14,10 @@ use crate::people::models::head_classifier::Haircut;
 /// A bare head rises this far above the skull.
 const SCALP_HEIGHT: f64 = 0.03;
 const SMILE_LINE_SENIORITY: f64 = 0.3;
+const MUSTACHE_LIP_DROP: f64 = 0.025;
 const EAR_CENTER_Y: f64 = 0.1;
 /// The far ear disappears behind a face that is turned further than this, in radians.
-const HIDDEN_EAR_YAW: f64 = 0.24;
+const HIDDEN_EAR_YAW: f64 = 0.19;
 
 pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     let (person, attributes) = (pen.person, pen.person.attributes);
@@ -42,27 +43,16 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     };
 
     let mouth = Mouth::from_landmarks(pen.face, attributes.youth);
-    // Teeth between a mustache and a beard would print as a tangle of lines.
-    let mouth = if attributes.has_mustache() {
-        mouth.close_lips()
-    } else {
-        mouth
-    };
-    if attributes.has_beard() {
-        facial_hair::draw_beard(pen, &mouth);
-    }
-    let has_lashes = person.has_feminine_features();
     // A mustache would hide the upper lip, and with it the smile.
-    mouth
-        .shift_down(if attributes.has_mustache() {
-            0.022
-        } else {
-            0.0
-        })
-        .draw(pen, has_lashes);
-    // On a small face a mustache inside a beard crowds the mouth.
-    if attributes.has_mustache() && (!attributes.has_beard() || pen.has_room_for_detail()) {
+    let lowered_mouth = mouth.shift_down(MUSTACHE_LIP_DROP);
+    if attributes.has_beard() {
+        facial_hair::draw_beard(pen, &lowered_mouth);
+        lowered_mouth.draw(pen, false);
+    } else if attributes.has_mustache() {
+        lowered_mouth.draw(pen, false);
         facial_hair::draw_mustache(pen, &mouth);
+    } else {
+        mouth.draw(pen, person.has_feminine_features());
     }
     if attributes.youth > 0.85
         && !has_glasses
@@ -78,7 +68,7 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
         draw_smile_lines(pen, &mouth);
     }
     nose::draw_nose(pen, has_glasses);
-    eyes::draw_eyes(pen, &outline, has_lashes, has_glasses);
+    eyes::draw_eyes(pen, &outline, &mouth, has_glasses);
     hat::draw_hat(pen);
     if has_glasses {
         glasses::draw_glasses(pen);

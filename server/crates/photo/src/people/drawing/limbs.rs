@@ -1,4 +1,4 @@
-//! The shapes of arms, legs, hands and shoes. Positions are in body coordinates.
+//! The shapes of arms and hands. Positions are in body coordinates.
 
 use std::f64::consts::PI;
 
@@ -6,11 +6,11 @@ use kurbo::{Affine, Point, Vec2};
 
 use super::pen::{Pen, join_curves, sample_curve};
 use crate::curve::{
-    Topology, compute_convex_hull, compute_tangents, interpolate_spline, normalize_vector,
-    resample_curve, smooth_curve, transform_points,
+    Topology, compute_tangents, interpolate_spline, normalize_vector, resample_curve, smooth_curve,
+    transform_points,
 };
 
-const SAMPLE_COUNT: usize = 60;
+const SAMPLE_COUNT: usize = 140;
 /// A relaxed hand from the wrist, in hand lengths: x toward the thumb, and y along the fingers.
 /// A doubled point is the notch between two fingers.
 #[rustfmt::skip]
@@ -24,17 +24,6 @@ const FINGER_LINES: [[(f64, f64); 2]; 3] = [
     [(-0.15, 0.76), (-0.14, 0.56)],
     [(-0.015, 0.85), (-0.01, 0.6)],
     [(0.125, 0.86), (0.12, 0.6)],
-];
-/// A shoe from the ankle, in shoe lengths, with the toe at positive x.
-const SHOE: [(f64, f64); 8] = [
-    (-0.24, -0.1),
-    (0.22, -0.1),
-    (0.4, 0.1),
-    (0.72, 0.24),
-    (0.72, 0.46),
-    (0.2, 0.5),
-    (-0.28, 0.46),
-    (-0.3, 0.15),
 ];
 
 /// A tapered tube along a limb.
@@ -135,22 +124,6 @@ pub fn draw_hand(pen: &mut Pen, [_, elbow, wrist]: [Point; 3]) {
     } else {
         pen.fill_part(&smooth_curve(&outline, Topology::Closed, 0.035));
     }
-}
-
-/// Draws a shoe at `ankle`, with its toe on the side of `sign`.
-pub fn draw_shoe(pen: &mut Pen, ankle: Point, sign: f64) {
-    let length = pen.blend_by_age(0.72, 0.58);
-    let to_body =
-        Affine::translate(ankle.to_vec2()) * Affine::scale_non_uniform(sign * length, length);
-    pen.fill_silhouette(&[compute_convex_hull(&transform_points(
-        to_body,
-        &interpolate_spline(&SHOE, Topology::Closed),
-    ))]);
-    pen.stroke(
-        &[(-0.3, 0.33), (0.75, 0.33)].map(|point| to_body * Point::from(point)),
-        Topology::Open,
-        pen.line_width,
-    );
 }
 
 #[cfg(test)]

@@ -83,14 +83,6 @@ impl Mouth {
         }
     }
 
-    pub fn close_lips(&self) -> Self {
-        Self {
-            center: self.center + (0.0, 0.4 * self.opening),
-            opening: 0.0,
-            ..*self
-        }
-    }
-
     pub fn get_width(&self) -> f64 {
         self.corners[0].distance(self.corners[1])
     }

@@ -11,7 +11,7 @@ const WING_TOPS: [usize; 2] = [49, 279];
 const TIP_SIDES: [usize; 2] = [45, 275];
 const RIDGE_SIDES: [usize; 2] = [3, 248];
 /// Beyond this yaw, in radians, the ridge of the nose shows against the far cheek.
-const TURNED_YAW: f64 = 0.2;
+const TURNED_YAW: f64 = 0.19;
 
 pub fn draw_nose(pen: &mut Pen, has_glasses: bool) {
     let face = pen.face;

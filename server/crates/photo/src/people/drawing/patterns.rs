@@ -31,7 +31,7 @@ pub fn draw_pattern(
 ) {
     let half_width = pen.person.body.half_width - pen.person.body.arm_radius;
     let outfit = pen.person.outfit;
-    let has_free_chest = !matches!(outfit.top, Top::Collared | Top::Hooded);
+    let has_free_chest = !matches!(outfit.top, Top::Collared | Top::Zipped | Top::Hooded);
     let spacing = get_stripe_spacing(pen);
     let draw_line = |pen: &mut Pen, locate: &dyn Fn(f64) -> Point| {
         let line: Vec<Point> = (-200..=200)

@@ -3,7 +3,7 @@
 use kurbo::Point;
 
 use super::pen::Pen;
-use crate::curve::{Topology, build_ellipse, interpolate_spline};
+use crate::curve::{Topology, interpolate_spline};
 use crate::people::landmarks::CHIN;
 
 /// Returns a shape from `half`, its right edge from top to bottom, in which x counts skull radii.
@@ -22,8 +22,8 @@ fn build_symmetric_shape(pen: &Pen, half: &[(f64, f64)]) -> Vec<Point> {
 pub fn draw_headscarf(pen: &mut Pen) {
     let chin = pen.face.points[CHIN];
     let half = [
-        (0.0, -0.68),
-        (0.85, -0.5),
+        (0.0, -0.72),
+        (0.85, -0.52),
         (1.22, -0.05),
         (1.2, chin.y - 0.15),
         (1.3, chin.y + 0.25),
@@ -42,20 +42,31 @@ pub fn draw_headscarf(pen: &mut Pen) {
 }
 
 pub fn draw_raised_hood(pen: &mut Pen) {
-    let (skull, chin_y) = (&pen.person.skull, pen.face.points[CHIN].y);
-    let half = [
-        (0.0, -0.8),
-        (0.95, -0.58),
-        (1.48, -0.02),
-        (1.35, chin_y - 0.08),
-        (0.7, chin_y + 0.2),
+    let chin_y = pen.face.points[CHIN].y;
+    let hood = [
+        (0.0, -0.86),
+        (0.5, -0.77),
+        (1.12, -0.42),
+        (1.36, 0.1),
+        (1.25, chin_y - 0.05),
+        (0.7, chin_y + 0.15),
         (0.0, chin_y + 0.24),
     ];
-    pen.fill_silhouette(&[build_symmetric_shape(pen, &half)]);
-    let (top_y, bottom_y) = (-0.56, chin_y + 0.06);
-    pen.fill_part(&build_ellipse(
-        (skull.center.x, f64::midpoint(top_y, bottom_y)),
-        skull.radii.x + 0.08,
-        (bottom_y - top_y) / 2.0,
-    ));
+    pen.fill_silhouette(&[build_symmetric_shape(pen, &hood)]);
+    let opening = [
+        (0.0, -0.56),
+        (0.75, -0.42),
+        (1.08, 0.0),
+        (0.85, chin_y - 0.14),
+        (0.0, chin_y + 0.02),
+    ];
+    pen.fill_part(&build_symmetric_shape(pen, &opening));
+    let throat = Point::new(pen.person.skull.center.x, chin_y);
+    let seams = [
+        [throat, throat + (0.0, 0.24)],
+        [(throat.x, -0.56).into(), (throat.x, -0.86).into()],
+    ];
+    for seam in seams {
+        pen.stroke(&seam, Topology::Open, pen.line_width);
+    }
 }

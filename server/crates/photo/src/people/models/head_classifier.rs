@@ -56,6 +56,10 @@ pub enum Haircut {
     Braids,
     /// Many thin braids or locs that hang loose.
     Locs,
+    /// Smooth and close, without a tail. The network lacks this class, which passes for short or tied hair.
+    Sleek,
+    /// Between buzzed and short, which the network does not tell apart well.
+    Crew,
 }
 
 pub const HAIRCUTS: [Haircut; 11] = [
@@ -99,6 +103,8 @@ pub enum Headwear {
     Helmet,
     Headscarf,
     Hood,
+    /// A dome with a narrow brim. The network lacks this class, which passes for most hats.
+    Bucket,
 }
 
 pub const HEADWEAR: [Headwear; 8] = [
@@ -126,6 +132,8 @@ pub enum FacialHair {
     None,
     Mustache,
     Beard,
+    /// Stubble or a goatee, which the network gives a lower probability of being a beard.
+    ShortBeard,
 }
 
 #[derive(Debug, Default, Clone, Copy, PartialEq, Eq)]

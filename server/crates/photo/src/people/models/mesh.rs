@@ -1,5 +1,8 @@
 //! Facial landmarks from MediaPipe's attention face mesh.
 
+use std::sync::LazyLock;
+
+use image::{Rgb, RgbImage};
 use kurbo::{Affine, Point, Vec2};
 
 use super::detector::FaceBox;
@@ -12,14 +15,65 @@ const INPUT_SIDE: usize = 192;
 /// The side of the model's crop, in face sizes.
 const CROP_FACTOR: f64 = 1.5;
 /// A drawn face is turned at most this far, in radians: a three-quarter view.
-const MAXIMUM_YAW: f64 = 0.26;
+const MAXIMUM_YAW: f64 = 0.2;
 const MINIMUM_FACE_WIDTH: f64 = 0.88;
 /// The shares of a turn and of a nod that the drawn face keeps.
 const YAW_SHARE: f64 = 0.65;
 const PITCH_SHARE: f64 = 0.2;
 
+/// Between these photographed yaws, the face's far half is more and more a guess.
+const GUESSED_YAWS: [f64; 2] = [0.55, 1.1];
+/// The shares of a clear and of a wholly guessed face that are replaced by the average one.
+const AVERAGE_SHARES: [f64; 2] = [0.12, 0.8];
+
 /// x, y and the distance from the camera.
 type Vector = [f64; 3];
+
+/// The model gives an average face for a blank photo.
+static AVERAGE_FACE: LazyLock<Vec<Vector>> = LazyLock::new(|| {
+    let side = INPUT_SIDE as u32;
+    let photo = Photo::new(RgbImage::from_pixel(side, side, Rgb([128; 3])));
+    let (mesh, _) = predict_mesh(&photo, &Window::from_bounds(photo.get_bounds(), INPUT_SIDE));
+    FaceAxes::measure(&mesh).project(&mesh)
+});
+
+/// The position, size and rotation of a mesh.
+struct FaceAxes {
+    pivot: Vector,
+    size: f64,
+    across: Vector,
+    down: Vector,
+}
+
+impl FaceAxes {
+    fn measure(mesh: &[Vector]) -> Self {
+        let [left, right] = TEMPLES.map(|index| mesh[index]);
+        let height = subtract(mesh[CHIN], mesh[FOREHEAD_TOP]);
+        let across = normalize(subtract(right, left));
+        Self {
+            pivot: std::array::from_fn(|axis| left[axis].midpoint(right[axis])),
+            size: dot(height, height).sqrt().max(1.0),
+            across,
+            down: normalize(subtract(
+                height,
+                across.map(|value| value * dot(height, across)),
+            )),
+        }
+    }
+
+    /// Returns `mesh` as seen from the front, in face sizes from the pivot.
+    fn project(&self, mesh: &[Vector]) -> Vec<Vector> {
+        let (across, down) = (self.across, self.down);
+        let back: Vector = std::array::from_fn(|axis| {
+            across[(axis + 1) % 3] * down[(axis + 2) % 3]
+                - across[(axis + 2) % 3] * down[(axis + 1) % 3]
+        });
+        let project_point = |&point: &Vector| {
+            [across, down, back].map(|axis| dot(subtract(point, self.pivot), axis) / self.size)
+        };
+        mesh.iter().map(project_point).collect()
+    }
+}
 
 /// Returns the landmarks in photo pixels, and the probability that they lie on a human face.
 pub fn fit_landmarks(photo: &Photo, face: &FaceBox) -> (FaceLandmarks, f32) {
@@ -42,7 +96,25 @@ pub fn fit_landmarks(photo: &Photo, face: &FaceBox) -> (FaceLandmarks, f32) {
     )
 }
 
+/// Returns the average face in `face`, for a head whose own is hidden.
+pub fn place_average_face(face: &FaceBox) -> FaceLandmarks {
+    const MESH_SIZE: f64 = 100.0;
+    let mesh: Vec<Vector> = (AVERAGE_FACE.iter())
+        .map(|point| point.map(|value| MESH_SIZE * value))
+        .collect();
+    let to_photo = Affine::scale(face.size / MESH_SIZE)
+        .then_rotate(face.roll)
+        .then_translate(face.center.to_vec2());
+    turn_to_viewer(&mesh, to_photo, 1.0)
+}
+
 fn run_mesh(photo: &Photo, window: &Window) -> (FaceLandmarks, f32) {
+    let (mesh, presence) = predict_mesh(photo, window);
+    (turn_to_viewer(&mesh, window.to_photo, presence), presence)
+}
+
+/// Returns the mesh in the pixels of `window`, and the probability that it lies on a face.
+fn predict_mesh(photo: &Photo, window: &Window) -> (Vec<Vector>, f32) {
     let outputs = MESH.run(&photo.sample(window));
     let read_points = |output_index: usize, stride: usize| -> Vec<Point> {
         let rows = outputs[output_index].values.chunks_exact(stride);
@@ -86,40 +158,37 @@ fn run_mesh(photo: &Photo, window: &Window) -> (FaceLandmarks, f32) {
             get_depth(eye.upper_lid[4]).midpoint(get_depth(eye.lower_lid[4])),
         ]);
     }
-    (
-        turn_to_viewer(&mesh, window.to_photo),
-        compute_sigmoid(outputs[6].values[0]),
-    )
+    (mesh, compute_sigmoid(outputs[6].values[0]))
 }
 
 /// Rotates `mesh`, in the pixels that `to_photo` maps from, into a nearly frontal view.
-fn turn_to_viewer(mesh: &[Vector], to_photo: Affine) -> FaceLandmarks {
-    let [left, right] = TEMPLES.map(|index| mesh[index]);
-    let pivot: Vector = std::array::from_fn(|axis| left[axis].midpoint(right[axis]));
-    let height = subtract(mesh[CHIN], mesh[FOREHEAD_TOP]);
-    let size = dot(height, height).sqrt().max(1.0);
-    let across = normalize(subtract(right, left));
-    let down = normalize(subtract(
-        height,
-        across.map(|value| value * dot(height, across)),
-    ));
-    let back: Vector = std::array::from_fn(|axis| {
-        across[(axis + 1) % 3] * down[(axis + 2) % 3]
-            - across[(axis + 2) % 3] * down[(axis + 1) % 3]
-    });
-
+/// A profile, and a face with a low `presence`, is blended with the average face, since its mesh is distorted.
+fn turn_to_viewer(mesh: &[Vector], to_photo: Affine, presence: f32) -> FaceLandmarks {
+    let axes = FaceAxes::measure(mesh);
+    let FaceAxes {
+        pivot,
+        size,
+        across,
+        down,
+    } = axes;
     let photographed_yaw = across[2].asin();
     let yaw = (YAW_SHARE * photographed_yaw).clamp(-MAXIMUM_YAW, MAXIMUM_YAW);
     let pitch = PITCH_SHARE * down[2].asin();
+    let [frontal_yaw, profile_yaw] = GUESSED_YAWS;
+    let guessed_share = ((photographed_yaw.abs() - frontal_yaw) / (profile_yaw - frontal_yaw))
+        .clamp(1.0 - f64::from(presence), 1.0);
+    let average_share = AVERAGE_SHARES[0] + (AVERAGE_SHARES[1] - AVERAGE_SHARES[0]) * guessed_share;
+    let frontal: Vec<Vector> = (axes.project(mesh).iter().zip(AVERAGE_FACE.iter()))
+        .map(|(own, average)| {
+            std::array::from_fn(|axis| own[axis] + average_share * (average[axis] - own[axis]))
+        })
+        .collect();
     // The mesh of a profile is too narrow, because its depth is a guess.
-    let width = subtract(right, left);
-    let widening =
-        (MINIMUM_FACE_WIDTH * size / dot(width, width).sqrt().max(1.0)).clamp(1.03, 1.12);
-    let mut points: Vec<Point> = mesh
+    let width = frontal[TEMPLES[1]][0] - frontal[TEMPLES[0]][0];
+    let widening = (MINIMUM_FACE_WIDTH / width.max(0.1)).clamp(1.03, 1.12);
+    let mut points: Vec<Point> = frontal
         .iter()
-        .map(|&point| {
-            let [x, y, z] =
-                [across, down, back].map(|axis| dot(subtract(point, pivot), axis) / size);
+        .map(|&[x, y, z]| {
             Point::new(
                 widening * x * yaw.cos() - z * yaw.sin(),
                 y * pitch.cos() - z * pitch.sin(),
@@ -192,12 +261,12 @@ mod tests {
     proptest! {
         #[test]
         fn photographed_yaw_is_recovered(yaw in -1.4..1.4) {
-            prop_assert!((turn_to_viewer(&build_mesh(yaw), Affine::IDENTITY).photographed_yaw - yaw).abs() < 1e-6);
+            prop_assert!((turn_to_viewer(&build_mesh(yaw), Affine::IDENTITY, 1.0).photographed_yaw - yaw).abs() < 1e-6);
         }
 
         #[test]
         fn drawn_chin_stays_between_the_temples(yaw in -1.4..1.4) {
-            let points = turn_to_viewer(&build_mesh(yaw), Affine::IDENTITY).points;
+            let points = turn_to_viewer(&build_mesh(yaw), Affine::IDENTITY, 1.0).points;
             prop_assert!((points[TEMPLES[0]].x..points[TEMPLES[1]].x).contains(&points[CHIN].x));
         }
     }
