@@ -67,7 +67,7 @@ pub fn write_books(
     let drafts = write_drafts(input, prompt, recent_passage_ids, seed)?;
     let rules = &content::get_content()?.staging;
     Ok(drafts.map(|mut draft| {
-        staging::stage_book(&mut draft.book, prompt, rules);
+        staging::stage_book(&mut draft.book, input, prompt, rules);
         draft.book
     }))
 }

@@ -1,14 +1,19 @@
 //! Resolves a passage's scene template against the book's bindings.
 
+use std::cell::LazyCell;
+
+use crayonberry_prompt::{Noun, NounClass};
 use crayonberry_types::{
-    Actor, BookPage, Expression, Figure, Layout, Outfit, Pose, Scene, SceneProp,
+    Actor, BookPage, Expression, Figure, Identity, Layout, Outfit, Placement, Pose, Scene,
+    SceneProp,
 };
 
 use crate::{
     bindings::Bindings,
-    content::{SceneItem, SceneTemplate, parse_keyword},
+    content::{SceneItem, SceneTemplate, StagingRules, parse_keyword},
+    entity::Entity,
     prompt_index::PromptIndex,
-    text::{contains_phrase, pad_words},
+    staging::{self, Sentence, parse_sentences},
 };
 
 /// The scene composer guarantees room for this many actors.
@@ -50,9 +55,7 @@ pub fn build_scene(
             continue;
         }
         drawn_indexes.push(entity_index);
-        let character = bindings
-            .get_entity(&item.subject)
-            .and_then(|entity| entity.actor.as_ref());
+        let character = bindings.get_entity(&item.subject).and_then(create_actor);
         if let Some(actor) = character.filter(|_| item.count.is_none() && !item.is_ridden) {
             expression = item.expression.unwrap_or(expression);
             let held_prop_id = item.held_subject.as_deref().and_then(find_asset);
@@ -72,7 +75,7 @@ pub fn build_scene(
                     (Figure::Person { .. }, Outfit::Everyday) => place_outfit.unwrap_or_default(),
                     (_, outfit) => outfit,
                 },
-                ..actor.clone()
+                ..actor
             });
         } else if let Some(asset_id) = find_asset(&item.subject) {
             add_prop(&mut scene, item, asset_id, bindings);
@@ -82,6 +85,20 @@ pub fn build_scene(
     scene
 }
 
+/// Returns the actor of a character, with the identity by which staging follows it.
+pub fn create_actor(entity: &Entity) -> Option<Actor> {
+    let nouns = entity.role.iter().chain([&entity.noun]);
+    let descriptions: Vec<String> = nouns.map(Noun::format_bare).collect();
+    Some(Actor {
+        identity: Identity {
+            name: entity.reference.clone(),
+            description: descriptions.join(" "),
+            pronouns: entity.pronouns,
+        },
+        ..entity.actor.clone()?
+    })
+}
+
 /// Adds the things that the page's narration names, and the characters who speak on it. The author
 /// alone decides when `hidden_index` is seen, since a story often names what it is looking for.
 pub fn add_mentioned_entities(
@@ -89,82 +106,57 @@ pub fn add_mentioned_entities(
     bindings: &Bindings,
     index: &PromptIndex,
     hidden_index: Option<usize>,
+    rules: &StagingRules,
 ) {
-    let narration = pad_words(
-        &page
-            .text
-            .split('"')
-            .step_by(2)
-            .collect::<Vec<_>>()
-            .join(" "),
-    );
     let mut entity_indexes = bindings.list_entity_indexes();
     entity_indexes.extend(index.list_object_indexes());
-    entity_indexes.retain(|entity_index| {
-        Some(*entity_index) != hidden_index && Some(*entity_index) != bindings.get_index("setting")
-    });
-    // The slot holds only a sample of the setting's residents, who have entities of their own.
-    entity_indexes.retain(|entity_index| Some(*entity_index) != bindings.get_index("residents"));
+    // `residents` holds only a sample of the setting's residents, who have entities of their own.
+    let skipped_indexes = [
+        hidden_index,
+        bindings.get_index("setting"),
+        bindings.get_index("residents"),
+    ];
+    entity_indexes.retain(|&entity_index| !skipped_indexes.contains(&Some(entity_index)));
+    let sentences = LazyCell::new(|| parse_sentences(&page.text, rules));
     let scene = &mut page.scene;
-    for entity in entity_indexes
-        .into_iter()
-        .map(|entity_index| &bindings.entities[entity_index])
+    for entity in (entity_indexes.into_iter()).map(|entity_index| &bindings.entities[entity_index])
     {
-        if let Some(actor) = &entity.actor {
-            let is_speaker = page.text.contains(&entity.reference)
-                && ["said", "asked", "cried"].iter().any(|verb| {
-                    page.text
-                        .contains(&format!("\" {verb} {}", entity.reference))
-                });
-            let is_drawn = scene
-                .actors
-                .iter()
-                .any(|other| other.figure == actor.figure);
-            if is_speaker
-                && !is_drawn
-                && scene.actors.len() < MAX_ACTOR_COUNT
-                && scene.layout == Layout::Wide
-            {
-                scene.actors.push(actor.clone());
-            }
-        } else if let Some(asset_id) = entity
-            .noun
-            .asset_id
-            .as_ref()
-            .filter(|_| narration.contains(entity.noun.get_head()))
+        if entity.actor.is_some() {
+            add_speaker(scene, entity, &page.text);
+        } else if let Some(asset_id) = &entity.noun.asset_id
+            && !matches!(entity.noun.class, NounClass::Abstract | NounClass::Occasion)
+            && scene.props.len() < MAX_PROP_COUNT
+            && page.text.contains(entity.noun.get_head())
+            && is_narrated(&entity.noun, &sentences, rules)
         {
-            let drawn_ids = scene.props.iter().map(|prop| &prop.asset_id);
-            let held_ids = scene
-                .actors
-                .iter()
-                .filter_map(|actor| actor.held_prop_id.as_ref());
-            let is_new = !drawn_ids
-                .chain(held_ids)
-                .chain(&scene.excluded_asset_ids)
-                .any(|id| id == asset_id);
-            let is_actor =
-                |actor: &Actor| matches!(&actor.figure, Figure::Asset { id } if id == asset_id);
-            let is_new = is_new && !scene.actors.iter().any(is_actor);
-            let phrases = ["a", "an", "the", "some"]
-                .map(|determiner| format!("{determiner} {}", entity.noun.format_bare()));
-            let is_named = contains_phrase(&narration, &phrases)
-                && !is_compound_modifier(&narration, &entity.noun.singular);
-            if is_new && is_named && scene.props.len() < MAX_PROP_COUNT {
-                scene.props.push(SceneProp {
-                    asset_id: asset_id.clone(),
-                    count: if entity.noun.is_plural { 2 } else { 1 },
-                    ..SceneProp::default()
-                });
-            }
+            let count = if entity.noun.is_plural { 2 } else { 1 };
+            staging::add_prop(scene, asset_id, count, Placement::Natural);
         }
     }
 }
 
-/// Whether `word` begins a longer noun of `narration`, as "fire" does in "fire engine".
-fn is_compound_modifier(narration: &str, word: &str) -> bool {
-    let words: Vec<&str> = narration.split_whitespace().collect();
-    (words.windows(2))
-        .any(|pair| pair[0] == word && crayonberry_prompt::find_noun(&pair.join(" ")).is_some())
+fn add_speaker(scene: &mut Scene, entity: &Entity, text: &str) {
+    let is_speaker = text.contains(&entity.reference)
+        && (["said", "asked", "cried"].iter())
+            .any(|verb| text.contains(&format!("\" {verb} {}", entity.reference)));
+    let is_drawn = (scene.actors.iter()).any(|actor| actor.identity.name == entity.reference);
+    if is_speaker
+        && !is_drawn
+        && scene.actors.len() < MAX_ACTOR_COUNT
+        && scene.layout == Layout::Wide
+    {
+        scene.actors.extend(create_actor(entity));
+    }
+}
+
+/// Whether `noun` is the head of a narrated phrase, unlike in "like a bean" and "the fire engine".
+fn is_narrated(noun: &Noun, sentences: &[Sentence], rules: &StagingRules) -> bool {
+    let head = crayonberry_prompt::find_noun(&noun.singular)
+        .or_else(|| crayonberry_prompt::find_noun(noun.singular.rsplit(' ').next()?));
+    (sentences
+        .iter()
+        .flat_map(|sentence| sentence.list_mentions(rules)))
+    .any(|mention| head.is_some_and(|head| head.lemma == mention.noun.lemma))
 }
 
 /// The rest of the party appears wherever the lead and the pal are together.

@@ -49,7 +49,8 @@ impl Composer<'_> {
         let mut wording_rng = rng.clone();
         let mut finish_page = |page: &mut BookPage, bindings: &Bindings| {
             let hidden_index = bindings.get_index("goal");
-            add_mentioned_entities(page, bindings, self.index, hidden_index);
+            let rules = &self.content.staging;
+            add_mentioned_entities(page, bindings, self.index, hidden_index, rules);
             page.text = vary_wording(
                 &page.text,
                 bindings,

@@ -1,8 +1,9 @@
 //! The schema of `staging.toml`, which describes each field.
 
-use std::collections::{BTreeMap, HashSet};
+use std::collections::{BTreeMap, HashMap, HashSet};
 
-use crayonberry_types::{Expression, Feature, Outfit, Pose, Weather};
+use crayonberry_prompt::Noun;
+use crayonberry_types::{Expression, Feature, HairStyle, Outfit, Pose, Pronouns, Weather};
 use serde::Deserialize;
 
 #[derive(Debug, Deserialize)]
@@ -13,10 +14,18 @@ pub struct StagingRules {
     pub present_phrases: Vec<String>,
     pub visible_verbs: HashSet<String>,
     pub giant_adjectives: HashSet<String>,
+    pub toy_adjectives: HashSet<String>,
+    pub search_verbs: HashSet<String>,
+    pub gone_predicates: Vec<String>,
+    pub gone_verbs: Vec<String>,
+    pub repair_phrases: Vec<String>,
+    pub night_phrases: Vec<String>,
+    pub day_phrases: Vec<String>,
     pub determiners: HashSet<String>,
     pub phrase_ends: HashSet<String>,
     pub vague_nouns: HashSet<String>,
     pub imagined_assets: Vec<String>,
+    pub fixed_assets: Vec<String>,
     pub seats: Vec<String>,
     pub baby_seats: Vec<String>,
     pub exit_words: HashSet<String>,
@@ -26,6 +35,9 @@ pub struct StagingRules {
     pub equivalent_assets: Vec<Vec<String>>,
     /// Asset ids by background id.
     pub implied_assets: BTreeMap<String, Vec<String>>,
+    /// Asset ids by noun.
+    pub drawings: HashMap<String, String>,
+    pub looks: LookRules,
     pub places: PlaceRules,
     pub containers: Vec<ContainerRule>,
     pub cues: Vec<StagingCue>,
@@ -33,10 +45,58 @@ pub struct StagingRules {
 
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
+pub struct LookRules {
+    pub younger_words: Vec<String>,
+    pub older_words: Vec<String>,
+    pub senior_words: Vec<String>,
+    pub small_words: Vec<String>,
+    pub giant_words: Vec<String>,
+    pub casual_outfits: Vec<Outfit>,
+    pub creature_marks: Vec<Feature>,
+    pub hair_styles: Vec<HairRule>,
+    pub jobs: Vec<Costume>,
+    pub clothes: Vec<Costume>,
+}
+
+/// The hair styles and outfits that tell people with `pronouns` apart, in order of preference.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct HairRule {
+    pub pronouns: Option<Pronouns>,
+    /// The words of a name that imply `pronouns`.
+    #[serde(default)]
+    pub words: Vec<String>,
+    pub styles: Vec<HairStyle>,
+    pub outfits: Vec<Outfit>,
+}
+
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Costume {
+    pub words: Vec<String>,
+    pub outfit: Option<Outfit>,
+    pub feature: Option<Feature>,
+}
+
+/// The background `id` is drawn instead of `replaces` in a book that has one of `words`.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct BackgroundVariant {
+    pub id: String,
+    pub replaces: String,
+    pub words: Vec<String>,
+}
+
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
 pub struct PlaceRules {
     pub movable: Vec<String>,
+    pub remote: Vec<String>,
     pub rooms: Vec<String>,
+    pub halls: Vec<String>,
     pub links: Vec<String>,
+    pub determiners: Vec<String>,
+    pub variants: Vec<BackgroundVariant>,
     pub outdoors: String,
     pub outdoor_assets: Vec<String>,
     pub distant_assets: Vec<String>,
@@ -47,6 +107,18 @@ pub struct PlaceRules {
     pub furniture: BTreeMap<String, String>,
     /// Nouns by background id.
     pub backgrounds: BTreeMap<String, Vec<String>>,
+    /// Phrases by background id.
+    pub phrases: BTreeMap<String, Vec<String>>,
+    /// The asset ids of windows, by that of what is seen through them.
+    pub windows: BTreeMap<String, String>,
+    pub weather_windows: HashMap<Weather, String>,
+    pub weather_outfits: HashMap<Weather, Outfit>,
+}
+
+impl PlaceRules {
+    pub fn is_indoors(&self, background_id: &String) -> bool {
+        self.rooms.contains(background_id) || self.halls.contains(background_id)
+    }
 }
 
 #[derive(Debug, Deserialize)]
@@ -58,7 +130,10 @@ pub struct ContainerRule {
     pub id: Option<String>,
     /// What people wear in it.
     pub outfit: Option<Outfit>,
+    pub feature: Option<Feature>,
     pub background: Option<String>,
+    #[serde(default)]
+    pub is_vehicle: bool,
     /// It usually holds things, so "they" before it does not mean the actors.
     #[serde(default)]
     pub is_for_things: bool,
@@ -80,7 +155,11 @@ pub struct StagingCue {
     pub prop: Option<String>,
     pub background: Option<String>,
     pub weather: Option<Weather>,
-    pub is_night: bool,
+    pub feature: Option<Feature>,
+    /// Puts the actors in the first prop that is a vehicle.
+    pub is_riding: bool,
+    /// Cracks the prop that the phrase is said of.
+    pub is_broken: bool,
     /// Puts the actors in the first prop that is a container.
     pub is_boarding: bool,
     /// Lifts the prop that the phrase is said of.
@@ -88,6 +167,17 @@ pub struct StagingCue {
 }
 
 impl StagingRules {
+    /// The drawing that `noun` has apart from the other nouns of its group in the lexicon.
+    pub fn find_drawing(&self, noun: &Noun) -> Option<&String> {
+        let key = noun.singular.replace('-', "").to_lowercase();
+        let modified_key = (noun.modifiers.last()).map(|modifier| format!("{modifier} {key}"));
+        (modified_key.and_then(|key| self.drawings.get(&key))).or_else(|| self.drawings.get(&key))
+    }
+
+    pub fn find_asset_id<'a>(&'a self, noun: &'a Noun) -> Option<&'a String> {
+        self.find_drawing(noun).or(noun.asset_id.as_ref())
+    }
+
     pub fn are_equivalent(&self, first_id: &String, second_id: &String) -> bool {
         first_id == second_id
             || (self.equivalent_assets.iter())
@@ -100,6 +190,15 @@ impl StagingRules {
         (self.implied_assets.values().flatten())
             .chain(self.equivalent_assets.iter().flatten())
             .chain(&self.imagined_assets)
+            .chain(&self.fixed_assets)
+            .chain(self.drawings.values())
+            .chain(
+                self.places
+                    .windows
+                    .iter()
+                    .flat_map(|(id, window_id)| [id, window_id]),
+            )
+            .chain(self.places.weather_windows.values())
             .chain(&self.seats)
             .chain(&self.baby_seats)
             .chain(self.worn_assets.keys())
@@ -114,6 +213,13 @@ impl StagingRules {
     pub fn list_background_ids(&self) -> impl Iterator<Item = &String> {
         (self.implied_assets.keys())
             .chain(self.places.backgrounds.keys())
+            .chain(self.places.phrases.keys())
+            .chain(
+                self.places
+                    .variants
+                    .iter()
+                    .flat_map(|variant| [&variant.id, &variant.replaces]),
+            )
             .chain(self.places.habitats.values())
             .chain([&self.places.outdoors])
             .chain(self.containers.iter().flat_map(|rule| &rule.background))

@@ -1,57 +1,99 @@
-//! Finds the actors that a sentence is about.
+//! Identifies the characters of a book, and finds the actors that a sentence is about.
 
-use crayonberry_prompt::{ParsedPrompt, find_noun};
-use crayonberry_types::{Actor, Book, Figure, Layout, Placement, Pose, Scene};
+use crayonberry_prompt::find_noun;
+use crayonberry_types::{Actor, Book, Expression, Figure, Layout, Placement, Pose, Scene};
 
-use super::{sentence::Sentence, things::add_prop};
-use crate::{content::StagingRules, entity::Entity, scene::MAX_ACTOR_COUNT, text::list_words};
+use super::{
+    props::{add_prop, count_fixed_props},
+    sentence::{Sentence, split_words},
+};
+use crate::{content::StagingRules, scene::MAX_ACTOR_COUNT};
 
 /// More riders than this would be too small.
 const MAX_RIDER_COUNT: usize = 2;
 
-/// The prompt's characters that the book draws on at least one page.
+/// The characters that the book draws on at least one page.
 pub struct Cast {
     members: Vec<Member>,
 }
 
 struct Member {
-    /// The last word of the name or of the species, in lower case.
+    /// The last word of the name, in lower case. "The shy dinosaur" shares it with its group.
     word: String,
     actor: Actor,
 }
 
-impl Member {
-    fn is_drawn_as(&self, actor: &Actor) -> bool {
-        self.actor.figure == actor.figure && self.actor.character_id == actor.character_id
+/// Whether both are the same character of the book.
+pub fn is_same_character(first: &Actor, second: &Actor) -> bool {
+    match (&first.character_id, &second.character_id) {
+        (Some(first_id), Some(second_id)) => first_id == second_id,
+        _ => first.identity.name == second.identity.name,
     }
 }
 
+/// Lists the first actor of each character of `book`.
+pub fn list_characters(book: &Book) -> Vec<Actor> {
+    let scenes = book
+        .pages
+        .iter()
+        .map(|page| &page.scene)
+        .chain([&book.cover]);
+    let mut characters: Vec<Actor> = Vec::new();
+    for actor in scenes.flat_map(|scene| &scene.actors) {
+        if !characters
+            .iter()
+            .any(|other| is_same_character(actor, other))
+        {
+            characters.push(actor.clone());
+        }
+    }
+    characters
+}
+
+/// Drops a character's second actor, and a prop that repeats an actor unless the text has several.
+pub fn remove_duplicates(scene: &mut Scene, sentences: &[Sentence]) {
+    for actor in std::mem::take(&mut scene.actors) {
+        if !scene
+            .actors
+            .iter()
+            .any(|other| is_same_character(&actor, other))
+        {
+            scene.actors.push(actor);
+        }
+    }
+    let has_plural = |asset_id: &str| {
+        find_noun(asset_id).is_some_and(|noun| {
+            (sentences.iter()).any(|sentence| sentence.find(&noun.plural).is_some())
+        })
+    };
+    let mut props = scene.props.split_off(count_fixed_props(scene));
+    props.retain(|prop| {
+        let is_actor =
+            |actor: &Actor| matches!(&actor.figure, Figure::Asset { id } if *id == prop.asset_id);
+        !scene.actors.iter().any(is_actor) || prop.count > 1 || has_plural(&prop.asset_id)
+    });
+    scene.props.append(&mut props);
+}
+
 impl Cast {
-    pub fn new(prompt: &ParsedPrompt, book: &Book) -> Self {
-        let members = (prompt.cast.iter())
-            .map(|member| Entity::from_cast_member(member, &prompt.cast))
-            .filter_map(|entity| {
-                Some(Member {
-                    word: list_words(&entity.name).pop()?,
-                    actor: entity.actor?,
-                })
+    pub fn new(book: &Book) -> Self {
+        let create_member = |actor: Actor| {
+            Some(Member {
+                word: split_words(&actor.identity.name).pop()?,
+                actor: Actor {
+                    pose: Pose::Standing,
+                    expression: Expression::default(),
+                    held_prop_id: None,
+                    container_id: None,
+                    ..actor
+                },
             })
-            .filter_map(|member| {
-                let mut actors = book.pages.iter().flat_map(|page| &page.scene.actors);
-                let drawn = actors.find(|actor| member.is_drawn_as(actor))?;
-                let actor = Actor {
-                    outfit: if drawn.container_id.is_none() {
-                        drawn.outfit
-                    } else {
-                        member.actor.outfit
-                    },
-                    features: drawn.features.clone(),
-                    ..member.actor
-                };
-                Some(Member { actor, ..member })
-            })
-            .collect();
-        Self { members }
+        };
+        Self {
+            members: (list_characters(book).into_iter())
+                .filter_map(create_member)
+                .collect(),
+        }
     }
 
     pub fn has_name(&self, word: &str) -> bool {
@@ -62,11 +104,11 @@ impl Cast {
 
     /// The index of the actor of `scene` whose name or species is `word`.
     pub fn find_actor(&self, scene: &Scene, word: &str) -> Option<usize> {
-        if let Some(member) = self.members.iter().find(|member| member.word == word) {
-            return scene
-                .actors
-                .iter()
-                .position(|actor| member.is_drawn_as(actor));
+        if self.has_name(word) {
+            let members = self.members.iter().filter(|member| member.word == word);
+            return scene.actors.iter().position(|actor| {
+                (members.clone()).any(|member| is_same_character(&member.actor, actor))
+            });
         }
         let noun = find_noun(word).filter(|noun| noun.class.is_animate())?;
         let figure = Figure::Asset {
@@ -109,13 +151,10 @@ impl Cast {
                         && verbs.any(|word| rules.visible_verbs.contains(word))
                 })
             };
-            let is_drawn = scene.actors.iter().any(|actor| member.is_drawn_as(actor));
+            let is_drawn = self.find_actor(scene, &member.word).is_some();
             let has_room = scene.actors.len() < max_actor_count;
             if !is_drawn && has_room && sentences.iter().any(is_active) {
-                scene.actors.push(Actor {
-                    pose: Pose::Standing,
-                    ..member.actor.clone()
-                });
+                scene.actors.push(member.actor.clone());
             }
         }
     }

@@ -5,49 +5,93 @@
 
 mod actions;
 mod cast;
+mod conditions;
+mod containers;
+mod drawings;
+mod looks;
 mod places;
+mod props;
 mod sentence;
 #[cfg(test)]
 mod tests;
 mod things;
+mod time;
+mod variety;
 
 use crayonberry_prompt::ParsedPrompt;
-use crayonberry_types::{Book, Scene};
+use crayonberry_types::{Book, BookPage, Scene, StoryInput};
 
-use self::{cast::Cast, sentence::parse_sentences, things::PromptThings};
+use self::{cast::Cast, things::PromptThings};
+pub use self::{
+    props::add_prop,
+    sentence::{Sentence, parse_sentences},
+};
 use crate::content::StagingRules;
 
-pub fn stage_book(book: &mut Book, prompt: &ParsedPrompt, rules: &StagingRules) {
-    let cast = Cast::new(prompt, book);
+pub fn stage_book(
+    book: &mut Book,
+    input: &StoryInput,
+    prompt: &ParsedPrompt,
+    rules: &StagingRules,
+) {
     let cover_text = format!("{}. {}", book.title, book.summary);
-    let sentences = parse_sentences(&cover_text, rules);
-    PromptThings::new(prompt).add_to_cover(&mut book.cover, &sentences);
-    things::enlarge_giant(&mut book.cover, &sentences, prompt, rules);
-    finish_scene(&mut book.cover, &cover_text, rules);
+    let cover_sentences = parse_sentences(&cover_text, rules);
+    let page_sentences: Vec<Vec<Sentence>> = (book.pages.iter())
+        .map(|page| parse_sentences(&page.text, rules))
+        .collect();
+    drawings::use_specific_drawings(book, &page_sentences, prompt, rules);
+    looks::assign_looks(book, input, prompt, &rules.looks);
+    let cast = Cast::new(book);
+    let toy_ids = conditions::list_toy_ids(&page_sentences, prompt, rules);
 
-    let mut prompt_things = PromptThings::new(prompt);
-    let mut previous_actors = Vec::new();
-    for page in &mut book.pages {
-        let sentences = parse_sentences(&page.text, rules);
+    let cover = &mut book.cover;
+    PromptThings::new(prompt, rules).add_to_cover(cover, &cover_sentences, rules);
+    conditions::enlarge_giant(cover, &cover_sentences, prompt, rules);
+    conditions::shrink_toys(cover, &toy_ids);
+    containers::board_vehicle(cover, rules);
+    finish_scene(cover, &cover_sentences, rules);
+
+    let mut prompt_things = PromptThings::new(prompt, rules);
+    let mut previous = Scene::default();
+    for (page, sentences) in book.pages.iter_mut().zip(&page_sentences) {
         let scene = &mut page.scene;
-        places::follow_narration(scene, &sentences, &rules.places);
-        cast.add_active_characters(scene, &sentences, rules);
-        cast.add_absent_characters(scene, &sentences);
-        prompt_things.add_to_scene(scene, &sentences);
-        things::add_narrated_things(scene, &sentences, &cast, rules);
-        actions::apply_actions(scene, &sentences, &cast, rules);
-        actions::keep_occupants(scene, &previous_actors, &sentences, rules);
-        things::enlarge_giant(scene, &sentences, prompt, rules);
-        finish_scene(scene, &page.text, rules);
-        previous_actors.clone_from(&scene.actors);
+        places::follow_narration(scene, sentences, rules);
+        cast.add_active_characters(scene, sentences, rules);
+        cast.add_absent_characters(scene, sentences);
+        prompt_things.add_to_scene(scene, sentences);
+        things::add_narrated_things(scene, sentences, &cast, rules);
+        conditions::shrink_toys(scene, &toy_ids);
+        conditions::imagine_gone_things(scene, sentences, rules);
+        actions::apply_actions(scene, sentences, &cast, rules);
+        containers::keep_occupants(scene, &previous.actors, sentences, rules);
+        conditions::enlarge_giant(scene, sentences, prompt, rules);
+        time::follow_narration(scene, &previous, sentences, rules);
+        finish_scene(scene, sentences, rules);
+        variety::vary_repeated_scene(scene, &previous);
+        previous.clone_from(scene);
     }
+    conditions::keep_damage(&mut book.pages, &page_sentences, rules);
+    places::use_specific_backgrounds(book, &page_sentences, prompt, &rules.places);
 }
 
-fn finish_scene(scene: &mut Scene, text: &str, rules: &StagingRules) {
+fn finish_scene(scene: &mut Scene, sentences: &[Sentence], rules: &StagingRules) {
+    cast::remove_duplicates(scene, sentences);
+    props::put_down_fixed_assets(scene, rules);
     places::move_furniture(scene, &rules.places);
     places::move_outdoor_assets(scene, &rules.places);
     places::move_to_habitat(scene, &rules.places);
-    actions::seat_actors(scene, rules);
-    actions::dress_occupants(scene, rules);
-    things::select_props(scene, text, rules);
+    places::show_weather_in_window(scene, &rules.places);
+    containers::seat_actors(scene, rules);
+    looks::dress_for_scene(scene, rules);
+    props::select_props(scene, sentences, rules);
+}
+
+fn list_scenes(book: &mut Book) -> impl Iterator<Item = &mut Scene> {
+    let page_scenes = book.pages.iter_mut().map(|page| &mut page.scene);
+    page_scenes.chain([&mut book.cover])
+}
+
+/// Whether `page` shows a saved hero at home, before or after the story.
+fn is_portrait(page: &BookPage) -> bool {
+    page.passage_id.starts_with("portrait/")
 }

@@ -1,32 +1,105 @@
 //! Changes the background to where the text is.
 
-use crayonberry_types::{Figure, Layout, Placement, Scene};
+use crayonberry_prompt::ParsedPrompt;
+use crayonberry_types::{Book, Figure, Layout, Placement, Scene, SceneProp};
 
-use super::{sentence::Sentence, things::is_present};
-use crate::content::PlaceRules;
+use super::{
+    is_portrait,
+    props::{add_prop, is_present},
+    sentence::Sentence,
+};
+use crate::content::{PlaceRules, StagingRules};
+
+/// A room with this many props has no space for a window that the text does not ask for.
+const MAX_PROP_COUNT_WITH_WINDOW: usize = 2;
 
 /// Moves the picture to the last place that the narration goes to, unless it names this one too.
-pub fn follow_narration(scene: &mut Scene, sentences: &[Sentence], rules: &PlaceRules) {
+pub fn follow_narration(scene: &mut Scene, sentences: &[Sentence], rules: &StagingRules) {
+    let places = &rules.places;
     let mut background_ids = Vec::new();
     for sentence in sentences {
-        for (background_id, nouns) in &rules.backgrounds {
-            let is_destination = |noun: &String| {
-                sentence.find(&format!("the {noun}")).is_some_and(|index| {
-                    sentence.is_narrated_at(index)
-                        && (sentence.get_word_before(index))
-                            .is_some_and(|word| rules.links.contains(word))
-                })
+        let is_destination = |noun: &String| {
+            let Some(index) = sentence
+                .find(noun)
+                .filter(|&index| sentence.is_narrated_at(index))
+            else {
+                return false;
             };
-            if nouns.iter().any(is_destination) {
-                background_ids.push(background_id);
+            // "in the garden shed" does not go to the garden.
+            let is_modifier = (sentence.list_mentions(rules).iter()).any(|mention| {
+                mention.start < index && mention.end > index + noun.split(' ').count()
+            });
+            match &sentence.words[..index] {
+                _ if is_modifier => false,
+                [.., link, _, possessive] if possessive == "s" => places.links.contains(link),
+                [.., link, determiner] => {
+                    places.links.contains(link) && places.determiners.contains(determiner)
+                }
+                _ => false,
             }
-        }
+        };
+        let by_noun =
+            (places.backgrounds.iter()).filter(|(_, nouns)| nouns.iter().any(is_destination));
+        let by_phrase = (places.phrases.iter())
+            .filter(|(_, phrases)| sentence.find_narrated(phrases).is_some());
+        background_ids.extend(
+            by_noun
+                .chain(by_phrase)
+                .map(|(background_id, _)| background_id),
+        );
     }
-    if let Some(background_id) = background_ids.last()
+    if let Some(&background_id) = background_ids.last()
         && !background_ids.contains(&&scene.background_id)
         && scene.layout != Layout::Sleeping
+        && !places.remote.contains(&scene.background_id)
     {
-        move_scene(scene, background_id, rules);
+        scene.background_id.clone_from(background_id);
+    }
+}
+
+/// Draws the classroom as a nursery, or the shop as a salon, in a book that names one.
+pub fn use_specific_backgrounds(
+    book: &mut Book,
+    page_sentences: &[Vec<Sentence>],
+    prompt: &ParsedPrompt,
+    rules: &PlaceRules,
+) {
+    let is_named = |word: &String| {
+        (prompt.settings.iter()).any(|setting| setting.noun.singular == *word)
+            || (page_sentences.iter().flatten()).any(|sentence| sentence.find(word).is_some())
+    };
+    let story_pages = book.pages.iter_mut().filter(|page| !is_portrait(page));
+    let variants: Vec<_> = (rules.variants.iter())
+        .filter(|variant| variant.words.iter().any(is_named))
+        .collect();
+    for scene in story_pages
+        .map(|page| &mut page.scene)
+        .chain([&mut book.cover])
+    {
+        let mut variants = variants.iter();
+        if let Some(variant) = variants.find(|variant| variant.replaces == scene.background_id) {
+            scene.background_id.clone_from(&variant.id);
+        }
+    }
+}
+
+/// In a room, a cloud and the weather itself are seen through a window.
+pub fn show_weather_in_window(scene: &mut Scene, rules: &PlaceRules) {
+    if !rules.is_indoors(&scene.background_id) {
+        return;
+    }
+    let mut window_id = None;
+    scene.props.retain(|prop| {
+        let prop_window_id = rules.windows.get(&prop.asset_id);
+        let prop_window_id =
+            prop_window_id.filter(|_| is_present(prop) && prop.container_id.is_none());
+        window_id = window_id.or(prop_window_id);
+        prop_window_id.is_none()
+    });
+    let weather_window_id = (rules.weather_windows.get(&scene.weather))
+        .filter(|_| scene.layout == Layout::Wide && scene.props.len() < MAX_PROP_COUNT_WITH_WINDOW);
+    if let Some(window_id) = window_id.or(weather_window_id) {
+        add_prop(scene, window_id, 1, Placement::Natural);
     }
 }
 
@@ -42,7 +115,7 @@ pub fn move_outdoor_assets(scene: &mut Scene, rules: &PlaceRules) {
         return;
     }
     for prop in &mut scene.props {
-        if rules.distant_assets.contains(&prop.asset_id) {
+        if is_life_size(prop) && rules.distant_assets.contains(&prop.asset_id) {
             prop.placement = Placement::Imagined;
         }
     }
@@ -51,7 +124,7 @@ pub fn move_outdoor_assets(scene: &mut Scene, rules: &PlaceRules) {
         .iter()
         .filter_map(|actor| actor.container_id.as_ref());
     let first_prop = (scene.props.first())
-        .filter(|prop| is_present(prop) && scene.layout != Layout::Sleeping)
+        .filter(|prop| is_life_size(prop) && scene.layout != Layout::Sleeping)
         .map(|prop| prop.container_id.as_ref().unwrap_or(&prop.asset_id));
     if containers
         .chain(first_prop)
@@ -60,8 +133,12 @@ pub fn move_outdoor_assets(scene: &mut Scene, rules: &PlaceRules) {
         scene.background_id.clone_from(&rules.outdoors);
     } else {
         (scene.props)
-            .retain(|prop| !is_present(prop) || !rules.outdoor_assets.contains(&prop.asset_id));
+            .retain(|prop| !is_life_size(prop) || !rules.outdoor_assets.contains(&prop.asset_id));
     }
+}
+
+fn is_life_size(prop: &SceneProp) -> bool {
+    !matches!(prop.placement, Placement::Imagined | Placement::Miniature)
 }
 
 /// Keeps a snowman out of a summer garden.
@@ -75,11 +152,14 @@ pub fn move_to_habitat(scene: &mut Scene, rules: &PlaceRules) {
     }
 }
 
-/// Takes an outdoor picture indoors if it is about a bed or an oven.
+/// Takes an outdoor picture indoors if it has a bed or an oven, unless it is about a car or a tree.
 pub fn move_furniture(scene: &mut Scene, rules: &PlaceRules) {
-    let room_id = (scene.props.first())
-        .filter(|prop| is_present(prop) && scene.layout == Layout::Wide)
-        .and_then(|prop| rules.furniture.get(&prop.asset_id));
+    let has_outdoor_asset =
+        (scene.props.iter()).any(|prop| rules.outdoor_assets.contains(&prop.asset_id));
+    let room_id = (scene.props.iter())
+        .take(if has_outdoor_asset { 1 } else { usize::MAX })
+        .filter(|prop| is_life_size(prop) && scene.layout == Layout::Wide)
+        .find_map(|prop| rules.furniture.get(&prop.asset_id));
     if let Some(room_id) = room_id.filter(|_| !rules.rooms.contains(&scene.background_id)) {
         move_scene(scene, room_id, rules);
     }

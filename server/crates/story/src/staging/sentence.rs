@@ -27,6 +27,8 @@ pub struct Mention {
     pub noun: &'static Noun,
     /// The index of the determiner.
     pub start: usize,
+    /// The index after the last word of the noun.
+    pub end: usize,
 }
 
 /// Separates speech from narration, and splits both at the end of each sentence and before "but".
@@ -41,9 +43,14 @@ pub fn parse_sentences(text: &str, rules: &StagingRules) -> Vec<Sentence> {
         .collect()
 }
 
+/// Lists the words in lower case. A hyphenated word is one, so "well-earned" names no well.
+pub fn split_words(text: &str) -> Vec<String> {
+    list_words(&text.replace('-', ""))
+}
+
 impl Sentence {
     fn new(text: &str, is_speech: bool, rules: &StagingRules) -> Self {
-        let words = list_words(text);
+        let words = split_words(text);
         let find_first = |phrases: &[String]| {
             (phrases.iter())
                 .filter_map(|phrase| find_phrase(&words, phrase))
@@ -70,6 +77,20 @@ impl Sentence {
         find_phrase(&self.words, phrase)
     }
 
+    /// The index at which the narrator begins one of `phrases`.
+    pub fn find_narrated(&self, phrases: &[String]) -> Option<usize> {
+        (phrases.iter().filter_map(|phrase| self.find(phrase)))
+            .filter(|&index| self.is_narrated_at(index))
+            .min()
+    }
+
+    /// The index at which `noun` begins, in the singular or the plural.
+    pub fn find_noun(&self, noun: &Noun) -> Option<usize> {
+        [&noun.singular, &noun.plural]
+            .into_iter()
+            .find_map(|term| self.find(&split_words(term).join(" ")))
+    }
+
     /// Whether the narrator says that the word at `index` is so now.
     pub fn is_narrated_at(&self, index: usize) -> bool {
         !self.is_speech && index < self.real_length
@@ -91,15 +112,14 @@ impl Sentence {
                 self.is_narrated_at(start) && rules.determiners.contains(&self.words[start])
             })
             .filter_map(|start| {
-                Some(Mention {
-                    noun: self.find_head_noun(start + 1, rules)?,
-                    start,
-                })
+                let (noun, end) = self.find_head_noun(start + 1, rules)?;
+                Some(Mention { noun, start, end })
             })
             .collect()
     }
 
-    fn find_head_noun(&self, start: usize, rules: &StagingRules) -> Option<&'static Noun> {
+    /// Returns the last noun of the phrase at `start`, and the index after it.
+    fn find_head_noun(&self, start: usize, rules: &StagingRules) -> Option<(&'static Noun, usize)> {
         let words = &self.words[start..];
         let length = (words.iter().take(MAX_NOUN_PHRASE_LENGTH))
             .take_while(|word| {
@@ -109,6 +129,7 @@ impl Sentence {
         let find_ending_at = |end: usize| {
             (end.saturating_sub(MAX_NOUN_LENGTH)..end)
                 .find_map(|start| find_noun(&words[start..end].join(" ")))
+                .map(|noun| (noun, start + end))
         };
         (1..=length)
             .map(find_ending_at)

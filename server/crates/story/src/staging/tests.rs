@@ -4,18 +4,23 @@ use crayonberry_types::{
 };
 
 use super::stage_book;
-use crate::{content::get_content, entity::Entity};
+use crate::{content::get_content, entity::Entity, scene::create_actor};
 
 /// Stages pages that show only the prompt's cast in a living room, and returns their scenes.
 fn stage_pages(prompt: &str, texts: &[&str]) -> Vec<Scene> {
-    let prompt = parse_prompt(&StoryInput {
+    stage_pages_for_age(prompt, texts, 5)
+}
+
+fn stage_pages_for_age(prompt: &str, texts: &[&str], child_age: u8) -> Vec<Scene> {
+    let input = StoryInput {
         child_name: "Mia".to_owned(),
-        child_age: 5,
+        child_age,
         prompt: prompt.to_owned(),
         ..StoryInput::default()
-    });
+    };
+    let prompt = parse_prompt(&input);
     let actors: Vec<Actor> = (prompt.cast.iter())
-        .filter_map(|member| Entity::from_cast_member(member, &prompt.cast).actor)
+        .filter_map(|member| create_actor(&Entity::from_cast_member(member, &prompt.cast)))
         .collect();
     let create_page = |text: &&str| BookPage {
         text: (*text).to_owned(),
@@ -30,7 +35,7 @@ fn stage_pages(prompt: &str, texts: &[&str]) -> Vec<Scene> {
         pages: texts.iter().map(create_page).collect(),
         ..Book::default()
     };
-    stage_book(&mut book, &prompt, &get_content().unwrap().staging);
+    stage_book(&mut book, &input, &prompt, &get_content().unwrap().staging);
     book.pages.into_iter().map(|page| page.scene).collect()
 }
 

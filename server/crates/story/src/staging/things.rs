@@ -1,15 +1,20 @@
-//! Decides which props a picture has.
+//! Adds the things that the prompt and the text name to a picture.
 
 use crayonberry_prompt::{Noun, NounClass, ParsedPrompt};
-use crayonberry_types::{Figure, Layout, Placement, Scene, SceneProp};
+use crayonberry_types::{Layout, Placement, Scene};
 
-use super::{cast::Cast, sentence::Sentence};
-use crate::{content::StagingRules, scene::MAX_PROP_COUNT, text::list_words};
+use super::{
+    cast::Cast,
+    props::{add_prop, is_drawn, is_named_by, is_present, move_to_front},
+    sentence::Sentence,
+};
+use crate::{content::StagingRules, text::list_words};
 
 /// A noun later than this many narrated sentences is usually an aside.
 const LEADING_SENTENCE_COUNT: usize = 2;
 /// A picture with this many props or held things gets no more that are not the prompt's.
 const SUFFICIENT_PROP_COUNT: usize = 2;
+const THING_PRONOUNS: [&str; 2] = ["it", "them"];
 
 /// The things and landmarks of the prompt, followed through the pages of a book.
 pub struct PromptThings<'a> {
@@ -19,6 +24,8 @@ pub struct PromptThings<'a> {
 struct Thing<'a> {
     noun: &'a Noun,
     asset_id: &'a str,
+    /// Whether it is where the story takes place, such as a car wash.
+    is_setting: bool,
     /// Whether an earlier page said that it is lost or wished for, and none that it is found.
     is_absent: bool,
     /// The background of the last picture that had the thing.
@@ -26,21 +33,22 @@ struct Thing<'a> {
 }
 
 impl<'a> PromptThings<'a> {
-    pub fn new(prompt: &'a ParsedPrompt) -> Self {
-        let nouns =
-            (prompt.objects.iter()).chain(prompt.settings.iter().map(|setting| &setting.noun));
-        let things = nouns
-            .filter(|noun| {
-                noun.weather.is_none()
-                    && !matches!(
-                        noun.class,
-                        NounClass::Abstract | NounClass::BodyPart | NounClass::Occasion
-                    )
+    pub fn new(prompt: &'a ParsedPrompt, rules: &'a StagingRules) -> Self {
+        let objects = prompt.objects.iter().map(|noun| (noun, false));
+        let settings = prompt.settings.iter().map(|setting| (&setting.noun, true));
+        let things = (objects.chain(settings))
+            .filter(|(noun, _)| {
+                let is_intangible = matches!(
+                    noun.class,
+                    NounClass::Abstract | NounClass::BodyPart | NounClass::Occasion
+                );
+                noun.weather.is_none() && (!is_intangible || rules.find_drawing(noun).is_some())
             })
-            .filter_map(|noun| {
+            .filter_map(|(noun, is_setting)| {
                 Some(Thing {
                     noun,
-                    asset_id: noun.asset_id.as_ref()?,
+                    asset_id: rules.find_asset_id(noun)?,
+                    is_setting,
                     is_absent: false,
                     background_id: None,
                 })
@@ -50,9 +58,18 @@ impl<'a> PromptThings<'a> {
     }
 
     /// The cover shows the prompt's first thing, whether or not the title and the summary name it.
-    pub fn add_to_cover(&mut self, cover: &mut Scene, sentences: &[Sentence]) {
+    pub fn add_to_cover(
+        &mut self,
+        cover: &mut Scene,
+        sentences: &[Sentence],
+        rules: &StagingRules,
+    ) {
         self.add_to_scene(cover, sentences);
-        if let Some(thing) = self.things.first().filter(|thing| is_drawable(thing.noun)) {
+        if let Some(thing) = self
+            .things
+            .first()
+            .filter(|thing| is_drawable(thing.noun, rules))
+        {
             (cover.props).retain(|prop| is_present(prop) || prop.asset_id != thing.asset_id);
             add_prop(
                 cover,
@@ -78,17 +95,36 @@ impl<'a> PromptThings<'a> {
                 thing.background_id = Some(scene.background_id.clone());
             }
         }
+        let is_empty = scene.layout == Layout::Wide && count_things(scene) == 0;
+        let mut things = self.things.iter().filter(|_| is_empty);
+        if let Some(thing) = things.find(|thing| thing.is_implied(sentences, &scene.background_id))
+        {
+            add_prop(
+                scene,
+                thing.asset_id,
+                get_count(thing.noun),
+                Placement::Natural,
+            );
+        }
     }
 }
 
 impl Thing<'_> {
+    /// Whether the thing is still where it was last seen, on a page that does not name it.
+    fn is_implied(&self, sentences: &[Sentence], background_id: &str) -> bool {
+        let mut words = sentences.iter().flat_map(|sentence| &sentence.words);
+        !self.is_absent
+            && self.background_id.as_deref() == Some(background_id)
+            && !sentences.iter().any(|sentence| sentence.has_absence)
+            && (self.is_setting || words.any(|word| THING_PRONOUNS.contains(&word.as_str())))
+    }
+
     /// Updates `is_absent`, and returns how to draw the thing if the page names it.
     fn read_page(&mut self, sentences: &[Sentence], background_id: &str) -> Option<Placement> {
-        let terms = [&self.noun.singular, &self.noun.plural].map(|term| list_words(term).join(" "));
         let mut is_named = false;
         let mut is_there = self.background_id.as_deref() == Some(background_id);
         for sentence in sentences {
-            let index = terms.iter().find_map(|term| sentence.find(term));
+            let index = sentence.find_noun(self.noun);
             is_named |= index.is_some();
             if is_named && sentence.has_discovery {
                 (self.is_absent, is_there) = (false, true);
@@ -123,14 +159,9 @@ pub fn add_narrated_things(
         .filter(|sentence| !sentence.has_absence)
         .flat_map(|sentence| sentence.list_mentions(rules));
     for noun in mentions.map(|mention| mention.noun) {
-        let held_count = scene
-            .actors
-            .iter()
-            .filter(|actor| actor.held_prop_id.is_some())
-            .count();
-        if let Some(asset_id) = &noun.asset_id
-            && scene.props.len() + held_count < SUFFICIENT_PROP_COUNT
-            && is_drawable(noun)
+        if let Some(asset_id) = rules.find_asset_id(noun)
+            && count_things(scene) < SUFFICIENT_PROP_COUNT
+            && is_drawable(noun, rules)
             && !rules.vague_nouns.contains(&noun.singular)
             && !cast.has_name(&noun.singular)
         {
@@ -139,123 +170,22 @@ pub fn add_narrated_things(
     }
 }
 
-fn is_drawable(noun: &Noun) -> bool {
+fn count_things(scene: &Scene) -> usize {
+    let actors = scene.actors.iter();
+    let used_ids = actors.flat_map(|actor| actor.held_prop_id.iter().chain(&actor.container_id));
+    scene.props.len() + used_ids.count()
+}
+
+/// Whether `noun` is a thing whose artwork shows it, and not merely something like it.
+fn is_drawable(noun: &Noun, rules: &StagingRules) -> bool {
     use NounClass::{Animal, Clothing, Food, Instrument, Plant, Thing, Toy, Vehicle};
-    matches!(
+    let is_tangible = matches!(
         noun.class,
         Animal | Clothing | Food | Instrument | Plant | Thing | Toy | Vehicle
-    ) && noun.drawn_as.is_none()
-        && noun
-            .asset_id
-            .as_ref()
-            .is_some_and(|id| is_named_by(id, &list_words(&noun.lemma)))
-}
-
-/// Whether a word of `asset_id` is among `words`, as for a "kite" and unlike for a "mop" drawn as a broom.
-fn is_named_by(asset_id: &str, words: &[String]) -> bool {
-    let get_stem = |word: &'_ str| word.trim_end_matches('s').to_owned();
-    (asset_id.split('-').map(get_stem))
-        .any(|part| part.len() > 2 && words.iter().any(|word| get_stem(word) == part))
-}
-
-pub fn is_present(prop: &SceneProp) -> bool {
-    prop.placement != Placement::Imagined
-}
-
-pub fn is_drawn(scene: &Scene, asset_id: &str) -> bool {
-    let is_asset = |id: &Option<String>| id.as_deref() == Some(asset_id);
-    (scene.props.iter()).any(|prop| prop.asset_id == asset_id || is_asset(&prop.container_id))
-        || scene.actors.iter().any(|actor| {
-            is_asset(&actor.held_prop_id)
-                || is_asset(&actor.container_id)
-                || matches!(&actor.figure, Figure::Asset { id } if id == asset_id)
-        })
-}
-
-/// Adds a prop, unless the picture has it or the parent has excluded it.
-pub fn add_prop(scene: &mut Scene, asset_id: &str, count: u8, placement: Placement) {
-    if !is_drawn(scene, asset_id) && !scene.excluded_asset_ids.iter().any(|id| id == asset_id) {
-        scene.props.push(SceneProp {
-            asset_id: asset_id.to_owned(),
-            count,
-            placement,
-            container_id: None,
-        });
-    }
-}
-
-/// The number of leading props whose position has a meaning: a riding scene's first is its vehicle.
-fn count_fixed_props(scene: &Scene) -> usize {
-    usize::from(scene.layout == Layout::Riding).min(scene.props.len())
-}
-
-/// The first prop is drawn largest.
-fn move_to_front(scene: &mut Scene, asset_id: &str) {
-    let fixed_count = count_fixed_props(scene);
-    scene.props[fixed_count..].sort_by_key(|prop| prop.asset_id != asset_id);
-}
-
-/// Drops what the background or a hand shows already, and the surplus props, first those that `text` omits.
-pub fn select_props(scene: &mut Scene, text: &str, rules: &StagingRules) {
-    let mut props = scene.props.split_off(count_fixed_props(scene));
-    if let Some(implied_ids) = rules.implied_assets.get(&scene.background_id) {
-        props.retain(|prop| !implied_ids.contains(&prop.asset_id));
-    }
-    let mut drawn_ids: Vec<String> = (scene.actors.iter())
-        .flat_map(|actor| actor.held_prop_id.iter().chain(&actor.container_id))
-        .chain(scene.props.iter().map(|vehicle| &vehicle.asset_id))
-        .cloned()
-        .collect();
-    props.retain(|prop| {
-        // Several of a thing can lie beside the one that is held.
-        let is_drawn = drawn_ids.iter().any(|id| match *id == prop.asset_id {
-            true => prop.count <= 1,
-            false => rules.are_equivalent(id, &prop.asset_id),
-        });
-        drawn_ids.push(prop.asset_id.clone());
-        !is_drawn
-    });
-    for prop in &mut props {
-        if rules.imagined_assets.contains(&prop.asset_id) && prop.placement == Placement::Natural {
-            prop.placement = Placement::Imagined;
-        }
-    }
-    let words = list_words(text);
-    if let Some((_, others)) = props.split_first_mut() {
-        others.sort_by_key(|prop| !is_named_by(&prop.asset_id, &words));
-    }
-    scene.props.append(&mut props);
-    scene.props.truncate(MAX_PROP_COUNT);
-    // Only a figure that stands or sits by itself has a thought bubble.
-    if scene.layout == Layout::CloseUp && !scene.props.iter().all(is_present) {
-        scene.layout = Layout::Wide;
-    }
-}
-
-/// Enlarges the first prop that the prompt or the narration calls giant.
-pub fn enlarge_giant(
-    scene: &mut Scene,
-    sentences: &[Sentence],
-    prompt: &ParsedPrompt,
-    rules: &StagingRules,
-) {
-    let is_giant = |word: &String| rules.giant_adjectives.contains(word);
-    let narrated_nouns = sentences.iter().flat_map(|sentence| {
-        (sentence.list_mentions(rules).into_iter())
-            .filter(|mention| is_giant(&sentence.words[mention.start + 1]))
-            .map(|mention| mention.noun)
-    });
-    let prompt_nouns = (prompt.objects.iter()).filter(|noun| noun.modifiers.iter().any(is_giant));
-    let asset_ids: Vec<&String> = prompt_nouns
-        .chain(narrated_nouns.map(|noun| noun as &Noun))
-        .flat_map(|noun| &noun.asset_id)
-        .collect();
-    let fixed_count = count_fixed_props(scene);
-    if let Some(prop) = (scene.props[fixed_count..].iter_mut()).find(|prop| {
-        prop.placement == Placement::Natural
-            && prop.count <= 1
-            && asset_ids.contains(&&prop.asset_id)
-    }) {
-        prop.placement = Placement::Giant;
-    }
+    );
+    let is_own_asset = |id: &String| is_named_by(id, &list_words(&noun.lemma));
+    rules.find_drawing(noun).is_some()
+        || is_tangible
+            && noun.drawn_as.is_none()
+            && noun.asset_id.as_ref().is_some_and(is_own_asset)
 }
