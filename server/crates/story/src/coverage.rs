@@ -2,22 +2,27 @@
 
 use crayonberry_types::Book;
 
-use crate::{content::Topic, prompt_index::PromptIndex, text::contains_lowercase_term};
+use crate::{
+    content::{THREAD_ID_PREFIX, Topic},
+    prompt_index::PromptIndex,
+    text::contains_lowercase_term,
+};
 
 // These are subtracted from the scores of `ranking`.
-const MISSING_NOUN_PENALTY: i32 = 50;
-const SINGLE_MENTION_PENALTY: i32 = 12;
+const MISSING_NOUN_PENALTY: i32 = 30;
+const SINGLE_MENTION_PENALTY: i32 = 8;
 /// For the prompt's first thing, when the story forgets it.
 const FORGOTTEN_NOUN_PENALTY: i32 = 30;
 
-/// Returns the penalty for the prompt's characters, things and places that the book lacks or barely
-/// mentions. The plots of `topic` tell some nouns in other words.
+/// Returns the penalty for the prompt's characters, things and places that the main story lacks or
+/// barely mentions, since a part in it is better than a thread. The plots of `topic` tell some nouns in other words.
 pub fn compute_noun_penalty(book: &Book, index: &PromptIndex, topic: Option<&Topic>) -> i32 {
     let covered_terms: Vec<&String> = topic
         .into_iter()
         .flat_map(|topic| topic.list_words().chain(&topic.covers))
         .collect();
     let texts: Vec<String> = (book.pages.iter())
+        .filter(|page| !page.passage_id.starts_with(THREAD_ID_PREFIX))
         .map(|page| page.text.to_lowercase())
         .collect();
     let get_penalty = |entity_index: usize| {

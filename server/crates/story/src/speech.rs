@@ -3,7 +3,7 @@
 use crate::text::{capitalize, count_words, is_sentence_end, list_words, split_sentences};
 
 const EXCLAMATION_VERBS: [&str; 4] = ["said", "called", "cried", "whispered"];
-const SPEECH_VERBS: [&str; 6] = ["asked", "said", "called", "cried", "whispered", "shouted"];
+pub const SPEECH_VERBS: [&str; 6] = ["asked", "said", "called", "cried", "whispered", "shouted"];
 /// A longer tag has more than a verb and a speaker.
 const MAX_TAG_WORD_COUNT: usize = 3;
 

@@ -16,14 +16,30 @@ use crate::{
 const MAX_SIMPLE_PARTY_WORD_COUNT: usize = 4;
 
 impl Composer<'_> {
+    /// A trait that a thread tells is left out of the character's first mention, so that the pages do
+    /// not say "a shy hippo" and then "the hippo was shy". The summary keeps it.
+    pub(super) fn create_page_bindings(&self) -> Bindings {
+        let mut bindings = self.plan.bindings.clone();
+        for slots in self.plan.sections.iter().map(|section| &section.slots) {
+            if let Some((index, word)) = slots.get_index("focus").zip(slots.get_phrase("quality")) {
+                bindings.entities[index].remove_modifier(word);
+            }
+        }
+        bindings
+    }
+
     /// Returns the sentences that say who the lead and the pal are, when the story does not.
-    pub(super) fn list_introductions(&self, realizer: &mut Realizer) -> Vec<String> {
+    pub(super) fn list_introductions(
+        &self,
+        bindings: &Bindings,
+        realizer: &mut Realizer,
+    ) -> Vec<String> {
         let (plan, introductions) = (self.plan, &self.content.connectives.introductions);
         let mut story_sections = plan.sections.iter().filter(|section| !section.is_thread);
         let Some(section) = story_sections.next() else {
             return Vec::new();
         };
-        let bindings = &plan.bindings.with_slots(&section.slots);
+        let bindings = &bindings.with_slots(&section.slots);
         let has_slot = |slot: &str| {
             let first_passage = section.passages.first();
             first_passage.is_some_and(|passage| passage.get_text(self.level).has_slot(slot))

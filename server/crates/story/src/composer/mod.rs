@@ -85,13 +85,14 @@ impl Composer<'_> {
         }
         let first_page_index = pages.len();
         let mut has_story_started = false;
+        let page_bindings = self.create_page_bindings();
         for section in &plan.sections {
-            let bindings = plan.bindings.with_slots(&section.slots);
+            let bindings = page_bindings.with_slots(&section.slots);
             let section_start = pages.len();
             for passage in &section.passages {
                 let mut sentences = Vec::new();
                 if pages.len() == first_page_index {
-                    sentences.extend(self.list_introductions(&mut realizer));
+                    sentences.extend(self.list_introductions(&page_bindings, &mut realizer));
                 }
                 let mut page = if section.is_thread {
                     sentences.extend(self.introduce_focus(passage, &bindings, &mut realizer));

@@ -51,6 +51,9 @@ pub struct ThreadTable {
     /// Each set-up is complete without its pay-off.
     #[serde(default)]
     pub is_payoff_optional: bool,
+    /// Each pay-off is complete without its set-up, once the story has mentioned the focus.
+    #[serde(default)]
+    pub is_setup_optional: bool,
     /// An element takes the first that matches it and has a usable variant.
     pub threads: Vec<Thread>,
 }
@@ -109,10 +112,12 @@ pub struct ThreadRules {
     pub purpose_verbs: HashSet<String>,
     /// Things whose own plots tell whom they are for.
     pub gift_words: Vec<String>,
+    /// Verbs that have no such plots.
+    pub shopping_verbs: HashSet<String>,
     /// Verbs beside the harmless ones that a sequel can look forward to.
     pub sequel_verbs: HashSet<String>,
-    /// Things that a thread must not hand to a child.
-    pub unsuitable_words: Vec<String>,
+    /// Nouns that get no thread: dangerous things, and times of day.
+    pub ignored_words: Vec<String>,
     /// The first words of a last page that does not depend on the page before it.
     pub closing_openers: Vec<String>,
     /// The first words of a page that depends on the last sentence before it.

@@ -6,7 +6,7 @@ mod phrase;
 mod removal;
 
 use crayonberry_prompt::{
-    Clause, ClauseKind, ClauseLink, Noun, NounClass, ParsedPrompt, Segment, Tense,
+    Clause, ClauseKind, ClauseLink, Noun, NounClass, ParsedPrompt, Segment, Tense, find_noun,
 };
 use crayonberry_types::StoryInput;
 
@@ -96,9 +96,8 @@ fn separate_clause(
         .map(|clause| format_clause(clause, prompt));
     cut_clauses.extend(reasons);
     let padded_words = format_padded_words(&cut_clauses, prompt);
-    let occasion = remove_nouns(&mut rest, &padded_words)
-        .into_iter()
-        .find(|noun| noun.class == NounClass::Occasion);
+    let cut_nouns = remove_nouns(&mut rest, &padded_words);
+    let occasion = cut_nouns.iter().find_map(find_occasion);
     let recipient = match recipient_index {
         Some(cast_index) => Some(remove_cast_member(&mut rest, cast_index)?),
         None if has_occasion_thread(occasion.as_ref()?, content) => None,
@@ -124,6 +123,15 @@ fn is_purpose_clause(clause: &Clause, prompt: &ParsedPrompt, rules: &ThreadRules
         || (clause.kind == ClauseKind::Goal
             && clause.link == Some(ClauseLink::Because)
             && rules.purpose_verbs.contains(&clause.action))
+}
+
+/// Returns the noun itself, or the occasion that modifies it: "birthday" of "birthday surprise".
+fn find_occasion(noun: &Noun) -> Option<Noun> {
+    let modifiers = noun.modifiers.iter().filter_map(|word| find_noun(word));
+    let mut nouns = [noun].into_iter().chain(modifiers);
+    nouns
+        .find(|noun| noun.class == NounClass::Occasion)
+        .cloned()
 }
 
 fn find_recipient(cut_clauses: &[Clause], event: &Clause) -> Option<usize> {

@@ -30,7 +30,7 @@ pub fn cut_purpose_phrase(clause: &Clause, rules: &ThreadRules) -> Option<(Claus
         phrase.insert(0, words.remove(0));
     }
     let is_gift = |segment: &Segment| rules.gift_words.iter().any(|word| is_word(segment, word));
-    if words.iter().any(is_gift) {
+    if words.iter().any(is_gift) && !rules.shopping_verbs.contains(action_verb) {
         return None;
     }
     let is_kept = |cast_index: &usize| {

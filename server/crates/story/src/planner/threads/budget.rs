@@ -5,6 +5,7 @@ use crate::{pagination::PAGE_COUNT, prompt_index::PromptIndex, readability::get_
 
 /// The words of the sentence that introduces a character on the first page.
 const INTRODUCTION_WORD_COUNT: usize = 6;
+const MENTIONS_PER_PAGE: usize = 3;
 
 /// Set-ups share pages with each other and with the story's first page. A pay-off has its own.
 #[derive(Debug, Clone, Copy)]
@@ -28,19 +29,26 @@ impl Budget {
             page_word_count,
             opening_word_count: first_word_count
                 + usage.count_backstory_words()
-                + INTRODUCTION_WORD_COUNT,
+                + INTRODUCTION_WORD_COUNT * usize::from(!has_portrait),
             other_page_count: story_page_count + usize::from(has_portrait),
         }
     }
 
-    /// Returns the budget that remains, or `None` when the book would have too many pages.
-    pub fn spend(self, setup_word_count: usize, has_payoff: bool) -> Option<Self> {
-        let remaining = Self {
+    pub fn spend(self, setup_word_count: usize, has_payoff: bool) -> Self {
+        Self {
             opening_word_count: self.opening_word_count + setup_word_count,
             other_page_count: self.other_page_count + usize::from(has_payoff),
             ..self
-        };
-        let opening_page_count = remaining.opening_word_count.div_ceil(self.page_word_count);
-        (opening_page_count + remaining.other_page_count <= *PAGE_COUNT.end()).then_some(remaining)
+        }
+    }
+
+    /// Spends the room for `count` of the shortest set-ups.
+    pub fn reserve_mentions(self, count: usize) -> Self {
+        self.spend(count * self.page_word_count / MENTIONS_PER_PAGE, false)
+    }
+
+    pub fn is_within_limit(self) -> bool {
+        let opening_page_count = self.opening_word_count.div_ceil(self.page_word_count);
+        opening_page_count + self.other_page_count <= *PAGE_COUNT.end()
     }
 }

@@ -2,17 +2,19 @@
 
 use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, NounClass, conjugate_verb};
 
-use super::usage::Usage;
+use super::{SHOWCASE_SLOT, usage::Usage};
 use crate::{
     content::{PremiseKind, Thread, ThreadKind},
     plan::Plan,
     planner::Planner,
     storyline::Storyline,
-    text::{contains_inflected_term, pad_words},
+    text::{contains_inflected_term, count_words, pad_words},
 };
 
 /// An element that fewer pages mention is only named, and has no part.
 const MIN_PAGE_COUNT: usize = 2;
+/// A longer verb phrase is a plot of its own, and not something to look forward to.
+const MAX_SEQUEL_WORD_COUNT: usize = 7;
 
 #[derive(Debug, Clone)]
 pub struct Element {
@@ -23,6 +25,8 @@ pub struct Element {
     pub clause_index: Option<usize>,
     /// The words that select a thread, as from `pad_words`.
     pub padded_words: String,
+    /// The story names the element, so a book can do without its thread.
+    pub is_mentioned: bool,
 }
 
 impl Element {
@@ -32,6 +36,7 @@ impl Element {
             focus_index,
             clause_index: None,
             padded_words: pad_words(words),
+            is_mentioned: false,
         }
     }
 
@@ -88,6 +93,8 @@ impl ElementFinder<'_, '_> {
         let purpose = self.planner.purpose?;
         let kind = match purpose.recipient {
             Some(_) => ThreadKind::Recipient,
+            // The story ends in a show or a match of its own, which takes the occasion's name.
+            None if self.usage.has_slot(SHOWCASE_SLOT) => return None,
             None => ThreadKind::Occasion,
         };
         Some(Element::new(kind, None, &purpose.padded_words))
@@ -107,16 +114,19 @@ impl ElementFinder<'_, '_> {
                 && earlier.any(|other| matches!(other.kind, ClauseKind::Event | ClauseKind::Goal))
                 && (index.is_harmless(clause) || content.threads.rules.sequel_verbs.contains(verb))
                 && !is_trouble
+                && count_words(&index.format_task(clause, None)) <= MAX_SEQUEL_WORD_COUNT
                 && self.has_party_subject(clause)
                 && self.is_untold(*clause_index)
         };
         let (clause_index, clause) = index.prompt.clauses.iter().enumerate().rfind(is_sequel)?;
         let is_outside_party = |mention: &usize| !self.plan.list_party().contains(mention);
         Some(Element {
-            kind: ThreadKind::Sequel,
-            focus_index: index.list_mentions(clause).find(is_outside_party),
             clause_index: Some(clause_index),
-            padded_words: index.format_clause_words(clause),
+            ..Element::new(
+                ThreadKind::Sequel,
+                index.list_mentions(clause).find(is_outside_party),
+                &index.format_clause_words(clause),
+            )
         })
     }
 
@@ -129,11 +139,11 @@ impl ElementFinder<'_, '_> {
             && (index.is_harmless(clause)
                 || (self.planner.content.threads.rules.preparing_verbs).contains(&clause.action))
             && self.is_untold(clause_index);
+        let subject_index = *clause.list_subject_indexes().first().filter(|_| is_habit)?;
+        let words = index.format_clause_words(clause);
         Some(Element {
-            kind: ThreadKind::Habit,
-            focus_index: Some(*clause.list_subject_indexes().first().filter(|_| is_habit)?),
             clause_index: Some(clause_index),
-            padded_words: index.format_clause_words(clause),
+            ..Element::new(ThreadKind::Habit, Some(subject_index), &words)
         })
     }
 
@@ -150,8 +160,9 @@ impl ElementFinder<'_, '_> {
             return None;
         }
         let is_neglected = |entity_index: &usize| {
-            let terms = index.entities[*entity_index].list_terms();
-            self.usage.count_pages(&terms) < MIN_PAGE_COUNT
+            self.usage
+                .count_pages(&index.entities[*entity_index].list_terms())
+                == 0
         };
         let focus_index = self.list_things(clause).find(is_neglected);
         let words = match focus_index {
@@ -175,7 +186,10 @@ impl ElementFinder<'_, '_> {
             is_asked && self.usage.count_pages(&thread.told_words) < MIN_PAGE_COUNT
         };
         let threads = content.threads.get_table(ThreadKind::Tone).threads.iter();
-        (threads.filter(is_neglected))
+        let mut neglected: Vec<&Thread> = threads.filter(is_neglected).collect();
+        // A spooky story is at night already.
+        neglected.dedup_by(|one, other| !one.flags.is_empty() && one.flags == other.flags);
+        (neglected.into_iter())
             .filter_map(|thread| Some(Element::new(ThreadKind::Tone, None, thread.words.first()?)))
     }
 
@@ -244,11 +258,15 @@ impl ElementFinder<'_, '_> {
         let needs_one_mention = is_in_passing || kind == ThreadKind::Setting;
         let min_count = if needs_one_mention { 1 } else { MIN_PAGE_COUNT };
         let words = self.format_noun_words(entity_index);
-        let is_neglected = self.usage.count_mentions(entity) < min_count
+        let mention_count = self.usage.count_mentions(entity);
+        let is_neglected = mention_count < min_count
             && !entity.has_property("home")
             && self.plan.get_index("lead") != Some(entity_index)
             && (is_member || self.planner.is_wanted_entity(entity_index));
-        is_neglected.then(|| Element::new(kind, Some(entity_index), &words))
+        is_neglected.then(|| Element {
+            is_mentioned: mention_count > 0,
+            ..Element::new(kind, Some(entity_index), &words)
+        })
     }
 
     /// Tells whether the pages lack the clause's things, or its verb when it has none.
@@ -305,7 +323,7 @@ fn is_personal_matter(kind: PremiseKind) -> bool {
 
 impl Planner<'_> {
     /// Tells whether the book may bring in the entity. It may not when the prompt fears or lacks
-    /// it, when it is dangerous, or when the plot's topic tells it in other words.
+    /// it, when the rules ignore it, or when the plot's topic tells it in other words.
     pub(super) fn is_wanted_entity(&self, entity_index: usize) -> bool {
         let entity = &self.index.entities[entity_index];
         let is_unwanted = |clause: &Clause| {
@@ -320,7 +338,7 @@ impl Planner<'_> {
         let is_covered = entity.actor.is_none() && self.is_covered_by_topic(&entity.noun.singular);
         !is_covered
             && !self.list_clauses_of(entity_index).any(is_unwanted)
-            && !entity.has_any_term(&self.content.threads.rules.unsuitable_words)
+            && !entity.has_any_term(&self.content.threads.rules.ignored_words)
     }
 
     fn is_covered_by_topic(&self, word: &str) -> bool {

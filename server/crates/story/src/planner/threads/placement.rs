@@ -1,21 +1,27 @@
 //! Decides where in a story the pages of a thread go. A position is the index of the story's page
 //! that they precede.
 
-use crayonberry_types::{Expression, Layout};
+use crayonberry_types::Expression;
 
 use super::usage::{StoryPage, Usage};
 use crate::{
-    content::{SceneItem, Structure, ThreadRules},
+    content::{SceneItem, ThreadRules},
     plan::Plan,
+    speech::SPEECH_VERBS,
+    text::{contains_phrase, pad_words},
 };
 
 /// A reminder keeps this many pages from each end of the story.
 const REMINDER_MARGIN: usize = 2;
+const SETBACK_EXPRESSIONS: [Expression; 3] =
+    [Expression::Sad, Expression::Worried, Expression::Angry];
 
 pub struct Placement<'a, 'p> {
     pub plan: &'p Plan<'a>,
     pub usage: &'p Usage<'a>,
     pub rules: &'p ThreadRules,
+    /// Everyone is going to sleep before the last page, so no outing can follow.
+    pub is_winding_down: bool,
 }
 
 impl Placement<'_, '_> {
@@ -37,48 +43,54 @@ impl Placement<'_, '_> {
         let pages = &self.usage.pages;
         let is_closing = |page: &StoryPage| {
             self.plan.premise_kind.is_none()
-                || self.is_winding_down()
+                || self.is_winding_down
                 || starts_with_any(page, &self.rules.closing_openers)
         };
         pages.len() - usize::from(pages.last().is_some_and(is_closing))
     }
 
-    /// Tells whether everyone is going to sleep before the last page, so that no outing can follow.
-    pub fn is_winding_down(&self) -> bool {
-        let mut last_pages = self.usage.pages.iter().rev().take(2);
-        self.plan.structure == Structure::WindDown
-            && last_pages.all(|page| page.passage.scene.is_night)
-    }
-
-    pub fn ends_asleep(&self) -> bool {
-        (self.usage.pages.last()).is_some_and(|page| page.passage.scene.layout == Layout::Sleeping)
-    }
-
-    /// A reminder follows the first setback that the lead and the pal are both in, on a page of at
-    /// most `max_word_count` words.
-    pub fn find_reminder_position(&self, earliest: usize, max_word_count: usize) -> Option<usize> {
+    /// A reminder follows a setback, on a page of at most `max_word_count` words. One that is about
+    /// a companion needs a page that has the pal.
+    pub fn list_reminder_positions(
+        &self,
+        setup_position: usize,
+        max_word_count: usize,
+        needs_pal: bool,
+    ) -> impl Iterator<Item = usize> {
         let pages = &self.usage.pages;
         let is_setback = |item: &SceneItem| {
-            item.subject == "lead"
-                && matches!(item.expression, Some(Expression::Sad | Expression::Worried))
+            ["lead", "pal"].contains(&item.subject.as_str())
+                && item
+                    .expression
+                    .is_some_and(|mood| SETBACK_EXPRESSIONS.contains(&mood))
         };
-        let is_suitable = |position: &usize| {
+        let is_suitable = move |position: &usize| {
             let (page, next) = (&pages[position - 1], &pages[*position]);
-            let items = &page.passage.scene.items;
+            let (items, text) = (&page.passage.scene.items, page.text.trim_end());
             items.iter().any(is_setback)
-                && items.iter().any(|item| item.subject == "pal")
+                && (!needs_pal || items.iter().any(|item| item.subject == "pal"))
                 && page.word_count <= max_word_count
-                && page.text.trim_end().ends_with(['.', '!'])
-                && !page.text.trim_end().ends_with("...")
+                && !text.trim_end_matches('"').ends_with('?')
+                && !text.trim_end_matches('"').ends_with("...")
                 && !starts_with_any(next, &self.rules.dependent_openers)
+                && !starts_with_untagged_speech(&next.text)
         };
-        (earliest + REMINDER_MARGIN..pages.len().saturating_sub(REMINDER_MARGIN)).find(is_suitable)
+        let end = pages.len().saturating_sub(REMINDER_MARGIN);
+        (setup_position + REMINDER_MARGIN..=end).filter(is_suitable)
     }
+}
+
+/// The speaker of such a speech is whoever spoke or acted last.
+fn starts_with_untagged_speech(text: &str) -> bool {
+    let narration = text
+        .strip_prefix('"')
+        .and_then(|rest| rest.split('"').nth(1));
+    narration.is_some_and(|narration| !contains_phrase(&pad_words(narration), &SPEECH_VERBS))
 }
 
 fn starts_with_any(page: &StoryPage, openers: &[String]) -> bool {
     openers.iter().any(|opener| {
         (page.text.strip_prefix(opener.as_str()))
-            .is_some_and(|rest| opener == "\"" || !rest.starts_with(char::is_alphabetic))
+            .is_some_and(|rest| !rest.starts_with(char::is_alphabetic))
     })
 }

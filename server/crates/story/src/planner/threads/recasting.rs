@@ -50,23 +50,15 @@ impl Planner<'_> {
 
     /// In a plot whose helpers arrive one by one, a member of the party can be one of them.
     fn can_join_later(&self, plan: &Plan, usage: &Usage) -> bool {
-        let names_party = |slot: &&str| {
-            let mut texts =
-                (usage.pages.iter()).map(|page| page.passage.get_text(self.index.level));
-            texts.any(|text| text.has_slot(slot))
-        };
+        let mut naming_slots = CLAUSE_SLOTS.iter().chain(&PARTY_SLOTS[2..]);
         plan.premise_kind.is_some()
             && plan.structure == Structure::CumulativeChain
-            && !CLAUSE_SLOTS
-                .iter()
-                .chain(&PARTY_SLOTS[2..])
-                .any(names_party)
+            && !naming_slots.any(|slot| usage.has_slot(slot))
     }
 
     /// Returns the entity index of the invented character who has `slot` on some page.
     fn find_invented(&self, slot: &str, plan: &Plan, usage: &Usage) -> Option<usize> {
-        let page = (usage.pages.iter())
-            .find(|page| page.passage.get_text(self.index.level).has_slot(slot))?;
+        let page = (usage.pages.iter()).find(|page| page.template.has_slot(slot))?;
         let section_slots = &plan.sections[page.section_index].slots;
         let entity_index = (section_slots.get_index(slot)).or(plan.bindings.get_index(slot))?;
         let entity = &plan.bindings.entities[entity_index];

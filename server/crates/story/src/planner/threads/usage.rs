@@ -3,7 +3,7 @@
 use crayonberry_prompt::Clause;
 
 use crate::{
-    content::Passage,
+    content::{Passage, Template},
     entity::Entity,
     plan::Plan,
     prompt_index::PromptIndex,
@@ -13,6 +13,7 @@ use crate::{
 
 pub struct StoryPage<'a> {
     pub passage: &'a Passage,
+    pub template: &'a Template,
     /// The index of the passage's section in the plan.
     pub section_index: usize,
     /// In lower case.
@@ -38,6 +39,7 @@ impl<'a> Usage<'a> {
                 }
                 pages.push(StoryPage {
                     passage,
+                    template: passage.get_text(index.level),
                     section_index,
                     word_count: count_words(&text),
                     text: text.to_lowercase(),
@@ -70,6 +72,10 @@ impl<'a> Usage<'a> {
     pub fn find_first_mention(&self, entity: &Entity) -> Option<usize> {
         let terms = entity.list_terms();
         (self.pages.iter()).position(|page| has_term(&page.text, &terms))
+    }
+
+    pub fn has_slot(&self, slot: &str) -> bool {
+        self.pages.iter().any(|page| page.template.has_slot(slot))
     }
 
     pub fn count_backstory_words(&self) -> usize {
