@@ -84,6 +84,26 @@ class Encoder(nn.Module):
                 del self.layers[node.output[0]]
         self.input_name, self.nodes = name, self.nodes[count:]
 
+    @torch.no_grad()
+    def insert_batch_normalization(self, examples: torch.Tensor) -> None:
+        """Unfolds a normalization from each convolution, which keeps the outputs for `examples` and trains faster."""
+        outputs = {}
+        hooks = [
+            layer.register_forward_hook(lambda module, _, output: outputs.update({module: output}))
+            for layer in self.layers.values()
+        ]
+        self(examples)
+        for hook in hooks:
+            hook.remove()
+        for name, layer in list(self.layers.items()):
+            convolution = layer if isinstance(layer, nn.Conv2d) else layer[-1]
+            convolution.weight /= convolution.weight.flatten(1).norm(dim=1).clamp(min=1e-8)[:, None, None, None]
+            convolution.bias = None
+            normalization = nn.BatchNorm2d(convolution.out_channels)
+            normalization.weight.copy_(outputs[layer].std((0, 2, 3)))
+            normalization.bias.copy_(outputs[layer].mean((0, 2, 3)))
+            self.layers[name] = nn.Sequential(layer, normalization)
+
     def list_parameter_groups(self) -> list[dict]:
         """Returns one optimizer group for each trainable tensor, with its peak learning rate."""
         return [

@@ -2,7 +2,7 @@
 
 import random
 import time
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from pathlib import Path
 
 import cv2
@@ -36,21 +36,24 @@ def train_network(
     compute_loss: Callable[[], torch.Tensor],
     cpu_seconds: float,
     checkpoint_path: Path,
+    other_optimizers: Sequence[torch.optim.Optimizer] = (),
 ) -> None:
-    """Runs Adam with a warmup and a linear decay. Each group's `lr` is its peak learning rate."""
-    optimizer = torch.optim.Adam(parameter_groups, betas=(0.9, 0.99), fused=True)
-    peak_rates = [group["lr"] for group in optimizer.param_groups]
+    """Runs Adam and `other_optimizers` with a warmup and a linear decay. Each group's `lr` is its peak rate."""
+    optimizers = [torch.optim.Adam(parameter_groups, betas=(0.9, 0.99), fused=True), *other_optimizers]
+    groups = [group for optimizer in optimizers for group in optimizer.param_groups]
+    peak_rates = [group["lr"] for group in groups]
     start_time = time.process_time()
     losses: list[float] = []
     while (progress := (time.process_time() - start_time) / cpu_seconds) < 1:
         rate_scale = min(1, (len(losses) + 1) / WARMUP_STEP_COUNT, (1 - progress) * 1.5 + 0.01)
-        for group, peak_rate in zip(optimizer.param_groups, peak_rates, strict=True):
+        for group, peak_rate in zip(groups, peak_rates, strict=True):
             group["lr"] = peak_rate * rate_scale
-        optimizer.zero_grad()
+        network.zero_grad()
         loss = compute_loss()
         loss.backward()
         nn.utils.clip_grad_norm_(network.parameters(), 5)
-        optimizer.step()
+        for optimizer in optimizers:
+            optimizer.step()
         losses.append(loss.item())
         if len(losses) % REPORT_STEP_COUNT == 0:
             print(
