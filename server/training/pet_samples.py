@@ -77,11 +77,11 @@ class Crop:
         return Sample((pixels ** random.uniform(0.7, 1.25)).transpose(2, 0, 1), target, np.zeros_like(target))
 
 
-def crop_around_box(box: list[float], size: int, extent_range: tuple[float, float]) -> Crop:
+def crop_around_box(box: list[float], size: int, extent_range: tuple[float, float], angle_deviation: float = 8) -> Crop:
     x, y, width, height = box
     extent = max(width, height, 80) * random.uniform(*extent_range)
     center = np.array([x + width / 2, y + height / 2]) + np.random.uniform(-0.1, 0.1, 2) * extent
-    return Crop(center, extent, size, angle_deviation=8)
+    return Crop(center, extent, size, angle_deviation)
 
 
 def add_base_targets(sample: Sample, crop: Crop, photo: PetPhoto, mask: np.ndarray) -> None:

@@ -7,11 +7,11 @@ use image::RgbImage;
 
 use crate::detection::{Detection, detect_pet, detect_subject, detect_toy};
 use crate::drawing::{analyze_drawing, find_sheet};
-use crate::object::analyze_object;
+use crate::layout_network::LayoutMaps;
 use crate::people::{analyze_people, detect_faces};
 use crate::pet::analyze_pets;
 use crate::photo::Photo;
-use crate::scene::{Scene, analyze_background, analyze_scene};
+use crate::scene::{TracedScene, analyze_background, analyze_scene};
 use crate::subject::Subject;
 use crate::warnings::find_warnings;
 
@@ -25,12 +25,12 @@ pub struct PhotoAnalysis {
     pub warnings: Vec<PhotoWarning>,
     pub(crate) layers: Vec<Box<dyn Subject>>,
     image: RgbImage,
-    background: OnceLock<Scene>,
+    background: OnceLock<TracedScene>,
 }
 
 impl PhotoAnalysis {
     /// Returns the photo without its subject. Few pages need it, so it is analyzed on first use.
-    pub(crate) fn get_background(&self) -> &Scene {
+    pub(crate) fn get_background(&self) -> &TracedScene {
         self.background
             .get_or_init(|| analyze_background(&Photo::new(self.image.clone())))
     }
@@ -47,11 +47,13 @@ pub fn analyze_photo(photo: &Photo, subject: PhotoSubject) -> PhotoAnalysis {
         },
         PhotoSubject::Pet => detect_pet(photo),
         PhotoSubject::Toy => detect_toy(photo),
-        PhotoSubject::Drawing => find_sheet(photo).map_or(Detection::Scene, Detection::Drawing),
-        PhotoSubject::Scene => Detection::Scene,
+        PhotoSubject::Drawing => {
+            find_sheet(photo).map_or(Detection::Scene(None), Detection::Drawing)
+        }
+        PhotoSubject::Scene => Detection::Scene(None),
     };
     let (subject, layers) = build_layers(photo, detection)
-        .unwrap_or_else(|| (PhotoSubject::Scene, vec![Box::new(analyze_scene(photo))]));
+        .unwrap_or_else(|| build_scene_layers(photo, &LayoutMaps::from_photo(photo)));
     PhotoAnalysis {
         subject,
         warnings: find_warnings(photo),
@@ -59,6 +61,10 @@ pub fn analyze_photo(photo: &Photo, subject: PhotoSubject) -> PhotoAnalysis {
         image: photo.as_image().clone(),
         background: OnceLock::new(),
     }
+}
+
+fn build_scene_layers(photo: &Photo, maps: &LayoutMaps) -> Layers {
+    (PhotoSubject::Scene, vec![analyze_scene(photo, maps)])
 }
 
 fn build_layers(photo: &Photo, detection: Detection) -> Option<Layers> {
@@ -82,12 +88,11 @@ fn build_layers(photo: &Photo, detection: Detection) -> Option<Layers> {
             };
             (subject, vec![Box::new(pets)])
         }
-        Detection::Illustration(illustration) => (PhotoSubject::Toy, vec![Box::new(illustration)]),
-        Detection::Object(object) => (PhotoSubject::Toy, vec![analyze_object(photo, &object)?]),
+        Detection::Object(object) => (PhotoSubject::Toy, vec![object]),
         Detection::Drawing(sheet) => (
             PhotoSubject::Drawing,
             vec![Box::new(analyze_drawing(photo, &sheet))],
         ),
-        Detection::Scene => return None,
+        Detection::Scene(maps) => build_scene_layers(photo, &maps?),
     })
 }

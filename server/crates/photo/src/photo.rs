@@ -55,6 +55,15 @@ impl Window {
         }
     }
 
+    /// Has the size of `bounds`, and photo pixels as its own. It suits a subject that is all artwork.
+    pub fn from_unit_bounds(bounds: Rect) -> Self {
+        Self {
+            to_photo: Affine::IDENTITY,
+            width: bounds.width() as usize,
+            height: bounds.height() as usize,
+        }
+    }
+
     /// Returns the same area, flipped left to right.
     pub fn mirror(&self) -> Self {
         let flip = Affine::new([-1.0, 0.0, 0.0, 1.0, self.width as f64, 0.0]);

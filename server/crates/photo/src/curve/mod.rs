@@ -2,10 +2,12 @@
 
 mod construct;
 mod measure;
+mod ornament;
 mod smooth;
 
 pub use construct::*;
 pub use measure::*;
+pub use ornament::*;
 pub use smooth::*;
 
 /// Whether a curve's last point connects to its first.

@@ -2,21 +2,24 @@
 //! order and the thresholds here weigh them against each other. A pet that is drawn as a person is
 //! a small fault, and a person who is drawn as an animal is a grave one.
 
+mod backdrop;
 mod faces;
 mod objects;
 mod pets;
 
 use std::cell::OnceCell;
 
+use self::backdrop::is_photographed;
 use self::faces::{LIKELY_FACE_SCORE, Verdict, judge_faces};
-use self::objects::MainObject;
+use self::objects::{MainObject, is_bare_view};
 use self::pets::{PetCandidates, has_photographed_pet};
 use crate::detector::DetectedBoxes;
 use crate::drawing::{Sheet, detect_sheet};
-use crate::object::{Illustration, ObjectDetection};
+use crate::layout_network::LayoutMaps;
 use crate::people::{self, Face};
 use crate::pet::PetDetection;
 use crate::photo::Photo;
+use crate::subject::Subject;
 
 /// From this score a face outweighs any object, unless the classifier rejects it.
 const CERTAIN_FACE_SCORE: f32 = 0.72;
@@ -30,10 +33,11 @@ pub enum Detection {
         pets: Option<PetDetection>,
     },
     Pets(PetDetection),
-    Illustration(Illustration),
-    Object(ObjectDetection),
+    /// A toy, a vehicle or a large animal, which needs no further analysis.
+    Object(Box<dyn Subject>),
     Drawing(Sheet),
-    Scene,
+    /// The maps of the whole photo, when detection needed them.
+    Scene(Option<LayoutMaps>),
 }
 
 pub fn detect_subject(photo: &Photo) -> Detection {
@@ -45,9 +49,12 @@ pub fn detect_subject(photo: &Photo) -> Detection {
             |face: &Face| face.score > CERTAIN_FACE_SCORE && !sheet.shows_paper(face.bounds);
         !has_photographed_pet(&boxes) && !faces.iter().any(is_real)
     });
+    let sheet = sheet.filter(|sheet| {
+        (sheet.is_line_drawing || sheet.is_colored_drawing) && !is_photographed(photo, sheet)
+    });
     let sheet = match sheet {
         Some(sheet) if sheet.is_line_drawing => return Detection::Drawing(sheet),
-        sheet => sheet.filter(|sheet| sheet.is_colored_drawing),
+        sheet => sheet,
     };
     let has_certain_face = faces.iter().any(|face| face.score > CERTAIN_FACE_SCORE);
     let minimum_height = photo.get_bounds().size().max_side() * TINY_FACE_SHARE;
@@ -70,6 +77,14 @@ pub fn detect_subject(photo: &Photo) -> Detection {
             faces,
         };
     }
+    let maps = OnceCell::new();
+    let run_layout = || LayoutMaps::from_photo(photo);
+    if faces.is_empty()
+        && !pets.has_clear_pet()
+        && is_bare_view(photo, &boxes, maps.get_or_init(run_layout))
+    {
+        return Detection::Scene(maps.into_inner());
+    }
     let object = OnceCell::new();
     let find_object = || MainObject::new(photo, &boxes);
     let is_overruled = |object: &MainObject| {
@@ -83,7 +98,7 @@ pub fn detect_subject(photo: &Photo) -> Detection {
     let object = object.into_inner().unwrap_or_else(find_object);
     match object.may_be_person() || !faces.is_empty() && !object.is_certain() {
         true => Detection::People { faces, pets: None },
-        false => object.into_detection(photo),
+        false => object.into_detection(photo, maps.into_inner().unwrap_or_else(run_layout)),
     }
 }
 

@@ -6,9 +6,14 @@ use super::Detection;
 use super::pets::PET_KINDS;
 use crate::classifier::{Classification, Kind, Trait, select_best};
 use crate::detector::{BoxClass, DetectedBoxes};
-use crate::object::{Illustration, ObjectDetection, list_template_kinds};
+use crate::layout_network::{LayoutMaps, Surface, VehicleView};
+use crate::object::{
+    Illustration, LAND_VEHICLES, ObjectDetection, ToyDetection, Vehicle, analyze_toys,
+    list_template_kinds,
+};
 use crate::pet::{Region, sight_animals};
 use crate::photo::Photo;
+use crate::scene::SurfaceShares;
 
 /// The detector knows few kinds, but boxes most animals and vehicles as one of these.
 const OBJECT_CLASSES: [BoxClass; 5] = [
@@ -18,8 +23,10 @@ const OBJECT_CLASSES: [BoxClass; 5] = [
     BoxClass::Vehicle,
     BoxClass::Car,
 ];
-/// In a whole photo, these kinds pass for one another.
-const LAND_VEHICLES: [Kind; 4] = [Kind::Car, Kind::Truck, Kind::Bus, Kind::Train];
+/// A vehicle is viewed with this margin, as a share of the longer side of its box.
+const BOX_MARGIN_SHARE: f64 = 0.06;
+/// A box below this share of the area of the mask's bounds holds another, smaller vehicle.
+const MAIN_BOX_SHARE: f64 = 0.5;
 const MINIMUM_BOX_SCORE: f32 = 0.12;
 /// A box below this share of the photo's area is part of a scene.
 const MINIMUM_AREA_SHARE: f64 = 0.06;
@@ -43,21 +50,48 @@ const PERSON_PROBABILITY: f32 = 0.44;
 const CERTAIN_PROBABILITY: f32 = 0.6;
 /// From this probability, a plush toy needs no box, and outweighs a doubtful pet.
 const LIKELY_PLUSH_PROBABILITY: f32 = 0.36;
-/// A toy that the parent names is a plush one from this probability of any furry kind.
-const FURRY_TOY_PROBABILITY: f32 = 0.4;
 const SEVERAL_PROBABILITY: f32 = 0.6;
-const MINIMUM_TRACED_CONFIDENCE: f32 = 0.55;
+/// The confidence of its mask that an object needs to be traced alone, without and with a box.
+const TRACED_CONFIDENCES: [f32; 2] = [0.55, 0.36];
+/// An object with a head of this score is traced however unclear its mask is.
+const CLEAR_HEAD_SCORE: f32 = 0.55;
+/// With such a head, an animal is a toy from this probability of a plush one.
+const POSSIBLE_PLUSH_PROBABILITY: f32 = 0.15;
+/// Outdoors, a thing is a building, a tree or a rock when less of its bounds shows an object.
+/// One with a box or a certain kind needs half as much.
+const MINIMUM_OBJECT_SHARE: f32 = 0.22;
+/// An outdoor view with less than this share of objects has no main object.
+const BARE_VIEW_OBJECT_SHARE: f32 = 0.04;
+/// The land vehicles count as one kind from this probability together with a box, and from
+/// the second without one.
+const LAND_VEHICLE_PROBABILITY: f32 = 0.3;
+const CERTAIN_VEHICLE_PROBABILITY: f32 = 0.8;
+/// A cat or a dog that the detector missed is a plush toy below this probability.
+const UNDETECTED_PET_PROBABILITY: f32 = 0.42;
 
 pub struct MainObject {
     detection: Option<ObjectDetection>,
     /// In photo pixels.
     bounds: Rect,
+    /// The detector boxes a vehicle more exactly than the mask does.
+    vehicle_bounds: Rect,
     /// The mean of up to four crops: the photo, its middle, the object network's and the detector's.
     classification: Classification,
     /// The whole photo alone.
     photo_view: Classification,
     has_object_box: bool,
     has_person_box: bool,
+}
+
+/// Returns whether `photo`, which `maps` cover, is an outdoor view with nothing worth classifying in it.
+pub fn is_bare_view(photo: &Photo, boxes: &DetectedBoxes, maps: &LayoutMaps) -> bool {
+    let shares = SurfaceShares::new(maps, photo.get_bounds());
+    shares.is_outdoors()
+        && shares.compute_share(&[Surface::Object]) < BARE_VIEW_OBJECT_SHARE
+        && boxes.select(&OBJECT_CLASSES, CLEAR_BOX_SCORE).is_empty()
+        && boxes
+            .select(&[BoxClass::Person], PERSON_BOX_SCORE)
+            .is_empty()
 }
 
 impl MainObject {
@@ -83,6 +117,13 @@ impl MainObject {
         Self {
             detection,
             bounds: (masked_bounds.or(detected_bounds)).unwrap_or(photo.get_bounds()),
+            vehicle_bounds: (find_large_box(&OBJECT_CLASSES, CLEAR_BOX_SCORE))
+                .filter(|found| {
+                    masked_bounds.is_none_or(|masked| found.area() > masked.area() * MAIN_BOX_SHARE)
+                })
+                .map(|bounds| bounds.inset(bounds.size().max_side() * BOX_MARGIN_SHARE))
+                .or(masked_bounds)
+                .unwrap_or(photo.get_bounds()),
             classification,
             photo_view,
             has_object_box: find_large_box(&OBJECT_CLASSES, CLEAR_BOX_SCORE).is_some(),
@@ -106,8 +147,15 @@ impl MainObject {
 
     /// Returns the likeliest kind that has artwork, unless the object is probably of none.
     fn select_kind(&self) -> Option<Kind> {
+        if self.has_object_box
+            && self.classification.compute_probability(&LAND_VEHICLES) > LAND_VEHICLE_PROBABILITY
+        {
+            return select_best(LAND_VEHICLES.map(|kind| (kind, self.compute_probability(kind))));
+        }
         let unknown = (self.classification).compute_probability(&[Kind::Person, Kind::Other]);
-        let kinds = PET_KINDS.into_iter().chain(list_template_kinds());
+        let kinds = (PET_KINDS.into_iter().chain(LAND_VEHICLES))
+            .chain([Kind::Airplane])
+            .chain(list_template_kinds());
         select_best(kinds.map(|kind| (kind, self.compute_probability(kind))))
             .filter(|&kind| self.is_believable(kind))
             .filter(|_| 1.0 - unknown > MINIMUM_KNOWN_PROBABILITY)
@@ -123,7 +171,9 @@ impl MainObject {
                     true => &LAND_VEHICLES[..],
                     false => &[kind],
                 };
-                probability > UNBOXED_KIND_PROBABILITY
+                (probability > UNBOXED_KIND_PROBABILITY
+                    || self.classification.compute_probability(similar_kinds)
+                        > CERTAIN_VEHICLE_PROBABILITY)
                     && self.photo_view.compute_probability(similar_kinds)
                         > UNBOXED_PHOTO_PROBABILITY
             }
@@ -144,38 +194,83 @@ impl MainObject {
             .is_some_and(|kind| self.compute_probability(kind) > CERTAIN_PROBABILITY)
     }
 
-    pub fn into_detection(self, photo: &Photo) -> Detection {
-        match self.select_kind() {
-            Some(kind) if PET_KINDS.contains(&kind) => self.sight(photo, kind == Kind::Plush),
-            Some(kind) => self.illustrate(kind),
-            None => (self.detection)
-                .filter(|object| object.confidence > MINIMUM_TRACED_CONFIDENCE)
-                .map_or(Detection::Scene, Detection::Object),
+    /// Returns whether the object is part of the outdoor view that `maps` show.
+    fn is_scenery(&self, photo: &Photo, maps: &LayoutMaps) -> bool {
+        let minimum_share = match self.has_object_box || self.is_certain() {
+            true => MINIMUM_OBJECT_SHARE / 2.0,
+            false => MINIMUM_OBJECT_SHARE,
+        };
+        SurfaceShares::new(maps, photo.get_bounds()).is_outdoors()
+            && SurfaceShares::new(maps, self.bounds).compute_share(&[Surface::Object])
+                < minimum_share
+    }
+
+    /// `maps` cover the whole of `photo`.
+    pub fn into_detection(self, photo: &Photo, maps: LayoutMaps) -> Detection {
+        let kind = self.select_kind();
+        if self.is_scenery(photo, &maps) {
+            return Detection::Scene(Some(maps));
+        }
+        let may_be_plush = self.compute_probability(Kind::Plush) > POSSIBLE_PLUSH_PROBABILITY
+            || kind.is_some_and(|kind| {
+                PET_KINDS.contains(&kind)
+                    && !self.has_object_box
+                    && self.compute_probability(kind) < UNDETECTED_PET_PROBABILITY
+            });
+        if kind.is_none() || may_be_plush {
+            let toys = ToyDetection::new(photo, photo.get_bounds());
+            let is_distinct = (self.detection.as_ref()).is_some_and(|object| {
+                object.confidence > TRACED_CONFIDENCES[usize::from(self.has_object_box)]
+            });
+            if kind == Some(Kind::Plush)
+                || toys.get_head_score() > CLEAR_HEAD_SCORE
+                || kind.is_none() && is_distinct
+            {
+                return self.analyze_toys(photo, toys);
+            }
+        }
+        match kind {
+            Some(Kind::Cat | Kind::Dog) => {
+                let region = Region::from_bounds(photo, self.bounds, false);
+                Detection::Pets(sight_animals(photo, &[region], &[]))
+            }
+            Some(kind) => self.illustrate(photo, kind),
+            None => Detection::Scene(Some(maps)),
         }
     }
 
     /// Like `into_detection`, when the parent says that the object is a toy.
     pub fn into_toy_detection(self, photo: &Photo) -> Detection {
-        if self.classification.compute_probability(&PET_KINDS) > FURRY_TOY_PROBABILITY {
-            return self.sight(photo, true);
-        }
-        match self.select_kind().filter(|_| self.is_certain()) {
-            Some(kind) => self.illustrate(kind),
-            None => self.detection.map_or(Detection::Scene, Detection::Object),
+        match self
+            .select_kind()
+            .filter(|kind| self.is_certain() && !PET_KINDS.contains(kind))
+        {
+            Some(kind) => self.illustrate(photo, kind),
+            None => self.analyze_toys(photo, ToyDetection::new(photo, photo.get_bounds())),
         }
     }
 
-    fn sight(&self, photo: &Photo, is_plush: bool) -> Detection {
-        let region = Region::from_bounds(photo, self.bounds, is_plush);
-        let mut animals = sight_animals(photo, &[region], &[]);
-        animals.is_heap = is_plush && self.are_several();
-        Detection::Pets(animals)
+    fn analyze_toys(&self, photo: &Photo, toys: ToyDetection) -> Detection {
+        analyze_toys(photo, toys, self.detection.as_ref(), &self.classification)
+            .map_or(Detection::Scene(None), Detection::Object)
     }
 
-    fn illustrate(&self, kind: Kind) -> Detection {
+    fn illustrate(&self, photo: &Photo, kind: Kind) -> Detection {
+        let find_view = || VehicleView::new(photo, self.vehicle_bounds);
+        if LAND_VEHICLES.contains(&kind) {
+            return Detection::Object(Box::new(Vehicle::new(&self.classification, &find_view())));
+        }
+        if kind == Kind::Airplane {
+            return Detection::Object(Box::new(Illustration::from_aircraft(
+                &self.classification,
+                &find_view(),
+            )));
+        }
         let points =
             (self.detection.as_ref()).map_or(Vec::new(), ObjectDetection::list_mask_points);
-        Illustration::new(kind, &self.classification, &points, self.are_several())
-            .map_or(Detection::Scene, Detection::Illustration)
+        match Illustration::new(kind, &self.classification, &points, self.are_several()) {
+            Some(illustration) => Detection::Object(Box::new(illustration)),
+            None => Detection::Scene(None),
+        }
     }
 }

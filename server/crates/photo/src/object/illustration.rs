@@ -1,4 +1,5 @@
-//! A large animal or a vehicle, drawn from artwork. Its edges in a photo are too busy to trace.
+//! A large animal, an aircraft, a boat or a two-wheeler, drawn from artwork.
+//! Its edges in a photo are too busy to trace.
 
 use crayonberry_types::{DetailLevel, PhotoOptions};
 use kurbo::{Affine, Point};
@@ -7,6 +8,7 @@ use crate::artwork::{Coat, Figure, get_part};
 use crate::classifier::{Classification, Kind, Trait, select_best};
 use crate::curve::{compute_bounds, compute_centroid};
 use crate::framing::{CroppedSides, Framing};
+use crate::layout_network::{Body, VehicleView};
 use crate::photo::Window;
 use crate::sketch::Sketch;
 use crate::subject::Subject;
@@ -54,7 +56,7 @@ impl Template {
     }
 }
 
-const TEMPLATES: [Template; 16] = [
+const TEMPLATES: [Template; 11] = [
     define_template(Kind::Horse, "horse", Family::Grazer),
     define_template(Kind::Zebra, "zebra", Family::Grazer),
     define_template(Kind::Elephant, "elephant", Family::Grazer),
@@ -67,20 +69,6 @@ const TEMPLATES: [Template; 16] = [
         (Trait::Parrot, "parrot"),
         (Trait::Heron, "heron"),
     ]),
-    define_template(Kind::Car, "car", Family::LowFronted),
-    define_template(Kind::Truck, "truck", Family::LowFronted).with_variants(&[
-        (Trait::PickupTruck, "pickup-truck"),
-        (Trait::FireEngine, "fire-engine"),
-        (Trait::DumpTruck, "dump-truck"),
-    ]),
-    define_template(Kind::Bus, "bus", Family::TallFronted).with_variants(&[
-        (Trait::DoubleDecker, "double-decker"),
-        (Trait::SchoolBus, "school-bus"),
-    ]),
-    define_template(Kind::Train, "train", Family::TallFronted)
-        .with_variants(&[(Trait::SteamLocomotive, "steam-locomotive")]),
-    define_template(Kind::Airplane, "airplane", Family::LowFronted)
-        .with_variants(&[(Trait::PropellerPlane, "propeller-plane")]),
     define_template(Kind::Boat, "boat", Family::LowFronted)
         .with_variants(&[(Trait::Sailboat, "sailboat")]),
     define_template(Kind::Motorcycle, "motorcycle", Family::TallFronted)
@@ -88,7 +76,13 @@ const TEMPLATES: [Template; 16] = [
     define_template(Kind::Bicycle, "bicycle", Family::TallFronted),
 ];
 
-/// Returns the kinds that have artwork.
+const AIRCRAFT: [(Body, &str); 3] = [
+    (Body::Airliner, "airplane"),
+    (Body::PropellerPlane, "propeller-plane"),
+    (Body::FighterJet, "fighter-jet"),
+];
+
+/// Returns the kinds that `Illustration::new` has artwork for.
 pub fn list_template_kinds() -> impl Iterator<Item = Kind> {
     TEMPLATES.into_iter().map(|template| template.kind)
 }
@@ -130,6 +124,23 @@ impl Illustration {
         })
     }
 
+    pub fn from_aircraft(classification: &Classification, view: &VehicleView) -> Self {
+        let propeller_probability = classification.get_trait_probability(Trait::PropellerPlane);
+        let scores = AIRCRAFT.map(|(body, part)| {
+            let weight = match body {
+                Body::PropellerPlane => propeller_probability,
+                _ => 1.0 - propeller_probability,
+            };
+            (part, view.get_body_probability(body) * weight.sqrt())
+        });
+        Self {
+            part: select_best(scores).unwrap_or(AIRCRAFT[0].1),
+            coat: Coat::Curly,
+            orientation: view.get_orientation(),
+            has_companion: false,
+        }
+    }
+
     /// Returns the level and the placement of each figure, from back to front.
     fn list_figures(&self, level: DetailLevel) -> Vec<(DetailLevel, Affine)> {
         let bounds = self.assemble_figure(DetailLevel::Detailed).compute_bounds();
@@ -165,8 +176,7 @@ fn is_left_end_taller(points: &[Point]) -> bool {
 
 impl Subject for Illustration {
     fn get_window(&self) -> Window {
-        let size = self.get_framing().bounds.size();
-        Window::from_bounds(size.to_rect(), size.max_side() as usize)
+        Window::from_unit_bounds(self.get_framing().bounds)
     }
 
     fn get_framing(&self) -> Framing {
@@ -198,6 +208,11 @@ mod tests {
                 assert!(!get_part(part).is_empty(), "part {part}");
             }
         }
+    }
+
+    #[test]
+    fn every_aircraft_has_artwork() {
+        assert!(AIRCRAFT.iter().all(|(_, part)| !get_part(part).is_empty()));
     }
 
     #[test]

@@ -1,10 +1,10 @@
-//! A whole photo, or a subject's background, as lines.
+//! An indoor photo, or a subject's background, as traced lines.
 
-use crate::curve::list_corners;
 use crayonberry_types::PhotoOptions;
-use kurbo::{Affine, Rect, Size, Vec2};
+use kurbo::{Rect, Size, Vec2};
 
-use crate::border::{Motif, draw_motif};
+use super::sky::decorate_sky;
+use crate::curve::list_corners;
 use crate::framing::{CroppedSides, Framing};
 use crate::lines::StrokeFinder;
 use crate::object::ObjectDetection;
@@ -24,12 +24,8 @@ const SALIENT_LOGIT: f32 = -1.8;
 const TEXTURE_SIGMA: f32 = 2.0;
 /// In pixels.
 const MAXIMUM_CLOUD_AREA: usize = 4000;
-/// In millimeters.
-const SKY_MOTIF_RADIUS: f64 = 20.0;
-/// The frame may hide this share of the picture on each side.
-const HIDDEN_MARGIN_SHARE: f64 = 0.05;
 
-pub struct Scene {
+pub struct TracedScene {
     window: Window,
     lines: StrokeFinder,
     /// The open sky, which gets a sun and clouds so that it has something to color.
@@ -37,12 +33,12 @@ pub struct Scene {
 }
 
 /// Analyzes `photo`, cropped to its main object when it has one.
-pub fn analyze_scene(photo: &Photo) -> Scene {
+pub fn trace_scene(photo: &Photo) -> TracedScene {
     if let Some(object) = ObjectDetection::new(photo) {
-        return analyze_object_scene(photo, &object);
+        return trace_object_scene(photo, &object);
     }
     let window = Window::from_bounds(photo.get_bounds(), WINDOW_SIDE);
-    Scene::new(
+    TracedScene::new(
         window,
         &photo.sample(&window).to_lab(),
         Plane::new(window.width, window.height, 0.6),
@@ -50,7 +46,7 @@ pub fn analyze_scene(photo: &Photo) -> Scene {
 }
 
 /// Analyzes the part of `photo` around `object`, with more lines on it than on its surroundings.
-fn analyze_object_scene(photo: &Photo, object: &ObjectDetection) -> Scene {
+fn trace_object_scene(photo: &Photo, object: &ObjectDetection) -> TracedScene {
     let window = Window::from_bounds(select_crop(object.bounds, photo.get_bounds()), WINDOW_SIDE);
     let logits = object.project_mask(photo, &window);
 
@@ -62,7 +58,7 @@ fn analyze_object_scene(photo: &Photo, object: &ObjectDetection) -> Scene {
         .to_plane()
         .blur(8.0)
         .map(|saliency| saliency.max(minimum_saliency));
-    Scene::new(window, &photo.sample(&window).to_lab(), saliency)
+    TracedScene::new(window, &photo.sample(&window).to_lab(), saliency)
 }
 
 /// Returns the part of `photo_bounds` that shows `subject_bounds` with some surroundings, in the
@@ -93,7 +89,7 @@ fn select_crop(subject_bounds: Rect, photo_bounds: Rect) -> Rect {
 
 /// Analyzes `photo` with its main subject painted over by the colors around it. The subject is
 /// redrawn in a shape of its own, so its outline in the photo must not show.
-pub fn analyze_background(photo: &Photo) -> Scene {
+pub fn analyze_background(photo: &Photo) -> TracedScene {
     let window = Window::from_bounds(photo.get_bounds(), WINDOW_SIDE);
     let mut lab = photo.sample(&window).to_lab();
     if let Some(object) = ObjectDetection::new(photo) {
@@ -110,10 +106,10 @@ pub fn analyze_background(photo: &Photo) -> Scene {
             )
         });
     }
-    Scene::new(window, &lab, Plane::new(window.width, window.height, 0.3))
+    TracedScene::new(window, &lab, Plane::new(window.width, window.height, 0.3))
 }
 
-impl Scene {
+impl TracedScene {
     fn new(window: Window, lab: &ColorImage, saliency: Plane) -> Self {
         let subject = saliency.threshold(0.7);
         let lab = calm_foliage(lab, &subject);
@@ -178,7 +174,7 @@ fn calm_foliage(lab: &ColorImage, subject: &Mask) -> ColorImage {
     })
 }
 
-impl Subject for Scene {
+impl Subject for TracedScene {
     fn get_window(&self) -> Window {
         self.window
     }
@@ -196,30 +192,9 @@ impl Subject for Scene {
             &[list_corners(self.window.get_bounds()).to_vec()],
             1.0,
         );
-        let visible = self
-            .sky
-            .get_bounds()
-            .inset(-self.sky.get_bounds().size().max_side() * HIDDEN_MARGIN_SHARE);
-        let mut occupied = Mask::from_points(self.sky.width, self.sky.height, |point| {
-            !self.sky.get_nearest(point) || !visible.contains(point)
-        });
+        let mut occupied = self.sky.invert();
         lines.iter().for_each(|line| occupied.set_points(line));
-        let radius = sketch.to_pixels(SKY_MOTIF_RADIUS);
-        let positions = occupied.compute_distance().find_peaks(3, radius * 3.5);
-        for ((center, clearance), motif) in
-            positions
-                .into_iter()
-                .zip([Motif::Sun, Motif::Cloud, Motif::Cloud])
-        {
-            if f64::from(clearance) > radius * 0.85 {
-                draw_motif(
-                    sketch,
-                    motif,
-                    Affine::scale(radius.min(f64::from(clearance) * 0.85))
-                        .then_translate(center.to_vec2()),
-                );
-            }
-        }
+        decorate_sky(sketch, &occupied.invert());
     }
 }
 

@@ -1,0 +1,36 @@
+//! Tells a plain sky or a studio backdrop from the paper of a drawing.
+
+use super::pets::PET_KINDS;
+use crate::classifier::Classification;
+use crate::drawing::Sheet;
+use crate::layout_network::{LayoutMaps, Surface};
+use crate::photo::{Photo, Window};
+use crate::raster::compute_percentile;
+use crate::scene::SurfaceShares;
+
+/// The layout network takes at least a fifth of any drawing for an object.
+const MINIMUM_DRAWN_OBJECT_SHARE: f32 = 0.15;
+/// An outdoor view has this share of buildings, trees and water, and nearly blank paper has not.
+const SCENERY_SHARE: f32 = 0.2;
+/// A backdrop has this Lab lightness, which photographed paper does not reach.
+const BACKDROP_LIGHTNESS: f32 = 97.0;
+const FURRY_PROBABILITY: f32 = 0.45;
+const SAMPLE_SIDE: usize = 32;
+
+/// Returns whether what passes for the drawing on `sheet` is an outdoor view, or a plush toy
+/// before a white backdrop.
+pub fn is_photographed(photo: &Photo, sheet: &Sheet) -> bool {
+    let bounds = photo.get_bounds();
+    let shares = SurfaceShares::new(&LayoutMaps::from_photo(photo), bounds);
+    let [lightness, ..] = photo
+        .sample(&Window::from_bounds(bounds, SAMPLE_SIDE))
+        .to_lab()
+        .channels;
+    let has_backdrop = compute_percentile(lightness.values, 0.75) > BACKDROP_LIGHTNESS;
+    shares.compute_share(&[Surface::Object]) < MINIMUM_DRAWN_OBJECT_SHARE
+        && shares.compute_share(&[Surface::Building, Surface::Tree, Surface::Water]) > SCENERY_SHARE
+        || has_backdrop
+            && !sheet.is_line_drawing
+            && Classification::new(photo, bounds).compute_probability(&PET_KINDS)
+                > FURRY_PROBABILITY
+}

@@ -1,0 +1,125 @@
+//! Toys. Plush toys of a few species, and groups of them, are drawn from artwork, and any other toy or object
+//! keeps its own shape.
+
+mod face;
+mod heads;
+mod outfit;
+mod plush;
+mod pupils;
+mod species;
+mod traced;
+mod zones;
+
+use kurbo::Rect;
+
+use self::face::Face;
+pub use self::heads::ToyDetection;
+use self::plush::PlushToys;
+use self::species::{match_colors, match_shape};
+use self::traced::TracedToy;
+use self::zones::Zones;
+use super::ObjectDetection;
+use crate::classifier::{Classification, Kind};
+use crate::photo::{Photo, Window};
+use crate::raster::{ColorImage, Mask};
+use crate::subject::Subject;
+use crate::subject_mask::{ColorWeights, refine_mask};
+
+const WINDOW_SIDE: usize = 500;
+/// The networks miss thin arms and legs, so color may overrule their surest background.
+const LOWEST_LOGIT: f32 = -1.8;
+/// A toy has a few colors of its own.
+const COLOR_WEIGHTS: ColorWeights = ColorWeights {
+    subject: 1.2,
+    background: 1.1,
+};
+/// The weight of the layout network's mask against the object network's. It reaches every limb,
+/// but spills into the background.
+const LAYOUT_MASK_WEIGHT: f32 = 0.36;
+/// Several heads are a group of plush toys from these mean log odds of a teddy bear. Below them,
+/// the second head is a tail or a fin.
+const GROUP_BEAR_LOG_ODDS: f32 = 0.5;
+/// From this probability of a furry kind, a toy is a plush one.
+const PLUSH_PROBABILITY: f32 = 0.42;
+
+/// The pixels around an object, and which of them show it.
+struct Silhouette {
+    window: Window,
+    lab: ColorImage,
+    mask: Mask,
+}
+
+/// Returns `None` when nothing remains of the object's mask.
+fn find_silhouette(
+    photo: &Photo,
+    toys: &ToyDetection,
+    object: &ObjectDetection,
+) -> Option<Silhouette> {
+    // A square window has room for the outstretched arms that the networks miss.
+    let bounds = toys
+        .locate_toy(photo)
+        .map_or(object.bounds, |bounds| bounds.union(object.bounds));
+    let side = bounds.size().max_side() * 1.05;
+    let square = Rect::from_center_size(bounds.center(), (side, side));
+    let window = Window::from_bounds(square.intersect(photo.get_bounds()), WINDOW_SIDE);
+    let lab = photo.sample(&window).to_lab();
+    let logits = (object.project_mask(photo, &window)).zip_map(
+        &toys.project_mask(&window),
+        |tight, wide| {
+            (tight.max(-3.0) * (1.0 - LAYOUT_MASK_WEIGHT) + wide * LAYOUT_MASK_WEIGHT)
+                .max(LOWEST_LOGIT)
+        },
+    );
+    let mask = refine_mask(&logits, &lab, COLOR_WEIGHTS)
+        .close(2.0)
+        .open(2.5);
+    let mask = mask.retain_large_components(1.0);
+    let mask = mask.fill_holes(mask.measure_area() / 12);
+    mask.find_bounding_box()?;
+    Some(Silhouette { window, lab, mask })
+}
+
+/// Returns `None` when no object is found.
+pub fn analyze_toys(
+    photo: &Photo,
+    mut toys: ToyDetection,
+    object: Option<&ObjectDetection>,
+    classification: &Classification,
+) -> Option<Box<dyn Subject>> {
+    let is_plush = classification.compute_probability(&[Kind::Plush, Kind::Cat, Kind::Dog])
+        > PLUSH_PROBABILITY;
+    let is_group = toys.heads.len() > 1 && toys.compute_bear_log_odds() > GROUP_BEAR_LOG_ODDS;
+    if is_plush && (is_group || object.is_none() && !toys.heads.is_empty()) {
+        return Some(Box::new(PlushToys::new(
+            photo,
+            &toys.search_closely(photo),
+            None,
+        )));
+    }
+    toys.heads.truncate(1);
+    let silhouette = find_silhouette(photo, &toys, object?)?;
+    let face = toys.heads.first().map(|head| Face::new(photo, head));
+    let species = face.and_then(|face| {
+        let zones = Zones {
+            photo,
+            toys: &toys,
+            head: &face.head,
+        };
+        let by_colors = match_colors(&zones, &face).filter(|_| is_plush || face.has_beak);
+        by_colors.or_else(|| {
+            match_shape(&silhouette, &zones, &face, classification).filter(|_| is_plush)
+        })
+    });
+    Some(match species {
+        Some(_) => Box::new(PlushToys::new(photo, &toys, species)),
+        None => Box::new(TracedToy::new(&silhouette, face.filter(|_| is_plush))),
+    })
+}
+
+/// Analyzes the plush toy in `bounds`, which are in photo pixels. Returns `None` without a head.
+pub fn analyze_companion_toy(photo: &Photo, bounds: Rect) -> Option<Box<dyn Subject>> {
+    let mut toys = ToyDetection::new(photo, bounds);
+    toys.heads.truncate(1);
+    (!toys.heads.is_empty())
+        .then(|| Box::new(PlushToys::new(photo, &toys, None)) as Box<dyn Subject>)
+}

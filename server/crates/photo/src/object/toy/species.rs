@@ -1,0 +1,137 @@
+//! Tells which artwork suits a toy, from its head, its outline and its colors.
+
+use kurbo::Rect;
+
+use super::Silhouette;
+use super::face::Face;
+use super::outfit::measure_fur_share;
+use super::zones::{Zones, mirror_zone};
+use crate::classifier::{Classification, Kind};
+use crate::curve::compute_centroid;
+use crate::photo::Window;
+
+// Zones of a toy, in head widths from the center of its head.
+const FACE_ZONE: Rect = Rect::new(-0.25, -0.3, 0.25, 0.25);
+const CROWN_ZONE: Rect = Rect::new(-0.2, -0.45, 0.2, -0.25);
+const BELLY_ZONE: Rect = Rect::new(-0.2, 1.0, 0.3, 1.6);
+const SHOULDER_ZONES: [Rect; 2] = mirror_zone(Rect::new(0.3, 0.6, 0.75, 0.95));
+const LONG_EAR_ZONE: Rect = Rect::new(-0.4, -1.15, 0.4, -0.8);
+const ROUND_EAR_ZONES: [Rect; 2] = mirror_zone(Rect::new(0.3, -0.65, 0.6, -0.42));
+const HANGING_EAR_ZONES: [Rect; 2] = mirror_zone(Rect::new(0.48, 0.0, 0.66, 0.4));
+/// The shares of their zones that each kind of ear covers.
+const LONG_EAR_SHARE: f32 = 0.33;
+const ROUND_EAR_SHARE: f32 = 0.15;
+const HANGING_EAR_SHARE: f32 = 0.6;
+// In Lab units.
+const BLACK_LIGHTNESS: f32 = 22.0;
+const PANDA_CONTRAST: f32 = 12.0;
+const PENGUIN_CONTRAST: f32 = 22.0;
+const DUCK_YELLOWNESS: f32 = 32.0;
+const GRAY_CHROMA: f32 = 18.0;
+/// From this probability of a cat, a plush toy is one.
+const CAT_PROBABILITY: f32 = 0.15;
+/// An upright toy's centroid lies at most this many head widths beside its head.
+const MAXIMUM_LEAN: f64 = 0.4;
+/// From these log odds a plush toy is a teddy bear, and an upright one from the second.
+const BEAR_LOG_ODDS: f32 = 2.5;
+const UPRIGHT_BEAR_LOG_ODDS: f32 = -2.0;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Species {
+    Bear,
+    /// A dog, a lamb or a lop-eared rabbit.
+    HangingEared,
+    Rabbit,
+    Cat,
+    Panda,
+    Sloth,
+    Penguin,
+    Duck,
+}
+
+impl Species {
+    pub const fn list_tags(self) -> &'static [&'static str] {
+        match self {
+            Self::Bear => &["round-ears"],
+            Self::HangingEared => &["hanging-ears"],
+            Self::Rabbit => &["long-ears", "whiskers"],
+            Self::Cat => &["pointed-ears", "whiskers"],
+            Self::Panda => &["round-ears", "eye-patches", "panda"],
+            Self::Sloth => &["eye-patches", "sloth"],
+            Self::Penguin | Self::Duck => &[],
+        }
+    }
+}
+
+/// Returns the species that its markings or its beak give away.
+pub fn match_colors(zones: &Zones, face: &Face) -> Option<Species> {
+    let [face_color, crown, belly] =
+        [FACE_ZONE, CROWN_ZONE, BELLY_ZONE].map(|zone| zones.measure_color(zone));
+    let [left, right] = SHOULDER_ZONES.map(|zone| zones.measure_color(zone)[0]);
+    let is_colorless = |[_, a, b]: [f32; 3]| a.hypot(b) < GRAY_CHROMA;
+    if face.has_beak && belly[0] - crown[0] > PENGUIN_CONTRAST && is_colorless(belly) {
+        return Some(Species::Penguin);
+    }
+    if face.has_beak && face_color[2] > DUCK_YELLOWNESS && face_color[1] < face_color[2] * 0.25 {
+        return Some(Species::Duck);
+    }
+    let shoulder = left.max(right);
+    let has_black_arms = shoulder < BLACK_LIGHTNESS && crown[0] - shoulder > PANDA_CONTRAST;
+    match (has_black_arms, face.has_eye_patches) {
+        (true, true) => Some(Species::Panda),
+        (true, false) if face.head.bear_log_odds < 0.0 && belly[0] - shoulder > PANDA_CONTRAST => {
+            Some(Species::Panda)
+        }
+        (false, true) => Some(Species::Sloth),
+        _ => None,
+    }
+}
+
+/// Returns the species of a lone plush toy by its ears, or `None` when it keeps its own shape.
+pub(super) fn match_shape(
+    silhouette: &Silhouette,
+    zones: &Zones,
+    face: &Face,
+    classification: &Classification,
+) -> Option<Species> {
+    let head = face.head;
+    let plane = silhouette.mask.to_plane();
+    let measure_share = |zone: Rect| {
+        let bounds = zone.scale_from_origin(head.width) + head.center.to_vec2();
+        Window::from_bounds(bounds, 12)
+            .project(&plane, &silhouette.window, 0.0)
+            .compute_mean()
+    };
+    let centroid = silhouette.window.to_photo * compute_centroid(&silhouette.mask.list_points());
+    let is_upright = (centroid.x - head.center.x).abs() < head.width * MAXIMUM_LEAN;
+    let has_hanging_ears = HANGING_EAR_ZONES
+        .map(measure_share)
+        .iter()
+        .all(|&share| share > HANGING_EAR_SHARE)
+        && ROUND_EAR_ZONES
+            .map(measure_share)
+            .iter()
+            .all(|&share| share < ROUND_EAR_SHARE);
+    let minimum_log_odds = if is_upright {
+        UPRIGHT_BEAR_LOG_ODDS
+    } else {
+        BEAR_LOG_ODDS
+    };
+    // The silhouette can lose thin ears that the rough mask keeps.
+    let long_ear_share = measure_share(LONG_EAR_ZONE).max(measure_fur_share(zones, LONG_EAR_ZONE));
+    let is_doubtful_bear = head.bear_log_odds < BEAR_LOG_ODDS;
+    if is_upright && is_doubtful_bear && long_ear_share > LONG_EAR_SHARE {
+        Some(Species::Rabbit)
+    } else if is_upright
+        && is_doubtful_bear
+        && classification.compute_probability(&[Kind::Cat]) > CAT_PROBABILITY
+    {
+        Some(Species::Cat)
+    } else if head.bear_log_odds < minimum_log_odds || face.has_beak && is_doubtful_bear {
+        None
+    } else if is_upright && has_hanging_ears {
+        Some(Species::HangingEared)
+    } else {
+        Some(Species::Bear)
+    }
+}

@@ -1,0 +1,205 @@
+//! Composes an outdoor view from its surfaces, from far to near.
+
+use crayonberry_types::{DetailLevel, PhotoOptions};
+use kurbo::{Affine, Circle, Point, Rect};
+
+use super::buildings::{Building, fit_buildings};
+use super::facade::WindowStyle;
+use super::ground::Ground;
+use super::mountains::Mountains;
+use super::ornaments::trace_ornaments;
+use super::sky::decorate_sky;
+use super::surfaces::{SurfaceMap, get_top};
+use super::towers::{Tower, extract_towers};
+use super::vegetation::{build_boulder, build_tree, pack_disks};
+use crate::framing::{CroppedSides, Framing};
+use crate::layout_network::Surface;
+use crate::marks::{Mark, draw_marks};
+use crate::photo::Window;
+use crate::raster::Mask;
+use crate::sketch::Sketch;
+use crate::subject::Subject;
+
+// The most of each at the simple, medium and detailed levels.
+const TREE_COUNTS: [usize; 3] = [5, 10, 14];
+const BOULDER_COUNTS: [usize; 3] = [4, 9, 12];
+const WINDOW_COUNTS: [f64; 3] = [8.0, 20.0, 26.0];
+const PANED_WINDOW_COUNTS: [f64; 3] = [0.0, 9.0, 26.0];
+/// The share of the bounds of a building that is not roof.
+const WINDOWED_WALL_SHARE: f64 = 0.75;
+// In pixels.
+const MINIMUM_CELL_SIDES: [f64; 3] = [46.0, 33.0, 28.0];
+const CROWN_RADII: (f64, f64) = (19.0, 52.0);
+const BOULDER_RADII: (f64, f64) = (15.0, 34.0);
+const MINIMUM_WALL_RADIUS: f32 = 9.0;
+/// A trunk ends this far below the horizon.
+const ROOT_DEPTH: f64 = 8.0;
+/// A building covers at least this share of the picture.
+const MINIMUM_BUILDING_SHARE: f64 = 0.008;
+
+pub struct Landscape {
+    window: Window,
+    ground: Ground,
+    mountains: Mountains,
+    buildings: Vec<Building>,
+    towers: Vec<Tower>,
+    ornaments: Vec<Vec<Point>>,
+    clocks: Vec<Rect>,
+    /// Largest first.
+    crowns: Vec<Circle>,
+    boulders: Vec<Circle>,
+}
+
+/// Returns the first `count` of `disks`, from the top of the picture to its bottom.
+fn sort_by_depth(disks: &[Circle], count: usize) -> Vec<Circle> {
+    let mut disks = Vec::from_iter(disks.iter().copied().take(count));
+    disks.sort_by(|left, right| left.center.y.total_cmp(&right.center.y));
+    disks
+}
+
+impl Landscape {
+    pub fn new(map: &SurfaceMap) -> Self {
+        let ground = Ground::new(map);
+        let horizon = ground.get_horizon();
+        let minimum_area = map.labels.get_bounds().area() * MINIMUM_BUILDING_SHARE;
+        let all_walls = (map.select_mask(&[Surface::Building]).close(2.0))
+            .retain_components(|component| component.area as f64 > minimum_area);
+        let mut walls = all_walls.clone();
+        let towers = extract_towers(&mut walls);
+        let mountains = Mountains::new(map, horizon);
+        let mut boulders = pack_disks(
+            &map.select_mask(&[Surface::Rock]),
+            BOULDER_RADII,
+            BOULDER_COUNTS[2],
+        );
+        boulders.retain(|disk| {
+            mountains.contains(disk.center)
+                || disk.center.y + disk.radius > get_top(horizon, disk.center.x)
+        });
+        let mut landscape = Self {
+            ornaments: Vec::new(),
+            window: map.window,
+            buildings: fit_buildings(&walls.open(MINIMUM_WALL_RADIUS), horizon),
+            towers,
+            clocks: map.clocks.clone(),
+            crowns: pack_disks(
+                &map.select_mask(&[Surface::Tree]),
+                CROWN_RADII,
+                TREE_COUNTS[2],
+            ),
+            mountains,
+            boulders,
+            ground,
+        };
+        let drawn = landscape.rasterize(&landscape.build_architecture(DetailLevel::Simple));
+        landscape.ornaments =
+            trace_ornaments(&all_walls, &drawn, &map.select_mask(&[Surface::Sky]));
+        landscape
+    }
+
+    /// Returns the pixels that the closed outlines of `marks` cover.
+    fn rasterize(&self, marks: &[Mark]) -> Mask {
+        let mut covered = Mask::new(self.window.width, self.window.height, false);
+        for mark in marks {
+            if let Mark::Shape(outline) | Mark::Patch(outline) = mark {
+                covered.fill_polygon(outline);
+            }
+        }
+        covered
+    }
+
+    fn list_wall_bounds(&self) -> impl Iterator<Item = Rect> {
+        (self.buildings.iter().map(|building| building.bounds))
+            .chain(self.towers.iter().map(Tower::compute_bounds))
+    }
+
+    fn build_architecture(&self, level: DetailLevel) -> Vec<Mark> {
+        let style = self.select_window_style(level);
+        let ornaments = self.ornaments.iter().cloned().map(Mark::Shape);
+        let buildings = (self.buildings.iter()).flat_map(|building| building.list_marks(style));
+        let towers = self.towers.iter().flat_map(|tower| {
+            let base = get_top(self.ground.get_horizon(), tower.compute_bounds().center().x);
+            tower.list_marks(base, &self.clocks, style)
+        });
+        ornaments.chain(buildings).chain(towers).collect()
+    }
+
+    /// The windows grow until the walls hold about as many as the level allows.
+    fn select_window_style(&self, level: DetailLevel) -> WindowStyle {
+        let area = self
+            .list_wall_bounds()
+            .map(|bounds| bounds.area())
+            .sum::<f64>()
+            * WINDOWED_WALL_SHARE;
+        let index = level as usize;
+        let cell_side = (area / WINDOW_COUNTS[index])
+            .sqrt()
+            .max(MINIMUM_CELL_SIDES[index]);
+        WindowStyle {
+            cell_side,
+            has_panes: area / cell_side.powi(2) <= PANED_WINDOW_COUNTS[index],
+        }
+    }
+
+    /// A crown above another has no trunk, one on a mountain a short one, and any other a trunk to the ground.
+    fn build_trees(&self, crowns: &[Circle]) -> Vec<Mark> {
+        let trees = crowns.iter().flat_map(|&crown| {
+            let ground_y = get_top(self.ground.get_horizon(), crown.center.x) + ROOT_DEPTH;
+            let foot = crown.center + (0.0, crown.radius * 1.5);
+            let is_on_slope = self.mountains.contains(foot) && foot.y < ground_y;
+            let is_on_tree = (crowns.iter()).any(|other| {
+                other.center.y > crown.center.y && other.center.distance(foot) < other.radius * 1.3
+            });
+            let root_y = match (is_on_tree, is_on_slope) {
+                (true, _) => crown.center.y,
+                (false, true) => foot.y,
+                (false, false) => ground_y,
+            };
+            build_tree(crown, root_y)
+        });
+        trees.collect()
+    }
+
+    fn list_marks(&self, level: DetailLevel) -> Vec<Mark> {
+        let horizon = self.ground.get_horizon();
+        let crowns = sort_by_depth(&self.crowns, TREE_COUNTS[level as usize]);
+        let (far_crowns, near_crowns): (Vec<Circle>, Vec<Circle>) =
+            crowns.iter().partition(|crown| {
+                let is_high =
+                    crown.center.y + crown.radius * 1.3 < get_top(horizon, crown.center.x);
+                let mut walls = self
+                    .list_wall_bounds()
+                    .map(|bounds| bounds.inflate(crown.radius * 0.5, 0.0));
+                is_high && walls.any(|bounds| (bounds.x0..bounds.x1).contains(&crown.center.x))
+            });
+        let mut marks = self.mountains.list_marks(level);
+        marks.extend(self.build_trees(&far_crowns));
+        marks.extend(self.build_architecture(level));
+        marks.extend(self.ground.list_marks(level));
+        marks.extend(self.build_trees(&near_crowns));
+        let boulders = sort_by_depth(&self.boulders, BOULDER_COUNTS[level as usize]).into_iter();
+        marks.extend((boulders.enumerate()).map(|(index, disk)| build_boulder(disk, index)));
+        marks
+    }
+}
+
+impl Subject for Landscape {
+    fn get_window(&self) -> Window {
+        self.window
+    }
+
+    fn get_framing(&self) -> Framing {
+        Framing {
+            bounds: self.window.get_bounds(),
+            cropped_sides: CroppedSides::ALL,
+        }
+    }
+
+    fn draw(&self, sketch: &mut Sketch, _options: &PhotoOptions) {
+        let marks = self.list_marks(sketch.style.level);
+        let uncovered = self.rasterize(&marks).invert();
+        let top_row = Mask::from_fn(uncovered.width, uncovered.height, |_, y| y == 0);
+        decorate_sky(sketch, &uncovered.retain_seeded_components(&top_row));
+        draw_marks(sketch, &marks, Affine::IDENTITY);
+    }
+}

@@ -1,0 +1,171 @@
+//! Labels each pixel of a photo with the surface that it shows.
+
+use kurbo::Rect;
+
+use crate::classifier::{compute_log_odds, select_best};
+use crate::layout_network::{LayoutMaps, Surface};
+use crate::photo::{Photo, Window};
+use crate::raster::{Mask, Plane, label_components};
+use crate::subject_mask::{ColorWeights, refine_mask};
+
+/// The longer side of a scene's window. All lengths of a landscape are in its pixels.
+const WINDOW_SIDE: usize = 400;
+/// A panorama is cropped to this, so that it fills more of the page.
+const MAXIMUM_ASPECT_RATIO: f64 = 1.8;
+const SHARE_SAMPLE_SIDE: usize = 24;
+/// A color that the sky lacks reveals a spire or a mast that the network overlooks.
+const SKY_COLOR_WEIGHTS: ColorWeights = ColorWeights {
+    subject: 0.7,
+    background: 1.3,
+};
+const MAXIMUM_SKY_LOGIT: f32 = 2.4;
+/// The network learned from many more walls than cliffs.
+const NATURAL_STONE_WEIGHT: f32 = 1.4;
+/// A photo is an outdoor view when objects cover less than this share, or less than
+/// `OBJECT_SHARE_UNDER_SKY` under a sky of `CLEAR_SKY_SHARE`.
+const MAXIMUM_OBJECT_SHARE: f32 = 0.3;
+const OBJECT_SHARE_UNDER_SKY: f32 = 0.45;
+const CLEAR_SKY_SHARE: f32 = 0.12;
+/// An outdoor view also has this share of sky, mountains, trees and water.
+const MINIMUM_OPEN_SHARE: f32 = 0.15;
+/// In pixels.
+const MINIMUM_CLOCK_AREA: usize = 60;
+const MAXIMUM_SPIRE_RADIUS: f32 = 9.0;
+const STONE_SIGMA: f32 = 22.0;
+
+/// The mean probability of each surface in a part of a photo.
+pub struct SurfaceShares([f32; Surface::ALL.len()]);
+
+impl SurfaceShares {
+    /// `bounds` are in photo pixels.
+    pub fn new(maps: &LayoutMaps, bounds: Rect) -> Self {
+        let window = Window::from_bounds(bounds, SHARE_SAMPLE_SIDE);
+        Self((maps.project_surfaces(&window)).map(|probability| probability.compute_mean()))
+    }
+
+    pub fn compute_share(&self, surfaces: &[Surface]) -> f32 {
+        (surfaces.iter().map(|&surface| self.0[surface as usize])).sum()
+    }
+
+    pub fn is_outdoors(&self) -> bool {
+        let limit = match self.compute_share(&[Surface::Sky]) > CLEAR_SKY_SHARE {
+            true => OBJECT_SHARE_UNDER_SKY,
+            false => MAXIMUM_OBJECT_SHARE,
+        };
+        let open_surfaces = [
+            Surface::Sky,
+            Surface::Mountain,
+            Surface::Tree,
+            Surface::Water,
+        ];
+        self.compute_share(&[Surface::Object]) < limit
+            && self.compute_share(&open_surfaces) > MINIMUM_OPEN_SHARE
+    }
+}
+
+pub struct SurfaceMap {
+    pub window: Window,
+    /// An object has the label of the likeliest other surface, and a clock that of a building.
+    pub labels: Plane<Surface>,
+    pub clocks: Vec<Rect>,
+}
+
+/// Walls and cliffs look alike up close, so each pixel of stone goes with its surroundings.
+fn reassign_stone(probabilities: &mut [Plane]) {
+    let indices =
+        [Surface::Building, Surface::Mountain, Surface::Rock].map(|surface| surface as usize);
+    let [walls, mountains, rocks] = indices.map(|index| probabilities[index].blur(STONE_SIGMA));
+    for pixel in 0..walls.values.len() {
+        let natural = mountains.values[pixel] + rocks.values[pixel];
+        let own = indices.map(|index| probabilities[index].values[pixel]);
+        if own[0] * walls.values[pixel] < (own[1] + own[2]) * natural * NATURAL_STONE_WEIGHT {
+            let target = if mountains.values[pixel] > rocks.values[pixel] {
+                1
+            } else {
+                2
+            };
+            probabilities[indices[0]].values[pixel] = 0.0;
+            probabilities[indices[target]].values[pixel] = own.iter().sum();
+        }
+    }
+}
+
+impl SurfaceMap {
+    pub fn new(photo: &Photo, maps: &LayoutMaps) -> Self {
+        let size = photo.get_bounds().size();
+        let longest = size.min_side() * MAXIMUM_ASPECT_RATIO;
+        let bounds = Rect::from_center_size(
+            photo.get_bounds().center(),
+            size.min((longest, longest).into()),
+        );
+        let window = Window::from_bounds(bounds, WINDOW_SIDE);
+        let mut probabilities = maps.project_surfaces(&window);
+        let sky_logits = probabilities[Surface::Sky as usize]
+            .map(|probability| compute_log_odds(probability).min(MAXIMUM_SKY_LOGIT));
+        let sky = refine_mask(
+            &sky_logits,
+            &photo.sample(&window).to_lab(),
+            SKY_COLOR_WEIGHTS,
+        );
+        // A wide area that only its color excludes is a dark cloud or a vignette.
+        let dark_sky = sky_logits
+            .threshold(-0.6)
+            .subtract(&sky)
+            .open(MAXIMUM_SPIRE_RADIUS);
+        let sky = sky.union(&dark_sky.dilate(2.0));
+        reassign_stone(&mut probabilities);
+        let solid_surfaces = &Surface::ALL[Surface::Mountain as usize..Surface::Object as usize];
+        let labels = Plane::from_fn(window.width, window.height, |x, y| {
+            let scores = (solid_surfaces.iter())
+                .map(|&surface| (surface, probabilities[surface as usize][(x, y)]));
+            match select_best(scores).filter(|_| !sky[(x, y)]) {
+                Some(Surface::Clock) => Surface::Building,
+                surface => surface.unwrap_or(Surface::Sky),
+            }
+        });
+        let (_, clocks) = label_components(&probabilities[Surface::Clock as usize].threshold(0.55));
+        let clocks = (clocks.iter()).filter(|clock| clock.area > MINIMUM_CLOCK_AREA);
+        Self {
+            window,
+            labels,
+            clocks: clocks.map(|clock| clock.bounds).collect(),
+        }
+    }
+
+    pub fn select_mask(&self, surfaces: &[Surface]) -> Mask {
+        self.labels.map(|label| surfaces.contains(&label))
+    }
+}
+
+/// Returns the y of the first set pixel in each column of `mask`, or its height when there is none.
+pub fn list_column_tops(mask: &Mask) -> Vec<f64> {
+    let find_top = |x| {
+        (0..mask.height)
+            .find(|&y| mask[(x, y)])
+            .unwrap_or(mask.height)
+    };
+    (0..mask.width).map(|x| find_top(x) as f64).collect()
+}
+
+/// Raises `tops` so that they fall by at most `slope` from one column to the next.
+pub fn limit_slope(tops: &[f64], slope: f64) -> Vec<f64> {
+    let mut limited = tops.to_vec();
+    for _ in 0..2 {
+        for index in 1..limited.len() {
+            limited[index] = limited[index].min(limited[index - 1] + slope);
+        }
+        limited.reverse();
+    }
+    limited
+}
+
+/// Applies a Gaussian blur of `sigma` columns to `tops`.
+pub fn smooth_tops(tops: &[f64], sigma: f32) -> Vec<f64> {
+    let row = Plane::from_fn(tops.len(), 1, |x, _| tops[x] as f32).blur(sigma);
+    row.values.into_iter().map(f64::from).collect()
+}
+
+/// Returns the element of `tops` at `x`, or the nearest one.
+pub fn get_top(tops: &[f64], x: f64) -> f64 {
+    tops[(x as usize).min(tops.len() - 1)]
+}

@@ -1,0 +1,113 @@
+use crayonberry_types::DetailLevel;
+use kurbo::{Point, Rect};
+
+use super::buildings::{Roof, fit_buildings};
+use super::ground::Ground;
+use super::mountains::Mountains;
+use super::ornaments::trace_ornaments;
+use super::surfaces::SurfaceMap;
+use super::towers::extract_towers;
+use super::vegetation::pack_disks;
+use crate::layout_network::Surface;
+use crate::photo::Window;
+use crate::raster::{Mask, Plane};
+
+const BOUNDS: Rect = Rect::new(0.0, 0.0, 400.0, 300.0);
+const HORIZON: [f64; 400] = [240.0; 400];
+
+fn build_mask(is_set: impl Fn(Point) -> bool) -> Mask {
+    Mask::from_points(400, 300, is_set)
+}
+
+fn build_map(select_surface: impl Fn(Point) -> Surface) -> SurfaceMap {
+    SurfaceMap {
+        window: Window::from_bounds(BOUNDS, 400),
+        labels: Plane::from_points(400, 300, select_surface),
+        clocks: Vec::new(),
+    }
+}
+
+fn list_roofs(compute_top: impl Fn(f64) -> f64) -> Vec<Roof> {
+    let mask =
+        build_mask(|point| (120.0..280.0).contains(&point.x) && point.y > compute_top(point.x));
+    Vec::from_iter(
+        fit_buildings(&mask, &HORIZON)
+            .iter()
+            .map(|building| building.roof),
+    )
+}
+
+#[test]
+fn a_step_in_the_skyline_separates_two_buildings() {
+    assert_eq!(
+        list_roofs(|x| if x < 200.0 { 60.0 } else { 150.0 }),
+        [Roof::Level; 2]
+    );
+}
+
+#[test]
+fn a_peak_in_the_skyline_is_one_gable() {
+    assert!(matches!(
+        list_roofs(|x| 80.0 + (x - 200.0).abs() * 0.7)[..],
+        [Roof::Gable(_)]
+    ));
+}
+
+#[test]
+fn a_slim_silhouette_is_a_tower_and_a_wide_one_is_not() {
+    let tower_counts = [40.0, 220.0].map(|width| {
+        let wall = Rect::from_center_size((200.0, 150.0), (width, 180.0));
+        extract_towers(&mut build_mask(|point| wall.contains(point))).len()
+    });
+    assert_eq!(tower_counts, [1, 0]);
+}
+
+#[test]
+fn a_spire_above_a_roof_keeps_its_silhouette() {
+    let drawn = build_mask(|point| point.y > 150.0);
+    let walls = drawn.union(&build_mask(|point| {
+        Rect::new(196.0, 90.0, 204.0, 160.0).contains(point)
+    }));
+    assert_eq!(trace_ornaments(&walls, &drawn, &walls.invert()).len(), 1);
+}
+
+#[test]
+fn the_horizon_of_a_tilted_sea_is_level() {
+    let map = build_map(|point| {
+        if point.y > 130.0 + point.x * 0.05 {
+            Surface::Water
+        } else {
+            Surface::Sky
+        }
+    });
+    let ground = Ground::new(&map);
+    assert!(
+        ground
+            .get_horizon()
+            .windows(2)
+            .all(|pair| pair[0] == pair[1])
+    );
+}
+
+#[test]
+fn a_flat_landscape_has_no_mountain() {
+    let map = build_map(|point| {
+        if point.y > HORIZON[0] {
+            Surface::Grass
+        } else {
+            Surface::Sky
+        }
+    });
+    assert!(
+        Mountains::new(&map, &HORIZON)
+            .list_marks(DetailLevel::Detailed)
+            .is_empty()
+    );
+}
+
+#[test]
+fn two_separate_trees_get_one_crown_each() {
+    let centers = [Point::new(80.0, 100.0), Point::new(300.0, 120.0)];
+    let mask = build_mask(|point| centers.iter().any(|center| center.distance(point) < 30.0));
+    assert_eq!(pack_disks(&mask, (19.0, 52.0), 10).len(), 2);
+}
