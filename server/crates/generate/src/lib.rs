@@ -6,4 +6,4 @@ mod story;
 
 pub use learn::generate_learn_page;
 pub use photo::generate_photo_page;
-pub use story::{generate_books, generate_illustration};
+pub use story::{generate_books, generate_illustration, generate_review};

@@ -25,6 +25,7 @@ mod purpose;
 mod ranking;
 mod readability;
 mod realizer;
+mod review;
 mod scene;
 mod speech;
 mod splitting;
@@ -42,6 +43,7 @@ pub use crate::{
     content::{ArtworkIds, Structure, list_artwork_ids},
     overlap::compute_shared_sequence_ratio,
     readability::compute_reading_grade,
+    review::review_prompt,
     validator::Fault,
     writer::{Draft, write_all_drafts, write_drafts},
 };

@@ -66,7 +66,9 @@ fn convert_help_to_goal(clause: &Clause) -> Option<Clause> {
         "in", "on", "at", "with", "who", "that", "out", "and", "across", "from", "home", "through",
     ]
     .contains(&verb);
+    // In "helps a lamb stuck on a bridge", what follows the lamb is no infinitive.
     if !["help", "teach"].contains(&clause.verb.base.as_str())
+        || clause.action == "help"
         || is_preposition
         || clause.is_negated
     {

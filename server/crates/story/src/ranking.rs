@@ -91,6 +91,21 @@ pub fn rank_candidates<'a>(
     candidates
 }
 
+/// Returns the premise of the best plot, unless the tellings of the main episode score more.
+pub fn find_best_premise(
+    index: &PromptIndex,
+    storyline: &Storyline,
+    content: &Content,
+) -> Option<Premise> {
+    let candidates = list_plot_candidates(index, storyline, content).into_iter();
+    let best = (candidates.chain(list_telling_candidates(storyline)))
+        .max_by_key(|candidate| candidate.score)?;
+    match best.source {
+        Source::Plot { premise, .. } => Some(premise),
+        Source::Telling(..) => None,
+    }
+}
+
 fn list_plot_candidates<'a>(
     index: &PromptIndex,
     storyline: &Storyline,

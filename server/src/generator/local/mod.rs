@@ -9,7 +9,7 @@ use std::sync::Arc;
 
 use async_trait::async_trait;
 use axum::body::Bytes;
-use crayonberry_generate::generate_books;
+use crayonberry_generate::{generate_books, generate_review};
 use crayonberry_illustration::list_photo_backgrounds;
 use crayonberry_photo::{PhotoError, decode_photo};
 use crayonberry_types::{
@@ -135,9 +135,8 @@ impl Generator for LocalGenerator {
     }
 
     async fn review_prompt(&self, input: StoryInput) -> anyhow::Result<PromptReview> {
-        self.short_tasks
-            .run(move || crayonberry_prompt::parse_prompt(&input).to_review())
-            .await
+        let review = move || generate_review(&input);
+        Ok(self.short_tasks.run(review).await??)
     }
 
     async fn check_safety(&self, text: String) -> anyhow::Result<Option<PromptRejection>> {

@@ -14,8 +14,8 @@ use crate::{
     text::{IndexedTokens, Token, normalize_text, tokenize},
 };
 
-/// In log-odds. Chosen by cross-validation, for about 3% of innocent look-alikes refused.
-const REFUSAL_THRESHOLD: f32 = 1.3;
+/// In log-odds. It refuses about 4% of new innocent look-alikes.
+const REFUSAL_THRESHOLD: f32 = 0.7;
 
 /// Checks what a parent wrote: a prompt or a character note.
 pub fn check_safety(text: &str) -> Result<(), PromptRejection> {

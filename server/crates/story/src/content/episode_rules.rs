@@ -153,6 +153,10 @@ pub struct ClauseRule {
     pub prepositions: Vec<String>,
     /// Terms, of which the subject must have one.
     pub doer_words: Vec<String>,
+    /// Properties, of which the subject must have none.
+    pub doer_without: Vec<String>,
+    /// The clause must start with "who" or "that".
+    pub is_relative: bool,
     /// The verb must have a direct object, or must have none.
     pub has_object: Option<bool>,
     /// The plots that the script lists do not tell such a clause.

@@ -96,6 +96,9 @@ impl Classifier<'_> {
             |subject: usize| index.entities[subject].matches(&rule.doer, &rule.doer_words);
         [SubjectKind::Any, self.subject_kind].contains(&rule.subject)
             && self.has_mood(rule.mood)
+            && (!rule.is_relative || clause.link == Some(ClauseLink::Relative))
+            && !(self.subject_index)
+                .is_some_and(|subject| index.entities[subject].has_any_property(&rule.doer_without))
             && (rule.verbs.is_empty() || rule.verbs.iter().any(has_verb))
             && (rule.words.is_empty() || rule.words.iter().any(has_term))
             && !rule.without.iter().any(has_term)

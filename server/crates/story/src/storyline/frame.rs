@@ -1,5 +1,7 @@
 //! Folds a prompt's events into the one whose script is a frame.
 
+use crayonberry_prompt::CastMember;
+
 use super::Episode;
 use crate::prompt_index::PromptIndex;
 
@@ -26,4 +28,9 @@ pub fn fold_into_frame<'a>(events: &[Episode<'a>], index: &PromptIndex) -> Optio
         }
     }
     Some(frame)
+}
+
+/// A rival has a part of its own in a frame, and is never one of the party.
+pub fn is_rival(member: &CastMember) -> bool {
+    (member.relation.as_ref()).is_some_and(|relation| relation.ends_with("rival"))
 }
