@@ -152,8 +152,8 @@ impl Leveler<'_> {
             Step::JoinInterjections => self.join_interjections(text),
             Step::AddAdverb => {
                 let mood = page.scene.actors.first().map(|actor| actor.expression);
-                match mood.and_then(|mood| self.connectives.padding.get(&mood)) {
-                    Some(padding) => add_adverb(text, &self.names, &padding.adverb),
+                match mood.and_then(|mood| self.connectives.speech_styles.get(&mood)) {
+                    Some(style) => add_adverb(text, &self.names, &style.adverb),
                     None => text.to_owned(),
                 }
             }

@@ -113,7 +113,7 @@ impl Composer<'_> {
             for (page_index, passage) in (section_start..).zip(&section.passages) {
                 let page = &mut pages[page_index];
                 if !section.is_thread {
-                    self.pad_page(page, page_index, passage, &bindings, &mut realizer);
+                    self.pad_page(page, page_index, passage, &bindings);
                     page.text = self.adapt_words(&page.text, passage, &bindings);
                 }
                 finish_page(page, &bindings);

@@ -78,21 +78,17 @@ pub struct Connectives {
     pub night_words: Vec<(String, String)>,
     pub introductions: Introductions,
     pub links: Links,
-    pub padding: HashMap<Expression, Padding>,
+    pub speech_styles: HashMap<Expression, SpeechStyle>,
 }
 
-/// The words that lengthen a short page, for one mood.
+/// The words that can follow a speech tag, for one mood.
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
-pub struct Padding {
-    /// For the simplest level.
-    pub exclamations: Vec<String>,
-    /// Phrases that follow a speech tag.
+pub struct SpeechStyle {
+    /// Phrases for a page that is a few words under its level's minimum.
     pub manners: Vec<String>,
-    /// A long word that follows a speech tag, to raise a book's reading grade.
+    /// A long word that raises a book's reading grade.
     pub adverb: String,
-    /// Sentences about the slot `actor`.
-    pub reactions: Vec<LeveledText>,
 }
 
 /// Single sentences for a first page. Each book of a run takes a different one.
