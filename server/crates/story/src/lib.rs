@@ -9,6 +9,7 @@ mod composer;
 mod content;
 mod coverage;
 mod eligibility;
+mod ensemble;
 mod entity;
 mod exclusions;
 mod leveling;

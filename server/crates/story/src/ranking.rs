@@ -6,6 +6,7 @@ use rand_chacha::ChaCha8Rng;
 use crate::{
     content::{Content, Passage, Plot, PremiseKind, Structure, Telling},
     eligibility::PlotCheck,
+    ensemble::add_ensemble_candidates,
     premise::{Premise, list_premises},
     prompt_index::PromptIndex,
     storyline::Storyline,
@@ -82,6 +83,7 @@ pub fn rank_candidates<'a>(
 ) -> Vec<Candidate<'a>> {
     let mut candidates = list_plot_candidates(index, storyline, content);
     candidates.extend(list_telling_candidates(storyline));
+    add_ensemble_candidates(&mut candidates, index, storyline, content, rng);
     candidates.extend(list_reserve_candidates(content));
     for candidate in &mut candidates {
         candidate.score += rng.random_range(0..=MAX_RANDOM_BONUS)

@@ -3,12 +3,13 @@
 use std::collections::HashSet;
 
 use crayonberry_prompt::select_indefinite_article;
+use crayonberry_types::DetailLevel;
 use rand::seq::IndexedRandom;
 use rand_chacha::ChaCha8Rng;
 
 use crate::{
     bindings::{Bindings, Value},
-    content::{LetterCase, Node, PackTable, Template},
+    content::{Content, LetterCase, Node, Template},
     text::capitalize,
 };
 
@@ -17,15 +18,17 @@ const BODY_FORMS: [&str; 6] = ["sound", "trick", "tricked", "hands", "feet", "fe
 
 #[derive(Clone)]
 pub struct Realizer<'a> {
-    creatures: &'a PackTable,
+    content: &'a Content,
+    level: DetailLevel,
     rng: ChaCha8Rng,
     introduced_indexes: HashSet<usize>,
 }
 
 impl<'a> Realizer<'a> {
-    pub fn new(creatures: &'a PackTable, rng: ChaCha8Rng) -> Self {
+    pub fn new(content: &'a Content, level: DetailLevel, rng: ChaCha8Rng) -> Self {
         Self {
-            creatures,
+            content,
+            level,
             rng,
             introduced_indexes: HashSet::new(),
         }
@@ -167,17 +170,32 @@ impl<'a> Realizer<'a> {
                 if ["a", "the", "full"].contains(&form) {
                     self.introduced_indexes.insert(index);
                 }
-                entity.format(form).or_else(|| {
+                let text = entity.format(form).or_else(|| {
                     let nature_key = entity
                         .get_nature_key()
                         .filter(|_| !BODY_FORMS.contains(&form));
                     let keys = nature_key
                         .map_or_else(|| entity.list_pack_keys(), |key| vec![key.to_owned()]);
-                    let pack = self.creatures.find_or_default(&keys);
+                    let pack = self.content.creatures.find_or_default(&keys);
                     pack.phrases.get(form).cloned()
-                })
+                });
+                text.or_else(|| self.realize_profile_text(name, form, bindings))
             }
         }
+    }
+
+    /// A profile's text calls its own noun `it`.
+    fn realize_profile_text(
+        &mut self,
+        slot: &str,
+        form: &str,
+        bindings: &Bindings,
+    ) -> Option<String> {
+        let need_id = bindings.get_phrase(&format!("{slot}_need"));
+        let text = (self.content.profiles).find_text(bindings.get_entity(slot)?, form, need_id)?;
+        let mut bindings = bindings.clone();
+        bindings.bind_optional("it", bindings.get_index(slot));
+        Some(self.realize_nodes(text.get(self.level), &bindings))
     }
 }
 
@@ -186,14 +204,18 @@ mod tests {
     use rand::SeedableRng;
 
     use super::*;
-    use crate::entity::Entity;
+    use crate::{content::get_content, entity::Entity};
 
     fn realize(source: &str, notation: &str) -> String {
         let mut bindings = Bindings::default();
         bindings.bind_entity("goal", Entity::from_notation(notation));
         let template = Template::try_from(source.to_owned()).unwrap();
-        Realizer::new(&PackTable::default(), ChaCha8Rng::seed_from_u64(0))
-            .realize(&template, &bindings)
+        Realizer::new(
+            get_content().unwrap(),
+            DetailLevel::Simple,
+            ChaCha8Rng::seed_from_u64(0),
+        )
+        .realize(&template, &bindings)
     }
 
     #[test]

@@ -24,6 +24,8 @@ pub struct ParsedPrompt {
     /// Nouns that are neither cast members nor settings.
     pub objects: Vec<Noun>,
     pub clauses: Vec<Clause>,
+    /// The prompt has no verb, and `clauses` holds what one does with its nouns.
+    pub is_activity_implied: bool,
     pub concern: Option<Concern>,
     /// The worry of a character of the story: "a crocodile who won't brush his teeth". Its
     /// `cast_index` is that character.

@@ -45,6 +45,7 @@ impl Discourse<'_> {
         }
         self.main_subject = self.create_mention(self.list_participants());
         self.follows_clause = false;
+        self.parsed.is_activity_implied = true;
         self.read_statements(&parse_statements(&tokenize(&predicate), self.input));
     }
 

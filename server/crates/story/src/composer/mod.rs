@@ -44,7 +44,7 @@ pub struct Composition {
 impl Composer<'_> {
     pub fn compose_book(&self, rng: &ChaCha8Rng) -> Composition {
         let plan = self.plan;
-        let create_realizer = || Realizer::new(&self.content.creatures, rng.clone());
+        let create_realizer = || Realizer::new(self.content, self.level, rng.clone());
         let mut realizer = create_realizer();
         let mut wording_rng = rng.clone();
         let mut finish_page = |page: &mut BookPage, bindings: &Bindings| {

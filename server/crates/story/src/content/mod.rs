@@ -6,6 +6,7 @@ mod episode_rules;
 mod pack;
 mod plot;
 mod portrait;
+mod profile;
 mod scene_template;
 mod situation;
 mod staging;
@@ -23,8 +24,8 @@ use rust_embed::Embed;
 use serde::{Deserialize, de::DeserializeOwned};
 
 pub use self::{
-    assets::*, episode::*, episode_rules::*, pack::*, plot::*, portrait::*, scene_template::*,
-    staging::*, template::*, thread::*, topic::*,
+    assets::*, episode::*, episode_rules::*, pack::*, plot::*, portrait::*, profile::*,
+    scene_template::*, staging::*, template::*, thread::*, topic::*,
 };
 use crate::StoryError;
 
@@ -40,6 +41,7 @@ pub struct Content {
     pub scripts: BTreeMap<String, Script>,
     pub episode_rules: EpisodeRules,
     pub portraits: Portraits,
+    pub profiles: ProfileTable,
     pub threads: Threads,
     pub connectives: Connectives,
     pub vocabulary: Vocabulary,
@@ -214,6 +216,7 @@ fn load_content() -> Result<Content, StoryError> {
         scripts: load_scripts(&episode_rules)?,
         episode_rules,
         portraits,
+        profiles: load_profiles()?,
         threads: Threads::load()?,
         connectives: load_file("connectives.toml")?,
         vocabulary: load_file("vocabulary.toml")?,
@@ -246,6 +249,20 @@ fn load_plots() -> Result<Vec<Plot>, StoryError> {
         }
     }
     Ok(plots.into_values().collect())
+}
+
+fn load_profiles() -> Result<ProfileTable, StoryError> {
+    const DIRECTORY: &str = "profiles/nouns/";
+    let mut profiles = BTreeMap::new();
+    for path in list_files(DIRECTORY) {
+        for (id, profile) in load_file::<BTreeMap<String, Profile>>(&path)? {
+            if profiles.insert(id.clone(), profile).is_some() {
+                return Err(create_error(&path, format!("duplicate profile id `{id}`")));
+            }
+        }
+    }
+    ProfileTable::new(profiles, load_file("profiles/needs.toml")?)
+        .map_err(|message| create_error(DIRECTORY, message))
 }
 
 fn load_topics() -> Result<Vec<Topic>, StoryError> {

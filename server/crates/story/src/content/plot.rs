@@ -43,6 +43,8 @@ pub enum PremiseKind {
     Deliver,
     Discover,
     Dwelling,
+    /// Nouns without an event, which act through their profiles.
+    Ensemble,
     Explore,
     Farewell,
     Fear,

@@ -50,14 +50,23 @@ impl Template {
     }
 
     pub fn has_slot(&self, slot: &str) -> bool {
+        self.has_mention(&|name, _| name == slot)
+    }
+
+    pub fn has_form(&self, expected_form: &str) -> bool {
+        self.has_mention(&|_, form| form == Some(expected_form))
+    }
+
+    /// Tells whether `accepts` holds for the name and the form of any slot.
+    fn has_mention(&self, accepts: &impl Fn(&str, Option<&str>) -> bool) -> bool {
         self.nodes.iter().any(|node| match node {
-            Node::Slot { name, .. } => name == slot,
-            Node::Choice(branches) => branches.iter().any(|branch| branch.has_slot(slot)),
+            Node::Slot { name, form, .. } => accepts(name, form.as_deref()),
+            Node::Choice(branches) => branches.iter().any(|branch| branch.has_mention(accepts)),
             Node::Condition {
                 when_bound,
                 when_unbound,
                 ..
-            } => when_bound.has_slot(slot) || when_unbound.has_slot(slot),
+            } => when_bound.has_mention(accepts) || when_unbound.has_mention(accepts),
             Node::Text(_) | Node::Agreement { .. } => false,
         })
     }

@@ -4,6 +4,7 @@ mod casting;
 mod characters;
 mod clause_parts;
 mod concern;
+mod ensemble;
 mod episode_clauses;
 mod episode_entities;
 mod episode_places;
@@ -50,22 +51,10 @@ pub struct Planner<'a> {
 impl<'a> Planner<'a> {
     /// Returns `None` when the plot's preconditions do not hold.
     pub fn plan_plot(mut self, plot: &'a Plot, backstory: &[usize]) -> Option<Plan<'a>> {
-        let mut bindings = self.create_bindings();
-        let casting = cast_characters(self.index, self.content, &self.premise, &mut bindings);
-        let packs = self.select_packs(&casting);
-        let setting_pack = self.bind_setting(&packs.relevant, &casting.party, &mut bindings);
-        for pack in packs.all {
-            self.bind_pack(pack, &mut bindings);
-        }
-        self.bind_setting_pack(setting_pack, &mut bindings);
-        self.bind_prompt_nouns(&mut bindings);
-        let party = self.bind_characters(casting, setting_pack, &mut bindings);
-        bind_clauses(self.index, &self.premise, &party, &mut bindings);
-        self.bind_particulars(&mut bindings);
-        dress_lead(
-            packs.relevant.iter().find_map(|pack| pack.outfit),
-            &mut bindings,
-        );
+        let bindings = match self.premise.kind {
+            PremiseKind::Ensemble => self.bind_ensemble(plot),
+            _ => self.bind_premise(),
+        };
         let is_bound = |slot: &String| bindings.is_bound(slot);
         if !plot.requires.iter().all(is_bound) || plot.forbids.iter().any(is_bound) {
             return None;
@@ -86,6 +75,26 @@ impl<'a> Planner<'a> {
             bindings,
             sections: vec![Section::new(passages, Slots::default())],
         })
+    }
+
+    fn bind_premise(&mut self) -> Bindings {
+        let mut bindings = self.create_bindings();
+        let casting = cast_characters(self.index, self.content, &self.premise, &mut bindings);
+        let packs = self.select_packs(&casting);
+        let setting_pack = self.bind_setting(&packs.relevant, &casting.party, &mut bindings);
+        for pack in packs.all {
+            self.bind_pack(pack, &mut bindings);
+        }
+        self.bind_setting_pack(setting_pack, &mut bindings);
+        self.bind_prompt_nouns(&mut bindings);
+        let party = self.bind_characters(casting, setting_pack, &mut bindings);
+        bind_clauses(self.index, &self.premise, &party, &mut bindings);
+        self.bind_particulars(&mut bindings);
+        dress_lead(
+            packs.relevant.iter().find_map(|pack| pack.outfit),
+            &mut bindings,
+        );
+        bindings
     }
 
     /// Returns the prompt's entities, with the slots that every book has.

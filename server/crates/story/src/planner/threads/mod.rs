@@ -69,7 +69,7 @@ impl<'a> Planner<'a> {
     }
 
     fn create_realizer(&self) -> Realizer<'a> {
-        Realizer::new(&self.content.creatures, self.rng.clone())
+        Realizer::new(self.content, self.index.level, self.rng.clone())
     }
 
     fn is_winding_down(&self, plan: &Plan, storyline: &Storyline, usage: &Usage) -> bool {

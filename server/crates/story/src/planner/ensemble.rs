@@ -1,0 +1,168 @@
+//! Binds the slots of a plot for an ensemble.
+
+use crayonberry_prompt::{NounClass, Tone, find_noun};
+use crayonberry_types::Outfit;
+
+use super::{
+    Planner,
+    characters::{bind_guests, bind_party},
+};
+use crate::{
+    bindings::Bindings,
+    content::{Need, Pack, Plot, Template},
+    ensemble::{Ensemble, is_at_night},
+    entity::Entity,
+    text::format_list,
+};
+
+const MEMBER_SLOTS: [&str; 4] = ["noun1", "noun2", "noun3", "noun4"];
+/// Nouns that go with the prompt's complete the ensemble to this size.
+const MIN_MEMBER_COUNT: usize = 3;
+/// The place for land and sea creatures together.
+const SHORE_SETTING_ID: &str = "beach";
+const DEFAULT_OCCASION: &str = "a party";
+
+impl<'a> Planner<'a> {
+    pub(super) fn bind_ensemble(&mut self, plot: &Plot) -> Bindings {
+        let ensemble = Ensemble::new(self.index, self.content);
+        let profiles = &self.content.profiles;
+        let mut bindings = self.create_bindings();
+        let setting_pack = self.bind_ensemble_setting(&ensemble, &mut bindings);
+        let mut member_indexes = ensemble.member_indexes.clone();
+        member_indexes.truncate(MEMBER_SLOTS.len());
+        for entity_index in member_indexes.iter().chain(&ensemble.occasion_index) {
+            bindings.entities[*entity_index] =
+                profiles.adapt_entity(&self.index.entities[*entity_index]);
+        }
+        let missing_count = MIN_MEMBER_COUNT.saturating_sub(member_indexes.len());
+        let company = self.list_company(&ensemble, setting_pack, missing_count);
+        member_indexes.extend(company.into_iter().map(|other| bindings.add_entity(other)));
+        self.bind_members(&member_indexes, &mut bindings);
+        bindings.bind_entity("occasion", Entity::from_notation(DEFAULT_OCCASION));
+        bindings.bind_optional("occasion", ensemble.occasion_index);
+        self.bind_onlookers(setting_pack, &member_indexes, &mut bindings);
+        let party: Vec<usize> = [0].into_iter().chain(ensemble.pal_index).collect();
+        bind_party(&party, &mut bindings);
+        let is_nocturnal = |tone: &Tone| matches!(tone, Tone::Bedtime | Tone::Mysterious);
+        if is_at_night(self.index) && plot.tones.iter().any(is_nocturnal) {
+            bindings.bind_flag("is_night");
+        }
+        bindings
+    }
+
+    fn bind_ensemble_setting(&mut self, ensemble: &Ensemble, bindings: &mut Bindings) -> &'a Pack {
+        let member_indexes = &ensemble.member_indexes;
+        let has_sea_creature = self.find_habitat_pack(member_indexes).is_some();
+        let setting_pack = match ensemble.place_index {
+            Some(place_index) => self.bind_location(place_index, has_sea_creature, bindings),
+            None if has_sea_creature => self.content.settings.find_or_default(&[SHORE_SETTING_ID]),
+            None => (self.find_home_pack(ensemble)).unwrap_or_else(|| self.infer_setting(&[])),
+        };
+        self.bind_setting_pack(setting_pack, bindings);
+        setting_pack
+    }
+
+    /// A washing machine fits on a farm better than a tractor fits in a kitchen.
+    fn find_home_pack(&self, ensemble: &Ensemble) -> Option<&'a Pack> {
+        let content = self.content;
+        let noun_indexes = (ensemble.member_indexes.iter()).chain(&ensemble.occasion_index);
+        noun_indexes
+            .filter_map(|index| content.profiles.find_home(&self.index.entities[*index]))
+            .filter(|home| !self.exclusions.matches_text(home))
+            .filter_map(|home| content.settings.find(&[home]))
+            .min_by_key(|pack| pack.properties.iter().any(|property| property == "indoors"))
+    }
+
+    /// Returns `count` nouns that go with the prompt's own. They differ between the books of a run.
+    fn list_company(&self, ensemble: &Ensemble, setting_pack: &Pack, count: usize) -> Vec<Entity> {
+        let profiles = &self.content.profiles;
+        let host_indexes = (ensemble.occasion_index.iter())
+            .chain(&ensemble.place_index)
+            .chain(&ensemble.member_indexes);
+        let hosts = (host_indexes.map(|index| self.index.entities[*index].clone())).chain(
+            (setting_pack.lineage.iter()).map(|id| Entity::from_notation(&format!("the {id}"))),
+        );
+        let mut company: Vec<Entity> = Vec::new();
+        for host in hosts {
+            let words = profiles.list_company(&host);
+            let rotation = words.iter().cycle().skip(self.variant).take(words.len());
+            for other in rotation.filter_map(|word| self.create_company_member(word)) {
+                if company.len() < count && !is_among(&other, &company) {
+                    company.push(other);
+                }
+            }
+        }
+        company
+    }
+
+    /// Returns `None` when the prompt excludes the noun, or already has one like it.
+    fn create_company_member(&self, word: &str) -> Option<Entity> {
+        let noun = find_noun(word).filter(|_| !self.exclusions.matches_text(word))?;
+        let mut entity = Entity::from_noun(noun);
+        match noun.class {
+            _ if is_among(&entity, &self.index.entities) => return None,
+            NounClass::Animal | NounClass::Creature => entity = entity.into_character(),
+            NounClass::Person => {
+                entity.actor = Entity::from_notation("a person@person-adult").actor;
+                entity.actor.as_mut()?.outfit = noun.outfit.unwrap_or(Outfit::Everyday);
+            }
+            _ => {}
+        }
+        let entity = entity.with_pack_properties(&self.content.creatures);
+        Some(self.content.profiles.adapt_entity(&entity))
+    }
+
+    /// Binds each member, a need of its own with that need's scenery, and the list `nouns`.
+    fn bind_members(&self, member_indexes: &[usize], bindings: &mut Bindings) {
+        let mut used_need_ids = Vec::new();
+        for (slot, member_index) in MEMBER_SLOTS.into_iter().zip(member_indexes) {
+            bindings.bind_index(slot, *member_index);
+            let member = &bindings.entities[*member_index];
+            let needs = self.content.profiles.list_needs(member, self.variant);
+            let is_possible = |(id, need): &(&String, &Need)| {
+                !used_need_ids.contains(id)
+                    && !need.forbids.iter().any(|flag| bindings.is_bound(flag))
+            };
+            if let Some((id, need)) = needs.into_iter().find(is_possible) {
+                used_need_ids.push(id);
+                bindings.bind_phrase(&format!("{slot}_need"), id);
+                bind_scenery(&format!("{slot}_scenery"), need, bindings);
+            }
+        }
+        let slots = MEMBER_SLOTS.iter().take(member_indexes.len());
+        let mentions: Vec<String> = slots.map(|slot| format!("{{{slot}}}")).collect();
+        if let Ok(template) = Template::try_from(format_list(&mentions)) {
+            bindings.bind_template("nouns", template);
+        }
+    }
+
+    /// Binds those of the setting's residents who cannot be mistaken for a member.
+    fn bind_onlookers(&mut self, setting_pack: &Pack, members: &[usize], bindings: &mut Bindings) {
+        let members: Vec<Entity> = (members
+            .iter()
+            .map(|index| bindings.entities[*index].clone()))
+        .collect();
+        let mut onlooker_indexes = self.add_neighbors(setting_pack, bindings);
+        onlooker_indexes.extend(self.add_residents(setting_pack, bindings));
+        onlooker_indexes.sort_by_key(|index| is_among(&bindings.entities[*index], &members));
+        bind_guests(onlooker_indexes, bindings);
+    }
+}
+
+fn bind_scenery(slot: &str, need: &Need, bindings: &mut Bindings) {
+    let Some(scenery) = &need.scenery else {
+        return;
+    };
+    match bindings.get_index(scenery) {
+        Some(entity_index) => bindings.bind_index(slot, entity_index),
+        None => bindings.bind_entity(slot, Entity::from_notation(scenery)),
+    }
+}
+
+/// Tells whether one of `others` has the word or the picture of `entity`.
+fn is_among(entity: &Entity, others: &[Entity]) -> bool {
+    others.iter().any(|other| {
+        other.noun.singular == entity.noun.singular
+            || (other.noun.asset_id.is_some() && other.noun.asset_id == entity.noun.asset_id)
+    })
+}
