@@ -8,10 +8,10 @@ from pathlib import Path
 import cv2
 import numpy as np
 
-from classifier_classes import ACCESSORIES, COCO_KINDS, PET_TRAITS, VARIANTS
+from classifier_classes import COCO_KINDS, VARIANTS
 from loading import read_rows
 from paths import LABELS_DIRECTORY
-from pet_accessories import add_hat, add_plaything
+from pet_accessories import add_hat
 from pet_datasets import CocoPhoto, list_coco_photos, list_pet_photos
 from pet_samples import Crop
 
@@ -24,9 +24,7 @@ DREAMBOOTH_KINDS = {
 BODY_EXTENTS = (0.95, 1.25)
 HEAD_EXTENTS = (1.2, 1.7)
 OBJECT_EXTENTS = (0.85, 1.45)
-# A head crop does not show these.
-BODY_TRAITS = {"spots", "patches", "bib"}
-ACCESSORY_SHARE = 0.12
+PAINTED_HAT_SHARE = 0.06
 # This share of the crops is blurred, so that the sharpness of a dataset tells nothing about its classes.
 BLURRED_SHARE = 0.35
 # A COCO object covers at least this share of its photo.
@@ -36,6 +34,7 @@ COMPANION_AREA_SHARE = 0.3
 # The mean number of crops of each COCO object. Rare kinds get more.
 CROP_COUNTS = {"person": 0.35, "other": 0.6, "cat": 1, "dog": 1, "teddy bear": 12, "sheep": 6, "bear": 6, "cow": 4}
 DEFAULT_CROP_COUNT = 3
+OXFORD_PET_CROP_COUNT = 2
 HOUSEHOLD_PET_CROP_COUNT = 5
 PORTRAIT_COUNT = 600
 
@@ -46,8 +45,6 @@ class Sample:
 
     source: str
     kind: str
-    breed: str = ""
-    posture: str = ""
     traits: dict[str, bool] = field(default_factory=dict)
     image: np.ndarray | None = None
 
@@ -61,34 +58,17 @@ class Sample:
         return replace(self, image=pixels)
 
 
-def describe_pet(row: dict[str, str]) -> Sample:
-    """Returns the labels in a row of pet_traits.csv."""
-    checked_names = [name for group in row["checked"].split() for name in PET_TRAITS[group]]
-    traits = {name: name in row["traits"].split() for name in [*checked_names, *ACCESSORIES]}
-    return Sample(row["image"], row["kind"], row["breed"], row["posture"], traits)
-
-
 def generate_oxford_samples(directory: Path) -> Iterator[Sample]:
     """Yields the head and the body of each pet that has a head box. Those are the dataset's training split."""
-    rows = {row["image"]: row for row in read_rows(LABELS_DIRECTORY / "pet_traits.csv")}
     for photo in list_pet_photos(directory):
         image, body_box = photo.load_image(), cv2.boundingRect((photo.load_mask() > 0).astype(np.uint8))
         if image is None or body_box[2] == 0:  # A few files of the dataset are broken.
             continue
-        kind, breed = "cat" if photo.is_cat else "dog", photo.name.rsplit("_", 1)[0]
-        unlabelled = Sample(photo.name, kind, breed, traits=dict.fromkeys(ACCESSORIES, False))
-        body = describe_pet(rows[photo.name]) if photo.name in rows else unlabelled
-        head_traits = {name: value for name, value in body.traits.items() if name not in BODY_TRAITS}
-        head = replace(body, posture="", traits=head_traits)
         head_box = [*(photo.head_center - photo.head_size / 2), photo.head_size, photo.head_size]
-        views = [(head, head_box, HEAD_EXTENTS), (body, body_box, BODY_EXTENTS)]
-        for sample, box, extents in views * (1 + (photo.name in rows)):
-            variant = image
-            if random.random() < ACCESSORY_SHARE:
-                name, add_accessory = random.choice([("hat", add_hat), ("plaything", add_plaything)])
-                variant = add_accessory(image, photo.head_center, photo.head_size)
-                sample = replace(sample, traits={name: True})
-            yield sample.crop(variant, box, extents)
+        for box, extents in [(head_box, HEAD_EXTENTS), (body_box, BODY_EXTENTS)] * OXFORD_PET_CROP_COUNT:
+            has_hat = random.random() < PAINTED_HAT_SHARE
+            sample = Sample(photo.name, "cat" if photo.is_cat else "dog", {"hat": has_hat})
+            yield sample.crop(add_hat(image, photo.head_center, photo.head_size) if has_hat else image, box, extents)
 
 
 def load_household_pets(
@@ -105,7 +85,8 @@ def load_household_pets(
             flags = cv2.IMREAD_COLOR_RGB | cv2.IMREAD_IGNORE_ORIENTATION
             image = cv2.imread(str(directory / "open_images" / f"{row['image']}.jpg"), flags)
         center, size = np.float32(row["box"].split()).reshape(2, 2) * image.shape[1::-1]
-        yield describe_pet(row), image, [*(center - size / 2), *size]
+        pet = Sample(row["image"], row["kind"], {"hat": "hat" in row["traits"].split()})
+        yield pet, image, [*(center - size / 2), *size]
 
 
 def list_training_photos(directory: Path) -> list[CocoPhoto]:

@@ -1,4 +1,4 @@
-"""Paints hats and playthings onto pets, because the datasets have few photos of them."""
+"""Paints hats onto pets, because the datasets have few photos of them."""
 
 import random
 
@@ -41,13 +41,3 @@ def add_hat(image: np.ndarray, head_center: np.ndarray, head_size: float) -> np.
     outline = np.array(random.choice(HAT_OUTLINES)) * np.random.uniform(0.8, 1.15, 2) * [random.choice([-1, 1]), 1]
     outline = rotate_points(outline + np.array([0, random.uniform(-0.32, -0.18)]), random.gauss(0, 0.2))
     return paint_polygon(image, head_center + outline * head_size, select_color(20, 50), random.uniform(0, 0.3))
-
-
-def add_plaything(image: np.ndarray, head_center: np.ndarray, head_size: float) -> np.ndarray:
-    """Adds a ball or a flying disc at the mouth."""
-    is_disc = random.random() < 0.55
-    radii = np.array([0.55, random.uniform(0.15, 0.5)]) if is_disc else np.full(2, random.uniform(0.15, 0.28))
-    angles = np.linspace(0, 2 * np.pi, 40)
-    outline = rotate_points(np.stack([np.cos(angles), np.sin(angles)], 1) * radii, random.gauss(0, 0.4))
-    outline += [random.gauss(0, 0.15), 0.28 + radii[1] * 0.8]
-    return paint_polygon(image, head_center + outline * head_size, select_color(120, 150), 0.02)

@@ -10,7 +10,7 @@ import torch
 from torch import nn
 from torch.nn import functional
 
-from classifier_classes import BREEDS, KINDS, POSTURES, TRAITS
+from classifier_classes import KINDS, TRAITS
 from classifier_samples import SIDE, generate_samples
 from encoder import Encoder
 from objectron import load_backbone
@@ -22,9 +22,8 @@ from training_loop import configure_training, export_network, train_network
 TRUNK_INDEX = 194
 FEATURE_INDICES = (195, 210)
 FEATURE_COUNT = 576 + 2 * 960
-CLASS_NAMES = {"kind": KINDS, "breed": BREEDS, "posture": POSTURES}
-OUTPUT_SIZES = [len(names) for names in [*CLASS_NAMES.values(), TRAITS]]
-LOSS_WEIGHTS = {"kind": 1.0, "breed": 0.6, "posture": 0.6, "traits": 0.7}
+OUTPUT_SIZES = [len(KINDS), len(TRAITS)]
+TRAIT_LOSS_WEIGHT = 0.7
 # A trait that is present counts this many times more, because most are rare.
 PRESENT_TRAIT_WEIGHT = 2.0
 UNKNOWN_LABEL = -1
@@ -33,7 +32,7 @@ BATCH_SIZE = 64
 HEAD_LEARNING_RATE = 1.2e-3
 # The logistic regression of the final layer. A kind weighs its sample count to the power of minus the exponent.
 KIND_BALANCE_EXPONENT = 0.7
-FINAL_LOSS_WEIGHTS = {"kind": 1.0, "breed": 1.0, "posture": 0.3, "traits": 8e-5}
+FINAL_TRAIT_LOSS_WEIGHT = 8e-5
 WEIGHT_DECAY = 0.01
 # Added to each standard deviation, so that nearly constant features are not amplified.
 DEVIATION_FLOOR = 0.03
@@ -54,7 +53,7 @@ class Trunk(nn.Module):
 
 
 class Head(nn.Module):
-    """Maps the trunk's features to the logits of each label in `CLASS_NAMES`, and then of the traits."""
+    """Maps the trunk's features to the logits of the kinds and of the traits."""
 
     def __init__(self, trunk_output_name: str) -> None:
         super().__init__()
@@ -93,15 +92,13 @@ def extract_features(trunk: Trunk, data_directory: Path, cache_path: Path) -> No
     options = onnxruntime.SessionOptions()
     options.intra_op_num_threads = 1
     session = onnxruntime.InferenceSession(model_path, options)
-    columns = {name: [] for name in ("features", "source", "traits", *CLASS_NAMES)}
+    columns = {name: [] for name in ("features", "source", "traits", "kind")}
     for sample in generate_samples(data_directory):
         features = session.run(None, {INPUT_NAME: sample.image[None]})[0][0]
         columns["features"].append(features.transpose(1, 2, 0).astype(np.float16))
         columns["source"].append(sample.source)
         columns["traits"].append([int(sample.traits.get(name, UNKNOWN_LABEL)) for name in TRAITS])
-        for name, class_names in CLASS_NAMES.items():
-            label = getattr(sample, name)
-            columns[name].append(class_names.index(label) if label else UNKNOWN_LABEL)
+        columns["kind"].append(KINDS.index(sample.kind))
     np.savez(cache_path, **columns)
 
 
@@ -129,14 +126,9 @@ def compute_trait_loss(logits: torch.Tensor, labels: np.ndarray) -> torch.Tensor
 
 
 def compute_batch_loss(head: Head, cache: dict[str, np.ndarray], indices: np.ndarray) -> torch.Tensor:
-    *class_logits, trait_logits = head(augment_features(load_batch(cache, indices)))
-    loss = LOSS_WEIGHTS["traits"] * compute_trait_loss(trait_logits, cache["traits"][indices])
-    for name, logits in zip(CLASS_NAMES, class_logits, strict=True):
-        targets = torch.from_numpy(cache[name][indices])
-        loss = loss + LOSS_WEIGHTS[name] * functional.cross_entropy(
-            logits, targets, ignore_index=UNKNOWN_LABEL, reduction="sum", label_smoothing=0.05
-        )
-    return loss / len(indices)
+    kind_logits, trait_logits = head(augment_features(load_batch(cache, indices)))
+    kind_loss = functional.cross_entropy(kind_logits, torch.from_numpy(cache["kind"][indices]), label_smoothing=0.05)
+    return kind_loss + TRAIT_LOSS_WEIGHT * compute_trait_loss(trait_logits, cache["traits"][indices]) / len(indices)
 
 
 def print_trait_accuracy(names: list[str], logits: np.ndarray, labels: np.ndarray) -> None:
@@ -156,21 +148,18 @@ def fit_final_layer(features: torch.Tensor, cache: dict[str, np.ndarray], indice
     """Fits a logistic regression in which rare kinds count more, and folds the standardization into it."""
     mean, scale = features.mean(0), FEATURE_SCALE / (features.std(0) + DEVIATION_FLOOR)
     standardized = (features[indices] - mean) * scale
-    targets = {name: torch.from_numpy(cache[name][indices]) for name in CLASS_NAMES}
-    class_weights = {"kind": torch.bincount(targets["kind"]) ** -KIND_BALANCE_EXPONENT}
+    kinds = torch.from_numpy(cache["kind"][indices])
+    kind_weights = torch.bincount(kinds) ** -KIND_BALANCE_EXPONENT
     layer = nn.Linear(FEATURE_COUNT, sum(OUTPUT_SIZES))
     nn.init.zeros_(layer.weight)
     optimizer = torch.optim.LBFGS(layer.parameters(), max_iter=ITERATION_COUNT, line_search_fn="strong_wolfe")
 
     def compute_loss() -> torch.Tensor:
         optimizer.zero_grad()
-        *class_logits, trait_logits = layer(standardized).split(OUTPUT_SIZES, 1)
+        kind_logits, trait_logits = layer(standardized).split(OUTPUT_SIZES, 1)
         loss = WEIGHT_DECAY * (layer.weight * FEATURE_SCALE).square().sum()
-        loss = loss + FINAL_LOSS_WEIGHTS["traits"] * compute_trait_loss(trait_logits, cache["traits"][indices])
-        for name, logits in zip(CLASS_NAMES, class_logits, strict=True):
-            loss = loss + FINAL_LOSS_WEIGHTS[name] * functional.cross_entropy(
-                logits, targets[name], class_weights.get(name), ignore_index=UNKNOWN_LABEL
-            )
+        loss = loss + FINAL_TRAIT_LOSS_WEIGHT * compute_trait_loss(trait_logits, cache["traits"][indices])
+        loss = loss + functional.cross_entropy(kind_logits, kinds, kind_weights)
         loss.backward()
         return loss
 
@@ -182,11 +171,8 @@ def fit_final_layer(features: torch.Tensor, cache: dict[str, np.ndarray], indice
 
 
 def print_accuracy(all_logits: torch.Tensor, cache: dict[str, np.ndarray], indices: np.ndarray) -> None:
-    *class_logits, trait_logits = (logits.numpy() for logits in all_logits[indices].split(OUTPUT_SIZES, 1))
-    for name, logits in zip(CLASS_NAMES, class_logits, strict=True):
-        labels = cache[name][indices]
-        is_known = labels != UNKNOWN_LABEL
-        print(f"{name}: {(logits.argmax(1) == labels)[is_known].mean():.1%} of {is_known.sum()} crops")
+    kind_logits, trait_logits = (logits.numpy() for logits in all_logits[indices].split(OUTPUT_SIZES, 1))
+    print(f"kind: {(kind_logits.argmax(1) == cache['kind'][indices]).mean():.1%} of {len(indices)} crops")
     print_trait_accuracy(TRAITS, trait_logits, cache["traits"][indices])
 
 

@@ -80,14 +80,10 @@ fn build_layers(photo: &Photo, detection: Detection) -> Option<Layers> {
                     .collect(),
             )
         }
-        Detection::Pets(detection) => {
-            let pets = analyze_pets(photo, &detection);
-            let subject = match pets.are_all_plush() {
-                true => PhotoSubject::Toy,
-                false => PhotoSubject::Pet,
-            };
-            (subject, vec![Box::new(pets)])
-        }
+        Detection::Pets(detection) => (
+            PhotoSubject::Pet,
+            vec![Box::new(analyze_pets(photo, &detection))],
+        ),
         Detection::Object(object) => (PhotoSubject::Toy, vec![object]),
         Detection::Drawing(sheet) => (
             PhotoSubject::Drawing,

@@ -51,7 +51,9 @@ impl Figure {
         };
         let coat_tags: &[&str] = match coat {
             Coat::Smooth => &["smooth"],
-            Coat::Fluffy | Coat::Shaggy => &["long"],
+            Coat::Thick => &["thick"],
+            Coat::Fluffy => &["long"],
+            Coat::Shaggy => &["long", "shaggy"],
             Coat::Curly => &["curly"],
         };
         Self {

@@ -13,6 +13,8 @@ const TUFT_LENGTHS: [f64; 5] = [1.25, 0.8, 1.0, 1.35, 0.75];
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Coat {
     Smooth,
+    /// Dense and short. It has no tufts but those of elements with its tag.
+    Thick,
     Fluffy,
     Shaggy,
     Curly,
@@ -32,7 +34,7 @@ impl Fur {
     pub fn trace_span(&self, span: CubicBez, [start, end]: [Knot; 2], index: usize) -> Vec<Point> {
         match (self.coat, start.fur) {
             (_, FurZone::Bare)
-            | (Coat::Smooth, FurZone::Sparse | FurZone::Dense)
+            | (Coat::Smooth | Coat::Thick, FurZone::Sparse | FurZone::Dense)
             | (Coat::Fluffy, FurZone::Sparse) => sample_curve(span, SPAN_SAMPLE_COUNT).collect(),
             (Coat::Curly, _) => self.trace_curls(span),
             // Fur lies downward, and away from the middle of the figure.

@@ -18,13 +18,14 @@ pub use self::figure::Figure;
 pub use self::fur::Coat;
 pub use self::patches::CoatPatch;
 
-const SOURCES: [&str; 9] = [
+const SOURCES: &[&str] = &[
     include_str!("../../artwork/accessories.txt"),
     include_str!("../../artwork/animals.txt"),
     include_str!("../../artwork/birds.txt"),
     include_str!("../../artwork/bodies.txt"),
     include_str!("../../artwork/cat-heads.txt"),
     include_str!("../../artwork/dog-heads.txt"),
+    include_str!("../../artwork/face-markings.txt"),
     include_str!("../../artwork/plush-toys.txt"),
     include_str!("../../artwork/tails.txt"),
     include_str!("../../artwork/vehicles.txt"),
@@ -32,13 +33,14 @@ const SOURCES: [&str; 9] = [
 
 /// The files are part of the binary, so a syntax error is a defect of the build, and panics.
 static PARTS: LazyLock<HashMap<&str, Part>> =
-    LazyLock::new(|| parse::parse_parts(&SOURCES).expect("the embedded artwork parses"));
+    LazyLock::new(|| parse::parse_parts(SOURCES).expect("the embedded artwork parses"));
 
 /// Returns the part called `name`. An unknown name gives an empty part.
 pub fn get_part(name: &str) -> &'static Part {
     static EMPTY_PART: Part = Part {
         elements: Vec::new(),
         guides: Vec::new(),
+        area: Vec::new(),
     };
     PARTS.get(name).unwrap_or(&EMPTY_PART)
 }
@@ -49,6 +51,8 @@ pub struct Part {
     elements: Vec<Element>,
     /// Named pairs of points, which are not drawn.
     guides: Vec<(&'static str, [Point; 2])>,
+    /// A polygon that the part stands for, which is not drawn.
+    pub area: Vec<Point>,
 }
 
 impl Part {

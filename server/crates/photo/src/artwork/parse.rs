@@ -8,6 +8,11 @@ use kurbo::{Point, Vec2};
 use super::{Element, FurZone, Knot, Part, Role};
 
 const ELLIPSE_KNOT_COUNT: u32 = 8;
+/// The relative radius at each knot of a blob.
+const BLOB_RADII: [f64; ELLIPSE_KNOT_COUNT as usize] =
+    [1.25, 1.1, 0.74, 1.05, 1.2, 0.95, 1.0, 0.86];
+/// In artwork units.
+const FLECK_RADII: Point = Point::new(5.5, 7.0);
 /// The width of a stripe's base, as a share of its length.
 const STRIPE_WIDTH_SHARE: f64 = 0.36;
 
@@ -30,6 +35,7 @@ pub fn parse_parts(sources: &[&'static str]) -> Result<Parts, String> {
         let part = parts.entry(part_name).or_default();
         part.elements.extend(addition.elements);
         part.guides.extend(addition.guides);
+        part.area.extend(addition.area);
     }
     Ok(parts)
 }
@@ -46,6 +52,24 @@ fn parse_line(line: &'static str, parts: &Parts) -> Option<Part> {
             guides: vec![(*name, [start.position, end.position])],
             ..Part::default()
         }),
+        (["area"], [_, _, _, ..]) => Some(Part {
+            area: knots.iter().map(|knot| knot.position).collect(),
+            ..Part::default()
+        }),
+        (["flecks", options @ ..], _) => {
+            let options = [&["blob"], options].concat();
+            let flecks = knots.iter().map(|&center| {
+                build_elements(
+                    Role::Ink,
+                    &options,
+                    vec![center, build_knot(FLECK_RADII, false)],
+                )
+            });
+            Some(Part {
+                elements: flecks.collect::<Option<Vec<_>>>()?.concat(),
+                ..Part::default()
+            })
+        }
         ([role, options @ ..], [_, _, ..]) => Some(Part {
             elements: build_elements(parse_role(role)?, options, knots)?,
             ..Part::default()
@@ -114,6 +138,7 @@ fn build_elements(role: Role, options: &[&'static str], knots: Vec<Knot>) -> Opt
             "stripe" => element.knots = build_stripe(&element.knots),
             "polygon" => (element.knots.iter_mut()).for_each(|knot| knot.is_corner = true),
             "ellipse" => (element.knots, element.is_closed) = (build_ellipse(&element.knots), true),
+            "blob" => (element.knots, element.is_closed) = (build_blob(&element.knots), true),
             "mirror" => {}
             _ => element.conditions.push(match option.split_at_checked(1)? {
                 ("+", tag) => (tag, true),
@@ -158,6 +183,22 @@ fn build_ellipse(knots: &[Knot]) -> Vec<Knot> {
         .map(|direction| Knot {
             position: center.position + (direction.x * radii.x, direction.y * radii.y),
             ..center
+        })
+        .collect()
+}
+
+/// Like `build_ellipse`, with an uneven outline that depends on the center.
+fn build_blob(knots: &[Knot]) -> Vec<Knot> {
+    let center = knots[0].position;
+    let first_index = (center.x.abs() + center.y.abs()) as usize / 2;
+    let radii = BLOB_RADII
+        .iter()
+        .cycle()
+        .skip(first_index % BLOB_RADII.len());
+    (build_ellipse(knots).into_iter().zip(radii))
+        .map(|(knot, &radius)| Knot {
+            position: center.lerp(knot.position, radius),
+            ..knot
         })
         .collect()
 }

@@ -10,7 +10,7 @@ use super::{Element, FurZone, Knot, Role};
 const TRUNK_DEPTH: f64 = 175.0;
 /// The square root of the trunk's area.
 const TRUNK_SIZE: f64 = 330.0;
-const RADIUS_RANGE: (f64, f64) = (38.0, 80.0);
+const RADIUS_RANGE: (f64, f64) = (42.0, 100.0);
 /// The least gap between two patches.
 const GAP: f64 = 22.0;
 /// A patch this many radii or less below the spine becomes a saddle, which leaves no sliver above it.
@@ -27,7 +27,7 @@ const DEFAULT_PATCHES: [CoatPatch; 3] = [
     CoatPatch {
         position: 0.35,
         depth: 0.15,
-        radius: 0.2,
+        radius: 0.24,
     },
     CoatPatch {
         position: 0.9,

@@ -56,6 +56,21 @@ fn fur_grows_outward_on_both_halves_of_a_mirrored_shape() {
     assert!(bounds.x0 < -105.0 && bounds.x1 > 105.0, "{bounds:?}");
 }
 
+#[test]
+fn each_knot_of_a_flecks_line_becomes_a_small_mark() {
+    let bounds = measure_part("[part]\nflecks: 0,0 100,0", Coat::Smooth, &[]);
+    assert!(
+        bounds.width() > 105.0 && bounds.height() < 20.0,
+        "{bounds:?}"
+    );
+}
+
+#[test]
+fn an_area_is_not_drawn() {
+    let source = "[part]\narea: 0,0 90,0 0,90\nink ellipse: 0,0 10,10";
+    assert_eq!(measure_part(source, Coat::Smooth, &[]).width(), 20.0);
+}
+
 fn count_patches(patches: &[CoatPatch]) -> usize {
     let parts = parse_parts(&["[part]\nspine: 0,0 600,0"]).unwrap();
     build_patches(&parts["part"].elements[0], patches).len()

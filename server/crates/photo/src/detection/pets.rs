@@ -1,4 +1,4 @@
-//! Decides which of the detector's boxes hold pets or plush toys, and of which species.
+//! Decides which of the detector's boxes hold pets.
 
 use kurbo::Rect;
 
@@ -71,13 +71,11 @@ impl Candidate {
         self.found.bounds.size().max_side()
     }
 
-    fn to_region(&self, is_plush: bool) -> Region {
+    fn to_region(&self) -> Region {
         let [cat, dog] = PET_CLASSES.map(|class| compute_log_odds(self.found.get_score(&[class])));
         Region {
             bounds: self.found.bounds,
-            classification: self.classification.clone(),
             cat_lead: cat - dog,
-            is_plush,
         }
     }
 }
@@ -129,33 +127,38 @@ impl PetCandidates {
         let largest_area = (pets.iter().map(|pet| pet.found.bounds.area())).fold(0.0, f64::max);
         let regions = (pets.into_iter())
             .filter(|pet| pet.found.bounds.area() > largest_area * MINIMUM_RELATIVE_AREA)
-            .map(|pet| pet.to_region(false));
+            .map(Candidate::to_region);
         Some(sight_animals(photo, &Vec::from_iter(regions), &[]))
     }
 
     /// Always gives a pet, so that the parent can then tap its eyes and nose.
     pub fn sight_likeliest_pets(&self, photo: &Photo) -> PetDetection {
         self.sight_live_pets(photo).unwrap_or_else(|| {
-            let region = self.0.first().map_or_else(
-                || Region::from_bounds(photo, photo.get_bounds(), false),
-                |candidate| candidate.to_region(false),
-            );
+            let whole_photo = Region::from_bounds(photo.get_bounds());
+            let region = self.0.first().map_or(whole_photo, Candidate::to_region);
             sight_animals(photo, &[region], &[])
         })
     }
 
-    /// Finds the pets and plush toys beside the people with `faces`.
+    /// Returns the bounds of a plush toy beside the people with `faces`.
+    pub fn find_companion_toy(&self, faces: &[Face]) -> Option<Rect> {
+        let minimum_length = measure_largest_face(faces) * MINIMUM_COMPANION_SIZE;
+        let toy = self.0.iter().find(|candidate| {
+            let probability = candidate.classification.compute_probability(&[Kind::Plush]);
+            candidate.get_length() > minimum_length
+                && candidate.compute_pet_log_odds() <= CLEAR_LOG_ODDS
+                && probability > COMPANION_PLUSH_PROBABILITY
+                && candidate.found.get_score(&PET_CLASSES) > COMPANION_PLUSH_SCORE
+        });
+        toy.map(|toy| toy.found.bounds)
+    }
+
+    /// Finds the pets beside the people with `faces`.
     pub fn sight_companions(&self, photo: &Photo, faces: &[Face]) -> Option<PetDetection> {
         let minimum_length = measure_largest_face(faces) * MINIMUM_COMPANION_SIZE;
-        let regions: Vec<Region> = (self.0.iter())
+        let regions: Vec<Region> = (self.list_live_pets(CLEAR_LOG_ODDS))
             .filter(|candidate| candidate.get_length() > minimum_length)
-            .filter_map(|candidate| {
-                let is_live = candidate.compute_pet_log_odds() > CLEAR_LOG_ODDS;
-                let is_plush = candidate.classification.compute_probability(&[Kind::Plush])
-                    > COMPANION_PLUSH_PROBABILITY
-                    && candidate.found.get_score(&PET_CLASSES) > COMPANION_PLUSH_SCORE;
-                (is_live || is_plush).then(|| candidate.to_region(!is_live))
-            })
+            .map(Candidate::to_region)
             .collect();
         let face_bounds: Vec<Rect> = faces.iter().map(|face| face.bounds).collect();
         (!regions.is_empty()).then(|| sight_animals(photo, &regions, &face_bounds))

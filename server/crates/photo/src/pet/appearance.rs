@@ -12,6 +12,8 @@ pub struct Appearance {
     pub pose: Pose,
     /// The artwork tags of the coat's markings, of the expression, and of what the pet wears.
     pub tags: Vec<&'static str>,
+    /// The parts that mark the left and the right half of the face.
+    pub face_markings: [Option<&'static str>; 2],
     pub patches: Vec<CoatPatch>,
 }
 
@@ -19,7 +21,6 @@ pub struct Appearance {
 pub enum Species {
     Cat,
     Dog,
-    Plush,
 }
 
 /// The traits that a pet shares with its breed. Lengths are relative to those of the artwork.
@@ -30,21 +31,20 @@ pub struct Build {
     pub hanging_ears: &'static str,
     pub upright_ears: &'static str,
     pub tail: &'static str,
+    /// An artwork tag, or `-`.
+    pub feature: &'static str,
     pub coat: Coat,
     pub body_size: f64,
     pub girth: f64,
     pub leg_length: f64,
     pub muzzle_length: f64,
-    /// The share of such pets whose ears stand up.
-    pub upright_ear_share: f64,
+    pub eye_size: f64,
 }
 
 #[derive(Debug, Clone, Copy)]
 pub struct Ears {
     pub part: &'static str,
     pub is_hanging: bool,
-    /// Relative to the artwork.
-    pub size: f64,
 }
 
 /// The direction of the head.
@@ -86,40 +86,26 @@ impl Appearance {
         self.pose.posture == Posture::Bust
     }
 
-    /// Returns a plain animal of the same build that tilts its head the other way.
-    pub fn build_companion(&self) -> Self {
-        Self {
-            gaze: Gaze {
-                roll: -self.gaze.roll,
-                ..Gaze::default()
-            },
-            tags: Vec::new(),
-            ..self.clone()
-        }
-    }
-
     /// Returns the part that holds the collar and the ruff.
     pub fn get_neck_part_name(&self) -> &'static str {
-        match (self.species, self.pose.posture) {
-            (Species::Plush, _) | (_, Posture::Curled) => "neck.hidden",
-            (_, Posture::Bust | Posture::SittingFront | Posture::StandingFront) => "neck.front",
+        match self.pose.posture {
+            Posture::Curled => "neck.hidden",
+            Posture::Bust | Posture::SittingFront | Posture::StandingFront => "neck.front",
             _ => "neck.side",
         }
     }
 
     pub fn get_body_part_name(&self) -> &'static str {
-        match (self.species, self.pose.posture) {
-            (Species::Plush, Posture::StandingFront) => "body.plush-standing",
-            (Species::Plush, _) => "body.plush-sitting",
-            (_, Posture::Bust) => "body.bust",
-            (_, Posture::SittingFront) => "body.sitting-front",
-            (_, Posture::Sitting) => "body.sitting",
-            (_, Posture::StandingFront) => "body.standing-front",
-            (_, Posture::Standing) => "body.standing",
-            (_, Posture::LyingFront) => "body.lying-front",
-            (_, Posture::Lying) => "body.lying",
-            (_, Posture::Curled) => "body.curled",
-            (_, Posture::Running) => "body.running",
+        match self.pose.posture {
+            Posture::Bust => "body.bust",
+            Posture::SittingFront => "body.sitting-front",
+            Posture::Sitting => "body.sitting",
+            Posture::StandingFront => "body.standing-front",
+            Posture::Standing => "body.standing",
+            Posture::LyingFront => "body.lying-front",
+            Posture::Lying => "body.lying",
+            Posture::Curled => "body.curled",
+            Posture::Running => "body.running",
         }
     }
 }

@@ -12,6 +12,10 @@ const NECK: Point = Point::new(0.0, 70.0);
 const EAR_ROOT: Point = Point::new(72.0, -70.0);
 /// The y of a dog's chin.
 const CHIN_HEIGHT: f64 = 138.0;
+/// An open mouth lowers the chin by this much.
+const OPEN_MOUTH_DROP: f64 = 14.0;
+/// The jaw of a head in profile is this much higher than the chin.
+const PROFILE_COLLAR_LIFT: f64 = 10.0;
 /// A cat's chin is higher than a dog's, so its body moves up by this much.
 const CAT_BODY_LIFT: f64 = 26.0;
 /// The change of the trunk's length at a `trunk_length` of 1, as a share of the stretch band.
@@ -25,16 +29,17 @@ const NEAR_EAR_SHIFT: f64 = 12.0;
 const FAR_EAR_NARROWING: f64 = 0.08;
 /// A cat that sits facing the viewer has a body of this relative size, so that its face is large.
 const SEATED_CAT_SCALE: f64 = 0.86;
+/// Shorter legs would flatten the haunches.
+const MINIMUM_SEATED_LEG_LENGTH: f64 = 0.55;
 const HIDDEN_EAR_YAW: f64 = 0.3;
+const EYE_OFFSET: f64 = 50.0;
 const FACE_RADIUS: f64 = 125.0;
 /// The distance from the eyes to the top of a dog's nose.
 const BRIDGE_LENGTH: f64 = 44.0;
 /// The muzzles that are drawn in profile, with a factor on their length. Others turn to the viewer.
-const PROFILE_MUZZLES: [(&str, f64); 6] = [
+const PROFILE_MUZZLES: [(&str, f64); 4] = [
     ("muzzle.square", 1.0),
     ("muzzle.pointed", 1.0),
-    ("muzzle.bearded", 0.95),
-    ("muzzle.jowled", 0.75),
     ("muzzle.small", 0.75),
     ("muzzle.cat", PROFILE_MUZZLE_LENGTH),
 ];
@@ -52,14 +57,19 @@ pub fn assemble_pet(appearance: &Appearance, level: DetailLevel) -> Figure {
     let mut figure = Figure::new(level, appearance.build.coat, &tags);
     figure.patches.clone_from(&appearance.patches);
     add_body(&mut figure, appearance);
-    let profile_muzzle = (PROFILE_MUZZLES.into_iter())
-        .find(|&(muzzle, _)| muzzle == appearance.build.muzzle)
-        .filter(|_| appearance.gaze.is_profile && appearance.pose.posture != Posture::Curled);
-    match profile_muzzle {
-        Some((_, length_factor)) => add_profile_head(&mut figure, appearance, length_factor),
+    match find_profile_muzzle_factor(appearance) {
+        Some(length_factor) => add_profile_head(&mut figure, appearance, length_factor),
         None => add_head(&mut figure, appearance),
     }
     figure
+}
+
+/// Returns the factor on the muzzle's length, or `None` unless the head is drawn in profile.
+fn find_profile_muzzle_factor(appearance: &Appearance) -> Option<f64> {
+    (PROFILE_MUZZLES.into_iter())
+        .find(|&(muzzle, _)| muzzle == appearance.build.muzzle)
+        .filter(|_| appearance.gaze.is_profile && appearance.pose.posture != Posture::Curled)
+        .map(|(_, factor)| factor)
 }
 
 /// Returns the tags of the accessories that give the detailed level more to color.
@@ -71,10 +81,9 @@ fn list_decoration_tags(appearance: &Appearance) -> Vec<&'static str> {
         && appearance.get_neck_part_name() == "neck.front"
         && !has_tag("bib");
     select_tags([
-        ("toy", !has_tag("disc")),
+        ("toy", true),
         ("bandana", has_bandana),
         ("collar", is_neck_bare && !has_bandana),
-        ("bow", !has_tag("shirt")),
     ])
 }
 
@@ -82,7 +91,7 @@ fn add_body(figure: &mut Figure, appearance: &Appearance) {
     let (build, pose) = (appearance.build, appearance.pose);
     let body = get_part(appearance.get_body_part_name());
     let lift = match (appearance.species, pose.posture) {
-        (Species::Dog | Species::Plush, _) => 0.0,
+        (Species::Dog, _) => 0.0,
         (Species::Cat, Posture::Curled) => CAT_BODY_LIFT / 2.0,
         (Species::Cat, _) => CAT_BODY_LIFT,
     };
@@ -94,11 +103,15 @@ fn add_body(figure: &mut Figure, appearance: &Appearance) {
     let placement = Affine::translate((NECK.x, NECK.y - lift))
         * Affine::scale_non_uniform(size * build.girth * pose.rear_side, size)
         * Affine::translate(-NECK.to_vec2());
+    let leg_length = match pose.posture {
+        Posture::SittingFront | Posture::Sitting => build.leg_length.max(MINIMUM_SEATED_LEG_LENGTH),
+        _ => build.leg_length,
+    };
     let band = body.find_guide("stretch");
     let stretch = |point: Point| {
         band.map_or(point, |[start, end]| {
             let trunk_change = (end.x - start.x) * TRUNK_STRETCH_SHARE * pose.trunk_length;
-            let leg_change = (end.y - start.y) * (build.leg_length - 1.0);
+            let leg_change = (end.y - start.y) * (leg_length - 1.0);
             let leg_progress = ((point.y - start.y) / (end.y - start.y)).clamp(0.0, 1.0);
             point
                 + (
@@ -115,7 +128,14 @@ fn add_body(figure: &mut Figure, appearance: &Appearance) {
     }
     figure.add_part(body, |point| placement * stretch(point));
     // A collar lies below the chin, however small the body and however long the muzzle is.
-    let chin_drop = BRIDGE_LENGTH * (build.muzzle_length - 1.0).max(0.0) * 0.6 - lift;
+    let chin_drop = match find_profile_muzzle_factor(appearance) {
+        Some(_) => -PROFILE_COLLAR_LIFT,
+        None => {
+            let is_mouth_open = appearance.tags.contains(&"open-mouth");
+            BRIDGE_LENGTH * (build.muzzle_length - 1.0).max(0.0) * 0.6
+                + OPEN_MOUTH_DROP * f64::from(is_mouth_open)
+        }
+    } - lift;
     let neck_placement = Affine::translate((0.0, -CHIN_HEIGHT))
         .then_scale_non_uniform(size * build.girth * pose.rear_side, size)
         .then_translate((0.0, CHIN_HEIGHT + chin_drop).into());
@@ -135,7 +155,6 @@ fn add_head(figure: &mut Figure, appearance: &Appearance) {
     let (face, eyes, muzzle_shift) = match appearance.species {
         Species::Cat => ("cat-face", "cat-eyes", CAT_MUZZLE_SHIFT),
         Species::Dog => ("dog-face", "dog-eyes", DOG_MUZZLE_SHIFT),
-        Species::Plush => ("plush-face", "plush-eyes", CAT_MUZZLE_SHIFT),
     };
     let tilt = Affine::rotate_about(gaze.roll, NECK);
     let muzzle_shift = muzzle_shift * build.muzzle_length * gaze.yaw;
@@ -161,10 +180,7 @@ fn add_head(figure: &mut Figure, appearance: &Appearance) {
     // The far ear of a turned head hangs behind the skull.
     let add_ears = |figure: &mut Figure, is_in_front: bool| {
         for side in [-1.0, 1.0] {
-            let placement = tilt
-                * Affine::scale_non_uniform(side, 1.0)
-                * turn_ear(side * gaze.yaw)
-                * Affine::scale_about(ears.size, EAR_ROOT);
+            let placement = tilt * Affine::scale_non_uniform(side, 1.0) * turn_ear(side * gaze.yaw);
             if is_in_front == (ears.is_hanging && side * gaze.yaw < HIDDEN_EAR_YAW) {
                 figure.add_part(get_part(ears.part), |point| placement * point);
             }
@@ -173,10 +189,18 @@ fn add_head(figure: &mut Figure, appearance: &Appearance) {
 
     add_ears(figure, false);
     figure.add_part(get_part(build.skull), deform_skull);
+    for (side, marking) in [-1.0, 1.0].into_iter().zip(appearance.face_markings) {
+        figure.add_part(get_part(marking.unwrap_or_default()), |point| {
+            deform_face(Point::new(point.x * side, point.y))
+        });
+    }
     figure.add_part(get_part(face), deform_face);
     add_ears(figure, true);
     figure.add_part(get_part(build.muzzle), deform_face);
-    figure.add_part(get_part(eyes), |point| tilt * turn_face(point));
+    figure.add_part(get_part(eyes), |point| {
+        let eye = Point::new(EYE_OFFSET.copysign(point.x), 0.0);
+        tilt * turn_face(eye.lerp(point, build.eye_size))
+    });
     figure.add_part(get_part("hat"), |point| tilt * point);
 }
 
@@ -184,7 +208,7 @@ fn add_profile_head(figure: &mut Figure, appearance: &Appearance, muzzle_length_
     let ears = appearance.ears;
     let profile = get_part(match appearance.species {
         Species::Cat => "cat-profile",
-        Species::Dog | Species::Plush => "dog-profile",
+        Species::Dog => "dog-profile",
     });
     let orientation = Affine::scale_non_uniform(-appearance.gaze.yaw.signum(), 1.0);
     let ear_widening = if ears.is_hanging {
@@ -196,7 +220,7 @@ fn add_profile_head(figure: &mut Figure, appearance: &Appearance, muzzle_length_
         let [start, end] = profile.find_guide(guide_name).unwrap_or_default();
         let placement = orientation
             * Affine::translate(EAR_ROOT.to_vec2() + (end - start))
-            * Affine::scale_non_uniform(ears.size * ear_widening, ears.size)
+            * Affine::scale_non_uniform(ear_widening, 1.0)
             * Affine::translate(-EAR_ROOT.to_vec2());
         figure.add_part(get_part(ears.part), |point| placement * point);
     };

@@ -6,21 +6,42 @@ use super::appearance::{Build, Species};
 use crate::artwork::Coat;
 use crate::classifier::select_best;
 
-/// The classifier takes many two-colored cats for ragdolls, whose coat is long.
-const MINIMUM_SMOOTH_CAT_SHARE: f64 = 0.38;
-/// Drawing a furry dog smooth loses more likeness than the reverse.
-const MINIMUM_SMOOTH_DOG_SHARE: f64 = 0.55;
+/// The fur classes of the trait network, in its order.
+const COATS: [Coat; 5] = [
+    Coat::Smooth,
+    Coat::Thick,
+    Coat::Fluffy,
+    Coat::Shaggy,
+    Coat::Curly,
+];
+/// The likeness that is lost when the coat of a column is drawn as that of a row.
+const COAT_LOSSES: [[f32; 5]; 5] = [
+    [0.0, 0.3, 0.9, 1.2, 1.2],
+    [0.4, 0.0, 0.5, 1.0, 1.1],
+    [1.0, 0.4, 0.0, 0.6, 0.8],
+    [1.4, 1.1, 0.7, 0.0, 0.5],
+    [1.5, 1.4, 1.1, 0.7, 0.0],
+];
+/// Added to each breed's probability, so that the weights never sum to zero.
+const MINIMUM_PROBABILITY: f32 = 1e-4;
+/// The factor on the vote of a breed whose coat is not the selected one.
+const OTHER_COAT_WEIGHT: f32 = 0.25;
 /// A dog whose nose lies farther than this from its eyes, in eye distances, has no flat muzzle.
 const MAXIMUM_FLAT_MUZZLE_REACH: f64 = 0.68;
 /// The factor on the vote of a breed whose muzzle contradicts the measured one.
-const CONTRADICTED_WEIGHT: f32 = 0.03;
+const CONTRADICTED_WEIGHT: f32 = 0.1;
+/// A young pet has at most these sizes, and eyes of at least this size.
+const YOUNG_BODY_SIZE: f64 = 0.82;
+const YOUNG_LEG_LENGTH: f64 = 0.75;
+const YOUNG_MUZZLE_LENGTH: f64 = 1.0;
+const YOUNG_EYE_SIZE: f64 = 1.08;
 
 /// The file is part of the binary, so a syntax error is a defect of the build, and panics.
 static BREEDS: LazyLock<Vec<Breed>> = LazyLock::new(|| {
     let lines = include_str!("../../artwork/breeds.txt").lines();
     lines
         .filter(|line| !line.starts_with('#'))
-        .map(|line| parse_breed(line).expect("each line of breeds.txt has 13 valid columns"))
+        .map(|line| parse_breed(line).expect("each line of breeds.txt has 15 valid columns"))
         .collect()
 });
 
@@ -29,7 +50,6 @@ pub struct Breed {
     pub build: Build,
 }
 
-#[cfg(test)]
 pub fn list_breeds() -> &'static [Breed] {
     &BREEDS
 }
@@ -50,6 +70,7 @@ fn parse_breed(line: &'static str) -> Option<Breed> {
             tail: columns.next()?,
             coat: match columns.next()? {
                 "smooth" => Coat::Smooth,
+                "thick" => Coat::Thick,
                 "fluffy" => Coat::Fluffy,
                 "shaggy" => Coat::Shaggy,
                 "curly" => Coat::Curly,
@@ -59,25 +80,47 @@ fn parse_breed(line: &'static str) -> Option<Breed> {
             girth: columns.next()?.parse().ok()?,
             leg_length: columns.next()?.parse().ok()?,
             muzzle_length: columns.next()?.parse().ok()?,
-            upright_ear_share: columns.next()?.parse().ok()?,
+            eye_size: columns.next()?.parse().ok()?,
+            feature: columns.nth(1)?,
         },
     })
 }
 
+/// Returns the coat with the least expected loss, given the probability of each of `COATS`.
+pub fn select_coat(species: Species, probabilities: [f32; 5]) -> Coat {
+    let candidates = (COATS.into_iter().zip(COAT_LOSSES))
+        .filter(|(coat, _)| species == Species::Dog || matches!(coat, Coat::Smooth | Coat::Fluffy))
+        .map(|(coat, losses)| {
+            let terms = losses.into_iter().zip(probabilities);
+            (
+                coat,
+                terms.map(|(loss, probability)| -loss * probability).sum(),
+            )
+        });
+    select_best(candidates).unwrap_or(Coat::Smooth)
+}
+
 /// Returns the traits that the breeds of `species` vote for, each breed with its probability.
-/// `muzzle_reach` is the distance of the nose from the eyes, in eye distances.
-pub fn blend_breeds(species: Species, probabilities: &[f32], muzzle_reach: f64) -> Build {
+/// `muzzle_reach` is the distance of the nose from the eyes, in eye distances, when they show.
+pub fn blend_breeds(
+    species: Species,
+    probabilities: &[f32],
+    coat: Coat,
+    muzzle_reach: Option<f64>,
+) -> Build {
+    let has_long_muzzle = muzzle_reach.is_some_and(|reach| reach > MAXIMUM_FLAT_MUZZLE_REACH);
     let voters: Vec<(&Build, f32)> = (BREEDS.iter().zip(probabilities))
         .filter(|(breed, _)| breed.species == species)
-        .map(|(breed, probability)| {
-            let is_contradicted =
-                breed.build.muzzle == "muzzle.flat" && muzzle_reach > MAXIMUM_FLAT_MUZZLE_REACH;
-            let weight = if is_contradicted {
-                CONTRADICTED_WEIGHT
-            } else {
-                1.0
-            };
-            (&breed.build, probability * weight + f32::EPSILON)
+        .map(|(Breed { build, .. }, probability)| {
+            // The square keeps unlikely breeds from averaging a dachshund's legs away.
+            let mut weight = (probability + MINIMUM_PROBABILITY).powi(2);
+            if has_long_muzzle && build.muzzle == "muzzle.flat" {
+                weight *= CONTRADICTED_WEIGHT;
+            }
+            if build.coat != coat {
+                weight *= OTHER_COAT_WEIGHT;
+            }
+            (build, weight)
         })
         .collect();
     let total: f32 = voters.iter().map(|(_, weight)| weight).sum();
@@ -87,39 +130,39 @@ pub fn blend_breeds(species: Species, probabilities: &[f32], muzzle_reach: f64) 
             .map(|(build, weight)| get_value(build) * f64::from(weight / total))
             .sum()
     };
-    // The long coats split their votes, so they first vote together against the smooth one.
-    let minimum_smooth_share = if species == Species::Cat {
-        MINIMUM_SMOOTH_CAT_SHARE
-    } else {
-        MINIMUM_SMOOTH_DOG_SHARE
-    };
-    let is_smooth = average(|build| f64::from(build.coat == Coat::Smooth)) > minimum_smooth_share;
-    let majority: Vec<(&Build, f32)> = (voters.iter().copied())
-        .filter(|(build, _)| (build.coat == Coat::Smooth) == is_smooth)
-        .collect();
     Build {
-        skull: count_votes(&majority, |build| build.skull).unwrap_or_default(),
-        muzzle: count_votes(&majority, |build| build.muzzle).unwrap_or_default(),
-        hanging_ears: count_votes(&majority, |build| build.hanging_ears).unwrap_or_default(),
-        upright_ears: count_votes(&majority, |build| build.upright_ears).unwrap_or_default(),
-        tail: count_votes(&majority, |build| build.tail).unwrap_or_default(),
-        coat: count_votes(&majority, |build| build.coat).unwrap_or(Coat::Smooth),
+        skull: count_votes(&voters, |build| build.skull),
+        muzzle: count_votes(&voters, |build| build.muzzle),
+        hanging_ears: count_votes(&voters, |build| build.hanging_ears),
+        upright_ears: count_votes(&voters, |build| build.upright_ears),
+        tail: count_votes(&voters, |build| build.tail),
+        feature: count_votes(&voters, |build| build.feature),
+        coat,
         body_size: average(|build| build.body_size),
         girth: average(|build| build.girth),
         leg_length: average(|build| build.leg_length),
         muzzle_length: average(|build| build.muzzle_length),
-        upright_ear_share: average(|build| build.upright_ear_share),
+        eye_size: average(|build| build.eye_size),
     }
 }
 
-/// Returns the trait with the largest total weight among `voters`.
-fn count_votes<T: PartialEq>(voters: &[(&Build, f32)], get_trait: fn(&Build) -> T) -> Option<T> {
-    select_best(voters.iter().map(|(candidate, _)| {
-        let supporters =
-            (voters.iter()).filter(|(build, _)| get_trait(build) == get_trait(candidate));
-        (
-            get_trait(candidate),
-            supporters.map(|(_, weight)| weight).sum(),
-        )
-    }))
+/// Returns the proportions of a puppy or a kitten that will grow into `adult`.
+pub fn derive_young_build(adult: Build) -> Build {
+    Build {
+        body_size: adult.body_size.min(YOUNG_BODY_SIZE),
+        leg_length: adult.leg_length.min(YOUNG_LEG_LENGTH),
+        muzzle_length: adult.muzzle_length.min(YOUNG_MUZZLE_LENGTH),
+        eye_size: adult.eye_size.max(YOUNG_EYE_SIZE),
+        ..adult
+    }
+}
+
+/// Returns the name with the largest total weight among `voters`.
+fn count_votes(voters: &[(&Build, f32)], get_name: fn(&Build) -> &'static str) -> &'static str {
+    let totals = voters.iter().map(|(candidate, _)| {
+        let name = get_name(candidate);
+        let supporters = voters.iter().filter(|(build, _)| get_name(build) == name);
+        (name, supporters.map(|(_, weight)| weight).sum())
+    });
+    select_best(totals).unwrap_or_default()
 }

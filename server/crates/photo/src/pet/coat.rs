@@ -6,7 +6,7 @@ use super::detect::HeadDetection;
 use crate::artwork::CoatPatch;
 use crate::curve::{compute_bounds, transform_points};
 use crate::photo::{Photo, Window};
-use crate::raster::{Mask, Plane, compute_percentile};
+use crate::raster::{ColorImage, Mask, Plane, compute_percentile};
 
 const WINDOW_SIDE: usize = 96;
 /// The mask is rough, so colors count only this many window pixels inside it.
@@ -32,6 +32,9 @@ const TAN_YELLOWNESS: f32 = 17.0;
 /// A black and tan coat has at least these shares of its two colors.
 const MINIMUM_BLACK_SHARE: f32 = 0.25;
 const MINIMUM_TAN_SHARE: f32 = 0.1;
+/// A piebald coat's two colors differ by this whiteness, and the darker has a share in this range.
+const PIEBALD_CONTRAST: f32 = 42.0;
+const PIEBALD_DARK_SHARES: std::ops::Range<f32> = 0.15..0.6;
 
 /// The colors of a coat that point to a pattern.
 #[derive(Debug, Default, Clone, Copy)]
@@ -39,6 +42,8 @@ pub struct CoatTones {
     pub is_ginger: bool,
     /// Whether they are those of a tortoiseshell cat, or of a dog with tan points.
     pub is_black_and_tan: bool,
+    /// Whether much of it is white, and much of it far darker.
+    pub is_piebald: bool,
 }
 
 /// A coat as the photo shows it.
@@ -61,10 +66,9 @@ impl CoatColors {
         let mut mask = Mask::new(window.width, window.height, false);
         mask.set_points(&transform_points(window.to_photo.inverse(), body));
         let mask = mask.close(2.0).erode(EDGE_MARGIN);
-        let [lightness, a, b] = photo.sample(&window).to_lab().blur(0.8).channels;
-        let whiteness = lightness.zip_map(&a.zip_map(&b, f32::hypot), |lightness, chroma| {
-            lightness - chroma * CHROMA_PENALTY
-        });
+        let lab = photo.sample(&window).to_lab().blur(0.8);
+        let whiteness = compute_whiteness(&lab);
+        let [lightness, a, b] = lab.channels;
         let measure_share = |is_counted: fn(f32, f32) -> bool| {
             let area = lightness
                 .zip_map(&b, is_counted)
@@ -77,7 +81,12 @@ impl CoatColors {
         let tan_share =
             measure_share(|lightness, b| lightness > TAN_LIGHTNESS && b > TAN_YELLOWNESS);
         let means = find_cluster_means(&whiteness.select(&mask));
+        let is_dark = whiteness.threshold(means[0].midpoint(means[1])).invert();
+        let dark_share =
+            is_dark.intersect(&mask).measure_area() as f32 / mask.measure_area().max(1) as f32;
         let tones = CoatTones {
+            is_piebald: means[1] - means[0] > PIEBALD_CONTRAST
+                && PIEBALD_DARK_SHARES.contains(&dark_share),
             is_black_and_tan: black_share > MINIMUM_BLACK_SHARE && tan_share > MINIMUM_TAN_SHARE,
             is_ginger: compute_percentile(b.select(&mask), 0.5) > GINGER_YELLOWNESS
                 && compute_percentile(a.select(&mask), 0.5) > GINGER_REDNESS
@@ -87,7 +96,7 @@ impl CoatColors {
             tones,
             window,
             mask,
-            is_dark: whiteness.threshold(means[0].midpoint(means[1])).invert(),
+            is_dark,
         }
     }
 
@@ -124,8 +133,16 @@ impl CoatColors {
     }
 }
 
+/// Returns the lightness of `lab`, lowered where it is colorful.
+pub fn compute_whiteness(lab: &ColorImage) -> Plane {
+    let [lightness, a, b] = &lab.channels;
+    lightness.zip_map(&a.zip_map(b, f32::hypot), |lightness, chroma| {
+        lightness - chroma * CHROMA_PENALTY
+    })
+}
+
 /// Splits `samples` in two clusters, and returns their means, lower first.
-fn find_cluster_means(samples: &[f32]) -> [f32; 2] {
+pub fn find_cluster_means(samples: &[f32]) -> [f32; 2] {
     let mut means = [0.08, 0.92].map(|fraction| compute_percentile(samples.to_vec(), fraction));
     for _ in 0..4 {
         let middle = means[0].midpoint(means[1]);

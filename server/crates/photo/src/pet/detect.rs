@@ -23,7 +23,7 @@ const CLOSE_UP_SHARE: f64 = 0.5;
 const MAXIMUM_HEAD_COUNT: usize = 3;
 /// A candidate with less confidence is not worth a second pass.
 const HOPELESS_CONFIDENCE: f32 = 0.06;
-/// The classifier sees a square of this many head sizes.
+/// The classifiers see a square of this many head sizes.
 const CLASSIFIER_EXTENT: f64 = 1.5;
 
 /// A possible pet head.
@@ -88,11 +88,15 @@ impl HeadDetection {
         self.maps.window.get_scale() * HEAD_SIDE as f64 / HEAD_EXTENT
     }
 
+    /// Returns the square that the classifiers see, in photo pixels.
+    pub fn get_crop_bounds(&self) -> Rect {
+        let extent = self.get_size() * CLASSIFIER_EXTENT;
+        Rect::from_center_size(self.get_center(), (extent, extent))
+    }
+
     /// Runs the classifier on the head, once.
     pub fn classify(&self, photo: &Photo) -> &Classification {
-        let extent = self.get_size() * CLASSIFIER_EXTENT;
-        let bounds = Rect::from_center_size(self.get_center(), (extent, extent));
-        (self.classification).get_or_init(|| Classification::new(photo, bounds))
+        (self.classification).get_or_init(|| Classification::new(photo, self.get_crop_bounds()))
     }
 
     /// Combines the head, nose and eye scores into one from 0 to 1.

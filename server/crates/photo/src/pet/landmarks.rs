@@ -17,7 +17,7 @@ const DOG_NOSE_OFFSET: f64 = 0.6;
 const CAT_NOSE_OFFSET: f64 = 0.3;
 /// The same offset from the center of a head in profile, in head sizes.
 const PROFILE_NOSE_OFFSET: f64 = 0.3;
-/// A head with a smaller yaw is not in profile, whatever the classifier says.
+/// A head with a smaller yaw is not in profile, whatever the trait network says.
 const MINIMUM_PROFILE_YAW: f64 = 0.6;
 /// A cat looks friendlier from the front, so its profile needs more certainty.
 const DOG_PROFILE_PROBABILITY: f32 = 0.4;
@@ -66,7 +66,7 @@ impl Landmarks {
         let [cosine, sine, ..] = self.frame.as_coeffs();
         let full_offset = match species {
             Species::Dog => DOG_NOSE_OFFSET,
-            Species::Cat | Species::Plush => CAT_NOSE_OFFSET,
+            Species::Cat => CAT_NOSE_OFFSET,
         };
         Gaze {
             roll: (sine.atan2(cosine)).clamp(-MAXIMUM_DRAWN_ROLL, MAXIMUM_DRAWN_ROLL),
@@ -76,7 +76,7 @@ impl Landmarks {
     }
 }
 
-/// `profile_probability` is the classifier's.
+/// `profile_probability` is the trait network's.
 pub fn measure_gaze(detection: &HeadDetection, species: Species, profile_probability: f32) -> Gaze {
     let gaze = Landmarks::from_detection(detection).map_or_else(
         || Gaze {
@@ -87,7 +87,7 @@ pub fn measure_gaze(detection: &HeadDetection, species: Species, profile_probabi
     );
     let minimum_probability = match species {
         Species::Cat => CAT_PROFILE_PROBABILITY,
-        Species::Dog | Species::Plush => DOG_PROFILE_PROBABILITY,
+        Species::Dog => DOG_PROFILE_PROBABILITY,
     };
     Gaze {
         is_profile: gaze.yaw.abs() > MINIMUM_PROFILE_YAW

@@ -17,8 +17,7 @@ pub mod channel {
     pub const DOG_HEAD: usize = 2;
     pub const EYE: usize = 3;
     pub const NOSE: usize = 4;
-    // The head network only.
-    pub const FACE: usize = 5;
+    // The head network only. Channel 5, the face, is not read.
     pub const HANGING_EAR: usize = 6;
     pub const UPRIGHT_EAR: usize = 7;
     pub const OPEN_MOUTH: usize = 8;

@@ -1,10 +1,9 @@
-//! Finds cats, dogs and stuffed animals, measures how they look, and draws them from artwork.
+//! Finds cats and dogs, measures how they look, and draws them from artwork.
 
 mod appearance;
 mod assembly;
 mod breeds;
 mod coat;
-mod coat_network;
 mod detect;
 mod ears;
 mod landmarks;
@@ -13,17 +12,16 @@ mod maps;
 mod markings;
 mod measure;
 mod pattern;
-mod plaything;
-mod plush;
 mod posture;
 mod sighting;
 #[cfg(test)]
 mod tests;
+mod traits;
 
 use crayonberry_types::{PetFacePoints, PhotoOptions, PhotoPoint};
 use kurbo::{Affine, Point, Rect, Size};
 
-use self::appearance::{Appearance, Species};
+use self::appearance::Appearance;
 use self::assembly::assemble_pet;
 use self::detect::HeadDetection;
 use self::landmarks::Landmarks;
@@ -40,15 +38,11 @@ use crate::subject::Subject;
 
 /// The size of a head, in artwork units.
 const HEAD_SIZE: f64 = 250.0;
-/// The relative size of the second toy of a heap.
-const COMPANION_SCALE: f64 = 0.8;
 
 pub struct PetDetection {
     /// Best first. There is at least one.
     sightings: Vec<Sighting>,
     is_beside_people: bool,
-    /// Whether a lone animal is drawn twice, for a heap of plush toys that shows only one clear head.
-    pub is_heap: bool,
 }
 
 /// The animals of one photo. The pixels of their window are artwork units.
@@ -72,9 +66,6 @@ pub fn analyze_pets(photo: &Photo, detection: &PetDetection) -> Pets {
     let mut sightings: Vec<(&HeadDetection, Appearance)> = (detection.sightings.iter())
         .map(|sighting| (&sighting.head, measure_appearance(photo, sighting)))
         .collect();
-    if let ([(head, appearance)], true) = (&sightings[..], detection.is_heap) {
-        sightings.push((head, appearance.build_companion()));
-    }
     sightings.sort_by(|left, right| left.0.get_center().x.total_cmp(&right.0.get_center().x));
     coordinate_poses(
         &mut Vec::from_iter(sightings.iter_mut().map(|(_, appearance)| appearance)),
@@ -82,14 +73,8 @@ pub fn analyze_pets(photo: &Photo, detection: &PetDetection) -> Pets {
     );
 
     let head_size = (sightings.iter().map(|(head, _)| head.get_size())).fold(0.0, f64::max);
-    let sizes = sightings
-        .iter()
-        .enumerate()
-        .map(|(index, (head, appearance))| {
-            let is_companion = index >= detection.sightings.len();
-            let scale = if is_companion { COMPANION_SCALE } else { 1.0 };
-            (appearance, head.get_size() / head_size * scale)
-        });
+    let sizes =
+        (sightings.iter()).map(|(head, appearance)| (appearance, head.get_size() / head_size));
     let (placements, animal_bounds): (Vec<Affine>, Vec<Rect>) =
         arrange_animals(&Vec::from_iter(sizes)).into_iter().unzip();
     let bounds = (animal_bounds
@@ -118,10 +103,6 @@ pub fn analyze_pets(photo: &Photo, detection: &PetDetection) -> Pets {
 }
 
 impl Pets {
-    pub fn are_all_plush(&self) -> bool {
-        (self.animals.iter()).all(|animal| animal.appearance.species == Species::Plush)
-    }
-
     /// Returns the index of the animal whose head is nearest to `points`, and the face they describe.
     fn find_tapped_face(&self, points: &PetFacePoints) -> Option<(usize, Landmarks)> {
         let to_photo = |point: PhotoPoint| {

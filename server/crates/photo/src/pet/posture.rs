@@ -1,4 +1,4 @@
-//! Selects a pet's pose from the classifier's posture and from where its body lies.
+//! Selects a pet's pose from the trait network's posture and from where its body lies.
 
 use kurbo::{Point, Rect};
 
@@ -9,7 +9,7 @@ use crate::classifier::select_best;
 const PORTRAIT_PRIOR: f32 = 0.6;
 /// A mask that shows only a head and a neck adds this much to the probability of a portrait.
 const NECK_EVIDENCE: f32 = 0.35;
-/// The classifier has seen few pets rest or run, and underrates both by this factor.
+/// The network has seen few pets rest or run, and underrates both by this factor.
 const RARE_POSTURE_FACTOR: f32 = 1.6;
 /// The factor on a posture that the shape of the mask contradicts.
 const CONTRADICTED_FACTOR: f32 = 0.3;
@@ -49,7 +49,7 @@ impl BodyExtent {
     }
 }
 
-/// `probabilities` are those of the classifier.
+/// `probabilities` are those of the trait network.
 pub fn select_pose(species: Species, probabilities: [f32; 6], body: BodyExtent) -> Pose {
     let [portrait, sitting, standing, lying, resting, running] = probabilities;
     let reach = body.get_reach();
@@ -78,7 +78,7 @@ pub fn select_pose(species: Species, probabilities: [f32; 6], body: BodyExtent) 
     // A cat's shoulders alone are a bare mound, so a cat's portrait gets a small body.
     let portrait_posture = match species {
         Species::Cat => Posture::SittingFront,
-        Species::Dog | Species::Plush => Posture::Bust,
+        Species::Dog => Posture::Bust,
     };
     let candidates = [
         (

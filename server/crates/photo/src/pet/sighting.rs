@@ -6,7 +6,8 @@ use super::PetDetection;
 use super::appearance::Species;
 use super::detect::{HeadDetection, detect_heads};
 use super::maps::{PetMaps, channel};
-use crate::classifier::{Classification, Kind};
+use super::traits::PetTraits;
+use crate::classifier::{Kind, Trait};
 use crate::curve::{build_ellipse, compute_bounds, find_nearest_index, transform_points};
 use crate::detector::measure_overlap;
 use crate::photo::Photo;
@@ -20,7 +21,6 @@ const BODY_MARGIN_SHARE: f64 = 0.04;
 const MINIMUM_HEAD_CONFIDENCE: f32 = 0.12;
 /// A further head in one region needs this score, and a size in this range of the first one's.
 const SECOND_PET_SCORE: f32 = 0.84;
-const SECOND_TOY_SCORE: f32 = 0.56;
 const SECOND_HEAD_SIZES: std::ops::Range<f64> = 0.5..1.5;
 /// Two regions show one animal when their heads are closer than this many head sizes.
 const SAME_HEAD_DISTANCE: f64 = 0.7;
@@ -29,20 +29,16 @@ const SHARED_REGION_OVERLAP: f64 = 0.2;
 const CLEAR_HEAD_CONFIDENCE: f32 = 0.55;
 /// A head with less confidence may be another part of the animal, so its class is ignored.
 const RELIABLE_HEAD_CONFIDENCE: f32 = 0.35;
-/// The weight of the head's crop against the body's.
-const HEAD_WEIGHT: f32 = 0.55;
-/// The weights of the detector and of the head network against the classifier, between cat and dog.
-const DETECTOR_WEIGHT: f32 = 2.0;
+/// The weights of the detector and of the head network against the trait network, between cat and dog.
+const DETECTOR_WEIGHT: f32 = 1.0;
 const HEAD_NETWORK_WEIGHT: f32 = 1.0;
 
 /// A part of the photo that holds at least one animal.
 pub struct Region {
     /// In photo pixels.
     pub bounds: Rect,
-    pub classification: Classification,
     /// The detector's log odds of a cat against a dog.
     pub cat_lead: f32,
-    pub is_plush: bool,
 }
 
 /// One animal in the photo.
@@ -51,19 +47,16 @@ pub struct Sighting {
     pub head: HeadDetection,
     /// The photo positions of the animal's pixels, head included.
     pub body: Vec<Point>,
-    /// The classifier's view of the body, which shows the posture and the coat.
-    pub body_view: Classification,
-    /// Its view of the head and the body together.
-    pub combined_view: Classification,
+    pub traits: PetTraits,
+    pub hat_probability: f32,
 }
 
 impl Region {
-    pub fn from_bounds(photo: &Photo, bounds: Rect, is_plush: bool) -> Self {
+    /// Returns a region that the detector says nothing about.
+    pub fn from_bounds(bounds: Rect) -> Self {
         Self {
             bounds,
-            classification: Classification::new(photo, bounds),
             cat_lead: 0.0,
-            is_plush,
         }
     }
 
@@ -93,7 +86,6 @@ pub fn sight_animals(photo: &Photo, regions: &[Region], human_faces: &[Rect]) ->
     PetDetection {
         sightings,
         is_beside_people: !human_faces.is_empty(),
-        is_heap: false,
     }
 }
 
@@ -104,29 +96,28 @@ fn search_region(photo: &Photo, region: &Region, human_faces: &[Rect]) -> Vec<Si
     let bodies = locate_bodies(&search, &heads, region.expand_bounds(BODY_MARGIN_SHARE));
     let is_alone = heads.len() == 1;
     let sightings = heads.into_iter().zip(bodies).map(|(head, body)| {
-        let body_view = match is_alone {
-            true => region.classification.clone(),
-            false => Classification::new(photo, compute_bounds(&body)),
+        let body_bounds = match is_alone {
+            true => region.bounds,
+            false => compute_bounds(&body),
         };
-        let combined_view = match head.compute_confidence() > RELIABLE_HEAD_CONFIDENCE {
-            true => body_view.blend(head.classify(photo), HEAD_WEIGHT),
-            false => body_view.clone(),
-        };
-        let [cat, dog] =
-            [Kind::Cat, Kind::Dog].map(|kind| combined_view.compute_probability(&[kind]));
-        let cat_lead = (cat / dog).ln()
+        let is_head_reliable = head.compute_confidence() > RELIABLE_HEAD_CONFIDENCE;
+        let head_bounds = is_head_reliable.then(|| head.get_crop_bounds());
+        let traits = PetTraits::new(photo, body_bounds, head_bounds);
+        let cat_lead = traits.compute_cat_log_odds()
             + region.cat_lead * DETECTOR_WEIGHT * f32::from(is_alone)
             + head.cat_lead * HEAD_NETWORK_WEIGHT;
         Sighting {
-            species: match (region.is_plush, cat_lead > 0.0) {
-                (true, _) => Species::Plush,
-                (false, true) => Species::Cat,
-                (false, false) => Species::Dog,
+            species: match cat_lead > 0.0 {
+                true => Species::Cat,
+                false => Species::Dog,
+            },
+            hat_probability: match is_head_reliable {
+                true => head.classify(photo).get_trait_probability(Trait::Hat),
+                false => 0.0,
             },
             head,
             body,
-            body_view,
-            combined_view,
+            traits,
         }
     });
     sightings.collect()
@@ -144,7 +135,7 @@ fn select_heads(
     };
     heads.retain(|head| {
         head.compute_confidence() > MINIMUM_HEAD_CONFIDENCE
-            && (region.is_plush || region.bounds.contains(head.get_center()))
+            && region.bounds.contains(head.get_center())
             && !head.classify(photo).may_be_person()
     });
     heads.sort_by(|left, right| score_head(right).total_cmp(&score_head(left)));
@@ -154,12 +145,8 @@ fn select_heads(
         HeadDetection::new(photo, region.bounds.center(), size)
     });
     let size = best.get_size();
-    let minimum_score = match region.is_plush {
-        true => SECOND_TOY_SCORE,
-        false => SECOND_PET_SCORE,
-    };
     let others = heads.filter(|head| {
-        SECOND_HEAD_SIZES.contains(&(head.get_size() / size)) && score_head(head) > minimum_score
+        SECOND_HEAD_SIZES.contains(&(head.get_size() / size)) && score_head(head) > SECOND_PET_SCORE
     });
     std::iter::once(best).chain(others).collect()
 }

@@ -2,42 +2,32 @@ use crayonberry_types::DetailLevel;
 use kurbo::{Point, Rect};
 
 use super::appearance::{Appearance, Build, Gaze, Pose, Posture, Species};
-use super::breeds::{blend_breeds, list_breeds};
+use super::breeds::{blend_breeds, derive_young_build, list_breeds, select_coat};
 use super::coat::CoatTones;
-use super::coat_network::ColorTraits;
-use super::ears::EarMeasurement;
+use super::ears::select_ears;
 use super::landmarks::Landmarks;
 use super::lineup::{arrange_animals, coordinate_poses};
-use super::markings::{FaceTones, Side};
-use super::pattern::list_pattern_tags;
+use super::markings::{FaceFur, list_compared_points, list_markings};
+use super::pattern::select_pattern;
 use super::posture::{BodyExtent, select_pose};
-use crate::artwork::get_part;
-use crate::classifier::Trait;
+use super::traits::{PetTraits, Trait};
+use crate::artwork::{Coat, get_part};
 
 const PORTRAIT: [f32; 6] = [1.0, 0.0, 0.0, 0.0, 0.0, 0.0];
-const EVEN_FACE: FaceTones = FaceTones {
-    forehead: 30.0,
-    bridge: 30.0,
-    temples: [30.0; 2],
-    eye_corners: [30.0; 2],
-    cheeks: [30.0; 2],
-    brows: [30.0; 2],
-};
+const DROP_EARS: [f32; 4] = [0.0, 0.0, 1.0, 0.0];
+const LONG_EARS: [f32; 4] = [0.0, 0.0, 0.0, 1.0];
 
 fn build_average_dog() -> Build {
-    blend_breeds(Species::Dog, &vec![1.0; list_breeds().len()], 1.0)
+    let probabilities = vec![1.0; list_breeds().len()];
+    blend_breeds(Species::Dog, &probabilities, Coat::Smooth, None)
 }
 
 fn build_appearance(posture: Posture) -> Appearance {
     let build = build_average_dog();
-    let measurement = EarMeasurement {
-        upright_log_odds: -3.0,
-        length: None,
-    };
     Appearance {
         species: Species::Dog,
         build,
-        ears: measurement.select_ears(Species::Dog, &build, 0.0),
+        ears: select_ears(Species::Dog, &build, DROP_EARS, 0.0),
         gaze: Gaze::default(),
         pose: Pose {
             posture,
@@ -45,6 +35,7 @@ fn build_appearance(posture: Posture) -> Appearance {
             trunk_length: 0.0,
         },
         tags: Vec::new(),
+        face_markings: [None; 2],
         patches: Vec::new(),
     }
 }
@@ -62,22 +53,56 @@ fn blend_flat_faced_dog(muzzle_reach: f64) -> Build {
     let probabilities: Vec<f32> = (list_breeds().iter())
         .map(|breed| {
             if breed.build.muzzle == "muzzle.flat" {
-                0.4
+                0.1
             } else {
-                0.01
+                0.02
             }
         })
         .collect();
-    blend_breeds(Species::Dog, &probabilities, muzzle_reach)
+    blend_breeds(
+        Species::Dog,
+        &probabilities,
+        Coat::Smooth,
+        Some(muzzle_reach),
+    )
+}
+
+fn build_traits(probabilities: &[(Trait, f32)]) -> PetTraits {
+    let mut traits = PetTraits::default();
+    for &(name, probability) in probabilities {
+        traits.traits[name as usize] = probability;
+    }
+    traits
 }
 
 fn list_tags(species: Species, traits: &[(Trait, f32)], coat: CoatTones) -> Vec<&'static str> {
-    list_pattern_tags(
+    select_pattern(
         species,
-        &ColorTraits(traits.to_vec()),
+        &build_average_dog(),
+        &build_traits(traits),
         coat,
-        Some(EVEN_FACE),
+        None,
     )
+    .tags
+}
+
+/// `is_colored` takes points of the whole face, in artwork units.
+fn build_face(is_colored: fn(Point) -> bool) -> FaceFur {
+    let samples = list_compared_points(Point::new(0.0, 60.0)).map(|point| {
+        let halves = [-point.x, point.x].map(|x| is_colored(Point::new(x, point.y)));
+        (
+            point,
+            halves.map(|is_colored| if is_colored { 1.0 } else { -1.0 }),
+        )
+    });
+    FaceFur {
+        samples: samples.collect(),
+    }
+}
+
+fn match_dog_face(is_colored: fn(Point) -> bool) -> [Option<&'static str>; 2] {
+    let markings = build_face(is_colored).match_markings(Species::Dog);
+    markings.map(|marking| marking.map(|marking| marking.part))
 }
 
 #[test]
@@ -106,16 +131,63 @@ fn a_long_nose_overrules_a_flat_faced_breed() {
 }
 
 #[test]
-fn measured_upright_ears_overrule_the_breed() {
-    let measurement = EarMeasurement {
-        upright_log_odds: 3.0,
-        length: None,
+fn measured_upright_ears_settle_a_close_call() {
+    let are_hanging = [-2.0, 2.0].map(|log_odds| {
+        select_ears(
+            Species::Dog,
+            &build_average_dog(),
+            [0.5, 0.5, 0.0, 0.0],
+            log_odds,
+        )
+        .is_hanging
+    });
+    assert_eq!(are_hanging, [true, false]);
+}
+
+#[test]
+fn long_ears_overrule_the_short_ones_of_the_breed() {
+    let build = Build {
+        hanging_ears: "ears.folded",
+        ..build_average_dog()
     };
-    assert!(
-        !measurement
-            .select_ears(Species::Dog, &build_average_dog(), 0.0)
-            .is_hanging
+    assert_eq!(
+        select_ears(Species::Dog, &build, LONG_EARS, 0.0).part,
+        "ears.long"
     );
+}
+
+#[test]
+fn a_breed_keeps_its_own_variant_of_long_ears() {
+    let build = Build {
+        hanging_ears: "ears.long-hound",
+        ..build_average_dog()
+    };
+    assert_eq!(
+        select_ears(Species::Dog, &build, LONG_EARS, 0.0).part,
+        "ears.long-hound"
+    );
+}
+
+#[test]
+fn a_coat_that_may_be_smooth_or_fluffy_is_drawn_between_the_two() {
+    assert_eq!(
+        select_coat(Species::Dog, [0.4, 0.15, 0.45, 0.0, 0.0]),
+        Coat::Thick
+    );
+}
+
+#[test]
+fn a_cat_is_never_curly() {
+    assert_eq!(
+        select_coat(Species::Cat, [0.0, 0.0, 0.0, 0.0, 1.0]),
+        Coat::Fluffy
+    );
+}
+
+#[test]
+fn a_puppy_has_shorter_legs_than_an_adult() {
+    let adult = build_average_dog();
+    assert!(derive_young_build(adult).leg_length < adult.leg_length);
 }
 
 #[test]
@@ -136,7 +208,7 @@ fn a_dog_whose_body_does_not_show_is_a_bust() {
 }
 
 #[test]
-fn a_tall_and_narrow_pet_sits_even_when_the_classifier_leans_to_lying() {
+fn a_tall_and_narrow_pet_sits_even_when_the_network_leans_to_lying() {
     let probabilities = [0.0, 0.35, 0.0, 0.65, 0.0, 0.0];
     let pose = select_pose(Species::Dog, probabilities, build_body(0.9, 2.5));
     assert_eq!(pose.posture, Posture::SittingFront);
@@ -149,12 +221,52 @@ fn the_portrait_of_a_cat_gets_a_body() {
 }
 
 #[test]
-fn a_patch_lies_on_the_darker_side_of_a_face() {
-    let tones = FaceTones {
-        temples: [20.0, 85.0],
-        ..EVEN_FACE
+fn every_face_marking_has_a_curve_and_an_area() {
+    for marking in [Species::Cat, Species::Dog].map(list_markings).concat() {
+        let part = get_part(marking.part);
+        assert!(
+            !part.is_empty() && !part.area.is_empty(),
+            "part {}",
+            marking.part
+        );
+    }
+}
+
+#[test]
+fn a_patch_lies_on_the_colored_half_of_a_face() {
+    let parts = match_dog_face(|point| point.x < -20.0 && point.y < 30.0);
+    assert_eq!(parts, [Some("dog-marking.patch"), None]);
+}
+
+#[test]
+fn a_white_line_between_the_eyes_is_a_narrow_blaze() {
+    let parts = match_dog_face(|point| point.x.abs() > 14.0);
+    assert_eq!(parts, [Some("dog-marking.narrow-blaze"); 2]);
+}
+
+#[test]
+fn a_shadow_does_not_mark_a_face_that_the_network_finds_plain() {
+    let face = build_face(|point| point.x < -20.0);
+    let (traits, coat) = (PetTraits::default(), CoatTones::default());
+    let pattern = select_pattern(
+        Species::Dog,
+        &build_average_dog(),
+        &traits,
+        coat,
+        Some(&face),
+    );
+    assert_eq!(pattern.face_markings, [None; 2]);
+}
+
+#[test]
+fn a_spotted_dog_of_a_ticked_breed_gets_flecks() {
+    let build = Build {
+        feature: "ticked",
+        ..build_average_dog()
     };
-    assert_eq!(tones.find_patched_side(), Some(Side::Left));
+    let traits = build_traits(&[(Trait::Spots, 0.9)]);
+    let pattern = select_pattern(Species::Dog, &build, &traits, CoatTones::default(), None);
+    assert_eq!(pattern.tags, ["flecks"]);
 }
 
 #[test]
