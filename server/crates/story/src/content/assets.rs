@@ -6,7 +6,7 @@ use super::{Content, SceneTemplate, Script, get_content};
 use crate::{StoryError, entity::Entity};
 
 /// The phrase slots whose values are background ids.
-const BACKGROUND_SLOTS: [&str; 3] = ["background", "room", "origin"];
+const BACKGROUND_SLOTS: [&str; 4] = ["background", "room", "origin", "scenery"];
 
 #[derive(Debug, Default)]
 pub struct ArtworkIds {

@@ -1,10 +1,15 @@
 //! Binds the parts of an episode's clause, so that a script can quote them separately.
 
-use crayonberry_prompt::Clause;
+use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
 
 use super::{Planner, task::conjugate_phrase};
-use crate::{bindings::Bindings, storyline::Episode, text::capitalize};
+use crate::{
+    bindings::Bindings,
+    storyline::{Episode, is_rival},
+    text::capitalize,
+};
 
+const DIRECT_OBJECT_SLOT: &str = "direct_object";
 /// The words after each of these are bound to the slot `after_WORD`, up to the next one.
 const DELIMITER_WORDS: [&str; 18] = [
     "from", "to", "into", "for", "with", "against", "as", "in", "on", "at", "through", "under",
@@ -14,9 +19,14 @@ const DELIMITER_WORDS: [&str; 18] = [
 impl Planner<'_> {
     /// For "hides the goat from Dad", binds `predicate` ("hid the goat from Dad"), `infinitive`,
     /// `gerund`, `verb_base` ("hide"), `verb_past`, `verb_gerund`, `direct_object` ("the goat")
-    /// and `after_from` ("Dad"). Also puts the episode's preamble before `event` and `intent`.
+    /// and `after_from` ("Dad").
     pub(super) fn bind_clause_parts(&self, episode: &Episode, bindings: &mut Bindings) {
-        self.bind_preamble(episode, bindings);
+        if episode.script.is_frame {
+            self.bind_frame_opening(episode, bindings);
+        }
+        let cast = &self.index.prompt.cast;
+        bindings.bind_optional("rival", cast.iter().position(is_rival));
+        self.bind_purpose_object(episode, bindings);
         let clause = episode.get_clause(self.index);
         let Some(clause) = clause.filter(|clause| clause.is_well_formed) else {
             return;
@@ -36,16 +46,36 @@ impl Planner<'_> {
         bindings.bind_phrase("infinitive", infinitive);
     }
 
-    fn bind_preamble(&self, episode: &Episode, bindings: &mut Bindings) {
-        if episode.preamble.is_empty() {
-            return;
+    /// Binds `purpose_object` to "the end of the river" in "flies away to find the end of the river".
+    fn bind_purpose_object(&self, episode: &Episode, bindings: &mut Bindings) {
+        let is_purpose = |clause: &&Clause| {
+            clause.is_well_formed
+                && clause.kind == ClauseKind::Goal
+                && clause.link == Some(ClauseLink::Because)
+        };
+        let purpose = (episode.clause_indexes.last())
+            .and_then(|clause_index| self.index.prompt.clauses.get(clause_index + 1))
+            .filter(is_purpose);
+        let object = purpose.and_then(|clause| {
+            let parts = split_complement(&self.index.format_narrated_task(clause), clause);
+            parts
+                .into_iter()
+                .find(|(slot, _)| slot == DIRECT_OBJECT_SLOT)
+        });
+        if let Some((_, phrase)) = object {
+            bindings.bind_phrase("purpose_object", phrase);
         }
-        let preamble = self.format_clauses(&episode.preamble);
+    }
+
+    /// A frame opens with the parent's own sentences, so `event` and `intent` get no linking words.
+    fn bind_frame_opening(&self, episode: &Episode, bindings: &mut Bindings) {
         let statement = bindings.get_phrase("statement").unwrap_or_default();
-        let event = format!("{preamble}. {}", capitalize(statement));
-        bindings.bind_phrase("intent", &event);
-        bindings.bind_phrase("event", event);
-        bindings.bind_phrase("preamble", preamble);
+        let opening = match self.format_clauses(&episode.preamble) {
+            preamble if preamble.is_empty() => statement.to_owned(),
+            preamble => format!("{preamble}. {}", capitalize(statement)),
+        };
+        bindings.bind_phrase("intent", &opening);
+        bindings.bind_phrase("event", opening);
     }
 }
 
@@ -59,7 +89,7 @@ fn bind_verb(clause: &Clause, bindings: &mut Bindings) {
 /// Returns the slot and the phrase of each non-empty part of `task` after its verb.
 fn split_complement(task: &str, clause: &Clause) -> Vec<(String, String)> {
     let is_action_word = |word: &&str| clause.action.split(' ').any(|part| part == *word);
-    let mut parts = vec![("direct_object".to_owned(), Vec::new())];
+    let mut parts = vec![(DIRECT_OBJECT_SLOT.to_owned(), Vec::new())];
     for word in task.split(' ').skip(1).skip_while(is_action_word) {
         match parts.last_mut() {
             Some((_, words)) if !DELIMITER_WORDS.contains(&word) => words.push(word),

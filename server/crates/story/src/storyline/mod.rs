@@ -7,7 +7,7 @@ mod party;
 
 use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
 
-pub use self::party::is_bare_help;
+pub use self::{frame::is_rival, party::is_bare_help};
 use self::{
     classification::classify_clause,
     completion::complete_storyline,

@@ -2,7 +2,7 @@
 
 use crayonberry_prompt::{Clause, ClauseKind, Segment};
 
-use super::{Storyline, classification::classify_clause};
+use super::{Storyline, classification::classify_clause, is_rival};
 use crate::{content::Content, premise::list_story_clauses, prompt_index::PromptIndex};
 
 /// Verbs whose object is new to the story, and to whom nothing has happened yet.
@@ -65,7 +65,8 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
                         && clause.action == "help"
                         && clause.complement.is_empty())
             });
-        if is_companion || cast_index == index.child_index {
+        if (is_companion && !is_rival(&prompt.cast[cast_index])) || cast_index == index.child_index
+        {
             join(cast_index);
         }
     }
