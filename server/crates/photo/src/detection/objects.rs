@@ -256,13 +256,15 @@ impl MainObject {
     }
 
     fn illustrate(&self, photo: &Photo, kind: Kind) -> Detection {
-        let (bounds, classification) = (self.vehicle_bounds, &self.classification);
+        let find_view = || VehicleView::new(photo, self.vehicle_bounds);
         if LAND_VEHICLES.contains(&kind) {
-            return Detection::Object(Box::new(Vehicle::new(photo, bounds, classification)));
+            return Detection::Object(Box::new(Vehicle::new(&self.classification, &find_view())));
         }
         if kind == Kind::Airplane {
-            let view = VehicleView::new(photo, bounds);
-            return Detection::Object(Box::new(Illustration::from_aircraft(classification, &view)));
+            return Detection::Object(Box::new(Illustration::from_aircraft(
+                &self.classification,
+                &find_view(),
+            )));
         }
         let points =
             (self.detection.as_ref()).map_or(Vec::new(), ObjectDetection::list_mask_points);
