@@ -79,6 +79,8 @@ pub(crate) struct Tags {
     pub wall: Option<String>,
     /// How far above the ground it is in that wall.
     pub wall_height: f64,
+    /// Whether a room has the asset on its wall, where the subjects leave space, and not as a subject.
+    pub is_wall_decoration: bool,
 
     /// The box that riders are fitted into, from the hips up.
     cabin: Option<[f64; 4]>,

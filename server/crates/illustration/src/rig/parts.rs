@@ -100,7 +100,7 @@ impl Parts {
             || self.features.iter().any(|&(other, _)| other == feature)
     }
 
-    fn list_feature_artwork(&self) -> impl Iterator<Item = &'static Artwork> {
+    fn list_feature_artwork(&self) -> impl DoubleEndedIterator<Item = &'static Artwork> {
         self.features.iter().filter_map(|&(_, artwork)| artwork)
     }
 
@@ -159,7 +159,7 @@ impl Parts {
 
     /// Whether the hat covers the scalp.
     pub fn has_covering_hat(&self) -> bool {
-        self.list_feature_artwork()
+        (self.list_feature_artwork().rev())
             .chain(self.outfit)
             .find(|artwork| artwork.has_layer("hat"))
             .is_some_and(|artwork| artwork.tags.covers_hair)
@@ -170,15 +170,18 @@ impl Parts {
         self.identity.has_layer(layer)
     }
 
-    /// Draws `layer` of the figure, unless a feature omits it, and then that of each feature.
+    /// Draws `layer` of the figure and then that of each feature. A feature that omits the layer
+    /// replaces what comes before it, so that a helmet is worn instead of a cap.
     pub fn draw_layer(&self, layer: &str) -> Sprite {
-        let is_replaced =
-            (self.list_feature_artwork()).any(|artwork| artwork.tags.omits_layer(layer));
-        let additions = self
-            .list_feature_artwork()
+        let features: Vec<&Artwork> = self.list_feature_artwork().collect();
+        let replacing_index =
+            (features.iter()).rposition(|artwork| artwork.tags.omits_layer(layer));
+        let additions = (features.into_iter().skip(replacing_index.unwrap_or(0)))
             .filter(|_| !self.tags().omits_layer(layer))
             .map(|artwork| artwork.draw_layer(layer, self.level));
-        let base = (!is_replaced).then(|| self.draw_base_layer(layer));
+        let base = replacing_index
+            .is_none()
+            .then(|| self.draw_base_layer(layer));
         Sprite::stack(base.into_iter().chain(additions))
     }
 

@@ -11,7 +11,7 @@ use crate::asset::get_asset_tags;
 use crate::background::Environment;
 use crate::error::Result;
 use crate::level::get_parameters;
-use crate::library::SET_PIECES;
+use crate::library::{SET_PIECES, find_static_asset};
 use crate::rig::{Character, HANDHELD, Stance};
 use crate::sprite::Sprite;
 use crate::stage::{Stage, Viewpoint};
@@ -72,12 +72,21 @@ pub(super) fn create_cast(
     stage: &mut Stage,
 ) -> Result<Cast> {
     let max_prop_entries = get_parameters(stage.level).max_prop_entries;
+    let is_indoors = stage.background.environment == Environment::Indoor;
+    let (wall_props, props): (Vec<&SceneProp>, Vec<&SceneProp>) = (scene.props.iter())
+        .filter(|prop| prop.placement != Placement::Imagined)
+        .partition(|prop| {
+            let artwork = find_static_asset(&prop.asset_id);
+            is_indoors && artwork.is_some_and(|artwork| artwork.tags.is_wall_decoration)
+        });
+    stage.wall_decoration_ids = wall_props
+        .iter()
+        .map(|prop| prop.asset_id.clone())
+        .collect();
     let mut remaining = Remaining {
         characters: characters.iter().collect(),
-        props: scene
-            .props
-            .iter()
-            .filter(|prop| prop.placement != Placement::Imagined)
+        props: props
+            .into_iter()
             .enumerate()
             .take(max_prop_entries)
             .collect(),
@@ -104,7 +113,7 @@ pub(super) fn create_cast(
         Layout::Riding => cast.subjects.extend(group_riders(&mut remaining, stage)?),
         Layout::Sleeping => cast.subjects.extend(group_sleepers(&mut remaining, stage)),
         Layout::Hugging => cast.subjects.extend(group_huggers(&mut remaining, stage)),
-        Layout::Gathering if has_table || stage.background.environment == Environment::Indoor => {
+        Layout::Gathering if has_table || is_indoors => {
             cast.subjects.push(group_at_table(&mut remaining, stage)?);
         }
         Layout::Gathering => {
@@ -120,7 +129,7 @@ pub(super) fn create_cast(
         cast.subjects
             .push(Subject::from_character(character, stance, stage));
     }
-    if stage.background.environment == Environment::Indoor {
+    if is_indoors {
         cast.subjects
             .extend(group_on_side_table(&mut remaining, stage.level)?);
     }

@@ -27,6 +27,8 @@ const GIANT_SIZE: f64 = 1.4;
 /// The longest side of the largest miniature prop, in child heights.
 const MINIATURE_SIZE: f64 = 0.42;
 const BROKEN_TILT_DEGREES: f64 = 9.0;
+/// Something small and upright, such as a vase, falls over when it breaks.
+const FALLEN_TILT_DEGREES: f64 = 72.0;
 /// The length of a crack, as a multiple of the radius of the shape that it is on.
 const CRACK_LENGTH_FACTOR: f64 = 2.0;
 /// The first prop is what the page is about, so its minimum size is this much larger.
@@ -175,7 +177,7 @@ impl Subject {
         let mut sprite = match prop.placement {
             Placement::Giant => sprite.resize(GIANT_SIZE.max(tags.size) * CHILD_HEIGHT),
             Placement::Miniature => sprite.resize(MINIATURE_SIZE.min(tags.size) * CHILD_HEIGHT),
-            Placement::Broken => add_crack(sprite, stage).rotate(BROKEN_TILT_DEGREES),
+            Placement::Broken => draw_broken(sprite, stage),
             Placement::Natural | Placement::Floating | Placement::Imagined => sprite,
         };
         if let Some((wall_id, height)) = wall.filter(|_| !is_indoors) {
@@ -293,13 +295,25 @@ impl Subject {
     }
 }
 
-fn add_crack(sprite: Sprite, stage: &Stage) -> Sprite {
-    let Some(circle) = find_body_circle(&sprite) else {
-        return sprite;
-    };
-    let crack = RIG_PARTS["base/crack"].draw(stage.level);
-    let crack = crack.resize(CRACK_LENGTH_FACTOR * circle.radius);
-    Sprite::stack([sprite, crack.translate(circle.center.to_vec2())])
+/// Cracks and tilts `sprite`, and leaves shards beside it.
+fn draw_broken(mut sprite: Sprite, stage: &Stage) -> Sprite {
+    let damage = &RIG_PARTS["base/damage"];
+    if let Some(circle) = find_body_circle(&sprite) {
+        let crack = damage.draw_layer("crack", stage.level);
+        let crack = crack.resize(CRACK_LENGTH_FACTOR * circle.radius);
+        sprite = Sprite::stack([sprite, crack.translate(circle.center.to_vec2())]);
+    }
+    let size = sprite.bounds().size();
+    let sprite = sprite.rotate(
+        match size.height > size.width && size.height < CHILD_HEIGHT / 2.0 {
+            true => FALLEN_TILT_DEGREES,
+            false => BROKEN_TILT_DEGREES,
+        },
+    );
+    let bounds = sprite.bounds();
+    let shards = damage.draw_layer("shards", stage.level);
+    let anchor = Point::new(bounds.x1 + shards.bounds().width() / 2.0, bounds.y1);
+    Sprite::stack([sprite, shards.move_to(anchor)])
 }
 
 /// Turns something long that is drawn on a diagonal, such as a crayon, so that it lies flat.

@@ -348,3 +348,19 @@ fn a_wheelchair_stays_on_the_ground() {
     let stage = stage_scene(&scene, DetailLevel::Medium, &HashMap::new(), 1).unwrap();
     assert_eq!(stage.viewpoint, Viewpoint::Ground);
 }
+
+#[test]
+fn a_window_with_a_view_is_scenery_on_the_wall_of_a_room() {
+    let scene = Scene {
+        background_id: "kitchen".to_owned(),
+        actors: vec![Actor::default()],
+        props: vec![SceneProp {
+            asset_id: "storm-window".to_owned(),
+            ..SceneProp::default()
+        }],
+        ..Scene::default()
+    };
+    let stage = stage_scene(&scene, DetailLevel::Medium, &HashMap::new(), 1).unwrap();
+    assert_eq!(stage.wall_decoration_ids, ["storm-window"]);
+    assert!(stage.items.iter().all(|item| item.role != Role::Landmark));
+}

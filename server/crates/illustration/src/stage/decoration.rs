@@ -7,6 +7,7 @@ use rand::seq::SliceRandom;
 use super::mask::{CellOffset, Footprint, Mask};
 use super::zone::FRAME_MARGIN;
 use super::{Item, Role, Stage};
+use crate::artwork::Artwork;
 use crate::asset::draw_static_asset;
 use crate::background::{Condition, DecorationRule, Environment, WEATHER, Zone};
 use crate::level::get_parameters;
@@ -44,6 +45,9 @@ const MIN_BUILDING_HIDDEN_FRACTION: f64 = 0.3;
 const HEAD_HEIGHT_FRACTION: f64 = 0.35;
 /// The cost of being completely hidden, as a clearance in page units.
 const OVERLAP_COST: f64 = 600.0;
+/// The sizes at which the wall decoration of a scene is tried, since it matters more than the rest.
+const WALL_DECORATION_SCALES: [f64; 2] = [1.0, 0.66];
+const MAX_WALL_DECORATION_HIDDEN_FRACTION: f64 = 0.2;
 
 /// What decoration has to avoid, besides the subjects.
 #[derive(Default)]
@@ -58,6 +62,7 @@ pub(super) struct Obstacles {
 impl Stage {
     pub(super) fn decorate(&mut self) {
         let mut obstacles = self.create_obstacles();
+        self.add_wall_decoration(&mut obstacles);
         let mut rules: Vec<&DecorationRule> = self.background.decorations.iter().collect();
         if self.background.environment == Environment::Outdoor {
             // What stands on the ground comes first, then the weather, then what else is in the sky.
@@ -74,10 +79,13 @@ impl Stage {
     }
 
     /// Whether the subjects leave room for the first scenery on the skyline, which is what makes a
-    /// background recognizable.
+    /// background recognizable, and for the wall decoration of the scene.
     pub(crate) fn has_room_for_key_scenery(&self) -> bool {
         let mut trial = self.clone();
         let mut obstacles = trial.create_obstacles();
+        if !trial.add_wall_decoration(&mut obstacles) {
+            return false;
+        }
         for rule in &self.background.decorations {
             let item_count = trial.items.len();
             trial.scatter(rule, &mut obstacles);
@@ -86,6 +94,28 @@ impl Stage {
             }
         }
         true
+    }
+
+    /// Returns whether there was room for all of `wall_decoration_ids`.
+    fn add_wall_decoration(&mut self, obstacles: &mut Obstacles) -> bool {
+        let artworks: Vec<_> = (self.wall_decoration_ids.iter())
+            .filter_map(|id| find_static_asset(id))
+            .collect();
+        artworks.into_iter().all(|artwork| {
+            WALL_DECORATION_SCALES.into_iter().any(|scale| {
+                let rule = DecorationRule {
+                    ids: Vec::new(),
+                    zone: Zone::Sky,
+                    counts: [1; 3],
+                    scale: Some(scale),
+                    max_hidden: Some(MAX_WALL_DECORATION_HIDDEN_FRACTION),
+                    max_shared: None,
+                    max_rotation: 0.0,
+                    when: None,
+                };
+                self.add_decoration(artwork, &rule, obstacles)
+            })
+        })
     }
 
     /// Adds the backdrops, and returns what decoration has to avoid.
@@ -140,13 +170,20 @@ impl Stage {
             .take(count.round() as usize)
             .filter_map(|id| find_static_asset(id))
         {
-            let sprite = draw_static_asset(artwork, self.level);
-            for attempt_scale in ATTEMPT_SCALES {
-                if self.try_decoration(sprite.clone().scale(attempt_scale), rule, obstacles) {
-                    break;
-                }
-            }
+            self.add_decoration(artwork, rule, obstacles);
         }
+    }
+
+    /// Tries `artwork` at decreasing sizes. Returns whether there was room for it.
+    fn add_decoration(
+        &mut self,
+        artwork: &'static Artwork,
+        rule: &DecorationRule,
+        obstacles: &mut Obstacles,
+    ) -> bool {
+        let sprite = draw_static_asset(artwork, self.level);
+        (ATTEMPT_SCALES.into_iter())
+            .any(|scale| self.try_decoration(sprite.clone().scale(scale), rule, obstacles))
     }
 
     /// Tries random positions, and adds `sprite` at the best one. Returns whether any was free.

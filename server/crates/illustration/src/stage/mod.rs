@@ -74,6 +74,8 @@ pub struct Stage {
     pub(crate) items: Vec<Item>,
     /// Assets that are subjects, so decoration does not repeat them.
     pub(crate) subject_ids: Vec<String>,
+    /// Assets that hang on the wall of a room, before its own decoration is placed.
+    pub(crate) wall_decoration_ids: Vec<String>,
     custom_horizon: Option<f64>,
     excluded_ids: Vec<String>,
     foreground_mask: Mask,
@@ -105,6 +107,7 @@ impl Stage {
             random: ChaCha8Rng::seed_from_u64(seed),
             items: Vec::new(),
             subject_ids: Vec::new(),
+            wall_decoration_ids: Vec::new(),
             custom_horizon: None,
             excluded_ids: Vec::new(),
             foreground_mask: Mask::default(),

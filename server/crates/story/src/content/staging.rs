@@ -16,11 +16,10 @@ pub struct StagingRules {
     pub giant_adjectives: HashSet<String>,
     pub toy_adjectives: HashSet<String>,
     pub search_verbs: HashSet<String>,
+    pub hug_verbs: Vec<String>,
     pub gone_predicates: Vec<String>,
     pub gone_verbs: Vec<String>,
     pub repair_phrases: Vec<String>,
-    pub night_phrases: Vec<String>,
-    pub day_phrases: Vec<String>,
     pub determiners: HashSet<String>,
     pub phrase_ends: HashSet<String>,
     pub vague_nouns: HashSet<String>,
@@ -28,7 +27,7 @@ pub struct StagingRules {
     pub fixed_assets: Vec<String>,
     pub seats: Vec<String>,
     pub baby_seats: Vec<String>,
-    pub exit_words: HashSet<String>,
+    pub exit_phrases: Vec<String>,
     pub wearing_phrases: Vec<String>,
     /// Features by asset id.
     pub worn_assets: BTreeMap<String, Feature>,
@@ -38,6 +37,7 @@ pub struct StagingRules {
     /// Asset ids by noun.
     pub drawings: HashMap<String, String>,
     pub looks: LookRules,
+    pub sky: SkyRules,
     pub places: PlaceRules,
     pub containers: Vec<ContainerRule>,
     pub cues: Vec<StagingCue>,
@@ -78,6 +78,28 @@ pub struct Costume {
     pub feature: Option<Feature>,
 }
 
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct SkyRules {
+    pub night_phrases: Vec<String>,
+    pub day_phrases: Vec<String>,
+    pub clearing_phrases: Vec<String>,
+    pub replaced_assets: Vec<String>,
+    pub views: Vec<WindowView>,
+}
+
+/// A room has the window `id` when it has one of `assets`, or `weather` and one of any `words`.
+#[derive(Debug, Default, Deserialize)]
+#[serde(default, deny_unknown_fields)]
+pub struct WindowView {
+    pub id: String,
+    pub assets: Vec<String>,
+    pub weather: Option<Weather>,
+    pub words: Vec<String>,
+    /// Whether it is shown only at night.
+    pub is_night: bool,
+}
+
 /// The background `id` is drawn instead of `replaces` in a book that has one of `words`.
 #[derive(Debug, Deserialize)]
 #[serde(deny_unknown_fields)]
@@ -105,13 +127,12 @@ pub struct PlaceRules {
     pub outfits: BTreeMap<String, Outfit>,
     /// Background ids by asset id.
     pub furniture: BTreeMap<String, String>,
+    /// Background ids by asset id.
+    pub fixtures: BTreeMap<String, String>,
     /// Nouns by background id.
     pub backgrounds: BTreeMap<String, Vec<String>>,
     /// Phrases by background id.
     pub phrases: BTreeMap<String, Vec<String>>,
-    /// The asset ids of windows, by that of what is seen through them.
-    pub windows: BTreeMap<String, String>,
-    pub weather_windows: HashMap<Weather, String>,
     pub weather_outfits: HashMap<Weather, Outfit>,
 }
 
@@ -134,6 +155,8 @@ pub struct ContainerRule {
     pub background: Option<String>,
     #[serde(default)]
     pub is_vehicle: bool,
+    #[serde(default)]
+    pub has_one_seat: bool,
     /// It usually holds things, so "they" before it does not mean the actors.
     #[serde(default)]
     pub is_for_things: bool,
@@ -192,13 +215,8 @@ impl StagingRules {
             .chain(&self.imagined_assets)
             .chain(&self.fixed_assets)
             .chain(self.drawings.values())
-            .chain(
-                self.places
-                    .windows
-                    .iter()
-                    .flat_map(|(id, window_id)| [id, window_id]),
-            )
-            .chain(self.places.weather_windows.values())
+            .chain((self.sky.views.iter()).flat_map(|view| view.assets.iter().chain([&view.id])))
+            .chain(self.places.fixtures.keys())
             .chain(&self.seats)
             .chain(&self.baby_seats)
             .chain(self.worn_assets.keys())
@@ -214,6 +232,7 @@ impl StagingRules {
         (self.implied_assets.keys())
             .chain(self.places.backgrounds.keys())
             .chain(self.places.phrases.keys())
+            .chain(self.places.fixtures.values())
             .chain(
                 self.places
                     .variants

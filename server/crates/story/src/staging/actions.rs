@@ -61,8 +61,14 @@ pub fn apply_actions(scene: &mut Scene, sentences: &[Sentence], cast: &Cast, rul
             }) else {
                 continue;
             };
-            let described = find_described(scene, sentence, &mentions, index, cast, rules)
-                .filter(|_| cue.expression.is_some() || cue.feature.is_some() || cue.is_broken);
+            let described =
+                find_described(scene, sentence, &mentions, index, cast, rules).filter(|subject| {
+                    match subject {
+                        Subject::Actors(_) => cue.expression.is_some() || cue.feature.is_some(),
+                        Subject::Prop(_) => cue.is_broken,
+                        Subject::Unknown => false,
+                    }
+                });
             let is_described = described.is_some();
             let subject = described.unwrap_or_else(|| get_subject(scene, index));
             apply_cue(scene, cue, &subject, rules);
@@ -78,7 +84,7 @@ pub fn apply_actions(scene: &mut Scene, sentences: &[Sentence], cast: &Cast, rul
     }
 }
 
-/// What follows the adjective or speech verb at `index`: "a grumpy badger", "sobbed Mia".
+/// What follows the adjective or verb at `index`: "a grumpy badger", "sobbed Mia", "broke a cup".
 fn find_described(
     scene: &Scene,
     sentence: &Sentence,
@@ -92,8 +98,11 @@ fn find_described(
     if let Some(actor_index) = cast.find_actor(scene, next_word) {
         return Some(Subject::Actors(vec![actor_index]));
     }
-    let mention =
-        (mentions.iter()).find(|mention| (mention.start..mention.end).contains(&index))?;
+    // A possessive can stand between a verb and the determiner of its object: "broke Dad's vase".
+    let mention = mentions.iter().find(|mention| {
+        let is_possessed = sentence.words[mention.start] == "s";
+        (mention.start.saturating_sub(1 + usize::from(is_possessed))..mention.end).contains(&index)
+    })?;
     Some(find_prop(scene, mention, rules))
 }
 
@@ -142,6 +151,33 @@ fn find_subject(
     Subject::Unknown
 }
 
+/// Draws "Theo hugged Mum" as a hug of those two.
+pub fn apply_hug(scene: &mut Scene, sentences: &[Sentence], cast: &Cast, rules: &StagingRules) {
+    let pair = sentences.iter().find_map(|sentence| {
+        let (before, after) = sentence
+            .words
+            .split_at(sentence.find_narrated(&rules.hug_verbs)?);
+        let first_index = cast.find_actor(scene, before.last()?)?;
+        let mut object_words = after.iter().skip(1).take(MAX_NAME_LENGTH);
+        let second_index = object_words.find_map(|word| cast.find_actor(scene, word))?;
+        (first_index != second_index).then_some([first_index, second_index])
+    });
+    let is_ungrouped = scene.layout == Layout::Wide
+        && scene.props.iter().all(is_present)
+        && scene
+            .actors
+            .iter()
+            .all(|actor| actor.container_id.is_none());
+    if let Some(pair) = pair.filter(|_| is_ungrouped) {
+        let mut actors: Vec<(usize, Actor)> = scene.actors.drain(..).enumerate().collect();
+        actors.sort_by_key(|(index, _)| !pair.contains(index));
+        scene
+            .actors
+            .extend(actors.into_iter().map(|(_, actor)| actor));
+        scene.layout = Layout::Hugging;
+    }
+}
+
 fn apply_clothing(
     scene: &mut Scene,
     sentence: &Sentence,
@@ -169,8 +205,10 @@ fn apply_clothing(
 
 fn apply_cue(scene: &mut Scene, cue: &StagingCue, subject: &Subject, rules: &StagingRules) {
     scene.weather = cue.weather.unwrap_or(scene.weather);
-    if cue.is_riding {
-        board_vehicle(scene, rules);
+    // A cat that "sailed out" of a hole is not driving.
+    let is_bystander = matches!(subject, Subject::Actors(indexes) if !indexes.contains(&0));
+    if cue.is_riding && !is_bystander {
+        board_vehicle(scene, subject, rules);
     }
     if let Subject::Prop(index) = *subject {
         if cue.is_floating {

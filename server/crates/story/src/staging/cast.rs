@@ -50,6 +50,22 @@ pub fn list_characters(book: &Book) -> Vec<Actor> {
     characters
 }
 
+/// A cover is planned before the pages, which may shorten a name: "the lead actor", "the actor".
+pub fn identify_cover_actors(book: &mut Book) {
+    let page_actors = book.pages.iter().flat_map(|page| &page.scene.actors);
+    for actor in &mut book.cover.actors {
+        let is_on_a_page = page_actors
+            .clone()
+            .any(|other| is_same_character(actor, other));
+        let get_head = |actor: &Actor| split_words(&actor.identity.name).pop();
+        let namesake = (page_actors.clone()).find(|other| get_head(other) == get_head(actor));
+        if let Some(namesake) = namesake.filter(|_| !is_on_a_page) {
+            actor.identity.clone_from(&namesake.identity);
+            actor.figure.clone_from(&namesake.figure);
+        }
+    }
+}
+
 /// Drops a character's second actor, and a prop that repeats an actor unless the text has several.
 pub fn remove_duplicates(scene: &mut Scene, sentences: &[Sentence]) {
     for actor in std::mem::take(&mut scene.actors) {

@@ -87,11 +87,21 @@ pub fn find_container_prop(
         .cloned()
 }
 
-/// Seats the actors in the picture's vehicle, as far as it has seats.
-pub fn board_vehicle(scene: &mut Scene, rules: &StagingRules) {
-    if let Some(vehicle_id) = find_container_prop(scene, rules, |rule| rule.is_vehicle) {
-        put_actors_in_container(scene, |_| true, &vehicle_id);
+/// Seats the actors in the picture's vehicle. One with a single seat takes `subject`, or the first.
+pub fn board_vehicle(scene: &mut Scene, subject: &Subject, rules: &StagingRules) {
+    let Some(vehicle_id) = find_container_prop(scene, rules, |rule| rule.is_vehicle) else {
+        return;
+    };
+    let has_one_seat = (rules.containers.iter())
+        .any(|rule| rule.has_one_seat && rule.assets.contains(&vehicle_id));
+    let mut indexes = match subject {
+        Subject::Actors(indexes) => indexes.clone(),
+        Subject::Prop(_) | Subject::Unknown => (0..scene.actors.len()).collect(),
+    };
+    if has_one_seat {
+        indexes.truncate(1);
     }
+    put_in_container(scene, &Subject::Actors(indexes), &vehicle_id);
 }
 
 /// Leaves a kitten in the mud, or a child in the bath, for as long as the pictures have it.
@@ -102,8 +112,7 @@ pub fn keep_occupants(
     rules: &StagingRules,
 ) {
     let has_exit = (sentences.iter().filter(|sentence| !sentence.is_speech))
-        .flat_map(|sentence| &sentence.words)
-        .any(|word| rules.exit_words.contains(word));
+        .any(|sentence| (rules.exit_phrases.iter()).any(|phrase| sentence.find(phrase).is_some()));
     let Some(container_id) = (previous_actors.iter())
         .find_map(|actor| actor.container_id.as_ref())
         .filter(|id| {

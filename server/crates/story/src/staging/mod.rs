@@ -12,16 +12,16 @@ mod looks;
 mod places;
 mod props;
 mod sentence;
+mod sky;
 #[cfg(test)]
 mod tests;
 mod things;
-mod time;
 mod variety;
 
 use crayonberry_prompt::ParsedPrompt;
-use crayonberry_types::{Book, BookPage, Scene, StoryInput};
+use crayonberry_types::{Book, BookPage, Scene, StoryInput, Weather};
 
-use self::{cast::Cast, things::PromptThings};
+use self::{actions::Subject, cast::Cast, things::PromptThings};
 pub use self::{
     props::add_prop,
     sentence::{Sentence, parse_sentences},
@@ -40,6 +40,7 @@ pub fn stage_book(
         .map(|page| parse_sentences(&page.text, rules))
         .collect();
     drawings::use_specific_drawings(book, &page_sentences, prompt, rules);
+    cast::identify_cover_actors(book);
     looks::assign_looks(book, input, prompt, &rules.looks);
     let cast = Cast::new(book);
     let toy_ids = conditions::list_toy_ids(&page_sentences, prompt, rules);
@@ -48,13 +49,19 @@ pub fn stage_book(
     PromptThings::new(prompt, rules).add_to_cover(cover, &cover_sentences, rules);
     conditions::enlarge_giant(cover, &cover_sentences, prompt, rules);
     conditions::shrink_toys(cover, &toy_ids);
-    containers::board_vehicle(cover, rules);
+    containers::board_vehicle(cover, &Subject::Unknown, rules);
     finish_scene(cover, &cover_sentences, rules);
 
     let mut prompt_things = PromptThings::new(prompt, rules);
     let mut previous = Scene::default();
+    let mut has_cleared = false;
     for (page, sentences) in book.pages.iter_mut().zip(&page_sentences) {
         let scene = &mut page.scene;
+        has_cleared |=
+            previous.weather == Weather::Rain && sky::has_clearing(sentences, &rules.sky);
+        if has_cleared {
+            sky::clear_rain(scene);
+        }
         places::follow_narration(scene, sentences, rules);
         cast.add_active_characters(scene, sentences, rules);
         cast.add_absent_characters(scene, sentences);
@@ -64,14 +71,16 @@ pub fn stage_book(
         conditions::imagine_gone_things(scene, sentences, rules);
         actions::apply_actions(scene, sentences, &cast, rules);
         containers::keep_occupants(scene, &previous.actors, sentences, rules);
+        actions::apply_hug(scene, sentences, &cast, rules);
         conditions::enlarge_giant(scene, sentences, prompt, rules);
-        time::follow_narration(scene, &previous, sentences, rules);
+        sky::set_time(scene, &previous, sentences, &rules.sky);
         finish_scene(scene, sentences, rules);
         variety::vary_repeated_scene(scene, &previous);
         previous.clone_from(scene);
     }
     conditions::keep_damage(&mut book.pages, &page_sentences, rules);
     places::use_specific_backgrounds(book, &page_sentences, prompt, &rules.places);
+    places::match_cover_to_pages(book, &rules.places);
 }
 
 fn finish_scene(scene: &mut Scene, sentences: &[Sentence], rules: &StagingRules) {
@@ -80,7 +89,9 @@ fn finish_scene(scene: &mut Scene, sentences: &[Sentence], rules: &StagingRules)
     places::move_furniture(scene, &rules.places);
     places::move_outdoor_assets(scene, &rules.places);
     places::move_to_habitat(scene, &rules.places);
-    places::show_weather_in_window(scene, &rules.places);
+    if rules.places.is_indoors(&scene.background_id) {
+        sky::show_in_window(scene, sentences, &rules.sky);
+    }
     containers::seat_actors(scene, rules);
     looks::dress_for_scene(scene, rules);
     props::select_props(scene, sentences, rules);

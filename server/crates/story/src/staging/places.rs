@@ -3,15 +3,8 @@
 use crayonberry_prompt::ParsedPrompt;
 use crayonberry_types::{Book, Figure, Layout, Placement, Scene, SceneProp};
 
-use super::{
-    is_portrait,
-    props::{add_prop, is_present},
-    sentence::Sentence,
-};
+use super::{is_portrait, props::is_drawn, sentence::Sentence};
 use crate::content::{PlaceRules, StagingRules};
-
-/// A room with this many props has no space for a window that the text does not ask for.
-const MAX_PROP_COUNT_WITH_WINDOW: usize = 2;
 
 /// Moves the picture to the last place that the narration goes to, unless it names this one too.
 pub fn follow_narration(scene: &mut Scene, sentences: &[Sentence], rules: &StagingRules) {
@@ -83,26 +76,6 @@ pub fn use_specific_backgrounds(
     }
 }
 
-/// In a room, a cloud and the weather itself are seen through a window.
-pub fn show_weather_in_window(scene: &mut Scene, rules: &PlaceRules) {
-    if !rules.is_indoors(&scene.background_id) {
-        return;
-    }
-    let mut window_id = None;
-    scene.props.retain(|prop| {
-        let prop_window_id = rules.windows.get(&prop.asset_id);
-        let prop_window_id =
-            prop_window_id.filter(|_| is_present(prop) && prop.container_id.is_none());
-        window_id = window_id.or(prop_window_id);
-        prop_window_id.is_none()
-    });
-    let weather_window_id = (rules.weather_windows.get(&scene.weather))
-        .filter(|_| scene.layout == Layout::Wide && scene.props.len() < MAX_PROP_COUNT_WITH_WINDOW);
-    if let Some(window_id) = window_id.or(weather_window_id) {
-        add_prop(scene, window_id, 1, Placement::Natural);
-    }
-}
-
 pub fn move_scene(scene: &mut Scene, background_id: &str, rules: &PlaceRules) {
     if rules.movable.contains(&scene.background_id) {
         background_id.clone_into(&mut scene.background_id);
@@ -163,4 +136,33 @@ pub fn move_furniture(scene: &mut Scene, rules: &PlaceRules) {
     if let Some(room_id) = room_id.filter(|_| !rules.rooms.contains(&scene.background_id)) {
         move_scene(scene, room_id, rules);
     }
+    let mut fixtures = rules.fixtures.iter();
+    if let Some((_, room_id)) = fixtures.find(|(id, _)| is_drawn(scene, id))
+        && !rules.is_indoors(&scene.background_id)
+        && scene.props.iter().all(is_life_size)
+    {
+        scene.background_id.clone_from(room_id);
+    }
+}
+
+/// Gives a cover the place and the time that most pages have, if no page has its own.
+pub fn match_cover_to_pages(book: &mut Book, rules: &PlaceRules) {
+    let story_pages = book.pages.iter().filter(|page| !is_portrait(page));
+    let scenes: Vec<&Scene> = story_pages.map(|page| &page.scene).collect();
+    let count_pages = |id: &String| {
+        scenes
+            .iter()
+            .filter(|scene| scene.background_id == *id)
+            .count()
+    };
+    let cover = &mut book.cover;
+    let main_id = (scenes.iter().map(|scene| &scene.background_id))
+        .filter(|id| rules.is_indoors(id) == rules.is_indoors(&cover.background_id))
+        .max_by_key(|id| count_pages(id));
+    if let Some(main_id) = main_id.filter(|_| count_pages(&cover.background_id) == 0)
+        && !rules.remote.contains(main_id)
+    {
+        cover.background_id.clone_from(main_id);
+    }
+    cover.is_night |= 2 * scenes.iter().filter(|scene| scene.is_night).count() > scenes.len();
 }

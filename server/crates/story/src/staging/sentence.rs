@@ -13,6 +13,8 @@ const MAX_DENIAL_DISTANCE: usize = 2;
 
 pub struct Sentence {
     pub words: Vec<String>,
+    /// `words` joined by spaces, for searching.
+    text: String,
     pub is_speech: bool,
     /// The number of words before the first phrase that makes the rest unreal or absent.
     real_length: usize,
@@ -51,12 +53,18 @@ pub fn split_words(text: &str) -> Vec<String> {
 impl Sentence {
     fn new(text: &str, is_speech: bool, rules: &StagingRules) -> Self {
         let words = split_words(text);
+        let text = words.join(" ");
         let find_first = |phrases: &[String]| {
             (phrases.iter())
-                .filter_map(|phrase| find_phrase(&words, phrase))
+                .filter_map(|phrase| find_phrase(&text, phrase))
                 .min()
         };
-        let unreal_start = find_first(&rules.unreal_phrases);
+        // "as neatly as toast"
+        let simile_start =
+            (words.windows(3)).position(|words| words[0] == "as" && words[2] == "as");
+        let unreal_start = (find_first(&rules.unreal_phrases).into_iter())
+            .chain(simile_start)
+            .min();
         let absent_start = find_first(&rules.absent_phrases);
         let has_discovery = find_first(&rules.present_phrases).is_some_and(|start| {
             unreal_start.is_none_or(|unreal_start| start + MAX_DENIAL_DISTANCE < unreal_start)
@@ -69,18 +77,20 @@ impl Sentence {
             has_discovery,
             is_speech,
             words,
+            text,
         }
     }
 
     /// The index at which `phrase` begins.
     pub fn find(&self, phrase: &str) -> Option<usize> {
-        find_phrase(&self.words, phrase)
+        find_phrase(&self.text, phrase)
     }
 
-    /// The index at which the narrator begins one of `phrases`.
+    /// The index at which the narrator begins one of `phrases`. A phrase may itself be what makes
+    /// the rest of the sentence unreal, as "did not like" is.
     pub fn find_narrated(&self, phrases: &[String]) -> Option<usize> {
         (phrases.iter().filter_map(|phrase| self.find(phrase)))
-            .filter(|&index| self.is_narrated_at(index))
+            .filter(|&index| !self.is_speech && index <= self.real_length)
             .min()
     }
 
@@ -98,7 +108,7 @@ impl Sentence {
 
     pub fn has_phrase_before(&self, index: usize, phrase: &str) -> bool {
         let start = index.saturating_sub(phrase.split(' ').count());
-        find_phrase(&self.words[start..index], phrase).is_some()
+        self.words[start..index].iter().eq(phrase.split(' '))
     }
 
     pub fn get_word_before(&self, index: usize) -> Option<&String> {
@@ -139,11 +149,15 @@ impl Sentence {
     }
 }
 
-fn find_phrase(words: &[String], phrase: &str) -> Option<usize> {
-    (0..words.len()).find(|&start| {
-        let mut rest = words[start..].iter();
-        phrase
-            .split(' ')
-            .all(|expected| rest.next().is_some_and(|word| word == expected))
-    })
+/// The index of the word of `text` at which `phrase` begins, as whole words.
+fn find_phrase(text: &str, phrase: &str) -> Option<usize> {
+    // Most phrases are absent, which `contains` finds out several times faster than a searcher.
+    if !text.contains(phrase) {
+        return None;
+    }
+    let (start, _) = text.match_indices(phrase).find(|&(start, _)| {
+        let rest = &text[start + phrase.len()..];
+        (start == 0 || text[..start].ends_with(' ')) && (rest.is_empty() || rest.starts_with(' '))
+    })?;
+    Some(text[..start].matches(' ').count())
 }

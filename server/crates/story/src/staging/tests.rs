@@ -1,9 +1,10 @@
 use crayonberry_prompt::parse_prompt;
 use crayonberry_types::{
-    Actor, Book, BookPage, Expression, Feature, Outfit, Placement, Scene, SceneProp, StoryInput,
+    Actor, AgeGroup, Book, BookPage, Expression, Feature, Figure, Layout, Outfit, Placement, Scene,
+    SceneProp, Stature, StoryInput,
 };
 
-use super::stage_book;
+use super::{looks::has_age_group, stage_book};
 use crate::{content::get_content, entity::Entity, scene::create_actor};
 
 /// Stages pages that show only the prompt's cast in a living room, and returns their scenes.
@@ -48,6 +49,14 @@ fn list_containers(scene: &Scene) -> Vec<Option<&str>> {
         .actors
         .iter()
         .map(|actor| actor.container_id.as_deref())
+        .collect()
+}
+
+fn list_prop_ids(scene: &Scene) -> Vec<&str> {
+    scene
+        .props
+        .iter()
+        .map(|prop| prop.asset_id.as_str())
         .collect()
 }
 
@@ -212,4 +221,181 @@ fn climbing_aboard_puts_the_actor_on_the_vehicle_of_the_picture() {
         &["The raft was done. Mia climbed aboard."],
     );
     assert_eq!(list_containers(&scenes[0]), [Some("raft")]);
+}
+
+#[test]
+fn a_hyphenated_word_names_no_thing() {
+    assert_eq!(
+        stage_page("Mia sang a drum-like song.")
+            .props
+            .iter()
+            .find(|prop| prop.asset_id == "drum"),
+        None
+    );
+}
+
+#[test]
+fn a_simile_with_as_is_not_drawn() {
+    assert_eq!(
+        stage_page("Mia popped up as neatly as toast from a toaster.").props,
+        []
+    );
+}
+
+#[test]
+fn a_noun_with_its_own_drawing_replaces_that_of_its_group() {
+    let scenes = stage_pages("Mia finds a cuckoo clock", &["There was a cuckoo clock."]);
+    assert_eq!(list_prop_ids(&scenes[0]), ["cuckoo-clock"]);
+}
+
+#[test]
+fn a_character_has_the_drawing_of_its_own_species() {
+    let scenes = stage_pages("Mia meets a walrus", &["Mia waved."]);
+    assert_eq!(
+        scenes[0].actors[1].figure,
+        Figure::Asset {
+            id: "walrus".to_owned()
+        }
+    );
+}
+
+#[test]
+fn a_child_of_eleven_is_a_preteen() {
+    let scenes = stage_pages_for_age("Mia and a badger", &["Mia waved."], 11);
+    assert!(has_age_group(&scenes[0].actors[0], AgeGroup::Preteen));
+}
+
+#[test]
+fn a_big_brother_is_older_than_the_child() {
+    let scenes = stage_pages("Mia and her big brother Dev bake", &["Mia waved."]);
+    assert!(has_age_group(&scenes[0].actors[1], AgeGroup::Preteen));
+}
+
+#[test]
+fn two_women_look_different() {
+    let scenes = stage_pages("Mia bakes with Mum and Auntie Jo", &["Mia waved."]);
+    assert_ne!(scenes[0].actors[1].figure, scenes[0].actors[2].figure);
+}
+
+#[test]
+fn a_job_selects_the_outfit() {
+    let scenes = stage_pages("Mia helps a postman", &["Mia waved."]);
+    assert_eq!(scenes[0].actors[1].outfit, Outfit::MailCarrier);
+}
+
+#[test]
+fn a_baby_animal_is_small() {
+    let scenes = stage_pages("Mia finds a baby crocodile", &["Mia waved."]);
+    assert_eq!(scenes[0].actors[1].stature, Stature::Small);
+}
+
+#[test]
+fn a_toy_is_a_miniature() {
+    assert_eq!(
+        stage_page("Mia picked up a plastic whale.").props[0].placement,
+        Placement::Miniature
+    );
+}
+
+#[test]
+fn an_actor_is_not_drawn_again_as_a_prop() {
+    let scenes = stage_pages(
+        "Mia and a duck",
+        &["Mia looked for the duck. The duck waved."],
+    );
+    assert_eq!(scenes[0].props, []);
+}
+
+#[test]
+fn a_thing_stays_broken_until_it_is_repaired() {
+    let texts = [
+        "Mia broke the drum.",
+        "Mia stared at the drum.",
+        "Mia mended the drum.",
+    ];
+    let placements: Vec<Placement> = (stage_pages("Mia plays a drum", &texts).iter())
+        .map(|scene| scene.props[0].placement)
+        .collect();
+    assert_eq!(
+        placements,
+        [Placement::Broken, Placement::Broken, Placement::Natural]
+    );
+}
+
+#[test]
+fn a_thing_that_is_gone_by_the_end_of_the_page_is_imagined() {
+    let scene = stage_page("Mia put down a drum. Then the drum was gone!");
+    assert_eq!(scene.props[0].placement, Placement::Imagined);
+}
+
+#[test]
+fn a_night_lasts_until_the_narration_says_morning() {
+    let texts = [
+        "That night, Mia woke.",
+        "Mia listened.",
+        "In the morning, Mia waved.",
+    ];
+    let nights: Vec<bool> = (stage_pages("Mia and a badger", &texts).iter())
+        .map(|scene| scene.is_night)
+        .collect();
+    assert_eq!(nights, [true, true, false]);
+}
+
+#[test]
+fn rain_is_seen_through_the_window_of_a_room() {
+    assert_eq!(
+        list_prop_ids(&stage_page("It began to rain.")),
+        ["rain-window"]
+    );
+}
+
+#[test]
+fn the_last_feeling_of_a_page_is_drawn() {
+    assert_eq!(
+        stage_page("Mia felt sad. Then Mia giggled.").actors[0].expression,
+        Expression::Laughing
+    );
+}
+
+#[test]
+fn an_actor_can_hide_under_a_table() {
+    assert_eq!(
+        list_containers(&stage_page("Mia hid under the table.")),
+        [Some("scenery-hiding-table"), None]
+    );
+}
+
+#[test]
+fn searching_behind_a_bush_puts_nobody_in_it() {
+    assert_eq!(
+        list_containers(&stage_page("They tried behind a bush.")),
+        [None, None]
+    );
+}
+
+#[test]
+fn pedaling_seats_the_actor_on_the_bicycle_in_a_helmet() {
+    let scenes = stage_pages(
+        "Mia gets a bike",
+        &["There was the bike. Mia pedaled away."],
+    );
+    assert_eq!(list_containers(&scenes[0]), [Some("bicycle")]);
+    assert_eq!(scenes[0].actors[0].features, [Feature::BikeHelmet]);
+}
+
+#[test]
+fn a_narrated_hug_is_drawn() {
+    assert_eq!(stage_page("Mia hugged the badger.").layout, Layout::Hugging);
+}
+
+#[test]
+fn a_book_that_names_a_nursery_has_that_background() {
+    let scenes = stage_pages("Mia starts nursery", &["Mia went into the classroom."]);
+    assert_eq!(scenes[0].background_id, "nursery");
+}
+
+#[test]
+fn a_picture_that_repeats_the_last_one_is_a_close_up() {
+    let scenes = stage_pages("Mia and a badger", &["Mia spoke.", "Mia spoke again."]);
+    assert_eq!(scenes[1].layout, Layout::CloseUp);
 }

@@ -14,7 +14,6 @@ use crate::{content::StagingRules, text::list_words};
 const LEADING_SENTENCE_COUNT: usize = 2;
 /// A picture with this many props or held things gets no more that are not the prompt's.
 const SUFFICIENT_PROP_COUNT: usize = 2;
-const THING_PRONOUNS: [&str; 2] = ["it", "them"];
 
 /// The things and landmarks of the prompt, followed through the pages of a book.
 pub struct PromptThings<'a> {
@@ -24,8 +23,6 @@ pub struct PromptThings<'a> {
 struct Thing<'a> {
     noun: &'a Noun,
     asset_id: &'a str,
-    /// Whether it is where the story takes place, such as a car wash.
-    is_setting: bool,
     /// Whether an earlier page said that it is lost or wished for, and none that it is found.
     is_absent: bool,
     /// The background of the last picture that had the thing.
@@ -34,21 +31,19 @@ struct Thing<'a> {
 
 impl<'a> PromptThings<'a> {
     pub fn new(prompt: &'a ParsedPrompt, rules: &'a StagingRules) -> Self {
-        let objects = prompt.objects.iter().map(|noun| (noun, false));
-        let settings = prompt.settings.iter().map(|setting| (&setting.noun, true));
-        let things = (objects.chain(settings))
-            .filter(|(noun, _)| {
+        let settings = prompt.settings.iter().map(|setting| &setting.noun);
+        let things = (prompt.objects.iter().chain(settings))
+            .filter(|noun| {
                 let is_intangible = matches!(
                     noun.class,
                     NounClass::Abstract | NounClass::BodyPart | NounClass::Occasion
                 );
                 noun.weather.is_none() && (!is_intangible || rules.find_drawing(noun).is_some())
             })
-            .filter_map(|(noun, is_setting)| {
+            .filter_map(|noun| {
                 Some(Thing {
                     noun,
                     asset_id: rules.find_asset_id(noun)?,
-                    is_setting,
                     is_absent: false,
                     background_id: None,
                 })
@@ -110,13 +105,13 @@ impl<'a> PromptThings<'a> {
 }
 
 impl Thing<'_> {
-    /// Whether the thing is still where it was last seen, on a page that does not name it.
+    /// Whether the thing is still where it was last seen, on a page that does not name it. Food may
+    /// have been eaten.
     fn is_implied(&self, sentences: &[Sentence], background_id: &str) -> bool {
-        let mut words = sentences.iter().flat_map(|sentence| &sentence.words);
         !self.is_absent
             && self.background_id.as_deref() == Some(background_id)
             && !sentences.iter().any(|sentence| sentence.has_absence)
-            && (self.is_setting || words.any(|word| THING_PRONOUNS.contains(&word.as_str())))
+            && self.noun.class != NounClass::Food
     }
 
     /// Updates `is_absent`, and returns how to draw the thing if the page names it.
