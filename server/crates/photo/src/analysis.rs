@@ -5,7 +5,7 @@ use std::sync::OnceLock;
 use crayonberry_types::{PhotoSubject, PhotoWarning};
 use image::RgbImage;
 
-use crate::detection::{Detection, detect_pet, detect_subject, detect_toy};
+use crate::detection::{Companion, Detection, detect_pet, detect_subject, detect_toy};
 use crate::drawing::{analyze_drawing, find_sheet};
 use crate::layout_network::LayoutMaps;
 use crate::people::{analyze_people, detect_faces};
@@ -43,7 +43,7 @@ pub fn analyze_photo(photo: &Photo, subject: PhotoSubject) -> PhotoAnalysis {
         PhotoSubject::Auto => detect_subject(photo),
         PhotoSubject::Person => Detection::People {
             faces: detect_faces(photo),
-            pets: None,
+            companion: None,
         },
         PhotoSubject::Pet => detect_pet(photo),
         PhotoSubject::Toy => detect_toy(photo),
@@ -69,16 +69,14 @@ fn build_scene_layers(photo: &Photo, maps: &LayoutMaps) -> Layers {
 
 fn build_layers(photo: &Photo, detection: Detection) -> Option<Layers> {
     Some(match detection {
-        Detection::People { faces, pets } => {
-            let people: Box<dyn Subject> = Box::new(analyze_people(photo, faces)?);
-            (
-                PhotoSubject::Person,
-                std::iter::once(people)
-                    .chain(
-                        pets.map(|pets| Box::new(analyze_pets(photo, &pets)) as Box<dyn Subject>),
-                    )
-                    .collect(),
-            )
+        Detection::People { faces, companion } => {
+            let mut layers: Vec<Box<dyn Subject>> = vec![Box::new(analyze_people(photo, faces)?)];
+            match companion {
+                Some(Companion::Pets(pets)) => layers.push(Box::new(analyze_pets(photo, &pets))),
+                Some(Companion::Toy(toy)) => layers.push(toy),
+                None => {}
+            }
+            (PhotoSubject::Person, layers)
         }
         Detection::Pets(detection) => (
             PhotoSubject::Pet,

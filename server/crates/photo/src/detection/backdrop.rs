@@ -12,6 +12,8 @@ use crate::scene::SurfaceShares;
 const MINIMUM_DRAWN_OBJECT_SHARE: f32 = 0.15;
 /// An outdoor view has this share of buildings, trees and water, and nearly blank paper has not.
 const SCENERY_SHARE: f32 = 0.2;
+/// A blue sky has a lower Lab b.
+const SKY_YELLOWNESS: f32 = -8.0;
 /// A backdrop has this Lab lightness, which photographed paper does not reach.
 const BACKDROP_LIGHTNESS: f32 = 97.0;
 const FURRY_PROBABILITY: f32 = 0.45;
@@ -22,15 +24,17 @@ const SAMPLE_SIDE: usize = 32;
 pub fn is_photographed(photo: &Photo, sheet: &Sheet) -> bool {
     let bounds = photo.get_bounds();
     let shares = SurfaceShares::new(&LayoutMaps::from_photo(photo), bounds);
-    let [lightness, ..] = photo
+    let [lightness, _, yellowness] = photo
         .sample(&Window::from_bounds(bounds, SAMPLE_SIDE))
         .to_lab()
         .channels;
-    let has_backdrop = compute_percentile(lightness.values, 0.75) > BACKDROP_LIGHTNESS;
-    shares.compute_share(&[Surface::Object]) < MINIMUM_DRAWN_OBJECT_SHARE
-        && shares.compute_share(&[Surface::Building, Surface::Tree, Surface::Water]) > SCENERY_SHARE
-        || has_backdrop
-            && !sheet.is_line_drawing
-            && Classification::new(photo, bounds).compute_probability(&PET_KINDS)
-                > FURRY_PROBABILITY
+    let has_scenery = shares.compute_share(&[Surface::Building, Surface::Tree, Surface::Water])
+        > SCENERY_SHARE
+        || compute_percentile(yellowness.values, 0.5) < SKY_YELLOWNESS;
+    if has_scenery && shares.compute_share(&[Surface::Object]) < MINIMUM_DRAWN_OBJECT_SHARE {
+        return true;
+    }
+    !sheet.is_line_drawing
+        && compute_percentile(lightness.values, 0.75) > BACKDROP_LIGHTNESS
+        && Classification::new(photo, bounds).compute_probability(&PET_KINDS) > FURRY_PROBABILITY
 }

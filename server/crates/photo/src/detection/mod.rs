@@ -16,6 +16,7 @@ use self::pets::{PetCandidates, has_photographed_pet};
 use crate::detector::DetectedBoxes;
 use crate::drawing::{Sheet, detect_sheet};
 use crate::layout_network::LayoutMaps;
+use crate::object::analyze_companion_toy;
 use crate::people::{self, Face};
 use crate::pet::PetDetection;
 use crate::photo::Photo;
@@ -26,11 +27,17 @@ const CERTAIN_FACE_SCORE: f32 = 0.72;
 /// A face below this share of the photo counts only when it is certain.
 const TINY_FACE_SHARE: f64 = 0.06;
 
+/// What stands beside people.
+pub enum Companion {
+    Pets(PetDetection),
+    Toy(Box<dyn Subject>),
+}
+
 /// A subject that was found, before its analysis.
 pub enum Detection {
     People {
         faces: Vec<Face>,
-        pets: Option<PetDetection>,
+        companion: Option<Companion>,
     },
     Pets(PetDetection),
     /// A toy, a vehicle or a large animal, which needs no further analysis.
@@ -72,10 +79,10 @@ pub fn detect_subject(photo: &Photo) -> Detection {
     let has_people =
         verdict == Verdict::Confirmed || verdict == Verdict::Uncertain && has_certain_face;
     if has_people && !pets.dominates_faces(&faces) {
-        return Detection::People {
-            pets: pets.sight_companions(photo, &faces),
-            faces,
-        };
+        let find_toy = || analyze_companion_toy(photo, pets.find_companion_toy(&faces)?);
+        let companion = (pets.sight_companions(photo, &faces).map(Companion::Pets))
+            .or_else(|| find_toy().map(Companion::Toy));
+        return Detection::People { faces, companion };
     }
     let maps = OnceCell::new();
     let run_layout = || LayoutMaps::from_photo(photo);
@@ -97,7 +104,10 @@ pub fn detect_subject(photo: &Photo) -> Detection {
     }
     let object = object.into_inner().unwrap_or_else(find_object);
     match object.may_be_person() || !faces.is_empty() && !object.is_certain() {
-        true => Detection::People { faces, pets: None },
+        true => Detection::People {
+            faces,
+            companion: None,
+        },
         false => object.into_detection(photo, maps.into_inner().unwrap_or_else(run_layout)),
     }
 }

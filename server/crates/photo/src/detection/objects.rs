@@ -256,15 +256,13 @@ impl MainObject {
     }
 
     fn illustrate(&self, photo: &Photo, kind: Kind) -> Detection {
-        let find_view = || VehicleView::new(photo, self.vehicle_bounds);
+        let (bounds, classification) = (self.vehicle_bounds, &self.classification);
         if LAND_VEHICLES.contains(&kind) {
-            return Detection::Object(Box::new(Vehicle::new(&self.classification, &find_view())));
+            return Detection::Object(Box::new(Vehicle::new(photo, bounds, classification)));
         }
         if kind == Kind::Airplane {
-            return Detection::Object(Box::new(Illustration::from_aircraft(
-                &self.classification,
-                &find_view(),
-            )));
+            let view = VehicleView::new(photo, bounds);
+            return Detection::Object(Box::new(Illustration::from_aircraft(classification, &view)));
         }
         let points =
             (self.detection.as_ref()).map_or(Vec::new(), ObjectDetection::list_mask_points);

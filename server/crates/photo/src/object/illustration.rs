@@ -76,6 +76,8 @@ const TEMPLATES: [Template; 11] = [
     define_template(Kind::Bicycle, "bicycle", Family::TallFronted),
 ];
 
+/// The network learned from very few fighter jets.
+const FIGHTER_JET_WEIGHT: f32 = 9.0;
 const AIRCRAFT: [(Body, &str); 3] = [
     (Body::Airliner, "airplane"),
     (Body::PropellerPlane, "propeller-plane"),
@@ -129,6 +131,7 @@ impl Illustration {
         let scores = AIRCRAFT.map(|(body, part)| {
             let weight = match body {
                 Body::PropellerPlane => propeller_probability,
+                Body::FighterJet => (1.0 - propeller_probability) * FIGHTER_JET_WEIGHT,
                 _ => 1.0 - propeller_probability,
             };
             (part, view.get_body_probability(body) * weight.sqrt())

@@ -20,10 +20,10 @@ const MINIMUM_MEASURED_HEIGHT: f64 = 12.0;
 const MINIMUM_HEIGHT: f64 = 46.0;
 const EAVE_WIDTH: f64 = 8.0;
 /// A building costs as much as this area between the skyline and the roofs, in pixels.
-const BUILDING_COST: f64 = 330.0;
+const BUILDING_COST: f64 = 480.0;
 /// A gable or a slope is drawn when it leaves less than this share of a level roof's error.
 const SLOPED_ERROR_SHARE: f64 = 0.7;
-const GABLE_SLOPES: (f64, f64) = (0.3, 1.2);
+const GABLE_SLOPES: (f64, f64) = (0.3, 1.3);
 const MAXIMUM_PERSPECTIVE_SLOPE: f64 = 0.6;
 /// A level building that is lower than this multiple of its width is a house, and has a pitched roof.
 const HOUSE_ASPECT_RATIO: f64 = 1.05;

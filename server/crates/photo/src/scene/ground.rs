@@ -21,14 +21,14 @@ const MAXIMUM_LAYER_COUNT: usize = 4;
 // In pixels.
 const HORIZON_SIGMA: f32 = 45.0;
 const SHORE_SIGMA: f32 = 20.0;
-const MINIMUM_LAYER_DEPTH: f64 = 16.0;
+const MINIMUM_LAYER_DEPTH: f64 = 26.0;
 const WAVE_LENGTH: f64 = 44.0;
 const WAVE_HEIGHT: f64 = 6.0;
 const ORNAMENT_RADIUS: f64 = 11.0;
 /// Shapes reach this far beyond the picture, where the frame hides their edges.
 pub const BLEED: f64 = 20.0;
 /// The distances between waves or furrows, and between ornaments, at each level.
-const BAND_SPACINGS: [f64; 3] = [62.0, 42.0, 30.0];
+const BAND_SPACINGS: [f64; 3] = [52.0, 32.0, 24.0];
 const ORNAMENT_SPACINGS: [f64; 3] = [150.0, 104.0, 72.0];
 
 struct Layer {
@@ -143,31 +143,41 @@ impl Ground {
             marks.push(Mark::Shape(close_below(edge, self.bounds)));
             let spacing = BAND_SPACINGS[level as usize];
             match layer.surface {
-                Surface::Water => marks.extend(self.build_waves(layer, spacing)),
+                Surface::Water => marks.extend(self.build_waves(index, spacing)),
                 _ => marks.extend(self.build_ornaments(index, level)),
             }
         }
         marks
     }
 
-    fn build_waves(&self, layer: &Layer, spacing: f64) -> Vec<Mark> {
-        let highest = layer.tops.iter().copied().fold(f64::MAX, f64::min);
-        let row_count = ((self.bounds.y1 - highest) / spacing + 0.3) as u32;
-        let waves = (0..row_count).map(|row| {
-            let (depth, shift) = ((f64::from(row) + 0.5) * spacing, f64::from(row) / 2.0);
+    /// Returns evenly spaced waves between the layer's edge and the next layer's.
+    fn build_waves(&self, layer_index: usize, spacing: f64) -> Vec<Mark> {
+        let tops = &self.layers[layer_index].tops;
+        let find_median = |tops: &[f64]| {
+            f64::from(compute_percentile(
+                tops.iter().map(|&y| y as f32).collect(),
+                0.5,
+            ))
+        };
+        let shore =
+            (self.layers.get(layer_index + 1)).map_or(f64::MAX, |next| find_median(&next.tops));
+        let depth = shore.min(self.bounds.y1) - find_median(tops);
+        let band_count = (depth / spacing).round().max(2.0);
+        let waves = (1..band_count as u32).map(f64::from).map(|row| {
             let edge = sample_edge(self.bounds, |x| {
-                let trough = ((x / WAVE_LENGTH + shift) * PI).sin().abs() * WAVE_HEIGHT;
-                get_top(&layer.tops, x) + depth + trough
+                let trough = ((x / WAVE_LENGTH + row / 2.0) * PI).sin().abs();
+                get_top(tops, x) + depth * row / band_count + (trough - 0.6) * WAVE_HEIGHT
             });
             Mark::Seam(edge.collect())
         });
         waves.collect()
     }
 
-    /// Returns tufts and flowers on grass, or pebbles on earth, where no nearer layer covers them.
+    /// Returns tufts and flowers on grass, or pebbles and starfish on earth, where no nearer layer covers them.
     fn build_ornaments(&self, layer_index: usize, level: DetailLevel) -> Vec<Mark> {
         let layer = &self.layers[layer_index];
         let spacing = ORNAMENT_SPACINGS[level as usize];
+        let is_shore = layer_index == 1 && self.layers[0].surface == Surface::Water;
         let is_visible = |center: Point| {
             let bottom = (self.layers[layer_index + 1..].iter())
                 .map(|nearer| get_top(&nearer.tops, center.x))
@@ -182,9 +192,9 @@ impl Ground {
                 let rise = f64::from(row) * spacing * 0.4 + f64::from(column % 2) * 6.0;
                 let center = Point::new(x, self.bounds.y1 - ORNAMENT_RADIUS * 2.3 - rise);
                 if is_visible(center) && x < self.bounds.x1 - ORNAMENT_RADIUS * 2.5 {
-                    let is_flower = (row + column) % 3 == 1 && level != DetailLevel::Simple;
+                    let is_accent = (row + column) % 3 == 1 && level != DetailLevel::Simple;
                     let placement = Affine::scale(ORNAMENT_RADIUS).then_translate(center.to_vec2());
-                    let outlines = build_ornament(layer.surface, is_flower).into_iter();
+                    let outlines = build_ornament(layer.surface, is_accent, is_shore).into_iter();
                     marks.extend(
                         outlines.map(|outline| Mark::Patch(transform_points(placement, &outline))),
                     );
@@ -196,7 +206,7 @@ impl Ground {
 }
 
 /// Returns closed outlines within about 1 of the origin.
-fn build_ornament(surface: Surface, is_flower: bool) -> Vec<Vec<Point>> {
+fn build_ornament(surface: Surface, is_accent: bool, is_shore: bool) -> Vec<Vec<Point>> {
     const TUFT: [(f64, f64); 7] = [
         (-0.7, 0.6),
         (-1.1, -0.5),
@@ -206,13 +216,14 @@ fn build_ornament(surface: Surface, is_flower: bool) -> Vec<Vec<Point>> {
         (1.1, -0.5),
         (0.7, 0.6),
     ];
-    match (surface, is_flower) {
+    match (surface, is_accent) {
         (Surface::Grass, true) => Motif::Flower.build_outlines(),
         (Surface::Grass, false) => vec![TUFT.map(Point::from).to_vec()],
         (_, true) => vec![
             build_ellipse((-0.3, 0.0), 0.9, 0.55),
             build_ellipse((0.7, 0.25), 0.6, 0.4),
         ],
-        (_, false) => Vec::new(),
+        (_, false) if is_shore => Motif::Star.build_outlines(),
+        (_, false) => vec![build_ellipse(Point::ZERO, 0.8, 0.45)],
     }
 }

@@ -6,11 +6,11 @@ use kurbo::{Affine, Circle, Point, Rect};
 use super::buildings::{Building, fit_buildings};
 use super::facade::WindowStyle;
 use super::ground::Ground;
+use super::lighthouse::{build_lighthouse, extract_lighthouse};
 use super::mountains::Mountains;
-use super::ornaments::trace_ornaments;
 use super::sky::decorate_sky;
 use super::surfaces::{SurfaceMap, get_top};
-use super::towers::{Tower, extract_towers};
+use super::towers::{HEADROOM, Tower, extract_towers};
 use super::vegetation::{build_boulder, build_tree, pack_disks};
 use crate::framing::{CroppedSides, Framing};
 use crate::layout_network::Surface;
@@ -34,6 +34,10 @@ const BOULDER_RADII: (f64, f64) = (15.0, 34.0);
 const MINIMUM_WALL_RADIUS: f32 = 9.0;
 /// A trunk ends this far below the horizon.
 const ROOT_DEPTH: f64 = 8.0;
+/// Water and rocks cover this share of the picture of a lighthouse.
+const SHORE_SHARE: f64 = 0.1;
+/// A crown that needs a trunk of more radii is an overhanging branch, and is left out.
+const MAXIMUM_TRUNK_LENGTH: f64 = 4.5;
 /// A building covers at least this share of the picture.
 const MINIMUM_BUILDING_SHARE: f64 = 0.008;
 
@@ -43,7 +47,7 @@ pub struct Landscape {
     mountains: Mountains,
     buildings: Vec<Building>,
     towers: Vec<Tower>,
-    ornaments: Vec<Vec<Point>>,
+    lighthouse: Option<Rect>,
     clocks: Vec<Rect>,
     /// Largest first.
     crowns: Vec<Circle>,
@@ -62,10 +66,9 @@ impl Landscape {
         let ground = Ground::new(map);
         let horizon = ground.get_horizon();
         let minimum_area = map.labels.get_bounds().area() * MINIMUM_BUILDING_SHARE;
-        let all_walls = (map.select_mask(&[Surface::Building]).close(2.0))
+        let mut walls = (map.select_mask(&[Surface::Building]).close(2.0))
             .retain_components(|component| component.area as f64 > minimum_area);
-        let mut walls = all_walls.clone();
-        let towers = extract_towers(&mut walls);
+        let mut towers = extract_towers(&mut walls);
         let mountains = Mountains::new(map, horizon);
         let mut boulders = pack_disks(
             &map.select_mask(&[Surface::Rock]),
@@ -76,10 +79,19 @@ impl Landscape {
             mountains.contains(disk.center)
                 || disk.center.y + disk.radius > get_top(horizon, disk.center.x)
         });
-        let mut landscape = Self {
-            ornaments: Vec::new(),
-            window: map.window,
-            buildings: fit_buildings(&walls.open(MINIMUM_WALL_RADIUS), horizon),
+        let mut buildings = fit_buildings(&walls.open(MINIMUM_WALL_RADIUS), horizon);
+        let shore_area = map
+            .select_mask(&[Surface::Water, Surface::Rock])
+            .measure_area() as f64;
+        let is_shore = shore_area > map.labels.get_bounds().area() * SHORE_SHARE;
+        let lighthouse = match is_shore && map.clocks.is_empty() {
+            true => extract_lighthouse(&mut towers, &mut buildings),
+            false => None,
+        };
+        Self {
+            lighthouse,
+            window: Window::from_unit_bounds(map.labels.get_bounds()),
+            buildings,
             towers,
             clocks: map.clocks.clone(),
             crowns: pack_disks(
@@ -90,11 +102,7 @@ impl Landscape {
             mountains,
             boulders,
             ground,
-        };
-        let drawn = landscape.rasterize(&landscape.build_architecture(DetailLevel::Simple));
-        landscape.ornaments =
-            trace_ornaments(&all_walls, &drawn, &map.select_mask(&[Surface::Sky]));
-        landscape
+        }
     }
 
     /// Returns the pixels that the closed outlines of `marks` cover.
@@ -115,13 +123,18 @@ impl Landscape {
 
     fn build_architecture(&self, level: DetailLevel) -> Vec<Mark> {
         let style = self.select_window_style(level);
-        let ornaments = self.ornaments.iter().cloned().map(Mark::Shape);
         let buildings = (self.buildings.iter()).flat_map(|building| building.list_marks(style));
-        let towers = self.towers.iter().flat_map(|tower| {
-            let base = get_top(self.ground.get_horizon(), tower.compute_bounds().center().x);
-            tower.list_marks(base, &self.clocks, style)
+        let find_base = |bounds: Rect| get_top(self.ground.get_horizon(), bounds.center().x);
+        let towers = (self.towers.iter()).flat_map(|tower| {
+            tower.list_marks(find_base(tower.compute_bounds()), &self.clocks, style)
         });
-        ornaments.chain(buildings).chain(towers).collect()
+        let lighthouse = self.lighthouse.into_iter().flat_map(|bounds| {
+            build_lighthouse(
+                Point::new(bounds.center().x, bounds.y0.max(HEADROOM)),
+                find_base(bounds),
+            )
+        });
+        buildings.chain(towers).chain(lighthouse).collect()
     }
 
     /// The windows grow until the walls hold about as many as the level allows.
@@ -155,7 +168,10 @@ impl Landscape {
                 (false, true) => foot.y,
                 (false, false) => ground_y,
             };
-            build_tree(crown, root_y)
+            match root_y - crown.center.y < crown.radius * MAXIMUM_TRUNK_LENGTH {
+                true => build_tree(crown, root_y),
+                false => Vec::new(),
+            }
         });
         trees.collect()
     }

@@ -5,8 +5,8 @@ mod buildings;
 mod facade;
 mod ground;
 mod landscape;
+mod lighthouse;
 mod mountains;
-mod ornaments;
 mod sky;
 mod surfaces;
 #[cfg(test)]

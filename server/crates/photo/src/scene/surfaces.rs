@@ -1,24 +1,27 @@
 //! Labels each pixel of a photo with the surface that it shows.
 
-use kurbo::Rect;
+use kurbo::{Affine, Rect};
 
 use crate::classifier::{compute_log_odds, select_best};
 use crate::layout_network::{LayoutMaps, Surface};
 use crate::photo::{Photo, Window};
-use crate::raster::{Mask, Plane, label_components};
+use crate::raster::{ColorImage, Mask, Plane, label_components};
 use crate::subject_mask::{ColorWeights, refine_mask};
 
 /// The longer side of a scene's window. All lengths of a landscape are in its pixels.
 const WINDOW_SIDE: usize = 400;
-/// A panorama is cropped to this, so that it fills more of the page.
-const MAXIMUM_ASPECT_RATIO: f64 = 1.8;
+/// A photo with an aspect ratio in this range is stretched to the page's, so that the frame cuts
+/// off no roof. A longer one is cropped first.
+const STRETCHED_ASPECT_RATIOS: (f64, f64) = (1.2, 1.8);
+const PAGE_ASPECT_RATIO: f64 = 1.42;
 const SHARE_SAMPLE_SIDE: usize = 24;
 /// A color that the sky lacks reveals a spire or a mast that the network overlooks.
 const SKY_COLOR_WEIGHTS: ColorWeights = ColorWeights {
-    subject: 0.7,
+    subject: 1.05,
     background: 1.3,
 };
 const MAXIMUM_SKY_LOGIT: f32 = 2.4;
+const NEARBY_SKY_LOGIT: f32 = 1.4;
 /// The network learned from many more walls than cliffs.
 const NATURAL_STONE_WEIGHT: f32 = 1.4;
 /// A photo is an outdoor view when objects cover less than this share, or less than
@@ -27,10 +30,11 @@ const MAXIMUM_OBJECT_SHARE: f32 = 0.3;
 const OBJECT_SHARE_UNDER_SKY: f32 = 0.45;
 const CLEAR_SKY_SHARE: f32 = 0.12;
 /// An outdoor view also has this share of sky, mountains, trees and water.
-const MINIMUM_OPEN_SHARE: f32 = 0.15;
+const MINIMUM_OPEN_SHARE: f32 = 0.09;
 /// In pixels.
 const MINIMUM_CLOCK_AREA: usize = 60;
 const MAXIMUM_SPIRE_RADIUS: f32 = 9.0;
+const TOWER_SPILL: f32 = 16.0;
 const STONE_SIGMA: f32 = 22.0;
 
 /// The mean probability of each surface in a part of a photo.
@@ -64,10 +68,52 @@ impl SurfaceShares {
 }
 
 pub struct SurfaceMap {
-    pub window: Window,
     /// An object has the label of the likeliest other surface, and a clock that of a building.
     pub labels: Plane<Surface>,
     pub clocks: Vec<Rect>,
+}
+
+fn fit_page_window(photo_bounds: Rect) -> Window {
+    let longest = photo_bounds.size().min_side() * STRETCHED_ASPECT_RATIOS.1;
+    let size = photo_bounds.size().min((longest, longest).into());
+    let bounds = Rect::from_center_size(photo_bounds.center(), size);
+    if size.max_side() < size.min_side() * STRETCHED_ASPECT_RATIOS.0 {
+        return Window::from_bounds(bounds, WINDOW_SIDE);
+    }
+    let shorter_side = (WINDOW_SIDE as f64 / PAGE_ASPECT_RATIO) as usize;
+    let (width, height) = match size.width > size.height {
+        true => (WINDOW_SIDE, shorter_side),
+        false => (shorter_side, WINDOW_SIDE),
+    };
+    let to_photo =
+        Affine::scale_non_uniform(size.width / width as f64, size.height / height as f64)
+            .then_translate(bounds.origin().to_vec2());
+    Window {
+        to_photo,
+        width,
+        height,
+    }
+}
+
+/// Moves the edge of the network's coarse sky onto the edges of `lab`.
+fn find_sky(probability: &Plane, lab: &ColorImage) -> Mask {
+    // The network widens towers, so near the sky it is never sure that a pixel is not sky.
+    let distance = probability.threshold(0.5).compute_distance();
+    let logits = probability.zip_map(&distance, |probability, distance| {
+        let lowest = -NEARBY_SKY_LOGIT - (distance - TOWER_SPILL).max(0.0) / 4.0;
+        compute_log_odds(probability).clamp(lowest, MAXIMUM_SKY_LOGIT)
+    });
+    let sky = refine_mask(&logits, lab, SKY_COLOR_WEIGHTS);
+    let sky = sky.retain_seeded_components(&probability.threshold(0.5));
+    // A wide area that only its color excludes is a dark cloud or a vignette.
+    let dark_sky = probability
+        .threshold(0.35)
+        .subtract(&sky)
+        .open(MAXIMUM_SPIRE_RADIUS);
+    // What does not reach the ground is a kite, a bird or a cloud.
+    let bottom_row = Mask::from_fn(sky.width, sky.height, |_, y| y + 1 == sky.height);
+    let solid = sky.union(&dark_sky.dilate(2.0)).invert();
+    solid.retain_seeded_components(&bottom_row).invert()
 }
 
 /// Walls and cliffs look alike up close, so each pixel of stone goes with its surroundings.
@@ -92,27 +138,12 @@ fn reassign_stone(probabilities: &mut [Plane]) {
 
 impl SurfaceMap {
     pub fn new(photo: &Photo, maps: &LayoutMaps) -> Self {
-        let size = photo.get_bounds().size();
-        let longest = size.min_side() * MAXIMUM_ASPECT_RATIO;
-        let bounds = Rect::from_center_size(
-            photo.get_bounds().center(),
-            size.min((longest, longest).into()),
-        );
-        let window = Window::from_bounds(bounds, WINDOW_SIDE);
+        let window = fit_page_window(photo.get_bounds());
         let mut probabilities = maps.project_surfaces(&window);
-        let sky_logits = probabilities[Surface::Sky as usize]
-            .map(|probability| compute_log_odds(probability).min(MAXIMUM_SKY_LOGIT));
-        let sky = refine_mask(
-            &sky_logits,
+        let sky = find_sky(
+            &probabilities[Surface::Sky as usize],
             &photo.sample(&window).to_lab(),
-            SKY_COLOR_WEIGHTS,
         );
-        // A wide area that only its color excludes is a dark cloud or a vignette.
-        let dark_sky = sky_logits
-            .threshold(-0.6)
-            .subtract(&sky)
-            .open(MAXIMUM_SPIRE_RADIUS);
-        let sky = sky.union(&dark_sky.dilate(2.0));
         reassign_stone(&mut probabilities);
         let solid_surfaces = &Surface::ALL[Surface::Mountain as usize..Surface::Object as usize];
         let labels = Plane::from_fn(window.width, window.height, |x, y| {
@@ -126,7 +157,6 @@ impl SurfaceMap {
         let (_, clocks) = label_components(&probabilities[Surface::Clock as usize].threshold(0.55));
         let clocks = (clocks.iter()).filter(|clock| clock.area > MINIMUM_CLOCK_AREA);
         Self {
-            window,
             labels,
             clocks: clocks.map(|clock| clock.bounds).collect(),
         }

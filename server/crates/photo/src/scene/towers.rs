@@ -11,7 +11,7 @@ use crate::raster::Mask;
 
 const CANDIDATE_COUNT: usize = 5;
 /// A tower rises at least this many times its width above its surroundings.
-const MINIMUM_ASPECT_RATIO: f64 = 1.3;
+const MINIMUM_ASPECT_RATIO: f64 = 1.08;
 /// A wall widens by less than this for each pixel of height. A roof widens by more.
 const MAXIMUM_WALL_SLOPE: f64 = 0.22;
 /// The roof ends where it reaches this share of the width of the first wall.
@@ -28,7 +28,7 @@ const MAXIMUM_WIDTH: f64 = 150.0;
 const CORNICE_HEIGHT: f64 = 7.0;
 const CORNICE_OVERHANG: f64 = 4.0;
 /// The frame never covers what lies this far below the top of the picture.
-pub const HEADROOM: f64 = 26.0;
+pub const HEADROOM: f64 = 24.0;
 
 pub struct Tower {
     axis: f64,
@@ -92,6 +92,8 @@ pub fn extract_towers(mask: &mut Mask) -> Vec<Tower> {
         if let Some(tower) = tower {
             let erased = list_corners(bounds.inflate(CORNICE_OVERHANG * 2.0, 1.0));
             *mask = mask.subtract(&Mask::from_polygon(mask.width, mask.height, &erased));
+            // An earlier tower on top of this one was only its spire.
+            towers.retain(|spire: &Tower| !(bounds.x0..bounds.x1).contains(&spire.axis));
             towers.push(tower);
         }
     }
@@ -214,7 +216,10 @@ impl Tower {
                     let radius = (area.size().min_side() * 0.36).min(MAXIMUM_CLOCK_RADIUS);
                     marks.extend(build_clock(Circle::new(area.center(), radius)));
                 } else if end.y >= base - 1.0 && end.y - tiers[0][0].y > story_height * 1.5 {
-                    marks.push(build_door(area));
+                    marks.push(build_door(area.inflate(
+                        -(area.width() / 2.0 - style.cell_side * 0.7).max(0.0),
+                        0.0,
+                    )));
                 } else {
                     marks.extend(build_arches(area, style));
                 }

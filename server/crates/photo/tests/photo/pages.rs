@@ -20,7 +20,7 @@ fn one_seed_always_gives_the_same_page() {
 fn different_seeds_give_visibly_different_pages() {
     let (drawing, scene) = (
         analyze_photo(&build_pen_drawing(), PhotoSubject::Drawing),
-        analyze_photo(&build_house_photo(GRAY_SKY), PhotoSubject::Scene),
+        analyze_photo(&build_house_photo(), PhotoSubject::Scene),
     );
     for analysis in [&*CAT, &drawing, &scene] {
         for background in [PhotoBackground::Auto, PhotoBackground::None] {
@@ -106,7 +106,7 @@ fn a_drawing_can_be_cut_out() {
 
 #[test]
 fn a_scene_cannot_be_cut_out() {
-    let analysis = analyze_photo(&build_house_photo(GRAY_SKY), PhotoSubject::Scene);
+    let analysis = analyze_photo(&build_house_photo(), PhotoSubject::Scene);
     assert_eq!(
         draw_cutout(
             &analysis,

@@ -1,6 +1,6 @@
 //! Finds a toy's eyes as two dark spots in its head, and the colors around them.
 
-use kurbo::{Affine, Point, Vec2};
+use kurbo::{Affine, Point, Rect, Vec2};
 
 use crate::classifier::select_best;
 use crate::curve::{build_ellipse, transform_points};
@@ -28,8 +28,12 @@ const EYE_PATCH_CONTRAST: f32 = 20.0;
 /// A beak has at least this Lab chroma, and differs this much in a and b from the forehead.
 const BEAK_CHROMA: f32 = 30.0;
 const BEAK_CONTRAST: f32 = 22.0;
+/// A face with a darker spot below its eyes has a nose.
+const NOSE_LIGHTNESS: f32 = 20.0;
 /// A darker orange is brown.
 const BEAK_LIGHTNESS: f32 = 46.0;
+/// In artwork units.
+const BEAK_ZONE: Rect = Rect::new(-95.0, 10.0, 95.0, 110.0);
 /// In sample pixels.
 const BEAK_AREAS: std::ops::Range<usize> = 30..700;
 
@@ -42,7 +46,9 @@ pub struct Face {
     pub roll: f64,
     /// Whether dark patches surround both eyes, as on a panda.
     pub has_eye_patches: bool,
-    /// Whether the face has an orange or yellow beak.
+    /// Whether the head has an orange or yellow spot.
+    pub has_orange_spot: bool,
+    /// Whether that spot lies below the eyes, and no dark nose does.
     pub has_beak: bool,
 }
 
@@ -103,7 +109,8 @@ fn has_eye_patches(lab: &ColorImage, to_sample: Affine) -> bool {
     surround - patch > EYE_PATCH_CONTRAST.min(surround * 0.5).max(10.0)
 }
 
-fn has_beak(lab: &ColorImage, to_sample: Affine) -> bool {
+/// Returns the centers of the orange and yellow spots of the head, in the pixels of `lab`.
+fn list_orange_spots(lab: &ColorImage, to_sample: Affine) -> Vec<Point> {
     let forehead = sample_zone(lab, to_sample, (0.0, -40.0));
     let is_orange = Mask::from_points(lab.width(), lab.height(), |point| {
         let [lightness, a, b] = lab.sample(point);
@@ -114,9 +121,16 @@ fn has_beak(lab: &ColorImage, to_sample: Affine) -> bool {
             && (a - forehead[1]).hypot(b - forehead[2]) > BEAK_CONTRAST
     });
     let (_, spots) = label_components(&is_orange.open(1.5));
-    spots.iter().any(|spot| {
+    let spots = (spots.iter()).filter(|spot| {
         BEAK_AREAS.contains(&spot.area) && spot.centroid.distance(CENTER) < HEAD_WIDTH * 0.55
-    })
+    });
+    spots.map(|spot| spot.centroid).collect()
+}
+
+fn has_dark_nose(lab: &ColorImage, to_sample: Affine) -> bool {
+    [45.0, 65.0]
+        .into_iter()
+        .any(|y| sample_zone(lab, to_sample, (0.0, y))[0] < NOSE_LIGHTNESS)
 }
 
 impl Face {
@@ -132,12 +146,16 @@ impl Face {
         let to_sample = Affine::rotate(roll)
             .then_scale(left.distance(right) / ARTWORK_EYE_DISTANCE)
             .then_translate(left.midpoint(right).to_vec2());
+        let orange_spots = list_orange_spots(&lab, to_sample);
         Self {
             head: *head,
             to_photo: window.to_photo * to_sample,
             roll,
             has_eye_patches: eyes.is_some() && has_eye_patches(&lab, to_sample),
-            has_beak: has_beak(&lab, to_sample),
+            has_orange_spot: !orange_spots.is_empty(),
+            has_beak: !has_dark_nose(&lab, to_sample)
+                && (orange_spots.iter())
+                    .any(|&spot| BEAK_ZONE.contains(to_sample.inverse() * spot)),
         }
     }
 }

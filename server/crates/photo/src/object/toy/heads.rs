@@ -11,7 +11,7 @@ use crate::subject_mask::locate_mask;
 const MARGIN_SHARE: f64 = 0.03;
 /// The first head needs this mean score over both passes, and a further one this.
 const MINIMUM_SCORE: f32 = 0.2;
-const FURTHER_HEAD_SCORE: f32 = 0.21;
+const FURTHER_HEAD_SCORE: f32 = 0.25;
 /// A further head has at least this share of the first one's width.
 const MINIMUM_RELATIVE_WIDTH: f64 = 0.5;
 /// Two heads are the same when they are closer than this many widths.
@@ -95,6 +95,16 @@ impl ToyDetection {
             heads: merge_heads(passes.each_ref().map(LayoutMaps::list_heads)),
             passes,
         }
+    }
+
+    /// Adds a head in the upper part of `bounds`, for a toy whose face is hidden.
+    pub fn assume_head(&mut self, bounds: Rect) {
+        self.heads.push(Head {
+            center: bounds.center() - (0.0, bounds.height() / 4.0),
+            width: bounds.size().min_side() / 2.0,
+            score: 0.0,
+            bear_log_odds: 0.0,
+        });
     }
 
     /// Returns the score of the best head, or 0 when there is none.

@@ -15,7 +15,7 @@ use kurbo::Rect;
 use self::face::Face;
 pub use self::heads::ToyDetection;
 use self::plush::PlushToys;
-use self::species::{match_colors, match_shape};
+use self::species::{Species, match_colors, match_shape};
 use self::traced::TracedToy;
 use self::zones::Zones;
 use super::ObjectDetection;
@@ -28,6 +28,8 @@ use crate::subject_mask::{ColorWeights, refine_mask};
 const WINDOW_SIDE: usize = 500;
 /// The networks miss thin arms and legs, so color may overrule their surest background.
 const LOWEST_LOGIT: f32 = -1.8;
+/// Neither network may overrule the other with more than this.
+const MAXIMUM_LOGIT: f32 = 2.8;
 /// A toy has a few colors of its own.
 const COLOR_WEIGHTS: ColorWeights = ColorWeights {
     subject: 1.2,
@@ -35,12 +37,18 @@ const COLOR_WEIGHTS: ColorWeights = ColorWeights {
 };
 /// The weight of the layout network's mask against the object network's. It reaches every limb,
 /// but spills into the background.
-const LAYOUT_MASK_WEIGHT: f32 = 0.36;
-/// Several heads are a group of plush toys from these mean log odds of a teddy bear. Below them,
-/// the second head is a tail or a fin.
+const LAYOUT_MASK_WEIGHT: f32 = 0.38;
+const LAYOUT_MASK_BIAS: f32 = 0.5;
+/// Several heads are a group of plush toys from these mean log odds of a teddy bear, or from
+/// this probability of a plush toy. Otherwise the second head is a tail or a fin.
 const GROUP_BEAR_LOG_ODDS: f32 = 0.5;
+const GROUP_PLUSH_PROBABILITY: f32 = 0.65;
+/// From this probability, a plush toy that hides its face is drawn as a teddy bear, not left blank.
+const FACELESS_PLUSH_PROBABILITY: f32 = 0.35;
 /// From this probability of a furry kind, a toy is a plush one.
 const PLUSH_PROBABILITY: f32 = 0.42;
+/// A toy beside people is searched with this margin, as a share of the longer side of its box.
+const COMPANION_MARGIN_SHARE: f64 = 0.1;
 
 /// The pixels around an object, and which of them show it.
 struct Silhouette {
@@ -66,7 +74,8 @@ fn find_silhouette(
     let logits = (object.project_mask(photo, &window)).zip_map(
         &toys.project_mask(&window),
         |tight, wide| {
-            (tight.max(-3.0) * (1.0 - LAYOUT_MASK_WEIGHT) + wide * LAYOUT_MASK_WEIGHT)
+            (tight.max(-MAXIMUM_LOGIT) * (1.0 - LAYOUT_MASK_WEIGHT)
+                + (wide - LAYOUT_MASK_BIAS).min(MAXIMUM_LOGIT) * LAYOUT_MASK_WEIGHT)
                 .max(LOWEST_LOGIT)
         },
     );
@@ -88,13 +97,20 @@ pub fn analyze_toys(
 ) -> Option<Box<dyn Subject>> {
     let is_plush = classification.compute_probability(&[Kind::Plush, Kind::Cat, Kind::Dog])
         > PLUSH_PROBABILITY;
-    let is_group = toys.heads.len() > 1 && toys.compute_bear_log_odds() > GROUP_BEAR_LOG_ODDS;
+    let plush_probability = classification.compute_probability(&[Kind::Plush]);
+    let is_group = toys.heads.len() > 1
+        && (toys.compute_bear_log_odds() > GROUP_BEAR_LOG_ODDS
+            || plush_probability > GROUP_PLUSH_PROBABILITY);
     if is_plush && (is_group || object.is_none() && !toys.heads.is_empty()) {
         return Some(Box::new(PlushToys::new(
             photo,
             &toys.search_closely(photo),
             None,
         )));
+    }
+    if toys.heads.is_empty() && plush_probability > FACELESS_PLUSH_PROBABILITY {
+        toys.assume_head(object?.bounds);
+        return Some(Box::new(PlushToys::new(photo, &toys, Some(Species::Bear))));
     }
     toys.heads.truncate(1);
     let silhouette = find_silhouette(photo, &toys, object?)?;
@@ -107,7 +123,7 @@ pub fn analyze_toys(
         };
         let by_colors = match_colors(&zones, &face).filter(|_| is_plush || face.has_beak);
         by_colors.or_else(|| {
-            match_shape(&silhouette, &zones, &face, classification).filter(|_| is_plush)
+            match_shape(&silhouette, &zones, &face, plush_probability).filter(|_| is_plush)
         })
     });
     Some(match species {
@@ -118,7 +134,10 @@ pub fn analyze_toys(
 
 /// Analyzes the plush toy in `bounds`, which are in photo pixels. Returns `None` without a head.
 pub fn analyze_companion_toy(photo: &Photo, bounds: Rect) -> Option<Box<dyn Subject>> {
-    let mut toys = ToyDetection::new(photo, bounds);
+    let mut toys = ToyDetection::new(
+        photo,
+        bounds.inset(bounds.size().max_side() * COMPANION_MARGIN_SHARE),
+    );
     toys.heads.truncate(1);
     (!toys.heads.is_empty())
         .then(|| Box::new(PlushToys::new(photo, &toys, None)) as Box<dyn Subject>)

@@ -67,7 +67,7 @@ impl PlushToy {
         // Markings pass for clothes, and long ears for a hat.
         tags.retain(|&tag| match species {
             Species::Bear | Species::HangingEared => true,
-            Species::Rabbit | Species::Cat => tag != "hat",
+            Species::Rabbit => tag != "hat",
             _ => tag == "standing",
         });
         tags.extend(species.list_tags());

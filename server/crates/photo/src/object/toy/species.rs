@@ -6,8 +6,7 @@ use super::Silhouette;
 use super::face::Face;
 use super::outfit::measure_fur_share;
 use super::zones::{Zones, mirror_zone};
-use crate::classifier::{Classification, Kind};
-use crate::curve::compute_centroid;
+use crate::curve::{compute_bounds, compute_centroid, transform_points};
 use crate::photo::Window;
 
 // Zones of a toy, in head widths from the center of its head.
@@ -19,8 +18,8 @@ const LONG_EAR_ZONE: Rect = Rect::new(-0.4, -1.15, 0.4, -0.8);
 const ROUND_EAR_ZONES: [Rect; 2] = mirror_zone(Rect::new(0.3, -0.65, 0.6, -0.42));
 const HANGING_EAR_ZONES: [Rect; 2] = mirror_zone(Rect::new(0.48, 0.0, 0.66, 0.4));
 /// The shares of their zones that each kind of ear covers.
-const LONG_EAR_SHARE: f32 = 0.33;
-const ROUND_EAR_SHARE: f32 = 0.15;
+const LONG_EAR_SHARE: f32 = 0.1;
+const ROUND_EAR_SHARE: f32 = 0.22;
 const HANGING_EAR_SHARE: f32 = 0.6;
 // In Lab units.
 const BLACK_LIGHTNESS: f32 = 22.0;
@@ -28,13 +27,17 @@ const PANDA_CONTRAST: f32 = 12.0;
 const PENGUIN_CONTRAST: f32 = 22.0;
 const DUCK_YELLOWNESS: f32 = 32.0;
 const GRAY_CHROMA: f32 = 18.0;
-/// From this probability of a cat, a plush toy is one.
-const CAT_PROBABILITY: f32 = 0.15;
+/// Below this probability of a plush toy, only long ears give a species.
+const MINIMUM_PLUSH_PROBABILITY: f32 = 0.16;
+/// From this probability of a plush toy, a teddy bear need not be upright.
+const CERTAIN_PLUSH_PROBABILITY: f32 = 0.8;
 /// An upright toy's centroid lies at most this many head widths beside its head.
 const MAXIMUM_LEAN: f64 = 0.4;
-/// From these log odds a plush toy is a teddy bear, and an upright one from the second.
+/// It is at most this many times as wide as it is high.
+const MAXIMUM_UPRIGHT_ASPECT_RATIO: f64 = 1.3;
+/// From these log odds a head is probably a teddy bear's, and from the second it may be.
 const BEAR_LOG_ODDS: f32 = 2.5;
-const UPRIGHT_BEAR_LOG_ODDS: f32 = -2.0;
+const POSSIBLE_BEAR_LOG_ODDS: f32 = -2.0;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Species {
@@ -42,7 +45,6 @@ pub enum Species {
     /// A dog, a lamb or a lop-eared rabbit.
     HangingEared,
     Rabbit,
-    Cat,
     Panda,
     Sloth,
     Penguin,
@@ -54,8 +56,7 @@ impl Species {
         match self {
             Self::Bear => &["round-ears"],
             Self::HangingEared => &["hanging-ears"],
-            Self::Rabbit => &["long-ears", "whiskers"],
-            Self::Cat => &["pointed-ears", "whiskers"],
+            Self::Rabbit => &["long-ears"],
             Self::Panda => &["round-ears", "eye-patches", "panda"],
             Self::Sloth => &["eye-patches", "sloth"],
             Self::Penguin | Self::Duck => &[],
@@ -69,7 +70,12 @@ pub fn match_colors(zones: &Zones, face: &Face) -> Option<Species> {
         [FACE_ZONE, CROWN_ZONE, BELLY_ZONE].map(|zone| zones.measure_color(zone));
     let [left, right] = SHOULDER_ZONES.map(|zone| zones.measure_color(zone)[0]);
     let is_colorless = |[_, a, b]: [f32; 3]| a.hypot(b) < GRAY_CHROMA;
-    if face.has_beak && belly[0] - crown[0] > PENGUIN_CONTRAST && is_colorless(belly) {
+    let is_brown_or_gray = |[_, a, b]: [f32; 3]| a > -6.0 && b > a * 0.6 - 4.0;
+    if face.has_orange_spot
+        && is_colorless(crown)
+        && belly[0] - crown[0] > PENGUIN_CONTRAST
+        && is_colorless(belly)
+    {
         return Some(Species::Penguin);
     }
     if face.has_beak && face_color[2] > DUCK_YELLOWNESS && face_color[1] < face_color[2] * 0.25 {
@@ -82,7 +88,7 @@ pub fn match_colors(zones: &Zones, face: &Face) -> Option<Species> {
         (true, false) if face.head.bear_log_odds < 0.0 && belly[0] - shoulder > PANDA_CONTRAST => {
             Some(Species::Panda)
         }
-        (false, true) => Some(Species::Sloth),
+        (false, true) if is_brown_or_gray(belly) && is_brown_or_gray(crown) => Some(Species::Sloth),
         _ => None,
     }
 }
@@ -92,7 +98,7 @@ pub(super) fn match_shape(
     silhouette: &Silhouette,
     zones: &Zones,
     face: &Face,
-    classification: &Classification,
+    plush_probability: f32,
 ) -> Option<Species> {
     let head = face.head;
     let plane = silhouette.mask.to_plane();
@@ -102,8 +108,10 @@ pub(super) fn match_shape(
             .project(&plane, &silhouette.window, 0.0)
             .compute_mean()
     };
-    let centroid = silhouette.window.to_photo * compute_centroid(&silhouette.mask.list_points());
-    let is_upright = (centroid.x - head.center.x).abs() < head.width * MAXIMUM_LEAN;
+    let points = transform_points(silhouette.window.to_photo, &silhouette.mask.list_points());
+    let is_upright = (compute_centroid(&points).x - head.center.x).abs()
+        < head.width * MAXIMUM_LEAN
+        && compute_bounds(&points).size().aspect_ratio_width() < MAXIMUM_UPRIGHT_ASPECT_RATIO;
     let has_hanging_ears = HANGING_EAR_ZONES
         .map(measure_share)
         .iter()
@@ -112,26 +120,19 @@ pub(super) fn match_shape(
             .map(measure_share)
             .iter()
             .all(|&share| share < ROUND_EAR_SHARE);
-    let minimum_log_odds = if is_upright {
-        UPRIGHT_BEAR_LOG_ODDS
-    } else {
-        BEAR_LOG_ODDS
-    };
-    // The silhouette can lose thin ears that the rough mask keeps.
-    let long_ear_share = measure_share(LONG_EAR_ZONE).max(measure_fur_share(zones, LONG_EAR_ZONE));
-    let is_doubtful_bear = head.bear_log_odds < BEAR_LOG_ODDS;
-    if is_upright && is_doubtful_bear && long_ear_share > LONG_EAR_SHARE {
+    // A hat is not of fur.
+    let has_long_ears =
+        measure_share(LONG_EAR_ZONE).min(measure_fur_share(zones, LONG_EAR_ZONE)) > LONG_EAR_SHARE;
+    let is_bird = (face.has_beak || face.has_eye_patches) && head.bear_log_odds < BEAR_LOG_ODDS;
+    let may_be_bear = head.bear_log_odds > POSSIBLE_BEAR_LOG_ODDS
+        && (is_upright || plush_probability > CERTAIN_PLUSH_PROBABILITY);
+    if is_upright && has_long_ears {
         Some(Species::Rabbit)
-    } else if is_upright
-        && is_doubtful_bear
-        && classification.compute_probability(&[Kind::Cat]) > CAT_PROBABILITY
-    {
-        Some(Species::Cat)
-    } else if head.bear_log_odds < minimum_log_odds || face.has_beak && is_doubtful_bear {
+    } else if is_bird || plush_probability < MINIMUM_PLUSH_PROBABILITY {
         None
     } else if is_upright && has_hanging_ears {
         Some(Species::HangingEared)
     } else {
-        Some(Species::Bear)
+        may_be_bear.then_some(Species::Bear)
     }
 }

@@ -9,31 +9,36 @@ use kurbo::{Affine, Rect};
 use self::model::get_model;
 use self::projection::project_model;
 use crate::border::{Motif, draw_motif};
-use crate::classifier::{Classification, Kind, Trait, compute_log_odds, select_best};
+use crate::classifier::{Classification, Kind, Trait, select_best};
 use crate::framing::{CroppedSides, Framing};
 use crate::layout_network::{Body, VehicleView};
 use crate::marks::{Mark, compute_mark_bounds, draw_marks};
-use crate::photo::Window;
+use crate::photo::{Photo, Window};
 use crate::sketch::Sketch;
 use crate::subject::Subject;
 
 /// In a whole photo, these kinds pass for one another.
 pub const LAND_VEHICLES: [Kind; 4] = [Kind::Car, Kind::Truck, Kind::Bus, Kind::Train];
-/// Each body, its model, and the kinds that the classifier gives it.
-const MODELS: [(Body, &str, &[Kind]); 13] = [
-    (Body::Bus, "bus", &[Kind::Bus]),
-    (Body::DoubleDecker, "double-decker", &[Kind::Bus]),
-    (Body::HoodedBus, "hooded-bus", &[Kind::Bus]),
-    (Body::Railcar, "railcar", &[Kind::Train]),
-    (Body::ExpressTrain, "express-train", &[Kind::Train]),
-    (Body::DieselLocomotive, "diesel-locomotive", &[Kind::Train]),
-    (Body::SteamLocomotive, "steam-locomotive", &[Kind::Train]),
-    (Body::BoxTruck, "box-truck", &[Kind::Truck]),
-    (Body::Van, "van", &[Kind::Truck]),
-    (Body::PickupTruck, "pickup-truck", &[Kind::Truck, Kind::Car]),
-    (Body::FireEngine, "fire-engine", &[Kind::Truck]),
-    (Body::HoodedTruck, "hooded-truck", &[Kind::Truck]),
-    (Body::Car, "car", &[Kind::Car]),
+/// Each body, its model, the classifier's kind for it, and a weight that offsets the network's bias.
+const MODELS: [(Body, &str, Kind, f32); 13] = [
+    (Body::Bus, "bus", Kind::Bus, 1.5),
+    (Body::DoubleDecker, "double-decker", Kind::Bus, 1.0),
+    (Body::HoodedBus, "hooded-bus", Kind::Bus, 2.0),
+    (Body::Railcar, "railcar", Kind::Train, 2.0),
+    (Body::ExpressTrain, "express-train", Kind::Train, 1.5),
+    (
+        Body::DieselLocomotive,
+        "diesel-locomotive",
+        Kind::Train,
+        1.0,
+    ),
+    (Body::SteamLocomotive, "steam-locomotive", Kind::Train, 1.0),
+    (Body::BoxTruck, "box-truck", Kind::Truck, 1.0),
+    (Body::Van, "van", Kind::Truck, 1.8),
+    (Body::PickupTruck, "pickup-truck", Kind::Truck, 0.5),
+    (Body::FireEngine, "fire-engine", Kind::Truck, 1.0),
+    (Body::HoodedTruck, "hooded-truck", Kind::Truck, 1.5),
+    (Body::Car, "car", Kind::Car, 2.0),
 ];
 /// The bodies that the classifier knows too.
 const VARIANTS: [(Body, Trait); 6] = [
@@ -44,13 +49,12 @@ const VARIANTS: [(Body, Trait); 6] = [
     (Body::FireEngine, Trait::FireEngine),
     (Body::HoodedTruck, Trait::DumpTruck),
 ];
-/// The weight of the classifier's log odds of a variant, and the log odds that are neutral.
-const VARIANT_WEIGHT: f32 = 0.6;
-const NEUTRAL_VARIANT_LOG_ODDS: f32 = -1.2;
+/// A variant with a higher probability from the classifier gains weight, and one with a lower loses it.
+const NEUTRAL_VARIANT_PROBABILITY: f32 = 0.3;
+/// At least this share of a fire engine's bounds is red.
+const FIRE_ENGINE_RED_SHARE: f32 = 0.05;
 /// The yaws of the front, oblique and side views, in radians. Each shows both the front and a side.
 const VIEW_YAWS: [f64; 3] = [1.0, 0.72, 0.45];
-/// The exponent of the classifier's probability of a kind, against the probability of a body.
-const KIND_EXPONENT: f32 = 1.1;
 /// The radius of a cloud, as a share of the vehicle's width.
 const CLOUD_RADIUS_SHARE: f64 = 0.085;
 
@@ -62,18 +66,30 @@ pub struct Vehicle {
     orientation: Affine,
 }
 
+fn measure_red_share(photo: &Photo, bounds: Rect) -> f32 {
+    let [_, a, b] = photo
+        .sample(&Window::from_bounds(bounds, 32))
+        .to_lab()
+        .channels;
+    a.zip_map(&b, |a, b| f32::from(a > 22.0 && a > b))
+        .compute_mean()
+}
+
 impl Vehicle {
-    pub fn new(classification: &Classification, view: &VehicleView) -> Self {
-        let scores = MODELS.map(|(body, name, kinds)| {
-            let kind_weight = (classification.compute_probability(kinds)).powf(KIND_EXPONENT);
+    /// `bounds` hold the vehicle, in photo pixels.
+    pub fn new(photo: &Photo, bounds: Rect, classification: &Classification) -> Self {
+        let view = VehicleView::new(photo, bounds);
+        let is_red = measure_red_share(photo, bounds) > FIRE_ENGINE_RED_SHARE;
+        let models = (MODELS.into_iter()).filter(|model| is_red || model.0 != Body::FireEngine);
+        let scores = models.map(|(body, name, kind, weight)| {
             let variant = VARIANTS.into_iter().find(|variant| variant.0 == body);
-            let evidence = variant.map_or(0.0, |(_, variant)| {
-                compute_log_odds(classification.get_trait_probability(variant))
-                    - NEUTRAL_VARIANT_LOG_ODDS
+            let variant_weight = variant.map_or(1.0, |(_, variant)| {
+                (classification.get_trait_probability(variant) / NEUTRAL_VARIANT_PROBABILITY).sqrt()
             });
+            let kind_weight = classification.compute_probability(&[kind]);
             (
                 name,
-                view.get_body_probability(body) * kind_weight * (evidence * VARIANT_WEIGHT).exp(),
+                view.get_body_probability(body) * weight * variant_weight * kind_weight,
             )
         });
         let yaws = view.view_probabilities.iter().zip(VIEW_YAWS);
@@ -133,7 +149,7 @@ mod tests {
 
     #[test]
     fn every_model_has_a_plausible_size_in_every_view() {
-        for (_, name, _) in MODELS {
+        for (_, name, ..) in MODELS {
             for yaw in VIEW_YAWS {
                 let size = measure_model(name, yaw).size();
                 assert!(
