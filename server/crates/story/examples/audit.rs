@@ -1,10 +1,15 @@
 //! Measures the engine on the test corpus: faults in 10,000 books, variety, reuse and speed.
-//! With `--all-plots`, it lists the faults of every suitable plot before any retry.
+//! With `--all-plots`, it lists the faults of every suitable plot before any retry. With `--repeats`,
+//! it counts the identical books among ten runs of each prompt.
 
 #[path = "../tests/books/corpus.rs"]
 mod corpus;
 
-use std::{collections::BTreeMap, error::Error, time::Instant};
+use std::{
+    collections::{BTreeMap, HashSet},
+    error::Error,
+    time::Instant,
+};
 
 use corpus::{AGES, create_input, list_prompts};
 use crayonberry_prompt::parse_prompt;
@@ -18,6 +23,7 @@ use rand_chacha::ChaCha8Rng;
 const RUN_COUNT: usize = 3334;
 /// With `--sample`, one run and one child in this many are measured.
 const SAMPLE_STEP: usize = 7;
+const REPEAT_COUNT: u64 = 10;
 const CHILD_COUNT: u64 = 30;
 const BOOKS_PER_CHILD: usize = 30;
 const REMEMBERED_BOOK_COUNT: usize = 15;
@@ -33,6 +39,9 @@ fn main() -> Result<()> {
     } else {
         1
     };
+    if std::env::args().any(|argument| argument == "--repeats") {
+        return report_repeats(step);
+    }
     report_runs(step)?;
     report_reuse(step)
 }
@@ -77,6 +86,33 @@ fn report_runs(step: usize) -> Result<()> {
     );
     print_distribution("shared four-word sequences", ratios);
     print_distribution("milliseconds per run", milliseconds);
+    Ok(())
+}
+
+fn report_repeats(step: usize) -> Result<()> {
+    let (mut input_count, mut repeat_count) = (0, 0);
+    for input in list_inputs()
+        .take(list_prompts().len() * AGES.len())
+        .step_by(step)
+    {
+        let prompt = parse_prompt(&input);
+        let mut texts = HashSet::new();
+        for seed in 0..REPEAT_COUNT {
+            for draft in write_drafts(&input, &prompt, &[], seed)? {
+                if !texts.insert(Vec::from_iter(
+                    draft.book.pages.into_iter().map(|page| page.text),
+                )) {
+                    println!(
+                        "{} at age {}, `{}`",
+                        draft.plot_id, input.child_age, input.prompt
+                    );
+                    repeat_count += 1;
+                }
+            }
+        }
+        input_count += 1;
+    }
+    println!("identical books in {REPEAT_COUNT} runs of {input_count} inputs: {repeat_count}");
     Ok(())
 }
 

@@ -28,8 +28,6 @@ mod readability;
 mod realizer;
 mod review;
 mod scene;
-mod speech;
-mod splitting;
 mod staging;
 mod storyline;
 mod text;

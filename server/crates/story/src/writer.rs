@@ -7,7 +7,7 @@ use rand_chacha::ChaCha8Rng;
 
 use crate::{
     StoryError,
-    composer::{Composer, Composition},
+    composer::{Composer, Composition, PageSource, complete_scenes},
     content::{Content, PremiseKind, Structure, get_content},
     coverage::compute_noun_penalty,
     exclusions::Exclusions,
@@ -45,6 +45,7 @@ pub struct Draft {
     pub faults: Vec<Fault>,
     /// The score that the book loses for the prompt's nouns that it neglects.
     noun_penalty: i32,
+    sources: Vec<PageSource>,
 }
 
 struct Writer<'a> {
@@ -77,6 +78,12 @@ pub fn write_drafts(
         // The safety check costs more than writing a book, so only the best book gets it.
         if writer.is_safe(&draft.book) {
             candidates.retain(|candidate| candidate.get_structure() != draft.structure);
+            complete_scenes(
+                &mut draft.book,
+                &draft.sources,
+                &writer.index,
+                writer.content,
+            );
             writer.finish_text(&mut draft);
             writer.chosen_books.push(draft.book.clone());
             return Ok(draft);
@@ -235,8 +242,11 @@ impl<'a> Writer<'a> {
             recent_passage_ids: self.recent_passage_ids,
             variant,
         };
-        let Composition { book, motif } =
-            composer.compose_book(&ChaCha8Rng::seed_from_u64(rng.random()));
+        let Composition {
+            book,
+            motif,
+            sources,
+        } = composer.compose_book(&ChaCha8Rng::seed_from_u64(rng.random()));
         let mut faults = list_faults(&book, self.level, &motif, &self.list_pronouns());
         if exclusions.matches_text(&format!(
             "{}. {} {}",
@@ -256,6 +266,7 @@ impl<'a> Writer<'a> {
             plot_id: plan.id.to_owned(),
             structure: plan.structure,
             faults,
+            sources,
         })
     }
 

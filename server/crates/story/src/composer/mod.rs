@@ -1,7 +1,6 @@
 //! Writes one book from a plan.
 
 mod exposition;
-mod padding;
 
 use crayonberry_types::{Book, BookPage, DetailLevel};
 use rand_chacha::ChaCha8Rng;
@@ -39,25 +38,37 @@ pub struct Composition {
     pub book: Book,
     /// The text that the first pages must set up and the last must pay off.
     pub motif: String,
+    pub sources: Vec<PageSource>,
+}
+
+/// The slots with which some of a book's passages were written.
+#[derive(Debug, Clone)]
+pub struct PageSource {
+    passage_ids: Vec<String>,
+    bindings: Bindings,
+}
+
+/// Adds what each page's text names to its picture. Only a chosen book is worth the time.
+pub fn complete_scenes(
+    book: &mut Book,
+    sources: &[PageSource],
+    index: &PromptIndex,
+    content: &Content,
+) {
+    for page in &mut book.pages {
+        let has_page = |source: &&PageSource| source.passage_ids.contains(&page.passage_id);
+        if let Some(PageSource { bindings, .. }) = sources.iter().find(has_page) {
+            let hidden_index = bindings.get_index("goal");
+            add_mentioned_entities(page, bindings, index, hidden_index, &content.staging);
+        }
+    }
 }
 
 impl Composer<'_> {
     pub fn compose_book(&self, rng: &ChaCha8Rng) -> Composition {
         let plan = self.plan;
         let create_realizer = || Realizer::new(self.content, self.level, rng.clone());
-        let mut realizer = create_realizer();
-        let mut wording_rng = rng.clone();
-        let mut finish_page = |page: &mut BookPage, bindings: &Bindings| {
-            let hidden_index = bindings.get_index("goal");
-            let rules = &self.content.staging;
-            add_mentioned_entities(page, bindings, self.index, hidden_index, rules);
-            page.text = vary_wording(
-                &page.text,
-                bindings,
-                &self.content.vocabulary,
-                &mut wording_rng,
-            );
-        };
+        let (mut realizer, mut wording_rng) = (create_realizer(), rng.clone());
         let portrait = select_portrait(
             self.index,
             &self.content.portraits,
@@ -66,72 +77,23 @@ impl Composer<'_> {
             self.variant,
         )
         .map(|portrait| {
-            (
-                portrait,
-                bind_portrait(self.index, self.storyline, self.content, &plan.bindings),
-            )
+            let bindings = bind_portrait(self.index, self.storyline, self.content, &plan.bindings);
+            (portrait, bindings)
         });
         let mut pages = Vec::new();
         if let Some((portrait, bindings)) = &portrait {
             realizer.mark_introduced([0, self.index.child_index]);
             let mut page = self.realize_passage(&portrait.introduction, bindings, &mut realizer);
-            page.text = vary_wording(
-                &page.text,
-                bindings,
-                &self.content.vocabulary,
-                &mut rng.clone(),
-            );
+            page.text = self.vary_text(&page.text, bindings, &mut wording_rng);
             pages.push(page);
         }
-        let first_page_index = pages.len();
-        let mut has_story_started = false;
-        let page_bindings = self.create_page_bindings();
-        for section in &plan.sections {
-            let bindings = page_bindings.with_slots(&section.slots);
-            let section_start = pages.len();
-            for passage in &section.passages {
-                let mut sentences = Vec::new();
-                if pages.len() == first_page_index {
-                    sentences.extend(self.list_introductions(&page_bindings, &mut realizer));
-                }
-                let mut page = if section.is_thread {
-                    sentences.extend(self.introduce_focus(passage, &bindings, &mut realizer));
-                    self.realize_passage(passage, &bindings, &mut realizer)
-                } else if std::mem::replace(&mut has_story_started, true) {
-                    self.realize_passage(passage, &bindings, &mut realizer)
-                } else {
-                    self.realize_first_page(passage, &bindings, &mut realizer)
-                };
-                sentences.push(page.text);
-                page.text = sentences.join(" ");
-                pages.push(page);
-            }
-            if let Some(page) = pages.last_mut().filter(|_| !section.postscript.is_empty()) {
-                let postscript = realizer.introduce_characters(&section.postscript, &bindings);
-                page.text = format!("{} {postscript}", page.text);
-            }
-            for (page_index, passage) in (section_start..).zip(&section.passages) {
-                let page = &mut pages[page_index];
-                if !section.is_thread {
-                    self.pad_page(page, page_index, passage, &bindings);
-                    page.text = self.adapt_words(&page.text, passage, &bindings);
-                }
-                finish_page(page, &bindings);
-            }
-        }
-        // One page stays free for a passage that overflows. A book that ends in bed has its last page.
-        let has_room = pages.len() + 1 < *PAGE_COUNT.end()
-            && pages.last().is_some_and(|page| !page.scene.is_night);
-        let needs_page = pages.len() < *PAGE_COUNT.start();
-        if let Some((portrait, bindings)) =
-            portrait.filter(|_| needs_page || (has_room && self.allows_coda()))
+        let sources = self.realize_sections(&mut pages, &mut realizer, &mut wording_rng);
+        if let Some((portrait, bindings)) = portrait.filter(|_| self.needs_coda(&pages))
+            && let Some(coda) = &portrait.coda
         {
-            pages.extend(
-                portrait
-                    .coda
-                    .iter()
-                    .map(|coda| self.realize_passage(coda, &bindings, &mut realizer)),
-            );
+            let mut page = self.realize_passage(coda, &bindings, &mut realizer);
+            page.text = self.vary_text(&page.text, &bindings, &mut wording_rng);
+            pages.push(page);
         }
         self.add_closing_words(&mut pages);
         self.create_leveler().fit_pages(&mut pages);
@@ -143,7 +105,57 @@ impl Composer<'_> {
             cover: plan.cover.clone(),
             pages: paginate(pages, &get_reading_limits(self.level).page_word_count),
         };
-        Composition { book, motif }
+        Composition {
+            book,
+            motif,
+            sources,
+        }
+    }
+
+    /// Adds a page to `pages` for each passage of the plan.
+    fn realize_sections(
+        &self,
+        pages: &mut Vec<BookPage>,
+        realizer: &mut Realizer,
+        wording_rng: &mut ChaCha8Rng,
+    ) -> Vec<PageSource> {
+        let page_bindings = self.create_page_bindings();
+        let mut sentences = self.list_introductions(&page_bindings, realizer);
+        let mut has_story_started = false;
+        let mut sources = Vec::new();
+        for section in &self.plan.sections {
+            let bindings = page_bindings.with_slots(&section.slots);
+            for (passage, number) in section.passages.iter().zip(1..) {
+                let mut page = if section.is_thread {
+                    sentences.extend(self.introduce_focus(passage, &bindings, realizer));
+                    self.realize_passage(passage, &bindings, realizer)
+                } else if std::mem::replace(&mut has_story_started, true) {
+                    self.realize_passage(passage, &bindings, realizer)
+                } else {
+                    self.realize_first_page(passage, &bindings, realizer)
+                };
+                sentences.push(page.text);
+                if number == section.passages.len() && !section.postscript.is_empty() {
+                    sentences.push(realizer.introduce_characters(&section.postscript, &bindings));
+                }
+                let mut text = std::mem::take(&mut sentences).join(" ");
+                if !section.is_thread {
+                    text = self.adapt_words(&text, passage, &bindings);
+                }
+                page.text = self.vary_text(&text, &bindings, wording_rng);
+                pages.push(page);
+            }
+            sources.push(PageSource {
+                passage_ids: Vec::from_iter(section.passages.iter().map(|one| one.id.clone())),
+                bindings,
+            });
+        }
+        sources
+    }
+
+    fn vary_text(&self, text: &str, bindings: &Bindings, rng: &mut ChaCha8Rng) -> String {
+        let (wording, parent_words) = (&self.content.wording, &self.index.parent_words);
+        vary_wording(text, bindings, wording, parent_words, rng)
     }
 
     fn realize_summary(&self, bindings: &Bindings, mut realizer: Realizer) -> String {
@@ -162,24 +174,27 @@ impl Composer<'_> {
 
     /// A passage is written for a party of two, by day.
     fn adapt_words(&self, text: &str, passage: &Passage, bindings: &Bindings) -> String {
-        let connectives = &self.content.connectives;
+        let wording = &self.content.wording;
         let is_drawn = |slot: &str| passage.scene.items.iter().any(|item| item.subject == slot);
         let mut text = text.to_owned();
         if bindings.is_bound("follower") && is_drawn("lead") && is_drawn("pal") {
-            text = replace_phrases(&text, &connectives.group_words);
+            text = replace_phrases(&text, &wording.group_words);
         }
         if bindings.is_bound("moves_to_night") {
-            text = replace_phrases(&text, &connectives.night_words);
+            text = replace_phrases(&text, &wording.night_words);
         }
         text
     }
 
-    /// A telling has an ending of its own.
-    fn allows_coda(&self) -> bool {
+    /// Tells whether a saved hero gets a last page. A telling, a concern and a book that ends in bed
+    /// have an ending of their own, and one page stays free for a passage that overflows.
+    fn needs_coda(&self, pages: &[BookPage]) -> bool {
         let premises_without_coda = &self.content.portraits.premises_without_coda;
-        self.plan
-            .premise_kind
-            .is_some_and(|kind| !kind.is_concern() && !premises_without_coda.contains(&kind))
+        let allows_coda = (self.plan.premise_kind)
+            .is_some_and(|kind| !kind.is_concern() && !premises_without_coda.contains(&kind));
+        let has_room = pages.len() + 1 < *PAGE_COUNT.end()
+            && pages.last().is_some_and(|page| !page.scene.is_night);
+        pages.len() < *PAGE_COUNT.start() || (has_room && allows_coda)
     }
 
     fn create_leveler(&self) -> Leveler<'_> {
@@ -187,11 +202,9 @@ impl Composer<'_> {
         let characters = entities.filter(|entity| entity.has_property("named"));
         Leveler {
             level: self.level,
-            vocabulary: &self.content.vocabulary,
-            connectives: &self.content.connectives,
-            names: characters
-                .filter_map(|entity| entity.name.split(' ').next())
-                .collect(),
+            wording: &self.content.wording,
+            names: characters.map(|entity| entity.name.as_str()).collect(),
+            variant: self.variant,
         }
     }
 

@@ -13,19 +13,19 @@ mod staging;
 mod template;
 mod thread;
 mod topic;
+mod wording;
 
 use std::{
     collections::{BTreeMap, HashMap, HashSet},
     sync::LazyLock,
 };
 
-use crayonberry_types::Expression;
 use rust_embed::Embed;
 use serde::{Deserialize, de::DeserializeOwned};
 
 pub use self::{
     assets::*, episode::*, episode_rules::*, pack::*, plot::*, portrait::*, profile::*,
-    scene_template::*, staging::*, template::*, thread::*, topic::*,
+    scene_template::*, staging::*, template::*, thread::*, topic::*, wording::*,
 };
 use crate::StoryError;
 
@@ -45,6 +45,7 @@ pub struct Content {
     pub threads: Threads,
     pub connectives: Connectives,
     pub vocabulary: Vocabulary,
+    pub wording: Wording,
     pub staging: StagingRules,
     pub settings: PackTable,
     pub creatures: PackTable,
@@ -72,25 +73,8 @@ pub struct Connectives {
     pub friend_names: Vec<String>,
     /// The people whom an older reader's lead meets, in the notation of a pack's nouns.
     pub neighbors: Vec<String>,
-    /// Replacements that raise a book's reading grade when the vocabulary's are not enough.
-    pub longer_words: Vec<(String, String)>,
-    /// Replacements for a party of more than two.
-    pub group_words: Vec<(String, String)>,
-    /// Replacements for a story that a thread moves to the night.
-    pub night_words: Vec<(String, String)>,
     pub introductions: Introductions,
     pub links: Links,
-    pub speech_styles: HashMap<Expression, SpeechStyle>,
-}
-
-/// The words that can follow a speech tag, for one mood.
-#[derive(Debug, Deserialize)]
-#[serde(deny_unknown_fields)]
-pub struct SpeechStyle {
-    /// Phrases for a page that is a few words under its level's minimum.
-    pub manners: Vec<String>,
-    /// A long word that raises a book's reading grade.
-    pub adverb: String,
 }
 
 /// Single sentences for a first page. Each book of a run takes a different one.
@@ -139,14 +123,6 @@ pub struct Vocabulary {
     pub function_words: HashSet<String>,
     /// Names for a pal whom the prompt does not supply.
     pub pal_names: Vec<String>,
-    /// Phrases, each with another that can always stand in for it.
-    pub synonyms: Vec<(String, String)>,
-    /// Replacements that raise a book's reading grade.
-    pub richer_words: Vec<(String, String)>,
-    /// Replacements that raise it further, in a voice that suits only ages 5 to 7.
-    pub playful_words: Vec<(String, String)>,
-    /// Replacements that lower it.
-    pub plainer_words: Vec<(String, String)>,
     /// Adjectives that tell the members of a group apart.
     pub group_adjectives: Vec<String>,
     /// Settings for a prompt that suggests none.
@@ -220,6 +196,7 @@ fn load_content() -> Result<Content, StoryError> {
         threads: Threads::load()?,
         connectives: load_file("connectives.toml")?,
         vocabulary: load_file("vocabulary.toml")?,
+        wording: load_file("wording.toml")?,
         staging: load_file("staging.toml")?,
         settings: load_file("packs/settings.toml")?,
         creatures: load_file("packs/creatures.toml")?,

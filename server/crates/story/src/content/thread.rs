@@ -11,6 +11,12 @@ use crate::StoryError;
 
 /// The start of the id of every thread's passages.
 pub const THREAD_ID_PREFIX: &str = "thread/";
+const PAYOFF_ID_SUFFIX: &str = "payoff";
+
+/// Tells whether the id is of a set-up or a reminder, which are too short for a page of their own.
+pub fn is_page_part(passage_id: &str) -> bool {
+    passage_id.starts_with(THREAD_ID_PREFIX) && !passage_id.ends_with(PAYOFF_ID_SUFFIX)
+}
 
 /// What a thread is about. A book without room for all of its threads keeps the earliest kinds.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Display, VariantArray)]
@@ -161,7 +167,7 @@ impl Thread {
             let parts = [
                 ("setup", &mut variant.setup),
                 ("reminder", &mut variant.reminder),
-                ("payoff", &mut variant.payoff),
+                (PAYOFF_ID_SUFFIX, &mut variant.payoff),
             ];
             for (part, passage) in parts {
                 if let Some(passage) = passage {

@@ -255,7 +255,9 @@ impl ElementFinder<'_, '_> {
         // What a clause only mentions in passing needs no more than the clause.
         let is_in_passing = !matches!(kind, ThreadKind::Companion | ThreadKind::Vehicle)
             && self.planner.list_clauses_of(entity_index).next().is_some();
-        let needs_one_mention = is_in_passing || kind == ThreadKind::Setting;
+        let needs_one_mention = is_in_passing
+            || kind == ThreadKind::Setting
+            || self.plan.premise_kind == Some(PremiseKind::Ensemble);
         let min_count = if needs_one_mention { 1 } else { MIN_PAGE_COUNT };
         let words = self.format_noun_words(entity_index);
         let mention_count = self.usage.count_mentions(entity);

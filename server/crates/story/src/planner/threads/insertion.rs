@@ -28,7 +28,7 @@ impl<'a> Placement<'a, '_> {
         });
         for selection in ordered {
             if let Some(setup) = selection.setup {
-                let position = self.find_selection_start(selection);
+                let position = self.find_setup_position(&selection.element);
                 insertions.push((
                     position,
                     create_section(setup, self.get_slots(position), selection),
@@ -66,7 +66,7 @@ impl<'a> Placement<'a, '_> {
                 continue;
             };
             let room = max_word_count.saturating_sub(selection.reminder_word_count);
-            let start = self.find_selection_start(selection);
+            let start = self.find_setup_position(&selection.element);
             let is_free = |position: &usize| insertions.iter().all(|(other, _)| other != position);
             if let Some(position) = self
                 .list_reminder_positions(start, room, is_about_member)
@@ -79,15 +79,6 @@ impl<'a> Placement<'a, '_> {
             }
         }
         insertions
-    }
-
-    fn find_selection_start(&self, selection: &Selection) -> usize {
-        let element = &selection.element;
-        let is_description = matches!(
-            element.kind,
-            ThreadKind::Trait | ThreadKind::Job | ThreadKind::Habit
-        );
-        self.find_setup_position(element.focus_index.filter(|_| is_description))
     }
 
     /// Returns the slots of the page before `position`, or of the first page.

@@ -3,11 +3,14 @@
 
 use crayonberry_types::Expression;
 
-use super::usage::{StoryPage, Usage};
+use super::{
+    elements::Element,
+    usage::{StoryPage, Usage},
+};
 use crate::{
-    content::{SceneItem, ThreadRules},
+    content::{SceneItem, ThreadKind, ThreadRules},
+    leveling::SPEECH_VERBS,
     plan::Plan,
-    speech::SPEECH_VERBS,
     text::{contains_phrase, pad_words},
 };
 
@@ -25,10 +28,15 @@ pub struct Placement<'a, 'p> {
 }
 
 impl Placement<'_, '_> {
-    /// A set-up comes before the first event. For a character whom the party meets later, it
-    /// follows the meeting.
-    pub fn find_setup_position(&self, character_index: Option<usize>) -> usize {
-        let opening = usize::from(self.plan.premise_kind.is_none());
+    /// A set-up comes first, since a telling's own can lead straight into its first event. One that
+    /// announces that event comes between the two. A character whom the party meets later is
+    /// described after the meeting.
+    pub fn find_setup_position(&self, element: &Element) -> usize {
+        use ThreadKind::{Habit, Job, Occasion, Recipient, Trait};
+        let is_announcement = matches!(element.kind, Recipient | Occasion);
+        let opening = usize::from(is_announcement && self.plan.premise_kind.is_none());
+        let character_index =
+            (element.focus_index).filter(|_| matches!(element.kind, Trait | Job | Habit));
         let is_met_later = |entity_index: &usize| {
             !self.plan.list_party().contains(entity_index)
                 || self.plan.get_index("goal") == Some(*entity_index)

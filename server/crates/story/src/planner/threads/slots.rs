@@ -65,6 +65,8 @@ impl Planner<'_> {
             (ThreadKind::Thing, Some(entity_index)) => {
                 let keys = bindings.entities[entity_index].list_pack_keys();
                 self.bind_pack(self.content.occasions.find_or_default(&keys), bindings);
+                let sample = (self.content.profiles).adapt_entity(&bindings.entities[entity_index]);
+                bindings.bind_entity("sample", sample);
             }
             _ => {}
         }

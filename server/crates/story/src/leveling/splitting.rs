@@ -1,38 +1,60 @@
 //! Splits sentences that are too long for a reading level.
 
+use crayonberry_types::DetailLevel;
+
 use crate::{
     readability::list_sentence_lengths,
     text::{capitalize, count_words, is_sentence_end, split_sentences},
 };
 
-/// First words of a sentence that lose their capital in the middle of one.
-pub const OPENERS: [&str; 26] = [
-    "A",
-    "An",
-    "Everyone",
-    "Everything",
-    "Nothing",
-    "Next",
-    "Somebody",
-    "Something",
-    "She",
-    "He",
-    "Then",
-    "It",
-    "It's",
-    "They",
-    "There",
-    "We",
-    "We'll",
-    "You",
-    "Soon",
-    "Now",
-    "That",
-    "This",
-    "The",
-    "Everybody",
-    "Nobody",
-    "Her",
+/// Words beside names that start a clause.
+const CLAUSE_STARTERS: [&str; 46] = [
+    "a",
+    "after",
+    "an",
+    "as",
+    "before",
+    "by",
+    "each",
+    "even",
+    "every",
+    "everybody",
+    "everyone",
+    "everything",
+    "for",
+    "he",
+    "her",
+    "his",
+    "if",
+    "it",
+    "it's",
+    "its",
+    "neither",
+    "next",
+    "no",
+    "nobody",
+    "nothing",
+    "now",
+    "people",
+    "she",
+    "some",
+    "somebody",
+    "someone",
+    "something",
+    "somewhere",
+    "soon",
+    "that",
+    "the",
+    "their",
+    "then",
+    "there",
+    "they",
+    "this",
+    "we",
+    "we'll",
+    "when",
+    "whenever",
+    "you",
 ];
 /// Words that can start a sentence fragment, as books for toddlers do: "She built a robot. Out of boxes."
 /// An earlier group makes a better fragment.
@@ -53,38 +75,68 @@ const CLAUSE_JOINTS: [(&str, &str); 6] = [
     (", because ", "After all, "),
     (", since ", "After all, "),
 ];
-/// Words beside `OPENERS` that start a clause after a conjunction.
-const CLAUSE_STARTERS: [&str; 16] = [
-    "if",
-    "when",
-    "by",
-    "after",
-    "before",
-    "for",
-    "neither",
-    "each",
-    "every",
-    "his",
-    "their",
-    "its",
-    "people",
-    "somewhere",
-    "whenever",
-    "as",
-];
 const DETERMINERS: [&str; 8] = ["a", "an", "the", "his", "her", "its", "their", "some"];
 const MIN_STEM_WORD_COUNT: usize = 4;
 const MIN_FRAGMENT_WORD_COUNT: usize = 3;
 
-/// Splits between clauses or after a speech tag, and otherwise before a phrase if `allows_fragments`.
-pub fn shorten_sentences(text: &str, max_word_count: usize, allows_fragments: bool) -> String {
+pub fn starts_clause(lowercase_word: &str) -> bool {
+    CLAUSE_STARTERS.contains(&lowercase_word)
+}
+
+/// Splits between clauses or after a speech tag, and for the youngest readers before a phrase. A
+/// sentence that is still too long gets an ellipsis.
+pub fn shorten_sentences(text: &str, max_word_count: usize, level: DetailLevel) -> String {
+    if list_sentence_lengths(text)
+        .iter()
+        .all(|length| *length <= max_word_count)
+    {
+        return text.to_owned();
+    }
     let text = split_long_sentences(text, max_word_count);
+    let allows_fragments = level == DetailLevel::Simple;
+    let text = map_sentences(&text, |words| {
+        split_sentence(words, max_word_count, allows_fragments)
+    });
+    map_sentences(&text, |words| insert_ellipsis(words, max_word_count))
+}
+
+/// Splits each sentence of more than `max_word_count` words before a phrase.
+pub fn split_into_fragments(text: &str, max_word_count: usize) -> String {
+    map_sentences(text, |words| split_sentence(words, max_word_count, true))
+}
+
+fn map_sentences(text: &str, rewrite: impl Fn(&[&str]) -> String) -> String {
     let words: Vec<&str> = text.split_whitespace().collect();
     let sentences = words.split_inclusive(|word| is_sentence_end(word));
-    let shortened: Vec<String> = sentences
-        .map(|sentence| split_sentence(sentence, max_word_count, allows_fragments))
-        .collect();
-    shortened.join(" ")
+    sentences.map(rewrite).collect::<Vec<_>>().join(" ")
+}
+
+/// Pauses near the middle, before a phrase if there is one: "They wanted to find... the tall tower."
+fn insert_ellipsis(words: &[&str], max_word_count: usize) -> String {
+    let rank_position = |position: &usize| {
+        let word = words[*position];
+        let starts_phrase = DETERMINERS.contains(&word)
+            || FRAGMENT_OPENERS
+                .iter()
+                .any(|openers| openers.contains(&word));
+        let is_after_comma = words[position - 1].ends_with(',');
+        (
+            !is_after_comma,
+            !starts_phrase,
+            position.abs_diff(words.len() / 2),
+        )
+    };
+    let positions = MIN_FRAGMENT_WORD_COUNT..=words.len().saturating_sub(MIN_FRAGMENT_WORD_COUNT);
+    let position = (positions.filter(|position| !words[position - 1].ends_with('"')))
+        .min_by_key(rank_position);
+    match position.filter(|_| words.len() > max_word_count) {
+        Some(position) => format!(
+            "{}... {}",
+            insert_ellipsis(&words[..position], max_word_count).trim_end_matches(','),
+            insert_ellipsis(&words[position..], max_word_count)
+        ),
+        None => words.join(" "),
+    }
 }
 
 fn split_sentence(words: &[&str], max_word_count: usize, allows_fragments: bool) -> String {
@@ -161,7 +213,7 @@ fn split_between_clauses(sentence: &str, max_word_count: usize) -> String {
         starts.map(move |start| (start, &sentence[start + joint.len()..], *opener))
     });
     // ", and ran" continues a predicate, and would become a fragment.
-    let starts_clause = |(_, rest, opener): &(usize, &str, &str)| {
+    let has_clause = |(_, rest, opener): &(usize, &str, &str)| {
         let word = rest.split([' ', ',']).next().unwrap_or_default();
         let is_adverb = ["then", "now", "soon"].contains(&word)
             && rest
@@ -169,13 +221,11 @@ fn split_between_clauses(sentence: &str, max_word_count: usize) -> String {
                 .nth(1)
                 .is_some_and(|next| next.ends_with("ed"));
         word.starts_with(char::is_uppercase)
-            || (OPENERS.contains(&capitalize(word).as_str()) && !is_adverb)
-            || CLAUSE_STARTERS.contains(&word)
+            || (starts_clause(word) && !is_adverb)
             || *opener == "So "
     };
     let middle = sentence.len() / 2;
-    let best_break =
-        (breaks.filter(starts_clause)).min_by_key(|(start, ..)| start.abs_diff(middle));
+    let best_break = (breaks.filter(has_clause)).min_by_key(|(start, ..)| start.abs_diff(middle));
     let Some((start, rest, opener)) = best_break else {
         return sentence.to_owned();
     };
@@ -195,8 +245,28 @@ mod tests {
     #[test]
     fn long_sentence_without_a_conjunction_ends_in_a_fragment() {
         assert_eq!(
-            shorten_sentences("Mia built a tall robot out of old boxes.", 8, true),
+            shorten_sentences(
+                "Mia built a tall robot out of old boxes.",
+                8,
+                DetailLevel::Simple
+            ),
             "Mia built a tall robot. Out of old boxes."
+        );
+    }
+
+    #[test]
+    fn long_sentence_is_split_at_its_conjunction() {
+        assert_eq!(
+            split_long_sentences("Mia ran fast, but Bo won.", 4),
+            "Mia ran fast. But Bo won."
+        );
+    }
+
+    #[test]
+    fn long_sentence_without_a_break_gets_an_ellipsis() {
+        assert_eq!(
+            shorten_sentences("Mia gave Bo the tall green robot.", 5, DetailLevel::Simple),
+            "Mia gave Bo... the tall green robot."
         );
     }
 }

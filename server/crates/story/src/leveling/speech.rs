@@ -1,6 +1,6 @@
-//! Rewrites speech and its tag, or a sound and its cause, as one sentence, which raises a text's reading grade.
+//! Rewrites speech and its tag as one sentence, which raises a text's reading grade.
 
-use crate::text::{capitalize, count_words, is_sentence_end, list_words, split_sentences};
+use crate::text::{capitalize, count_words, is_sentence_end};
 
 const EXCLAMATION_VERBS: [&str; 4] = ["said", "called", "cried", "whispered"];
 pub const SPEECH_VERBS: [&str; 6] = ["asked", "said", "called", "cried", "whispered", "shouted"];
@@ -45,60 +45,7 @@ pub fn front_speech_tags(text: &str) -> String {
     parts.join("\"")
 }
 
-/// Adds `adverb` to a speech tag of the first of `names` that `text` mentions.
-pub fn add_adverb(text: &str, names: &[&str], adverb: &str) -> String {
-    let first_mention = names
-        .iter()
-        .filter_map(|name| Some((text.find(name)?, name)))
-        .min();
-    let tags = first_mention.into_iter().flat_map(|(_, name)| {
-        ["said", "asked"].map(|verb| [format!("\" {verb} {name}."), format!("\" {name} {verb}.")])
-    });
-    match tags.flatten().find(|tag| text.contains(tag)) {
-        Some(tag) => text.replacen(&tag, &format!("{} {adverb}.", tag.trim_end_matches('.')), 1),
-        None => text.to_owned(),
-    }
-}
-
-/// Joins each exclamation of single words, such as "Splish, splash!", to the narration before it.
-pub fn join_sounds(text: &str, names: &[&str]) -> String {
-    let mut sentences: Vec<String> = Vec::new();
-    let mut quote_count = 0;
-    for sentence in split_sentences(text) {
-        let words = list_words(&sentence);
-        let is_sound = quote_count % 2 == 0
-            && sentence.ends_with('!')
-            && words.len() <= sentence.matches(", ").count() + 1
-            && !sentence.contains('"')
-            && !names.iter().any(|name| sentence.contains(name));
-        quote_count += sentence.matches('"').count();
-        let previous = (sentences.last_mut()).filter(|previous| {
-            is_sound && previous.ends_with(['.', '!']) && !previous.contains('"')
-        });
-        match previous {
-            Some(previous) => {
-                previous.pop();
-                let is_also_sound = count_words(previous) <= previous.matches(", ").count() + 1;
-                let joint = if is_also_sound || previous.contains(':') {
-                    ","
-                } else {
-                    ":"
-                };
-                let is_shout = !sentence.contains(char::is_lowercase);
-                let sound = if is_shout {
-                    sentence
-                } else {
-                    sentence.to_lowercase()
-                };
-                previous.push_str(&format!("{joint} {sound}"));
-            }
-            None => sentences.push(sentence),
-        }
-    }
-    sentences.join(" ")
-}
-
-fn has_speech_verb(text: &str) -> bool {
+pub fn has_speech_verb(text: &str) -> bool {
     text.split(' ').any(|word| SPEECH_VERBS.contains(&word))
 }
 
@@ -131,14 +78,6 @@ mod tests {
         assert_eq!(
             front_speech_tags(r#""Why?" asked Mia. Bo sat."#),
             r#"Mia asked, "Why?" Bo sat."#
-        );
-    }
-
-    #[test]
-    fn sound_joins_the_narration_before_it() {
-        assert_eq!(
-            join_sounds("They tried a stick. Snap! Bo sat.", &["Bo"]),
-            "They tried a stick: snap! Bo sat."
         );
     }
 

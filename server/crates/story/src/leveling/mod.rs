@@ -1,0 +1,185 @@
+//! Adjusts a book's sentences and words to its reading level.
+//!
+//! Short names lower a book's grade and long phrases raise it, so authored passages cannot be in
+//! range for every prompt.
+
+mod joining;
+mod lengthening;
+mod sounds;
+mod speech;
+mod splitting;
+
+use crayonberry_types::{BookPage, DetailLevel};
+
+pub use self::speech::SPEECH_VERBS;
+use self::{
+    joining::{Joiner, Joint},
+    lengthening::lengthen_page,
+    sounds::{echo_exclamation, remove_exclamations, split_sounds},
+    speech::{calm_exclamations, front_speech_tags},
+    splitting::{shorten_sentences, split_into_fragments, split_long_sentences},
+};
+use crate::{
+    content::{Wording, is_page_part},
+    readability::{TextCounts, get_reading_limits, list_sentence_lengths},
+    text::{count_words, replace_phrases},
+};
+
+/// Syllable counters disagree a little, so the grade is kept this far inside its range.
+const GRADE_MARGIN: f64 = 0.1;
+
+#[derive(Clone, Copy)]
+enum Step {
+    UseRicherWords,
+    UseLongerWords,
+    UsePlainerWords,
+    /// `"Look!" said Mia.` becomes `"Look," said Mia.`
+    CalmExclamations,
+    /// `"Why?" asked Mia.` becomes `Mia asked, "Why?"`
+    FrontSpeechTags,
+    /// Joins the shortest pair of sentences on each page that the joint suits.
+    Join(Joint),
+    /// Splits the sentences that have more than this many words between their clauses.
+    SplitOver(usize),
+    /// As `SplitOver`, and also before a phrase.
+    FragmentOver(usize),
+    /// "Tap, tap, tap!" becomes "Tap! Tap! Tap!"
+    SplitSounds,
+    /// "Splash!" becomes "Splash! Splash!"
+    EchoExclamation,
+}
+
+// The steps that change the prose least come first.
+const RAISING_STEPS: [Step; 24] = [
+    Step::Join(Joint::OwnConjunction),
+    Step::CalmExclamations,
+    Step::Join(Joint::SharedSubject),
+    Step::UseRicherWords,
+    Step::Join(Joint::OwnConjunction),
+    Step::Join(Joint::AfterSpeechTag),
+    Step::FrontSpeechTags,
+    Step::Join(Joint::And),
+    Step::UseLongerWords,
+    Step::Join(Joint::Interjection),
+    Step::Join(Joint::Semicolon),
+    Step::Join(Joint::BeforeSpeech),
+    Step::Join(Joint::And),
+    Step::Join(Joint::Sound),
+    Step::Join(Joint::Interjection),
+    Step::Join(Joint::OwnConjunction),
+    Step::Join(Joint::Semicolon),
+    Step::Join(Joint::BeforeSpeech),
+    Step::Join(Joint::And),
+    Step::Join(Joint::Any),
+    Step::Join(Joint::Any),
+    Step::Join(Joint::Any),
+    Step::Join(Joint::Any),
+    Step::Join(Joint::Any),
+];
+const LOWERING_STEPS: [Step; 11] = [
+    Step::UsePlainerWords,
+    Step::SplitOver(14),
+    Step::SplitOver(11),
+    Step::SplitOver(8),
+    Step::SplitOver(5),
+    Step::SplitSounds,
+    Step::EchoExclamation,
+    Step::FragmentOver(8),
+    Step::FragmentOver(6),
+    Step::EchoExclamation,
+    Step::EchoExclamation,
+];
+
+pub struct Leveler<'a> {
+    pub level: DetailLevel,
+    pub wording: &'a Wording,
+    /// The named characters, as the pages refer to them.
+    pub names: Vec<&'a str>,
+    /// Selects among the wordings. It differs between the books of a run.
+    pub variant: usize,
+}
+
+impl Leveler<'_> {
+    pub fn fit_pages(&self, pages: &mut [BookPage]) {
+        let limits = get_reading_limits(self.level);
+        let min_word_count = *limits.page_word_count.start();
+        for (page_index, page) in pages.iter_mut().enumerate() {
+            page.text = shorten_sentences(&page.text, limits.max_sentence_word_count, self.level);
+            if self.level == DetailLevel::Detailed {
+                let exclamations = &self.wording.childish_exclamations;
+                page.text = remove_exclamations(&page.text, exclamations, min_word_count);
+            }
+            // A thread's set-up or reminder is meant to share a page.
+            if count_words(&page.text) < min_word_count && !is_page_part(&page.passage_id) {
+                let choice = page_index + self.variant;
+                page.text = lengthen_page(page, self.wording, &limits, choice);
+            }
+        }
+        self.apply_until(pages, &RAISING_STEPS, |grade| {
+            grade >= limits.grade.start() + GRADE_MARGIN
+        });
+        self.apply_until(pages, &LOWERING_STEPS, |grade| {
+            grade <= limits.grade.end() - GRADE_MARGIN
+        });
+    }
+
+    fn apply_until(
+        &self,
+        pages: &mut [BookPage],
+        steps: &[Step],
+        is_in_range: impl Fn(f64) -> bool,
+    ) {
+        let mut counts: Vec<TextCounts> = (pages.iter())
+            .map(|page| TextCounts::new(&page.text))
+            .collect();
+        if is_in_range(TextCounts::sum(&counts).compute_grade()) {
+            return;
+        }
+        let joiner = Joiner::new(self.level, &self.names, pages);
+        for step in steps {
+            for (page_index, page) in pages.iter_mut().enumerate() {
+                let text = self.apply_step(*step, &page.text, &joiner);
+                if text == page.text || !self.is_within_limits(&text, &page.text) {
+                    continue;
+                }
+                counts[page_index] = TextCounts::new(&text);
+                page.text = text;
+                if is_in_range(TextCounts::sum(&counts).compute_grade()) {
+                    return;
+                }
+            }
+        }
+    }
+
+    /// Tells whether `text` breaks no limit of a page that `previous_text` keeps.
+    fn is_within_limits(&self, text: &str, previous_text: &str) -> bool {
+        let limits = get_reading_limits(self.level);
+        let get_longest = |text: &str| list_sentence_lengths(text).into_iter().max().unwrap_or(0);
+        let previous_count = count_words(previous_text);
+        let word_counts = previous_count.min(*limits.page_word_count.start())
+            ..=previous_count.max(*limits.page_word_count.end());
+        word_counts.contains(&count_words(text))
+            && get_longest(text)
+                <= limits
+                    .max_sentence_word_count
+                    .max(get_longest(previous_text))
+    }
+
+    fn apply_step(&self, step: Step, text: &str, joiner: &Joiner) -> String {
+        match step {
+            Step::UseRicherWords => replace_phrases(text, &self.wording.richer_words),
+            Step::UseLongerWords => replace_phrases(text, &self.wording.longer_words),
+            Step::UsePlainerWords => replace_phrases(text, &self.wording.plainer_words),
+            Step::CalmExclamations => calm_exclamations(text),
+            Step::FrontSpeechTags => front_speech_tags(text),
+            Step::Join(joint) => joiner.join_shortest_pair(text, joint),
+            Step::SplitOver(word_count) => split_long_sentences(text, word_count),
+            Step::FragmentOver(word_count) if self.level == DetailLevel::Simple => {
+                split_into_fragments(text, word_count)
+            }
+            Step::FragmentOver(_) => text.to_owned(),
+            Step::SplitSounds => split_sounds(text, &self.names),
+            Step::EchoExclamation => echo_exclamation(text),
+        }
+    }
+}
