@@ -24,7 +24,7 @@ pub fn split_sentences(text: &str) -> Vec<String> {
 }
 
 pub fn is_sentence_end(word: &str) -> bool {
-    let word = word.trim_matches(['"', '“', '”']);
+    let word = word.trim_matches(['"', '“', '”', '\'', '’']);
     word.ends_with(['.', '!', '?']) && !ABBREVIATIONS.contains(&word)
 }
 

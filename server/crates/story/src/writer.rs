@@ -11,6 +11,7 @@ use crate::{
     content::{Content, PremiseKind, Structure, get_content},
     coverage::compute_noun_penalty,
     exclusions::Exclusions,
+    hero_presence::compute_hero_penalty,
     normalization::normalize_prompt,
     overlap::compute_shared_sequence_ratio,
     planner::Planner,
@@ -261,7 +262,8 @@ impl<'a> Writer<'a> {
             faults.push(Fault::SharedWording(shared_ratio));
         }
         Some(Draft {
-            noun_penalty: compute_noun_penalty(&book, index, premise.get_topic(content)),
+            noun_penalty: compute_noun_penalty(&book, index, premise.get_topic(content))
+                + compute_hero_penalty(&book, index, premise.kind),
             book,
             plot_id: plan.id.to_owned(),
             structure: plan.structure,

@@ -25,7 +25,7 @@ use serde::{Deserialize, de::DeserializeOwned};
 
 pub use self::{
     assets::*, episode::*, episode_rules::*, pack::*, plot::*, portrait::*, profile::*,
-    scene_template::*, staging::*, template::*, thread::*, topic::*, wording::*,
+    scene_template::*, situation::*, staging::*, template::*, thread::*, topic::*, wording::*,
 };
 use crate::StoryError;
 
@@ -43,6 +43,7 @@ pub struct Content {
     pub portraits: Portraits,
     pub profiles: ProfileTable,
     pub threads: Threads,
+    pub concern_vocabulary: ConcernVocabulary,
     pub connectives: Connectives,
     pub vocabulary: Vocabulary,
     pub wording: Wording,
@@ -194,6 +195,7 @@ fn load_content() -> Result<Content, StoryError> {
         portraits,
         profiles: load_profiles()?,
         threads: Threads::load()?,
+        concern_vocabulary: load_concern_vocabulary()?,
         connectives: load_file("connectives.toml")?,
         vocabulary: load_file("vocabulary.toml")?,
         wording: load_file("wording.toml")?,

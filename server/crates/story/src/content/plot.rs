@@ -93,7 +93,7 @@ pub enum PremiseKind {
 
 impl PremiseKind {
     pub fn is_concern(self) -> bool {
-        matches!(self, Self::Concern(_) | Self::Situation)
+        matches!(self, Self::Concern(_) | Self::Farewell | Self::Situation)
     }
 }
 

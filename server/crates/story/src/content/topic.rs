@@ -5,7 +5,7 @@ use std::collections::BTreeMap;
 use crayonberry_types::Outfit;
 use serde::Deserialize;
 
-use super::{LeveledText, Pack};
+use super::{LeveledText, Pack, Situation};
 
 /// Above every clause premise and below every concern.
 const DEFAULT_SCORE: i32 = 150;
@@ -41,9 +41,8 @@ pub struct Topic {
     pub score: i32,
     pub phrases: BTreeMap<String, String>,
     pub nouns: BTreeMap<String, String>,
-    /// The topic is a real-life concern, from `situations/`.
-    #[serde(skip)]
-    pub is_situation: bool,
+    /// Present for a real-life concern of `situations/`.
+    pub situation: Option<Situation>,
     /// Leveled words for the plots to include, by slot.
     pub lines: BTreeMap<String, LeveledText>,
     /// `home`, `outfit`, `phrases` and `nouns`, as a pack.
@@ -70,7 +69,7 @@ impl Default for Topic {
             score: DEFAULT_SCORE,
             phrases: BTreeMap::new(),
             nouns: BTreeMap::new(),
-            is_situation: false,
+            situation: None,
             lines: BTreeMap::new(),
             pack: Pack::default(),
         }

@@ -1,6 +1,5 @@
 //! Gives the prompt's characters their parts in a plot.
 
-use crayonberry_prompt::ConcernKind;
 use crayonberry_types::AgeGroup;
 
 use crate::{
@@ -13,8 +12,6 @@ use crate::{
 /// The lead, the pal and one buddy. More travel along only when the parent named them.
 const PARTY_SIZE: usize = 3;
 const SIGHT_VERBS: [&str; 4] = ["see", "watch", "look at", "spot"];
-const PROFESSIONAL_TITLES: [&str; 8] =
-    ["Doctor", "Dr", "Miss", "Mr", "Mrs", "Ms", "Nurse", "Coach"];
 
 /// Entity indexes of the characters.
 #[derive(Default)]
@@ -31,9 +28,6 @@ pub fn cast_characters(
     premise: &Premise,
     bindings: &mut Bindings,
 ) -> Casting {
-    if premise.kind.is_concern() {
-        return cast_concern(index, premise, bindings);
-    }
     let cast = &index.prompt.cast;
     let outsider_index = find_outsider(index, premise);
     if let Some((slot, entity_index)) = outsider_index {
@@ -81,10 +75,7 @@ pub fn cast_characters(
             .into_iter()
             .for_each(&mut join);
     }
-    if matches!(
-        premise.kind,
-        PremiseKind::Alive | PremiseKind::Farewell | PremiseKind::Meet
-    ) {
+    if matches!(premise.kind, PremiseKind::Alive | PremiseKind::Meet) {
         premise.goal_index.into_iter().for_each(&mut join);
     }
     if let Some(clause_index) = premise
@@ -152,54 +143,6 @@ pub fn cast_characters(
         party.push(index.child_index);
     }
     Casting { party, guests }
-}
-
-/// In a concern's plot the pal is a toy, a pet or their child, and the family has slots of its own.
-fn cast_concern(index: &PromptIndex, premise: &Premise, bindings: &mut Bindings) -> Casting {
-    let cast = &index.prompt.cast;
-    let lead_index = premise.subject_index;
-    let has_property =
-        |cast_index: &usize, property| index.entities[*cast_index].has_property(property);
-    let others = (0..cast.len())
-        .filter(|cast_index| *cast_index != lead_index && Some(*cast_index) != premise.goal_index);
-    let is_professional = |cast_index: &usize| {
-        let member = &cast[*cast_index];
-        let title = member
-            .name
-            .as_ref()
-            .and_then(|name| name.split([' ', '.']).next());
-        *cast_index > 0
-            && member.relation.is_none()
-            && title.is_some_and(|title| PROFESSIONAL_TITLES.contains(&title))
-    };
-    bindings.bind_optional("helper", others.clone().find(is_professional));
-    // The grown-up who leaves for work is still there to comfort, unlike one who has died.
-    let subject_index = premise
-        .goal_index
-        .filter(|_| premise.kind != PremiseKind::Concern(ConcernKind::Bereavement));
-    let grownups = subject_index
-        .into_iter()
-        .chain(others.clone())
-        .filter(|cast_index| {
-            let member = &cast[*cast_index];
-            has_property(cast_index, "grownup")
-                && !is_professional(cast_index)
-                && (member.name.is_some() || member.relation.is_some())
-        });
-    for (slot, cast_index) in ["grownup", "second_grownup"].into_iter().zip(grownups) {
-        bindings.bind_index(slot, cast_index);
-    }
-    let pal_index = if has_property(&lead_index, "child") {
-        others.clone().find(|cast_index| {
-            has_property(cast_index, "creature") && cast[*cast_index].name.is_some()
-        })
-    } else {
-        Some(index.child_index)
-    };
-    Casting {
-        party: [lead_index].into_iter().chain(pal_index).collect(),
-        guests: Vec::new(),
-    }
 }
 
 /// Tells whether the plot is about its subject's own wish or trouble, with the hero as helper.

@@ -17,7 +17,7 @@ const GUEST_SLOTS: [&str; 3] = ["first", "second", "third"];
 /// The pack nouns that are drawn as characters.
 const CHARACTER_SLOTS: [&str; 3] = ["critter", "toy", "hatchling"];
 
-impl Planner<'_> {
+impl<'a> Planner<'a> {
     /// Returns the entity indexes of the complete party.
     pub(super) fn bind_characters(
         &mut self,
@@ -34,8 +34,8 @@ impl Planner<'_> {
         extras.extend(self.add_residents(setting_pack, bindings));
         if !can_talk(party.get(1), bindings) {
             let pal_index = if self.premise.kind.is_concern() {
-                bindings.get_index("toy")
-            } else if self.needs_human_pal() {
+                self.add_guide(bindings)
+            } else if self.needs_human_pal(&bindings.entities[party[0]]) {
                 self.add_friend(bindings)
             } else if self.premise.kind == PremiseKind::Sleep && !extras.is_empty() {
                 Some(extras.remove(0))
@@ -115,17 +115,24 @@ impl Planner<'_> {
         self.index.level == DetailLevel::Detailed && !cast.iter().any(is_talker)
     }
 
-    fn needs_human_pal(&self) -> bool {
+    fn needs_human_pal(&self, lead: &Entity) -> bool {
+        let is_older_child = self.is_realistic()
+            || (self.index.level == DetailLevel::Detailed && lead.has_property("person"));
         let topic = self.premise.get_topic(self.content);
         topic.is_some_and(|topic| topic.has_human_pal)
-            || (self.is_realistic() && self.premise.kind != PremiseKind::Meet)
+            || (is_older_child && self.premise.kind != PremiseKind::Meet)
     }
 
     fn add_friend(&mut self, bindings: &mut Bindings) -> Option<usize> {
+        let friend = Entity::create_friend(self.select_unused_name(bindings)?);
+        Some(bindings.add_entity(friend))
+    }
+
+    /// Returns a name for an invented child.
+    pub(super) fn select_unused_name(&mut self, bindings: &Bindings) -> Option<&'a str> {
         let is_unused = |name: &&String| bindings.entities.iter().all(|other| other.name != **name);
         let names = self.content.connectives.friend_names.iter();
-        let name = names.filter(is_unused).choose(&mut self.rng)?;
-        Some(bindings.add_entity(Entity::create_friend(name)))
+        (names.filter(is_unused).choose(&mut self.rng)).map(String::as_str)
     }
 
     fn rename_companions(&mut self, party: &[usize], bindings: &mut Bindings) {

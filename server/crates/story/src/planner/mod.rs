@@ -4,6 +4,7 @@ mod casting;
 mod characters;
 mod clause_parts;
 mod concern;
+mod concern_casting;
 mod ensemble;
 mod episode_clauses;
 mod episode_entities;
@@ -79,7 +80,10 @@ impl<'a> Planner<'a> {
 
     fn bind_premise(&mut self) -> Bindings {
         let mut bindings = self.create_bindings();
-        let casting = cast_characters(self.index, self.content, &self.premise, &mut bindings);
+        let casting = match self.premise.kind.is_concern() {
+            true => self.cast_concern(&mut bindings),
+            false => cast_characters(self.index, self.content, &self.premise, &mut bindings),
+        };
         let packs = self.select_packs(&casting);
         let setting_pack = self.bind_setting(&packs.relevant, &casting.party, &mut bindings);
         for pack in packs.all {
@@ -89,7 +93,9 @@ impl<'a> Planner<'a> {
         self.bind_prompt_nouns(&mut bindings);
         let party = self.bind_characters(casting, setting_pack, &mut bindings);
         bind_clauses(self.index, &self.premise, &party, &mut bindings);
-        self.bind_particulars(&mut bindings);
+        if self.premise.kind.is_concern() {
+            self.bind_concern(&mut bindings);
+        }
         dress_lead(
             packs.relevant.iter().find_map(|pack| pack.outfit),
             &mut bindings,

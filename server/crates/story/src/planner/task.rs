@@ -209,7 +209,7 @@ pub fn strip_suffixes(mut phrase: String, suffixes: &[String]) -> String {
 }
 
 /// "thunder" for "scared of thunder", and "swimming" for "afraid to swim".
-fn format_fear(complement: &str) -> String {
+pub fn format_fear(complement: &str) -> String {
     let split_after = |word: &str| complement.split_once(word).map(|(_, rest)| rest);
     if let Some(noun_phrase) = split_after(" of ")
         .or(split_after(" about "))

@@ -1,28 +1,27 @@
-//! The premises of a real-life concern.
+//! The premises of a real-life concern, and whose concern it is.
 
-use crayonberry_prompt::{CastKind, Clause, ClauseKind, ConcernKind};
+use crayonberry_prompt::{Clause, ClauseKind, ConcernKind};
 
-use super::Premise;
+use super::{Premise, situation::find_situation_premise};
 use crate::{
     content::{Content, PremiseKind},
     prompt_index::PromptIndex,
     text::list_words,
 };
 
-const CONCERN_SCORE: i32 = 1000;
-const FICTIONAL_CONCERN_SCORE: i32 = 140;
+pub(super) const CONCERN_SCORE: i32 = 1000;
+pub(super) const FICTIONAL_CONCERN_SCORE: i32 = 140;
+/// The subject of a clause with one of these verbs is not the one who is worried.
+const HELPING_VERBS: [&str; 6] = ["help", "teach", "show", "comfort", "reassure", "take"];
 
-pub fn list_concern_premises(index: &PromptIndex, _content: &Content) -> Vec<Premise> {
-    Vec::from_iter(find_concern_premise(index))
+pub fn list_concern_premises(index: &PromptIndex, content: &Content) -> Vec<Premise> {
+    let premises = find_concern_premise(index, content).into_iter();
+    (premises.chain(find_situation_premise(index, content))).collect()
 }
 
 /// Tells whether a clause says more about a concern than its plots do.
 pub fn is_concern_detail(clause: &Clause, premise: &Premise, index: &PromptIndex) -> bool {
-    let topic = index
-        .prompt
-        .concern
-        .as_ref()
-        .and_then(|concern| concern.topic.as_deref());
+    let topic = (index.prompt.concern.as_ref()).and_then(|concern| concern.topic.as_deref());
     let is_new = |mention: usize| {
         let entity = &index.entities[mention];
         !entity.has_any_property(&["person", "named", "home", "place", "building"])
@@ -40,57 +39,81 @@ pub fn is_concern_detail(clause: &Clause, premise: &Premise, index: &PromptIndex
         && (is_feeling || index.list_mentions(clause).any(is_new))
 }
 
-fn find_concern_premise(index: &PromptIndex) -> Option<Premise> {
+/// Returns the subject of the clause that tells of a worry, or else of `topic_clause`, or else of
+/// the first clause. It is the child when the prompt names nobody.
+pub(super) fn find_worried_index(
+    topic_clause: Option<&Clause>,
+    index: &PromptIndex,
+    content: &Content,
+) -> usize {
+    let clauses = &index.prompt.clauses;
+    let signal_terms = &content.concern_vocabulary.signal_terms;
+    let signal_clause = (clauses.iter()).find(|clause| index.has_clause_term(clause, signal_terms));
+    let Some(clause) = signal_clause.or(topic_clause).or(clauses.first()) else {
+        return index.child_index;
+    };
+    let subject_indexes = clause.list_subject_indexes();
+    let is_child_involved = clause.cast_indexes.contains(&index.child_index);
+    let is_helping = HELPING_VERBS.contains(&clause.verb.base.as_str());
+    match subject_indexes.first() {
+        _ if subject_indexes.contains(&index.child_index) => index.child_index,
+        Some(subject_index) if !is_helping && is_named_in_prompt(*subject_index, index) => {
+            let is_person = index.entities[*subject_index].has_property("person");
+            // "Ava is mean to Mia" is Mia's worry, but "Rex is scared of Mia's drum" is Rex's.
+            match is_child_involved && (is_person || signal_clause.is_none()) {
+                true => index.child_index,
+                false => *subject_index,
+            }
+        }
+        _ => index.child_index,
+    }
+}
+
+/// The parser makes the hero the subject of a clause that has none.
+pub fn is_named_in_prompt(cast_index: usize, index: &PromptIndex) -> bool {
+    let hero = &index.entities[0];
+    let name_words = list_words(&hero.name);
+    cast_index > 0
+        || index.has_phrase(&name_words)
+        || (!hero.noun.singular.is_empty() && index.has_phrase(&[hero.noun.get_head()]))
+}
+
+/// Tells whether the entity is a child with a name, who can lead a concern's plot.
+pub(super) fn is_named_child(entity_index: usize, index: &PromptIndex) -> bool {
+    index.is_young_person(entity_index) && index.entities[entity_index].has_property("named")
+}
+
+fn find_concern_premise(index: &PromptIndex, content: &Content) -> Option<Premise> {
     let prompt = index.prompt;
     let Some(concern) = &prompt.concern else {
         // A creature's own worry has the same plots, with the child as its pal.
         let concern = prompt.fictional_concern.as_ref()?;
-        let premise = Premise::new(
-            PremiseKind::Concern(concern.kind),
-            FICTIONAL_CONCERN_SCORE,
-            None,
-        );
+        let kind = PremiseKind::Concern(concern.kind);
+        let premise = Premise::new(kind, FICTIONAL_CONCERN_SCORE, None);
         return Some(premise.with_subject(concern.cast_index?));
     };
-    let is_candidate = |cast_index: &usize| {
-        let is_saved_hero = *cast_index == 0
-            && prompt.cast[0].kind != CastKind::Person
-            && index.has_phrase(&[list_words(&index.entities[0].name).join(" ")])
-            && concern.kind != ConcernKind::Bereavement;
+    let is_child_named = (prompt.cast.get(index.child_index)).is_some_and(|one| one.is_in_prompt);
+    let can_lead = |cast_index: &usize| {
+        let is_saved_creature = *cast_index == 0 && index.entities[0].has_property("creature");
         Some(*cast_index) != concern.cast_index
-            && ((index.is_young_person(*cast_index) && prompt.cast[*cast_index].name.is_some())
-                || is_saved_hero)
+            && concern.kind != ConcernKind::Bereavement
+            && (is_saved_creature || (is_named_child(*cast_index, index) && !is_child_named))
     };
-    let subject_index = (prompt.clauses.iter().flat_map(Clause::list_subject_indexes))
-        .chain((0..prompt.cast.len()).filter(|cast_index| prompt.cast[*cast_index].is_in_prompt))
-        .find(is_candidate)
+    let subject_index = Some(find_worried_index(None, index, content))
+        .filter(can_lead)
         .unwrap_or(index.child_index);
-    if concern.kind == ConcernKind::Moving
-        && let Some(friend_index) = concern.cast_index
-    {
-        return Some(Premise::new(
-            PremiseKind::Farewell,
-            CONCERN_SCORE,
-            Some(friend_index),
-        ));
-    }
-    if concern.kind == ConcernKind::Fear {
-        // The clause that names the fear gives the same premise, with its object as the goal.
-        return None;
-    }
     let is_peer = |cast_index: &usize| {
         concern.kind != ConcernKind::Bereavement
             && *cast_index != subject_index
             && *cast_index != index.child_index
             && index.is_young_person(*cast_index)
     };
-    let peer_index = concern.cast_index.or((1..prompt.cast.len()).find(is_peer));
-    Some(
-        Premise::new(
-            PremiseKind::Concern(concern.kind),
-            CONCERN_SCORE,
-            peer_index,
-        )
-        .with_subject(subject_index),
-    )
+    let kind = match concern.kind {
+        // A situation, or the clause that names the fear, gives the premise.
+        ConcernKind::Fear => return None,
+        ConcernKind::Moving if concern.cast_index.is_some() => PremiseKind::Farewell,
+        kind => PremiseKind::Concern(kind),
+    };
+    let peer_index = (concern.cast_index).or((1..prompt.cast.len()).find(is_peer));
+    Some(Premise::new(kind, CONCERN_SCORE, peer_index).with_subject(subject_index))
 }

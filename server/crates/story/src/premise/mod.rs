@@ -3,6 +3,7 @@
 mod clause;
 mod concern;
 mod noun;
+mod situation;
 mod topic;
 mod trigger;
 
@@ -17,7 +18,10 @@ use self::{
     topic::list_topic_premises,
     trigger::list_trigger_premises,
 };
-pub use self::{concern::is_concern_detail, topic::find_company};
+pub use self::{
+    concern::{is_concern_detail, is_named_in_prompt},
+    topic::find_company,
+};
 use crate::{
     content::{Content, PremiseKind, Topic},
     entity::{is_portable, list_pack_keys},

@@ -12,7 +12,7 @@ pub fn list_topic_premises(index: &PromptIndex, content: &Content) -> Vec<Premis
     let has_any = |terms: &Vec<String>| terms.iter().any(|term| index.has_subject_term(term));
     let topics = content.topics.iter().enumerate();
     topics
-        .filter(|(_, topic)| !topic.is_situation)
+        .filter(|(_, topic)| topic.situation.is_none())
         .filter(|(_, topic)| topic.words.iter().all(has_any) && !has_any(&topic.without))
         .filter_map(|(topic_index, topic)| {
             Some(Premise {

@@ -1,0 +1,268 @@
+//! Selects the one situation of `situations/` that a prompt is about.
+
+use crayonberry_prompt::{CastKind, Clause, ClauseKind, Concern, ConcernKind};
+use crayonberry_types::DetailLevel;
+
+use super::{
+    Premise,
+    concern::{
+        CONCERN_SCORE, FICTIONAL_CONCERN_SCORE, find_worried_index, is_named_child,
+        is_named_in_prompt,
+    },
+    topic::list_topic_premises,
+};
+use crate::{
+    content::{ClauseSource, Content, Precedence, PremiseKind, Situation, SituationSubject, Topic},
+    prompt_index::PromptIndex,
+    text::count_words,
+};
+
+/// So far above a concern's own plots that they are no candidates.
+const SITUATION_SCORE: i32 = CONCERN_SCORE + 40;
+/// Just below a concern's own plots, so that it replaces those that neglect the hero.
+const SUPPLEMENT_SCORE: i32 = CONCERN_SCORE - 10;
+/// A topic with at least this score is written for its words, and is better than a general situation.
+const MIN_SPECIFIC_TOPIC_SCORE: i32 = 135;
+/// A longer phrase of the parent's does not fit the lines of a general situation.
+const MAX_SOURCE_WORD_COUNT: usize = 7;
+
+/// Why a situation fits a prompt. The last variant is the strongest reason.
+#[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+enum Evidence {
+    FallbackWords,
+    GeneralWords,
+    /// The parser found its concern, perhaps by the classifier alone.
+    Concern,
+    BroadWords,
+    /// The words of a situation that tells one of the parser's concerns as a whole.
+    ConcernWords,
+    ConcernAndWords,
+    SpecificWords,
+}
+
+struct Match {
+    premise: Premise,
+    evidence: Evidence,
+    /// The number of characters of the longest term that matched in the first word list.
+    term_length: usize,
+}
+
+pub fn find_situation_premise(index: &PromptIndex, content: &Content) -> Option<Premise> {
+    let matches = content.topics.iter().enumerate();
+    let best = (matches.filter_map(|(topic_index, topic)| {
+        let situation = topic.situation.as_ref()?;
+        Matcher {
+            topic,
+            situation,
+            index,
+            content,
+        }
+        .find_match(topic_index)
+    }))
+    .max_by_key(|one| (one.evidence, one.term_length))?;
+    let has_specific_topic = || {
+        let premises = list_topic_premises(index, content);
+        (premises.iter()).any(|premise| premise.score >= MIN_SPECIFIC_TOPIC_SCORE)
+    };
+    (best.evidence > Evidence::GeneralWords || !has_specific_topic()).then_some(best.premise)
+}
+
+struct Matcher<'a> {
+    topic: &'a Topic,
+    situation: &'a Situation,
+    index: &'a PromptIndex<'a>,
+    content: &'a Content,
+}
+
+impl Matcher<'_> {
+    fn find_match(&self, topic_index: usize) -> Option<Match> {
+        let (index, situation) = (self.index, self.situation);
+        let concern = (index.prompt.concern.as_ref()).filter(|one| one.kind != ConcernKind::Fear);
+        let has_concern_plots = concern.is_some_and(|one| Some(one.kind) == situation.concern);
+        let term_length = self.measure_longest_term();
+        let evidence = match (term_length, situation.precedence) {
+            (None, _) => has_concern_plots.then_some(Evidence::Concern)?,
+            (_, Precedence::Fallback) => Evidence::FallbackWords,
+            (_, Precedence::General) => Evidence::GeneralWords,
+            (_, Precedence::Broad) => Evidence::BroadWords,
+            _ if has_concern_plots => Evidence::ConcernAndWords,
+            _ if situation.concern.is_some() => Evidence::ConcernWords,
+            _ => Evidence::SpecificWords,
+        };
+        let is_ruled_out = match concern {
+            Some(concern) => evidence <= Evidence::GeneralWords || self.is_parting(concern),
+            None => self.is_adventure(),
+        };
+        if is_ruled_out || self.has_term(&self.topic.without) {
+            return None;
+        }
+        let clause_index = match situation.source {
+            Some(source) => Some(self.find_source_clause(source)?),
+            None => self.find_topic_clause(),
+        };
+        let clause = clause_index.map(|clause_index| &index.prompt.clauses[clause_index]);
+        let subject_index = self.find_lead(clause)?;
+        let figure_index = self.find_figure(subject_index);
+        if situation.requires_figure && figure_index.is_none() {
+            return None;
+        }
+        // The plots of the parser's concerns are written for young children.
+        let score = match subject_index {
+            _ if subject_index > 0 && !index.is_young_person(subject_index) => {
+                FICTIONAL_CONCERN_SCORE
+            }
+            _ if situation.is_supplement => SUPPLEMENT_SCORE,
+            _ if has_concern_plots && index.level != DetailLevel::Detailed => SUPPLEMENT_SCORE,
+            _ => SITUATION_SCORE,
+        };
+        Some(Match {
+            premise: Premise {
+                clause_index,
+                subject_index,
+                topic_index: Some(topic_index),
+                ..Premise::new(PremiseKind::Situation, score, figure_index)
+            },
+            evidence,
+            term_length: term_length.unwrap_or(0),
+        })
+    }
+
+    /// A death and a friend's move always get their own plots.
+    fn is_parting(&self, concern: &Concern) -> bool {
+        match concern.kind {
+            ConcernKind::Bereavement => self.has_term(&self.content.concern_vocabulary.death_terms),
+            kind => kind == ConcernKind::Moving && concern.cast_index.is_some(),
+        }
+    }
+
+    fn has_term(&self, terms: &[impl AsRef<str>]) -> bool {
+        (terms.iter()).any(|term| self.index.has_subject_term(term.as_ref()))
+    }
+
+    /// Returns `None` unless the prompt has a term of every word list.
+    fn measure_longest_term(&self) -> Option<usize> {
+        let (first_terms, other_lists) = self.topic.words.split_first()?;
+        let terms = (first_terms.iter()).filter(|term| self.index.has_subject_term(term));
+        let length = terms.map(String::len).max()?;
+        let is_complete = other_lists.iter().all(|terms| self.has_term(terms));
+        (is_complete && (!self.situation.is_feared || self.is_object_of_fear())).then_some(length)
+    }
+
+    /// "Is scared of the dark and hugs her dog" is not about a fear of dogs.
+    fn is_object_of_fear(&self) -> bool {
+        let clauses = self.index.prompt.clauses.iter();
+        let mut fears = clauses.filter(|clause| self.names_fear(clause)).peekable();
+        fears.peek().is_none() || fears.any(|clause| self.has_topic_term(clause))
+    }
+
+    fn names_fear(&self, clause: &Clause) -> bool {
+        clause.kind == ClauseKind::Fear && self.index.has_clause_phrase(clause, &["of", "to"])
+    }
+
+    fn has_topic_term(&self, clause: &Clause) -> bool {
+        (self.topic.words.first()).is_some_and(|terms| self.index.has_clause_term(clause, terms))
+    }
+
+    fn find_topic_clause(&self) -> Option<usize> {
+        (self.index.prompt.clauses.iter()).position(|clause| self.has_topic_term(clause))
+    }
+
+    fn find_source_clause(&self, source: ClauseSource) -> Option<usize> {
+        let index = self.index;
+        let unquotable_terms = &self.content.concern_vocabulary.unquotable_terms;
+        let fits_source = |clause: &Clause| match source {
+            ClauseSource::Fear => self.names_fear(clause),
+            ClauseSource::Habit => {
+                ["keep", "stop"].contains(&clause.verb.base.as_str())
+                    && clause.action != clause.verb.base
+                    && !index.is_harmless(clause)
+            }
+            ClauseSource::Negation => {
+                (clause.is_negated || clause.verb.base == "refuse")
+                    && !["stop", "be", "find", "sleep"].contains(&clause.verb.base.as_str())
+                    && index.is_activity(clause)
+            }
+            ClauseSource::Outing => clause.setting_index.is_some(),
+        };
+        index.prompt.clauses.iter().position(|clause| {
+            let is_quotable = clause.is_well_formed
+                && count_words(&index.format_complement(clause)) <= MAX_SOURCE_WORD_COUNT
+                && !index.has_clause_phrase(clause, unquotable_terms);
+            fits_source(clause) && (is_quotable || source == ClauseSource::Outing)
+        })
+    }
+
+    /// Tells whether the prompt is make-believe, or has an event that the situation does not tell.
+    fn is_adventure(&self) -> bool {
+        let (index, vocabulary) = (self.index, &self.content.concern_vocabulary);
+        let is_untold = |term: &&String| !self.topic.list_words().any(|word| word.contains(*term));
+        let is_general = self.situation.precedence <= Precedence::General;
+        let is_event = |clause: &Clause| {
+            let is_plot = vocabulary.adventure_verbs.contains(&clause.action)
+                || (is_general && index.is_harmless(clause));
+            is_plot
+                && matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal)
+                && !clause.is_negated
+                && !index.has_clause_term(clause, self.topic.list_words().chain(&self.topic.covers))
+        };
+        let has_invented_creature = (index.prompt.cast.iter().skip(1)).any(|member| {
+            let is_named_by_topic = member
+                .species
+                .as_ref()
+                .is_some_and(|species| self.topic.list_words().any(|word| *word == species.lemma));
+            member.kind == CastKind::Creature && !is_named_by_topic
+        });
+        let mut fantasy_terms = vocabulary.fantasy_terms.iter().filter(is_untold);
+        index.prompt.clauses.iter().any(is_event)
+            || fantasy_terms.any(|term| index.has_subject_term(term))
+            || (has_invented_creature && self.situation.subject != SituationSubject::Character)
+    }
+
+    /// Returns `None` when the worry belongs to someone for whom the situation is not written.
+    fn find_lead(&self, clause: Option<&Clause>) -> Option<usize> {
+        let index = self.index;
+        let worried_index = find_worried_index(clause, index, self.content);
+        let worried = &index.entities[worried_index];
+        let child = index.prompt.cast.get(index.child_index);
+        let is_child_named = child.is_some_and(|member| member.is_in_prompt);
+        let is_child_subject = clause.is_some_and(|clause| {
+            clause.list_subject_indexes() == [index.child_index]
+                && !(clause.cast_indexes.iter()).any(|other| *other != index.child_index)
+        });
+        let is_group = (index.prompt.cast.get(worried_index)).is_some_and(|one| one.is_plural());
+        match self.situation.subject {
+            SituationSubject::Other => (!is_child_subject).then_some(index.child_index),
+            _ if worried_index == index.child_index => Some(worried_index),
+            SituationSubject::Character if worried.has_property("creature") && !is_group => {
+                let is_fictional = worried_index > 0;
+                let is_general = self.situation.precedence <= Precedence::General;
+                (!is_fictional || !is_general).then_some(worried_index)
+            }
+            _ if worried.has_property("creature") => None,
+            SituationSubject::Person => Some(index.child_index),
+            _ if is_named_child(worried_index, index) && !is_child_named => Some(worried_index),
+            _ => (!worried.has_property("grownup")
+                || !worried.has_property("named") && !worried.has_property("relative"))
+            .then_some(index.child_index),
+        }
+    }
+
+    /// Returns the character whom the situation is about, beside the lead.
+    fn find_figure(&self, lead_index: usize) -> Option<usize> {
+        let index = self.index;
+        let is_figure = |cast_index: &usize| {
+            let entity = &index.entities[*cast_index];
+            let name = entity.name.to_lowercase();
+            let has_word = |word: &String| name.split(' ').any(|part| part == word);
+            *cast_index != lead_index
+                && is_named_in_prompt(*cast_index, index)
+                && (entity.has_any_term(&self.topic.goal_words)
+                    || self.topic.goal_words.iter().any(has_word))
+        };
+        let topic_clause = (self.find_topic_clause()).map(|one| &index.prompt.clauses[one]);
+        let subject_indexes = topic_clause.map(Clause::list_subject_indexes);
+        (subject_indexes.into_iter().flatten())
+            .chain(0..index.prompt.cast.len())
+            .find(is_figure)
+    }
+}
