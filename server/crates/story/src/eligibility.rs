@@ -134,12 +134,18 @@ impl PlotCheck<'_> {
         let is_listed = !event.is_script_only
             && script.plots.contains(&premise.kind)
             && (plot.premises.first()).is_none_or(|kind| script.plots.contains(kind));
+        // A search without a precondition is a quest for what the lead has never had.
+        if script.is_trouble() && premise.kind == PremiseKind::Seek && plot.requires.is_empty() {
+            return Treatment::Omitted;
+        }
         if is_own_clause && is_cause_of_own_plot(premise.kind, clause) {
             return match is_listed {
                 true => Treatment::Caused,
                 false => Treatment::Omitted,
             };
         }
+        // What happens on a boat or a train cannot be told in a plot that has neither.
+        let is_voyage = script.premise == Some(PremiseKind::Ride);
         // The search that follows a loss does not tell how the thing was first found.
         let precedes_loss = is_earlier
             && (premise.clause_index)
@@ -157,7 +163,9 @@ impl PlotCheck<'_> {
             Treatment::Told
         } else if is_earlier && script.precedes_plots.contains(&premise.kind) {
             Treatment::Stated
-        } else if script.is_optional || (script.is_scenic && (is_earlier || script.is_minor())) {
+        } else if self.index.is_trivial(clause)
+            || (script.is_scenic && !is_voyage && (is_earlier || script.is_minor()))
+        {
             Treatment::Implied
         } else {
             Treatment::Omitted
@@ -232,7 +240,7 @@ fn is_scriptless(kind: PremiseKind) -> bool {
     use PremiseKind::*;
     matches!(
         kind,
-        Bath | Become
+        Become
             | Care
             | Checkup
             | Childhood
@@ -245,7 +253,6 @@ fn is_scriptless(kind: PremiseKind) -> bool {
             | Sleep
             | Tooth
             | Torn
-            | Transform
             | Wake
     )
 }

@@ -47,7 +47,7 @@ fn is_light_verb_on_someone(clause: &Clause) -> bool {
     let is_done =
         clause.action == "do" && matches!(clause.complement.first(), Some(Segment::Cast(_)));
     is_done
-        || (["do", "take", "get"].contains(&clause.action.as_str())
+        || (["do", "take", "get", "make"].contains(&clause.action.as_str())
             && clause.kind == ClauseKind::Event
             && clause.complement.iter().all(is_someone))
 }

@@ -326,7 +326,8 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
         let is_on_particle = text == "on" && LEXICON.is_in_set("@on-particle-verb", action);
         let is_particle =
             (word.token.has("@verb-particle") || is_on_particle) && (is_adjacent || is_separated);
-        if follows_action && (is_search || is_particle) {
+        let is_takeover = text == "over" && action == "take" && is_adjacent;
+        if follows_action && (is_search || is_particle || is_takeover) {
             action.push_str(&format!(" {text}"));
         }
         if word.tag == Tag::Preposition {

@@ -94,7 +94,11 @@ pub fn list_concern_cues(tokens: &[Token], exclusions: &[Exclusion]) -> Vec<Conc
     } else {
         MIN_CLASSIFIER_SCORE
     };
-    let likeliest = classify_concern(&tokens).filter(|(_, score)| *score > min_score);
+    // A sad word alone must not make a book about a death.
+    let likeliest = classify_concern(&tokens).filter(|(kind, score)| match kind {
+        ConcernKind::Bereavement => *score > MIN_OVERRIDING_SCORE,
+        _ => *score > min_score,
+    });
     let is_likeliest = |kind| likeliest.is_some_and(|(own, _)| own == kind);
     let find_cue = |rule: &'static ConcernRule| {
         let span = find_match(&rule.patterns, &tokens);

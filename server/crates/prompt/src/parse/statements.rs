@@ -195,8 +195,13 @@ impl Discourse<'_> {
         let is_story_verb = LEXICON.is_in_set("@verb", &complement.action_verb)
             && !is_light_verb
             && !LEXICON.is_in_set("@conversation-verb", &complement.action_verb);
-        self.has_topic |=
-            is_story_verb || complement.has_trait || (subject.is_third_person && !says_nothing);
+        // "Mia feels different" and "Mia never says please" are worries.
+        let is_complaint = subject.is_third_person
+            && (group.base == "feel" || group.adverb.as_deref() == Some("never"));
+        self.has_topic |= is_story_verb
+            || is_complaint
+            || complement.has_trait
+            || (subject.is_third_person && !says_nothing);
 
         self.has_topic |= complement.has_content_word
             && matches!(subject.segments.first(), Some(Segment::Text(text)) if text.starts_with("every"));

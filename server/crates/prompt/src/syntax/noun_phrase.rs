@@ -1,7 +1,7 @@
 //! A noun phrase, built from the words of a `Phrase` node.
 
 use super::{Tag, Word};
-use crate::lexicon::NounEntry;
+use crate::{Noun, lexicon::NounEntry};
 
 #[derive(Debug, Clone, Default)]
 pub struct NounPhrase {
@@ -100,8 +100,26 @@ impl NounPhrase {
             && let Tag::Noun(entry) = word.tag
         {
             (self.head, self.is_emoji) = (Some(*entry), word.token.has("@emoji"));
+            if word.token.has("@young-animal") {
+                self.merge_species();
+            }
         }
         self
+    }
+
+    /// A "fox cub" is a fox, although a cub alone is a bear.
+    fn merge_species(&mut self) {
+        let Some(head) = &mut self.head else { return };
+        let species = self.modifiers.pop_if(|word| word.token.has("@animal"));
+        if let Some(Tag::Noun(species)) = species.map(|word| word.tag) {
+            let name = &species.noun.singular;
+            head.noun = Noun {
+                singular: format!("{name} {}", head.noun.singular),
+                plural: format!("{name} {}", head.noun.plural),
+                is_plural: head.noun.is_plural,
+                ..species.noun.clone()
+            };
+        }
     }
 }
 

@@ -12,6 +12,10 @@ const SET_PREFIX: char = '@';
 pub struct EpisodeRules {
     /// The only verbs that a story without knowledge of them may practice, repeat or cheer for.
     pub harmless_verbs: HashSet<String>,
+    /// The harmless verbs whose direct object may be a person.
+    pub social_verbs: HashSet<String>,
+    /// Actions that only pass the time, when nothing follows them.
+    pub trivial_actions: HashSet<String>,
     /// Verbs with a particle whose meaning is not that of the verb alone: "give up".
     pub idioms: HashSet<String>,
     /// Lists of words, which a list of a clause rule includes as "@name".
@@ -33,6 +37,10 @@ pub struct DefaultScripts {
     pub empty: String,
     /// For a calm or a bedtime tone.
     pub calm: String,
+    /// For a prompt that only says what is unusual about a creature.
+    pub peculiarity: String,
+    /// The scripts that only lead up to a later event, when the prompt has one.
+    pub preliminaries: Vec<String>,
     /// The one page that replaces an episode when the book is full.
     pub shortened: String,
     /// Each minor script with the one that replaces it when a prompt has only minor events.
@@ -72,7 +80,13 @@ impl EpisodeRules {
         let defaults = &self.defaults;
         (self.clauses.iter().map(|rule| &rule.script))
             .chain(self.nouns.iter().map(|rule| &rule.script))
-            .chain([&defaults.empty, &defaults.calm, &defaults.shortened])
+            .chain([
+                &defaults.empty,
+                &defaults.calm,
+                &defaults.shortened,
+                &defaults.peculiarity,
+            ])
+            .chain(&defaults.preliminaries)
             .chain(defaults.promotions.values())
     }
 }
@@ -100,6 +114,8 @@ pub enum Mood {
     Goal,
     /// A lack or a negated clause.
     Denial,
+    /// Something that is done to the subject: "gets rained on".
+    Passive,
     /// A clause that follows "but".
     Contrast,
     /// "Keeps sneezing", "cannot stop sneezing".

@@ -132,14 +132,25 @@ impl PromptIndex<'_> {
     }
 
     /// Tells whether a story that knows nothing of the clause's verb may repeat it and cheer for it.
-    /// The verb must be a listed one, and must not be done to a person or a named character.
+    /// The verb must be a listed one, and only a social one may be done to a person or a named character.
     pub fn is_harmless(&self, clause: &Clause) -> bool {
         let verb = clause.action.split(' ').next().unwrap_or_default();
-        let is_someone = |entity_index: usize| {
-            self.entities[entity_index].has_any_property(&["person", "named", "body-part"])
+        let rules = self.episode_rules;
+        let is_protected = |entity_index: usize| {
+            let entity = &self.entities[entity_index];
+            entity.has_property("body-part")
+                || (entity.has_any_property(&["person", "named"])
+                    && !rules.social_verbs.contains(verb))
         };
-        self.harmless_verbs.contains(verb)
-            && !self.find_direct_object(clause).is_some_and(is_someone)
+        rules.harmless_verbs.contains(verb)
+            && !self.find_direct_object(clause).is_some_and(is_protected)
+    }
+
+    /// Tells whether a book loses nothing by leaving the clause out: "wakes up", "laughs".
+    pub fn is_trivial(&self, clause: &Clause) -> bool {
+        self.episode_rules.trivial_actions.contains(&clause.action)
+            && clause.object_indexes.is_empty()
+            && clause.complement.len() <= 1
     }
 
     pub fn is_activity(&self, clause: &Clause) -> bool {

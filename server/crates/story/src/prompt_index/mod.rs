@@ -11,7 +11,7 @@ use crayonberry_types::{AgeGroup, DetailLevel, StoryInput};
 
 pub use self::grammar::PREPOSITIONS;
 use crate::{
-    content::{Content, Vocabulary},
+    content::{Content, EpisodeRules, Vocabulary},
     entity::Entity,
     text::pad_words,
 };
@@ -31,7 +31,7 @@ pub struct PromptIndex<'a> {
     /// The flags of `cues.toml` whose words the prompt has.
     pub cue_flags: Vec<&'a str>,
     vocabulary: &'a Vocabulary,
-    harmless_verbs: &'a HashSet<String>,
+    episode_rules: &'a EpisodeRules,
     /// The words that the parent typed and their corrected nouns, as from `pad_words`.
     padded_words: String,
     /// As `padded_words` without names, and with the lemmas of the nouns and the clauses' actions.
@@ -84,7 +84,7 @@ impl<'a> PromptIndex<'a> {
             child_index,
             level: DetailLevel::from_age(input.child_age),
             vocabulary: &content.vocabulary,
-            harmless_verbs: &content.episode_rules.harmless_verbs,
+            episode_rules: &content.episode_rules,
         };
         let has_term = |term: &String| index.has_term_in(&index.padded_words, term);
         let cues = content

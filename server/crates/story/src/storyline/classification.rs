@@ -124,6 +124,7 @@ impl Classifier<'_> {
             Mood::Liking => clause.kind == ClauseKind::Liking && !clause.is_negated,
             Mood::Goal => clause.kind == ClauseKind::Goal && !clause.is_negated,
             Mood::Denial => clause.is_negated || clause.kind == ClauseKind::Lack,
+            Mood::Passive => is_passive(clause) && !clause.is_negated,
             Mood::Contrast => clause.link == Some(ClauseLink::But),
             Mood::Repetition => match clause.verb.base.as_str() {
                 "keep" => clause.action != "keep",
@@ -184,5 +185,8 @@ fn is_passive(clause: &Clause) -> bool {
     let predicate = clause.realize_predicate(Tense::Past, &mut |_| String::new());
     ["get", "be"].contains(&clause.verb.base.as_str())
         && !has_action(clause, &clause.verb.base)
-        && predicate.split(' ').nth(1) != Some("to")
+        && predicate
+            .split(' ')
+            .nth(1)
+            .is_some_and(|word| word != "to" && !word.ends_with("ing"))
 }

@@ -10,8 +10,8 @@ use crate::{
 
 /// Verbs that state a wish, which the story can only fulfill later.
 const WISH_VERBS: [&str; 4] = ["want", "wish", "dream", "hope"];
-/// An event of the prompt is the main episode before a noun with up to this much more at stake.
-const CLAUSE_STAKES_BONUS: u8 = 5;
+/// "Is nice" and "is very old" are shorter than this, and set no one apart.
+const MIN_PECULIARITY_SEGMENT_COUNT: usize = 4;
 
 /// Leaves at least one episode that can be the main one.
 pub fn complete_storyline<'a>(
@@ -19,6 +19,7 @@ pub fn complete_storyline<'a>(
     index: &PromptIndex,
     content: &'a Content,
 ) {
+    promote_peculiarity(storyline, index, content);
     storyline.episodes = fold_into_frame(&storyline.events, index).map_or_else(
         || join_events(&storyline.events, index),
         |frame| vec![frame],
@@ -50,11 +51,14 @@ pub fn complete_storyline<'a>(
     }
     let rank = |position: &usize| {
         let episode = &episodes[*position];
-        let bonus = CLAUSE_STAKES_BONUS * u8::from(!episode.clause_indexes.is_empty());
+        let is_preliminary = defaults.preliminaries.contains(&episode.script.id)
+            && episodes[position + 1..].iter().any(Episode::can_be_main);
         (
             episode.script.is_frame,
             is_calm && episode.script.id == defaults.calm,
-            episode.script.stakes + bonus,
+            !episode.clause_indexes.is_empty(),
+            !is_preliminary,
+            episode.script.stakes,
         )
     };
     storyline.main_position = (0..episodes.len())
@@ -62,6 +66,56 @@ pub fn complete_storyline<'a>(
         .max_by_key(rank)
         .unwrap_or_default();
     remove_noun_episodes(storyline);
+}
+
+/// "A mouse with a huge voice" has no event, and so the story is about being unusual.
+fn promote_peculiarity<'a>(
+    storyline: &mut Storyline<'a>,
+    index: &PromptIndex,
+    content: &'a Content,
+) {
+    let lead_index = storyline.party[0];
+    let is_peculiarity = |clause_index: &usize| {
+        let clause = &index.prompt.clauses[*clause_index];
+        let is_plain = match clause.action.as_str() {
+            "be" => {
+                clause.complement.len() < MIN_PECULIARITY_SEGMENT_COUNT
+                    || index.entities[lead_index].has_property("worker")
+            }
+            "have" => {
+                clause
+                    .object_indexes
+                    .iter()
+                    .all(|object| index.prompt.objects[*object].modifiers.is_empty())
+                    && !clause.is_negated
+            }
+            action => ["live", "love", "like"].contains(&action) && !clause.is_negated,
+        };
+        clause.is_well_formed
+            && matches!(clause.kind, ClauseKind::State | ClauseKind::Lack)
+            && clause.list_subject_indexes() == [lead_index]
+            && !clause.is_subject_plural
+            && !is_plain
+    };
+    if !storyline.events.is_empty() || index.entities[lead_index].has_property("named") {
+        return;
+    }
+    let mut candidates = storyline
+        .backstory
+        .iter()
+        .chain(&storyline.omissions)
+        .copied();
+    let Some(clause_index) = candidates.find(is_peculiarity) else {
+        return;
+    };
+    storyline.backstory.retain(|other| *other != clause_index);
+    storyline.omissions.retain(|other| *other != clause_index);
+    let script = &content.scripts[&content.episode_rules.defaults.peculiarity];
+    storyline.events.push(Episode {
+        clause_indexes: vec![clause_index],
+        doer_index: Some(lead_index),
+        ..Episode::new(script, None)
+    });
 }
 
 /// Removes each small event that brings in nothing new, when the story has a larger one.

@@ -99,15 +99,17 @@ impl Classifier<'_> {
         {
             Some((Kind::Dwelling, None))
         } else {
-            role.filter(|_| self.has_action(&["be", "become"]))
-                .map(|role| {
-                    (
-                        get_role_kind(role),
-                        self.index
-                            .find_object(is_portable)
-                            .filter(|_| get_role_kind(role) == Kind::Mystery),
-                    )
-                })
+            role.filter(|role| {
+                role.class != NounClass::Animal && self.has_action(&["be", "become"])
+            })
+            .map(|role| {
+                (
+                    get_role_kind(role),
+                    self.index
+                        .find_object(is_portable)
+                        .filter(|_| get_role_kind(role) == Kind::Mystery),
+                )
+            })
         }
     }
 
