@@ -47,9 +47,9 @@ pub fn analyze_photo(photo: &Photo, subject: PhotoSubject) -> PhotoAnalysis {
         },
         PhotoSubject::Pet => detect_pet(photo),
         PhotoSubject::Toy => detect_toy(photo),
-        PhotoSubject::Drawing => {
-            find_sheet(photo).map_or(Detection::Scene(None), Detection::Drawing)
-        }
+        PhotoSubject::Drawing => find_sheet(photo)
+            .map(Box::new)
+            .map_or(Detection::Scene(None), Detection::Drawing),
         PhotoSubject::Scene => Detection::Scene(None),
     };
     let (subject, layers) = build_layers(photo, detection)

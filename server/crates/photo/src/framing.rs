@@ -14,6 +14,9 @@ const MINIMUM_CROPPED_SHARE: f64 = 0.07;
 /// The frame covers this share of the subject's size on a cropped side, which hides the line
 /// that closes the silhouette there.
 const CROP_OVERLAP: f64 = 0.018;
+/// The seed crops up to this share more. A scene has no free margin to vary, so it gets the second.
+const MAXIMUM_EXTRA_CROP: f64 = 0.012;
+const MAXIMUM_EXTRA_SCENE_CROP: f64 = 0.034;
 /// The most empty space opposite a cropped side, as a share of the subject's size.
 const MAXIMUM_ONE_SIDED_ROOM: f64 = 0.3;
 /// A picture that is cropped on all sides loses at most this share of its length to fill the page.
@@ -98,8 +101,12 @@ impl Framing {
         let sides = self.cropped_sides;
         let extent = self.bounds.size().max_side();
         let free_margin = extent * random.random_range(0.025..0.07);
+        let maximum_extra_crop = match sides == CroppedSides::ALL {
+            true => MAXIMUM_EXTRA_SCENE_CROP,
+            false => MAXIMUM_EXTRA_CROP,
+        };
         let mut get_margin = |is_cropped| match is_cropped {
-            true => -extent * (CROP_OVERLAP + random.random_range(0.0..0.012)),
+            true => -extent * (CROP_OVERLAP + random.random_range(0.0..maximum_extra_crop)),
             false => free_margin,
         };
         let mut view = Rect::new(

@@ -42,7 +42,7 @@ pub enum Detection {
     Pets(PetDetection),
     /// A toy, a vehicle or a large animal, which needs no further analysis.
     Object(Box<dyn Subject>),
-    Drawing(Sheet),
+    Drawing(Box<Sheet>),
     /// The maps of the whole photo, when detection needed them.
     Scene(Option<LayoutMaps>),
 }
@@ -60,7 +60,7 @@ pub fn detect_subject(photo: &Photo) -> Detection {
         (sheet.is_line_drawing || sheet.is_colored_drawing) && !is_photographed(photo, sheet)
     });
     let sheet = match sheet {
-        Some(sheet) if sheet.is_line_drawing => return Detection::Drawing(sheet),
+        Some(sheet) if sheet.is_line_drawing => return Detection::Drawing(Box::new(sheet)),
         sheet => sheet,
     };
     let has_certain_face = faces.iter().any(|face| face.score > CERTAIN_FACE_SCORE);
@@ -74,7 +74,7 @@ pub fn detect_subject(photo: &Photo) -> Detection {
     }
     let has_likely_face = faces.iter().any(|face| face.score > LIKELY_FACE_SCORE);
     if let Some(sheet) = sheet.filter(|_| !has_likely_face) {
-        return Detection::Drawing(sheet);
+        return Detection::Drawing(Box::new(sheet));
     }
     let has_people =
         verdict == Verdict::Confirmed || verdict == Verdict::Uncertain && has_certain_face;

@@ -17,6 +17,8 @@ pub struct WindowStyle {
     /// In pixels.
     pub cell_side: f64,
     pub has_panes: bool,
+    /// Whether a cornice divides the stories of a tower.
+    pub has_cornices: bool,
 }
 
 /// Returns `bounds` with a round top.

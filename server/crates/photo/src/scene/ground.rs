@@ -162,7 +162,11 @@ impl Ground {
         let shore =
             (self.layers.get(layer_index + 1)).map_or(f64::MAX, |next| find_median(&next.tops));
         let depth = shore.min(self.bounds.y1) - find_median(tops);
-        let band_count = (depth / spacing).round().max(2.0);
+        let band_count = (depth / spacing)
+            .round()
+            .max(2.0)
+            .min(depth / (WAVE_HEIGHT * 2.0))
+            .floor();
         let waves = (1..band_count as u32).map(f64::from).map(|row| {
             let edge = sample_edge(self.bounds, |x| {
                 let trough = ((x / WAVE_LENGTH + row / 2.0) * PI).sin().abs();

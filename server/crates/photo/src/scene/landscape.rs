@@ -23,12 +23,12 @@ use crate::subject::Subject;
 // The most of each at the simple, medium and detailed levels.
 const TREE_COUNTS: [usize; 3] = [5, 10, 14];
 const BOULDER_COUNTS: [usize; 3] = [4, 9, 12];
-const WINDOW_COUNTS: [f64; 3] = [8.0, 20.0, 26.0];
+const WINDOW_COUNTS: [f64; 3] = [6.0, 17.0, 26.0];
 const PANED_WINDOW_COUNTS: [f64; 3] = [0.0, 9.0, 26.0];
 /// The share of the bounds of a building that is not roof.
 const WINDOWED_WALL_SHARE: f64 = 0.75;
 // In pixels.
-const MINIMUM_CELL_SIDES: [f64; 3] = [46.0, 33.0, 28.0];
+const MINIMUM_CELL_SIDES: [f64; 3] = [50.0, 35.0, 28.0];
 const CROWN_RADII: (f64, f64) = (19.0, 52.0);
 const BOULDER_RADII: (f64, f64) = (15.0, 34.0);
 const MINIMUM_WALL_RADIUS: f32 = 9.0;
@@ -150,6 +150,7 @@ impl Landscape {
             .max(MINIMUM_CELL_SIDES[index]);
         WindowStyle {
             cell_side,
+            has_cornices: level != DetailLevel::Simple,
             has_panes: area / cell_side.powi(2) <= PANED_WINDOW_COUNTS[index],
         }
     }
@@ -158,7 +159,7 @@ impl Landscape {
     fn build_trees(&self, crowns: &[Circle]) -> Vec<Mark> {
         let trees = crowns.iter().flat_map(|&crown| {
             let ground_y = get_top(self.ground.get_horizon(), crown.center.x) + ROOT_DEPTH;
-            let foot = crown.center + (0.0, crown.radius * 1.5);
+            let foot = crown.center + (0.0, crown.radius * 1.7);
             let is_on_slope = self.mountains.contains(foot) && foot.y < ground_y;
             let is_on_tree = (crowns.iter()).any(|other| {
                 other.center.y > crown.center.y && other.center.distance(foot) < other.radius * 1.3

@@ -23,7 +23,9 @@ pub fn decorate_sky(sketch: &mut Sketch, sky: &Mask) {
     let radius = sketch.to_pixels(MOTIF_RADIUS);
     let motif_count = sketch.style.select([2, 3, 4]);
     let positions = (occupied.compute_distance()).find_peaks(motif_count, radius * 3.0);
-    let motifs = std::iter::once(Motif::Sun).chain(std::iter::repeat(Motif::Cloud));
+    // The rays of a sun are too small for the simple level.
+    let first = sketch.style.select([Motif::Cloud, Motif::Sun, Motif::Sun]);
+    let motifs = std::iter::once(first).chain(std::iter::repeat(Motif::Cloud));
     for ((center, clearance), motif) in positions.into_iter().zip(motifs) {
         let scale = (f64::from(clearance) * 0.9 / radius).min(1.0);
         if scale > MINIMUM_SCALE {

@@ -199,7 +199,7 @@ impl Tower {
                 bottom + (0.0, if index + 1 == tiers.len() { BLEED } else { 0.0 }),
             ];
             marks.push(Mark::Shape(self.mirror_edge(&wall)));
-            let story_height = (top.x * 1.8).clamp(style.cell_side * 1.2, style.cell_side * 1.7);
+            let story_height = (top.x * 1.8).clamp(style.cell_side * 1.5, style.cell_side * 1.9);
             let story_count = ((bottom.y - top.y) / story_height).round().max(1.0);
             for story in (0..story_count as u32).map(f64::from) {
                 let [start, end] =
@@ -207,7 +207,9 @@ impl Tower {
                 let overhang = start.x + CORNICE_OVERHANG;
                 let cornice =
                     Rect::from_center_size((self.axis, start.y), (overhang * 2.0, CORNICE_HEIGHT));
-                marks.push(Mark::Patch(round_corners(&list_corners(cornice), 2.0)));
+                if style.has_cornices {
+                    marks.push(Mark::Patch(round_corners(&list_corners(cornice), 2.0)));
+                }
                 let area = Rect::new(self.axis - start.x, cornice.y1, self.axis + start.x, end.y);
                 if area.height() < MINIMUM_TIER_HEIGHT {
                     continue;

@@ -45,7 +45,7 @@ pub fn pack_disks(mask: &Mask, radii: (f64, f64), maximum_count: usize) -> Vec<C
 /// Returns a tree whose trunk ends at `root_y`, or a bush when `crown` reaches that far.
 pub fn build_tree(crown: Circle, root_y: f64) -> Vec<Mark> {
     let Circle { center, radius } = crown;
-    let has_trunk = root_y > center.y + radius * 1.15;
+    let has_trunk = root_y > center.y + radius * 1.35;
     let mut marks = Vec::new();
     if has_trunk {
         let half_width = radius * 0.15 + 1.5;

@@ -57,9 +57,21 @@ fn a_drawing_keeps_the_shapes_that_the_child_closed() {
 fn a_house_under_the_sky_gets_fewer_regions_at_the_simple_level() {
     let analysis = analyze_photo(&build_house_photo(), PhotoSubject::Scene);
     let options = build_options(PhotoBackground::None);
-    let counts = [DetailLevel::Simple, DetailLevel::Medium, DetailLevel::Detailed]
-        .map(|level| draw_photo(&analysis, level, &options, 0).to_page().regions.len());
-    assert!(counts[0] > 5 && counts[0] < counts[1] && counts[1] <= counts[2], "{counts:?}");
+    let counts = [
+        DetailLevel::Simple,
+        DetailLevel::Medium,
+        DetailLevel::Detailed,
+    ]
+    .map(|level| {
+        draw_photo(&analysis, level, &options, 0)
+            .to_page()
+            .regions
+            .len()
+    });
+    assert!(
+        counts[0] > 5 && counts[0] < counts[1] && counts[1] <= counts[2],
+        "{counts:?}"
+    );
 }
 
 #[test]

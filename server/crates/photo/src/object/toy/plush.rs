@@ -28,6 +28,10 @@ const ROW_SPACING: f64 = 0.97;
 const HUDDLE_SPACING: f64 = 0.6;
 /// The most toys that sit in one row.
 const MAXIMUM_ROW_LENGTH: usize = 3;
+/// From this many toys, each has fewer details, so that the page keeps to its number of regions.
+const GROUP_SIZE: usize = 3;
+/// From this many at each level, they lose their inner ears, pads and bellies too.
+const CROWD_SIZES: [usize; 3] = [3, 4, 6];
 /// The smallest toy is at least this share of the size of the largest.
 const MINIMUM_RELATIVE_SIZE: f64 = 0.72;
 /// In radians.
@@ -80,8 +84,14 @@ impl PlushToy {
         }
     }
 
-    fn assemble_figure(&self, level: DetailLevel) -> Figure {
-        let mut figure = Figure::new(level, Coat::Smooth, &self.tags);
+    fn assemble_figure(&self, level: DetailLevel, is_in_crowd: bool) -> Figure {
+        let tags = Vec::from_iter(
+            self.tags
+                .iter()
+                .copied()
+                .chain(is_in_crowd.then_some("crowd")),
+        );
+        let mut figure = Figure::new(level, Coat::Smooth, &tags);
         let body = match self.species {
             Species::Penguin => "plush.penguin",
             Species::Duck => "plush.duck",
@@ -137,7 +147,9 @@ impl PlushToys {
                 .map(|head| PlushToy::new(photo, detection, head, species)),
         );
         let figures = Vec::from_iter(toys.iter().zip(&heads).map(|(toy, head)| {
-            let bounds = toy.assemble_figure(DetailLevel::Detailed).compute_bounds();
+            let bounds = toy
+                .assemble_figure(DetailLevel::Detailed, false)
+                .compute_bounds();
             (bounds, (head.width / head_width).max(MINIMUM_RELATIVE_SIZE))
         }));
         let placements = arrange_figures(&figures);
@@ -179,11 +191,12 @@ impl Subject for PlushToys {
                 self.toys.len(),
                 Figure::select_level(sketch, placement.determinant().sqrt()),
             ) {
-                // More toys have too many regions for their level.
-                (3.., DetailLevel::Medium) => DetailLevel::Simple,
+                (GROUP_SIZE.., DetailLevel::Medium) => DetailLevel::Simple,
                 (_, level) => level,
             };
-            toy.assemble_figure(level).draw(sketch, *placement);
+            let is_in_crowd = self.toys.len() >= sketch.style.select(CROWD_SIZES);
+            toy.assemble_figure(level, is_in_crowd)
+                .draw(sketch, *placement);
         }
     }
 }

@@ -20,13 +20,18 @@ const TIRE_WIDTH: f64 = 44.0;
 const RIM_SHARE: f64 = 0.58;
 const HUB_SHARE: f64 = 0.22;
 /// The ground starts this far before the vehicle.
-const GROUND_LEAD: f64 = 130.0;
-const SLEEPER_SPACING: f64 = 170.0;
+const GROUND_LEAD: f64 = 90.0;
+const RAIL_OFFSET: f64 = 108.0;
+const SLEEPER_SPACING: f64 = 190.0;
+/// The body hides a far wheel that lies behind this.
+const VISIBLE_FAR_WHEEL_X: f64 = 130.0;
 
 struct Projector {
     /// In radians: 0 shows only the side, and a quarter turn only the front.
     yaw: f64,
     level: DetailLevel,
+    /// A train has no tires.
+    is_on_rails: bool,
     /// The side outline and the half width of the last solid.
     profile: Vec<Point>,
     half_width: f64,
@@ -38,6 +43,7 @@ pub fn project_model(model: &[Element], yaw: f64, level: DetailLevel) -> Vec<Mar
     let mut projector = Projector {
         yaw,
         level,
+        is_on_rails: model.iter().any(|element| element.form == Form::Rails),
         profile: Vec::new(),
         half_width: 0.0,
         marks: Vec::new(),
@@ -141,6 +147,7 @@ impl Projector {
                     (element.form == Form::Band).then(|| self.project(rear, self.half_width));
                 (self.marks).push(Mark::Seam(corners.into_iter().chain(rear).collect()));
             }
+            Form::Axle if self.is_on_rails => {}
             Form::Axle => self.add_tires(element),
             Form::Road => self.add_road(start.x),
             Form::Rails => self.add_rails(start.x),
@@ -171,10 +178,12 @@ impl Projector {
                 ))));
             }
         };
-        add_dividers(element.column_count, [[0, 3], [1, 2]]);
-        if self.level != DetailLevel::Simple {
-            add_dividers(element.row_count, [[0, 1], [3, 2]]);
-        }
+        let (column_count, row_count) = match self.level {
+            DetailLevel::Simple => (element.column_count.div_ceil(2), 1),
+            _ => (element.column_count, element.row_count),
+        };
+        add_dividers(column_count, [[0, 3], [1, 2]]);
+        add_dividers(row_count, [[0, 1], [3, 2]]);
         self.marks.extend(marks);
     }
 
@@ -187,7 +196,7 @@ impl Projector {
     fn add_tires(&mut self, axle: &Element) {
         let first_x = axle.points[0].x;
         let far_tire =
-            (first_x < 2.0 * GROUND_LEAD).then_some((first_x, TIRE_WIDTH - axle.half_width));
+            (first_x < VISIBLE_FAR_WHEEL_X).then_some((first_x, TIRE_WIDTH - axle.half_width));
         let near_tires = (axle.points.iter().rev()).map(|point| (point.x, axle.half_width));
         for (x, offset) in far_tire.into_iter().chain(near_tires) {
             let [outer, inner] = [offset, offset - TIRE_WIDTH]
@@ -200,7 +209,7 @@ impl Projector {
         for point in axle.points.iter().rev() {
             let [tire, rim, hub] = [1.0, RIM_SHARE, HUB_SHARE]
                 .map(|share| self.project_wheel(axle, point.x, share, axle.half_width));
-            let has_rim = axle.radius > TIRE_WIDTH;
+            let has_rim = axle.radius > TIRE_WIDTH && self.level != DetailLevel::Simple;
             self.marks.push(Mark::Shape(tire));
             self.marks.extend(has_rim.then_some(Mark::Patch(rim)));
             self.marks.push(Mark::Ink(hub));
@@ -214,22 +223,27 @@ impl Projector {
     }
 
     fn add_road(&mut self, length: f64) {
-        let area = Rect::new(-GROUND_LEAD, -190.0, length + GROUND_LEAD, 270.0);
+        let area = Rect::new(-GROUND_LEAD, -160.0, length + GROUND_LEAD, 240.0);
         (self.marks).push(Mark::Shape(self.project_ground(area, 110.0)));
     }
 
+    /// The undercarriage hides the far rail and the middle of the sleepers behind the front.
     fn add_rails(&mut self, length: f64) {
         if self.level != DetailLevel::Simple {
             let positions = (0..).map(|index| f64::from(index) * SLEEPER_SPACING - GROUND_LEAD);
-            for x in positions.take_while(|&x| x < length * 0.7) {
-                let sleeper = Rect::new(x - 20.0, -170.0, x + 50.0, 210.0);
+            for x in positions.take_while(|&x| x < length * 0.5) {
+                let far_end = if x < 0.0 { -170.0 } else { RAIL_OFFSET };
+                let sleeper = Rect::new(x - 40.0, far_end, x + 50.0, 270.0);
                 (self.marks).push(Mark::Patch(self.project_ground(sleeper, 0.0)));
             }
         }
-        let ends = [-GROUND_LEAD - 60.0, length];
-        let rail = list_corners(Rect::new(ends[0], -16.0, ends[1], 4.0));
-        for offset in [-90.0, 112.0] {
+        for (offset, end) in [(-RAIL_OFFSET, 0.0), (RAIL_OFFSET, length)] {
+            let rail = list_corners(Rect::new(-GROUND_LEAD * 2.0, -18.0, end, 4.0));
             (self.marks).push(Mark::Shape(self.project_outline(&rail, offset)));
         }
+        let undercarriage = list_corners(Rect::new(0.0, 4.0, length - 50.0, 90.0));
+        let [near, far] =
+            [RAIL_OFFSET, -RAIL_OFFSET].map(|offset| self.project_outline(&undercarriage, offset));
+        self.add_hull(&near, &far);
     }
 }
