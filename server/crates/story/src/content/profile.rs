@@ -138,6 +138,11 @@ impl ProfileTable {
         self.find_word_profile(entity).is_some()
     }
 
+    /// Tells whether the entity's own profile has texts, which the profile of a place does not.
+    pub fn has_own_texts(&self, entity: &Entity) -> bool {
+        (self.find_word_profile(entity)).is_some_and(|profile| !profile.texts.is_empty())
+    }
+
     /// Returns the entity with the number and the head noun that its profile's texts assume.
     pub fn adapt_entity(&self, entity: &Entity) -> Entity {
         if entity.actor.is_some() {

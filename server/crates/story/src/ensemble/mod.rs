@@ -3,26 +3,26 @@
 mod ranking;
 
 use crayonberry_prompt::{Clause, ClauseKind, NounClass, Tone};
+use crayonberry_types::DetailLevel;
 
 pub use self::ranking::add_ensemble_candidates;
-use crate::{content::Content, prompt_index::PromptIndex};
+use crate::{
+    content::{Content, Plot},
+    entity::Entity,
+    prompt_index::PromptIndex,
+};
 
-/// The verbs that only bring a clause's nouns together.
-const LINKING_VERBS: [&str; 12] = [
-    "be",
-    "have",
-    "love",
-    "like",
-    "adore",
-    "enjoy",
-    "go",
-    "visit",
-    "meet",
-    "see",
-    "play with",
-    "live",
+/// Words that imply an event without being the verb of a clause.
+const EVENT_WORDS: [&str; 14] = [
+    "lost", "missing", "runaway", "stolen", "broken", "stuck", "vs", "versus", "chase", "rescue",
+    "race", "contest", "case of", "mystery",
 ];
+const BEDTIME_WORDS: [&str; 5] = ["bedtime", "sleepy", "goodnight", "good night", "lullaby"];
 const NIGHT_WORDS: [&str; 5] = ["night", "midnight", "nighttime", "spooky", "moonlight"];
+
+/// The flags of the plots that are written for exactly one member, and for exactly two.
+const SIZE_FLAGS: [&str; 2] = ["is_solo", "is_pair"];
+const SIMPLE_LEVEL_FLAG: &str = "is_simple";
 
 /// Entity indexes of the prompt's nouns, by their part.
 #[derive(Debug, Default)]
@@ -45,25 +45,61 @@ impl Ensemble {
         };
         for entity_index in index.list_prompt_indexes().skip(1) {
             let entity = &index.entities[entity_index];
-            let has_profile = content.profiles.has_own_profile(entity);
+            let is_setting = index.list_setting_indexes().contains(&entity_index);
+            let has_own_texts = content.profiles.has_own_texts(entity);
             match entity.noun.class {
                 _ if Some(entity_index) == pal_index || entity.has_property("home") => {}
-                // At bedtime the moon is in the sky, and is no place to stand.
-                NounClass::Nature if ensemble.place_index.is_some() || is_at_night(index) => {
-                    ensemble.member_indexes.push(entity_index)
-                }
-                _ if index.list_setting_indexes().contains(&entity_index) => {
+                _ if is_setting && !(has_own_texts && ensemble.is_sight(entity, index)) => {
                     ensemble.place_index.get_or_insert(entity_index);
                 }
-                NounClass::Abstract | NounClass::BodyPart | NounClass::Occasion
-                    if !has_profile && entity.actor.is_none() => {}
-                NounClass::Occasion => {
+                NounClass::Occasion if content.profiles.has_own_profile(entity) => {
                     ensemble.occasion_index.get_or_insert(entity_index);
                 }
+                NounClass::Abstract | NounClass::BodyPart | NounClass::Occasion
+                    if !has_own_texts && entity.actor.is_none() => {}
                 _ => ensemble.member_indexes.push(entity_index),
             }
         }
         ensemble
+    }
+
+    /// Returns the flags that a plot can require or forbid.
+    pub fn list_flags(&self, index: &PromptIndex) -> Vec<&'static str> {
+        let member_count = self.member_indexes.len();
+        let count_members = |properties: &[&str]| {
+            (self.member_indexes.iter())
+                .filter(|member| index.entities[**member].has_any_property(properties))
+                .count()
+        };
+        let [solo_flag, pair_flag] = SIZE_FLAGS;
+        let conditions = [
+            (solo_flag, member_count == 1),
+            (pair_flag, member_count == 2),
+            (SIMPLE_LEVEL_FLAG, index.level == DetailLevel::Simple),
+            (
+                "has_named_member",
+                count_members(&["named", "relative"]) > 0,
+            ),
+            // At least half of the members can run, hide and plot by themselves.
+            (
+                "is_lively",
+                2 * count_members(&["character", "vehicle"]) >= member_count,
+            ),
+        ];
+        (conditions.into_iter())
+            .filter_map(|(flag, holds)| holds.then_some(flag))
+            .collect()
+    }
+
+    /// Tells whether the story looks at `setting` and does not happen in it: "volcanoes", a car
+    /// wash, or the moon at bedtime.
+    fn is_sight(&self, setting: &Entity, index: &PromptIndex) -> bool {
+        self.place_index.is_some()
+            || setting.noun.is_plural
+            || setting.noun.class == NounClass::Building
+            || (setting.noun.is_unique
+                && setting.noun.class == NounClass::Nature
+                && is_at_night(index))
     }
 
     fn list_noun_indexes(&self) -> impl Iterator<Item = usize> {
@@ -73,24 +109,37 @@ impl Ensemble {
     }
 }
 
-/// Tells whether the prompt only names nouns, or says that someone likes, has or meets them.
+/// Tells whether the plot has parts for the prompt's one or two members, and for no others.
+pub fn has_fixed_size(plot: &Plot) -> bool {
+    (plot.requires.iter()).any(|flag| SIZE_FLAGS.contains(&flag.as_str()))
+}
+
+/// Tells whether the prompt only names nouns, says who likes them, or says what a character is.
 fn is_eventless(index: &PromptIndex) -> bool {
     let prompt = index.prompt;
-    let is_link = |clause: &Clause| {
-        !clause.is_negated
-            && !matches!(clause.kind, ClauseKind::Fear | ClauseKind::Lack)
-            && LINKING_VERBS.contains(&clause.action.as_str())
+    let is_definition = |clause: &Clause| {
+        let subject = (clause.list_subject_indexes().first()).map(|index| &prompt.cast[*index]);
+        let species = subject.and_then(|member| member.name.as_ref().and(member.species.as_ref()));
+        clause.action == "be"
+            && species.is_some_and(|noun| index.has_clause_term(clause, [&noun.singular]))
+    };
+    let is_static = |clause: &Clause| {
+        let is_liking = clause.kind == ClauseKind::Liking && clause.action == clause.verb.base;
+        !clause.is_negated && (is_liking || is_definition(clause))
     };
     prompt.concern.is_none()
         && prompt.fictional_concern.is_none()
-        && (prompt.is_activity_implied || prompt.clauses.iter().all(is_link))
+        && !index.has_phrase(&EVENT_WORDS)
+        && (prompt.is_activity_implied || prompt.clauses.iter().all(is_static))
 }
 
-/// Returns the prompt's tone. A night that is not bedtime is mysterious.
-pub fn find_tone(index: &PromptIndex) -> Option<Tone> {
-    (index.prompt.tone).or_else(|| is_at_night(index).then_some(Tone::Mysterious))
+/// Returns the prompt's tone, or the one that its words suggest.
+fn find_tone(index: &PromptIndex) -> Option<Tone> {
+    (index.prompt.tone)
+        .or_else(|| index.has_phrase(&BEDTIME_WORDS).then_some(Tone::Bedtime))
+        .or_else(|| index.has_phrase(&NIGHT_WORDS).then_some(Tone::Mysterious))
 }
 
 pub fn is_at_night(index: &PromptIndex) -> bool {
-    index.prompt.tone == Some(Tone::Bedtime) || index.has_phrase(&NIGHT_WORDS)
+    find_tone(index) == Some(Tone::Bedtime) || index.has_phrase(&NIGHT_WORDS)
 }

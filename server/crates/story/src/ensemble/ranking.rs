@@ -5,7 +5,7 @@ use crayonberry_types::DetailLevel;
 use rand::seq::SliceRandom;
 use rand_chacha::ChaCha8Rng;
 
-use super::{Ensemble, find_tone, is_eventless};
+use super::{Ensemble, SIMPLE_LEVEL_FLAG, find_tone, has_fixed_size, is_at_night, is_eventless};
 use crate::{
     content::{Content, HELP_FORM, Plot, PremiseKind},
     premise::{Premise, find_company},
@@ -15,23 +15,31 @@ use crate::{
 };
 
 // These compare with the scores of `premise` and `ranking`.
-const ENSEMBLE_SCORE: i32 = 95;
-/// With one noun, most of an ensemble would be invented, so a plot about that noun comes first.
-const SINGLE_NOUN_SCORE: i32 = 68;
+const ENSEMBLE_SCORE: i32 = 90;
+/// With one noun, a plot for its kind (a ride, a job, a sport) comes first.
+const SINGLE_NOUN_SCORE: i32 = 64;
 /// The most for a story that has no part for one of the nouns.
 const PARTIAL_STORY_SCORE: i32 = 20;
-/// For a plot that suits the prompt's tone or its occasion.
-const SUITABILITY_BONUS: i32 = 15;
+
+const TONE_BONUS: i32 = 30;
+/// For a plot that prepares for the prompt's occasion.
+const OCCASION_BONUS: i32 = 30;
+/// For a plot that adds no nouns to the prompt's one or two.
+const FIXED_SIZE_BONUS: i32 = 18;
+/// For ages 8 to 12, when the plot is too hard for the youngest readers.
+const OLDER_READER_BONUS: i32 = 4;
+/// From age 5, a child wants a lullaby only when the parent asks for one.
+const LULLABY_PENALTY: i32 = 20;
 /// For a plot that would repeat the profile texts of a better one.
 const SHARED_FORM_PENALTY: i32 = 12;
 
 /// The profile texts that are too long to be in two books of a run.
-const LONG_FORMS: [&str; 8] = [
-    HELP_FORM, "habit", "travel", "fun", "mishap", "act", "wish", "tuck",
+const LONG_FORMS: [&str; 9] = [
+    HELP_FORM, "clue", "habit", "travel", "fun", "mishap", "act", "wish", "tuck",
 ];
 
 /// When the prompt has no event, adds the ensemble plots to `candidates`, and lowers the score of
-/// each other candidate that has no part for one of the prompt's nouns.
+/// each other candidate that has no part for one of the prompt's nouns, or for its night.
 pub fn add_ensemble_candidates<'a>(
     candidates: &mut Vec<Candidate<'a>>,
     index: &PromptIndex,
@@ -39,7 +47,10 @@ pub fn add_ensemble_candidates<'a>(
     content: &'a Content,
     rng: &mut ChaCha8Rng,
 ) {
-    let is_concern = |candidate: &Candidate| matches!(&candidate.source, Source::Plot { premise, .. } if premise.kind.is_concern());
+    let is_concern = |candidate: &Candidate| match &candidate.source {
+        Source::Plot { premise, .. } => premise.kind.is_concern(),
+        Source::Telling(..) => false,
+    };
     if !is_eventless(index) || candidates.iter().any(is_concern) {
         return;
     }
@@ -47,9 +58,14 @@ pub fn add_ensemble_candidates<'a>(
     for candidate in candidates.iter_mut() {
         let used_indexes = match &candidate.source {
             Source::Plot { premise, .. } => list_plot_parts(premise, &ensemble, index, content),
-            _ => list_telling_parts(storyline, &ensemble),
+            Source::Telling(..) => list_telling_parts(storyline, &ensemble),
         };
-        if (ensemble.list_noun_indexes()).any(|noun_index| !used_indexes.contains(&noun_index)) {
+        // Every story takes the family along.
+        let lacks_part = |noun_index: usize| {
+            !used_indexes.contains(&noun_index)
+                && !index.entities[noun_index].has_any_property(&["named", "relative"])
+        };
+        if ensemble.list_noun_indexes().any(lacks_part) || lacks_night(candidate, index) {
             candidate.score = candidate.score.min(PARTIAL_STORY_SCORE);
         }
     }
@@ -66,6 +82,15 @@ pub fn add_ensemble_candidates<'a>(
         },
         score: base_score + score,
     }));
+}
+
+/// Tells whether the prompt asks for a mysterious night, and the candidate is an ordinary day.
+fn lacks_night(candidate: &Candidate, index: &PromptIndex) -> bool {
+    let is_mysterious = match &candidate.source {
+        Source::Plot { plot, .. } => plot.tones.contains(&Tone::Mysterious),
+        Source::Telling(..) => false,
+    };
+    is_at_night(index) && find_tone(index) == Some(Tone::Mysterious) && !is_mysterious
 }
 
 /// Returns the entity indexes of the nouns that the plots of `premise` give a part.
@@ -107,7 +132,13 @@ fn score_plots<'a>(
     content: &'a Content,
     rng: &mut ChaCha8Rng,
 ) -> Vec<(&'a Plot, i32)> {
-    let is_for_ensemble = |plot: &&Plot| plot.premises.contains(&PremiseKind::Ensemble);
+    let flags = ensemble.list_flags(index);
+    let holds = |flag: &String| flags.contains(&flag.as_str());
+    let is_for_ensemble = |plot: &&Plot| {
+        plot.premises.contains(&PremiseKind::Ensemble)
+            && plot.requires.iter().all(holds)
+            && !plot.forbids.iter().any(holds)
+    };
     let mut plots: Vec<(&Plot, i32)> = (content.plots.iter().filter(is_for_ensemble))
         .map(|plot| (plot, compute_suitability(plot, ensemble, index)))
         .collect();
@@ -127,12 +158,22 @@ fn score_plots<'a>(
 fn compute_suitability(plot: &Plot, ensemble: &Ensemble, index: &PromptIndex) -> i32 {
     let has_tone = find_tone(index).is_some_and(|tone| plot.tones.contains(&tone));
     let has_occasion = ensemble.occasion_index.is_some() && plot.summary.has_slot("occasion");
-    // An older child wants a lullaby only when the parent asks for one.
-    let is_too_young = plot.tones.first() == Some(&Tone::Bedtime)
-        && !has_tone
-        && index.level != DetailLevel::Simple;
-    SUITABILITY_BONUS
-        * (2 * i32::from(has_tone) + i32::from(has_occasion) - i32::from(is_too_young))
+    let is_for_older_reader = index.level == DetailLevel::Detailed
+        && plot.forbids.iter().any(|flag| flag == SIMPLE_LEVEL_FLAG);
+    let is_lullaby = plot.tones.first() == Some(&Tone::Bedtime);
+    let terms = [
+        (has_tone, TONE_BONUS),
+        (has_occasion, OCCASION_BONUS),
+        (has_fixed_size(plot), FIXED_SIZE_BONUS),
+        (is_for_older_reader, OLDER_READER_BONUS),
+        (
+            is_lullaby && !has_tone && index.level != DetailLevel::Simple,
+            -LULLABY_PENALTY,
+        ),
+    ];
+    (terms.into_iter())
+        .filter_map(|(applies, score)| applies.then_some(score))
+        .sum()
 }
 
 fn list_long_forms(plot: &Plot, level: DetailLevel) -> Vec<&'static str> {

@@ -10,7 +10,7 @@ use super::{
 use crate::{
     bindings::Bindings,
     content::{Need, Pack, Plot, Template},
-    ensemble::{Ensemble, is_at_night},
+    ensemble::{Ensemble, has_fixed_size, is_at_night},
     entity::Entity,
     text::format_list,
 };
@@ -34,15 +34,20 @@ impl<'a> Planner<'a> {
             bindings.entities[*entity_index] =
                 profiles.adapt_entity(&self.index.entities[*entity_index]);
         }
-        let missing_count = MIN_MEMBER_COUNT.saturating_sub(member_indexes.len());
-        let company = self.list_company(&ensemble, setting_pack, missing_count);
-        member_indexes.extend(company.into_iter().map(|other| bindings.add_entity(other)));
+        if !has_fixed_size(plot) {
+            let missing_count = MIN_MEMBER_COUNT.saturating_sub(member_indexes.len());
+            let company = self.list_company(&ensemble, setting_pack, missing_count);
+            member_indexes.extend(company.into_iter().map(|other| bindings.add_entity(other)));
+        }
         self.bind_members(&member_indexes, &mut bindings);
         bindings.bind_entity("occasion", Entity::from_notation(DEFAULT_OCCASION));
         bindings.bind_optional("occasion", ensemble.occasion_index);
         self.bind_onlookers(setting_pack, &member_indexes, &mut bindings);
         let party: Vec<usize> = [0].into_iter().chain(ensemble.pal_index).collect();
         bind_party(&party, &mut bindings);
+        for flag in ensemble.list_flags(self.index) {
+            bindings.bind_flag(flag);
+        }
         let is_nocturnal = |tone: &Tone| matches!(tone, Tone::Bedtime | Tone::Mysterious);
         if is_at_night(self.index) && plot.tones.iter().any(is_nocturnal) {
             bindings.bind_flag("is_night");
@@ -112,11 +117,14 @@ impl<'a> Planner<'a> {
         Some(self.content.profiles.adapt_entity(&entity))
     }
 
-    /// Binds each member, a need of its own with that need's scenery, and the list `nouns`.
+    /// Binds each member with its pronoun, a need of its own and that need's scenery, and then the
+    /// list `nouns`.
     fn bind_members(&self, member_indexes: &[usize], bindings: &mut Bindings) {
         let mut used_need_ids = Vec::new();
         for (slot, member_index) in MEMBER_SLOTS.into_iter().zip(member_indexes) {
             bindings.bind_index(slot, *member_index);
+            let subject = format_subject(&bindings.entities[*member_index]);
+            bindings.bind_phrase(&format!("{slot}_subject"), subject);
             let member = &bindings.entities[*member_index];
             let needs = self.content.profiles.list_needs(member, self.variant);
             let is_possible = |(id, need): &(&String, &Need)| {
@@ -147,6 +155,13 @@ impl<'a> Planner<'a> {
         onlooker_indexes.sort_by_key(|index| is_among(&bindings.entities[*index], &members));
         bind_guests(onlooker_indexes, bindings);
     }
+}
+
+/// Returns the subject of a sentence that follows a mention of `member`. A person is never "it".
+fn format_subject(member: &Entity) -> String {
+    let is_someone = member.pronouns.is_some() || member.has_property("person");
+    let form = if is_someone { "he" } else { "they" };
+    member.format(form).unwrap_or_default()
 }
 
 fn bind_scenery(slot: &str, need: &Need, bindings: &mut Bindings) {
