@@ -2,6 +2,7 @@
 //! `HERO` is an index of the corpus, or `KIND:NAME:NOTE` with underscores for spaces.
 //! `--outlines` prints only the summaries, and `--one` the pages of only one book of each run.
 //! `--all` writes every plot that suits the prompt, best first and without retries.
+//! `--ids` prints each page's passage id.
 
 #[allow(dead_code, reason = "the example needs only part of the shared module")]
 #[path = "../tests/books/corpus.rs"]
@@ -70,9 +71,12 @@ fn main() -> Result<(), Box<dyn Error>> {
                 draft.faults
             );
             if !has_option("--outlines") && (!has_option("--one") || position == line_index % 3) {
-                book.pages
-                    .iter()
-                    .for_each(|page| println!("- {}", page.text));
+                for page in &book.pages {
+                    match has_option("--ids") {
+                        true => println!("- [{}] {}", page.passage_id, page.text),
+                        false => println!("- {}", page.text),
+                    }
+                }
             }
         }
     }

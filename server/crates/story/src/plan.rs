@@ -83,14 +83,22 @@ impl<'a> Plan<'a> {
     }
 }
 
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum SectionKind {
+    Story,
+    /// A thread's set-up or pay-off.
+    Thread,
+    /// A thread's line at the end of the previous page.
+    Reminder,
+}
+
 /// Consecutive passages, with the slots that they add to the book's.
 pub struct Section<'a> {
     pub passages: Vec<&'a Passage>,
     pub slots: Slots,
     /// Sentences of the parent's that follow the last passage.
     pub postscript: String,
-    /// The passage is a thread's, and not the main story's.
-    pub is_thread: bool,
+    pub kind: SectionKind,
     /// A sentence that follows the book's summary.
     pub teaser: Option<&'a Template>,
 }
@@ -101,14 +109,14 @@ impl<'a> Section<'a> {
             passages,
             slots,
             postscript: String::new(),
-            is_thread: false,
+            kind: SectionKind::Story,
             teaser: None,
         }
     }
 
-    pub fn for_thread(passage: &'a Passage, slots: Slots) -> Self {
+    pub fn for_thread(passage: &'a Passage, slots: Slots, kind: SectionKind) -> Self {
         Self {
-            is_thread: true,
+            kind,
             ..Self::new(vec![passage], slots)
         }
     }

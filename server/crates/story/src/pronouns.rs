@@ -103,6 +103,10 @@ fn select_pronoun(character: &Entity, before: &str, after: &str) -> Option<(Stri
         None if is_unnamed_creature && starts_sentence && has_same_subject(character, before) => {
             ("it", "its")
         }
+        // "They" could mean the whole party, unless the sentence itself starts with the name.
+        _ if !is_unnamed_creature && !starts_sentence && starts_with_subject(character, before) => {
+            ("they", "their")
+        }
         _ => return None,
     };
     let has_predicate = after.starts_with(' ')
@@ -112,6 +116,10 @@ fn select_pronoun(character: &Entity, before: &str, after: &str) -> Option<(Stri
     let (pronoun, suffix) = match after.strip_prefix("'s ") {
         // "Mia's wobbled" and "Mia's was" have no noun for "her" to go with.
         Some(rest) if !is_verb(rest.split(' ').next().unwrap_or_default()) => (possessive, "'s"),
+        None if subject == "they" && after.starts_with(" was ") && is_subject(before) => {
+            ("they were", " was")
+        }
+        None if subject == "they" && !is_past_verb(after) => return None,
         None if has_predicate && is_subject(before) => (subject, ""),
         _ => return None,
     };
@@ -136,12 +144,27 @@ fn is_subject(before: &str) -> bool {
         || (word == "and" && words.next().is_some_and(|earlier| earlier.ends_with(',')))
 }
 
+/// Tells whether the sentence that `before` ends in starts with the character, and has no speech.
+fn starts_with_subject(character: &Entity, before: &str) -> bool {
+    let sentence = before.rsplit(['.', '!', '?']).next().unwrap_or_default();
+    let rest = (sentence.trim_start()).strip_prefix(&capitalize(&character.reference));
+    rest.is_some_and(|rest| {
+        rest.starts_with(' ') && !rest.starts_with(" and ") && !rest.contains('"')
+    })
+}
+
 fn has_same_subject(character: &Entity, before: &str) -> bool {
-    let previous = before.trim_end().trim_end_matches(['.', '!', '?']);
-    let sentence = previous.rsplit(['.', '!', '?']).next().unwrap_or_default();
-    sentence
-        .trim_start()
-        .starts_with(&capitalize(&character.reference))
+    starts_with_subject(
+        character,
+        before.trim_end().trim_end_matches(['.', '!', '?']),
+    )
+}
+
+/// Tells whether `text` starts with a verb that is the same after "they" as after a name.
+fn is_past_verb(text: &str) -> bool {
+    let word = text.split([' ', ',', '.']).nth(1).unwrap_or_default();
+    word.ends_with("ed")
+        || ["had", "could", "would", "might", "did", "knew", "felt"].contains(&word)
 }
 
 fn is_verb(word: &str) -> bool {
@@ -176,6 +199,19 @@ mod tests {
     fn name_stays_after_another_character() {
         let text = "Mia saw Ava. Mia waved.";
         assert_eq!(substitute(text), text);
+    }
+
+    #[test]
+    fn character_without_pronouns_is_they_only_within_one_sentence() {
+        let mut bindings = Bindings::default();
+        bindings.bind_entity("lead", Entity::create_friend("Kai"));
+        assert_eq!(
+            substitute_pronouns(
+                "Kai shut Kai's eyes, because Kai was tired. Kai slept.",
+                &bindings
+            ),
+            "Kai shut their eyes, because they were tired. Kai slept."
+        );
     }
 
     #[test]

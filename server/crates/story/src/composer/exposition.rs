@@ -7,7 +7,7 @@ use super::Composer;
 use crate::{
     bindings::Bindings,
     content::{Passage, PremiseKind},
-    plan::Section,
+    plan::{Section, SectionKind},
     realizer::Realizer,
     text::{capitalize, count_words},
 };
@@ -35,7 +35,10 @@ impl Composer<'_> {
         realizer: &mut Realizer,
     ) -> Vec<String> {
         let (plan, introductions) = (self.plan, &self.content.connectives.introductions);
-        let mut story_sections = plan.sections.iter().filter(|section| !section.is_thread);
+        let mut story_sections = plan
+            .sections
+            .iter()
+            .filter(|section| section.kind == SectionKind::Story);
         let Some(section) = story_sections.next() else {
             return Vec::new();
         };
@@ -45,8 +48,8 @@ impl Composer<'_> {
             first_passage.is_some_and(|passage| passage.get_text(self.level).has_slot(slot))
         };
         let mut sentences = Vec::new();
-        let is_lead_presented =
-            plan.premise_kind == Some(PremiseKind::Habit) && !plan.sections[0].is_thread;
+        let is_lead_presented = plan.premise_kind == Some(PremiseKind::Habit)
+            && plan.sections[0].kind == SectionKind::Story;
         if is_stranger("lead", bindings, realizer) && !is_lead_presented {
             sentences.push(realizer.realize(self.select_variant(&introductions.lead), bindings));
         }

@@ -11,7 +11,7 @@ use crate::{
     exclusions::Exclusions,
     leveling::Leveler,
     pagination::{PAGE_COUNT, paginate},
-    plan::Plan,
+    plan::{Plan, SectionKind},
     portrait::{bind_portrait, select_portrait},
     prompt_index::PromptIndex,
     readability::get_reading_limits,
@@ -126,7 +126,7 @@ impl Composer<'_> {
         for section in &self.plan.sections {
             let bindings = page_bindings.with_slots(&section.slots);
             for (passage, number) in section.passages.iter().zip(1..) {
-                let mut page = if section.is_thread {
+                let mut page = if section.kind != SectionKind::Story {
                     sentences.extend(self.introduce_focus(passage, &bindings, realizer));
                     self.realize_passage(passage, &bindings, realizer)
                 } else if std::mem::replace(&mut has_story_started, true) {
@@ -139,11 +139,17 @@ impl Composer<'_> {
                     sentences.push(realizer.introduce_characters(&section.postscript, &bindings));
                 }
                 let mut text = std::mem::take(&mut sentences).join(" ");
-                if !section.is_thread {
+                if section.kind == SectionKind::Story {
                     text = self.adapt_words(&text, passage, &bindings);
                 }
                 page.text = self.vary_text(&text, &bindings, wording_rng);
-                pages.push(page);
+                match pages
+                    .last_mut()
+                    .filter(|_| section.kind == SectionKind::Reminder)
+                {
+                    Some(previous) => previous.text = format!("{} {}", previous.text, page.text),
+                    None => pages.push(page),
+                }
             }
             sources.push(PageSource {
                 passage_ids: Vec::from_iter(section.passages.iter().map(|one| one.id.clone())),

@@ -11,11 +11,11 @@ use crate::StoryError;
 
 /// The start of the id of every thread's passages.
 pub const THREAD_ID_PREFIX: &str = "thread/";
-const PAYOFF_ID_SUFFIX: &str = "payoff";
+const SETUP_ID_SUFFIX: &str = "setup";
 
-/// Tells whether the id is of a set-up or a reminder, which are too short for a page of their own.
-pub fn is_page_part(passage_id: &str) -> bool {
-    passage_id.starts_with(THREAD_ID_PREFIX) && !passage_id.ends_with(PAYOFF_ID_SUFFIX)
+/// Tells whether the id is of a set-up, which can be too short for a page of its own.
+pub fn is_thread_setup(passage_id: &str) -> bool {
+    passage_id.starts_with(THREAD_ID_PREFIX) && passage_id.ends_with(SETUP_ID_SUFFIX)
 }
 
 /// What a thread is about. A book without room for all of its threads keeps the earliest kinds.
@@ -122,10 +122,12 @@ pub struct ThreadRules {
     pub shopping_verbs: HashSet<String>,
     /// Verbs beside the harmless ones that a sequel can look forward to.
     pub sequel_verbs: HashSet<String>,
-    /// Nouns that get no thread: dangerous things, and times of day.
+    /// Nouns that get no thread: dangerous things, times of day, and ages that look like jobs.
     pub ignored_words: Vec<String>,
     /// The first words of a last page that does not depend on the page before it.
     pub closing_openers: Vec<String>,
+    /// Phrases of a last page that looks back on the story from a later time.
+    pub closing_phrases: Vec<String>,
     /// The first words of a page that depends on the last sentence before it.
     pub dependent_openers: Vec<String>,
 }
@@ -165,9 +167,9 @@ impl Thread {
     fn assign_ids(&mut self, kind: ThreadKind) {
         for (variant, number) in self.variants.iter_mut().zip(1..) {
             let parts = [
-                ("setup", &mut variant.setup),
+                (SETUP_ID_SUFFIX, &mut variant.setup),
                 ("reminder", &mut variant.reminder),
-                (PAYOFF_ID_SUFFIX, &mut variant.payoff),
+                ("payoff", &mut variant.payoff),
             ];
             for (part, passage) in parts {
                 if let Some(passage) = passage {

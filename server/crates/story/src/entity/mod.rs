@@ -15,6 +15,7 @@ use crate::{
     text::{format_title, pluralize},
 };
 
+const INTENSIFIERS: [&str; 5] = ["very", "really", "super", "rather", "extremely"];
 const NEUTRAL_HAIR_STYLES: [HairStyle; 3] = [HairStyle::Short, HairStyle::Curly, HairStyle::Bob];
 
 #[derive(Debug, Clone, Default)]
@@ -161,10 +162,12 @@ impl Entity {
         }
     }
 
-    /// "A grumpy old goat" becomes "an old goat".
+    /// "A very grumpy old goat" becomes "an old goat".
     pub fn remove_modifier(&mut self, modifier: &str) {
         let (indefinite, bare) = (self.noun.format_indefinite(), self.noun.format_bare());
-        self.noun.modifiers.retain(|other| other != modifier);
+        let is_removed =
+            |other: &String| other == modifier || INTENSIFIERS.contains(&other.as_str());
+        self.noun.modifiers.retain(|other| !is_removed(other));
         self.introduction = match self.introduction == indefinite {
             true => self.noun.format_indefinite(),
             false => self.introduction.replace(&bare, &self.noun.format_bare()),

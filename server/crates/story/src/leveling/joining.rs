@@ -4,7 +4,11 @@ use std::collections::HashSet;
 
 use crayonberry_types::{BookPage, DetailLevel};
 
-use super::{sounds::is_sound, speech::has_speech_verb, splitting::starts_clause};
+use super::{
+    sounds::is_sound,
+    speech::{MAX_TAG_WORD_COUNT, has_speech_verb},
+    splitting::starts_clause,
+};
 use crate::{
     readability::get_reading_limits,
     text::{count_words, is_sentence_end, split_sentences},
@@ -14,10 +18,24 @@ use crate::{
 const JOIN_MARGIN: usize = 1;
 /// A shorter sentence is a sound or an interjection, and not a clause.
 const MIN_CLAUSE_WORD_COUNT: usize = 3;
-/// A longer speech tag has more than a verb and a speaker.
-const MAX_TAG_WORD_COUNT: usize = 3;
 
 const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
+const INTERJECTIONS: [&str; 12] = [
+    "Oh!",
+    "Oops!",
+    "Whoops!",
+    "Phew!",
+    "Whew!",
+    "Look!",
+    "Aha!",
+    "Uh-oh!",
+    "Oh, no!",
+    "Oh, dear!",
+    "Yes!",
+    "No!",
+];
+/// "So did Bo" is no result of the sentence before it.
+const AUXILIARIES: [&str; 6] = ["did", "do", "was", "were", "am", "will"];
 const SUBJECT_PRONOUNS: [&str; 3] = ["He", "She", "They"];
 /// Verbs that describe, and so do not follow an action after "and".
 const STATIVE_VERBS: [&str; 8] = [
@@ -38,8 +56,6 @@ pub enum Joint {
     Interjection,
     /// For the oldest readers only.
     Semicolon,
-    /// `Mia stopped. "Look."` becomes `Mia stopped: "Look."`, for the oldest readers only.
-    BeforeSpeech,
     /// "They tried a stick. Snap!" becomes "They tried a stick: snap!"
     Sound,
     /// Any two sentences that are both narration or both in one speech.
@@ -128,27 +144,19 @@ impl<'a> Joiner<'a> {
             Joint::Semicolon => self
                 .join_clauses(previous, next, ";")
                 .filter(|_| is_detailed && pair.has_one_voice() && self.starts_with_subject(next)),
-            Joint::Interjection => (is_sound(previous, self.names) && pair.has_one_voice())
+            Joint::Interjection => (INTERJECTIONS.contains(&previous) && pair.has_one_voice())
                 .then(|| self.join_with(previous, next, ","))
                 .flatten(),
             Joint::Sound => (is_sound(next, self.names) && pair.is_narration())
                 .then(|| self.join_with(previous, next, ":"))
                 .flatten(),
-            Joint::BeforeSpeech => {
-                let is_untagged = next.starts_with('"') && !next.contains("\" ");
-                let is_action = self.find_subject(previous).is_some()
-                    && !previous.contains(['"', ':', ';', ',']);
-                let clause = previous.strip_suffix('.')?;
-                (is_detailed && is_untagged && is_action && !pair.is_in_speech)
-                    .then(|| format!("{clause}: {next}"))
-            }
             Joint::Any => {
                 let is_fragment =
                     [previous, next].map(count_words).iter().min() < Some(&MIN_CLAUSE_WORD_COUNT);
                 let link = match is_detailed {
                     _ if is_fragment || CONJUNCTIONS.contains(&get_first_word(next)) => ",",
-                    true => ";",
-                    false => ", and",
+                    true if !previous.contains(';') && !next.contains(';') => ";",
+                    _ => ", and",
                 };
                 self.join_with(previous, next, link)
                     .filter(|_| pair.has_one_voice())
@@ -163,16 +171,17 @@ impl<'a> Joiner<'a> {
             next_subject == subject || (subject != "They" && ["He", "She"].contains(&next_subject));
         let is_simple_action = |predicate: &str| {
             !STATIVE_VERBS.contains(&get_first_word(predicate))
-                && !predicate.contains([',', ';', ':', '?', '!'])
+                && !predicate.contains([';', ':', '?', '!'])
                 && !predicate.contains(" and ")
         };
+        let comma = if predicate.contains(',') { "," } else { "" };
         let clause = pair.previous.strip_suffix('.')?;
         (is_same
             && pair.is_narration()
             && [predicate, next_predicate]
                 .into_iter()
                 .all(is_simple_action))
-        .then(|| format!("{clause} and {next_predicate}"))
+        .then(|| format!("{clause}{comma} and {next_predicate}"))
     }
 
     /// Joins two statements. A second `link` in one sentence would make it run on.
@@ -253,6 +262,7 @@ fn join_at_conjunction(pair: &Pair) -> Option<String> {
         && is_clause(clause)
         && is_clause(next)
         && !next.contains('?')
+        && !AUXILIARIES.contains(&get_first_word(rest))
         && !clause.starts_with(conjunction))
     .then(|| format!("{clause}{link}{rest}"))
 }

@@ -15,18 +15,20 @@ pub use self::speech::SPEECH_VERBS;
 use self::{
     joining::{Joiner, Joint},
     lengthening::lengthen_page,
-    sounds::{echo_exclamation, remove_exclamations, split_sounds},
+    sounds::{echo_exclamation, remove_exclamations, remove_sound, split_sounds},
     speech::{calm_exclamations, front_speech_tags},
     splitting::{shorten_sentences, split_into_fragments, split_long_sentences},
 };
 use crate::{
-    content::{Wording, is_page_part},
+    content::{Wording, is_thread_setup},
     readability::{TextCounts, get_reading_limits, list_sentence_lengths},
     text::{count_words, replace_phrases},
 };
 
 /// Syllable counters disagree a little, so the grade is kept this far inside its range.
 const GRADE_MARGIN: f64 = 0.1;
+/// A name that a page has this often is tiring to read aloud.
+const REPEATED_NAME_COUNT: usize = 3;
 
 #[derive(Clone, Copy)]
 enum Step {
@@ -43,6 +45,10 @@ enum Step {
     SplitOver(usize),
     /// As `SplitOver`, and also before a phrase.
     FragmentOver(usize),
+    /// Removes the exclamations that older readers never get.
+    RemoveExclamations,
+    /// Removes the sound effect that follows a sentence on each page.
+    RemoveSound,
     /// "Tap, tap, tap!" becomes "Tap! Tap! Tap!"
     SplitSounds,
     /// "Splash!" becomes "Splash! Splash!"
@@ -55,21 +61,21 @@ const RAISING_STEPS: [Step; 24] = [
     Step::CalmExclamations,
     Step::Join(Joint::SharedSubject),
     Step::UseRicherWords,
+    Step::RemoveExclamations,
     Step::Join(Joint::OwnConjunction),
     Step::Join(Joint::AfterSpeechTag),
     Step::FrontSpeechTags,
     Step::Join(Joint::And),
     Step::UseLongerWords,
     Step::Join(Joint::Interjection),
-    Step::Join(Joint::Semicolon),
-    Step::Join(Joint::BeforeSpeech),
+    Step::Join(Joint::SharedSubject),
     Step::Join(Joint::And),
+    Step::RemoveSound,
+    Step::Join(Joint::Semicolon),
     Step::Join(Joint::Sound),
-    Step::Join(Joint::Interjection),
     Step::Join(Joint::OwnConjunction),
-    Step::Join(Joint::Semicolon),
-    Step::Join(Joint::BeforeSpeech),
     Step::Join(Joint::And),
+    Step::Join(Joint::Semicolon),
     Step::Join(Joint::Any),
     Step::Join(Joint::Any),
     Step::Join(Joint::Any),
@@ -106,21 +112,40 @@ impl Leveler<'_> {
         for (page_index, page) in pages.iter_mut().enumerate() {
             page.text = shorten_sentences(&page.text, limits.max_sentence_word_count, self.level);
             if self.level == DetailLevel::Detailed {
-                let exclamations = &self.wording.childish_exclamations;
-                page.text = remove_exclamations(&page.text, exclamations, min_word_count);
+                page.text = self.remove_exclamations(&page.text);
             }
-            // A thread's set-up or reminder is meant to share a page.
-            if count_words(&page.text) < min_word_count && !is_page_part(&page.passage_id) {
+            // A thread's set-up is meant to share a page.
+            if count_words(&page.text) < min_word_count && !is_thread_setup(&page.passage_id) {
                 let choice = page_index + self.variant;
                 page.text = lengthen_page(page, self.wording, &limits, choice);
             }
         }
+        self.reduce_repeated_names(pages);
         self.apply_until(pages, &RAISING_STEPS, |grade| {
             grade >= limits.grade.start() + GRADE_MARGIN
         });
         self.apply_until(pages, &LOWERING_STEPS, |grade| {
             grade <= limits.grade.end() - GRADE_MARGIN
         });
+    }
+
+    /// A character without pronouns is named in every sentence, so two of them share one subject.
+    fn reduce_repeated_names(&self, pages: &mut [BookPage]) {
+        let joiner = Joiner::new(self.level, &self.names, &[]);
+        for page in pages
+            .iter_mut()
+            .filter(|_| self.level != DetailLevel::Simple)
+        {
+            let is_repeated = |name: &&str| page.text.matches(name).count() >= REPEATED_NAME_COUNT;
+            if self.names.iter().any(is_repeated) {
+                page.text = joiner.join_shortest_pair(&page.text, Joint::SharedSubject);
+            }
+        }
+    }
+
+    fn remove_exclamations(&self, text: &str) -> String {
+        let min_word_count = *get_reading_limits(self.level).page_word_count.start();
+        remove_exclamations(text, &self.wording.childish_exclamations, min_word_count)
     }
 
     fn apply_until(
@@ -137,7 +162,9 @@ impl Leveler<'_> {
         }
         let joiner = Joiner::new(self.level, &self.names, pages);
         for step in steps {
-            for (page_index, page) in pages.iter_mut().enumerate() {
+            // The sentences that introduce the characters are unrelated to their neighbors.
+            let is_linking = matches!(step, Step::Join(Joint::And | Joint::Semicolon));
+            for (page_index, page) in pages.iter_mut().enumerate().skip(usize::from(is_linking)) {
                 let text = self.apply_step(*step, &page.text, &joiner);
                 if text == page.text || !self.is_within_limits(&text, &page.text) {
                     continue;
@@ -178,6 +205,8 @@ impl Leveler<'_> {
                 split_into_fragments(text, word_count)
             }
             Step::FragmentOver(_) => text.to_owned(),
+            Step::RemoveExclamations => self.remove_exclamations(text),
+            Step::RemoveSound => remove_sound(text, &self.names),
             Step::SplitSounds => split_sounds(text, &self.names),
             Step::EchoExclamation => echo_exclamation(text),
         }

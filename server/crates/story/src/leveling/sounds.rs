@@ -56,6 +56,21 @@ pub fn echo_exclamation(text: &str) -> String {
     sentences.join(" ")
 }
 
+/// Removes the last sound that follows a sentence of narration.
+pub fn remove_sound(text: &str, names: &[&str]) -> String {
+    let mut sentences = split_sentences(text);
+    let is_removable = |position: &usize| {
+        let mut earlier = sentences[..*position].iter();
+        is_sound(&sentences[*position], names)
+            && sentences[position - 1].ends_with('.')
+            && !earlier.any(|sentence| sentence.contains('"'))
+    };
+    if let Some(position) = (1..sentences.len()).rfind(is_removable) {
+        sentences.remove(position);
+    }
+    sentences.join(" ")
+}
+
 /// Removes those of `exclamations` that are in the narration, while `min_word_count` words remain.
 pub fn remove_exclamations(text: &str, exclamations: &[String], min_word_count: usize) -> String {
     if !text.contains('!') {

@@ -5,7 +5,7 @@ use crate::text::{capitalize, count_words, is_sentence_end};
 const EXCLAMATION_VERBS: [&str; 4] = ["said", "called", "cried", "whispered"];
 pub const SPEECH_VERBS: [&str; 6] = ["asked", "said", "called", "cried", "whispered", "shouted"];
 /// A longer tag has more than a verb and a speaker.
-const MAX_TAG_WORD_COUNT: usize = 3;
+pub const MAX_TAG_WORD_COUNT: usize = 3;
 
 /// `"Look!" said Mia.` becomes `"Look," said Mia.`
 pub fn calm_exclamations(text: &str) -> String {
@@ -30,7 +30,8 @@ pub fn front_speech_tags(text: &str) -> String {
             continue;
         };
         let has_next_tag = parts.get(position + 3).is_some_and(|narration| {
-            has_speech_verb(narration.split('.').next().unwrap_or_default())
+            let tag = narration.split(['.', ',']).next().unwrap_or_default();
+            has_speech_verb(tag) && count_words(tag) <= MAX_TAG_WORD_COUNT
         });
         let is_next_speaker_clear =
             !rest.trim().is_empty() || position + 2 == parts.len() || has_next_tag;

@@ -20,9 +20,8 @@ pub fn cut_purpose_phrase(clause: &Clause, rules: &ThreadRules) -> Option<(Claus
     let mut phrase: Vec<Segment> = Vec::new();
     if let Some(start) = (1..words.len()).find(|start| starts_with_marker(&words[*start..], rules))
     {
-        let is_company = |end: &usize| {
-            is_word(&words[*end], "with") && !starts_with_marker(&words[end - 2..], rules)
-        };
+        let is_company =
+            |end: &usize| is_word(&words[*end], "with") && !is_word(&words[end - 1], "share");
         let end = (start + 2..words.len()).find(is_company);
         phrase.extend(words.drain(start..end.unwrap_or(words.len())));
     }

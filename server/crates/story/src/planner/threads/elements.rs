@@ -7,7 +7,7 @@ use crate::{
     content::{PremiseKind, Thread, ThreadKind},
     plan::Plan,
     planner::Planner,
-    storyline::Storyline,
+    storyline::{Episode, Storyline},
     text::{contains_inflected_term, count_words, pad_words},
 };
 
@@ -84,7 +84,7 @@ impl ElementFinder<'_, '_> {
         elements.extend(nouns);
         let is_missing = |word: &&String| self.usage.count_pages(&[word]) == 0;
         let descriptors = index.prompt.descriptors.iter().filter(is_missing);
-        elements.extend(descriptors.map(|word| Element::new(ThreadKind::Color, None, word)));
+        elements.extend(descriptors.map(|word| self.create_color(word)));
         elements.sort_by_key(|element| element.kind);
         elements
     }
@@ -114,6 +114,8 @@ impl ElementFinder<'_, '_> {
                 && earlier.any(|other| matches!(other.kind, ClauseKind::Event | ClauseKind::Goal))
                 && (index.is_harmless(clause) || content.threads.rules.sequel_verbs.contains(verb))
                 && !is_trouble
+                && !self.is_in_episode(*clause_index)
+                && !clause.complement.is_empty()
                 && count_words(&index.format_task(clause, None)) <= MAX_SEQUEL_WORD_COUNT
                 && self.has_party_subject(clause)
                 && self.is_untold(*clause_index)
@@ -167,13 +169,17 @@ impl ElementFinder<'_, '_> {
         let focus_index = self.list_things(clause).find(is_neglected);
         let words = match focus_index {
             Some(entity_index) => self.format_noun_words(entity_index),
-            None if self.list_things(clause).count() == 0 && self.is_untold(clause_index) => {
+            None if index.is_activity(clause)
+                && self.list_things(clause).count() == 0
+                && self.is_untold(clause_index) =>
+            {
                 format!("{} {}", index.format_complement(clause), clause.action)
             }
             None => return None,
         };
         Some(Element {
             clause_index: Some(clause_index),
+            is_mentioned: self.plan.backstory.contains(&clause_index),
             ..Element::new(ThreadKind::Interest, focus_index, &words)
         })
     }
@@ -202,30 +208,55 @@ impl ElementFinder<'_, '_> {
         let modifiers = nouns.flat_map(|noun| &noun.modifiers);
         let threads = &content.threads.get_table(ThreadKind::Trait).threads;
         let is_neglected = |word: &&String| {
-            let has_thread = threads.iter().any(|thread| thread.words.contains(word));
-            let page_count = self.usage.count_pages(&[word]);
-            let is_subject = self.planner.is_covered_by_topic(word);
-            match has_thread {
-                true => page_count < MIN_PAGE_COUNT && !(is_subject && page_count > 0),
-                false => page_count == 0 && member.traits.contains(word),
-            }
+            let is_topic = self.planner.is_covered_by_topic(word);
+            threads.iter().any(|thread| thread.words.contains(word))
+                && self.usage.count_pages(&[word]) < MIN_PAGE_COUNT
+                && !is_topic
         };
         let word = member.traits.iter().chain(modifiers).find(is_neglected)?;
-        let is_story_of_trait = self.plan.premise_kind == Some(PremiseKind::Topic)
-            && self.planner.is_covered_by_topic(word);
-        (!is_story_of_trait && self.planner.is_wanted_entity(cast_index))
-            .then(|| Element::new(ThreadKind::Trait, Some(cast_index), word))
+        self.planner.is_wanted_entity(cast_index).then(|| Element {
+            is_mentioned: self.usage.count_pages(&[word]) > 0
+                || self.usage.has_backstory_term(word),
+            ..Element::new(ThreadKind::Trait, Some(cast_index), word)
+        })
     }
 
     fn find_job(&self, cast_index: usize) -> Option<Element> {
         let member = &self.planner.index.prompt.cast[cast_index];
         let role = (member.role.as_ref()).filter(|role| role.class == NounClass::Person)?;
-        let is_neglected = member.species.is_some() || member.name.is_some();
+        let word = role.singular.to_lowercase();
         let is_told = self.plan.premise_kind == Some(PremiseKind::Role)
-            || self.planner.is_covered_by_topic(&role.singular);
-        let page_count = self.usage.count_pages(&[role.singular.to_lowercase()]);
-        (is_neglected && page_count < if is_told { 1 } else { MIN_PAGE_COUNT })
-            .then(|| Element::new(ThreadKind::Job, Some(cast_index), &role.singular))
+            || self.planner.is_covered_by_topic(&word);
+        let page_count = self.usage.count_pages(&[&word]);
+        // A character with neither a name nor a species is called by the job on every page.
+        let is_neglected = (member.species.is_some() || member.name.is_some())
+            && page_count < if is_told { 1 } else { MIN_PAGE_COUNT }
+            && !self
+                .planner
+                .content
+                .threads
+                .rules
+                .ignored_words
+                .contains(&word);
+        is_neglected.then(|| Element {
+            is_mentioned: page_count > 0 || self.usage.has_backstory_term(&word),
+            ..Element::new(ThreadKind::Job, Some(cast_index), &word)
+        })
+    }
+
+    /// The thread replaces a clause that only says that the lead loves the color.
+    fn create_color(&self, word: &str) -> Element {
+        let (index, backstory) = (self.planner.index, &self.plan.backstory);
+        let get_complement =
+            |clause_index: usize| index.format_complement(&index.prompt.clauses[clause_index]);
+        Element {
+            clause_index: backstory
+                .iter()
+                .copied()
+                .find(|one| get_complement(*one) == word),
+            is_mentioned: self.usage.has_backstory_term(word),
+            ..Element::new(ThreadKind::Color, None, word)
+        }
     }
 
     fn find_comforter(&self, cast_index: usize) -> Option<Element> {
@@ -307,6 +338,11 @@ impl ElementFinder<'_, '_> {
         (self.planner.index.list_mentions(clause)).filter(move |index| !excluded.contains(index))
     }
 
+    fn is_in_episode(&self, clause_index: usize) -> bool {
+        let has_clause = |episode: &Episode| episode.clause_indexes.contains(&clause_index);
+        self.plan.premise_kind.is_none() && self.storyline.episodes.iter().any(has_clause)
+    }
+
     fn has_party_subject(&self, clause: &Clause) -> bool {
         let party = self.plan.list_party();
         (clause.list_subject_indexes().iter()).any(|subject| party.contains(subject))
@@ -338,9 +374,9 @@ impl Planner<'_> {
                     ))
         };
         let is_covered = entity.actor.is_none() && self.is_covered_by_topic(&entity.noun.singular);
-        !is_covered
-            && !self.list_clauses_of(entity_index).any(is_unwanted)
-            && !entity.has_any_term(&self.content.threads.rules.ignored_words)
+        let is_ignored = entity.actor.is_none()
+            && (self.content.threads.rules.ignored_words).contains(&entity.noun.singular);
+        !is_covered && !is_ignored && !self.list_clauses_of(entity_index).any(is_unwanted)
     }
 
     fn is_covered_by_topic(&self, word: &str) -> bool {

@@ -6,7 +6,7 @@ use super::{placement::Placement, selection::Selection};
 use crate::{
     bindings::Slots,
     content::{Passage, ThreadKind},
-    plan::Section,
+    plan::{Section, SectionKind},
     readability::get_reading_limits,
 };
 
@@ -74,7 +74,10 @@ impl<'a> Placement<'a, '_> {
             {
                 insertions.push((
                     position,
-                    create_section(reminder, self.get_slots(position), selection),
+                    Section {
+                        kind: SectionKind::Reminder,
+                        ..create_section(reminder, self.get_slots(position), selection)
+                    },
                 ));
             }
         }
@@ -93,5 +96,9 @@ fn create_section<'a>(
     host_slots: &Slots,
     selection: &Selection,
 ) -> Section<'a> {
-    Section::for_thread(passage, host_slots.with_slots(&selection.slots))
+    Section::for_thread(
+        passage,
+        host_slots.with_slots(&selection.slots),
+        SectionKind::Thread,
+    )
 }

@@ -15,7 +15,7 @@ mod usage;
 use self::{elements::ElementFinder, placement::Placement, usage::Usage};
 use super::Planner;
 use crate::{
-    content::{PremiseKind, Structure},
+    content::{PremiseKind, Structure, ThreadKind},
     plan::Plan,
     realizer::Realizer,
     storyline::Storyline,
@@ -46,7 +46,13 @@ impl<'a> Planner<'a> {
             plan: &plan,
             usage: &usage,
         };
-        let elements = finder.list_elements();
+        let mut elements = finder.list_elements();
+        let is_frame = plan.premise_kind.is_none() && storyline.get_main_episode().script.is_frame;
+        // A frame is about one thing, and takes only the threads that a parent would miss.
+        elements.retain(|element| {
+            let is_character = matches!(element.kind, ThreadKind::Trait | ThreadKind::Companion);
+            !is_frame || !element.is_mentioned || is_character
+        });
         let is_winding_down = self.is_winding_down(&plan, storyline, &usage);
         if is_winding_down {
             plan.bindings.bind_flag(selection::WINDING_DOWN_FLAG);
@@ -57,6 +63,7 @@ impl<'a> Planner<'a> {
             usage: &usage,
             rules: &self.content.threads.rules,
             is_winding_down,
+            is_frame,
         };
         let insertions = placement.list_insertions(&selections, self.index.level);
         for selection in &selections {

@@ -25,6 +25,8 @@ pub struct Placement<'a, 'p> {
     pub rules: &'p ThreadRules,
     /// Everyone is going to sleep before the last page, so no outing can follow.
     pub is_winding_down: bool,
+    /// The story is a frame, whose ending can follow directly from its result.
+    pub is_frame: bool,
 }
 
 impl Placement<'_, '_> {
@@ -50,9 +52,10 @@ impl Placement<'_, '_> {
     pub fn find_payoff_position(&self) -> usize {
         let pages = &self.usage.pages;
         let is_closing = |page: &StoryPage| {
-            self.plan.premise_kind.is_none()
+            (self.plan.premise_kind.is_none() && !self.is_frame)
                 || self.is_winding_down
                 || starts_with_any(page, &self.rules.closing_openers)
+                || contains_phrase(&pad_words(&page.text), &self.rules.closing_phrases)
         };
         pages.len() - usize::from(pages.last().is_some_and(is_closing))
     }

@@ -14,10 +14,13 @@ use crate::{
         task::{bind_task, list_company_suffixes, strip_suffixes},
     },
     purpose::Purpose,
+    text::contains_phrase,
 };
 
 /// The partner of a lead who is alone in the story.
 const DEFAULT_PARTNER: &str = "a friend@person-child";
+/// `pad_words` makes a word of a possessive "s".
+const POSSESSIVE_WORDS: [&str; 4] = ["s", "his", "her", "their"];
 
 impl Planner<'_> {
     /// Returns the thread's own slots, and adds their entities to the plan.
@@ -108,7 +111,7 @@ impl Planner<'_> {
         let pack = (self.content.occasions).find_or_default(&keys.unwrap_or_default());
         self.bind_pack(pack, bindings);
         if let Some(occasion) = &purpose.occasion {
-            bindings.bind_entity("occasion", create_occasion(occasion));
+            bindings.bind_entity("occasion", create_occasion(occasion, purpose));
         }
     }
 }
@@ -128,10 +131,14 @@ fn find_partner(element: &Element, plan: &Plan, usage: &Usage) -> Option<usize> 
     party.skip(usize::from(is_about_lead)).find(is_known)
 }
 
-/// An occasion is known to everyone from its first mention: "the big race".
-fn create_occasion(noun: &Noun) -> Entity {
+/// An occasion is known to everyone from its first mention: "the big race", "Mum's birthday".
+fn create_occasion(noun: &Noun, purpose: &Purpose) -> Entity {
     let mut occasion = Entity::from_noun(noun);
-    if noun.is_mass || noun.singular.ends_with(" day") {
+    let has_owner = contains_phrase(&purpose.padded_words, &POSSESSIVE_WORDS) && !noun.is_proper;
+    if let Some(owner) = purpose.recipient.as_ref().filter(|_| has_owner) {
+        occasion.introduction = format!("{}'s {}", owner.reference, noun.format_bare());
+        occasion.reference.clone_from(&occasion.introduction);
+    } else if noun.is_mass || noun.singular.ends_with(" day") {
         occasion.introduction = noun.format_bare();
         occasion.reference = noun.singular.clone();
     } else if !noun.is_proper {

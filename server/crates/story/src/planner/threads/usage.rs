@@ -74,6 +74,10 @@ impl<'a> Usage<'a> {
         (self.pages.iter()).position(|page| has_term(&page.text, &terms))
     }
 
+    pub fn has_backstory_term(&self, term: &str) -> bool {
+        has_term(&self.backstory, &[term])
+    }
+
     pub fn has_slot(&self, slot: &str) -> bool {
         self.pages.iter().any(|page| page.template.has_slot(slot))
     }
