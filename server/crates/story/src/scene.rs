@@ -2,7 +2,7 @@
 
 use std::cell::LazyCell;
 
-use crayonberry_prompt::{Noun, NounClass};
+use crayonberry_prompt::{Noun, NounClass, find_noun};
 use crayonberry_types::{
     Actor, BookPage, Expression, Figure, Identity, Layout, Outfit, Placement, Pose, Scene,
     SceneProp,
@@ -129,10 +129,16 @@ pub fn add_mentioned_entities(
             && page.text.contains(entity.noun.get_head())
             && is_narrated(&entity.noun, &sentences, rules)
         {
-            let count = if entity.noun.is_plural { 2 } else { 1 };
+            let count = get_copy_count(&entity.noun);
             staging::add_prop(scene, asset_id, count, Placement::Natural);
         }
     }
+}
+
+/// How many copies of its asset show `noun`. A noun without a singular, such as "pajamas", is one.
+pub fn get_copy_count(noun: &Noun) -> u8 {
+    let is_pair = || find_noun(&noun.singular).is_some_and(|entry| entry.singular == entry.plural);
+    if noun.is_plural && !is_pair() { 2 } else { 1 }
 }
 
 fn add_speaker(scene: &mut Scene, entity: &Entity, text: &str) {
@@ -151,8 +157,7 @@ fn add_speaker(scene: &mut Scene, entity: &Entity, text: &str) {
 
 /// Whether `noun` is the head of a narrated phrase, unlike in "like a bean" and "the fire engine".
 fn is_narrated(noun: &Noun, sentences: &[Sentence], rules: &StagingRules) -> bool {
-    let head = crayonberry_prompt::find_noun(&noun.singular)
-        .or_else(|| crayonberry_prompt::find_noun(noun.singular.rsplit(' ').next()?));
+    let head = find_noun(&noun.singular).or_else(|| find_noun(noun.singular.rsplit(' ').next()?));
     (sentences
         .iter()
         .flat_map(|sentence| sentence.list_mentions(rules)))
@@ -174,14 +179,12 @@ fn list_followers(template: &SceneTemplate) -> Vec<SceneItem> {
 }
 
 fn add_prop(scene: &mut Scene, item: &SceneItem, asset_id: String, bindings: &Bindings) {
-    let is_plural = bindings
-        .get_entity(&item.subject)
-        .is_some_and(|entity| entity.noun.is_plural);
+    let noun_count = (bindings.get_entity(&item.subject))
+        .filter(|_| !item.is_ridden)
+        .map_or(1, |entity| get_copy_count(&entity.noun));
     let prop = SceneProp {
         asset_id,
-        count: item
-            .count
-            .unwrap_or(if is_plural && !item.is_ridden { 2 } else { 1 }),
+        count: item.count.unwrap_or(noun_count),
         placement: item.placement,
         container_id: (item.container_subject.as_deref())
             .and_then(|subject| find_asset_id(subject, bindings)),

@@ -83,6 +83,7 @@ pub struct Costume {
 pub struct SkyRules {
     pub night_phrases: Vec<String>,
     pub day_phrases: Vec<String>,
+    pub night_assets: Vec<String>,
     pub clearing_phrases: Vec<String>,
     pub replaced_assets: Vec<String>,
     pub views: Vec<WindowView>,
@@ -120,6 +121,7 @@ pub struct PlaceRules {
     pub determiners: Vec<String>,
     pub variants: Vec<BackgroundVariant>,
     pub outdoors: String,
+    pub default_room: String,
     pub outdoor_assets: Vec<String>,
     pub distant_assets: Vec<String>,
     /// Background ids by asset id.
@@ -214,6 +216,7 @@ impl StagingRules {
             .chain(self.equivalent_assets.iter().flatten())
             .chain(&self.imagined_assets)
             .chain(&self.fixed_assets)
+            .chain(&self.sky.night_assets)
             .chain(self.drawings.values())
             .chain((self.sky.views.iter()).flat_map(|view| view.assets.iter().chain([&view.id])))
             .chain(self.places.fixtures.keys())

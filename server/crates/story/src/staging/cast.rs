@@ -10,7 +10,7 @@ use super::{
 use crate::{content::StagingRules, scene::MAX_ACTOR_COUNT};
 
 /// More riders than this would be too small.
-const MAX_RIDER_COUNT: usize = 2;
+pub const MAX_RIDER_COUNT: usize = 2;
 
 /// The characters that the book draws on at least one page.
 pub struct Cast {

@@ -4,7 +4,7 @@ use crayonberry_types::{Actor, AgeGroup, Layout, Placement, Pose, Scene};
 
 use super::{
     actions::Subject,
-    cast::is_same_character,
+    cast::{MAX_RIDER_COUNT, is_same_character},
     looks::has_age_group,
     places::move_scene,
     props::is_present,
@@ -87,7 +87,7 @@ pub fn find_container_prop(
         .cloned()
 }
 
-/// Seats the actors in the picture's vehicle. One with a single seat takes `subject`, or the first.
+/// Seats `subject`, or else every actor, in the picture's vehicle. Without room for all, one rides.
 pub fn board_vehicle(scene: &mut Scene, subject: &Subject, rules: &StagingRules) {
     let Some(vehicle_id) = find_container_prop(scene, rules, |rule| rule.is_vehicle) else {
         return;
@@ -98,7 +98,7 @@ pub fn board_vehicle(scene: &mut Scene, subject: &Subject, rules: &StagingRules)
         Subject::Actors(indexes) => indexes.clone(),
         Subject::Prop(_) | Subject::Unknown => (0..scene.actors.len()).collect(),
     };
-    if has_one_seat {
+    if has_one_seat || indexes.len() > MAX_RIDER_COUNT {
         indexes.truncate(1);
     }
     put_in_container(scene, &Subject::Actors(indexes), &vehicle_id);

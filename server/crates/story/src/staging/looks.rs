@@ -2,8 +2,7 @@
 
 use crayonberry_prompt::{ParsedPrompt, find_noun};
 use crayonberry_types::{
-    Actor, AgeGroup, Book, Expression, Feature, Figure, HairStyle, Layout, Outfit, Pronouns, Scene,
-    Stature, StoryInput,
+    Actor, AgeGroup, Book, Feature, Figure, HairStyle, Outfit, Pronouns, Scene, Stature, StoryInput,
 };
 
 use super::{
@@ -12,7 +11,7 @@ use super::{
     sentence::split_words,
 };
 use crate::{
-    content::{Costume, LookRules, StagingRules},
+    content::{Costume, LookRules},
     text::contains_phrase,
 };
 
@@ -225,51 +224,14 @@ fn get_hair_style(actor: &Actor) -> Option<HairStyle> {
     }
 }
 
-fn is_person(actor: &Actor) -> bool {
+pub fn is_person(actor: &Actor) -> bool {
     matches!(actor.figure, Figure::Person { .. })
 }
 
-fn is_grown_up(actor: &Actor) -> bool {
+pub fn is_grown_up(actor: &Actor) -> bool {
     has_age_group(actor, AgeGroup::Adult) || has_age_group(actor, AgeGroup::Senior)
 }
 
 pub fn has_age_group(actor: &Actor, expected: AgeGroup) -> bool {
     matches!(actor.figure, Figure::Person { age_group, .. } if age_group == expected)
-}
-
-/// Dresses people for a bath, a bicycle, bed, the place and the weather.
-pub fn dress_for_scene(scene: &mut Scene, rules: &StagingRules) {
-    let vehicle_id = (scene.props.first())
-        .filter(|_| scene.layout == Layout::Riding)
-        .map(|prop| &prop.asset_id);
-    let places = &rules.places;
-    let is_bedtime =
-        scene.layout == Layout::Sleeping && places.rooms.contains(&scene.background_id);
-    let weather_outfit = (places.weather_outfits.get(&scene.weather))
-        .filter(|_| !places.is_indoors(&scene.background_id));
-    let place_outfit = (places.outfits.get(&scene.background_id)).or(weather_outfit);
-    let people = (scene.actors.iter_mut().enumerate()).filter(|(_, actor)| is_person(actor));
-    for (index, actor) in people {
-        let container = (actor.container_id.as_ref().or(vehicle_id)).and_then(|id| {
-            rules
-                .containers
-                .iter()
-                .find(|rule| rule.assets.contains(id))
-        });
-        let is_asleep = is_bedtime && (index == 0 || actor.expression == Expression::Sleepy);
-        // A grown-up at the pool is usually watching.
-        let place_outfit = place_outfit.copied().filter(|&outfit| {
-            rules.looks.casual_outfits.contains(&actor.outfit)
-                && !(outfit == Outfit::Swimsuit && is_grown_up(actor))
-        });
-        actor.outfit = (container.and_then(|rule| rule.outfit))
-            .or(is_asleep.then_some(Outfit::Pajamas))
-            .or(place_outfit)
-            .unwrap_or(actor.outfit);
-        if let Some(feature) = container.and_then(|rule| rule.feature)
-            && (index == 0 || actor.container_id.is_some())
-        {
-            add_feature(actor, feature);
-        }
-    }
 }

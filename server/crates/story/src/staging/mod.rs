@@ -5,6 +5,7 @@
 
 mod actions;
 mod cast;
+mod clothing;
 mod conditions;
 mod containers;
 mod drawings;
@@ -19,9 +20,9 @@ mod things;
 mod variety;
 
 use crayonberry_prompt::ParsedPrompt;
-use crayonberry_types::{Book, BookPage, Scene, StoryInput, Weather};
+use crayonberry_types::{Book, BookPage, Scene, StoryInput};
 
-use self::{actions::Subject, cast::Cast, things::PromptThings};
+use self::{actions::Subject, cast::Cast, sky::Sky, things::PromptThings};
 pub use self::{
     props::add_prop,
     sentence::{Sentence, parse_sentences},
@@ -54,14 +55,10 @@ pub fn stage_book(
 
     let mut prompt_things = PromptThings::new(prompt, rules);
     let mut previous = Scene::default();
-    let mut has_cleared = false;
+    let mut sky = Sky::default();
     for (page, sentences) in book.pages.iter_mut().zip(&page_sentences) {
         let scene = &mut page.scene;
-        has_cleared |=
-            previous.weather == Weather::Rain && sky::has_clearing(sentences, &rules.sky);
-        if has_cleared {
-            sky::clear_rain(scene);
-        }
+        sky.end_rain(scene, &previous, sentences, &rules.sky);
         places::follow_narration(scene, sentences, rules);
         cast.add_active_characters(scene, sentences, rules);
         cast.add_absent_characters(scene, sentences);
@@ -73,7 +70,7 @@ pub fn stage_book(
         containers::keep_occupants(scene, &previous.actors, sentences, rules);
         actions::apply_hug(scene, sentences, &cast, rules);
         conditions::enlarge_giant(scene, sentences, prompt, rules);
-        sky::set_time(scene, &previous, sentences, &rules.sky);
+        sky.set_time(scene, &previous, sentences, &rules.sky);
         finish_scene(scene, sentences, rules);
         variety::vary_repeated_scene(scene, &previous);
         previous.clone_from(scene);
@@ -91,9 +88,11 @@ fn finish_scene(scene: &mut Scene, sentences: &[Sentence], rules: &StagingRules)
     places::move_to_habitat(scene, &rules.places);
     if rules.places.is_indoors(&scene.background_id) {
         sky::show_in_window(scene, sentences, &rules.sky);
+    } else {
+        sky::darken_for_moon(scene, &rules.sky);
     }
     containers::seat_actors(scene, rules);
-    looks::dress_for_scene(scene, rules);
+    clothing::dress_for_scene(scene, rules);
     props::select_props(scene, sentences, rules);
 }
 

@@ -138,7 +138,7 @@ pub fn move_furniture(scene: &mut Scene, rules: &PlaceRules) {
     }
     let mut fixtures = rules.fixtures.iter();
     if let Some((_, room_id)) = fixtures.find(|(id, _)| is_drawn(scene, id))
-        && !rules.is_indoors(&scene.background_id)
+        && (scene.background_id == rules.default_room || !rules.is_indoors(&scene.background_id))
         && scene.props.iter().all(is_life_size)
     {
         scene.background_id.clone_from(room_id);

@@ -2,28 +2,62 @@
 
 use crayonberry_types::{Layout, Placement, Scene, Weather};
 
-use super::{props::add_prop, sentence::Sentence};
+use super::{
+    props::{add_prop, is_present},
+    sentence::Sentence,
+};
 use crate::content::SkyRules;
 
-/// The last time that the narration names decides. Without one, a night lasts while the place does.
-pub fn set_time(scene: &mut Scene, previous: &Scene, sentences: &[Sentence], rules: &SkyRules) {
-    let is_narrated_night = sentences.iter().rev().find_map(|sentence| {
-        let night_index = sentence.find_narrated(&rules.night_phrases);
-        let day_index = sentence.find_narrated(&rules.day_phrases);
-        night_index.or(day_index).map(|_| night_index > day_index)
-    });
-    let is_continued = previous.is_night
-        && previous.layout != Layout::Sleeping
-        && previous.background_id == scene.background_id;
-    scene.is_night = match is_narrated_night {
-        Some(is_night) => is_night || scene.is_night && scene.layout == Layout::Sleeping,
-        None => scene.is_night || is_continued,
-    };
+/// What earlier pages have said about the sky.
+#[derive(Default)]
+pub struct Sky {
+    /// Whether the narration has named a night that has not ended.
+    is_night: bool,
+    /// Whether it has ended the rain, which a rainy prompt gives every page.
+    has_cleared: bool,
 }
 
-/// Whether the narration says that the rain is over.
-pub fn has_clearing(sentences: &[Sentence], rules: &SkyRules) -> bool {
-    (sentences.iter()).any(|sentence| sentence.find_narrated(&rules.clearing_phrases).is_some())
+impl Sky {
+    /// The last time that the narration names decides, and its night lasts while the place does.
+    pub fn set_time(
+        &mut self,
+        scene: &mut Scene,
+        previous: &Scene,
+        sentences: &[Sentence],
+        rules: &SkyRules,
+    ) {
+        let is_narrated_night = sentences.iter().rev().find_map(|sentence| {
+            let night_index = sentence.find_narrated(&rules.night_phrases);
+            let day_index = sentence.find_narrated(&rules.day_phrases);
+            night_index.or(day_index).map(|_| night_index > day_index)
+        });
+        let is_same_night =
+            previous.layout != Layout::Sleeping && previous.background_id == scene.background_id;
+        self.is_night = is_narrated_night.unwrap_or(self.is_night && is_same_night);
+        let is_narrated_day = is_narrated_night == Some(false) && scene.layout != Layout::Sleeping;
+        scene.is_night = self.is_night || scene.is_night && !is_narrated_day;
+    }
+
+    pub fn end_rain(
+        &mut self,
+        scene: &mut Scene,
+        previous: &Scene,
+        sentences: &[Sentence],
+        rules: &SkyRules,
+    ) {
+        let is_clearing =
+            |sentence: &Sentence| sentence.find_narrated(&rules.clearing_phrases).is_some();
+        self.has_cleared |= previous.weather == Weather::Rain && sentences.iter().any(is_clearing);
+        if self.has_cleared && scene.weather == Weather::Rain {
+            scene.weather = Weather::Clear;
+        }
+    }
+}
+
+/// Keeps the sun out of an outdoor picture of the moon.
+pub fn darken_for_moon(scene: &mut Scene, rules: &SkyRules) {
+    scene.is_night |= (scene.props.iter())
+        .any(|prop| is_present(prop) && rules.night_assets.contains(&prop.asset_id));
 }
 
 /// Replaces the clouds, the stars and the plain window of a room by a window with that view.
@@ -49,11 +83,4 @@ pub fn show_in_window(scene: &mut Scene, sentences: &[Sentence], rules: &SkyRule
         !is_outside && !rules.replaced_assets.contains(&prop.asset_id)
     });
     add_prop(scene, &view.id, 1, Placement::Natural);
-}
-
-/// Ends the rain that the prompt gives every page of a book.
-pub fn clear_rain(scene: &mut Scene) {
-    if scene.weather == Weather::Rain {
-        scene.weather = Weather::Clear;
-    }
 }

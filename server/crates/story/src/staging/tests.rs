@@ -399,3 +399,9 @@ fn a_picture_that_repeats_the_last_one_is_a_close_up() {
     let scenes = stage_pages("Mia and a badger", &["Mia spoke.", "Mia spoke again."]);
     assert_eq!(scenes[1].layout, Layout::CloseUp);
 }
+
+#[test]
+fn an_outdoor_picture_of_the_moon_is_at_night() {
+    let scenes = stage_pages("Mia paints the moon", &["In the garden, Mia saw the moon."]);
+    assert!(scenes[0].is_night);
+}

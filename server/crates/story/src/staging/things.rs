@@ -6,9 +6,9 @@ use crayonberry_types::{Layout, Placement, Scene};
 use super::{
     cast::Cast,
     props::{add_prop, is_drawn, is_named_by, is_present, move_to_front},
-    sentence::Sentence,
+    sentence::{Mention, Sentence},
 };
-use crate::{content::StagingRules, text::list_words};
+use crate::{content::StagingRules, scene::get_copy_count, text::list_words};
 
 /// A noun later than this many narrated sentences is usually an aside.
 const LEADING_SENTENCE_COUNT: usize = 2;
@@ -69,7 +69,7 @@ impl<'a> PromptThings<'a> {
             add_prop(
                 cover,
                 thing.asset_id,
-                get_count(thing.noun),
+                get_copy_count(thing.noun),
                 Placement::Natural,
             );
             move_to_front(cover, thing.asset_id);
@@ -83,7 +83,7 @@ impl<'a> PromptThings<'a> {
             if is_drawn(scene, thing.asset_id) {
                 thing.is_absent = false;
             } else if let Some(placement) = placement {
-                add_prop(scene, thing.asset_id, get_count(thing.noun), placement);
+                add_prop(scene, thing.asset_id, get_copy_count(thing.noun), placement);
             }
             if placement == Some(Placement::Natural) {
                 move_to_front(scene, thing.asset_id);
@@ -97,7 +97,7 @@ impl<'a> PromptThings<'a> {
             add_prop(
                 scene,
                 thing.asset_id,
-                get_count(thing.noun),
+                get_copy_count(thing.noun),
                 Placement::Natural,
             );
         }
@@ -136,11 +136,6 @@ impl Thing<'_> {
     }
 }
 
-fn get_count(noun: &Noun) -> u8 {
-    let is_pair = noun.singular == noun.plural;
-    if noun.is_plural && !is_pair { 2 } else { 1 }
-}
-
 /// Adds the first things that the narration names, to a picture that has few.
 pub fn add_narrated_things(
     scene: &mut Scene,
@@ -152,7 +147,16 @@ pub fn add_narrated_things(
         .filter(|sentence| !sentence.is_speech)
         .take(LEADING_SENTENCE_COUNT)
         .filter(|sentence| !sentence.has_absence)
-        .flat_map(|sentence| sentence.list_mentions(rules));
+        .flat_map(|sentence| {
+            // "an uncle with a woolly jumper" wears it.
+            let is_worn = |mention: &Mention| {
+                mention.noun.class == NounClass::Clothing
+                    && sentence.words[..mention.start]
+                        .iter()
+                        .any(|word| word == "with")
+            };
+            (sentence.list_mentions(rules).into_iter()).filter(move |mention| !is_worn(mention))
+        });
     for noun in mentions.map(|mention| mention.noun) {
         if let Some(asset_id) = rules.find_asset_id(noun)
             && count_things(scene) < SUFFICIENT_PROP_COUNT
@@ -160,7 +164,7 @@ pub fn add_narrated_things(
             && !rules.vague_nouns.contains(&noun.singular)
             && !cast.has_name(&noun.singular)
         {
-            add_prop(scene, asset_id, get_count(noun), Placement::Natural);
+            add_prop(scene, asset_id, get_copy_count(noun), Placement::Natural);
         }
     }
 }
