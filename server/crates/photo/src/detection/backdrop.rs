@@ -16,6 +16,8 @@ const SCENERY_SHARE: f32 = 0.2;
 const SKY_YELLOWNESS: f32 = -8.0;
 /// A backdrop has this Lab lightness, which photographed paper does not reach.
 const BACKDROP_LIGHTNESS: f32 = 97.0;
+/// A toy before a backdrop has this share of objects, which a flat cartoon on white does not reach.
+const MINIMUM_TOY_OBJECT_SHARE: f32 = 0.33;
 const FURRY_PROBABILITY: f32 = 0.45;
 const SAMPLE_SIDE: usize = 32;
 
@@ -35,6 +37,7 @@ pub fn is_photographed(photo: &Photo, sheet: &Sheet) -> bool {
         return true;
     }
     !sheet.is_line_drawing
+        && shares.compute_share(&[Surface::Object]) > MINIMUM_TOY_OBJECT_SHARE
         && compute_percentile(lightness.values, 0.75) > BACKDROP_LIGHTNESS
         && Classification::new(photo, bounds).compute_probability(&PET_KINDS) > FURRY_PROBABILITY
 }

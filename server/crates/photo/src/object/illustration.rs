@@ -112,8 +112,14 @@ impl Illustration {
             .map(|&(variant, part)| (part, classification.get_trait_probability(variant)))
             .filter(|&(_, probability)| probability > VARIANT_PROBABILITY);
         let is_front_taller = template.family != Family::LowFronted;
+        // Only a sail makes a boat taller than it is long.
+        let size = compute_bounds(mask_points).size();
+        let usual_part = match kind == Kind::Boat && size.height > size.width {
+            true => "sailboat",
+            false => template.part,
+        };
         Some(Self {
-            part: select_best(variants).unwrap_or(template.part),
+            part: select_best(variants).unwrap_or(usual_part),
             coat: match kind {
                 Kind::Horse | Kind::Bear => Coat::Shaggy,
                 _ => Coat::Curly,

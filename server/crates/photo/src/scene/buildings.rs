@@ -1,8 +1,8 @@
 //! Fits a row of straight-edged buildings to the skyline.
 
-use kurbo::{Point, Rect};
+use kurbo::{Circle, Point, Rect};
 
-use super::facade::{WindowStyle, build_door, build_window};
+use super::facade::{WindowStyle, build_clock, build_door, build_window};
 use super::ground::BLEED;
 use super::surfaces::{get_top, list_column_tops};
 use super::towers::HEADROOM;
@@ -111,7 +111,8 @@ pub fn fit_buildings(mask: &Mask, horizon: &[f64]) -> Vec<Building> {
 }
 
 impl Building {
-    pub fn list_marks(&self, style: WindowStyle) -> Vec<Mark> {
+    /// The building shows a clock under its roof when one of `clocks` lies on it.
+    pub fn list_marks(&self, clocks: &[Rect], style: WindowStyle) -> Vec<Mark> {
         let Rect { x0, y0, x1, y1 } = self.bounds;
         let (half_width, height) = (self.bounds.width() / 2.0, self.bounds.height());
         let middle = x0 + half_width;
@@ -179,7 +180,20 @@ impl Building {
                 (vec![build(&wall), build(&cornice)], y0 + EAVE_WIDTH, slope)
             }
         };
-        marks.extend(build_facade(Rect::new(x0, eave_y, x1, y1), slope, style));
+        let mut wall = Rect::new(x0, eave_y, x1, y1);
+        if slope == 0.0
+            && clocks
+                .iter()
+                .any(|clock| self.bounds.contains(clock.center()))
+        {
+            let side = wall.width().min(wall.height() / 2.0);
+            marks.extend(build_clock(Circle::new(
+                (middle, eave_y + side * 0.55),
+                side * 0.4,
+            )));
+            wall.y0 += side;
+        }
+        marks.extend(build_facade(wall, slope, style));
         marks
     }
 }

@@ -123,7 +123,8 @@ impl Landscape {
 
     fn build_architecture(&self, level: DetailLevel) -> Vec<Mark> {
         let style = self.select_window_style(level);
-        let buildings = (self.buildings.iter()).flat_map(|building| building.list_marks(style));
+        let buildings =
+            (self.buildings.iter()).flat_map(|building| building.list_marks(&self.clocks, style));
         let find_base = |bounds: Rect| get_top(self.ground.get_horizon(), bounds.center().x);
         let towers = (self.towers.iter()).flat_map(|tower| {
             tower.list_marks(find_base(tower.compute_bounds()), &self.clocks, style)

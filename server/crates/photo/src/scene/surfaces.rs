@@ -154,7 +154,7 @@ impl SurfaceMap {
                 surface => surface.unwrap_or(Surface::Sky),
             }
         });
-        let (_, clocks) = label_components(&probabilities[Surface::Clock as usize].threshold(0.55));
+        let (_, clocks) = label_components(&probabilities[Surface::Clock as usize].threshold(0.45));
         let clocks = (clocks.iter()).filter(|clock| clock.area > MINIMUM_CLOCK_AREA);
         Self {
             labels,

@@ -42,7 +42,9 @@ const LAYOUT_MASK_BIAS: f32 = 0.5;
 /// Several heads are a group of plush toys from these mean log odds of a teddy bear, or from
 /// this probability of a plush toy. Otherwise the second head is a tail or a fin.
 const GROUP_BEAR_LOG_ODDS: f32 = 0.5;
-const GROUP_PLUSH_PROBABILITY: f32 = 0.65;
+const CLEAR_PLUSH_PROBABILITY: f32 = 0.65;
+/// With that probability, a lone toy with these log odds is a teddy bear without a look at its silhouette.
+const CLEAR_BEAR_LOG_ODDS: f32 = 7.0;
 /// From this probability, a plush toy that hides its face is drawn as a teddy bear, not left blank.
 const FACELESS_PLUSH_PROBABILITY: f32 = 0.35;
 /// From this probability of a furry kind, a toy is a plush one.
@@ -98,9 +100,14 @@ pub fn analyze_toys(
     let is_plush = classification.compute_probability(&[Kind::Plush, Kind::Cat, Kind::Dog])
         > PLUSH_PROBABILITY;
     let plush_probability = classification.compute_probability(&[Kind::Plush]);
+    let is_clear_bear = toys.compute_bear_log_odds() > CLEAR_BEAR_LOG_ODDS
+        && plush_probability > CLEAR_PLUSH_PROBABILITY;
+    if is_clear_bear && toys.heads.len() == 1 {
+        return Some(Box::new(PlushToys::new(photo, &toys, None)));
+    }
     let is_group = toys.heads.len() > 1
         && (toys.compute_bear_log_odds() > GROUP_BEAR_LOG_ODDS
-            || plush_probability > GROUP_PLUSH_PROBABILITY);
+            || plush_probability > CLEAR_PLUSH_PROBABILITY);
     if is_plush && (is_group || object.is_none() && !toys.heads.is_empty()) {
         return Some(Box::new(PlushToys::new(
             photo,

@@ -31,6 +31,8 @@ const GRAY_CHROMA: f32 = 18.0;
 const MINIMUM_PLUSH_PROBABILITY: f32 = 0.16;
 /// From this probability of a plush toy, a teddy bear need not be upright.
 const CERTAIN_PLUSH_PROBABILITY: f32 = 0.8;
+/// A larger silhouette, in square head widths, includes furniture and is not worth tracing.
+const MAXIMUM_AREA: f64 = 11.0;
 /// An upright toy's centroid lies at most this many head widths beside its head.
 const MAXIMUM_LEAN: f64 = 0.4;
 /// It is at most this many times as wide as it is high.
@@ -123,11 +125,14 @@ pub(super) fn match_shape(
     // A hat is not of fur.
     let has_long_ears =
         measure_share(LONG_EAR_ZONE).min(measure_fur_share(zones, LONG_EAR_ZONE)) > LONG_EAR_SHARE;
+    let area = points.len() as f64 * silhouette.window.get_scale().powi(2);
     let is_bird = (face.has_beak || face.has_eye_patches) && head.bear_log_odds < BEAR_LOG_ODDS;
     let may_be_bear = head.bear_log_odds > POSSIBLE_BEAR_LOG_ODDS
         && (is_upright || plush_probability > CERTAIN_PLUSH_PROBABILITY);
     if is_upright && has_long_ears {
         Some(Species::Rabbit)
+    } else if area > head.width.powi(2) * MAXIMUM_AREA {
+        Some(Species::Bear)
     } else if is_bird || plush_probability < MINIMUM_PLUSH_PROBABILITY {
         None
     } else if is_upright && has_hanging_ears {

@@ -24,7 +24,7 @@ const MODELS: [(Body, &str, Kind, f32); 13] = [
     (Body::Bus, "bus", Kind::Bus, 1.5),
     (Body::DoubleDecker, "double-decker", Kind::Bus, 1.0),
     (Body::HoodedBus, "hooded-bus", Kind::Bus, 2.0),
-    (Body::Railcar, "railcar", Kind::Train, 2.0),
+    (Body::Railcar, "railcar", Kind::Train, 1.2),
     (Body::ExpressTrain, "express-train", Kind::Train, 1.5),
     (
         Body::DieselLocomotive,
