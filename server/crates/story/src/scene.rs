@@ -56,7 +56,12 @@ pub fn build_scene(
         }
         drawn_indexes.push(entity_index);
         let character = bindings.get_entity(&item.subject).and_then(create_actor);
-        if let Some(actor) = character.filter(|_| item.count.is_none() && !item.is_ridden) {
+        if let Some(mut actor) = character.filter(|_| item.count.is_none() && !item.is_ridden) {
+            if let Some(entity) =
+                (item.identity_slot.as_ref()).and_then(|slot| bindings.get_entity(slot))
+            {
+                actor.identity.name.clone_from(&entity.reference);
+            }
             expression = item.expression.unwrap_or(expression);
             let held_prop_id = item.held_subject.as_deref().and_then(find_asset);
             let pose = (item.pose_slot.as_ref())

@@ -29,6 +29,8 @@ pub struct SceneItem {
     pub held_subject: Option<String>,
     /// What the item is in or on.
     pub container_subject: Option<String>,
+    /// The slot of the character who has turned into this one.
+    pub identity_slot: Option<String>,
     pub outfit: Option<Outfit>,
     pub count: Option<u8>,
     pub placement: Placement,
@@ -78,6 +80,8 @@ fn parse_item(entry: &str) -> Result<SceneItem, String> {
             item.container_subject = Some(container_subject.to_owned());
         } else if let Some(outfit) = word.strip_prefix("wears=").and_then(parse_keyword) {
             item.outfit = Some(outfit);
+        } else if let Some(identity_slot) = word.strip_prefix("is=") {
+            item.identity_slot = Some(identity_slot.to_owned());
         } else if let Some(pose_slot) = word.strip_prefix("pose=") {
             item.pose_slot = Some(pose_slot.to_owned());
         } else if word == "ridden" {

@@ -211,9 +211,11 @@ fn apply_cue(scene: &mut Scene, cue: &StagingCue, subject: &Subject, rules: &Sta
         board_vehicle(scene, subject, rules);
     }
     if let Subject::Prop(index) = *subject {
+        let is_at_rest =
+            index >= count_fixed_props(scene) && scene.props[index].placement == Placement::Natural;
         if cue.is_floating {
             scene.props[index].placement = Placement::Floating;
-        } else if cue.is_broken && index >= count_fixed_props(scene) {
+        } else if cue.is_broken && is_at_rest {
             scene.props[index].placement = Placement::Broken;
         }
     }
