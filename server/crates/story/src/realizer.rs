@@ -15,6 +15,8 @@ use crate::{
 
 /// The creature pack values that a toy or a drawing shares with the animal that it depicts.
 const BODY_FORMS: [&str; 6] = ["sound", "trick", "tricked", "hands", "feet", "feature"];
+/// Gives a profile's text with its second layer, on a simple page that has room for it.
+const LONG_FORM_SUFFIX: &str = "_long";
 
 #[derive(Clone)]
 pub struct Realizer<'a> {
@@ -191,11 +193,15 @@ impl<'a> Realizer<'a> {
         form: &str,
         bindings: &Bindings,
     ) -> Option<String> {
+        let (form, level) = match (form.strip_suffix(LONG_FORM_SUFFIX), self.level) {
+            (Some(form), DetailLevel::Simple) => (form, DetailLevel::Medium),
+            (short_form, level) => (short_form.unwrap_or(form), level),
+        };
         let need_id = bindings.get_phrase(&format!("{slot}_need"));
         let text = (self.content.profiles).find_text(bindings.get_entity(slot)?, form, need_id)?;
         let mut bindings = bindings.clone();
         bindings.bind_optional("it", bindings.get_index(slot));
-        Some(self.realize_nodes(text.get(self.level), &bindings))
+        Some(self.realize_nodes(text.get(level), &bindings))
     }
 }
 

@@ -37,8 +37,12 @@ pub struct Ensemble {
 
 impl Ensemble {
     pub fn new(index: &PromptIndex, content: &Content) -> Self {
+        let is_friend = |cast_index: &usize| {
+            index.is_young_person(*cast_index)
+                && index.entities[*cast_index].has_any_property(&["named", "relative"])
+        };
         let pal_index = (Some(index.child_index).filter(|child_index| *child_index > 0))
-            .or_else(|| (1..index.prompt.cast.len()).find(|other| index.is_young_person(*other)));
+            .or_else(|| (1..index.prompt.cast.len()).find(is_friend));
         let mut ensemble = Self {
             pal_index,
             ..Self::default()
@@ -55,9 +59,8 @@ impl Ensemble {
                 NounClass::Occasion if content.profiles.has_own_profile(entity) => {
                     ensemble.occasion_index.get_or_insert(entity_index);
                 }
-                NounClass::Abstract | NounClass::BodyPart | NounClass::Occasion
-                    if !has_own_texts && entity.actor.is_none() => {}
-                _ => ensemble.member_indexes.push(entity_index),
+                _ if has_own_texts || can_act(entity) => ensemble.member_indexes.push(entity_index),
+                _ => {}
             }
         }
         ensemble
@@ -107,6 +110,13 @@ impl Ensemble {
             .chain(self.place_index)
             .chain(self.occasion_index)
     }
+}
+
+/// Tells whether the texts of the entity's class suit it. An idea or a game cannot roll away, and a
+/// noun without a picture may be either.
+fn can_act(entity: &Entity) -> bool {
+    let is_tangible = entity.has_property("concrete") && !entity.has_property("body-part");
+    entity.actor.is_some() || (is_tangible && entity.noun.asset_id.is_some())
 }
 
 /// Tells whether the plot has parts for the prompt's one or two members, and for no others.

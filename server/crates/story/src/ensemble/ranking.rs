@@ -28,8 +28,8 @@ const OCCASION_BONUS: i32 = 30;
 const FIXED_SIZE_BONUS: i32 = 18;
 /// For ages 8 to 12, when the plot is too hard for the youngest readers.
 const OLDER_READER_BONUS: i32 = 4;
-/// From age 5, a child wants a lullaby only when the parent asks for one.
-const LULLABY_PENALTY: i32 = 20;
+/// For a plot that happens at night, when the parent did not ask for one.
+const NIGHT_PENALTY: i32 = 15;
 /// For a plot that would repeat the profile texts of a better one.
 const SHARED_FORM_PENALTY: i32 = 12;
 
@@ -58,7 +58,7 @@ pub fn add_ensemble_candidates<'a>(
     for candidate in candidates.iter_mut() {
         let used_indexes = match &candidate.source {
             Source::Plot { premise, .. } => list_plot_parts(premise, &ensemble, index, content),
-            Source::Telling(..) => list_telling_parts(storyline, &ensemble),
+            Source::Telling(..) => list_telling_parts(storyline, &ensemble, index),
         };
         // Every story takes the family along.
         let lacks_part = |noun_index: usize| {
@@ -102,6 +102,7 @@ fn list_plot_parts(
 ) -> Vec<usize> {
     let mut indexes = vec![premise.subject_index];
     indexes.extend(premise.goal_index);
+    indexes.extend(list_activity_parts(premise.clause_index, index));
     let Some(topic) = premise.get_topic(content) else {
         indexes.extend(ensemble.place_index);
         return indexes;
@@ -113,15 +114,38 @@ fn list_plot_parts(
     };
     // A topic tells one noun of each word list.
     indexes.extend((topic.words.iter()).filter_map(|terms| list_matches(terms).next()));
-    indexes.extend(list_matches(&topic.covers));
+    // Its other words only set the scene, which is no part for a thing or a character.
+    let is_scenery = |noun_index: &usize| {
+        !index.entities[*noun_index].has_any_property(&["portable", "character", "vehicle"])
+    };
+    indexes.extend(list_matches(&topic.covers).filter(is_scenery));
     indexes
 }
 
-fn list_telling_parts(storyline: &Storyline, ensemble: &Ensemble) -> Vec<usize> {
+fn list_telling_parts(
+    storyline: &Storyline,
+    ensemble: &Ensemble,
+    index: &PromptIndex,
+) -> Vec<usize> {
     let episode = storyline.get_main_episode();
     [episode.doer_index, episode.goal_index, ensemble.place_index]
         .into_iter()
         .flatten()
+        .chain(list_activity_parts(
+            episode.clause_indexes.first().copied(),
+            index,
+        ))
+        .collect()
+}
+
+/// Returns the nouns of an implied activity: "ballet and crocodiles" is about dancing crocodiles.
+fn list_activity_parts(clause_index: Option<usize>, index: &PromptIndex) -> Vec<usize> {
+    let clause_index = clause_index.filter(|_| index.prompt.is_activity_implied);
+    let clauses = clause_index
+        .iter()
+        .map(|position| &index.prompt.clauses[*position]);
+    clauses
+        .flat_map(|clause| index.list_mentions(clause))
         .collect()
 }
 
@@ -146,7 +170,7 @@ fn score_plots<'a>(
     plots.sort_by_key(|(_, score)| -score);
     let mut used_forms = Vec::new();
     for (plot, score) in &mut plots {
-        let forms = list_long_forms(plot, index.level);
+        let forms = list_long_forms(plot);
         match forms.iter().any(|form| used_forms.contains(form)) {
             true => *score -= SHARED_FORM_PENALTY,
             false => used_forms.extend(forms),
@@ -160,23 +184,21 @@ fn compute_suitability(plot: &Plot, ensemble: &Ensemble, index: &PromptIndex) ->
     let has_occasion = ensemble.occasion_index.is_some() && plot.summary.has_slot("occasion");
     let is_for_older_reader = index.level == DetailLevel::Detailed
         && plot.forbids.iter().any(|flag| flag == SIMPLE_LEVEL_FLAG);
-    let is_lullaby = plot.tones.first() == Some(&Tone::Bedtime);
     let terms = [
         (has_tone, TONE_BONUS),
         (has_occasion, OCCASION_BONUS),
         (has_fixed_size(plot), FIXED_SIZE_BONUS),
         (is_for_older_reader, OLDER_READER_BONUS),
-        (
-            is_lullaby && !has_tone && index.level != DetailLevel::Simple,
-            -LULLABY_PENALTY,
-        ),
+        (plot.cover.is_night && !has_tone, -NIGHT_PENALTY),
     ];
     (terms.into_iter())
         .filter_map(|(applies, score)| applies.then_some(score))
         .sum()
 }
 
-fn list_long_forms(plot: &Plot, level: DetailLevel) -> Vec<&'static str> {
-    let is_used = |form: &&str| (plot.pages.iter()).any(|page| page.get_text(level).has_form(form));
+fn list_long_forms(plot: &Plot) -> Vec<&'static str> {
+    let is_used = |form: &&str| {
+        (plot.pages.iter()).any(|page| page.get_text(DetailLevel::Medium).has_form(form))
+    };
     LONG_FORMS.into_iter().filter(is_used).collect()
 }
