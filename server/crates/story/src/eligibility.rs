@@ -51,8 +51,11 @@ impl PlotCheck<'_> {
             }
             _ => {}
         }
-        // The trouble of any other plot would not leave a calm story calm.
         let main_script = storyline.get_main_episode().script;
+        if main_script.is_frame && premise.topic_index.is_none() {
+            return None;
+        }
+        // The trouble of any other plot would not leave a calm story calm.
         if main_script.id == self.content.episode_rules.defaults.calm
             && !main_script.plots.contains(&premise.kind)
             && premise.topic_index.is_none()

@@ -45,7 +45,7 @@ fn is_light_verb_on_someone(clause: &Clause) -> bool {
         _ => matches!(segment, Segment::Cast(_)),
     };
     let is_done =
-        clause.action == "do" && matches!(clause.complement.first(), Some(Segment::Cast(_)));
+        clause.verb.base == "do" && matches!(clause.complement.first(), Some(Segment::Cast(_)));
     is_done
         || (["do", "take", "get", "make"].contains(&clause.action.as_str())
             && clause.kind == ClauseKind::Event

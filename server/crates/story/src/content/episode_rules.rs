@@ -144,6 +144,8 @@ pub struct ClauseRule {
     pub mood: Mood,
     /// The rule does not read a clause that comes before the prompt's first event.
     pub is_sequel: bool,
+    /// Ids of scripts, of which the previous event must have one.
+    pub follows: Vec<String>,
     /// Verbs, with or without their particle.
     pub verbs: Vec<String>,
     /// Terms, of which the clause must have one.

@@ -185,6 +185,7 @@ impl<'a> Planner<'a> {
         let names_place = (is_place_new || is_prompt_place) && !is_destination;
         self.bind_episode_clauses(storyline, position, names_place, bindings);
         self.bind_clause_parts(episode, bindings);
+        self.bind_frame_parts(episode, bindings);
     }
 
     fn bind_script_cases(&self, episode: &Episode, bindings: &mut Bindings) {

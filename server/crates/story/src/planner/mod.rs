@@ -10,6 +10,7 @@ mod episode_clauses;
 mod episode_entities;
 mod episode_places;
 mod episodes;
+mod frame_parts;
 mod nouns;
 mod packs;
 mod selection;

@@ -22,14 +22,19 @@ struct Classifier<'a> {
     padded_words: String,
 }
 
-/// Returns `None` for a standing fact. `is_sequel` is true after the prompt's first event.
+/// Returns `None` for a standing fact. `previous` is the prompt's previous event.
 pub fn classify_clause<'c>(
     clause: &Clause,
     index: &PromptIndex,
     party: &[usize],
     content: &'c Content,
-    is_sequel: bool,
+    previous: Option<&Episode>,
 ) -> Option<Episode<'c>> {
+    let is_sequel = previous.is_some();
+    let follows = |rule: &ClauseRule| {
+        rule.follows.is_empty()
+            || previous.is_some_and(|event| rule.follows.contains(&event.script.id))
+    };
     let is_costume = clause.link == Some(ClauseLink::Relative) && clause.action == "wear";
     let is_history = clause.verb.base == "use"
         && index.has_clause_phrase(clause, &["uses to", "use to", "used to"]);
@@ -56,7 +61,9 @@ pub fn classify_clause<'c>(
     };
     let rules = content.episode_rules.clauses.iter();
     rules
-        .filter(|rule| (is_sequel || !rule.is_sequel) && classifier.matches_rule(rule))
+        .filter(|rule| {
+            (is_sequel || !rule.is_sequel) && follows(rule) && classifier.matches_rule(rule)
+        })
         .find_map(|rule| {
             let script = content.scripts.get(&rule.script)?;
             let needs_goal = rule.has_goal();

@@ -46,6 +46,7 @@ pub fn complete_storyline<'a>(
             sleeper_index,
         ));
     }
+    promote_sequel(episodes, index, content);
     if !episodes.iter().any(Episode::can_be_main) {
         promote_minor_episode(episodes, content);
     }
@@ -290,6 +291,22 @@ fn mark_resolved_troubles(episodes: &mut [Episode], index: &PromptIndex) {
         episodes[position - 1].is_resolved_later = !next.clause_indexes.is_empty()
             && trouble.is_trouble()
             && (is_answer || trouble.resolved_by.contains(&next.script.id));
+    }
+}
+
+/// In "goes to the gallery and waves at a painting", going only leads up to the parent's point.
+fn promote_sequel<'a>(episodes: &mut [Episode<'a>], index: &PromptIndex, content: &'a Content) {
+    let defaults = &content.episode_rules.defaults;
+    let [earlier @ .., last] = episodes else {
+        return;
+    };
+    let is_lead_up = |episode: &Episode| defaults.preliminaries.contains(&episode.script.id);
+    let is_point = last.script.id == defaults.shortened
+        && last
+            .get_clause(index)
+            .is_some_and(|clause| !index.is_trivial(clause));
+    if is_point && earlier.iter().all(is_lead_up) {
+        last.script = &content.scripts[&defaults.promotions[&defaults.shortened]];
     }
 }
 

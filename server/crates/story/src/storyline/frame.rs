@@ -6,7 +6,8 @@ use super::Episode;
 use crate::prompt_index::PromptIndex;
 
 /// Returns the frame with the other events as its preamble, continuation and conclusion, or `None`
-/// when `events` has no frame whose stakes are the highest.
+/// when `events` has no frame whose stakes are the highest. An event in the script's `resolved_by` is
+/// left out, since the frame's own pages tell it.
 pub fn fold_into_frame<'a>(events: &[Episode<'a>], index: &PromptIndex) -> Option<Episode<'a>> {
     // `max_by_key` returns the last maximum, and the first frame sets up the later ones.
     let (position, frame) = (events.iter().enumerate().rev())
@@ -19,12 +20,16 @@ pub fn fold_into_frame<'a>(events: &[Episode<'a>], index: &PromptIndex) -> Optio
         frame.preamble.extend(&event.clause_indexes);
     }
     let script = frame.script;
+    let tells_conclusion = (script.list_passages())
+        .any(|passage| passage.get_text(index.level).has_slot("conclusion"));
     for event in events[position + 1..].iter().filter(is_printable) {
         let id = &event.script.id;
-        if script.concluded_by.contains(id) {
-            frame.conclusion.extend(&event.clause_indexes);
-        } else if !script.resolved_by.contains(id) {
-            frame.continuation.extend(&event.clause_indexes);
+        if script.resolved_by.contains(id) {
+            continue;
+        }
+        match tells_conclusion || script.concluded_by.contains(id) {
+            true => frame.conclusion.extend(&event.clause_indexes),
+            false => frame.continuation.extend(&event.clause_indexes),
         }
     }
     Some(frame)

@@ -7,12 +7,12 @@ mod party;
 
 use crayonberry_prompt::{Clause, ClauseKind, ClauseLink};
 
-pub use self::{frame::is_rival, party::is_bare_help};
 use self::{
     classification::classify_clause,
     completion::complete_storyline,
     party::{find_stranger_lead, is_introduction, remove_patients, select_party},
 };
+pub use self::{frame::is_rival, party::is_bare_help};
 use crate::{
     content::{Content, Script},
     prompt_index::PromptIndex,
@@ -129,7 +129,13 @@ fn read_clauses<'a>(party: Vec<usize>, index: &PromptIndex, content: &'a Content
             continue;
         }
         let is_sequel = !storyline.events.is_empty();
-        match classify_clause(clause, index, &storyline.party, content, is_sequel) {
+        match classify_clause(
+            clause,
+            index,
+            &storyline.party,
+            content,
+            storyline.events.last(),
+        ) {
             None if is_description(clause, index)
                 && (!is_sequel || is_about_party(clause, &storyline.party)) =>
             {

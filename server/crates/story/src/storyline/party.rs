@@ -1,12 +1,14 @@
 //! Decides who goes through a storyline together. Everyone else is a stranger whom they meet.
 
-use crayonberry_prompt::{Clause, ClauseKind, Segment};
+use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, Segment};
 
 use super::{Storyline, classification::classify_clause, is_rival};
 use crate::{content::Content, premise::list_story_clauses, prompt_index::PromptIndex};
 
 /// Verbs whose object is new to the story, and to whom nothing has happened yet.
-const MEETING_VERBS: [&str; 7] = ["meet", "find", "see", "discover", "spot", "help", "visit"];
+const MEETING_VERBS: [&str; 9] = [
+    "adopt", "discover", "find", "get", "help", "meet", "see", "spot", "visit",
+];
 
 /// Returns entity indexes, the lead first.
 pub fn select_party(index: &PromptIndex) -> Vec<usize> {
@@ -28,7 +30,9 @@ pub fn select_party(index: &PromptIndex) -> Vec<usize> {
     let is_about_hero_thing = |clause: &Clause| {
         clause.list_subject_indexes().is_empty() && clause.subject.contains(&Segment::Possessive(0))
     };
+    // In "a peacock loses his feathers and Mia helps", the story is the peacock's.
     let is_hero_involved = list_clauses()
+        .filter(|clause| clause.action != "help" || !clause.complement.is_empty())
         .any(|clause| clause.cast_indexes.contains(&0) || is_about_hero_thing(clause));
     let mut party = if is_hero_involved {
         vec![0]
@@ -95,12 +99,13 @@ pub fn find_stranger_lead(
         };
         if storyline.party.contains(&stranger_index)
             || has_specific_event(clause_index)
+            || clause.link == Some(ClauseLink::But)
             || find_met_character(&clauses[clause_index - 1], index) != Some(stranger_index)
         {
             return None;
         }
-        let script = classify_clause(clause, index, &[stranger_index], content, false)?.script;
-        (!script.is_general && !script.is_minor() && !script.is_scenic).then_some(stranger_index)
+        let script = classify_clause(clause, index, &[stranger_index], content, None)?.script;
+        (!script.is_minor() && !script.is_scenic).then_some(stranger_index)
     })
 }
 
