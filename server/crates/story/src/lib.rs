@@ -12,6 +12,7 @@ mod eligibility;
 mod ensemble;
 mod entity;
 mod exclusions;
+mod hero_note;
 mod hero_presence;
 mod leveling;
 mod normalization;

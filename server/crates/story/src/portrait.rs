@@ -1,22 +1,22 @@
 //! The pages that introduce a saved character as what it is, and that take it home again.
 
-use crayonberry_prompt::{CastKind, conjugate_verb};
+use crayonberry_prompt::{CastKind, NounClass, find_noun};
+use crayonberry_types::DetailLevel;
 
 use crate::{
     bindings::Bindings,
     content::{Content, Portrait, Portraits, PremiseKind},
+    hero_note::{HeroNote, read_note},
     plan::Plan,
     prompt_index::PromptIndex,
     storyline::Storyline,
-    text::count_words,
+    text::{count_words, format_list},
 };
 
-/// A longer phrase of a character's note does not fit a first page.
-const MAX_NOTE_PHRASE_WORD_COUNT: usize = 7;
-/// Words that start another phrase of a note.
-const NOTE_BOUNDARIES: [&str; 7] = ["who", "that", "which", "but", "he", "she", "it"];
-/// Words that are only true when the parent says them.
-const PERSONAL_WORDS: [&str; 9] = ["i", "me", "my", "we", "us", "our", "is", "are", "when"];
+/// The most words of the note that a first page has in one sentence, at each reading level.
+const MAX_DESCRIPTION_WORD_COUNTS: [usize; 3] = [6, 12, 20];
+/// At the simplest level, a longer species loses its first adjectives.
+const MAX_SIMPLE_SPECIES_WORD_COUNT: usize = 2;
 
 /// Returns `None` when the child is the hero.
 pub fn select_portrait<'a>(
@@ -28,6 +28,8 @@ pub fn select_portrait<'a>(
 ) -> Option<&'a Portrait> {
     let hero = &index.prompt.cast[0];
     let is_goal = plan.bindings.get_index("goal") == Some(0);
+    // A hero who has died, is away or is ill gets no cheerful first page.
+    let is_peer = index.entities[0].has_property("child");
     let awakens = match plan.premise_kind {
         Some(PremiseKind::Alive) => is_goal,
         Some(PremiseKind::OffThePage) => true,
@@ -35,11 +37,12 @@ pub fn select_portrait<'a>(
     };
     let candidates = match hero.kind {
         _ if hero.is_child
-            || (is_goal && plan.premise_kind.is_some_and(PremiseKind::is_concern)) =>
+            || (is_goal && !is_peer && plan.premise_kind.is_some_and(PremiseKind::is_concern)) =>
         {
             return None;
         }
         _ if awakens => &portraits.lifeless,
+        _ if plan.bindings.is_bound("pal_is_hero") => &portraits.helper,
         CastKind::Toy => &portraits.toy,
         CastKind::Drawing => &portraits.drawing,
         CastKind::Person if index.entities[0].has_property("grownup") => &portraits.grownup,
@@ -54,7 +57,7 @@ pub fn select_portrait<'a>(
     rotation.min_by_key(|portrait| recent_passage_ids.contains(&portrait.introduction.id))
 }
 
-/// Returns `bindings` with `hero_species`, `hero_feature` and `hero_habit` from the hero's note.
+/// Returns `bindings` with the slots that `portraits.toml` lists.
 pub fn bind_portrait(
     index: &PromptIndex,
     storyline: &Storyline,
@@ -68,95 +71,73 @@ pub fn bind_portrait(
     if let Some(clause) = awakening.filter(|clause| clause.is_well_formed) {
         bindings.bind_phrase("awakening", index.format_statement(clause));
     }
-    let hero = &index.prompt.cast[0];
-    if let Some(species) = hero
-        .species
-        .as_ref()
-        .map(|species| species.format_bare())
-        .or(hero.relation.clone())
-        // "Grandma Rose, her grandma" would say it twice.
-        .filter(|species| {
-            hero.kind != CastKind::Person
-                || !index.entities[0].name.to_lowercase().contains(species)
-        })
-    {
-        bindings.bind_phrase("hero_species", species);
-    }
-    for (slot, phrase) in read_note(index.hero_note, &content.vocabulary.habit_verbs) {
-        if !bindings.is_bound(slot) {
+    let mut note = read_note(index.hero_note, &content.vocabulary.habit_verbs);
+    let is_person = index.prompt.cast[0].kind == CastKind::Person;
+    // "A dog with one ear" is natural, but "her aunt with red hair" is not.
+    let feature = (note.feature).take_if(|_| !is_person && index.level != DetailLevel::Simple);
+    let species = match is_person {
+        true => find_relation(index),
+        false => format_species(index),
+    };
+    for (slot, phrase) in [
+        ("hero_species", species),
+        ("hero_feature", feature),
+        ("hero_note", format_description(note, index)),
+    ] {
+        if let Some(phrase) = phrase {
             bindings.bind_phrase(slot, phrase);
         }
     }
     bindings
 }
 
-/// Reads "a dog with one ear who loves socks" as the feature "one ear" and the habit "loved socks".
-fn read_note(note: &str, habit_verbs: &[String]) -> Vec<(&'static str, String)> {
-    let find_habit = |word: &str| {
-        let mut forms = habit_verbs
-            .iter()
-            .filter(|verb| word.get(..2) == verb.get(..2))
-            .map(|verb| conjugate_verb(verb));
-        forms
-            .find(|forms| forms.third_person == word)
-            .map(|forms| forms.past)
-    };
-    let mut phrases = Vec::new();
-    for part in note.split([',', '.', ';', '!', '(', ')']) {
-        let words: Vec<&str> = part.split_whitespace().collect();
-        let lowercase: Vec<String> = words.iter().map(|word| word.to_lowercase()).collect();
-        let is_boundary = |position: &usize| {
-            NOTE_BOUNDARIES.contains(&lowercase[*position].as_str())
-                || find_habit(&lowercase[*position]).is_some()
-        };
-        for (start, word) in lowercase.iter().enumerate() {
-            let end = (start + 1..words.len())
-                .find(is_boundary)
-                .unwrap_or(words.len());
-            let rest = words[start + 1..end].join(" ");
-            let rest = rest.trim_end_matches(" always").trim_end_matches(" and");
-            let is_usable = (1..=MAX_NOTE_PHRASE_WORD_COUNT).contains(&count_words(rest))
-                && rest
-                    .chars()
-                    .all(|character| character.is_alphanumeric() || " -'".contains(character))
-                && !lowercase[start + 1..end]
-                    .iter()
-                    .any(|word| PERSONAL_WORDS.contains(&word.as_str()));
-            let follows_verb = lowercase[..start]
-                .iter()
-                .any(|earlier| find_habit(earlier).is_some());
-            match find_habit(word) {
-                Some(past) if is_usable && !lowercase[..start].contains(&"never".to_owned()) => {
-                    phrases.push(("hero_habit", format!("{past} {rest}")))
-                }
-                None if is_usable && word == "with" && !follows_verb => {
-                    phrases.push(("hero_feature", rest.to_owned()))
-                }
-                _ => {}
-            }
-        }
+fn format_species(index: &PromptIndex) -> Option<String> {
+    let mut species = index.prompt.cast[0].species.clone()?;
+    while index.level == DetailLevel::Simple
+        && count_words(&species.format_bare()) > MAX_SIMPLE_SPECIES_WORD_COUNT
+        && !species.modifiers.is_empty()
+    {
+        species.modifiers.remove(0);
     }
-    phrases
+    Some(species.format_bare())
 }
 
-#[cfg(test)]
-mod tests {
-    use super::*;
+/// Returns what a person is to the child, unless the name says so, as "Auntie Bo" does.
+fn find_relation(index: &PromptIndex) -> Option<String> {
+    let is_relative =
+        |word: &str| find_noun(word).is_some_and(|noun| noun.class == NounClass::Relative);
+    let species = (index.prompt.cast[0].species.as_ref())
+        .filter(|species| species.class == NounClass::Relative)?;
+    let is_young = !index.entities[0].has_property("grownup");
+    // "Big brother" is one relation, but "tall grandpa" is a description.
+    let relation = match is_young {
+        true => species.format_bare(),
+        false => species.singular.clone(),
+    };
+    (is_young || !index.entities[0].name.split(' ').any(is_relative)).then_some(relation)
+}
 
-    #[test]
-    fn note_gives_a_feature_and_a_habit() {
-        let phrases = read_note("a dog with one ear who loves socks", &["love".to_owned()]);
-        assert_eq!(
-            phrases,
-            [
-                ("hero_feature", "one ear".to_owned()),
-                ("hero_habit", "loved socks".to_owned())
-            ]
-        );
+/// Returns as much of "had a beard, told bad jokes and was always late" as the level allows.
+fn format_description(note: HeroNote, index: &PromptIndex) -> Option<String> {
+    let species = index.prompt.cast[0].species.as_ref();
+    let job = species.filter(|noun| noun.class == NounClass::Person && noun.outfit.is_some());
+    let predicates = [
+        job.map(|job| format!("was {}", job.format_indefinite())),
+        note.feature.map(|feature| format!("had {feature}")),
+        note.habit,
+        (note.character_trait).map(|adjective| format!("was {adjective}")),
+    ];
+    let max_word_count = MAX_DESCRIPTION_WORD_COUNTS[index.level as usize];
+    let mut selected: Vec<String> = Vec::new();
+    for predicate in predicates.into_iter().flatten() {
+        if count_words(&selected.join(" and ")) + count_words(&predicate) <= max_word_count {
+            selected.push(predicate);
+        }
     }
-
-    #[test]
-    fn phrase_in_the_first_person_is_left_out() {
-        assert_eq!(read_note("loves our garden", &["love".to_owned()]), []);
+    match selected.as_slice() {
+        [] => None,
+        // "Had a beard and glasses, and told jokes".
+        [first, second] if first.contains(" and ") => Some(format!("{first}, and {second}")),
+        _ => Some(format_list(&selected)),
     }
 }

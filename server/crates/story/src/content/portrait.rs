@@ -16,6 +16,8 @@ pub struct Portraits {
     pub child: Vec<Portrait>,
     /// For a toy or a drawing that the plot itself brings to life.
     pub lifeless: Vec<Portrait>,
+    /// For a hero of any kind who helps the child with a concern.
+    pub helper: Vec<Portrait>,
 }
 
 #[derive(Debug, Deserialize)]
@@ -34,6 +36,7 @@ impl Portraits {
             ("grownup", &mut self.grownup),
             ("child", &mut self.child),
             ("lifeless", &mut self.lifeless),
+            ("helper", &mut self.helper),
         ];
         for (name, portraits) in groups {
             for (portrait, number) in portraits.iter_mut().zip(1..) {
@@ -53,6 +56,7 @@ impl Portraits {
             &self.grownup,
             &self.child,
             &self.lifeless,
+            &self.helper,
         ];
         (groups.into_iter().flatten())
             .flat_map(|portrait| portrait.coda.iter().chain([&portrait.introduction]))

@@ -77,6 +77,8 @@ pub enum ClauseSource {
     Habit,
     /// "won't water the plants" and "can't whistle" bind `task`.
     Negation,
+    /// "is worried that it will rain" binds `feared_event`.
+    Worry,
     /// Any clause with a place.
     Outing,
 }
@@ -189,6 +191,22 @@ mod tests {
             merge_values(parse("a.b = 1\na.c = 2"), parse("a.c = 3")),
             parse("a.b = 1\na.c = 3")
         );
+    }
+
+    #[test]
+    fn situations_of_a_family_have_the_same_lines() {
+        let situations = load_situations().unwrap();
+        // A general situation takes these from the prompt.
+        let is_authored = |slot: &&String| !["fear", "task"].contains(&slot.as_str());
+        let list_slots =
+            |topic: &Topic| Vec::from_iter(topic.lines.keys().filter(is_authored).cloned());
+        for pair in situations.windows(2) {
+            if let [(_, previous), (id, next)] = pair
+                && previous.plots == next.plots
+            {
+                assert_eq!(list_slots(previous), list_slots(next), "{id}");
+            }
+        }
     }
 
     #[test]

@@ -45,6 +45,8 @@ pub struct Topic {
     pub situation: Option<Situation>,
     /// Leveled words for the plots to include, by slot.
     pub lines: BTreeMap<String, LeveledText>,
+    /// Noun slots that take the prompt's first thing with one of these properties, when it has one.
+    pub prompt_nouns: BTreeMap<String, Vec<String>>,
     /// `home`, `outfit`, `phrases` and `nouns`, as a pack.
     #[serde(skip)]
     pub pack: Pack,
@@ -71,6 +73,7 @@ impl Default for Topic {
             nouns: BTreeMap::new(),
             situation: None,
             lines: BTreeMap::new(),
+            prompt_nouns: BTreeMap::new(),
             pack: Pack::default(),
         }
     }

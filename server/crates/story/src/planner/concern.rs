@@ -10,13 +10,21 @@ use super::{
 use crate::{
     bindings::Bindings,
     content::{ClauseSource, PremiseKind, Topic},
-    premise::is_concern_detail,
+    premise::{is_concern_detail, names_situation},
     text::{count_words, list_words},
 };
 
 const MOURNING_WORDS: [&str; 9] = [
     "dies", "die", "passes", "misses", "miss", "asking", "asks", "cries", "crying",
 ];
+const ACCEPTED_FOOD_MARKERS: [&str; 5] = [
+    "only eat",
+    "only eats",
+    "only wants",
+    "nothing but",
+    "lives on",
+];
+const FEELING_VERBS: [&str; 4] = ["hate", "feel", "miss", "think"];
 /// The most words of one of the parent's sentences that a first page quotes, at the simplest
 /// level and at the others.
 const MAX_QUOTED_WORD_COUNTS: (usize, usize) = (11, 17);
@@ -25,14 +33,21 @@ const MAX_DESTINATION_WORD_COUNT: usize = 3;
 
 impl Planner<'_> {
     pub(super) fn bind_concern(&mut self, bindings: &mut Bindings) {
-        let (vocabulary, level) = (&self.content.concern_vocabulary, self.index.level);
         let topic = self.premise.get_topic(self.content);
-        let own_lines = topic.into_iter().flat_map(|topic| &topic.lines);
-        for (slot, line) in vocabulary.lines.iter().chain(own_lines) {
-            bindings.bind_template(slot, line.get(level).clone());
-        }
+        self.bind_lines(&self.content.concern_vocabulary.lines, bindings);
         self.bind_concern_roles(bindings);
         self.bind_particulars(bindings);
+        // In "only eats pasta", pasta is not the food that the child refuses.
+        let is_about_food = self.premise.kind == PremiseKind::Concern(ConcernKind::PickyEating);
+        if is_about_food && self.index.has_phrase(&ACCEPTED_FOOD_MARKERS) {
+            bindings.unbind("token");
+            self.bind_pack(
+                self.content
+                    .concerns
+                    .find_or_default(&[ConcernKind::PickyEating.to_string()]),
+                bindings,
+            );
+        }
         match topic {
             Some(topic) => {
                 self.bind_source(bindings);
@@ -110,6 +125,12 @@ impl Planner<'_> {
                 let task = index.format_narrated_task(clause);
                 bind_task(task.trim_start_matches("refuse to "), bindings)
             }
+            ClauseSource::Worry => {
+                let complement = index.format_complement(clause);
+                if let Some((_, event)) = complement.split_once(" that ") {
+                    bindings.bind_phrase("feared_event", event);
+                }
+            }
             ClauseSource::Outing => {}
         }
     }
@@ -118,22 +139,27 @@ impl Planner<'_> {
     /// `trouble`, and `extra_detail` to one that adds to it.
     fn bind_situation_details(&self, topic: &Topic, bindings: &mut Bindings) {
         let index = self.index;
-        let has_terms = |sentence: &[Clause], terms: &[String]| {
-            (sentence.iter()).any(|clause| index.has_clause_term(clause, terms))
-        };
+        // A clause next to a misread one may be only half of its sentence.
+        if !index
+            .prompt
+            .clauses
+            .iter()
+            .all(|clause| clause.is_well_formed)
+        {
+            return;
+        }
         let is_statement = |sentence: &&[Clause]| {
-            (topic.words.iter().take(2)).all(|terms| has_terms(sentence, terms))
+            (sentence.iter()).any(|clause| names_situation(clause, topic, index))
+        };
+        let is_feeling = |clause: &Clause| {
+            clause.kind == ClauseKind::Fear
+                || clause.is_negated
+                || FEELING_VERBS.contains(&clause.verb.base.as_str())
         };
         let is_addition = |sentence: &&[Clause]| {
-            let is_hiding = bindings.is_bound("hiding_place")
-                && sentence
-                    .iter()
-                    .any(|clause| clause.action.starts_with("hide"));
-            let names_more = |clause: &Clause| {
-                (index.list_mentions(clause)).any(|mention| mention != self.premise.subject_index)
-                    || count_words(&index.format_complement(clause)) > 2
-            };
-            !is_statement(sentence) && !is_hiding && sentence.iter().any(names_more)
+            let has_object = |clause: &Clause| count_words(&index.format_complement(clause)) > 1;
+            !is_statement(sentence)
+                && (sentence.first()).is_some_and(|clause| is_feeling(clause) && has_object(clause))
         };
         let is_dependent = |clause: &Clause| {
             (clause.link).is_some_and(|link| link.is_dependent() || link == ClauseLink::Because)

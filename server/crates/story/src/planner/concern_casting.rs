@@ -9,7 +9,7 @@ use crate::{
     content::{PremiseKind, Situation},
     entity::Entity,
     premise::is_named_in_prompt,
-    text::capitalize,
+    text::{capitalize, list_words},
 };
 
 const PROFESSIONAL_TITLES: [&str; 8] =
@@ -55,18 +55,22 @@ impl<'a> Planner<'a> {
         if pal_index == Some(0) && self.index.child_index != 0 {
             bindings.bind_flag("pal_is_hero");
         }
-        if bindings.is_bound("lead.person") && bindings.is_bound("pal.person") {
+        let is_portable = bindings.is_bound("pal.toy") || bindings.is_bound("pal.drawing");
+        if bindings.is_bound("lead.person") && bindings.is_bound("pal.person") && !is_portable {
             bindings.bind_flag("pal_is_relative");
         }
         let Some(situation) = self.get_situation() else {
             return;
         };
         let escort_terms = &self.content.concern_vocabulary.escort_terms;
-        let is_portable = bindings.is_bound("pal.toy") || bindings.is_bound("pal.drawing");
+        let is_host = (bindings.get_entity("pal")).is_some_and(|pal| {
+            (self.index).has_phrase(&[format!("at {}", list_words(&pal.name).join(" "))])
+        });
         let is_escort = !situation.is_unaccompanied
             || (is_portable && self.index.level != DetailLevel::Detailed)
             || !bindings.is_bound("lead.person")
-            || self.index.has_phrase(escort_terms);
+            || self.index.has_phrase(escort_terms)
+            || is_host;
         bindings.bind_optional("escort", pal_index.filter(|_| is_escort));
         let collector_index = self.find_collector().or(bindings.get_index("grownup"));
         bindings.bind_optional("collector", collector_index);
@@ -89,7 +93,8 @@ impl<'a> Planner<'a> {
     /// The saved hero comes first, then a pet or a toy that the prompt names.
     fn find_pal(&self, others: &[usize]) -> Option<usize> {
         let index = self.index;
-        if !index.entities[self.premise.subject_index].has_property("person") {
+        let lead = &index.entities[self.premise.subject_index];
+        if lead.has_any_property(&["creature", "toy", "drawing"]) {
             return Some(index.child_index);
         }
         others.iter().copied().find(|cast_index| {
@@ -112,6 +117,7 @@ impl<'a> Planner<'a> {
                         .has_clause_phrase(clause, &self.content.concern_vocabulary.escort_terms))
         });
         index.entities[cast_index].has_any_property(&["child", "baby"])
+            && index.prompt.cast[cast_index].kind == CastKind::Person
             && cast_index != self.premise.subject_index
             && cast_index != index.child_index
             && is_named_in_prompt(cast_index, index)
@@ -133,6 +139,7 @@ impl<'a> Planner<'a> {
             &self.index.entities[cast_index],
         );
         entity.has_property("grownup")
+            && member.kind == CastKind::Person
             && !self.is_professional(cast_index)
             && !member.is_plural()
             && (member.name.is_some() || entity.has_property("relative"))
@@ -149,32 +156,28 @@ impl<'a> Planner<'a> {
     /// Returns a toy for a young lead to confide in, or a cousin for an older one. The plots of a
     /// farewell need neither.
     pub(super) fn add_guide(&mut self, bindings: &mut Bindings) -> Option<usize> {
-        let toy_index = bindings.get_index("toy");
-        match self.premise.kind {
-            PremiseKind::Farewell => return None,
-            PremiseKind::Concern(_) => return toy_index,
-            _ => {}
+        if self.premise.kind == PremiseKind::Farewell {
+            return None;
         }
-        if self.index.level != DetailLevel::Detailed {
-            // "Teddy" and "Bunny" need no introduction.
-            let toy = &bindings.entities[toy_index?];
-            let name = capitalize(
-                toy.noun
-                    .singular
-                    .trim_start_matches("toy ")
-                    .split(' ')
-                    .next()?,
-            );
-            return Some(bindings.add_entity(Entity {
-                introduction: name.clone(),
-                kind: Some(CastKind::Toy),
-                ..toy.with_name(&name)
-            }));
+        if self.index.level == DetailLevel::Detailed {
+            let name = self.select_unused_name(bindings)?;
+            let lead = &bindings.entities[self.premise.subject_index];
+            let cousin = Entity {
+                introduction: format!("{}'s big cousin {name}", lead.reference),
+                ..Entity::create_friend(name)
+            };
+            bindings.bind_entity("cousin", cousin);
+            return bindings.get_index("cousin");
         }
-        let cousin = Entity::create_friend(self.select_unused_name(bindings)?);
-        let cousin_index = bindings.add_entity(cousin);
-        bindings.bind_index("cousin", cousin_index);
-        Some(cousin_index)
+        // "Teddy" and "Bunny" need no introduction.
+        let toy = bindings.get_entity("toy")?;
+        let mut words = toy.noun.singular.split(' ');
+        let name = capitalize(words.find(|word| *word != "toy")?);
+        Some(bindings.add_entity(Entity {
+            introduction: name.clone(),
+            kind: Some(CastKind::Toy),
+            ..toy.with_name(&name)
+        }))
     }
 
     /// Binds `peer` to the prompt's other child, or gives a name to the situation's own.

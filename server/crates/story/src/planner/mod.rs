@@ -18,6 +18,7 @@ mod setting;
 mod synopsis;
 mod task;
 mod threads;
+mod topic;
 
 use crayonberry_prompt::{Clause, Noun, NounClass};
 use rand_chacha::ChaCha8Rng;
@@ -94,9 +95,7 @@ impl<'a> Planner<'a> {
         self.bind_prompt_nouns(&mut bindings);
         let party = self.bind_characters(casting, setting_pack, &mut bindings);
         bind_clauses(self.index, &self.premise, &party, &mut bindings);
-        if self.premise.kind.is_concern() {
-            self.bind_concern(&mut bindings);
-        }
+        self.bind_topic(&mut bindings);
         dress_lead(
             packs.relevant.iter().find_map(|pack| pack.outfit),
             &mut bindings,

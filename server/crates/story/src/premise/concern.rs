@@ -24,7 +24,8 @@ pub fn is_concern_detail(clause: &Clause, premise: &Premise, index: &PromptIndex
     let topic = (index.prompt.concern.as_ref()).and_then(|concern| concern.topic.as_deref());
     let is_new = |mention: usize| {
         let entity = &index.entities[mention];
-        !entity.has_any_property(&["person", "named", "home", "place", "building"])
+        let is_generic = entity.has_any_property(&["person", "named", "home", "place", "building"]);
+        (!is_generic || (entity.noun.is_proper && entity.actor.is_none()))
             && !topic.is_some_and(|topic| topic.contains(&entity.noun.singular))
     };
     let is_feeling = clause.is_negated
@@ -107,6 +108,7 @@ fn find_concern_premise(index: &PromptIndex, content: &Content) -> Option<Premis
             && *cast_index != subject_index
             && *cast_index != index.child_index
             && index.is_young_person(*cast_index)
+            && is_named_in_prompt(*cast_index, index)
     };
     let kind = match concern.kind {
         // A situation, or the clause that names the fear, gives the premise.
@@ -114,6 +116,6 @@ fn find_concern_premise(index: &PromptIndex, content: &Content) -> Option<Premis
         ConcernKind::Moving if concern.cast_index.is_some() => PremiseKind::Farewell,
         kind => PremiseKind::Concern(kind),
     };
-    let peer_index = (concern.cast_index).or((1..prompt.cast.len()).find(is_peer));
+    let peer_index = (concern.cast_index).or((0..prompt.cast.len()).find(is_peer));
     Some(Premise::new(kind, CONCERN_SCORE, peer_index).with_subject(subject_index))
 }

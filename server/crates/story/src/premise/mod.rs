@@ -20,6 +20,7 @@ use self::{
 };
 pub use self::{
     concern::{is_concern_detail, is_named_in_prompt},
+    situation::names_situation,
     topic::find_company,
 };
 use crate::{

@@ -14,7 +14,7 @@ use super::{
 use crate::{
     content::{ClauseSource, Content, Precedence, PremiseKind, Situation, SituationSubject, Topic},
     prompt_index::PromptIndex,
-    text::count_words,
+    text::{contains_inflected_term, count_words, pad_words},
 };
 
 /// So far above a concern's own plots that they are no candidates.
@@ -24,7 +24,7 @@ const SUPPLEMENT_SCORE: i32 = CONCERN_SCORE - 10;
 /// A topic with at least this score is written for its words, and is better than a general situation.
 const MIN_SPECIFIC_TOPIC_SCORE: i32 = 135;
 /// A longer phrase of the parent's does not fit the lines of a general situation.
-const MAX_SOURCE_WORD_COUNT: usize = 7;
+const MAX_SOURCE_WORD_COUNT: usize = 10;
 
 /// Why a situation fits a prompt. The last variant is the strongest reason.
 #[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
@@ -48,6 +48,8 @@ struct Match {
 }
 
 pub fn find_situation_premise(index: &PromptIndex, content: &Content) -> Option<Premise> {
+    let clauses = index.prompt.clauses.iter();
+    let clause_words: String = clauses.map(|one| index.format_clause_words(one)).collect();
     let matches = content.topics.iter().enumerate();
     let best = (matches.filter_map(|(topic_index, topic)| {
         let situation = topic.situation.as_ref()?;
@@ -56,6 +58,7 @@ pub fn find_situation_premise(index: &PromptIndex, content: &Content) -> Option<
             situation,
             index,
             content,
+            clause_words: &clause_words,
         }
         .find_match(topic_index)
     }))
@@ -67,11 +70,20 @@ pub fn find_situation_premise(index: &PromptIndex, content: &Content) -> Option<
     (best.evidence > Evidence::GeneralWords || !has_specific_topic()).then_some(best.premise)
 }
 
+/// Tells whether the clause has a term of the topic's first word list, in either tense.
+pub fn names_situation(clause: &Clause, topic: &Topic, index: &PromptIndex) -> bool {
+    let words = index.format_clause_words(clause) + &pad_words(&index.format_predicate(clause));
+    let mut terms = topic.words.iter().take(1).flatten();
+    terms.any(|term| contains_inflected_term(&words, term))
+}
+
 struct Matcher<'a> {
     topic: &'a Topic,
     situation: &'a Situation,
     index: &'a PromptIndex<'a>,
     content: &'a Content,
+    /// The words of all clauses, with their spelling corrected, as from `pad_words`.
+    clause_words: &'a str,
 }
 
 impl Matcher<'_> {
@@ -82,6 +94,8 @@ impl Matcher<'_> {
         let term_length = self.measure_longest_term();
         let evidence = match (term_length, situation.precedence) {
             (None, _) => has_concern_plots.then_some(Evidence::Concern)?,
+            // Its lines would leave out whatever the prompt names.
+            (_, Precedence::Fallback) if self.names_concrete_noun() => return None,
             (_, Precedence::Fallback) => Evidence::FallbackWords,
             (_, Precedence::General) => Evidence::GeneralWords,
             (_, Precedence::Broad) => Evidence::BroadWords,
@@ -135,14 +149,23 @@ impl Matcher<'_> {
         }
     }
 
+    fn names_concrete_noun(&self) -> bool {
+        let index = self.index;
+        (index.list_object_indexes().map(|one| &index.entities[one])).any(|entity| {
+            entity.has_property("concrete") && !entity.has_any_term(&self.topic.covers)
+        })
+    }
+
     fn has_term(&self, terms: &[impl AsRef<str>]) -> bool {
-        (terms.iter()).any(|term| self.index.has_subject_term(term.as_ref()))
+        (terms.iter().map(AsRef::as_ref)).any(|term| {
+            self.index.has_subject_term(term) || contains_inflected_term(self.clause_words, term)
+        })
     }
 
     /// Returns `None` unless the prompt has a term of every word list.
     fn measure_longest_term(&self) -> Option<usize> {
         let (first_terms, other_lists) = self.topic.words.split_first()?;
-        let terms = (first_terms.iter()).filter(|term| self.index.has_subject_term(term));
+        let terms = (first_terms.iter()).filter(|term| self.has_term(&[term]));
         let length = terms.map(String::len).max()?;
         let is_complete = other_lists.iter().all(|terms| self.has_term(terms));
         (is_complete && (!self.situation.is_feared || self.is_object_of_fear())).then_some(length)
@@ -151,20 +174,26 @@ impl Matcher<'_> {
     /// "Is scared of the dark and hugs her dog" is not about a fear of dogs.
     fn is_object_of_fear(&self) -> bool {
         let clauses = self.index.prompt.clauses.iter();
+        let is_about_topic = |clause: &Clause| {
+            let words = pad_words(&format!(
+                "{} {}",
+                self.index.format_complement(clause),
+                clause.action
+            ));
+            let mut terms = self.topic.words.iter().take(1).flatten();
+            terms.any(|term| contains_inflected_term(&words, term))
+        };
         let mut fears = clauses.filter(|clause| self.names_fear(clause)).peekable();
-        fears.peek().is_none() || fears.any(|clause| self.has_topic_term(clause))
+        fears.peek().is_none() || fears.any(is_about_topic)
     }
 
     fn names_fear(&self, clause: &Clause) -> bool {
         clause.kind == ClauseKind::Fear && self.index.has_clause_phrase(clause, &["of", "to"])
     }
 
-    fn has_topic_term(&self, clause: &Clause) -> bool {
-        (self.topic.words.first()).is_some_and(|terms| self.index.has_clause_term(clause, terms))
-    }
-
     fn find_topic_clause(&self) -> Option<usize> {
-        (self.index.prompt.clauses.iter()).position(|clause| self.has_topic_term(clause))
+        let mut clauses = self.index.prompt.clauses.iter();
+        clauses.position(|clause| names_situation(clause, self.topic, self.index))
     }
 
     fn find_source_clause(&self, source: ClauseSource) -> Option<usize> {
@@ -181,6 +210,9 @@ impl Matcher<'_> {
                 (clause.is_negated || clause.verb.base == "refuse")
                     && !["stop", "be", "find", "sleep"].contains(&clause.verb.base.as_str())
                     && index.is_activity(clause)
+            }
+            ClauseSource::Worry => {
+                clause.kind == ClauseKind::Fear && index.has_clause_phrase(clause, &["that"])
             }
             ClauseSource::Outing => clause.setting_index.is_some(),
         };
@@ -229,9 +261,19 @@ impl Matcher<'_> {
             clause.list_subject_indexes() == [index.child_index]
                 && !(clause.cast_indexes.iter()).any(|other| *other != index.child_index)
         });
+        let is_about_relative = clause.is_some_and(|clause| {
+            let is_relative = |one: &usize| {
+                index.entities[*one].has_property("grownup")
+                    && index.entities[*one].has_any_property(&["named", "relative"])
+                    && is_named_in_prompt(*one, index)
+            };
+            clause.list_subject_indexes().iter().any(is_relative)
+                && !clause.cast_indexes.contains(&index.child_index)
+        });
         let is_group = (index.prompt.cast.get(worried_index)).is_some_and(|one| one.is_plural());
         match self.situation.subject {
             SituationSubject::Other => (!is_child_subject).then_some(index.child_index),
+            SituationSubject::Child | SituationSubject::Character if is_about_relative => None,
             _ if worried_index == index.child_index => Some(worried_index),
             SituationSubject::Character if worried.has_property("creature") && !is_group => {
                 let is_fictional = worried_index > 0;
@@ -257,6 +299,7 @@ impl Matcher<'_> {
             *cast_index != lead_index
                 && is_named_in_prompt(*cast_index, index)
                 && (entity.has_any_term(&self.topic.goal_words)
+                    || entity.has_any_property(&self.topic.goal_words)
                     || self.topic.goal_words.iter().any(has_word))
         };
         let topic_clause = (self.find_topic_clause()).map(|one| &index.prompt.clauses[one]);

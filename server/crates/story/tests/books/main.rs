@@ -1,5 +1,6 @@
 //! Whole books, written from real prompts. `examples/audit.rs` makes the same checks at full size.
 
+mod concerns;
 mod corpus;
 mod storylines;
 
@@ -159,7 +160,8 @@ fn saved_character_looks_the_same_on_every_page() {
 fn concern_gets_three_arcs_of_its_own() {
     let input = create_input("first visit to the dentist", 3, PET_HERO);
     for draft in write_drafts(&input, &parse_prompt(&input), &[], 1).unwrap() {
-        assert!(draft.plot_id.starts_with("dentist-"), "{}", draft.plot_id);
+        let text = join_pages(&draft.book);
+        assert!(text.matches("dentist").count() >= 2, "{text}");
     }
 }
 
