@@ -3,27 +3,22 @@
 use kurbo::{Point, Rect};
 
 use super::landmarks::FaceLandmarks;
-use super::models::detector::{FaceBox, detect_face_boxes};
+use super::models::detector::{FaceBox, detect_face_boxes, has_face_at};
 use super::models::mesh::{fit_landmarks, place_average_face};
 use super::models::parts::{PartPrediction, fit_window, predict_parts};
 use crate::Photo;
-use crate::classifier::{Classification, Kind};
 
 /// The mesh rejects pets and toys, but also some profiles, which a confident detector overrules.
 const MINIMUM_PRESENCE: f32 = 0.7;
 const CONFIDENT_DETECTOR_SCORE: f32 = 0.8;
 /// Beside a certain face, a profile needs only this score.
 const COMPANION_DETECTOR_SCORE: f32 = 0.6;
-/// Below this score, the classifier must confirm every face but the best.
-const UNCHECKED_DETECTOR_SCORE: f32 = 0.68;
+/// A face below this score must be found again in a close look.
+const UNCHECKED_DETECTOR_SCORE: f32 = 0.7;
 /// A face smaller than this share of the largest one is a bystander's.
 const MINIMUM_RELATIVE_SIZE: f64 = 0.52;
 /// A smaller face within this many sizes of one like it belongs to the group, as a held child's does.
 const MAXIMUM_HELD_DISTANCE: f64 = 2.0;
-/// In face sizes. Nearer skin without a mesh is a known face's own neck or hand.
-const MINIMUM_HIDDEN_FACE_DISTANCE: f64 = 1.4;
-const HEAD_CROP_FACTOR: f64 = 1.9;
-const MINIMUM_PERSON_PROBABILITY: f32 = 0.5;
 const MAXIMUM_MESH_TO_BOX_RATIO: f64 = 1.15;
 const MAXIMUM_PERSON_COUNT: usize = 12;
 const MAXIMUM_PRINT_SCORE: f32 = 0.6;
@@ -63,6 +58,9 @@ pub fn detect_faces(photo: &Photo) -> Vec<Face> {
             *is_certain || (has_certain_face && face.score > COMPANION_DETECTOR_SCORE)
         })
         .map(|(face, _)| face)
+        .filter(|face| {
+            face.score > UNCHECKED_DETECTOR_SCORE || is_confirmed(photo, &face.landmarks)
+        })
         .collect()
 }
 
@@ -92,14 +90,9 @@ pub fn select_faces(photo: &Photo, faces: &[Face]) -> Vec<FaceLandmarks> {
             .into_iter()
             .collect();
     }
-    let best_score = faces.iter().map(|face| face.score).fold(0.0, f32::max);
     let mut candidates: Vec<&Face> = faces
         .iter()
         .filter(|face| !faces.iter().any(|wearer| is_printed_on(face, wearer)))
-        .filter(|face| {
-            face.score >= best_score.min(UNCHECKED_DETECTOR_SCORE)
-                || shows_person(photo, face.bounds.center(), face.bounds.height())
-        })
         .collect();
     candidates.sort_by(|left, right| right.get_size().total_cmp(&left.get_size()));
     let mut selected: Vec<&Face> = Vec::new();
@@ -146,29 +139,23 @@ pub fn find_missed_face(
         roll,
         score: 0.0,
     };
-    let is_person = shows_person(photo, center, size);
-    if !known.is_empty() && !is_person {
-        return None;
-    }
-    let is_apart = |face: &FaceLandmarks| {
-        center.distance(face.get_center()) > MINIMUM_HIDDEN_FACE_DISTANCE * face.get_size()
-    };
-    let place_hidden_face =
-        || (is_person && known.iter().all(is_apart)).then(|| place_average_face(&build_box(0.0)));
-    SEARCH_ROLLS
+    let mut fitted = SEARCH_ROLLS
         .iter()
         .map(|&roll| fit_landmarks(photo, &build_box(roll)))
         .filter_map(|(face, presence)| (presence > MINIMUM_PRESENCE).then_some(face))
-        .find(|face| face.get_size() > minimum_size && !is_known(face.to_photo * FACE_CENTER))
-        .or_else(place_hidden_face)
-        .filter(|face| has_eyes_in_photo(photo, face))
+        .filter(|face| face.get_size() > minimum_size && !is_known(face.to_photo * FACE_CENTER));
+    // Alone, the patch is the subject, even if its face is hidden. Beside a face it may be an ear or a hand.
+    let face = match known {
+        [] => (fitted.next()).or_else(|| Some(place_average_face(&build_box(0.0)))),
+        _ => fitted.find(|face| is_confirmed(photo, face)),
+    };
+    face.filter(|face| has_eyes_in_photo(photo, face))
 }
 
-/// Whether the classifier sees a person in the face of `size` at `center`, and not a hand or a plate.
-fn shows_person(photo: &Photo, center: Point, size: f64) -> bool {
-    let side = HEAD_CROP_FACTOR * size;
-    let classification = Classification::new(photo, Rect::from_center_size(center, (side, side)));
-    classification.compute_probability(&[Kind::Person]) > MINIMUM_PERSON_PROBABILITY
+/// Whether the detector finds `face` when it sees it upright and close. The mesh alone accepts a hand.
+fn is_confirmed(photo: &Photo, face: &FaceLandmarks) -> bool {
+    let center = face.to_photo * face.photographed_eyes.lerp(face.photographed_chin, 0.3);
+    has_face_at(photo, center, face.get_size(), face.get_roll())
 }
 
 /// A doubtful face on the chest of a clearer one is printed on that person's shirt.

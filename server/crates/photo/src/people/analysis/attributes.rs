@@ -1,7 +1,7 @@
 //! Decides how a person looks, from the scores of the head and face classifiers.
 
 use super::calibration;
-use super::haircut::{is_tied, select_haircut};
+use super::haircut::select_haircut;
 use super::headwear::select_headwear;
 use crate::people::models::distribution::Distribution;
 use crate::people::models::face_classifier::FaceScores;
@@ -142,7 +142,8 @@ impl Attributes {
 
     /// Whether the hair is pulled back from the face.
     pub fn is_hair_tied(&self) -> bool {
-        self.haircut == Haircut::Sleek || is_tied(self.haircut)
+        use Haircut::{Braids, Bun, Pigtails, Ponytail, Sleek};
+        matches!(self.haircut, Ponytail | Bun | Pigtails | Braids | Sleek)
     }
 }
 

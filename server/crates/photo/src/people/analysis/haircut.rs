@@ -4,41 +4,39 @@
 use crate::people::models::distribution::Distribution;
 use crate::people::models::head_classifier::Haircut;
 
-const CLIPPED: [Haircut; 4] = [
-    Haircut::Bald,
-    Haircut::Buzzed,
-    Haircut::Short,
-    Haircut::Shaggy,
+/// The network's classes, in groups that look alike: clipped, shaggy, hanging, one tail, and two.
+const GROUPS: [&[Haircut]; 5] = [
+    &[Haircut::Bald, Haircut::Buzzed, Haircut::Short],
+    &[Haircut::Shaggy],
+    &[Haircut::Bob, Haircut::Long, Haircut::Locs],
+    &[Haircut::Ponytail, Haircut::Bun],
+    &[Haircut::Pigtails, Haircut::Braids],
 ];
-const HANGING: [Haircut; 3] = [Haircut::Bob, Haircut::Long, Haircut::Locs];
-const TIED: [Haircut; 4] = [
-    Haircut::Ponytail,
-    Haircut::Bun,
-    Haircut::Pigtails,
-    Haircut::Braids,
+/// What can be drawn, and how wrong it looks, from 0 to 1, on someone in each of `GROUPS`.
+const CHOICES: [(&[Haircut], [f64; 5]); 6] = [
+    (GROUPS[0], [0.0, 0.15, 1.0, 0.9, 1.0]),
+    (GROUPS[1], [0.25, 0.0, 0.45, 0.7, 0.7]),
+    (GROUPS[2], [1.0, 0.4, 0.0, 0.45, 0.45]),
+    (GROUPS[3], [1.0, 0.9, 0.45, 0.0, 0.3]),
+    (GROUPS[4], [1.0, 0.9, 0.6, 0.3, 0.0]),
+    (&[Haircut::Sleek], [0.35, 0.4, 0.6, 0.3, 0.55]),
 ];
-/// Between these probabilities, hair may be clipped or grown.
-const CLIPPED_PROBABILITIES: [f64; 2] = [0.27, 0.62];
-/// Pigtails, braids and buns need this probability. A ponytail stands in for them.
-const DISTINCTIVE_PROBABILITY: f64 = 0.4;
 
-pub fn is_tied(haircut: Haircut) -> bool {
-    TIED.contains(&haircut)
-}
-
+/// Returns the haircut with the least expected error.
 pub fn select_haircut(scores: &Distribution<Haircut>) -> Haircut {
-    let [unlikely, likely] = CLIPPED_PROBABILITIES;
-    let clipped = scores.sum_probabilities(&CLIPPED);
-    let grown = scores.select_by_group(&[&HANGING, &TIED]);
-    let is_distinctive = scores.sum_probabilities(&[grown]) > DISTINCTIVE_PROBABILITY;
-    match (clipped < unlikely, is_tied(grown)) {
-        _ if clipped > likely => scores.select_by_group(&[&CLIPPED]),
-        (true, true) if !is_distinctive => Haircut::Ponytail,
-        (true, _) => grown,
-        (false, true) if is_distinctive && grown != Haircut::Ponytail => grown,
-        (false, true) => Haircut::Sleek,
-        (false, false) => Haircut::Shaggy,
-    }
+    let probabilities = GROUPS.map(|group| scores.sum_probabilities(group));
+    let compute_error = |errors: &[f64; 5]| -> f64 {
+        errors
+            .iter()
+            .zip(probabilities)
+            .map(|(error, probability)| error * probability)
+            .sum()
+    };
+    let best = (CHOICES.iter())
+        .min_by(|left, right| compute_error(&left.1).total_cmp(&compute_error(&right.1)));
+    best.map_or(Haircut::Short, |(group, _)| {
+        scores.select_by_group(&[group])
+    })
 }
 
 #[cfg(test)]
@@ -51,15 +49,9 @@ mod tests {
     }
 
     #[test]
-    fn hanging_and_tied_hair_together_outweigh_short_hair() {
+    fn similar_haircuts_together_outweigh_the_most_probable_one() {
         assert_eq!(
-            select([
-                (Short, 0.25),
-                (Long, 0.24),
-                (Bob, 0.21),
-                (Ponytail, 0.2),
-                (Bun, 0.1)
-            ]),
+            select([(Short, 0.28), (Long, 0.27), (Bob, 0.25), (Locs, 0.2)]),
             Long
         );
     }

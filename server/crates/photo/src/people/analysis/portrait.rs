@@ -19,8 +19,6 @@ use crate::{Photo, photo::Window};
 
 /// The area that the network sees of one head, in face coordinates.
 const HEAD_AREA: Rect = Rect::new(-1.25, -1.25, 1.25, 1.75);
-const CROWN_AREA: Rect = Rect::new(-0.45, -0.65, 0.45, -0.25);
-const MINIMUM_CROWN_HAIR_SHARE: f64 = 0.25;
 /// The sides of the network's input and of the grid of classes: for a portrait, and in a large group.
 const HEAD_INPUT_SIDES: [f64; 2] = [192.0, 128.0];
 const HEAD_GRID_SIDES: [usize; 2] = [256, 112];
@@ -99,11 +97,7 @@ pub fn measure_people(photo: &Photo, faces: &[FaceLandmarks]) -> Vec<Person> {
         &Window::from_bounds(area, BODY_GRID_SIDE),
         &[&prediction],
     );
-    // A hand or a plate can pass for a face, but has no hair above it.
-    let missed_face = find_missed_face(photo, &prediction, faces).filter(|face| {
-        let head = bodies.view_from(face.to_photo);
-        head.measure_share(list_grid(CROWN_AREA), &[Class::Hair]) > MINIMUM_CROWN_HAIR_SHARE
-    });
+    let missed_face = find_missed_face(photo, &prediction, faces);
     let faces: Vec<FaceLandmarks> = faces.iter().cloned().chain(missed_face).collect();
     faces
         .iter()

@@ -15,6 +15,8 @@ const LARGE_FACE_SHARE: f64 = 0.16;
 const TILE_SHARE: f64 = 0.58;
 /// The detector misses a face that fills its input, so it also sees the photo from further away.
 const ZOOM_OUT_FACTOR: f64 = 1.8;
+/// The side of a close look at one face, in its sizes.
+const CLOSE_UP_FACTOR: f64 = 4.0;
 
 /// A square around a face, in photo pixels.
 #[derive(Debug, Clone, Copy)]
@@ -62,10 +64,19 @@ fn list_tile_centers(length: f64, side: f64) -> Vec<f64> {
     }
 }
 
+/// Whether a close look finds a face of about `size` and `roll` at `center`.
+pub fn has_face_at(photo: &Photo, center: Point, size: f64, roll: f64) -> bool {
+    let window = Window::from_square(center, CLOSE_UP_FACTOR * size, roll, INPUT_SIDE);
+    (detect_in_window(photo, &window).iter()).any(|face| face.center.distance(center) < 0.4 * size)
+}
+
 fn detect_in_square(photo: &Photo, center: Point, extent: f64) -> Vec<FaceBox> {
-    let window = Window::from_square(center, extent, 0.0, INPUT_SIDE);
+    detect_in_window(photo, &Window::from_square(center, extent, 0.0, INPUT_SIDE))
+}
+
+fn detect_in_window(photo: &Photo, window: &Window) -> Vec<FaceBox> {
     let input = photo
-        .sample_padded(&window)
+        .sample_padded(window)
         .map_channels(|channel| channel.map(|value| value * 2.0 - 1.0));
     let outputs = DETECTOR.run(&input);
     let column_count = INPUT_SIDE / ANCHOR_STRIDE;
