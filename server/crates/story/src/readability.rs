@@ -12,6 +12,17 @@ pub struct ReadingLimits {
     pub grade: RangeInclusive<f64>,
 }
 
+impl ReadingLimits {
+    /// Tells whether `edited_text` breaks no limit of a page that `text` keeps.
+    pub fn allows_edit(&self, text: &str, edited_text: &str) -> bool {
+        let get_longest = |text: &str| list_sentence_lengths(text).into_iter().max().unwrap_or(0);
+        let (word_count, range) = (count_words(text), &self.page_word_count);
+        let word_counts = word_count.min(*range.start())..=word_count.max(*range.end());
+        word_counts.contains(&count_words(edited_text))
+            && get_longest(edited_text) <= self.max_sentence_word_count.max(get_longest(text))
+    }
+}
+
 pub fn get_reading_limits(level: DetailLevel) -> ReadingLimits {
     let (page_word_count, max_sentence_word_count, grade) = match level {
         DetailLevel::Simple => (8..=20, 10, f64::MIN..=2.0),

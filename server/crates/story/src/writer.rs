@@ -1,5 +1,7 @@
 //! Writes the best three books for a prompt.
 
+use std::collections::HashMap;
+
 use crayonberry_prompt::{ParsedPrompt, check_book_safety};
 use crayonberry_types::{Book, DetailLevel, Pronouns, StoryInput};
 use rand::{RngExt, SeedableRng};
@@ -13,12 +15,13 @@ use crate::{
     exclusions::Exclusions,
     hero_presence::compute_hero_penalty,
     normalization::normalize_prompt,
-    overlap::compute_shared_sequence_ratio,
+    overlap::{MAX_SHARED_SEQUENCE_RATIO, SequenceCounts},
     planner::Planner,
     premise::Premise,
     prompt_index::PromptIndex,
     purpose::{Purpose, Separation, separate_purpose},
     ranking::{Candidate, RECENT_PASSAGE_COUNT, Source, rank_candidates},
+    readability::get_reading_limits,
     storyline::{Storyline, build_storyline},
     text::{apply_typography, list_words, split_sentences},
     validator::{Fault, join_pages, list_faults},
@@ -31,10 +34,9 @@ const UNUSABLE_PENALTY: i32 = 5000;
 /// A book with a fault is written again with other random choices, up to this many times in all.
 const ATTEMPT_COUNT: usize = 3;
 /// The search for one book ends after this many drafts, once one of them is usable.
-const MAX_DRAFT_COUNT: usize = 9;
+const MAX_DRAFT_COUNT: usize = 6;
 /// A multiple of every usual number of alternatives, so that each is equally likely to be first.
 const VARIANT_COUNT: usize = 60;
-const MAX_SHARED_SEQUENCE_RATIO: f64 = 0.05;
 
 /// A book with what the planner knows about it.
 #[derive(Debug, Clone)]
@@ -59,8 +61,11 @@ struct Writer<'a> {
     recent_passage_ids: &'a [String],
     seed: u64,
     rng: ChaCha8Rng,
-    /// The books of the run that are already chosen.
-    chosen_books: Vec<Book>,
+    /// The passages of the books of the run that are already chosen.
+    chosen_ids: Vec<String>,
+    chosen_sequences: SequenceCounts,
+    /// The `noun_penalty` of each candidate that has been written, by its id.
+    known_penalties: HashMap<String, i32>,
 }
 
 /// Writes three drafts that differ in plot structure.
@@ -86,7 +91,8 @@ pub fn write_drafts(
                 writer.content,
             );
             writer.finish_text(&mut draft);
-            writer.chosen_books.push(draft.book.clone());
+            writer.chosen_sequences.add_book(&draft.book);
+            (writer.chosen_ids).extend(draft.book.pages.iter().map(|page| page.passage_id.clone()));
             return Ok(draft);
         }
         candidates.retain(|candidate| candidate.get_id() != draft.plot_id);
@@ -149,7 +155,9 @@ impl<'a> Writer<'a> {
                 .saturating_sub(RECENT_PASSAGE_COUNT)..],
             seed,
             rng: ChaCha8Rng::seed_from_u64(seed),
-            chosen_books: Vec::new(),
+            chosen_ids: Vec::new(),
+            chosen_sequences: SequenceCounts::default(),
+            known_penalties: HashMap::new(),
         })
     }
 
@@ -176,7 +184,8 @@ impl<'a> Writer<'a> {
             if draft_count >= MAX_DRAFT_COUNT && has_usable_draft {
                 break;
             }
-            let mut score_limit = candidate.score;
+            let known_penalty = self.known_penalties.get(candidate.get_id());
+            let mut score_limit = candidate.score - known_penalty.unwrap_or(&0);
             for attempt in 0..ATTEMPT_COUNT {
                 if best
                     .as_ref()
@@ -189,6 +198,7 @@ impl<'a> Writer<'a> {
                     break;
                 };
                 draft_count += 1;
+                (self.known_penalties).insert(draft.plot_id.clone(), draft.noun_penalty);
                 score_limit = candidate.score - draft.noun_penalty;
                 let score = score_limit - draft.faults.iter().map(get_penalty).sum::<i32>();
                 if best
@@ -221,9 +231,7 @@ impl<'a> Writer<'a> {
             seed: self.seed,
             rng: rng.clone(),
         };
-        let chosen_pages = self.chosen_books.iter().flat_map(|book| &book.pages);
-        let chosen_ids: Vec<String> = chosen_pages.map(|page| page.passage_id.clone()).collect();
-        let avoided_ids = [&chosen_ids, self.recent_passage_ids];
+        let avoided_ids = [&self.chosen_ids, self.recent_passage_ids];
         let plan = match &candidate.source {
             Source::Plot {
                 plot, backstory, ..
@@ -244,10 +252,16 @@ impl<'a> Writer<'a> {
             variant,
         };
         let Composition {
-            book,
+            mut book,
             motif,
             sources,
         } = composer.compose_book(&ChaCha8Rng::seed_from_u64(rng.random()));
+        let wording = &content.wording;
+        let pairs = wording
+            .distinct_phrases
+            .iter()
+            .chain(&wording.fuller_phrases);
+        (self.chosen_sequences).reword_book(&mut book, pairs, &get_reading_limits(self.level));
         let mut faults = list_faults(&book, self.level, &motif, &self.list_pronouns());
         if exclusions.matches_text(&format!(
             "{}. {} {}",
@@ -257,7 +271,7 @@ impl<'a> Writer<'a> {
         )) {
             faults.push(Fault::ExcludedWord);
         }
-        let shared_ratio = compute_shared_sequence_ratio(self.chosen_books.iter().chain([&book]));
+        let shared_ratio = self.chosen_sequences.compute_ratio_with(&book);
         if shared_ratio > MAX_SHARED_SEQUENCE_RATIO {
             faults.push(Fault::SharedWording(shared_ratio));
         }
@@ -297,7 +311,13 @@ impl<'a> Writer<'a> {
         let recipient = self.purpose.and_then(|purpose| purpose.recipient.as_ref());
         let pronouns =
             (self.index.entities.iter().chain(recipient)).filter_map(|entity| entity.pronouns);
-        pronouns.flat_map(list_forms).copied().collect()
+        let mut forms: Vec<&str> = pronouns.flat_map(list_forms).copied().collect();
+        // The parent's own clause can have a pronoun: "goes there by himself".
+        let all_forms = [Pronouns::She, Pronouns::He]
+            .into_iter()
+            .flat_map(list_forms);
+        forms.extend(all_forms.filter(|form| self.index.has_phrase(&[form])));
+        forms
     }
 
     fn finish_text(&self, draft: &mut Draft) {

@@ -2,6 +2,8 @@
 
 mod exposition;
 
+use std::collections::HashMap;
+
 use crayonberry_types::{Book, BookPage, DetailLevel};
 use rand_chacha::ChaCha8Rng;
 
@@ -87,7 +89,13 @@ impl Composer<'_> {
             page.text = self.vary_text(&page.text, bindings, &mut wording_rng);
             pages.push(page);
         }
-        let sources = self.realize_sections(&mut pages, &mut realizer, &mut wording_rng);
+        let mut fuller_texts = HashMap::new();
+        let sources = self.realize_sections(
+            &mut pages,
+            &mut fuller_texts,
+            &mut realizer,
+            &mut wording_rng,
+        );
         if let Some((portrait, bindings)) = portrait.filter(|_| self.needs_coda(&pages))
             && let Some(coda) = &portrait.coda
         {
@@ -96,7 +104,7 @@ impl Composer<'_> {
             pages.push(page);
         }
         self.add_closing_words(&mut pages);
-        self.create_leveler().fit_pages(&mut pages);
+        self.create_leveler().fit_pages(&mut pages, &fuller_texts);
         let outline_bindings = plan.bindings.with_slots(&plan.outline_slots);
         let motif = realizer.realize(plan.motif, &outline_bindings);
         let book = Book {
@@ -112,43 +120,62 @@ impl Composer<'_> {
         }
     }
 
-    /// Adds a page to `pages` for each passage of the plan.
+    /// Adds a page to `pages` for each passage of the plan. `fuller_texts` gets a longer text for
+    /// some of them, by page index.
     fn realize_sections(
         &self,
         pages: &mut Vec<BookPage>,
+        fuller_texts: &mut HashMap<usize, String>,
         realizer: &mut Realizer,
         wording_rng: &mut ChaCha8Rng,
     ) -> Vec<PageSource> {
         let page_bindings = self.create_page_bindings();
-        let mut sentences = self.list_introductions(&page_bindings, realizer);
+        let mut introductions = self.list_introductions(&page_bindings, realizer);
         let mut has_story_started = false;
         let mut sources = Vec::new();
         for section in &self.plan.sections {
             let bindings = page_bindings.with_slots(&section.slots);
+            let is_story = section.kind == SectionKind::Story;
             for (passage, number) in section.passages.iter().zip(1..) {
-                let mut page = if section.kind != SectionKind::Story {
+                let is_first = is_story && !std::mem::replace(&mut has_story_started, true);
+                let has_postscript =
+                    number == section.passages.len() && !section.postscript.is_empty();
+                let mut sentences = std::mem::take(&mut introductions);
+                if !is_story {
                     sentences.extend(self.introduce_focus(passage, &bindings, realizer));
-                    self.realize_passage(passage, &bindings, realizer)
-                } else if std::mem::replace(&mut has_story_started, true) {
-                    self.realize_passage(passage, &bindings, realizer)
-                } else {
-                    self.realize_first_page(passage, &bindings, realizer)
+                }
+                let mut finish_text = |text: &str| match is_story {
+                    true => self.vary_text(
+                        &self.adapt_words(text, passage, &bindings),
+                        &bindings,
+                        wording_rng,
+                    ),
+                    false => self.vary_text(text, &bindings, wording_rng),
+                };
+                let is_plain = !is_first && !has_postscript && sentences.is_empty();
+                if let Some(template) = passage.fuller_text.as_ref()
+                    && is_plain
+                    && self.level == DetailLevel::Medium
+                {
+                    let text = realizer.clone().realize(template, &bindings);
+                    fuller_texts.insert(pages.len(), finish_text(&text));
+                }
+                let mut page = match is_first {
+                    true => self.realize_first_page(passage, &bindings, realizer),
+                    false => self.realize_passage(passage, &bindings, realizer),
                 };
                 sentences.push(page.text);
-                if number == section.passages.len() && !section.postscript.is_empty() {
+                if has_postscript {
                     sentences.push(realizer.introduce_characters(&section.postscript, &bindings));
                 }
-                let mut text = std::mem::take(&mut sentences).join(" ");
-                if section.kind == SectionKind::Story {
-                    text = self.adapt_words(&text, passage, &bindings);
-                }
-                page.text = self.vary_text(&text, &bindings, wording_rng);
-                match pages
-                    .last_mut()
-                    .filter(|_| section.kind == SectionKind::Reminder)
+                page.text = finish_text(&sentences.join(" "));
+                if section.kind == SectionKind::Reminder
+                    && let Some(previous) = pages.last_mut()
                 {
-                    Some(previous) => previous.text = format!("{} {}", previous.text, page.text),
-                    None => pages.push(page),
+                    previous.text = format!("{} {}", previous.text, page.text);
+                    fuller_texts.retain(|page_index, _| page_index + 1 < pages.len());
+                } else {
+                    pages.push(page);
                 }
             }
             sources.push(PageSource {

@@ -5,7 +5,7 @@ use crayonberry_types::DetailLevel;
 use serde::Deserialize;
 use strum::VariantArray;
 
-use super::{LeveledText, SceneTemplate, Template};
+use super::{LeveledText, SceneTemplate, Template, parse_fuller_text};
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Deserialize, VariantArray)]
 #[serde(rename_all = "kebab-case")]
@@ -132,6 +132,8 @@ pub struct Passage {
     pub requires: Option<String>,
     pub scene: SceneTemplate,
     text: LeveledText,
+    /// The medium text with one sentence of the detailed one, for a layered text that has such a sentence.
+    pub fuller_text: Option<Template>,
 }
 
 /// A passage has a text for each level, or one layered `text`, whose first level `simple` can replace.
@@ -140,7 +142,7 @@ pub struct Passage {
 struct PassageSource {
     requires: Option<String>,
     scene: SceneTemplate,
-    text: Option<LeveledText>,
+    text: Option<String>,
     simple: Option<Template>,
     medium: Option<Template>,
     detailed: Option<Template>,
@@ -150,7 +152,9 @@ impl TryFrom<PassageSource> for Passage {
     type Error = String;
 
     fn try_from(source: PassageSource) -> Result<Self, String> {
-        let text = match (source.text, source.simple, source.medium, source.detailed) {
+        let fuller_text = source.text.as_deref().and_then(parse_fuller_text);
+        let layered = source.text.map(LeveledText::try_from).transpose()?;
+        let text = match (layered, source.simple, source.medium, source.detailed) {
             (Some(text), None, None, None) => text,
             (Some(LeveledText([_, medium, detailed])), Some(simple), None, None)
             | (None, Some(simple), Some(medium), Some(detailed)) => {
@@ -163,6 +167,7 @@ impl TryFrom<PassageSource> for Passage {
             requires: source.requires,
             scene: source.scene,
             text,
+            fuller_text,
         })
     }
 }

@@ -110,6 +110,23 @@ impl TryFrom<String> for LeveledText {
     }
 }
 
+/// Returns the medium version of a layered source with one sentence more: the first of a `<...>`
+/// that is all narration.
+pub fn parse_fuller_text(source: &str) -> Option<Template> {
+    let find_sentence = |(start, _): (usize, &str)| {
+        let span = source[start + 1..].split('>').next()?;
+        let sentence = span.split_inclusive(". ").next()?.trim_end();
+        let is_whole = source[..start].ends_with(['.', '!', '?', '"'])
+            && source[..start].matches('"').count().is_multiple_of(2)
+            && sentence.ends_with('.');
+        (is_whole && !span.contains(['"', '['])).then_some((start, sentence))
+    };
+    let (start, sentence) = source.match_indices("< ").find_map(find_sentence)?;
+    let rest = &source[start + 1 + sentence.len()..];
+    let [_, medium, _] = parse_layers(&format!("{}({sentence})<{rest}", &source[..start])).ok()?;
+    Some(medium)
+}
+
 fn parse_layers(source: &str) -> Result<[Template; 3], String> {
     let mut texts = [String::new(), String::new(), String::new()];
     // For each open delimiter: the one that closes it, and the first level that has its words.
@@ -238,6 +255,15 @@ mod tests {
         let [_, medium, detailed] = parse_layers("Mia ran.~ Zoom!~").unwrap();
         assert!(matches!(&medium.nodes[..], [Node::Text(text)] if text == "Mia ran. Zoom!"));
         assert!(matches!(&detailed.nodes[..], [Node::Text(text)] if text == "Mia ran."));
+    }
+
+    #[test]
+    fn fuller_text_has_the_first_sentence_of_the_detailed_layer() {
+        let template =
+            parse_fuller_text("Mia ran.( Fast.< It was far. It was hot.> Stop.)").unwrap();
+        assert!(
+            matches!(&template.nodes[..], [Node::Text(text)] if text == "Mia ran. Fast. It was far. Stop.")
+        );
     }
 
     #[test]

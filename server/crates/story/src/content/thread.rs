@@ -46,6 +46,8 @@ pub enum ThreadKind {
     /// The place where the story happens, when no page names it.
     Setting,
     Color,
+    /// A clause that the story tells without one of its nouns.
+    Preface,
     /// A relative whom the story of a concern does not name.
     Comforter,
 }
@@ -122,7 +124,7 @@ pub struct ThreadRules {
     pub shopping_verbs: HashSet<String>,
     /// Verbs beside the harmless ones that a sequel can look forward to.
     pub sequel_verbs: HashSet<String>,
-    /// Nouns that get no thread: dangerous things, times of day, and ages that look like jobs.
+    /// Nouns that get no thread: dangerous things, and times of day.
     pub ignored_words: Vec<String>,
     /// The first words of a last page that does not depend on the page before it.
     pub closing_openers: Vec<String>,

@@ -16,6 +16,7 @@ pub struct Wording {
     pub longer_words: Replacements,
     pub plainer_words: Replacements,
     pub fuller_phrases: Replacements,
+    pub distinct_phrases: Replacements,
     pub group_words: Replacements,
     pub night_words: Replacements,
     pub childish_exclamations: Vec<String>,

@@ -58,7 +58,9 @@ pub enum Joint {
     Semicolon,
     /// "They tried a stick. Snap!" becomes "They tried a stick: snap!"
     Sound,
-    /// Any two sentences that are both narration or both in one speech.
+    /// `"No," said Mia. "It is late."` becomes `"No," said Mia, "it is late."`
+    AcrossSpeechTag,
+    /// Any two sentences without a quotation mark between them.
     Any,
 }
 
@@ -150,6 +152,14 @@ impl<'a> Joiner<'a> {
             Joint::Sound => (is_sound(next, self.names) && pair.is_narration())
                 .then(|| self.join_with(previous, next, ":"))
                 .flatten(),
+            Joint::AcrossSpeechTag => {
+                let speech = next
+                    .strip_prefix('"')
+                    .filter(|rest| !rest.contains("\" "))?;
+                self.join_with(previous, speech, ", \"")
+                    .filter(|_| previous.contains(",\" "))
+                    .map(|joined| joined.replacen(", \" ", ", \"", 1))
+            }
             Joint::Any => {
                 let is_fragment =
                     [previous, next].map(count_words).iter().min() < Some(&MIN_CLAUSE_WORD_COUNT);
@@ -159,7 +169,6 @@ impl<'a> Joiner<'a> {
                     _ => ", and",
                 };
                 self.join_with(previous, next, link)
-                    .filter(|_| pair.has_one_voice())
             }
         }
     }

@@ -9,6 +9,8 @@ mod sounds;
 mod speech;
 mod splitting;
 
+use std::collections::HashMap;
+
 use crayonberry_types::{BookPage, DetailLevel};
 
 pub use self::speech::SPEECH_VERBS;
@@ -21,7 +23,7 @@ use self::{
 };
 use crate::{
     content::{Wording, is_thread_setup},
-    readability::{TextCounts, get_reading_limits, list_sentence_lengths},
+    readability::{TextCounts, get_reading_limits},
     text::{count_words, replace_phrases},
 };
 
@@ -56,7 +58,7 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 24] = [
+const RAISING_STEPS: [Step; 27] = [
     Step::Join(Joint::OwnConjunction),
     Step::CalmExclamations,
     Step::Join(Joint::SharedSubject),
@@ -76,6 +78,9 @@ const RAISING_STEPS: [Step; 24] = [
     Step::Join(Joint::OwnConjunction),
     Step::Join(Joint::And),
     Step::Join(Joint::Semicolon),
+    Step::Join(Joint::Any),
+    Step::Join(Joint::Any),
+    Step::Join(Joint::AcrossSpeechTag),
     Step::Join(Joint::Any),
     Step::Join(Joint::Any),
     Step::Join(Joint::Any),
@@ -106,9 +111,11 @@ pub struct Leveler<'a> {
 }
 
 impl Leveler<'_> {
-    pub fn fit_pages(&self, pages: &mut [BookPage]) {
+    /// `fuller_texts` has an authored, longer text for some pages, by page index.
+    pub fn fit_pages(&self, pages: &mut [BookPage], fuller_texts: &HashMap<usize, String>) {
         let limits = get_reading_limits(self.level);
         let min_word_count = *limits.page_word_count.start();
+        self.use_fuller_texts(pages, fuller_texts);
         for (page_index, page) in pages.iter_mut().enumerate() {
             page.text = shorten_sentences(&page.text, limits.max_sentence_word_count, self.level);
             if self.level == DetailLevel::Detailed {
@@ -127,6 +134,27 @@ impl Leveler<'_> {
         self.apply_until(pages, &LOWERING_STEPS, |grade| {
             grade <= limits.grade.end() - GRADE_MARGIN
         });
+    }
+
+    /// Gives its fuller text to each short page, and to others while the grade is too low. An
+    /// authored sentence reads better than two that are joined.
+    fn use_fuller_texts(&self, pages: &mut [BookPage], fuller_texts: &HashMap<usize, String>) {
+        if fuller_texts.is_empty() {
+            return;
+        }
+        let limits = get_reading_limits(self.level);
+        let mut counts = Vec::from_iter(pages.iter().map(|page| TextCounts::new(&page.text)));
+        for (page_index, page) in pages.iter_mut().enumerate() {
+            let is_needed = count_words(&page.text) < *limits.page_word_count.start()
+                || TextCounts::sum(&counts).compute_grade() < limits.grade.start() + GRADE_MARGIN;
+            if let Some(text) = fuller_texts.get(&page_index).filter(|_| is_needed) {
+                let text = split_long_sentences(text, limits.max_sentence_word_count);
+                if limits.allows_edit(&page.text, &text) {
+                    counts[page_index] = TextCounts::new(&text);
+                    page.text = text;
+                }
+            }
+        }
     }
 
     /// A character without pronouns is named in every sentence, so two of them share one subject.
@@ -160,13 +188,14 @@ impl Leveler<'_> {
         if is_in_range(TextCounts::sum(&counts).compute_grade()) {
             return;
         }
+        let limits = get_reading_limits(self.level);
         let joiner = Joiner::new(self.level, &self.names, pages);
         for step in steps {
             // The sentences that introduce the characters are unrelated to their neighbors.
             let is_linking = matches!(step, Step::Join(Joint::And | Joint::Semicolon));
             for (page_index, page) in pages.iter_mut().enumerate().skip(usize::from(is_linking)) {
                 let text = self.apply_step(*step, &page.text, &joiner);
-                if text == page.text || !self.is_within_limits(&text, &page.text) {
+                if text == page.text || !limits.allows_edit(&page.text, &text) {
                     continue;
                 }
                 counts[page_index] = TextCounts::new(&text);
@@ -176,20 +205,6 @@ impl Leveler<'_> {
                 }
             }
         }
-    }
-
-    /// Tells whether `text` breaks no limit of a page that `previous_text` keeps.
-    fn is_within_limits(&self, text: &str, previous_text: &str) -> bool {
-        let limits = get_reading_limits(self.level);
-        let get_longest = |text: &str| list_sentence_lengths(text).into_iter().max().unwrap_or(0);
-        let previous_count = count_words(previous_text);
-        let word_counts = previous_count.min(*limits.page_word_count.start())
-            ..=previous_count.max(*limits.page_word_count.end());
-        word_counts.contains(&count_words(text))
-            && get_longest(text)
-                <= limits
-                    .max_sentence_word_count
-                    .max(get_longest(previous_text))
     }
 
     fn apply_step(&self, step: Step, text: &str, joiner: &Joiner) -> String {

@@ -5,6 +5,7 @@ use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, NounClass, conjugate_ve
 use super::{SHOWCASE_SLOT, usage::Usage};
 use crate::{
     content::{PremiseKind, Thread, ThreadKind},
+    entity::list_pack_keys,
     plan::Plan,
     planner::Planner,
     storyline::{Episode, Storyline},
@@ -81,7 +82,11 @@ impl ElementFinder<'_, '_> {
             .filter(|entity_index| !has_thread(entity_index))
             .filter_map(|entity_index| self.find_noun(entity_index))
             .collect();
-        elements.extend(nouns);
+        // One preface is enough.
+        let mut has_preface = false;
+        elements.extend(nouns.into_iter().filter(|element| {
+            element.kind != ThreadKind::Preface || !std::mem::replace(&mut has_preface, true)
+        }));
         let is_missing = |word: &&String| self.usage.count_pages(&[word]) == 0;
         let descriptors = index.prompt.descriptors.iter().filter(is_missing);
         elements.extend(descriptors.map(|word| self.create_color(word)));
@@ -231,13 +236,12 @@ impl ElementFinder<'_, '_> {
         // A character with neither a name nor a species is called by the job on every page.
         let is_neglected = (member.species.is_some() || member.name.is_some())
             && page_count < if is_told { 1 } else { MIN_PAGE_COUNT }
-            && !self
+            && self
                 .planner
                 .content
-                .threads
-                .rules
-                .ignored_words
-                .contains(&word);
+                .roles
+                .find(&list_pack_keys(role))
+                .is_some();
         is_neglected.then(|| Element {
             is_mentioned: page_count > 0 || self.usage.has_backstory_term(&word),
             ..Element::new(ThreadKind::Job, Some(cast_index), &word)
@@ -262,6 +266,7 @@ impl ElementFinder<'_, '_> {
     fn find_comforter(&self, cast_index: usize) -> Option<Element> {
         let entity = &self.plan.bindings.entities[cast_index];
         let is_missing = entity.has_any_property(&["named", "relative"])
+            && !self.planner.index.prompt.cast[cast_index].is_plural()
             && self.usage.count_mentions(entity) == 0
             && self.plan.bindings.get_index("goal") != Some(cast_index);
         is_missing.then(|| Element::new(ThreadKind::Comforter, Some(cast_index), ""))
@@ -283,22 +288,35 @@ impl ElementFinder<'_, '_> {
             NounClass::Vehicle => ThreadKind::Vehicle,
             _ => ThreadKind::Thing,
         };
-        // What a clause only mentions in passing needs no more than the clause.
-        let is_in_passing = !matches!(kind, ThreadKind::Companion | ThreadKind::Vehicle)
-            && self.planner.list_clauses_of(entity_index).next().is_some();
-        let needs_one_mention = is_in_passing
-            || kind == ThreadKind::Setting
-            || self.plan.premise_kind == Some(PremiseKind::Ensemble);
-        let min_count = if needs_one_mention { 1 } else { MIN_PAGE_COUNT };
-        let words = self.format_noun_words(entity_index);
         let mention_count = self.usage.count_mentions(entity);
-        let is_neglected = mention_count < min_count
-            && !entity.has_property("home")
+        let is_wanted = !entity.has_property("home")
             && self.plan.get_index("lead") != Some(entity_index)
             && (is_member || self.planner.is_wanted_entity(entity_index));
-        is_neglected.then(|| Element {
+        if !is_wanted || mention_count >= MIN_PAGE_COUNT {
+            return None;
+        }
+        // A noun of a clause has its part there, and a subplot would give it another.
+        let clause_index = self.planner.find_clause_of(entity_index);
+        let has_own_thread = match kind {
+            ThreadKind::Companion | ThreadKind::Vehicle | ThreadKind::Setting => true,
+            _ => clause_index.is_none(),
+        };
+        if !has_own_thread {
+            let clause_index = clause_index.filter(|one| index.prompt.clauses[*one].is_well_formed);
+            return (mention_count == 0 && clause_index.is_some()).then(|| Element {
+                clause_index,
+                ..Element::new(ThreadKind::Preface, Some(entity_index), "")
+            });
+        }
+        let needs_one_mention =
+            kind == ThreadKind::Setting || self.plan.premise_kind == Some(PremiseKind::Ensemble);
+        (mention_count == 0 || !needs_one_mention).then(|| Element {
             is_mentioned: mention_count > 0,
-            ..Element::new(kind, Some(entity_index), &words)
+            ..Element::new(
+                kind,
+                Some(entity_index),
+                &self.format_noun_words(entity_index),
+            )
         })
     }
 
@@ -384,6 +402,15 @@ impl Planner<'_> {
         let words = pad_words(word);
         (topic.flat_map(|topic| topic.list_words()))
             .any(|term| contains_inflected_term(&words, term))
+    }
+
+    /// Returns the index of the first clause that has the entity among its mentions or its words.
+    fn find_clause_of(&self, entity_index: usize) -> Option<usize> {
+        let terms = self.index.entities[entity_index].list_terms();
+        self.index.prompt.clauses.iter().position(|clause| {
+            (self.index.list_mentions(clause)).any(|mention| mention == entity_index)
+                || self.index.has_clause_term(clause, &terms)
+        })
     }
 
     fn list_clauses_of(&self, entity_index: usize) -> impl Iterator<Item = &Clause> {

@@ -20,11 +20,16 @@ impl<'a> Placement<'a, '_> {
     ) -> Vec<(usize, Section<'a>)> {
         let mut insertions = self.list_reminders(selections, level);
         let mut ordered: Vec<&Selection> = selections.iter().rev().collect();
-        // The place is named just before the first event, and everyone goes to bed after all else.
+        // A preface is first, the place is named just before the first event, and everyone goes to bed after all else.
         ordered.sort_by_key(|selection| {
             let is_asleep =
                 (selection.payoff).is_some_and(|page| page.scene.layout == Layout::Sleeping);
-            (selection.element.kind == ThreadKind::Setting, is_asleep)
+            let kind = selection.element.kind;
+            (
+                kind != ThreadKind::Preface,
+                kind == ThreadKind::Setting,
+                is_asleep,
+            )
         });
         for selection in ordered {
             if let Some(setup) = selection.setup {

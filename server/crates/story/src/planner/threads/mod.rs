@@ -50,8 +50,12 @@ impl<'a> Planner<'a> {
         let is_frame = plan.premise_kind.is_none() && storyline.get_main_episode().script.is_frame;
         // A frame is about one thing, and takes only the threads that a parent would miss.
         elements.retain(|element| {
-            let is_character = matches!(element.kind, ThreadKind::Trait | ThreadKind::Companion);
-            !is_frame || !element.is_mentioned || is_character
+            let focus = element
+                .focus_index
+                .map(|index| &plan.bindings.entities[index]);
+            let is_named_companion = element.kind == ThreadKind::Companion
+                && focus.is_some_and(|focus| focus.has_property("named"));
+            !is_frame || !element.is_mentioned || is_named_companion
         });
         let is_winding_down = self.is_winding_down(&plan, storyline, &usage);
         if is_winding_down {
