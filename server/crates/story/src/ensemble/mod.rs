@@ -17,7 +17,16 @@ const EVENT_WORDS: [&str; 14] = [
     "lost", "missing", "runaway", "stolen", "broken", "stuck", "vs", "versus", "chase", "rescue",
     "race", "contest", "case of", "mystery",
 ];
-const BEDTIME_WORDS: [&str; 5] = ["bedtime", "sleepy", "goodnight", "good night", "lullaby"];
+const HAVE_FORMS: [&str; 5] = ["has", "have", "had", "having", "got"];
+const BEDTIME_WORDS: [&str; 7] = [
+    "bedtime",
+    "sleepy",
+    "sleep",
+    "goodnight",
+    "good night",
+    "night night",
+    "lullaby",
+];
 const NIGHT_WORDS: [&str; 5] = ["night", "midnight", "nighttime", "spooky", "moonlight"];
 
 /// The flags of the plots that are written for exactly one member, and for exactly two.
@@ -66,7 +75,7 @@ impl Ensemble {
         ensemble
     }
 
-    /// Returns the flags that a plot can require or forbid.
+    /// Returns the flags that a plot can test, require or forbid.
     pub fn list_flags(&self, index: &PromptIndex) -> Vec<&'static str> {
         let member_count = self.member_indexes.len();
         let count_members = |properties: &[&str]| {
@@ -78,6 +87,7 @@ impl Ensemble {
         let conditions = [
             (solo_flag, member_count == 1),
             (pair_flag, member_count == 2),
+            ("is_bedtime", find_tone(index) == Some(Tone::Bedtime)),
             (SIMPLE_LEVEL_FLAG, index.level == DetailLevel::Simple),
             (
                 "has_named_member",
@@ -135,7 +145,9 @@ fn is_eventless(index: &PromptIndex) -> bool {
     };
     let is_static = |clause: &Clause| {
         let is_liking = clause.kind == ClauseKind::Liking && clause.action == clause.verb.base;
-        !clause.is_negated && (is_liking || is_definition(clause))
+        // The parser reads "Zara with a kite" as "Zara has a kite".
+        let is_possession = clause.action == "have" && !index.has_phrase(&HAVE_FORMS);
+        !clause.is_negated && (is_liking || is_possession || is_definition(clause))
     };
     prompt.concern.is_none()
         && prompt.fictional_concern.is_none()

@@ -15,7 +15,7 @@ use crate::{
 };
 
 // These compare with the scores of `premise` and `ranking`.
-const ENSEMBLE_SCORE: i32 = 90;
+const ENSEMBLE_SCORE: i32 = 78;
 /// With one noun, a plot for its kind (a ride, a job, a sport) comes first.
 const SINGLE_NOUN_SCORE: i32 = 64;
 /// The most for a story that has no part for one of the nouns.

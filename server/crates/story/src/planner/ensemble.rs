@@ -67,15 +67,22 @@ impl<'a> Planner<'a> {
         setting_pack
     }
 
-    /// A washing machine fits on a farm better than a tractor fits in a kitchen.
+    /// Returns the first home that is indoors or outdoors like most of the nouns' homes. A tie goes
+    /// outdoors, since a washing machine fits on a farm better than a tractor fits in a kitchen.
     fn find_home_pack(&self, ensemble: &Ensemble) -> Option<&'a Pack> {
         let content = self.content;
-        let noun_indexes = (ensemble.member_indexes.iter()).chain(&ensemble.occasion_index);
-        noun_indexes
+        let noun_indexes = (ensemble.occasion_index.iter()).chain(&ensemble.member_indexes);
+        let (indoors, outdoors): (Vec<&Pack>, Vec<&Pack>) = noun_indexes
             .filter_map(|index| content.profiles.find_home(&self.index.entities[*index]))
             .filter(|home| !self.exclusions.matches_text(home))
             .filter_map(|home| content.settings.find(&[home]))
-            .min_by_key(|pack| pack.properties.iter().any(|property| property == "indoors"))
+            .partition(|pack| pack.properties.iter().any(|property| property == "indoors"));
+        let packs = if indoors.len() > outdoors.len() {
+            indoors
+        } else {
+            outdoors
+        };
+        packs.first().copied()
     }
 
     /// Returns `count` nouns that go with the prompt's own. They differ between the books of a run.
