@@ -86,6 +86,8 @@ impl<'a> Plan<'a> {
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum SectionKind {
     Story,
+    /// A thread's sentence that comes before the characters are introduced.
+    Preface,
     /// A thread's set-up or pay-off.
     Thread,
     /// A thread's line at the end of the previous page.

@@ -91,7 +91,7 @@ impl Composer<'_> {
         })
     }
 
-    /// Returns a sentence that introduces the member of the party whom a thread's passage describes.
+    /// Returns a sentence that introduces the character whom a thread's passage describes.
     pub(super) fn introduce_focus(
         &self,
         passage: &Passage,
@@ -100,7 +100,8 @@ impl Composer<'_> {
     ) -> Option<String> {
         let focus_index = bindings.get_index("focus")?;
         let focus = &bindings.entities[focus_index];
-        let is_new = self.plan.list_party()[1..].contains(&focus_index)
+        let is_new = focus.actor.is_some()
+            && self.plan.get_index("lead") != Some(focus_index)
             && !realizer.is_introduced(focus_index)
             && focus.introduction != focus.reference
             && !passage.get_text(self.level).has_slot("lead");

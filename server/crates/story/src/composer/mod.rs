@@ -9,7 +9,7 @@ use rand_chacha::ChaCha8Rng;
 
 use crate::{
     bindings::Bindings,
-    content::{Content, Passage},
+    content::{Content, Passage, is_thread_setup},
     exclusions::Exclusions,
     leveling::Leveler,
     pagination::{PAGE_COUNT, paginate},
@@ -130,7 +130,7 @@ impl Composer<'_> {
         wording_rng: &mut ChaCha8Rng,
     ) -> Vec<PageSource> {
         let page_bindings = self.create_page_bindings();
-        let mut introductions = self.list_introductions(&page_bindings, realizer);
+        let mut needs_introductions = true;
         let mut has_story_started = false;
         let mut sources = Vec::new();
         for section in &self.plan.sections {
@@ -140,8 +140,12 @@ impl Composer<'_> {
                 let is_first = is_story && !std::mem::replace(&mut has_story_started, true);
                 let has_postscript =
                     number == section.passages.len() && !section.postscript.is_empty();
-                let mut sentences = std::mem::take(&mut introductions);
-                if !is_story {
+                let mut sentences = Vec::new();
+                if section.kind != SectionKind::Preface && std::mem::take(&mut needs_introductions)
+                {
+                    sentences = self.list_introductions(&page_bindings, realizer);
+                }
+                if section.kind == SectionKind::Thread {
                     sentences.extend(self.introduce_focus(passage, &bindings, realizer));
                 }
                 let mut finish_text = |text: &str| match is_story {
@@ -152,7 +156,10 @@ impl Composer<'_> {
                     ),
                     false => self.vary_text(text, &bindings, wording_rng),
                 };
-                let is_plain = !is_first && !has_postscript && sentences.is_empty();
+                let is_plain = !is_first
+                    && !is_thread_setup(&passage.id)
+                    && !has_postscript
+                    && sentences.is_empty();
                 if let Some(template) = passage.fuller_text.as_ref()
                     && is_plain
                     && self.level == DetailLevel::Medium

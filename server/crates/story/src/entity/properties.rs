@@ -50,6 +50,7 @@ impl Entity {
                     )
             }
             "relative" => noun.class == NounClass::Relative,
+            "friend" => is_named && self.kind.is_none() && noun.singular == "friend",
             "home" => noun.singular == "home",
             "many" => noun.is_plural || noun.is_mass,
             "portable" => !is_character && is_portable(noun),

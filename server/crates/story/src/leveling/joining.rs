@@ -41,6 +41,7 @@ const SUBJECT_PRONOUNS: [&str; 3] = ["He", "She", "They"];
 const STATIVE_VERBS: [&str; 8] = [
     "was", "were", "had", "could", "would", "did", "and", "still",
 ];
+const RELATIVE_VERBS: [&str; 6] = ["was", "made", "meant", "left", "seemed", "helped"];
 const FIRST_PERSON_WORDS: [&str; 5] = ["I", "I'll", "I'm", "I've", "I'd"];
 
 #[derive(Clone, Copy, PartialEq)]
@@ -52,6 +53,10 @@ pub enum Joint {
     /// `"No," said Mia. Bo sighed.` becomes `"No," said Mia, and Bo sighed.`
     AfterSpeechTag,
     And,
+    /// As `And`, for two sentences of one speech.
+    AndInSpeech,
+    /// "Bo ran off. That made Mia cross." becomes "Bo ran off, which made Mia cross."
+    Relative,
     /// "Oops! They fell." becomes "Oops, they fell."
     Interjection,
     /// For the oldest readers only.
@@ -143,6 +148,15 @@ impl<'a> Joiner<'a> {
             Joint::And => self
                 .join_clauses(previous, next, ", and")
                 .filter(|_| pair.is_narration() && self.starts_with_subject(next)),
+            Joint::AndInSpeech => self.join_clauses(previous, next, ", and").filter(|_| {
+                pair.is_in_speech && pair.has_one_voice() && self.starts_with_subject(next)
+            }),
+            Joint::Relative => {
+                let predicate = next.strip_prefix("That ")?;
+                let is_verb = RELATIVE_VERBS.contains(&get_first_word(predicate));
+                self.join_clauses(previous, &format!("Which {predicate}"), ",")
+                    .filter(|_| is_verb && pair.is_narration())
+            }
             Joint::Semicolon => self
                 .join_clauses(previous, next, ";")
                 .filter(|_| is_detailed && pair.has_one_voice() && self.starts_with_subject(next)),
@@ -164,6 +178,8 @@ impl<'a> Joiner<'a> {
                 let is_fragment =
                     [previous, next].map(count_words).iter().min() < Some(&MIN_CLAUSE_WORD_COUNT);
                 let link = match is_detailed {
+                    _ if next.contains('?') => return None,
+                    _ if is_sound(next, self.names) => ":",
                     _ if is_fragment || CONJUNCTIONS.contains(&get_first_word(next)) => ",",
                     true if !previous.contains(';') && !next.contains(';') => ";",
                     _ => ", and",

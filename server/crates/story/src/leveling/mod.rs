@@ -58,13 +58,14 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 27] = [
+const RAISING_STEPS: [Step; 29] = [
     Step::Join(Joint::OwnConjunction),
     Step::CalmExclamations,
     Step::Join(Joint::SharedSubject),
     Step::UseRicherWords,
     Step::RemoveExclamations,
     Step::Join(Joint::OwnConjunction),
+    Step::Join(Joint::Relative),
     Step::Join(Joint::AfterSpeechTag),
     Step::FrontSpeechTags,
     Step::Join(Joint::And),
@@ -73,13 +74,14 @@ const RAISING_STEPS: [Step; 27] = [
     Step::Join(Joint::SharedSubject),
     Step::Join(Joint::And),
     Step::RemoveSound,
+    Step::Join(Joint::OwnConjunction),
+    Step::Join(Joint::AndInSpeech),
+    Step::Join(Joint::And),
+    Step::Join(Joint::AcrossSpeechTag),
+    Step::Join(Joint::AfterSpeechTag),
     Step::Join(Joint::Semicolon),
     Step::Join(Joint::Sound),
-    Step::Join(Joint::OwnConjunction),
-    Step::Join(Joint::And),
     Step::Join(Joint::Semicolon),
-    Step::Join(Joint::Any),
-    Step::Join(Joint::Any),
     Step::Join(Joint::AcrossSpeechTag),
     Step::Join(Joint::Any),
     Step::Join(Joint::Any),
@@ -192,7 +194,7 @@ impl Leveler<'_> {
         let joiner = Joiner::new(self.level, &self.names, pages);
         for step in steps {
             // The sentences that introduce the characters are unrelated to their neighbors.
-            let is_linking = matches!(step, Step::Join(Joint::And | Joint::Semicolon));
+            let is_linking = matches!(step, Step::Join(Joint::And | Joint::Semicolon | Joint::Any));
             for (page_index, page) in pages.iter_mut().enumerate().skip(usize::from(is_linking)) {
                 let text = self.apply_step(*step, &page.text, &joiner);
                 if text == page.text || !limits.allows_edit(&page.text, &text) {

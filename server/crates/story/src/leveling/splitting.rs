@@ -97,6 +97,11 @@ pub fn shorten_sentences(text: &str, max_word_count: usize, level: DetailLevel) 
     let text = map_sentences(&text, |words| {
         split_sentence(words, max_word_count, allows_fragments)
     });
+    // An exclamation ends before its speech tag.
+    let text = map_sentences(&text, |words| match words.len() > max_word_count {
+        true => words.join(" ").replacen(",\" ", "!\" ", 1),
+        false => words.join(" "),
+    });
     map_sentences(&text, |words| insert_ellipsis(words, max_word_count))
 }
 

@@ -1,5 +1,7 @@
 //! Decides where each episode takes place.
 
+use crayonberry_prompt::ClauseKind;
+
 use super::{
     Planner,
     casting::Casting,
@@ -85,7 +87,11 @@ impl<'a> Planner<'a> {
                     || (episode.get_clause(self.index))
                         .is_some_and(|clause| clause.cast_indexes.contains(cast_index))
             };
-            !party.contains(cast_index) && !episodes.iter().any(has_part)
+            // The sharks that a child loves are not passers-by.
+            let is_liked = self.index.prompt.clauses.iter().any(|clause| {
+                clause.kind == ClauseKind::Liking && clause.cast_indexes.contains(cast_index)
+            });
+            !party.contains(cast_index) && !is_liked && !episodes.iter().any(has_part)
         };
         let guest_indexes = (1..self.index.prompt.cast.len())
             .filter(has_no_part)

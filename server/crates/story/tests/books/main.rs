@@ -2,7 +2,9 @@
 
 mod concerns;
 mod corpus;
+mod routing;
 mod storylines;
+mod threads;
 
 use std::collections::HashSet;
 

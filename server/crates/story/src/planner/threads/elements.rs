@@ -66,7 +66,9 @@ impl ElementFinder<'_, '_> {
         let clause_indexes = 0..index.prompt.clauses.len();
         elements.extend(clause_indexes.clone().find_map(|i| self.find_habit(i)));
         elements.extend(clause_indexes.clone().find_map(|i| self.find_interest(i)));
-        elements.extend(self.list_tones());
+        // An ensemble's plot is chosen for its tone.
+        let is_ensemble = self.plan.premise_kind == Some(PremiseKind::Ensemble);
+        elements.extend(self.list_tones().filter(|_| !is_ensemble));
         elements.extend(cast_indexes.clone().filter_map(|i| self.find_trait(i)));
         elements.extend(cast_indexes.filter_map(|i| self.find_job(i)));
         let has_thread = |entity_index: &usize| {
@@ -298,7 +300,13 @@ impl ElementFinder<'_, '_> {
         // A noun of a clause has its part there, and a subplot would give it another.
         let clause_index = self.planner.find_clause_of(entity_index);
         let has_own_thread = match kind {
-            ThreadKind::Companion | ThreadKind::Vehicle | ThreadKind::Setting => true,
+            ThreadKind::Companion | ThreadKind::Setting => true,
+            ThreadKind::Vehicle => clause_index.is_none_or(|clause_index| {
+                let clause = &index.prompt.clauses[clause_index];
+                let is_ridden = self.plan.get_index("vehicle") == Some(entity_index);
+                index.find_direct_object(clause) != Some(entity_index)
+                    || (is_ridden && mention_count == 0)
+            }),
             _ => clause_index.is_none(),
         };
         if !has_own_thread {

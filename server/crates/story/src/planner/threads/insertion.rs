@@ -101,9 +101,9 @@ fn create_section<'a>(
     host_slots: &Slots,
     selection: &Selection,
 ) -> Section<'a> {
-    Section::for_thread(
-        passage,
-        host_slots.with_slots(&selection.slots),
-        SectionKind::Thread,
-    )
+    let kind = match selection.element.kind {
+        ThreadKind::Preface => SectionKind::Preface,
+        _ => SectionKind::Thread,
+    };
+    Section::for_thread(passage, host_slots.with_slots(&selection.slots), kind)
 }

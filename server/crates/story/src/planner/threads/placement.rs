@@ -40,8 +40,10 @@ impl Placement<'_, '_> {
         let character_index =
             (element.focus_index).filter(|_| matches!(element.kind, Trait | Job | Habit));
         let is_met_later = |entity_index: &usize| {
-            !self.plan.list_party().contains(entity_index)
-                || self.plan.get_index("goal") == Some(*entity_index)
+            let slots = ["goal", "other", "recipient"].map(|slot| self.plan.get_index(slot));
+            slots[0] == Some(*entity_index)
+                || (slots.contains(&Some(*entity_index))
+                    && !self.plan.list_party().contains(entity_index))
         };
         (character_index.filter(is_met_later))
             .and_then(|index| (self.usage).find_first_mention(&self.plan.bindings.entities[index]))

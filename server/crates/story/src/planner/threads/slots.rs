@@ -118,8 +118,11 @@ impl Planner<'_> {
 
 /// Returns the entity index of someone for the focus to talk to: the lead, or the lead's pal.
 fn find_partner(element: &Element, plan: &Plan, usage: &Usage) -> Option<usize> {
-    let is_known =
-        |member: &usize| (usage.find_first_mention(&plan.bindings.entities[*member])).is_some();
+    // A book of episodes always introduces its pal.
+    let is_known = |member: &usize| {
+        plan.premise_kind.is_none()
+            || (usage.find_first_mention(&plan.bindings.entities[*member])).is_some()
+    };
     let is_about_lead = match element.kind {
         ThreadKind::Companion | ThreadKind::Visitor | ThreadKind::Comforter => false,
         ThreadKind::Trait | ThreadKind::Job | ThreadKind::Habit => {
