@@ -11,20 +11,22 @@ use crate::framing::{CroppedSides, Framing};
 const HEAD_CLEARANCE: Vec2 = Vec2::new(1.22, 1.4);
 /// The range of the horizontal distance between neighboring heads.
 const MINIMUM_HEAD_SPACING: f64 = 0.6;
-const MAXIMUM_HEAD_SPACING: f64 = 1.35;
+const MAXIMUM_HEAD_SPACING: f64 = 1.3;
 /// A head keeps this share of its height above the group's mean, up to the maximum.
 const HEAD_RISE_SHARE: f64 = 0.7;
-const MAXIMUM_HEAD_RISE: f64 = 0.5;
+const MAXIMUM_HEAD_RISE: f64 = 0.36;
 /// A pair stays more level, which leaves larger faces on the page.
-const MAXIMUM_PAIR_RISE: f64 = 0.25;
+const MAXIMUM_PAIR_RISE: f64 = 0.2;
 /// The range of the distance from the lowest head's center to the bottom of the picture.
-const MINIMUM_BUST_LENGTH: f64 = 1.7;
+const MINIMUM_BUST_LENGTH: f64 = 1.62;
 const MAXIMUM_BUST_LENGTH: f64 = 2.3;
-/// A baby's head is drawn wide, which beside others would make it look older.
-const BABY_SHRINKAGE: f64 = 0.08;
+/// A baby's head is drawn wide, which beside an adult's would make it look older.
+const BABY_SHRINKAGE: f64 = 0.1;
+/// A baby is held in front, so its head is drawn lower than the photo shows it.
+const BABY_DROP: f64 = 0.9;
 const PAGE_ASPECT_RATIO: f64 = 1.4;
 /// A group with more people stands in two rows, so that the faces stay large.
-const MAXIMUM_ROW_LENGTH: usize = 6;
+const MAXIMUM_ROW_LENGTH: usize = 4;
 
 /// Evens out the sizes of a group's heads and moves them close together, in the photographed order.
 pub fn arrange_group(people: &mut [Person]) {
@@ -38,9 +40,13 @@ pub fn arrange_group(people: &mut [Person]) {
         .map(|person| person.center.to_vec2() / count)
         .fold(Point::ZERO, |sum, term| sum + term);
     people.sort_by(|left, right| left.center.x.total_cmp(&right.center.x));
+    let has_adult = people.iter().any(|person| person.attributes.youth < 0.5);
+    let get_held_share = |person: &Person| f64::from(has_adult) * person.attributes.infancy;
     let photographed: Vec<Vec2> = people
         .iter()
-        .map(|person| (person.center - middle) / size)
+        .map(|person| {
+            (person.center - middle) / size + Vec2::new(0.0, BABY_DROP * get_held_share(person))
+        })
         .collect();
     let offsets = if people.len() > MAXIMUM_ROW_LENGTH {
         stack_heads(&photographed)
@@ -51,7 +57,7 @@ pub fn arrange_group(people: &mut [Person]) {
     for (person, offset) in people.iter_mut().zip(offsets) {
         person.center = middle + (offset - Vec2::new(width / 2.0, 0.0)) * size;
         person.size = person.size.midpoint(size).clamp(0.85 * size, 1.1 * size)
-            * (1.0 - BABY_SHRINKAGE * person.attributes.infancy);
+            * (1.0 - BABY_SHRINKAGE * get_held_share(person));
         person.typical_size = size;
         person.ponytail_side = usize::from(offset.x > width / 2.0);
     }
@@ -135,9 +141,8 @@ pub fn frame_people(people: &[Person]) -> Framing {
         } else {
             1.05 * PAGE_ASPECT_RATIO
         };
-    let maximum_length = MAXIMUM_BUST_LENGTH + if people.len() > 2 { 0.4 } else { 0.0 };
     let bottom = (bounds.y0 + page_height)
-        .min(find_bottom(maximum_length))
+        .min(find_bottom(MAXIMUM_BUST_LENGTH))
         .max(minimum_bottom);
     Framing {
         bounds: Rect {

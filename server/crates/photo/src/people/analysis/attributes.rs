@@ -24,7 +24,7 @@ const BABY_INFANCY: f64 = 0.7;
 /// The probabilities of bald or buzzed hair from which short hair is a baby's down, and a crew cut.
 const DOWN_PROBABILITY: f64 = 0.22;
 const CREW_CUT_PROBABILITY: f64 = 0.03;
-const FULL_BEARD_PROBABILITY: f64 = 0.93;
+const FULL_BEARD_PROBABILITY: f64 = 0.98;
 
 #[derive(Debug, Default, Clone, Copy)]
 pub struct Attributes {
@@ -112,6 +112,12 @@ impl Attributes {
             Haircut::Bald if !self.is_baby() && self.youth > 0.0 => Haircut::Buzzed,
             // A bob is drawn neat and round, and a shaggy cut tousled.
             Haircut::Shaggy if is_girl && self.texture != HairTexture::Curly => Haircut::Bob,
+            // A hat hides where a girl's or a woman's hair is tied.
+            Haircut::Short | Haircut::Sleek
+                if self.is_crown_covered() && self.femininity > BOB_FEMININITIES[1] =>
+            {
+                Haircut::Ponytail
+            }
             Haircut::Bob if self.femininity < BOB_FEMININITIES[0] => Haircut::Shaggy,
             haircut => haircut,
         }

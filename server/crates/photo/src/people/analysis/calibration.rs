@@ -38,7 +38,7 @@ pub const HEADWEAR_BIASES: [(Headwear, f64); 7] = [
     (Headwear::Headscarf, -0.9),
     (Headwear::Hood, -0.5),
 ];
-pub const EYEWEAR_BIASES: [(Eyewear, f64); 1] = [(Eyewear::Sunglasses, 0.2)];
+pub const EYEWEAR_BIASES: [(Eyewear, f64); 1] = [(Eyewear::Sunglasses, -0.5)];
 pub const GARMENT_BIASES: [(Garment, f64); 4] = [
     (Garment::Plain, 0.4),
     (Garment::Suit, -0.5),

@@ -116,7 +116,12 @@ fn get_length_range(attributes: &Attributes, measured: f64) -> RangeInclusive<f6
     let lift = 0.14 * attributes.youth;
     match attributes.haircut {
         _ if attributes.is_wrapped() => 0.0..=0.0,
-        Haircut::Shaggy if attributes.femininity >= 0.5 || measured > NAPE_Y => NAPE_Y..=0.36,
+        Haircut::Shaggy
+            if attributes.femininity >= 0.5
+                || measured > BOB_LENGTH && attributes.infancy == 0.0 =>
+        {
+            NAPE_Y..=0.36
+        }
         Haircut::Bob => 0.65 - lift..=0.8 - lift,
         Haircut::Long => 1.1 - lift..=1.45 - lift,
         Haircut::Locs => 0.7 - lift..=1.3 - lift,
@@ -138,7 +143,7 @@ fn get_thickness_range(attributes: &Attributes) -> RangeInclusive<f64> {
         Haircut::Short => 0.06..=0.13,
         Haircut::Shaggy if is_curly => 0.12..=0.36,
         Haircut::Shaggy => 0.1..=0.15,
-        _ if is_curly => 0.12..=0.2,
+        _ if is_curly => 0.09..=0.15,
         _ => 0.09..=0.15,
     }
 }

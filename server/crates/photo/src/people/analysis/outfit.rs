@@ -56,6 +56,8 @@ impl Outfit {
         let top = match attributes.garment {
             Garment::Plain => classify_neckline(&chest, throat.y, attributes.youth),
             Garment::Sleeveless => Top::Sleeveless,
+            // A collar makes a baby look older, and is more often a bib.
+            Garment::Collar | Garment::Suit if attributes.is_baby() => Top::CrewNeck,
             Garment::Collar if is_man && has_tie(&chest) => Top::ShirtAndTie,
             Garment::Suit if is_man && throat.y < MAXIMUM_TIE_DEPTH => Top::ShirtAndTie,
             Garment::Collar | Garment::Suit => Top::Collared,
@@ -72,7 +74,7 @@ impl Outfit {
         };
         Self {
             top,
-            has_jacket: attributes.garment == Garment::Suit,
+            has_jacket: attributes.garment == Garment::Suit && top != Top::CrewNeck,
             pattern,
         }
     }

@@ -31,7 +31,7 @@ const BODY_GRID_SIDE: usize = 320;
 const MAXIMUM_MIRRORED_COUNT: usize = 2;
 /// In radians. A head that is tilted further, as when lying down, is set upright.
 const MAXIMUM_ROLL: f64 = 0.26;
-const FEATURE_CONFIDENCE: f64 = 0.66;
+const FEATURE_CONFIDENCE: f64 = 0.72;
 
 /// One person, ready to draw.
 pub struct Person {

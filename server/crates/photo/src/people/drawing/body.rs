@@ -15,35 +15,18 @@ use crate::people::analysis::fabric::Pattern;
 use crate::people::analysis::outfit::Top;
 
 // Positions along an arm, from 0 at the shoulder to 1.
-const ARMPIT_POSITION: f64 = 0.11;
+const ARMPIT_POSITION: f64 = 0.1;
 const SHORT_SLEEVE_POSITION: f64 = 0.23;
 const FOREARM_POSITION: f64 = 0.56;
-/// A hand needs this much room between its wrist and the bottom of a bust.
-const HAND_CLEARANCE: f64 = 0.7;
 
 /// Draws the body down to `bottom_y`.
 pub fn draw_body(pen: &mut Pen, bottom_y: f64) {
     let body = &pen.person.body;
-    // The trousers of a tall person show beside a small one.
-    if body.pelvis.y < bottom_y {
-        let half_width = body.half_width;
-        let corners = [
-            (-half_width, -0.2),
-            (half_width, -0.2),
-            (half_width, bottom_y),
-            (-half_width, bottom_y),
-        ];
-        pen.fill_silhouette(&[corners.map(|offset| body.pelvis + offset).to_vec()]);
-    }
     let trunk = build_trunk(pen, bottom_y);
     let arms = body.arms.map(|mut arm| {
-        match arm.is_waving {
-            true => {}
-            // The frame would cut through the hand, so the sleeve runs into the frame instead.
-            false if arm.joints[2].y > bottom_y - HAND_CLEARANCE => {
-                arm.joints[2].y = arm.joints[2].y.max(bottom_y + 0.1);
-            }
-            false => draw_hand(pen, arm.joints),
+        // A hanging sleeve runs into the frame.
+        if !arm.is_waving {
+            arm.joints[2].y = arm.joints[2].y.max(bottom_y + 0.1);
         }
         build_arm(body, &arm)
     });
@@ -83,7 +66,7 @@ fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Arm, seam: &[Point]) {
         && pen.has_room_for_outlined_eyes()
         && !outfit.has_jacket
         && outfit.top != Top::ShirtAndTie;
-    if is_striped || pen.select([false, true, true]) {
+    if is_striped || outfit.has_jacket || pen.select([false, false, true]) {
         pen.stroke(seam, Topology::Open, pen.fine_width);
     }
     let is_short = has_bare_forearms(pen);
@@ -178,16 +161,7 @@ fn draw_arm_section(pen: &mut Pen, tube: &Tube, start: f64, signs: &[f64]) {
 fn build_trunk(pen: &Pen, bottom_y: f64) -> Vec<Point> {
     let body = &pen.person.body;
     let neck = locate_neck_base(pen);
-    // A hem just above the frame would leave a sliver, so the top runs into the frame instead.
-    let is_hem_hidden = body.pelvis.y > bottom_y - 0.45;
-    let pelvis = Point::new(
-        body.pelvis.x,
-        if is_hem_hidden {
-            body.pelvis.y.max(bottom_y + 0.1)
-        } else {
-            body.pelvis.y
-        },
-    );
+    let pelvis = Point::new(body.pelvis.x, body.pelvis.y.max(bottom_y + 0.1));
     let across = -normalize_vector(body.pelvis - body.from_chest * Point::ZERO).turn_90()
         * body.half_width
         * 1.12;

@@ -15,7 +15,7 @@ use crate::people::models::head_classifier::FacialHair;
 /// The y at which a beard meets the sides of the face.
 const SIDEBURN_Y: f64 = 0.12;
 /// How far a short and a full beard stand out from the chin.
-const CHIN_GROWTHS: [f64; 2] = [0.015, 0.1];
+const CHIN_GROWTHS: [f64; 2] = [0.012, 0.085];
 /// How far each dips on the cheek, below the line from the sideburn to the mustache.
 const CHEEK_DIPS: [f64; 2] = [0.13, 0.06];
 const TUFT_LENGTH: f64 = 0.13;

@@ -8,7 +8,9 @@ use super::pen::{Pen, join_curves, sample_curve};
 use super::tied_hair::{draw_headband, draw_tied_hair};
 use super::tufts::{LOCK_WIDTH, add_curls, shape_from_parting, shape_tufts};
 use super::wrap::{draw_headscarf, draw_raised_hood};
-use crate::curve::{Topology, interpolate_spline, offset_curve, smooth_curve};
+use crate::curve::{
+    Topology, compute_tangents, interpolate_spline, offset_curve, resample_curve, smooth_curve,
+};
 use crate::people::analysis::hair_shape::BOB_LENGTH;
 use crate::people::analysis::hairline::FRINGE_Y;
 use crate::people::analysis::hairstyle::SHOULDER_LENGTH;
@@ -16,6 +18,8 @@ use crate::people::models::head_classifier::{HairTexture, Haircut, Headwear};
 
 const WAVELENGTH: f64 = 0.4;
 const WAVE_AMPLITUDE: f64 = 0.032;
+const RINGLET_LENGTH: f64 = 0.19;
+const RINGLET_AMPLITUDE: f64 = 0.02;
 const LOC_WIDTH: f64 = 0.1;
 /// A strand of curly hair has one curl for this many of its points.
 const CURL_STEP_COUNT: usize = 22;
@@ -67,8 +71,6 @@ fn get_visible_texture(pen: &Pen) -> HairTexture {
 fn build_outline(pen: &Pen) -> Vec<Point> {
     let contour = if is_tousled(pen) {
         add_crown_locks(pen)
-    } else if pen.attributes.haircut == Haircut::Buzzed {
-        add_bristles(pen)
     } else {
         pen.person.hairstyle.contour.clone()
     };
@@ -94,6 +96,19 @@ fn add_waves(curve: &[Point]) -> Vec<Point> {
     curve.iter().map(bend).collect()
 }
 
+fn add_ringlets(strand: &[Point]) -> Vec<Point> {
+    const SPACING: f64 = 0.01;
+    let points = resample_curve(strand, Topology::Open, SPACING);
+    let tangents = compute_tangents(&points, Topology::Open);
+    let bend = |(index, (point, tangent)): (usize, (&Point, Vec2))| {
+        *point
+            + tangent.turn_90()
+                * RINGLET_AMPLITUDE
+                * (TAU * index as f64 * SPACING / RINGLET_LENGTH).sin()
+    };
+    points.iter().zip(tangents).enumerate().map(bend).collect()
+}
+
 /// Returns the edge from the outer end of the hair on `side`, along its tips, to behind the chin.
 fn build_ends(pen: &Pen, side: usize) -> Vec<Point> {
     let hairstyle = &pen.person.hairstyle;
@@ -115,22 +130,6 @@ fn build_ends(pen: &Pen, side: usize) -> Vec<Point> {
     let mut edge = match pen.attributes.haircut {
         _ if get_visible_texture(pen) == HairTexture::Curly => rounded,
         Haircut::Locs => vec![outer_end, inner_end],
-        // Two locks flick outward below the ear.
-        Haircut::Shaggy if pen.attributes.femininity < 0.5 => {
-            let [outer_tip, notch, inner_tip] =
-                [locate(-0.18, 0.06), locate(0.22, 0.02), locate(0.2, 0.17)];
-            let knots = [
-                outer_end,
-                outer_tip,
-                outer_tip,
-                notch,
-                notch,
-                inner_tip,
-                inner_tip,
-                locate(1.0, 0.1),
-            ];
-            interpolate_spline(&knots, Topology::Open)
-        }
         _ if hairstyle.length < SHOULDER_LENGTH => rounded,
         // Two pointed locks curve in over the chest.
         _ => {
@@ -172,37 +171,25 @@ fn is_tousled(pen: &Pen) -> bool {
 }
 
 fn add_crown_locks(pen: &Pen) -> Vec<Point> {
+    let is_crew = pen.attributes.haircut == Haircut::Crew;
+    let (width, height) = if is_crew { (0.9, 0.022) } else { (1.7, 0.036) };
     shape_from_parting(pen, &pen.person.hairstyle.contour, |half, sign| {
         shape_tufts(
             pen,
             half,
-            1.7 * LOCK_WIDTH,
+            width * LOCK_WIDTH,
             |point, tangent, progress, _| {
                 let lift = if progress < 0.93 {
                     progress.powi(2)
                 } else {
                     0.0
                 };
-                (tangent * 0.03 - tangent.turn_90() * sign * 0.036)
+                (tangent * 0.03 - tangent.turn_90() * sign * height)
                     * lift
                     * (-3.0 * point.y - 0.4).clamp(0.0, 1.0)
             },
         )
     })
-}
-
-/// Returns the contour of clipped hair, with a low zigzag along its top.
-fn add_bristles(pen: &Pen) -> Vec<Point> {
-    let contour = &pen.person.hairstyle.contour;
-    shape_tufts(
-        pen,
-        contour,
-        0.6 * LOCK_WIDTH,
-        |point, tangent, progress, _| {
-            let height = 0.01 * (-5.0 * point.y - 1.3).clamp(0.0, 1.0);
-            -tangent.turn_90() * height * (1.0 - (2.0 * progress - 1.0).abs())
-        },
-    )
 }
 
 /// Draws `share` of the level's usual number of strands.
@@ -219,6 +206,10 @@ fn draw_strands(pen: &mut Pen, share: f64) {
         match get_visible_texture(pen) {
             HairTexture::Straight => {
                 pen.stroke_swelling(strand, pen.fine_width.midpoint(pen.line_width), 0.5)
+            }
+            // Long curls hang in ringlets.
+            HairTexture::Curly if pen.person.hairstyle.length > BOB_LENGTH => {
+                pen.stroke(&add_ringlets(strand), Topology::Open, pen.fine_width)
             }
             HairTexture::Wavy => pen.stroke(&add_waves(strand), Topology::Open, pen.fine_width),
             HairTexture::Curly => {
@@ -239,18 +230,27 @@ pub fn draw_curl(pen: &mut Pen, center: Point, start_angle: f64) {
     pen.stroke(&curl, Topology::Open, pen.fine_width);
 }
 
-/// Draws a row of short dashes along the top of the head.
+/// Draws pairs of short dashes that lean away from the crown.
 fn draw_stubble(pen: &mut Pen) {
     if !pen.has_room_for_detail() {
         return;
     }
     let skull = &pen.person.skull;
-    for angle in [0.85, 1.13, 1.42, 1.72, 2.01, 2.29] {
-        let dash = [
-            skull.locate(angle, -0.005),
-            skull.locate(angle - 0.02 * angle.cos(), -0.05),
-        ];
-        pen.stroke(&dash, Topology::Open, pen.fine_width);
+    for (angle, depth) in [
+        (0.72, -0.02),
+        (1.15, -0.07),
+        (1.55, -0.03),
+        (1.95, -0.07),
+        (2.38, -0.02),
+    ] {
+        for shift in [0.0, 0.085] {
+            let angle: f64 = angle + shift;
+            let dash = [
+                skull.locate(angle, depth),
+                skull.locate(angle - 0.07 * angle.cos() + 0.03, depth - 0.045),
+            ];
+            pen.stroke(&dash, Topology::Open, pen.fine_width);
+        }
     }
 }
 

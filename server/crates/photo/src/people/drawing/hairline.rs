@@ -4,7 +4,9 @@ use kurbo::Point;
 
 use super::pen::Pen;
 use super::tufts::{LOCK_WIDTH, add_curls, add_locks, shape_from_parting, shape_tufts};
-use crate::curve::{Topology, compute_tangents, normalize_vector, smooth_curve};
+use crate::curve::{
+    Topology, compute_tangents, interpolate_spline, normalize_vector, smooth_curve,
+};
 use crate::people::analysis::hairline::{FRINGE_Y, find_peak};
 use crate::people::models::head_classifier::{HairTexture, Haircut, Headwear};
 
@@ -19,11 +21,41 @@ pub fn build_hairline(pen: &Pen) -> Vec<Point> {
     let is_curly = attributes.texture == HairTexture::Curly;
     match attributes.haircut {
         _ if attributes.headwear == Headwear::Headscarf => hairline,
-        Haircut::Bald | Haircut::Buzzed => hairline,
+        Haircut::Bald => hairline,
+        Haircut::Buzzed => square_temples(pen, &hairline),
         _ if is_curly && !attributes.is_hair_tied() => add_curls(pen, &hairline, -0.03),
         _ if is_forehead_free => part_hairline(pen, hairline),
         _ => add_fringe(pen, &hairline),
     }
+}
+
+/// Returns the hairline of a buzz cut, which is level and turns down at two corners.
+fn square_temples(pen: &Pen, hairline: &[Point]) -> Vec<Point> {
+    let [left, right] = pen.person.skull.get_face_edges();
+    let (middle, half_width, top_y) = (
+        left.midpoint(right),
+        (right - left) / 2.0,
+        find_peak(hairline).y,
+    );
+    let half = [
+        (1.0, 0.0),
+        (0.93, 0.3),
+        (0.8, 0.48),
+        (0.8, 0.48),
+        (0.78, 0.88),
+        (0.78, 0.88),
+        (0.35, 0.98),
+    ];
+    let locate =
+        |(x, y): (f64, f64), sign: f64| Point::new(middle + sign * x * half_width, y * top_y);
+    let knots: Vec<Point> = (half.iter().map(|&knot| locate(knot, -1.0)))
+        .chain(half.iter().rev().map(|&knot| locate(knot, 1.0)))
+        .collect();
+    smooth_curve(
+        &interpolate_spline(&knots, Topology::Open),
+        Topology::Open,
+        0.015,
+    )
 }
 
 fn add_fringe(pen: &Pen, hairline: &[Point]) -> Vec<Point> {

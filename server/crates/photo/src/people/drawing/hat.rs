@@ -136,18 +136,18 @@ fn draw_beanie(pen: &mut Pen) {
 
 fn draw_brimmed_hat(pen: &mut Pen) {
     const HEIGHT: f64 = 0.5;
-    const BRIM_WIDTH: f64 = 1.6;
+    let brim_width = pen.blend_by_age(1.42, 1.55);
     // A child's sun hat droops more and is rounder than a felt one.
     let droop = pen.blend_by_age(0.0, 0.12);
     let shoulder = pen.blend_by_age(0.75, 0.6);
     fill_knots(
         pen,
         &[
-            (-BRIM_WIDTH, 0.07 + droop),
+            (-brim_width, 0.07 + droop),
             (-1.2, -0.1),
             (0.0, -0.2),
             (1.2, -0.1),
-            (BRIM_WIDTH, 0.07 + droop),
+            (brim_width, 0.07 + droop),
             (1.2, 0.11 + 0.6 * droop),
             (0.0, 0.02),
             (-1.2, 0.11 + 0.6 * droop),

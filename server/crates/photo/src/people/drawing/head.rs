@@ -14,6 +14,7 @@ use crate::people::models::head_classifier::Haircut;
 /// A bare head rises this far above the skull.
 const SCALP_HEIGHT: f64 = 0.03;
 const SMILE_LINE_SENIORITY: f64 = 0.3;
+const WRINKLE_SENIORITY: f64 = 0.5;
 const MUSTACHE_LIP_DROP: f64 = 0.025;
 const EAR_CENTER_Y: f64 = 0.1;
 /// The far ear disappears behind a face that is turned further than this, in radians.
@@ -46,8 +47,10 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
     // A mustache would hide the upper lip, and with it the smile.
     let lowered_mouth = mouth.shift_down(MUSTACHE_LIP_DROP);
     if attributes.has_beard() {
-        facial_hair::draw_beard(pen, &lowered_mouth);
-        lowered_mouth.draw(pen, false);
+        // A closed mouth would be lost among the beard's lines.
+        let open_mouth = lowered_mouth.part_lips();
+        facial_hair::draw_beard(pen, &open_mouth);
+        open_mouth.draw(pen, false);
     } else if attributes.has_mustache() {
         lowered_mouth.draw(pen, false);
         facial_hair::draw_mustache(pen, &mouth);
@@ -66,6 +69,9 @@ pub fn draw_head(pen: &mut Pen, has_glasses: bool) {
         && pen.has_room_for_detail()
     {
         draw_smile_lines(pen, &mouth);
+    }
+    if attributes.seniority > WRINKLE_SENIORITY && !has_glasses && pen.has_room_for_detail() {
+        draw_eye_wrinkles(pen);
     }
     nose::draw_nose(pen, has_glasses);
     eyes::draw_eyes(pen, &outline, &mouth, has_glasses);
@@ -103,6 +109,14 @@ fn draw_smile_lines(pen: &mut Pen, mouth: &Mouth) {
                 .map(|(x, y)| corner + (outward * x, y)),
             pen.fine_width,
         );
+    }
+}
+
+fn draw_eye_wrinkles(pen: &mut Pen) {
+    for (side, outward) in [(0, -1.0), (1, 1.0)] {
+        let eye = eyes::locate_eye(pen.face, side);
+        let knots = [(0.0, 0.088), (0.055, 0.082), (0.105, 0.055)];
+        pen.stroke_spline(&knots.map(|(x, y)| eye + (outward * x, y)), pen.fine_width);
     }
 }
 

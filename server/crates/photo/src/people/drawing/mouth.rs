@@ -8,6 +8,7 @@ use crate::people::landmarks::{FaceLandmarks, LIPS};
 
 // Lengths are in face sizes.
 const MINIMUM_OPENING: f64 = 0.024;
+const PARTED_OPENING: f64 = 0.06;
 const MAXIMUM_OPENING: f64 = 0.14;
 /// A wider opening shows the inside of the mouth below the teeth.
 const TEETH_ONLY_OPENING: f64 = 0.105;
@@ -83,6 +84,13 @@ impl Mouth {
         }
     }
 
+    pub fn part_lips(&self) -> Self {
+        Self {
+            opening: self.opening.max(PARTED_OPENING),
+            ..*self
+        }
+    }
+
     pub fn get_width(&self) -> f64 {
         self.corners[0].distance(self.corners[1])
     }
@@ -123,7 +131,7 @@ impl Mouth {
                 ),
                 pen.fine_width,
             );
-        } else if pen.has_room_for_outlined_eyes() && is_adult && !pen.attributes.has_beard() {
+        } else if pen.has_room_for_detail() && is_adult && !is_open {
             let lip = self.center + (0.0, opening + 0.85 * self.lower_lip_height);
             let half_width = 0.15 * self.get_width();
             let knots = [lip + (-half_width, -0.008), lip, lip + (half_width, -0.008)];
