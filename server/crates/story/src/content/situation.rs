@@ -90,6 +90,8 @@ pub struct ConcernVocabulary {
     pub term_groups: BTreeMap<String, Vec<String>>,
     /// Terms of a clause that tell whose worry it is.
     pub signal_terms: Vec<String>,
+    /// Terms that tell that something is the matter.
+    pub complaint_terms: Vec<String>,
     /// Terms that make a prompt make-believe.
     pub fantasy_terms: Vec<String>,
     /// Actions that make a prompt an adventure in which someone happens to be worried.
@@ -118,6 +120,7 @@ pub struct Particular {
 pub fn load_concern_vocabulary() -> Result<ConcernVocabulary, StoryError> {
     let mut vocabulary: ConcernVocabulary = load_file(SHARED_PATH)?;
     vocabulary.signal_terms = expand_terms(&vocabulary.signal_terms, &vocabulary)?;
+    vocabulary.complaint_terms = expand_terms(&vocabulary.complaint_terms, &vocabulary)?;
     Ok(vocabulary)
 }
 

@@ -10,7 +10,7 @@ use super::{
 use crate::{
     bindings::Bindings,
     content::{ClauseSource, PremiseKind, Topic},
-    premise::{is_concern_detail, names_situation},
+    premise::{find_feared_event, is_concern_detail, names_situation},
     text::{count_words, list_words},
 };
 
@@ -126,8 +126,7 @@ impl Planner<'_> {
                 bind_task(task.trim_start_matches("refuse to "), bindings)
             }
             ClauseSource::Worry => {
-                let complement = index.format_complement(clause);
-                if let Some((_, event)) = complement.split_once(" that ") {
+                if let Some(event) = find_feared_event(clause, index) {
                     bindings.bind_phrase("feared_event", event);
                 }
             }

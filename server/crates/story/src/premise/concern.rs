@@ -1,6 +1,6 @@
 //! The premises of a real-life concern, and whose concern it is.
 
-use crayonberry_prompt::{Clause, ClauseKind, ConcernKind};
+use crayonberry_prompt::{Clause, ClauseKind, Concern, ConcernKind};
 
 use super::{Premise, situation::find_situation_premise};
 use crate::{
@@ -84,9 +84,25 @@ pub(super) fn is_named_child(entity_index: usize, index: &PromptIndex) -> bool {
     index.is_young_person(entity_index) && index.entities[entity_index].has_property("named")
 }
 
+/// Returns the parser's concern, unless it is only where an adventure happens, as in "finds a
+/// hidden room in her new house".
+pub(super) fn find_real_concern<'a>(
+    index: &PromptIndex<'a>,
+    content: &Content,
+) -> Option<&'a Concern> {
+    let vocabulary = &content.concern_vocabulary;
+    let is_adventure = |clause: &Clause| {
+        clause.kind == ClauseKind::Event && vocabulary.adventure_verbs.contains(&clause.action)
+    };
+    let has_complaint =
+        (vocabulary.complaint_terms.iter()).any(|term| index.has_subject_term(term));
+    (index.prompt.concern.as_ref())
+        .filter(|_| has_complaint || !index.prompt.clauses.iter().any(is_adventure))
+}
+
 fn find_concern_premise(index: &PromptIndex, content: &Content) -> Option<Premise> {
     let prompt = index.prompt;
-    let Some(concern) = &prompt.concern else {
+    let Some(concern) = find_real_concern(index, content) else {
         // A creature's own worry has the same plots, with the child as its pal.
         let concern = prompt.fictional_concern.as_ref()?;
         let kind = PremiseKind::Concern(concern.kind);

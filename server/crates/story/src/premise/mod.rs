@@ -20,7 +20,7 @@ use self::{
 };
 pub use self::{
     concern::{is_concern_detail, is_named_in_prompt},
-    situation::names_situation,
+    situation::{find_feared_event, names_situation},
     topic::find_company,
 };
 use crate::{

@@ -1,19 +1,21 @@
 //! Selects the one situation of `situations/` that a prompt is about.
 
-use crayonberry_prompt::{CastKind, Clause, ClauseKind, Concern, ConcernKind};
+use crayonberry_prompt::{
+    CastKind, CastMember, Clause, ClauseKind, ClauseLink, Concern, ConcernKind,
+};
 use crayonberry_types::DetailLevel;
 
 use super::{
     Premise,
     concern::{
-        CONCERN_SCORE, FICTIONAL_CONCERN_SCORE, find_worried_index, is_named_child,
-        is_named_in_prompt,
+        CONCERN_SCORE, FICTIONAL_CONCERN_SCORE, find_real_concern, find_worried_index,
+        is_named_child, is_named_in_prompt,
     },
     topic::list_topic_premises,
 };
 use crate::{
     content::{ClauseSource, Content, Precedence, PremiseKind, Situation, SituationSubject, Topic},
-    prompt_index::PromptIndex,
+    prompt_index::{PREPOSITIONS, PromptIndex},
     text::{contains_inflected_term, count_words, pad_words},
 };
 
@@ -25,6 +27,7 @@ const SUPPLEMENT_SCORE: i32 = CONCERN_SCORE - 10;
 const MIN_SPECIFIC_TOPIC_SCORE: i32 = 135;
 /// A longer phrase of the parent's does not fit the lines of a general situation.
 const MAX_SOURCE_WORD_COUNT: usize = 10;
+const MODAL_VERBS: [&str; 3] = ["would", "might", "could"];
 
 /// Why a situation fits a prompt. The last variant is the strongest reason.
 #[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
@@ -43,6 +46,8 @@ enum Evidence {
 struct Match {
     premise: Premise,
     evidence: Evidence,
+    /// "Bites his nails when he is nervous about tests" is about nails.
+    is_in_main_clause: bool,
     /// The number of characters of the longest term that matched in the first word list.
     term_length: usize,
 }
@@ -50,6 +55,7 @@ struct Match {
 pub fn find_situation_premise(index: &PromptIndex, content: &Content) -> Option<Premise> {
     let clauses = index.prompt.clauses.iter();
     let clause_words: String = clauses.map(|one| index.format_clause_words(one)).collect();
+    let concern = find_real_concern(index, content).filter(|one| one.kind != ConcernKind::Fear);
     let matches = content.topics.iter().enumerate();
     let best = (matches.filter_map(|(topic_index, topic)| {
         let situation = topic.situation.as_ref()?;
@@ -59,10 +65,11 @@ pub fn find_situation_premise(index: &PromptIndex, content: &Content) -> Option<
             index,
             content,
             clause_words: &clause_words,
+            concern,
         }
         .find_match(topic_index)
     }))
-    .max_by_key(|one| (one.evidence, one.term_length))?;
+    .max_by_key(|one| (one.evidence, one.is_in_main_clause, one.term_length))?;
     let has_specific_topic = || {
         let premises = list_topic_premises(index, content);
         (premises.iter()).any(|premise| premise.score >= MIN_SPECIFIC_TOPIC_SCORE)
@@ -77,6 +84,16 @@ pub fn names_situation(clause: &Clause, topic: &Topic, index: &PromptIndex) -> b
     terms.any(|term| contains_inflected_term(&words, term))
 }
 
+/// Returns "it would rain" for "is worried that it will rain", with or without "that".
+pub fn find_feared_event(clause: &Clause, index: &PromptIndex) -> Option<String> {
+    let complement = index.format_complement(clause);
+    let words: Vec<&str> = complement.split_whitespace().collect();
+    let modal_position = words.iter().position(|word| MODAL_VERBS.contains(word))?;
+    let start = words.iter().position(|word| *word == "that").unwrap_or(0) + 1;
+    (clause.kind == ClauseKind::Fear && start < modal_position && !PREPOSITIONS.contains(&words[1]))
+        .then(|| words[start..].join(" "))
+}
+
 struct Matcher<'a> {
     topic: &'a Topic,
     situation: &'a Situation,
@@ -84,12 +101,13 @@ struct Matcher<'a> {
     content: &'a Content,
     /// The words of all clauses, with their spelling corrected, as from `pad_words`.
     clause_words: &'a str,
+    concern: Option<&'a Concern>,
 }
 
 impl Matcher<'_> {
     fn find_match(&self, topic_index: usize) -> Option<Match> {
         let (index, situation) = (self.index, self.situation);
-        let concern = (index.prompt.concern.as_ref()).filter(|one| one.kind != ConcernKind::Fear);
+        let concern = self.concern;
         let has_concern_plots = concern.is_some_and(|one| Some(one.kind) == situation.concern);
         let term_length = self.measure_longest_term();
         let evidence = match (term_length, situation.precedence) {
@@ -137,6 +155,8 @@ impl Matcher<'_> {
                 ..Premise::new(PremiseKind::Situation, score, figure_index)
             },
             evidence,
+            is_in_main_clause: !(clause.and_then(|one| one.link))
+                .is_some_and(ClauseLink::is_dependent),
             term_length: term_length.unwrap_or(0),
         })
     }
@@ -211,9 +231,7 @@ impl Matcher<'_> {
                     && !["stop", "be", "find", "sleep"].contains(&clause.verb.base.as_str())
                     && index.is_activity(clause)
             }
-            ClauseSource::Worry => {
-                clause.kind == ClauseKind::Fear && index.has_clause_phrase(clause, &["that"])
-            }
+            ClauseSource::Worry => find_feared_event(clause, index).is_some(),
             ClauseSource::Outing => clause.setting_index.is_some(),
         };
         index.prompt.clauses.iter().position(|clause| {
@@ -227,66 +245,81 @@ impl Matcher<'_> {
     /// Tells whether the prompt is make-believe, or has an event that the situation does not tell.
     fn is_adventure(&self) -> bool {
         let (index, vocabulary) = (self.index, &self.content.concern_vocabulary);
-        let is_untold = |term: &&String| !self.topic.list_words().any(|word| word.contains(*term));
+        let has_complaint = self.has_term(&vocabulary.complaint_terms);
         let is_general = self.situation.precedence <= Precedence::General;
-        let is_event = |clause: &Clause| {
+        let is_untold_event = |clause: &Clause| {
+            let is_turn = matches!(clause.link, Some(ClauseLink::But | ClauseLink::So));
             let is_plot = vocabulary.adventure_verbs.contains(&clause.action)
-                || (is_general && index.is_harmless(clause));
+                || ((is_general || is_turn || !has_complaint) && index.is_harmless(clause));
             is_plot
                 && matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal)
                 && !clause.is_negated
+                && !index.is_implicit(clause)
+                && !names_situation(clause, self.topic, index)
                 && !index.has_clause_term(clause, self.topic.list_words().chain(&self.topic.covers))
         };
-        let has_invented_creature = (index.prompt.cast.iter().skip(1)).any(|member| {
-            let is_named_by_topic = member
-                .species
-                .as_ref()
-                .is_some_and(|species| self.topic.list_words().any(|word| *word == species.lemma));
-            member.kind == CastKind::Creature && !is_named_by_topic
-        });
-        let mut fantasy_terms = vocabulary.fantasy_terms.iter().filter(is_untold);
-        index.prompt.clauses.iter().any(is_event)
-            || fantasy_terms.any(|term| index.has_subject_term(term))
-            || (has_invented_creature && self.situation.subject != SituationSubject::Character)
+        let is_topic_word = |term: &String| self.topic.list_words().any(|word| word.contains(term));
+        let is_invented_creature = |member: &CastMember| {
+            member.kind == CastKind::Creature
+                && !(member.species.as_ref()).is_some_and(|species| is_topic_word(&species.lemma))
+        };
+        let is_fantasy = |term: &String| index.has_subject_term(term) && !is_topic_word(term);
+        index.prompt.clauses.iter().any(is_untold_event)
+            || vocabulary.fantasy_terms.iter().any(is_fantasy)
+            || (self.situation.subject != SituationSubject::Character
+                && index.prompt.cast[1..].iter().any(is_invented_creature))
+            || (!has_complaint && !index.prompt.cast.iter().any(|member| member.is_in_prompt))
     }
 
     /// Returns `None` when the worry belongs to someone for whom the situation is not written.
     fn find_lead(&self, clause: Option<&Clause>) -> Option<usize> {
-        let index = self.index;
+        let (index, child_index) = (self.index, self.index.child_index);
         let worried_index = find_worried_index(clause, index, self.content);
         let worried = &index.entities[worried_index];
-        let child = index.prompt.cast.get(index.child_index);
-        let is_child_named = child.is_some_and(|member| member.is_in_prompt);
-        let is_child_subject = clause.is_some_and(|clause| {
-            clause.list_subject_indexes() == [index.child_index]
-                && !(clause.cast_indexes.iter()).any(|other| *other != index.child_index)
-        });
-        let is_about_relative = clause.is_some_and(|clause| {
-            let is_relative = |one: &usize| {
-                index.entities[*one].has_property("grownup")
-                    && index.entities[*one].has_any_property(&["named", "relative"])
-                    && is_named_in_prompt(*one, index)
-            };
-            clause.list_subject_indexes().iter().any(is_relative)
-                && !clause.cast_indexes.contains(&index.child_index)
-        });
-        let is_group = (index.prompt.cast.get(worried_index)).is_some_and(|one| one.is_plural());
+        let is_child_named =
+            (index.prompt.cast.get(child_index)).is_some_and(|one| one.is_in_prompt);
+        let is_fit_creature = || {
+            let is_general = self.situation.precedence <= Precedence::General;
+            !index.prompt.cast[worried_index].is_plural() && (worried_index == 0 || !is_general)
+        };
         match self.situation.subject {
-            SituationSubject::Other => (!is_child_subject).then_some(index.child_index),
-            SituationSubject::Child | SituationSubject::Character if is_about_relative => None,
-            _ if worried_index == index.child_index => Some(worried_index),
-            SituationSubject::Character if worried.has_property("creature") && !is_group => {
-                let is_fictional = worried_index > 0;
-                let is_general = self.situation.precedence <= Precedence::General;
-                (!is_fictional || !is_general).then_some(worried_index)
+            SituationSubject::Other => {
+                let is_about_child =
+                    clause.is_some_and(|clause| clause.cast_indexes == [child_index]);
+                (!is_about_child).then_some(child_index)
+            }
+            _ if self.describes_other(worried_index) => None,
+            SituationSubject::Child | SituationSubject::Character
+                if clause.is_some_and(|clause| self.is_about_other(clause, worried_index)) =>
+            {
+                None
+            }
+            _ if worried_index == child_index => Some(child_index),
+            SituationSubject::Character if worried.has_property("creature") => {
+                is_fit_creature().then_some(worried_index)
             }
             _ if worried.has_property("creature") => None,
-            SituationSubject::Person => Some(index.child_index),
+            SituationSubject::Person => Some(child_index),
             _ if is_named_child(worried_index, index) && !is_child_named => Some(worried_index),
-            _ => (!worried.has_property("grownup")
-                || !worried.has_property("named") && !worried.has_property("relative"))
-            .then_some(index.child_index),
+            _ => worried.has_property("child").then_some(child_index),
         }
+    }
+
+    /// Tells whether the situation's word is another character's adjective, as in "a shy hippo".
+    fn describes_other(&self, lead_index: usize) -> bool {
+        let cast = self.index.prompt.cast.iter().enumerate();
+        let others = cast.filter(|(cast_index, _)| ![0, lead_index].contains(cast_index));
+        let mut modifiers = others
+            .filter(|(_, member)| member.kind != CastKind::Person)
+            .flat_map(|(_, member)| member.species.iter().flat_map(|noun| &noun.modifiers));
+        modifiers.any(|word| (self.topic.words.first()).is_some_and(|terms| terms.contains(word)))
+    }
+
+    /// Tells whether someone else is the subject of a clause that the lead has no part in.
+    fn is_about_other(&self, clause: &Clause, lead_index: usize) -> bool {
+        let mut subject_indexes = clause.list_subject_indexes().into_iter();
+        !clause.cast_indexes.contains(&lead_index)
+            && subject_indexes.any(|subject_index| is_named_in_prompt(subject_index, self.index))
     }
 
     /// Returns the character whom the situation is about, beside the lead.
