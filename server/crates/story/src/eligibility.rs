@@ -6,7 +6,7 @@ use crate::{
     content::{Content, Plot, PremiseKind, Script, Topic},
     premise::{Premise, is_concern_detail},
     prompt_index::PromptIndex,
-    storyline::{Episode, Storyline},
+    storyline::{Episode, Storyline, is_passive},
     text::{contains_inflected_term, pad_words},
 };
 
@@ -175,14 +175,16 @@ impl PlotCheck<'_> {
         }
     }
 
-    /// Tells whether a topic's plot ignores a clause that no script tells either.
+    /// Tells whether the plot misses the point of a clause that no script tells.
     fn is_neglected(&self, clause_index: usize, plot: &Plot) -> bool {
-        let clause = &self.index.prompt.clauses[clause_index];
-        self.storyline.events.is_empty()
-            && clause.is_well_formed
-            && self.premise.clause_index != Some(clause_index)
-            && self.premise.topic_index.is_some()
-            && !self.is_named_by_plot(clause, None, plot)
+        let (premise, clause) = (self.premise, &self.index.prompt.clauses[clause_index]);
+        if premise.topic_index.is_some() {
+            return clause.is_well_formed && !self.is_named_by_plot(clause, None, plot);
+        }
+        // "Gets won at the fair" has the verb of a contest, but is not one.
+        premise.clause_index == Some(clause_index)
+            && is_passive(clause)
+            && !is_scriptless(premise.kind)
     }
 
     /// Tells whether the plot's topic or one of its required cues tells the clause, which `script`

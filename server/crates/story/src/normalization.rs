@@ -1,6 +1,8 @@
 //! Rewrites clauses into the shapes that plots can use.
 
-use crayonberry_prompt::{CastKind, Clause, ClauseKind, ParsedPrompt, Segment, conjugate_verb};
+use crayonberry_prompt::{
+    CastKind, CastMember, Clause, ClauseKind, ParsedPrompt, Segment, conjugate_verb,
+};
 
 /// What only the one who is helped does.
 const PERSONAL_VERBS: [&str; 9] = [
@@ -9,9 +11,8 @@ const PERSONAL_VERBS: [&str; 9] = [
 
 pub fn normalize_prompt(prompt: &ParsedPrompt) -> ParsedPrompt {
     let mut prompt = prompt.clone();
-    prompt
-        .clauses
-        .retain(|clause| !is_light_verb_on_someone(clause));
+    let cast = &prompt.cast;
+    (prompt.clauses).retain(|clause| !is_light_verb_on_someone(clause, cast));
     let event_count = prompt
         .clauses
         .iter()
@@ -39,10 +40,13 @@ pub fn normalize_prompt(prompt: &ParsedPrompt) -> ParsedPrompt {
 }
 
 /// "Does Ella" and "takes Hana" come from a misreading, and must never be printed.
-fn is_light_verb_on_someone(clause: &Clause) -> bool {
+fn is_light_verb_on_someone(clause: &Clause, cast: &[CastMember]) -> bool {
     let is_someone = |segment: &Segment| match segment {
         Segment::Text(text) => ["and", ",", "too"].contains(&text.as_str()),
-        _ => matches!(segment, Segment::Cast(_)),
+        Segment::Cast(index) => {
+            cast[*index].name.is_some() || cast[*index].kind == CastKind::Person
+        }
+        _ => false,
     };
     let is_done =
         clause.verb.base == "do" && matches!(clause.complement.first(), Some(Segment::Cast(_)));

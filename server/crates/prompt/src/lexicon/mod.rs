@@ -20,8 +20,11 @@ use crate::{NounClass, data};
 
 pub static LEXICON: LazyLock<Lexicon> = LazyLock::new(Lexicon::load);
 
+/// The numbers that are read as a year when nothing is counted: "opens into 1920".
+const YEARS: std::ops::Range<u16> = 1001..3000;
+
 /// Labels that are computed for a token, and not listed in a data file.
-const COMPUTED_SETS: [&str; 12] = [
+const COMPUTED_SETS: [&str; 14] = [
     "@word",
     "@name",
     "@emoji",
@@ -34,6 +37,8 @@ const COMPUTED_SETS: [&str; 12] = [
     "@unknown",
     "@manner-adverb",
     "@gerund",
+    "@third-person",
+    "@year",
 ];
 
 /// A file of `data/words`. Each set is a list of words separated by white space.
@@ -190,6 +195,16 @@ impl Lexicon {
             (
                 "@gerund",
                 word.ends_with("ing") && self.describe_gerund(word).is_some(),
+            ),
+            (
+                "@third-person",
+                word.ends_with('s')
+                    && (self.find_verb(word))
+                        .is_some_and(|verb| verb.form == VerbForm::ThirdPerson),
+            ),
+            (
+                "@year",
+                word.parse().is_ok_and(|year| YEARS.contains(&year)),
             ),
             ("@noun", noun.is_some()),
             ("@plural", noun.is_some_and(|noun| noun.is_plural)),

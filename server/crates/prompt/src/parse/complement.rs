@@ -287,12 +287,16 @@ impl<'parts> ComplementReader<'_, 'parts, '_> {
         let is_leading = ["@catenative", "@light-verb"]
             .iter()
             .any(|set| LEXICON.is_in_set(set, &self.complement.action_verb));
+        // "makes a robot to tidy up" gives a purpose, unlike "makes a robot tidy up".
+        let is_purpose = self.complement.action_verb == "make"
+            && preceding.last().is_some_and(|part| part.has_any(&["to"]));
         // In "makes a hat covered in stars" and "learns to sing and dance", the action is the first.
         let is_secondary = previous.is_some_and(|part| {
             part.has_any(&[
                 "and", "or", ",", "without", "by", "while", "before", "after",
             ])
-        }) || (follows_phrase.is_some() && verb.form != VerbForm::Base);
+        }) || (follows_phrase.is_some() && verb.form != VerbForm::Base)
+            || is_purpose;
         if is_leading && !self.is_embedded && !is_secondary {
             self.set_action(&verb.base);
         }

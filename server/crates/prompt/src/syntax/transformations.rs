@@ -39,10 +39,11 @@ fn find_purpose(parts: &[Part]) -> Option<usize> {
         && purpose_parts[1].get_word()?.has_verb_form(VerbForm::Base);
     let is_purposeful = verb.is_verb() && verb.has_any(&["@purposeful"]);
     // In "flies Mia to see the whales", the purpose is the passenger's.
-    let has_passenger = verb.has_any(&["fly", "drive", "row", "sail", "walk", "train"])
-        && rest[0]
-            .get_phrase()
-            .is_some_and(|phrase| phrase.is_animate());
+    let has_passenger = verb.has_any(&[
+        "fly", "drive", "row", "sail", "walk", "train", "take", "make",
+    ]) && rest[0]
+        .get_phrase()
+        .is_some_and(|phrase| phrase.is_animate());
     let has_other_agent = has_passenger
         || main_parts
             .iter()

@@ -352,3 +352,45 @@ fn a_compound_noun_can_be_an_owner() {
         ["Mia found the lighthouse keeper's hat"]
     );
 }
+
+#[test]
+fn a_second_subject_with_a_gerund_starts_a_clause() {
+    assert_eq!(
+        retell_prompt("Mia going to the zoo and the monkey taking a hat"),
+        ["Mia went to the zoo", "the monkey took a hat"]
+    );
+}
+
+#[test]
+fn them_after_a_single_thing_is_that_thing() {
+    assert_eq!(
+        retell_prompt("Grandma and Mia bake 🍪 but a goat eats them")[1],
+        "the goat ate the cookie"
+    );
+}
+
+#[test]
+fn an_unspecified_thing_to_fix_is_not_quoted() {
+    assert!(!parse_text("Mia wants to fix something for real").clauses[0].is_well_formed);
+}
+
+#[test]
+fn what_the_class_is_studying_is_background() {
+    let parsed = parse_text("Mia's class is doing rainforests. She meets a sloth");
+    let kinds: Vec<ClauseKind> = parsed.clauses.iter().map(|clause| clause.kind).collect();
+    assert_eq!(kinds, [ClauseKind::Background, ClauseKind::Event]);
+}
+
+#[test]
+fn an_apostrophe_in_a_plural_makes_no_owner() {
+    assert_eq!(
+        retell_prompt("Mia eats all the banana's"),
+        ["Mia ate all the bananas"]
+    );
+}
+
+#[test]
+fn a_cub_is_of_the_species_before_it() {
+    let parsed = parse_text("Mia meets a fox cub");
+    assert_eq!(parsed.cast[1].species.as_ref().unwrap().lemma, "fox");
+}

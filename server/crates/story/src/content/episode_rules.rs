@@ -131,6 +131,8 @@ pub enum GoalSource {
     /// The direct object only.
     Object,
     Subject,
+    /// The goal of the previous event: the cake in "bakes a cake but uses salt".
+    Previous,
     /// A member of the party, whom the episode is then about.
     PartyMember,
 }

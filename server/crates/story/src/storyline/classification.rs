@@ -16,6 +16,7 @@ struct Classifier<'a> {
     subject_kind: SubjectKind,
     subject_index: Option<usize>,
     object_index: Option<usize>,
+    previous_goal_index: Option<usize>,
     has_object: bool,
     is_idiom: bool,
     /// The clause in the present tense and its action, as from `pad_words`.
@@ -55,6 +56,7 @@ pub fn classify_clause<'c>(
         },
         subject_index: doer_index.or(index.find_subject(clause)),
         object_index,
+        previous_goal_index: previous.and_then(|event| event.goal_index),
         has_object: index.has_direct_object(clause),
         is_idiom: content.episode_rules.idioms.contains(&clause.action),
         padded_words: index.format_clause_words(clause),
@@ -149,6 +151,7 @@ impl Classifier<'_> {
             |mention: &usize| !party.contains(mention) && Some(*mention) != self.subject_index;
         let candidates: Vec<usize> = match rule.goal_source {
             GoalSource::Subject => self.subject_index.into_iter().collect(),
+            GoalSource::Previous => self.previous_goal_index.into_iter().collect(),
             GoalSource::PartyMember => objects.filter(|object| party.contains(object)).collect(),
             // In "draws Zog a hat", the first object is the one who receives.
             GoalSource::Object
@@ -188,7 +191,7 @@ fn has_action(clause: &Clause, verb: &str) -> bool {
 }
 
 /// "Gets trapped" has the action "trap", which the subject does not do. "Gets to ride" is active.
-fn is_passive(clause: &Clause) -> bool {
+pub fn is_passive(clause: &Clause) -> bool {
     let predicate = clause.realize_predicate(Tense::Past, &mut |_| String::new());
     ["get", "be"].contains(&clause.verb.base.as_str())
         && !has_action(clause, &clause.verb.base)

@@ -12,7 +12,7 @@ use self::{
     completion::complete_storyline,
     party::{find_stranger_lead, is_introduction, remove_patients, select_party},
 };
-pub use self::{frame::is_rival, party::is_bare_help};
+pub use self::{classification::is_passive, frame::is_rival, party::is_bare_help};
 use crate::{
     content::{Content, Script},
     prompt_index::PromptIndex,

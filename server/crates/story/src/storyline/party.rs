@@ -1,6 +1,6 @@
 //! Decides who goes through a storyline together. Everyone else is a stranger whom they meet.
 
-use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, Segment};
+use crayonberry_prompt::{Clause, ClauseKind, Segment};
 
 use super::{Storyline, classification::classify_clause, is_rival};
 use crate::{content::Content, premise::list_story_clauses, prompt_index::PromptIndex};
@@ -99,7 +99,6 @@ pub fn find_stranger_lead(
         };
         if storyline.party.contains(&stranger_index)
             || has_specific_event(clause_index)
-            || clause.link == Some(ClauseLink::But)
             || find_met_character(&clauses[clause_index - 1], index) != Some(stranger_index)
         {
             return None;
