@@ -77,27 +77,20 @@ impl Ensemble {
 
     /// Returns the flags that a plot can test, require or forbid.
     pub fn list_flags(&self, index: &PromptIndex) -> Vec<&'static str> {
+        let members = || (self.member_indexes.iter()).map(|member| &index.entities[*member]);
         let member_count = self.member_indexes.len();
-        let count_members = |properties: &[&str]| {
-            (self.member_indexes.iter())
-                .filter(|member| index.entities[**member].has_any_property(properties))
-                .count()
-        };
+        let lively_count = members()
+            .filter(|member| member.has_any_property(&["character", "vehicle"]))
+            .count();
         let [solo_flag, pair_flag] = SIZE_FLAGS;
         let conditions = [
             (solo_flag, member_count == 1),
             (pair_flag, member_count == 2),
             ("is_bedtime", find_tone(index) == Some(Tone::Bedtime)),
             (SIMPLE_LEVEL_FLAG, index.level == DetailLevel::Simple),
-            (
-                "has_named_member",
-                count_members(&["named", "relative"]) > 0,
-            ),
+            ("has_family_member", members().any(is_family)),
             // At least half of the members can run, hide and plot by themselves.
-            (
-                "is_lively",
-                2 * count_members(&["character", "vehicle"]) >= member_count,
-            ),
+            ("is_lively", 2 * lively_count >= member_count),
         ];
         (conditions.into_iter())
             .filter_map(|(flag, holds)| holds.then_some(flag))
@@ -120,6 +113,12 @@ impl Ensemble {
             .chain(self.place_index)
             .chain(self.occasion_index)
     }
+}
+
+/// Tells whether the entity belongs in the hero's life, so that it is never a stranger or a parcel.
+fn is_family(entity: &Entity) -> bool {
+    entity.has_any_property(&["relative", "pet"])
+        || (entity.has_property("named") && entity.has_property("person"))
 }
 
 /// Tells whether the texts of the entity's class suit it. An idea or a game cannot roll away, and a

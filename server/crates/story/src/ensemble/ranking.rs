@@ -5,13 +5,16 @@ use crayonberry_types::DetailLevel;
 use rand::seq::SliceRandom;
 use rand_chacha::ChaCha8Rng;
 
-use super::{Ensemble, SIMPLE_LEVEL_FLAG, find_tone, has_fixed_size, is_at_night, is_eventless};
+use super::{
+    Ensemble, SIMPLE_LEVEL_FLAG, find_tone, has_fixed_size, is_at_night, is_eventless, is_family,
+};
 use crate::{
-    content::{Content, HELP_FORM, Plot, PremiseKind},
+    content::{Content, HELP_FORM, Node, Plot, PremiseKind},
     premise::{Premise, find_company},
     prompt_index::PromptIndex,
     ranking::{Candidate, Source},
     storyline::Storyline,
+    text::contains_term,
 };
 
 // These compare with the scores of `premise` and `ranking`.
@@ -32,6 +35,9 @@ const OLDER_READER_BONUS: i32 = 4;
 const NIGHT_PENALTY: i32 = 15;
 /// For a plot that would repeat the profile texts of a better one.
 const SHARED_FORM_PENALTY: i32 = 12;
+
+/// A noun that fewer pages name has no part.
+const MIN_NAMING_PAGE_COUNT: usize = 2;
 
 /// The profile texts that are too long to be in two books of a run.
 const LONG_FORMS: [&str; 9] = [
@@ -55,21 +61,23 @@ pub fn add_ensemble_candidates<'a>(
         return;
     }
     let ensemble = Ensemble::new(index, content);
+    // Every story takes the family along.
+    let noun_indexes: Vec<usize> = (ensemble.list_noun_indexes())
+        .filter(|noun_index| !is_family(&index.entities[*noun_index]))
+        .collect();
     for candidate in candidates.iter_mut() {
-        let used_indexes = match &candidate.source {
-            Source::Plot { premise, .. } => list_plot_parts(premise, &ensemble, index, content),
+        let part_indexes = match &candidate.source {
+            Source::Plot { plot, premise, .. } => {
+                list_plot_parts(plot, premise, &ensemble, index, content)
+            }
             Source::Telling(..) => list_telling_parts(storyline, &ensemble, index),
         };
-        // Every story takes the family along.
-        let lacks_part = |noun_index: usize| {
-            !used_indexes.contains(&noun_index)
-                && !index.entities[noun_index].has_any_property(&["named", "relative"])
-        };
-        if ensemble.list_noun_indexes().any(lacks_part) || lacks_night(candidate, index) {
+        let lacks_part = noun_indexes.iter().any(|noun| !part_indexes.contains(noun));
+        if lacks_part || lacks_night(candidate, index) {
             candidate.score = candidate.score.min(PARTIAL_STORY_SCORE);
         }
     }
-    let base_score = match ensemble.list_noun_indexes().count() {
+    let base_score = match noun_indexes.len() {
         0 | 1 => SINGLE_NOUN_SCORE,
         _ => ENSEMBLE_SCORE,
     };
@@ -93,8 +101,9 @@ fn lacks_night(candidate: &Candidate, index: &PromptIndex) -> bool {
     is_at_night(index) && find_tone(index) == Some(Tone::Mysterious) && !is_mysterious
 }
 
-/// Returns the entity indexes of the nouns that the plots of `premise` give a part.
+/// Returns the entity indexes of the nouns that `plot` gives a part.
 fn list_plot_parts(
+    plot: &Plot,
     premise: &Premise,
     ensemble: &Ensemble,
     index: &PromptIndex,
@@ -102,24 +111,31 @@ fn list_plot_parts(
 ) -> Vec<usize> {
     let mut indexes = vec![premise.subject_index];
     indexes.extend(premise.goal_index);
-    indexes.extend(list_activity_parts(premise.clause_index, index));
     let Some(topic) = premise.get_topic(content) else {
         indexes.extend(ensemble.place_index);
+        indexes.extend(list_activity_parts(premise.clause_index, index));
         return indexes;
     };
     indexes.extend(find_company(topic, premise, index));
-    let list_matches = |terms| {
-        (ensemble.list_noun_indexes())
-            .filter(move |noun_index| index.entities[*noun_index].has_any_term(terms))
+    // A topic conveys its place or occasion without naming it. A member has to be named.
+    let terms: Vec<&String> = topic.list_words().chain(&topic.covers).collect();
+    let circumstances = (ensemble.place_index.iter()).chain(&ensemble.occasion_index);
+    indexes.extend(circumstances.filter(|other| index.entities[**other].has_any_term(&terms)));
+    let is_named = |member_index: &&usize| {
+        let word = &index.entities[**member_index].noun.singular;
+        count_naming_pages(plot, word, index.level) >= MIN_NAMING_PAGE_COUNT
     };
-    // A topic tells one noun of each word list.
-    indexes.extend((topic.words.iter()).filter_map(|terms| list_matches(terms).next()));
-    // Its other words only set the scene, which is no part for a thing or a character.
-    let is_scenery = |noun_index: &usize| {
-        !index.entities[*noun_index].has_any_property(&["portable", "character", "vehicle"])
-    };
-    indexes.extend(list_matches(&topic.covers).filter(is_scenery));
+    indexes.extend(ensemble.member_indexes.iter().filter(is_named));
     indexes
+}
+
+/// Counts the pages whose authored text has `word`.
+fn count_naming_pages(plot: &Plot, word: &str, level: DetailLevel) -> usize {
+    let has_word = |node: &Node| matches!(node, Node::Text(text) if contains_term(text, word));
+    let pages = plot.pages.iter();
+    pages
+        .filter(|page| page.get_text(level).nodes.iter().any(has_word))
+        .count()
 }
 
 fn list_telling_parts(

@@ -67,8 +67,8 @@ impl<'a> Planner<'a> {
         setting_pack
     }
 
-    /// Returns the first home that is indoors or outdoors like most of the nouns' homes. A tie goes
-    /// outdoors, since a washing machine fits on a farm better than a tractor fits in a kitchen.
+    /// Prefers an outdoor home, since a washing machine fits on a farm better than a tractor fits
+    /// in a kitchen. At night, the story is indoors when most of the nouns live there.
     fn find_home_pack(&self, ensemble: &Ensemble) -> Option<&'a Pack> {
         let content = self.content;
         let noun_indexes = (ensemble.occasion_index.iter()).chain(&ensemble.member_indexes);
@@ -77,12 +77,9 @@ impl<'a> Planner<'a> {
             .filter(|home| !self.exclusions.matches_text(home))
             .filter_map(|home| content.settings.find(&[home]))
             .partition(|pack| pack.properties.iter().any(|property| property == "indoors"));
-        let packs = if indoors.len() > outdoors.len() {
-            indoors
-        } else {
-            outdoors
-        };
-        packs.first().copied()
+        let is_indoors = is_at_night(self.index) && indoors.len() > outdoors.len();
+        let outdoor_pack = outdoors.first().filter(|_| !is_indoors);
+        outdoor_pack.or(indoors.first()).copied()
     }
 
     /// Returns `count` nouns that go with the prompt's own. They differ between the books of a run.
