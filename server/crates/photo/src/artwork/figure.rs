@@ -52,8 +52,7 @@ impl Figure {
         let coat_tags: &[&str] = match coat {
             Coat::Smooth => &["smooth"],
             Coat::Thick => &["thick"],
-            Coat::Fluffy => &["long"],
-            Coat::Shaggy => &["long", "shaggy"],
+            Coat::Fluffy | Coat::Shaggy => &["long"],
             Coat::Curly => &["curly"],
         };
         Self {

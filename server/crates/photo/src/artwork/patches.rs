@@ -10,9 +10,9 @@ use super::{Element, FurZone, Knot, Role};
 const TRUNK_DEPTH: f64 = 175.0;
 /// The square root of the trunk's area.
 const TRUNK_SIZE: f64 = 330.0;
-const RADIUS_RANGE: (f64, f64) = (42.0, 100.0);
+const RADIUS_RANGE: (f64, f64) = (42.0, 88.0);
 /// The least gap between two patches.
-const GAP: f64 = 22.0;
+const GAP: f64 = 14.0;
 /// A patch this many radii or less below the spine becomes a saddle, which leaves no sliver above it.
 const SADDLE_DEPTH: f64 = 1.35;
 /// Such a patch has its center this many radii below the spine.
@@ -27,7 +27,7 @@ const DEFAULT_PATCHES: [CoatPatch; 3] = [
     CoatPatch {
         position: 0.35,
         depth: 0.15,
-        radius: 0.24,
+        radius: 0.2,
     },
     CoatPatch {
         position: 0.9,

@@ -73,9 +73,13 @@ impl Candidate {
 
     fn to_region(&self) -> Region {
         let [cat, dog] = PET_CLASSES.map(|class| compute_log_odds(self.found.get_score(&[class])));
+        let [classified_cat, classified_dog] =
+            [Kind::Cat, Kind::Dog].map(|kind| self.classification.compute_probability(&[kind]));
+        let classified_share = classified_cat / (classified_cat + classified_dog + f32::EPSILON);
         Region {
             bounds: self.found.bounds,
-            cat_lead: cat - dog,
+            cat_lead: (cat - dog) * DETECTOR_WEIGHT
+                + compute_log_odds(classified_share) * CLASSIFIER_WEIGHT,
         }
     }
 }

@@ -31,7 +31,7 @@ pub struct Build {
     pub hanging_ears: &'static str,
     pub upright_ears: &'static str,
     pub tail: &'static str,
-    /// An artwork tag, or `-`.
+    /// An artwork tag that only some breeds have.
     pub feature: &'static str,
     pub coat: Coat,
     pub body_size: f64,
@@ -78,6 +78,13 @@ pub enum Posture {
     LyingFront,
     Curled,
     Running,
+}
+
+impl Build {
+    /// Returns whether long fur covers the muzzle and the brows.
+    pub fn is_bearded(&self) -> bool {
+        matches!(self.muzzle, "muzzle.bearded" | "muzzle.button")
+    }
 }
 
 impl Appearance {

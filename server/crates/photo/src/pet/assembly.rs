@@ -4,7 +4,7 @@ use crayonberry_types::DetailLevel;
 use kurbo::{Affine, Point};
 
 use super::appearance::{Appearance, Posture, Species, select_tags};
-use crate::artwork::{Figure, get_part};
+use crate::artwork::{Coat, Figure, get_part};
 
 /// The head tilts about this point, and the body is scaled about it.
 const NECK: Point = Point::new(0.0, 70.0);
@@ -14,6 +14,10 @@ const EAR_ROOT: Point = Point::new(72.0, -70.0);
 const CHIN_HEIGHT: f64 = 138.0;
 /// An open mouth lowers the chin by this much.
 const OPEN_MOUTH_DROP: f64 = 14.0;
+/// So does a beard.
+const BEARD_DROP: f64 = 24.0;
+/// A lower collar lies on wider shoulders: its relative width grows by this much per unit.
+const NECK_WIDENING: f64 = 0.005;
 /// The jaw of a head in profile is this much higher than the chin.
 const PROFILE_COLLAR_LIFT: f64 = 10.0;
 /// A cat's chin is higher than a dog's, so its body moves up by this much.
@@ -36,13 +40,11 @@ const EYE_OFFSET: f64 = 50.0;
 const FACE_RADIUS: f64 = 125.0;
 /// The distance from the eyes to the top of a dog's nose.
 const BRIDGE_LENGTH: f64 = 44.0;
-/// The muzzles that are drawn in profile, with a factor on their length. Others turn to the viewer.
-const PROFILE_MUZZLES: [(&str, f64); 4] = [
-    ("muzzle.square", 1.0),
-    ("muzzle.pointed", 1.0),
-    ("muzzle.small", 0.75),
-    ("muzzle.cat", PROFILE_MUZZLE_LENGTH),
-];
+/// The fluffy coat of a spitz or a Persian is so full that it gets the tufts of a shaggy one.
+const FULL_COATED_SKULLS: [&str; 2] = ["skull.ruff", "skull.cat-round"];
+/// The dog muzzles that are drawn in profile, from this `muzzle_length`. Others turn to the viewer.
+const PROFILE_MUZZLES: [&str; 2] = ["muzzle.square", "muzzle.pointed"];
+const MINIMUM_PROFILE_MUZZLE_LENGTH: f64 = 1.14;
 /// The x at which the profile's muzzle starts, and the `muzzle_length` that it has.
 const PROFILE_MUZZLE_START: f64 = -100.0;
 const PROFILE_MUZZLE_LENGTH: f64 = 1.3;
@@ -54,22 +56,26 @@ pub fn assemble_pet(appearance: &Appearance, level: DetailLevel) -> Figure {
     if level == DetailLevel::Detailed {
         tags.extend(list_decoration_tags(appearance));
     }
-    let mut figure = Figure::new(level, appearance.build.coat, &tags);
+    let coat = match appearance.build.coat {
+        Coat::Fluffy if FULL_COATED_SKULLS.contains(&appearance.build.skull) => Coat::Shaggy,
+        coat => coat,
+    };
+    let mut figure = Figure::new(level, coat, &tags);
     figure.patches.clone_from(&appearance.patches);
     add_body(&mut figure, appearance);
-    match find_profile_muzzle_factor(appearance) {
-        Some(length_factor) => add_profile_head(&mut figure, appearance, length_factor),
-        None => add_head(&mut figure, appearance),
+    match is_drawn_in_profile(appearance) {
+        true => add_profile_head(&mut figure, appearance),
+        false => add_head(&mut figure, appearance),
     }
     figure
 }
 
-/// Returns the factor on the muzzle's length, or `None` unless the head is drawn in profile.
-fn find_profile_muzzle_factor(appearance: &Appearance) -> Option<f64> {
-    (PROFILE_MUZZLES.into_iter())
-        .find(|&(muzzle, _)| muzzle == appearance.build.muzzle)
-        .filter(|_| appearance.gaze.is_profile && appearance.pose.posture != Posture::Curled)
-        .map(|(_, factor)| factor)
+fn is_drawn_in_profile(appearance: &Appearance) -> bool {
+    let build = appearance.build;
+    let has_profile_artwork = appearance.species == Species::Cat
+        || PROFILE_MUZZLES.contains(&build.muzzle)
+            && build.muzzle_length > MINIMUM_PROFILE_MUZZLE_LENGTH;
+    appearance.gaze.is_profile && appearance.pose.posture != Posture::Curled && has_profile_artwork
 }
 
 /// Returns the tags of the accessories that give the detailed level more to color.
@@ -127,25 +133,33 @@ fn add_body(figure: &mut Figure, appearance: &Appearance) {
         figure.add_part(get_part(build.tail), |point| tail_placement * point);
     }
     figure.add_part(body, |point| placement * stretch(point));
-    // A collar lies below the chin, however small the body and however long the muzzle is.
-    let chin_drop = match find_profile_muzzle_factor(appearance) {
-        Some(_) => -PROFILE_COLLAR_LIFT,
-        None => {
-            let is_mouth_open = appearance.tags.contains(&"open-mouth");
-            BRIDGE_LENGTH * (build.muzzle_length - 1.0).max(0.0) * 0.6
-                + OPEN_MOUTH_DROP * f64::from(is_mouth_open)
-        }
-    } - lift;
-    let neck_placement = Affine::translate((0.0, -CHIN_HEIGHT))
-        .then_scale_non_uniform(size * build.girth * pose.rear_side, size)
-        .then_translate((0.0, CHIN_HEIGHT + chin_drop).into());
-    figure.add_part(get_part(appearance.get_neck_part_name()), |point| {
-        neck_placement * point
-    });
+    add_neck(figure, appearance, size, lift);
     if let Some([floor, _]) = body.find_guide("plaything") {
         let position = (placement * stretch(floor)).to_vec2();
         figure.add_part(get_part("plaything"), |point| point + position);
     }
+}
+
+/// A collar lies below the chin, however small the body and however long the muzzle is.
+/// `size` and `lift` are those of the body.
+fn add_neck(figure: &mut Figure, appearance: &Appearance, size: f64, lift: f64) {
+    let (build, pose) = (appearance.build, appearance.pose);
+    let chin_drop = match is_drawn_in_profile(appearance) {
+        true => -PROFILE_COLLAR_LIFT,
+        false => {
+            let is_mouth_open = appearance.tags.contains(&"open-mouth");
+            BRIDGE_LENGTH * (build.muzzle_length - 1.0).max(0.0) * 0.6
+                + OPEN_MOUTH_DROP * f64::from(is_mouth_open)
+                + BEARD_DROP * f64::from(build.is_bearded() && build.coat != Coat::Curly)
+        }
+    };
+    let neck_width = size * build.girth + chin_drop.max(0.0) * NECK_WIDENING;
+    let neck_placement = Affine::translate((0.0, -CHIN_HEIGHT))
+        .then_scale_non_uniform(neck_width * pose.rear_side, size)
+        .then_translate((0.0, CHIN_HEIGHT + chin_drop - lift).into());
+    figure.add_part(get_part(appearance.get_neck_part_name()), |point| {
+        neck_placement * point
+    });
 }
 
 fn add_head(figure: &mut Figure, appearance: &Appearance) {
@@ -204,7 +218,7 @@ fn add_head(figure: &mut Figure, appearance: &Appearance) {
     figure.add_part(get_part("hat"), |point| tilt * point);
 }
 
-fn add_profile_head(figure: &mut Figure, appearance: &Appearance, muzzle_length_factor: f64) {
+fn add_profile_head(figure: &mut Figure, appearance: &Appearance) {
     let ears = appearance.ears;
     let profile = get_part(match appearance.species {
         Species::Cat => "cat-profile",
@@ -224,8 +238,10 @@ fn add_profile_head(figure: &mut Figure, appearance: &Appearance, muzzle_length_
             * Affine::translate(-EAR_ROOT.to_vec2());
         figure.add_part(get_part(ears.part), |point| placement * point);
     };
-    let extension =
-        appearance.build.muzzle_length * muzzle_length_factor / PROFILE_MUZZLE_LENGTH - 1.0;
+    let extension = match appearance.species {
+        Species::Cat => 0.0,
+        Species::Dog => appearance.build.muzzle_length / PROFILE_MUZZLE_LENGTH - 1.0,
+    };
     if !ears.is_hanging {
         add_ear(figure, "far-ear");
         add_ear(figure, "upright-ear");

@@ -28,8 +28,9 @@ const MINIMUM_PROBABILITY: f32 = 1e-4;
 const OTHER_COAT_WEIGHT: f32 = 0.25;
 /// A dog whose nose lies farther than this from its eyes, in eye distances, has no flat muzzle.
 const MAXIMUM_FLAT_MUZZLE_REACH: f64 = 0.68;
-/// The factor on the vote of a breed whose muzzle contradicts the measured one.
-const CONTRADICTED_WEIGHT: f32 = 0.1;
+/// The factor on the vote of a breed whose muzzle the measured one, or the coat, contradicts.
+const CONTRADICTED_WEIGHT: f32 = 0.04;
+const FEATURE_PROBABILITY: f32 = 0.45;
 /// A young pet has at most these sizes, and eyes of at least this size.
 const YOUNG_BODY_SIZE: f64 = 0.82;
 const YOUNG_LEG_LENGTH: f64 = 0.75;
@@ -114,7 +115,9 @@ pub fn blend_breeds(
         .map(|(Breed { build, .. }, probability)| {
             // The square keeps unlikely breeds from averaging a dachshund's legs away.
             let mut weight = (probability + MINIMUM_PROBABILITY).powi(2);
-            if has_long_muzzle && build.muzzle == "muzzle.flat" {
+            if has_long_muzzle && build.muzzle == "muzzle.flat"
+                || build.is_bearded() && !matches!(coat, Coat::Shaggy | Coat::Curly)
+            {
                 weight *= CONTRADICTED_WEIGHT;
             }
             if build.coat != coat {
@@ -130,13 +133,17 @@ pub fn blend_breeds(
             .map(|(build, weight)| get_value(build) * f64::from(weight / total))
             .sum()
     };
+    // A skull is drawn to fit its muzzle.
+    let muzzle = count_votes(&voters, |build| build.muzzle);
+    let mut muzzle_voters = voters.clone();
+    muzzle_voters.retain(|(build, _)| build.muzzle == muzzle);
     Build {
-        skull: count_votes(&voters, |build| build.skull),
-        muzzle: count_votes(&voters, |build| build.muzzle),
+        skull: count_votes(&muzzle_voters, |build| build.skull),
+        muzzle,
         hanging_ears: count_votes(&voters, |build| build.hanging_ears),
         upright_ears: count_votes(&voters, |build| build.upright_ears),
         tail: count_votes(&voters, |build| build.tail),
-        feature: count_votes(&voters, |build| build.feature),
+        feature: select_feature(probabilities),
         coat,
         body_size: average(|build| build.body_size),
         girth: average(|build| build.girth),
@@ -146,15 +153,33 @@ pub fn blend_breeds(
     }
 }
 
-/// Returns the proportions of a puppy or a kitten that will grow into `adult`.
+/// Returns the build of a puppy or a kitten that will grow into `adult`.
 pub fn derive_young_build(adult: Build) -> Build {
+    let (skull, muzzle) = match adult.is_bearded() {
+        true => ("skull.mop", "muzzle.button"),
+        false => (adult.skull, adult.muzzle),
+    };
     Build {
+        skull,
+        muzzle,
         body_size: adult.body_size.min(YOUNG_BODY_SIZE),
         leg_length: adult.leg_length.min(YOUNG_LEG_LENGTH),
         muzzle_length: adult.muzzle_length.min(YOUNG_MUZZLE_LENGTH),
         eye_size: adult.eye_size.max(YOUNG_EYE_SIZE),
         ..adult
     }
+}
+
+/// Returns the feature of the breeds that together are clearly likeliest, because a wrong one, such
+/// as a sphynx's wrinkles, spoils a page.
+fn select_feature(probabilities: &[f32]) -> &'static str {
+    let mut features = BREEDS.iter().map(|breed| breed.build.feature);
+    let feature = features.find(|&feature| {
+        let supporters =
+            (BREEDS.iter().zip(probabilities)).filter(|(breed, _)| breed.build.feature == feature);
+        supporters.map(|(_, probability)| probability).sum::<f32>() > FEATURE_PROBABILITY
+    });
+    feature.unwrap_or_default()
 }
 
 /// Returns the name with the largest total weight among `voters`.

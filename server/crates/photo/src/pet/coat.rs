@@ -32,9 +32,6 @@ const TAN_YELLOWNESS: f32 = 17.0;
 /// A black and tan coat has at least these shares of its two colors.
 const MINIMUM_BLACK_SHARE: f32 = 0.25;
 const MINIMUM_TAN_SHARE: f32 = 0.1;
-/// A piebald coat's two colors differ by this whiteness, and the darker has a share in this range.
-const PIEBALD_CONTRAST: f32 = 42.0;
-const PIEBALD_DARK_SHARES: std::ops::Range<f32> = 0.15..0.6;
 
 /// The colors of a coat that point to a pattern.
 #[derive(Debug, Default, Clone, Copy)]
@@ -42,8 +39,6 @@ pub struct CoatTones {
     pub is_ginger: bool,
     /// Whether they are those of a tortoiseshell cat, or of a dog with tan points.
     pub is_black_and_tan: bool,
-    /// Whether much of it is white, and much of it far darker.
-    pub is_piebald: bool,
 }
 
 /// A coat as the photo shows it.
@@ -82,11 +77,7 @@ impl CoatColors {
             measure_share(|lightness, b| lightness > TAN_LIGHTNESS && b > TAN_YELLOWNESS);
         let means = find_cluster_means(&whiteness.select(&mask));
         let is_dark = whiteness.threshold(means[0].midpoint(means[1])).invert();
-        let dark_share =
-            is_dark.intersect(&mask).measure_area() as f32 / mask.measure_area().max(1) as f32;
         let tones = CoatTones {
-            is_piebald: means[1] - means[0] > PIEBALD_CONTRAST
-                && PIEBALD_DARK_SHARES.contains(&dark_share),
             is_black_and_tan: black_share > MINIMUM_BLACK_SHARE && tan_share > MINIMUM_TAN_SHARE,
             is_ginger: compute_percentile(b.select(&mask), 0.5) > GINGER_YELLOWNESS
                 && compute_percentile(a.select(&mask), 0.5) > GINGER_REDNESS

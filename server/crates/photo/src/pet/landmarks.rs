@@ -20,8 +20,8 @@ const PROFILE_NOSE_OFFSET: f64 = 0.3;
 /// A head with a smaller yaw is not in profile, whatever the trait network says.
 const MINIMUM_PROFILE_YAW: f64 = 0.6;
 /// A cat looks friendlier from the front, so its profile needs more certainty.
-const DOG_PROFILE_PROBABILITY: f32 = 0.4;
-const CAT_PROFILE_PROBABILITY: f32 = 0.7;
+const DOG_PROFILE_PROBABILITY: f32 = 0.6;
+const CAT_PROFILE_PROBABILITY: f32 = 0.75;
 /// A nose that lies this many eye distances to one side hides the far eye.
 const PROFILE_EYE_OFFSET: f64 = 1.2;
 

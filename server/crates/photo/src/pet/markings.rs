@@ -29,8 +29,10 @@ const CAT_NOSE: Point = Point::new(0.0, 42.0);
 /// White fur has at least this whiteness, and colored fur has this much less.
 const MINIMUM_WHITENESS: f32 = 48.0;
 const MINIMUM_CONTRAST: f32 = 26.0;
-/// Added to the agreement of two equal halves, because light from one side darkens the other.
-const SYMMETRY_BONUS: f32 = 0.1;
+/// Added to the agreement of two equal halves, because light from one side darkens the other. It
+/// is far less for a face that probably has a patch.
+const SYMMETRY_BONUS: f32 = 0.7;
+const PATCHED_SYMMETRY_BONUS: f32 = 0.1;
 
 /// A part of `artwork/face-markings.txt`.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -41,13 +43,14 @@ pub struct Marking {
 }
 
 /// The first marking of each species is its commonest.
-const DOG_MARKINGS: [Marking; 7] = [
+const DOG_MARKINGS: [Marking; 8] = [
     Marking::new("dog-marking.narrow-blaze", &["blaze"]),
     Marking::new("dog-marking.wide-blaze", &["blaze"]),
     Marking::new("dog-marking.short-blaze", &["blaze"]),
     Marking::new("dog-marking.patch", &["patched-face"]),
     DOG_RING,
     Marking::new("dog-marking.cap", &["patched-face", "browless"]),
+    Marking::new("dog-marking.white-cheeks", &[]),
     Marking::new("dog-marking.widows-peak", &["browless"]),
 ];
 const CAT_MARKINGS: [Marking; 5] = [
@@ -137,7 +140,11 @@ impl FaceFur {
     }
 
     /// Returns the markings that agree best with the fur. An unmarked half is all white.
-    pub fn match_markings(&self, species: Species) -> FaceMarkings {
+    pub fn match_markings(&self, species: Species, may_have_patch: bool) -> FaceMarkings {
+        let symmetry_bonus = match may_have_patch {
+            true => PATCHED_SYMMETRY_BONUS,
+            false => SYMMETRY_BONUS,
+        };
         let markings = list_markings(species).iter().copied().map(Some);
         let halves: Vec<(Option<Marking>, [f32; 2])> = (markings.chain([None]))
             .map(|marking| {
@@ -147,14 +154,11 @@ impl FaceFur {
                 )
             })
             .collect();
-        let is_joined = |marking: Option<Marking>| marking.is_some_and(Marking::is_joined);
         let pairs = halves.iter().flat_map(|&(left, [left_agreement, _])| {
             (halves.iter())
-                .filter(move |&&(right, _)| left == right || !is_joined(left) && !is_joined(right))
-                // Two rings would look like glasses.
-                .filter(move |&&(right, _)| [left, right] != [Some(DOG_RING); 2])
+                .filter(move |&&(right, _)| can_draw_together([left, right]))
                 .map(move |&(right, [_, right_agreement])| {
-                    let bonus = SYMMETRY_BONUS * f32::from(left == right);
+                    let bonus = symmetry_bonus * f32::from(left == right);
                     ([left, right], left_agreement + right_agreement + bonus)
                 })
         });
@@ -171,6 +175,19 @@ impl FaceFur {
             }
         });
         terms.sum::<f32>() / self.samples.len() as f32
+    }
+}
+
+/// A blaze needs both of its edges, and two rings would look like glasses.
+fn can_draw_together(markings: FaceMarkings) -> bool {
+    let [left, right] = markings;
+    let are_blazes = markings.map(|half| half.is_some_and(|half| half.tags.contains(&"blaze")));
+    match left == right {
+        true => left != Some(DOG_RING),
+        false => {
+            are_blazes[0] == are_blazes[1]
+                && !markings.into_iter().flatten().any(Marking::is_joined)
+        }
     }
 }
 

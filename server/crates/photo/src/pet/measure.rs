@@ -21,13 +21,11 @@ use crate::photo::Photo;
 const MINIMUM_MOUTH_AREA: usize = 6;
 /// The probability from which a mouth is open, without and with that area.
 const OPEN_MOUTH_PROBABILITIES: [f32; 2] = [0.55, 0.2];
-const COLLAR_PROBABILITY: f32 = 0.5;
-const CLOSED_EYES_PROBABILITY: f32 = 0.5;
-const YOUNG_PROBABILITY: f32 = 0.45;
+const COLLAR_PROBABILITY: f32 = 0.6;
+const CLOSED_EYES_PROBABILITY: f32 = 0.65;
+const YOUNG_PROBABILITY: f32 = 0.35;
 /// An invented hat needs explaining, and a missed one does not.
 const HAT_PROBABILITY: f32 = 0.75;
-/// A dog with one of these muzzles has fur where others have brows.
-const BEARDED_MUZZLES: [&str; 2] = ["muzzle.bearded", "muzzle.button"];
 
 pub fn measure_appearance(photo: &Photo, sighting: &Sighting) -> Appearance {
     let (species, head, traits) = (sighting.species, &sighting.head, &sighting.traits);
@@ -110,6 +108,6 @@ fn list_trait_tags(sighting: &Sighting, build: &Build, posture: Posture) -> Vec<
         ),
         ("hat", sighting.hat_probability > HAT_PROBABILITY),
         ("flat-faced", build.muzzle == "muzzle.flat"),
-        ("bearded", BEARDED_MUZZLES.contains(&build.muzzle)),
+        ("bearded", build.is_bearded()),
     ])
 }

@@ -5,11 +5,11 @@ use super::coat::CoatTones;
 use super::markings::{FaceFur, FaceMarkings, SPLIT_FACE, get_usual_blaze};
 use super::traits::{PetTraits, Trait};
 
-const LIKELY_PROBABILITY: f32 = 0.4;
-/// Measured colors that agree with a pattern lower its threshold to this.
-const SUPPORTED_PROBABILITY: f32 = 0.1;
+const LIKELY_PROBABILITY: f32 = 0.35;
+/// Measured colors, or a breed, that agree with a pattern lower its threshold to this.
+const SUPPORTED_PROBABILITY: f32 = 0.06;
 /// Tortoiseshell coats, spots and tan points are rare in the training photos, and so underrated.
-const RARE_PATTERN_PROBABILITY: f32 = 0.28;
+const RARE_PATTERN_PROBABILITY: f32 = 0.22;
 
 pub struct Pattern {
     pub tags: Vec<&'static str>,
@@ -27,42 +27,39 @@ pub fn select_pattern(
     let is_cat = species == Species::Cat;
     let is_likely = |name| traits.get_probability(name) > LIKELY_PROBABILITY;
     let is_possible = |name| traits.get_probability(name) > RARE_PATTERN_PROBABILITY;
-    let is_supported = |name, is_measured: bool| {
-        is_measured && traits.get_probability(name) > SUPPORTED_PROBABILITY
-    };
+    let is_conceivable = |name| traits.get_probability(name) > SUPPORTED_PROBABILITY;
 
     let has_mask = is_likely(Trait::Mask)
         && traits.get_probability(Trait::Mask) > traits.get_probability(Trait::Blaze);
     let is_pointed = is_cat && has_mask;
     let is_tortoiseshell = is_cat
         && !is_pointed
-        && (is_possible(Trait::Tortoiseshell)
-            || is_supported(
-                Trait::Tortoiseshell,
-                coat.is_black_and_tan && !is_likely(Trait::Tabby),
-            ));
+        && (is_possible(Trait::Tortoiseshell) || coat.is_black_and_tan && !is_likely(Trait::Tabby));
     let is_tabby = is_cat
         && !is_pointed
         && !is_tortoiseshell
-        && (is_likely(Trait::Tabby) || is_supported(Trait::Tabby, coat.is_ginger));
-    let is_spotted = !is_tortoiseshell && !is_pointed && is_possible(Trait::Spots);
-    let is_ticked = build.feature == "ticked";
-    let is_patched = (!is_spotted || is_ticked)
+        && (is_likely(Trait::Tabby) || coat.is_ginger && is_conceivable(Trait::Tabby));
+    let is_speckled = !is_tortoiseshell
         && !is_pointed
-        && (is_tortoiseshell
-            || is_likely(Trait::Patches)
-            || is_supported(Trait::Patches, coat.is_piebald));
+        && (is_possible(Trait::Spots) || build.feature == "ticked" && is_conceivable(Trait::Spots));
+    // Any dog with large spots reads as a Dalmatian.
+    let has_spots = is_speckled && (is_cat || build.feature == "spotted");
+    let is_patched = !has_spots && !is_pointed && (is_tortoiseshell || is_likely(Trait::Patches));
     let has_tan_points = !is_cat
         && !has_mask
-        && (is_possible(Trait::TanPoints) || is_supported(Trait::TanPoints, coat.is_black_and_tan));
+        && (is_possible(Trait::TanPoints)
+            || coat.is_black_and_tan && is_conceivable(Trait::TanPoints));
 
-    let may_be_marked =
-        is_patched || is_supported(Trait::Blaze, true) || is_supported(Trait::EyePatch, true);
+    let may_have_patch = is_cat && is_patched || is_conceivable(Trait::EyePatch);
+    let may_be_marked = may_have_patch
+        || is_patched
+        || is_conceivable(Trait::Blaze)
+        || build.feature == "pale-cheeks";
     let matched = face
         .filter(|_| may_be_marked)
-        .map(|face| face.match_markings(species));
+        .map(|face| face.match_markings(species, may_have_patch));
     let face_markings = match matched.unwrap_or_default() {
-        _ if has_mask => [None; 2],
+        _ if has_mask || has_spots => [None; 2],
         [None, None] if is_likely(Trait::Blaze) => get_usual_blaze(species),
         [None, None] if is_tortoiseshell => SPLIT_FACE,
         markings => markings,
@@ -73,14 +70,15 @@ pub fn select_pattern(
     let has_brows = !tags.contains(&"browless");
     // A pet with a white blaze nearly always has a white chest too.
     let has_bib = !is_patched
-        && !is_spotted
+        && !is_speckled
         && !is_pointed
         && (has_blaze || has_tan_points || is_likely(Trait::Bib));
+    let has_socks = is_pointed || has_bib && (has_blaze || has_tan_points || is_cat);
     tags.extend(select_tags([
         ("tabby", is_tabby),
-        ("stripes", is_tabby && !is_spotted && !is_patched),
-        ("spots", is_spotted && !is_ticked),
-        ("flecks", is_spotted && is_ticked),
+        ("stripes", is_tabby && !has_spots && !is_patched),
+        ("spots", has_spots),
+        ("flecks", is_speckled && !has_spots),
         ("patches", is_patched),
         ("tortoiseshell", is_tortoiseshell),
         ("marked", face_markings != [None; 2]),
@@ -88,10 +86,7 @@ pub fn select_pattern(
         ("outlined-muzzle", has_blaze || has_mask),
         ("tan-points", has_tan_points && has_brows),
         ("bib", has_bib),
-        (
-            "socks",
-            has_bib && (has_blaze || has_tan_points || is_cat) || is_pointed,
-        ),
+        ("socks", has_socks),
         ("tail-tip", has_blaze && !is_cat || is_patched || is_pointed),
     ]));
     Pattern {

@@ -9,8 +9,8 @@ use crate::classifier::select_best;
 const PORTRAIT_PRIOR: f32 = 0.6;
 /// A mask that shows only a head and a neck adds this much to the probability of a portrait.
 const NECK_EVIDENCE: f32 = 0.35;
-/// The network has seen few pets rest or run, and underrates both by this factor.
-const RARE_POSTURE_FACTOR: f32 = 1.6;
+/// The network has seen few pets run, and underrates that by this factor.
+const RUNNING_FACTOR: f32 = 2.0;
 /// The factor on a posture that the shape of the mask contradicts.
 const CONTRADICTED_FACTOR: f32 = 0.3;
 /// The width of a body over its height.
@@ -66,11 +66,11 @@ pub fn select_pose(species: Species, probabilities: [f32; 6], body: BodyExtent) 
         true => frontal,
         false => lateral,
     };
-    let standing_posture = match running * RARE_POSTURE_FACTOR > standing {
+    let standing_posture = match running * RUNNING_FACTOR > standing {
         true => Posture::Running,
         false => Posture::Standing,
     };
-    let lying_posture = match resting * RARE_POSTURE_FACTOR > lying {
+    let lying_posture = match resting > lying {
         true => Posture::Curled,
         false => select_view(FRONTAL_LYING_REACH, Posture::LyingFront, Posture::Lying),
     };

@@ -29,15 +29,12 @@ const SHARED_REGION_OVERLAP: f64 = 0.2;
 const CLEAR_HEAD_CONFIDENCE: f32 = 0.55;
 /// A head with less confidence may be another part of the animal, so its class is ignored.
 const RELIABLE_HEAD_CONFIDENCE: f32 = 0.35;
-/// The weights of the detector and of the head network against the trait network, between cat and dog.
-const DETECTOR_WEIGHT: f32 = 1.0;
-const HEAD_NETWORK_WEIGHT: f32 = 1.0;
 
 /// A part of the photo that holds at least one animal.
 pub struct Region {
     /// In photo pixels.
     pub bounds: Rect,
-    /// The detector's log odds of a cat against a dog.
+    /// The log odds of a cat against a dog, from the detector and the classifier.
     pub cat_lead: f32,
 }
 
@@ -103,9 +100,8 @@ fn search_region(photo: &Photo, region: &Region, human_faces: &[Rect]) -> Vec<Si
         let is_head_reliable = head.compute_confidence() > RELIABLE_HEAD_CONFIDENCE;
         let head_bounds = is_head_reliable.then(|| head.get_crop_bounds());
         let traits = PetTraits::new(photo, body_bounds, head_bounds);
-        let cat_lead = traits.compute_cat_log_odds()
-            + region.cat_lead * DETECTOR_WEIGHT * f32::from(is_alone)
-            + head.cat_lead * HEAD_NETWORK_WEIGHT;
+        let cat_lead =
+            traits.compute_cat_log_odds() + region.cat_lead * f32::from(is_alone) + head.cat_lead;
         Sighting {
             species: match cat_lead > 0.0 {
                 true => Species::Cat,
