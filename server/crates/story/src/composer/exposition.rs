@@ -69,7 +69,10 @@ impl Composer<'_> {
                     self.names_in_event(next, &bindings.entities[pal_index].reference)
                 });
                 let is_invented = pal_index >= self.index.entities.len();
-                !realizer.is_introduced(pal_index)
+                let has_part = (plan.sections.iter().flat_map(|section| &section.passages))
+                    .any(|passage| passage.get_text(self.level).has_slot("pal"));
+                has_part
+                    && !realizer.is_introduced(pal_index)
                     && match has_slot("pal") {
                         true => is_invented || is_stranger("pal", bindings, realizer),
                         false => is_invented || !is_in_first_event,

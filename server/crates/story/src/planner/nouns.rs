@@ -1,6 +1,6 @@
 //! Gives the prompt's own nouns their slots, in place of the packs' nouns.
 
-use crayonberry_prompt::{ConcernKind, Noun, NounClass};
+use crayonberry_prompt::{ConcernKind, Noun, NounClass, find_noun};
 use crayonberry_types::Weather;
 
 use super::Planner;
@@ -155,11 +155,11 @@ impl Planner<'_> {
             }
             PremiseKind::Business => {
                 let is_ware = |noun: &Noun| is_portable(noun) && !noun.is_mass;
-                if let Some(ware_index) = self.find_spare_object(is_ware) {
-                    bindings.bind_entity(
-                        "ware",
-                        create_singular(&self.index.entities[ware_index].noun),
-                    );
+                let ware = (self.find_spare_object(is_ware))
+                    .map(|ware_index| &self.index.entities[ware_index].noun)
+                    .or_else(|| find_named_ware(&self.index.entities[goal_index].noun));
+                if let Some(ware) = ware {
+                    bindings.bind_entity("ware", create_singular(ware));
                 }
             }
             PremiseKind::Journey => bindings.bind_index("marvel", goal_index),
@@ -210,4 +210,12 @@ pub(super) fn create_singular(noun: &Noun) -> Entity {
         is_plural: false,
         ..noun.clone()
     })
+}
+
+/// Returns the thing that the name of a business says it sells: "pizza" for "a pizza shop".
+fn find_named_ware(business: &Noun) -> Option<&'static Noun> {
+    let name = business.format_bare();
+    let (modifiers, _) = name.rsplit_once(' ')?;
+    let last_modifier = modifiers.rsplit(' ').next()?;
+    (find_noun(modifiers).or_else(|| find_noun(last_modifier))).filter(|noun| is_portable(noun))
 }
