@@ -16,12 +16,13 @@ use crate::{
     plan::{Plan, SectionKind},
     portrait::{bind_portrait, select_portrait},
     prompt_index::PromptIndex,
+    pronouns::substitute_pronouns,
     readability::get_reading_limits,
     realizer::Realizer,
     scene::{add_mentioned_entities, build_scene},
     storyline::Storyline,
     text::{capitalize, format_title, replace_phrases},
-    variation::vary_wording,
+    variation::Variator,
 };
 
 pub struct Composer<'a> {
@@ -70,7 +71,13 @@ impl Composer<'_> {
     pub fn compose_book(&self, rng: &ChaCha8Rng) -> Composition {
         let plan = self.plan;
         let create_realizer = || Realizer::new(self.content, self.level, rng.clone());
-        let (mut realizer, mut wording_rng) = (create_realizer(), rng.clone());
+        let mut realizer = create_realizer();
+        let mut variator = Variator {
+            wording: &self.content.wording,
+            level: self.level,
+            parent_words: &self.index.parent_words,
+            rng: rng.clone(),
+        };
         let portrait = select_portrait(
             self.index,
             &self.content.portraits,
@@ -86,21 +93,17 @@ impl Composer<'_> {
         if let Some((portrait, bindings)) = &portrait {
             realizer.mark_introduced([0, self.index.child_index]);
             let mut page = self.realize_passage(&portrait.introduction, bindings, &mut realizer);
-            page.text = self.vary_text(&page.text, bindings, &mut wording_rng);
+            page.text = variator.vary_text(&substitute_pronouns(&page.text, bindings));
             pages.push(page);
         }
         let mut fuller_texts = HashMap::new();
-        let sources = self.realize_sections(
-            &mut pages,
-            &mut fuller_texts,
-            &mut realizer,
-            &mut wording_rng,
-        );
+        let sources =
+            self.realize_sections(&mut pages, &mut fuller_texts, &mut realizer, &mut variator);
         if let Some((portrait, bindings)) = portrait.filter(|_| self.needs_coda(&pages))
             && let Some(coda) = &portrait.coda
         {
             let mut page = self.realize_passage(coda, &bindings, &mut realizer);
-            page.text = self.vary_text(&page.text, &bindings, &mut wording_rng);
+            page.text = variator.vary_text(&substitute_pronouns(&page.text, &bindings));
             pages.push(page);
         }
         self.add_closing_words(&mut pages);
@@ -127,7 +130,7 @@ impl Composer<'_> {
         pages: &mut Vec<BookPage>,
         fuller_texts: &mut HashMap<usize, String>,
         realizer: &mut Realizer,
-        wording_rng: &mut ChaCha8Rng,
+        variator: &mut Variator,
     ) -> Vec<PageSource> {
         let page_bindings = self.create_page_bindings();
         let mut needs_introductions = true;
@@ -148,13 +151,12 @@ impl Composer<'_> {
                 if section.kind == SectionKind::Thread {
                     sentences.extend(self.introduce_focus(passage, &bindings, realizer));
                 }
-                let mut finish_text = |text: &str| match is_story {
-                    true => self.vary_text(
-                        &self.adapt_words(text, passage, &bindings),
-                        &bindings,
-                        wording_rng,
-                    ),
-                    false => self.vary_text(text, &bindings, wording_rng),
+                let mut finish_text = |text: &str| {
+                    let text = match is_story {
+                        true => self.adapt_words(text, passage, &bindings),
+                        false => text.to_owned(),
+                    };
+                    variator.vary_text(&substitute_pronouns(&text, &bindings))
                 };
                 let is_plain = !is_first
                     && !is_thread_setup(&passage.id)
@@ -191,11 +193,6 @@ impl Composer<'_> {
             });
         }
         sources
-    }
-
-    fn vary_text(&self, text: &str, bindings: &Bindings, rng: &mut ChaCha8Rng) -> String {
-        let (wording, parent_words) = (&self.content.wording, &self.index.parent_words);
-        vary_wording(text, bindings, wording, parent_words, rng)
     }
 
     fn realize_summary(&self, bindings: &Bindings, mut realizer: Realizer) -> String {

@@ -1,6 +1,6 @@
 //! The replacements that vary a page's words and fit them to a book. `wording.toml` describes each list.
 
-use std::collections::HashMap;
+use std::collections::{HashMap, HashSet};
 
 use crayonberry_types::Expression;
 use serde::Deserialize;
@@ -12,6 +12,8 @@ pub type Replacements = Vec<(String, String)>;
 #[serde(deny_unknown_fields)]
 pub struct Wording {
     pub synonyms: Replacements,
+    pub simple_synonyms: Replacements,
+    pub sounds: HashSet<String>,
     pub richer_words: Replacements,
     pub longer_words: Replacements,
     pub plainer_words: Replacements,

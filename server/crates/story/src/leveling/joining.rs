@@ -63,7 +63,7 @@ pub enum Joint {
     Semicolon,
     /// "They tried a stick. Snap!" becomes "They tried a stick: snap!"
     Sound,
-    /// `"No," said Mia. "It is late."` becomes `"No," said Mia, "it is late."`
+    /// `"I am cold," said Mia. "It is late."` becomes `"I am cold," said Mia, "and it is late."`
     AcrossSpeechTag,
     /// Any two sentences without a quotation mark between them.
     Any,
@@ -170,9 +170,8 @@ impl<'a> Joiner<'a> {
                 let speech = next
                     .strip_prefix('"')
                     .filter(|rest| !rest.contains("\" "))?;
-                self.join_with(previous, speech, ", \"")
-                    .filter(|_| previous.contains(",\" "))
-                    .map(|joined| joined.replacen(", \" ", ", \"", 1))
+                self.join_clauses(previous, speech, ", \"and")
+                    .filter(|_| previous.contains(",\" ") && self.starts_with_subject(speech))
             }
             Joint::Any => {
                 let is_fragment =

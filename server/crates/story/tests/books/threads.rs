@@ -69,11 +69,11 @@ fn trait_has_a_pay_off() {
 }
 
 #[test]
-fn each_companion_is_on_more_than_one_page() {
+fn each_companion_has_a_part_after_the_opening() {
     for book in write_at_each_age("Mia, Priya and Jonas build a raft") {
         for name in ["Priya", "Jonas"] {
             assert!(
-                list_pages_with(&book, name).len() > 1,
+                list_pages_with(&book, name).last() >= Some(&2),
                 "{}",
                 join_pages(&book)
             );
