@@ -232,3 +232,47 @@ fn list_words_of_noun(noun: &Noun) -> impl Iterator<Item = &str> {
         .chain(last_word)
         .chain(species)
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::content::get_content;
+
+    fn create_entity(word: &str) -> Entity {
+        Entity::from_noun(find_noun(word).unwrap())
+    }
+
+    fn get_table() -> &'static ProfileTable {
+        &get_content().unwrap().profiles
+    }
+
+    #[test]
+    fn breed_has_the_profile_of_its_species() {
+        let profile = get_table().find_word_profile(&create_entity("labrador"));
+        assert!(std::ptr::eq(profile.unwrap(), &get_table().profiles["dog"]));
+    }
+
+    #[test]
+    fn last_word_of_another_class_selects_no_profile() {
+        assert!(!get_table().has_own_profile(&create_entity("paper crane")));
+    }
+
+    #[test]
+    fn pastime_is_adapted_to_the_thing_that_it_uses() {
+        let entity = get_table().adapt_entity(&create_entity("tennis"));
+        assert_eq!(entity.introduction, "a tennis ball");
+    }
+
+    #[test]
+    fn field_without_a_default_is_rejected() {
+        let profiles = toml::from_str("[default]\n[cat]\npurr = 'Prr'").unwrap();
+        assert!(ProfileTable::new(profiles, BTreeMap::new()).is_err());
+    }
+
+    #[test]
+    fn every_need_has_the_same_texts() {
+        let mut needs = get_table().needs.values();
+        let first_need = needs.next().unwrap();
+        assert!(needs.all(|need| need.texts.keys().eq(first_need.texts.keys())));
+    }
+}

@@ -82,12 +82,17 @@ impl Ensemble {
         let lively_count = members()
             .filter(|member| member.has_any_property(&["character", "vehicle"]))
             .count();
+        let has_owner = members().any(|member| member.has_property("character"));
         let [solo_flag, pair_flag] = SIZE_FLAGS;
         let conditions = [
             (solo_flag, member_count == 1),
             (pair_flag, member_count == 2),
             ("is_bedtime", find_tone(index) == Some(Tone::Bedtime)),
             (SIMPLE_LEVEL_FLAG, index.level == DetailLevel::Simple),
+            (
+                "is_character_and_thing",
+                has_owner && members().map(is_possession).eq([false, true]),
+            ),
             ("has_family_member", members().any(is_family)),
             // At least half of the members can run, hide and plot by themselves.
             ("is_lively", 2 * lively_count >= member_count),
@@ -121,6 +126,11 @@ fn is_family(entity: &Entity) -> bool {
         || (entity.has_property("named") && entity.has_property("person"))
 }
 
+/// Tells whether the entity is a thing that a character could find or be given.
+fn is_possession(entity: &Entity) -> bool {
+    !entity.has_any_property(&["character", "nature", "building", "place"])
+}
+
 /// Tells whether the texts of the entity's class suit it. An idea or a game cannot roll away, and a
 /// noun without a picture may be either.
 fn can_act(entity: &Entity) -> bool {
@@ -145,8 +155,8 @@ fn is_eventless(index: &PromptIndex) -> bool {
     let is_static = |clause: &Clause| {
         let is_liking = clause.kind == ClauseKind::Liking && clause.action == clause.verb.base;
         // The parser reads "Zara with a kite" as "Zara has a kite".
-        let is_possession = clause.action == "have" && !index.has_phrase(&HAVE_FORMS);
-        !clause.is_negated && (is_liking || is_possession || is_definition(clause))
+        let is_ownership = clause.action == "have" && !index.has_phrase(&HAVE_FORMS);
+        !clause.is_negated && (is_liking || is_ownership || is_definition(clause))
     };
     prompt.concern.is_none()
         && prompt.fictional_concern.is_none()

@@ -1,6 +1,6 @@
 //! Ranks the plots for an ensemble among the other candidates.
 
-use crayonberry_prompt::Tone;
+use crayonberry_prompt::{Noun, NounClass, Tone};
 use crayonberry_types::DetailLevel;
 use rand::seq::SliceRandom;
 use rand_chacha::ChaCha8Rng;
@@ -20,7 +20,7 @@ use crate::{
 // These compare with the scores of `premise` and `ranking`.
 const ENSEMBLE_SCORE: i32 = 78;
 /// With one noun, a plot for its kind (a ride, a job, a sport) comes first.
-const SINGLE_NOUN_SCORE: i32 = 64;
+const SINGLE_NOUN_SCORE: i32 = 68;
 /// The most for a story that has no part for one of the nouns.
 const PARTIAL_STORY_SCORE: i32 = 20;
 
@@ -29,6 +29,8 @@ const TONE_BONUS: i32 = 30;
 const OCCASION_BONUS: i32 = 30;
 /// For a plot that adds no nouns to the prompt's one or two.
 const FIXED_SIZE_BONUS: i32 = 18;
+/// For a plot that also requires certain kinds of nouns.
+const SPECIFIC_PLOT_BONUS: i32 = 5;
 /// For ages 8 to 12, when the plot is too hard for the youngest readers.
 const OLDER_READER_BONUS: i32 = 4;
 /// For a plot that happens at night, when the parent did not ask for one.
@@ -73,7 +75,7 @@ pub fn add_ensemble_candidates<'a>(
             Source::Telling(..) => list_telling_parts(storyline, &ensemble, index),
         };
         let lacks_part = noun_indexes.iter().any(|noun| !part_indexes.contains(noun));
-        if lacks_part || lacks_night(candidate, index) {
+        if lacks_part || lacks_night(candidate, index) || lacks_hero(candidate, storyline, index) {
             candidate.score = candidate.score.min(PARTIAL_STORY_SCORE);
         }
     }
@@ -90,6 +92,20 @@ pub fn add_ensemble_candidates<'a>(
         },
         score: base_score + score,
     }));
+}
+
+/// Tells whether the hero would only watch a creature do what the parser has guessed from its nouns.
+/// A pastime or an instrument is no guess, and a topic is written for its own cast.
+fn lacks_hero(candidate: &Candidate, storyline: &Storyline, index: &PromptIndex) -> bool {
+    let lead_index = match &candidate.source {
+        Source::Plot { premise, .. } if premise.topic_index.is_some() => return false,
+        Source::Plot { premise, .. } => Some(premise.subject_index),
+        Source::Telling(..) => storyline.get_main_episode().doer_index,
+    };
+    let is_skill = |noun: &Noun| matches!(noun.class, NounClass::Pastime | NounClass::Instrument);
+    index.prompt.is_activity_implied
+        && lead_index.is_some_and(|lead_index| lead_index > 0)
+        && index.find_object(is_skill).is_none()
 }
 
 /// Tells whether the prompt asks for a mysterious night, and the candidate is an ordinary day.
@@ -203,6 +219,7 @@ fn compute_suitability(plot: &Plot, ensemble: &Ensemble, index: &PromptIndex) ->
     let terms = [
         (has_tone, TONE_BONUS),
         (has_occasion, OCCASION_BONUS),
+        (plot.requires.len() > 1, SPECIFIC_PLOT_BONUS),
         (has_fixed_size(plot), FIXED_SIZE_BONUS),
         (is_for_older_reader, OLDER_READER_BONUS),
         (plot.cover.is_night && !has_tone, -NIGHT_PENALTY),

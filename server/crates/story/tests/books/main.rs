@@ -2,6 +2,7 @@
 
 mod concerns;
 mod corpus;
+mod ensembles;
 mod routing;
 mod storylines;
 mod threads;
