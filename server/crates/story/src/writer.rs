@@ -296,9 +296,13 @@ impl<'a> Writer<'a> {
                     .iter()
                     .any(|word| self.index.parent_words.contains(word))
             });
-            let is_safe = |text: &String| check_book_safety(text).is_ok();
+            // A rule that also matches without the parent's words has matched authored text.
+            let is_safe = |text: &String| {
+                check_book_safety(text).is_ok()
+                    || check_book_safety(&self.index.mask_parent_words(text)).is_err()
+            };
             // Words of two authored sentences can look like one unsafe phrase.
-            sentences.is_empty() || is_safe(&sentences.join(" ")) || sentences.iter().all(is_safe)
+            check_book_safety(&sentences.join(" ")).is_ok() || sentences.iter().all(is_safe)
         })
     }
 

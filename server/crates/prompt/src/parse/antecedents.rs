@@ -3,7 +3,7 @@
 use crayonberry_types::Pronouns;
 
 use super::discourse::{Discourse, GrammaticalRole, Occurrence, Position, Referent};
-use crate::{CastKind, ClauseLink, NounClass};
+use crate::{CastKind, ClauseLink, NounClass, lexicon::LEXICON};
 
 // Salience of a mention. The weights only matter relative to each other.
 const SUBJECT_SALIENCE: i32 = 6;
@@ -44,7 +44,14 @@ impl Discourse<'_> {
             let is_occasion = self.has_concern_cue
                 && member.name.is_none()
                 && occurrence.role == GrammaticalRole::Other;
-            (agrees(index) && !member.is_plural() && !is_occasion).then_some(bonus)
+            let is_collective = (member.species.as_ref()).is_some_and(|noun| {
+                LEXICON.is_in_set(
+                    "@collective",
+                    noun.singular.rsplit(' ').next().unwrap_or_default(),
+                )
+            });
+            (agrees(index) && !member.is_plural() && !is_occasion && !is_collective)
+                .then_some(bonus)
         };
         let is_reflexive = |index| self.is_reflexive(Referent::Cast(index), position);
         match self.find_most_salient(position, get_bonus) {

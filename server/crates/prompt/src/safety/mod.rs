@@ -17,6 +17,9 @@ use crate::{
 /// In log-odds. It refuses about 4% of new innocent look-alikes.
 const REFUSAL_THRESHOLD: f32 = 0.7;
 
+/// The score of one weak combination of cues, which ordinary sentences often have.
+const MAX_BOOK_RULE_SCORE: f32 = 2.0;
+
 /// Checks what a parent wrote: a prompt or a character note.
 pub fn check_safety(text: &str) -> Result<(), PromptRejection> {
     check_text(text, |tokens| {
@@ -31,7 +34,7 @@ pub fn check_safety(text: &str) -> Result<(), PromptRejection> {
 /// Checks a page of a finished book by the rules alone, since the classifier only knows prompts.
 pub fn check_book_safety(text: &str) -> Result<(), PromptRejection> {
     check_text(text, |tokens| {
-        RULES.compute_score(&IndexedTokens::new(tokens)) > 0.0
+        RULES.compute_score(&IndexedTokens::new(tokens)) > MAX_BOOK_RULE_SCORE
     })
 }
 

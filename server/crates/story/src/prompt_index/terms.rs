@@ -13,6 +13,8 @@ use crate::{
 
 /// Stands for a name, so that a dog called Biscuit does not match "biscuit".
 const NAME_PLACEHOLDER: &str = "name";
+/// A word that no safety rule mentions.
+const NEUTRAL_NOUN: &str = "thing";
 
 impl PromptIndex<'_> {
     pub(super) fn format_subject_words(&self) -> String {
@@ -109,6 +111,20 @@ impl PromptIndex<'_> {
         words
             .filter(|word| !names.contains(word) && !self.vocabulary.function_words.contains(word))
             .collect()
+    }
+
+    /// Returns `text` with a neutral noun for each of `parent_words`.
+    pub fn mask_parent_words(&self, text: &str) -> String {
+        let is_parent_word =
+            |word: &str| (list_words(word).iter()).any(|part| self.parent_words.contains(part));
+        let words = text.split(' ').map(|word| {
+            if is_parent_word(word) {
+                NEUTRAL_NOUN
+            } else {
+                word
+            }
+        });
+        words.collect::<Vec<_>>().join(" ")
     }
 
     /// Tells whether the prompt has one of `phrases`, outside its exclusions.

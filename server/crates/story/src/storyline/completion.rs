@@ -78,25 +78,21 @@ fn promote_peculiarity<'a>(
     let lead_index = storyline.party[0];
     let is_peculiarity = |clause_index: &usize| {
         let clause = &index.prompt.clauses[*clause_index];
-        let is_plain = match clause.action.as_str() {
-            "be" => {
-                clause.complement.len() < MIN_PECULIARITY_SEGMENT_COUNT
-                    || index.entities[lead_index].has_property("worker")
-            }
-            "have" => {
-                clause
-                    .object_indexes
-                    .iter()
-                    .all(|object| index.prompt.objects[*object].modifiers.is_empty())
-                    && !clause.is_negated
-            }
-            action => ["live", "love", "like"].contains(&action) && !clause.is_negated,
-        };
+        let is_described = |object: &usize| !index.prompt.objects[*object].modifiers.is_empty();
+        let is_unusual = clause.is_negated
+            || match clause.action.as_str() {
+                "be" => {
+                    clause.complement.len() >= MIN_PECULIARITY_SEGMENT_COUNT
+                        && !index.entities[lead_index].has_property("worker")
+                }
+                "have" => clause.object_indexes.iter().any(is_described),
+                action => !["live", "love", "like"].contains(&action),
+            };
         clause.is_well_formed
             && matches!(clause.kind, ClauseKind::State | ClauseKind::Lack)
             && clause.list_subject_indexes() == [lead_index]
             && !clause.is_subject_plural
-            && !is_plain
+            && is_unusual
     };
     if !storyline.events.is_empty() || index.entities[lead_index].has_property("named") {
         return;

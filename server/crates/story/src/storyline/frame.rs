@@ -3,16 +3,20 @@
 use crayonberry_prompt::CastMember;
 
 use super::Episode;
-use crate::prompt_index::PromptIndex;
+use crate::{content::Script, prompt_index::PromptIndex};
 
 /// Returns the frame with the other events as its preamble, continuation and conclusion, or `None`
 /// when `events` has no frame whose stakes are the highest. An event in the script's `resolved_by` is
-/// left out, since the frame's own pages tell it.
+/// left out, since the frame's own pages tell it, unless it is the solution of a trouble.
 pub fn fold_into_frame<'a>(events: &[Episode<'a>], index: &PromptIndex) -> Option<Episode<'a>> {
     // `max_by_key` returns the last maximum, and the first frame sets up the later ones.
     let (position, frame) = (events.iter().enumerate().rev())
         .max_by_key(|(_, event)| event.script.stakes)
-        .filter(|(_, event)| event.script.is_frame)?;
+        .filter(|(_, event)| can_be_frame(event.script))?;
+    let is_solved = |event: &Episode| frame.script.resolved_by.contains(&event.script.id);
+    if frame.script.is_trouble() && events[position + 1..].iter().any(is_solved) {
+        return None;
+    }
     let mut frame = frame.clone();
     let is_printable =
         |event: &&Episode| (event.get_clause(index)).is_some_and(|clause| clause.is_well_formed);
@@ -33,6 +37,11 @@ pub fn fold_into_frame<'a>(events: &[Episode<'a>], index: &PromptIndex) -> Optio
         }
     }
     Some(frame)
+}
+
+/// A general script knows nothing of the other events, so that their own pages would not connect to it.
+fn can_be_frame(script: &Script) -> bool {
+    script.is_frame || (script.is_general && !script.is_minor())
 }
 
 /// A rival has a part of its own in a frame, and is never one of the party.
