@@ -181,6 +181,8 @@ pub struct ClauseRule {
     pub is_relative: bool,
     /// The verb must have a direct object, or must have none.
     pub has_object: Option<bool>,
+    /// A character must follow "to" or "for".
+    pub has_recipient: bool,
     /// The plots that the script lists do not tell such a clause.
     pub is_script_only: bool,
 }

@@ -11,9 +11,9 @@ use crate::{
 
 const DIRECT_OBJECT_SLOT: &str = "direct_object";
 /// The words after each of these are bound to the slot `after_WORD`, up to the next one.
-const DELIMITER_WORDS: [&str; 18] = [
+const DELIMITER_WORDS: [&str; 19] = [
     "from", "to", "into", "for", "with", "against", "as", "in", "on", "at", "through", "under",
-    "about", "by", "than", "too", "before", "across",
+    "about", "by", "than", "too", "before", "across", "over",
 ];
 
 impl Planner<'_> {
@@ -21,7 +21,7 @@ impl Planner<'_> {
     /// `gerund`, `verb_base` ("hide"), `verb_past`, `verb_gerund`, `direct_object` ("the goat")
     /// and `after_from` ("Dad").
     pub(super) fn bind_clause_parts(&self, episode: &Episode, bindings: &mut Bindings) {
-        if episode.script.is_frame {
+        if episode.script.is_frame || !episode.preamble.is_empty() {
             self.bind_frame_opening(episode, bindings);
         }
         let cast = &self.index.prompt.cast;
@@ -67,15 +67,20 @@ impl Planner<'_> {
         }
     }
 
-    /// A frame opens with the parent's own sentences, so `event` and `intent` get no linking words.
+    /// A frame opens with the parent's own sentences, so `event` gets no linking words.
     fn bind_frame_opening(&self, episode: &Episode, bindings: &mut Bindings) {
-        let statement = bindings.get_phrase("statement").unwrap_or_default();
-        let opening = match self.format_clauses(&episode.preamble) {
-            preamble if preamble.is_empty() => statement.to_owned(),
-            preamble => format!("{preamble}. {}", capitalize(statement)),
-        };
-        bindings.bind_phrase("intent", &opening);
-        bindings.bind_phrase("event", opening);
+        let preamble = self.format_clauses(&episode.preamble);
+        for (slot, source_slot) in [("event", "statement"), ("intent", "intent")] {
+            let sentence = bindings.get_phrase(source_slot).unwrap_or_default();
+            let opening = match preamble.is_empty() {
+                true => sentence.to_owned(),
+                false => format!("{preamble}. {}", capitalize(sentence)),
+            };
+            bindings.bind_phrase(slot, opening);
+        }
+        if !preamble.is_empty() {
+            bindings.bind_phrase("preamble", preamble);
+        }
     }
 }
 

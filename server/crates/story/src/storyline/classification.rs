@@ -118,8 +118,16 @@ impl Classifier<'_> {
             && rule
                 .has_object
                 .is_none_or(|expected| expected == self.has_object)
+            && (!rule.has_recipient || self.has_recipient())
             && (rule.prompt_words.is_empty()
                 || (rule.prompt_words.iter()).any(|term| index.has_subject_term(term)))
+    }
+
+    fn has_recipient(&self) -> bool {
+        self.clause.cast_indexes.iter().any(|cast_index| {
+            let preposition = self.index.find_preposition(self.clause, *cast_index);
+            matches!(preposition.as_deref(), Some("to" | "for"))
+        })
     }
 
     fn has_mood(&self, mood: Mood) -> bool {
