@@ -4,7 +4,7 @@ use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, ConcernKind};
 
 use crate::{
     content::{Content, Plot, PremiseKind, Script, Topic},
-    premise::{Premise, is_concern_detail},
+    premise::{Premise, has_complaint, is_concern_detail},
     prompt_index::PromptIndex,
     storyline::{Episode, Storyline, is_passive},
     text::{contains_inflected_term, pad_words},
@@ -37,7 +37,12 @@ impl PlotCheck<'_> {
     pub fn list_backstory(&self, plot: &Plot) -> Option<Vec<usize>> {
         let (premise, storyline) = (self.premise, self.storyline);
         let clauses = &self.index.prompt.clauses;
+        let main_script = storyline.get_main_episode().script;
         match premise.kind {
+            // "The new kid at school is a time traveler" is no worry.
+            PremiseKind::Situation if main_script.is_frame && !has_complaint(self.index, self.content) => {
+                return None;
+            }
             PremiseKind::Farewell
             | PremiseKind::Situation
             | PremiseKind::Concern(ConcernKind::Bereavement) => {
@@ -51,7 +56,6 @@ impl PlotCheck<'_> {
             }
             _ => {}
         }
-        let main_script = storyline.get_main_episode().script;
         if main_script.is_frame && premise.topic_index.is_none() {
             return None;
         }

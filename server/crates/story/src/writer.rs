@@ -277,7 +277,7 @@ impl<'a> Writer<'a> {
         }
         Some(Draft {
             noun_penalty: compute_noun_penalty(&book, index, premise.get_topic(content))
-                + compute_hero_penalty(&book, index, premise.kind),
+                + compute_hero_penalty(&book, index, &premise),
             book,
             plot_id: plan.id.to_owned(),
             structure: plan.structure,

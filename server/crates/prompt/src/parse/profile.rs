@@ -59,6 +59,9 @@ pub fn create_saved_character(character: &SavedCharacter, input: &StoryInput) ->
     };
     let mut phrases = list_species_phrases(&description, character.kind, input);
     phrases.extend(list_species_phrases(&name, character.kind, input));
+    // The title of "Grandpa Joe" is no noun phrase until it stands alone.
+    let title = name.get(..1).unwrap_or_default();
+    phrases.extend(list_species_phrases(title, character.kind, input));
     // Grandpa, "a retired teacher", is a grandfather first.
     let is_relative = |phrase: &&NounPhrase| {
         let head = phrase.head.as_ref();

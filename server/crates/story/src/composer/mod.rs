@@ -231,7 +231,10 @@ impl Composer<'_> {
             .is_some_and(|kind| !kind.is_concern() && !premises_without_coda.contains(&kind));
         let has_room = pages.len() + 1 < *PAGE_COUNT.end()
             && pages.last().is_some_and(|page| !page.scene.is_night);
-        pages.len() < *PAGE_COUNT.start() || (has_room && allows_coda)
+        // A child whom only the portrait names would vanish from the book.
+        let child_name = &self.index.entities[self.index.child_index].name;
+        let lacks_child = !pages[1..].iter().any(|page| page.text.contains(child_name));
+        pages.len() < *PAGE_COUNT.start() || (has_room && (allows_coda || lacks_child))
     }
 
     fn create_leveler(&self) -> Leveler<'_> {

@@ -1,6 +1,6 @@
 //! Binds the slots of a concern's plot that come from the parent's own words.
 
-use crayonberry_prompt::{Clause, ClauseKind, ClauseLink, ConcernKind};
+use crayonberry_prompt::{Clause, ClauseKind, ConcernKind};
 use crayonberry_types::DetailLevel;
 
 use super::{
@@ -10,7 +10,7 @@ use super::{
 use crate::{
     bindings::Bindings,
     content::{ClauseSource, PremiseKind, Topic},
-    premise::{find_feared_event, is_concern_detail, names_situation},
+    premise::{find_feared_event, is_concern_detail, list_sentences, names_situation},
     text::{count_words, list_words},
 };
 
@@ -24,6 +24,8 @@ const ACCEPTED_FOOD_MARKERS: [&str; 5] = [
     "nothing but",
     "lives on",
 ];
+/// The plots say these themselves.
+const PASTIME_SUFFIXES: [&str; 3] = [" together", " every day", " all the time"];
 const FEELING_VERBS: [&str; 4] = ["hate", "feel", "miss", "think"];
 /// The most words of one of the parent's sentences that a first page quotes, at the simplest
 /// level and at the others.
@@ -56,6 +58,7 @@ impl Planner<'_> {
             None if self.premise.kind == PremiseKind::Concern(ConcernKind::Bereavement) => {
                 self.bind_pastime(bindings)
             }
+            None if self.premise.kind == PremiseKind::Farewell => self.bind_pastime(bindings),
             None => self.bind_concern_detail(bindings),
         }
     }
@@ -160,11 +163,7 @@ impl Planner<'_> {
             !is_statement(sentence)
                 && (sentence.first()).is_some_and(|clause| is_feeling(clause) && has_object(clause))
         };
-        let is_dependent = |clause: &Clause| {
-            (clause.link).is_some_and(|link| link.is_dependent() || link == ClauseLink::Because)
-        };
-        let sentences = (index.prompt.clauses.chunk_by(|_, next| is_dependent(next)))
-            .filter(|sentence| self.is_quotable(sentence));
+        let sentences = list_sentences(index).filter(|sentence| self.is_quotable(sentence));
         let quotations = [
             ("detail", sentences.clone().find(is_statement)),
             ("extra_detail", sentences.clone().find(is_addition)),
@@ -214,23 +213,34 @@ impl Planner<'_> {
         }
     }
 
-    /// Binds `pastime` to what the lead used to do with someone who has died.
+    /// Binds `pastime` to what the lead used to do with someone who has died or is moving away.
     fn bind_pastime(&self, bindings: &mut Bindings) {
         let index = self.index;
         let is_pastime = |clause: &&Clause| {
-            clause.is_well_formed
-                && clause.kind != ClauseKind::Background
-                && !clause.is_negated
-                && index.is_activity(clause)
-                && !index.has_clause_phrase(clause, &MOURNING_WORDS)
+            let fits_concern = match self.premise.kind {
+                PremiseKind::Farewell => {
+                    index.is_harmless(clause) && !clause.action.starts_with("move")
+                }
+                _ => {
+                    clause.kind != ClauseKind::Background
+                        && !index.has_clause_phrase(clause, &MOURNING_WORDS)
+                }
+            };
+            clause.is_well_formed && !clause.is_negated && index.is_activity(clause) && fits_concern
         };
-        if let Some(clause) = index.prompt.clauses.iter().find(is_pastime) {
-            let company: Vec<String> = (0..index.prompt.cast.len())
-                .map(|cast_index| format!(" with {}", index.format_mention(cast_index)))
-                .chain([" together".to_owned()])
-                .collect();
-            let task = strip_suffixes(index.format_task(clause, None), &company);
-            bindings.bind_phrase("pastime", conjugate_phrase(&task, |forms| forms.past));
-        }
+        let Some(clause) = index.prompt.clauses.iter().find(is_pastime) else {
+            return bindings.unbind("pastime");
+        };
+        let company: Vec<String> = (0..index.prompt.cast.len())
+            .map(|cast_index| format!(" with {}", index.format_mention(cast_index)))
+            .chain(PASTIME_SUFFIXES.map(String::from))
+            .collect();
+        let task = strip_suffixes(index.format_task(clause, None), &company);
+        bindings.bind_phrase("pastime", conjugate_phrase(&task, |forms| forms.past));
+        let mut mentions = index.list_mentions(clause);
+        bindings.bind_optional(
+            "pastime_prop",
+            mentions.find(|one| index.entities[*one].actor.is_none()),
+        );
     }
 }

@@ -117,6 +117,7 @@ impl<'a> Planner<'a> {
                         .has_clause_phrase(clause, &self.content.concern_vocabulary.escort_terms))
         });
         index.entities[cast_index].has_any_property(&["child", "baby"])
+            && index.entities[cast_index].has_any_property(&["named", "relative"])
             && index.prompt.cast[cast_index].kind == CastKind::Person
             && cast_index != self.premise.subject_index
             && cast_index != index.child_index
@@ -159,22 +160,21 @@ impl<'a> Planner<'a> {
         if self.premise.kind == PremiseKind::Farewell {
             return None;
         }
+        let lead_name = &self.index.entities[self.premise.subject_index].reference;
         if self.index.level == DetailLevel::Detailed {
             let name = self.select_unused_name(bindings)?;
-            let lead = &bindings.entities[self.premise.subject_index];
             let cousin = Entity {
-                introduction: format!("{}'s big cousin {name}", lead.reference),
+                introduction: format!("{lead_name}'s big cousin {name}"),
                 ..Entity::create_friend(name)
             };
             bindings.bind_entity("cousin", cousin);
             return bindings.get_index("cousin");
         }
-        // "Teddy" and "Bunny" need no introduction.
         let toy = bindings.get_entity("toy")?;
         let mut words = toy.noun.singular.split(' ');
         let name = capitalize(words.find(|word| *word != "toy")?);
         Some(bindings.add_entity(Entity {
-            introduction: name.clone(),
+            introduction: format!("{lead_name}'s {}", name.to_lowercase()),
             kind: Some(CastKind::Toy),
             ..toy.with_name(&name)
         }))

@@ -9,7 +9,7 @@ use crate::{
     text::list_words,
 };
 
-pub(super) const CONCERN_SCORE: i32 = 1000;
+pub const CONCERN_SCORE: i32 = 1000;
 pub(super) const FICTIONAL_CONCERN_SCORE: i32 = 140;
 /// The subject of a clause with one of these verbs is not the one who is worried.
 const HELPING_VERBS: [&str; 6] = ["help", "teach", "show", "comfort", "reassure", "take"];
@@ -84,6 +84,12 @@ pub(super) fn is_named_child(entity_index: usize, index: &PromptIndex) -> bool {
     index.is_young_person(entity_index) && index.entities[entity_index].has_property("named")
 }
 
+/// Tells whether the prompt says that something is the matter.
+pub fn has_complaint(index: &PromptIndex, content: &Content) -> bool {
+    let mut terms = content.concern_vocabulary.complaint_terms.iter();
+    terms.any(|term| index.has_subject_term(term))
+}
+
 /// Returns the parser's concern, unless it is only where an adventure happens, as in "finds a
 /// hidden room in her new house".
 pub(super) fn find_real_concern<'a>(
@@ -94,10 +100,16 @@ pub(super) fn find_real_concern<'a>(
     let is_adventure = |clause: &Clause| {
         clause.kind == ClauseKind::Event && vocabulary.adventure_verbs.contains(&clause.action)
     };
-    let has_complaint =
-        (vocabulary.complaint_terms.iter()).any(|term| index.has_subject_term(term));
-    (index.prompt.concern.as_ref())
-        .filter(|_| has_complaint || !index.prompt.clauses.iter().any(is_adventure))
+    let has_complaint = has_complaint(index, content);
+    let clauses = &index.prompt.clauses;
+    let is_only_fear = clauses.iter().all(|clause| clause.kind == ClauseKind::Fear);
+    // "Is worried that the teacher will be cross" is not about the child's own anger.
+    let is_misread = |concern: &&Concern| {
+        concern.kind == ConcernKind::Anger && !clauses.is_empty() && is_only_fear
+    };
+    (index.prompt.concern.as_ref()).filter(|concern| {
+        !is_misread(concern) && (has_complaint || !clauses.iter().any(is_adventure))
+    })
 }
 
 fn find_concern_premise(index: &PromptIndex, content: &Content) -> Option<Premise> {

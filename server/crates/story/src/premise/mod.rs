@@ -19,8 +19,8 @@ use self::{
     trigger::list_trigger_premises,
 };
 pub use self::{
-    concern::{is_concern_detail, is_named_in_prompt},
-    situation::{find_feared_event, names_situation},
+    concern::{CONCERN_SCORE, has_complaint, is_concern_detail, is_named_in_prompt},
+    situation::{find_feared_event, list_sentences, names_situation},
     topic::find_company,
 };
 use crate::{

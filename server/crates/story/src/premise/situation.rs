@@ -9,7 +9,7 @@ use super::{
     Premise,
     concern::{
         CONCERN_SCORE, FICTIONAL_CONCERN_SCORE, find_real_concern, find_worried_index,
-        is_named_child, is_named_in_prompt,
+        has_complaint, is_named_child, is_named_in_prompt,
     },
     topic::list_topic_premises,
 };
@@ -27,6 +27,8 @@ const SUPPLEMENT_SCORE: i32 = CONCERN_SCORE - 10;
 const MIN_SPECIFIC_TOPIC_SCORE: i32 = 135;
 /// A longer phrase of the parent's does not fit the lines of a general situation.
 const MAX_SOURCE_WORD_COUNT: usize = 10;
+/// The subject of these verbs is what is feared.
+const FRIGHTENING_VERBS: [&str; 3] = ["scare", "frighten", "terrify"];
 const MODAL_VERBS: [&str; 3] = ["would", "might", "could"];
 
 /// Why a situation fits a prompt. The last variant is the strongest reason.
@@ -77,11 +79,28 @@ pub fn find_situation_premise(index: &PromptIndex, content: &Content) -> Option<
     (best.evidence > Evidence::GeneralWords || !has_specific_topic()).then_some(best.premise)
 }
 
-/// Tells whether the clause has a term of the topic's first word list, in either tense.
+/// Tells whether the clause has a term of the topic's first word list.
 pub fn names_situation(clause: &Clause, topic: &Topic, index: &PromptIndex) -> bool {
-    let words = index.format_clause_words(clause) + &pad_words(&index.format_predicate(clause));
-    let mut terms = topic.words.iter().take(1).flatten();
-    terms.any(|term| contains_inflected_term(&words, term))
+    (topic.words.first()).is_some_and(|terms| has_tensed_term(clause, terms, index))
+}
+
+/// Returns each independent clause together with the clauses that qualify it.
+pub fn list_sentences<'a>(index: &PromptIndex<'a>) -> impl Iterator<Item = &'a [Clause]> + Clone {
+    index.prompt.clauses.chunk_by(|_, next| {
+        (next.link).is_some_and(|link| link.is_dependent() || link == ClauseLink::Because)
+    })
+}
+
+/// Tells whether the clause has one of `terms`, in the present or the past tense.
+fn has_tensed_term(clause: &Clause, terms: &[String], index: &PromptIndex) -> bool {
+    let mut words = index.format_clause_words(clause) + &pad_words(&index.format_predicate(clause));
+    if clause.is_negated {
+        // A term has the contraction that parents type: "doesn t speak".
+        words += &words
+            .replace(" cannot ", " can t ")
+            .replace(" not ", "n t ");
+    }
+    (terms.iter()).any(|term| contains_inflected_term(&words, term))
 }
 
 /// Returns "it would rain" for "is worried that it will rain", with or without "that".
@@ -191,20 +210,52 @@ impl Matcher<'_> {
         (is_complete && (!self.situation.is_feared || self.is_object_of_fear())).then_some(length)
     }
 
-    /// "Is scared of the dark and hugs her dog" is not about a fear of dogs.
+    /// Neither "is scared of the dark and hugs her dog" nor "a dog who hates baths" is about a fear
+    /// of dogs, but "saw a dog and is scared" is.
     fn is_object_of_fear(&self) -> bool {
-        let clauses = self.index.prompt.clauses.iter();
-        let is_about_topic = |clause: &Clause| {
-            let words = pad_words(&format!(
-                "{} {}",
-                self.index.format_complement(clause),
-                clause.action
-            ));
-            let mut terms = self.topic.words.iter().take(1).flatten();
-            terms.any(|term| contains_inflected_term(&words, term))
+        let (index, [object_terms, fear_terms @ ..]) = (self.index, self.topic.words.as_slice())
+        else {
+            return false;
         };
-        let mut fears = clauses.filter(|clause| self.names_fear(clause)).peekable();
-        fears.peek().is_none() || fears.any(is_about_topic)
+        let has_object = |clause: &Clause| {
+            let is_stimulus = clause.list_subject_indexes().is_empty()
+                || FRIGHTENING_VERBS.contains(&clause.action.as_str());
+            let words = match is_stimulus {
+                true => index.format_clause_words(clause),
+                false => pad_words(&format!(
+                    "{} {}",
+                    index.format_complement(clause),
+                    clause.action
+                )),
+            };
+            object_terms
+                .iter()
+                .any(|term| contains_inflected_term(&words, term))
+        };
+        let is_feared = |sentence: &[Clause]| {
+            let has_terms = |terms: &Vec<String>| {
+                sentence
+                    .iter()
+                    .any(|clause| has_tensed_term(clause, terms, index))
+            };
+            let is_other_fear = |clause: &Clause| self.names_fear(clause) && !has_object(clause);
+            sentence.iter().any(has_object)
+                && fear_terms.last().is_none_or(has_terms)
+                && !sentence.iter().any(is_other_fear)
+        };
+        let names_other_cause = |clause: &Clause| {
+            let subject_indexes = clause.list_subject_indexes();
+            let is_cause = |mention: usize| match subject_indexes.contains(&mention) {
+                true => index.entities[mention].has_any_term(object_terms),
+                false => true,
+            };
+            clause.is_well_formed
+                && fear_terms
+                    .last()
+                    .is_some_and(|terms| has_tensed_term(clause, terms, index))
+                && (index.list_mentions(clause).any(is_cause) || self.names_fear(clause))
+        };
+        list_sentences(index).any(is_feared) || !index.prompt.clauses.iter().any(names_other_cause)
     }
 
     fn names_fear(&self, clause: &Clause) -> bool {
@@ -245,18 +296,26 @@ impl Matcher<'_> {
     /// Tells whether the prompt is make-believe, or has an event that the situation does not tell.
     fn is_adventure(&self) -> bool {
         let (index, vocabulary) = (self.index, &self.content.concern_vocabulary);
-        let has_complaint = self.has_term(&vocabulary.complaint_terms);
+        let has_complaint = has_complaint(index, self.content);
         let is_general = self.situation.precedence <= Precedence::General;
         let is_untold_event = |clause: &Clause| {
             let is_turn = matches!(clause.link, Some(ClauseLink::But | ClauseLink::So));
-            let is_plot = vocabulary.adventure_verbs.contains(&clause.action)
-                || ((is_general || is_turn || !has_complaint) && index.is_harmless(clause));
+            let is_told = || {
+                let terms = self.topic.list_words().chain(&self.topic.covers);
+                names_situation(clause, self.topic, index) || index.has_clause_term(clause, terms)
+            };
+            let is_plot = match vocabulary.adventure_verbs.contains(&clause.action) {
+                true => !has_complaint || !is_told(),
+                false => {
+                    (is_general || is_turn || !has_complaint)
+                        && index.is_harmless(clause)
+                        && !is_told()
+                }
+            };
             is_plot
                 && matches!(clause.kind, ClauseKind::Event | ClauseKind::Goal)
                 && !clause.is_negated
                 && !index.is_implicit(clause)
-                && !names_situation(clause, self.topic, index)
-                && !index.has_clause_term(clause, self.topic.list_words().chain(&self.topic.covers))
         };
         let is_topic_word = |term: &String| self.topic.list_words().any(|word| word.contains(term));
         let is_invented_creature = |member: &CastMember| {
@@ -318,8 +377,13 @@ impl Matcher<'_> {
     /// Tells whether someone else is the subject of a clause that the lead has no part in.
     fn is_about_other(&self, clause: &Clause, lead_index: usize) -> bool {
         let mut subject_indexes = clause.list_subject_indexes().into_iter();
+        // "The flush is too loud" is no habit of the child's.
+        let is_about_thing = self.situation.subject == SituationSubject::Character
+            && !self.situation.is_feared
+            && subject_indexes.len() == 0
+            && !clause.subject.is_empty();
         !clause.cast_indexes.contains(&lead_index)
-            && subject_indexes.any(|subject_index| is_named_in_prompt(subject_index, self.index))
+            && (is_about_thing || subject_indexes.any(|one| is_named_in_prompt(one, self.index)))
     }
 
     /// Returns the character whom the situation is about, beside the lead.
