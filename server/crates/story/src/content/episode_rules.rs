@@ -175,8 +175,6 @@ pub struct ClauseRule {
     pub doer_words: Vec<String>,
     /// Properties, of which the subject must have none.
     pub doer_without: Vec<String>,
-    /// The clause must mention a character outside the party.
-    pub has_recipient: bool,
     /// The clause must start with "who" or "that".
     pub is_relative: bool,
     /// The verb must have a direct object, or must have none.

@@ -101,12 +101,10 @@ impl Classifier<'_> {
             has_own_action
                 || (!rule.words.is_empty() && clause.verb.base == *verb && !self.is_idiom)
         };
-        let is_outsider = |cast_index: &usize| !self.party.contains(cast_index);
         let is_doer =
             |subject: usize| index.entities[subject].matches(&rule.doer, &rule.doer_words);
         [SubjectKind::Any, self.subject_kind].contains(&rule.subject)
             && self.has_mood(rule.mood)
-            && (!rule.has_recipient || clause.cast_indexes.iter().any(is_outsider))
             && (!rule.is_relative || clause.link == Some(ClauseLink::Relative))
             && !(self.subject_index)
                 .is_some_and(|subject| index.entities[subject].has_any_property(&rule.doer_without))
