@@ -262,7 +262,7 @@ impl Classifier<'_> {
                     .then_some(Kind::Journey)
             }
             Kind::Business => is_place.then_some(Kind::Business),
-            Kind::Collect | Kind::Chase if is_many => Some(Kind::Collect),
+            Kind::Collect if is_many => Some(Kind::Collect),
             Kind::Chase
                 if !is_character
                     && !matches!(
