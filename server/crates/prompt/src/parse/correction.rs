@@ -92,6 +92,11 @@ fn correct_word(tokens: &[Token], index: usize) -> Option<Vec<Token>> {
         return Some(vec![Token::new(first), Token::new(second)]);
     }
     let correction = correction?;
+    // "a volcanoe" is one volcano, although it is closer to "volcanoes".
+    let singular = (LEXICON.nouns.find(&correction)).filter(|entry| {
+        entry.noun.is_plural && previous.is_some_and(|token| token.has_any(&["a", "an"]))
+    });
+    let correction = singular.map_or(correction, |entry| entry.noun.singular.clone());
     let corrected_token = match token.is_capitalized() {
         true => Token::new(&capitalize_word(&correction)),
         false => Token::new(&correction),
