@@ -3,7 +3,7 @@
 Input: RGB in 0..1, aligned like FairFace's photos with padding 1.25, then the probability of each part besides the
 background, from person_parts.onnx. Output: the logits of each attribute in `CLASS_NAMES`.
 
-Few whole heads are labelled, so the face classifier also learns from the many photos that show a face alone.
+Few whole heads are labelled, so the network also learns from edited heads, and from the many photos of a face alone.
 """
 
 import argparse
@@ -31,6 +31,7 @@ from head_samples import (
     load_heads,
     predict_part_maps,
 )
+from head_synthesis import Head, synthesize_heads
 from objectron import load_backbone
 from part_labels import CLASS_COUNT
 from paths import MODELS_DIRECTORY
@@ -45,8 +46,10 @@ CLASS_COUNTS = [len(names) for names in CLASS_NAMES.values()]
 # The rows and columns of a head's features that show what a photo of the face alone does.
 FACE_CELLS = slice(3, 7)
 CLASSIFIER_LEARNING_RATE = 2e-3
-HEAD_BATCH_SIZE = 32
-FACE_BATCH_SIZE = 24
+HEAD_BATCH_SIZE = 24
+SYNTHETIC_BATCH_SIZE = 10
+FACE_BATCH_SIZE = 16
+SYNTHETIC_HEAD_COUNT = 9000
 LABEL_SMOOTHING = 0.02
 # How much more often a photo is drawn when it shows a child.
 CHILD_WEIGHT = 4
@@ -132,14 +135,21 @@ def weigh_heads(heads: list[Sample]) -> list[float]:
     ]
 
 
-def augment_head(crop: np.ndarray, part_map: np.ndarray) -> list[np.ndarray]:
-    return augment_layers([lighten_hair(crop, part_map) if random.random() < LIGHT_HAIR_SHARE else crop, part_map])
+def build_synthetic_heads(heads: list[Head]) -> list[Head]:
+    weights = [0 if is_held_out(head.sample) else weigh_age(head.sample) for head in heads]
+    samples, crops = zip(*synthesize_heads(heads, weights, SYNTHETIC_HEAD_COUNT), strict=True)
+    return list(map(Head, samples, crops, predict_part_maps(crops)))
+
+
+def augment_head(head: Head, light_hair_share: float) -> list[np.ndarray]:
+    crop = lighten_hair(head.crop, head.part_map) if random.random() < light_hair_share else head.crop
+    return augment_layers([crop, head.part_map])
 
 
 @torch.no_grad()
-def predict_logits(network: AttributeNetwork, crop: np.ndarray, part_map: np.ndarray) -> torch.Tensor:
-    enlarged = part_map.repeat(HEAD_SIDE // PART_MAP_SIDE, 0).repeat(HEAD_SIDE // PART_MAP_SIDE, 1)
-    return torch.cat(network.eval()(stack_images([np.dstack([crop / 255, enlarged])])), 1)
+def predict_logits(network: AttributeNetwork, head: Head) -> torch.Tensor:
+    enlarged = head.part_map.repeat(HEAD_SIDE // PART_MAP_SIDE, 0).repeat(HEAD_SIDE // PART_MAP_SIDE, 1)
+    return torch.cat(network.eval()(stack_images([np.dstack([head.crop / 255, enlarged])])), 1)
 
 
 def report_errors(samples: list[Sample], logits: torch.Tensor) -> None:
@@ -163,27 +173,31 @@ def main() -> None:
     configure_training()
     directory = arguments.data_directory
     faces = [face for face in load_faces(directory) for _ in range(weigh_age(face))]
-    heads = load_heads(directory)
-    crops = [load_crop(head, HEAD_SIDE) for head in heads]
-    part_maps = predict_part_maps(crops)
-    weights = weigh_heads(heads)
+    samples = load_heads(directory)
+    crops = [load_crop(sample, HEAD_SIDE) for sample in samples]
+    heads = list(map(Head, samples, crops, predict_part_maps(crops)))
+    synthetic_heads = build_synthetic_heads(heads)
+    weights = weigh_heads(samples)
     network = AttributeNetwork().to(memory_format=torch.channels_last)
 
     def compute_batch_loss() -> torch.Tensor:
-        indices = random.choices(range(len(heads)), weights, k=HEAD_BATCH_SIZE)
-        photos, maps = zip(*(augment_head(crops[index], part_maps[index]) for index in indices), strict=True)
+        real = random.choices(heads, weights, k=HEAD_BATCH_SIZE)
+        synthetic = random.sample(synthetic_heads, SYNTHETIC_BATCH_SIZE)
+        # Painted strands are missing from a part map, so their hair was lightened before they were painted.
+        layers = [augment_head(head, LIGHT_HAIR_SHARE) for head in real] + [augment_head(head, 0) for head in synthetic]
+        photos, maps = zip(*layers, strict=True)
         face_batch = random.sample(faces, FACE_BATCH_SIZE)
         face_photos = [augment_layers([load_crop(face, FACE_SIDE)])[0] for face in face_batch]
         head_logits, face_logits = network.classify_batch(*map(stack_images, (photos, maps, face_photos)))
-        return compute_loss([heads[index] for index in indices], head_logits) + compute_loss(face_batch, face_logits)
+        head_loss = compute_loss([head.sample for head in real + synthetic], head_logits)
+        return head_loss + compute_loss(face_batch, face_logits)
 
     classifier_group = {"params": list(network.layers.parameters()), "lr": CLASSIFIER_LEARNING_RATE}
     parameter_groups = [classifier_group, *network.encoder.list_parameter_groups()]
     train_network(network, parameter_groups, compute_batch_loss, arguments.cpu_seconds, directory / "attributes.pt")
     export_network(network, HEAD_SIDE, MODELS_DIRECTORY / "head_attributes.onnx", channel_count=3 + PART_COUNT)
-    held_out = [index for index, head in enumerate(heads) if is_held_out(head)]
-    logits = torch.cat([predict_logits(network, crops[index], part_maps[index]) for index in held_out])
-    report_errors([heads[index] for index in held_out], logits)
+    held_out = [head for head in heads if is_held_out(head.sample)]
+    report_errors([head.sample for head in held_out], torch.cat([predict_logits(network, head) for head in held_out]))
 
 
 if __name__ == "__main__":

@@ -1,6 +1,6 @@
 //! Decides how a person looks, from the scores of the head and face classifiers.
 
-use super::calibration;
+use super::calibration::{self, LOGIT_SCALE};
 use super::haircut::select_haircut;
 use super::headwear::select_headwear;
 use crate::people::models::distribution::Distribution;
@@ -64,15 +64,19 @@ impl Attributes {
         let femininity = as_adult + youth * (as_child - as_adult);
         let is_man = youth < MAXIMUM_ADULT_YOUTH && femininity < 0.5;
         let infancy = rescale_value(under_3, INFANCY_PROBABILITIES);
-        let haircuts = head.haircut.add_biases(&calibration::HAIRCUT_BIASES);
+        let haircuts = head
+            .haircut
+            .calibrate(LOGIT_SCALE, &calibration::HAIRCUT_BIASES);
         let classified = Self {
             haircut: select_haircut(&haircuts),
             texture: head
                 .texture
-                .add_biases(&calibration::TEXTURE_BIASES)
+                .calibrate(LOGIT_SCALE, &calibration::TEXTURE_BIASES)
                 .select_most_probable(),
             headwear: select_headwear(
-                &head.headwear.add_biases(&calibration::HEADWEAR_BIASES),
+                &head
+                    .headwear
+                    .calibrate(LOGIT_SCALE, &calibration::HEADWEAR_BIASES),
                 femininity,
             ),
             eyewear: select_eyewear(&head.eyewear, face, youth),
@@ -83,7 +87,7 @@ impl Attributes {
             },
             garment: head
                 .garment
-                .add_biases(&calibration::GARMENT_BIASES)
+                .calibrate(LOGIT_SCALE, &calibration::GARMENT_BIASES)
                 .select_most_probable(),
             fringe: head.forehead.sum_probabilities(&[Forehead::Fringe]),
             femininity,
@@ -158,7 +162,7 @@ fn select_eyewear(scores: &Distribution<Eyewear>, face: &FaceScores, youth: f64)
     let kinds = [Eyewear::Glasses, Eyewear::Sunglasses];
     if calibration::EYEWEAR.combine(scores.compute_log_odds(&kinds), face.glasses) > threshold {
         scores
-            .add_biases(&calibration::EYEWEAR_BIASES)
+            .calibrate(LOGIT_SCALE, &calibration::EYEWEAR_BIASES)
             .select_by_group(&[&kinds])
     } else {
         Eyewear::None

@@ -35,13 +35,13 @@ impl<T: Copy + PartialEq> Distribution<T> {
         (probability / (1.0 - probability)).ln()
     }
 
-    /// Returns the distribution after adding each of `biases` to the logit of its class.
-    pub fn add_biases(&self, biases: &[(T, f64)]) -> Self {
+    /// Returns the distribution after scaling the logits by `scale` and adding each of `biases` to its class.
+    pub fn calibrate(&self, scale: f64, biases: &[(T, f64)]) -> Self {
         let weigh = |&(class, probability): &(T, f64)| {
             let bias = biases.iter().find(|(other, _)| *other == class);
             (
                 class,
-                probability * bias.map_or(1.0, |(_, bias)| bias.exp()),
+                probability.powf(scale) * bias.map_or(1.0, |(_, bias)| bias.exp()),
             )
         };
         Self::from_weights(self.0.iter().map(weigh))
@@ -88,7 +88,7 @@ mod tests {
 
     #[test]
     fn bias_changes_the_most_probable_class() {
-        let haircuts = build_haircuts().add_biases(&[(Haircut::Bun, 1.0)]);
+        let haircuts = build_haircuts().calibrate(1.0, &[(Haircut::Bun, 1.0)]);
         assert_eq!(haircuts.select_most_probable(), Haircut::Bun);
     }
 }
