@@ -1,41 +1,29 @@
 //! Reads a prompt without an event as an ensemble: nouns that all need a part in the story.
 
+mod cues;
+mod parts;
 mod ranking;
 
-use crayonberry_prompt::{Clause, ClauseKind, NounClass, Tone};
-use crayonberry_types::DetailLevel;
+use crayonberry_prompt::{Noun, NounClass, Tone, find_noun};
+use crayonberry_types::{DetailLevel, Outfit};
 
-pub use self::ranking::add_ensemble_candidates;
+use self::cues::find_tone;
+pub use self::{cues::is_at_night, parts::is_named_by_plot, ranking::add_ensemble_candidates};
 use crate::{
     content::{Content, Plot},
     entity::Entity,
     prompt_index::PromptIndex,
 };
 
-/// Words that imply an event without being the verb of a clause.
-const EVENT_WORDS: [&str; 14] = [
-    "lost", "missing", "runaway", "stolen", "broken", "stuck", "vs", "versus", "chase", "rescue",
-    "race", "contest", "case of", "mystery",
-];
-const HAVE_FORMS: [&str; 5] = ["has", "have", "had", "having", "got"];
-const BEDTIME_WORDS: [&str; 7] = [
-    "bedtime",
-    "sleepy",
-    "sleep",
-    "goodnight",
-    "good night",
-    "night night",
-    "lullaby",
-];
-const NIGHT_WORDS: [&str; 5] = ["night", "midnight", "nighttime", "spooky", "moonlight"];
-
 /// The flags of the plots that are written for exactly one member, and for exactly two.
 const SIZE_FLAGS: [&str; 2] = ["is_solo", "is_pair"];
 const SIMPLE_LEVEL_FLAG: &str = "is_simple";
 
-/// Entity indexes of the prompt's nouns, by their part.
+/// The prompt's nouns by their part, as indexes into `entities`.
 #[derive(Debug, Default)]
 pub struct Ensemble {
+    /// Those of the prompt index, and then the nouns that the parser took for modifiers.
+    pub entities: Vec<Entity>,
     /// The characters and things that act through their profiles.
     pub member_indexes: Vec<usize>,
     /// A child who shares the hero's part.
@@ -53,10 +41,12 @@ impl Ensemble {
         let pal_index = (Some(index.child_index).filter(|child_index| *child_index > 0))
             .or_else(|| (1..index.prompt.cast.len()).find(is_friend));
         let mut ensemble = Self {
+            entities: index.entities.clone(),
             pal_index,
             ..Self::default()
         };
         for entity_index in index.list_prompt_indexes().skip(1) {
+            ensemble.add_modifier_members(entity_index, content);
             let entity = &index.entities[entity_index];
             let is_setting = index.list_setting_indexes().contains(&entity_index);
             let has_own_texts = content.profiles.has_own_texts(entity);
@@ -72,12 +62,41 @@ impl Ensemble {
                 _ => {}
             }
         }
+        let is_thing = |member: &usize| ensemble.entities[*member].actor.is_none();
+        ensemble.member_indexes.sort_by_key(is_thing);
         ensemble
+    }
+
+    /// Makes members of the "submarine" of "a submarine trip" and the "beaver" of "beaver snowman".
+    fn add_modifier_members(&mut self, host_index: usize, content: &Content) {
+        let host = self.entities[host_index].clone();
+        let modifiers = host
+            .noun
+            .modifiers
+            .iter()
+            .filter_map(|word| find_noun(word));
+        for noun in modifiers.filter(|noun| is_separate_noun(noun, &host)) {
+            let member = create_member(noun, content);
+            let is_new = !self
+                .entities
+                .iter()
+                .any(|other| other.noun.lemma == noun.lemma);
+            if !is_new || !content.profiles.has_own_texts(&member) {
+                continue;
+            }
+            self.member_indexes.push(self.entities.len());
+            self.entities.push(member);
+            if host.actor.is_some() {
+                let host = &mut self.entities[host_index];
+                host.noun.modifiers.retain(|word| *word != noun.singular);
+                host.introduction = host.noun.format_indefinite();
+            }
+        }
     }
 
     /// Returns the flags that a plot can test, require or forbid.
     pub fn list_flags(&self, index: &PromptIndex) -> Vec<&'static str> {
-        let members = || (self.member_indexes.iter()).map(|member| &index.entities[*member]);
+        let members = || (self.member_indexes.iter()).map(|member| &self.entities[*member]);
         let member_count = self.member_indexes.len();
         let lively_count = members()
             .filter(|member| member.has_any_property(&["character", "vehicle"]))
@@ -94,8 +113,12 @@ impl Ensemble {
                 has_owner && members().map(is_possession).eq([false, true]),
             ),
             ("has_family_member", members().any(is_family)),
-            // At least half of the members can run, hide and plot by themselves.
-            ("is_lively", 2 * lively_count >= member_count),
+            (
+                "has_food",
+                members().any(|member| member.has_property("food")),
+            ),
+            // Fewer than half of the members can run, hide and plot by themselves.
+            ("is_inert", 2 * lively_count < member_count),
         ];
         (conditions.into_iter())
             .filter_map(|(flag, holds)| holds.then_some(flag))
@@ -113,10 +136,44 @@ impl Ensemble {
                 && is_at_night(index))
     }
 
+    /// Leaves out the family, which every story takes along.
     fn list_noun_indexes(&self) -> impl Iterator<Item = usize> {
         (self.member_indexes.iter().copied())
+            .filter(|member_index| !is_family(&self.entities[*member_index]))
             .chain(self.place_index)
             .chain(self.occasion_index)
+    }
+}
+
+/// Returns a noun of the lexicon as a thing, or as a character when it is alive.
+pub fn create_member(noun: &Noun, content: &Content) -> Entity {
+    let mut entity = Entity::from_noun(noun);
+    match noun.class {
+        NounClass::Animal | NounClass::Creature => entity = entity.into_character(),
+        NounClass::Person => {
+            entity.actor = Entity::from_notation("a person@person-adult").actor;
+            if let Some(actor) = &mut entity.actor {
+                actor.outfit = noun.outfit.unwrap_or(Outfit::Everyday);
+            }
+        }
+        _ => {}
+    }
+    entity.with_pack_properties(&content.creatures)
+}
+
+/// Tells whether `modifier` is a subject of its own. "A cheese sandwich" and "a robot dog" are each
+/// one thing.
+fn is_separate_noun(modifier: &Noun, host: &Entity) -> bool {
+    use NounClass::{Abstract, Animal, Building, Nature, Occasion, Pastime, Place};
+    match host.actor {
+        Some(_) => {
+            matches!(modifier.class, Animal | Pastime)
+                && host.introduction == host.noun.format_indefinite()
+        }
+        None => {
+            matches!(host.noun.class, Abstract | Building | Occasion | Place)
+                && !matches!(modifier.class, Building | Nature | Place)
+        }
     }
 }
 
@@ -141,36 +198,4 @@ fn can_act(entity: &Entity) -> bool {
 /// Tells whether the plot has parts for the prompt's one or two members, and for no others.
 pub fn has_fixed_size(plot: &Plot) -> bool {
     (plot.requires.iter()).any(|flag| SIZE_FLAGS.contains(&flag.as_str()))
-}
-
-/// Tells whether the prompt only names nouns, says who likes them, or says what a character is.
-fn is_eventless(index: &PromptIndex) -> bool {
-    let prompt = index.prompt;
-    let is_definition = |clause: &Clause| {
-        let subject = (clause.list_subject_indexes().first()).map(|index| &prompt.cast[*index]);
-        let species = subject.and_then(|member| member.name.as_ref().and(member.species.as_ref()));
-        clause.action == "be"
-            && species.is_some_and(|noun| index.has_clause_term(clause, [&noun.singular]))
-    };
-    let is_static = |clause: &Clause| {
-        let is_liking = clause.kind == ClauseKind::Liking && clause.action == clause.verb.base;
-        // The parser reads "Zara with a kite" as "Zara has a kite".
-        let is_ownership = clause.action == "have" && !index.has_phrase(&HAVE_FORMS);
-        !clause.is_negated && (is_liking || is_ownership || is_definition(clause))
-    };
-    prompt.concern.is_none()
-        && prompt.fictional_concern.is_none()
-        && !index.has_phrase(&EVENT_WORDS)
-        && (prompt.is_activity_implied || prompt.clauses.iter().all(is_static))
-}
-
-/// Returns the prompt's tone, or the one that its words suggest.
-fn find_tone(index: &PromptIndex) -> Option<Tone> {
-    (index.prompt.tone)
-        .or_else(|| index.has_phrase(&BEDTIME_WORDS).then_some(Tone::Bedtime))
-        .or_else(|| index.has_phrase(&NIGHT_WORDS).then_some(Tone::Mysterious))
-}
-
-pub fn is_at_night(index: &PromptIndex) -> bool {
-    find_tone(index) == Some(Tone::Bedtime) || index.has_phrase(&NIGHT_WORDS)
 }

@@ -1,20 +1,21 @@
 //! Ranks the plots for an ensemble among the other candidates.
 
-use crayonberry_prompt::{Noun, NounClass, Tone};
 use crayonberry_types::DetailLevel;
 use rand::seq::SliceRandom;
 use rand_chacha::ChaCha8Rng;
 
 use super::{
-    Ensemble, SIMPLE_LEVEL_FLAG, find_tone, has_fixed_size, is_at_night, is_eventless, is_family,
+    Ensemble, SIMPLE_LEVEL_FLAG,
+    cues::{find_structure, find_tone, is_eventless},
+    has_fixed_size,
+    parts::{is_named_by_plot, is_partial},
 };
 use crate::{
-    content::{Content, HELP_FORM, Node, Plot, PremiseKind},
-    premise::{Premise, find_company},
+    content::{Content, HELP_FORM, Plot, PremiseKind, Structure},
+    premise::Premise,
     prompt_index::PromptIndex,
     ranking::{Candidate, Source},
     storyline::Storyline,
-    text::contains_term,
 };
 
 // These compare with the scores of `premise` and `ranking`.
@@ -27,6 +28,8 @@ const PARTIAL_STORY_SCORE: i32 = 20;
 const TONE_BONUS: i32 = 30;
 /// For a plot that prepares for the prompt's occasion.
 const OCCASION_BONUS: i32 = 30;
+/// When the prompt names a trip or a race, such a plot gains this much and any other loses it.
+const STRUCTURE_BONUS: i32 = 22;
 /// For a plot that adds no nouns to the prompt's one or two.
 const FIXED_SIZE_BONUS: i32 = 18;
 /// For a plot that also requires certain kinds of nouns.
@@ -35,11 +38,10 @@ const SPECIFIC_PLOT_BONUS: i32 = 5;
 const OLDER_READER_BONUS: i32 = 4;
 /// For a plot that happens at night, when the parent did not ask for one.
 const NIGHT_PENALTY: i32 = 15;
+/// For a plot with a hat of its own, when one of the members is a hat.
+const NAMESAKE_PENALTY: i32 = 40;
 /// For a plot that would repeat the profile texts of a better one.
 const SHARED_FORM_PENALTY: i32 = 12;
-
-/// A noun that fewer pages name has no part.
-const MIN_NAMING_PAGE_COUNT: usize = 2;
 
 /// The profile texts that are too long to be in two books of a run.
 const LONG_FORMS: [&str; 9] = [
@@ -47,7 +49,7 @@ const LONG_FORMS: [&str; 9] = [
 ];
 
 /// When the prompt has no event, adds the ensemble plots to `candidates`, and lowers the score of
-/// each other candidate that has no part for one of the prompt's nouns, or for its night.
+/// each other candidate that tells only part of the prompt.
 pub fn add_ensemble_candidates<'a>(
     candidates: &mut Vec<Candidate<'a>>,
     index: &PromptIndex,
@@ -63,23 +65,16 @@ pub fn add_ensemble_candidates<'a>(
         return;
     }
     let ensemble = Ensemble::new(index, content);
-    // Every story takes the family along.
-    let noun_indexes: Vec<usize> = (ensemble.list_noun_indexes())
-        .filter(|noun_index| !is_family(&index.entities[*noun_index]))
-        .collect();
+    // The race of a single runner is an event, which the contest stories tell.
+    if find_structure(index) == Some(Structure::Contest) && ensemble.member_indexes.len() < 2 {
+        return;
+    }
     for candidate in candidates.iter_mut() {
-        let part_indexes = match &candidate.source {
-            Source::Plot { plot, premise, .. } => {
-                list_plot_parts(plot, premise, &ensemble, index, content)
-            }
-            Source::Telling(..) => list_telling_parts(storyline, &ensemble, index),
-        };
-        let lacks_part = noun_indexes.iter().any(|noun| !part_indexes.contains(noun));
-        if lacks_part || lacks_night(candidate, index) || lacks_hero(candidate, storyline, index) {
+        if is_partial(candidate, &ensemble, index, storyline, content) {
             candidate.score = candidate.score.min(PARTIAL_STORY_SCORE);
         }
     }
-    let base_score = match noun_indexes.len() {
+    let base_score = match ensemble.list_noun_indexes().count() {
         0 | 1 => SINGLE_NOUN_SCORE,
         _ => ENSEMBLE_SCORE,
     };
@@ -92,93 +87,6 @@ pub fn add_ensemble_candidates<'a>(
         },
         score: base_score + score,
     }));
-}
-
-/// Tells whether the hero would only watch a creature do what the parser has guessed from its nouns.
-/// A pastime or an instrument is no guess, and a topic is written for its own cast.
-fn lacks_hero(candidate: &Candidate, storyline: &Storyline, index: &PromptIndex) -> bool {
-    let lead_index = match &candidate.source {
-        Source::Plot { premise, .. } if premise.topic_index.is_some() => return false,
-        Source::Plot { premise, .. } => Some(premise.subject_index),
-        Source::Telling(..) => storyline.get_main_episode().doer_index,
-    };
-    let is_skill = |noun: &Noun| matches!(noun.class, NounClass::Pastime | NounClass::Instrument);
-    index.prompt.is_activity_implied
-        && lead_index.is_some_and(|lead_index| lead_index > 0)
-        && index.find_object(is_skill).is_none()
-}
-
-/// Tells whether the prompt asks for a mysterious night, and the candidate is an ordinary day.
-fn lacks_night(candidate: &Candidate, index: &PromptIndex) -> bool {
-    let is_mysterious = match &candidate.source {
-        Source::Plot { plot, .. } => plot.tones.contains(&Tone::Mysterious),
-        Source::Telling(..) => false,
-    };
-    is_at_night(index) && find_tone(index) == Some(Tone::Mysterious) && !is_mysterious
-}
-
-/// Returns the entity indexes of the nouns that `plot` gives a part.
-fn list_plot_parts(
-    plot: &Plot,
-    premise: &Premise,
-    ensemble: &Ensemble,
-    index: &PromptIndex,
-    content: &Content,
-) -> Vec<usize> {
-    let mut indexes = vec![premise.subject_index];
-    indexes.extend(premise.goal_index);
-    let Some(topic) = premise.get_topic(content) else {
-        indexes.extend(ensemble.place_index);
-        indexes.extend(list_activity_parts(premise.clause_index, index));
-        return indexes;
-    };
-    indexes.extend(find_company(topic, premise, index));
-    // A topic conveys its place or occasion without naming it. A member has to be named.
-    let terms: Vec<&String> = topic.list_words().chain(&topic.covers).collect();
-    let circumstances = (ensemble.place_index.iter()).chain(&ensemble.occasion_index);
-    indexes.extend(circumstances.filter(|other| index.entities[**other].has_any_term(&terms)));
-    let is_named = |member_index: &&usize| {
-        let word = &index.entities[**member_index].noun.singular;
-        count_naming_pages(plot, word, index.level) >= MIN_NAMING_PAGE_COUNT
-    };
-    indexes.extend(ensemble.member_indexes.iter().filter(is_named));
-    indexes
-}
-
-/// Counts the pages whose authored text has `word`.
-fn count_naming_pages(plot: &Plot, word: &str, level: DetailLevel) -> usize {
-    let has_word = |node: &Node| matches!(node, Node::Text(text) if contains_term(text, word));
-    let pages = plot.pages.iter();
-    pages
-        .filter(|page| page.get_text(level).nodes.iter().any(has_word))
-        .count()
-}
-
-fn list_telling_parts(
-    storyline: &Storyline,
-    ensemble: &Ensemble,
-    index: &PromptIndex,
-) -> Vec<usize> {
-    let episode = storyline.get_main_episode();
-    [episode.doer_index, episode.goal_index, ensemble.place_index]
-        .into_iter()
-        .flatten()
-        .chain(list_activity_parts(
-            episode.clause_indexes.first().copied(),
-            index,
-        ))
-        .collect()
-}
-
-/// Returns the nouns of an implied activity: "ballet and crocodiles" is about dancing crocodiles.
-fn list_activity_parts(clause_index: Option<usize>, index: &PromptIndex) -> Vec<usize> {
-    let clause_index = clause_index.filter(|_| index.prompt.is_activity_implied);
-    let clauses = clause_index
-        .iter()
-        .map(|position| &index.prompt.clauses[*position]);
-    clauses
-        .flat_map(|clause| index.list_mentions(clause))
-        .collect()
 }
 
 /// Returns each ensemble plot with its bonus or penalty.
@@ -216,9 +124,18 @@ fn compute_suitability(plot: &Plot, ensemble: &Ensemble, index: &PromptIndex) ->
     let has_occasion = ensemble.occasion_index.is_some() && plot.summary.has_slot("occasion");
     let is_for_older_reader = index.level == DetailLevel::Detailed
         && plot.forbids.iter().any(|flag| flag == SIMPLE_LEVEL_FLAG);
+    let structure = find_structure(index);
+    let has_namesake = (ensemble.member_indexes.iter())
+        .any(|member| is_named_by_plot(&ensemble.entities[*member], plot, index.level));
     let terms = [
         (has_tone, TONE_BONUS),
         (has_occasion, OCCASION_BONUS),
+        (has_namesake, -NAMESAKE_PENALTY),
+        (structure == Some(plot.structure), STRUCTURE_BONUS),
+        (
+            structure.is_some_and(|other| other != plot.structure),
+            -STRUCTURE_BONUS,
+        ),
         (plot.requires.len() > 1, SPECIFIC_PLOT_BONUS),
         (has_fixed_size(plot), FIXED_SIZE_BONUS),
         (is_for_older_reader, OLDER_READER_BONUS),

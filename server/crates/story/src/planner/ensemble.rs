@@ -1,7 +1,6 @@
 //! Binds the slots of a plot for an ensemble.
 
 use crayonberry_prompt::{NounClass, Tone, find_noun};
-use crayonberry_types::Outfit;
 
 use super::{
     Planner,
@@ -10,7 +9,7 @@ use super::{
 use crate::{
     bindings::Bindings,
     content::{Need, Pack, Plot, Template},
-    ensemble::{Ensemble, has_fixed_size, is_at_night},
+    ensemble::{Ensemble, create_member, has_fixed_size, is_at_night, is_named_by_plot},
     entity::Entity,
     text::format_list,
 };
@@ -27,16 +26,17 @@ impl<'a> Planner<'a> {
         let ensemble = Ensemble::new(self.index, self.content);
         let profiles = &self.content.profiles;
         let mut bindings = self.create_bindings();
+        bindings.entities.clone_from(&ensemble.entities);
         let setting_pack = self.bind_ensemble_setting(&ensemble, &mut bindings);
         let mut member_indexes = ensemble.member_indexes.clone();
         member_indexes.truncate(MEMBER_SLOTS.len());
         for entity_index in member_indexes.iter().chain(&ensemble.occasion_index) {
             bindings.entities[*entity_index] =
-                profiles.adapt_entity(&self.index.entities[*entity_index]);
+                profiles.adapt_entity(&ensemble.entities[*entity_index]);
         }
         if !has_fixed_size(plot) {
             let missing_count = MIN_MEMBER_COUNT.saturating_sub(member_indexes.len());
-            let company = self.list_company(&ensemble, setting_pack, missing_count);
+            let company = self.list_company(&ensemble, plot, setting_pack, missing_count);
             member_indexes.extend(company.into_iter().map(|other| bindings.add_entity(other)));
         }
         self.bind_members(&member_indexes, &mut bindings);
@@ -56,13 +56,14 @@ impl<'a> Planner<'a> {
     }
 
     fn bind_ensemble_setting(&mut self, ensemble: &Ensemble, bindings: &mut Bindings) -> &'a Pack {
-        let member_indexes = &ensemble.member_indexes;
-        let has_sea_creature = self.find_habitat_pack(member_indexes).is_some();
+        let has_sea_creature = (ensemble.member_indexes.iter())
+            .any(|member_index| ensemble.entities[*member_index].has_property("aquatic"));
         let setting_pack = match ensemble.place_index {
             Some(place_index) => self.bind_location(place_index, has_sea_creature, bindings),
             None if has_sea_creature => self.content.settings.find_or_default(&[SHORE_SETTING_ID]),
             None => (self.find_home_pack(ensemble)).unwrap_or_else(|| self.infer_setting(&[])),
         };
+        bind_single_building(bindings);
         self.bind_setting_pack(setting_pack, bindings);
         setting_pack
     }
@@ -73,7 +74,7 @@ impl<'a> Planner<'a> {
         let content = self.content;
         let noun_indexes = (ensemble.occasion_index.iter()).chain(&ensemble.member_indexes);
         let (indoors, outdoors): (Vec<&Pack>, Vec<&Pack>) = noun_indexes
-            .filter_map(|index| content.profiles.find_home(&self.index.entities[*index]))
+            .filter_map(|index| content.profiles.find_home(&ensemble.entities[*index]))
             .filter(|home| !self.exclusions.matches_text(home))
             .filter_map(|home| content.settings.find(&[home]))
             .partition(|pack| pack.properties.iter().any(|property| property == "indoors"));
@@ -83,20 +84,29 @@ impl<'a> Planner<'a> {
     }
 
     /// Returns `count` nouns that go with the prompt's own. They differ between the books of a run.
-    fn list_company(&self, ensemble: &Ensemble, setting_pack: &Pack, count: usize) -> Vec<Entity> {
+    fn list_company(
+        &self,
+        ensemble: &Ensemble,
+        plot: &Plot,
+        setting_pack: &Pack,
+        count: usize,
+    ) -> Vec<Entity> {
         let profiles = &self.content.profiles;
         let host_indexes = (ensemble.occasion_index.iter())
             .chain(&ensemble.place_index)
             .chain(&ensemble.member_indexes);
-        let hosts = (host_indexes.map(|index| self.index.entities[*index].clone())).chain(
+        let hosts = (host_indexes.map(|index| ensemble.entities[*index].clone())).chain(
             (setting_pack.lineage.iter()).map(|id| Entity::from_notation(&format!("the {id}"))),
         );
         let mut company: Vec<Entity> = Vec::new();
         for host in hosts {
             let words = profiles.list_company(&host);
             let rotation = words.iter().cycle().skip(self.variant).take(words.len());
-            for other in rotation.filter_map(|word| self.create_company_member(word)) {
-                if company.len() < count && !is_among(&other, &company) {
+            for other in rotation.filter_map(|word| self.create_company_member(word, ensemble)) {
+                if company.len() < count
+                    && !is_among(&other, &company)
+                    && !is_named_by_plot(&other, plot, self.index.level)
+                {
                     company.push(other);
                 }
             }
@@ -105,20 +115,11 @@ impl<'a> Planner<'a> {
     }
 
     /// Returns `None` when the prompt excludes the noun, or already has one like it.
-    fn create_company_member(&self, word: &str) -> Option<Entity> {
+    fn create_company_member(&self, word: &str, ensemble: &Ensemble) -> Option<Entity> {
         let noun = find_noun(word).filter(|_| !self.exclusions.matches_text(word))?;
-        let mut entity = Entity::from_noun(noun);
-        match noun.class {
-            _ if is_among(&entity, &self.index.entities) => return None,
-            NounClass::Animal | NounClass::Creature => entity = entity.into_character(),
-            NounClass::Person => {
-                entity.actor = Entity::from_notation("a person@person-adult").actor;
-                entity.actor.as_mut()?.outfit = noun.outfit.unwrap_or(Outfit::Everyday);
-            }
-            _ => {}
-        }
-        let entity = entity.with_pack_properties(&self.content.creatures);
-        Some(self.content.profiles.adapt_entity(&entity))
+        let member = create_member(noun, self.content);
+        (!is_among(&member, &ensemble.entities))
+            .then(|| self.content.profiles.adapt_entity(&member))
     }
 
     /// Binds each member with its pronoun, a need of its own and that need's scenery, and then the
@@ -158,6 +159,17 @@ impl<'a> Planner<'a> {
         onlooker_indexes.extend(self.add_residents(setting_pack, bindings));
         onlooker_indexes.sort_by_key(|index| is_among(&bindings.entities[*index], &members));
         bind_guests(onlooker_indexes, bindings);
+    }
+}
+
+/// A child who loves castles has a story at one of them.
+fn bind_single_building(bindings: &mut Bindings) {
+    let setting = bindings
+        .get_entity("setting")
+        .map(|entity| entity.noun.clone());
+    if let Some(noun) = setting.filter(|noun| noun.is_plural && noun.class == NounClass::Building) {
+        bindings.bind_phrase("place", format!("the {}", noun.singular));
+        bindings.bind_phrase("in_place", format!("at the {}", noun.singular));
     }
 }
 

@@ -105,3 +105,10 @@ fn excluded_noun_does_not_complete_an_ensemble() {
         }
     }
 }
+
+#[test]
+fn noun_that_modifies_an_occasion_gets_a_part() {
+    for draft in write_three_drafts("a crocodile pizza party", 7) {
+        assert!(count_pages_with(&draft, "pizza") >= 2, "{}", draft.plot_id);
+    }
+}
