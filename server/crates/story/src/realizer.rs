@@ -9,14 +9,12 @@ use rand_chacha::ChaCha8Rng;
 
 use crate::{
     bindings::{Bindings, Value},
-    content::{Content, LetterCase, Node, Template},
+    content::{Content, LONG_FORM_SUFFIX, LetterCase, Node, Template},
     text::capitalize,
 };
 
 /// The creature pack values that a toy or a drawing shares with the animal that it depicts.
 const BODY_FORMS: [&str; 6] = ["sound", "trick", "tricked", "hands", "feet", "feature"];
-/// Gives a profile's text with its second layer, on a simple page that has room for it.
-const LONG_FORM_SUFFIX: &str = "_long";
 
 #[derive(Clone)]
 pub struct Realizer<'a> {

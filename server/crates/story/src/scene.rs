@@ -62,6 +62,10 @@ pub fn build_scene(
             {
                 actor.identity.name.clone_from(&entity.reference);
             }
+            let feature = item
+                .feature
+                .filter(|feature| !actor.features.contains(feature));
+            actor.features.extend(feature);
             expression = item.expression.unwrap_or(expression);
             let held_prop_id = item.held_subject.as_deref().and_then(find_asset);
             let pose = (item.pose_slot.as_ref())

@@ -34,12 +34,11 @@ impl Variator<'_> {
         }
         let wording = self.wording;
         text = self.apply_synonyms(&text, &wording.synonyms);
-        // The shortest books have too few words for the common synonyms to tell them apart.
-        if self.level == DetailLevel::Simple {
-            text = self.apply_synonyms(&text, &wording.simple_synonyms);
-            text = self.repeat_sounds(&text);
+        if self.level != DetailLevel::Simple {
+            return self.apply_synonyms(&text, &wording.older_synonyms);
         }
-        text
+        text = self.apply_synonyms(&text, &wording.simple_synonyms);
+        self.repeat_sounds(&text)
     }
 
     fn apply_synonyms(&mut self, text: &str, pairs: &[(String, String)]) -> String {
@@ -67,11 +66,11 @@ impl Variator<'_> {
         let mut parts = text.split(&opening);
         let mut output = parts.next().unwrap_or_default().to_owned();
         for part in parts {
-            let tag = part
-                .split_once('.')
+            let tag = (part.find('.').into_iter().chain(part.find(", \"")).min())
+                .map(|end| part.split_at(end))
                 .filter(|(speaker, _)| is_speaker(speaker));
             match tag.filter(|_| self.rng.random_bool(INVERSION_PROBABILITY)) {
-                Some((speaker, rest)) => output.push_str(&format!("\" {speaker} {verb}.{rest}")),
+                Some((speaker, rest)) => output.push_str(&format!("\" {speaker} {verb}{rest}")),
                 None => output.push_str(&format!("{opening}{part}")),
             }
         }

@@ -3,6 +3,7 @@
 mod assets;
 mod episode;
 mod episode_rules;
+mod forms;
 mod pack;
 mod plot;
 mod portrait;
@@ -187,7 +188,7 @@ fn load_content() -> Result<Content, StoryError> {
             path: RULES_PATH.to_owned(),
             message,
         })?;
-    Ok(Content {
+    let content = Content {
         plots: load_plots()?,
         topics: load_topics()?,
         scripts: load_scripts(&episode_rules)?,
@@ -213,7 +214,9 @@ fn load_content() -> Result<Content, StoryError> {
         chores: load_file("packs/chores.toml")?,
         contests: load_file("packs/contests.toml")?,
         cues: load_file("cues.toml")?,
-    })
+    };
+    forms::validate_forms(&content)?;
+    Ok(content)
 }
 
 fn load_plots() -> Result<Vec<Plot>, StoryError> {

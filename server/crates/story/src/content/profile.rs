@@ -11,6 +11,8 @@ use crate::{entity::Entity, text::pluralize};
 const DEFAULT_PROFILE_ID: &str = "default";
 /// The form that gives one of `Profile::helps`.
 pub const HELP_FORM: &str = "help";
+/// A form with this suffix gives the medium text even at the simple level.
+pub const LONG_FORM_SUFFIX: &str = "_long";
 
 #[derive(Debug, Default, Deserialize)]
 #[serde(default)]
@@ -118,6 +120,16 @@ impl ProfileTable {
         need_ids
             .filter_map(|id| self.needs.get_key_value(id))
             .collect()
+    }
+
+    /// Lists every form that `find_text` can have a text for, with repeats.
+    pub fn list_forms(&self) -> impl Iterator<Item = &str> {
+        let profile_forms = self
+            .profiles
+            .values()
+            .flat_map(|profile| profile.texts.keys());
+        let need_forms = self.needs.values().flat_map(|need| need.texts.keys());
+        (profile_forms.chain(need_forms).map(String::as_str)).chain([HELP_FORM])
     }
 
     pub fn find_home(&self, entity: &Entity) -> Option<&str> {

@@ -1,6 +1,6 @@
 //! The notation of a passage's illustration: `"lead pointing curious, pal, high, night"`.
 
-use crayonberry_types::{Expression, Layout, Outfit, Placement, Pose, Weather};
+use crayonberry_types::{Expression, Feature, Layout, Outfit, Placement, Pose, Weather};
 use serde::{
     Deserialize,
     de::value::{Error, StrDeserializer},
@@ -32,6 +32,7 @@ pub struct SceneItem {
     /// The slot of the character who has turned into this one.
     pub identity_slot: Option<String>,
     pub outfit: Option<Outfit>,
+    pub feature: Option<Feature>,
     pub count: Option<u8>,
     pub placement: Placement,
     pub is_ridden: bool,
@@ -80,6 +81,8 @@ fn parse_item(entry: &str) -> Result<SceneItem, String> {
             item.container_subject = Some(container_subject.to_owned());
         } else if let Some(outfit) = word.strip_prefix("wears=").and_then(parse_keyword) {
             item.outfit = Some(outfit);
+        } else if let Some(feature) = word.strip_prefix("wears=").and_then(parse_keyword) {
+            item.feature = Some(feature);
         } else if let Some(identity_slot) = word.strip_prefix("is=") {
             item.identity_slot = Some(identity_slot.to_owned());
         } else if let Some(pose_slot) = word.strip_prefix("pose=") {

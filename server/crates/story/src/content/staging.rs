@@ -84,6 +84,8 @@ pub struct SkyRules {
     pub night_phrases: Vec<String>,
     pub day_phrases: Vec<String>,
     pub night_assets: Vec<String>,
+    pub moonless_phrases: Vec<String>,
+    pub moon_assets: Vec<String>,
     pub clearing_phrases: Vec<String>,
     pub replaced_assets: Vec<String>,
     pub views: Vec<WindowView>,
@@ -217,6 +219,7 @@ impl StagingRules {
             .chain(&self.imagined_assets)
             .chain(&self.fixed_assets)
             .chain(&self.sky.night_assets)
+            .chain(&self.sky.moon_assets)
             .chain(self.drawings.values())
             .chain((self.sky.views.iter()).flat_map(|view| view.assets.iter().chain([&view.id])))
             .chain(self.places.fixtures.keys())

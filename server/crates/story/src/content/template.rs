@@ -160,6 +160,13 @@ fn parse_sequence(characters: &mut Peekable<Chars>) -> Result<Template, String> 
         match (character, nodes.last_mut()) {
             ('{', _) => nodes.push(parse_slot(&read_until(characters, '}')?)?),
             ('[', _) => nodes.push(parse_brackets(characters)?),
+            ('.', Some(Node::Slot { name, .. }))
+                if characters.peek().is_some_and(|next| next.is_alphabetic()) =>
+            {
+                return Err(format!(
+                    "the form of slot `{name}` must be inside its braces"
+                ));
+            }
             (_, Some(Node::Text(text))) => text.push(character),
             _ => nodes.push(Node::Text(character.to_string())),
         }
@@ -264,6 +271,11 @@ mod tests {
         assert!(
             matches!(&template.nodes[..], [Node::Text(text)] if text == "Mia ran. Fast. It was far. Stop.")
         );
+    }
+
+    #[test]
+    fn form_outside_its_braces_is_rejected() {
+        assert!(Template::try_from("{Goal}.NAME".to_owned()).is_err());
     }
 
     #[test]

@@ -126,6 +126,8 @@ pub struct ThreadRules {
     pub sequel_verbs: HashSet<String>,
     /// Nouns that get no thread: dangerous things, and times of day.
     pub ignored_words: Vec<String>,
+    /// The words before a noun that the story is to be without.
+    pub denial_markers: Vec<String>,
     /// The first words of a last page that does not depend on the page before it.
     pub closing_openers: Vec<String>,
     /// Phrases of a last page that looks back on the story from a later time.

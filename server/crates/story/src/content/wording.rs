@@ -13,9 +13,11 @@ pub type Replacements = Vec<(String, String)>;
 pub struct Wording {
     pub synonyms: Replacements,
     pub simple_synonyms: Replacements,
+    pub older_synonyms: Replacements,
     pub sounds: HashSet<String>,
     pub richer_words: Replacements,
     pub longer_words: Replacements,
+    pub formal_words: Replacements,
     pub plainer_words: Replacements,
     pub fuller_phrases: Replacements,
     pub distinct_phrases: Replacements,

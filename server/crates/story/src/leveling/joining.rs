@@ -19,6 +19,7 @@ const JOIN_MARGIN: usize = 1;
 /// A shorter sentence is a sound or an interjection, and not a clause.
 const MIN_CLAUSE_WORD_COUNT: usize = 3;
 
+const ARTICLES: [&str; 3] = ["A", "An", "The"];
 const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
 const INTERJECTIONS: [&str; 12] = [
     "Oh!",
@@ -59,7 +60,7 @@ pub enum Joint {
     Relative,
     /// "Oops! They fell." becomes "Oops, they fell."
     Interjection,
-    /// For the oldest readers only.
+    /// For the oldest readers only, and once on a page.
     Semicolon,
     /// "They tried a stick. Snap!" becomes "They tried a stick: snap!"
     Sound,
@@ -96,6 +97,8 @@ impl<'a> Joiner<'a> {
                 .filter(|pair| pair[1].starts_with(char::is_uppercase));
             proper_words.extend(inner_words.map(|pair| trim_word(pair[1]).to_owned()));
         }
+        // A title or a sign can start with an article.
+        proper_words.retain(|word| !ARTICLES.contains(&word.as_str()));
         Self {
             level,
             names,
@@ -107,6 +110,9 @@ impl<'a> Joiner<'a> {
     pub fn join_shortest_pair(&self, text: &str, joint: Joint) -> String {
         let max_word_count = get_reading_limits(self.level).max_sentence_word_count - JOIN_MARGIN;
         let mut sentences = split_sentences(text);
+        if joint == Joint::Semicolon && text.contains(';') {
+            return text.to_owned();
+        }
         let mut quote_count = 0;
         let candidates = (1..sentences.len()).filter_map(|position| {
             quote_count += sentences[position - 1].matches('"').count();
@@ -163,29 +169,45 @@ impl<'a> Joiner<'a> {
             Joint::Interjection => (INTERJECTIONS.contains(&previous) && pair.has_one_voice())
                 .then(|| self.join_with(previous, next, ","))
                 .flatten(),
-            Joint::Sound => (is_sound(next, self.names) && pair.is_narration())
+            Joint::Sound => (self.is_sound_of_action(pair) && pair.is_narration())
                 .then(|| self.join_with(previous, next, ":"))
                 .flatten(),
             Joint::AcrossSpeechTag => {
                 let speech = next
                     .strip_prefix('"')
                     .filter(|rest| !rest.contains("\" "))?;
+                let (first_speech, _) = previous.split_once(",\" ")?;
+                // "Not yet, and I have to go" would need another conjunction.
+                let is_statement =
+                    count_words(first_speech) >= MIN_CLAUSE_WORD_COUNT && !is_negated(first_speech);
                 self.join_clauses(previous, speech, ", \"and")
-                    .filter(|_| previous.contains(",\" ") && self.starts_with_subject(speech))
+                    .filter(|_| is_statement && self.starts_with_subject(speech))
             }
             Joint::Any => {
-                let is_fragment =
-                    [previous, next].map(count_words).iter().min() < Some(&MIN_CLAUSE_WORD_COUNT);
+                let is_fragment = |sentence: &str| {
+                    count_words(sentence) < MIN_CLAUSE_WORD_COUNT
+                        && !self.starts_with_subject(sentence)
+                };
                 let link = match is_detailed {
                     _ if next.contains('?') => return None,
-                    _ if is_sound(next, self.names) => ":",
-                    _ if is_fragment || CONJUNCTIONS.contains(&get_first_word(next)) => ",",
+                    _ if self.is_sound_of_action(pair) => ":",
+                    _ if is_sound(next, self.names) => return None,
+                    _ if is_fragment(previous) || is_fragment(next) => ",",
+                    _ if CONJUNCTIONS.contains(&get_first_word(next)) => ",",
                     true if !previous.contains(';') && !next.contains(';') => ";",
                     _ => ", and",
                 };
                 self.join_with(previous, next, link)
             }
         }
+    }
+
+    /// Tells whether `next` is only the sound of what `previous` says. "Then, crack!" is an event.
+    fn is_sound_of_action(&self, pair: &Pair) -> bool {
+        is_sound(pair.next, self.names)
+            && !is_sound(pair.previous, self.names)
+            && !self.starts_with_subject(pair.next)
+            && !CONJUNCTIONS.contains(&trim_word(get_first_word(pair.next)))
     }
 
     fn join_predicates(&self, pair: &Pair) -> Option<String> {
@@ -291,6 +313,10 @@ fn join_at_conjunction(pair: &Pair) -> Option<String> {
     .then(|| format!("{clause}{link}{rest}"))
 }
 
+fn is_negated(clause: &str) -> bool {
+    clause.contains(" not ") || clause.ends_with(" not") || clause.contains("n't")
+}
+
 fn get_first_word(sentence: &str) -> &str {
     sentence.split(' ').next().unwrap_or_default()
 }
@@ -353,6 +379,12 @@ mod tests {
             join("They tried a stick. Snap! Bo sat.", Joint::Sound),
             "They tried a stick: snap! Bo sat."
         );
+    }
+
+    #[test]
+    fn refusal_is_not_joined_to_its_reason() {
+        let text = r#""It is not fun," said Mia. "It is hard work.""#;
+        assert_eq!(join(text, Joint::AcrossSpeechTag), text);
     }
 
     #[test]

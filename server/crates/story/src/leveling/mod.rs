@@ -19,7 +19,7 @@ use self::{
     lengthening::lengthen_page,
     sounds::{echo_exclamation, remove_exclamations, remove_sound, split_sounds},
     speech::{calm_exclamations, front_speech_tags},
-    splitting::{shorten_sentences, split_into_fragments, split_long_sentences},
+    splitting::{shorten_sentences, split_at_clauses, split_into_fragments, split_long_sentences},
 };
 use crate::{
     content::{Wording, is_thread_setup},
@@ -36,6 +36,8 @@ const REPEATED_NAME_COUNT: usize = 3;
 enum Step {
     UseRicherWords,
     UseLongerWords,
+    /// For the oldest readers only.
+    UseFormalWords,
     UsePlainerWords,
     /// `"Look!" said Mia.` becomes `"Look," said Mia.`
     CalmExclamations,
@@ -58,11 +60,12 @@ enum Step {
 }
 
 // The steps that change the prose least come first.
-const RAISING_STEPS: [Step; 29] = [
+const RAISING_STEPS: [Step; 26] = [
     Step::Join(Joint::OwnConjunction),
     Step::CalmExclamations,
     Step::Join(Joint::SharedSubject),
     Step::UseRicherWords,
+    Step::UseFormalWords,
     Step::RemoveExclamations,
     Step::Join(Joint::OwnConjunction),
     Step::Join(Joint::Relative),
@@ -79,16 +82,14 @@ const RAISING_STEPS: [Step; 29] = [
     Step::Join(Joint::And),
     Step::Join(Joint::AcrossSpeechTag),
     Step::Join(Joint::AfterSpeechTag),
+    Step::RemoveSound,
     Step::Join(Joint::Semicolon),
     Step::Join(Joint::Sound),
-    Step::Join(Joint::Semicolon),
+    Step::Join(Joint::AndInSpeech),
     Step::Join(Joint::AcrossSpeechTag),
-    Step::Join(Joint::Any),
-    Step::Join(Joint::Any),
-    Step::Join(Joint::Any),
-    Step::Join(Joint::Any),
-    Step::Join(Joint::Any),
 ];
+/// These make the prose stiff, so they are kept only when they bring the grade into range.
+const FINAL_RAISING_STEPS: [Step; 5] = [Step::Join(Joint::Any); 5];
 const LOWERING_STEPS: [Step; 11] = [
     Step::UsePlainerWords,
     Step::SplitOver(14),
@@ -130,12 +131,23 @@ impl Leveler<'_> {
             }
         }
         self.reduce_repeated_names(pages);
-        self.apply_until(pages, &RAISING_STEPS, |grade| {
-            grade >= limits.grade.start() + GRADE_MARGIN
-        });
+        self.raise_grade(pages);
         self.apply_until(pages, &LOWERING_STEPS, |grade| {
             grade <= limits.grade.end() - GRADE_MARGIN
         });
+    }
+
+    fn raise_grade(&self, pages: &mut [BookPage]) {
+        let min_grade = *get_reading_limits(self.level).grade.start();
+        self.apply_until(pages, &RAISING_STEPS, |grade| {
+            grade >= min_grade + GRADE_MARGIN
+        });
+        let mut joined_pages = pages.to_vec();
+        if self.apply_until(&mut joined_pages, &FINAL_RAISING_STEPS, |grade| {
+            grade >= min_grade
+        }) {
+            pages.clone_from_slice(&joined_pages);
+        }
     }
 
     /// Gives its fuller text to each short page, and to others while the grade is too low. An
@@ -178,17 +190,18 @@ impl Leveler<'_> {
         remove_exclamations(text, &self.wording.childish_exclamations, min_word_count)
     }
 
+    /// Returns whether the grade ends in range.
     fn apply_until(
         &self,
         pages: &mut [BookPage],
         steps: &[Step],
         is_in_range: impl Fn(f64) -> bool,
-    ) {
+    ) -> bool {
         let mut counts: Vec<TextCounts> = (pages.iter())
             .map(|page| TextCounts::new(&page.text))
             .collect();
         if is_in_range(TextCounts::sum(&counts).compute_grade()) {
-            return;
+            return true;
         }
         let limits = get_reading_limits(self.level);
         let joiner = Joiner::new(self.level, &self.names, pages);
@@ -203,21 +216,24 @@ impl Leveler<'_> {
                 counts[page_index] = TextCounts::new(&text);
                 page.text = text;
                 if is_in_range(TextCounts::sum(&counts).compute_grade()) {
-                    return;
+                    return true;
                 }
             }
         }
+        false
     }
 
     fn apply_step(&self, step: Step, text: &str, joiner: &Joiner) -> String {
         match step {
             Step::UseRicherWords => replace_phrases(text, &self.wording.richer_words),
+            Step::UseFormalWords if self.level != DetailLevel::Detailed => text.to_owned(),
+            Step::UseFormalWords => replace_phrases(text, &self.wording.formal_words),
             Step::UseLongerWords => replace_phrases(text, &self.wording.longer_words),
             Step::UsePlainerWords => replace_phrases(text, &self.wording.plainer_words),
             Step::CalmExclamations => calm_exclamations(text),
             Step::FrontSpeechTags => front_speech_tags(text),
             Step::Join(joint) => joiner.join_shortest_pair(text, joint),
-            Step::SplitOver(word_count) => split_long_sentences(text, word_count),
+            Step::SplitOver(word_count) => split_at_clauses(text, word_count),
             Step::FragmentOver(word_count) if self.level == DetailLevel::Simple => {
                 split_into_fragments(text, word_count)
             }

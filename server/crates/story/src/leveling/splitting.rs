@@ -105,6 +105,12 @@ pub fn shorten_sentences(text: &str, max_word_count: usize, level: DetailLevel) 
     map_sentences(&text, |words| insert_ellipsis(words, max_word_count))
 }
 
+/// Splits each sentence of more than `max_word_count` words between clauses or after a speech tag.
+pub fn split_at_clauses(text: &str, max_word_count: usize) -> String {
+    let text = split_long_sentences(text, max_word_count);
+    map_sentences(&text, |words| split_sentence(words, max_word_count, false))
+}
+
 /// Splits each sentence of more than `max_word_count` words before a phrase.
 pub fn split_into_fragments(text: &str, max_word_count: usize) -> String {
     map_sentences(text, |words| split_sentence(words, max_word_count, true))
@@ -121,9 +127,10 @@ fn insert_ellipsis(words: &[&str], max_word_count: usize) -> String {
     let rank_position = |position: &usize| {
         let word = words[*position];
         let starts_phrase = DETERMINERS.contains(&word)
-            || FRAGMENT_OPENERS
-                .iter()
-                .any(|openers| openers.contains(&word));
+            || (word != "so"
+                && FRAGMENT_OPENERS
+                    .iter()
+                    .any(|openers| openers.contains(&word)));
         let is_after_comma = words[position - 1].ends_with(',');
         (
             !is_after_comma,
@@ -172,7 +179,10 @@ fn split_sentence(words: &[&str], max_word_count: usize, allows_fragments: bool)
                 .take(2)
                 .any(|word| DETERMINERS.contains(word) || word.ends_with("'s"));
         let is_purpose = previous == "off" && word == "to";
-        let is_attached = is_attached || (group != Some(0) && !follows_noun && !is_purpose);
+        // Without a comma, "so" is usually an adverb: "so busy".
+        let is_adverb = word == "so" && !previous.ends_with(',');
+        let is_attached =
+            is_attached || is_adverb || (group != Some(0) && !follows_noun && !is_purpose);
         let rank = if is_after_speech_tag || previous.ends_with([';', ':']) {
             0
         } else {

@@ -86,6 +86,7 @@ fn finish_scene(scene: &mut Scene, sentences: &[Sentence], rules: &StagingRules)
     places::move_furniture(scene, &rules.places);
     places::move_outdoor_assets(scene, &rules.places);
     places::move_to_habitat(scene, &rules.places);
+    sky::hide_absent_moon(scene, sentences, &rules.sky);
     if rules.places.is_indoors(&scene.background_id) {
         sky::show_in_window(scene, sentences, &rules.sky);
     } else {

@@ -60,6 +60,21 @@ pub fn darken_for_moon(scene: &mut Scene, rules: &SkyRules) {
         .any(|prop| is_present(prop) && rules.night_assets.contains(&prop.asset_id));
 }
 
+/// Removes the moon from the props and the background of a page that says that there is none.
+pub fn hide_absent_moon(scene: &mut Scene, sentences: &[Sentence], rules: &SkyRules) {
+    let is_stated = |phrase: &String| {
+        sentences
+            .iter()
+            .any(|sentence| sentence.find(phrase).is_some())
+    };
+    if rules.moonless_phrases.iter().any(is_stated) {
+        (scene.props).retain(|prop| !rules.moon_assets.contains(&prop.asset_id));
+        scene
+            .excluded_asset_ids
+            .extend_from_slice(&rules.moon_assets);
+    }
+}
+
 /// Replaces the clouds, the stars and the plain window of a room by a window with that view.
 pub fn show_in_window(scene: &mut Scene, sentences: &[Sentence], rules: &SkyRules) {
     let has_word = |word: &String| {

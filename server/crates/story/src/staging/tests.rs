@@ -405,3 +405,13 @@ fn an_outdoor_picture_of_the_moon_is_at_night() {
     let scenes = stage_pages("Mia paints the moon", &["In the garden, Mia saw the moon."]);
     assert!(scenes[0].is_night);
 }
+
+#[test]
+fn a_page_that_says_there_is_no_moon_excludes_it() {
+    let scene = stage_page("That night, there was no moon.");
+    assert!(
+        scene
+            .excluded_asset_ids
+            .contains(&"crescent-moon".to_owned())
+    );
+}

@@ -1,5 +1,7 @@
 //! The elements of a prompt that the main story has no part for.
 
+use std::collections::HashSet;
+
 use crayonberry_types::Book;
 
 use crate::{
@@ -105,5 +107,24 @@ fn story_at_night_has_no_daylight_picture() {
 fn bedtime_story_ends_at_night() {
     for book in write_at_each_age("Mia loses her ball at the park. bedtime story") {
         assert!(book.pages.last().unwrap().scene.is_night, "{}", book.title);
+    }
+}
+
+#[test]
+fn two_companions_never_share_a_thread() {
+    for book in write_at_each_age("Mia picks a pumpkin with Papa and Auntie Bea") {
+        let ids: HashSet<&String> = book.pages.iter().map(|page| &page.passage_id).collect();
+        assert_eq!(ids.len(), book.pages.len(), "{}", join_pages(&book));
+    }
+}
+
+#[test]
+fn denied_noun_gets_no_thread() {
+    for book in write_at_each_age("a crocodile pizza party without any biting") {
+        assert!(
+            list_pages_with(&book, "biting").is_empty(),
+            "{}",
+            join_pages(&book)
+        );
     }
 }

@@ -221,7 +221,7 @@ impl ElementFinder<'_, '_> {
                 && !is_topic
         };
         let word = member.traits.iter().chain(modifiers).find(is_neglected)?;
-        self.planner.is_wanted_entity(cast_index).then(|| Element {
+        self.planner.is_entity_allowed(cast_index).then(|| Element {
             is_mentioned: self.usage.count_pages(&[word]) > 0
                 || self.usage.has_backstory_term(word),
             ..Element::new(ThreadKind::Trait, Some(cast_index), word)
@@ -291,10 +291,10 @@ impl ElementFinder<'_, '_> {
             _ => ThreadKind::Thing,
         };
         let mention_count = self.usage.count_mentions(entity);
-        let is_wanted = !entity.has_property("home")
+        let is_allowed = !entity.has_property("home")
             && self.plan.get_index("lead") != Some(entity_index)
-            && (is_member || self.planner.is_wanted_entity(entity_index));
-        if !is_wanted || mention_count >= MIN_PAGE_COUNT {
+            && (is_member || self.planner.is_entity_allowed(entity_index));
+        if !is_allowed || mention_count >= MIN_PAGE_COUNT {
             return None;
         }
         // A noun of a clause has its part there, and a subplot would give it another.
@@ -386,11 +386,11 @@ fn is_personal_matter(kind: PremiseKind) -> bool {
 }
 
 impl Planner<'_> {
-    /// Tells whether the book may bring in the entity. It may not when the prompt fears or lacks
-    /// it, when the rules ignore it, or when the plot's topic tells it in other words.
-    pub(super) fn is_wanted_entity(&self, entity_index: usize) -> bool {
+    /// Tells whether the book may bring in the entity. It may not when the prompt fears, lacks or
+    /// denies it, when the rules ignore it, or when the plot's topic tells it in other words.
+    pub(super) fn is_entity_allowed(&self, entity_index: usize) -> bool {
         let entity = &self.index.entities[entity_index];
-        let is_unwanted = |clause: &Clause| {
+        let is_excluding = |clause: &Clause| {
             !clause.list_subject_indexes().contains(&entity_index)
                 && (clause.is_negated
                     || clause.verb.base == "hate"
@@ -402,7 +402,17 @@ impl Planner<'_> {
         let is_covered = entity.actor.is_none() && self.is_covered_by_topic(&entity.noun.singular);
         let is_ignored = entity.actor.is_none()
             && (self.content.threads.rules.ignored_words).contains(&entity.noun.singular);
-        !is_covered && !is_ignored && !self.list_clauses_of(entity_index).any(is_unwanted)
+        let denials = (self.content.threads.rules.denial_markers.iter()).flat_map(|marker| {
+            entity
+                .list_terms()
+                .into_iter()
+                .map(move |term| format!("{marker} {term}"))
+        });
+        let is_denied = self.index.has_phrase(&Vec::from_iter(denials));
+        !is_covered
+            && !is_ignored
+            && !is_denied
+            && !self.list_clauses_of(entity_index).any(is_excluding)
     }
 
     fn is_covered_by_topic(&self, word: &str) -> bool {

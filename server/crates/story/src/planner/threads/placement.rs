@@ -1,7 +1,7 @@
 //! Decides where in a story the pages of a thread go. A position is the index of the story's page
 //! that they precede.
 
-use crayonberry_types::Expression;
+use crayonberry_types::{Expression, Layout};
 
 use super::{
     elements::Element,
@@ -54,10 +54,14 @@ impl Placement<'_, '_> {
     pub fn find_payoff_position(&self) -> usize {
         let pages = &self.usage.pages;
         let is_closing = |page: &StoryPage| {
-            (self.plan.premise_kind.is_none() && !self.is_frame)
-                || self.is_winding_down
+            let is_dependent =
+                page.text.starts_with('"') || starts_with_any(page, &self.rules.dependent_openers);
+            let is_epilogue = (self.plan.premise_kind.is_none() && !self.is_frame)
                 || starts_with_any(page, &self.rules.closing_openers)
-                || contains_phrase(&pad_words(&page.text), &self.rules.closing_phrases)
+                || contains_phrase(&pad_words(&page.text), &self.rules.closing_phrases);
+            self.is_winding_down
+                || page.passage.scene.layout == Layout::Sleeping
+                || (is_epilogue && !is_dependent)
         };
         pages.len() - usize::from(pages.last().is_some_and(is_closing))
     }

@@ -28,7 +28,7 @@ impl Planner<'_> {
                 true => mention_count <= 1 && self.can_join_later(plan, usage),
                 false => mention_count == 0 && !party.contains(&cast_index),
             };
-            if !is_free || !self.is_wanted_entity(cast_index) || entity.has_property("baby") {
+            if !is_free || !self.is_entity_allowed(cast_index) || entity.has_property("baby") {
                 continue;
             }
             let is_small = entity.has_property("creature") && !entity.has_property("huge");

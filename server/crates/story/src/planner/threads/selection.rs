@@ -1,5 +1,7 @@
 //! Selects a thread and a variant for each element, as far as the book has room.
 
+use std::ptr;
+
 use super::{budget::Budget, elements::Element, usage::Usage};
 use crate::{
     bindings::{Bindings, Slots},
@@ -49,12 +51,15 @@ impl<'a> Planner<'a> {
         avoided_ids: [&[String]; 2],
     ) -> Vec<Selection<'a>> {
         let mut budget = Budget::new(usage, self.index);
-        let mut selections = Vec::new();
+        let mut selections: Vec<Selection> = Vec::new();
         let mut missing_count = elements.iter().filter(|one| !one.is_mentioned).count();
         for element in elements {
             missing_count -= usize::from(!element.is_mentioned);
-            if element.is_mentioned && selections.len() + missing_count >= MAX_OPTIONAL_THREAD_COUNT
-            {
+            let is_kind_selected = selections
+                .iter()
+                .any(|other| other.element.kind == element.kind);
+            let is_full = selections.len() + missing_count >= MAX_OPTIONAL_THREAD_COUNT;
+            if element.is_mentioned && (is_full || is_kind_selected) {
                 continue;
             }
             let slots = self.bind_thread(&element, plan, usage);
@@ -62,9 +67,14 @@ impl<'a> Planner<'a> {
             bindings.add_slots(&slots);
             // Each later element that the book lacks keeps the room for a mention.
             let available = budget.reserve_mentions(missing_count);
-            let Some((selection, setup_word_count)) =
-                self.select_variant_within(element, slots, &bindings, available, avoided_ids)
-            else {
+            let Some((selection, setup_word_count)) = self.select_variant_within(
+                element,
+                slots,
+                &bindings,
+                available,
+                avoided_ids,
+                &selections,
+            ) else {
                 continue;
             };
             budget = budget.spend(setup_word_count, selection.payoff.is_some());
@@ -73,7 +83,8 @@ impl<'a> Planner<'a> {
         selections
     }
 
-    /// Returns the first usable variant that fits `budget`, with the word count of its set-up.
+    /// Returns the first usable variant that fits `budget` and is not in `selections`, with the word
+    /// count of its set-up.
     fn select_variant_within(
         &self,
         element: Element,
@@ -81,12 +92,19 @@ impl<'a> Planner<'a> {
         bindings: &Bindings,
         budget: Budget,
         avoided_ids: [&[String]; 2],
+        selections: &[Selection],
     ) -> Option<(Selection<'a>, usize)> {
         let table = self.content.threads.get_table(element.kind);
         let threads = (table.threads.iter()).filter(|thread| matches(thread, &element, bindings));
         let mut options = threads.flat_map(|thread| {
             let variants = self.list_variants(thread, bindings, avoided_ids);
-            variants.into_iter().map(move |variant| (thread, variant))
+            (variants.into_iter())
+                .filter(|variant| {
+                    !selections
+                        .iter()
+                        .any(|other| ptr::eq(other.variant, *variant))
+                })
+                .map(move |variant| (thread, variant))
         });
         let count_passage_words = |passage: Option<&Passage>| {
             passage.map_or(0, |passage| {
