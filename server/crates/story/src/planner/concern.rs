@@ -1,6 +1,6 @@
 //! Binds the slots of a concern's plot that come from the parent's own words.
 
-use crayonberry_prompt::{Clause, ClauseKind, ConcernKind};
+use crayonberry_prompt::{Clause, ClauseKind, ConcernKind, conjugate_verb};
 use crayonberry_types::DetailLevel;
 
 use super::{
@@ -25,7 +25,14 @@ const ACCEPTED_FOOD_MARKERS: [&str; 5] = [
     "lives on",
 ];
 /// The plots say these themselves.
-const PASTIME_SUFFIXES: [&str; 3] = [" together", " every day", " all the time"];
+const PASTIME_SUFFIXES: [&str; 6] = [
+    " with her",
+    " with him",
+    " with them",
+    " together",
+    " every day",
+    " all the time",
+];
 const FEELING_VERBS: [&str; 4] = ["hate", "feel", "miss", "think"];
 /// The most words of one of the parent's sentences that a first page quotes, at the simplest
 /// level and at the others.
@@ -213,6 +220,15 @@ impl Planner<'_> {
         }
     }
 
+    /// Returns "play football with her" for "misses playing football with her".
+    fn find_missed_task(&self, clause: &Clause) -> Option<String> {
+        let complement = self.index.format_complement(clause);
+        let (gerund, object) = complement.split_once(' ').unwrap_or((&complement, ""));
+        let mut verbs = self.content.episode_rules.harmless_verbs.iter();
+        let verb = verbs.find(|verb| conjugate_verb(verb).gerund == gerund)?;
+        (clause.action == "miss").then(|| format!("{verb} {object}").trim_end().to_owned())
+    }
+
     /// Binds `pastime` to what the lead used to do with someone who has died or is moving away.
     fn bind_pastime(&self, bindings: &mut Bindings) {
         let index = self.index;
@@ -228,14 +244,22 @@ impl Planner<'_> {
             };
             clause.is_well_formed && !clause.is_negated && index.is_activity(clause) && fits_concern
         };
-        let Some(clause) = index.prompt.clauses.iter().find(is_pastime) else {
+        let clauses = &index.prompt.clauses;
+        let stated =
+            (clauses.iter().find(is_pastime)).map(|one| (one, index.format_task(one, None)));
+        let missed = || {
+            clauses
+                .iter()
+                .find_map(|one| Some((one, self.find_missed_task(one)?)))
+        };
+        let Some((clause, task)) = stated.or_else(missed) else {
             return bindings.unbind("pastime");
         };
         let company: Vec<String> = (0..index.prompt.cast.len())
             .map(|cast_index| format!(" with {}", index.format_mention(cast_index)))
             .chain(PASTIME_SUFFIXES.map(String::from))
             .collect();
-        let task = strip_suffixes(index.format_task(clause, None), &company);
+        let task = strip_suffixes(task, &company);
         bindings.bind_phrase("pastime", conjugate_phrase(&task, |forms| forms.past));
         let mut mentions = index.list_mentions(clause);
         bindings.bind_optional(

@@ -154,7 +154,10 @@ impl Matcher<'_> {
         let clause = clause_index.map(|clause_index| &index.prompt.clauses[clause_index]);
         let subject_index = self.find_lead(clause)?;
         let figure_index = self.find_figure(subject_index);
-        if situation.requires_figure && figure_index.is_none() {
+        // "Grandma is ill and Mia walks her dog" is not about an ill dog.
+        let is_in_clause =
+            |one: usize| clause.is_none_or(|clause| clause.cast_indexes.contains(&one));
+        if situation.requires_figure && !figure_index.is_some_and(is_in_clause) {
             return None;
         }
         // The plots of the parser's concerns are written for young children.
