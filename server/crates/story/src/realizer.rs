@@ -15,6 +15,7 @@ use crate::{
 
 /// The creature pack values that a toy or a drawing shares with the animal that it depicts.
 const BODY_FORMS: [&str; 6] = ["sound", "trick", "tricked", "hands", "feet", "feature"];
+const RELATIVE_OPENERS: [&str; 3] = ["who ", "which ", "that "];
 
 #[derive(Clone)]
 pub struct Realizer<'a> {
@@ -191,15 +192,29 @@ impl<'a> Realizer<'a> {
         form: &str,
         bindings: &Bindings,
     ) -> Option<String> {
-        let (form, level) = match (form.strip_suffix(LONG_FORM_SUFFIX), self.level) {
-            (Some(form), DetailLevel::Simple) => (form, DetailLevel::Medium),
-            (short_form, level) => (short_form.unwrap_or(form), level),
-        };
+        let long_form = form.strip_suffix(LONG_FORM_SUFFIX);
+        let form = long_form.unwrap_or(form);
         let need_id = bindings.get_phrase(&format!("{slot}_need"));
         let text = (self.content.profiles).find_text(bindings.get_entity(slot)?, form, need_id)?;
         let mut bindings = bindings.clone();
         bindings.bind_optional("it", bindings.get_index(slot));
-        Some(self.realize_nodes(text.get(level), &bindings))
+        let phrase = self.realize_nodes(text.get(self.level), &bindings);
+        if long_form.is_none() || self.level != DetailLevel::Simple {
+            return Some(phrase);
+        }
+        let long_phrase = self.realize_nodes(text.get(DetailLevel::Medium), &bindings);
+        Some(split_long_phrase(&phrase, &long_phrase))
+    }
+}
+
+/// Makes a sentence of what `long_phrase` adds to `phrase`. A relative clause cannot stand alone,
+/// and is left out.
+fn split_long_phrase(phrase: &str, long_phrase: &str) -> String {
+    let addition = (long_phrase.strip_prefix(phrase)).and_then(|rest| rest.strip_prefix(", "));
+    let is_relative = |words: &&str| RELATIVE_OPENERS.iter().any(|word| words.starts_with(word));
+    match addition.filter(|words| !is_relative(words)) {
+        Some(words) => format!("{phrase}. {}", capitalize(words)),
+        None => phrase.to_owned(),
     }
 }
 
@@ -220,6 +235,16 @@ mod tests {
             ChaCha8Rng::seed_from_u64(0),
         )
         .realize(&template, &bindings)
+    }
+
+    #[test]
+    fn addition_of_a_long_phrase_becomes_a_sentence() {
+        assert_eq!(split_long_phrase("ran", "ran, and hid"), "ran. And hid");
+    }
+
+    #[test]
+    fn relative_clause_of_a_long_phrase_is_left_out() {
+        assert_eq!(split_long_phrase("met Bo", "met Bo, who hid"), "met Bo");
     }
 
     #[test]

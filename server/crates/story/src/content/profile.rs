@@ -11,7 +11,7 @@ use crate::{entity::Entity, text::pluralize};
 const DEFAULT_PROFILE_ID: &str = "default";
 /// The form that gives one of `Profile::helps`.
 pub const HELP_FORM: &str = "help";
-/// A form with this suffix gives the medium text even at the simple level.
+/// At the simple level, a form with this suffix adds the text's second layer as another sentence.
 pub const LONG_FORM_SUFFIX: &str = "_long";
 
 #[derive(Debug, Default, Deserialize)]
