@@ -20,9 +20,10 @@ const MAXIMUM_ADULT_YOUTH: f64 = 0.3;
 const BOB_FEMININITIES: [f64; 2] = [0.55, 0.75];
 /// Few children wear glasses, and the parent can switch missed ones on, but false ones not off.
 const CHILD_EYEWEAR_MARGIN: f64 = 0.25;
+const TAIL_FEMININITY: f64 = 0.68;
 const BABY_INFANCY: f64 = 0.7;
 /// The probabilities of bald or buzzed hair from which short hair is a baby's down, and a crew cut.
-const DOWN_PROBABILITY: f64 = 0.22;
+const DOWN_PROBABILITY: f64 = 0.38;
 const CREW_CUT_PROBABILITY: f64 = 0.03;
 const FULL_BEARD_PROBABILITY: f64 = 0.98;
 
@@ -113,13 +114,16 @@ impl Attributes {
                 Haircut::Bald
             }
             Haircut::Short if is_neat && cropped > CREW_CUT_PROBABILITY => Haircut::Crew,
+            Haircut::Buzzed | Haircut::Bald if !self.is_baby() && self.infancy > 0.0 => {
+                Haircut::Crew
+            }
             Haircut::Bald if !self.is_baby() && self.youth > 0.0 => Haircut::Buzzed,
             // A bob is drawn neat and round, and a shaggy cut tousled.
             Haircut::Shaggy if is_girl && self.texture != HairTexture::Curly => Haircut::Bob,
+            // A tail is the lesser error on someone who is surely a girl or a woman.
+            Haircut::Sleek if self.femininity > TAIL_FEMININITY => Haircut::Ponytail,
             // A hat hides where a girl's or a woman's hair is tied.
-            Haircut::Short | Haircut::Sleek
-                if self.is_crown_covered() && self.femininity > BOB_FEMININITIES[1] =>
-            {
+            Haircut::Short if self.is_crown_covered() && self.femininity > BOB_FEMININITIES[1] => {
                 Haircut::Ponytail
             }
             Haircut::Bob if self.femininity < BOB_FEMININITIES[0] => Haircut::Shaggy,

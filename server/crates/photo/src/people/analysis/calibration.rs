@@ -40,7 +40,7 @@ pub const HEADWEAR_BIASES: [(Headwear, f64); 7] = [
     (Headwear::Brimmed, 0.1),
     (Headwear::Helmet, -0.4),
     (Headwear::Headscarf, -0.3),
-    (Headwear::Hood, 0.5),
+    (Headwear::Hood, -0.2),
 ];
 pub const EYEWEAR_BIASES: [(Eyewear, f64); 1] = [(Eyewear::Sunglasses, -0.5)];
 pub const GARMENT_BIASES: [(Garment, f64); 4] = [

@@ -93,7 +93,13 @@ impl Hairstyle {
     pub fn locate_inner_end(&self, skull: &Skull, side: usize) -> Point {
         let sign = if side == 0 { -1.0 } else { 1.0 };
         let is_behind_neck = (BOB_LENGTH..SHOULDER_LENGTH).contains(&self.length);
-        let width = if is_behind_neck { 0.12 } else { 0.3 };
+        let width = if is_behind_neck {
+            0.12
+        } else if self.length < BOB_LENGTH {
+            0.3
+        } else {
+            0.36
+        };
         Point::new(skull.center.x + sign * width, self.length.max(NAPE_Y))
     }
 

@@ -61,7 +61,10 @@ impl Outfit {
             Garment::Collar if is_man && has_tie(&chest) => Top::ShirtAndTie,
             Garment::Suit if is_man && throat.y < MAXIMUM_TIE_DEPTH => Top::ShirtAndTie,
             Garment::Collar | Garment::Suit => Top::Collared,
-            Garment::Jacket if has_hood(below_chin) => Top::Hooded,
+            Garment::Jacket if is_man && has_tie(&chest) && attributes.seniority > 0.5 => {
+                Top::ShirtAndTie
+            }
+            Garment::Jacket if has_hood(below_chin) && attributes.seniority < 0.5 => Top::Hooded,
             Garment::Jacket => Top::Zipped,
         };
         let pattern = match pattern {
@@ -74,7 +77,8 @@ impl Outfit {
         };
         Self {
             top,
-            has_jacket: attributes.garment == Garment::Suit && top != Top::CrewNeck,
+            has_jacket: matches!(attributes.garment, Garment::Suit | Garment::Jacket)
+                && matches!(top, Top::Collared | Top::ShirtAndTie),
             pattern,
         }
     }

@@ -67,7 +67,7 @@ pub fn draw_beard(pen: &mut Pen, mouth: &Mouth) {
         pen.line_width,
     );
 
-    if pen.has_room_for_detail() {
+    if pen.has_room_for_detail() && pen.attributes.facial_hair == FacialHair::Beard {
         let chin = lower_edge[lower_edge.len() / 2];
         let lip_y = mouth.center.y + mouth.opening;
         for share in [0.24, 0.33, 0.44, 0.56, 0.67, 0.76] {

@@ -2,8 +2,9 @@
 
 use std::f64::consts::TAU;
 
-use kurbo::{Point, Vec2};
+use kurbo::{Affine, Point, Vec2};
 
+use super::clothes::locate_neck_base;
 use super::pen::{Pen, join_curves, sample_curve};
 use super::tied_hair::{draw_headband, draw_tied_hair};
 use super::tufts::{LOCK_WIDTH, add_curls, shape_from_parting, shape_tufts};
@@ -48,11 +49,20 @@ pub fn draw_hair(pen: &mut Pen) {
 
 /// Bends the part of `curve` below the ears, so that it hangs straight down from a tilted head.
 fn apply_gravity(pen: &Pen, curve: &[Point]) -> Vec<Point> {
-    let bend = |point: &Point| {
-        let drop = (point.y - 0.1).max(0.0);
-        *point + (pen.person.roll * drop * drop / (drop + 0.2), 0.0)
-    };
-    curve.iter().map(bend).collect()
+    curve
+        .iter()
+        .map(|&point| point + measure_sag(pen, point))
+        .collect()
+}
+
+/// Returns the point that `apply_gravity` moves to `point`.
+fn remove_gravity(pen: &Pen, point: Point) -> Point {
+    point - measure_sag(pen, point)
+}
+
+fn measure_sag(pen: &Pen, point: Point) -> Vec2 {
+    let drop = (point.y - 0.1).max(0.0);
+    Vec2::new(pen.person.roll * drop * drop / (drop + 0.2), 0.0)
 }
 
 /// Returns the texture that shows on the head. Hair that is pulled back or clipped lies smooth.
@@ -150,11 +160,24 @@ fn build_ends(pen: &Pen, side: usize) -> Vec<Point> {
         }
     };
     let start = edge.last().copied().unwrap_or(inner_end);
-    let beside_neck = Point::new(0.75 * inner_end.x, inner_end.y.midpoint(0.5));
-    edge.extend(interpolate_spline(
-        &[start, beside_neck, Point::new(0.2 * inner_end.x, 0.45)],
-        Topology::Open,
-    ));
+    let behind_chin = Point::new(0.2 * inner_end.x, 0.3);
+    let knots = if hairstyle.length < SHOULDER_LENGTH {
+        vec![
+            start,
+            Point::new(0.75 * inner_end.x, inner_end.y.midpoint(0.5)),
+            behind_chin,
+        ]
+    } else {
+        // Hair in front of a shoulder leaves the collar, and a little of the shoulder beside it, free.
+        let sign = if side == 0 { -1.0 } else { 1.0 };
+        let base = locate_neck_base(pen);
+        let [neck, shoulder] = [(0.0, 0.0), (0.17, 0.09)].map(|(x, y)| {
+            let point = pen.person.body.from_chest * Point::new(sign * (base.x + x), base.y + y);
+            remove_gravity(pen, Affine::rotate(-pen.person.roll) * point)
+        });
+        vec![start, shoulder, shoulder, neck, neck, behind_chin]
+    };
+    edge.extend(interpolate_spline(&knots, Topology::Open));
     edge
 }
 
