@@ -108,10 +108,9 @@ fn list_species_phrases(
     let mut phrases: Vec<NounPhrase> = phrases.cloned().collect();
     for phrase in &mut phrases {
         // "a dinosaur toy" is a dinosaur.
-        let is_generic = phrase
-            .head
-            .as_ref()
-            .is_some_and(|head| ["toy", "picture"].contains(&head.noun.lemma.as_str()));
+        let is_generic = phrase.head.as_ref().is_some_and(|head| {
+            ["toy", "picture", "plush", "plushie"].contains(&head.noun.lemma.as_str())
+        });
         let modifier_noun = phrase.list_modifier_nouns().last().cloned();
         if is_generic && modifier_noun.is_some() {
             phrase.head = modifier_noun;
