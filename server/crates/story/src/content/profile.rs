@@ -150,9 +150,12 @@ impl ProfileTable {
         self.find_word_profile(entity).is_some()
     }
 
-    /// Tells whether the entity's own profile has texts, which the profile of a place does not.
+    /// Tells whether the entity's own profile has texts, or makes it a thing that has. The profile
+    /// of a place or an occasion does neither.
     pub fn has_own_texts(&self, entity: &Entity) -> bool {
-        (self.find_word_profile(entity)).is_some_and(|profile| !profile.texts.is_empty())
+        self.find_word_profile(entity).is_some_and(|profile| {
+            !profile.texts.is_empty() || (profile.head.is_some() && profile.extends.is_some())
+        })
     }
 
     /// Returns the entity with the number and the head noun that its profile's texts assume.

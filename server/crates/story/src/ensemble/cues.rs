@@ -31,7 +31,14 @@ const BEDTIME_WORDS: [&str; 7] = [
     "night night",
     "lullaby",
 ];
-const NIGHT_WORDS: [&str; 5] = ["night", "midnight", "nighttime", "spooky", "moonlight"];
+const NIGHT_WORDS: [&str; 6] = [
+    "haunted",
+    "night",
+    "midnight",
+    "nighttime",
+    "spooky",
+    "moonlight",
+];
 const RACE_WORDS: [&str; 2] = ["race", "races"];
 const JOURNEY_WORDS: [&str; 5] = ["trip", "journey", "voyage", "expedition", "quest"];
 

@@ -46,7 +46,7 @@ impl Ensemble {
             ..Self::default()
         };
         for entity_index in index.list_prompt_indexes().skip(1) {
-            ensemble.add_modifier_members(entity_index, content);
+            ensemble.add_modifier_nouns(entity_index, content);
             let entity = &index.entities[entity_index];
             let is_setting = index.list_setting_indexes().contains(&entity_index);
             let has_own_texts = content.profiles.has_own_texts(entity);
@@ -67,28 +67,30 @@ impl Ensemble {
         ensemble
     }
 
-    /// Makes members of the "submarine" of "a submarine trip" and the "beaver" of "beaver snowman".
-    fn add_modifier_members(&mut self, host_index: usize, content: &Content) {
+    /// Gives a part to the first noun of "a submarine trip", "beaver snowman" or "Christmas penguins".
+    fn add_modifier_nouns(&mut self, host_index: usize, content: &Content) {
         let host = self.entities[host_index].clone();
-        let modifiers = host
-            .noun
-            .modifiers
-            .iter()
-            .filter_map(|word| find_noun(word));
-        for noun in modifiers.filter(|noun| is_separate_noun(noun, &host)) {
-            let member = create_member(noun, content);
-            let is_new = !self
-                .entities
-                .iter()
-                .any(|other| other.noun.lemma == noun.lemma);
-            if !is_new || !content.profiles.has_own_texts(&member) {
+        let modifiers = host.noun.modifiers.iter();
+        let nouns = modifiers.filter_map(|word| find_noun(word));
+        for noun in nouns.filter(|noun| is_separate_noun(noun, &host)) {
+            let entity = create_member(noun, content);
+            if (self.entities.iter()).any(|other| other.noun.lemma == noun.lemma) {
                 continue;
             }
-            self.member_indexes.push(self.entities.len());
-            self.entities.push(member);
+            if content.profiles.has_own_texts(&entity) {
+                self.member_indexes.push(self.entities.len());
+            } else if noun.class == NounClass::Occasion && content.profiles.has_own_profile(&entity)
+            {
+                self.occasion_index = Some(self.entities.len());
+            } else {
+                continue;
+            }
+            self.entities.push(entity);
             if host.actor.is_some() {
                 let host = &mut self.entities[host_index];
-                host.noun.modifiers.retain(|word| *word != noun.singular);
+                host.noun
+                    .modifiers
+                    .retain(|word| !word.eq_ignore_ascii_case(&noun.singular));
                 host.introduction = host.noun.format_indefinite();
             }
         }
@@ -167,12 +169,12 @@ fn is_separate_noun(modifier: &Noun, host: &Entity) -> bool {
     use NounClass::{Abstract, Animal, Building, Nature, Occasion, Pastime, Place};
     match host.actor {
         Some(_) => {
-            matches!(modifier.class, Animal | Pastime)
+            matches!(modifier.class, Animal | Occasion | Pastime)
                 && host.introduction == host.noun.format_indefinite()
         }
         None => {
             matches!(host.noun.class, Abstract | Building | Occasion | Place)
-                && !matches!(modifier.class, Building | Nature | Place)
+                && !matches!(modifier.class, Building | Nature | Occasion | Place)
         }
     }
 }
