@@ -19,6 +19,10 @@ use crate::subject::Subject;
 const WINDOW_SIDE: usize = 640;
 /// Ink that holds a disk of this radius, in pixels, is a colored area rather than a line.
 const AREA_RADIUS: f32 = 11.0;
+/// The thickest pen radius, in pixels, that the limits here suit.
+const MAXIMUM_PEN_RADIUS: f32 = 4.5;
+/// The least area of pen strokes, in squares of the radius of their thickest part. A disk has 3.
+const MINIMUM_STROKE_ELONGATION: f32 = 45.0;
 const MAXIMUM_GAP: f64 = 13.0;
 const SPUR_LENGTH: f64 = 9.0;
 const CRAYON: LineSettings = LineSettings {
@@ -40,7 +44,8 @@ pub struct ChildDrawing {
 }
 
 pub fn analyze_drawing(photo: &Photo, sheet: &Sheet) -> ChildDrawing {
-    let window = Window::from_bounds(sheet.bounds, WINDOW_SIDE);
+    let side = select_window_side(photo, sheet);
+    let window = Window::from_bounds(sheet.bounds, side);
     let ink = sheet.sample_ink(photo, &window);
     let marks = paper::threshold_ink(&ink).retain_components(|mark| mark.area > 14);
 
@@ -53,8 +58,8 @@ pub fn analyze_drawing(photo: &Photo, sheet: &Sheet) -> ChildDrawing {
     let is_colored_in = cores.measure_area() * 2 > filled.measure_area();
     let areas = if is_colored_in {
         filled
-            .close(5.0)
-            .fill_holes(400)
+            .close(7.0)
+            .fill_holes(1200)
             .open(AREA_RADIUS / 2.2)
             .retain_seeded_components(&cores)
     } else {
@@ -99,12 +104,30 @@ pub fn analyze_drawing(photo: &Photo, sheet: &Sheet) -> ChildDrawing {
             ..Framing::from_mask(&marks)
         },
         silhouette: silhouette.trace_outlines(1.5),
-        strokes: skeleton::close_gaps(&strokes, MAXIMUM_GAP),
+        strokes: skeleton::close_gaps(
+            &strokes,
+            MAXIMUM_GAP * (side as f64 / WINDOW_SIDE as f64).sqrt(),
+        ),
         dots: dots.trace_outlines(1.5),
         area_outlines: areas.union(&patches).trace_outlines(2.5),
         area_lines: areas
             .find_bounding_box()
             .map(|_| LineFinder::new(&lab, &areas, CRAYON)),
+    }
+}
+
+/// Returns a smaller side for a drawing in thick marker, whose strokes would pass for colored areas.
+fn select_window_side(photo: &Photo, sheet: &Sheet) -> usize {
+    let window = Window::from_bounds(sheet.bounds, WINDOW_SIDE / 2);
+    let marks = paper::threshold_ink(&sheet.sample_ink(photo, &window)).close(2.0);
+    let depths = marks.invert().compute_distance().select(&marks);
+    let [pen_radius, thickest_radius] =
+        [0.85, 0.995].map(|fraction| compute_percentile(depths.clone(), fraction));
+    if depths.len() as f32 > MINIMUM_STROKE_ELONGATION * thickest_radius.powi(2) {
+        WINDOW_SIDE
+            .min((MAXIMUM_PEN_RADIUS / pen_radius.max(1.0) * (WINDOW_SIDE / 2) as f32) as usize)
+    } else {
+        WINDOW_SIDE
     }
 }
 

@@ -10,7 +10,10 @@ use crate::subject_mask::locate_mask;
 const SEARCH_SIDE: usize = 384;
 /// Paper under warm indoor light reaches this Lab chroma.
 const MAXIMUM_PAPER_CHROMA: f32 = 26.0;
+/// A brighter color at the photo's edge is part of the drawing, such as a sun in a corner.
+const MAXIMUM_TABLE_CHROMA: f32 = 42.0;
 const MINIMUM_PAPER_LIGHTNESS: f32 = 45.0;
+const MINIMUM_PAPER_YELLOWNESS: f32 = -3.5;
 const MINIMUM_PAPER_SHARE: f32 = 0.35;
 /// Ink that takes less than this share of the paper's brightness is noise.
 const MINIMUM_INK: f32 = 0.075;
@@ -28,7 +31,7 @@ pub struct Sheet {
     pub bounds: Rect,
     /// Whether the photo shows little but paper and thin lines.
     pub is_line_drawing: bool,
-    /// Whether it shows little but paper and light, flat colors, which a toy on a white table may too.
+    /// Whether it shows little but paper and flat colors, which a toy on a white table may too.
     pub is_colored_drawing: bool,
     window: Window,
     paper: Mask,
@@ -78,7 +81,9 @@ fn measure_sheet(photo: &Photo, minimum_paper_share: f32) -> Option<Sheet> {
         edge.height,
         &list_corners(edge.get_bounds().inset(-3.0)),
     ));
+    let chroma = lab.channels[1].zip_map(&lab.channels[2], f32::hypot);
     let table = marks
+        .subtract(&chroma.threshold(MAXIMUM_TABLE_CHROMA))
         .open(MAXIMUM_PEN_RADIUS)
         .retain_components(|area| is_along_edge(area.bounds, marks.get_bounds()))
         .union(&edge)
@@ -91,7 +96,10 @@ fn measure_sheet(photo: &Photo, minimum_paper_share: f32) -> Option<Sheet> {
         .subtract(&table)
         .retain_components(|mark| mark.area > 3);
     let thickness = SEARCH_SIDE as f32 * GROUPING_DISTANCE;
-    let groups = marks.dilate(thickness).retain_large_components(0.25);
+    let groups = marks
+        .dilate(thickness)
+        .fill_holes(marks.values.len() / 2)
+        .retain_large_components(0.15);
     let marks = marks.intersect(&groups);
 
     let [table_area, mark_area, thick_area] = [&table, &marks, &marks.open(MAXIMUM_PEN_RADIUS)]
@@ -106,8 +114,12 @@ fn measure_sheet(photo: &Photo, minimum_paper_share: f32) -> Option<Sheet> {
     let darkest_lightness = compute_percentile(lab.channels[0].select(&marks), 0.2);
     let is_sheet = unexplained_area < 0.08 && table_area < 0.35 && mark_area > 0.003;
     let is_line_drawing = is_sheet && thick_area < mark_area * 0.5;
+    // A thing on a white table has a shadow, which is neither paper nor a mark, and a pale sky is blue.
+    let is_bluish =
+        compute_percentile(lab.channels[2].select(&paper), 0.5) < MINIMUM_PAPER_YELLOWNESS;
+    let is_flat = unexplained_area < 0.008 && table_area < 0.12 && !is_bluish;
     let is_colored_drawing =
-        is_sheet && darkest_lightness > 40.0 && is_evenly_lit(&paper_color, &paper);
+        is_sheet && (is_flat || darkest_lightness > 40.0 && is_evenly_lit(&paper_color, &paper));
     let drawing_area = groups.subtract(&table).to_plane();
     Some(Sheet {
         bounds: locate_mask(&marks, &window, 0.04)?,

@@ -54,6 +54,20 @@ fn a_drawing_keeps_the_shapes_that_the_child_closed() {
 }
 
 #[test]
+fn a_ring_in_thick_dark_marker_becomes_one_line() {
+    let photo = Photo::new(RgbImage::from_fn(640, 640, |x, y| {
+        let radius = (f64::from(x) - 320.0).hypot(f64::from(y) - 320.0);
+        Rgb(if (radius - 160.0).abs() < 13.0 {
+            [50, 20, 120]
+        } else {
+            [225, 222, 215]
+        })
+    }));
+    // The ring's inside, the space around it, and the margin outside the frame.
+    assert_eq!(count_regions(&photo, PhotoSubject::Auto), 3);
+}
+
+#[test]
 fn a_house_under_the_sky_gets_fewer_regions_at_the_simple_level() {
     let analysis = analyze_photo(&build_house_photo(), PhotoSubject::Scene);
     let options = build_options(PhotoBackground::None);
