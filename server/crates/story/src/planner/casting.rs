@@ -11,6 +11,7 @@ use crate::{
 
 /// The lead, the pal and one buddy. More travel along only when the parent named them.
 const PARTY_SIZE: usize = 3;
+const BUILDING_VERBS: [&str; 2] = ["build", "make"];
 const SIGHT_VERBS: [&str; 4] = ["see", "watch", "look at", "spot"];
 
 /// Entity indexes of the characters.
@@ -97,6 +98,7 @@ pub fn cast_characters(
             is_available(cast_index)
                 && !party.contains(cast_index)
                 && !is_only_quoted(index, premise, *cast_index)
+                && (topic.is_none() || !is_only_built(index, *cast_index))
         })
         .collect();
     // A creature or a grown-up makes a livelier pal than a second child, and a baby cannot talk.
@@ -277,4 +279,15 @@ fn is_only_quoted(index: &PromptIndex, premise: &Premise, cast_index: usize) -> 
             .is_some_and(|owner| prompt.cast[owner].name.is_none());
     let is_outside_plot = is_incidental && premise.clause_index.is_some() && !is_in_main_clause;
     is_outside_plot && !is_first_subject && mentions().next().is_some()
+}
+
+/// Tells whether the character appears only as what someone builds, as in "builds a snowman".
+fn is_only_built(index: &PromptIndex, cast_index: usize) -> bool {
+    let clauses = index.prompt.clauses.iter();
+    let mut mentions = (clauses.filter(|one| one.cast_indexes.contains(&cast_index))).peekable();
+    mentions.peek().is_some()
+        && mentions.all(|clause| {
+            BUILDING_VERBS.contains(&clause.action.as_str())
+                && index.find_direct_object(clause) == Some(cast_index)
+        })
 }
