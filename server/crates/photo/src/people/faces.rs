@@ -4,7 +4,7 @@ use kurbo::{Point, Rect};
 
 use super::landmarks::FaceLandmarks;
 use super::models::detector::{FaceBox, detect_face_boxes, has_face_at};
-use super::models::mesh::{fit_landmarks, place_average_face};
+use super::models::mesh::{estimate_landmarks, fit_landmarks, place_average_face};
 use super::models::parts::{PartPrediction, fit_window, predict_parts};
 use crate::Photo;
 
@@ -21,6 +21,8 @@ const MINIMUM_RELATIVE_SIZE: f64 = 0.52;
 const MAXIMUM_HELD_DISTANCE: f64 = 2.0;
 const MAXIMUM_MESH_TO_BOX_RATIO: f64 = 1.15;
 const MAXIMUM_PERSON_COUNT: usize = 12;
+/// In a larger group the faces are drawn too small to show the gain of a second mesh pass.
+const MAXIMUM_REFINED_COUNT: usize = 6;
 const MAXIMUM_PRINT_SCORE: f32 = 0.6;
 /// The tilts, in radians, at which a patch of skin is tried as a face.
 const SEARCH_ROLLS: [f64; 5] = [0.0, 0.6, -0.6, 1.3, -1.3];
@@ -47,10 +49,12 @@ impl Face {
 
 /// Returns the human faces in `photo`.
 pub fn detect_faces(photo: &Photo) -> Vec<Face> {
-    let boxes = detect_face_boxes(photo)
-        .into_iter()
-        .take(MAXIMUM_PERSON_COUNT);
-    let candidates: Vec<(Face, bool)> = boxes.filter_map(|face| fit_face(photo, &face)).collect();
+    let mut boxes = detect_face_boxes(photo);
+    boxes.truncate(MAXIMUM_PERSON_COUNT);
+    let is_crowd = boxes.len() > MAXIMUM_REFINED_COUNT;
+    let candidates: Vec<(Face, bool)> = (boxes.iter())
+        .filter_map(|face_box| fit_face(photo, face_box, is_crowd))
+        .collect();
     let has_certain_face = candidates.iter().any(|&(_, is_certain)| is_certain);
     candidates
         .into_iter()
@@ -65,8 +69,12 @@ pub fn detect_faces(photo: &Photo) -> Vec<Face> {
 }
 
 /// Returns the face in `face_box`, and whether it is certainly one.
-fn fit_face(photo: &Photo, face_box: &FaceBox) -> Option<(Face, bool)> {
-    let (landmarks, presence) = fit_landmarks(photo, face_box);
+fn fit_face(photo: &Photo, face_box: &FaceBox, is_crowd: bool) -> Option<(Face, bool)> {
+    let (landmarks, presence) = if is_crowd && face_box.score > CONFIDENT_DETECTOR_SCORE {
+        estimate_landmarks(photo, face_box)
+    } else {
+        fit_landmarks(photo, face_box)
+    };
     let is_certain = presence > MINIMUM_PRESENCE || face_box.score > CONFIDENT_DETECTOR_SCORE;
     let face = Face {
         bounds: Rect::from_center_size(face_box.center, (face_box.size, face_box.size)),

@@ -76,10 +76,14 @@ impl FaceAxes {
 }
 
 /// Returns the landmarks in photo pixels, and the probability that they lie on a human face.
-pub fn fit_landmarks(photo: &Photo, face: &FaceBox) -> (FaceLandmarks, f32) {
+pub fn estimate_landmarks(photo: &Photo, face: &FaceBox) -> (FaceLandmarks, f32) {
     let window = Window::from_square(face.center, face.size * CROP_FACTOR, face.roll, INPUT_SIDE);
-    let (estimate, _) = run_mesh(photo, &window);
-    // A second pass, on a crop centered on the first estimate, is much more accurate.
+    run_mesh(photo, &window)
+}
+
+/// Like `estimate_landmarks`, with a second pass on a crop centered on the first, which is more accurate.
+pub fn fit_landmarks(photo: &Photo, face: &FaceBox) -> (FaceLandmarks, f32) {
+    let (estimate, _) = estimate_landmarks(photo, face);
     let center = estimate.to_photo
         * estimate
             .photographed_eyes
