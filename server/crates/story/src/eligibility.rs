@@ -40,7 +40,9 @@ impl PlotCheck<'_> {
         let main_script = storyline.get_main_episode().script;
         match premise.kind {
             // "The new kid at school is a time traveler" is no worry.
-            PremiseKind::Situation if main_script.is_frame && !has_complaint(self.index, self.content) => {
+            PremiseKind::Situation
+                if main_script.is_frame && !has_complaint(self.index, self.content) =>
+            {
                 return None;
             }
             PremiseKind::Farewell
@@ -197,6 +199,10 @@ impl PlotCheck<'_> {
         let (index, content) = (self.index, self.content);
         if let Some(topic) = self.premise.get_topic(content) {
             return is_told_by_topic(clause, script, topic, index);
+        }
+        // The tooth plots tell the loose tooth, its loss and the tooth fairy's visit.
+        if self.premise.kind == PremiseKind::Tooth {
+            return contains_inflected_term(&index.format_clause_words(clause), "tooth");
         }
         let words = match script.is_none_or(|script| script.is_general || script.is_scenic) {
             true => index.format_clause_words(clause),

@@ -71,3 +71,10 @@ fn review_lists_a_clause_that_no_book_tells() {
 fn review_lists_nothing_when_every_clause_is_told() {
     assert!(list_unused_phrases("Mia bakes a cake and drops it").is_empty());
 }
+
+#[test]
+fn topic_word_inside_a_compound_noun_selects_no_topic() {
+    for plot_id in list_plot_ids("Mia rescues a turtle from a fishing net") {
+        assert!(!plot_id.contains("fishing"), "{plot_id}");
+    }
+}
