@@ -82,12 +82,26 @@ pub fn contains_lowercase_term(text: &str, term: &str) -> bool {
 pub fn replace_phrases(text: &str, pairs: &[(String, String)]) -> String {
     let mut text = text.to_owned();
     for (phrase, replacement) in pairs {
-        // `contains` is much faster than `replace`, and most pairs do not match.
-        if text.contains(phrase.as_str()) {
-            text = text.replace(phrase, replacement);
+        for start in find_phrase_starts(&text, phrase).into_iter().rev() {
+            text.replace_range(start..start + phrase.len(), replacement);
         }
     }
     text
+}
+
+/// Returns the byte index of each match that does not end inside a word: " held on" is not in
+/// " held one".
+pub fn find_phrase_starts(text: &str, phrase: &str) -> Vec<usize> {
+    // `contains` is much faster than `match_indices`, and most phrases do not match.
+    if !text.contains(phrase) {
+        return Vec::new();
+    }
+    let is_whole = |start: &usize| {
+        !phrase.ends_with(char::is_alphabetic)
+            || !text[start + phrase.len()..].starts_with(char::is_alphabetic)
+    };
+    let starts = text.match_indices(phrase).map(|(start, _)| start);
+    starts.filter(is_whole).collect()
 }
 
 pub fn capitalize(text: &str) -> String {
@@ -159,6 +173,15 @@ pub fn apply_typography(text: &str) -> String {
 #[cfg(test)]
 mod tests {
     use super::*;
+
+    #[test]
+    fn phrase_that_ends_inside_a_word_is_not_replaced() {
+        let pairs = [(" held on".to_owned(), " hung on".to_owned())];
+        assert_eq!(
+            replace_phrases("Bo held one and held on.", &pairs),
+            "Bo held one and hung on."
+        );
+    }
 
     #[test]
     fn speech_tag_stays_with_its_speech() {

@@ -9,7 +9,7 @@ use rand_chacha::ChaCha8Rng;
 use crate::{
     content::Wording,
     readability::get_reading_limits,
-    text::{count_words, is_sentence_end, list_words, split_sentences},
+    text::{count_words, find_phrase_starts, is_sentence_end, list_words, split_sentences},
 };
 
 const SPEECH_VERBS: [&str; 3] = ["said", "asked", "cried"];
@@ -48,9 +48,12 @@ impl Variator<'_> {
         for (phrase, synonym) in pairs {
             let is_lost =
                 |word: &String| self.parent_words.contains(word) && !synonym.contains(word);
-            if text.contains(phrase) && !list_words(phrase).iter().any(is_lost) && self.rng.random()
+            if let Some(&position) = find_phrase_starts(&text, phrase).first()
+                && !list_words(phrase).iter().any(is_lost)
+                && self.rng.random()
             {
-                let edited = text.replacen(phrase, synonym, 1);
+                let mut edited = text.clone();
+                edited.replace_range(position..position + phrase.len(), synonym);
                 let start = SENTENCE_BOUNDARY.len();
                 if limits.allows_edit(&text[start..], &edited[start..]) {
                     text = edited;

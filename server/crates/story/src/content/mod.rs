@@ -105,6 +105,9 @@ pub struct Links {
     pub due: String,
     /// The words between a subject and the task that it starts: "decided to".
     pub intents: Vec<String>,
+    /// Verbs that say how a story ends, which a frame's opening puts after `outcome_intent`.
+    pub outcome_verbs: Vec<String>,
+    pub outcome_intent: String,
 }
 
 #[derive(Debug, Deserialize)]

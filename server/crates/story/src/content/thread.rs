@@ -124,7 +124,7 @@ pub struct ThreadRules {
     pub shopping_verbs: HashSet<String>,
     /// Verbs beside the harmless ones that a sequel can look forward to.
     pub sequel_verbs: HashSet<String>,
-    /// Nouns that get no thread: dangerous things, and times of day.
+    /// Nouns that get no thread: dangerous things, times of day, and those too general to picture.
     pub ignored_words: Vec<String>,
     /// The words before a noun that the story is to be without.
     pub denial_markers: Vec<String>,

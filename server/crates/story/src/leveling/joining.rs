@@ -11,7 +11,7 @@ use super::{
 };
 use crate::{
     readability::get_reading_limits,
-    text::{count_words, is_sentence_end, split_sentences},
+    text::{contains_phrase, count_words, is_sentence_end, pad_words, split_sentences},
 };
 
 /// A joined sentence stays this many words below the level's maximum.
@@ -19,7 +19,6 @@ const JOIN_MARGIN: usize = 1;
 /// A shorter sentence is a sound or an interjection, and not a clause.
 const MIN_CLAUSE_WORD_COUNT: usize = 3;
 
-const ARTICLES: [&str; 3] = ["A", "An", "The"];
 const CONJUNCTIONS: [&str; 3] = ["But", "And", "So"];
 const INTERJECTIONS: [&str; 12] = [
     "Oh!",
@@ -97,8 +96,9 @@ impl<'a> Joiner<'a> {
                 .filter(|pair| pair[1].starts_with(char::is_uppercase));
             proper_words.extend(inner_words.map(|pair| trim_word(pair[1]).to_owned()));
         }
-        // A title or a sign can start with an article.
-        proper_words.retain(|word| !ARTICLES.contains(&word.as_str()));
+        // A title or a sign can capitalize "A" or "It".
+        proper_words
+            .retain(|word| names.contains(&word.as_str()) || !starts_clause(&word.to_lowercase()));
         Self {
             level,
             names,
@@ -169,7 +169,8 @@ impl<'a> Joiner<'a> {
             Joint::Interjection => (INTERJECTIONS.contains(&previous) && pair.has_one_voice())
                 .then(|| self.join_with(previous, next, ","))
                 .flatten(),
-            Joint::Sound => (self.is_sound_of_action(pair) && pair.is_narration())
+            Joint::Sound => self
+                .is_sound_of_action(pair)
                 .then(|| self.join_with(previous, next, ":"))
                 .flatten(),
             Joint::AcrossSpeechTag => {
@@ -205,6 +206,7 @@ impl<'a> Joiner<'a> {
     /// Tells whether `next` is only the sound of what `previous` says. "Then, crack!" is an event.
     fn is_sound_of_action(&self, pair: &Pair) -> bool {
         is_sound(pair.next, self.names)
+            && pair.is_narration()
             && !is_sound(pair.previous, self.names)
             && !self.starts_with_subject(pair.next)
             && !CONJUNCTIONS.contains(&trim_word(get_first_word(pair.next)))
@@ -314,7 +316,7 @@ fn join_at_conjunction(pair: &Pair) -> Option<String> {
 }
 
 fn is_negated(clause: &str) -> bool {
-    clause.contains(" not ") || clause.ends_with(" not") || clause.contains("n't")
+    contains_phrase(&pad_words(clause), &["no", "not", "never"]) || clause.contains("n't")
 }
 
 fn get_first_word(sentence: &str) -> &str {

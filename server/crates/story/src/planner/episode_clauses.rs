@@ -61,8 +61,15 @@ impl<'a> Planner<'a> {
         };
         let is_purpose = clause.is_some_and(|clause| clause.link == Some(ClauseLink::Because));
         let is_due = episode.is_deferred || is_purpose;
-        let statement = match clause {
-            Some(_) if !is_due => index.format_sentences(&clauses),
+        let links = &self.content.connectives.links;
+        // A frame opens with its statement, which must not give away the ending.
+        let is_outcome = episode.script.is_frame
+            && own_clause.is_some_and(|clause| links.outcome_verbs.contains(&clause.action));
+        let statement = match (clause, bindings.get_entity("lead")) {
+            (Some(_), Some(lead)) if is_outcome => {
+                format!("{} {} {task}", lead.reference, links.outcome_intent)
+            }
+            (Some(_), _) if !is_due => index.format_sentences(&clauses),
             _ => format!("{subject} {}", conjugate_phrase(&task, |forms| forms.past)),
         };
         let location = clause.and_then(|clause| find_location(&index.format_complement(clause)));
@@ -75,7 +82,6 @@ impl<'a> Planner<'a> {
             true => statement.clone(),
             false => self.join_link(&link, &statement),
         };
-        let links = &self.content.connectives.links;
         let intent = match clause {
             Some(_) if is_lasting || own_clause.is_none() => event.clone(),
             _ if is_due => self.join_link(&links.due, &format!("it was time to {task}")),

@@ -169,11 +169,14 @@ pub fn list_company_suffixes(
         .iter()
         .filter(|entity_index| **entity_index < index.prompt.cast.len())
     {
-        suffixes.push(format!(" with {}", index.format_mention(*entity_index)));
-        suffixes.push(format!(
-            " with the {}",
-            index.entities[*entity_index].noun.format_bare()
-        ));
+        let noun = index.entities[*entity_index].noun.format_bare();
+        let mentions = ["the", "her", "his"].map(|determiner| format!("{determiner} {noun}"));
+        for mention in mentions
+            .into_iter()
+            .chain([index.format_mention(*entity_index)])
+        {
+            suffixes.extend(["with", "and"].map(|word| format!(" {word} {mention}")));
+        }
     }
     suffixes
 }

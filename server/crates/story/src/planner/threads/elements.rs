@@ -232,11 +232,15 @@ impl ElementFinder<'_, '_> {
         let member = &self.planner.index.prompt.cast[cast_index];
         let role = (member.role.as_ref()).filter(|role| role.class == NounClass::Person)?;
         let word = role.singular.to_lowercase();
+        // A set-up would say that the character has the job before the story gives it.
+        let is_new =
+            (self.planner.index.prompt.clauses.iter()).any(|clause| clause.action == "become");
         let is_told = self.plan.premise_kind == Some(PremiseKind::Role)
             || self.planner.is_covered_by_topic(&word);
         let page_count = self.usage.count_pages(&[&word]);
         // A character with neither a name nor a species is called by the job on every page.
-        let is_neglected = (member.species.is_some() || member.name.is_some())
+        let is_neglected = !is_new
+            && (member.species.is_some() || member.name.is_some())
             && page_count < if is_told { 1 } else { MIN_PAGE_COUNT }
             && self
                 .planner
@@ -294,7 +298,9 @@ impl ElementFinder<'_, '_> {
         let is_allowed = !entity.has_property("home")
             && self.plan.get_index("lead") != Some(entity_index)
             && (is_member || self.planner.is_entity_allowed(entity_index));
-        if !is_allowed || mention_count >= MIN_PAGE_COUNT {
+        let has_part = mention_count >= MIN_PAGE_COUNT
+            && (!is_member || self.usage.is_mentioned_after_opening(entity));
+        if !is_allowed || has_part {
             return None;
         }
         // A noun of a clause has its part there, and a subplot would give it another.

@@ -23,6 +23,8 @@ use crate::{
 
 /// The slot of the show or match that a plot about a skill ends in.
 const SHOWCASE_SLOT: &str = "showcase";
+/// Bound when the main story is a frame, so that a variant can forbid it.
+const FRAME_FLAG: &str = "is_frame";
 
 impl<'a> Planner<'a> {
     /// `avoided_ids` lists the passages of the run's other books, and then those that the child has read.
@@ -57,6 +59,9 @@ impl<'a> Planner<'a> {
                 && focus.is_some_and(|focus| focus.has_property("named"));
             !is_frame || !element.is_mentioned || is_named_companion
         });
+        if is_frame {
+            plan.bindings.bind_flag(FRAME_FLAG);
+        }
         let is_winding_down = self.is_winding_down(&plan, storyline, &usage);
         if is_winding_down {
             plan.bindings.bind_flag(selection::WINDING_DOWN_FLAG);

@@ -55,11 +55,8 @@ impl<'a> Planner<'a> {
         let mut missing_count = elements.iter().filter(|one| !one.is_mentioned).count();
         for element in elements {
             missing_count -= usize::from(!element.is_mentioned);
-            let is_kind_selected = selections
-                .iter()
-                .any(|other| other.element.kind == element.kind);
             let is_full = selections.len() + missing_count >= MAX_OPTIONAL_THREAD_COUNT;
-            if element.is_mentioned && (is_full || is_kind_selected) {
+            if element.is_mentioned && is_full {
                 continue;
             }
             let slots = self.bind_thread(&element, plan, usage);

@@ -11,6 +11,8 @@ use crate::{
     text::{contains_lowercase_term, count_words},
 };
 
+const OPENING_PAGE_COUNT: usize = 2;
+
 pub struct StoryPage<'a> {
     pub passage: &'a Passage,
     pub template: &'a Template,
@@ -72,6 +74,11 @@ impl<'a> Usage<'a> {
     pub fn find_first_mention(&self, entity: &Entity) -> Option<usize> {
         let terms = entity.list_terms();
         (self.pages.iter()).position(|page| has_term(&page.text, &terms))
+    }
+
+    pub fn is_mentioned_after_opening(&self, entity: &Entity) -> bool {
+        let terms = entity.list_terms();
+        (self.pages.iter().skip(OPENING_PAGE_COUNT)).any(|page| has_term(&page.text, &terms))
     }
 
     pub fn has_backstory_term(&self, term: &str) -> bool {
