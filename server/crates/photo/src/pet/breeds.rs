@@ -28,7 +28,7 @@ const MINIMUM_PROBABILITY: f32 = 1e-4;
 const OTHER_COAT_WEIGHT: f32 = 0.25;
 /// A dog whose nose lies farther than this from its eyes, in eye distances, has no flat muzzle.
 const MAXIMUM_FLAT_MUZZLE_REACH: f64 = 0.68;
-/// The factor on the vote of a breed whose muzzle the measured one, or the coat, contradicts.
+/// The factor on the vote of a breed whose muzzle contradicts the measured one.
 const CONTRADICTED_WEIGHT: f32 = 0.04;
 const FEATURE_PROBABILITY: f32 = 0.45;
 /// A young pet has at most these sizes, and eyes of at least this size.
@@ -110,14 +110,15 @@ pub fn blend_breeds(
     muzzle_reach: Option<f64>,
 ) -> Build {
     let has_long_muzzle = muzzle_reach.is_some_and(|reach| reach > MAXIMUM_FLAT_MUZZLE_REACH);
+    let can_have_beard = matches!(coat, Coat::Shaggy | Coat::Curly);
     let voters: Vec<(&Build, f32)> = (BREEDS.iter().zip(probabilities))
-        .filter(|(breed, _)| breed.species == species)
+        .filter(|(breed, _)| {
+            breed.species == species && (can_have_beard || !breed.build.is_bearded())
+        })
         .map(|(Breed { build, .. }, probability)| {
             // The square keeps unlikely breeds from averaging a dachshund's legs away.
             let mut weight = (probability + MINIMUM_PROBABILITY).powi(2);
-            if has_long_muzzle && build.muzzle == "muzzle.flat"
-                || build.is_bearded() && !matches!(coat, Coat::Shaggy | Coat::Curly)
-            {
+            if has_long_muzzle && build.muzzle == "muzzle.flat" {
                 weight *= CONTRADICTED_WEIGHT;
             }
             if build.coat != coat {

@@ -7,8 +7,9 @@ use super::traits::{PetTraits, Trait};
 
 const LIKELY_PROBABILITY: f32 = 0.35;
 /// Measured colors, or a breed, that agree with a pattern lower its threshold to this.
+/// A tortoiseshell coat, which the network has seen least, needs no more.
 const SUPPORTED_PROBABILITY: f32 = 0.06;
-/// Tortoiseshell coats, spots and tan points are rare in the training photos, and so underrated.
+/// Eye patches, spots and tan points are rare in the training photos, and so underrated.
 const RARE_PATTERN_PROBABILITY: f32 = 0.22;
 
 pub struct Pattern {
@@ -34,7 +35,8 @@ pub fn select_pattern(
     let is_pointed = is_cat && has_mask;
     let is_tortoiseshell = is_cat
         && !is_pointed
-        && (is_possible(Trait::Tortoiseshell) || coat.is_black_and_tan && !is_likely(Trait::Tabby));
+        && (is_conceivable(Trait::Tortoiseshell)
+            || coat.is_black_and_tan && !is_likely(Trait::Tabby));
     let is_tabby = is_cat
         && !is_pointed
         && !is_tortoiseshell
@@ -50,7 +52,7 @@ pub fn select_pattern(
         && (is_possible(Trait::TanPoints)
             || coat.is_black_and_tan && is_conceivable(Trait::TanPoints));
 
-    let may_have_patch = is_cat && is_patched || is_conceivable(Trait::EyePatch);
+    let may_have_patch = is_cat && is_patched || is_possible(Trait::EyePatch);
     let may_be_marked = may_have_patch
         || is_patched
         || is_conceivable(Trait::Blaze)

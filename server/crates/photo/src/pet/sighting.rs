@@ -29,6 +29,8 @@ const SHARED_REGION_OVERLAP: f64 = 0.2;
 const CLEAR_HEAD_CONFIDENCE: f32 = 0.55;
 /// A head with less confidence may be another part of the animal, so its class is ignored.
 const RELIABLE_HEAD_CONFIDENCE: f32 = 0.35;
+/// The weight of the trait network between cat and dog, without and with a reliable head.
+const TRAIT_WEIGHTS: [f32; 2] = [1.0, 2.5];
 
 /// A part of the photo that holds at least one animal.
 pub struct Region {
@@ -100,8 +102,9 @@ fn search_region(photo: &Photo, region: &Region, human_faces: &[Rect]) -> Vec<Si
         let is_head_reliable = head.compute_confidence() > RELIABLE_HEAD_CONFIDENCE;
         let head_bounds = is_head_reliable.then(|| head.get_crop_bounds());
         let traits = PetTraits::new(photo, body_bounds, head_bounds);
-        let cat_lead =
-            traits.compute_cat_log_odds() + region.cat_lead * f32::from(is_alone) + head.cat_lead;
+        let cat_lead = traits.compute_cat_log_odds() * TRAIT_WEIGHTS[usize::from(is_head_reliable)]
+            + region.cat_lead * f32::from(is_alone)
+            + head.cat_lead;
         Sighting {
             species: match cat_lead > 0.0 {
                 true => Species::Cat,

@@ -177,6 +177,13 @@ fn a_coat_that_may_be_smooth_or_fluffy_is_drawn_between_the_two() {
 }
 
 #[test]
+fn a_smooth_dog_has_no_beard() {
+    let breeds = list_breeds().iter();
+    let probabilities = Vec::from_iter(breeds.map(|breed| f32::from(breed.build.is_bearded())));
+    assert!(!blend_breeds(Species::Dog, &probabilities, Coat::Smooth, None).is_bearded());
+}
+
+#[test]
 fn a_cat_is_never_curly() {
     assert_eq!(
         select_coat(Species::Cat, [0.0, 0.0, 0.0, 0.0, 1.0]),
