@@ -87,7 +87,9 @@ impl Variator<'_> {
             let words = list_words(sentence);
             let is_repeatable = match words.as_slice() {
                 [word] => self.wording.sounds.contains(word),
-                [word, next] => word == next && sentence.contains(", "),
+                [word, next] => {
+                    word == next && sentence.contains(", ") && self.wording.sounds.contains(word)
+                }
                 _ => false,
             };
             if let Some(end) = sentence.rfind(['.', '!']).filter(|_| is_repeatable)

@@ -173,7 +173,14 @@ impl ElementFinder<'_, '_> {
                 .count_pages(&index.entities[*entity_index].list_terms())
                 == 0
         };
-        let focus_index = self.list_things(clause).find(is_neglected);
+        let is_location = |entity_index: &usize| {
+            index.list_setting_indexes().contains(entity_index)
+                && index
+                    .find_direct_object(clause)
+                    .is_some_and(|object| object != *entity_index)
+        };
+        let focus_index =
+            (self.list_things(clause).filter(|thing| !is_location(thing))).find(is_neglected);
         let words = match focus_index {
             Some(entity_index) => self.format_noun_words(entity_index),
             None if index.is_activity(clause)
@@ -298,8 +305,17 @@ impl ElementFinder<'_, '_> {
         let is_allowed = !entity.has_property("home")
             && self.plan.get_index("lead") != Some(entity_index)
             && (is_member || self.planner.is_entity_allowed(entity_index));
-        let has_part = mention_count >= MIN_PAGE_COUNT
-            && (!is_member || self.usage.is_mentioned_after_opening(entity));
+        let is_reader = ["hero", "child"]
+            .iter()
+            .any(|slot| self.plan.get_index(slot) == Some(entity_index));
+        // The reader's own character needs no subplot, once the story has it.
+        let has_part = match is_reader {
+            true => mention_count > 0,
+            false => {
+                mention_count >= MIN_PAGE_COUNT
+                    && (!is_member || self.usage.is_mentioned_after_opening(entity))
+            }
+        };
         if !is_allowed || has_part {
             return None;
         }
