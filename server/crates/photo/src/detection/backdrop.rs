@@ -1,7 +1,7 @@
 //! Tells a plain sky or a studio backdrop from the paper of a drawing.
 
 use super::pets::PET_KINDS;
-use crate::classifier::Classification;
+use crate::classifier::{Classification, Kind};
 use crate::drawing::Sheet;
 use crate::layout_network::{LayoutMaps, Surface};
 use crate::photo::{Photo, Window};
@@ -19,9 +19,12 @@ const BACKDROP_LIGHTNESS: f32 = 97.0;
 /// A toy before a backdrop has this share of objects, which a flat cartoon on white does not reach.
 const MINIMUM_TOY_OBJECT_SHARE: f32 = 0.33;
 const FURRY_PROBABILITY: f32 = 0.45;
+/// A white boat under a pale sky has this share of water and this probability of a boat.
+const MINIMUM_WATER_SHARE: f32 = 0.07;
+const BOAT_PROBABILITY: f32 = 0.8;
 const SAMPLE_SIDE: usize = 32;
 
-/// Returns whether what passes for the drawing on `sheet` is an outdoor view, or a plush toy
+/// Returns whether what passes for the drawing on `sheet` is an outdoor view, a boat, or a plush toy
 /// before a white backdrop.
 pub fn is_photographed(photo: &Photo, sheet: &Sheet) -> bool {
     let bounds = photo.get_bounds();
@@ -34,6 +37,11 @@ pub fn is_photographed(photo: &Photo, sheet: &Sheet) -> bool {
         > SCENERY_SHARE
         || compute_percentile(yellowness.values, 0.5) < SKY_YELLOWNESS;
     if has_scenery && shares.compute_share(&[Surface::Object]) < MINIMUM_DRAWN_OBJECT_SHARE {
+        return true;
+    }
+    if shares.compute_share(&[Surface::Water]) > MINIMUM_WATER_SHARE
+        && Classification::new(photo, bounds).compute_probability(&[Kind::Boat]) > BOAT_PROBABILITY
+    {
         return true;
     }
     !sheet.is_line_drawing

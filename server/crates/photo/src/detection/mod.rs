@@ -4,6 +4,7 @@
 
 mod backdrop;
 mod faces;
+mod figurines;
 mod objects;
 mod pets;
 
@@ -11,12 +12,13 @@ use std::cell::OnceCell;
 
 use self::backdrop::is_photographed;
 use self::faces::{LIKELY_FACE_SCORE, Verdict, judge_faces};
+use self::figurines::are_figurines;
 use self::objects::{MainObject, is_bare_view};
 use self::pets::{PetCandidates, has_photographed_pet};
 use crate::detector::DetectedBoxes;
 use crate::drawing::{Sheet, detect_sheet};
 use crate::layout_network::LayoutMaps;
-use crate::object::analyze_companion_toy;
+use crate::object::{analyze_companion_toy, analyze_figurine};
 use crate::people::{self, Face};
 use crate::pet::PetDetection;
 use crate::photo::Photo;
@@ -68,6 +70,13 @@ pub fn detect_subject(photo: &Photo) -> Detection {
     faces.retain(|face| has_certain_face || face.bounds.height() > minimum_height);
     let pets = PetCandidates::new(photo, &boxes);
     faces.retain(|face| !pets.explains_face(photo, face));
+    if sheet.is_none()
+        && !pets.has_clear_pet()
+        && are_figurines(photo, &boxes, &faces)
+        && let Some(toy) = (faces.first()).and_then(|face| analyze_figurine(photo, face.bounds))
+    {
+        return Detection::Object(toy);
+    }
     let verdict = judge_faces(photo, &faces);
     if verdict == Verdict::Rejected {
         faces.clear();

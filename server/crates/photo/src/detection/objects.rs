@@ -44,12 +44,18 @@ const CLEAR_BOX_SCORE: f32 = 0.25;
 const UNBOXED_KIND_PROBABILITY: f32 = 0.5;
 const UNBOXED_PHOTO_PROBABILITY: f32 = 0.32;
 /// A box of a person with this score halves the probability that a photo needs to be searched for one.
-const PERSON_BOX_SCORE: f32 = 0.45;
+pub const PERSON_BOX_SCORE: f32 = 0.45;
 const PERSON_PROBABILITY: f32 = 0.44;
 /// From this probability of one kind, an object outweighs a doubtful face.
 const CERTAIN_PROBABILITY: f32 = 0.6;
 /// From this probability, a plush toy needs no box, and outweighs a doubtful pet.
 const LIKELY_PLUSH_PROBABILITY: f32 = 0.36;
+/// An object with these probabilities, in all crops together and in the whole photo alone, is the
+/// subject even when the layout network takes it for scenery, as it does with most boats.
+const PROMINENT_PROBABILITIES: [f32; 2] = [0.85, 0.65];
+/// With this share of water in the photo, a land vehicle is a boat from this probability of one.
+const NAVIGABLE_WATER_SHARE: f32 = 0.12;
+const AFLOAT_BOAT_PROBABILITY: f32 = 0.25;
 const SEVERAL_PROBABILITY: f32 = 0.6;
 /// The confidence of its mask that an object needs to be traced alone, without and with a box.
 const TRACED_CONFIDENCES: [f32; 2] = [0.55, 0.36];
@@ -66,6 +72,8 @@ const BARE_VIEW_OBJECT_SHARE: f32 = 0.04;
 /// the second without one.
 const LAND_VEHICLE_PROBABILITY: f32 = 0.3;
 const CERTAIN_VEHICLE_PROBABILITY: f32 = 0.8;
+/// A toy car has this probability of no known kind up close, and of a vehicle in the whole photo.
+const TOY_VEHICLE_PROBABILITY: f32 = 0.45;
 /// A cat or a dog that the detector missed is a plush toy below this probability.
 const UNDETECTED_PET_PROBABILITY: f32 = 0.42;
 
@@ -148,7 +156,8 @@ impl MainObject {
     /// Returns the likeliest kind that has artwork, unless the object is probably of none.
     fn select_kind(&self) -> Option<Kind> {
         if self.has_object_box
-            && self.classification.compute_probability(&LAND_VEHICLES) > LAND_VEHICLE_PROBABILITY
+            && (self.classification.compute_probability(&LAND_VEHICLES) > LAND_VEHICLE_PROBABILITY
+                || self.may_be_toy_vehicle())
         {
             return select_best(LAND_VEHICLES.map(|kind| (kind, self.compute_probability(kind))));
         }
@@ -159,6 +168,11 @@ impl MainObject {
         select_best(kinds.map(|kind| (kind, self.compute_probability(kind))))
             .filter(|&kind| self.is_believable(kind))
             .filter(|_| 1.0 - unknown > MINIMUM_KNOWN_PROBABILITY)
+    }
+
+    fn may_be_toy_vehicle(&self) -> bool {
+        self.compute_probability(Kind::Other) > TOY_VEHICLE_PROBABILITY
+            && self.photo_view.compute_probability(&LAND_VEHICLES) > TOY_VEHICLE_PROBABILITY
     }
 
     fn is_believable(&self, kind: Kind) -> bool {
@@ -194,6 +208,18 @@ impl MainObject {
             .is_some_and(|kind| self.compute_probability(kind) > CERTAIN_PROBABILITY)
     }
 
+    fn is_prominent(&self, kind: Kind) -> bool {
+        self.classification.compute_probability(&[kind]) > PROMINENT_PROBABILITIES[0]
+            && self.photo_view.compute_probability(&[kind]) > PROMINENT_PROBABILITIES[1]
+    }
+
+    /// Returns whether the object is probably a boat on the water that `maps` show.
+    fn is_afloat(&self, photo: &Photo, maps: &LayoutMaps) -> bool {
+        self.compute_probability(Kind::Boat) > AFLOAT_BOAT_PROBABILITY
+            && SurfaceShares::new(maps, photo.get_bounds()).compute_share(&[Surface::Water])
+                > NAVIGABLE_WATER_SHARE
+    }
+
     /// Returns whether the object is part of the outdoor view that `maps` show.
     fn is_scenery(&self, photo: &Photo, maps: &LayoutMaps) -> bool {
         let minimum_share = match self.has_object_box || self.is_certain() {
@@ -207,8 +233,13 @@ impl MainObject {
 
     /// `maps` cover the whole of `photo`.
     pub fn into_detection(self, photo: &Photo, maps: LayoutMaps) -> Detection {
-        let kind = self.select_kind();
-        if self.is_scenery(photo, &maps) {
+        let kind = self.select_kind().map(|kind| {
+            match LAND_VEHICLES.contains(&kind) && self.is_afloat(photo, &maps) {
+                true => Kind::Boat,
+                false => kind,
+            }
+        });
+        if self.is_scenery(photo, &maps) && !kind.is_some_and(|kind| self.is_prominent(kind)) {
             return Detection::Scene(Some(maps));
         }
         let may_be_plush = self.compute_probability(Kind::Plush) > POSSIBLE_PLUSH_PROBABILITY

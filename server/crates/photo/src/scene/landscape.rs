@@ -4,6 +4,7 @@ use crayonberry_types::{DetailLevel, PhotoOptions};
 use kurbo::{Affine, Circle, Point, Rect};
 
 use super::buildings::{Building, fit_buildings};
+use super::castle::{Castle, is_castle};
 use super::facade::WindowStyle;
 use super::ground::Ground;
 use super::lighthouse::{build_lighthouse, extract_lighthouse};
@@ -48,6 +49,7 @@ pub struct Landscape {
     buildings: Vec<Building>,
     towers: Vec<Tower>,
     lighthouse: Option<Rect>,
+    castle: Option<Castle>,
     clocks: Vec<Rect>,
     /// Largest first.
     crowns: Vec<Circle>,
@@ -68,6 +70,7 @@ impl Landscape {
         let minimum_area = map.labels.get_bounds().area() * MINIMUM_BUILDING_SHARE;
         let mut walls = (map.select_mask(&[Surface::Building]).close(2.0))
             .retain_components(|component| component.area as f64 > minimum_area);
+        let has_castle = is_castle(map, &walls);
         let mut towers = extract_towers(&mut walls);
         let mountains = Mountains::new(map, horizon);
         let mut boulders = pack_disks(
@@ -80,6 +83,22 @@ impl Landscape {
                 || disk.center.y + disk.radius > get_top(horizon, disk.center.x)
         });
         let mut buildings = fit_buildings(&walls.open(MINIMUM_WALL_RADIUS), horizon);
+        let mut crowns = pack_disks(
+            &map.select_mask(&[Surface::Tree]),
+            CROWN_RADII,
+            TREE_COUNTS[2],
+        );
+        let mut castle = None;
+        if has_castle {
+            let parts = (buildings.drain(..).map(|building| building.bounds))
+                .chain(towers.drain(..).map(|tower| tower.compute_bounds()));
+            castle = Castle::new(&Vec::from_iter(parts), map.labels.get_bounds());
+        }
+        // Dark masonry and dark clouds pass for foliage and rocks.
+        if let Some(castle) = &castle {
+            crowns.retain(|&disk| !castle.is_near(disk));
+            boulders.retain(|&disk| !castle.is_near(disk));
+        }
         let shore_area = map
             .select_mask(&[Surface::Water, Surface::Rock])
             .measure_area() as f64;
@@ -94,11 +113,8 @@ impl Landscape {
             buildings,
             towers,
             clocks: map.clocks.clone(),
-            crowns: pack_disks(
-                &map.select_mask(&[Surface::Tree]),
-                CROWN_RADII,
-                TREE_COUNTS[2],
-            ),
+            castle,
+            crowns,
             mountains,
             boulders,
             ground,
@@ -119,6 +135,7 @@ impl Landscape {
     fn list_wall_bounds(&self) -> impl Iterator<Item = Rect> {
         (self.buildings.iter().map(|building| building.bounds))
             .chain(self.towers.iter().map(Tower::compute_bounds))
+            .chain(self.castle.iter().map(Castle::get_bounds))
     }
 
     fn build_architecture(&self, level: DetailLevel) -> Vec<Mark> {
@@ -135,7 +152,8 @@ impl Landscape {
                 find_base(bounds),
             )
         });
-        buildings.chain(towers).chain(lighthouse).collect()
+        let castle = self.castle.iter().flat_map(Castle::list_marks);
+        (buildings.chain(towers).chain(lighthouse).chain(castle)).collect()
     }
 
     /// The windows grow until the walls hold about as many as the level allows.

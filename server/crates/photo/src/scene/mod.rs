@@ -2,6 +2,7 @@
 //! shapes, and anything else is traced.
 
 mod buildings;
+mod castle;
 mod facade;
 mod ground;
 mod landscape;

@@ -5,7 +5,7 @@ use kurbo::{Affine, Rect};
 use crate::classifier::{compute_log_odds, select_best};
 use crate::layout_network::{LayoutMaps, Surface};
 use crate::photo::{Photo, Window};
-use crate::raster::{ColorImage, Mask, Plane, label_components};
+use crate::raster::{ColorImage, Mask, Plane, compute_percentile, label_components};
 use crate::subject_mask::{ColorWeights, refine_mask};
 
 /// The longer side of a scene's window. All lengths of a landscape are in its pixels.
@@ -31,6 +31,15 @@ const OBJECT_SHARE_UNDER_SKY: f32 = 0.45;
 const CLEAR_SKY_SHARE: f32 = 0.12;
 /// An outdoor view also has this share of sky, mountains, trees and water.
 const MINIMUM_OPEN_SHARE: f32 = 0.09;
+/// The probability of a clock at its edge and at its peak. Patches of masonry reach only the first.
+const CLOCK_PROBABILITIES: [f32; 2] = [0.45, 0.72];
+/// Gray or brown masonry has a median Lab chroma below this.
+const MAXIMUM_STONE_CHROMA: f32 = 24.0;
+/// The least median gradients of dressed and of rough stone, in Lab units a pixel.
+const DRESSED_STONE_GRADIENT: f32 = 3.0;
+const ROUGH_STONE_GRADIENT: f32 = 7.0;
+/// Snowy trees and glass facades are as uneven as rough stone, but have a lower Lab b.
+const ROUGH_STONE_YELLOWNESS: f32 = 5.0;
 /// In pixels.
 const MINIMUM_CLOCK_AREA: usize = 60;
 const MAXIMUM_SPIRE_RADIUS: f32 = 9.0;
@@ -67,10 +76,19 @@ impl SurfaceShares {
     }
 }
 
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum WallMaterial {
+    /// Paint, plaster, glass or red brick.
+    Other,
+    DressedStone,
+    RoughStone,
+}
+
 pub struct SurfaceMap {
     /// An object has the label of the likeliest other surface, and a clock that of a building.
     pub labels: Plane<Surface>,
     pub clocks: Vec<Rect>,
+    pub wall_material: WallMaterial,
 }
 
 fn fit_page_window(photo_bounds: Rect) -> Window {
@@ -136,14 +154,27 @@ fn reassign_stone(probabilities: &mut [Plane]) {
     }
 }
 
+/// Classifies the pixels of `lab` in `walls` by their color and texture.
+fn classify_walls(lab: &ColorImage, walls: &Mask) -> WallMaterial {
+    let chroma = lab.channels[1].zip_map(&lab.channels[2], f32::hypot);
+    let [chroma, yellowness, gradient] =
+        [&chroma, &lab.channels[2], &lab.compute_gradient_magnitude()]
+            .map(|plane| compute_percentile(plane.select(walls), 0.5));
+    match (chroma < MAXIMUM_STONE_CHROMA, gradient) {
+        (true, ROUGH_STONE_GRADIENT..) if yellowness > ROUGH_STONE_YELLOWNESS => {
+            WallMaterial::RoughStone
+        }
+        (true, DRESSED_STONE_GRADIENT..) => WallMaterial::DressedStone,
+        _ => WallMaterial::Other,
+    }
+}
+
 impl SurfaceMap {
     pub fn new(photo: &Photo, maps: &LayoutMaps) -> Self {
         let window = fit_page_window(photo.get_bounds());
         let mut probabilities = maps.project_surfaces(&window);
-        let sky = find_sky(
-            &probabilities[Surface::Sky as usize],
-            &photo.sample(&window).to_lab(),
-        );
+        let lab = photo.sample(&window).to_lab();
+        let sky = find_sky(&probabilities[Surface::Sky as usize], &lab);
         reassign_stone(&mut probabilities);
         let solid_surfaces = &Surface::ALL[Surface::Mountain as usize..Surface::Object as usize];
         let labels = Plane::from_fn(window.width, window.height, |x, y| {
@@ -154,9 +185,12 @@ impl SurfaceMap {
                 surface => surface.unwrap_or(Surface::Sky),
             }
         });
-        let (_, clocks) = label_components(&probabilities[Surface::Clock as usize].threshold(0.45));
+        let [clock_areas, clock_peaks] = CLOCK_PROBABILITIES
+            .map(|limit| probabilities[Surface::Clock as usize].threshold(limit));
+        let (_, clocks) = label_components(&clock_areas.retain_seeded_components(&clock_peaks));
         let clocks = (clocks.iter()).filter(|clock| clock.area > MINIMUM_CLOCK_AREA);
         Self {
+            wall_material: classify_walls(&lab, &labels.map(|label| label == Surface::Building)),
             labels,
             clocks: clocks.map(|clock| clock.bounds).collect(),
         }

@@ -2,9 +2,10 @@ use crayonberry_types::DetailLevel;
 use kurbo::{Point, Rect};
 
 use super::buildings::{Roof, fit_buildings};
+use super::castle::{Castle, has_battlements};
 use super::ground::Ground;
 use super::mountains::Mountains;
-use super::surfaces::SurfaceMap;
+use super::surfaces::{SurfaceMap, WallMaterial};
 use super::towers::extract_towers;
 use super::vegetation::pack_disks;
 use crate::layout_network::Surface;
@@ -20,6 +21,7 @@ fn build_map(select_surface: impl Fn(Point) -> Surface) -> SurfaceMap {
     SurfaceMap {
         labels: Plane::from_points(400, 300, select_surface),
         clocks: Vec::new(),
+        wall_material: WallMaterial::Other,
     }
 }
 
@@ -56,6 +58,25 @@ fn a_slim_silhouette_is_a_tower_and_a_wide_one_is_not() {
         extract_towers(&mut build_mask(|point| wall.contains(point))).len()
     });
     assert_eq!(tower_counts, [1, 0]);
+}
+
+#[test]
+fn a_notched_skyline_has_battlements() {
+    let tops = Vec::from_iter((0..100).map(|x| f64::from(60 + x / 10 % 2 * 8)));
+    assert!(has_battlements(&tops));
+}
+
+#[test]
+fn a_stepped_skyline_has_no_battlements() {
+    let tops = Vec::from_iter((0..100).map(|x| f64::from(60 + x / 10 * 8)));
+    assert!(!has_battlements(&tops));
+}
+
+#[test]
+fn a_castle_that_the_photo_crops_is_moved_inside_the_picture() {
+    let picture = Rect::new(0.0, 0.0, 400.0, 300.0);
+    let castle = Castle::new(&[Rect::new(300.0, 0.0, 400.0, 240.0)], picture).unwrap();
+    assert!(picture.inset(-10.0).contains_rect(castle.get_bounds()));
 }
 
 #[test]

@@ -20,6 +20,8 @@ use self::traced::TracedToy;
 use self::zones::Zones;
 use super::ObjectDetection;
 use crate::classifier::{Classification, Kind};
+use crate::curve::build_ellipse;
+use crate::layout_network::Head;
 use crate::photo::{Photo, Window};
 use crate::raster::{ColorImage, Mask};
 use crate::subject::Subject;
@@ -49,6 +51,18 @@ const CLEAR_BEAR_LOG_ODDS: f32 = 7.0;
 const FACELESS_PLUSH_PROBABILITY: f32 = 0.35;
 /// From this probability of a furry kind, a toy is a plush one.
 const PLUSH_PROBABILITY: f32 = 0.42;
+/// From the side or from behind, a plush toy passes for any of these.
+const FURRY_KINDS: [Kind; 9] = [
+    Kind::Plush,
+    Kind::Cat,
+    Kind::Dog,
+    Kind::Bear,
+    Kind::Sheep,
+    Kind::Cow,
+    Kind::Horse,
+    Kind::Elephant,
+    Kind::Giraffe,
+];
 /// A toy beside people is searched with this margin, as a share of the longer side of its box.
 const COMPANION_MARGIN_SHARE: f64 = 0.1;
 
@@ -97,8 +111,7 @@ pub fn analyze_toys(
     object: Option<&ObjectDetection>,
     classification: &Classification,
 ) -> Option<Box<dyn Subject>> {
-    let is_plush = classification.compute_probability(&[Kind::Plush, Kind::Cat, Kind::Dog])
-        > PLUSH_PROBABILITY;
+    let is_plush = classification.compute_probability(&FURRY_KINDS) > PLUSH_PROBABILITY;
     let plush_probability = classification.compute_probability(&[Kind::Plush]);
     let is_clear_bear = toys.compute_bear_log_odds() > CLEAR_BEAR_LOG_ODDS
         && plush_probability > CLEAR_PLUSH_PROBABILITY;
@@ -137,6 +150,30 @@ pub fn analyze_toys(
         Some(_) => Box::new(PlushToys::new(photo, &toys, species)),
         None => Box::new(TracedToy::new(&silhouette, face.filter(|_| is_plush))),
     })
+}
+
+/// Analyzes the figurine whose painted face has `face_bounds`, in photo pixels. One with a beak is
+/// a rubber duck, and any other is traced. Returns `None` when no object is found.
+pub fn analyze_figurine(photo: &Photo, face_bounds: Rect) -> Option<Box<dyn Subject>> {
+    let head = Head {
+        center: face_bounds.center(),
+        width: face_bounds.size().max_side(),
+        score: 0.0,
+        bear_log_odds: 0.0,
+    };
+    let face = Face::new(photo, &head);
+    let mut toys = ToyDetection::new(photo, photo.get_bounds());
+    toys.heads = vec![head];
+    if face.has_beak {
+        return Some(Box::new(PlushToys::new(photo, &toys, Some(Species::Duck))));
+    }
+    let mut silhouette = find_silhouette(photo, &toys, &ObjectDetection::new(photo)?)?;
+    // The mask follows the colors of the body, and can omit the face.
+    let bounds = (silhouette.window.to_photo.inverse()).transform_rect_bbox(face_bounds);
+    let face_outline = build_ellipse(bounds.center(), bounds.width() / 2.0, bounds.height() / 2.0);
+    silhouette.mask.fill_polygon(&face_outline);
+    silhouette.mask = silhouette.mask.retain_large_components(1.0);
+    Some(Box::new(TracedToy::new(&silhouette, Some(face))))
 }
 
 /// Analyzes the plush toy in `bounds`, which are in photo pixels. Returns `None` without a head.

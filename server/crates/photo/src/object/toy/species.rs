@@ -27,6 +27,9 @@ const PANDA_CONTRAST: f32 = 12.0;
 const PENGUIN_CONTRAST: f32 = 22.0;
 const DUCK_YELLOWNESS: f32 = 32.0;
 const GRAY_CHROMA: f32 = 18.0;
+const GOLDEN_CHROMA: f32 = 34.0;
+/// The Lab hues of brown and golden fur, in degrees.
+const TEDDY_HUES: std::ops::Range<f32> = 48.0..88.0;
 /// Below this probability of a plush toy, only long ears give a species.
 const MINIMUM_PLUSH_PROBABILITY: f32 = 0.16;
 /// From this probability of a plush toy, a teddy bear need not be upright.
@@ -72,7 +75,8 @@ pub fn match_colors(zones: &Zones, face: &Face) -> Option<Species> {
         [FACE_ZONE, CROWN_ZONE, BELLY_ZONE].map(|zone| zones.measure_color(zone));
     let [left, right] = SHOULDER_ZONES.map(|zone| zones.measure_color(zone)[0]);
     let is_colorless = |[_, a, b]: [f32; 3]| a.hypot(b) < GRAY_CHROMA;
-    let is_brown_or_gray = |[_, a, b]: [f32; 3]| a > -6.0 && b > a * 0.6 - 4.0;
+    let is_brown_or_gray =
+        |[_, a, b]: [f32; 3]| a > -6.0 && b > a * 0.6 - 4.0 && a.hypot(b) < GOLDEN_CHROMA;
     if face.has_orange_spot
         && is_colorless(crown)
         && belly[0] - crown[0] > PENGUIN_CONTRAST
@@ -93,6 +97,10 @@ pub fn match_colors(zones: &Zones, face: &Face) -> Option<Species> {
         (false, true) if is_brown_or_gray(belly) && is_brown_or_gray(crown) => Some(Species::Sloth),
         _ => None,
     }
+}
+
+fn is_teddy_color([_, a, b]: [f32; 3]) -> bool {
+    a.hypot(b) > GRAY_CHROMA && TEDDY_HUES.contains(&b.atan2(a).to_degrees())
 }
 
 /// Returns the species of a lone plush toy by its ears, or `None` when it keeps its own shape.
@@ -126,18 +134,34 @@ pub(super) fn match_shape(
     let has_long_ears =
         measure_share(LONG_EAR_ZONE).min(measure_fur_share(zones, LONG_EAR_ZONE)) > LONG_EAR_SHARE;
     let area = points.len() as f64 * silhouette.window.get_scale().powi(2);
-    let is_bird = (face.has_beak || face.has_eye_patches) && head.bear_log_odds < BEAR_LOG_ODDS;
+    // From the side, the network does not know a teddy bear's head, and its ear passes for an eye patch.
+    let has_teddy_fur = [FACE_ZONE, CROWN_ZONE]
+        .into_iter()
+        .all(|zone| is_teddy_color(zones.measure_color(zone)));
+    let is_bird = (face.has_beak || face.has_eye_patches && !has_teddy_fur)
+        && head.bear_log_odds < BEAR_LOG_ODDS;
     let may_be_bear = head.bear_log_odds > POSSIBLE_BEAR_LOG_ODDS
         && (is_upright || plush_probability > CERTAIN_PLUSH_PROBABILITY);
     if is_upright && has_long_ears {
         Some(Species::Rabbit)
     } else if area > head.width.powi(2) * MAXIMUM_AREA {
         Some(Species::Bear)
-    } else if is_bird || plush_probability < MINIMUM_PLUSH_PROBABILITY {
+    } else if is_bird || plush_probability < MINIMUM_PLUSH_PROBABILITY && !has_teddy_fur {
         None
     } else if is_upright && has_hanging_ears {
         Some(Species::HangingEared)
     } else {
-        may_be_bear.then_some(Species::Bear)
+        (may_be_bear || has_teddy_fur).then_some(Species::Bear)
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn golden_fur_has_a_teddy_color_and_red_or_gray_fur_has_not() {
+        let colors = [[60.0, 16.0, 50.0], [41.0, 62.0, 40.0], [68.0, 1.0, 3.0]];
+        assert_eq!(colors.map(is_teddy_color), [true, false, false]);
     }
 }
