@@ -5,6 +5,9 @@ use crayonberry_prompt::{Clause, ClauseKind, Tense};
 use super::PromptIndex;
 use crate::text::{contains_term, list_words};
 
+const DITRANSITIVE_MAKING_VERBS: [&str; 7] =
+    ["bake", "build", "cook", "draw", "knit", "make", "sew"];
+
 pub const PREPOSITIONS: [&str; 9] = [
     "with", "in", "on", "at", "to", "from", "into", "under", "for",
 ];
@@ -83,10 +86,18 @@ impl PromptIndex<'_> {
         let candidates = self
             .list_mentions(clause)
             .filter(|index| !subject_indexes.contains(index));
-        candidates
-            .filter_map(find_position)
+        let objects: Vec<(usize, usize)> = candidates.filter_map(find_position).collect();
+        // The hedgehog of "builds the hedgehog a house" is the indirect object.
+        let is_indirect = |position: usize| {
+            DITRANSITIVE_MAKING_VERBS.contains(&clause.action.as_str())
+                && objects.iter().any(|(other, _)| *other > position)
+                && (object_words.get(position + 1))
+                    .is_some_and(|next| matches!(next.as_str(), "a" | "an" | "some"))
+        };
+        (objects.iter())
+            .filter(|(position, _)| !is_indirect(*position))
             .min()
-            .map(|(_, entity_index)| entity_index)
+            .map(|(_, entity_index)| *entity_index)
     }
 
     /// Tells whether a noun phrase follows the clause's action, even one that is no entity.

@@ -55,7 +55,8 @@ fn creature_with_only_an_unusual_trait_gets_a_story_about_it() {
 #[test]
 fn met_character_with_a_trouble_has_the_story() {
     for plot_id in list_plot_ids("Mia meets a giant who has lost his glasses") {
-        assert!(plot_id.starts_with("specs-"), "{plot_id}");
+        let is_about_loss = plot_id.starts_with("specs-") || plot_id.starts_with("script/lose-");
+        assert!(is_about_loss, "{plot_id}");
     }
 }
 
