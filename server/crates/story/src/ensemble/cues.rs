@@ -2,7 +2,7 @@
 
 use crayonberry_prompt::{Clause, ClauseKind, Tone};
 
-use crate::{content::Structure, prompt_index::PromptIndex};
+use crate::{content::Structure, prompt_index::PromptIndex, storyline::Storyline};
 
 /// Words that imply an event without being the verb of a clause.
 const EVENT_WORDS: [&str; 14] = [
@@ -20,6 +20,19 @@ const EVENT_WORDS: [&str; 14] = [
     "case of",
     "mystery",
     "party for",
+];
+/// Verbs that only put the hero next to a noun.
+const CONTACT_VERBS: [&str; 10] = [
+    "wear",
+    "hug",
+    "cuddle",
+    "hold",
+    "stroke",
+    "pat",
+    "tickle",
+    "own",
+    "play with",
+    "look at",
 ];
 const HAVE_FORMS: [&str; 5] = ["has", "have", "had", "having", "got"];
 const BEDTIME_WORDS: [&str; 7] = [
@@ -42,8 +55,9 @@ const NIGHT_WORDS: [&str; 6] = [
 const RACE_WORDS: [&str; 2] = ["race", "races"];
 const JOURNEY_WORDS: [&str; 5] = ["trip", "journey", "voyage", "expedition", "quest"];
 
-/// Tells whether the prompt only names nouns, says who likes them, or says what a character is.
-pub fn is_eventless(index: &PromptIndex) -> bool {
+/// Tells whether the prompt only names nouns, says who likes or touches them, or says what a
+/// character is.
+pub fn is_eventless(index: &PromptIndex, storyline: &Storyline) -> bool {
     let prompt = index.prompt;
     let is_definition = |clause: &Clause| {
         let subject = (clause.list_subject_indexes().first()).map(|index| &prompt.cast[*index]);
@@ -55,7 +69,11 @@ pub fn is_eventless(index: &PromptIndex) -> bool {
         let is_liking = clause.kind == ClauseKind::Liking && clause.action == clause.verb.base;
         // The parser reads "Zara with a kite" as "Zara has a kite".
         let is_ownership = clause.action == "have" && !index.has_phrase(&HAVE_FORMS);
-        !clause.is_negated && (is_liking || is_ownership || is_definition(clause))
+        let is_contact = CONTACT_VERBS.contains(&clause.action.as_str())
+            && clause.kind == ClauseKind::Event
+            && clause.list_subject_indexes() == [0]
+            && storyline.get_main_episode().script.is_general;
+        !clause.is_negated && (is_liking || is_ownership || is_contact || is_definition(clause))
     };
     prompt.concern.is_none()
         && prompt.fictional_concern.is_none()

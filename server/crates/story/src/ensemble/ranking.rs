@@ -61,7 +61,7 @@ pub fn add_ensemble_candidates<'a>(
         Source::Plot { premise, .. } => premise.kind.is_concern(),
         Source::Telling(..) => false,
     };
-    if !is_eventless(index) || candidates.iter().any(is_concern) {
+    if !is_eventless(index, storyline) || candidates.iter().any(is_concern) {
         return;
     }
     let ensemble = Ensemble::new(index, content);
