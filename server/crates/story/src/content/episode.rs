@@ -51,7 +51,7 @@ pub struct Script {
     /// The episodes that become a sentence after the result, if they need one.
     #[serde(default)]
     pub concluded_by: Vec<String>,
-    /// The episodes that replace a trouble's own solution.
+    /// The episodes that replace a trouble's own solution, or that a frame's own pages tell.
     #[serde(default)]
     pub resolved_by: Vec<String>,
     /// The script fits any verb, and so only the parent's clause says what happens.

@@ -19,7 +19,7 @@ const DELIMITER_WORDS: [&str; 19] = [
 impl Planner<'_> {
     /// For "hides the goat from Dad", binds `predicate` ("hid the goat from Dad"), `infinitive`,
     /// `gerund`, `verb_base` ("hide"), `verb_past`, `verb_gerund`, `direct_object` ("the goat")
-    /// and `after_from` ("Dad").
+    /// and `after_from` ("Dad"). The last two also have a form with "the", as `definite_after_from`.
     pub(super) fn bind_clause_parts(&self, episode: &Episode, bindings: &mut Bindings) {
         if episode.script.is_frame || !episode.preamble.is_empty() {
             self.bind_frame_opening(episode, bindings);
@@ -40,6 +40,7 @@ impl Planner<'_> {
         bind_verb(clause, bindings);
         for (slot, phrase) in split_complement(&self.index.format_narrated_task(clause), clause) {
             if !bindings.is_bound(&slot) {
+                bindings.bind_phrase(&format!("definite_{slot}"), make_definite(&phrase));
                 bindings.bind_phrase(&slot, phrase);
             }
         }
@@ -91,10 +92,20 @@ fn bind_verb(clause: &Clause, bindings: &mut Bindings) {
     bindings.bind_phrase("verb_gerund", conjugate_phrase(verb, |forms| forms.gerund));
 }
 
+/// Returns "the bean" for "a bean", and `phrase` itself when it has no determiner to replace.
+fn make_definite(phrase: &str) -> String {
+    match phrase.split_once(' ') {
+        Some(("a" | "an" | "some" | "his" | "her" | "their", rest)) => format!("the {rest}"),
+        _ => phrase.to_owned(),
+    }
+}
+
 /// Returns the slot and the phrase of each non-empty part of `task` after its verb.
+/// "Out of" counts as "from".
 fn split_complement(task: &str, clause: &Clause) -> Vec<(String, String)> {
     let is_action_word = |word: &&str| clause.action.split(' ').any(|part| part == *word);
     let mut parts = vec![(DIRECT_OBJECT_SLOT.to_owned(), Vec::new())];
+    let task = task.replace(" out of ", " from ");
     for word in task.split(' ').skip(1).skip_while(is_action_word) {
         match parts.last_mut() {
             Some((_, words)) if !DELIMITER_WORDS.contains(&word) => words.push(word),

@@ -52,7 +52,10 @@ impl Planner<'_> {
         // Whoever does the giving is not its recipient.
         let giver_indexes = (self.get_clause()).map_or(Vec::new(), Clause::list_subject_indexes);
         let member_index = others.rfind(|other| !giver_indexes.contains(other));
-        bindings.bind_optional("recipient", other_index.or(member_index).or(stranger_index));
+        let recipient_index = (other_index.or(member_index))
+            .or(progress.stranger_index)
+            .or(stranger_index);
+        bindings.bind_optional("recipient", recipient_index);
         let goal_character = goal_index.filter(|goal| bindings.entities[*goal].actor.is_some());
         progress.stranger_index = goal_character.or(other_index).or(progress.stranger_index);
         if let Some(friend_index) =

@@ -157,9 +157,16 @@ impl Planner<'_> {
                 let is_ware = |noun: &Noun| is_portable(noun) && !noun.is_mass;
                 let ware = (self.find_spare_object(is_ware))
                     .map(|ware_index| &self.index.entities[ware_index].noun)
-                    .or_else(|| find_named_ware(&self.index.entities[goal_index].noun));
+                    .or_else(|| find_named_thing(&self.index.entities[goal_index].noun));
                 if let Some(ware) = ware {
                     bindings.bind_entity("ware", create_singular(ware));
+                }
+            }
+            PremiseKind::Contest => {
+                let has_pack = (self.content.contests.find(&self.list_contest_keys())).is_some();
+                let entry = find_named_thing(&self.index.entities[goal_index].noun);
+                if let Some(entry) = entry.filter(|_| !has_pack) {
+                    bindings.bind_entity("entry", create_singular(entry));
                 }
             }
             PremiseKind::Journey => bindings.bind_index("marvel", goal_index),
@@ -212,9 +219,9 @@ pub(super) fn create_singular(noun: &Noun) -> Entity {
     })
 }
 
-/// Returns the thing that the name of a business says it sells: "pizza" for "a pizza shop".
-fn find_named_ware(business: &Noun) -> Option<&'static Noun> {
-    let name = business.format_bare();
+/// Returns the thing that the name of a business or a contest mentions: "pizza" for "a pizza shop".
+fn find_named_thing(venue: &Noun) -> Option<&'static Noun> {
+    let name = venue.format_bare();
     let (modifiers, _) = name.rsplit_once(' ')?;
     let last_modifier = modifiers.rsplit(' ').next()?;
     (find_noun(modifiers).or_else(|| find_noun(last_modifier))).filter(|noun| is_portable(noun))

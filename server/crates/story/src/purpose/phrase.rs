@@ -60,11 +60,12 @@ pub fn cut_purpose_phrase(clause: &Clause, rules: &ThreadRules) -> Option<(Claus
     Some((event, purpose))
 }
 
-/// "Bakes Mum a cake" has one, and "trains Pudding to sit" has none.
+/// "Bakes Mum a cake" has one, and "trains Pudding to sit" and "builds a robot out of boxes" have none.
 fn has_indirect_object(words: &[Segment]) -> bool {
     match words {
         [Segment::Cast(_), Segment::Text(next), ..] => {
-            !PREPOSITIONS.contains(&next.as_str()) && !["and", "how", ","].contains(&next.as_str())
+            !PREPOSITIONS.contains(&next.as_str())
+                && !["and", "how", "out", ","].contains(&next.as_str())
         }
         _ => false,
     }

@@ -3,6 +3,7 @@
 mod concerns;
 mod corpus;
 mod ensembles;
+mod frames;
 mod routing;
 mod storylines;
 mod threads;
