@@ -47,6 +47,8 @@ impl NotePhrase<'_> {
         let verb_position = self.find_verb_position().unwrap_or(self.words.len());
         match (self.words[..verb_position].iter()).position(|word| *word == "with") {
             Some(position) => self.format_words_from(position + 1),
+            // The head of "her grandad in overalls" is the person, not the clothing.
+            None if self.words.contains(&"in") => None,
             None if verb_position == self.words.len() => self.format_bare_features(),
             None => None,
         }
@@ -148,6 +150,11 @@ mod tests {
     fn listed_features_get_their_articles() {
         let note = read("my grandpa, white beard and glasses");
         assert_eq!(note.feature.as_deref(), Some("a white beard and glasses"));
+    }
+
+    #[test]
+    fn person_in_clothing_is_not_a_feature() {
+        assert_eq!(read("her grandad in overalls").feature, None);
     }
 
     #[test]

@@ -119,7 +119,12 @@ fn find_relation(index: &PromptIndex) -> Option<String> {
 
 /// Returns as much of "had a beard, told bad jokes and was always late" as the level allows.
 fn format_description(note: HeroNote, index: &PromptIndex) -> Option<String> {
-    let species = index.prompt.cast[0].species.as_ref();
+    let hero = &index.prompt.cast[0];
+    // The introduction of a toy or a drawing already names its species.
+    let species = hero
+        .species
+        .as_ref()
+        .filter(|_| hero.kind == CastKind::Person);
     let job = species.filter(|noun| noun.class == NounClass::Person && noun.outfit.is_some());
     let predicates = [
         job.map(|job| format!("was {}", job.format_indefinite())),
