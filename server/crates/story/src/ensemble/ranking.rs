@@ -25,7 +25,9 @@ const SINGLE_NOUN_SCORE: i32 = 68;
 /// The most for a story that has no part for one of the nouns.
 const PARTIAL_STORY_SCORE: i32 = 20;
 
-const TONE_BONUS: i32 = 30;
+const TONE_BONUS: i32 = 27;
+/// For the plot's first tone: a night of noises can end in bed, but it is no lullaby.
+const MAIN_TONE_BONUS: i32 = 9;
 /// For a plot that prepares for the prompt's occasion.
 const OCCASION_BONUS: i32 = 30;
 /// When the prompt names a trip or a race, such a plot gains this much and any other loses it.
@@ -120,7 +122,9 @@ fn score_plots<'a>(
 }
 
 fn compute_suitability(plot: &Plot, ensemble: &Ensemble, index: &PromptIndex) -> i32 {
-    let has_tone = find_tone(index).is_some_and(|tone| plot.tones.contains(&tone));
+    let tone = find_tone(index);
+    let has_tone = tone.is_some_and(|tone| plot.tones.contains(&tone));
+    let has_main_tone = tone.is_some_and(|tone| plot.tones.first() == Some(&tone));
     let has_occasion = ensemble.occasion_index.is_some() && plot.summary.has_slot("occasion");
     let is_for_older_reader = index.level == DetailLevel::Detailed
         && plot.forbids.iter().any(|flag| flag == SIMPLE_LEVEL_FLAG);
@@ -129,6 +133,7 @@ fn compute_suitability(plot: &Plot, ensemble: &Ensemble, index: &PromptIndex) ->
         .any(|member| is_named_by_plot(&ensemble.entities[*member], plot, index.level));
     let terms = [
         (has_tone, TONE_BONUS),
+        (has_main_tone, MAIN_TONE_BONUS),
         (has_occasion, OCCASION_BONUS),
         (has_namesake, -NAMESAKE_PENALTY),
         (structure == Some(plot.structure), STRUCTURE_BONUS),
