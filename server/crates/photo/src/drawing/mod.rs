@@ -23,6 +23,7 @@ const AREA_RADIUS: f32 = 11.0;
 const MAXIMUM_PEN_RADIUS: f32 = 4.5;
 /// The least area of pen strokes, in squares of the radius of their thickest part. A disk has 3.
 const MINIMUM_STROKE_ELONGATION: f32 = 45.0;
+const MINIMUM_THICK_SHARE: f32 = 0.95;
 const MAXIMUM_GAP: f64 = 13.0;
 const SPUR_LENGTH: f64 = 9.0;
 const CRAYON: LineSettings = LineSettings {
@@ -123,7 +124,14 @@ fn select_window_side(photo: &Photo, sheet: &Sheet) -> usize {
     let depths = marks.invert().compute_distance().select(&marks);
     let [pen_radius, thickest_radius] =
         [0.85, 0.995].map(|fraction| compute_percentile(depths.clone(), fraction));
-    if depths.len() as f32 > MINIMUM_STROKE_ELONGATION * thickest_radius.powi(2) {
+    // Pencil lines beside colored areas would vanish at a smaller side.
+    let thick_area = marks
+        .open(0.4 * pen_radius)
+        .dilate(1.5)
+        .intersect(&marks)
+        .measure_area();
+    let has_one_pen = thick_area as f32 > MINIMUM_THICK_SHARE * depths.len() as f32;
+    if has_one_pen && depths.len() as f32 > MINIMUM_STROKE_ELONGATION * thickest_radius.powi(2) {
         WINDOW_SIDE
             .min((MAXIMUM_PEN_RADIUS / pen_radius.max(1.0) * (WINDOW_SIDE / 2) as f32) as usize)
     } else {

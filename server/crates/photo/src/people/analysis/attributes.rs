@@ -98,6 +98,7 @@ impl Attributes {
         };
         Self {
             haircut: classified.adapt_haircut(&haircuts),
+            headwear: classified.adapt_headwear(),
             ..classified
         }
     }
@@ -120,7 +121,8 @@ impl Attributes {
             Haircut::Bald if !self.is_baby() && self.youth > 0.0 => Haircut::Buzzed,
             // A bob is drawn neat and round, and a shaggy cut tousled.
             Haircut::Shaggy if is_girl && self.texture != HairTexture::Curly => Haircut::Bob,
-            // A tail is the lesser error on someone who is surely a girl or a woman.
+            // Few older women tie their hair. On other likely girls and women, a tail is the lesser error.
+            Haircut::Sleek if self.seniority > 0.5 => Haircut::Short,
             Haircut::Sleek if self.femininity > TAIL_FEMININITY => Haircut::Ponytail,
             // A hat hides where a girl's or a woman's hair is tied.
             Haircut::Short if self.is_crown_covered() && self.femininity > BOB_FEMININITIES[1] => {
@@ -128,6 +130,15 @@ impl Attributes {
             }
             Haircut::Bob if self.femininity < BOB_FEMININITIES[0] => Haircut::Shaggy,
             haircut => haircut,
+        }
+    }
+
+    /// Cloth around the face of a toddler, or of a child in a coat, is a hood.
+    fn adapt_headwear(&self) -> Headwear {
+        let is_in_coat = self.youth > 0.8 && self.garment == Garment::Jacket;
+        match self.headwear {
+            Headwear::Headscarf if self.infancy > 0.0 || is_in_coat => Headwear::Hood,
+            headwear => headwear,
         }
     }
 
@@ -222,6 +233,16 @@ mod tests {
             genders.map(|gender| select_bearded_adult(gender).has_beard()),
             [true, false]
         );
+    }
+
+    #[test]
+    fn cloth_around_a_toddlers_face_is_a_hood() {
+        let toddler = Attributes {
+            headwear: Headwear::Headscarf,
+            infancy: 0.5,
+            ..Attributes::default()
+        };
+        assert_eq!(toddler.adapt_headwear(), Headwear::Hood);
     }
 
     #[test]

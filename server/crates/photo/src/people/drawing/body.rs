@@ -66,10 +66,10 @@ fn draw_sleeve(pen: &mut Pen, tube: &Tube, arm: &Arm, seam: &[Point]) {
         && pen.has_room_for_outlined_eyes()
         && !outfit.has_jacket
         && outfit.top != Top::ShirtAndTie;
-    if is_striped || outfit.has_jacket || pen.select([false, false, true]) {
+    let is_short = has_bare_forearms(pen);
+    if is_striped || outfit.has_jacket || pen.select([false, !is_short, true]) {
         pen.stroke(seam, Topology::Open, pen.fine_width);
     }
-    let is_short = has_bare_forearms(pen);
     if is_short {
         tube.draw_hem(pen, SHORT_SLEEVE_POSITION);
     }

@@ -173,7 +173,12 @@ fn build_ends(pen: &Pen, side: usize) -> Vec<Point> {
         let base = locate_neck_base(pen);
         let [neck, shoulder] = [(0.0, 0.0), (0.17, 0.09)].map(|(x, y)| {
             let point = pen.person.body.from_chest * Point::new(sign * (base.x + x), base.y + y);
-            remove_gravity(pen, Affine::rotate(-pen.person.roll) * point)
+            let point = remove_gravity(pen, Affine::rotate(-pen.person.roll) * point);
+            // A shoulder that is off center must not push the inner edge across the outer one.
+            Point::new(
+                sign * (sign * point.x).min(sign * inner_end.x + 0.02),
+                point.y,
+            )
         });
         vec![start, shoulder, shoulder, neck, neck, behind_chin]
     };
