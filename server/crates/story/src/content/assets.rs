@@ -6,7 +6,13 @@ use super::{Content, SceneTemplate, Script, get_content};
 use crate::{StoryError, entity::Entity};
 
 /// The phrase slots whose values are background ids.
-const BACKGROUND_SLOTS: [&str; 4] = ["background", "room", "origin", "scenery"];
+const BACKGROUND_SLOTS: [&str; 5] = [
+    "background",
+    "room",
+    "origin",
+    "scenery",
+    "wilds_background",
+];
 
 #[derive(Debug, Default)]
 pub struct ArtworkIds {
