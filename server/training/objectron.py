@@ -7,6 +7,8 @@ from collections.abc import Sequence
 from pathlib import Path
 
 import onnx
+import torch
+from torch import nn
 
 from encoder import Encoder
 from tflite_conversion import Converter
@@ -32,3 +34,14 @@ def load_backbone(tensor_indices: Sequence[int], frozen_layer_count: int) -> Enc
         onnx.save(model, path := Path(directory) / "backbone.onnx")
         layer_names = [node.output[0] for node in model.graph.node if node.op_type == "Conv"]
         return Encoder(path, [output.name for output in model.graph.output], layer_names[frozen_layer_count - 1])
+
+
+class Trunk(nn.Module):
+    """The backbone's frozen blocks. They map RGB images in 0-1 to the TFLite tensor at `tensor_index`."""
+
+    def __init__(self, tensor_index: int) -> None:
+        super().__init__()
+        self.encoder = load_backbone([tensor_index], frozen_layer_count=1)
+
+    def forward(self, images: torch.Tensor) -> torch.Tensor:
+        return self.encoder(images * 2 - 1)[0]

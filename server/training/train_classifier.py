@@ -13,7 +13,7 @@ from torch.nn import functional
 from classifier_classes import KINDS, TRAITS
 from classifier_samples import SIDE, generate_samples
 from encoder import Encoder
-from objectron import load_backbone
+from objectron import Trunk, load_backbone
 from onnx_builder import INPUT_NAME
 from paths import MODELS_DIRECTORY
 from training_loop import configure_training, export_network, train_network
@@ -39,17 +39,6 @@ DEVIATION_FLOOR = 0.03
 # L-BFGS converges sooner when the standardized features are this small.
 FEATURE_SCALE = 0.1
 ITERATION_COUNT = 50
-
-
-class Trunk(nn.Module):
-    """The frozen blocks. They map RGB images in 0-1 to features at a stride of 16."""
-
-    def __init__(self) -> None:
-        super().__init__()
-        self.encoder = load_backbone([TRUNK_INDEX], frozen_layer_count=1)
-
-    def forward(self, images: torch.Tensor) -> torch.Tensor:
-        return self.encoder(images * 2 - 1)[0]
 
 
 class Head(nn.Module):
@@ -184,7 +173,7 @@ def main() -> None:
     parser.add_argument("--cpu-seconds", type=float, default=880)
     arguments = parser.parse_args()
     configure_training()
-    trunk = Trunk()
+    trunk = Trunk(TRUNK_INDEX)
     if not arguments.cache.exists():
         extract_features(trunk, arguments.data_directory, arguments.cache)
     cache = dict(np.load(arguments.cache))

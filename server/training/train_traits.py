@@ -11,7 +11,7 @@ from torch import nn
 from torch.nn import functional
 
 from muon import Muon
-from objectron import load_backbone
+from objectron import Trunk, load_backbone
 from onnx_builder import INPUT_NAME
 from paths import MODELS_DIRECTORY
 from train_classifier import FEATURE_COUNT, FEATURE_INDICES, compute_trait_loss, is_held_out, print_trait_accuracy
@@ -34,17 +34,6 @@ ADAM_LEARNING_RATE = 2e-3
 OUTPUT_LEARNING_RATE = 5e-4
 # The pooled features are centered, so the bias alone must reach the log odds of a rare trait.
 OUTPUT_BIAS_LEARNING_RATE = 3e-2
-
-
-class Trunk(nn.Module):
-    """The frozen blocks. They map RGB images in 0-1 to features at a stride of 16."""
-
-    def __init__(self) -> None:
-        super().__init__()
-        self.encoder = load_backbone([TRUNK_INDEX], frozen_layer_count=1)
-
-    def forward(self, images: torch.Tensor) -> torch.Tensor:
-        return self.encoder(images * 2 - 1)[0]
 
 
 class Head(nn.Module):
@@ -141,7 +130,7 @@ def main() -> None:
     configure_training(seed=arguments.side)
     if not arguments.cache.exists():
         write_crops(arguments.data_directory, arguments.cache)
-    trunk = Trunk()
+    trunk = Trunk(TRUNK_INDEX)
     pets = Pets(arguments.cache, trunk, arguments.side)
     is_test = np.array([is_held_out(name) for name in pets.names])
     training_indices = np.flatnonzero(~is_test)

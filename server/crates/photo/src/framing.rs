@@ -58,6 +58,14 @@ pub struct Layout {
 }
 
 impl Framing {
+    /// Frames a picture that runs out of `bounds` on every side.
+    pub fn fill_page(bounds: Rect) -> Self {
+        Self {
+            bounds,
+            cropped_sides: CroppedSides::ALL,
+        }
+    }
+
     /// Frames the set pixels of `mask`. A side is cropped where they touch the mask's edge.
     pub fn from_mask(mask: &Mask) -> Self {
         let bounds = mask.find_bounding_box().unwrap_or(mask.get_bounds());

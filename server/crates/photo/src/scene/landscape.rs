@@ -13,7 +13,7 @@ use super::sky::decorate_sky;
 use super::surfaces::{SurfaceMap, get_top};
 use super::towers::{HEADROOM, Tower, extract_towers};
 use super::vegetation::{build_boulder, build_tree, pack_disks};
-use crate::framing::{CroppedSides, Framing};
+use crate::framing::Framing;
 use crate::layout_network::Surface;
 use crate::marks::{Mark, draw_marks};
 use crate::photo::Window;
@@ -225,10 +225,7 @@ impl Subject for Landscape {
     }
 
     fn get_framing(&self) -> Framing {
-        Framing {
-            bounds: self.window.get_bounds(),
-            cropped_sides: CroppedSides::ALL,
-        }
+        Framing::fill_page(self.window.get_bounds())
     }
 
     fn draw(&self, sketch: &mut Sketch, _options: &PhotoOptions) {

@@ -5,7 +5,7 @@ use kurbo::{Rect, Size, Vec2};
 
 use super::sky::decorate_sky;
 use crate::curve::list_corners;
-use crate::framing::{CroppedSides, Framing};
+use crate::framing::Framing;
 use crate::lines::StrokeFinder;
 use crate::object::ObjectDetection;
 use crate::photo::{Photo, Window};
@@ -180,10 +180,7 @@ impl Subject for TracedScene {
     }
 
     fn get_framing(&self) -> Framing {
-        Framing {
-            bounds: self.window.get_bounds(),
-            cropped_sides: CroppedSides::ALL,
-        }
+        Framing::fill_page(self.window.get_bounds())
     }
 
     fn draw(&self, sketch: &mut Sketch, _options: &PhotoOptions) {
