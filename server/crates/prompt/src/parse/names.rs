@@ -250,9 +250,15 @@ impl NameContext<'_> {
                 .is_some_and(|entry| entry.noun.singular.contains(' '))
     }
 
-    /// "Pole" in "North Pole".
+    /// "Pole" in "North Pole", but not "Biscuit" in "her dog Biscuit".
     fn continues_lexicon_phrase(&self) -> bool {
-        let previous = self.previous.filter(|previous| !previous.has("@name"));
+        let is_species = |previous: &Token| {
+            previous.has("@animal")
+                && !previous.is_capitalized()
+                && self.has_capital(&self.tokens[0])
+        };
+        let previous =
+            (self.previous).filter(|previous| !previous.has("@name") && !is_species(previous));
         let pair = previous.map(|previous| format!("{} {}", previous.word, self.tokens[0].word));
         pair.and_then(|pair| LEXICON.nouns.find(&pair))
             .is_some_and(|entry| entry.noun.singular.contains(' '))

@@ -39,6 +39,15 @@ fn a_saved_name_is_not_a_common_noun() {
 }
 
 #[test]
+fn a_name_after_its_species_is_not_a_compound_noun() {
+    let input = StoryInput {
+        characters: Vec::new(),
+        ..create_input("Mia and her dog Biscuit open a bakery")
+    };
+    assert_eq!(list_references(&parse_prompt(&input)), ["Mia", "Biscuit"]);
+}
+
+#[test]
 fn a_saved_character_is_drawn_as_its_description_says() {
     let member = &parse_text("Biscuit digs a tunnel").cast[1];
     assert_eq!(member.species.as_ref().unwrap().format_bare(), "fluffy dog");
