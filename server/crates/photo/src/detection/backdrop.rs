@@ -26,9 +26,9 @@ const SAMPLE_SIDE: usize = 32;
 
 /// Returns whether what passes for the drawing on `sheet` is an outdoor view, a boat, or a plush toy
 /// before a white backdrop.
-pub fn is_photographed(photo: &Photo, sheet: &Sheet) -> bool {
+pub fn is_photographed(photo: &Photo, sheet: &Sheet, maps: &LayoutMaps) -> bool {
     let bounds = photo.get_bounds();
-    let shares = SurfaceShares::new(&LayoutMaps::from_photo(photo), bounds);
+    let shares = SurfaceShares::new(maps, bounds);
     let [lightness, _, yellowness] = photo
         .sample(&Window::from_bounds(bounds, SAMPLE_SIDE))
         .to_lab()

@@ -52,6 +52,8 @@ pub enum Detection {
 pub fn detect_subject(photo: &Photo) -> Detection {
     let boxes = DetectedBoxes::new(photo);
     let mut faces = people::detect_faces(photo);
+    let maps = OnceCell::new();
+    let run_layout = || LayoutMaps::from_photo(photo);
     // A plain wall passes for paper. A drawn face fools the face detector, but has paper in it.
     let sheet = detect_sheet(photo).filter(|sheet| {
         let is_real =
@@ -59,7 +61,8 @@ pub fn detect_subject(photo: &Photo) -> Detection {
         !has_photographed_pet(&boxes) && !faces.iter().any(is_real)
     });
     let sheet = sheet.filter(|sheet| {
-        (sheet.is_line_drawing || sheet.is_colored_drawing) && !is_photographed(photo, sheet)
+        (sheet.is_line_drawing || sheet.is_colored_drawing)
+            && !is_photographed(photo, sheet, maps.get_or_init(run_layout))
     });
     let sheet = match sheet {
         Some(sheet) if sheet.is_line_drawing => return Detection::Drawing(Box::new(sheet)),
@@ -93,8 +96,6 @@ pub fn detect_subject(photo: &Photo) -> Detection {
             .or_else(|| find_toy().map(Companion::Toy));
         return Detection::People { faces, companion };
     }
-    let maps = OnceCell::new();
-    let run_layout = || LayoutMaps::from_photo(photo);
     if faces.is_empty()
         && !pets.has_clear_pet()
         && is_bare_view(photo, &boxes, maps.get_or_init(run_layout))

@@ -4,6 +4,7 @@ mod clause;
 mod concern;
 mod noun;
 mod situation;
+mod situation_clauses;
 mod topic;
 mod trigger;
 
@@ -20,7 +21,7 @@ use self::{
 };
 pub use self::{
     concern::{CONCERN_SCORE, has_complaint, is_concern_detail, is_named_in_prompt},
-    situation::{find_feared_event, list_sentences, names_situation},
+    situation_clauses::{find_feared_event, list_sentences, names_situation},
     topic::find_company,
 };
 use crate::{

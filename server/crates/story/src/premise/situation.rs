@@ -11,11 +11,12 @@ use super::{
         CONCERN_SCORE, FICTIONAL_CONCERN_SCORE, find_real_concern, find_worried_index,
         has_complaint, is_named_child, is_named_in_prompt,
     },
+    situation_clauses::{find_feared_event, has_tensed_term, list_sentences, names_situation},
     topic::list_topic_premises,
 };
 use crate::{
     content::{ClauseSource, Content, Precedence, PremiseKind, Situation, SituationSubject, Topic},
-    prompt_index::{PREPOSITIONS, PromptIndex},
+    prompt_index::PromptIndex,
     text::{contains_inflected_term, count_words, pad_words},
 };
 
@@ -29,7 +30,6 @@ const MIN_SPECIFIC_TOPIC_SCORE: i32 = 135;
 const MAX_SOURCE_WORD_COUNT: usize = 10;
 /// The subject of these verbs is what is feared.
 const FRIGHTENING_VERBS: [&str; 3] = ["scare", "frighten", "terrify"];
-const MODAL_VERBS: [&str; 3] = ["would", "might", "could"];
 
 /// Why a situation fits a prompt. The last variant is the strongest reason.
 #[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
@@ -77,40 +77,6 @@ pub fn find_situation_premise(index: &PromptIndex, content: &Content) -> Option<
         (premises.iter()).any(|premise| premise.score >= MIN_SPECIFIC_TOPIC_SCORE)
     };
     (best.evidence > Evidence::GeneralWords || !has_specific_topic()).then_some(best.premise)
-}
-
-/// Tells whether the clause has a term of the topic's first word list.
-pub fn names_situation(clause: &Clause, topic: &Topic, index: &PromptIndex) -> bool {
-    (topic.words.first()).is_some_and(|terms| has_tensed_term(clause, terms, index))
-}
-
-/// Returns each independent clause together with the clauses that qualify it.
-pub fn list_sentences<'a>(index: &PromptIndex<'a>) -> impl Iterator<Item = &'a [Clause]> + Clone {
-    index.prompt.clauses.chunk_by(|_, next| {
-        (next.link).is_some_and(|link| link.is_dependent() || link == ClauseLink::Because)
-    })
-}
-
-/// Tells whether the clause has one of `terms`, in the present or the past tense.
-fn has_tensed_term(clause: &Clause, terms: &[String], index: &PromptIndex) -> bool {
-    let mut words = index.format_clause_words(clause) + &pad_words(&index.format_predicate(clause));
-    if clause.is_negated {
-        // A term has the contraction that parents type: "doesn t speak".
-        words += &words
-            .replace(" cannot ", " can t ")
-            .replace(" not ", "n t ");
-    }
-    (terms.iter()).any(|term| contains_inflected_term(&words, term))
-}
-
-/// Returns "it would rain" for "is worried that it will rain", with or without "that".
-pub fn find_feared_event(clause: &Clause, index: &PromptIndex) -> Option<String> {
-    let complement = index.format_complement(clause);
-    let words: Vec<&str> = complement.split_whitespace().collect();
-    let modal_position = words.iter().position(|word| MODAL_VERBS.contains(word))?;
-    let start = words.iter().position(|word| *word == "that").unwrap_or(0) + 1;
-    (clause.kind == ClauseKind::Fear && start < modal_position && !PREPOSITIONS.contains(&words[1]))
-        .then(|| words[start..].join(" "))
 }
 
 struct Matcher<'a> {

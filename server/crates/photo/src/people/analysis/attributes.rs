@@ -2,7 +2,7 @@
 
 use super::calibration::{self, LOGIT_SCALE};
 use super::haircut::select_haircut;
-use super::headwear::select_headwear;
+use super::headwear::{UNCOVERED, select_headwear};
 use crate::people::models::distribution::Distribution;
 use crate::people::models::face_classifier::FaceScores;
 use crate::people::models::head_classifier::{
@@ -157,7 +157,7 @@ impl Attributes {
 
     /// Whether a hat, a scarf or a hood hides the top of the head.
     pub fn is_crown_covered(&self) -> bool {
-        !matches!(self.headwear, Headwear::None | Headwear::Headband)
+        !UNCOVERED.contains(&self.headwear)
     }
 
     /// Whether cloth runs over the head and down both sides of the face.

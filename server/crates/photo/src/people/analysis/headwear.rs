@@ -3,7 +3,7 @@
 use crate::people::models::distribution::Distribution;
 use crate::people::models::head_classifier::Headwear;
 
-const UNCOVERED: [Headwear; 2] = [Headwear::None, Headwear::Headband];
+pub const UNCOVERED: [Headwear; 2] = [Headwear::None, Headwear::Headband];
 const COVERINGS: [Headwear; 6] = [
     Headwear::Cap,
     Headwear::Beanie,

@@ -5,6 +5,7 @@
 
 mod budget;
 mod elements;
+mod entity_filter;
 mod insertion;
 mod placement;
 mod recasting;
